@@ -1,0 +1,69 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import ts from 'typescript-eslint';
+
+const SOURCE = ['*/src/**/*.{ts,tsx}', 'scripts/**/*.ts', 'bench/**/*.ts'];
+
+/** Imports run downward only, and reach another workspace only through its package name. */
+function forbidImports(files, packages) {
+  const patterns = [
+    { group: packages, message: 'Imports run downward only: see docs/architecture.md.' },
+    { regex: '\\.\\./(Core|Simulator|Server|App)/', message: 'Import the workspace by name.' },
+  ];
+  return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
+}
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', '.stryker-tmp/', 'reports/', '**/uniwind-env.d.ts']),
+  js.configs.recommended,
+  ts.configs.strict,
+  {
+    files: ['**/*.{js,cjs}'],
+    languageOptions: { globals: { process: 'readonly', console: 'readonly', URL: 'readonly' } },
+  },
+  {
+    files: ['App/*.js', 'App/plugins/*.js', '**/*.cjs'],
+    languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly' } },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: SOURCE,
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+    },
+  },
+  { files: ['App/src/**/*.{ts,tsx}'], ...reactHooks.configs.flat.recommended },
+  {
+    files: ['**/test/**', 'tests/**', 'App/e2e/**'],
+    rules: { '@typescript-eslint/no-non-null-assertion': 'off' },
+  },
+  forbidImports(['Core/src/**'], ['@companion/*', 'react*', 'expo*', 'node:*']),
+  forbidImports(['Simulator/src/**'], ['@companion/app', '@companion/server', 'react*', 'expo*']),
+  forbidImports(['Server/src/**'], ['@companion/app', '@companion/simulator']),
+  forbidImports(['App/src/**'], ['@companion/server', '@companion/simulator/testing', 'node:*']),
+  {
+    files: ['Core/src/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now', message: 'Use the clock port.' },
+        { object: 'Math', property: 'random', message: 'Use the random port.' },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'NewExpression[callee.name="Date"][arguments.length=0]',
+          message: 'Use the clock port.',
+        },
+      ],
+    },
+  },
+);
