@@ -1,0 +1,33 @@
+import type { CaregiverEngine, PatientEngine } from '../engine';
+import type { FormOutcome, Live, Outcome } from '../live';
+import type { GlucoseUnit, Role } from '../records';
+
+export interface SignInForm {
+  email: string;
+  password: string;
+}
+
+export interface RegistrationForm extends SignInForm {
+  displayName: string;
+  role: Role;
+  glucoseUnit: GlucoseUnit;
+  noticeAccepted: boolean;
+}
+
+export interface AccountState {
+  /** It keeps running after the server ends the sign-in, so dosing and local alarms go on. */
+  engine?: PatientEngine | CaregiverEngine;
+  /** `ended` shows sign-in over the running engine; `offline` is after "Continue offline". */
+  signIn: 'none' | 'valid' | 'ended' | 'offline';
+}
+
+export interface Account {
+  readonly state: Live<AccountState>;
+  register(form: RegistrationForm): Promise<FormOutcome<undefined, keyof RegistrationForm>>;
+  signIn(form: SignInForm): Promise<FormOutcome<undefined, keyof SignInForm>>;
+  continueOffline(): void;
+  /** Leaves `offline` for the sign-in screen. */
+  returnToSignIn(): void;
+  /** Refused while a bolus is pending or running. */
+  signOut(): Promise<Outcome>;
+}

@@ -1,0 +1,42 @@
+import type { LinkState } from '../link';
+import type { Live, Outcome, Unsubscribe } from '../live';
+import type { Advertisement } from '../ports';
+import type { GlucoseReading } from '../records';
+
+export type GlucoseDeviceKind = 'sensor' | 'meter';
+
+export interface GlucoseDevice {
+  deviceId: string;
+  serial: string;
+  pairedAtMs: number;
+  link: LinkState;
+  /** What the device reports as wrong with itself, fit to show. */
+  fault?: string;
+}
+
+export interface AgedReading {
+  id: string;
+  reading: GlucoseReading;
+  /** From its receipt, or by the device's own offsets for backfill. Never from `takenAt`. */
+  ageMs: number;
+}
+
+export interface GlucoseState {
+  sensor?: GlucoseDevice;
+  meter?: GlucoseDevice;
+  /** Changes whenever `latest()` names another reading. */
+  latestId?: string;
+}
+
+export interface Glucose {
+  readonly state: Live<GlucoseState>;
+  /** The newest reading from any source, or from the one given, with its age as of now. */
+  latest(source?: GlucoseReading['source']): AgedReading | undefined;
+  /** Each new reading once, backfill included, and also when saving it failed. */
+  onReading(listener: (reading: AgedReading) => void): Unsubscribe;
+  /** Replaces any device of that kind. */
+  pair(kind: GlucoseDeviceKind, found: Advertisement): Promise<Outcome>;
+  remove(kind: GlucoseDeviceKind): Outcome;
+  /** Text as typed, in the user's unit. */
+  enterManual(text: string): Outcome;
+}

@@ -1,0 +1,116 @@
+import * as z from 'zod';
+import type { Unsubscribe } from '../live';
+import type { Clock, Link, Radio } from '../ports';
+import type { RecordStore } from '../store';
+import { SECOND_MS } from '../time';
+
+/** The pause before each attempt in a row. The last one repeats for ever. */
+const RETRY_DELAYS_MS = [1, 2, 5, 10, 30, 60].map((seconds) => seconds * SECOND_MS);
+const CONNECT_TIMEOUT_MS = 20 * SECOND_MS;
+/** A link that lasts this long ends the run of attempts. One that drops sooner counts as a failure. */
+const STABLE_MS = 60 * SECOND_MS;
+/** Attempts in a row that a starting app may make without a pause. */
+const FREE_STARTS = 3;
+
+export interface ConnectionOptions {
+  clock: Clock;
+  radio: Radio;
+  records: Pick<RecordStore, 'slot'>;
+  /** Names the stored count of attempts. */
+  name: string;
+  address: string;
+  /** A new link is up. Closing it starts the next attempt. */
+  onLink: (link: Link) => void;
+  /** An attempt began or ended, or the link closed. */
+  onChange: () => void;
+}
+
+export interface Connection {
+  isConnecting(): boolean;
+  /** Skips the pause, because the user is waiting. */
+  tryNow(): void;
+  stop(): void;
+}
+
+/**
+ * Keeps one device connected and never gives up. Attempts are counted in storage, so an app that
+ * crashes in a loop cannot drain the device's battery either. The first attempt is made by a timer.
+ */
+export function keepConnected(options: ConnectionOptions): Connection {
+  const { clock, radio, address, onLink, onChange } = options;
+  const slot = options.records.slot(`attempts.${options.name}`, z.number());
+  let attempts = slot.read() ?? 0;
+  let link: Link | undefined;
+  let attempt: object | undefined;
+  let stopped = false;
+  let cancelTimer: Unsubscribe | undefined;
+
+  function schedule(delayMs: number, task: () => void): void {
+    cancelTimer?.();
+    cancelTimer = clock.after(delayMs, task);
+  }
+
+  function count(value: number): void {
+    attempts = value;
+    try {
+      slot.write(value);
+    } catch {
+      // The count in memory still paces this run, and a full disk must not keep a device away.
+    }
+  }
+
+  function pauseMs(): number {
+    return RETRY_DELAYS_MS[Math.min(attempts, RETRY_DELAYS_MS.length - 1)] ?? 0;
+  }
+
+  function retryLater(): void {
+    attempt = undefined;
+    link = undefined;
+    if (stopped) return;
+    schedule(pauseMs(), tryNow);
+    onChange();
+  }
+
+  async function connect(): Promise<Link> {
+    const state = await radio.open();
+    if (state !== 'ready') throw new Error(`Bluetooth is not ready: ${state}`);
+    return radio.connect(address);
+  }
+
+  function adopt(opened: Link): void {
+    attempt = undefined;
+    link = opened;
+    schedule(STABLE_MS, () => count(0));
+    opened.onClose(retryLater);
+    onLink(opened);
+    onChange();
+  }
+
+  function tryNow(): void {
+    if (stopped || link || attempt) return;
+    const mine = {};
+    attempt = mine;
+    count(attempts + 1);
+    schedule(CONNECT_TIMEOUT_MS, retryLater);
+    connect().then(
+      (opened) => (attempt === mine ? adopt(opened) : opened.close()),
+      () => attempt === mine && retryLater(),
+    );
+    onChange();
+  }
+
+  const unwatchRadio = radio.state.subscribe((state) => state === 'ready' && tryNow());
+  schedule(attempts < FREE_STARTS ? 0 : pauseMs(), tryNow);
+
+  return {
+    isConnecting: () => attempt !== undefined,
+    tryNow,
+    stop() {
+      stopped = true;
+      attempt = undefined;
+      cancelTimer?.();
+      unwatchRadio();
+      link?.close();
+    },
+  };
+}

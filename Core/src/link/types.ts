@@ -1,0 +1,1 @@
+export type LinkState = 'connected' | 'connecting' | 'disconnected';

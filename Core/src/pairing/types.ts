@@ -1,0 +1,23 @@
+import type { Live, Outcome, Unsubscribe } from '../live';
+import type { Advertisement, RadioState } from '../ports';
+import type { DeviceKind } from '../records';
+
+export interface FoundDevice extends Advertisement {
+  kind: DeviceKind;
+}
+
+export interface PairingState {
+  radio: RadioState;
+  scanning: boolean;
+  /** In the order first heard, so that a row never moves under a finger. */
+  found: FoundDevice[];
+  /** The serial being paired now. */
+  pairing?: string;
+}
+
+export interface Pairing {
+  readonly state: Live<PairingState>;
+  /** Asks for Bluetooth permission if need be, then scans until unsubscribed. */
+  scan(): Unsubscribe;
+  pair(device: FoundDevice): Promise<Outcome>;
+}

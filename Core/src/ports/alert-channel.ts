@@ -1,0 +1,27 @@
+import type { Unsubscribe } from '../live';
+import type { RecordOf, Share } from '../records';
+import type { PatientSummary } from '../wire';
+
+export type ChannelLink = 'socket' | 'polling' | 'down';
+
+export type AlertEvent =
+  /** A new or changed alarm: of a caregiver's patient, or the patient's own. May repeat. */
+  | { kind: 'alarm'; patientId: string; record: RecordOf<'alarm'> }
+  /** For a caregiver: everyone who shares with them now. Sent first after each connection. */
+  | { kind: 'patients'; patients: PatientSummary[] }
+  /** For a patient: their shares, with who is reachable now. */
+  | { kind: 'shares'; shares: Share[] }
+  /** Repeats with each heartbeat or poll, so it also tells that the server is alive. */
+  | { kind: 'link'; link: ChannelLink };
+
+export interface AlertChannel {
+  /** Stores this installation's own token as the user's `pushToken`. */
+  register(token: string): Promise<void>;
+  /** Resolves once the server has stored the alarm. Rejects with a `BackendError`. */
+  publish(alarm: RecordOf<'alarm'>): Promise<void>;
+  /**
+   * Connects, reconnects and catches up until unsubscribed. An alarm counts as having reached a
+   * caregiver once their handler has returned; if it throws, the alarm is sent again.
+   */
+  subscribe(handler: (event: AlertEvent) => void): Unsubscribe;
+}

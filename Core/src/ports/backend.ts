@@ -1,0 +1,46 @@
+import type { Unsubscribe } from '../live';
+import type { Alarm, Share, SyncRecord, User } from '../records';
+import type {
+  Credentials,
+  HistoryQuery,
+  PushReply,
+  RecordPage,
+  Registration,
+  SettingsBody,
+} from '../wire';
+
+/** `unauthorized` is thrown only after the one refresh has been refused too. */
+export type BackendFailure = 'unreachable' | 'unauthorized' | 'forbidden' | 'throttled' | 'refused';
+
+export class BackendError extends Error {
+  readonly failure: BackendFailure;
+
+  constructor(failure: BackendFailure, message: string) {
+    super(message);
+    this.name = 'BackendError';
+    this.failure = failure;
+  }
+}
+
+/** The server. The adapter keeps the tokens, and every call rejects with a `BackendError`. */
+export interface Backend {
+  register(registration: Registration): Promise<User>;
+  login(credentials: Credentials): Promise<User>;
+  /** Forgets the tokens, whether or not the server answers. */
+  logout(): Promise<void>;
+  getSettings(): Promise<SettingsBody>;
+  /** Resolves to the settings that stand afterwards: the later `updatedAt` wins. */
+  putSettings(settings: SettingsBody): Promise<SettingsBody>;
+  push(records: SyncRecord[]): Promise<PushReply>;
+  pull(since: string): Promise<RecordPage>;
+  history(patientId: string, query: HistoryQuery): Promise<RecordPage>;
+  shares(): Promise<Share[]>;
+  invite(inviteEmail: string): Promise<Share>;
+  revoke(shareId: string): Promise<void>;
+  redeem(code: string): Promise<Share>;
+  markSeen(alarmId: string, patientId: string): Promise<Alarm>;
+  /** The server no longer accepts this phone's sign-in. */
+  onSignInEnded(listener: () => void): Unsubscribe;
+  /** The server's clock, as read at some moment during a request that took `roundTripMs`. */
+  onServerTime(listener: (serverMs: number, roundTripMs: number) => void): Unsubscribe;
+}

@@ -1,0 +1,12 @@
+import type { Unsubscribe } from '../live';
+
+export interface Clock {
+  /** The phone's date and time, which its owner can set to anything. */
+  wallMs(): number;
+  /** Never runs fast or backwards. May pause in sleep, and starts anew with each run of the app. */
+  monotonicMs(): number;
+  /** Minutes east of UTC in the phone's zone at that time. */
+  utcOffsetMin(atMs: number): number;
+  /** Runs `task` once, no sooner than `delayMs` from now. */
+  after(delayMs: number, task: () => void): Unsubscribe;
+}

@@ -1,0 +1,41 @@
+import type { Live, Unsubscribe } from '../live';
+
+export type RadioState = 'closed' | 'ready' | 'denied' | 'off' | 'locationOff' | 'unsupported';
+
+export interface Advertisement {
+  /** Valid on this phone only. */
+  address: string;
+  serial: string;
+  /** Lower-case 128-bit UUIDs. */
+  services: string[];
+  rssi: number;
+}
+
+/** Both UUIDs are lower-case and 128-bit. */
+export interface Characteristic {
+  service: string;
+  uuid: string;
+}
+
+/** One connection. Once closed it stays closed, and its calls reject. */
+export interface Link {
+  readonly maxWriteBytes: number;
+  read(characteristic: Characteristic): Promise<Uint8Array>;
+  /** Resolving says only that the link took the bytes, and the promise may never settle. */
+  write(characteristic: Characteristic, bytes: Uint8Array): Promise<void>;
+  /** Lasts as long as the link. Nothing signals when it is ready; if it fails, the link closes. */
+  subscribe(characteristic: Characteristic, onValue: (bytes: Uint8Array) => void): void;
+  /** Called once, whichever side closed the link. */
+  onClose(listener: () => void): void;
+  close(): void;
+}
+
+export interface Radio {
+  readonly state: Live<RadioState>;
+  /** The only call that can show a Bluetooth prompt. Safe to repeat. */
+  open(): Promise<RadioState>;
+  scan(services: string[], onFound: (advertisement: Advertisement) => void): Unsubscribe;
+  /** Rejects when the device cannot be reached. */
+  connect(address: string): Promise<Link>;
+  close(): void;
+}

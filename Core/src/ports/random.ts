@@ -1,0 +1,4 @@
+export interface Random {
+  /** Cryptographically secure on a phone; seeded in tests. */
+  bytes(length: number): Uint8Array;
+}

@@ -1,0 +1,60 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import { idSchema, nameSchema, numberWithin, timeSchema } from './fields';
+
+export const roleSchema = z.enum(['patient', 'caregiver']);
+export type Role = z.infer<typeof roleSchema>;
+
+export const glucoseUnitSchema = z.enum(['mg/dL', 'mmol/L']);
+export type GlucoseUnit = z.infer<typeof glucoseUnitSchema>;
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .pipe(z.email('Enter an e-mail address, such as name@example.com.'));
+
+export const userSchema = z.object({
+  id: idSchema,
+  email: z.string(),
+  role: roleSchema,
+  displayName: nameSchema,
+  glucoseUnit: glucoseUnitSchema,
+  disclaimerAcceptedAt: timeSchema,
+  pushToken: z.string().optional(),
+});
+export type User = z.infer<typeof userSchema>;
+
+export const therapyFields = {
+  targetLow: numberWithin(LIMITS.targetMgdl).int(),
+  targetHigh: numberWithin(LIMITS.targetMgdl).int(),
+  carbRatio: numberWithin(LIMITS.carbRatio),
+  sensitivity: numberWithin(LIMITS.sensitivity),
+  actionHours: numberWithin(LIMITS.actionHours),
+  maxBolus: numberWithin(LIMITS.bolusU),
+  maxBasal: numberWithin(LIMITS.basalUph),
+};
+
+export const therapySettingsSchema = z
+  .object(therapyFields)
+  .refine((settings) => settings.targetLow < settings.targetHigh, {
+    path: ['targetHigh'],
+    message: 'The high target must be above the low target.',
+  });
+export type TherapySettings = z.infer<typeof therapySettingsSchema>;
+
+export const shareSchema = z.object({
+  id: idSchema,
+  patientId: idSchema,
+  caregiverId: idSchema.optional(),
+  inviteEmail: z.string(),
+  code: z.string(),
+  expiresAt: timeSchema,
+  state: z.enum(['invited', 'active', 'revoked', 'expired']),
+  patientName: z.string().optional(),
+  caregiverName: z.string().optional(),
+  /** The caregiver's app is connected now, so an alarm would reach it. */
+  reachable: z.boolean().optional(),
+});
+export type Share = z.infer<typeof shareSchema>;

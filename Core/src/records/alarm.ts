@@ -1,0 +1,57 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import * as z from 'zod';
+import { idSchema, timeSchema } from './fields';
+
+export const alarmLevelSchema = z.enum(['warning', 'caution']);
+export type AlarmLevel = z.infer<typeof alarmLevelSchema>;
+
+export const ALARM_LEVELS = {
+  glucose_very_low: 'warning',
+  glucose_very_high: 'warning',
+  occlusion: 'warning',
+  reservoir_empty: 'warning',
+  patch_expired: 'warning',
+  bolus_corrected: 'warning',
+  no_basal: 'warning',
+  glucose_low: 'caution',
+  glucose_high: 'caution',
+  reservoir_low: 'caution',
+  patch_expiring: 'caution',
+  no_reading: 'caution',
+  bolus_unconfirmed: 'caution',
+  patch_unreachable: 'caution',
+} as const satisfies Record<string, AlarmLevel>;
+export type AlarmCode = keyof typeof ALARM_LEVELS;
+
+export const alarmSchema = z.object({
+  level: alarmLevelSchema,
+  /** Open-ended, so that an older app still sounds an alarm that a newer one raised. */
+  code: z.string().min(1).max(64),
+  message: z.string().max(500),
+  raisedAt: timeSchema,
+  acknowledgedAt: timeSchema.optional(),
+  /** Caregivers who marked it seen. Only the server changes this. */
+  seenBy: z.array(idSchema).default([]),
+  /** Caregivers whose phones have it. Only the server changes this. */
+  receivedBy: z.array(idSchema).optional(),
+  /** Lets each reader see the value in their own unit. */
+  valueMgdl: z.number().int().optional(),
+  /** The id of the first alarm in an unbroken run of glucose warnings. */
+  runId: idSchema.optional(),
+  /** When its condition ended. */
+  endedAt: timeSchema.optional(),
+  simulated: z.boolean().optional(),
+});
+export type AlarmData = z.infer<typeof alarmSchema>;
+export type Alarm = AlarmData & { id: string; userId: string };
+
+/** The same on phone and server, so that one cause never makes two alarms. */
+export function alarmId(userId: string, code: AlarmCode, cause: string): string {
+  return `${code}:${bytesToHex(sha256(utf8ToBytes(`${userId}\n${cause}`))).slice(0, 24)}`;
+}
+
+/** A gap is named by the last sensor reading before it, or by the pairing if there was none. */
+export function noReadingAlarmId(userId: string, gapStartMs: number): string {
+  return alarmId(userId, 'no_reading', String(gapStartMs));
+}

@@ -1,0 +1,26 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
+import * as z from 'zod';
+import { LIMITS, type Range } from '../limits';
+import type { Random } from '../ports';
+
+export const timeSchema = z.iso.datetime({ offset: true });
+
+export const idSchema = z.string().min(LIMITS.idLength.min).max(LIMITS.idLength.max);
+
+export const nameSchema = z
+  .string()
+  .trim()
+  .min(LIMITS.nameLength.min, 'Enter a name.')
+  .max(LIMITS.nameLength.max, `Use at most ${LIMITS.nameLength.max} characters.`);
+
+export function numberWithin(range: Range): z.ZodNumber {
+  return z.number().min(range.min).max(range.max);
+}
+
+export function newId(random: Random): string {
+  return bytesToHex(random.bytes(10));
+}
+
+export function isSimulatedSerial(serial: string): boolean {
+  return serial.startsWith('SIM-');
+}

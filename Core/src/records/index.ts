@@ -1,0 +1,5 @@
+export * from './accounts';
+export * from './alarm';
+export * from './entities';
+export * from './fields';
+export * from './record';

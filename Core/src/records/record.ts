@@ -1,0 +1,75 @@
+import * as z from 'zod';
+import { alarmSchema } from './alarm';
+import {
+  basalProgramSchema,
+  basalSpanSchema,
+  bolusSchema,
+  carbSchema,
+  deviceSchema,
+  exerciseSchema,
+  glucoseSchema,
+  tempBasalSchema,
+} from './entities';
+import { idSchema, timeSchema } from './fields';
+
+const envelope = z.object({
+  id: idSchema,
+  updatedAt: timeSchema,
+  deleted: z.boolean(),
+  revision: z.int32().min(0).optional(),
+});
+
+export const recordSchema = z.discriminatedUnion('type', [
+  envelope.extend({ type: z.literal('device'), data: deviceSchema }),
+  envelope.extend({ type: z.literal('basalProgram'), data: basalProgramSchema }),
+  envelope.extend({ type: z.literal('tempBasal'), data: tempBasalSchema }),
+  envelope.extend({ type: z.literal('basalSpan'), data: basalSpanSchema }),
+  envelope.extend({ type: z.literal('bolus'), data: bolusSchema }),
+  envelope.extend({ type: z.literal('glucose'), data: glucoseSchema }),
+  envelope.extend({ type: z.literal('carb'), data: carbSchema }),
+  envelope.extend({ type: z.literal('exercise'), data: exerciseSchema }),
+  envelope.extend({ type: z.literal('alarm'), data: alarmSchema }),
+]);
+
+export type SyncRecord = z.infer<typeof recordSchema>;
+export type RecordType = SyncRecord['type'];
+export type RecordOf<T extends RecordType> = Extract<SyncRecord, { type: T }>;
+export type DataOf<T extends RecordType> = RecordOf<T>['data'];
+
+const EDITABLE_TYPES = ['carb', 'exercise', 'basalProgram'] as const;
+
+/** What a person writes, and so may edit and delete. All else comes from devices. */
+export type EditableType = (typeof EDITABLE_TYPES)[number];
+
+export function isEditable(type: RecordType): type is EditableType {
+  return (EDITABLE_TYPES as readonly RecordType[]).includes(type);
+}
+
+/** When the thing happened: the time by which a record is filed and listed. */
+export function recordTime(record: SyncRecord): string {
+  switch (record.type) {
+    case 'glucose':
+    case 'carb':
+      return record.data.takenAt;
+    case 'tempBasal':
+    case 'basalSpan':
+    case 'exercise':
+      return record.data.startedAt;
+    case 'bolus':
+      return record.data.createdAt;
+    case 'alarm':
+      return record.data.raisedAt;
+    case 'device':
+      return record.data.pairedAt;
+    case 'basalProgram':
+      return record.updatedAt;
+  }
+}
+
+/**
+ * Of two versions of a record, the one with the higher rank stands, on phone and server alike. A
+ * person's edits go by time; a device's go by revision, so no clock can undo a correction.
+ */
+export function versionRank(record: SyncRecord): number {
+  return isEditable(record.type) ? Date.parse(record.updatedAt) : (record.revision ?? 0);
+}

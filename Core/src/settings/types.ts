@@ -1,0 +1,24 @@
+import type { FormOutcome, Live, Outcome } from '../live';
+import type { GlucoseUnit, TherapySettings } from '../records';
+
+export interface SettingsState {
+  glucoseUnit: GlucoseUnit;
+  /** There are no defaults: absent until the patient has entered them. */
+  therapy?: TherapySettings;
+  /** What a change from another phone or the portal altered, a line each, until dismissed. */
+  changedElsewhere: string[];
+}
+
+export type TherapyField = keyof TherapySettings;
+
+/** The text of each field, with glucose values in the user's unit. */
+export type TherapyForm = Record<TherapyField, string>;
+
+export interface Settings {
+  readonly state: Live<SettingsState>;
+  /** The stored settings as field text. Saving it untouched changes nothing. */
+  therapyForm(): TherapyForm;
+  saveTherapy(form: TherapyForm): FormOutcome<TherapySettings, TherapyField>;
+  setGlucoseUnit(unit: GlucoseUnit): Outcome;
+  dismissChange(): void;
+}

@@ -1,0 +1,16 @@
+import { LIMITS } from '../limits';
+import type { GlucoseUnit } from '../records';
+
+export const MGDL_PER_MMOL = 18;
+
+/** A concentration or a difference in the reader's unit, without the unit's name. */
+export function formatGlucose(valueMgdl: number, unit: GlucoseUnit): string {
+  return unit === 'mmol/L' ? (valueMgdl / MGDL_PER_MMOL).toFixed(1) : valueMgdl.toFixed(0);
+}
+
+/** A reading: its number, or LOW or HIGH where it is off the scale. */
+export function formatReading(valueMgdl: number, unit: GlucoseUnit): string {
+  if (valueMgdl < LIMITS.glucoseMgdl.min) return 'LOW';
+  if (valueMgdl > LIMITS.glucoseMgdl.max) return 'HIGH';
+  return formatGlucose(valueMgdl, unit);
+}

@@ -1,0 +1,2 @@
+export * from './glucose';
+export * from './insulin';

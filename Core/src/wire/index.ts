@@ -1,0 +1,3 @@
+export * from './accounts';
+export * from './care';
+export * from './records';

@@ -1,0 +1,26 @@
+import * as z from 'zod';
+import { recordSchema, type RecordType } from '../records';
+
+export const pushReplySchema = z.object({
+  /** Includes records of which the server already holds this version or a later one. */
+  accepted: z.array(z.string()),
+  rejected: z.array(z.object({ id: z.string(), reason: z.string() })),
+});
+export type PushReply = z.infer<typeof pushReplySchema>;
+
+export const recordPageSchema = z.object({
+  records: z.array(recordSchema),
+  cursor: z.string(),
+  more: z.boolean(),
+});
+export type RecordPage = z.infer<typeof recordPageSchema>;
+
+/** Records whose own time is in [from, to), newest first. Deleted ones are left out. */
+export interface HistoryQuery {
+  from?: string;
+  to?: string;
+  cursor?: string;
+  /** Comma-separated on the wire. */
+  types?: RecordType[];
+  limit?: number;
+}

@@ -1,0 +1,39 @@
+import type { Live } from '@companion/core';
+import type { Peripheral } from '../radio';
+
+/** How the patch misbehaves. Faults of the air between it and the phone belong to the radio. */
+export interface PatchFaults {
+  /** Ignores doses, so nothing is delivered, and still answers status reads. */
+  neverAcknowledges: boolean;
+  /** Hears nothing and says nothing, though it stays connected. */
+  silent: boolean;
+  /** Obeys every command, but sends no report. */
+  dropsReplies: boolean;
+  ignoresCancel: boolean;
+}
+
+export interface PatchPanel {
+  serial: string;
+  paired: boolean;
+  condition: 'ok' | 'occluded' | 'empty' | 'expired' | 'stopped';
+  reservoirU: number;
+  bolusU: number;
+  /** How many bolus commands have reached it, taken or not. */
+  bolusCommands: number;
+  fast: boolean;
+  faults: PatchFaults;
+}
+
+export interface SimulatedPatch extends Peripheral {
+  readonly panel: Live<PatchPanel>;
+  setFaults(faults: Partial<PatchFaults>): void;
+  /** Delivers a bolus twenty times as fast. */
+  setFast(fast: boolean): void;
+  occlude(): void;
+  /** Leaves this much in the reservoir. It can only go down. */
+  drainTo(reservoirU: number): void;
+  /** Brings its expiry forward to `inMs` from now. */
+  expireIn(inMs: number): void;
+  /** Drops its timers. Its saved state goes on when it is created again. */
+  stop(): void;
+}
