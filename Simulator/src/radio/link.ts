@@ -1,0 +1,101 @@
+import type { Clock, Link } from '@companion/core';
+import { HOP_MS, type Carry } from './air';
+import type { Peripheral } from './peripheral';
+
+export interface SimulatedLink {
+  readonly link: Link;
+  /** Ends both sides at once, and loses whatever is in the air. */
+  sever(): void;
+}
+
+interface LinkOptions {
+  clock: Clock;
+  peripheral: Peripheral;
+  carry: Carry;
+  frameBytes: number;
+  /** The device has noticed the end, and can be connected again. */
+  onFree: () => void;
+}
+
+export function openLink(options: LinkOptions): SimulatedLink {
+  const { clock, peripheral, carry, frameBytes, onFree } = options;
+  const subscribers = new Map<string, (bytes: Uint8Array) => void>();
+  const closeListeners: (() => void)[] = [];
+  const waiting = new Set<(error: Error) => void>();
+  let phoneIsOn = true;
+  let deviceIsOn = true;
+
+  function endPhoneSide(): void {
+    if (!phoneIsOn) return;
+    phoneIsOn = false;
+    for (const reject of waiting) reject(new Error('The link closed.'));
+    for (const listener of closeListeners) listener();
+  }
+
+  function sever(): void {
+    if (deviceIsOn) {
+      deviceIsOn = false;
+      peripheral.disconnect();
+      onFree();
+    }
+    endPhoneSide();
+  }
+
+  function close(): void {
+    // Closing recalls nothing: a frame that has just left still reaches the device.
+    if (phoneIsOn) clock.after(HOP_MS, sever);
+    endPhoneSide();
+  }
+
+  function request<T>(
+    start: (resolve: (value: T) => void, reject: (error: unknown) => void) => void,
+  ): Promise<T> {
+    return new Promise((resolve, reject) => {
+      if (!phoneIsOn) throw new Error('The link is closed.');
+      waiting.add(reject);
+      start((value) => {
+        waiting.delete(reject);
+        resolve(value);
+      }, reject);
+    });
+  }
+
+  peripheral.connect({
+    maxNotifyBytes: frameBytes,
+    notify({ uuid }, bytes) {
+      if (!phoneIsOn) return;
+      // A real stack cuts a notification to the frame size without a word.
+      carry(bytes.subarray(0, frameBytes), (frame) => phoneIsOn && subscribers.get(uuid)?.(frame));
+    },
+  });
+
+  const link: Link = {
+    maxWriteBytes: frameBytes,
+    read: (characteristic) =>
+      request((resolve, reject) =>
+        clock.after(HOP_MS, () => {
+          try {
+            if (deviceIsOn) carry(peripheral.read(characteristic), resolve);
+          } catch (error) {
+            reject(error);
+          }
+        }),
+      ),
+    write: (characteristic, bytes) =>
+      request((resolve) => {
+        if (bytes.length > frameBytes) throw new Error(`A frame holds ${frameBytes} bytes.`);
+        carry(bytes, (frame) => deviceIsOn && peripheral.write(characteristic, frame));
+        clock.after(HOP_MS, resolve);
+      }),
+    subscribe({ service, uuid }, onValue) {
+      if (peripheral.services.includes(service)) subscribers.set(uuid, onValue);
+      else clock.after(HOP_MS, close);
+    },
+    onClose(listener) {
+      if (phoneIsOn) closeListeners.push(listener);
+      else clock.after(0, listener);
+    },
+    close,
+  };
+  return { link, sever };
+}
