@@ -1,9 +1,8 @@
 import type { LinkState } from '../link';
 import type { Live, Outcome } from '../live';
+import type { PatchCondition } from '../patch';
 import type { Advertisement } from '../ports';
 import type { BasalSegment, Bolus } from '../records';
-
-export type PatchCondition = 'ok' | 'occluded' | 'empty' | 'expired' | 'stopped';
 
 /** The patch bound to this phone, as last heard. */
 export interface Patch {

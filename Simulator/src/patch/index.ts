@@ -1,1 +1,3 @@
+export * from './patch';
+export type { Ledger, LedgerBolus } from './state';
 export type * from './types';

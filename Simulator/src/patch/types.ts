@@ -1,5 +1,6 @@
-import type { Live } from '@companion/core';
+import type { Live, PatchCondition } from '@companion/core';
 import type { Peripheral } from '../radio';
+import type { Ledger } from './state';
 
 /** How the patch misbehaves. Faults of the air between it and the phone belong to the radio. */
 export interface PatchFaults {
@@ -7,7 +8,7 @@ export interface PatchFaults {
   neverAcknowledges: boolean;
   /** Hears nothing and says nothing, though it stays connected. */
   silent: boolean;
-  /** Obeys every command, but sends no report. */
+  /** Obeys every command, and from the next one on sends no report. */
   dropsReplies: boolean;
   ignoresCancel: boolean;
 }
@@ -15,7 +16,7 @@ export interface PatchFaults {
 export interface PatchPanel {
   serial: string;
   paired: boolean;
-  condition: 'ok' | 'occluded' | 'empty' | 'expired' | 'stopped';
+  condition: PatchCondition;
   reservoirU: number;
   bolusU: number;
   /** How many bolus commands have reached it, taken or not. */
@@ -26,6 +27,7 @@ export interface PatchPanel {
 
 export interface SimulatedPatch extends Peripheral {
   readonly panel: Live<PatchPanel>;
+  readonly ledger: Ledger;
   setFaults(faults: Partial<PatchFaults>): void;
   /** Delivers a bolus twenty times as fast. */
   setFast(fast: boolean): void;

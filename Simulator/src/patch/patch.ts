@@ -1,0 +1,189 @@
+import {
+  ALREADY_PAIRED,
+  answerPairingOffer,
+  createSeal,
+  decodeRequest,
+  encodeReport,
+  HEARTBEAT_MS,
+  isPairingOffer,
+  joinFragments,
+  makeX25519Pair,
+  PATCH_REPORTS,
+  PATCH_SERVICE,
+  toFragments,
+  toPulses,
+  toUnits,
+  type Clock,
+  type MakeKeyPair,
+  type PatchAction,
+  type Random,
+  type Seal,
+  type Storage,
+  type Unsubscribe,
+} from '@companion/core';
+import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
+import { createStore } from 'zustand/vanilla';
+import type { Central } from '../radio';
+import { makeReport, obey } from './firmware';
+import { halt, nextPulseMs, nextStepMs, runUntil } from './motor';
+import { newPatchState, type PatchState } from './state';
+import type { PatchPanel, SimulatedPatch } from './types';
+
+const OFFERS_KEPT = 4;
+
+export interface SimulatedPatchOptions {
+  serial: string;
+  clock: Clock;
+  random: Random;
+  /** With storage, it goes on from its saved state, as if it had run in the meantime. */
+  storage?: Storage;
+  makeKeyPair?: MakeKeyPair;
+}
+
+interface Saved {
+  state: PatchState;
+  savedAtMs: number;
+}
+
+export function patchStorageKey(serial: string): string {
+  return `simulator.patch.${serial}`;
+}
+
+export function createSimulatedPatch(options: SimulatedPatchOptions): SimulatedPatch {
+  const { serial, clock, random, storage, makeKeyPair = makeX25519Pair } = options;
+  const text = storage?.get(patchStorageKey(serial));
+  const saved = text ? (JSON.parse(text) as Saved) : undefined;
+  const state = saved?.state ?? newPatchState();
+  const awayMs = saved ? Math.max(0, clock.wallMs() - saved.savedAtMs) : 0;
+  // While it runs it follows the monotonic clock, so setting the phone's date does not move it.
+  let zeroMs = clock.monotonicMs() - state.clockMs - awayMs;
+  let seal = state.key ? createSeal(hexToBytes(state.key)) : undefined;
+  let central: Central | undefined;
+  let historyFrom = 0;
+  let reported = { atMs: 0, news: '' };
+  let cancelTimer: Unsubscribe | undefined;
+
+  function describe(): PatchPanel {
+    const pulses = state.ledger.boluses.reduce((sum, bolus) => sum + bolus.pulseTimesMs.length, 0);
+    return {
+      serial,
+      paired: seal !== undefined,
+      condition: state.condition,
+      reservoirU: toUnits(state.reservoirPulses),
+      bolusU: toUnits(pulses),
+      bolusCommands: state.ledger.bolusCommandIds.length,
+      fast: state.fast,
+      faults: state.faults,
+    };
+  }
+  const panel = createStore(describe);
+
+  function transmit(frame: Uint8Array): void {
+    if (!central || state.faults.silent || state.muted) return;
+    for (const fragment of toFragments(frame, central.maxNotifyBytes)) {
+      central?.notify(PATCH_REPORTS, fragment);
+    }
+  }
+
+  function news(): string {
+    return `${state.events.length} ${state.bolus?.given} ${state.condition} ${state.expiresAtMs}`;
+  }
+
+  function report(echo: number): void {
+    reported = { atMs: state.clockMs, news: news() };
+    if (seal && central) transmit(seal.close(encodeReport(makeReport(state, echo, historyFrom))));
+  }
+
+  /** Catches up with the clock, makes a change, and tells the phone of anything new. */
+  function act(change?: () => void): void {
+    if (seal) runUntil(state, Math.floor(clock.monotonicMs() - zeroMs));
+    change?.();
+    cancelTimer?.();
+    if (seal) {
+      if (news() !== reported.news || state.clockMs >= reported.atMs + HEARTBEAT_MS) report(0);
+      const dueMs = Math.min(nextStepMs(state), central ? reported.atMs + HEARTBEAT_MS : Infinity);
+      if (dueMs < Infinity) cancelTimer = clock.after(dueMs - state.clockMs, () => act());
+    }
+    storage?.set(patchStorageKey(serial), JSON.stringify({ state, savedAtMs: clock.wallMs() }));
+    panel.setState(describe());
+  }
+
+  function answerOffer(frame: Uint8Array): void {
+    if (seal) return transmit(ALREADY_PAIRED);
+    const agreed = answerPairingOffer(frame, makeKeyPair(random), serial);
+    if (!agreed) return;
+    state.offeredKeys = [bytesToHex(agreed.key), ...state.offeredKeys].slice(0, OFFERS_KEPT);
+    transmit(agreed.answer);
+  }
+
+  function bindTo(frame: Uint8Array): Seal | undefined {
+    state.key = state.offeredKeys.find((key) => createSeal(hexToBytes(key)).open(frame));
+    if (!state.key) return undefined;
+    state.offeredKeys = [];
+    state.ledger.activatedAtMs = clock.wallMs();
+    zeroMs = clock.monotonicMs();
+    return createSeal(hexToBytes(state.key));
+  }
+
+  function ignores({ kind }: PatchAction): boolean {
+    if (kind === 'read' || kind === 'stop') return false;
+    return kind === 'cancel' ? state.faults.ignoresCancel : state.faults.neverAcknowledges;
+  }
+
+  function receive(frame: Uint8Array): void {
+    if (state.faults.silent) return;
+    if (isPairingOffer(frame)) return answerOffer(frame);
+    seal ??= bindTo(frame);
+    const body = seal?.open(frame);
+    const request = body && decodeRequest(body);
+    if (!request) return;
+    const { action } = request;
+    if (action.kind === 'bolus') state.ledger.bolusCommandIds.push(action.id);
+    if (ignores(action)) return;
+    if (state.faults.dropsReplies && action.kind !== 'read') state.muted = true;
+    historyFrom = request.historyFrom;
+    obey(state, action);
+    report(request.nonce);
+  }
+
+  const onFragment = joinFragments((frame) => act(() => receive(frame)));
+  act();
+
+  return {
+    serial,
+    services: [PATCH_SERVICE],
+    panel,
+    ledger: state.ledger,
+    connect: (connected) => act(() => (central = connected)),
+    disconnect: () => act(() => (central = undefined)),
+    read() {
+      throw new Error('The patch has nothing to read');
+    },
+    write: (_, bytes) => onFragment(bytes),
+    setFaults: (faults) =>
+      act(() => {
+        state.faults = { ...state.faults, ...faults };
+        state.muted &&= state.faults.dropsReplies;
+        report(0);
+      }),
+    setFast: (fast) =>
+      act(() => {
+        state.fast = fast;
+        if (state.bolus)
+          state.bolus.nextPulseMs = Math.min(state.bolus.nextPulseMs, nextPulseMs(state));
+      }),
+    occlude: () => act(() => halt(state, 'occluded')),
+    drainTo: (reservoirU) =>
+      act(() => {
+        state.reservoirPulses = Math.min(state.reservoirPulses, toPulses(reservoirU));
+        if (state.reservoirPulses === 0) halt(state, 'empty');
+        report(0);
+      }),
+    expireIn: (inMs) =>
+      act(() => {
+        state.expiresAtMs = Math.min(state.expiresAtMs, state.clockMs + inMs);
+        if (state.clockMs >= state.expiresAtMs) halt(state, 'expired');
+      }),
+    stop: () => cancelTimer?.(),
+  };
+}
