@@ -1,1 +1,2 @@
-export {};
+export * from './assess';
+export * from './types';

@@ -1,0 +1,70 @@
+import type { NotificationPermission, PhoneStatus } from '@companion/core';
+import { isBatteryOptimizationEnabledAsync } from 'expo-battery';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { background } from './background.service';
+import { readChannels } from './notifier-channels';
+
+type Permissions = Notifications.NotificationPermissionsStatus;
+
+/** Critical alerts need an entitlement that Apple grants on application. */
+const CRITICAL_BUILD = process.env.EXPO_PUBLIC_CRITICAL_ALERTS === '1';
+
+/** Android's `NotificationManager.INTERRUPTION_FILTER_*`. */
+const FILTER = { unknown: 0, all: 1, priority: 2 };
+
+/** Android 13 reports "denied" before it has ever asked, so only the app can tell them apart. */
+let asked = false;
+
+function iosStatus({ ios }: Permissions): PhoneStatus {
+  const { NOT_DETERMINED, DENIED, AUTHORIZED } = Notifications.IosAuthorizationStatus;
+  if (!ios || ios.status === NOT_DETERMINED) return { permission: 'notAsked' };
+  // iOS prompts once only.
+  if (ios.status === DENIED) return { permission: 'deniedForGood' };
+  if (ios.status !== AUTHORIZED) return { permission: 'provisional' };
+  const hidden = ios.allowsAlert === false || ios.allowsDisplayOnLockScreen === false;
+  return {
+    permission: 'granted',
+    soundAllowed: ios.allowsSound !== false,
+    channels: hidden ? { warning: 'lowered', caution: 'lowered' } : undefined,
+    criticalAllowed: CRITICAL_BUILD ? ios.allowsCriticalAlerts === true : undefined,
+  };
+}
+
+function androidPermission({ status, granted, canAskAgain }: Permissions): NotificationPermission {
+  if (status === 'granted') return 'granted';
+  // `granted` ignores the app's own switch. With that off, a prompt would change nothing.
+  if (granted || !canAskAgain) return 'deniedForGood';
+  return asked ? 'denied' : 'notAsked';
+}
+
+async function androidStatus(permissions: Permissions): Promise<PhoneStatus> {
+  const [channels, batteryRestricted] = await Promise.all([
+    readChannels(),
+    isBatteryOptimizationEnabledAsync(),
+  ]);
+  const filter = permissions.android?.interruptionFilter ?? FILTER.unknown;
+  const passes =
+    filter === FILTER.all || (filter === FILTER.priority && channels?.warningsOverrideDnd);
+  return {
+    permission: androidPermission(permissions),
+    channels: channels?.states,
+    doNotDisturb: filter === FILTER.unknown ? undefined : !passes,
+    batteryRestricted,
+    backgroundRunning: background.state.getState().running,
+  };
+}
+
+export async function readPhoneStatus(): Promise<PhoneStatus> {
+  const permissions = await Notifications.getPermissionsAsync();
+  return Platform.OS === 'ios' ? iosStatus(permissions) : androidStatus(permissions);
+}
+
+export async function askForPermission(): Promise<void> {
+  // Never provisional: iOS grants that without a prompt, and then delivers in silence.
+  await Notifications.requestPermissionsAsync({
+    ios: { allowAlert: true, allowSound: true, allowCriticalAlerts: CRITICAL_BUILD },
+    android: {},
+  });
+  asked = true;
+}

@@ -1,0 +1,135 @@
+import {
+  SECOND_MS,
+  type Notice,
+  type Notifier,
+  type PhoneStatus,
+  type Unsubscribe,
+} from '@companion/core';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { CHANNELS, createChannels } from './notifier-channels';
+import { askForPermission, readPhoneStatus } from './notifier-status';
+
+let criticalAllowed = false;
+let preparing: Promise<void> | undefined;
+
+async function status(): Promise<PhoneStatus> {
+  const found = await readPhoneStatus();
+  criticalAllowed = found.criticalAllowed === true;
+  return found;
+}
+
+/**
+ * Every call waits on this one promise, so calls reach the system in the order they were made.
+ * A failure holds no alarm back: Android then uses its fallback channel, and the next call retries.
+ */
+function prepared(): Promise<void> {
+  preparing ??= createChannels()
+    .then(status)
+    .then(
+      () => undefined,
+      () => (preparing = undefined),
+    );
+  return preparing;
+}
+
+/** On iOS a notice shown under a booking's identifier would withdraw that booking. */
+function bookingId(key: string): string {
+  return `booked:${key}`;
+}
+
+function contentOf(notice: Notice): Notifications.NotificationContentInput {
+  const { title, body, level, alarmId, silent = false } = notice;
+  const text = { title, body, data: { alarmId, silent } };
+  if (silent) return { ...text, sound: false, interruptionLevel: 'passive' };
+  if (level === 'warning' && criticalAllowed) {
+    return { ...text, sound: 'defaultCritical', interruptionLevel: 'critical' };
+  }
+  const { sound, vibrationPattern } = CHANNELS[level];
+  return { ...text, sound, vibrate: vibrationPattern, interruptionLevel: 'timeSensitive' };
+}
+
+// Without a handler, a notice that comes while the app is open is dropped.
+Notifications.setNotificationHandler({
+  handleNotification: ({ request }) => {
+    const loud = request.content.data?.silent !== true;
+    return Promise.resolve({
+      shouldShowBanner: loud,
+      shouldShowList: true,
+      shouldPlaySound: loud,
+      shouldSetBadge: false,
+    });
+  },
+});
+
+export const notifier = {
+  async show(notice: Notice): Promise<void> {
+    await prepared();
+    await Notifications.scheduleNotificationAsync({
+      identifier: notice.key,
+      content: contentOf(notice),
+      trigger: Platform.OS === 'android' ? { channelId: CHANNELS[notice.level].id } : null,
+    });
+    // The library also resolves for a notice that the system then throws away.
+    const { permission, channels } = await status();
+    if (permission !== 'granted' || channels?.[notice.level] === 'blocked') {
+      throw new Error('Notifications are not allowed.');
+    }
+  },
+
+  async book(notice: Notice, inMs: number): Promise<void> {
+    await prepared();
+    await Notifications.scheduleNotificationAsync({
+      identifier: bookingId(notice.key),
+      content: contentOf(notice),
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
+        // iOS refuses an interval of zero, and Android drops a time that has passed.
+        seconds: Math.max(1, Math.ceil(inMs / SECOND_MS)),
+        channelId: CHANNELS[notice.level].id,
+      },
+    });
+  },
+
+  async unbook(key: string): Promise<void> {
+    await prepared();
+    await Notifications.cancelScheduledNotificationAsync(bookingId(key));
+  },
+
+  async dismiss(key: string): Promise<void> {
+    await prepared();
+    await Promise.all(
+      [key, bookingId(key)].map((id) => Notifications.dismissNotificationAsync(id)),
+    );
+  },
+
+  async status(): Promise<PhoneStatus> {
+    await prepared();
+    return status();
+  },
+
+  async requestPermission(): Promise<void> {
+    await prepared();
+    await askForPermission();
+    await status();
+  },
+} satisfies Notifier;
+
+let lastTap: string | undefined;
+
+/** Reports each tap on a notification once, the one that started the app included. */
+export function onNoticeTap(listener: (alarmId: string | undefined) => void): Unsubscribe {
+  function report(response: Notifications.NotificationResponse | null): void {
+    if (!response) return;
+    Notifications.clearLastNotificationResponse();
+    const { date, request } = response.notification;
+    const tap = `${request.identifier}@${date}`;
+    if (tap === lastTap) return;
+    lastTap = tap;
+    const alarmId = request.content.data?.alarmId;
+    listener(typeof alarmId === 'string' ? alarmId : undefined);
+  }
+  const subscription = Notifications.addNotificationResponseReceivedListener(report);
+  report(Notifications.getLastNotificationResponse());
+  return () => subscription.remove();
+}
