@@ -1,1 +1,2 @@
+export { createLog } from './log';
 export type * from './types';

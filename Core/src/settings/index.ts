@@ -1,1 +1,2 @@
+export { createSettings } from './settings';
 export type * from './types';

@@ -1,5 +1,6 @@
 import type { FormOutcome, Live, Outcome } from '../live';
 import type { GlucoseUnit, TherapySettings } from '../records';
+import type { SettingsBody } from '../wire';
 
 export interface SettingsState {
   glucoseUnit: GlucoseUnit;
@@ -21,4 +22,8 @@ export interface Settings {
   saveTherapy(form: TherapyForm): FormOutcome<TherapySettings, TherapyField>;
   setGlucoseUnit(unit: GlucoseUnit): Outcome;
   dismissChange(): void;
+  /** For sync: this phone's edit, until the server has answered it. */
+  unsent(): SettingsBody | undefined;
+  /** For sync: takes the settings that stand on the server, unless an edit here is later. May throw. */
+  merge(standing: SettingsBody): void;
 }

@@ -1,5 +1,5 @@
 import type { Live, Unsubscribe } from '../live';
-import type { DataOf, EditableType, RecordOf, RecordType } from '../records';
+import type { DataOf, EditableType, RecordOf, RecordType, SyncRecord } from '../records';
 
 export type Stored<T extends RecordType = RecordType> = RecordOf<T> & {
   synced: boolean;
@@ -14,8 +14,13 @@ export interface RecordChange {
 }
 
 export interface StoreHealth {
-  /** Stored values that failed their schema and were set aside. */
+  /** Stored values that failed their schema and were set aside, in this run or the day before it. */
   setAside: number;
+  /**
+   * The latest time at which a bolus that was set aside can have been given. It outlives a restart,
+   * because active insulin may be too low until an action time after it.
+   */
+  bolusSetAsideAtMs?: number;
   /** The last write failed. */
   failing: boolean;
 }
@@ -28,12 +33,28 @@ export interface Slot<T> {
   write(value: T): void;
   /** Whether the stored value failed its schema and was set aside in this run. */
   wasDamaged(): boolean;
+  clear(): void;
+}
+
+export interface NewestPage<T extends RecordType> {
+  records: Stored<T>[];
+  /** Where the next page starts. Absent when this phone holds nothing older. */
+  nextBeforeMs?: number;
+}
+
+/** The server's answer for one version of a record. */
+export interface Receipt {
+  record: SyncRecord;
+  rejected?: string;
 }
 
 /** One account's records on this phone. */
 export interface RecordStore {
   readonly health: Live<StoreHealth>;
-  /** `atMs` is the record's own time. Records that come from devices are found only by it. */
+  /**
+   * `atMs` is the record's own time. Readings and basal spans are found only by it, give or
+   * take a day. Deleted records are not found.
+   */
   find<T extends RecordType>(type: T, id: string, atMs?: number): Stored<T> | undefined;
   /**
    * Saves the record and its unsynced mark in one write, and raises its version. Unchanged data
@@ -44,6 +65,25 @@ export interface RecordStore {
   /** Records with their own time in [fromMs, toMs), oldest first, without deleted ones. */
   between<T extends RecordType>(types: readonly T[], fromMs: number, toMs: number): Stored<T>[];
   all<T extends 'device' | 'basalProgram'>(type: T): Stored<T>[];
+  /**
+   * Records from before `beforeMs`, newest first: `count` of them, and any more that share the last
+   * one's time, so that no page boundary hides one.
+   */
+  newest<T extends RecordType>(types: readonly T[], beforeMs: number, count: number): NewestPage<T>;
+  /** The time of the oldest record held, leaving out devices and programs. */
+  firstRecordMs(): number | undefined;
+  /** Before this, room was made and only the server has everything. 0 if nothing was dropped. */
+  completeFromMs(): number;
+  /** Unsynced records that the server has not refused: alarms first, then oldest first. */
+  outbox(limit: number): Stored[];
+  outboxSize(): number;
+  /** Marks versions as synced or rejected. One that has changed since stays unsynced. May throw. */
+  markSent(receipts: readonly Receipt[]): void;
+  /**
+   * Takes the server's copies, unless this phone's version ranks higher. An alarm's `seenBy` and
+   * `receivedBy` are taken whatever its rank. May throw.
+   */
+  merge(records: readonly SyncRecord[]): void;
   /** Listeners run after the write. */
   subscribe(listener: (changes: RecordChange[]) => void): Unsubscribe;
   slot<T>(name: string, schema: { parse(value: unknown): T }): Slot<T>;

@@ -1,0 +1,55 @@
+import { createStore } from 'zustand/vanilla';
+import type { Live } from '../live';
+import type { Clock, Storage } from '../ports';
+import { DAY_MS } from '../time';
+import { attempt } from './account-storage';
+import type { StoreHealth } from './types';
+
+export interface HealthLog {
+  readonly state: Live<StoreHealth>;
+  /** Keeps a copy of damaged text and reports it. False if storage refused the copy. */
+  setAside(key: string, lines: readonly string[]): boolean;
+  setFailing(failing: boolean): void;
+}
+
+const ASIDE = 'aside/';
+const BOLUS_PAGE = /^bolus\/(-?\d+)$/;
+
+export function openHealthLog(storage: Storage, keys: readonly string[], clock: Clock): HealthLog {
+  const state = createStore<StoreHealth>(() => ({ setAside: 0, failing: false }));
+  const reported = new Set<string>();
+
+  function report(key: string, foundAtMs: number, lines: readonly string[]): void {
+    const day = BOLUS_PAGE.exec(key)?.[1];
+    if (day !== undefined) {
+      const latestMs = Math.min(foundAtMs, (Number(day) + 1) * DAY_MS);
+      const bolusSetAsideAtMs = Math.max(latestMs, state.getState().bolusSetAsideAtMs ?? latestMs);
+      state.setState({ bolusSetAsideAtMs });
+    }
+    if (foundAtMs < clock.wallMs() - DAY_MS) return;
+    for (const line of lines) reported.add(`${key}\n${line}`);
+    state.setState({ setAside: reported.size });
+  }
+
+  function copyOf(key: string): { foundAtMs: number; lines: string[] } {
+    const [time, ...lines] = storage.get(ASIDE + key)?.split('\n') ?? [];
+    return { foundAtMs: Number(time) || clock.wallMs(), lines };
+  }
+
+  for (const key of keys.filter((name) => name.startsWith(ASIDE))) {
+    const { foundAtMs, lines } = copyOf(key.slice(ASIDE.length));
+    report(key.slice(ASIDE.length), foundAtMs, lines);
+  }
+
+  return {
+    state,
+    setAside(key, lines) {
+      const kept = new Set([...copyOf(key).lines, ...lines]);
+      report(key, clock.wallMs(), lines);
+      return attempt(() => storage.set(ASIDE + key, [clock.wallMs(), ...kept].join('\n')));
+    },
+    setFailing(failing) {
+      if (state.getState().failing !== failing) state.setState({ failing });
+    },
+  };
+}

@@ -1,0 +1,100 @@
+import type { Clock, Storage } from '../ports';
+import { recordSchema, recordTime, type RecordType, type SyncRecord } from '../records';
+import { DAY_MS, toIso } from '../time';
+import { openAccountStorage } from './account-storage';
+import { openFiling } from './filing';
+import { openHealthLog } from './health';
+import { dayOf } from './page';
+import { createQueries } from './queries';
+import { openRoom } from './room';
+import { openShelf } from './shelf';
+import { openSlot } from './slot';
+import type { RecordChange, RecordStore, Stored } from './types';
+import { isSameVersion, reconcile, revise, toWire } from './versions';
+
+interface StoreOptions {
+  storage: Storage;
+  clock: Clock;
+  userId: string;
+}
+
+/** Throws `NewerStoreError` if a later release wrote this account's data. */
+export function openRecordStore({ storage: shared, clock, userId }: StoreOptions): RecordStore {
+  const storage = openAccountStorage(shared, userId);
+  const keys = storage.keys();
+  const health = openHealthLog(storage, keys, clock);
+  const shelf = openShelf(storage, keys, health);
+  const room = openRoom(storage, clock, shelf, health);
+  const filing = openFiling(storage, shelf, room.write);
+  const queries = createQueries(shelf, filing);
+  const listeners = new Set<(changes: RecordChange[]) => void>();
+
+  // Damage to a bolus that may still be active must be known before the first dose is worked out.
+  queries.between(['bolus'], clock.wallMs() - DAY_MS, Infinity);
+
+  function save(records: readonly Stored[], origin: RecordChange['origin']): void {
+    const changes: RecordChange[] = [];
+    try {
+      filing.file(records, (saved) => {
+        for (const record of saved) changes.push({ record, origin });
+      });
+    } finally {
+      if (changes.length > 0) for (const listener of [...listeners]) listener(changes);
+    }
+  }
+
+  function heldVersionOf(record: SyncRecord): Stored | undefined {
+    return filing.locate(record.type, record.id, Date.parse(recordTime(record)));
+  }
+
+  function change(draft: SyncRecord, held: Stored | undefined): Stored {
+    const next = revise(draft, held, clock.wallMs());
+    if (next !== held) save([next], 'local');
+    return next;
+  }
+
+  return {
+    ...queries,
+    health: health.state,
+    completeFromMs: room.completeFromMs,
+    find<T extends RecordType>(type: T, id: string, atMs?: number) {
+      const held = filing.locate(type, id, atMs);
+      return held?.deleted ? undefined : (held as Stored<T> | undefined);
+    },
+    put<T extends RecordType>(type: T, id: string, data: unknown) {
+      const updatedAt = toIso(clock.wallMs());
+      const draft = recordSchema.parse({ type, id, updatedAt, deleted: false, data });
+      return change(draft, heldVersionOf(draft)) as Stored<T>;
+    },
+    remove(type, id) {
+      const held = filing.locate(type, id);
+      if (held) change({ ...toWire(held), deleted: true }, held);
+    },
+    markSent(receipts) {
+      const marked = receipts.flatMap(({ record, rejected }): Stored[] => {
+        const held = heldVersionOf(record);
+        if (!held || held.synced || !isSameVersion(held, record)) return [];
+        const mark = rejected === undefined ? { synced: true } : { synced: false, rejected };
+        return [{ ...toWire(held), ...mark }];
+      });
+      save(marked, 'server');
+    },
+    merge(copies) {
+      const changed = new Map<string, Stored>();
+      for (const copy of copies) {
+        const key = `${copy.type}/${copy.id}`;
+        const held = changed.get(key) ?? heldVersionOf(copy);
+        if (!held && room.hasDropped(copy.type, dayOf(copy))) continue;
+        const next = reconcile(held, copy);
+        if (next !== held) changed.set(key, next);
+      }
+      save([...changed.values()], 'server');
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    slot: (name, schema) =>
+      openSlot(`slot/${name}`, schema, { storage, write: room.write, health }),
+  };
+}

@@ -1,0 +1,37 @@
+import type { Storage } from '../ports';
+import type { HealthLog } from './health';
+import type { Write } from './shelf';
+import type { Slot } from './types';
+
+export function openSlot<T>(
+  key: string,
+  schema: { parse(value: unknown): T },
+  { storage, write, health }: { storage: Storage; write: Write; health: HealthLog },
+): Slot<T> {
+  let damaged = false;
+
+  // A damaged value stays until its owner writes a new one, so that a restart finds it damaged too.
+  function read(): T | undefined {
+    const text = storage.get(key);
+    try {
+      return text === undefined ? undefined : schema.parse(JSON.parse(text));
+    } catch {
+      const isNews = !damaged;
+      damaged = true;
+      if (isNews) health.setAside(key, [(text ?? '').replaceAll('\n', ' ')]);
+      return undefined;
+    }
+  }
+
+  const clear = (): void => storage.remove(key);
+
+  return {
+    read,
+    write: (value) => (value === undefined ? clear() : write(key, JSON.stringify(value))),
+    wasDamaged() {
+      read();
+      return damaged;
+    },
+    clear,
+  };
+}

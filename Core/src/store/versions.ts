@@ -1,0 +1,63 @@
+import { isEditable, recordSchema, versionRank, type SyncRecord } from '../records';
+import { toIso } from '../time';
+import type { Stored } from './types';
+
+/** A record without this phone's own marks. */
+export function toWire<R extends SyncRecord>(record: R): R {
+  const { type, id, updatedAt, deleted, revision, data } = record;
+  return {
+    type,
+    id,
+    updatedAt,
+    deleted,
+    ...(revision === undefined ? {} : { revision }),
+    data,
+  } as R;
+}
+
+/** Both have been through the schema, which gives their fields one order. */
+function isSame(a: unknown, b: unknown): boolean {
+  return JSON.stringify(a) === JSON.stringify(b);
+}
+
+export function isSameVersion(a: SyncRecord, b: SyncRecord): boolean {
+  return versionRank(a) === versionRank(b) && Date.parse(a.updatedAt) === Date.parse(b.updatedAt);
+}
+
+/** Who has seen and received an alarm is the server's to say, so it is carried over from `source`. */
+function withAudience<R extends SyncRecord>(record: R, source: SyncRecord): R {
+  if (record.type !== 'alarm' || source.type !== 'alarm') return record;
+  const { seenBy, receivedBy } = source.data;
+  const { data } = recordSchema.parse({ ...record, data: { ...record.data, seenBy, receivedBy } });
+  return { ...record, data };
+}
+
+/** This phone's next version of a record, or `held` itself if nothing changes. */
+export function revise(draft: SyncRecord, held: Stored | undefined, nowMs: number): Stored {
+  const next = {
+    ...(held ? withAudience(draft, held) : draft),
+    updatedAt: timeAfter(held?.updatedAt, nowMs),
+  };
+  if (held?.deleted === next.deleted && isSame(held.data, next.data)) return held;
+  if (!isEditable(next.type)) next.revision = (held?.revision ?? 0) + 1;
+  return { ...next, synced: false };
+}
+
+/**
+ * What stands once the server's copy is known, or `held` itself if nothing changes. On equal rank
+ * the server's copy stands, as it does on the server, so that every phone ends with the same one.
+ */
+export function reconcile(held: Stored | undefined, copy: SyncRecord): Stored {
+  if (!held) return { ...toWire(copy), synced: true };
+  if (copy.deleted && !isEditable(copy.type)) return held;
+  const next: Stored =
+    versionRank(copy) < versionRank(held)
+      ? withAudience(held, copy)
+      : { ...toWire(copy), synced: true };
+  return next.synced === held.synced && isSame(toWire(next), toWire(held)) ? held : next;
+}
+
+/** Now, or just after the version being edited if the clock is behind it, so that the edit wins. */
+export function timeAfter(edited: string | undefined, nowMs: number): string {
+  return toIso(edited === undefined ? nowMs : Math.max(nowMs, Date.parse(edited) + 1));
+}
