@@ -114,18 +114,21 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
     if (!report || session !== open) return;
     const { echo, counter, clockMs, eventCount, bolusId } = report.status;
     const answersThisLink = echo > open.firstNonce && echo <= open.nonce;
+    // A silent patch has spoken unasked, so there is no need to sit out the pause.
+    if (echo === 0 && open.misses >= MISSES_TOLERATED) read(open);
     if (open.counter === undefined ? !answersThisLink : counter <= open.counter) return;
 
-    const answered = echo === open.nonce;
+    const answersLatest = echo === open.nonce;
     open.counter = counter;
     heard = { clockMs: Math.max(clockMs, patchClockMs()), monotonicMs: clock.monotonicMs() };
-    if (answered) Object.assign(open, { waiting: false, misses: 0 });
-    options.onReport(report, answered ? elapsedSince(clock, open.askedAt) : undefined);
+    if (answersThisLink) open.misses = 0;
+    if (answersLatest) open.waiting = false;
+    options.onReport(report, answersLatest ? elapsedSince(clock, open.askedAt) : undefined);
     if (session !== open) return;
 
     const hasHistory = options.historyFrom() >= eventCount;
     open.current = hasHistory && open.misses < MISSES_TOLERATED;
-    if (!hasHistory || open.misses >= MISSES_TOLERATED) read(open);
+    if (!hasHistory && !open.waiting) read(open);
     if (!open.waiting) {
       schedule((bolusId ? PULSE_INTERVAL_MS : HEARTBEAT_MS) + REPORT_GRACE_MS, () => read(open));
     }

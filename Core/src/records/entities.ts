@@ -118,6 +118,7 @@ export type GlucoseReading = z.infer<typeof glucoseSchema>;
 export const carbSchema = z.object({
   grams: numberWithin(LIMITS.carbsG),
   takenAt: timeSchema,
+  simulated,
 });
 export type CarbEntry = z.infer<typeof carbSchema>;
 
@@ -125,5 +126,6 @@ export const exerciseSchema = z.object({
   minutes: numberWithin(LIMITS.exerciseMin).int(),
   intensity: z.enum(['low', 'mid', 'high']),
   startedAt: timeSchema,
+  simulated,
 });
 export type ExerciseEntry = z.infer<typeof exerciseSchema>;
