@@ -1,1 +1,5 @@
-export {};
+export { toChart, type Chart, type GlucoseBucket, type TimeStep } from './chart';
+export { localDay, localDayStartMs, type Zone } from './local-days';
+export { isInSpan, periodSpan, type Period, type Span } from './period';
+export { LOOKBACK_MS, toSeries, TREND_TYPES } from './series';
+export * from './summary';
