@@ -1,1 +1,2 @@
+export { createAccount } from './account';
 export type * from './types';

@@ -1,6 +1,17 @@
 import type { CaregiverEngine, PatientEngine } from '../engine';
 import type { FormOutcome, Live, Outcome } from '../live';
+import type { Backend } from '../ports';
 import type { GlucoseUnit, Role } from '../records';
+
+/** What sign-in and sync need of the server beyond the calls that every service may make. */
+export interface AccountBackend extends Backend {
+  /** From now on calls carry this account's tokens or none, whoever has signed in since. */
+  actFor(userId: string): void;
+  /** Tells the server of sign-outs that it has not heard of. Resolves to whether any is left. */
+  reportSignOuts(): Promise<boolean>;
+  /** The cursor from which a pull gives only what changes after now. */
+  cursor(): Promise<string>;
+}
 
 export interface SignInForm {
   email: string;
@@ -19,6 +30,8 @@ export interface AccountState {
   engine?: PatientEngine | CaregiverEngine;
   /** `ended` shows sign-in over the running engine; `offline` is after "Continue offline". */
   signIn: 'none' | 'valid' | 'ended' | 'offline';
+  /** Why the signed-in account could not be opened at start-up, to show on the sign-in screen. */
+  problem?: string;
 }
 
 export interface Account {

@@ -74,10 +74,12 @@ export function createSettings(options: SettingsOptions): Settings {
       therapy: therapySettingsSchema.safeParse(standing).data,
     };
     const isLaterHere = Date.parse(saved.updatedAt ?? '') > Date.parse(standing.updatedAt);
+    const serverLostThem = isLaterHere && saved.unsent.length === 0;
     // Each part stands by itself, so that switching units on a phone that was offline cannot bring
     // back its old carb ratio. Therapy settings are never given up for none.
     const keeps = (part: 'glucoseUnit' | 'therapy'): boolean =>
-      theirs[part] === undefined || (isLaterHere && saved.unsent.includes(part));
+      theirs[part] === undefined ||
+      (isLaterHere && (serverLostThem || saved.unsent.includes(part)));
     const next: Saved = {
       ...saved,
       glucoseUnit: keeps('glucoseUnit') ? saved.glucoseUnit : theirs.glucoseUnit,

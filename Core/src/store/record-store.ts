@@ -47,10 +47,29 @@ export function openRecordStore({ storage: shared, clock, userId }: StoreOptions
     return filing.locate(record.type, record.id, Date.parse(recordTime(record)));
   }
 
-  function change(draft: SyncRecord, held: Stored | undefined): Stored {
-    const next = revise(draft, held, clock.wallMs());
-    if (next !== held) save([next], 'local');
-    return next;
+  /** Saves what `decide` makes of each incoming record, given the version held by then. */
+  function apply(
+    incoming: readonly SyncRecord[],
+    origin: RecordChange['origin'],
+    decide: (record: SyncRecord, held: Stored | undefined) => Stored | undefined,
+  ): (Stored | undefined)[] {
+    const changed = new Map<string, Stored>();
+    const standing = incoming.map((record) => {
+      const key = `${record.type}/${record.id}`;
+      const held = changed.get(key) ?? heldVersionOf(record);
+      const next = decide(record, held);
+      if (next && next !== held) changed.set(key, next);
+      return next;
+    });
+    save([...changed.values()], origin);
+    return standing;
+  }
+
+  function write(entries: readonly object[], deleted: boolean): (Stored | undefined)[] {
+    const nowMs = clock.wallMs();
+    const updatedAt = toIso(nowMs);
+    const drafts = entries.map((entry) => recordSchema.parse({ ...entry, updatedAt, deleted }));
+    return apply(drafts, 'local', (draft, held) => revise(draft, held, nowMs));
   }
 
   return {
@@ -61,15 +80,14 @@ export function openRecordStore({ storage: shared, clock, userId }: StoreOptions
       const held = filing.locate(type, id, atMs);
       return held?.deleted ? undefined : (held as Stored<T> | undefined);
     },
-    put<T extends RecordType>(type: T, id: string, data: unknown) {
-      const updatedAt = toIso(clock.wallMs());
-      const draft = recordSchema.parse({ type, id, updatedAt, deleted: false, data });
-      return change(draft, heldVersionOf(draft)) as Stored<T>;
-    },
+    put: <T extends RecordType>(type: T, id: string, data: unknown) =>
+      write([{ type, id, data }], false)[0] as Stored<T>,
+    putMany: (entries) => void write(entries, false),
     remove(type, id) {
       const held = filing.locate(type, id);
-      if (held) change({ ...toWire(held), deleted: true }, held);
+      if (held) write([{ type, id, data: held.data }], true);
     },
+    isDeleted: (type, id) => filing.locate(type, id)?.deleted === true,
     markSent(receipts) {
       const marked = receipts.flatMap(({ record, rejected }): Stored[] => {
         const held = heldVersionOf(record);
@@ -80,15 +98,9 @@ export function openRecordStore({ storage: shared, clock, userId }: StoreOptions
       save(marked, 'server');
     },
     merge(copies) {
-      const changed = new Map<string, Stored>();
-      for (const copy of copies) {
-        const key = `${copy.type}/${copy.id}`;
-        const held = changed.get(key) ?? heldVersionOf(copy);
-        if (!held && room.hasDropped(copy.type, dayOf(copy))) continue;
-        const next = reconcile(held, copy);
-        if (next !== held) changed.set(key, next);
-      }
-      save([...changed.values()], 'server');
+      apply(copies, 'server', (copy, held) =>
+        !held && room.hasDropped(copy.type, dayOf(copy)) ? undefined : reconcile(held, copy),
+      );
     },
     subscribe(listener) {
       listeners.add(listener);

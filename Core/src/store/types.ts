@@ -36,6 +36,8 @@ export interface Slot<T> {
   clear(): void;
 }
 
+export type Entry = { [T in RecordType]: { type: T; id: string; data: DataOf<T> } }[RecordType];
+
 export interface NewestPage<T extends RecordType> {
   records: Stored<T>[];
   /** Where the next page starts. Absent when this phone holds nothing older. */
@@ -61,7 +63,11 @@ export interface RecordStore {
    * writes nothing. Throws if the data fails its schema or storage refuses it.
    */
   put<T extends RecordType>(type: T, id: string, data: DataOf<T>): Stored<T>;
+  /** As `put`, with one write for each day and one notification. */
+  putMany(entries: readonly Entry[]): void;
   remove(type: EditableType, id: string): void;
+  /** Whether this phone knows that the entry was deleted. */
+  isDeleted(type: EditableType, id: string): boolean;
   /** Records with their own time in [fromMs, toMs), oldest first, without deleted ones. */
   between<T extends RecordType>(types: readonly T[], fromMs: number, toMs: number): Stored<T>[];
   all<T extends 'device' | 'basalProgram'>(type: T): Stored<T>[];

@@ -1,1 +1,2 @@
+export { createSync } from './sync';
 export type * from './types';
