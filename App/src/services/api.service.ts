@@ -1,0 +1,165 @@
+import {
+  BackendError,
+  SECOND_MS,
+  signInReplySchema,
+  type AccountBackend,
+  type Unsubscribe,
+  type User,
+} from '@companion/core';
+import axios, { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { parseReply, toBackendError } from './api-errors';
+import { createTokenKeeper, type Tokens, type Vault } from './api-tokens';
+
+type SignInCalls = 'logout' | 'actFor' | 'reportSignOuts' | 'onSignInEnded' | 'onServerTime';
+
+/** Everything here rejects with a `BackendError`. */
+export interface Api extends Pick<AccountBackend, SignInCalls> {
+  /** Sends the bearer header, and after a 401 refreshes once and repeats the request. */
+  readonly http: AxiosInstance;
+  accessToken(): Promise<string>;
+  /** Gives a new access token. Calls that overlap share one request. */
+  refresh(): Promise<string>;
+  signIn(route: '/auth/register' | '/auth/login', body: object): Promise<User>;
+}
+
+const TIMEOUT_MS = 15 * SECOND_MS;
+
+function listen<T>(listeners: Set<T>, listener: T): Unsubscribe {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
+const signInEnded = (): BackendError =>
+  new BackendError('unauthorized', 'Your sign-in has ended. Sign in again.');
+
+export function createApi({ baseUrl, vault }: { baseUrl: string; vault: Vault }): Api {
+  const defaults = { baseURL: baseUrl, timeout: TIMEOUT_MS };
+  const anonymous = axios.create(defaults);
+  const keeper = createTokenKeeper(vault);
+  const endListeners = new Set<() => void>();
+  const timeListeners = new Set<(serverMs: number, roundTripMs: number) => void>();
+  const refreshes = new Map<string, Promise<Tokens>>();
+  let ownerId: string | undefined;
+
+  anonymous.interceptors.response.use(undefined, (error) => Promise.reject(toBackendError(error)));
+
+  function end(userId: string | undefined): BackendError {
+    if (ownerId === undefined || userId === ownerId) endListeners.forEach((listener) => listener());
+    return signInEnded();
+  }
+
+  /** A call is bound to its account when it is made, so a later sign-in cannot lend it tokens. */
+  async function tokensOf(userId: string | undefined): Promise<Tokens> {
+    const { tokens } = await keeper.read();
+    if (!tokens || (userId !== undefined && tokens.userId !== userId)) throw end(userId);
+    return tokens;
+  }
+
+  /** Leaves alone a sign-in or sign-out that came in between, and tells whether none did. */
+  async function replace(old: Tokens, tokens: Tokens | undefined): Promise<boolean> {
+    let isCurrent = false;
+    await keeper.update((secrets) => {
+      isCurrent = secrets.tokens?.refreshToken === old.refreshToken;
+      return isCurrent ? { ...secrets, tokens } : secrets;
+    });
+    return isCurrent;
+  }
+
+  async function unlessRefused<T>(tokens: Tokens, request: Promise<T>): Promise<T> {
+    try {
+      return await request;
+    } catch (error) {
+      if (toBackendError(error).failure !== 'unauthorized') throw error;
+      throw (await replace(tokens, undefined)) ? end(tokens.userId) : signInEnded();
+    }
+  }
+
+  async function exchange(old: Tokens): Promise<Tokens> {
+    const request = anonymous.post('/auth/refresh', { refreshToken: old.refreshToken });
+    const reply = parseReply(signInReplySchema, await unlessRefused(old, request));
+    const { accessToken, refreshToken } = reply;
+    await replace(old, { userId: old.userId, accessToken, refreshToken });
+    return tokensOf(old.userId);
+  }
+
+  function refresh(old: Tokens): Promise<Tokens> {
+    const shared =
+      refreshes.get(old.refreshToken) ??
+      exchange(old).finally(() => refreshes.delete(old.refreshToken));
+    refreshes.set(old.refreshToken, shared);
+    return shared;
+  }
+
+  async function send(config: AxiosRequestConfig, tokens: Tokens): Promise<AxiosResponse> {
+    const headers = { Authorization: `Bearer ${tokens.accessToken}` };
+    const sentAtMs = performance.now();
+    const response = await anonymous.request({ ...config, headers });
+    const serverMs = Date.parse(String(response.headers.date));
+    const roundTripMs = performance.now() - sentAtMs;
+    if (!Number.isNaN(serverMs)) timeListeners.forEach((hear) => hear(serverMs, roundTripMs));
+    return response;
+  }
+
+  async function sendSignedIn(config: AxiosRequestConfig): Promise<AxiosResponse> {
+    const first = await tokensOf(ownerId);
+    try {
+      return await send(config, first);
+    } catch (error) {
+      if (toBackendError(error).failure !== 'unauthorized') throw error;
+    }
+    const held = await tokensOf(first.userId);
+    const renewed = held.accessToken === first.accessToken ? await refresh(held) : held;
+    return unlessRefused(renewed, send(config, renewed));
+  }
+
+  async function reportSignOuts(): Promise<boolean> {
+    try {
+      for (const refreshToken of (await keeper.read()).signedOut) {
+        await anonymous.post('/auth/logout', { refreshToken }).catch((error: BackendError) => {
+          if (error.failure === 'unreachable' || error.failure === 'throttled') throw error;
+        });
+        await keeper.update((secrets) => ({
+          ...secrets,
+          signedOut: secrets.signedOut.filter((token) => token !== refreshToken),
+        }));
+      }
+      return false;
+    } catch {
+      return true;
+    }
+  }
+
+  return {
+    // `anonymous` encodes and decodes bodies, so this instance passes them through untouched.
+    http: axios.create({
+      ...defaults,
+      transformRequest: [],
+      transformResponse: [],
+      adapter: ({ method, url, params, data, timeout, signal }) =>
+        sendSignedIn({ method, url, params, data, timeout, signal }),
+    }),
+    accessToken: async () => (await tokensOf(ownerId)).accessToken,
+    refresh: async () => (await refresh(await tokensOf(ownerId))).accessToken,
+    async signIn(route, body) {
+      // An earlier sign-out must reach the server first, or it would pass for the latest news.
+      await reportSignOuts();
+      const { user, ...pair } = parseReply(signInReplySchema, await anonymous.post(route, body));
+      await keeper.update((secrets) => ({ ...secrets, tokens: { userId: user.id, ...pair } }));
+      return user;
+    },
+    async logout() {
+      await keeper.update((secrets) =>
+        secrets.tokens
+          ? { signedOut: [...secrets.signedOut, secrets.tokens.refreshToken] }
+          : secrets,
+      );
+      await reportSignOuts();
+    },
+    actFor(userId) {
+      ownerId = userId;
+    },
+    reportSignOuts,
+    onSignInEnded: (listener) => listen(endListeners, listener),
+    onServerTime: (listener) => listen(timeListeners, listener),
+  };
+}

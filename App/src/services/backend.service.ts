@@ -1,0 +1,57 @@
+import {
+  alarmSchema,
+  idSchema,
+  pushReplySchema,
+  recordPageSchema,
+  settingsBodySchema,
+  shareSchema,
+  type AccountBackend,
+} from '@companion/core';
+import type { AxiosRequestConfig } from 'axios';
+import * as z from 'zod';
+import { parseReply } from './api-errors';
+import type { Api } from './api.service';
+
+const seenReplySchema = alarmSchema.extend({ id: idSchema, userId: idSchema });
+
+export function createBackend(api: Api): AccountBackend {
+  async function call<T>(schema: z.ZodType<T>, request: AxiosRequestConfig): Promise<T> {
+    return parseReply(schema, await api.http.request(request));
+  }
+  const get = <T>(schema: z.ZodType<T>, url: string, params?: object): Promise<T> =>
+    call(schema, { url, params });
+  const post = <T>(schema: z.ZodType<T>, url: string, data: object): Promise<T> =>
+    call(schema, { method: 'POST', url, data });
+
+  return {
+    register: (registration) => api.signIn('/auth/register', registration),
+    login: (credentials) => api.signIn('/auth/login', credentials),
+    logout: api.logout,
+    actFor: api.actFor,
+    reportSignOuts: api.reportSignOuts,
+    onSignInEnded: api.onSignInEnded,
+    onServerTime: api.onServerTime,
+    getSettings: () => get(settingsBodySchema, '/settings'),
+    putSettings: (data) => call(settingsBodySchema, { method: 'PUT', url: '/settings', data }),
+    // `sentAt` lets the server tell a wrong clock from a backlog.
+    push: (records) =>
+      post(pushReplySchema, '/sync/push', { records, sentAt: new Date().toISOString() }),
+    cursor: async () => (await get(recordPageSchema.pick({ cursor: true }), '/sync/cursor')).cursor,
+    pull: (since) => get(recordPageSchema, '/sync/pull', { since }),
+    history: (patientId, { types, ...query }) =>
+      get(recordPageSchema, `/patients/${encodeURIComponent(patientId)}/history`, {
+        ...query,
+        types: types?.join(','),
+      }),
+    shares: () => get(z.array(shareSchema), '/shares'),
+    invite: (inviteEmail) => post(shareSchema, '/shares', { inviteEmail }),
+    async revoke(shareId) {
+      const { status } = await api.http.delete(`/shares/${encodeURIComponent(shareId)}`);
+      // A captive portal answers anything with 200, which must not pass for access having ended.
+      parseReply(z.literal(204), { data: status });
+    },
+    redeem: (code) => post(shareSchema, '/shares/redeem', { code }),
+    markSeen: (alarmId, patientId) =>
+      post(seenReplySchema, `/alarms/${encodeURIComponent(alarmId)}/seen`, { patientId }),
+  };
+}
