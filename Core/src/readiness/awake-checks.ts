@@ -11,6 +11,9 @@ export function linkChecks({ role, link, sharing }: ReadinessInput): ReadinessCh
         : note(id, 'Nobody shares with you', 'No alarms arrive until you enter an invite code.'),
     ];
   }
+  if (link === 'connecting') {
+    return [note(id, 'Connecting to the server', 'No alarm reaches a caregiver until it answers.')];
+  }
   if (link !== 'down')
     return [ok(id, 'Connected to the server', 'Alarms travel through it to caregivers.')];
   return [

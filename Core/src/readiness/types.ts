@@ -13,7 +13,8 @@ export interface ReadinessInput {
   status: PhoneStatus | undefined;
   role: Role;
   platform: PhonePlatform;
-  link: ChannelLink;
+  /** `connecting` is the first moments of `down`, as at each start. */
+  link: ChannelLink | 'connecting';
   /** A patient has caregivers, or a caregiver has patients, so the link carries alarms. */
   sharing: boolean;
 }

@@ -1,0 +1,188 @@
+/**
+ * A stand-in for the phone under expo-notifications and the background service. It follows those
+ * libraries' native source, quirks included, and has never been compared with a real phone.
+ */
+import { vi } from 'vitest';
+
+interface Request {
+  identifier: string;
+  content: {
+    title: string;
+    sound?: string | boolean;
+    vibrate?: number[];
+    interruptionLevel?: string;
+    data: object;
+  };
+  trigger: { channelId?: string; seconds?: number } | null;
+}
+interface Channel {
+  importance: number;
+  sound: string | null;
+  bypassDnd?: boolean;
+}
+type Behavior = { shouldShowBanner: boolean; shouldPlaySound: boolean };
+type Tap = { notification: { date: number; request: Request } };
+
+export const IMPORTANCE = { NONE: 2, LOW: 4, DEFAULT: 5, HIGH: 6 };
+export const IOS = { NOT_DETERMINED: 0, DENIED: 1, AUTHORIZED: 2, PROVISIONAL: 3 };
+
+function createPhone(os: 'android' | 'ios', version: number) {
+  return {
+    os,
+    version,
+    appState: 'active',
+    userAllows: true,
+    prompts: [] as { ios: object; channels: number }[],
+    ios: {
+      status: IOS.NOT_DETERMINED,
+      allowsSound: true,
+      allowsAlert: true,
+      allowsCriticalAlerts: false,
+    },
+    android: { granted: false, refusals: 0, appSwitch: true, interruptionFilter: 1 },
+    batteryOptimised: false,
+    bluetoothAllowed: false,
+    channelsFail: false,
+    channels: new Map<string, Channel>(),
+    tray: new Map<string, Request & { sounded: boolean }>(),
+    booked: new Map<string, Request>(),
+    handler: undefined as undefined | ((notice: { request: Request }) => Promise<Behavior>),
+    lastTap: null as Tap | null,
+    tapListeners: new Set<(tap: Tap) => void>(),
+    appStateListeners: new Set<(state: string) => void>(),
+    tasks: new Map<string, () => () => Promise<void>>(),
+    service: { refuses: '' as '' | 'quietly' | 'loudly', types: [] as string[], tasksRunning: 0 },
+    intents: [] as unknown[][],
+    intentsFail: false,
+    stored: new Map<string, string>(),
+  };
+}
+export type Phone = ReturnType<typeof createPhone>;
+
+function permissions({ os, version, ios, android }: Phone) {
+  if (os === 'ios') {
+    const status =
+      { [IOS.AUTHORIZED]: 'granted', [IOS.DENIED]: 'denied' }[ios.status] ?? 'undetermined';
+    return { status, granted: status === 'granted', canAskAgain: status !== 'denied', ios };
+  }
+  const granted = version < 33 ? android.appSwitch : android.granted;
+  return {
+    status: granted && android.appSwitch ? 'granted' : 'denied',
+    granted,
+    canAskAgain: version < 33 ? android.appSwitch : android.refusals < 2,
+    android: { interruptionFilter: android.interruptionFilter },
+  };
+}
+
+/** Drops a notice without a word, as the systems do. */
+export async function present(phone: Phone, request: Request) {
+  const channel = phone.channels.get(request.trigger?.channelId ?? '');
+  if (permissions(phone).status !== 'granted' || channel?.importance === IMPORTANCE.NONE) return;
+  const behavior =
+    phone.appState === 'active' ? await phone.handler?.({ request }) : { shouldPlaySound: true };
+  if (!behavior) return;
+  const sounded =
+    behavior.shouldPlaySound && Boolean(request.content.sound || request.content.vibrate);
+  phone.tray.set(request.identifier, { ...request, sounded });
+}
+
+export function runTask(phone: Phone, name: string) {
+  phone.service.tasksRunning++;
+  void phone.tasks.get(name)!()().then(() => phone.service.tasksRunning--);
+}
+
+export function setAppState(phone: Phone, state: string) {
+  phone.appState = state;
+  phone.appStateListeners.forEach((listener) => listener(state));
+}
+
+function subscribe<T>(listeners: Set<T>, listener: T) {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+}
+
+function fakeNotifications(phone: Phone) {
+  return {
+    AndroidImportance: IMPORTANCE,
+    AndroidAudioUsage: { ALARM: 4 },
+    AndroidAudioContentType: { SONIFICATION: 4 },
+    IosAuthorizationStatus: IOS,
+    SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
+    getPermissionsAsync: async () => permissions(phone),
+    async requestPermissionsAsync({ ios }: { ios: object }) {
+      phone.prompts.push({ ios, channels: phone.channels.size });
+      phone.ios.status ||= phone.userAllows ? IOS.AUTHORIZED : IOS.DENIED;
+      if (phone.userAllows && phone.android.refusals < 2) phone.android.granted = true;
+      else phone.android.refusals++;
+    },
+    async setNotificationChannelAsync(id: string, channel: Channel) {
+      if (phone.channelsFail) throw new Error('refused');
+      if (!phone.channels.has(id)) phone.channels.set(id, { ...channel });
+    },
+    getNotificationChannelAsync: async (id: string) => phone.channels.get(id) ?? null,
+    setNotificationHandler: (handler: { handleNotification: Phone['handler'] }) =>
+      (phone.handler = handler.handleNotification),
+    async scheduleNotificationAsync(request: Request) {
+      const seconds = request.trigger?.seconds;
+      if (seconds !== undefined && seconds <= 0) throw new Error('The interval must be above zero');
+      if (phone.os === 'ios') phone.booked.delete(request.identifier);
+      if (seconds === undefined) await present(phone, request);
+      else phone.booked.set(request.identifier, request);
+    },
+    cancelScheduledNotificationAsync: async (id: string) => phone.booked.delete(id),
+    dismissNotificationAsync: async (id: string) => phone.tray.delete(id),
+    getLastNotificationResponse: () => phone.lastTap,
+    clearLastNotificationResponse: () => (phone.lastTap = null),
+    addNotificationResponseReceivedListener: (listener: (tap: Tap) => void) =>
+      subscribe(phone.tapListeners, listener),
+  };
+}
+
+function fakeReactNative(phone: Phone) {
+  return {
+    Platform: { OS: phone.os, Version: phone.version },
+    AppState: {
+      get currentState() {
+        return phone.appState;
+      },
+      addEventListener: (_: string, listener: (state: string) => void) =>
+        subscribe(phone.appStateListeners, listener),
+    },
+    AppRegistry: { registerHeadlessTask: phone.tasks.set.bind(phone.tasks) },
+    Linking: { openSettings: async () => phone.intents.push(['app settings']) },
+    PermissionsAndroid: { PERMISSIONS: {}, check: async () => phone.bluetoothAllowed },
+    NativeModules: {
+      RNBackgroundActions: {
+        async start(options: { taskName: string; foregroundServiceType: string[] }) {
+          if (phone.service.refuses === 'loudly') throw new Error('refused');
+          if (phone.service.refuses === 'quietly') return;
+          phone.service.types.push(...options.foregroundServiceType);
+          runTask(phone, options.taskName);
+        },
+        stop: async () => undefined,
+      },
+    },
+  };
+}
+
+/** Modules imported after this see the new phone, as a freshly started app would. */
+export function installPhone(os: 'android' | 'ios', version = 35) {
+  const phone = createPhone(os, version);
+  vi.resetModules();
+  vi.doMock('expo-notifications', () => fakeNotifications(phone));
+  vi.doMock('react-native', () => fakeReactNative(phone));
+  vi.doMock('expo-battery', () => ({
+    isBatteryOptimizationEnabledAsync: async () => phone.batteryOptimised,
+  }));
+  vi.doMock('expo-constants', () => ({
+    default: { expoConfig: { android: { package: 'test.app' } } },
+  }));
+  vi.doMock('expo-intent-launcher', () => ({
+    ActivityAction: new Proxy({}, { get: (_, name) => name }),
+    async startActivityAsync(...intent: unknown[]) {
+      if (phone.intentsFail) throw new Error('No activity found');
+      phone.intents.push(intent);
+    },
+  }));
+  return phone;
+}

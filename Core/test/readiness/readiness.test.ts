@@ -1,0 +1,105 @@
+import { describe, expect, it } from 'vitest';
+import { assessReadiness, type PhoneStatus, type ReadinessInput } from '../../src/readiness';
+
+const HEALTHY: PhoneStatus = {
+  permission: 'granted',
+  channels: { warning: 'ok', caution: 'ok' },
+  doNotDisturb: false,
+  batteryRestricted: false,
+  backgroundRunning: true,
+};
+
+const assess = (input: Partial<ReadinessInput>) =>
+  assessReadiness({
+    status: HEALTHY,
+    role: 'patient',
+    platform: 'android',
+    link: 'socket',
+    sharing: true,
+    ...input,
+  });
+
+describe('readiness', () => {
+  it('shows no banner when all is well, yet vouches for nothing that it cannot read', () => {
+    const { banner, checks } = assess({});
+    expect(banner).toBeUndefined();
+    expect(checks.filter(({ state }) => state === 'note').map(({ id }) => id)).toEqual([
+      'volume',
+      'exactAlarms',
+    ]);
+  });
+
+  it.each<[Partial<PhoneStatus>, string, string]>([
+    [{ permission: 'notAsked' }, 'Notifications are not set up', 'ask'],
+    [{ permission: 'denied' }, 'Notifications were declined', 'ask'],
+    [{ permission: 'deniedForGood' }, 'Notifications are blocked', 'notificationSettings'],
+    [{ permission: 'provisional' }, 'Notifications arrive silently', 'notificationSettings'],
+    [{ soundAllowed: false }, 'Alarm sounds are off', 'notificationSettings'],
+    [
+      { channels: { warning: 'blocked', caution: 'ok' } },
+      'Warnings are switched off',
+      'warningSettings',
+    ],
+    [
+      { channels: { warning: 'lowered', caution: 'blocked' } },
+      'Warnings are turned down',
+      'warningSettings',
+    ],
+    [
+      { channels: { warning: 'ok', caution: 'lowered' } },
+      'Cautions are turned down',
+      'cautionSettings',
+    ],
+    [{ doNotDisturb: true }, 'Do Not Disturb may silence alarms', 'warningSettings'],
+    [{ batteryRestricted: true }, 'Battery saving may delay alarms', 'batterySettings'],
+    [{ backgroundRunning: false }, 'Alarms stop when you leave the app', 'restartBackground'],
+  ])('A11: %o names its cause and fix', (change, title, fix) => {
+    for (const role of ['patient', 'caregiver'] as const) {
+      expect(assess({ role, status: { ...HEALTHY, ...change } }).banner).toMatchObject({
+        title,
+        fix,
+      });
+    }
+  });
+
+  it('A11: a status that could not be read is a problem', () => {
+    expect(assess({ status: undefined }).banner?.title).toBe('Notifications could not be checked');
+  });
+
+  it("A11: a caregiver's iPhone always says that it cannot be woken", () => {
+    const iphone = {
+      platform: 'ios',
+      status: { permission: 'granted', criticalAllowed: true },
+    } as const;
+    expect(assess({ ...iphone, role: 'caregiver' }).banner?.fix).toBe('watchScreen');
+    expect(assess({ ...iphone, role: 'patient' }).banner).toBeUndefined();
+  });
+
+  it('A11: an iPhone without critical alerts says that Silent mode wins', () => {
+    const mute = (criticalAllowed?: boolean) =>
+      assess({ platform: 'ios', status: { permission: 'granted', criticalAllowed } }).checks.find(
+        ({ id }) => id === 'mute',
+      )?.state;
+    expect([mute(undefined), mute(false), mute(true)]).toEqual(['note', 'problem', 'ok']);
+  });
+
+  it('A11: a lost link is a problem for those who share, and never reads as connected', () => {
+    expect(assess({ link: 'down' }).banner?.title).toBe('Caregivers are not getting your alarms');
+    expect(assess({ link: 'down', role: 'caregiver' }).banner?.title).toBe(
+      'Alarms cannot reach this phone',
+    );
+    expect(assess({ link: 'polling' }).banner).toBeUndefined();
+    for (const input of [{ link: 'down', sharing: false }, { link: 'connecting' }] as const) {
+      expect(assess(input).checks.find(({ id }) => id === 'link')?.state).toBe('note');
+    }
+  });
+
+  it('offers a browser no settings page, and tells it to stay open', () => {
+    for (const permission of ['deniedForGood', 'unsupported'] as const) {
+      const { checks, banner } = assess({ platform: 'web', status: { permission } });
+      expect(banner?.id).toBe('permission');
+      expect(checks.filter(({ fix }) => fix)).toEqual([]);
+      expect(checks.map(({ title }) => title)).toContain('Keep this tab open');
+    }
+  });
+});
