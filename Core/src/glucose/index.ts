@@ -1,1 +1,4 @@
+export * from './glucose';
+export * from './sig';
 export type * from './types';
+export { meterValue, sensorValue } from './values';

@@ -19,6 +19,11 @@ export interface AgedReading {
   reading: GlucoseReading;
   /** From its receipt, or by the device's own offsets for backfill. Never from `takenAt`. */
   ageMs: number;
+  /**
+   * `ageMs` may be too small: it spans a restart, in which the clock could have been set back, and
+   * no device has confirmed it yet. Such a reading can alarm and warn, but is never dosed from.
+   */
+  ageUnproven?: boolean;
 }
 
 export interface GlucoseState {
@@ -37,6 +42,8 @@ export interface Glucose {
   /** Replaces any device of that kind. */
   pair(kind: GlucoseDeviceKind, found: Advertisement): Promise<Outcome>;
   remove(kind: GlucoseDeviceKind): Outcome;
+  /** Tries the sensor and the meter at once, because the user is waiting. */
+  refresh(): void;
   /** Text as typed, in the user's unit. */
   enterManual(text: string): Outcome;
 }

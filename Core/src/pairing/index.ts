@@ -1,1 +1,2 @@
+export * from './pairing';
 export type * from './types';

@@ -1,0 +1,76 @@
+import type { Unsubscribe } from '../live';
+import type { Clock } from '../ports';
+import type { GlucoseReading } from '../records';
+import type { RecordStore } from '../store';
+import { MINUTE_MS, toIso } from '../time';
+import type { LatestReadings } from './latest';
+import type { AgedReading } from './types';
+
+/** A reading fetched again is dated anew from whole minutes, so it lands this near the first. */
+const SAME_READING_MS = 3 * MINUTE_MS;
+
+export interface Arrival extends Omit<AgedReading, 'reading'> {
+  reading: Omit<GlucoseReading, 'takenAt'>;
+}
+
+export interface Intake {
+  /** Saves and announces a reading, and says whether it is saved. Unsaved, it still alarms. */
+  take(arrival: Arrival): boolean;
+  /** Saves the devices' readings that storage refused earlier, and says whether none is left. */
+  flush(): boolean;
+  onReading(listener: (reading: AgedReading) => void): Unsubscribe;
+}
+
+interface IntakeOptions {
+  clock: Clock;
+  records: RecordStore;
+  latest: LatestReadings;
+  onChange: () => void;
+}
+
+export function createIntake({ clock, records, latest, onChange }: IntakeOptions): Intake {
+  const listeners = new Set<(reading: AgedReading) => void>();
+  const unsaved = new Set<AgedReading>();
+
+  function save({ id, reading }: AgedReading): boolean {
+    try {
+      records.put('glucose', id, reading);
+      return true;
+    } catch {
+      return false;
+    }
+  }
+
+  function flush(): boolean {
+    for (const aged of unsaved) {
+      if (!save(aged)) return false;
+      unsaved.delete(aged);
+    }
+    return true;
+  }
+
+  return {
+    take(arrival) {
+      const atMs = Math.round(clock.wallMs() - arrival.ageMs);
+      // The app can die between saving a reading and noting that it has it.
+      const stored = records
+        .between(['glucose'], atMs - SAME_READING_MS, atMs + SAME_READING_MS)
+        .find(({ id }) => id === arrival.id);
+      const reading = stored?.data ?? { ...arrival.reading, takenAt: toIso(atMs) };
+      const aged = { ...arrival, reading };
+      flush();
+      const isSaved = stored !== undefined || save(aged);
+      // A person is told of the failure and enters the value again.
+      if (!isSaved && reading.source !== 'manual') unsaved.add(aged);
+      latest.offer(aged);
+      onChange();
+      for (const listener of listeners) listener(aged);
+      return isSaved;
+    },
+    flush,
+    onReading(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}

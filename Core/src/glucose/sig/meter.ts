@@ -1,0 +1,41 @@
+import { decodeWith, hasBit, type Decoded } from './frame';
+
+export interface MeterRecord {
+  sequence: number;
+  /** By the meter's own clock, which has no zone. */
+  baseLocalMs?: number;
+  offsetMin?: number;
+  sample?: {
+    /** NaN for an error code, and infinite when off the scale. */
+    value: number;
+    unit: 'kg/L' | 'mol/L';
+    type: number;
+    location: number;
+  };
+  status?: number;
+  contextFollows: boolean;
+}
+
+export function decodeMeterMeasurement(bytes: Uint8Array): Decoded<MeterRecord> {
+  return decodeWith(bytes, (frame) => {
+    const flags = frame.u8();
+    const record: MeterRecord = {
+      sequence: frame.u16(),
+      baseLocalMs: frame.dateTime(),
+      offsetMin: hasBit(flags, 0) ? frame.s16() : undefined,
+      contextFollows: hasBit(flags, 4),
+    };
+    if (hasBit(flags, 1)) {
+      const value = frame.sfloat();
+      const origin = frame.u8();
+      const unit = hasBit(flags, 2) ? 'mol/L' : 'kg/L';
+      record.sample = { value, unit, type: origin & 0x0f, location: origin >> 4 };
+    }
+    if (hasBit(flags, 3)) record.status = frame.u16();
+    return record;
+  });
+}
+
+export function decodeCurrentTime(bytes: Uint8Array): Decoded<number | undefined> {
+  return decodeWith(bytes, (frame) => frame.dateTime());
+}
