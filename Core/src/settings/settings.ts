@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { DONE, refuse } from '../live';
 import type { Clock } from '../ports';
 import { glucoseUnitSchema, therapySettingsSchema, timeSchema, type User } from '../records';
-import { attempt, NOT_SAVED, timeAfter, type RecordStore } from '../store';
+import { attempt, isSame, NOT_SAVED, timeAfter, type RecordStore } from '../store';
 import { formatUnits } from '../units';
 import type { SettingsBody } from '../wire';
 import { describeChanges, parseTherapy, showTherapy } from './therapy-form';
@@ -34,8 +34,6 @@ function stateOf({ glucoseUnit, therapy, changedElsewhere }: Saved): SettingsSta
   return { glucoseUnit, therapy, changedElsewhere };
 }
 
-const isSame = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
-
 function announce(before: Saved, { therapy, glucoseUnit }: Saved): string[] {
   const lines =
     before.therapy && therapy ? describeChanges(before.therapy, therapy, glucoseUnit) : [];
@@ -55,7 +53,7 @@ export function createSettings(options: SettingsOptions): Settings {
   const state = createStore(() => stateOf(saved));
 
   function save(next: Saved): void {
-    if (isSame(savedSchema.parse(next), savedSchema.parse(saved))) return;
+    if (isSame(next, saved)) return;
     slot.write(next);
     saved = next;
     state.setState(stateOf(next));

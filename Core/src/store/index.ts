@@ -1,4 +1,4 @@
 export { attempt, eraseAccount, holdsAccount, NewerStoreError, NOT_SAVED } from './account-storage';
 export { openRecordStore } from './record-store';
 export type * from './types';
-export { timeAfter, toWire } from './versions';
+export { isSame, timeAfter, toWire } from './versions';

@@ -11,17 +11,14 @@ export interface Layout {
   cells: readonly string[];
 }
 
-const FLAG = [true, false];
+export const FLAG = [true, false];
+export const TRENDS = ['up2', 'up', 'flat', 'down', 'down2'] as const;
+export const SOURCES = ['sensor', 'meter', 'manual'] as const;
 const SIMULATED = ['simulated', FLAG] as const;
 
 export const LAYOUTS: Record<RecordType, Layout> = {
   glucose: {
-    choices: [
-      ['trend', ['up2', 'up', 'flat', 'down', 'down2']],
-      ['source', ['sensor', 'meter', 'manual']],
-      SIMULATED,
-      ['trendUnknown', FLAG],
-    ],
+    choices: [['trend', TRENDS], ['source', SOURCES], SIMULATED, ['trendUnknown', FLAG]],
     cells: ['takenAt', 'valueMgdl'],
   },
   basalSpan: {

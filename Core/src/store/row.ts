@@ -1,6 +1,14 @@
-import { recordSchema, recordTime, type RecordType } from '../records';
+import { LIMITS } from '../limits';
+import {
+  recordSchema,
+  recordTime,
+  type GlucoseReading,
+  type RecordType,
+  type Trend,
+} from '../records';
 import { DAY_MS, toIso } from '../time';
-import { isSeries, LAYOUTS } from './layouts';
+import { pageTimeToIso } from './iso';
+import { FLAG, isSeries, LAYOUTS, SOURCES, TRENDS } from './layouts';
 import type { Stored } from './types';
 
 /** A record beside its stored text, so that saving a page encodes only what changed. */
@@ -93,8 +101,46 @@ function chosen<T>(symbol: string | undefined, values: readonly T[]): T | undefi
   return value;
 }
 
+/** An everyday reading. Whatever this matches is within the schema, so it need not be run. */
+const PLAIN_READING =
+  /^([\w:.-]{1,32}),([01][0-9a-z-][0-4][0-2][01-]?[01]?),(\d{1,9}),(-?[0-9a-z]{1,7}),([0-9a-z]{1,6}),(\d{1,3})$/;
+
+/** Nine rows in ten are such readings, and the general way takes three times as long. */
+function decodePlainReading(text: string, { day, stems }: RowContext): Row | undefined {
+  const cells = PLAIN_READING.exec(text);
+  if (!cells) return undefined;
+  const symbols = cells[2] as string;
+  const id = (chosen(symbols[1], stems) ?? '') + cells[1];
+  if (id.length > LIMITS.idLength.max) return undefined;
+  const atMs = day * DAY_MS + parseInt(cells[5] as string, RADIX);
+  const data: GlucoseReading = {
+    valueMgdl: Number(cells[6]),
+    trend: TRENDS[Number(symbols[2])] as Trend,
+    source: SOURCES[Number(symbols[3])] as GlucoseReading['source'],
+    takenAt: pageTimeToIso(atMs),
+  };
+  const [simulated, trendUnknown] = [chosen(symbols[4], FLAG), chosen(symbols[5], FLAG)];
+  if (simulated !== undefined) data.simulated = simulated;
+  if (trendUnknown !== undefined) data.trendUnknown = trendUnknown;
+  const updatedAt = pageTimeToIso(atMs + parseInt(cells[4] as string, RADIX));
+  const [revision, synced] = [Number(cells[3]), symbols[0] === '1'];
+  const record = {
+    type: 'glucose',
+    id,
+    updatedAt,
+    deleted: false,
+    revision,
+    data,
+    synced,
+  } as const;
+  return { record, atMs, text };
+}
+
 /** Throws if the row is damaged or its record fails the schema. */
-export function decodeRow(text: string, { type, day, stems }: RowContext): Row {
+export function decodeRow(text: string, context: RowContext): Row {
+  const { type, day, stems } = context;
+  const reading = type === 'glucose' && decodePlainReading(text, context);
+  if (reading) return reading;
   if (!ROW.test(text)) throw new Error('Not a row');
   const layout = LAYOUTS[type];
   const tab = text.indexOf('\t');
@@ -107,7 +153,7 @@ export function decodeRow(text: string, { type, day, stems }: RowContext): Row {
     if (value !== undefined) data[field] = value;
   });
   let previousMs = day * DAY_MS;
-  const timeOf = (cell: string): string => toIso((previousMs += parseInt(cell, RADIX)));
+  const timeOf = (cell: string): string => pageTimeToIso((previousMs += parseInt(cell, RADIX)));
   layout.cells.forEach((field, index) => {
     const cell = cells[index + 4];
     if (cell) data[field] = isTime(field) ? timeOf(cell) : Number(cell);

@@ -1,4 +1,4 @@
-import { isEditable, recordSchema, versionRank, type SyncRecord } from '../records';
+import { isEditable, versionRank, type SyncRecord } from '../records';
 import { toIso } from '../time';
 import type { Stored } from './types';
 
@@ -15,9 +15,11 @@ export function toWire<R extends SyncRecord>(record: R): R {
   } as R;
 }
 
-/** Both have been through the schema, which gives their fields one order. */
-function isSame(a: unknown, b: unknown): boolean {
-  return JSON.stringify(a) === JSON.stringify(b);
+/** Equality of JSON values, in which the order of fields and an undefined one count for nothing. */
+export function isSame(a: unknown, b: unknown): boolean {
+  if (typeof a !== 'object' || typeof b !== 'object' || !a || !b) return a === b;
+  const [left, right] = [a, b] as [Record<string, unknown>, Record<string, unknown>];
+  return Object.keys({ ...a, ...b }).every((key) => isSame(left[key], right[key]));
 }
 
 export function isSameVersion(a: SyncRecord, b: SyncRecord): boolean {
@@ -28,8 +30,7 @@ export function isSameVersion(a: SyncRecord, b: SyncRecord): boolean {
 function withAudience<R extends SyncRecord>(record: R, source: SyncRecord): R {
   if (record.type !== 'alarm' || source.type !== 'alarm') return record;
   const { seenBy, receivedBy } = source.data;
-  const { data } = recordSchema.parse({ ...record, data: { ...record.data, seenBy, receivedBy } });
-  return { ...record, data };
+  return { ...record, data: { ...record.data, seenBy, receivedBy } };
 }
 
 /** This phone's next version of a record, or `held` itself if nothing changes. */
