@@ -1,1 +1,3 @@
+export * from './basal';
+export { dailyTotalU } from './schedule';
 export type * from './types';

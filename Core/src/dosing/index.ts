@@ -1,1 +1,3 @@
+export * from './calculator';
+export { suggestBolus, type Suggestion, type SuggestionInput } from './suggest';
 export type * from './types';

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { Unsubscribe } from '../live';
 import type { Clock, Link, Radio } from '../ports';
-import type { RecordStore } from '../store';
+import { attempt, type RecordStore } from '../store';
 import { SECOND_MS } from '../time';
 
 /** The pause before each attempt in a row. The last one repeats for ever. */
@@ -41,7 +41,7 @@ export function keepConnected(options: ConnectionOptions): Connection {
   const slot = options.records.slot(`attempts.${options.name}`, z.number());
   let attempts = slot.read() ?? 0;
   let link: Link | undefined;
-  let attempt: object | undefined;
+  let pending: object | undefined;
   let stopped = false;
   let cancelTimer: Unsubscribe | undefined;
 
@@ -52,11 +52,8 @@ export function keepConnected(options: ConnectionOptions): Connection {
 
   function count(value: number): void {
     attempts = value;
-    try {
-      slot.write(value);
-    } catch {
-      // The count in memory still paces this run, and a full disk must not keep a device away.
-    }
+    // If this fails, the count in memory still paces this run.
+    attempt(() => slot.write(value));
   }
 
   function pauseMs(): number {
@@ -64,7 +61,7 @@ export function keepConnected(options: ConnectionOptions): Connection {
   }
 
   function retryLater(): void {
-    attempt = undefined;
+    pending = undefined;
     link = undefined;
     if (stopped) return;
     schedule(pauseMs(), tryNow);
@@ -78,7 +75,7 @@ export function keepConnected(options: ConnectionOptions): Connection {
   }
 
   function adopt(opened: Link): void {
-    attempt = undefined;
+    pending = undefined;
     link = opened;
     schedule(STABLE_MS, () => count(0));
     opened.onClose(retryLater);
@@ -87,14 +84,14 @@ export function keepConnected(options: ConnectionOptions): Connection {
   }
 
   function tryNow(): void {
-    if (stopped || link || attempt) return;
+    if (stopped || link || pending) return;
     const mine = {};
-    attempt = mine;
+    pending = mine;
     count(attempts + 1);
     schedule(CONNECT_TIMEOUT_MS, retryLater);
     connect().then(
-      (opened) => (attempt === mine ? adopt(opened) : opened.close()),
-      () => attempt === mine && retryLater(),
+      (opened) => (pending === mine ? adopt(opened) : opened.close()),
+      () => pending === mine && retryLater(),
     );
     onChange();
   }
@@ -103,11 +100,11 @@ export function keepConnected(options: ConnectionOptions): Connection {
   schedule(attempts < FREE_STARTS ? 0 : pauseMs(), tryNow);
 
   return {
-    isConnecting: () => attempt !== undefined,
+    isConnecting: () => pending !== undefined,
     tryNow,
     stop() {
       stopped = true;
-      attempt = undefined;
+      pending = undefined;
       cancelTimer?.();
       unwatchRadio();
       link?.close();

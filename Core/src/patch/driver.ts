@@ -45,6 +45,8 @@ export interface PatchDriver {
   linkState(): LinkState;
   /** Never later than the patch's own clock. Meaningful once a report has arrived. */
   patchClockMs(): number;
+  /** A link is up and the patch's clock is known, though the patch may be silent. */
+  canSend(): boolean;
   /** One transmission, never repeated or queued. */
   send(command: PatchCommand): void;
   /** Sends the halts and reads the status, connecting first if need be. */
@@ -166,6 +168,7 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
       return trying ? 'connecting' : 'disconnected';
     },
     patchClockMs,
+    canSend: () => session?.counter !== undefined,
     send: (command) => session && request(session, command),
     check: () => (session ? read(session) : connection.tryNow()),
     stop() {

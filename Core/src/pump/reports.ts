@@ -1,0 +1,97 @@
+import type { PatchEvent, PatchReport, PatchStatus } from '../patch';
+import { SECOND_MS } from '../time';
+import { toUnits } from '../units';
+import { endTemp, logSpan, setProgram, startTemp } from './basal-events';
+import type { PumpContext } from './context';
+import { reviseBolus, type BoundPatch, type OpenCommand } from './journal';
+import { bolusOf, closeBolus, finishTime, notTaken, taken } from './outcomes';
+import { failureOf } from './wording';
+
+/** Small differences are left alone, so that one basal span starts where the last one ended. */
+const CLOCK_TOLERANCE_MS = 5 * SECOND_MS;
+
+/**
+ * A 0% temp basal is sent even when it cannot be saved, so after a restart its id can be used again.
+ * An event therefore answers a command only if it describes that command.
+ */
+function describes(event: PatchEvent, command: OpenCommand): boolean {
+  if (!('id' in event) || event.id !== command.id) return false;
+  switch (command.kind) {
+    case 'bolus':
+      return event.kind === 'bolusStarted';
+    case 'program':
+      return event.kind === 'programSet';
+    case 'tempBasal':
+      return event.kind === 'tempStarted' && event.percent === command.percent;
+  }
+}
+
+function endBolus(
+  { journal, ages }: PumpContext,
+  patch: BoundPatch,
+  event: Extract<PatchEvent, { kind: 'bolusEnded' }>,
+): void {
+  const entry = bolusOf(journal, event.id);
+  if (!entry) return;
+  const { ending } = event;
+  closeBolus(entry);
+  entry.age = ages.start(0, { [patch.deviceId]: event.atMs });
+  reviseBolus(journal, entry, {
+    ...(ending === 'completed' || ending === 'cancelled'
+      ? { state: ending }
+      : { state: 'failed', failure: failureOf(ending) }),
+    deliveredU: toUnits(event.pulses),
+    finishedAt: finishTime(entry, patch.zeroAtMs + event.atMs),
+  });
+}
+
+function applyEvent(context: PumpContext, patch: BoundPatch, event: PatchEvent): void {
+  const answered = patch.commands.find((command) => describes(event, command));
+  if (answered) taken(context, patch, answered);
+  if (answered?.kind === 'program') setProgram(context, patch, answered.program);
+
+  if (event.kind === 'refused') {
+    const refused = patch.commands.find((command) => command.id === event.id);
+    if (refused) notTaken(context, patch, refused, failureOf(event.refusal));
+  }
+  if (event.kind === 'bolusEnded') endBolus(context, patch, event);
+  if (event.kind === 'tempStarted') startTemp(context.journal, patch, event);
+  if (event.kind === 'tempEnded') endTemp(context.journal, patch, event.atMs);
+  if (event.kind === 'basalSpan') logSpan(context.journal, patch, event);
+}
+
+/** Only with the whole history in hand does the lack of an event mean anything. */
+function applyStatus(context: PumpContext, patch: BoundPatch, status: PatchStatus): void {
+  patch.condition = status.condition;
+  for (const command of patch.commands) {
+    const barred = command.id <= status.highestId || status.condition === 'stopped';
+    if (barred) notTaken(context, patch, command, 'neverReceived');
+  }
+  const running = bolusOf(context.journal, status.bolusId);
+  // Progress stays in the journal. The record is rewritten when the bolus ends.
+  if (running) running.bolus = { ...running.bolus, deliveredU: toUnits(status.bolusPulses) };
+}
+
+export function applyReport(
+  context: PumpContext,
+  patch: BoundPatch,
+  { status, events }: PatchReport,
+  timing: { patchClockMs: number; roundTripMs?: number },
+): void {
+  const wallMs = Math.floor(context.clock.wallMs());
+  const zeroAtMs = wallMs - timing.patchClockMs;
+  if (Math.abs(zeroAtMs - patch.zeroAtMs) > CLOCK_TOLERANCE_MS) patch.zeroAtMs = zeroAtMs;
+  patch.lastHeardAtMs = wallMs;
+  patch.reservoirPulses = status.reservoirPulses;
+  patch.expiryMs = status.expiresAtMs;
+  patch.lastCommandId = Math.max(patch.lastCommandId, status.highestId);
+
+  // Each event is taken once and in order, however often the patch repeats it.
+  events.forEach((event, index) => {
+    if (status.firstEvent + index !== patch.eventsRead) return;
+    applyEvent(context, patch, event);
+    patch.eventsRead += 1;
+  });
+  if (patch.eventsRead === status.eventCount) applyStatus(context, patch, status);
+  context.ages.witness(patch.deviceId, status.clockMs, timing.roundTripMs);
+}
