@@ -1,1 +1,3 @@
-export {};
+export { createHistory } from './history';
+export { recordMs } from './source';
+export type * from './types';

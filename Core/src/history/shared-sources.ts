@@ -1,0 +1,149 @@
+import * as z from 'zod';
+import type { Care } from '../care';
+import type { Unsubscribe } from '../live';
+import { BackendError, type Backend, type Clock } from '../ports';
+import { isEditable, recordSchema, type RecordType, type SyncRecord } from '../records';
+import type { RecordStore } from '../store';
+import { RECORD_TYPES } from '../store/layouts';
+import { isInSpan } from '../trends';
+import type { PatientSummary } from '../wire';
+import { fetchSpan } from './segment';
+import { recordMs, type Source, type SourceNews } from './source';
+
+/** Enough for the 24-hour view of a five-minute sensor with its basal, and its look back. */
+const CACHED_RECORDS = 600;
+
+const cacheSchema = z.object({
+  version: z.literal(1),
+  patients: z.array(
+    z.object({
+      id: z.string(),
+      fetchedAtMs: z.number(),
+      /** Absent when these are all the patient's records. */
+      fromMs: z.number().optional(),
+      /** Newest first. */
+      records: z.array(recordSchema),
+    }),
+  ),
+});
+type Cached = z.infer<typeof cacheSchema>['patients'][number];
+
+interface Options {
+  clock: Clock;
+  records: RecordStore;
+  backend: Backend;
+  care: Pick<Care, 'state' | 'accessRemoved'>;
+}
+
+/** A caregiver's sources. Each patient's newest records are kept for as long as they share. */
+export function createSharedSources({ clock, records, backend, care }: Options): {
+  sourceOf(types: readonly RecordType[], patientId: string): Source;
+  stop: Unsubscribe;
+} {
+  const slot = records.slot('shared-history', cacheSchema);
+  let cache = slot.read()?.patients ?? [];
+  const listeners = new Set<{ patientId: string; listener: (news: SourceNews) => void }>();
+  /** Patients being fetched, and whether there was more news of them meanwhile. */
+  const fetching = new Map<string, { again: boolean }>();
+  let stopped = false;
+
+  const summaryOf = (patientId: string): PatientSummary | undefined =>
+    care.state.getState().patients.find(({ id }) => id === patientId);
+
+  function tell(patientId: string, news: SourceNews): void {
+    for (const each of listeners) if (each.patientId === patientId) each.listener(news);
+  }
+
+  function keep(patients: Cached[]): void {
+    cache = patients;
+    try {
+      slot.write({ version: 1, patients });
+    } catch {
+      // The store reports a failing write itself, and the next start wipes or fetches again.
+    }
+  }
+
+  function wipeRevoked(): void {
+    const shared = cache.filter(({ id }) => summaryOf(id));
+    if (shared.length < cache.length) keep(shared);
+  }
+
+  function requestFor(patientId: string): Source['request'] {
+    return (query) =>
+      backend.history(patientId, query).catch((error: unknown) => {
+        const forbidden = error instanceof BackendError && error.failure === 'forbidden';
+        if (forbidden && !stopped && summaryOf(patientId)) care.accessRemoved(patientId);
+        throw error;
+      });
+  }
+
+  async function refresh(id: string): Promise<void> {
+    const running = fetching.get(id);
+    if (running) running.again = true;
+    if (running || stopped || !summaryOf(id)) return;
+    const run = { again: false };
+    fetching.set(id, run);
+    const everything = { fromMs: -Infinity, toMs: Infinity };
+    const server = { request: requestFor(id), types: RECORD_TYPES };
+    const newest = await fetchSpan(server, everything, CACHED_RECORDS).catch(() => undefined);
+    fetching.delete(id);
+    // An answer that arrives after a revocation must not bring the records back.
+    if (!newest || stopped || !summaryOf(id)) return;
+    const fromMs = Number.isFinite(newest.fromMs) ? newest.fromMs : undefined;
+    const others = cache.filter((cached) => cached.id !== id);
+    keep([...others, { id, fetchedAtMs: clock.wallMs(), fromMs, records: newest.records }]);
+    tell(id, 'changed');
+    tell(id, 'reachable');
+    if (run.again) await refresh(id);
+  }
+
+  wipeRevoked();
+  const unsubscribe = care.state.subscribe((_now, before) => {
+    wipeRevoked();
+    for (const patientId of new Set([...listeners].map((each) => each.patientId))) {
+      const was = before.patients.find(({ id }) => id === patientId);
+      if (JSON.stringify(was) === JSON.stringify(summaryOf(patientId))) continue;
+      tell(patientId, 'changed');
+      void refresh(patientId);
+    }
+  });
+
+  function sourceOf(types: readonly RecordType[], patientId: string): Source {
+    const cached = (): Cached | undefined => cache.find(({ id }) => id === patientId);
+    const held = (): SyncRecord[] =>
+      cached()?.records.filter(({ type }) => types.includes(type)) ?? [];
+    return {
+      types,
+      completeFromMs: () => (cached() ? (cached()?.fromMs ?? -Infinity) : Infinity),
+      between: (span) => held().filter((each) => isInSpan(recordMs(each), span)),
+      reachMs(toMs, count) {
+        const reached = held().filter((each) => recordMs(each) < toMs)[count - 1];
+        return reached ? recordMs(reached) : -Infinity;
+      },
+      overrides: ({ type, id }) => isEditable(type) && held().some((each) => each.id === id),
+      request: requestFor(patientId),
+      target() {
+        const { targetLow, targetHigh } = summaryOf(patientId) ?? {};
+        return targetLow && targetHigh ? { targetLow, targetHigh } : undefined;
+      },
+      standing: () => ({
+        fetchedAtMs: cached()?.fetchedAtMs,
+        accessRemoved: !summaryOf(patientId),
+      }),
+      subscribe(listener) {
+        const entry = { patientId, listener };
+        listeners.add(entry);
+        return () => void listeners.delete(entry);
+      },
+      refresh: () => void refresh(patientId),
+    };
+  }
+
+  return {
+    sourceOf,
+    stop() {
+      stopped = true;
+      unsubscribe();
+    },
+  };
+}

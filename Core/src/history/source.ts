@@ -1,0 +1,31 @@
+import type { Unsubscribe } from '../live';
+import { recordTime, type RecordType, type SyncRecord } from '../records';
+import type { Span, TargetRange } from '../trends';
+import type { HistoryQuery, RecordPage } from '../wire';
+import type { HistoryEvent } from './types';
+
+/** `reachable` means that the server has just answered, so a failed read is worth another try. */
+export type SourceNews = 'changed' | 'reachable';
+
+/** One patient's records of some types: a recent part held on this phone, and the server for the rest. */
+export interface Source {
+  readonly types: readonly RecordType[];
+  /** The phone holds every record from this time on. */
+  completeFromMs(): number;
+  /** Held records in the span, in any order. */
+  between(span: Span): HistoryEvent[];
+  /** The time of the `count`th held record back from `toMs`. -Infinity if there are fewer. */
+  reachMs(toMs: number, count: number): number;
+  /** The phone has its own version of this entry, which may be deleted or moved in time. */
+  overrides(record: SyncRecord): boolean;
+  request(query: HistoryQuery): Promise<RecordPage>;
+  target(): TargetRange | undefined;
+  standing(): { fetchedAtMs?: number; accessRemoved: boolean };
+  subscribe(listener: (news: SourceNews) => void): Unsubscribe;
+  /** Brings the held part up to date, where nothing else does. */
+  refresh(): void;
+}
+
+export function recordMs(record: SyncRecord): number {
+  return Date.parse(recordTime(record));
+}

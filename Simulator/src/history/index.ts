@@ -1,0 +1,2 @@
+export { fillSampleHistory } from './fill';
+export { sampleHistory } from './sample';

@@ -1,0 +1,230 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, toIso, type Storage } from '@companion/core';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { createMemoryStorage } from '../../src/testing';
+import { carbs, createRig, PATIENT, reading } from './rig';
+
+const LAST_DAY = { kind: '24h' } as const;
+
+/** Newest first, five minutes apart. */
+const readings = (nowMs: number, count: number, valueMgdl = 100) =>
+  Array.from({ length: count }, (_, index) =>
+    reading(`r${index}`, nowMs - index * 5 * MINUTE_MS, valueMgdl),
+  );
+const idsOf = (records: { id: string }[]) => records.map(({ id }) => id);
+
+function smallStorage(limitChars: number): Storage {
+  const values = new Map<string, string>();
+  return {
+    ...createMemoryStorage(values),
+    set(key, value) {
+      const used = [...values].reduce((sum, [k, v]) => sum + (k === key ? 0 : v.length), 0);
+      if (used + value.length > limitChars) throw new Error('Full');
+      values.set(key, value);
+    },
+  };
+}
+
+/** A phone that has had to drop the older part of ten days of readings. */
+function fullPhone() {
+  const rig = createRig(smallStorage(30_000));
+  const phone = rig.start('patient');
+  rig.server.records = readings(rig.nowMs, 2880);
+  for (let end = 2880; end > 0; end -= 144) {
+    phone.records.merge(rig.server.records.slice(end - 144, end));
+  }
+  expect(phone.records.completeFromMs()).toBeGreaterThan(rig.nowMs - 8 * DAY_MS);
+  const period = { kind: 'days', firstMs: rig.nowMs - 13 * DAY_MS, lastMs: rig.nowMs } as const;
+  return { ...rig, ...phone, period };
+}
+
+describe("a patient's history", () => {
+  it('is empty at once for a new account, without asking the server', async () => {
+    const rig = createRig();
+    const { history } = rig.start('patient');
+    const [trends, feed] = [history.trends('patient', LAST_DAY), history.feed('patient')];
+    trends.watch();
+    feed.watch();
+    expect(trends.state.getState().trends).toBeUndefined();
+    expect(feed.state.getState()).toMatchObject({ events: [], loading: false, hasOlder: false });
+    await rig.settle();
+    expect(rig.server.requests).toBe(0);
+  });
+
+  it('follows new, edited and deleted entries, and keeps to its filter', async () => {
+    const rig = createRig();
+    const { history, records } = rig.start('patient');
+    records.merge([...readings(rig.nowMs, 3), carbs('old', rig.nowMs - HOUR_MS, 10)]);
+    const [feed, trends] = [history.feed('patient', ['carb']), history.trends('patient', LAST_DAY)];
+    feed.watch();
+    trends.watch();
+    records.put('carb', 'new', { grams: 45, takenAt: toIso(rig.nowMs) });
+    await rig.settle();
+    expect(feed.state.getState().events).toMatchObject([
+      { id: 'new', synced: false },
+      { id: 'old', synced: true },
+    ]);
+    records.put('carb', 'new', { grams: 30, takenAt: toIso(rig.nowMs - 2 * HOUR_MS) });
+    await rig.settle();
+    expect(idsOf(feed.state.getState().events)).toEqual(['old', 'new']);
+    records.remove('carb', 'old');
+    await rig.settle();
+    expect(trends.state.getState().trends?.summary.carbsGPerDay).toBe(30);
+    await rig.time.advance(23 * HOUR_MS);
+    expect(trends.state.getState().trends?.summary.carbsGPerDay).toBe(0);
+  });
+
+  it('lists each event once and in one order, wherever it is held and however times tie', async () => {
+    const minutes = fc.array(fc.integer({ min: 0, max: 12 }), { maxLength: 900, size: 'max' });
+    await fc.assert(
+      fc.asyncProperty(minutes, fc.nat(900), async (ages, restored) => {
+        const rig = createRig();
+        const idOf = (index: number) => `r${String(index).padStart(3, '0')}`;
+        rig.server.records = ages.map((age, at) => reading(idOf(at), rig.nowMs - age * MINUTE_MS));
+        if (restored < ages.length) rig.sync.state.setState({ restoring: { records: restored } });
+        const { history, records } = rig.start('patient');
+        records.merge(rig.server.records.slice(0, restored));
+        const feed = history.feed('patient');
+        feed.watch();
+        const order = ages.map((_, at) => at).sort((a, b) => ages[a]! - ages[b]! || b - a);
+        expect((await rig.scrollToEnd(feed)).ids).toEqual(order.map(idOf));
+      }),
+      { seed: 6, numRuns: 25 },
+    );
+  });
+
+  it('holds a bounded window while scrolling down and back up', async () => {
+    const rig = fullPhone();
+    const feed = rig.history.feed('patient');
+    feed.watch();
+    const { ids, mostHeld } = await rig.scrollToEnd(feed);
+    expect(ids).toEqual(idsOf(rig.server.records));
+    // Ten pages of 100, of which the one where phone and server meet takes from both.
+    expect(mostHeld).toBeLessThan(1100);
+    while (feed.state.getState().hasNewer) {
+      feed.newer();
+      await rig.settle();
+    }
+    expect(idsOf(feed.state.getState().events).slice(0, 1000)).toEqual(ids.slice(0, 1000));
+  });
+
+  it('stays one page long when thousands of records arrive at once', async () => {
+    const rig = createRig();
+    const { history, records } = rig.start('patient');
+    const feed = history.feed('patient');
+    feed.watch();
+    records.merge(readings(rig.nowMs, 3000));
+    await rig.settle();
+    expect(feed.state.getState().events).toHaveLength(100);
+    expect(feed.state.getState().hasOlder).toBe(true);
+  });
+
+  it('says offline what is missing, and fetches it when the server is back', async () => {
+    const rig = fullPhone();
+    rig.server.failure = 'unreachable';
+    rig.sync.state.setState({ offline: true });
+    const view = rig.history.trends('patient', rig.period);
+    view.watch();
+    await rig.settle();
+    expect(view.state.getState().missingBeforeMs).toBe(rig.records.completeFromMs());
+    expect(view.state.getState().trends?.summary.glucose?.readings).toBeLessThan(2880);
+    rig.server.failure = '';
+    rig.sync.state.setState({ offline: false });
+    await rig.settle();
+    expect(view.state.getState()).toMatchObject({ loading: false, missingBeforeMs: undefined });
+    expect(view.state.getState().trends?.summary.glucose?.readings).toBe(2880);
+  });
+
+  it("lets unsynced edits and deletes win over the server's copies during a restore", async () => {
+    const rig = createRig();
+    rig.server.records = ['kept', 'moved', 'gone'].map((id) => carbs(id, rig.nowMs - HOUR_MS, 10));
+    rig.sync.state.setState({ restoring: { records: 2 } });
+    const before = rig.start('patient').records;
+    before.merge(rig.server.records.slice(1));
+    before.put('carb', 'moved', { grams: 99, takenAt: toIso(rig.nowMs - 3 * DAY_MS) });
+    before.remove('carb', 'gone');
+    const { history } = rig.start('patient');
+    const [feed, trends] = [history.feed('patient'), history.trends('patient', LAST_DAY)];
+    feed.watch();
+    trends.watch();
+    await rig.settle();
+    expect(idsOf(feed.state.getState().events)).toEqual(['kept', 'moved']);
+    expect(trends.state.getState().trends?.summary.carbsGPerDay).toBe(10);
+  });
+});
+
+describe("a caregiver's history", () => {
+  const stored = (storage: Storage) => storage.keys().map(storage.get).join();
+
+  async function watching(count = 1000) {
+    const rig = createRig();
+    rig.server.records = readings(rig.nowMs, count, 150);
+    const { history } = rig.start('caregiver');
+    const feed = history.feed(PATIENT.id);
+    const unwatch = feed.watch();
+    await rig.settle();
+    return { ...rig, history, feed, unwatch };
+  }
+
+  it("uses the patient's target range, and reaches past the cache", async () => {
+    const rig = await watching();
+    rig.care.state.setState({ patients: [{ ...PATIENT, targetLow: 80, targetHigh: 140 }] });
+    const firstMs = rig.nowMs - 6 * DAY_MS;
+    const view = rig.history.trends(PATIENT.id, { kind: 'days', firstMs, lastMs: rig.nowMs });
+    view.watch();
+    await rig.settle();
+    expect(view.state.getState().trends?.summary.glucose).toMatchObject({
+      readings: 1000,
+      timeInRangePct: 0,
+    });
+  });
+
+  it('shows the cache with its age after a restart offline, then closes the gap', async () => {
+    const rig = await watching();
+    rig.unwatch();
+    const { fetchedAtMs } = rig.feed.state.getState();
+    rig.server.failure = 'unreachable';
+    await rig.time.advance(5 * DAY_MS);
+    const feed = rig.start('caregiver').history.feed(PATIENT.id);
+    feed.watch();
+    await rig.settle();
+    expect(feed.state.getState().events).toHaveLength(100);
+    expect(feed.state.getState().fetchedAtMs).toBe(fetchedAtMs);
+
+    const since = readings(rig.nowMs + 5 * DAY_MS, 1400).map((r) => ({ ...r, id: `new-${r.id}` }));
+    rig.server.records.unshift(...since);
+    rig.server.failure = '';
+    await rig.time.advance(MINUTE_MS);
+    expect((await rig.scrollToEnd(feed)).ids).toEqual(idsOf(rig.server.records));
+  });
+
+  it('S2: a refused read removes the patient, empties the view and wipes the phone', async () => {
+    const rig = await watching();
+    expect(stored(rig.storage)).toContain('valueMgdl');
+    rig.server.failure = 'forbidden';
+    rig.feed.refresh();
+    await rig.settle();
+    expect(rig.care.state.getState().patients).toEqual([]);
+    expect(rig.feed.state.getState()).toMatchObject({ accessRemoved: true, events: [] });
+    expect(stored(rig.storage)).not.toContain('valueMgdl');
+  });
+
+  it('S2: an answer that arrives after the revocation is neither shown nor kept', async () => {
+    const rig = await watching();
+    rig.server.delayMs = 500;
+    rig.feed.refresh();
+    rig.care.accessRemoved();
+    await rig.settle();
+    expect(rig.feed.state.getState().events).toEqual([]);
+    expect(stored(rig.storage)).not.toContain('valueMgdl');
+  });
+
+  it('S2: a cache left from before a revocation is wiped at start', async () => {
+    const rig = await watching();
+    rig.history.stop();
+    rig.care.accessRemoved();
+    expect(stored(rig.storage)).toContain('valueMgdl');
+    rig.start('caregiver');
+    expect(stored(rig.storage)).not.toContain('valueMgdl');
+  });
+});
