@@ -1,0 +1,43 @@
+import { cn } from 'heroui-native/utils';
+import type { LucideIcon } from 'lucide-react-native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { TONES, type Tone } from '@/lib/tone';
+import { Icon } from './Icon';
+import { Strong } from './Text';
+
+interface BadgeProps {
+  label: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  className?: string;
+}
+
+export function Badge({ label, tone = 'muted', icon, className }: BadgeProps): ReactNode {
+  return (
+    <View
+      className={cn(
+        'max-w-full flex-row items-center gap-1 self-start rounded-2xl px-2.5 py-1',
+        TONES[tone].tint,
+        className,
+      )}
+    >
+      {icon && <Icon icon={icon} tone={tone} size={14} />}
+      <Strong tone={tone} className="shrink text-xs">
+        {label}
+      </Strong>
+    </View>
+  );
+}
+
+export function SimulatedMark(): ReactNode {
+  return <Badge label="Simulated" tone="accent" icon={FlaskConical} />;
+}
+
+/** Shows nothing once the server has the record. */
+export function UnsyncedMark(record: { synced: boolean; rejected?: string }): ReactNode {
+  if (record.rejected) return <Badge label="Refused by server" tone="caution" icon={CloudOff} />;
+  return record.synced ? null : <Badge label="Not synced" icon={CloudOff} />;
+}

@@ -1,0 +1,107 @@
+import { Button as HeroButton } from 'heroui-native/button';
+import { cn } from 'heroui-native/utils';
+import type { LucideIcon } from 'lucide-react-native';
+import { useRef, useState, type ReactNode } from 'react';
+import { ActivityIndicator, Pressable, View } from 'react-native';
+import { useToneColor } from '@/lib/tone';
+import { Icon } from './Icon';
+import { Strong } from './Text';
+
+const VARIANTS = {
+  primary: { hero: 'primary', tone: 'inverse' },
+  secondary: { hero: 'tertiary', tone: 'default' },
+  quiet: { hero: 'ghost', tone: 'accent' },
+  danger: { hero: 'danger', tone: 'inverse' },
+  dangerSoft: { hero: 'danger-soft', tone: 'warning' },
+} as const;
+
+const SIZES = { small: 'min-h-11 py-2', medium: 'min-h-13 py-3', large: 'min-h-16 py-4' };
+
+interface ButtonProps {
+  label: string;
+  /** While a promise that it returns is open, the button is busy and takes no second press. */
+  onPress: () => unknown;
+  variant?: keyof typeof VARIANTS;
+  size?: keyof typeof SIZES;
+  icon?: LucideIcon;
+  busy?: boolean;
+  disabled?: boolean;
+  /** A fuller name, where the label alone would not tell two buttons apart. */
+  accessibleName?: string;
+  className?: string;
+  testID?: string;
+}
+
+export function Button(props: ButtonProps): ReactNode {
+  const { label, onPress, variant = 'primary', size = 'medium', icon, disabled } = props;
+  const { hero, tone } = VARIANTS[variant];
+  const color = useToneColor(tone);
+  const [waiting, setWaiting] = useState(false);
+  // State alone would let through a second press that comes before the next render.
+  const pressed = useRef(false);
+  const busy = props.busy || waiting;
+
+  const press = (): void => {
+    if (busy || pressed.current) return;
+    const result = onPress();
+    if (!(result instanceof Promise)) return;
+    pressed.current = true;
+    setWaiting(true);
+    void result.finally(() => {
+      pressed.current = false;
+      setWaiting(false);
+    });
+  };
+
+  return (
+    <HeroButton
+      variant={hero}
+      isDisabled={disabled}
+      aria-label={props.accessibleName ?? label}
+      aria-busy={busy}
+      testID={props.testID}
+      className={cn('h-auto rounded-4xl', SIZES[size], props.className)}
+      onPress={press}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={color} />
+      ) : (
+        icon && <Icon icon={icon} tone={tone} />
+      )}
+      <Strong tone={tone} className={cn('shrink text-center', size === 'large' && 'text-lg')}>
+        {label}
+      </Strong>
+    </HeroButton>
+  );
+}
+
+interface IconButtonProps {
+  icon: LucideIcon;
+  label: string;
+  onPress: () => void;
+  count?: number;
+  disabled?: boolean;
+}
+
+export function IconButton({ icon, label, count = 0, ...props }: IconButtonProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      className={cn(
+        'size-11 items-center justify-center rounded-full bg-default active:opacity-60',
+        props.disabled && 'opacity-50',
+      )}
+      {...props}
+    >
+      <Icon icon={icon} size={22} />
+      {count > 0 && (
+        <View className="absolute -top-1 -right-1 h-5 min-w-5 items-center justify-center rounded-full bg-danger px-1">
+          <Strong tone="inverse" allowFontScaling={false} className="text-[12px] leading-[16px]">
+            {count > 99 ? '99+' : count}
+          </Strong>
+        </View>
+      )}
+    </Pressable>
+  );
+}

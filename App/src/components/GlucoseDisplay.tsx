@@ -1,0 +1,102 @@
+import {
+  formatReading,
+  MINUTE_MS,
+  type GlucoseReading,
+  type GlucoseUnit,
+  type Trend,
+} from '@companion/core';
+import type { LucideIcon } from 'lucide-react-native';
+import ArrowDownRight from 'lucide-react-native/icons/arrow-down-right';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import Check from 'lucide-react-native/icons/check';
+import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
+import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
+import Clock from 'lucide-react-native/icons/clock';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { formatAge } from '@/lib/time';
+import type { Tone } from '@/lib/tone';
+import { Badge } from './Badge';
+import { Icon } from './Icon';
+import { Body, Display } from './Text';
+
+const ARROWS: Record<Trend, { icon: LucideIcon; label: string }> = {
+  up2: { icon: ChevronsUp, label: 'Rising fast' },
+  up: { icon: ArrowUpRight, label: 'Rising' },
+  flat: { icon: ArrowRight, label: 'Steady' },
+  down: { icon: ArrowDownRight, label: 'Falling' },
+  down2: { icon: ChevronsDown, label: 'Falling fast' },
+};
+
+interface Target {
+  targetLow?: number;
+  targetHigh?: number;
+}
+
+interface Standing {
+  label: string;
+  tone: Tone;
+  icon?: LucideIcon;
+}
+
+const STALE: Standing = { label: 'Stale', tone: 'warning', icon: Clock };
+
+function standingOf(valueMgdl: number, { targetLow, targetHigh }: Target): Standing | undefined {
+  if (valueMgdl < 54) return { label: 'Very low', tone: 'warning', icon: TriangleAlert };
+  if (valueMgdl > 300) return { label: 'Very high', tone: 'warning', icon: TriangleAlert };
+  if (valueMgdl < 70) return { label: 'Low', tone: 'caution', icon: TriangleAlert };
+  if (valueMgdl > 250) return { label: 'High', tone: 'caution', icon: TriangleAlert };
+  if (targetLow === undefined || targetHigh === undefined) return undefined;
+  if (valueMgdl < targetLow) return { label: 'Below target', tone: 'default' };
+  if (valueMgdl > targetHigh) return { label: 'Above target', tone: 'default' };
+  return { label: 'In range', tone: 'good', icon: Check };
+}
+
+interface GlucoseDisplayProps {
+  latest?: { reading: GlucoseReading; ageMs: number };
+  unit: GlucoseUnit;
+  /** Therapy settings, or a patient's summary. */
+  target?: Target;
+}
+
+/** An old value is greyed and loses its arrow, so that it cannot pass for the present one. */
+export function GlucoseDisplay({ latest, unit, target = {} }: GlucoseDisplayProps): ReactNode {
+  if (!latest) {
+    return (
+      <View testID="glucose" className="items-center">
+        <Display aria-hidden tone="muted">
+          – –
+        </Display>
+        <Body tone="muted" className="text-center">
+          No reading yet
+        </Body>
+      </View>
+    );
+  }
+  const { reading, ageMs } = latest;
+  const stale = ageMs > 15 * MINUTE_MS;
+  const standing = stale ? STALE : standingOf(reading.valueMgdl, target);
+  const alarming = standing?.tone === 'warning' || standing?.tone === 'caution';
+  const tone = stale ? 'muted' : alarming ? standing.tone : 'default';
+  const arrow = stale || reading.trendUnknown ? undefined : ARROWS[reading.trend];
+  return (
+    <View accessible testID="glucose" className="items-center gap-1">
+      <View className="flex-row items-center gap-2">
+        <Display testID="glucose-value" tone={tone}>
+          {formatReading(reading.valueMgdl, unit)}
+        </Display>
+        {arrow && (
+          <View role="img" aria-label={arrow.label}>
+            <Icon icon={arrow.icon} tone={tone} size={44} strokeWidth={2.5} />
+          </View>
+        )}
+      </View>
+      <Body tone="muted" className="text-center">
+        {unit} · {formatAge(ageMs)}
+      </Body>
+      {standing && <Badge {...standing} className="mt-1 self-center" />}
+    </View>
+  );
+}

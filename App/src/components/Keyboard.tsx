@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import type { ScrollViewProps } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardProvider,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+/** Room for a field's error beneath it. */
+const BELOW_FIELD_PT = 56;
+
+interface Wrapper {
+  children: ReactNode;
+}
+
+export function KeyboardRoot({ children }: Wrapper): ReactNode {
+  return <KeyboardProvider>{children}</KeyboardProvider>;
+}
+
+/** Scrolls the focused field clear of the keyboard, and of a footer that rides on it. */
+export function FormScroll(props: ScrollViewProps & { footerHeight: number }): ReactNode {
+  const { footerHeight, ...scroll } = props;
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={footerHeight + BELOW_FIELD_PT}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      {...scroll}
+    />
+  );
+}
+
+export function OnKeyboard({ children }: Wrapper): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return <KeyboardStickyView offset={{ opened: bottom }}>{children}</KeyboardStickyView>;
+}
+
+/** Fills what the keyboard leaves of the window. */
+export function AboveKeyboard({ children }: Wrapper): ReactNode {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}

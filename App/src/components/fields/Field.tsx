@@ -1,0 +1,45 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { Icon } from '../Icon';
+import { Caption, Strong } from '../Text';
+
+export interface FieldProps {
+  label: string;
+  /** Keeps the label for screen readers alone, as in a table. */
+  hideLabel?: boolean;
+  hint?: string;
+  error?: string;
+}
+
+export const FIELD_BOX = 'min-h-13 rounded-2xl border border-field-line bg-field';
+
+export function FieldMessage({ error }: { error?: string }): ReactNode {
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+  if (!error) return null;
+  return (
+    <View role="alert" className="flex-row gap-1.5">
+      <View className="pt-0.5">
+        <Icon icon={CircleAlert} tone="warning" size={16} />
+      </View>
+      <Caption tone="warning" className="flex-1">
+        {error}
+      </Caption>
+    </View>
+  );
+}
+
+/** A control between its label and its error or hint. */
+export function Field(props: FieldProps & { children: ReactNode }): ReactNode {
+  const { label, hideLabel, hint, error, children } = props;
+  return (
+    <View className="gap-1.5">
+      {!hideLabel && <Strong className="text-sm">{label}</Strong>}
+      {children}
+      <FieldMessage error={error} />
+      {hint && !error && <Caption>{hint}</Caption>}
+    </View>
+  );
+}

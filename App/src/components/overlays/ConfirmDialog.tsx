@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Button } from '../Button';
+import { Body, Title } from '../Text';
+import { Backdrop } from './Backdrop';
+import { Layer } from './Layer';
+
+interface ConfirmDialogProps {
+  open: boolean;
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+  /** The caller closes the dialog. A promise keeps the button busy. */
+  onConfirm: () => unknown;
+  onCancel: () => void;
+  children?: ReactNode;
+}
+
+export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
+  const { open, title, message, confirmLabel, cancelLabel = 'Cancel', onCancel } = props;
+  if (!open) return null;
+  return (
+    <Layer kind="dialog" label={title} onBack={onCancel}>
+      <Backdrop />
+      <View className="flex-1 items-center justify-center px-4 py-safe-offset-4">
+        <ScrollView
+          className="w-full max-w-[420px] grow-0 rounded-4xl border border-border bg-overlay"
+          contentContainerClassName="gap-3 p-5"
+        >
+          <Title>{title}</Title>
+          {message && <Body tone="muted">{message}</Body>}
+          {props.children}
+          <Button
+            label={confirmLabel}
+            variant={props.destructive ? 'danger' : 'primary'}
+            className="mt-2"
+            onPress={props.onConfirm}
+          />
+          <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+        </ScrollView>
+      </View>
+    </Layer>
+  );
+}

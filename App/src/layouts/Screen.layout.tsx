@@ -1,0 +1,65 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { use, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { SimulatedMark } from '@/components/Badge';
+import { IconButton } from '@/components/Button';
+import { SimulatorButton } from '@/screens/app/simulator/SimulatorButton';
+import { useEngine } from '@/stores/engine';
+import { useShowsSimulatedData } from '@/stores/simulated';
+import { Page, type PageProps } from './Page.layout';
+import { SyncStrip } from './SyncStrip';
+
+function TabActions(): ReactNode {
+  const navigation = useNavigation();
+  const count = useStore(useEngine().alerts.state, (state) => state.unanswered);
+  return (
+    <>
+      <IconButton
+        icon={Bell}
+        label={count > 0 ? `Alerts, ${count} new` : 'Alerts'}
+        count={count}
+        onPress={() => navigation.navigate('Alerts')}
+      />
+      <IconButton
+        icon={UserRound}
+        label="Settings"
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </>
+  );
+}
+
+interface ScreenProps extends Pick<
+  PageProps,
+  'title' | 'actions' | 'footer' | 'scroll' | 'children'
+> {
+  /** In place of going back. Null hides the button. */
+  onBack?: (() => void) | null;
+}
+
+/** A signed-in page. A tab gets Alerts and Settings in its header; any other gets Back. */
+export function Screen({ onBack, actions, ...page }: ScreenProps): ReactNode {
+  const navigation = useNavigation();
+  const { role } = useEngine();
+  const simulated = useShowsSimulatedData();
+  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  return (
+    <Page
+      {...page}
+      overTabs={isTab}
+      onBack={isTab || onBack === null ? undefined : (onBack ?? (() => navigation.goBack()))}
+      mark={simulated && <SimulatedMark />}
+      strip={<SyncStrip />}
+      actions={
+        <>
+          {actions}
+          {role === 'patient' && <SimulatorButton />}
+          {isTab && <TabActions />}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import House from 'lucide-react-native/icons/house';
+import ListIcon from 'lucide-react-native/icons/list';
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { Icon } from '@/components/Icon';
+import { Strong } from '@/components/Text';
+import type { TabRoutes } from './routes';
+
+const TABS: [keyof TabRoutes, LucideIcon][] = [
+  ['Home', House],
+  ['Trends', ChartLine],
+  ['History', ListIcon],
+];
+
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  return (
+    <View className="rounded-t-3xl bg-surface px-safe pb-safe shadow-surface">
+      <View role="tablist" className="w-full max-w-[560px] flex-row self-center px-2">
+        {TABS.map(([name, icon]) => {
+          const selected = state.routes[state.index]?.name === name;
+          const tone = selected ? 'default' : 'muted';
+          return (
+            <Pressable
+              key={name}
+              role="tab"
+              aria-selected={selected}
+              className="flex-1 items-center gap-1 pt-3 pb-2.5 active:opacity-60"
+              onPress={() => navigation.navigate(name)}
+            >
+              <Icon icon={icon} tone={tone} size={26} strokeWidth={selected ? 2.6 : 1.8} />
+              <Strong
+                tone={tone}
+                maxFontSizeMultiplier={1.5}
+                className="text-xs web:text-[min(0.75rem,18px)]"
+              >
+                {name}
+              </Strong>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

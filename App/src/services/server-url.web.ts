@@ -1,0 +1,4 @@
+/** The server that served the page. */
+export function serverUrl(): string {
+  return window.location.origin;
+}
