@@ -25,7 +25,11 @@ export function Badge({ label, tone = 'muted', icon, className }: BadgeProps): R
       )}
     >
       {icon && <Icon icon={icon} tone={tone} size={14} />}
-      <Strong tone={tone} className="shrink text-xs">
+      <Strong
+        tone={tone}
+        maxFontSizeMultiplier={1.5}
+        className="shrink text-xs web:text-[min(0.75rem,18px)]"
+      >
         {label}
       </Strong>
     </View>

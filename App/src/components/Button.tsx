@@ -1,7 +1,7 @@
 import { Button as HeroButton } from 'heroui-native/button';
 import { cn } from 'heroui-native/utils';
 import type { LucideIcon } from 'lucide-react-native';
-import { useRef, useState, type ReactNode } from 'react';
+import { createContext, use, useRef, useState, type ReactNode } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 import { useToneColor } from '@/lib/tone';
 import { Icon } from './Icon';
@@ -16,6 +16,9 @@ const VARIANTS = {
 } as const;
 
 const SIZES = { small: 'min-h-11 py-2', medium: 'min-h-13 py-3', large: 'min-h-16 py-4' };
+
+/** On a tint, a grey button would look muddy. */
+export const OnTintContext = createContext(false);
 
 interface ButtonProps {
   label: string;
@@ -36,6 +39,7 @@ export function Button(props: ButtonProps): ReactNode {
   const { label, onPress, variant = 'primary', size = 'medium', icon, disabled } = props;
   const { hero, tone } = VARIANTS[variant];
   const color = useToneColor(tone);
+  const onTint = use(OnTintContext);
   const [waiting, setWaiting] = useState(false);
   // State alone would let through a second press that comes before the next render.
   const pressed = useRef(false);
@@ -60,7 +64,12 @@ export function Button(props: ButtonProps): ReactNode {
       aria-label={props.accessibleName ?? label}
       aria-busy={busy}
       testID={props.testID}
-      className={cn('h-auto rounded-4xl', SIZES[size], props.className)}
+      className={cn(
+        'h-auto rounded-4xl',
+        SIZES[size],
+        onTint && variant === 'secondary' && 'bg-surface',
+        props.className,
+      )}
       onPress={press}
     >
       {busy ? (

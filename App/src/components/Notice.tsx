@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { TONES } from '@/lib/tone';
 import { useCramped } from '@/lib/useCramped';
+import { OnTintContext } from './Button';
 import { Icon } from './Icon';
 import { Caption, Strong } from './Text';
 
@@ -47,7 +48,7 @@ export function Notice(props: NoticeProps): ReactNode {
           {message && <Caption tone="default">{message}</Caption>}
         </View>
       </View>
-      {children}
+      <OnTintContext value>{children}</OnTintContext>
     </View>
   );
 }

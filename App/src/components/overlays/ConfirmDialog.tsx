@@ -25,21 +25,20 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
     <Layer kind="dialog" label={title} onBack={onCancel}>
       <Backdrop />
       <View className="flex-1 items-center justify-center px-4 py-safe-offset-4">
-        <ScrollView
-          className="w-full max-w-[420px] grow-0 rounded-4xl border border-border bg-overlay"
-          contentContainerClassName="gap-3 p-5"
-        >
-          <Title>{title}</Title>
-          {message && <Body tone="muted">{message}</Body>}
-          {props.children}
-          <Button
-            label={confirmLabel}
-            variant={props.destructive ? 'danger' : 'primary'}
-            className="mt-2"
-            onPress={props.onConfirm}
-          />
-          <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
-        </ScrollView>
+        <View className="w-full max-w-[420px] shrink overflow-hidden rounded-4xl border border-border bg-overlay">
+          <ScrollView contentContainerClassName="gap-3 p-5">
+            <Title>{title}</Title>
+            {message && <Body tone="muted">{message}</Body>}
+            {props.children}
+            <Button
+              label={confirmLabel}
+              variant={props.destructive ? 'danger' : 'primary'}
+              className="mt-2"
+              onPress={props.onConfirm}
+            />
+            <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+          </ScrollView>
+        </View>
       </View>
     </Layer>
   );
