@@ -42,7 +42,9 @@ export function createLog({ clock, random, records }: LogOptions): Log {
     if (!amount.ok || !time.ok) return { ok: false, errors };
     // Editing an entry that was deleted elsewhere brings it back, so what was typed is not lost.
     const id = entry.id ?? newId(random);
-    if (attempt(() => records.put(entry.type, id, toData(amount.value, time.value)))) {
+    const held = entry.id === undefined ? undefined : records.find(entry.type, id);
+    const data = { ...held?.data, ...toData(amount.value, time.value) };
+    if (attempt(() => records.put(entry.type, id, data))) {
       return { ok: true, value: id };
     }
     errors.form = NOT_SAVED;

@@ -48,7 +48,9 @@ export function without(page: Page, isDropped: (record: Stored) => boolean): Pag
 
 export function encodePage({ rows, stems, damaged }: Page): string {
   const header = [rows.filter(isWaiting).length, rows.length, ...stems].join(' ');
-  return [header, ...rows.map((row) => row.text), ...damaged, ''].join('\n');
+  // The `!` keeps a line that was cut short from passing for a whole one next time.
+  const barred = damaged.map((line) => line.replace(/^!?/, '!'));
+  return [header, ...rows.map((row) => row.text), ...barred, ''].join('\n');
 }
 
 /** Read from the header alone, so that finding the outbox decodes no synced day. */

@@ -10,7 +10,7 @@ import { openRoom } from './room';
 import { openShelf } from './shelf';
 import { openSlot } from './slot';
 import type { RecordChange, RecordStore, Stored } from './types';
-import { isSameVersion, reconcile, revise, toWire } from './versions';
+import { marked, reconcile, revise } from './versions';
 
 interface StoreOptions {
   storage: Storage;
@@ -89,13 +89,8 @@ export function openRecordStore({ storage: shared, clock, userId }: StoreOptions
     },
     isDeleted: (type, id) => filing.locate(type, id)?.deleted === true,
     markSent(receipts) {
-      const marked = receipts.flatMap(({ record, rejected }): Stored[] => {
-        const held = heldVersionOf(record);
-        if (!held || held.synced || !isSameVersion(held, record)) return [];
-        const mark = rejected === undefined ? { synced: true } : { synced: false, rejected };
-        return [{ ...toWire(held), ...mark }];
-      });
-      save(marked, 'server');
+      const reasons = new Map(receipts.map(({ record, rejected }) => [record, rejected]));
+      apply([...reasons.keys()], 'server', (sent, held) => marked(held, sent, reasons.get(sent)));
     },
     merge(copies) {
       apply(copies, 'server', (copy, held) =>

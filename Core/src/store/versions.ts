@@ -22,8 +22,15 @@ export function isSame(a: unknown, b: unknown): boolean {
   return Object.keys({ ...a, ...b }).every((key) => isSame(left[key], right[key]));
 }
 
-export function isSameVersion(a: SyncRecord, b: SyncRecord): boolean {
-  return versionRank(a) === versionRank(b) && Date.parse(a.updatedAt) === Date.parse(b.updatedAt);
+/** `held` with the server's answer to `sent`, or `held` itself if that was another version. */
+export function marked(
+  held: Stored | undefined,
+  sent: SyncRecord,
+  rejected: string | undefined,
+): Stored | undefined {
+  if (!held || held.synced || versionRank(held) !== versionRank(sent)) return held;
+  const mark = rejected === undefined ? { synced: true } : { synced: false, rejected };
+  return { ...toWire(held), ...mark };
 }
 
 /** Who has seen and received an alarm is the server's to say, so it is carried over from `source`. */
