@@ -43,7 +43,7 @@ export function createLog({ clock, random, records }: LogOptions): Log {
     // Editing an entry that was deleted elsewhere brings it back, so what was typed is not lost.
     const id = entry.id ?? newId(random);
     const held = entry.id === undefined ? undefined : records.find(entry.type, id);
-    const data = { ...held?.data, ...toData(amount.value, time.value) };
+    const data = { ...held?.data, ...toData(amount.value, time.value) } as DataOf<T>;
     if (attempt(() => records.put(entry.type, id, data))) {
       return { ok: true, value: id };
     }

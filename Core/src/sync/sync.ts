@@ -96,19 +96,22 @@ export function createSync(options: SyncOptions): Sync & Service {
   async function work(): Promise<void> {
     const failed = new Set<Job>();
     let offline = false;
+    let hasReached = false;
     // While offline, the smallest request goes first, so that no batch is built in vain.
     let job = state.getState().offline ? 'settings' : JOBS.find((name) => due.has(name));
     for (; job && !stopped; job = JOBS.find((name) => due.has(name) && !failed.has(name))) {
       due.delete(job);
       try {
         if (await steps[job]()) due.add(job);
-        if (!stopped) publish(offline);
+        hasReached = true;
+        if (job !== 'settings') publish(offline);
       } catch (error) {
         due.add(job);
         failed.add(job);
         if (!(error instanceof BackendError)) continue;
         offline = true;
-        if (error.failure === 'unreachable' || error.failure === 'unauthorized') break;
+        // Once the server has answered, one job's trouble must not hold up the others.
+        if (!hasReached && error.failure !== 'refused') break;
       }
     }
     running = undefined;

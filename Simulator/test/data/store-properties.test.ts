@@ -121,10 +121,12 @@ it('agrees with a plain map through edits, moves, failing writes and restarts', 
       const key = `c${dice.int(0, 5)}`;
       const data = carb(NOW - dice.pick([0, 1, 2, 40]) * DAY_MS - dice.int(0, 1), step);
       phone.disk.writesLeft = dice.chance(40) ? dice.int(0, 3) : Infinity;
+      const action = dice.pick(['restart', 'upload', 'remove', 'put', 'put', 'put']);
       try {
-        if (dice.chance(20)) store = phone.open();
-        else if (dice.chance(20)) store.markSent(store.outbox(2).map((sent) => ({ record: sent })));
-        else if (dice.chance(20)) {
+        if (action === 'restart') store = phone.open();
+        else if (action === 'upload')
+          store.markSent(store.outbox(2).map((sent) => ({ record: sent })));
+        else if (action === 'remove') {
           store.remove('carb', key);
           model.delete(key);
         } else model.set(key, store.put('carb', key, data).data);
