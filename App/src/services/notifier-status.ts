@@ -2,6 +2,7 @@ import type { NotificationPermission, PhoneStatus } from '@companion/core';
 import { isBatteryOptimizationEnabledAsync } from 'expo-battery';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { createMMKV, type MMKV } from 'react-native-mmkv';
 import { background } from './background.service';
 import { readChannels } from './notifier-channels';
 
@@ -14,7 +15,8 @@ const CRITICAL_BUILD = process.env.EXPO_PUBLIC_CRITICAL_ALERTS === '1';
 const FILTER = { unknown: 0, all: 1, priority: 2 };
 
 /** Android 13 reports "denied" before it has ever asked, so only the app can tell them apart. */
-let asked = false;
+const memory = (): MMKV => createMMKV({ id: 'notifier' });
+const ASKED_KEY = 'asked';
 
 function iosStatus({ ios }: Permissions): PhoneStatus {
   const { NOT_DETERMINED, DENIED, AUTHORIZED } = Notifications.IosAuthorizationStatus;
@@ -35,7 +37,7 @@ function androidPermission({ status, granted, canAskAgain }: Permissions): Notif
   if (status === 'granted') return 'granted';
   // `granted` ignores the app's own switch. With that off, a prompt would change nothing.
   if (granted || !canAskAgain) return 'deniedForGood';
-  return asked ? 'denied' : 'notAsked';
+  return memory().getBoolean(ASKED_KEY) ? 'denied' : 'notAsked';
 }
 
 async function androidStatus(permissions: Permissions): Promise<PhoneStatus> {
@@ -66,5 +68,5 @@ export async function askForPermission(): Promise<void> {
     ios: { allowAlert: true, allowSound: true, allowCriticalAlerts: CRITICAL_BUILD },
     android: {},
   });
-  asked = true;
+  memory().set(ASKED_KEY, true);
 }

@@ -54,7 +54,7 @@ function createPhone(os: 'android' | 'ios', version: number) {
     service: { refuses: '' as '' | 'quietly' | 'loudly', types: [] as string[], tasksRunning: 0 },
     intents: [] as unknown[][],
     intentsFail: false,
-    stored: new Map<string, string>(),
+    stored: new Map<string, boolean>(),
   };
 }
 export type Phone = ReturnType<typeof createPhone>;
@@ -171,6 +171,12 @@ export function installPhone(os: 'android' | 'ios', version = 35) {
   vi.resetModules();
   vi.doMock('expo-notifications', () => fakeNotifications(phone));
   vi.doMock('react-native', () => fakeReactNative(phone));
+  vi.doMock('react-native-mmkv', () => ({
+    createMMKV: () => ({
+      getBoolean: (key: string) => phone.stored.get(key),
+      set: (key: string, value: boolean) => phone.stored.set(key, value),
+    }),
+  }));
   vi.doMock('expo-battery', () => ({
     isBatteryOptimizationEnabledAsync: async () => phone.batteryOptimised,
   }));

@@ -30,7 +30,9 @@ describe('permission on Android', () => {
     phone.userAllows = false;
     expect((await notifier.status()).permission).toBe('notAsked');
     await notifier.requestPermission();
-    expect((await notifier.status()).permission).toBe('denied');
+    vi.resetModules();
+    const restarted = await import('@/services/notifier.service');
+    expect((await restarted.notifier.status()).permission).toBe('denied');
     await notifier.requestPermission();
     expect((await notifier.status()).permission).toBe('deniedForGood');
   });

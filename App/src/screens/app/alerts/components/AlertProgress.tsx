@@ -1,0 +1,29 @@
+import type { Alert } from '@companion/core';
+import Check from 'lucide-react-native/icons/check';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Eye from 'lucide-react-native/icons/eye';
+import Send from 'lucide-react-native/icons/send';
+import type { ReactNode } from 'react';
+import { Badge } from '@/components/Badge';
+import { formatClock } from '@/lib/time';
+import { describeRelay } from '../wording';
+
+const STAGES = {
+  waiting: { icon: CloudOff, tone: 'caution' },
+  sent: { icon: Send, tone: 'muted' },
+  reached: { icon: CheckCheck, tone: 'muted' },
+  seen: { icon: Eye, tone: 'good' },
+} as const;
+
+/** What the other side knows: the caregivers for a patient, and the patient for a caregiver. */
+export function AlertProgress({ alert }: { alert: Alert }): ReactNode {
+  const { relay, patientName, alarm } = alert;
+  if (relay) return <Badge label={describeRelay(relay)} {...STAGES[relay.stage]} />;
+  if (patientName === undefined) return null;
+  if (alarm.acknowledgedAt) {
+    const label = `${patientName} acknowledged at ${formatClock(alarm.acknowledgedAt)}`;
+    return <Badge label={label} icon={Check} tone="good" />;
+  }
+  return alarm.level === 'warning' && <Badge label={`${patientName} has not acknowledged`} />;
+}

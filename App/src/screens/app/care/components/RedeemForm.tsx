@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { TextField } from '@/components/fields/TextField';
+import { useCaregiver } from '@/stores/engine';
+
+export function RedeemForm({ first }: { first: boolean }): ReactNode {
+  const { care, user } = useCaregiver();
+  const navigation = useNavigation();
+  const [code, setCode] = useState('');
+  const [error, setError] = useState<string>();
+  const [busy, setBusy] = useState(false);
+
+  const redeem = async (): Promise<void> => {
+    if (busy) return;
+    setBusy(true);
+    const outcome = await care.redeem(code);
+    setBusy(false);
+    if (!outcome.ok) return setError(outcome.message);
+    setError(undefined);
+    setCode('');
+    Keyboard.dismiss();
+    navigation.navigate('Tabs', { screen: 'History' });
+  };
+
+  return (
+    <Card>
+      <TextField
+        label="Enter invite code"
+        hint={`Six digits, from a patient who has invited ${user.email}.`}
+        error={error}
+        value={code}
+        inputMode="numeric"
+        autoComplete="off"
+        onChangeText={setCode}
+        onSubmitEditing={() => void redeem()}
+      />
+      <Button
+        label="Link patient"
+        variant={first ? 'primary' : 'secondary'}
+        busy={busy}
+        onPress={redeem}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReadinessFix } from '@companion/core';
+import { showToast } from '@/components/overlays/Toast';
+import { navigationRef } from '@/navigation/routes';
+import { notifier } from '@/services/notifier.service';
+import { openSystemSettings } from '@/services/system-settings.service';
+import { refreshReadiness } from '@/stores/readiness.store';
+
+export const FIX_LABELS: Record<ReadinessFix, string> = {
+  ask: 'Allow',
+  notificationSettings: 'Open settings',
+  warningSettings: 'Open settings',
+  cautionSettings: 'Open settings',
+  batterySettings: 'Allow',
+  exactAlarmSettings: 'Open settings',
+  restartBackground: 'Try again',
+  watchScreen: 'Watch',
+};
+
+/** The check is made again afterwards, so a fix that did not take leaves its problem showing. */
+export async function applyFix(fix: ReadinessFix): Promise<void> {
+  try {
+    if (fix === 'ask') await notifier.requestPermission();
+    else if (fix === 'watchScreen') navigationRef.navigate('Watch');
+    else if (fix !== 'restartBackground') await openSystemSettings(fix);
+  } catch {
+    showToast('The system did not answer. Open its settings yourself.');
+  }
+  await refreshReadiness();
+}

@@ -1,0 +1,69 @@
+import type { Share } from '@companion/core';
+import { setStringAsync } from 'expo-clipboard';
+import Copy from 'lucide-react-native/icons/copy';
+import ShareIcon from 'lucide-react-native/icons/share-2';
+import type { ReactNode } from 'react';
+import { Platform, Share as ShareSheet, View } from 'react-native';
+import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { showToast } from '@/components/overlays/Toast';
+import { Body, Caption, Headline } from '@/components/Text';
+import { formatDayAndClock } from '@/lib/time';
+import { useNow } from '@/lib/useNow';
+
+const HAS_SHARE_SHEET = Platform.OS !== 'web' || 'share' in navigator;
+
+async function copy(code: string): Promise<void> {
+  const copied = await setStringAsync(code).catch(() => false);
+  showToast(copied ? 'Code copied' : 'The code could not be copied');
+}
+
+async function pass({ code, inviteEmail }: Share): Promise<void> {
+  const message = `To follow my glucose and alarms, register in Insulin Patch Companion as a caregiver with ${inviteEmail}, then enter the invite code ${code}.`;
+  // A browser also rejects when its sheet is only closed.
+  await ShareSheet.share({ message }).catch(() => undefined);
+}
+
+export function InviteCard({ share, onRevoke }: { share: Share; onRevoke: () => void }): ReactNode {
+  const { code, inviteEmail, expiresAt } = share;
+  const nowMs = useNow();
+  return (
+    <Card outline="accent" testID="invite">
+      <Badge label="Invited, not getting alarms yet" tone="accent" />
+      <Headline selectable testID="invite-code" className="text-center tracking-[6px]">
+        {code}
+      </Headline>
+      <Body>
+        No e-mail was sent, so give them this code yourself. It works once, for a caregiver account
+        registered as {inviteEmail}.
+      </Body>
+      <Caption>Expires {formatDayAndClock(expiresAt, nowMs)}</Caption>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          label="Copy code"
+          icon={Copy}
+          size="small"
+          className="grow"
+          onPress={() => copy(code)}
+        />
+        {HAS_SHARE_SHEET && (
+          <Button
+            label="Share"
+            icon={ShareIcon}
+            size="small"
+            className="grow"
+            onPress={() => pass(share)}
+          />
+        )}
+      </View>
+      <Button
+        label="Revoke invite"
+        accessibleName={`Revoke invite for ${inviteEmail}`}
+        variant="quiet"
+        size="small"
+        onPress={onRevoke}
+      />
+    </Card>
+  );
+}
