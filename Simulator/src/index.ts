@@ -1,2 +1,5 @@
+export * from './meter';
 export * from './patch';
 export * from './radio';
+export * from './sensor';
+export * from './world';

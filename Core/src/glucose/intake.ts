@@ -2,12 +2,9 @@ import type { Unsubscribe } from '../live';
 import type { Clock } from '../ports';
 import type { GlucoseReading } from '../records';
 import type { RecordStore } from '../store';
-import { MINUTE_MS, toIso } from '../time';
+import { toIso } from '../time';
 import type { LatestReadings } from './latest';
 import type { AgedReading } from './types';
-
-/** A reading fetched again is dated anew from whole minutes, so it lands this near the first. */
-const SAME_READING_MS = 3 * MINUTE_MS;
 
 export interface Arrival extends Omit<AgedReading, 'reading'> {
   reading: Omit<GlucoseReading, 'takenAt'>;
@@ -53,9 +50,7 @@ export function createIntake({ clock, records, latest, onChange }: IntakeOptions
     take(arrival) {
       const atMs = Math.round(clock.wallMs() - arrival.ageMs);
       // The app can die between saving a reading and noting that it has it.
-      const stored = records
-        .between(['glucose'], atMs - SAME_READING_MS, atMs + SAME_READING_MS)
-        .find(({ id }) => id === arrival.id);
+      const stored = records.find('glucose', arrival.id, atMs);
       const reading = stored?.data ?? { ...arrival.reading, takenAt: toIso(atMs) };
       const aged = { ...arrival, reading };
       flush();

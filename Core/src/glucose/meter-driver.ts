@@ -99,6 +99,8 @@ export function createMeterDriver({ clock, records, isAllSaved }: MeterDriverOpt
       dialogue.read(CURRENT_TIME, decodeCurrentTime).catch(() => undefined);
 
     async function catchUp(): Promise<void> {
+      // A meter refuses a request that overtakes the subscriptions, and they signal nothing.
+      await dialogue.read(METER_FEATURE, (value) => ({ ok: true, value }));
       const isKnown = progress.serial === host.serial;
       const code = isKnown && (await dialogue.report(encodeReportFrom(progress.nextSequence)));
       // The last record also shows a meter whose count has started again.

@@ -49,6 +49,8 @@ export function trackSensorProgress(
   return {
     enter({ serial, startMs, nowMin, hasRewound }) {
       const isSameSensor = serial === session.serial;
+      // A start time that was unknown until now is no sign of a new session.
+      if (isSameSensor) session.startMs ??= startMs;
       const isSameStart = isSameSensor && startMs === session.startMs;
       if (isSameStart && !hasRewound) return false;
       session = {

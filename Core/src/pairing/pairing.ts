@@ -14,6 +14,9 @@ const KINDS: { kind: DeviceKind; service: string }[] = [
   { kind: 'meter', service: METER_SERVICE },
 ];
 
+/** A device advertises many times a second, and its signal wavers by this much lying still. */
+const SIGNAL_NOISE_DB = 4;
+
 export interface PairingOptions {
   radio: Radio;
   pump: Pick<Pump, 'pair'>;
@@ -33,9 +36,8 @@ export function createPairing({ radio, pump, glucose }: PairingOptions): Pairing
     const kind = KINDS.find(({ service }) => advertisement.services.includes(service))?.kind;
     const { found } = state.getState();
     const known = found.find(({ address }) => address === advertisement.address);
-    if (!kind || (known?.rssi === advertisement.rssi && known.serial === advertisement.serial)) {
-      return;
-    }
+    const isSteady = known && Math.abs(known.rssi - advertisement.rssi) < SIGNAL_NOISE_DB;
+    if (!kind || (isSteady && known.serial === advertisement.serial)) return;
     const device = { ...advertisement, kind };
     state.setState({
       found: known ? found.map((other) => (other === known ? device : other)) : [...found, device],
@@ -86,7 +88,10 @@ export function createPairing({ radio, pump, glucose }: PairingOptions): Pairing
       }
     },
 
-    wake: follow,
+    wake() {
+      // Permission may have been given in the system's settings meanwhile.
+      if (watchers.size > 0) void radio.open().then(follow);
+    },
 
     stop() {
       watchers.clear();

@@ -10,6 +10,8 @@ export interface Central {
 export interface Peripheral {
   readonly serial: string;
   readonly services: string[];
+  /** A scan hears it unless this says no. A phone that knows its address connects either way. */
+  isOnOffer?(): boolean;
   connect(central: Central): void;
   disconnect(): void;
   /** Throws for a characteristic that the device does not have. */

@@ -77,7 +77,8 @@ export function createSimulatedRadio(options: { clock: Clock; random: Random }):
       let cancelTimer = clock.after(HOP_MS, listen);
       function listen(): void {
         cancelTimer = clock.after(ADVERTISE_MS, listen);
-        for (const { serial, services } of [...peripherals.values()]) {
+        for (const { serial, services, isOnOffer } of [...peripherals.values()]) {
+          if (isOnOffer?.() === false) continue;
           const isHeard = scans.has(stop) && isReady() && isInRange(serial) && !links.has(serial);
           if (isHeard && services.some((service) => wanted.includes(service))) {
             onFound({ address: serial, serial, services, rssi: signalDbm(serial) });

@@ -22,5 +22,3 @@ export const METER_RECORDS = sigCharacteristic(METER_SERVICE, '2a52');
 
 /** Optional on a meter. */
 export const CURRENT_TIME = sigCharacteristic(sigUuid('1805'), '2a2b');
-
-export const SERIAL_NUMBER = sigCharacteristic(sigUuid('180a'), '2a25');
