@@ -1,1 +1,3 @@
+export { createPatientAlerting } from './patient-alerting';
 export type * from './types';
+export { describeAlarm } from './wording';

@@ -1,1 +1,2 @@
+export { createSharing, reasonOf } from './sharing';
 export type * from './types';

@@ -1,0 +1,47 @@
+import type { Unsubscribe } from '../live';
+import type { Clock } from '../ports';
+import { SECOND_MS } from '../time';
+
+const FIRST_PAUSE_MS = SECOND_MS;
+const LONGEST_PAUSE_MS = 30 * SECOND_MS;
+
+export interface Errand {
+  /** Runs it now, or again as soon as the run under way is over. */
+  run(): void;
+  stop(): void;
+}
+
+/** Runs `task` one at a time, and again after growing pauses for as long as it rejects. */
+export function createErrand(clock: Clock, task: () => Promise<void>): Errand {
+  let pauseMs = FIRST_PAUSE_MS;
+  let phase: 'idle' | 'running' | 'again' | 'stopped' = 'idle';
+  let cancelPause: Unsubscribe | undefined;
+
+  function finish(failed: boolean): void {
+    if (phase === 'stopped') return;
+    const isWanted = phase === 'again';
+    phase = 'idle';
+    if (isWanted) return run();
+    if (failed) cancelPause = clock.after(pauseMs, run);
+    pauseMs = failed ? Math.min(2 * pauseMs, LONGEST_PAUSE_MS) : FIRST_PAUSE_MS;
+  }
+
+  function run(): void {
+    if (phase === 'running') phase = 'again';
+    if (phase !== 'idle') return;
+    phase = 'running';
+    cancelPause?.();
+    task().then(
+      () => finish(false),
+      () => finish(true),
+    );
+  }
+
+  return {
+    run,
+    stop() {
+      phase = 'stopped';
+      cancelPause?.();
+    },
+  };
+}

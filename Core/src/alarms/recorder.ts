@@ -1,0 +1,59 @@
+import type { Clock } from '../ports';
+import { ALARM_LEVELS, type AlarmCode, type AlarmData } from '../records';
+import { toIso } from '../time';
+import type { Arrival, Board } from './board';
+import type { Journal } from './journal';
+import { isOpen, type Line } from './lines';
+
+type Details = Omit<AlarmData, 'level' | 'code' | 'seenBy'>;
+
+/** Changes a patient's alarm in the list and in its record together. */
+export interface Recorder {
+  find(id: string): AlarmData | undefined;
+  openLines(code: AlarmCode): Line[];
+  /** Does nothing to an alarm that has a record, be it this phone's or one restored from the server. */
+  raise(id: string, code: AlarmCode, details: Details, arrival?: Arrival): void;
+  end(line: Line): void;
+  acknowledge(line: Line): void;
+}
+
+export function createRecorder(
+  userId: string,
+  clock: Clock,
+  board: Board,
+  journal: Journal,
+): Recorder {
+  function amend(line: Line, ids: readonly string[], change: Partial<AlarmData>): void {
+    board.take({ ...line.alarm, ...change });
+    for (const id of ids) {
+      // The list's copy stands in for a record that storage never took.
+      const data = journal.find(id) ?? (id === line.alarm.id ? line.alarm : undefined);
+      if (data) journal.put(id, { ...data, ...change });
+    }
+  }
+
+  function end(line: Line): void {
+    if (isOpen(line)) amend(line, line.alarmIds, { endedAt: toIso(clock.wallMs()) });
+  }
+
+  return {
+    find: journal.find,
+    openLines: (code) => board.open().filter((line) => line.alarm.code === code),
+    end,
+
+    raise(id, code, details, arrival) {
+      if (journal.find(id)) return;
+      const data: AlarmData = { level: ALARM_LEVELS[code], code, seenBy: [], ...details };
+      board.take({ ...data, id, userId }, arrival);
+      journal.put(id, data);
+    },
+
+    acknowledge(line) {
+      const ids = board.answer(line);
+      if (ids.length === 0 || line.alarm.code === 'test') return;
+      amend(line, ids, { acknowledgedAt: toIso(clock.wallMs()) });
+      // A correction is news and not a state, so it is over once the patient knows.
+      if (line.alarm.code === 'bolus_corrected') end(line);
+    },
+  };
+}
