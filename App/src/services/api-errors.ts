@@ -29,6 +29,11 @@ export function toBackendError(error: unknown): BackendError {
   return new BackendError(FAILURES[response.status] ?? 'refused', message);
 }
 
+/** A captive portal answers anything with 200, which must not pass for the server's 204. */
+export function expectNoContent({ status }: { status: number }): void {
+  if (status !== 204) throw unreachable();
+}
+
 /** A reply that is not what the contract promises did not come from a working server. */
 export function parseReply<T>(schema: z.ZodType<T>, reply: { data: unknown }): T {
   const parsed = schema.safeParse(reply.data);

@@ -2,18 +2,18 @@ import {
   BackendError,
   SECOND_MS,
   signInReplySchema,
-  type AccountBackend,
+  type Backend,
   type Unsubscribe,
   type User,
 } from '@companion/core';
 import axios, { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse } from 'axios';
-import { parseReply, toBackendError } from './api-errors';
+import { expectNoContent, parseReply, toBackendError } from './api-errors';
 import { createTokenKeeper, type Tokens, type Vault } from './api-tokens';
 
 type SignInCalls = 'logout' | 'actFor' | 'reportSignOuts' | 'onSignInEnded' | 'onServerTime';
 
 /** Everything here rejects with a `BackendError`. */
-export interface Api extends Pick<AccountBackend, SignInCalls> {
+export interface Api extends Pick<Backend, SignInCalls> {
   /** Sends the bearer header, and after a 401 refreshes once and repeats the request. */
   readonly http: AxiosInstance;
   accessToken(): Promise<string>;
@@ -115,9 +115,12 @@ export function createApi({ baseUrl, vault }: { baseUrl: string; vault: Vault })
   async function reportSignOuts(): Promise<boolean> {
     try {
       for (const refreshToken of (await keeper.read()).signedOut) {
-        await anonymous.post('/auth/logout', { refreshToken }).catch((error: BackendError) => {
-          if (error.failure === 'unreachable' || error.failure === 'throttled') throw error;
-        });
+        await anonymous
+          .post('/auth/logout', { refreshToken })
+          .then(expectNoContent)
+          .catch((error: BackendError) => {
+            if (error.failure === 'unreachable' || error.failure === 'throttled') throw error;
+          });
         await keeper.update((secrets) => ({
           ...secrets,
           signedOut: secrets.signedOut.filter((token) => token !== refreshToken),

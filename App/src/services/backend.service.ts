@@ -5,16 +5,16 @@ import {
   recordPageSchema,
   settingsBodySchema,
   shareSchema,
-  type AccountBackend,
+  type Backend,
 } from '@companion/core';
 import type { AxiosRequestConfig } from 'axios';
 import * as z from 'zod';
-import { parseReply } from './api-errors';
+import { expectNoContent, parseReply } from './api-errors';
 import type { Api } from './api.service';
 
 const seenReplySchema = alarmSchema.extend({ id: idSchema, userId: idSchema });
 
-export function createBackend(api: Api): AccountBackend {
+export function createBackend(api: Api): Backend {
   async function call<T>(schema: z.ZodType<T>, request: AxiosRequestConfig): Promise<T> {
     return parseReply(schema, await api.http.request(request));
   }
@@ -45,11 +45,8 @@ export function createBackend(api: Api): AccountBackend {
       }),
     shares: () => get(z.array(shareSchema), '/shares'),
     invite: (inviteEmail) => post(shareSchema, '/shares', { inviteEmail }),
-    async revoke(shareId) {
-      const { status } = await api.http.delete(`/shares/${encodeURIComponent(shareId)}`);
-      // A captive portal answers anything with 200, which must not pass for access having ended.
-      parseReply(z.literal(204), { data: status });
-    },
+    revoke: (shareId) =>
+      api.http.delete(`/shares/${encodeURIComponent(shareId)}`).then(expectNoContent),
     redeem: (code) => post(shareSchema, '/shares/redeem', { code }),
     markSeen: (alarmId, patientId) =>
       post(seenReplySchema, `/alarms/${encodeURIComponent(alarmId)}/seen`, { patientId }),

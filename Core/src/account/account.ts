@@ -1,13 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 import type { CaregiverEngine, PatientEngine } from '../engine';
 import { DONE, refuse, type FormOutcome, type Unsubscribe } from '../live';
-import { BackendError, type Clock, type Storage } from '../ports';
+import { BackendError, type Backend, type Clock, type Storage } from '../ports';
 import type { User } from '../records';
 import { attempt, eraseAccount, holdsAccount, NewerStoreError, NOT_SAVED } from '../store';
 import { SECOND_MS } from '../time';
 import { parseRegistration, parseSignIn } from './forms';
 import { recall, remember, type Remembered } from './remembered';
-import type { Account, AccountBackend, AccountState } from './types';
+import type { Account, AccountState } from './types';
 
 type Engine = PatientEngine | CaregiverEngine;
 type Entered = FormOutcome<undefined, never>;
@@ -15,7 +15,7 @@ type Entered = FormOutcome<undefined, never>;
 interface AccountOptions {
   storage: Storage;
   clock: Clock;
-  backend: AccountBackend;
+  backend: Backend;
   startEngine(user: User, options: { restore: boolean }): Engine;
 }
 

@@ -1,17 +1,6 @@
 import type { CaregiverEngine, PatientEngine } from '../engine';
 import type { FormOutcome, Live, Outcome } from '../live';
-import type { Backend } from '../ports';
 import type { GlucoseUnit, Role } from '../records';
-
-/** What sign-in and sync need of the server beyond the calls that every service may make. */
-export interface AccountBackend extends Backend {
-  /** From now on calls carry this account's tokens or none, whoever has signed in since. */
-  actFor(userId: string): void;
-  /** Tells the server of sign-outs that it has not heard of. Resolves to whether any is left. */
-  reportSignOuts(): Promise<boolean>;
-  /** The cursor from which a pull gives only what changes after now. */
-  cursor(): Promise<string>;
-}
 
 export interface SignInForm {
   email: string;

@@ -28,11 +28,17 @@ export interface Backend {
   login(credentials: Credentials): Promise<User>;
   /** Forgets the tokens, whether or not the server answers. */
   logout(): Promise<void>;
+  /** Tells the server of sign-outs that it has not heard of. Resolves to whether any is left. */
+  reportSignOuts(): Promise<boolean>;
+  /** From now on calls carry this account's tokens or none, whoever has signed in since. */
+  actFor(userId: string): void;
   getSettings(): Promise<SettingsBody>;
   /** Resolves to the settings that stand afterwards: the later `updatedAt` wins. */
   putSettings(settings: SettingsBody): Promise<SettingsBody>;
   push(records: SyncRecord[]): Promise<PushReply>;
   pull(since: string): Promise<RecordPage>;
+  /** The cursor from which a pull gives only what changes after now. */
+  cursor(): Promise<string>;
   history(patientId: string, query: HistoryQuery): Promise<RecordPage>;
   shares(): Promise<Share[]>;
   invite(inviteEmail: string): Promise<Share>;

@@ -13,19 +13,12 @@ export interface HealthLog {
 }
 
 const ASIDE = 'aside/';
-const BOLUS_PAGE = /^bolus\/(-?\d+)$/;
 
 export function openHealthLog(storage: Storage, keys: readonly string[], clock: Clock): HealthLog {
   const state = createStore<StoreHealth>(() => ({ setAside: 0, failing: false }));
   const reported = new Set<string>();
 
   function report(key: string, foundAtMs: number, lines: readonly string[]): void {
-    const day = BOLUS_PAGE.exec(key)?.[1];
-    if (day !== undefined) {
-      const latestMs = Math.min(foundAtMs, (Number(day) + 1) * DAY_MS);
-      const bolusSetAsideAtMs = Math.max(latestMs, state.getState().bolusSetAsideAtMs ?? latestMs);
-      state.setState({ bolusSetAsideAtMs });
-    }
     if (foundAtMs < clock.wallMs() - DAY_MS) return;
     for (const line of lines) reported.add(`${key}\n${line}`);
     state.setState({ setAside: reported.size });

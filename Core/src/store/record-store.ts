@@ -1,6 +1,6 @@
 import type { Clock, Storage } from '../ports';
 import { recordSchema, recordTime, type RecordType, type SyncRecord } from '../records';
-import { DAY_MS, toIso } from '../time';
+import { toIso } from '../time';
 import { openAccountStorage } from './account-storage';
 import { openFiling } from './filing';
 import { openHealthLog } from './health';
@@ -28,9 +28,6 @@ export function openRecordStore({ storage: shared, clock, userId }: StoreOptions
   const filing = openFiling(storage, shelf, room.write);
   const queries = createQueries(shelf, filing);
   const listeners = new Set<(changes: RecordChange[]) => void>();
-
-  // Damage to a bolus that may still be active must be known before the first dose is worked out.
-  queries.between(['bolus'], clock.wallMs() - DAY_MS, Infinity);
 
   function save(records: readonly Stored[], origin: RecordChange['origin']): void {
     const changes: RecordChange[] = [];

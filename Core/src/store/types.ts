@@ -16,11 +16,6 @@ export interface RecordChange {
 export interface StoreHealth {
   /** Stored values that failed their schema and were set aside, in this run or the day before it. */
   setAside: number;
-  /**
-   * The latest time at which a bolus that was set aside can have been given. It outlives a restart,
-   * because active insulin may be too low until an action time after it.
-   */
-  bolusSetAsideAtMs?: number;
   /** The last write failed. */
   failing: boolean;
 }

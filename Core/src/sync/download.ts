@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import type { AccountBackend } from '../account';
+import type { Backend } from '../ports';
 import type { SyncRecord } from '../records';
 
 export const positionSchema = z.object({
@@ -33,7 +33,7 @@ export interface Download {
  */
 export async function downloadPage(
   { cursor, restore }: Position,
-  backend: AccountBackend,
+  backend: Backend,
   userId: string,
 ): Promise<Download> {
   if (!restore || restore.stage === 'catchUp') {

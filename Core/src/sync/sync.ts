@@ -1,8 +1,7 @@
 import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
-import type { AccountBackend } from '../account';
 import type { Service, Unsubscribe } from '../live';
-import { BackendError, type Clock } from '../ports';
+import { BackendError, type Backend, type Clock } from '../ports';
 import type { User } from '../records';
 import type { Settings } from '../settings';
 import { attempt, type RecordStore } from '../store';
@@ -16,7 +15,7 @@ interface SyncOptions {
   clock: Clock;
   records: RecordStore;
   settings: Settings;
-  backend: AccountBackend;
+  backend: Backend;
   /** This phone has not held the account before. */
   restore?: boolean;
 }

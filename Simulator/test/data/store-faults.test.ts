@@ -26,17 +26,17 @@ describe('damage', () => {
     const phone = phoneWithBoluses();
     phone.damage('bolus/', harm);
     for (const store of [phone.open(), phone.open()]) {
-      expect(store.health.getState()).toMatchObject({ setAside: 1, bolusSetAsideAtMs: NOW });
       expect(idsOf(store.between(['bolus'], 0, Infinity))).toEqual(left);
+      expect(store.health.getState().setAside).toBe(1);
     }
   });
 
   it('S6: keeps the damaged text, and stops reporting it after a day', async () => {
     const phone = phoneWithBoluses();
     phone.damage('bolus/', (text) => text.replace('2.25', 'what-was-here'));
-    phone.open();
+    phone.open().find('bolus', 'b1');
     await phone.time.advance(DAY_MS + 1);
-    expect(phone.open().health.getState()).toMatchObject({ setAside: 0, bolusSetAsideAtMs: NOW });
+    expect(phone.open().health.getState().setAside).toBe(0);
     expect([...phone.values.values()].join()).toContain('what-was-here');
   });
 
@@ -45,14 +45,15 @@ describe('damage', () => {
     phone.damage('bolus/', (text) => text.slice(0, -2));
     phone.disk.writesLeft = 0;
     const store = phone.open();
+    store.find('bolus', 'b1');
     phone.disk.writesLeft = Infinity;
     store.put('bolus', 'b4', bolus(NOW));
     const reopened = phone.open();
     expect(idsOf(reopened.between(['bolus'], 0, Infinity))).toEqual(['b1', 'b2', 'b4']);
-    expect(reopened.health.getState().bolusSetAsideAtMs).toBe(NOW);
+    expect(reopened.health.getState().setAside).toBe(1);
   });
 
-  it('S6: loses one reading, not its day, and does not take it for a bolus', () => {
+  it('S6: loses one reading, not its day', () => {
     const phone = createPhone();
     phone.open().merge(readingsFor(1));
     phone.damage('glucose/', (text) => text.replace(/,(\d+)\n/, ',99$1\n'));
