@@ -1,3 +1,4 @@
+export * from './history';
 export * from './meter';
 export * from './patch';
 export * from './radio';

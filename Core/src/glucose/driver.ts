@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '../live';
 import type { Characteristic, Clock, Link } from '../ports';
-import type { Slot } from '../store';
+import { attempt, type Slot } from '../store';
 import { MINUTE_MS, SECOND_MS } from '../time';
 import { decodeRacpReply, type Decoded } from './sig';
 import type { GlucoseValue } from './values';
@@ -30,11 +30,8 @@ export interface Driver {
 
 /** Notes how far a driver has got, unless a reading is still unsaved: a restart must fetch that. */
 export function noteProgress<T>(slot: Slot<T>, progress: T, isAllSaved: () => boolean): void {
-  try {
-    if (isAllSaved()) slot.write(progress);
-  } catch {
-    // The next run fetches some readings again, and knows them by their ids.
-  }
+  // If this fails, the next run fetches some readings again, and knows them by their ids.
+  if (isAllSaved()) attempt(() => slot.write(progress));
 }
 
 /** Requests on one link. One that goes unanswered closes the link, so none waits for ever. */

@@ -4,7 +4,7 @@ import { DONE, refuse, type Service } from '../live';
 import type { Clock, Radio, Random } from '../ports';
 import { isSimulatedSerial, newId } from '../records';
 import type { Settings } from '../settings';
-import type { RecordStore } from '../store';
+import { NOT_SAVED, type RecordStore } from '../store';
 import type { Driver } from './driver';
 import { readingId } from './ids';
 import { createIntake } from './intake';
@@ -69,9 +69,7 @@ export function createGlucose(options: GlucoseOptions): Glucose & Service {
       if (!parsed.ok) return parsed;
       const reading = { valueMgdl: parsed.value, ...NO_TREND, source: 'manual' } as const;
       const isSaved = intake.take({ id: readingId(newId(random), 0), reading, ageMs: 0 });
-      return isSaved
-        ? DONE
-        : refuse('The reading could not be saved. Free some storage and try again.');
+      return isSaved ? DONE : refuse(NOT_SAVED);
     },
 
     wake: () => void intake.flush(),

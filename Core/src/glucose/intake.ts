@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '../live';
 import type { Clock } from '../ports';
 import type { GlucoseReading } from '../records';
-import type { RecordStore } from '../store';
+import { attempt, type RecordStore } from '../store';
 import { toIso } from '../time';
 import type { LatestReadings } from './latest';
 import type { AgedReading } from './types';
@@ -30,12 +30,7 @@ export function createIntake({ clock, records, latest, onChange }: IntakeOptions
   const unsaved = new Set<AgedReading>();
 
   function save({ id, reading }: AgedReading): boolean {
-    try {
-      records.put('glucose', id, reading);
-      return true;
-    } catch {
-      return false;
-    }
+    return attempt(() => records.put('glucose', id, reading));
   }
 
   function flush(): boolean {

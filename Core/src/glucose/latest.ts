@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { Clock } from '../ports';
 import { glucoseSchema, type GlucoseReading } from '../records';
-import type { RecordStore } from '../store';
+import { attempt, type RecordStore } from '../store';
 import { elapsedSince, MINUTE_MS, type Moment } from '../time';
 import { positionsAfter } from './ids';
 import type { AgedReading } from './types';
@@ -66,11 +66,8 @@ export function trackLatest(clock: Clock, records: Pick<RecordStore, 'slot'>): L
       const place = entries.findIndex((entry) => isNewer(offered, entry));
       const entry = { id, reading, taken: momentAgo(ageMs), ageUnproven };
       entries.splice(place < 0 ? entries.length : place, 0, entry);
-      try {
-        slot.write(entries.map((kept) => ({ id: kept.id, reading: kept.reading })));
-      } catch {
-        // This run still knows it, and the next starts from an older reading with its own age.
-      }
+      // If this fails, the next run starts from an older reading, with that one's own age.
+      attempt(() => slot.write(entries.map((kept) => ({ id: kept.id, reading: kept.reading }))));
     },
 
     dateBySensor(nowId) {

@@ -3,7 +3,7 @@ import { keepConnected, type Connection } from '../link';
 import { DONE, refuse, type Outcome } from '../live';
 import type { Advertisement, Clock, Link, Radio, Random } from '../ports';
 import { newId } from '../records';
-import type { RecordStore } from '../store';
+import { attempt, NOT_SAVED, type RecordStore } from '../store';
 import { SECOND_MS, toIso } from '../time';
 import type { Driver, DriverHost } from './driver';
 import type { GlucoseDevice, GlucoseDeviceKind } from './types';
@@ -43,7 +43,6 @@ export interface PairedDevice {
 export function keepPaired(options: PairedDeviceOptions): PairedDevice {
   const { kind, clock, random, radio, records, driver, onValue, onChange } = options;
   const slot = records.slot(`glucose.${kind}`, bindingSchema.nullable());
-  const notSaved = refuse('The change could not be saved. Free some storage and try again.');
   let connection: Connection | undefined;
   let stopped = false;
 
@@ -64,19 +63,14 @@ export function keepPaired(options: PairedDeviceOptions): PairedDevice {
     }
   }
 
-  /** The records follow the binding. Where they cannot, the change is undone as far as possible. */
+  /** Says whether it is saved. If not, the records go back to the device that stays paired. */
   function bind(binding: Binding | null): boolean {
-    const before = slot.read() ?? null;
-    for (const wanted of [binding, before]) {
-      try {
-        record(wanted);
-        slot.write(wanted);
-        return wanted === binding;
-      } catch {
-        // The caller reports it.
-      }
-    }
-    return false;
+    const isSaved = attempt(() => {
+      record(binding);
+      slot.write(binding);
+    });
+    if (!isSaved) attempt(() => record(slot.read() ?? null));
+    return isSaved;
   }
 
   function disconnect(): void {
@@ -162,7 +156,7 @@ export function keepPaired(options: PairedDeviceOptions): PairedDevice {
       const binding = { deviceId: newId(random), serial, address, pairedAtMs: clock.wallMs() };
       if (stopped || !bind(binding)) {
         link.close();
-        return notSaved;
+        return refuse(NOT_SAVED);
       }
       disconnect();
       await new Promise<void>((resolve) => {
@@ -173,7 +167,7 @@ export function keepPaired(options: PairedDeviceOptions): PairedDevice {
       return DONE;
     },
     remove() {
-      if (!bind(null)) return notSaved;
+      if (!bind(null)) return refuse(NOT_SAVED);
       disconnect();
       onChange(undefined);
       return DONE;

@@ -1,0 +1,92 @@
+import { SECOND_MS, type Clock, type Link } from '@companion/core';
+import { base64 } from '@scure/base';
+import type { BleManager, Subscription } from 'react-native-ble-plx';
+
+const WRITE_MS = 30 * SECOND_MS;
+/** The first read of a protected value waits for the user to accept the bonding prompt. */
+const READ_MS = 60 * SECOND_MS;
+
+interface BleLinkOptions {
+  clock: Clock;
+  manager: BleManager;
+  address: string;
+  maxWriteBytes: number;
+  /** Runs before the link's own listeners. `isLost` means that the phone did not end it. */
+  onEnd: (isLost: boolean) => void;
+}
+
+/** Wraps a device that is connected and whose services are discovered. */
+export function createBleLink(options: BleLinkOptions): Link {
+  const { clock, manager, address, maxWriteBytes, onEnd } = options;
+  const subscriptions: Subscription[] = [];
+  const closeListeners: (() => void)[] = [];
+  const waiting = new Set<(error: Error) => void>();
+  let isOpen = true;
+
+  function end(isLost: boolean): void {
+    if (!isOpen) return;
+    isOpen = false;
+    for (const subscription of subscriptions) subscription.remove();
+    onEnd(isLost);
+    for (const reject of waiting) reject(new Error('The link closed.'));
+    for (const listener of closeListeners) listener();
+  }
+
+  /** The library cannot recall an operation, so one that overruns is ended with its link. */
+  function operate<T>(limitMs: number, start: () => Promise<T>): Promise<T> {
+    if (!isOpen) return Promise.reject(new Error('The link is closed.'));
+    const cancelLimit = clock.after(limitMs, () => end(true));
+    return new Promise<T>((resolve, reject) => {
+      waiting.add(reject);
+      void start()
+        .then(resolve, reject)
+        .finally(() => waiting.delete(reject));
+    }).finally(cancelLimit);
+  }
+
+  function checkConnection(): void {
+    manager.isDeviceConnected(address).then(
+      (isConnected) => isConnected || end(true),
+      () => end(true),
+    );
+  }
+
+  // Android also sends this for an earlier attempt that failed, so the event alone proves nothing.
+  subscriptions.push(manager.onDeviceDisconnected(address, checkConnection));
+  checkConnection();
+
+  return {
+    maxWriteBytes,
+
+    read: ({ service, uuid }) =>
+      operate(READ_MS, async () => {
+        const { value } = await manager.readCharacteristicForDevice(address, service, uuid);
+        return base64.decode(value ?? '');
+      }),
+
+    write: ({ service, uuid }, bytes) =>
+      operate(WRITE_MS, async () => {
+        if (bytes.length > maxWriteBytes) throw new Error(`A frame holds ${maxWriteBytes} bytes.`);
+        const value = base64.encode(bytes);
+        await manager.writeCharacteristicWithResponseForDevice(address, service, uuid, value);
+      }),
+
+    subscribe({ service, uuid }, onValue) {
+      if (!isOpen) return;
+      subscriptions.push(
+        manager.monitorCharacteristicForDevice(address, service, uuid, (error, notice) => {
+          // An error ends the monitor, and a link that hears nothing must not look alive.
+          if (error) end(true);
+          else if (isOpen && notice?.value) onValue(base64.decode(notice.value));
+        }),
+      );
+    },
+
+    onClose(listener) {
+      if (isOpen) closeListeners.push(listener);
+      else clock.after(0, listener);
+    },
+
+    close: () => end(false),
+  };
+}

@@ -1,0 +1,1 @@
+export { createSimulatorRadio as createRadio } from './simulator.service';
