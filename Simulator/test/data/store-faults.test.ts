@@ -25,7 +25,8 @@ describe('damage', () => {
   ])('S6: sets aside %s, keeps the rest and still reports it after a restart', (_, harm, left) => {
     const phone = phoneWithBoluses();
     phone.damage('bolus/', harm);
-    for (const store of [phone.open(), phone.open()]) {
+    for (let starts = 0; starts < 2; starts += 1) {
+      const store = phone.open();
       expect(idsOf(store.between(['bolus'], 0, Infinity))).toEqual(left);
       expect(store.health.getState().setAside).toBe(1);
     }
@@ -66,7 +67,8 @@ describe('damage', () => {
     const phone = createPhone();
     phone.open().slot('pump', anything).write({ open: true });
     phone.damage('slot/pump', (text) => text.slice(1));
-    for (const store of [phone.open(), phone.open()]) {
+    for (let starts = 0; starts < 2; starts += 1) {
+      const store = phone.open();
       const slot = store.slot('pump', anything);
       expect([slot.read(), slot.wasDamaged()]).toEqual([undefined, true]);
       expect(store.health.getState().setAside).toBe(1);
