@@ -1,2 +1,3 @@
 export { createSettings } from './settings';
+export { describeChanges, parseTherapy, showTherapy } from './therapy-form';
 export type * from './types';
