@@ -21,16 +21,16 @@ interface AccountOptions {
 
 const SIGN_OUT_RETRY_MS = 30 * SECOND_MS;
 const OTHER_ACCOUNT_BUSY =
-  'A bolus is running on this phone. Change accounts when it has finished.';
+  'A bolus is running or unconfirmed on this phone. Change accounts once it has ended.';
 
 const ENTERED: Entered = { ok: true, value: undefined };
 const notEntered = (form: string): Entered => ({ ok: false, errors: { form } });
 
+/** An unconfirmed bolus counts, since the patch may be delivering it. */
 function isDelivering(engine: Engine | undefined): boolean {
-  if (engine?.role !== 'patient') return false;
-  return engine.pump.state
-    .getState()
-    .boluses.some(({ open, bolus }) => open && ['pending', 'delivering'].includes(bolus.state));
+  return (
+    engine?.role === 'patient' && engine.pump.state.getState().boluses.some(({ open }) => open)
+  );
 }
 
 export function createAccount({ storage, clock, backend, startEngine }: AccountOptions): Account {
@@ -144,7 +144,9 @@ export function createAccount({ storage, clock, backend, startEngine }: AccountO
     },
     async signOut() {
       if (isDelivering(engine())) {
-        return refuse('A bolus is running. Sign out when it has finished, or cancel it first.');
+        return refuse(
+          'A bolus is running or unconfirmed. Sign out once it has ended, or remove the patch first.',
+        );
       }
       if (!attempt(() => remember(storage, undefined))) return refuse(NOT_SAVED);
       close();

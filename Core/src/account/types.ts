@@ -30,6 +30,6 @@ export interface Account {
   continueOffline(): void;
   /** Leaves `offline` for the sign-in screen. */
   returnToSignIn(): void;
-  /** Refused while a bolus is pending or running. */
+  /** Refused while a bolus is pending, running or unconfirmed. */
   signOut(): Promise<Outcome>;
 }

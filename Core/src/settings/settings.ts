@@ -52,9 +52,7 @@ export function createSettings(options: SettingsOptions): Settings {
   let saved = slot.read() ?? { glucoseUnit: user.glucoseUnit, unsent: [], changedElsewhere: [] };
   const state = createStore(() => stateOf(saved));
 
-  function save(next: Saved): void {
-    if (isSame(next, saved)) return;
-    slot.write(next);
+  function show(next: Saved): void {
     saved = next;
     state.setState(stateOf(next));
   }
@@ -63,7 +61,10 @@ export function createSettings(options: SettingsOptions): Settings {
     if (isSame(saved[part], value)) return true;
     const updatedAt = timeAfter(saved.updatedAt, clock.wallMs());
     const unsent = [...new Set([...saved.unsent, part])];
-    return attempt(() => save({ ...saved, [part]: value, updatedAt, unsent }));
+    const next = { ...saved, [part]: value, updatedAt, unsent };
+    if (!attempt(() => slot.write(next))) return false;
+    show(next);
+    return true;
   }
 
   function merge(standing: SettingsBody): void {
@@ -88,7 +89,10 @@ export function createSettings(options: SettingsOptions): Settings {
     );
     if (next.unsent.length === 0) next.updatedAt = standing.updatedAt;
     else if (!isLaterHere) next.updatedAt = timeAfter(standing.updatedAt, 0);
-    save({ ...next, changedElsewhere: announce(saved, next) });
+    next.changedElsewhere = announce(saved, next);
+    if (isSame(next, saved)) return;
+    slot.write(next);
+    show(next);
   }
 
   return {
@@ -107,8 +111,7 @@ export function createSettings(options: SettingsOptions): Settings {
     },
     setGlucoseUnit: (unit) => (edit('glucoseUnit', unit) ? DONE : refuse(NOT_SAVED)),
     dismissChange() {
-      saved = { ...saved, changedElsewhere: [] };
-      state.setState(stateOf(saved));
+      show({ ...saved, changedElsewhere: [] });
       attempt(() => slot.write(saved));
     },
     unsent() {

@@ -29,6 +29,18 @@ export function openRecordStore({ storage: shared, clock, userId }: StoreOptions
   const queries = createQueries(shelf, filing);
   const listeners = new Set<(changes: RecordChange[]) => void>();
 
+  /** A listener's fault must neither pass for a failed save nor keep a reading from the alarms. */
+  function notify(changes: RecordChange[]): void {
+    for (const listener of [...listeners]) {
+      try {
+        listener(changes);
+      } catch (error) {
+        // Left unhandled on purpose: the platform reports it without ending the app.
+        void Promise.reject(error);
+      }
+    }
+  }
+
   function save(records: readonly Stored[], origin: RecordChange['origin']): void {
     const changes: RecordChange[] = [];
     try {
@@ -36,7 +48,7 @@ export function openRecordStore({ storage: shared, clock, userId }: StoreOptions
         for (const record of saved) changes.push({ record, origin });
       });
     } finally {
-      if (changes.length > 0) for (const listener of [...listeners]) listener(changes);
+      if (changes.length > 0) notify(changes);
     }
   }
 

@@ -164,8 +164,8 @@ describe('a sign-in that the server ended', () => {
 });
 
 describe('signing out', () => {
-  it.each(['pending', 'delivering'] as const)(
-    'S4: is refused while a bolus is %s',
+  it.each(['pending', 'delivering', 'failed'] as const)(
+    'S4: is refused while an open bolus is %s',
     async (stage) => {
       const { account, signIn, pump, state } = setUp();
       await signIn(PATIENT);

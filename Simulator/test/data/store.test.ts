@@ -7,7 +7,7 @@ import {
   toWire,
   type RecordChange,
 } from '@companion/core';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { alarm, bolus, carb, createPhone, idsOf, NOW, reading, readingsFor } from './kit';
 
 describe('saving', () => {
@@ -43,6 +43,20 @@ describe('saving', () => {
     store.put('carb', 'c', carb(NOW, 20));
     expect(store.health.getState().failing).toBe(false);
     expect(heard).toMatchObject([{ origin: 'local', record: { data: { grams: 20 } } }]);
+  });
+
+  it('tells every listener and the saver of a save, and reports a listener that threw', () => {
+    const store = createPhone().open();
+    const [fault, alarms] = [new Error('A screen broke'), vi.fn()];
+    const report = vi.spyOn(Promise, 'reject').mockResolvedValueOnce(undefined as never);
+    store.subscribe(() => {
+      throw fault;
+    });
+    store.subscribe(alarms);
+    const record = store.put('glucose', 'g:a:1', reading(NOW, 50));
+    expect(alarms.mock.calls).toEqual([[[{ record, origin: 'local' }]]]);
+    expect(report).toHaveBeenCalledWith(fault);
+    report.mockRestore();
   });
 
   it('dates an edit after the version it edits when the clock went back', () => {
