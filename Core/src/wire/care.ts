@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { bolusSchema, glucoseSchema, idSchema } from '../records';
+import { bolusSchema, glucoseSchema, idSchema, timeSchema } from '../records';
 
 export const ACCESS_REMOVED = 'access removed';
 
@@ -10,6 +10,8 @@ export const patientSummarySchema = z.object({
   targetLow: z.number().optional(),
   targetHigh: z.number().optional(),
   latestGlucose: glucoseSchema.optional(),
+  /** When `latestGlucose` was taken by the server's clock, whatever the patient's phone showed. */
+  glucoseObservedAt: timeSchema.optional(),
   lastBolus: bolusSchema.optional(),
   /** Anything but `on` means that no glucose alarm will come from this patient. */
   monitoring: z.enum(['on', 'signedOut', 'noSensor']),

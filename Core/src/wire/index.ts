@@ -1,3 +1,4 @@
 export * from './accounts';
 export * from './care';
 export * from './records';
+export * from './stream';

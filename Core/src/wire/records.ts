@@ -1,5 +1,10 @@
 import * as z from 'zod';
-import { recordSchema, type RecordType } from '../records';
+import { alarmSchema, recordSchema, type RecordType } from '../records';
+
+export const alarmRecordSchema = recordSchema.options[0].extend({
+  type: z.literal('alarm'),
+  data: alarmSchema,
+});
 
 export const pushReplySchema = z.object({
   /** Includes records of which the server already holds this version or a later one. */
@@ -14,6 +19,9 @@ export const recordPageSchema = z.object({
   more: z.boolean(),
 });
 export type RecordPage = z.infer<typeof recordPageSchema>;
+
+/** A pull from this cursor brings only what changes from now on. */
+export const syncCursorSchema = z.object({ cursor: z.string() });
 
 /** Records whose own time is in [from, to), newest first. Deleted ones are left out. */
 export interface HistoryQuery {

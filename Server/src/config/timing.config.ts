@@ -1,0 +1,24 @@
+import { MINUTE_MS, SECOND_MS } from '@companion/core';
+
+export interface Timing {
+  heartbeatMs: number;
+  /** How long a client may go unheard and still count as reachable. */
+  presenceMs: number;
+  /** The silence after which `no_reading` is due. */
+  gapMs: number;
+  /** Time for a reading or a backlog to travel, and for phones to return after an outage. */
+  graceMs: number;
+  /** How often deadlines in the database are checked. */
+  sweepMs: number;
+}
+
+export const DEFAULT_TIMING: Timing = {
+  heartbeatMs: 10 * SECOND_MS,
+  presenceMs: 30 * SECOND_MS,
+  gapMs: 20 * MINUTE_MS,
+  graceMs: 30 * SECOND_MS,
+  sweepMs: 2 * SECOND_MS,
+};
+
+/** A phone's clock that is no further ahead than this is taken as right. */
+export const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;

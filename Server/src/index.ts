@@ -1,0 +1,2 @@
+export { optionsFromEnv } from './config/env.config';
+export { resetPassword, startServer, type RunningServer, type ServerOptions } from './server';

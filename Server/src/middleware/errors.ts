@@ -1,0 +1,26 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import type { ErrorHandler } from 'hono';
+import { HTTPException } from 'hono/http-exception';
+import { routePath } from 'hono/route';
+import type { ContentfulStatusCode } from 'hono/utils/http-status';
+import type { Logger } from 'pino';
+import { UNSTORABLE_TEXT } from '../schemas/http.schema';
+
+/** PostgreSQL's codes for text that it cannot hold. */
+const BAD_TEXT_CODES: unknown[] = ['22021', '22P05'];
+
+/** Thrown to refuse a request. The message is fit to show to a person. */
+export function refusal(status: ContentfulStatusCode, message: string): HTTPException {
+  return new HTTPException(status, { message });
+}
+
+export function answerErrors(log: Logger): ErrorHandler {
+  return (error, c) => {
+    if (error instanceof HTTPException) return c.json({ error: error.message }, error.status);
+    const code = error instanceof DrizzleQueryError && (error.cause as { code?: string }).code;
+    if (BAD_TEXT_CODES.includes(code)) return c.json({ error: UNSTORABLE_TEXT }, 400);
+    // The route's pattern, since a path holds ids and an alarm's id names its condition.
+    log.error({ err: error, method: c.req.method, route: routePath(c, -1) }, 'Request failed');
+    return c.json({ error: 'The server cannot answer now. Try again shortly.' }, 503);
+  };
+}

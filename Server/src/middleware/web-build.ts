@@ -1,0 +1,24 @@
+import { serveStatic } from '@hono/node-server/serve-static';
+import { Hono } from 'hono';
+import { compress } from 'hono/compress';
+
+/** Expo puts a hash of the content into the name of every file under these. */
+const HASHED = /^\/(_expo\/static|assets)\//;
+
+/** Serves the browser build, and its page for any address that a browser navigates to. */
+export function webBuild(root: string): Hono {
+  const page = serveStatic({ root, path: 'index.html' });
+  return new Hono().get(
+    '*',
+    compress(),
+    async (c, next) => {
+      await next();
+      if (!c.res.ok) return;
+      const isPage = c.res.headers.get('content-type')?.startsWith('text/html');
+      const lasting = HASHED.test(c.req.path) && !isPage;
+      c.header('Cache-Control', lasting ? 'public, max-age=31536000, immutable' : 'no-cache');
+    },
+    serveStatic({ root, precompressed: true }),
+    (c, next) => (c.req.header('accept')?.includes('text/html') ? page(c, next) : next()),
+  );
+}

@@ -1,0 +1,129 @@
+import {
+  LIMITS,
+  pushReplySchema,
+  recordPageSchema,
+  syncCursorSchema,
+  timeSchema,
+} from '@companion/core';
+import type { Context, TypedResponse } from 'hono';
+import * as z from 'zod';
+import { refusal } from '../middleware/errors';
+import { requireSignIn } from '../middleware/require-sign-in';
+import { BEARER, idParams, jsonBody, jsonReply, REFUSAL } from '../schemas/http.schema';
+import { recordTypeSchema } from '../schemas/upload.schema';
+import { historyPage, latestSeq, pullPage } from '../services/page.service';
+import { pushRecords } from '../services/push.service';
+import { requireActiveShare } from '../services/share.service';
+import { createRouter, type Router, type Services } from './router';
+
+const HISTORY_PAGE = { usual: 5000, max: 10_000 };
+
+const pushBodySchema = z.object({
+  records: z.array(z.unknown()).describe('Each is checked alone, against the record schema'),
+  sentAt: timeSchema.nullish().describe('The sender’s clock now'),
+});
+
+const pullQuerySchema = z.object({
+  since: z
+    .string()
+    .regex(/^\d{0,15}$/, 'Leave it empty, or use the cursor of an earlier pull.')
+    .optional(),
+});
+
+/** An empty parameter counts as absent. */
+function unlessEmpty<T extends z.ZodType>(
+  schema: T,
+  read: (text: string) => unknown,
+): z.ZodOptional<z.ZodType<z.output<T> | undefined>> {
+  return z
+    .preprocess((text) => (text ? read(String(text)) : undefined), schema.optional())
+    .optional();
+}
+
+/** The `+` of an offset arrives as a space unless the client escaped it. */
+const timeParameter = unlessEmpty(timeSchema, (text) => text.replace(' ', '+'));
+
+const historyQuerySchema = z.object({
+  from: timeParameter,
+  to: timeParameter,
+  cursor: z.string().optional(),
+  types: unlessEmpty(z.array(recordTypeSchema), (text) => text.split(',').map((t) => t.trim())),
+  limit: unlessEmpty(z.int().min(1), Number),
+});
+
+const PAGE = { 200: jsonReply(recordPageSchema, 'One page of records'), ...REFUSAL };
+
+function sendPage(c: Context, json: string): Response & TypedResponse<never, 200, 'json'> {
+  return c.body(json, 200, { 'Content-Type': 'application/json' }) as never;
+}
+
+export function recordRoutes({ runtime, signIns }: Services): Router {
+  const router = createRouter();
+  const signedIn = { security: BEARER, middleware: requireSignIn(signIns) };
+
+  router.openapi(
+    {
+      method: 'post',
+      path: '/sync/push',
+      summary: 'Upload records',
+      security: BEARER,
+      middleware: requireSignIn(signIns, 'patient'),
+      request: jsonBody(pushBodySchema),
+      responses: { 200: jsonReply(pushReplySchema, 'What became of each record'), ...REFUSAL },
+    },
+    async (c) => {
+      const { records, sentAt } = c.req.valid('json');
+      if (records.length > LIMITS.pushRecords) {
+        throw refusal(413, `Send at most ${LIMITS.pushRecords} records at a time.`);
+      }
+      return c.json(await pushRecords(runtime, c.var.caller, records, sentAt ?? undefined), 200);
+    },
+  );
+
+  router.openapi(
+    {
+      ...signedIn,
+      method: 'get',
+      path: '/sync/pull',
+      summary: 'Fetch the caller’s records that changed after a cursor',
+      request: { query: pullQuerySchema },
+      responses: PAGE,
+    },
+    async (c) => {
+      const since = Number(c.req.valid('query').since ?? 0);
+      return sendPage(c, await pullPage(runtime.db, c.var.caller.userId, since));
+    },
+  );
+
+  router.openapi(
+    {
+      ...signedIn,
+      method: 'get',
+      path: '/sync/cursor',
+      summary: 'Get the pull cursor for this moment',
+      responses: { 200: jsonReply(syncCursorSchema, 'The cursor'), ...REFUSAL },
+    },
+    async (c) => c.json({ cursor: String(await latestSeq(runtime.db, c.var.caller.userId)) }, 200),
+  );
+
+  router.openapi(
+    {
+      ...signedIn,
+      method: 'get',
+      path: '/patients/{id}/history',
+      summary: 'Read a patient’s records, newest first',
+      request: { params: idParams, query: historyQuerySchema },
+      responses: PAGE,
+    },
+    async (c) => {
+      const { id } = c.req.valid('param');
+      const { userId } = c.var.caller;
+      if (id !== userId) await requireActiveShare(runtime.db, id, userId);
+      const query = c.req.valid('query');
+      const limit = Math.min(query.limit ?? HISTORY_PAGE.usual, HISTORY_PAGE.max);
+      return sendPage(c, await historyPage(runtime.db, id, userId, { ...query, limit }));
+    },
+  );
+
+  return router;
+}

@@ -1,0 +1,77 @@
+import { emailSchema, shareSchema } from '@companion/core';
+import * as z from 'zod';
+import { requireSignIn } from '../middleware/require-sign-in';
+import { BEARER, idParams, jsonBody, jsonReply, REFUSAL } from '../schemas/http.schema';
+import { invite, listShares, redeem, revoke } from '../services/share.service';
+import { createRouter, type Router, type Services } from './router';
+
+const ONE_SHARE = { 200: jsonReply(shareSchema, 'The share'), ...REFUSAL };
+
+const typedCodeSchema = z
+  .string()
+  .overwrite((typed) => typed.normalize('NFKC').replace(/[\s-]/g, ''))
+  .regex(/^\d{6}$/, 'Enter the six digits of the code.');
+
+export function shareRoutes({ runtime, signIns, throttle }: Services): Router {
+  const router = createRouter();
+  const asPatient = { security: BEARER, middleware: requireSignIn(signIns, 'patient') };
+
+  router.openapi(
+    {
+      ...asPatient,
+      method: 'post',
+      path: '/shares',
+      summary: 'Invite a caregiver',
+      request: jsonBody(z.object({ inviteEmail: emailSchema })),
+      responses: ONE_SHARE,
+    },
+    async (c) =>
+      c.json(await invite(runtime, c.var.caller.userId, c.req.valid('json').inviteEmail), 200),
+  );
+
+  router.openapi(
+    {
+      method: 'get',
+      path: '/shares',
+      summary: 'List the caller’s shares',
+      security: BEARER,
+      middleware: requireSignIn(signIns),
+      responses: { 200: jsonReply(z.array(shareSchema), 'Active ones first'), ...REFUSAL },
+    },
+    async (c) => c.json(await listShares(runtime.db, c.var.caller), 200),
+  );
+
+  router.openapi(
+    {
+      ...asPatient,
+      method: 'delete',
+      path: '/shares/{id}',
+      summary: 'Revoke a share or an invite',
+      request: { params: idParams },
+      responses: { 204: { description: 'Access has ended' }, ...REFUSAL },
+    },
+    async (c) => {
+      await revoke(runtime, c.var.caller.userId, c.req.valid('param').id);
+      return c.body(null, 204);
+    },
+  );
+
+  router.openapi(
+    {
+      method: 'post',
+      path: '/shares/redeem',
+      summary: 'Accept an invite',
+      security: BEARER,
+      middleware: requireSignIn(signIns, 'caregiver'),
+      request: jsonBody(z.object({ code: typedCodeSchema })),
+      responses: ONE_SHARE,
+    },
+    async (c) => {
+      const { userId } = c.var.caller;
+      await throttle.redeem(userId);
+      return c.json(await redeem(runtime, userId, c.req.valid('json').code), 200);
+    },
+  );
+
+  return router;
+}

@@ -1,0 +1,112 @@
+import { once } from 'node:events';
+import type { Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { MINUTE_MS, SECOND_MS } from '@companion/core';
+import { createAdaptorServer } from '@hono/node-server';
+import type { DestinationStream } from 'pino';
+import { WebSocketServer } from 'ws';
+import { createApp, type AppOptions } from './app';
+import { openDatabase } from './config/db.config';
+import { createLogger } from './config/logger.config';
+import { DEFAULT_TIMING, type Timing } from './config/timing.config';
+import { createAccounts, replacePassword } from './services/account.service';
+import { createSignIns, loadSecret } from './services/sign-in.service';
+import { openStream } from './services/stream.service';
+import { createThrottle } from './services/throttle.service';
+import { startUpkeep } from './services/upkeep.service';
+import type { Runtime } from './types/app.types';
+import type { DatabaseOptions } from './types/database.types';
+
+const GOING_AWAY = 1001;
+const SOCKET_MESSAGE_BYTES = 256 * 1024;
+const DRAIN_MS = 3 * SECOND_MS;
+
+export interface ServerOptions extends DatabaseOptions, AppOptions {
+  /** Any free port, unless given. */
+  port?: number;
+  host?: string;
+  accessTokenSeconds?: number;
+  timing?: Partial<Timing>;
+  /** Standard error, unless given. */
+  logTo?: DestinationStream;
+}
+
+export interface RunningServer {
+  url: string;
+  /** Lets requests finish, closes the sockets and then the database. */
+  close(): Promise<void>;
+}
+
+async function drain(http: Server, sockets: WebSocketServer): Promise<void> {
+  const closed = [http, ...sockets.clients].map(
+    (open) => new Promise((resolve) => open.once('close', resolve)),
+  );
+  http.close();
+  for (const socket of sockets.clients) socket.close(GOING_AWAY);
+  const reaper = setInterval(() => http.closeIdleConnections(), 20);
+  const deadline = setTimeout(() => {
+    http.closeAllConnections();
+    for (const socket of sockets.clients) socket.terminate();
+  }, DRAIN_MS);
+  await Promise.all(closed);
+  clearInterval(reaper);
+  clearTimeout(deadline);
+}
+
+async function serve(runtime: Runtime, options: ServerOptions): Promise<RunningServer> {
+  const { port = 0, host = '127.0.0.1', accessTokenSeconds = 15 * 60 } = options;
+  const secret = await loadSecret(runtime.db);
+  const signIns = createSignIns(runtime, secret, accessTokenSeconds);
+  const stream = await openStream(runtime, signIns);
+  const accounts = createAccounts(runtime.db, secret);
+  const throttle = createThrottle(runtime.db);
+  const app = createApp({ runtime, accounts, signIns, throttle, stream }, options);
+
+  const sockets = new WebSocketServer({ noServer: true, maxPayload: SOCKET_MESSAGE_BYTES });
+  const http = createAdaptorServer({ fetch: app.fetch, websocket: { server: sockets } }) as Server;
+  // Longer than a proxy keeps an idle connection, so that none is reused just as it closes.
+  http.keepAliveTimeout = 2.5 * MINUTE_MS;
+  await once(http.listen(port, host), 'listening');
+  const stopUpkeep = startUpkeep(runtime, stream);
+
+  async function shutDown(): Promise<void> {
+    await Promise.all([drain(http, sockets), stopUpkeep()]);
+    await stream.settled();
+    await runtime.close();
+  }
+  let closing: Promise<void> | undefined;
+  const address = host.includes(':') ? `[${host}]` : host;
+  return {
+    url: `http://${address}:${(http.address() as AddressInfo).port}`,
+    close: () => (closing ??= shutDown()),
+  };
+}
+
+export async function startServer(options: ServerOptions = {}): Promise<RunningServer> {
+  const log = createLogger(options.logTo);
+  const database = await openDatabase(options, log);
+  const timing = { ...DEFAULT_TIMING, ...options.timing };
+  try {
+    return await serve({ ...database, log, timing }, options);
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}
+
+/**
+ * Sets a new password and ends every sign-in of that account. Rejects with a message for the
+ * operator. On the embedded database the server must be stopped first.
+ */
+export async function resetPassword(
+  options: DatabaseOptions,
+  email: string,
+  password: string,
+): Promise<void> {
+  const database = await openDatabase(options, createLogger());
+  try {
+    await replacePassword(database, email, password);
+  } finally {
+    await database.close();
+  }
+}

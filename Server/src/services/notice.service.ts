@@ -1,0 +1,33 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { Sql } from '../types/database.types';
+
+export const NOTICE_CHANNEL = 'relay';
+
+/**
+ * What one user's connections should look at again. A notice carries no data, so one that is
+ * missed or repeated does no harm, and one sent in a transaction goes out only if that commits.
+ */
+export type Topic = 'alarms' | 'overview' | 'signIns';
+
+export function readNotice(payload: string): { topic: Topic; userId: string } {
+  const [topic, userId = ''] = payload.split(':');
+  return { topic: topic as Topic, userId };
+}
+
+export async function notify(db: Sql, topic: Topic, ...audiences: SQL[]): Promise<void> {
+  await db.execute(sql`
+    select pg_notify(${NOTICE_CHANNEL}, ${topic} || ':' || user_id)
+    from (${sql.join(audiences, sql` union `)}) as audience(user_id)`);
+}
+
+export function user(userId: string): SQL {
+  return sql`select ${userId}::text`;
+}
+
+export function caregiversOf(patientId: string): SQL {
+  return sql`select caregiver_id from shares where patient_id = ${patientId} and state = 'active'`;
+}
+
+export function patientsOf(caregiverId: string): SQL {
+  return sql`select patient_id from shares where caregiver_id = ${caregiverId} and state = 'active'`;
+}

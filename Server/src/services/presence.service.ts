@@ -1,0 +1,55 @@
+import { eq, lte, sql, type SQL } from 'drizzle-orm';
+import { presence } from '../schemas/tables.schema';
+import type { Runtime } from '../types/app.types';
+import type { Sql } from '../types/database.types';
+import { notify } from './notice.service';
+
+/** A socket, or a sign-in that polls. */
+export interface Attendee {
+  id: string;
+  signInId: string;
+}
+
+/** Tells patients that a caregiver may have become reachable, or ceased to be. */
+async function announce(db: Sql, rows: { signInId: string }[]): Promise<void> {
+  if (rows.length === 0) return;
+  const signInIds = sql.param(rows.map((row) => row.signInId));
+  await notify(
+    db,
+    'overview',
+    sql`select patient_id from shares join sign_ins on user_id = caregiver_id
+        where sign_ins.id = any(${signInIds}::text[]) and state = 'active'`,
+  );
+}
+
+/** Marks them as reachable for a while. Resolves to the ids of those whose sign-in still stands. */
+export async function attend({ db, timing }: Runtime, attendees: Attendee[]): Promise<Set<string>> {
+  const given = JSON.stringify(attendees.map(({ id, signInId }) => ({ id, sign_in_id: signInId })));
+  // The subquery in `returning` sees the table as it was before this statement.
+  const { rows } = await db.execute<{ id: string; signInId: string; arrived: boolean }>(sql`
+    insert into presence as renewed (id, sign_in_id, until)
+    select given.id, sign_in_id, now() + ${timing.presenceMs}::float8 * interval '1 millisecond'
+    from json_to_recordset(${given}::text::json) as given(id text, sign_in_id text)
+    join sign_ins on sign_ins.id = sign_in_id for key share of sign_ins
+    on conflict (id) do update set until = excluded.until
+    returning id, sign_in_id as "signInId",
+      not exists (select from presence where id = renewed.id and until > now()) as arrived`);
+  await announce(
+    db,
+    rows.filter((row) => row.arrived),
+  );
+  return new Set(rows.map((row) => row.id));
+}
+
+async function remove(db: Sql, which: SQL): Promise<void> {
+  await announce(db, await db.delete(presence).where(which).returning());
+}
+
+export function leave(db: Sql, attendeeId: string): Promise<void> {
+  return remove(db, eq(presence.id, attendeeId));
+}
+
+/** Covers phones that stopped polling, and the sockets of a server that was killed. */
+export function dropAbsent(db: Sql): Promise<void> {
+  return remove(db, lte(presence.until, sql`now()`));
+}

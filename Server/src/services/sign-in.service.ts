@@ -1,0 +1,105 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { DAY_MS, toIso, type SignInReply, type User } from '@companion/core';
+import { signJWT, verifyJWT } from 'better-auth/crypto';
+import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { refusal } from '../middleware/errors';
+import { secrets, signIns, users } from '../schemas/tables.schema';
+import type { Caller } from '../types/app.types';
+import type { Database, Sql } from '../types/database.types';
+import { caregiversOf, notify, patientsOf, user } from './notice.service';
+
+export const SIGN_IN_AGAIN = 'Sign in again.';
+
+/** A sign-in ends after this long without use. */
+export const SIGN_IN_IDLE_MS = 90 * DAY_MS;
+
+export interface SignIns {
+  /** Takes over a sign-in that better-auth has just opened, and gives it its tokens. */
+  adopt(openedToken: string): Promise<SignInReply>;
+  refresh(refreshToken: string): Promise<SignInReply>;
+  end(refreshToken: string): Promise<void>;
+  /** Undefined for a token that is forged or expired, or whose sign-in has ended. */
+  identify(accessToken: string): Promise<Caller | undefined>;
+}
+
+/**
+ * An access token carries the hash of its refresh token, and the database only the hash of that.
+ * So a copy of the database, signing secret included, is not enough to make either token.
+ */
+const hash = (text: string): string => createHash('sha256').update(text).digest('base64url');
+
+const randomToken = (): string => randomBytes(32).toString('base64url');
+
+/** Made by whichever server starts first, and then the same for all. */
+export async function loadSecret(db: Sql): Promise<string> {
+  const [row] = await db
+    .insert(secrets)
+    .values({ name: 'tokens', value: randomToken() })
+    .onConflictDoUpdate({ target: secrets.name, set: { name: 'tokens' } })
+    .returning();
+  if (!row) throw new Error('The signing secret could not be stored.');
+  return row.value;
+}
+
+function toUser(row: typeof users.$inferSelect): User {
+  return {
+    id: row.id,
+    email: row.email,
+    role: row.role,
+    displayName: row.name,
+    glucoseUnit: row.glucoseUnit,
+    disclaimerAcceptedAt: toIso(row.disclaimerAcceptedAt.getTime()),
+    pushToken: row.pushToken ?? undefined,
+  };
+}
+
+/** Closes their sockets, and tells those who relied on them. */
+export async function endSignIns(tx: Sql, which: SQL): Promise<void> {
+  const ended = await tx.delete(signIns).where(which).returning({ userId: signIns.userId });
+  for (const userId of new Set(ended.map((row) => row.userId))) {
+    await notify(tx, 'signIns', user(userId));
+    await notify(tx, 'overview', caregiversOf(userId), patientsOf(userId));
+  }
+}
+
+export function createSignIns(
+  database: Database,
+  secret: string,
+  accessTokenSeconds: number,
+): SignIns {
+  const { db } = database;
+  const standing = (token: string): SQL | undefined =>
+    and(eq(signIns.token, token), gt(signIns.expiresAt, sql`now()`));
+
+  async function issue(storedToken: string, refreshToken: string): Promise<SignInReply> {
+    const proof = hash(refreshToken);
+    const [signIn] = await db
+      .update(signIns)
+      .set({ token: hash(proof), expiresAt: new Date(Date.now() + SIGN_IN_IDLE_MS) })
+      .where(standing(storedToken))
+      .returning({ userId: signIns.userId });
+    const [owner] = signIn ? await db.select().from(users).where(eq(users.id, signIn.userId)) : [];
+    if (!owner) throw refusal(401, SIGN_IN_AGAIN);
+    const accessToken = await signJWT({ sub: owner.id, proof }, secret, accessTokenSeconds);
+    return { accessToken, refreshToken, user: toUser(owner) };
+  }
+
+  const findCaller = db
+    .select({ userId: users.id, signInId: signIns.id, role: users.role })
+    .from(signIns)
+    .innerJoin(users, eq(users.id, signIns.userId))
+    .where(and(eq(signIns.token, sql.placeholder('token')), gt(signIns.expiresAt, sql`now()`)))
+    .prepare('find_caller');
+
+  return {
+    adopt: (openedToken) => issue(openedToken, randomToken()),
+    // The token stays the same, since a phone that lost the reply would be signed out by a new one.
+    refresh: (refreshToken) => issue(hash(hash(refreshToken)), refreshToken),
+    end: (refreshToken) =>
+      database.transaction((tx) => endSignIns(tx, eq(signIns.token, hash(hash(refreshToken))))),
+    async identify(accessToken) {
+      const claims = await verifyJWT<{ proof: string }>(accessToken, secret);
+      return claims ? (await findCaller.execute({ token: hash(claims.proof) }))[0] : undefined;
+    },
+  };
+}

@@ -1,0 +1,126 @@
+import { once } from 'node:events';
+import {
+  SECOND_MS,
+  STREAM_UNAUTHORIZED,
+  streamHelloSchema,
+  streamReplySchema,
+} from '@companion/core';
+import type { RawData, WebSocket } from 'ws';
+import type { Runtime } from '../types/app.types';
+import { createConnection, type Connection } from './connection.service';
+import { NOTICE_CHANNEL, readNotice } from './notice.service';
+import { attend, leave } from './presence.service';
+import { SIGN_IN_AGAIN, type SignIns } from './sign-in.service';
+
+const HELLO_WITHIN_MS = 10 * SECOND_MS;
+const TRY_AGAIN_LATER = 1013;
+
+/** This server's sockets. What they are sent comes from the database, whichever server wrote it. */
+export interface Stream {
+  accept(socket: WebSocket): void;
+  beat(): Promise<void>;
+  /** Resolves once the sockets that have closed no longer count as reachable. */
+  settled(): Promise<void>;
+}
+
+function parseJson(data: RawData): unknown {
+  try {
+    return JSON.parse(String(data));
+  } catch {
+    return undefined;
+  }
+}
+
+export async function openStream(runtime: Runtime, signIns: SignIns): Promise<Stream> {
+  const byUser = new Map<string, Set<Connection>>();
+  const departures = new Set<Promise<void>>();
+  let listening = false;
+
+  const everyone = (): Connection[] => [...byUser.values()].flatMap((own) => [...own]);
+  const report = (err: unknown): void => runtime.log.error({ err }, 'The alert stream failed');
+
+  /** Renews their presence, and closes those whose sign-in has ended. Resolves to the rest. */
+  async function check(connections: Connection[]): Promise<Connection[]> {
+    if (connections.length === 0) return [];
+    const standing = await attend(runtime, connections);
+    for (const { id, socket } of connections) {
+      if (!standing.has(id)) socket.close(STREAM_UNAUTHORIZED, SIGN_IN_AGAIN);
+    }
+    // One that closed meanwhile has just been renewed after it left.
+    const gone = connections.filter(({ socket }) => socket.readyState === socket.CLOSED);
+    for (const connection of gone) depart(connection);
+    return connections.filter(({ socket }) => socket.readyState === socket.OPEN);
+  }
+
+  function depart({ id }: Connection): void {
+    const departure = leave(runtime.db, id)
+      .catch(report)
+      .finally(() => departures.delete(departure));
+    departures.add(departure);
+  }
+
+  async function greet(socket: WebSocket, hello: unknown): Promise<void> {
+    const token = streamHelloSchema.safeParse(hello).data?.token;
+    const caller = token === undefined ? undefined : await signIns.identify(token);
+    if (!caller) return socket.close(STREAM_UNAUTHORIZED, SIGN_IN_AGAIN);
+    if (socket.readyState !== socket.OPEN) return;
+
+    const connection = createConnection(runtime, socket, caller);
+    const own = byUser.get(caller.userId) ?? new Set();
+    byUser.set(caller.userId, own.add(connection));
+    socket.on('message', (data) => {
+      const reply = streamReplySchema.safeParse(parseJson(data)).data;
+      if (reply) connection.receive(reply);
+    });
+    socket.once('close', () => {
+      own.delete(connection);
+      if (own.size === 0) byUser.delete(caller.userId);
+      depart(connection);
+    });
+    await check([connection]);
+    connection.refresh('overview', 'alarms');
+  }
+
+  await runtime.listen(NOTICE_CHANNEL, {
+    onNotice(payload) {
+      const { topic, userId } = readNotice(payload);
+      const connections = [...(byUser.get(userId) ?? [])];
+      // The embedded database calls this in the middle of a commit.
+      queueMicrotask(() => {
+        if (topic === 'signIns') check(connections).catch(report);
+        else for (const connection of connections) connection.refresh(topic);
+      });
+    },
+    onListening() {
+      listening = true;
+      const all = everyone();
+      check(all)
+        .catch(report)
+        .finally(() => all.forEach((connection) => connection.refresh('overview', 'alarms')));
+    },
+    onLost() {
+      listening = false;
+    },
+  });
+
+  return {
+    accept(socket) {
+      once(socket, 'message', { signal: AbortSignal.timeout(HELLO_WITHIN_MS) }).then(
+        ([data]) =>
+          greet(socket, parseJson(data as RawData)).catch((error: unknown) => {
+            report(error);
+            socket.close(TRY_AGAIN_LATER);
+          }),
+        () => socket.terminate(),
+      );
+    },
+    async beat() {
+      // With no heartbeat, phones turn to polling, and tell their owners if that fails too.
+      if (!listening) return;
+      for (const connection of await check(everyone())) connection.beat();
+    },
+    async settled() {
+      await Promise.all(departures);
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { DAY_MS, HOUR_MS } from '@companion/core';
+import { and, inArray, lt, sql } from 'drizzle-orm';
+import { attempts, presence, receipts, signIns } from '../schemas/tables.schema';
+import type { Runtime } from '../types/app.types';
+import { dropAbsent } from './presence.service';
+import { RELAY_WINDOW } from './relay.service';
+import { endSignIns, SIGN_IN_IDLE_MS } from './sign-in.service';
+import type { Stream } from './stream.service';
+import { raiseSilences } from './watchdog.service';
+
+async function tidy(runtime: Runtime): Promise<void> {
+  const { db } = runtime;
+  const nowMs = Date.now();
+  // A caregiver's phone may hold one socket for months and never refresh a token. That is use too.
+  const connected = inArray(signIns.id, db.select({ id: presence.signInId }).from(presence));
+  await db
+    .update(signIns)
+    .set({ expiresAt: new Date(nowMs + SIGN_IN_IDLE_MS) })
+    .where(and(connected, lt(signIns.expiresAt, new Date(nowMs + SIGN_IN_IDLE_MS - DAY_MS))));
+  await runtime.transaction((tx) => endSignIns(tx, lt(signIns.expiresAt, sql`now()`)));
+  await db.delete(attempts).where(lt(attempts.expire, nowMs));
+  await db.delete(receipts).where(lt(receipts.createdAt, sql`now() - ${RELAY_WINDOW}`));
+}
+
+/** Runs the server's recurring jobs. Returns the function that stops them and waits for them. */
+export function startUpkeep(runtime: Runtime, stream: Stream): () => Promise<void> {
+  const { timing, log } = runtime;
+  const stopping = new AbortController();
+  let answeringSinceMs = Date.now();
+
+  async function sweep(): Promise<void> {
+    try {
+      await dropAbsent(runtime.db);
+    } catch (error) {
+      answeringSinceMs = Date.now();
+      throw error;
+    }
+    // While this server or its database was down no reading could arrive, so phones get time.
+    if (Date.now() - answeringSinceMs >= timing.graceMs) await raiseSilences(runtime);
+  }
+
+  async function repeat(
+    job: () => Promise<void>,
+    everyMs: number,
+    firstMs = everyMs,
+  ): Promise<void> {
+    const { signal } = stopping;
+    for (let waitMs = firstMs; ; waitMs = everyMs) {
+      await sleep(waitMs, undefined, { signal }).catch(() => undefined);
+      if (signal.aborted) return;
+      await job().catch((err: unknown) => log.error({ err }, 'A recurring job failed'));
+    }
+  }
+
+  const jobs = [
+    repeat(() => stream.beat(), timing.heartbeatMs),
+    repeat(sweep, timing.sweepMs),
+    repeat(() => tidy(runtime), HOUR_MS, timing.presenceMs),
+  ];
+  return async () => {
+    stopping.abort();
+    await Promise.all(jobs);
+  };
+}
