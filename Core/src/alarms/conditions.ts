@@ -1,4 +1,5 @@
-import type { PatchCondition, PumpState } from '../pump';
+import type { PatchCondition } from '../patch';
+import type { PumpState } from '../pump';
 import type { AlarmCode } from '../records';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
 import { formatUnits } from '../units';

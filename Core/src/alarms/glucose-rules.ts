@@ -31,6 +31,11 @@ export function isPast(code: GlucoseCode, valueMgdl: number): boolean {
   return side === 'low' ? valueMgdl < thresholdMgdl : valueMgdl > thresholdMgdl;
 }
 
+/** The gravest alarm that a value calls for. */
+export function glucoseAlarmCode(valueMgdl: number): GlucoseCode | undefined {
+  return GLUCOSE_CODES.find((code) => isPast(code, valueMgdl));
+}
+
 export function warningSide(valueMgdl: number): ExtremeSide | undefined {
   if (isPast('glucose_very_low', valueMgdl)) return 'low';
   return isPast('glucose_very_high', valueMgdl) ? 'high' : undefined;
@@ -44,7 +49,7 @@ export interface Verdict {
 
 /** The alarm that a reading records: every warning, but a caution only on crossing into it. */
 export function judgeReading(reading: Sample, previous: Sample | undefined): Verdict | undefined {
-  const code = GLUCOSE_CODES.find((candidate) => isPast(candidate, reading.valueMgdl));
+  const code = glucoseAlarmCode(reading.valueMgdl);
   if (!code) return undefined;
   const continues =
     previous !== undefined &&

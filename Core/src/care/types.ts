@@ -8,6 +8,8 @@ export interface CareState {
   removed: { id: string; displayName: string }[];
   /** When the server last answered. */
   heardAtMs?: number;
+  /** How far this phone's clock was last found to be behind the server's. */
+  clockBehindMs?: number;
 }
 
 export interface Care {

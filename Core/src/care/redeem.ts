@@ -1,0 +1,21 @@
+import { LIMITS } from '../limits';
+import { accept, refuse, type Outcome } from '../live';
+import { BackendError, type Backend } from '../ports';
+import type { Share } from '../records';
+import { reasonOf } from '../sharing';
+
+/** A code that cannot be right is refused here, so a slip of the thumb costs no attempt. */
+export async function redeemCode(backend: Backend, typed: string): Promise<Outcome<Share>> {
+  const code = typed.normalize('NFKC').replace(/[\s\u2010-\u2015-]/g, '');
+  if (!/^\d{6}$/.test(code)) return refuse('Enter the six digits of the invite code.');
+  try {
+    return accept(await backend.redeem(code));
+  } catch (error) {
+    if (!(error instanceof BackendError) || error.failure !== 'throttled') {
+      return refuse(reasonOf(error));
+    }
+    return refuse(
+      `Too many attempts. You can try ${LIMITS.redeemAttemptsPerHour} codes an hour, so try again later.`,
+    );
+  }
+}
