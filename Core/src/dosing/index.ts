@@ -1,3 +1,4 @@
 export * from './calculator';
+export { SAME_MEAL_MS } from './meal';
 export { suggestBolus, type Suggestion, type SuggestionInput } from './suggest';
 export type * from './types';

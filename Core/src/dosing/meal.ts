@@ -1,7 +1,7 @@
 import type { TrackedBolus } from '../pump/types';
 import { MINUTE_MS } from '../time';
 
-const SAME_MEAL_MS = 30 * MINUTE_MS;
+export const SAME_MEAL_MS = 30 * MINUTE_MS;
 
 /**
  * The carb entry that this bolus is a second try for: that of the bolus it names, or that of the

@@ -29,10 +29,10 @@ function isFresh({ ageMs }: AgedReading): boolean {
   return ageMs <= FRESH_MS;
 }
 
+/** A reading of unproven age can warn of a low, but is never the ground for more insulin. */
 function usableReading([newest]: AgedReading[]): AgedReading | undefined {
-  const usable =
-    newest && isFresh(newest) && isWithin(newest.reading.valueMgdl, LIMITS.glucoseMgdl);
-  return usable ? newest : undefined;
+  if (!newest || newest.ageUnproven || !isFresh(newest)) return undefined;
+  return isWithin(newest.reading.valueMgdl, LIMITS.glucoseMgdl) ? newest : undefined;
 }
 
 function lowNotice(situation: Situation, glucoseMgdl = Infinity): string | undefined {

@@ -1,1 +1,4 @@
+export * from './app';
+export * from './caregiver';
+export * from './patient';
 export type * from './types';

@@ -3,9 +3,11 @@ import type { Basal } from '../basal';
 import type { Care } from '../care';
 import type { Calculator } from '../dosing';
 import type { Glucose } from '../glucose';
+import type { History } from '../history';
 import type { Service } from '../live';
 import type { Log } from '../log';
 import type { Pairing } from '../pairing';
+import type { MakeKeyPair } from '../patch';
 import type { AlertChannel, Backend, Clock, Notifier, Radio, Random, Storage } from '../ports';
 import type { Pump } from '../pump';
 import type { User } from '../records';
@@ -22,14 +24,22 @@ export interface Ports {
   notifier: Notifier;
   backend: Backend;
   channel: AlertChannel;
+  /** X25519 unless given. */
+  makeKeyPair?: MakeKeyPair;
 }
 
-interface Engine extends Service {
+export interface StartOptions {
+  /** This phone has not held the account before, so its history must be fetched. */
+  restore?: boolean;
+}
+
+export interface Engine extends Service {
   readonly user: User;
   readonly records: RecordStore;
   readonly settings: Settings;
   readonly sync: Sync;
   readonly alerts: Alerts;
+  readonly history: History;
 }
 
 export interface PatientEngine extends Engine {

@@ -52,6 +52,9 @@ export function agreePatchKey(
       repeat();
     }
 
-    radio.connect(found.address).then(offer, () => finish(NO_ANSWER));
+    radio
+      .open()
+      .then(() => radio.connect(found.address))
+      .then(offer, () => finish(NO_ANSWER));
   });
 }

@@ -3,7 +3,7 @@ import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 
-const TAG_BYTES = 16;
+export const TAG_BYTES = 16;
 const LAST_FRAGMENT = 0x80;
 
 export interface Seal {

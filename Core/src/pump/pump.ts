@@ -4,7 +4,7 @@ import type { Backend } from '../ports';
 import type { TherapySettings } from '../records';
 import { SECOND_MS } from '../time';
 import { createBinding } from './binding';
-import type { PatchNow } from './basal-checks';
+import { highestRateUph, type PatchNow } from './basal-checks';
 import { openGate, type Gate } from './gate';
 import { openBolus } from './journal';
 import { insulinOnBoard, knownDoses, type BolusDose } from './on-board';
@@ -28,6 +28,7 @@ export interface PumpCore extends Pump, Service {
   /** Recent boluses may be missing from this phone. */
   isHistoryIncomplete(): boolean;
   now(): PatchNow | undefined;
+  highestRateUph(): number;
   cancelTemp(): void;
   dismissBasalOutcome(): void;
 }
@@ -88,6 +89,11 @@ export function createPump(options: PumpOptions): PumpCore {
     refresh: () => station.driver?.check(),
     cancelBolus: () => cancel(openBolus(journal)),
     cancelTemp: () => cancel(journal.patch?.temp),
+
+    highestRateUph() {
+      const now = station.now();
+      return now ? highestRateUph(now) : 0;
+    },
 
     doses() {
       ages.tick();

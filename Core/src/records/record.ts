@@ -34,7 +34,7 @@ export const recordSchema = z.discriminatedUnion('type', [
 export type SyncRecord = z.infer<typeof recordSchema>;
 export type RecordType = SyncRecord['type'];
 export type RecordOf<T extends RecordType> = Extract<SyncRecord, { type: T }>;
-export type DataOf<T extends RecordType> = RecordOf<T>['data'];
+export type DataOf<T extends RecordType> = { [R in SyncRecord as R['type']]: R['data'] }[T];
 
 const EDITABLE_TYPES = ['carb', 'exercise', 'basalProgram'] as const;
 

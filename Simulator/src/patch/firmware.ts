@@ -55,6 +55,7 @@ function carryOut(patch: PatchState, command: PatchCommand): void {
     const { dayOffsetMs, pulsesPerHour } = command;
     changeBasal(patch, () => (patch.program = { dayOffsetMs, pulsesPerHour }));
     patch.events.push({ kind: 'programSet', atMs, id });
+    patch.ledger.basalFromMs ??= atMs;
   } else {
     const { percent, durationMin } = command;
     endTemp(patch, 'cancelled');

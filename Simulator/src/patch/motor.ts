@@ -70,7 +70,7 @@ export function halt(patch: PatchState, condition: Exclude<PatchCondition, 'ok'>
   changeBasal(patch);
 }
 
-function creditPerMs(patch: PatchState): number {
+export function creditPerMs(patch: PatchState): number {
   return (patch.span?.pulsesPerHour ?? 0) * (patch.temp?.percent ?? 100);
 }
 

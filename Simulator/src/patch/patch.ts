@@ -25,7 +25,7 @@ import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import { createStore } from 'zustand/vanilla';
 import type { Central } from '../radio';
 import { makeReport, obey } from './firmware';
-import { halt, nextPulseMs, nextStepMs, runUntil } from './motor';
+import { creditPerMs, halt, nextPulseMs, nextStepMs, runUntil } from './motor';
 import { newPatchState, type PatchState } from './state';
 import type { PatchPanel, SimulatedPatch } from './types';
 
@@ -71,6 +71,7 @@ export function createSimulatedPatch(options: SimulatedPatchOptions): SimulatedP
       condition: state.condition,
       reservoirU: toUnits(state.reservoirPulses),
       bolusU: toUnits(pulses),
+      basalUph: toUnits(creditPerMs(state)) / 100,
       bolusCommands: state.ledger.bolusCommandIds.length,
       fast: state.fast,
       faults: state.faults,

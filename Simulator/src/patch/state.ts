@@ -16,6 +16,8 @@ export interface Ledger {
   /** True time at the patch's clock zero. */
   activatedAtMs: number;
   boluses: LedgerBolus[];
+  /** When it took its first basal program. */
+  basalFromMs?: number;
   basalPulseTimesMs: number[];
   /** The id of each bolus command that arrived intact, taken or not. */
   bolusCommandIds: number[];

@@ -19,6 +19,7 @@ export interface PatchPanel {
   condition: PatchCondition;
   reservoirU: number;
   bolusU: number;
+  basalUph: number;
   /** How many bolus commands have reached it, taken or not. */
   bolusCommands: number;
   fast: boolean;

@@ -1,0 +1,50 @@
+import { createPatientAlerting } from '../alarms';
+import { createBasal } from '../basal';
+import { createCalculator } from '../dosing';
+import { createGlucose } from '../glucose';
+import { createHistory } from '../history';
+import type { Service } from '../live';
+import { createLog } from '../log';
+import { createPairing } from '../pairing';
+import { createPump } from '../pump';
+import type { User } from '../records';
+import { joinServices, openAccountData } from './account-data';
+import type { PatientEngine, Ports, StartOptions } from './types';
+
+export function createPatientEngine(
+  ports: Ports,
+  user: User,
+  options: StartOptions = {},
+): PatientEngine {
+  const data = openAccountData(ports, user, {
+    ...options,
+    highestRateInForceUph: (): number => pump.highestRateUph(),
+  });
+  const shared = { ...ports, ...data };
+  const pump = createPump({
+    ...shared,
+    therapy: () => data.settings.state.getState().therapy,
+    isRestoring: () => data.sync.state.getState().restoring !== undefined,
+  });
+  const glucose = createGlucose(shared);
+  const parts = { ...shared, pump, glucose };
+  const alerting = createPatientAlerting(parts);
+  const pairing = createPairing(parts);
+  const history = createHistory(shared);
+  const radio: Service = { wake: () => undefined, stop: () => ports.radio.close() };
+
+  return {
+    ...data,
+    ...joinServices([pump, glucose, pairing, alerting, data.sync, history, radio]),
+    role: 'patient',
+    pump,
+    glucose,
+    history,
+    alerts: alerting.alerts,
+    sharing: alerting.sharing,
+    calculator: createCalculator(parts),
+    basal: createBasal(parts),
+    pairing,
+    log: createLog(shared),
+  };
+}
