@@ -49,7 +49,7 @@ function StorageProblems(): ReactNode {
   );
 }
 
-function ChangedElsewhere(): ReactNode {
+export function ChangedElsewhere(): ReactNode {
   const { settings } = useEngine();
   const lines = useStore(settings.state, (state) => state.changedElsewhere);
   if (lines.length === 0) return null;

@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { AccountDetailsScreen } from '@/screens/onboarding/AccountDetails.screen';
+import { ChooseRoleScreen } from '@/screens/onboarding/ChooseRole.screen';
 import { RegisterScreen } from '@/screens/onboarding/Register.screen';
 import { SignInScreen } from '@/screens/onboarding/SignIn.screen';
 import { WelcomeScreen } from '@/screens/onboarding/Welcome.screen';
@@ -13,6 +15,8 @@ export function SignedOutNavigator(): ReactNode {
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="Register" component={RegisterScreen} />
+      <Stack.Screen name="ChooseRole" component={ChooseRoleScreen} />
+      <Stack.Screen name="AccountDetails" component={AccountDetailsScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,3 +1,4 @@
+import type { Role } from '@companion/core';
 import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -11,6 +12,8 @@ export type SignedOutRoutes = {
   Welcome: undefined;
   SignIn: undefined;
   Register: undefined;
+  ChooseRole: { noticeAccepted: boolean };
+  AccountDetails: { noticeAccepted: boolean; role: Role };
 };
 
 export type SignedInRoutes = {

@@ -1,5 +1,50 @@
-import type { ReactNode } from 'react';
+import { useCallback, useSyncExternalStore, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { Layer } from '@/components/overlays/Layer';
+import { Page } from '@/layouts/Page.layout';
+import { useAccount, useEngine } from '@/stores/engine';
+import { SignInForm } from './components/SignInForm';
 
+/** A bolus is on its way to the patch, or running. */
+function useBolusRunning(): boolean {
+  const engine = useEngine();
+  const pump = engine.role === 'patient' ? engine.pump.state : undefined;
+  return useSyncExternalStore(
+    useCallback((onChange: () => void) => pump?.subscribe(onChange) ?? (() => {}), [pump]),
+    () =>
+      pump?.getState().boluses.some(({ open, bolus }) => open && bolus.state !== 'failed') ?? false,
+  );
+}
+
+/**
+ * Lies over the app when the server ends the sign-in, so "Continue offline" returns to the same
+ * screen with whatever was typed. It waits for a running bolus, whose Cancel it would hide.
+ */
 export function SignInAgain(): ReactNode {
-  return null;
+  const account = useAccount();
+  const { role, user } = useEngine();
+  const ended = useStore(account.state, (state) => state.signIn === 'ended');
+  const waiting = useBolusRunning();
+  if (!ended || waiting) return null;
+  const continueOffline = (): void => account.continueOffline();
+  return (
+    <Layer kind="signIn" label="Sign in" onBack={continueOffline}>
+      <Page title="Sign in">
+        <Notice
+          tone="caution"
+          title="Your sign-in has ended"
+          message={
+            role === 'patient'
+              ? 'Your patch, your sensor and this phone’s alarms keep working, and you can dose offline. Caregivers get none of your alarms until you sign in.'
+              : 'No alarm can reach this phone until you sign in.'
+          }
+        >
+          <Button label="Continue offline" variant="secondary" onPress={continueOffline} />
+        </Notice>
+        <SignInForm email={user.email} />
+      </Page>
+    </Layer>
+  );
 }
