@@ -1,6 +1,76 @@
-import type { Account } from '@companion/core';
+import {
+  BackendError,
+  SECOND_MS,
+  startApp,
+  type Account,
+  type AlertChannel,
+  type Ports,
+} from '@companion/core';
+import { addNetworkStateListener } from 'expo-network';
+import { AppState, Platform } from 'react-native';
+import { watchReadiness } from '@/stores/readiness.store';
+import { createApi } from './api.service';
+import { createBackend } from './backend.service';
+import { clock } from './clock.service';
+import { claimInstance } from './instance-lock';
+import { notifier } from './notifier.service';
+import { createRadio } from './radio.service';
+import { random } from './random.service';
+import { serverUrl } from './server-url';
+import { createStorage } from './storage.service';
+import { createVault } from './vault.service';
 
-/** Starts the one engine of this process, without React. Safe to repeat. */
+const RETRY_MS = 15 * SECOND_MS;
+
+const unreachable = (): Promise<never> =>
+  Promise.reject(new BackendError('unreachable', 'The server cannot be reached.'));
+const channel: AlertChannel = {
+  register: unreachable,
+  publish: unreachable,
+  subscribe: () => () => {},
+};
+
+async function openPorts(): Promise<Ports> {
+  await claimInstance();
+  const api = createApi({ baseUrl: serverUrl(), vault: createVault() });
+  const storage = createStorage();
+  const radio = createRadio(storage);
+  return { clock, random, storage, radio, notifier, backend: createBackend(api), channel };
+}
+
+function run(ports: Ports): Account {
+  const account = startApp(ports);
+  const wake = (): void => account.state.getState().engine?.wake();
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') wake();
+  });
+  addNetworkStateListener(({ isConnected }) => {
+    wake();
+    // Fails at once without a network, which is how the offline banner comes up.
+    if (!isConnected) void account.state.getState().engine?.sync.now();
+  });
+  watchReadiness(account);
+  return account;
+}
+
+let started: Promise<Account> | undefined;
+
+/**
+ * Starts this process's one engine, without React. Calling it again retries ports that would not
+ * open, but never an engine that began to start, since two must not drive one patch.
+ */
 export function startEngine(): Promise<Account> {
-  return Promise.reject(new Error('The engine is not part of this build yet.'));
+  started ??= openPorts().then(run, (error: unknown) => {
+    started = undefined;
+    throw error;
+  });
+  return started;
+}
+
+/** For a start with no screen to offer "Try again", as before a phone's first unlock. */
+export function startEngineUnattended(): void {
+  startEngine().catch(() => {
+    if (!started && AppState.currentState !== 'active' && Platform.OS !== 'web')
+      clock.after(RETRY_MS, startEngineUnattended);
+  });
 }

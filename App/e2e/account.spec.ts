@@ -1,0 +1,122 @@
+import type { Page } from '@playwright/test';
+import {
+  button,
+  expect,
+  field,
+  fillRegistration,
+  goHome,
+  heading,
+  newUser,
+  openSettings,
+  passAlarmStep,
+  registerCaregiver,
+  registerPatient,
+  signIn,
+  test,
+  text,
+} from './support';
+
+const API = /\/(auth|sync|settings|shares|alarms|alerts)\b/;
+
+async function signOut(page: Page) {
+  await openSettings(page);
+  await button(page, 'Sign out').click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
+}
+
+test('Acceptance 1: registration cannot proceed until the notice is ticked', async ({ page }) => {
+  await page.goto('/');
+  await button(page, 'Create account').click();
+  for (const point of [
+    /no medical diagnosis/,
+    /qualified/,
+    /Stop using insulin/,
+    /own responsibility/,
+  ]) {
+    await expect(text(page, point)).toBeVisible();
+  }
+  await button(page, 'Continue').click();
+  await expect(page.getByRole('alert')).toHaveText('Tick the box to continue.');
+  await expect(heading(page, 'Choose your role')).toBeHidden();
+
+  await page.getByRole('checkbox').press('Space');
+  await button(page, 'Continue').click();
+  await expect(heading(page, 'Choose your role')).toBeVisible();
+});
+
+test('registration names each wrong field, keeps what was typed, and leads to Pairing', async ({
+  page,
+}) => {
+  const user = newUser('patient');
+  await fillRegistration(page, { ...user, name: ' ', email: 'patient', password: 'short' });
+  await button(page, 'Create account').click();
+  await expect(page.getByRole('alert')).toHaveText([/name/, /e-mail address/, /8 characters/]);
+  await expect(field(page, 'Name')).toBeFocused();
+
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'Password')).toHaveValue('short');
+
+  await field(page, 'Name').fill(user.name);
+  await field(page, 'E-mail').fill(` ${user.email.toUpperCase()} `);
+  await field(page, 'Password').fill(user.password);
+  await button(page, 'Create account').click();
+  await passAlarmStep(page);
+  await expect(button(page, 'Not now')).toBeVisible();
+  await openSettings(page);
+  await expect(text(page, user.email)).toBeVisible();
+});
+
+test('S4: sign-out warns first, and sign-in says why it is refused', async ({ page }) => {
+  const user = await registerPatient(page);
+  await openSettings(page);
+  await button(page, 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText(/keeps delivering.*Alarms stop/);
+  await button(page, 'Stay signed in').click();
+  await signOut(page);
+
+  await signIn(page, { ...user, password: 'another password' });
+  await expect(page.getByRole('alert')).toContainText(/password/i);
+  await expect(field(page, 'E-mail')).toHaveValue(user.email);
+
+  await page.route(API, (route) => route.abort());
+  await field(page, 'Password').fill(user.password);
+  await field(page, 'Password').press('Enter');
+  await expect(page.getByRole('alert')).toContainText(/server/i);
+
+  await page.unroute(API);
+  await button(page, 'Sign in').click();
+  await passAlarmStep(page);
+  await goHome(page);
+  await expect(heading(page, 'Home')).toBeVisible();
+});
+
+test('a signed-in app starts without the server, and says when it last synced', async ({
+  page,
+}) => {
+  const synced = page.waitForResponse(/\/sync\/pull/);
+  await registerPatient(page);
+  await synced;
+  await page.route(API, (route) => route.abort());
+  await page.reload();
+  await expect(heading(page, 'Home')).toBeVisible();
+  await expect(text(page, /^Offline – last sync \d\d:\d\d/)).toBeVisible();
+
+  await page.unroute(API);
+  await page.evaluate(() => window.dispatchEvent(new Event('online')));
+  await expect(text(page, /^Offline/)).toBeHidden();
+});
+
+test('a second tab starts no engine until the first is closed', async ({ page, context }) => {
+  await registerCaregiver(page);
+  const second = await context.newPage();
+  const calls: string[] = [];
+  second.on('request', (request) => API.test(request.url()) && calls.push(request.url()));
+  await second.goto('/');
+  await expect(text(second, /another tab.*private window/)).toBeVisible();
+  expect(calls).toEqual([]);
+
+  await page.close();
+  await button(second, 'Try again').click();
+  await expect(heading(second, 'Home')).toBeVisible();
+});

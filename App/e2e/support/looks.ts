@@ -1,0 +1,88 @@
+import { expect, type Page } from '@playwright/test';
+import axe from 'axe-core';
+import { join } from 'node:path';
+
+declare const window: Window & { axe?: typeof axe };
+
+/** Waits for fonts and for two frames, so that a change of theme or size has been drawn. */
+export async function settle(page: Page) {
+  await page.evaluate(async () => {
+    await document.fonts.ready;
+    await new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)));
+  });
+}
+
+/** Saves the screen in light and dark, if SCREENSHOT_DIR names a folder. */
+export async function screenshots(page: Page, name: string) {
+  const folder = process.env.SCREENSHOT_DIR;
+  if (!folder) return;
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await settle(page);
+    await page.screenshot({ path: join(folder, `${name}-${colorScheme}.png`) });
+  }
+}
+
+export async function expectAccessible(page: Page, name = 'the screen') {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  await settle(page);
+  const faults = await page.evaluate(async () => {
+    const { violations } = await window.axe!.run({ resultTypes: ['violations'] });
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) =>
+        nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.slice(-200)}`),
+      );
+  });
+  expect.soft(faults, `axe on ${name}`).toEqual([]);
+}
+
+/** A small phone with text at 200%. Call it before the page is opened. */
+export async function useLargeText(page: Page) {
+  await page.setViewportSize({ width: 320, height: 640 });
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+}
+
+/** No text leaves the screen's width or is cut, no number is split, and every target is 44 px. */
+export async function expectFits(page: Page, name = 'the screen') {
+  await settle(page);
+  const faults = await page.evaluate(() => {
+    const found: string[] = [];
+    const shown = (element: Element) =>
+      element.checkVisibility() && !element.closest('[aria-hidden="true"], svg');
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+      const words = node.textContent ?? '';
+      if (!words.trim() || !shown(node.parentElement!)) continue;
+      const range = document.createRange();
+      range.selectNodeContents(node);
+      const { left, right } = range.getBoundingClientRect();
+      for (let box = node.parentElement; box; box = box.parentElement) {
+        const { overflowX, overflowY } = getComputedStyle(box);
+        if (overflowX === 'auto' && overflowY === 'hidden') break; // It scrolls sideways.
+        const edges = box.getBoundingClientRect();
+        if (overflowX !== 'visible' && (left < edges.left - 1 || right > edges.right + 1)) {
+          found.push(`cut off: ${words}`);
+          break;
+        }
+      }
+      for (const { index, 0: number } of words.matchAll(/(?<!\S)\d[\d.:]*\d(?!\S)/g)) {
+        range.setStart(node, index);
+        range.setEnd(node, index + number.length);
+        if (range.getClientRects().length > 1) found.push(`number split: ${words}`);
+      }
+    }
+    const roles = ['button', 'tab', 'radio', 'checkbox', 'switch'].map((role) => `[role=${role}]`);
+    for (const control of document.querySelectorAll<HTMLElement>(`input, ${roles.join()}`)) {
+      if (!shown(control)) continue;
+      const label = control.ariaLabel ?? control.textContent;
+      if (Math.min(control.offsetWidth, control.offsetHeight) < 44) found.push(`small: ${label}`);
+      if (control.matches('[inputmode=decimal]') && control.scrollWidth > control.clientWidth) {
+        found.push(`digits cut off: ${label}`);
+      }
+    }
+    return found;
+  });
+  expect.soft(faults, `layout of ${name}`).toEqual([]);
+}

@@ -1,0 +1,2 @@
+/** A phone runs one copy of an app, whose screens and background task share one engine. */
+export async function claimInstance(): Promise<void> {}
