@@ -1,6 +1,8 @@
 import {
+  ALARM_LEVELS,
   formatReading,
-  MINUTE_MS,
+  glucoseAlarmCode,
+  isStale,
   type GlucoseReading,
   type GlucoseUnit,
   type Trend,
@@ -41,13 +43,18 @@ interface Standing {
   icon?: LucideIcon;
 }
 
+const ALARMING = {
+  glucose_very_low: 'Very low',
+  glucose_low: 'Low',
+  glucose_high: 'High',
+  glucose_very_high: 'Very high',
+};
+
 const STALE: Standing = { label: 'Stale', tone: 'warning', icon: Clock };
 
 function standingOf(valueMgdl: number, { targetLow, targetHigh }: Target): Standing | undefined {
-  if (valueMgdl < 54) return { label: 'Very low', tone: 'warning', icon: TriangleAlert };
-  if (valueMgdl > 300) return { label: 'Very high', tone: 'warning', icon: TriangleAlert };
-  if (valueMgdl < 70) return { label: 'Low', tone: 'caution', icon: TriangleAlert };
-  if (valueMgdl > 250) return { label: 'High', tone: 'caution', icon: TriangleAlert };
+  const code = glucoseAlarmCode(valueMgdl);
+  if (code) return { label: ALARMING[code], tone: ALARM_LEVELS[code], icon: TriangleAlert };
   if (targetLow === undefined || targetHigh === undefined) return undefined;
   if (valueMgdl < targetLow) return { label: 'Below target', tone: 'default' };
   if (valueMgdl > targetHigh) return { label: 'Above target', tone: 'default' };
@@ -76,7 +83,7 @@ export function GlucoseDisplay({ latest, unit, target = {} }: GlucoseDisplayProp
     );
   }
   const { reading, ageMs } = latest;
-  const stale = ageMs > 15 * MINUTE_MS;
+  const stale = isStale(ageMs);
   const standing = stale ? STALE : standingOf(reading.valueMgdl, target);
   const alarming = standing?.tone === 'warning' || standing?.tone === 'caution';
   const tone = stale ? 'muted' : alarming ? standing.tone : 'default';

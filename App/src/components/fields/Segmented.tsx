@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useCramped } from '@/lib/useCramped';
 import { Strong } from '../Text';
+import { choiceProps } from './choice';
 import { Field, type FieldProps } from './Field';
 
 interface SegmentedProps<T> extends FieldProps {
@@ -27,14 +28,12 @@ export function Segmented<T extends string | number>(props: SegmentedProps<T>): 
           return (
             <Pressable
               key={option.value}
-              role="radio"
-              aria-checked={chosen}
+              {...choiceProps('radio', chosen, () => onChange(option.value))}
               className={cn(
                 'min-h-11 justify-center rounded-[22px] border border-transparent px-2 py-1 active:opacity-70',
                 !cramped && 'flex-1',
                 chosen && 'border-field-line bg-segment',
               )}
-              onPress={() => onChange(option.value)}
             >
               <Strong tone={chosen ? 'default' : 'muted'} className="text-center">
                 {option.label}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon } from '../Icon';
 import { Caption, Strong } from '../Text';
+import { choiceProps } from './choice';
 import { FieldMessage } from './Field';
 
 interface ToggleProps {
@@ -30,12 +31,7 @@ export function CheckboxField(props: ToggleProps & { error?: string }): ReactNod
   const { label, detail, value, onChange, error, className } = props;
   return (
     <View className={cn('gap-1.5', className)}>
-      <Pressable
-        role="checkbox"
-        aria-checked={value}
-        className={ROW}
-        onPress={() => onChange(!value)}
-      >
+      <Pressable {...choiceProps('checkbox', value, () => onChange(!value))} className={ROW}>
         <View
           className={cn(
             'size-7 items-center justify-center rounded-lg border-2',
@@ -55,10 +51,8 @@ export function CheckboxField(props: ToggleProps & { error?: string }): ReactNod
 export function SwitchField({ label, detail, value, onChange, className }: ToggleProps): ReactNode {
   return (
     <Pressable
-      role="switch"
-      aria-checked={value}
+      {...choiceProps('switch', value, () => onChange(!value))}
       className={cn(ROW, className)}
-      onPress={() => onChange(!value)}
     >
       <Words label={label} detail={detail} />
       <View
