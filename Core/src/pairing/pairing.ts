@@ -59,6 +59,10 @@ export function createPairing({ radio, pump, glucose }: PairingOptions): Pairing
     state.setState({ radio: radio.state.getState(), scanning, ...(!scanning && { found: [] }) });
   }
 
+  function recheck(): void {
+    if (watchers.size > 0) void radio.open().then(follow);
+  }
+
   const unwatchRadio = radio.state.subscribe(follow);
 
   return {
@@ -67,7 +71,7 @@ export function createPairing({ radio, pump, glucose }: PairingOptions): Pairing
     scan() {
       const watcher = {};
       watchers.add(watcher);
-      void radio.open().then(follow);
+      recheck();
       return () => {
         watchers.delete(watcher);
         follow();
@@ -88,10 +92,8 @@ export function createPairing({ radio, pump, glucose }: PairingOptions): Pairing
       }
     },
 
-    wake() {
-      // Permission may have been given in the system's settings meanwhile.
-      if (watchers.size > 0) void radio.open().then(follow);
-    },
+    recheck,
+    wake: recheck,
 
     stop() {
       watchers.clear();

@@ -19,5 +19,7 @@ export interface Pairing {
   readonly state: Live<PairingState>;
   /** Asks for Bluetooth permission if need be, then scans until unsubscribed. */
   scan(): Unsubscribe;
+  /** While scanning, looks again whether Bluetooth can be used. */
+  recheck(): void;
   pair(device: FoundDevice): Promise<Outcome>;
 }

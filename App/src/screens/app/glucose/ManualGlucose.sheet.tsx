@@ -1,10 +1,51 @@
-import type { ReactNode } from 'react';
-import { Sheet } from '@/components/overlays/Sheet';
+import { isBlank } from '@companion/core';
+import { useRef, useState, type ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { NumberField } from '@/components/fields/TextField';
+import { Sheet, useSheetGuard } from '@/components/overlays/Sheet';
+import { useGlucoseUnit, usePatient } from '@/stores/engine';
+
+function ManualGlucoseForm({ onSaved }: { onSaved: () => void }): ReactNode {
+  const { glucose } = usePatient();
+  const unit = useGlucoseUnit();
+  const [text, setText] = useState('');
+  const [error, setError] = useState<string>();
+  // A double tap must not make two readings, since each low counts towards the stop-use notice.
+  const isSaved = useRef(false);
+  useSheetGuard(!isBlank(text));
+
+  const save = (): void => {
+    if (isSaved.current) return;
+    const outcome = glucose.enterManual(text);
+    isSaved.current = outcome.ok;
+    if (outcome.ok) onSaved();
+    else setError(outcome.message);
+  };
+
+  return (
+    <>
+      <NumberField
+        large
+        label="Blood glucose"
+        unit={unit}
+        hint="Saved as measured now. A reading cannot be changed or deleted."
+        value={text}
+        error={error}
+        onChangeText={(typed) => {
+          setText(typed);
+          setError(undefined);
+        }}
+        onSubmitEditing={save}
+      />
+      <Button label="Save reading" onPress={save} />
+    </>
+  );
+}
 
 export function ManualGlucoseSheet(props: { open: boolean; onClose: () => void }): ReactNode {
   return (
     <Sheet title="Enter glucose" {...props}>
-      {null}
+      <ManualGlucoseForm onSaved={props.onClose} />
     </Sheet>
   );
 }

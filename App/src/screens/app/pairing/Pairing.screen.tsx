@@ -1,6 +1,60 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
 import { Screen } from '@/layouts/Screen.layout';
+import type { RouteProps } from '@/navigation/routes';
+import { usePatient } from '@/stores/engine';
+import { BluetoothIntro } from './components/BluetoothIntro';
+import { BluetoothProblem } from './components/BluetoothProblem';
+import { GlucoseDeviceSection } from './components/GlucoseDeviceSection';
+import { PatchSection } from './components/PatchSection';
+import { useScan } from './hooks/useScan';
 
-export function PairingScreen(): ReactNode {
-  return <Screen title="Pairing" />;
+export function PairingScreen({ navigation }: RouteProps<'Pairing'>): ReactNode {
+  const { pairing, pump, glucose, settings } = usePatient();
+  const radio = useStore(pairing.state, (state) => state.radio);
+  const isPairing = useStore(pairing.state, (state) => state.pairing !== undefined);
+  const hasPatch = useStore(pump.state, (state) => state.patch !== undefined);
+  const hasGlucoseDevice = useStore(glucose.state, (state) => Boolean(state.sensor ?? state.meter));
+  const hasDevice = hasPatch || hasGlucoseDevice;
+  const [isExplained, setExplained] = useState(hasDevice || radio !== 'closed');
+  useScan(isExplained);
+
+  useEffect(() => {
+    pump.refresh();
+    glucose.refresh();
+  }, [pump, glucose]);
+
+  const proceed = (): void => {
+    const { patch, program } = pump.state.getState();
+    if (!patch || program) navigation.goBack();
+    else if (settings.state.getState().therapy) {
+      navigation.replace('BasalPrograms', { afterPairing: true });
+    } else navigation.replace('Therapy', { then: 'BasalPrograms', afterPairing: true });
+  };
+
+  return (
+    <Screen
+      title="Pairing"
+      footer={
+        <>
+          {!isExplained && <Button label="Find devices" onPress={() => setExplained(true)} />}
+          <Button
+            label={hasDevice ? 'Continue' : 'Not now'}
+            variant={hasDevice ? 'primary' : 'secondary'}
+            disabled={isPairing}
+            onPress={proceed}
+          />
+        </>
+      }
+    >
+      {!isExplained && <BluetoothIntro />}
+      <BluetoothProblem radio={radio} />
+      <PatchSection />
+      <GlucoseDeviceSection kind="sensor" />
+      <GlucoseDeviceSection kind="meter" />
+      <Notice message="This app is for use only with its matching patch, and pairs no other. Check each serial number against the one on your device." />
+    </Screen>
+  );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
+import { controls } from './controls';
 
 export function SimulatorButton(): ReactNode {
-  return null;
+  return controls && <controls.SimulatorSheet />;
 }

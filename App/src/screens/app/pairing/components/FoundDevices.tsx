@@ -1,0 +1,100 @@
+import type { DeviceKind, FoundDevice } from '@companion/core';
+import { useState, type ReactNode } from 'react';
+import { ActivityIndicator, Pressable, View } from 'react-native';
+import { useStore } from 'zustand';
+import { TintedIcon } from '@/components/Icon';
+import { ListRow, ListSection } from '@/components/List';
+import { Notice } from '@/components/Notice';
+import { Caption, Strong } from '@/components/Text';
+import { useToneColor } from '@/lib/tone';
+import { useCramped } from '@/lib/useCramped';
+import { usePatient } from '@/stores/engine';
+import { KINDS } from '../kinds';
+
+const SIGNAL_DBM = { strong: -65, fair: -80 };
+
+function describeSignal(rssi: number): string {
+  const word = rssi >= SIGNAL_DBM.strong ? 'Strong' : rssi >= SIGNAL_DBM.fair ? 'Fair' : 'Weak';
+  return `${word} signal, ${rssi}\u00a0dBm`;
+}
+
+interface FoundRowProps {
+  device: FoundDevice;
+  /** The serial that is being paired now. */
+  pairing?: string;
+  onPress: () => void;
+}
+
+function FoundRow({ device, pairing, onPress }: FoundRowProps): ReactNode {
+  const cramped = useCramped();
+  const signal = describeSignal(device.rssi);
+  const action = <Strong tone="accent">{pairing === device.serial ? 'Pairing…' : 'Pair'}</Strong>;
+  return (
+    <Pressable
+      role="button"
+      aria-label={`Pair ${device.kind} ${device.serial}. ${signal}`}
+      aria-busy={pairing === device.serial}
+      disabled={pairing !== undefined}
+      className="min-h-16 flex-row items-center gap-3 px-4 py-3 active:bg-default"
+      onPress={onPress}
+    >
+      {!cramped && <TintedIcon icon={KINDS[device.kind].icon} />}
+      <View className="flex-1 gap-0.5">
+        <Strong>{device.serial}</Strong>
+        <Caption>{signal}</Caption>
+        {cramped && action}
+      </View>
+      {!cramped && action}
+    </Pressable>
+  );
+}
+
+interface FoundDevicesProps {
+  kind: DeviceKind;
+  title?: string;
+}
+
+export function FoundDevices({ kind, title = KINDS[kind].title }: FoundDevicesProps): ReactNode {
+  const { pairing } = usePatient();
+  const state = useStore(pairing.state);
+  const [failure, setFailure] = useState<string>();
+  const accent = useToneColor('accent');
+  const devices = state.found.filter((device) => device.kind === kind);
+  if (!state.scanning) return null;
+
+  const pair = async (device: FoundDevice): Promise<void> => {
+    setFailure(undefined);
+    const outcome = await pairing.pair(device);
+    if (!outcome.ok) setFailure(outcome.message);
+  };
+
+  return (
+    <>
+      <ListSection
+        title={title}
+        footnote={
+          devices.length > 1
+            ? `More than one ${kind} is nearby. Pair only the serial number printed on yours.`
+            : undefined
+        }
+      >
+        {devices.map((device) => (
+          <FoundRow
+            key={device.address}
+            device={device}
+            pairing={state.pairing}
+            onPress={() => void pair(device)}
+          />
+        ))}
+        {devices.length === 0 && (
+          <ListRow
+            title="Searching…"
+            detail={KINDS[kind].toFind}
+            trailing={<ActivityIndicator aria-hidden color={accent} />}
+          />
+        )}
+      </ListSection>
+      {failure && <Notice tone="warning" title="Not paired" message={failure} />}
+    </>
+  );
+}

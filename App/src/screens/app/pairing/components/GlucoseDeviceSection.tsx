@@ -1,0 +1,64 @@
+import type { GlucoseDeviceKind } from '@companion/core';
+import { useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
+import { usePatient } from '@/stores/engine';
+import { FoundDevices } from './FoundDevices';
+import { PairedDevice } from './PairedDevice';
+
+const AFTER_REMOVAL: Record<GlucoseDeviceKind, string> = {
+  sensor:
+    'Its readings stop, and so do glucose alarms from it, for you and your caregivers. Past readings are kept.',
+  meter: 'Its results no longer reach the app. Past readings are kept.',
+};
+
+export function GlucoseDeviceSection({ kind }: { kind: GlucoseDeviceKind }): ReactNode {
+  const { glucose } = usePatient();
+  const device = useStore(glucose.state, (state) => state[kind]);
+  // The old device stays paired, and alarming, until the new one has answered.
+  const [replacedId, setReplacedId] = useState<string>();
+  const [asking, setAsking] = useState(false);
+  const [failure, setFailure] = useState<string>();
+  if (!device) return <FoundDevices kind={kind} />;
+
+  const remove = (): void => {
+    const outcome = glucose.remove(kind);
+    setFailure(outcome.ok ? undefined : outcome.message);
+    setAsking(false);
+  };
+
+  return (
+    <>
+      <PairedDevice
+        kind={kind}
+        {...device}
+        onReplace={() => setReplacedId(device.deviceId)}
+        onRemove={() => setAsking(true)}
+      />
+      {failure && <Notice tone="warning" title="Not removed" message={failure} />}
+      {replacedId === device.deviceId && (
+        <>
+          <FoundDevices kind={kind} title={`New ${kind}`} />
+          <Button
+            label={`Keep ${device.serial}`}
+            variant="quiet"
+            size="small"
+            onPress={() => setReplacedId(undefined)}
+          />
+        </>
+      )}
+      <ConfirmDialog
+        destructive
+        open={asking}
+        title={`Remove the ${kind}?`}
+        message={AFTER_REMOVAL[kind]}
+        confirmLabel={`Remove ${kind}`}
+        cancelLabel={`Keep ${kind}`}
+        onConfirm={remove}
+        onCancel={() => setAsking(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import { useState, type ReactNode } from 'react';
+import { IconButton } from '@/components/Button';
+import { Sheet } from '@/components/overlays/Sheet';
+import { AirControls, BluetoothControls } from './components/RadioControls';
+import { PatchControls } from './components/PatchControls';
+import { ReadingControls } from './components/ReadingControls';
+
+export { FastSwitch } from './components/PatchControls';
+
+export function SimulatorSheet(): ReactNode {
+  const [open, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  return (
+    <>
+      <IconButton icon={FlaskConical} label="Simulator" onPress={() => setOpen(true)} />
+      <Sheet title="Simulator" open={open} onClose={close}>
+        <ReadingControls onSent={close} />
+        <PatchControls />
+        <AirControls kind="patch" />
+        <AirControls kind="sensor" />
+        <BluetoothControls />
+      </Sheet>
+    </>
+  );
+}

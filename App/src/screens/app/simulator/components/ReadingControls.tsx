@@ -1,0 +1,68 @@
+import { parseGlucose, type GlucoseDeviceKind } from '@companion/core';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { NumberField } from '@/components/fields/TextField';
+import { SwitchField } from '@/components/fields/Toggles';
+import { getWorld } from '@/services/simulator.service';
+import { usePatient } from '@/stores/engine';
+
+/** Wider than what the app shows as a number, so that LOW and HIGH can be tried. */
+const SENDABLE_MGDL = { min: 1, max: 999 };
+
+export function ReadingControls({ onSent }: { onSent: () => void }): ReactNode {
+  const { glucose } = usePatient();
+  const devices = useStore(getWorld().panel);
+  const { paused } = useStore(devices.sensor.panel);
+  const [text, setText] = useState('');
+  const [error, setError] = useState<string>();
+
+  const send = (kind: GlucoseDeviceKind): void => {
+    const parsed = parseGlucose(text, 'mg/dL', SENDABLE_MGDL);
+    if (!parsed.ok) return setError(parsed.message);
+    if (!glucose.state.getState()[kind]) return setError(`Pair the ${kind} first.`);
+    devices[kind].send(parsed.value);
+    glucose.refresh();
+    onSent();
+  };
+
+  return (
+    <Card>
+      <NumberField
+        label="Reading to send"
+        unit="mg/dL"
+        value={text}
+        error={error}
+        onChangeText={(typed) => {
+          setText(typed);
+          setError(undefined);
+        }}
+        onSubmitEditing={() => send('sensor')}
+      />
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          label="Send from sensor"
+          size="small"
+          className="grow"
+          onPress={() => send('sensor')}
+        />
+        <Button
+          label="From meter"
+          accessibleName="Send from meter"
+          variant="secondary"
+          size="small"
+          className="grow"
+          onPress={() => send('meter')}
+        />
+      </View>
+      <SwitchField
+        label="Pause the sensor"
+        detail="It takes only the readings that you send."
+        value={paused}
+        onChange={devices.sensor.setPaused}
+      />
+    </Card>
+  );
+}
