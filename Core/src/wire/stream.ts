@@ -10,21 +10,21 @@ export const STREAM_UNAUTHORIZED = 4401;
 export const ALARMS_PER_MESSAGE = 200;
 
 /** Names one version of one alarm. A client sends it back once that version is safely kept. */
-export const receiptSchema = z.object({
+export const alarmReceiptSchema = z.object({
   source: idSchema,
   alarmId: idSchema,
   seq: z.int().min(0),
 });
-export type Receipt = z.infer<typeof receiptSchema>;
+export type AlarmReceipt = z.infer<typeof alarmReceiptSchema>;
 
 export const receiptsSchema = z.object({
-  receipts: z.array(receiptSchema).max(ALARMS_PER_MESSAGE),
+  receipts: z.array(alarmReceiptSchema).max(ALARMS_PER_MESSAGE),
 });
 
 const deliverySchema = z.object({
   patientId: idSchema,
   record: alarmRecordSchema,
-  receipt: receiptSchema,
+  receipt: alarmReceiptSchema,
 });
 export type AlarmDelivery = z.infer<typeof deliverySchema>;
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   ALARMS_PER_MESSAGE,
-  type Receipt,
+  type AlarmReceipt,
   type StreamMessage,
   type StreamReply,
 } from '@companion/core';
@@ -27,7 +27,7 @@ export function createConnection(runtime: Runtime, socket: WebSocket, caller: Ca
   const stale = new Set<'overview' | 'alarms'>();
   /** For each alarm that was sent and not confirmed: its place, and the heartbeat it went in. */
   const unconfirmed = new Map<string, { seq: number; beat: number }>();
-  const keyOf = ({ source, alarmId }: Receipt): string => `${source}:${alarmId}`;
+  const keyOf = ({ source, alarmId }: AlarmReceipt): string => `${source}:${alarmId}`;
   let sent: Record<string, number> = {};
   let lastOverview = '';
   let sending = false;
@@ -84,7 +84,7 @@ export function createConnection(runtime: Runtime, socket: WebSocket, caller: Ca
     void flush();
   }
 
-  async function store(receipts: Receipt[]): Promise<void> {
+  async function store(receipts: AlarmReceipt[]): Promise<void> {
     await confirm(runtime, caller, receipts);
     for (const receipt of receipts) {
       const key = keyOf(receipt);

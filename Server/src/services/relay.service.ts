@@ -3,7 +3,7 @@ import {
   ALARMS_PER_MESSAGE,
   type Alarm,
   type AlarmDelivery,
-  type Receipt,
+  type AlarmReceipt,
   type RecordOf,
   type StreamMessage,
 } from '@companion/core';
@@ -95,7 +95,7 @@ function enlist(
   feed.put({ ...held.record, data }, held.byServer);
 }
 
-async function storeReceipts(db: Sql, signInId: string, receipts: Receipt[]): Promise<void> {
+async function storeReceipts(db: Sql, signInId: string, receipts: AlarmReceipt[]): Promise<void> {
   // One statement cannot write a row twice, and a fixed order keeps two from deadlocking.
   const latest = new Map(receipts.toSorted((a, b) => a.seq - b.seq).map((r) => [r.alarmId, r]));
   const rows = [...latest.values()].sort((a, b) => a.alarmId.localeCompare(b.alarmId));
@@ -109,7 +109,7 @@ async function storeReceipts(db: Sql, signInId: string, receipts: Receipt[]): Pr
     });
 }
 
-async function confirmShared(feed: Feed, caller: Caller, receipts: Receipt[]): Promise<void> {
+async function confirmShared(feed: Feed, caller: Caller, receipts: AlarmReceipt[]): Promise<void> {
   await feed.load(receipts.map((receipt) => receipt.alarmId));
   const confirmed = receipts.flatMap((receipt) => {
     const held = feed.getAlarm(receipt.alarmId);
@@ -126,9 +126,9 @@ async function confirmShared(feed: Feed, caller: Caller, receipts: Receipt[]): P
 export async function confirm(
   database: Database,
   caller: Caller,
-  receipts: Receipt[],
+  receipts: AlarmReceipt[],
 ): Promise<void> {
-  const from = (source: string): Receipt[] => receipts.filter((r) => r.source === source);
+  const from = (source: string): AlarmReceipt[] => receipts.filter((r) => r.source === source);
   if (caller.role === 'patient') {
     return storeReceipts(database.db, caller.signInId, from(caller.userId));
   }

@@ -79,6 +79,8 @@ export async function openStream(runtime: Runtime, signIns: SignIns): Promise<St
     });
     await check([connection]);
     connection.refresh('overview', 'alarms');
+    // It may have been polling, and must not count as reachable for that after this socket closes.
+    await leave(runtime.db, caller.signInId);
   }
 
   await runtime.listen(NOTICE_CHANNEL, {

@@ -1,0 +1,104 @@
+import {
+  SECOND_MS,
+  streamMessageSchema,
+  type StreamMessage,
+  type StreamReply,
+  type Unsubscribe,
+} from '@companion/core';
+
+export type SocketClass = new (url: string) => WebSocket;
+
+export interface SocketTiming {
+  /** For the first message. Short, since polling waits for it. */
+  openWithinMs: number;
+  /** The server's heartbeat comes every 10 s. A socket that misses two is dead. */
+  silenceMs: number;
+  firstRetryMs: number;
+  slowestRetryMs: number;
+}
+
+export const SOCKET_TIMING: SocketTiming = {
+  openWithinMs: 4 * SECOND_MS,
+  silenceMs: 25 * SECOND_MS,
+  firstRetryMs: 250,
+  slowestRetryMs: 10 * SECOND_MS,
+};
+
+interface SocketOptions {
+  url: string;
+  Socket: SocketClass;
+  timing: SocketTiming;
+  accessToken(): Promise<string>;
+  onMessage(message: StreamMessage): StreamReply | undefined;
+  /** An attempt failed, or the open socket did. Another attempt follows. */
+  onLost(): void;
+}
+
+/** A newer server may send kinds that this app does not know. */
+function readMessage(data: unknown): StreamMessage | undefined {
+  try {
+    return streamMessageSchema.parse(JSON.parse(String(data)));
+  } catch {
+    return undefined;
+  }
+}
+
+/**
+ * Keeps one socket open until stopped. It uses only what React Native's own WebSocket offers:
+ * partysocket, for one, needs a global `MessageEvent`, which phones do not have.
+ */
+export function keepSocketOpen(options: SocketOptions): Unsubscribe {
+  const { url, Socket, timing } = options;
+  let retryMs = timing.firstRetryMs;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  /** Events from any attempt but this one are ignored. */
+  let current: { socket?: WebSocket } | undefined;
+
+  function schedule(task: () => void, delayMs: number): void {
+    clearTimeout(timer);
+    timer = setTimeout(task, delayMs);
+  }
+
+  function abandon(): void {
+    const socket = current?.socket;
+    current = undefined;
+    clearTimeout(timer);
+    socket?.close();
+  }
+
+  function connect(): void {
+    const attempt: { socket?: WebSocket } = {};
+    current = attempt;
+
+    function lose(): void {
+      if (current !== attempt) return;
+      abandon();
+      // Spread out, so that a server's restart does not bring every phone back in one instant.
+      schedule(connect, retryMs * (0.5 + Math.random() / 2));
+      retryMs = Math.min(2 * retryMs, timing.slowestRetryMs);
+      options.onLost();
+    }
+
+    function open(token: string): void {
+      if (current !== attempt) return;
+      const socket = (attempt.socket = new Socket(url));
+      socket.onopen = () => socket.send(JSON.stringify({ token }));
+      socket.onerror = lose;
+      socket.onclose = lose;
+      socket.onmessage = ({ data }) => {
+        const message = current === attempt ? readMessage(data) : undefined;
+        if (!message) return;
+        schedule(lose, timing.silenceMs);
+        retryMs = timing.firstRetryMs;
+        const reply = options.onMessage(message);
+        if (reply && socket.readyState === socket.OPEN) socket.send(JSON.stringify(reply));
+      };
+    }
+
+    schedule(lose, timing.openWithinMs);
+    options.accessToken().then(open).catch(lose);
+  }
+
+  connect();
+  return abandon;
+}
