@@ -1,4 +1,4 @@
-import { formatUnits, type Alert, type Bolus, type Role } from '@companion/core';
+import type { Alert, Role } from '@companion/core';
 import { formatClock, formatDayAndClock } from '@/lib/time';
 
 export const ANSWER_LABELS: Record<Role, string> = {
@@ -28,24 +28,5 @@ export function describeRelay({ stage, names }: NonNullable<Alert['relay']>): st
       return `Reached ${who}, not seen yet`;
     case 'seen':
       return `Seen by ${who}`;
-  }
-}
-
-/** Only what the patch has reported counts as delivered. */
-export function describeDelivery({ state, unconfirmed, deliveredU, requestedU }: Bolus): string {
-  const requested = `${formatUnits(requestedU)} U`;
-  const part = `${formatUnits(deliveredU)} of ${requested}`;
-  if (unconfirmed) return `Up to ${requested} unconfirmed`;
-  switch (state) {
-    case 'pending':
-      return `${requested} sent, not yet acknowledged`;
-    case 'delivering':
-      return `Delivering, last known ${part}`;
-    case 'completed':
-      return `${formatUnits(deliveredU)} U delivered`;
-    case 'cancelled':
-      return `Cancelled, ${part} delivered`;
-    case 'failed':
-      return `Failed, ${part} delivered`;
   }
 }

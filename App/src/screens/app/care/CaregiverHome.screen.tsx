@@ -5,6 +5,7 @@ import Syringe from 'lucide-react-native/icons/syringe';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { describeBolus } from '@/components/bolus/describe-bolus';
 import { EmptyState } from '@/components/EmptyState';
 import { ListRow, ListSection } from '@/components/List';
 import { Banners } from '@/layouts/Banners';
@@ -12,7 +13,6 @@ import { Screen } from '@/layouts/Screen.layout';
 import { formatDayAndClock } from '@/lib/time';
 import { useNow } from '@/lib/useNow';
 import { useCaregiver } from '@/stores/engine';
-import { describeDelivery } from '../alerts/wording';
 import { ActiveAlerts } from './components/ActiveAlerts';
 import { PatientGlucose } from './components/PatientGlucose';
 import { PatientPicker } from './components/PatientPicker';
@@ -21,12 +21,15 @@ import { RemovedNotices } from './components/RemovedNotices';
 
 function LastBolus({ bolus }: { bolus: Bolus | undefined }): ReactNode {
   const nowMs = useNow();
+  if (!bolus) return <ListRow icon={Syringe} title="No bolus yet" />;
+  const { title, tone, lines } = describeBolus(bolus);
   return (
     <ListRow
       testID="last-bolus"
       icon={Syringe}
-      title={bolus ? describeDelivery(bolus) : 'No bolus yet'}
-      detail={bolus && `Last bolus · ${formatDayAndClock(bolus.createdAt, nowMs)}`}
+      tone={tone === 'info' ? 'accent' : tone}
+      title={`Last bolus: ${title}`}
+      detail={[...lines, formatDayAndClock(bolus.createdAt, nowMs)].join('\n')}
     />
   );
 }

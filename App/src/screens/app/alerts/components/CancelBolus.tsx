@@ -2,10 +2,10 @@ import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { describeBolus } from '@/components/bolus/describe-bolus';
 import { Button } from '@/components/Button';
 import { Caption } from '@/components/Text';
 import { usePatient } from '@/stores/engine';
-import { describeDelivery } from '../wording';
 
 const CANCEL_NEWS = {
   asked: 'Asking the patch to stop…',
@@ -23,10 +23,11 @@ export function CancelBolus(): ReactNode {
   const tracked = boluses.find((bolus) => bolus.id === id);
   if (!tracked) return null;
   const { bolus, open, cancel } = tracked;
+  const { title, lines } = describeBolus(bolus);
   return (
     <View className="gap-2">
       <Caption tone="default" className="text-center font-medium">
-        Bolus: {describeDelivery(bolus)}
+        Bolus: {title}. {lines[0]}
       </Caption>
       {open && cancel && (
         <Caption role="alert" tone="warning" className="text-center font-medium">

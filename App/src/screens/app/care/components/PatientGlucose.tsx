@@ -1,15 +1,14 @@
-import { MINUTE_MS, type PatientSummary } from '@companion/core';
+import { sharedReadingAgeMs, type PatientSummary } from '@companion/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { SimulatedMark } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { GlucoseDisplay } from '@/components/GlucoseDisplay';
 import { Notice } from '@/components/Notice';
 import { Title } from '@/components/Text';
 import { useNow } from '@/lib/useNow';
-import { useGlucoseUnit } from '@/stores/engine';
-
-const CLOCK_TOLERANCE_MS = 2 * MINUTE_MS;
+import { useCaregiver, useGlucoseUnit } from '@/stores/engine';
 
 const SILENCES = {
   signedOut: { title: 'No alarms will come', reason: 'has signed out.' },
@@ -20,7 +19,8 @@ export function PatientGlucose({ patient }: { patient: PatientSummary }): ReactN
   const { displayName, latestGlucose: reading, monitoring } = patient;
   const unit = useGlucoseUnit();
   const nowMs = useNow();
-  const latest = reading && { reading, ageMs: nowMs - Date.parse(reading.takenAt) };
+  const ageMs = sharedReadingAgeMs(patient, useStore(useCaregiver().care.state), nowMs);
+  const latest = reading && ageMs !== undefined ? { reading, ageMs } : undefined;
   const silence = monitoring === 'on' ? undefined : SILENCES[monitoring];
   return (
     <Card>
@@ -29,13 +29,6 @@ export function PatientGlucose({ patient }: { patient: PatientSummary }): ReactN
         {reading?.simulated && <SimulatedMark />}
       </View>
       <GlucoseDisplay latest={latest} unit={unit} target={patient} />
-      {latest && latest.ageMs < -CLOCK_TOLERANCE_MS && (
-        <Notice
-          tone="warning"
-          title="This reading may be old"
-          message="It is dated in the future, so the clock on your phone or theirs is wrong."
-        />
-      )}
       {silence && (
         <Notice tone="caution" title={silence.title} message={`${displayName} ${silence.reason}`} />
       )}
