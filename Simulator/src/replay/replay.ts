@@ -95,7 +95,10 @@ export async function replay(
 
   const all = <T extends 'glucose' | 'bolus' | 'alarm'>(type: T): Stored<T>[] =>
     engine.records.between([type], -Infinity, Infinity);
-  const figures = glucoseFigures(all('glucose').map(({ data }) => data), STANDARD_RANGE);
+  const figures = glucoseFigures(
+    all('glucose').map(({ data }) => data),
+    STANDARD_RANGE,
+  );
   const pulses = world.patches().map((patch) => toPulses(patch.panel.getState().bolusU));
   return {
     readings: figures?.readings ?? 0,

@@ -73,8 +73,11 @@ function parseTime(text: string): Outcome<number> {
 function parseMgdl(text: string): Outcome<number> {
   const parsed = parseNumber(text);
   if (!parsed.ok) return parsed;
-  const isStorable = parsed.value > 0 && glucoseSchema.shape.valueMgdl.safeParse(parsed.value).success;
-  return isStorable ? parsed : refuse('Use whole mg/dL from 1 to 2000. For mmol/L, multiply by 18.');
+  const isStorable =
+    parsed.value > 0 && glucoseSchema.shape.valueMgdl.safeParse(parsed.value).success;
+  return isStorable
+    ? parsed
+    : refuse('Use whole mg/dL from 1 to 2000. For mmol/L, multiply by 18.');
 }
 
 function readRow(row: Cells, places: number[], width: number): Outcome<TraceRow> {
@@ -92,7 +95,12 @@ function readRow(row: Cells, places: number[], width: number): Outcome<TraceRow>
   if (!atMs.ok) return fail(`time is ${quoted(time)}. ${atMs.message}`);
   if (!value.ok) return fail(`mgdl is ${quoted(mgdl)}. ${value.message}`);
   if (!grams.ok) return fail(`carbs_g is ${quoted(carbs)}. ${grams.message}`);
-  return accept({ line, atMs: atMs.value, mgdl: value.value, carbs: grams.value > 0 ? carbs : undefined });
+  return accept({
+    line,
+    atMs: atMs.value,
+    mgdl: value.value,
+    carbs: grams.value > 0 ? carbs : undefined,
+  });
 }
 
 function checkTimes(rows: TraceRow[]): Outcome<TraceRow[]> {
@@ -114,7 +122,9 @@ function checkTimes(rows: TraceRow[]): Outcome<TraceRow[]> {
 /** Reads a trace's rows into time order, or names the first line that cannot be read and why. */
 export function readTrace(contents: string): Outcome<TraceRow[]> {
   const text = contents.replace(/\r\n?/g, '\n');
-  const separator = SEPARATORS.find((mark) => split(text, mark, HEADER_WITHIN_ROWS).some(columnsOf));
+  const separator = SEPARATORS.find((mark) =>
+    split(text, mark, HEADER_WITHIN_ROWS).some(columnsOf),
+  );
   const table = separator === undefined ? [] : split(text, separator);
   const header = table.find(columnsOf);
   let places = header && columnsOf(header);

@@ -51,7 +51,8 @@ export function createWearer(engine: PatientEngine, world: World, time: VirtualT
     if (!fresh) throw new Error('No patch is on offer.');
     must('pair a patch', await time.until(pump.pair(advertisementOf(fresh))));
     const programId =
-      basal.programs()[0]?.id ?? must('save the program', await time.until(basal.saveProgram(PROGRAM)));
+      basal.programs()[0]?.id ??
+      must('save the program', await time.until(basal.saveProgram(PROGRAM)));
     must('start the program', await time.until(basal.activate(programId)));
   }
 
