@@ -24,7 +24,7 @@ import { Badge } from './Badge';
 import { Icon } from './Icon';
 import { Body, Display } from './Text';
 
-const ARROWS: Record<Trend, { icon: LucideIcon; label: string }> = {
+export const ARROWS: Record<Trend, { icon: LucideIcon; label: string }> = {
   up2: { icon: ChevronsUp, label: 'Rising fast' },
   up: { icon: ArrowUpRight, label: 'Rising' },
   flat: { icon: ArrowRight, label: 'Steady' },

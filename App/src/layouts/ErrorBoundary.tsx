@@ -26,7 +26,12 @@ function Failure({ onRetry }: { onRetry: () => void }): ReactNode {
   );
 }
 
-export class ErrorBoundary extends Component<{ children: ReactNode }, { failed: boolean }> {
+interface ErrorBoundaryProps {
+  children: ReactNode;
+  onRetry?: () => void;
+}
+
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { failed: boolean }> {
   override state = { failed: false };
 
   static getDerivedStateFromError(): { failed: boolean } {
@@ -35,6 +40,10 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { failed: 
 
   override render(): ReactNode {
     if (!this.state.failed) return this.props.children;
-    return <Failure onRetry={() => this.setState({ failed: false })} />;
+    const retry = (): void => {
+      this.props.onRetry?.();
+      this.setState({ failed: false });
+    };
+    return <Failure onRetry={retry} />;
   }
 }

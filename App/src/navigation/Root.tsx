@@ -40,7 +40,7 @@ export function Root(): ReactNode {
         initialState={engine && engine !== engineAtStart ? FIRST_STEPS : undefined}
         documentTitle={{ enabled: false }}
       >
-        {/* Each has its own boundary, so that a broken screen cannot take an alarm down with it. */}
+        {/* Screens and layers have their own boundaries, so neither can take an alarm down. */}
         <Screens>
           <ErrorBoundary>{engine ? <SignedInNavigator /> : <SignedOutNavigator />}</ErrorBoundary>
         </Screens>

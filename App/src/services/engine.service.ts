@@ -1,14 +1,8 @@
-import {
-  BackendError,
-  SECOND_MS,
-  startApp,
-  type Account,
-  type AlertChannel,
-  type Ports,
-} from '@companion/core';
+import { SECOND_MS, startApp, type Account, type Ports } from '@companion/core';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState, Platform } from 'react-native';
 import { watchReadiness } from '@/stores/readiness.store';
+import { createAlertChannel } from './alert-channel.service';
 import { createApi } from './api.service';
 import { createBackend } from './backend.service';
 import { clock } from './clock.service';
@@ -22,19 +16,12 @@ import { createVault } from './vault.service';
 
 const RETRY_MS = 15 * SECOND_MS;
 
-const unreachable = (): Promise<never> =>
-  Promise.reject(new BackendError('unreachable', 'The server cannot be reached.'));
-const channel: AlertChannel = {
-  register: unreachable,
-  publish: unreachable,
-  subscribe: () => () => {},
-};
-
 async function openPorts(): Promise<Ports> {
   await claimInstance();
   const api = createApi({ baseUrl: serverUrl(), vault: createVault() });
   const storage = createStorage();
   const radio = createRadio(storage);
+  const channel = createAlertChannel({ api });
   return { clock, random, storage, radio, notifier, backend: createBackend(api), channel };
 }
 
