@@ -1,6 +1,137 @@
-import type { ReactNode } from 'react';
+import {
+  DONE,
+  formatUnits,
+  readProgramForm,
+  refuse,
+  type BasalProgram,
+  type Outcome,
+  type ProgramForm,
+} from '@companion/core';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { FieldMessage } from '@/components/fields/Field';
+import { TextField } from '@/components/fields/TextField';
+import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
+import { useLeaveGuard } from '@/components/overlays/LeaveGuard';
 import { Screen } from '@/layouts/Screen.layout';
+import { IS_SIMULATOR_BUILD } from '@/lib/build';
+import type { RouteProps } from '@/navigation/routes';
+import { usePatient } from '@/stores/engine';
+import { useTherapyFirst } from '../bolus/hooks/useTherapyFirst';
+import { BasalCommandNotice } from './components/BasalCommandNotice';
+import { SegmentEditor } from './components/SegmentEditor';
+import { DailyTotal, SegmentTable } from './components/SegmentTable';
+import { useBasalCommand } from './hooks/useBasalCommand';
 
-export function BasalProgramScreen(): ReactNode {
-  return <Screen title="Basal program" />;
+const EXAMPLE: ProgramForm = {
+  name: 'Example',
+  segments: [
+    { startMinute: 0, rate: '0.60' },
+    { startMinute: 360, rate: '0.90' },
+    { startMinute: 1320, rate: '0.70' },
+  ],
+};
+
+function toForm(program?: BasalProgram): ProgramForm {
+  if (!program) return { name: '', segments: [{ startMinute: 0, rate: '' }] };
+  const segments = program.segments.map(({ startMinute, rateUph }) => ({
+    startMinute,
+    rate: formatUnits(rateUph),
+  }));
+  return { name: program.name, segments };
+}
+
+export function BasalProgramScreen({ navigation, route }: RouteProps<'BasalProgram'>): ReactNode {
+  const id = route.params?.id;
+  const { basal, pump } = usePatient();
+  const maxBasalUph = useTherapyFirst({ then: 'BasalPrograms' })?.maxBasal ?? 0;
+  const running = useStore(
+    pump.state,
+    ({ program }) => id !== undefined && program?.programId === id,
+  );
+  const [stored] = useState(() => toForm(basal.programs().find((program) => program.id === id)));
+  const [form, setForm] = useState(stored);
+  const [submitted, setSubmitted] = useState(false);
+  const [asking, setAsking] = useState(false);
+  const { refusal, send } = useBasalCommand();
+  const guard = useLeaveGuard(form !== stored);
+
+  const read = readProgramForm(form, maxBasalUph);
+  const errors = submitted && !read.ok ? read.errors : {};
+  const rates = readProgramForm({ ...form, name: EXAMPLE.name }, maxBasalUph);
+
+  function edit(change: Partial<ProgramForm>): void {
+    setForm({ ...form, ...change });
+  }
+
+  async function save(): Promise<void> {
+    const saved = await send(async (): Promise<Outcome> => {
+      const outcome = await basal.saveProgram(form, id);
+      return outcome.ok ? DONE : refuse(Object.values(outcome.errors).join(' '));
+    });
+    setAsking(false);
+    if (!saved) return;
+    guard.release();
+    navigation.goBack();
+  }
+
+  function submit(): Promise<void> | void {
+    setSubmitted(true);
+    if (read.ok) return running ? setAsking(true) : save();
+  }
+
+  return (
+    <Screen
+      title={id ? 'Edit program' : 'New program'}
+      footer={
+        <>
+          {(running || refusal) && <BasalCommandNotice refusal={refusal} />}
+          <FieldMessage
+            error={submitted && !read.ok ? 'Correct the marked fields to save.' : undefined}
+          />
+          <Button label="Save program" onPress={submit} />
+        </>
+      }
+    >
+      {IS_SIMULATOR_BUILD && !id && (
+        <Button
+          label="Fill example program"
+          variant="secondary"
+          size="small"
+          onPress={() => setForm(EXAMPLE)}
+        />
+      )}
+      <Card>
+        <TextField
+          label="Name"
+          value={form.name}
+          error={errors.name}
+          onChangeText={(name) => edit({ name })}
+        />
+      </Card>
+      <Card>
+        <SegmentEditor
+          segments={form.segments}
+          errors={errors}
+          onChange={(segments) => edit({ segments })}
+        />
+        <View className="h-px bg-border" />
+        <DailyTotal segments={rates.ok ? rates.value.segments : undefined} />
+      </Card>
+      <ConfirmDialog
+        open={asking}
+        title="Change the running program?"
+        message="The patch changes to these rates at once."
+        confirmLabel="Send to patch"
+        onConfirm={save}
+        onCancel={() => setAsking(false)}
+      >
+        {read.ok && <SegmentTable segments={read.value.segments} />}
+      </ConfirmDialog>
+      {guard.dialog}
+    </Screen>
+  );
 }

@@ -1,6 +1,82 @@
-import type { ReactNode } from 'react';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { Notice } from '@/components/Notice';
+import { showToast } from '@/components/overlays/Toast';
 import { Screen } from '@/layouts/Screen.layout';
+import type { RouteProps } from '@/navigation/routes';
+import { usePatient, useRecordChanges } from '@/stores/engine';
+import { useTherapyFirst } from '../bolus/hooks/useTherapyFirst';
+import { BasalCommandNotice } from './components/BasalCommandNotice';
+import { ProgramCard } from './components/ProgramCard';
+import { useBasalCommand } from './hooks/useBasalCommand';
 
-export function BasalProgramsScreen(): ReactNode {
-  return <Screen title="Basal programs" />;
+export function BasalProgramsScreen({ navigation, route }: RouteProps<'BasalPrograms'>): ReactNode {
+  const afterPairing = route.params?.afterPairing;
+  const { basal, pump } = usePatient();
+  const therapy = useTherapyFirst({ then: 'BasalPrograms', afterPairing });
+  const { patch, program: running } = useStore(pump.state);
+  const { refusal, send } = useBasalCommand();
+  // The answer is shown on the card that was pressed, since the top of a long list is out of view.
+  const [triedId, setTriedId] = useState<string>();
+  useRecordChanges('basalProgram');
+  useEffect(() => pump.refresh(), [pump]);
+  const programs = basal.programs();
+  const answer = <BasalCommandNotice refusal={refusal} />;
+
+  async function activate(id: string): Promise<void> {
+    setTriedId(id);
+    if (!(await send(() => basal.activate(id)))) return;
+    showToast('Basal program is running');
+    if (afterPairing) navigation.popTo('Tabs');
+  }
+
+  if (!therapy) return null;
+  return (
+    <Screen
+      title="Basal programs"
+      footer={
+        <>
+          <Button
+            label="New program"
+            icon={Plus}
+            variant={programs.length === 0 ? 'primary' : 'secondary'}
+            onPress={() => navigation.navigate('BasalProgram')}
+          />
+          {afterPairing && !running && (
+            <Button
+              label="Skip for now"
+              variant="quiet"
+              size="small"
+              onPress={() => navigation.popTo('Tabs')}
+            />
+          )}
+        </>
+      }
+    >
+      {!programs.some(({ id }) => id === triedId) && answer}
+      {patch && !running && (
+        <Notice
+          tone="caution"
+          title="No basal is running"
+          message={`This patch gives no basal insulin until you ${programs.length === 0 ? 'create and activate a program' : 'check a program and activate it'}.`}
+        />
+      )}
+      {programs.length === 0 && (
+        <EmptyState
+          icon={Gauge}
+          title="No basal programs yet"
+          message="Enter the hourly rates that you agreed with your health professional."
+        />
+      )}
+      {programs.map((program) => (
+        <ProgramCard key={program.id} program={program} onActivate={() => activate(program.id)}>
+          {program.id === triedId && answer}
+        </ProgramCard>
+      ))}
+    </Screen>
+  );
 }

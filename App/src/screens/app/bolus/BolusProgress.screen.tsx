@@ -1,6 +1,119 @@
+import { SAME_MEAL_MS, type Patch, type TrackedBolus } from '@companion/core';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import Syringe from 'lucide-react-native/icons/syringe';
 import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { Notice } from '@/components/Notice';
+import { Body, Caption, Headline, Strong } from '@/components/Text';
 import { Screen } from '@/layouts/Screen.layout';
+import { formatDayAndClock } from '@/lib/time';
+import type { RouteProps } from '@/navigation/routes';
+import { usePatient } from '@/stores/engine';
+import { usePumpNow } from '@/stores/pump';
+import { SpeedSwitch } from '../simulator/SpeedSwitch';
+import { DoseRing } from './components/DoseRing';
+import { CancelBolusButton, CheckPatchButton } from './components/PatchActions';
+import { describeProgress } from './describe-progress';
 
-export function BolusProgressScreen(): ReactNode {
-  return <Screen title="Bolus" />;
+interface NextStepsProps {
+  tracked: TrackedBolus;
+  patch?: Patch;
+  unheard?: boolean;
+  nowMs: number;
+}
+
+function NextSteps({ tracked, patch, unheard, nowMs }: NextStepsProps): ReactNode {
+  const navigation = useNavigation();
+  const { id, bolus, open } = tracked;
+  const patchButton = (label: string): ReactNode => (
+    <Button label={label} variant="secondary" onPress={() => navigation.navigate('Pairing')} />
+  );
+  if (open) {
+    return (
+      unheard && (
+        <>
+          <CheckPatchButton />
+          {patchButton('Replace patch')}
+        </>
+      )
+    );
+  }
+  if (bolus.state !== 'failed') return null;
+  if (patch?.condition !== 'ok') return patchButton(patch ? 'Replace patch' : 'Pair a patch');
+  if (bolus.unconfirmed || nowMs - Date.parse(bolus.createdAt) > SAME_MEAL_MS) return null;
+  const tryAgain = (): void => navigation.dispatch(StackActions.replace('Bolus', { retryOf: id }));
+  return <Button label="Try again" variant="secondary" onPress={tryAgain} />;
+}
+
+export function BolusProgressScreen({ navigation, route }: RouteProps<'BolusProgress'>): ReactNode {
+  const { pump } = usePatient();
+  const { boluses, patch, nowMs } = usePumpNow();
+  const tracked = boluses.find(({ id }) => id === route.params.id);
+  if (!tracked) {
+    return (
+      <Screen title="Bolus">
+        <EmptyState
+          icon={Syringe}
+          title="This bolus is over"
+          message="You can find it in History."
+        />
+      </Screen>
+    );
+  }
+
+  const { id, bolus, open, cancel } = tracked;
+  const { title, tone: kind, lines, next, unheard } = describeProgress(tracked, patch);
+  const tone = kind === 'info' ? 'accent' : kind;
+  const [lead, ...details] = lines;
+
+  function done(): void {
+    pump.dismissBolus(id);
+    navigation.popTo('Tabs');
+  }
+
+  // The page scrolls by itself, so that Cancel stays in view at any text size.
+  return (
+    <Screen
+      title="Bolus"
+      scroll={false}
+      footer={open ? <CancelBolusButton cancel={cancel} /> : <Button label="Done" onPress={done} />}
+    >
+      <ScrollView tabIndex={0} contentContainerClassName="gap-4 p-4">
+        <Card
+          testID="bolus-progress"
+          outline={tone === 'good' ? undefined : tone}
+          className="gap-4 py-5"
+        >
+          <View className="gap-1">
+            <Headline
+              role="heading"
+              aria-live="assertive"
+              testID="bolus-state"
+              tone={tone}
+              className="text-center"
+            >
+              {title}
+            </Headline>
+            <Strong className="text-center">{lead}</Strong>
+          </View>
+          <DoseRing bolus={bolus} tone={tone} />
+          {details.map((line) => (
+            <Body key={line} className="text-center">
+              {line}
+            </Body>
+          ))}
+          <Caption className="text-center">{formatDayAndClock(bolus.createdAt, nowMs)}</Caption>
+        </Card>
+        {next && (
+          <Notice testID="bolus-next" tone={kind} title="What now" message={next}>
+            <NextSteps tracked={tracked} patch={patch} unheard={unheard} nowMs={nowMs} />
+          </Notice>
+        )}
+        {open && !bolus.unconfirmed && <SpeedSwitch />}
+      </ScrollView>
+    </Screen>
+  );
 }

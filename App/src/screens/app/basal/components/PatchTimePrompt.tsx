@@ -1,0 +1,48 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
+import { formatClock, formatMinuteOfDay } from '@/lib/time';
+import { usePatient } from '@/stores/engine';
+import { usePumpNow } from '@/stores/pump';
+import { useBasalCommand } from '../hooks/useBasalCommand';
+
+/** The patch keeps its own time of day until the patient agrees to the phone's. */
+export function PatchTimePrompt(): ReactNode {
+  const { basal } = usePatient();
+  const { nowMs } = usePumpNow();
+  const { refusal, send } = useBasalCommand();
+  const [asking, setAsking] = useState(false);
+  const patchMinute = basal.patchTimeIfDifferent();
+  if (patchMinute === undefined) return null;
+  const [patchTime, phoneTime] = [formatMinuteOfDay(patchMinute), formatClock(nowMs)];
+
+  async function adopt(): Promise<void> {
+    await send(() => basal.adoptPhoneTime());
+    setAsking(false);
+  }
+
+  return (
+    <Notice
+      tone="caution"
+      title="The patch keeps a different time"
+      message={`It is ${patchTime} on the patch and ${phoneTime} on this phone. Basal follows the patch’s time.`}
+    >
+      {refusal && <Notice tone="warning" message={refusal} />}
+      <Button
+        label="Use the phone’s time"
+        variant="secondary"
+        size="small"
+        onPress={() => setAsking(true)}
+      />
+      <ConfirmDialog
+        open={asking}
+        title={`Set the patch to ${phoneTime}?`}
+        message="Basal changes at once to your program’s rate for that time."
+        confirmLabel="Set the time"
+        onConfirm={adopt}
+        onCancel={() => setAsking(false)}
+      />
+    </Notice>
+  );
+}

@@ -1,0 +1,39 @@
+import Percent from 'lucide-react-native/icons/percent';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Notice } from '@/components/Notice';
+import { formatClock, formatDuration } from '@/lib/time';
+import { usePatient } from '@/stores/engine';
+import { usePumpNow } from '@/stores/pump';
+import { CardHeading } from '../../home/components/CardHeading';
+
+export function TempBasalCard(): ReactNode {
+  const { basal } = usePatient();
+  const { tempBasal, nowMs } = usePumpNow();
+  if (!tempBasal || tempBasal.endsAtMs <= nowMs) return null;
+  const { percent, endsAtMs, cancel } = tempBasal;
+  return (
+    <Card testID="temp-basal-card" outline={cancel === 'unanswered' ? 'warning' : 'accent'}>
+      <CardHeading
+        icon={Percent}
+        title={`Temp basal ${percent}%`}
+        detail={`${formatDuration(endsAtMs - nowMs)} left, until ${formatClock(endsAtMs)}`}
+      />
+      {cancel === 'asked' && <Notice message="Waiting for the patch to confirm the cancel." />}
+      {cancel === 'unanswered' && (
+        <Notice
+          tone="warning"
+          title="Cancel not confirmed"
+          message="The patch has not answered, so the temp basal may be continuing. Keep the phone next to it."
+        />
+      )}
+      <Button
+        label={cancel === 'unanswered' ? 'Cancel again' : 'Cancel temp basal'}
+        variant="secondary"
+        size="small"
+        onPress={() => basal.cancelTemp()}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,44 @@
+import type { TrackedBolus } from '@companion/core';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ComponentProps, ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { showToast } from '@/components/overlays/Toast';
+import { usePatient } from '@/stores/engine';
+
+type Sized = Pick<ComponentProps<typeof Button>, 'size'>;
+
+/** Reads the patch's status. It sends no dose. */
+export function CheckPatchButton({ size }: Sized): ReactNode {
+  const { pump } = usePatient();
+  function check(): void {
+    pump.refresh();
+    showToast('Asking the patch…');
+  }
+  return (
+    <Button
+      label="Check patch now"
+      icon={RefreshCw}
+      variant="secondary"
+      size={size}
+      onPress={check}
+    />
+  );
+}
+
+/** Never busy and never disabled, since a cancel is safe to repeat. */
+export function CancelBolusButton({
+  cancel,
+  size,
+}: Sized & Pick<TrackedBolus, 'cancel'>): ReactNode {
+  const { pump } = usePatient();
+  return (
+    <Button
+      label={cancel === 'unanswered' ? 'Cancel again' : 'Cancel bolus'}
+      icon={CircleStop}
+      variant="danger"
+      size={size}
+      onPress={() => pump.cancelBolus()}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { cn } from 'heroui-native/utils';
+import type { LucideIcon } from 'lucide-react-native';
+import Percent from 'lucide-react-native/icons/percent';
+import Syringe from 'lucide-react-native/icons/syringe';
+import Utensils from 'lucide-react-native/icons/utensils';
+import { useState, type ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { TintedIcon } from '@/components/Icon';
+import { Strong } from '@/components/Text';
+import { useCramped } from '@/lib/useCramped';
+import { LogSheet } from '../../log/Log.sheet';
+
+interface TileProps {
+  label: string;
+  icon: LucideIcon;
+  main?: boolean;
+  onPress: () => void;
+}
+
+function Tile({ label, icon, main, onPress }: TileProps): ReactNode {
+  const cramped = useCramped();
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      className={cn(
+        'items-center gap-2 rounded-3xl py-4 active:opacity-70',
+        cramped ? 'flex-row gap-3 px-4' : 'flex-1 px-1',
+        main ? 'bg-accent' : 'bg-surface shadow-surface',
+      )}
+      onPress={onPress}
+    >
+      <TintedIcon icon={icon} tone={main ? 'inverse' : 'accent'} size={44} />
+      <Strong
+        tone={main ? 'inverse' : 'default'}
+        className="shrink text-center font-semibold text-sm"
+      >
+        {label}
+      </Strong>
+    </Pressable>
+  );
+}
+
+export function ActionTiles(): ReactNode {
+  const navigation = useNavigation();
+  const cramped = useCramped();
+  const [logging, setLogging] = useState(false);
+  return (
+    <View className={cn('gap-3', !cramped && 'flex-row')}>
+      <Tile label="Bolus" icon={Syringe} main onPress={() => navigation.navigate('Bolus')} />
+      <Tile label="Temp Basal" icon={Percent} onPress={() => navigation.navigate('TempBasal')} />
+      <Tile label="Log" icon={Utensils} onPress={() => setLogging(true)} />
+      <LogSheet open={logging} onClose={() => setLogging(false)} />
+    </View>
+  );
+}

@@ -1,0 +1,75 @@
+import type { Patch, TrackedBolus } from '@companion/core';
+import { useNavigation } from '@react-navigation/native';
+import Syringe from 'lucide-react-native/icons/syringe';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Body, Strong } from '@/components/Text';
+import { formatClock } from '@/lib/time';
+import { useToneColor, type Tone } from '@/lib/tone';
+import { usePatient } from '@/stores/engine';
+import { CancelBolusButton, CheckPatchButton } from '../../bolus/components/PatchActions';
+import { describeProgress } from '../../bolus/describe-progress';
+import { CardHeading } from './CardHeading';
+
+function Bar({ share, tone }: { share: number; tone: Tone }): ReactNode {
+  const backgroundColor = useToneColor(tone);
+  return (
+    <View aria-hidden className="h-2 overflow-hidden rounded-full bg-default">
+      <View className="h-2 rounded-full" style={{ width: `${share * 100}%`, backgroundColor }} />
+    </View>
+  );
+}
+
+function BolusCard({ tracked, patch }: { tracked: TrackedBolus; patch?: Patch }): ReactNode {
+  const navigation = useNavigation();
+  const { pump } = usePatient();
+  const { id, bolus, open, cancel } = tracked;
+  const { title, tone: kind, lines, next, unheard } = describeProgress(tracked, patch);
+  const tone = kind === 'info' || kind === 'good' ? 'accent' : kind;
+  return (
+    <Card testID="bolus-card" outline={tone}>
+      <CardHeading
+        icon={Syringe}
+        tone={tone}
+        title={title}
+        detail={`Bolus at ${formatClock(bolus.createdAt)}`}
+        onPress={() => navigation.navigate('BolusProgress', { id })}
+      />
+      {bolus.state === 'delivering' && (
+        <Bar share={bolus.deliveredU / bolus.requestedU} tone={tone} />
+      )}
+      <Strong>{lines[0]}</Strong>
+      {open && <CancelBolusButton cancel={cancel} size="small" />}
+      {(lines.length > 1 || next) && (
+        <Body tone="muted" className="text-sm">
+          {[...lines.slice(1), next].join(' ')}
+        </Body>
+      )}
+      {unheard && <CheckPatchButton size="small" />}
+      {!open && (
+        <Button
+          label="Dismiss"
+          variant="secondary"
+          size="small"
+          onPress={() => pump.dismissBolus(id)}
+        />
+      )}
+    </Card>
+  );
+}
+
+function needsAttention({ bolus, open, dismissed }: TrackedBolus): boolean {
+  const wentAsAsked = bolus.state === 'completed' && !bolus.corrected;
+  return open || !(dismissed || wentAsAsked);
+}
+
+/** The bolus that is running, and any outcome that the patient may not have seen. */
+export function BolusCards(): ReactNode {
+  const { boluses, patch } = useStore(usePatient().pump.state);
+  return boluses
+    .filter(needsAttention)
+    .map((tracked) => <BolusCard key={tracked.id} tracked={tracked} patch={patch} />);
+}

@@ -1,0 +1,68 @@
+import { formatUnits } from '@companion/core';
+import Activity from 'lucide-react-native/icons/activity';
+import Droplet from 'lucide-react-native/icons/droplet';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Figure, FigureRow } from '@/components/Figure';
+import { GlucoseDisplay } from '@/components/GlucoseDisplay';
+import { Notice } from '@/components/Notice';
+import { Title } from '@/components/Text';
+import { formatDuration } from '@/lib/time';
+import { usePatient } from '@/stores/engine';
+import { usePumpNow } from '@/stores/pump';
+import { ManualGlucoseSheet } from '../../glucose/ManualGlucose.sheet';
+
+function amount(units: number | undefined, unit: string): { value: string; unit?: string } {
+  return units === undefined ? { value: '–' } : { value: formatUnits(units), unit };
+}
+
+export function GlucoseCard(): ReactNode {
+  const { glucose, settings, pump, basal } = usePatient();
+  const { patch, tempBasal, nowMs } = usePumpNow();
+  const [entering, setEntering] = useState(false);
+  const { glucoseUnit, therapy } = settings.state.getState();
+  const { sensor, meter } = glucose.state.getState();
+  const { activeU, unconfirmedU } = pump.insulinOnBoard();
+  const temp = tempBasal && tempBasal.endsAtMs > nowMs ? tempBasal : undefined;
+  return (
+    <Card className="gap-0 pb-5">
+      <View className="flex-row items-center justify-between pl-1">
+        <Title>Glucose</Title>
+        <IconButton icon={Plus} label="Enter glucose" onPress={() => setEntering(true)} />
+      </View>
+      <View className="gap-5">
+        <GlucoseDisplay latest={glucose.latest()} unit={glucoseUnit} target={therapy} />
+        {sensor?.fault && <Notice tone="caution" title="Sensor" message={sensor.fault} />}
+        {meter?.fault && <Notice tone="caution" title="Meter" message={meter.fault} />}
+        <FigureRow>
+          <Figure
+            testID="active-insulin"
+            icon={Activity}
+            label="Active insulin"
+            {...amount(activeU, 'U')}
+            tone={unconfirmedU > 0 ? 'warning' : undefined}
+            note={unconfirmedU > 0 ? `up to ${formatUnits(unconfirmedU)} U unconfirmed` : undefined}
+          />
+          <Figure
+            testID="basal-rate"
+            icon={Gauge}
+            label={temp ? 'Temp basal' : 'Basal'}
+            {...amount(basal.rateNowUph(), 'U/h')}
+            note={temp && `${formatDuration(temp.endsAtMs - nowMs)} left`}
+          />
+          <Figure
+            testID="reservoir"
+            icon={Droplet}
+            label="Reservoir"
+            {...amount(patch?.reservoirU, 'U')}
+          />
+        </FigureRow>
+      </View>
+      <ManualGlucoseSheet open={entering} onClose={() => setEntering(false)} />
+    </Card>
+  );
+}
