@@ -2,12 +2,11 @@ import type { Role } from '@companion/core';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ListRow, ListSection } from '@/components/List';
-import { Notice } from '@/components/Notice';
 import { Screen } from '@/layouts/Screen.layout';
 import { leaveAlarmStep } from '@/navigation/firstSteps';
 import { applyFix } from '@/screens/app/readiness/fixes';
@@ -22,15 +21,18 @@ const REASONS: Record<Role, string> = {
 /** Explains before the system asks, since iOS asks only once. No answer blocks anything. */
 export function AlarmPermissionScreen(): ReactNode {
   const engine = useEngine();
-  const check = useStore(readinessStore, (state) =>
-    state.readiness?.checks.find(({ id }) => id === 'permission'),
-  );
-  const canAsk = !check || check.fix === 'ask';
-  const leave = (): void => leaveAlarmStep(engine);
+  const checked = useStore(readinessStore, (state) => state.readiness !== undefined);
+  const permission = useStore(readinessStore, (state) => state.status?.permission);
+  const canAsk = permission === 'notAsked' || permission === 'denied';
+
+  // With nothing to ask, Home's banner names whatever is wrong.
+  useEffect(() => {
+    if (checked && !canAsk) leaveAlarmStep(engine);
+  }, [checked, canAsk, engine]);
 
   const ask = async (): Promise<void> => {
     await applyFix('ask');
-    leave();
+    leaveAlarmStep(engine);
   };
 
   return (
@@ -38,24 +40,13 @@ export function AlarmPermissionScreen(): ReactNode {
       title="Alarms"
       onBack={null}
       footer={
-        canAsk ? (
-          <>
-            <Button label="Allow notifications" onPress={ask} />
-            <Button label="Not now" variant="secondary" onPress={leave} />
-          </>
-        ) : (
-          <Button label="Continue" onPress={leave} />
-        )
+        <>
+          <Button label="Allow notifications" onPress={ask} />
+          <Button label="Not now" variant="secondary" onPress={() => leaveAlarmStep(engine)} />
+        </>
       }
     >
       <EmptyState icon={BellRing} title="Let alarms reach you" message={REASONS[engine.role]} />
-      {!canAsk && (
-        <Notice
-          tone={check.state === 'ok' ? 'good' : 'caution'}
-          title={check.title}
-          message={check.detail}
-        />
-      )}
       <ListSection footnote="You can change this later, and send a test, in Settings.">
         <ListRow
           icon={OctagonAlert}
