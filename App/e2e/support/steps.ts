@@ -44,13 +44,9 @@ export async function fillRegistration(page: Page, user: TestUser) {
   await page.getByRole('radio', { name: user.unit }).click();
 }
 
-/** The step passes by itself when there is nothing to ask, as under the tests' default permissions. */
 export async function passAlarmStep(page: Page) {
-  if ((await page.evaluate(() => Notification.permission)) === 'default') {
-    await expect(heading(page, 'Alarms')).toBeVisible();
-    await button(page, 'Not now').click();
-  }
-  await expect(heading(page, /^(Pairing|Devices|Home)$/)).toBeVisible();
+  await expect(heading(page, 'Alarms')).toBeVisible();
+  await button(page, /^(Continue|Not now)$/).click();
 }
 
 /** Ends on Pairing for a patient, and on Home for a caregiver. */
