@@ -1,0 +1,209 @@
+import type { Locator, Page } from '@playwright/test';
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  heading,
+  newUser,
+  pairDevices,
+  readLedger,
+  register,
+  registerPatient,
+  saveExampleSettings,
+  screenshots,
+  sendReading,
+  test,
+  text,
+} from './support';
+import { activateProgram, bolusState, enterBolus, patientWithPatch } from './support/dosing';
+
+async function boxOf(control: Locator) {
+  await expect(control).toBeEnabled();
+  return (await control.boundingBox())!;
+}
+
+/** Two taps on one spot, wherever the first one leads. Gives the row that was tapped. */
+async function doubleTap(page: Page, control: Locator) {
+  const box = await boxOf(control);
+  await page.mouse.dblclick(box.x + box.width / 2, box.y + box.height / 2, { delay: 20 });
+  return box;
+}
+
+function overlap(a: { y: number; height: number }, b: { y: number; height: number }) {
+  return a.y < b.y + b.height && b.y < a.y + a.height;
+}
+
+test('a newcomer goes from registration to a delivered bolus', async ({ page }) => {
+  await register(page, newUser('patient'));
+  await pairDevices(page);
+  await button(page, 'Continue').click();
+  await saveExampleSettings(page);
+  await expect(button(page, 'Skip for now')).toBeVisible();
+  await screenshots(page, 'basal-after-pairing');
+  await button(page, 'New program').click();
+  await button(page, 'Fill example program').click();
+  await screenshots(page, 'basal-editor');
+  await button(page, 'Save program').click();
+  await activateProgram(page, 'Example');
+
+  await sendReading(page, 120);
+  await expect(page.getByTestId('glucose-value')).toHaveText('120');
+  await expect(page.getByTestId('patch-card')).toContainText(/SIM-.*U.*3 d 1[12] h.*Connected/);
+  await expectAccessible(page, 'Home');
+  await screenshots(page, 'home');
+
+  await enterBolus(page, { carbs: '10' });
+  await expect(field(page, 'Glucose')).toHaveValue('120');
+  await expect(text(page, 'Read just now')).toBeVisible();
+  await expect(text(page, 'From this app’s boluses only')).toBeVisible();
+  await expect(field(page, 'Dose')).toHaveValue('1.00');
+  await expectAccessible(page, 'Bolus');
+  await button(page, 'Review bolus').click();
+  await expect(page.getByTestId('final-dose')).toHaveText('1.00');
+  await button(page, 'Deliver 1.00 U').click();
+  await expect(bolusState(page)).toHaveText('Delivering');
+  await page.getByRole('switch', { name: 'Fast delivery' }).click();
+  await expect(bolusState(page)).toHaveText('Delivered');
+  await expect(page.getByTestId('delivered')).toHaveText('1.00');
+  await screenshots(page, 'bolus-completed');
+  await button(page, 'Done').click();
+
+  await expect(page.getByTestId('active-insulin')).toContainText('1.00 U');
+  await expect(page.getByTestId('bolus-card')).toHaveCount(0);
+  expect(await readLedger(page)).toEqual({ bolusU: 1, commands: 1 });
+});
+
+test('C12: Bolus leads to the settings and back, and says what is still missing', async ({
+  page,
+}) => {
+  await registerPatient(page);
+  await expect(page.getByTestId('patch-card')).toContainText('No patch');
+  await screenshots(page, 'home-empty');
+  await button(page, 'Bolus').click();
+  await saveExampleSettings(page);
+  await expect(page.getByTestId('bolus-block')).toContainText('No patch is paired.');
+  await expect(page.getByTestId('notice-noCorrection')).toBeVisible();
+  await expect(button(page, 'Review bolus')).toBeDisabled();
+  await screenshots(page, 'bolus-no-patch');
+  await button(page, 'Pair a patch').click();
+  await expect(heading(page, /^(Pairing|Devices)$/)).toBeVisible();
+});
+
+test('Acceptance 3 and Acceptance 4: the suggestion, the limit and what is typed', async ({
+  page,
+}) => {
+  await patientWithPatch(page, ['patch']);
+  const dose = field(page, 'Dose');
+  const errors = page.getByRole('alert');
+
+  await test.step('60 g at 230 mg/dL is 7.00 U', async () => {
+    await enterBolus(page, { carbs: '60', glucose: '230' });
+    await expect(page.getByTestId('bolus-calculation')).toContainText(
+      /6\.00 U.*\+ 1\.00 U.*− 0\.00 U.*Suggestion7\.00 U/,
+    );
+    await expect(dose).toHaveValue('7.00');
+    await screenshots(page, 'bolus-form');
+    await button(page, 'Review bolus').click();
+    await expect(button(page, 'Deliver 7.00 U')).toBeEnabled();
+    await expectAccessible(page, 'the confirmation');
+    await screenshots(page, 'bolus-confirm');
+    await button(page, 'Change dose').click();
+  });
+
+  await test.step('a suggestion over the limit, or bad input, empties the dose', async () => {
+    await field(page, 'Carbs').fill('200');
+    await expect(page.getByTestId('notice-overMaximum')).toContainText('10.00 U');
+    await expect(dose).toHaveValue('');
+    await field(page, 'Carbs').fill('301');
+    await expect(errors).toHaveText('Enter 0 to 300 g.');
+    await expect(field(page, 'Carbs')).toHaveValue('301');
+    await field(page, 'Carbs').fill('60');
+    await expect(dose).toHaveValue('7.00');
+  });
+
+  await test.step('12 U is blocked with the limit', async () => {
+    await dose.fill('12');
+    await button(page, 'Review bolus').click();
+    await expect(errors).toHaveText('That is over your maximum bolus limit of 10.00 U.');
+    await expect(dose).toHaveValue('12');
+    await screenshots(page, 'bolus-over-limit');
+  });
+
+  await test.step('C9: a dose off the step is refused with its neighbours', async () => {
+    await dose.fill('1.23');
+    await expect(errors).toContainText('use 1.20 or 1.25');
+  });
+
+  await test.step('C10: .05 typed key by key is 0.05 U, and then follows nothing', async () => {
+    await dose.clear();
+    for (const typed of ['.', '.0', '.05']) {
+      await page.keyboard.type(typed.slice(-1));
+      await expect(dose).toHaveValue(typed);
+      expect(await errors.count()).toBe(0);
+    }
+    await field(page, 'Carbs').fill('30');
+    await button(page, 'Review bolus').click();
+    await expect(page.getByTestId('final-dose')).toHaveText('0.05');
+    await button(page, 'Deliver 0.05 U').click();
+    await expect(bolusState(page)).toHaveText('Delivered');
+    expect(await readLedger(page)).toEqual({ bolusU: 0.05, commands: 1 });
+  });
+});
+
+test('C5: no double tap passes two steps, and one on the last sends one command', async ({
+  page,
+}) => {
+  await patientWithPatch(page, ['patch']);
+  await enterBolus(page, { carbs: '20', dose: '5' });
+  const review = await doubleTap(page, button(page, 'Review bolus'));
+  const first = await doubleTap(page, button(page, 'Deliver 5.00 U'));
+  await expect(page.getByTestId('second-confirmation')).toHaveText(
+    '5.00 U is more than 50% above the suggested 2.00 U.',
+  );
+  expect((await readLedger(page)).commands).toBe(0);
+  await expect(button(page, 'Yes, deliver 5.00 U')).toBeEnabled();
+  await screenshots(page, 'bolus-second-confirmation');
+  const second = await doubleTap(page, button(page, 'Yes, deliver 5.00 U'));
+  await expect(bolusState(page)).toHaveText('Delivering');
+  const cancel = await boxOf(button(page, 'Cancel bolus'));
+
+  expect([overlap(review, first), overlap(first, second)]).toEqual([false, false]);
+  expect([overlap(first, cancel), overlap(second, cancel)]).toEqual([false, false]);
+  expect((await readLedger(page)).commands).toBe(1);
+});
+
+test('C7, C8: a low during the review sends nothing, fills in no dose and asks twice', async ({
+  page,
+}) => {
+  await patientWithPatch(page);
+  const dose = field(page, 'Dose');
+  await sendReading(page, 230);
+  await enterBolus(page, { carbs: '15' });
+  await expect(dose).toHaveValue('2.50');
+
+  await test.step('the dose follows a new reading, until the patient reaches for it', async () => {
+    await sendReading(page, 205);
+    await expect(dose).toHaveValue('2.00');
+    await dose.focus();
+    await sendReading(page, 230);
+    await expect(field(page, 'Glucose')).toHaveValue('230');
+    await expect(dose).toHaveValue('2.00');
+  });
+
+  await button(page, 'Review bolus').click();
+  await sendReading(page, 60);
+  await button(page, 'Deliver 2.00 U').click();
+  await expect(page.getByTestId('bolus-refusal')).toContainText('Nothing was sent.');
+  await expect(page.getByTestId('notice-lowGlucose')).toContainText('Glucose is low: 60');
+  await expect(page.getByTestId('bolus-calculation')).toContainText('Suggestion1.50 U');
+  await expect(field(page, 'Carbs')).toHaveValue('15');
+  await expect(dose).toHaveValue('');
+  await screenshots(page, 'bolus-low');
+
+  await dose.fill('1');
+  await button(page, 'Review bolus').click();
+  await button(page, 'Deliver 1.00 U').click();
+  await expect(page.getByTestId('second-confirmation')).toContainText('Glucose is low');
+  expect(await readLedger(page)).toEqual({ bolusU: 0, commands: 0 });
+});
