@@ -14,7 +14,7 @@ export function isStale(ageMs: number): boolean {
  * Where the two phones and the server disagree about the time, it is the greatest that they allow.
  */
 export function sharedReadingAgeMs(
-  patient: Pick<PatientSummary, 'latestGlucose'> & { glucoseObservedAt?: string },
+  patient: Pick<PatientSummary, 'latestGlucose' | 'glucoseObservedAt'>,
   { clockBehindMs = 0 }: Pick<CareState, 'clockBehindMs'>,
   wallMs: number,
 ): number | undefined {
