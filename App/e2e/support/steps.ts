@@ -44,9 +44,13 @@ export async function fillRegistration(page: Page, user: TestUser) {
   await page.getByRole('radio', { name: user.unit }).click();
 }
 
+/** The step passes by itself when there is nothing to ask, as under the default permissions here. */
 export async function passAlarmStep(page: Page) {
-  await expect(heading(page, 'Alarms')).toBeVisible();
-  await button(page, /^(Continue|Not now)$/).click();
+  if ((await page.evaluate(() => Notification.permission)) === 'default') {
+    await expect(heading(page, 'Alarms')).toBeVisible();
+    await button(page, 'Not now').click();
+  }
+  await expect(heading(page, /^(Pairing|Home)$/)).toBeVisible();
 }
 
 /** Ends on Pairing for a patient, and on Home for a caregiver. */

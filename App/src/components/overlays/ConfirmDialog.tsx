@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useArmed } from '@/lib/useArmed';
 import { Button } from '../Button';
 import { Body, Title } from '../Text';
 import { Backdrop } from './Backdrop';
@@ -18,9 +19,10 @@ interface ConfirmDialogProps {
   children?: ReactNode;
 }
 
-export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
-  const { open, title, message, confirmLabel, cancelLabel = 'Cancel', onCancel } = props;
-  if (!open) return null;
+function OpenDialog(props: ConfirmDialogProps): ReactNode {
+  const { title, message, confirmLabel, cancelLabel = 'Cancel', onCancel } = props;
+  // The dialog can open under the finger, and a double tap must not answer it.
+  const armed = useArmed();
   return (
     <Layer kind="dialog" label={title} onBack={onCancel}>
       <Backdrop />
@@ -34,6 +36,7 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
               label={confirmLabel}
               variant={props.destructive ? 'danger' : 'primary'}
               className="mt-2"
+              disabled={!armed}
               onPress={props.onConfirm}
             />
             <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
@@ -42,4 +45,8 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
       </View>
     </Layer>
   );
+}
+
+export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
+  return props.open ? <OpenDialog {...props} /> : null;
 }
