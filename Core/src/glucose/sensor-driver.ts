@@ -22,6 +22,8 @@ import { sensorFault, sensorValue } from './values';
 
 /** The pause before each catch-up in a row that met a bad frame. The last one repeats. */
 const CATCH_UP_DELAYS_MS = [0, 1, 2, 5, 15, 30].map((seconds) => seconds * SECOND_MS);
+/** How often in a row a report is asked for again because it left out a record that we hold. */
+const MAX_DOUBTS = 4;
 /** For this long after a report, frames of it may still turn up. */
 const STRAGGLER_MS = MINUTE_MS;
 
@@ -46,6 +48,9 @@ function serve(link: Link, host: DriverHost, options: SensorDriverOptions): void
   let phase: 'idle' | 'waiting' | 'asking' | 'reporting' = 'asking';
   let mayHaveMissed = false;
   let catchUpsInARow = 0;
+  /** A record that the report must repeat. A request has no CRC, so this shows that it was whole. */
+  let unechoedMin: number | undefined;
+  let doubts = 0;
   let reportEndedMs = 0;
   let cancelCatchUp: Unsubscribe | undefined;
 
@@ -66,7 +71,7 @@ function serve(link: Link, host: DriverHost, options: SensorDriverOptions): void
 
   async function catchUp(): Promise<void> {
     phase = 'asking';
-    const newestMin = progress.newestMin();
+    const newestMin = progress.listedMin().pop() ?? 0;
     const startMs = await readSessionStart();
     const { offsetMin, status } = await dialogue.read(CGM_STATUS, (bytes) =>
       decodeCgmStatus(bytes, crcRequired),
@@ -81,13 +86,16 @@ function serve(link: Link, host: DriverHost, options: SensorDriverOptions): void
 
     phase = 'reporting';
     mayHaveMissed = false;
+    unechoedMin = progress.listedMin()[0];
     const code = await dialogue.report(encodeReportFrom(progress.fromMin()));
     phase = 'idle';
     reportEndedMs = clock.monotonicMs();
     progress.save();
     host.onReady();
-    if (mayHaveMissed || (code !== RACP.code.success && code !== RACP.code.noRecords)) askAgain();
-    else catchUpsInARow = 0;
+    doubts = unechoedMin === undefined ? 0 : doubts + 1;
+    const isAnswered = code === RACP.code.success || code === RACP.code.noRecords;
+    if (mayHaveMissed || !isAnswered || (doubts > 0 && doubts <= MAX_DOUBTS)) askAgain();
+    else catchUpsInARow = doubts = 0;
   }
 
   function askAgain(): void {
@@ -109,6 +117,7 @@ function serve(link: Link, host: DriverHost, options: SensorDriverOptions): void
     // Until the session is known a record has no id. The report that follows brings it again.
     if (!present) return;
     const { offsetMin } = record;
+    if (offsetMin === unechoedMin) unechoedMin = undefined;
     const behindMin = present.offsetMin - offsetMin;
     const isKnown = progress.has(offsetMin);
     if (!isKnown && behindMin <= 0) {

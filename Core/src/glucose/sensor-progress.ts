@@ -28,7 +28,8 @@ export interface SensorProgress {
   }): boolean;
   idOf(offsetMin: number): string;
   fromMin(): number;
-  newestMin(): number;
+  /** The offsets held from `fromMin` on, ascending. */
+  listedMin(): number[];
   has(offsetMin: number): boolean;
   add(offsetMin: number): void;
   /** Nothing older is missing, so it need not be asked for again. */
@@ -66,7 +67,7 @@ export function trackSensorProgress(
     },
     idOf: (offsetMin) => readingId(session.tag, offsetMin),
     fromMin: () => session.fromMin,
-    newestMin: () => ascending().pop() ?? 0,
+    listedMin: ascending,
     has: (offsetMin) => offsetMin < session.fromMin || offsetsMin.has(offsetMin),
     add: (offsetMin) => void offsetsMin.add(offsetMin),
     settle() {
