@@ -1,10 +1,88 @@
-import type { ReactNode } from 'react';
+import { describeAlarm, type HistoryEvent } from '@companion/core';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { SimulatedMark, UnsyncedMark } from '@/components/Badge';
+import { BolusCalculation } from '@/components/bolus/BolusCalculation';
+import { BolusOutcome } from '@/components/bolus/BolusOutcome';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/overlays/Sheet';
+import { Caption, Overline } from '@/components/Text';
+import { ValueLine } from '@/components/ValueLine';
+import { useNow } from '@/lib/useNow';
+import { useEngine, useGlucoseUnit } from '@/stores/engine';
+import { DeleteEntry } from '../log/components/DeleteEntry';
+import { EntryForm } from '../log/components/EntryForm';
+import { describeEvent, isSimulated } from './describe-event';
+import { eventFacts } from './event-facts';
 
-export function EventDetailSheet(props: { open: boolean; onClose: () => void }): ReactNode {
+interface EventDetailProps {
+  event: HistoryEvent;
+  onClose: () => void;
+}
+
+function Facts({ event }: { event: HistoryEvent }): ReactNode {
+  const unit = useGlucoseUnit();
+  const nowMs = useNow();
   return (
-    <Sheet title="Event" {...props}>
-      {null}
+    <>
+      {event.type === 'bolus' && <BolusOutcome bolus={event.data} />}
+      {event.type === 'alarm' && (
+        <Notice tone={event.data.level} message={describeAlarm(event.data, unit).body} />
+      )}
+      <Card>
+        {eventFacts(event, unit, nowMs).map((fact) => (
+          <ValueLine key={fact.label} {...fact} />
+        ))}
+        {(isSimulated(event) || event.synced === false) && (
+          <View className="flex-row flex-wrap gap-2">
+            {isSimulated(event) && <SimulatedMark />}
+            <UnsyncedMark synced={event.synced ?? true} rejected={event.rejected} />
+          </View>
+        )}
+        {event.rejected !== undefined && (
+          <Caption>It still counts on this phone. The server’s reason: {event.rejected}</Caption>
+        )}
+      </Card>
+      {event.type === 'bolus' && event.data.calculation && (
+        <Card>
+          <Overline role="heading">Calculation</Overline>
+          <BolusCalculation {...event.data} calculation={event.data.calculation} />
+        </Card>
+      )}
+    </>
+  );
+}
+
+function Detail({ event, onClose }: EventDetailProps): ReactNode {
+  const { role, records } = useEngine();
+  const [editing, setEditing] = useState(false);
+  if (role !== 'patient' || (event.type !== 'carb' && event.type !== 'exercise')) {
+    return <Facts event={event} />;
+  }
+  if (editing) return <EntryForm entry={event} onSaved={onClose} />;
+  return (
+    <>
+      <Facts event={event} />
+      {records.find(event.type, event.id) ? (
+        <>
+          <Button label="Edit" icon={Pencil} onPress={() => setEditing(true)} />
+          <DeleteEntry entry={event} onDeleted={onClose} />
+        </>
+      ) : (
+        <Caption>This entry is not on this phone, so it cannot be changed here yet.</Caption>
+      )}
+    </>
+  );
+}
+
+export function EventDetailSheet(props: EventDetailProps): ReactNode {
+  const { title } = describeEvent(props.event, useGlucoseUnit());
+  return (
+    <Sheet open title={title} onClose={props.onClose}>
+      <Detail {...props} />
     </Sheet>
   );
 }

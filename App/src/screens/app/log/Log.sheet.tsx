@@ -1,10 +1,70 @@
-import type { ReactNode } from 'react';
+import { periodSpan, recordMs, type HistoryEvent } from '@companion/core';
+import { useState, type ReactNode } from 'react';
+import { ListSection } from '@/components/List';
 import { Sheet } from '@/components/overlays/Sheet';
+import { formatDayAndClock } from '@/lib/time';
+import { useNow } from '@/lib/useNow';
+import { clock } from '@/services/clock.service';
+import { useGlucoseUnit, usePatient, useRecordChanges } from '@/stores/engine';
+import { EventRow } from '../history/components/EventRow';
+import { EventDetailSheet } from '../history/EventDetail.sheet';
+import { EntryForm, type LogEntry } from './components/EntryForm';
+
+type EntryKey = Pick<LogEntry, 'type' | 'id'>;
+
+/** Today's entries, and any just saved for an earlier day, so that every save is seen to land. */
+function RecentEntries({ saved }: { saved: EntryKey[] }): ReactNode {
+  const { records } = usePatient();
+  const unit = useGlucoseUnit();
+  const nowMs = useNow();
+  const [opened, setOpened] = useState<HistoryEvent>();
+  useRecordChanges('carb', 'exercise');
+  const { fromMs } = periodSpan(clock, { kind: 'days', firstMs: nowMs, lastMs: nowMs });
+  const earlier = saved
+    .flatMap(({ type, id }) => records.find(type, id) ?? [])
+    .filter((entry) => recordMs(entry) < fromMs);
+  const entries = [...records.between(['carb', 'exercise'], fromMs, Infinity), ...earlier].sort(
+    (one, other) => recordMs(other) - recordMs(one),
+  );
+  return (
+    <>
+      {entries.length > 0 && (
+        <ListSection title={earlier.length > 0 ? 'Entries' : 'Today’s entries'}>
+          {entries.map((entry) => (
+            <EventRow
+              key={entry.id}
+              event={entry}
+              unit={unit}
+              when={earlier.length > 0 ? formatDayAndClock(recordMs(entry), nowMs) : undefined}
+              onPress={setOpened}
+            />
+          ))}
+        </ListSection>
+      )}
+      {opened && (
+        <EventDetailSheet
+          event={entries.find(({ id }) => id === opened.id) ?? opened}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+function Log(): ReactNode {
+  const [saved, setSaved] = useState<EntryKey[]>([]);
+  return (
+    <>
+      <EntryForm onSaved={(entry) => setSaved((before) => [...before, entry])} />
+      <RecentEntries saved={saved} />
+    </>
+  );
+}
 
 export function LogSheet(props: { open: boolean; onClose: () => void }): ReactNode {
   return (
     <Sheet title="Log" {...props}>
-      {null}
+      <Log />
     </Sheet>
   );
 }

@@ -1,0 +1,58 @@
+import type { RecordType } from '@companion/core';
+import { cn } from 'heroui-native/utils';
+import type { ReactNode } from 'react';
+import { Pressable, ScrollView } from 'react-native';
+import { Strong } from '@/components/Text';
+
+export interface Filter {
+  label: string;
+  types?: readonly RecordType[];
+}
+
+export const EVERYTHING: Filter = { label: 'All' };
+
+const FILTERS: Filter[] = [
+  EVERYTHING,
+  { label: 'Bolus', types: ['bolus'] },
+  { label: 'Carbs', types: ['carb'] },
+  { label: 'Glucose', types: ['glucose'] },
+  { label: 'Alarms', types: ['alarm'] },
+  { label: 'Exercise', types: ['exercise'] },
+  { label: 'Basal', types: ['basalSpan', 'basalProgram'] },
+  { label: 'Temp basal', types: ['tempBasal'] },
+  { label: 'Devices', types: ['device'] },
+];
+
+interface TypeFilterProps {
+  value: Filter;
+  onChange: (filter: Filter) => void;
+}
+
+export function TypeFilter({ value, onChange }: TypeFilterProps): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label="Type of event"
+      showsHorizontalScrollIndicator={false}
+      contentContainerClassName="gap-2 px-4"
+    >
+      {FILTERS.map((filter) => (
+        <Pressable
+          key={filter.label}
+          role="radio"
+          aria-checked={filter === value}
+          className={cn(
+            'min-h-11 justify-center rounded-full px-4 active:opacity-70',
+            filter === value ? 'bg-accent' : 'bg-default',
+          )}
+          onPress={() => onChange(filter)}
+        >
+          <Strong tone={filter === value ? 'inverse' : 'default'} className="text-sm">
+            {filter.label}
+          </Strong>
+        </Pressable>
+      ))}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,96 @@
+import {
+  formatGlucose,
+  formatUnits,
+  MINUTE_MS,
+  recordTime,
+  type GlucoseUnit,
+  type SyncRecord,
+} from '@companion/core';
+import { ARROWS } from '@/components/GlucoseDisplay';
+import type { ValueLineProps } from '@/components/ValueLine';
+import { formatDayAndClock, formatDuration, formatMinuteOfDay } from '@/lib/time';
+import { capitalised, describeEvent, INTENSITIES, SOURCES } from './describe-event';
+
+/** A fact without a value is left out. */
+type Fact = [label: string, value: string | undefined];
+
+function withUnit(amount: number | undefined, unit: string): string | undefined {
+  return amount === undefined ? undefined : `${amount}${unit}`;
+}
+
+/** The lines of an event's detail view. */
+export function eventFacts(event: SyncRecord, unit: GlucoseUnit, nowMs: number): ValueLineProps[] {
+  const when = (at: string | undefined): string | undefined => at && formatDayAndClock(at, nowMs);
+  const units = (amountU?: number, per = ''): string | undefined =>
+    amountU === undefined ? undefined : `${formatUnits(amountU)} U${per}`;
+  const { value } = describeEvent(event, unit);
+
+  function particulars({ type, data }: SyncRecord): Fact[] {
+    switch (type) {
+      case 'glucose':
+        return [
+          ['Glucose', value],
+          ['Trend', data.trendUnknown ? undefined : ARROWS[data.trend].label],
+          ['Source', SOURCES[data.source]],
+        ];
+      case 'bolus':
+        return [
+          ['Finished', data.unconfirmed ? undefined : when(data.finishedAt)],
+          ['Carbs', withUnit(data.carbsG, ' g')],
+          ['Glucose', data.glucoseMgdl ? `${formatGlucose(data.glucoseMgdl, unit)} ${unit}` : ''],
+          ['Suggested', units(data.suggestedU)],
+          ['Requested', units(data.requestedU)],
+          ['Delivered', value],
+        ];
+      case 'basalSpan':
+        return [
+          ['Until', when(data.endedAt)],
+          ['Rate', units(data.rateUph, '/h')],
+          ['Temp basal', withUnit(data.percent, '%')],
+          ['Delivered', value],
+        ];
+      case 'tempBasal':
+        return [
+          ['Percent', value],
+          ['Set for', formatDuration(data.durationMin * MINUTE_MS)],
+          ['State', capitalised(data.state)],
+          ['Ended', when(data.endedAt)],
+        ];
+      case 'basalProgram':
+        return [
+          ['Name', data.name],
+          ['Active', data.active ? 'Yes' : 'No'],
+          ...data.segments.map(({ startMinute, rateUph }): Fact => {
+            return [`From ${formatMinuteOfDay(startMinute)}`, units(rateUph, '/h')];
+          }),
+        ];
+      case 'carb':
+        return [['Carbs', value]];
+      case 'exercise':
+        return [
+          ['Duration', value],
+          ['Intensity', INTENSITIES[data.intensity]],
+        ];
+      case 'alarm':
+        return [
+          ['Level', capitalised(data.level)],
+          ['Acknowledged', when(data.acknowledgedAt) ?? 'No'],
+          ['Seen by a caregiver', data.seenBy.length > 0 ? 'Yes' : undefined],
+          ['Ended', when(data.endedAt)],
+        ];
+      case 'device':
+        return [
+          ['Serial number', data.serial],
+          ['State', capitalised(data.state)],
+          ['Reservoir', units(data.reservoirUnits)],
+          ['Expires', when(data.expiresAt)],
+          ['Removed', when(data.removedAt)],
+        ];
+    }
+  }
+
+  const time: Fact = [event.type === 'basalProgram' ? 'Changed' : 'Time', when(recordTime(event))];
+  return [time, ...particulars(event)].flatMap(([label, text]) =>
+    text ? [{ label, value: text }] : [],
+  );
+}

@@ -1,0 +1,82 @@
+import {
+  formatReading,
+  type Chart,
+  type GlucoseFigures,
+  type GlucoseUnit,
+  type TargetRange,
+  type TimeStep,
+} from '@companion/core';
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { SimulatedMark } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { Caption, Title } from '@/components/Text';
+import { EntriesPlot } from './EntriesPlot';
+import { BAND_OPACITY, GlucosePlot, SPREAD_OPACITY } from './GlucosePlot';
+import { InsulinPlot } from './InsulinPlot';
+import { Legend, type LegendKey } from './Legend';
+import { GUTTER_PX } from './Plot';
+
+const GLUCOSE_KEYS: LegendKey[] = [
+  { label: 'Average', shape: 'line', tone: 'default' },
+  { label: 'Low to high', shape: 'area', tone: 'muted', opacity: SPREAD_OPACITY },
+  { label: 'Target', shape: 'area', tone: 'good', opacity: 2 * BAND_OPACITY },
+  { label: 'Under target', shape: 'dot', tone: 'warning' },
+];
+const INSULIN_KEYS: LegendKey[] = [
+  { label: 'Basal', shape: 'bar', tone: 'muted' },
+  { label: 'Bolus', shape: 'bar', tone: 'accent' },
+];
+const ENTRY_KEYS: LegendKey[] = [
+  { label: 'Carbs, sized by grams', shape: 'dot', tone: 'caution' },
+  { label: 'Exercise', shape: 'block', tone: 'default' },
+];
+
+/** The page's widest column, and the padding of page and card: a first width, until it is measured. */
+const COLUMN_PX = 560;
+const PADDING_PX = 64;
+
+const stepName = ({ count, unit }: TimeStep): string => (count === 1 ? unit : `${count} ${unit}s`);
+
+interface ChartCardProps {
+  chart: Chart;
+  glucose?: GlucoseFigures;
+  simulated: boolean;
+  target: TargetRange;
+  unit: GlucoseUnit;
+}
+
+export function ChartCard({ chart, glucose, simulated, target, unit }: ChartCardProps): ReactNode {
+  const window = useWindowDimensions();
+  const [measuredPx, setMeasuredPx] = useState(Math.min(window.width, COLUMN_PX) - PADDING_PX);
+  const frame = { chart, widthPx: measuredPx - GUTTER_PX };
+  const extremes = glucose
+    ? `Lowest ${formatReading(glucose.lowestMgdl, unit)}, highest ${formatReading(glucose.highestMgdl, unit)} ${unit}`
+    : 'No readings';
+  return (
+    <Card testID="trend-chart" className="gap-2">
+      <View>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Title>Glucose</Title>
+          {simulated && <SimulatedMark />}
+        </View>
+        <Caption>{extremes}</Caption>
+      </View>
+      <View
+        accessible
+        role="img"
+        aria-label={`Chart of glucose, insulin, carbs and exercise over time. ${extremes}. Its figures follow, and History lists each event.`}
+        className="gap-1"
+        // A tab that is out of sight measures 0.
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setMeasuredPx(layout.width)}
+      >
+        <Legend keys={GLUCOSE_KEYS} />
+        <GlucosePlot frame={frame} target={target} unit={unit} />
+        <Legend title={`Insulin, U per ${stepName(chart.barStep)}`} keys={INSULIN_KEYS} />
+        <InsulinPlot frame={frame} />
+        <EntriesPlot frame={frame} />
+        <Legend keys={ENTRY_KEYS} />
+      </View>
+    </Card>
+  );
+}
