@@ -13,8 +13,13 @@ import {
   type Sample,
 } from './glucose-rules';
 import type { Recorder } from './recorder';
-import { afterWarning, lapsesAtMs, standingStopSchema, STOP_USE_WINDOW_MS } from './stop-use';
-import type { StandingStop } from './stop-use';
+import {
+  afterWarning,
+  lapsesAtMs,
+  standingStopSchema,
+  STOP_USE_WINDOW_MS,
+  type StandingStop,
+} from './stop-use';
 import { glucoseMessage } from './wording';
 
 /** A reading this old is backfill, and newer ones are likely to be right behind it. */

@@ -8,7 +8,6 @@ import { createSharing, type Sharing } from '../sharing';
 import type { RecordStore } from '../store';
 import { DAY_MS } from '../time';
 import { createBoard } from './board';
-import { unheeded } from './bookings';
 import { createConditionWatch } from './condition-watch';
 import { createDeviceFacts } from './device-facts';
 import { createGlucoseWatch } from './glucose-watch';
@@ -19,7 +18,7 @@ import { relayStage } from './relay-stage';
 import { isTest, runSelfTest } from './self-test';
 import { createSteadyClock } from './steady-clock';
 import { createSteps } from './steps';
-import { stopUseNotice, type StandingStop } from './stop-use';
+import { createStopUseDisplay } from './stop-use-display';
 import type { Alerts } from './types';
 
 /** What the alarms of either role are handed. */
@@ -61,23 +60,7 @@ export function createPatientAlerting(
   const facts = createDeviceFacts(ports);
   const conditions = createConditionWatch({ ...ports, board, recorder, ...facts });
   const readings = createGlucoseWatch({ ...ports, board, recorder, startMs: steady.nowMs() });
-  let shownStops: readonly StandingStop[] | undefined;
-
-  function showStops(stops: readonly StandingStop[]): void {
-    if (stops === shownStops) return;
-    for (const side of ['low', 'high']) {
-      const [now, before] = [stops, shownStops ?? stops].map((list) =>
-        list.find((stop) => stop.side === side),
-      );
-      if (now?.raisedAt === before?.raisedAt) continue;
-      const key = `stop-use:${side}`;
-      // The warning that brought it makes the sound, or is in its quiet period.
-      const notice = now && { ...stopUseNotice(now), key, level: 'warning' as const, silent: true };
-      unheeded(notice ? notifier.show(notice) : notifier.dismiss(key));
-    }
-    shownStops = stops;
-    board.setExtras({ stopUse: stops.map(stopUseNotice) });
-  }
+  const showStops = createStopUseDisplay(board, notifier);
 
   function settle(nowMs: number): number {
     const readingsDueMs = readings.run(nowMs);
@@ -86,7 +69,7 @@ export function createPatientAlerting(
     showStops(readings.stops());
     const settled = board.settle(nowMs, upcoming);
     journal.flush();
-    readings.save();
+    if (settled.saved) readings.save();
     return Math.min(readingsDueMs, nextDueMs, settled.nextDueMs);
   }
 
@@ -96,8 +79,8 @@ export function createPatientAlerting(
       ? records.between(['alarm'], clock.wallMs() - DAY_MS, Infinity)
       : [];
     const missing = [...lost, ...journal.backlog].filter(({ id, data }) => {
-      const needsReader = data.level === 'warning' ? !data.acknowledgedAt : !data.endedAt;
-      return (needsReader || !data.endedAt) && !board.knows({ ...data, id, userId });
+      const isUnanswered = data.level === 'warning' && !data.acknowledgedAt;
+      return (isUnanswered || !data.endedAt) && !board.knows({ ...data, id, userId });
     });
     for (const { id, data } of missing) board.take({ ...data, id, userId });
   }

@@ -11,7 +11,7 @@ type Details = Omit<AlarmData, 'level' | 'code' | 'seenBy'>;
 export interface Recorder {
   find(id: string): AlarmData | undefined;
   openLines(code: AlarmCode): Line[];
-  /** Does nothing to an alarm that has a record, be it this phone's or one restored from the server. */
+  /** Safe to repeat: an alarm is recorded once, and sounds only if it is new to the list. */
   raise(id: string, code: AlarmCode, details: Details, arrival?: Arrival): void;
   end(line: Line): void;
   acknowledge(line: Line): void;
@@ -42,7 +42,13 @@ export function createRecorder(
     end,
 
     raise(id, code, details, arrival) {
-      if (journal.find(id)) return;
+      const held = journal.find(id);
+      if (held) {
+        // Storage took the record and not the list, and the app has restarted since.
+        const alarm = { ...held, id, userId };
+        if (!held.endedAt && !details.endedAt && !board.knows(alarm)) board.take(alarm, arrival);
+        return;
+      }
       const data: AlarmData = { level: ALARM_LEVELS[code], code, seenBy: [], ...details };
       board.take({ ...data, id, userId }, arrival);
       journal.put(id, data);

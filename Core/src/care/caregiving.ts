@@ -103,8 +103,10 @@ export function createCaregiving(
       if (event.kind !== 'alarm') return;
       takeAlarm({ ...event.record.data, id: event.record.id, userId: event.patientId });
     });
-    // It has sounded, but a restart would lose it. Throwing has the server keep it for us.
-    if (event.kind === 'alarm' && !isSaved) throw new Error('The alarm could not be saved.');
+    // Throwing has the server keep the alarm and send it again, for as long as access stands.
+    if (event.kind === 'alarm' && (!isSaved || roster.isRemoved(event.patientId))) {
+      throw new Error('This phone has not stored the alarm.');
+    }
   }
 
   function takeServerTime(serverMs: number, roundTripMs: number): void {

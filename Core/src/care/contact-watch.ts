@@ -1,9 +1,11 @@
 import { createBookings, type NoticePorts } from '../alarms/shared';
-import { MINUTE_MS } from '../time';
+import { MINUTE_MS, SECOND_MS } from '../time';
 import type { LocalAlarms } from './local-alarm';
 
 /** Long enough for a server's restart or a change of network to pass unremarked. */
 const SILENT_MS = 2 * MINUTE_MS;
+/** What an app that was suspended gets to connect again, once in each silence. */
+const RECONNECT_MS = 15 * SECOND_MS;
 const KEY = 'not_watching';
 const NOT_WATCHING = {
   level: 'caution',
@@ -30,10 +32,12 @@ export function createContactWatch(
   const { userId } = ports;
   const bookings = createBookings(ports, 'watching', [KEY]);
   let silentSinceMs = ports.steady.nowMs();
+  let wasExcused = false;
 
   return {
     heard(nowMs) {
       silentSinceMs = nowMs;
+      wasExcused = false;
       local.end(userId, 'server_silent');
     },
 
@@ -41,6 +45,10 @@ export function createContactWatch(
       // After "Not watching" the silence was the app's own, so the server gets time to answer.
       if (!hasPatients || bookings.hasSounded(KEY)) silentSinceMs = nowMs;
       if (!hasPatients) local.end(userId, 'server_silent');
+      if (!wasExcused && nowMs > silentSinceMs + SILENT_MS + SECOND_MS) {
+        wasExcused = true;
+        silentSinceMs = nowMs + RECONNECT_MS - SILENT_MS;
+      }
       const dueMs = silentSinceMs + SILENT_MS;
       if (nowMs >= dueMs && !local.isOpen(userId, 'server_silent')) {
         const message = 'No alarms can reach this phone until the server answers again.';

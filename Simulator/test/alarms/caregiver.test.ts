@@ -1,0 +1,304 @@
+import {
+  BackendError,
+  isStale,
+  SECOND_MS,
+  sharedReadingAgeMs,
+  toIso,
+  type GlucoseReading,
+  type Share,
+} from '@companion/core';
+import { describe, expect, test } from 'vitest';
+import { addCaregiver, createPatient, minutes, SUMMARY } from './household';
+
+async function createPair() {
+  const patient = await createPatient();
+  return { patient, caregiver: addCaregiver(patient), time: patient.time };
+}
+
+function readingAt(atMs: number, valueMgdl = 100): GlucoseReading {
+  return { valueMgdl, trend: 'flat', source: 'sensor', takenAt: toIso(atMs) };
+}
+
+describe("a patient's alarms", () => {
+  test('A9: an alarm is shown once, in their own unit, however often it comes', async () => {
+    const { patient, caregiver, time } = await createPair();
+    caregiver.engine.settings.setGlucoseUnit('mmol/L');
+    await patient.readNow(45);
+    caregiver.relay(patient.published[0]!);
+    caregiver.start();
+    caregiver.relay(patient.published[0]!);
+    await time.advance(minutes(1));
+    expect(caregiver.system.log).toMatchObject([
+      {
+        title: 'Test patient: Very low glucose (simulated)',
+        body: '12:00 – Glucose is 2.5 mmol/L.',
+      },
+    ]);
+    expect(caregiver.state().takeover).toMatchObject({ patientName: 'Test patient', active: true });
+  });
+
+  test("A9: the patient's acknowledgement is shown, and silences only the patient", async () => {
+    const { patient, caregiver, time } = await createPair();
+    await patient.readNow(50);
+    patient.answer('glucose_very_low');
+    await time.advance(minutes(11));
+    expect(caregiver.state().takeover?.alarm.acknowledgedAt).toBeDefined();
+    expect([patient, caregiver].map(({ system }) => system.sounds().length)).toEqual([1, 3]);
+  });
+
+  test('A9: an old copy does not bring back an alert that has ended', async () => {
+    const { patient, caregiver } = await createPair();
+    await patient.read([65, 100], 1);
+    caregiver.relay(patient.published[0]!);
+    expect(caregiver.state().alerts).toMatchObject([{ active: false }]);
+    expect(caregiver.system.sounds()).toHaveLength(1);
+  });
+
+  test('A9: "seen" silences at once, covers the run, and is sent after a restart', async () => {
+    const { patient, caregiver, time } = await createPair();
+    await patient.read([50, 49, 48], 1);
+    await patient.read([100], 1);
+    caregiver.online = false;
+    caregiver.answer('glucose_very_low');
+    expect(caregiver.state()).toMatchObject({ takeover: undefined, unanswered: 0 });
+    caregiver.start();
+    await time.advance(minutes(1));
+    caregiver.online = true;
+    await time.advance(minutes(10));
+    expect(caregiver.seen.reverse()).toEqual(patient.records().map(({ id }) => id));
+    expect(caregiver.system.sounds()).toHaveLength(3);
+  });
+
+  test('A4: "seen" starts a quiet period, which a further fall or a new run ends', async () => {
+    const { patient, caregiver } = await createPair();
+    const sounds = () => caregiver.system.sounds().length;
+    await patient.read([50], 1);
+    caregiver.answer('glucose_very_low');
+    await patient.read([45], 1);
+    expect(sounds()).toBe(1);
+    await patient.read([40], 1);
+    expect(sounds()).toBe(2);
+    caregiver.answer('glucose_very_low');
+    await patient.read([100, 50], 1);
+    expect(sounds()).toBe(3);
+  });
+
+  test("A4: a shared reading ends a caution's quiet period", async () => {
+    const { patient, caregiver, time } = await createPair();
+    await patient.read([68, 75, 68, 85], 1);
+    expect(caregiver.system.sounds()).toHaveLength(1);
+    caregiver.list({ ...SUMMARY, latestGlucose: readingAt(time.clock.wallMs(), 85) });
+    await patient.readNow(68);
+    expect(caregiver.system.sounds()).toHaveLength(2);
+  });
+
+  test('A6: late alarms that have ended are one summary, and one that holds sounds by itself', async () => {
+    const { patient, caregiver, time } = await createPair();
+    patient.online = false;
+    await patient.read([65, 50, 48, 100, 260, 310]);
+    patient.online = true;
+    await time.advance(minutes(1));
+    expect(caregiver.system.sounds().map(({ title }) => title)).toEqual([
+      'Test patient: Very high glucose (simulated)',
+      '3 earlier alarms',
+    ]);
+    expect(caregiver.system.sounds()[1]!.body).toContain('12:10 – Glucose is 48 mg/dL.');
+    caregiver.answer('glucose_very_high');
+    await time.advance(minutes(10));
+    expect(caregiver.system.sounds()).toHaveLength(2);
+    expect(caregiver.alert('glucose_very_low')).toMatchObject({ answered: false, active: false });
+  });
+
+  test("A8: the phone's record of a gap does not double the server's", async () => {
+    const { patient, caregiver, time } = await createPair();
+    await patient.readNow(100);
+    patient.online = false;
+    await time.advance(minutes(21));
+    const own = patient.records()[0]!;
+    const data = { ...own.data, message: 'From the server.', raisedAt: toIso(time.clock.wallMs()) };
+    caregiver.relay({ ...own, revision: undefined, data });
+    patient.online = true;
+    await time.advance(minutes(1));
+    expect(patient.published).toHaveLength(1);
+    expect(caregiver.state().alerts).toHaveLength(1);
+    expect(caregiver.system.sounds()).toHaveLength(1);
+  });
+
+  test('a new sign-in does not sound what this caregiver has had or seen', async () => {
+    const { patient, caregiver, time } = await createPair();
+    caregiver.online = false;
+    await patient.read([310, 100, 50], 0);
+    caregiver.online = true;
+    for (const record of patient.records()) {
+      const seenBy = record.data.endedAt ? [] : ['caregiver'];
+      caregiver.relay({ ...record, data: { ...record.data, seenBy, receivedBy: ['caregiver'] } });
+    }
+    await time.advance(minutes(10));
+    expect(caregiver.state().alerts.map(({ answered }) => answered)).toEqual([true, false]);
+    expect(caregiver.system.sounds()).toEqual([]);
+  });
+
+  test('an alarm that cannot be saved sounds once, and is asked for again until it is', async () => {
+    const { patient, caregiver } = await createPair();
+    caregiver.online = false;
+    await patient.readNow(50);
+    caregiver.storageFails = true;
+    const again = () => caregiver.relay(patient.published[0]!);
+    expect(again).toThrow();
+    expect(again).toThrow();
+    caregiver.storageFails = false;
+    again();
+    expect(caregiver.system.sounds()).toHaveLength(1);
+  });
+
+  test('a code from a newer app still sounds', async () => {
+    const { patient, caregiver } = await createPair();
+    await patient.readNow(65);
+    const record = patient.published[0]!;
+    const data = {
+      ...record.data,
+      level: 'warning',
+      code: 'constructor',
+      message: 'New.',
+    } as const;
+    caregiver.relay({ ...record, id: 'new', data });
+    expect(caregiver.state().takeover).toMatchObject({ title: 'Warning', body: 'New.' });
+  });
+});
+
+describe('when alarms cannot arrive', () => {
+  test('A8: a silent server raises one notice, which ends when it answers', async () => {
+    const { caregiver, time } = await createPair();
+    await time.advance(minutes(10));
+    caregiver.online = false;
+    await time.advance(minutes(1.5));
+    expect(caregiver.system.log).toEqual([]);
+    await time.advance(minutes(8));
+    expect(caregiver.system.sounds()).toMatchObject([{ title: 'No contact with the server' }]);
+    caregiver.online = true;
+    await time.advance(10 * SECOND_MS);
+    expect(caregiver.alert('server_silent').active).toBe(false);
+    expect(caregiver.system.tray.size).toBe(0);
+  });
+
+  test('A8: an app that has stopped running says "Not watching", and only that', async () => {
+    const { caregiver, time } = await createPair();
+    caregiver.kill();
+    await time.advance(minutes(4));
+    expect(caregiver.system.sounds()).toMatchObject([{ title: 'Not watching', booked: true }]);
+    caregiver.start();
+    await time.advance(minutes(10));
+    expect(caregiver.system.sounds()).toHaveLength(1);
+    expect(caregiver.system.tray.size).toBe(0);
+  });
+
+  test('A8: an app that wakes after a short sleep does not blame the server', async () => {
+    const { caregiver, time } = await createPair();
+    caregiver.suspend();
+    caregiver.online = false;
+    const deliver = caregiver.deliver;
+    caregiver.deliver = () => undefined;
+    await time.advance(minutes(2.5));
+    caregiver.resume();
+    Object.assign(caregiver, { deliver, online: true });
+    await time.advance(minutes(5));
+    expect(caregiver.system.log).toEqual([]);
+  });
+
+  test.each([
+    ['signedOut', 'signed out'],
+    ['noSensor', 'no sensor'],
+  ] as const)(
+    'A8: a caregiver is told once when monitoring becomes %s',
+    async (monitoring, words) => {
+      const { caregiver } = await createPair();
+      caregiver.list({ ...SUMMARY, monitoring });
+      caregiver.start();
+      caregiver.list({ ...SUMMARY, monitoring });
+      expect(caregiver.system.sounds()).toMatchObject([{ body: expect.stringContaining(words) }]);
+      caregiver.answer('alerts_ended');
+      caregiver.list(SUMMARY);
+      expect(caregiver.alert('alerts_ended').active).toBe(false);
+      expect(caregiver.seen).toEqual([]);
+    },
+  );
+
+  test("A10: a reading goes stale by its own time, whoever's clock is wrong", async () => {
+    const { caregiver, time } = await createPair();
+    const nowMs = time.clock.wallMs();
+    caregiver.list({ ...SUMMARY, latestGlucose: readingAt(nowMs) });
+    caregiver.start();
+    const [cached] = caregiver.care().patients;
+    const staleAt = (wallMs: number, patient = cached!, clockBehindMs = 0) =>
+      isStale(sharedReadingAgeMs(patient, { clockBehindMs }, wallMs)!);
+    expect([staleAt(nowMs + minutes(15)), staleAt(nowMs + minutes(15) + 1)]).toEqual([false, true]);
+    const fast = { ...SUMMARY, latestGlucose: readingAt(nowMs + minutes(60)) };
+    expect(staleAt(nowMs + minutes(16), { ...fast, glucoseObservedAt: toIso(nowMs) })).toBe(true);
+    expect(staleAt(nowMs - minutes(44), cached, minutes(60))).toBe(true);
+  });
+});
+
+describe('access', () => {
+  const SHARE = { patientId: 'other', patientName: 'Other patient' } as Share;
+
+  test("S2: revoking ends alarms, clears the patient's data and leaves a line until dismissed", async () => {
+    const { patient, caregiver, time } = await createPair();
+    caregiver.list({ ...SUMMARY, latestGlucose: readingAt(time.clock.wallMs(), 123) });
+    await patient.read([310], 1);
+    caregiver.online = false;
+    caregiver.answer('glucose_very_high');
+    caregiver.online = true;
+    await patient.read([50], 1);
+    const heard = caregiver.system.sounds().length;
+
+    caregiver.list();
+    await patient.read([45], 10);
+    caregiver.start();
+    expect(caregiver.system.sounds().slice(heard)).toMatchObject([
+      { title: 'Test patient: access removed' },
+    ]);
+    expect(caregiver.state()).toMatchObject({ alerts: [], takeover: undefined });
+    expect(caregiver.system.bookings.size).toBe(0);
+    expect([...caregiver.stored.values()].join()).not.toMatch(/Mgdl|glucose_/);
+    expect(caregiver.care()).toMatchObject({ patients: [], removed: [{ id: 'patient' }] });
+    caregiver.engine.care.dismissRemoved('patient');
+    expect(caregiver.care().removed).toEqual([]);
+    expect(caregiver.system.tray.size).toBe(0);
+  });
+
+  test('S2: a "seen" that the server forbids also means that access was removed', async () => {
+    const { patient, caregiver, time } = await createPair();
+    await patient.readNow(50);
+    caregiver.backend.markSeen = () =>
+      Promise.reject(new BackendError('forbidden', 'access removed'));
+    caregiver.answer('glucose_very_low');
+    await time.advance(SECOND_MS);
+    expect(caregiver.care()).toMatchObject({ patients: [], removed: [{ id: 'patient' }] });
+  });
+
+  test.each(['012345', ' 012 345 ', '012-345', '０１２３４５'])(
+    'S1: the code %j is read',
+    async (typed) => {
+      const { caregiver } = await createPair();
+      const sent: string[] = [];
+      caregiver.backend.redeem = async (code) => (sent.push(code), SHARE);
+      expect(await caregiver.engine.care.redeem(typed)).toEqual({ ok: true, value: 'other' });
+      expect(sent).toEqual(['012345']);
+      // A list that was already on its way does not know of them yet.
+      caregiver.list(SUMMARY);
+      expect(caregiver.care()).toMatchObject({ selectedId: 'other', removed: [] });
+    },
+  );
+
+  test.each([
+    ['12345', 'refused', 'six digits'],
+    ['123456', 'refused', 'Wrong code.'],
+    ['123456', 'throttled', '5 codes an hour'],
+    ['123456', 'unreachable', 'cannot be reached'],
+  ] as const)('S1: %s, %s, is explained', async (typed, failure, words) => {
+    const { caregiver } = await createPair();
+    caregiver.backend.redeem = () => Promise.reject(new BackendError(failure, 'Wrong code.'));
+    const message = expect.stringContaining(words);
+    expect(await caregiver.engine.care.redeem(typed)).toEqual({ ok: false, message });
+  });
+});
