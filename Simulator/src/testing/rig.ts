@@ -28,7 +28,7 @@ export const EXAMPLE_THERAPY: TherapyForm = {
   maxBasal: '3',
 };
 
-const PATIENT: User = {
+export const PATIENT: User = {
   id: 'patient',
   email: 'patient@example.com',
   role: 'patient',
@@ -39,7 +39,7 @@ const PATIENT: User = {
 
 const done = (): Promise<void> => Promise.resolve();
 
-const unwatchedNotifier: Notifier = {
+export const unwatchedNotifier: Notifier = {
   show: done,
   book: done,
   unbook: done,
