@@ -11,11 +11,8 @@ export async function redeemCode(backend: Backend, typed: string): Promise<Outco
   try {
     return accept(await backend.redeem(code));
   } catch (error) {
-    if (!(error instanceof BackendError) || error.failure !== 'throttled') {
-      return refuse(reasonOf(error));
-    }
-    return refuse(
-      `Too many attempts. You can try ${LIMITS.redeemAttemptsPerHour} codes an hour, so try again later.`,
-    );
+    const isThrottled = error instanceof BackendError && error.failure === 'throttled';
+    const limit = isThrottled ? ` You can try ${LIMITS.redeemAttemptsPerHour} codes an hour.` : '';
+    return refuse(reasonOf(error) + limit);
   }
 }
