@@ -1,4 +1,5 @@
 export { expect } from '@playwright/test';
+export * from './dosing';
 export * from './fixtures';
 export * from './looks';
 export * from './simulator';

@@ -37,6 +37,11 @@ export async function expectAccessible(page: Page, name = 'the screen') {
   expect.soft(faults, `axe on ${name}`).toEqual([]);
 }
 
+async function setScreen(page: Page, width: number, height: number, textPct: number) {
+  await page.evaluate((pct) => (document.documentElement.style.fontSize = `${pct}%`), textPct);
+  await page.setViewportSize({ width, height });
+}
+
 /** A small phone with text at 200%. Call it before the page is opened. */
 export async function useLargeText(page: Page) {
   await page.setViewportSize({ width: 320, height: 640 });
@@ -85,4 +90,21 @@ export async function expectFits(page: Page, name = 'the screen') {
     return found;
   });
   expect.soft(faults, `layout of ${name}`).toEqual([]);
+}
+
+/** Checks the screen in light and dark, then on a small phone with text at 200%. */
+export async function inspect(page: Page, name: string) {
+  await screenshots(page, name);
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await expectAccessible(page, `${name}, ${colorScheme}`);
+  }
+  await setScreen(page, 320, 640, 200);
+  await expectFits(page, name);
+  if (process.env.SCREENSHOT_DIR) {
+    await screenshots(page, `${name}-large`);
+    await setScreen(page, 321, 640, 100);
+    await screenshots(page, `${name}-small`);
+  }
+  await setScreen(page, 390, 844, 100);
 }

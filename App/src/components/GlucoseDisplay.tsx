@@ -52,6 +52,8 @@ const ALARMING = {
 
 const STALE: Standing = { label: 'Stale', tone: 'warning', icon: Clock };
 
+const UNPROVEN: Standing = { label: 'Age not confirmed', tone: 'caution', icon: Clock };
+
 function standingOf(valueMgdl: number, { targetLow, targetHigh }: Target): Standing | undefined {
   const code = glucoseAlarmCode(valueMgdl);
   if (code) return { label: ALARMING[code], tone: ALARM_LEVELS[code], icon: TriangleAlert };
@@ -62,7 +64,7 @@ function standingOf(valueMgdl: number, { targetLow, targetHigh }: Target): Stand
 }
 
 interface GlucoseDisplayProps {
-  latest?: { reading: GlucoseReading; ageMs: number };
+  latest?: { reading: GlucoseReading; ageMs: number; ageUnproven?: boolean };
   unit: GlucoseUnit;
   /** Therapy settings, or a patient's summary. */
   target?: Target;
@@ -82,12 +84,13 @@ export function GlucoseDisplay({ latest, unit, target = {} }: GlucoseDisplayProp
       </View>
     );
   }
-  const { reading, ageMs } = latest;
+  const { reading, ageMs, ageUnproven } = latest;
   const stale = isStale(ageMs);
-  const standing = stale ? STALE : standingOf(reading.valueMgdl, target);
+  const old = stale || ageUnproven;
+  const standing = stale ? STALE : ageUnproven ? UNPROVEN : standingOf(reading.valueMgdl, target);
   const alarming = standing?.tone === 'warning' || standing?.tone === 'caution';
-  const tone = stale ? 'muted' : alarming ? standing.tone : 'default';
-  const arrow = stale || reading.trendUnknown ? undefined : ARROWS[reading.trend];
+  const tone = old ? 'muted' : alarming ? standing.tone : 'default';
+  const arrow = old || reading.trendUnknown ? undefined : ARROWS[reading.trend];
   return (
     <View accessible testID="glucose" className="items-center gap-1">
       <View className="flex-row items-center gap-2">

@@ -8,7 +8,17 @@ type Props = TextProps & { tone?: Tone };
 function textStyle(classes: string, defaults: Props = {}): (props: Props) => ReactNode {
   return function StyledText(props) {
     const { tone = 'default', className, ...rest } = { ...defaults, ...props };
-    return <Text className={cn('tabular-nums', classes, TONES[tone].text, className)} {...rest} />;
+    return (
+      <Text
+        className={cn(
+          'tabular-nums web:max-w-full web:min-w-0',
+          classes,
+          TONES[tone].text,
+          className,
+        )}
+        {...rest}
+      />
+    );
   };
 }
 
