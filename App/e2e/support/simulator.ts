@@ -17,14 +17,18 @@ export type SimulatorSwitch =
 export type PatchEvent =
   'Leave 9 U' | 'Leave 1 U' | 'Empty it' | 'Occlude' | 'Expire in 7 h' | 'Expire now';
 
+/** The devices that Pairing has found. */
+export function offers(page: Page, kind: Kind = 'patch'): Locator {
+  return page.getByRole('button', { name: new RegExp(`${kind} SIM-.* Pair$`) });
+}
+
 /** On the Pairing screen, which it leaves open. */
 export async function pairDevices(page: Page, kinds: Kind[] = ['patch', 'sensor']): Promise<void> {
   const find = page.getByRole('button', { name: 'Find devices' });
-  const offer = (kind = ''): Locator => page.getByRole('button', { name: `Pair ${kind}` }).first();
-  await expect(find.or(offer(kinds[0]))).toBeVisible();
+  await expect(find.or(offers(page, kinds[0]).first())).toBeVisible();
   if (await find.isVisible()) await find.click();
   for (const kind of kinds) {
-    await offer(kind).click();
+    await offers(page, kind).first().click();
     await expect(page.getByTestId(`paired-${kind}`)).toContainText('Connected');
   }
 }

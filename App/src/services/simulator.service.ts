@@ -3,15 +3,23 @@ import { createWorld, type World } from '@companion/simulator';
 import { clock } from './clock.service';
 import { random } from './random.service';
 
+let storage: Storage | undefined;
 let world: World | undefined;
 
-export function createSimulatorRadio(storage: Storage): Radio {
-  world ??= createWorld({ clock, random, storage });
-  return world.radio;
+/** Made on first use, as the real radio's manager is, so a caregiver never has one. */
+export function getWorld(): World {
+  return (world ??= createWorld({ clock, random, storage }));
 }
 
-/** For the simulator's own controls, which exist only while an engine runs on its radio. */
-export function getWorld(): World {
-  if (!world) throw new Error('The simulator has not been started.');
-  return world;
+export function createSimulatorRadio(worldStorage: Storage): Radio {
+  storage = worldStorage;
+  return {
+    get state() {
+      return getWorld().radio.state;
+    },
+    open: () => getWorld().radio.open(),
+    scan: (services, onFound) => getWorld().radio.scan(services, onFound),
+    connect: (address) => getWorld().radio.connect(address),
+    close: () => world?.radio.close(),
+  };
 }

@@ -86,7 +86,8 @@ function serve(link: Link, host: DriverHost, options: SensorDriverOptions): void
 
     phase = 'reporting';
     mayHaveMissed = false;
-    unechoedMin = progress.listedMin()[0];
+    // With none held there is nothing to repeat, so the next report has to confirm this one.
+    unechoedMin = progress.listedMin()[0] ?? (offsetMin > progress.fromMin() ? NaN : undefined);
     const code = await dialogue.report(encodeReportFrom(progress.fromMin()));
     phase = 'idle';
     reportEndedMs = clock.monotonicMs();

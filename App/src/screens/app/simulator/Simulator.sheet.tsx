@@ -1,7 +1,9 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useState, type ReactNode } from 'react';
 import { IconButton } from '@/components/Button';
+import { ListSection } from '@/components/List';
 import { Sheet } from '@/components/overlays/Sheet';
+import { SampleHistoryRow } from '../trends/components/SampleHistoryRow';
 import { AirControls, BluetoothControls } from './components/RadioControls';
 import { PatchControls } from './components/PatchControls';
 import { ReadingControls } from './components/ReadingControls';
@@ -17,6 +19,9 @@ export function SimulatorSheet(): ReactNode {
       <Sheet title="Simulator" open={open} onClose={close}>
         <ReadingControls onSent={close} />
         <PatchControls />
+        <ListSection title="History">
+          <SampleHistoryRow />
+        </ListSection>
         <AirControls kind="patch" />
         <AirControls kind="sensor" />
         <BluetoothControls />

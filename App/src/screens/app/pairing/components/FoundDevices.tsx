@@ -28,11 +28,12 @@ interface FoundRowProps {
 function FoundRow({ device, pairing, onPress }: FoundRowProps): ReactNode {
   const cramped = useCramped();
   const signal = describeSignal(device.rssi);
-  const action = <Strong tone="accent">{pairing === device.serial ? 'Pairing…' : 'Pair'}</Strong>;
+  const verb = pairing === device.serial ? 'Pairing…' : 'Pair';
+  const action = <Strong tone="accent">{verb}</Strong>;
   return (
     <Pressable
       role="button"
-      aria-label={`Pair ${device.kind} ${device.serial}. ${signal}`}
+      aria-label={`${KINDS[device.kind].title} ${device.serial}. ${signal}. ${verb}`}
       aria-busy={pairing === device.serial}
       disabled={pairing !== undefined}
       className="min-h-16 flex-row items-center gap-3 px-4 py-3 active:bg-default"

@@ -96,7 +96,7 @@ export function PatchControls(): ReactNode {
               label={label}
               variant="secondary"
               size="small"
-              className="grow"
+              className="max-w-full grow"
               disabled={!panel.paired}
               onPress={() => happen(patch)}
             />

@@ -1,6 +1,5 @@
 import { parseGlucose, type GlucoseDeviceKind } from '@companion/core';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -41,22 +40,13 @@ export function ReadingControls({ onSent }: { onSent: () => void }): ReactNode {
         }}
         onSubmitEditing={() => send('sensor')}
       />
-      <View className="flex-row flex-wrap gap-2">
-        <Button
-          label="Send from sensor"
-          size="small"
-          className="grow"
-          onPress={() => send('sensor')}
-        />
-        <Button
-          label="From meter"
-          accessibleName="Send from meter"
-          variant="secondary"
-          size="small"
-          className="grow"
-          onPress={() => send('meter')}
-        />
-      </View>
+      <Button label="Send from sensor" size="small" onPress={() => send('sensor')} />
+      <Button
+        label="Send from meter"
+        variant="secondary"
+        size="small"
+        onPress={() => send('meter')}
+      />
       <SwitchField
         label="Pause the sensor"
         detail="It takes only the readings that you send."
