@@ -54,6 +54,17 @@ export function parseGlucose(
   unit: GlucoseUnit,
   range: Range = LIMITS.glucoseMgdl,
 ): Outcome<number> {
+  const typed = parseNumber(text);
+  // 22.5 is a dangerous high in mmol/L and a dangerous low in mg/dL, where nobody types decimals.
+  const couldBeMmol =
+    typed.ok &&
+    !Number.isInteger(typed.value) &&
+    typed.value * MGDL_PER_MMOL <= LIMITS.glucoseMgdl.max;
+  if (unit === 'mg/dL' && couldBeMmol) {
+    return refuse(
+      'Enter a whole number in mg/dL. That looks like mmol/L, which Settings can switch to.',
+    );
+  }
   return parseMgdl(text, unit, range, (mgdl) => mgdl.round());
 }
 

@@ -1,0 +1,222 @@
+import {
+  HOUR_MS,
+  MINUTE_MS,
+  toIso,
+  type Backend,
+  type Bolus,
+  type Device,
+  type SettingsBody,
+  type SyncRecord,
+} from '@companion/core';
+import { expect, test } from 'vitest';
+import { advertisementOf, createVirtualTime, offlineBackend } from '../../src/testing';
+import { paired, refusal, unpaired } from './bench';
+
+const START_MS = createVirtualTime().clock.wallMs();
+const ago = (ms: number) => toIso(START_MS - ms);
+const envelope = { updatedAt: ago(0), deleted: false, revision: 1 };
+const MEAL = { carbs: '60', glucose: '100' };
+
+const otherBolus = (data: Partial<Bolus>, revision = 1): SyncRecord => ({
+  ...envelope,
+  revision,
+  type: 'bolus',
+  id: 'other:1',
+  data: {
+    suggestedU: 4,
+    requestedU: 4,
+    deliveredU: 4,
+    state: 'completed',
+    createdAt: ago(2 * HOUR_MS),
+    ...data,
+  },
+});
+
+const otherPatch = (data: Partial<Device> = {}, id = 'other'): SyncRecord => ({
+  ...envelope,
+  type: 'device',
+  id,
+  data: {
+    kind: 'patch',
+    serial: `SIM-${id}`,
+    pairedAt: ago(30 * HOUR_MS),
+    state: 'active',
+    ...data,
+  },
+});
+
+const doubts = (bench: ReturnType<typeof unpaired>) =>
+  bench.propose(MEAL).notices.some(({ kind }) => kind === 'historyIncomplete');
+
+function withServerClock() {
+  const listeners = new Set<Parameters<Backend['onServerTime']>[0]>();
+  const backend = {
+    ...offlineBackend,
+    onServerTime(listener: Parameters<Backend['onServerTime']>[0]) {
+      listeners.clear();
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+  return {
+    backend,
+    tell: (serverMs: number) => listeners.forEach((listener) => listener(serverMs, 0)),
+  };
+}
+
+test('D11: another phone’s patch is replaced under D6, and dosing is guarded for one action time', async () => {
+  const bench = unpaired();
+  const older = otherPatch({ pairedAt: ago(90 * HOUR_MS) }, 'older');
+  const sensor = otherPatch({ kind: 'sensor', pairedAt: ago(0) }, 'sensor');
+  bench.rig.engine.records.merge([
+    older,
+    otherPatch(),
+    otherPatch({ pairedAt: ago(200 * HOUR_MS) }, 'oldest'),
+    sensor,
+  ]);
+  expect(bench.state.patchElsewhere).toEqual({ deviceId: 'other', serial: 'SIM-other' });
+  expect(bench.calculator.block()).toEqual({
+    reason: 'noPatch',
+    message: expect.stringMatching(/another phone/),
+  });
+  expect(await bench.pump.pair(advertisementOf(bench.rig.addPatch()))).toEqual(refusal(/Remove/));
+
+  await bench.wait(HOUR_MS);
+  expect(await bench.pump.removePatch()).toEqual({ ok: true, value: 'unanswered' });
+  expect(bench.state).toMatchObject({
+    patchElsewhere: undefined,
+    awaitingOffBody: { serial: 'SIM-other' },
+  });
+  bench.pump.confirmOffBody();
+  await bench.pair();
+  bench.rig.restart();
+  await bench.wait(4 * HOUR_MS - MINUTE_MS);
+  expect(bench.propose(MEAL).prefillU).toBeUndefined();
+  expect(bench.review('1', MEAL).secondConfirmation).toEqual([
+    'Recent boluses may be missing from this phone, so active insulin may be higher than shown.',
+  ]);
+  await bench.wait(MINUTE_MS);
+  bench.rig.restart();
+  await bench.wait(1000);
+  expect(bench.propose(MEAL).prefillU).toBe(6);
+});
+
+test('D11: a synced record is never a command and never blocks one', async () => {
+  const bench = await paired();
+  bench.rig.engine.records.merge([otherPatch(), otherBolus({ state: 'pending', deliveredU: 0 })]);
+  await bench.wait(MINUTE_MS);
+  expect([bench.count('bolus'), bench.calculator.block(), bench.state.boluses]).toEqual([
+    0,
+    undefined,
+    [],
+  ]);
+  expect([bench.pump.insulinOnBoard(), doubts(bench)]).toEqual([
+    { activeU: 0, unconfirmedU: 4 },
+    true,
+  ]);
+  await bench.until(bench.pump.removePatch());
+  expect(bench.state.patchElsewhere).toBeUndefined();
+});
+
+test.each([
+  [7, true],
+  [9, false],
+])('D11: a patch that another phone removed %d hours ago casts doubt: %s', (hours, doubted) => {
+  const bench = unpaired();
+  bench.rig.engine.records.merge([
+    otherPatch({ state: 'removed', removedAt: ago(hours * HOUR_MS) }),
+  ]);
+  bench.rig.engine.records.merge([otherPatch({ kind: 'meter' }, 'meter')]);
+  expect([doubts(bench), bench.state.patchElsewhere]).toEqual([doubted, undefined]);
+});
+
+test.each([
+  ['never had a patch', [], false],
+  ['once had one', [otherPatch({ state: 'removed', removedAt: ago(99 * HOUR_MS) })], true],
+])(
+  'D11: a new phone doubts until restored, and after that if the account %s',
+  async (_, records, after) => {
+    let online = false;
+    let standing: SettingsBody = { glucoseUnit: 'mg/dL', updatedAt: ago(HOUR_MS) };
+    const page = (found: SyncRecord[]) =>
+      online
+        ? Promise.resolve({ records: found, cursor: '1', more: false })
+        : offlineBackend.pull('');
+    const backend = {
+      ...offlineBackend,
+      cursor: () => Promise.resolve('1'),
+      history: () => page(records),
+      pull: () => page([]),
+      getSettings: () => Promise.resolve(standing),
+      putSettings: (settings: SettingsBody) => Promise.resolve((standing = settings)),
+    };
+    const bench = unpaired({ restore: true, backend });
+    await bench.wait(1000);
+    expect(doubts(bench)).toBe(true);
+    online = true;
+    await bench.until(bench.rig.engine.sync.now());
+    expect(doubts(bench)).toBe(after);
+  },
+);
+
+test('C2: another phone’s bolus is active insulin, at its worst until its end is known', async () => {
+  const bench = unpaired();
+  const { records } = bench.rig.engine;
+  records.merge([otherBolus({ state: 'delivering', deliveredU: 0 })]);
+  expect(bench.pump.insulinOnBoard()).toEqual({
+    activeU: expect.closeTo(2 + 170 / 3600, 6),
+    unconfirmedU: 0,
+  });
+  records.merge([
+    otherBolus({ state: 'cancelled', deliveredU: 1, finishedAt: ago(2 * HOUR_MS) }, 2),
+  ]);
+  expect(bench.pump.insulinOnBoard().activeU).toBeCloseTo(0.5, 1);
+});
+
+test('C2: a bolus dated in the future counts in full', () => {
+  const bench = unpaired();
+  bench.rig.engine.records.merge([otherBolus({ finishedAt: ago(-HOUR_MS) })]);
+  expect(bench.pump.insulinOnBoard().activeU).toBe(4);
+});
+
+test('C4: the server’s clock ages another phone’s bolus, and proves time without a patch', async () => {
+  const server = withServerClock();
+  const bench = unpaired({ backend: server.backend });
+  const { time } = bench.rig;
+  time.phone.skewMs = 12 * HOUR_MS;
+  await bench.wait(MINUTE_MS);
+  server.tell(time.clock.wallMs());
+  await bench.wait(MINUTE_MS);
+  bench.rig.engine.records.merge([otherBolus({ finishedAt: ago(58 * MINUTE_MS) })]);
+  expect(bench.pump.insulinOnBoard().activeU).toBe(3);
+  server.tell(time.clock.wallMs());
+  bench.pump.confirmOffBody();
+  bench.rig.kill();
+  await bench.wait(HOUR_MS);
+  bench.rig.restart();
+  expect(bench.pump.insulinOnBoard().activeU).toBe(3);
+  server.tell(time.clock.wallMs());
+  expect(bench.pump.insulinOnBoard().activeU).toBeCloseTo(2 + 1 / 3600, 9);
+});
+
+test('S6: a damaged journal never silently lowers active insulin', async () => {
+  const bench = await paired();
+  await bench.give('4');
+  await bench.wait(HOUR_MS);
+  const key = [...bench.rig.stored.keys()].find((name) => name.endsWith('slot/pump'))!;
+  bench.rig.stored.set(key, '{"version":1');
+  bench.rig.restart();
+  expect(bench.pump.insulinOnBoard().activeU).toBeCloseTo(3, 2);
+  expect([doubts(bench), bench.state.patchElsewhere?.serial]).toEqual([true, 'SIM-P1']);
+  expect(bench.rig.engine.records.health.getState().setAside).toBe(1);
+});
+
+test('S6: with the records lost too, the calculator still says that boluses may be missing', () => {
+  const bench = unpaired();
+  bench.rig.stored.set(
+    [...bench.rig.stored.keys()].find((name) => name.endsWith('slot/pump'))!,
+    '[]',
+  );
+  bench.rig.restart();
+  expect(doubts(bench)).toBe(true);
+});
