@@ -14,7 +14,12 @@ import {
   type PatientEngine,
   type SyncRecord,
 } from '@companion/core';
-import { createDice, createMemoryStorage, createVirtualTime } from '@companion/simulator/testing';
+import {
+  createDice,
+  createMemoryStorage,
+  createVirtualTime,
+  EXAMPLE_THERAPY,
+} from '@companion/simulator/testing';
 import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
 import { createApi } from '@/services/api.service';
 import { createBackend } from '@/services/backend.service';
@@ -26,16 +31,6 @@ let server: Awaited<ReturnType<typeof startTestServer>>;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 afterEach(() => void vi.useRealTimers());
-
-const THERAPY = {
-  targetLow: '70',
-  targetHigh: '180',
-  carbRatio: '10',
-  sensitivity: '50',
-  actionHours: '4',
-  maxBolus: '10',
-  maxBasal: '3',
-};
 
 /** The real account, store, settings, sync and adapters. Its timers stand still. */
 function createPhone() {
@@ -154,7 +149,7 @@ describe('two phones on one account', () => {
           () => records.put('carb', entry, carb(atMs, { grams: step }).data),
           () => records.put('carb', entry, carb(atMs, { grams: step + 0.5 }).data),
           () => records.remove('carb', entry),
-          () => settings.saveTherapy({ ...THERAPY, carbRatio: `${dice.int(2, 150)}` }),
+          () => settings.saveTherapy({ ...EXAMPLE_THERAPY, carbRatio: `${dice.int(2, 150)}` }),
           () => settings.setGlucoseUnit(dice.pick(['mg/dL', 'mmol/L'] as const)),
           () => (phone.time.phone.skewMs = dice.int(-2, 2) * 10 * MINUTE_MS),
         ])();
@@ -201,11 +196,11 @@ describe('two phones on one account', () => {
   it('announces on one a change of settings made on the other', async () => {
     const client = await register(server.url, 'patient');
     const first = await signedInPhone(client);
-    first.engine().settings.saveTherapy(THERAPY);
+    first.engine().settings.saveTherapy(EXAMPLE_THERAPY);
     await first.sync();
     const second = await signedInPhone(client);
     second.time.phone.skewMs = -DAY_MS;
-    second.engine().settings.saveTherapy({ ...THERAPY, carbRatio: '12' });
+    second.engine().settings.saveTherapy({ ...EXAMPLE_THERAPY, carbRatio: '12' });
     await second.sync();
     await first.sync();
     const news = [first, second].map((one) => one.engine().settings.state.getState());

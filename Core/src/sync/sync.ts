@@ -126,6 +126,7 @@ export function createSync(options: SyncOptions): Sync & Service {
 
   function run(jobs: readonly Job[]): Promise<void> {
     for (const job of jobs) if (isPatient || job === 'settings') due.add(job);
+    if (settings.unsent()) due.add('settings');
     if (stopped || due.size === 0) return running ?? Promise.resolve();
     return (running ??= Promise.resolve().then(work));
   }
@@ -148,7 +149,7 @@ export function createSync(options: SyncOptions): Sync & Service {
       if (own.length > 0) schedule(own.every(isProgress) ? 'progress' : 'news');
     }),
     settings.state.subscribe(() => {
-      if (settings.unsent()) void run(['settings']);
+      if (settings.unsent()) schedule('news');
     }),
   ];
   void run(JOBS);

@@ -21,16 +21,6 @@ export const PATIENT: User = {
   disclaimerAcceptedAt: toIso(NOW),
 };
 
-export const THERAPY_FORM = {
-  targetLow: '70',
-  targetHigh: '180',
-  carbRatio: '10',
-  sensitivity: '50',
-  actionHours: '4',
-  maxBolus: '10',
-  maxBasal: '3',
-};
-
 /** A phone whose storage can fill up, as a browser's does, or stop taking writes. */
 export function createPhone() {
   const time = createVirtualTime(NOW);

@@ -1,7 +1,7 @@
 import { createLog, createSettings, DAY_MS, HOUR_MS, toIso } from '@companion/core';
-import { createDice } from '@companion/simulator/testing';
+import { createDice, EXAMPLE_THERAPY } from '@companion/simulator/testing';
 import { describe, expect, it } from 'vitest';
-import { carb, createPhone, NOW, PATIENT, THERAPY_FORM } from './kit';
+import { carb, createPhone, NOW, PATIENT } from './kit';
 
 const THERAPY = {
   targetLow: 70,
@@ -37,7 +37,7 @@ describe('settings', () => {
     expect(settings.state.getState().therapy).toBeUndefined();
     const empty = settings.saveTherapy(settings.therapyForm());
     expect(!empty.ok && Object.keys(empty.errors)).toEqual(Object.keys(THERAPY));
-    settings.saveTherapy({ ...THERAPY_FORM, carbRatio: ' 7,5 ', maxBasal: ',85' });
+    settings.saveTherapy({ ...EXAMPLE_THERAPY, carbRatio: ' 7,5 ', maxBasal: ',85' });
     expect(open().state.getState().therapy).toEqual({ ...THERAPY, carbRatio: 7.5, maxBasal: 0.85 });
   });
 
@@ -51,14 +51,14 @@ describe('settings', () => {
     ['maxBasal', '-1', '0', '15', '15.05'],
   ])('C12: holds %s to its bounds', (field, ...texts) => {
     const wrongFields = texts.map((text) => {
-      const outcome = setUp().settings.saveTherapy({ ...THERAPY_FORM, [field]: text });
+      const outcome = setUp().settings.saveTherapy({ ...EXAMPLE_THERAPY, [field]: text });
       return outcome.ok ? [] : Object.keys(outcome.errors);
     });
     expect(wrongFields).toEqual([[field], [], [], [field]]);
   });
 
   it('refuses maximums that are off the patch’s step', () => {
-    const form = { ...THERAPY_FORM, maxBolus: '7.52', maxBasal: '1.01' };
+    const form = { ...EXAMPLE_THERAPY, maxBolus: '7.52', maxBasal: '1.01' };
     expect(setUp().settings.saveTherapy(form)).toMatchObject({
       errors: {
         maxBolus: expect.stringContaining('7.50 or 7.55'),
@@ -90,7 +90,7 @@ describe('settings', () => {
   it('C11: rounds targets typed in mmol/L to whole mg/dL, and sensitivity not at all', () => {
     const { settings } = setUp();
     settings.setGlucoseUnit('mmol/L');
-    const form = { ...THERAPY_FORM, targetLow: '3,9', targetHigh: '10.1', sensitivity: '2.8' };
+    const form = { ...EXAMPLE_THERAPY, targetLow: '3,9', targetHigh: '10.1', sensitivity: '2.8' };
     expect(settings.saveTherapy(form)).toMatchObject({
       value: { targetLow: 70, targetHigh: 182, sensitivity: 50.4 },
     });
@@ -98,17 +98,17 @@ describe('settings', () => {
 
   it('B3: refuses a maximum basal under a rate in force', () => {
     const { settings } = setUpSynced(1.5);
-    expect(settings.saveTherapy({ ...THERAPY_FORM, maxBasal: '1.45' })).toEqual({
+    expect(settings.saveTherapy({ ...EXAMPLE_THERAPY, maxBasal: '1.45' })).toEqual({
       ok: false,
       errors: { maxBasal: 'A basal rate of 1.50 U/h is in force. Lower that first.' },
     });
-    expect(settings.saveTherapy({ ...THERAPY_FORM, maxBasal: '1.5' }).ok).toBe(true);
+    expect(settings.saveTherapy({ ...EXAMPLE_THERAPY, maxBasal: '1.5' }).ok).toBe(true);
   });
 
   it('shows a failed save, and keeps dosing by what is stored', () => {
     const { phone, settings } = setUpSynced();
     phone.disk.writesLeft = 0;
-    const outcome = settings.saveTherapy({ ...THERAPY_FORM, carbRatio: '5' });
+    const outcome = settings.saveTherapy({ ...EXAMPLE_THERAPY, carbRatio: '5' });
     expect(!outcome.ok && outcome.errors.form).toMatch(/^Not saved/);
     expect(settings.setGlucoseUnit('mmol/L').ok).toBe(false);
     expect(settings.state.getState()).toMatchObject({ therapy: THERAPY, glucoseUnit: 'mg/dL' });
@@ -117,16 +117,16 @@ describe('settings', () => {
   it('dates an edit after the version it edits when the clock went back', () => {
     const { phone, settings } = setUpSynced();
     phone.time.phone.skewMs = -9 * DAY_MS;
-    settings.saveTherapy(THERAPY_FORM);
+    settings.saveTherapy(EXAMPLE_THERAPY);
     expect(settings.unsent()).toBeUndefined();
-    settings.saveTherapy({ ...THERAPY_FORM, carbRatio: '12' });
+    settings.saveTherapy({ ...EXAMPLE_THERAPY, carbRatio: '12' });
     expect(settings.unsent()).toMatchObject({ carbRatio: 12, updatedAt: toIso(NOW - DAY_MS + 1) });
   });
 
   it('announces a change from elsewhere until it is dismissed, across restarts', () => {
     const { settings, open } = setUpSynced();
     expect(settings.state.getState().changedElsewhere).toEqual([]);
-    settings.saveTherapy({ ...THERAPY_FORM, carbRatio: '12' });
+    settings.saveTherapy({ ...EXAMPLE_THERAPY, carbRatio: '12' });
     settings.merge({ ...THERAPY, carbRatio: 8, glucoseUnit: 'mmol/L', updatedAt: toIso(NOW + 1) });
     expect(open().state.getState().changedElsewhere).toEqual([
       'Carb ratio changed from 12 to 8 g/U.',

@@ -16,20 +16,9 @@ import {
   type SyncRecord,
   type User,
 } from '@companion/core';
-import { offlineBackend } from '@companion/simulator/testing';
+import { offlineBackend, EXAMPLE_THERAPY } from '@companion/simulator/testing';
 import { describe, expect, it } from 'vitest';
-import {
-  alarm,
-  bolus,
-  carb,
-  createPhone,
-  idsOf,
-  NOW,
-  PATIENT,
-  reading,
-  readingsFor,
-  THERAPY_FORM,
-} from './kit';
+import { alarm, bolus, carb, createPhone, idsOf, NOW, PATIENT, reading, readingsFor } from './kit';
 
 /** Only the timing of sync is tested against this script. Its outcome is tested on the server. */
 function setUp(user: User = PATIENT) {
@@ -282,13 +271,22 @@ describe('settings', () => {
     const { start, advance, server } = setUp();
     server.fault = () => 'unreachable';
     const first = start();
-    first.settings.saveTherapy(THERAPY_FORM);
+    first.settings.saveTherapy(EXAMPLE_THERAPY);
     await advance(HOUR_MS);
     first.sync.stop();
     server.fault = () => undefined;
     const { settings } = start();
     await advance(SECOND_MS);
     expect([server.settings.carbRatio, settings.unsent()]).toEqual([10, undefined]);
+  });
+
+  it('are not sent in a loop to a server that keeps losing them', async () => {
+    const { start, advance, server } = setUp();
+    const empty = server.settings;
+    server.fault = () => void (server.settings = empty);
+    start().settings.saveTherapy(EXAMPLE_THERAPY);
+    await advance(30 * SECOND_MS);
+    expect(server.calls.filter((call) => call === 'putSettings').length).toBeLessThan(3);
   });
 
   it('are all that a caregiver syncs', async () => {
