@@ -5,7 +5,7 @@ import type { HealthLog } from './health';
 import { RECORD_TYPES } from './layouts';
 import { decodePage, emptyPage, encodePage, isWaiting, waitingCountIn, type Page } from './page';
 
-export interface WaitingPage {
+interface WaitingPage {
   type: RecordType;
   day: number;
   count: number;
