@@ -39,11 +39,10 @@ export function createOwnSource(options: Options, types: readonly RecordType[]):
     standing: () => ({ accessRemoved: false }),
     subscribe(listener) {
       const subscriptions = [
-        records.subscribe(() => listener('changed')),
-        settings.state.subscribe(() => listener('changed')),
+        records.subscribe(listener),
+        settings.state.subscribe(listener),
         sync.state.subscribe((now, before) => {
-          if (now.restoring !== before.restoring) listener('changed');
-          if (!now.offline && before.offline) listener('reachable');
+          if (now.restoring !== before.restoring) listener();
         }),
       ];
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -3,12 +3,11 @@ import type { Care } from '../care';
 import type { Unsubscribe } from '../live';
 import { BackendError, type Backend, type Clock } from '../ports';
 import { isEditable, recordSchema, type RecordType, type SyncRecord } from '../records';
-import type { RecordStore } from '../store';
-import { RECORD_TYPES } from '../store/layouts';
+import { RECORD_TYPES, type RecordStore } from '../store';
 import { isInSpan } from '../trends';
 import type { PatientSummary } from '../wire';
 import { fetchSpan } from './segment';
-import { recordMs, type Source, type SourceNews } from './source';
+import { recordMs, type Source } from './source';
 
 /** Enough for the 24-hour view of a five-minute sensor with its basal, and its look back. */
 const CACHED_RECORDS = 600;
@@ -42,7 +41,7 @@ export function createSharedSources({ clock, records, backend, care }: Options):
 } {
   const slot = records.slot('shared-history', cacheSchema);
   let cache = slot.read()?.patients ?? [];
-  const listeners = new Set<{ patientId: string; listener: (news: SourceNews) => void }>();
+  const listeners = new Set<{ patientId: string; listener: () => void }>();
   /** Patients being fetched, and whether there was more news of them meanwhile. */
   const fetching = new Map<string, { again: boolean }>();
   let stopped = false;
@@ -50,8 +49,8 @@ export function createSharedSources({ clock, records, backend, care }: Options):
   const summaryOf = (patientId: string): PatientSummary | undefined =>
     care.state.getState().patients.find(({ id }) => id === patientId);
 
-  function tell(patientId: string, news: SourceNews): void {
-    for (const each of listeners) if (each.patientId === patientId) each.listener(news);
+  function tell(patientId: string): void {
+    for (const each of listeners) if (each.patientId === patientId) each.listener();
   }
 
   function keep(patients: Cached[]): void {
@@ -92,8 +91,7 @@ export function createSharedSources({ clock, records, backend, care }: Options):
     const fromMs = Number.isFinite(newest.fromMs) ? newest.fromMs : undefined;
     const others = cache.filter((cached) => cached.id !== id);
     keep([...others, { id, fetchedAtMs: clock.wallMs(), fromMs, records: newest.records }]);
-    tell(id, 'changed');
-    tell(id, 'reachable');
+    tell(id);
     if (run.again) await refresh(id);
   }
 
@@ -103,7 +101,7 @@ export function createSharedSources({ clock, records, backend, care }: Options):
     for (const patientId of new Set([...listeners].map((each) => each.patientId))) {
       const was = before.patients.find(({ id }) => id === patientId);
       if (JSON.stringify(was) === JSON.stringify(summaryOf(patientId))) continue;
-      tell(patientId, 'changed');
+      tell(patientId);
       void refresh(patientId);
     }
   });

@@ -4,9 +4,6 @@ import type { Span, TargetRange } from '../trends';
 import type { HistoryQuery, RecordPage } from '../wire';
 import type { HistoryEvent } from './types';
 
-/** `reachable` means that the server has just answered, so a failed read is worth another try. */
-export type SourceNews = 'changed' | 'reachable';
-
 /** One patient's records of some types: a recent part held on this phone, and the server for the rest. */
 export interface Source {
   readonly types: readonly RecordType[];
@@ -21,7 +18,7 @@ export interface Source {
   request(query: HistoryQuery): Promise<RecordPage>;
   target(): TargetRange | undefined;
   standing(): { fetchedAtMs?: number; accessRemoved: boolean };
-  subscribe(listener: (news: SourceNews) => void): Unsubscribe;
+  subscribe(listener: () => void): Unsubscribe;
   /** Brings the held part up to date, where nothing else does. */
   refresh(): void;
 }

@@ -1,12 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 import type { Unsubscribe } from '../live';
 import type { Clock } from '../ports';
-import { MINUTE_MS } from '../time';
+import { MINUTE_MS, SECOND_MS } from '../time';
 import type { Source } from './source';
 import type { Availability, HistoryView } from './types';
 
 /** Changes come in bursts, and each burst is worth one recomputation. */
 const SETTLE_MS = 30;
+const RETRY_MS = 5 * SECOND_MS;
 
 export interface ViewContent<Content> {
   /** From what is at hand, without waiting. */
@@ -25,14 +26,17 @@ export function createView<Content>(
   content: ViewContent<Content>,
 ): HistoryView<Content & Availability> & { update(): void } {
   let watchers = 0;
+  let everWatched = false;
   let filling = false;
   let failed = false;
+  let cancelRetry: Unsubscribe | undefined;
   let cancelSettle: Unsubscribe | undefined;
 
   function snapshot(): Content & Availability {
     content.adjust();
     const standing = source.standing();
     const lacksBeforeMs = standing.accessRemoved ? undefined : content.lacksBeforeMs();
+    if (lacksBeforeMs === undefined) failed = false;
     const availability = {
       ...standing,
       loading: lacksBeforeMs !== undefined && !failed,
@@ -43,21 +47,28 @@ export function createView<Content>(
 
   const state = createStore(snapshot);
 
-  function fillIfLacking(): void {
-    if (filling || watchers === 0 || !state.getState().loading) return;
+  function fill(): void {
+    const { loading, missingBeforeMs } = state.getState();
+    if (filling || watchers === 0 || (!loading && missingBeforeMs === undefined)) return;
     filling = true;
+    cancelRetry?.();
     void content
       .fill()
-      .catch(() => (failed = true))
+      .then(
+        () => (failed = false),
+        () => (failed = true),
+      )
       .then(() => {
         filling = false;
+        // The statement of what is missing stays up during these tries, so that it does not flicker.
+        if (failed && watchers > 0) cancelRetry = clock.after(RETRY_MS, fill);
         update();
       });
   }
 
   function update(): void {
     state.setState(snapshot(), true);
-    fillIfLacking();
+    if (!failed) fill();
   }
 
   function updateSoon(): void {
@@ -67,34 +78,33 @@ export function createView<Content>(
     });
   }
 
-  function refresh(): void {
-    failed = false;
-    source.refresh();
-    update();
-  }
-
   function watch(): Unsubscribe {
     watchers += 1;
-    const unsubscribe = source.subscribe((news) => {
-      if (news === 'changed' || failed) updateSoon();
-      if (news === 'reachable') failed = false;
-    });
+    const unsubscribe = source.subscribe(updateSoon);
     const everyMinute = (): Unsubscribe =>
       clock.after(MINUTE_MS, () => {
         cancelTick = everyMinute();
-        refresh();
+        source.refresh();
+        update();
       });
     let cancelTick = everyMinute();
-    failed = false;
     source.refresh();
-    fillIfLacking();
-    // Whatever changed while nobody watched is caught up after the first picture.
-    updateSoon();
+    fill();
+    // Catches up with what changed unwatched. A new view is all but current, so it is drawn first.
+    const cancelCatchUp = clock.after(everWatched ? 0 : SECOND_MS, update);
+    everWatched = true;
     return () => {
       watchers -= 1;
       unsubscribe();
       cancelTick();
+      cancelCatchUp();
     };
+  }
+
+  function refresh(): void {
+    failed = false;
+    source.refresh();
+    update();
   }
 
   return { state, watch, refresh, update };

@@ -3,7 +3,7 @@ import ListIcon from 'lucide-react-native/icons/list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '@/components/Button';
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/layouts/Screen.layout';
 import { useEngine } from '@/stores/engine';
@@ -19,8 +19,13 @@ import { useWatched } from './hooks/useWatched';
 function LogButton(): ReactNode {
   const [open, setOpen] = useState(false);
   return (
-    <View className="pr-4 pl-2">
-      <IconButton icon={Plus} label="Log carbs or exercise" onPress={() => setOpen(true)} />
+    <View className="absolute right-4 bottom-4">
+      <Button
+        icon={Plus}
+        label="Log"
+        accessibleName="Log carbs or exercise"
+        onPress={() => setOpen(true)}
+      />
       <LogSheet open={open} onClose={() => setOpen(false)} />
     </View>
   );
@@ -29,7 +34,7 @@ function LogButton(): ReactNode {
 function emptyMessage(filter: Filter, ownRecords: boolean): string {
   if (filter !== EVERYTHING) return 'There is none of this type. Choose All to see the others.';
   return ownRecords
-    ? 'Readings, doses and alarms appear here. Tap + to log carbs or exercise.'
+    ? 'Readings, doses and alarms appear here. Tap Log to add carbs or exercise.'
     : 'Readings, doses and alarms appear here once their phone has sent them.';
 }
 
@@ -48,10 +53,7 @@ function History({ patientId }: { patientId: string }): ReactNode {
         <View className="px-4">
           <WatchedPatient fetchedAtMs={state.fetchedAtMs} />
         </View>
-        <View className="flex-row items-center">
-          <TypeFilter value={filter} onChange={setFilter} />
-          {role === 'patient' && <LogButton />}
-        </View>
+        <TypeFilter value={filter} onChange={setFilter} />
         {/* Above the list, since rows that the phone does hold can run on past the missing ones. */}
         {missingBeforeMs !== undefined && (
           <View className="px-4">
@@ -65,7 +67,7 @@ function History({ patientId }: { patientId: string }): ReactNode {
         state={state}
         onOpen={setOpened}
         footer={
-          <View>
+          <View className={role === 'patient' ? 'pb-20' : undefined}>
             {loading && <Shortfall {...state} onRetry={feed.refresh} />}
             {empty && (
               <EmptyState
@@ -77,6 +79,7 @@ function History({ patientId }: { patientId: string }): ReactNode {
           </View>
         }
       />
+      {role === 'patient' && <LogButton />}
       {opened && (
         <EventDetailSheet
           event={events.find(({ id }) => id === opened.id) ?? opened}

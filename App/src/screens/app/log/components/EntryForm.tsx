@@ -1,6 +1,6 @@
 import { recordMs, type ExerciseEntry, type RecordOf } from '@companion/core';
 import { useRef, useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { Button } from '@/components/Button';
 import { DateTimeField } from '@/components/fields/DateTimeField';
 import { FieldMessage } from '@/components/fields/Field';
@@ -76,6 +76,7 @@ export function EntryForm({ entry, onSaved }: EntryFormProps): ReactNode {
     savedDraft.current = draft;
     change({ [type === 'carb' ? 'grams' : 'minutes']: '', atMs: undefined });
     Keyboard.dismiss();
+    AccessibilityInfo.announceForAccessibility('Saved');
     onSaved({ type, id: outcome.value });
   }
 

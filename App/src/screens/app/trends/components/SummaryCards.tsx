@@ -78,24 +78,26 @@ export function SummaryCards(props: SummaryCardsProps): ReactNode {
           label="Time in range"
           value={glucose ? percent(glucose.timeInRangePct) : '–'}
           unit="%"
-          note={`${standardTarget ? 'Standard range' : 'Target'} ${range} ${unit}`}
+          note={`${standardTarget ? 'Standard range' : 'Target range'}\n${range} ${unit}`}
         />
       </TwoUp>
-      <FigureCard
-        testID="daily-dose"
-        label="Total daily dose"
-        value={formatUnits(summary.totalUPerDay)}
-        unit="U"
-        note={basis}
-      >
-        <ValueLine label="Basal" value={`${formatUnits(summary.basalUPerDay)} U`} />
-        <ValueLine label="Bolus" value={`${formatUnits(summary.bolusUPerDay)} U`} />
-        {unconfirmedU > 0 && (
-          <Caption tone="caution">
-            Not counted: up to {formatUnits(unconfirmedU)} U unconfirmed in this period
-          </Caption>
-        )}
-      </FigureCard>
+      <View>
+        <FigureCard
+          testID="daily-dose"
+          label="Total daily dose"
+          value={formatUnits(summary.totalUPerDay)}
+          unit="U"
+          note={basis}
+        >
+          <ValueLine label="Basal" value={`${formatUnits(summary.basalUPerDay)} U`} />
+          <ValueLine label="Bolus" value={`${formatUnits(summary.bolusUPerDay)} U`} />
+          {unconfirmedU > 0 && (
+            <Caption tone="caution">
+              Not counted: up to {formatUnits(unconfirmedU)} U unconfirmed in this period
+            </Caption>
+          )}
+        </FigureCard>
+      </View>
       <TwoUp>
         <FigureCard
           testID="daily-carbs"

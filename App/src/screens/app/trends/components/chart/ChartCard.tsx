@@ -19,9 +19,9 @@ import { GUTTER_PX } from './Plot';
 
 const GLUCOSE_KEYS: LegendKey[] = [
   { label: 'Average', shape: 'line', tone: 'default' },
-  { label: 'Low to high', shape: 'area', tone: 'muted', opacity: SPREAD_OPACITY },
+  { label: 'Spread', shape: 'area', tone: 'muted', opacity: SPREAD_OPACITY },
   { label: 'Target', shape: 'area', tone: 'good', opacity: 2 * BAND_OPACITY },
-  { label: 'Under target', shape: 'dot', tone: 'warning' },
+  { label: 'Low', shape: 'dot', tone: 'warning' },
 ];
 const INSULIN_KEYS: LegendKey[] = [
   { label: 'Basal', shape: 'bar', tone: 'muted' },
