@@ -1,5 +1,5 @@
 import { LIMITS } from '@companion/core';
-import { Hono } from 'hono';
+import { Hono, type HonoRequest, type MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import { cors } from 'hono/cors';
 import { secureHeaders } from 'hono/secure-headers';
@@ -18,6 +18,17 @@ export interface AppOptions {
   /** Believe X-Forwarded-For from any peer. From this machine it is always believed. */
   trustProxy?: boolean;
 }
+
+/** CORS and the body limit turn bodies into web streams, which is slow, so most requests skip them. */
+function when(applies: (req: HonoRequest) => boolean, step: MiddlewareHandler): MiddlewareHandler {
+  return (c, next) => (applies(c.req) ? step(c, next) : next());
+}
+
+const hasOrigin = (req: HonoRequest): boolean => req.header('origin') !== undefined;
+
+const mayBeTooLarge = (req: HonoRequest): boolean =>
+  req.header('transfer-encoding') !== undefined ||
+  Number(req.header('content-length')) > LIMITS.requestBytes;
 
 export function createApp(services: Services, { webDir, trustProxy = false }: AppOptions): Hono {
   const app = new Hono();
@@ -38,17 +49,16 @@ export function createApp(services: Services, { webDir, trustProxy = false }: Ap
     }),
   );
   // There are no cookies, so another origin, such as the portal, gains nothing without a token.
-  app.use(cors({ exposeHeaders: ['Date'], maxAge: 7200 }));
+  app.use(when(hasOrigin, cors({ exposeHeaders: ['Date'], maxAge: 7200 })));
   app.use((c, next) => {
     c.header('Cache-Control', 'no-store');
     return next();
   });
-  app.use(
-    bodyLimit({
-      maxSize: LIMITS.requestBytes,
-      onError: (c) => c.json({ error: 'A request can hold 2 MB at most.' }, 413),
-    }),
-  );
+  const limitBody = bodyLimit({
+    maxSize: LIMITS.requestBytes,
+    onError: (c) => c.json({ error: 'A request can hold 2 MB at most.' }, 413),
+  });
+  app.use(when(mayBeTooLarge, limitBody));
   app.use('/auth/*', clientAddress(trustProxy));
 
   app.route('/', apiRoutes(services));

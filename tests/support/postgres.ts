@@ -1,4 +1,4 @@
-import { execFile } from 'node:child_process';
+import { execFile, spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
@@ -58,14 +58,21 @@ export async function startPostgres(): Promise<Postgres> {
   const halt = () => call('pg_ctl', '-w', '-m', 'immediate', 'stop');
 
   await call('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
+  const remove = () => {
+    const stop = ['-D', data, '-w', '-m', 'immediate', 'stop'];
+    spawnSync(join(programs, 'pg_ctl'), stop, { ...owner, cwd: folder });
+    rmSync(folder, { recursive: true, force: true });
+  };
+  // It runs detached, so a run that crashes would leave it behind.
+  process.once('exit', remove);
   await resume();
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
     halt,
     resume,
     async stop() {
-      if (existsSync(join(data, 'postmaster.pid'))) await halt();
-      rmSync(folder, { recursive: true, force: true });
+      process.off('exit', remove);
+      remove();
     },
   };
 }

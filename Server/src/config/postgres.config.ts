@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND_MS } from '@companion/core';
-import { drizzle } from 'drizzle-orm/node-postgres';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
@@ -72,6 +72,7 @@ export async function openPostgres(
   })
     .on('error', ignore)
     .on('connect', (client) => client.on('error', ignore));
+  const sessions = new WeakMap<pg.PoolClient, NodePgDatabase>();
   const closing = new AbortController();
 
   async function keepListening(channel: string, listener: Listener): Promise<void> {
@@ -88,13 +89,19 @@ export async function openPostgres(
     async transaction(work) {
       // Drizzle's own checkout loses the connection from the pool when `begin` fails.
       const client = await pool.connect();
-      let failed = true;
+      const session = sessions.get(client) ?? drizzle(client, CASING);
+      sessions.set(client, session);
+      let failureOfWork: unknown;
       try {
-        const result = await drizzle(client, CASING).transaction(work);
-        failed = false;
+        const result = await session.transaction((tx) =>
+          work(tx).catch((error: unknown) => Promise.reject((failureOfWork = error))),
+        );
+        client.release();
         return result;
-      } finally {
-        client.release(failed);
+      } catch (error) {
+        // Any other error came from begin, commit or rollback, so the connection's state is unknown.
+        client.release(error !== failureOfWork);
+        throw error;
       }
     },
     listen: (channel, listener) =>

@@ -1,4 +1,9 @@
-import { credentialsSchema, registrationSchema, signInReplySchema } from '@companion/core';
+import {
+  credentialsSchema,
+  isWithin,
+  registrationSchema,
+  signInReplySchema,
+} from '@companion/core';
 import * as z from 'zod';
 import {
   hasUnstorableText,
@@ -14,12 +19,14 @@ const SIGNED_IN = { 200: jsonReply(signInReplySchema, 'The tokens and the user')
 
 const refreshTokenBody = jsonBody(z.object({ refreshToken: z.string() }));
 
+const STORABLE_MS = { min: Date.UTC(1900, 0), max: Date.UTC(9999, 0) };
+
 const storableRegistration = registrationSchema
   .refine(({ displayName }) => !hasUnstorableText(JSON.stringify(displayName)), {
     path: ['displayName'],
     message: UNSTORABLE_TEXT,
   })
-  .refine(({ disclaimerAcceptedAt }) => /^2\d{3}|^19[7-9]/.test(disclaimerAcceptedAt), {
+  .refine(({ disclaimerAcceptedAt }) => isWithin(Date.parse(disclaimerAcceptedAt), STORABLE_MS), {
     path: ['disclaimerAcceptedAt'],
     message: 'This time is out of range.',
   });

@@ -16,7 +16,7 @@ import { pushRecords } from '../services/push.service';
 import { requireActiveShare } from '../services/share.service';
 import { createRouter, type Router, type Services } from './router';
 
-const HISTORY_PAGE = { usual: 5000, max: 10_000 };
+const HISTORY_PAGE_RECORDS = 10_000;
 
 const pushBodySchema = z.object({
   records: z.array(z.unknown()).describe('Each is checked alone, against the record schema'),
@@ -91,7 +91,7 @@ export function recordRoutes({ runtime, signIns }: Services): Router {
     },
     async (c) => {
       const since = Number(c.req.valid('query').since ?? 0);
-      return sendPage(c, await pullPage(runtime.db, c.var.caller.userId, since));
+      return sendPage(c, await pullPage(runtime, c.var.caller.userId, since));
     },
   );
 
@@ -120,8 +120,8 @@ export function recordRoutes({ runtime, signIns }: Services): Router {
       const { userId } = c.var.caller;
       if (id !== userId) await requireActiveShare(runtime.db, id, userId);
       const query = c.req.valid('query');
-      const limit = Math.min(query.limit ?? HISTORY_PAGE.usual, HISTORY_PAGE.max);
-      return sendPage(c, await historyPage(runtime.db, id, userId, { ...query, limit }));
+      const limit = Math.min(query.limit ?? Infinity, HISTORY_PAGE_RECORDS);
+      return sendPage(c, await historyPage(runtime, id, userId, { ...query, limit }));
     },
   );
 

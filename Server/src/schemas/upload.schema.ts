@@ -36,6 +36,9 @@ function moveToUtc(fields: Record<string, unknown>): boolean {
 }
 
 export function readUpload(sent: unknown): Upload {
+  if (typeof sent !== 'object' || Array.isArray(sent)) {
+    return { kind: 'invalid', id: '', reason: 'A record is a JSON object.' };
+  }
   const fields: Record<string, unknown> = { deleted: false, ...(withoutNulls(sent) as object) };
   fields.data = withoutNulls(fields.data);
   const id = typeof fields.id === 'string' ? fields.id : '';

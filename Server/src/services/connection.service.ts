@@ -11,6 +11,7 @@ import type { Attendee } from './presence.service';
 import { confirm, overviewFor, waitingAlarms } from './relay.service';
 
 const RETRY_MS = 500;
+const UNREAD_BYTES = 8 * 1024 * 1024;
 
 /** One signed-in socket. */
 export interface Connection extends Attendee {
@@ -110,6 +111,7 @@ export function createConnection(runtime: Runtime, socket: WebSocket, caller: Ca
     beat() {
       // The app itself must answer: a suspended one can keep its socket and sound nothing.
       if (++unansweredBeats * timing.heartbeatMs >= timing.presenceMs) return socket.terminate();
+      if (socket.bufferedAmount > UNREAD_BYTES) return socket.terminate();
       // A heartbeat promises that alarms would get through.
       if (!failing) send({ kind: 'heartbeat' });
       beats++;

@@ -1,10 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import { recordTime, type RecordOf, type SyncRecord } from '@companion/core';
-import { eq, sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
+import { executePrepared } from '../config/prepared.config';
 import { feeds } from '../schemas/tables.schema';
 import type { Database, Sql } from '../types/database.types';
 import type { PatientStatus } from '../types/status.types';
-import { caregiversOf, notify, user } from './notice.service';
+import { caregiversOf, notices, user } from './notice.service';
 
 export interface Held<T extends SyncRecord = SyncRecord> {
   record: T;
@@ -28,8 +29,13 @@ export interface Feed {
   put(record: SyncRecord, byServer?: boolean): number;
 }
 
-async function lockFeed(tx: Sql, userId: string): Promise<typeof feeds.$inferSelect> {
-  const [row] = await tx.select().from(feeds).where(eq(feeds.userId, userId)).for('update');
+type FeedRow = Pick<Feed, 'seq' | 'status' | 'silentAtMs'>;
+
+async function lockFeed(tx: Sql, userId: string): Promise<FeedRow> {
+  const lock = sql`
+    select seq::float8, status, silent_at_ms::float8 as "silentAtMs" from feeds
+    where user_id = ${userId} for update`;
+  const [row] = await executePrepared<FeedRow>(tx, lock);
   if (row) return row;
   await tx.insert(feeds).values({ userId }).onConflictDoNothing();
   return lockFeed(tx, userId);
@@ -46,7 +52,7 @@ async function fetchHeld(tx: Sql, userId: string, ids: string[]): Promise<Held[]
   return rows;
 }
 
-async function save(feed: Feed, changed: Held[]): Promise<void> {
+async function save(feed: Feed, changed: Held[], news: SQL[]): Promise<void> {
   const rows = changed.map(({ record, seq, byServer }) => ({
     id: record.id,
     type: record.type,
@@ -56,21 +62,24 @@ async function save(feed: Feed, changed: Held[]): Promise<void> {
     by_server: byServer,
     body: record,
   }));
-  await feed.tx.execute(sql`
+  const statement = sql`
     with feed as (
       update feeds
       set seq = ${feed.seq}, silent_at_ms = ${feed.silentAtMs},
         status = ${JSON.stringify(feed.status)}::text::jsonb
       where user_id = ${feed.patientId}
+    ), stored as (
+      insert into records (user_id, id, type, at_ms, seq, first_seq, deleted, by_server, body)
+      select ${feed.patientId}, id, type, at_ms, seq, seq, deleted, by_server, body
+      from json_to_recordset(${JSON.stringify(rows)}::text::json) as sent(
+        id text, type text, at_ms bigint, seq bigint, deleted boolean, by_server boolean, body json
+      )
+      on conflict (user_id, id) do update set
+        at_ms = excluded.at_ms, seq = excluded.seq, deleted = excluded.deleted,
+        by_server = excluded.by_server, body = excluded.body, changed_at = now()
     )
-    insert into records (user_id, id, type, at_ms, seq, first_seq, deleted, by_server, body)
-    select ${feed.patientId}, id, type, at_ms, seq, seq, deleted, by_server, body
-    from json_to_recordset(${JSON.stringify(rows)}::text::json) as sent(
-      id text, type text, at_ms bigint, seq bigint, deleted boolean, by_server boolean, body json
-    )
-    on conflict (user_id, id) do update set
-      at_ms = excluded.at_ms, seq = excluded.seq, deleted = excluded.deleted,
-      by_server = excluded.by_server, body = excluded.body, changed_at = now()`);
+    ${news.length > 0 ? sql.join(news, sql` union all `) : sql`select`}`;
+  await executePrepared(feed.tx, statement);
 }
 
 /**
@@ -111,13 +120,14 @@ export function changeFeed<T>(
 
     const changed = [...known.values()].filter((held) => held.seq > before.seq);
     const statusChanged = !isDeepStrictEqual(feed.status, before.status);
-    if (changed.length > 0 || statusChanged || feed.silentAtMs !== before.silentAtMs) {
-      await save(feed, changed);
-    }
+    const news: SQL[] = [];
     if (changed.some((held) => held.record.type === 'alarm')) {
-      await notify(tx, 'alarms', caregiversOf(patientId), user(patientId));
+      news.push(notices('alarms', caregiversOf(patientId), user(patientId)));
     }
-    if (statusChanged) await notify(tx, 'overview', caregiversOf(patientId));
+    if (statusChanged) news.push(notices('overview', caregiversOf(patientId)));
+    if (changed.length > 0 || statusChanged || feed.silentAtMs !== before.silentAtMs) {
+      await save(feed, changed, news);
+    }
     return result;
   });
 }

@@ -14,10 +14,15 @@ export function readNotice(payload: string): { topic: Topic; userId: string } {
   return { topic: topic as Topic, userId };
 }
 
-export async function notify(db: Sql, topic: Topic, ...audiences: SQL[]): Promise<void> {
-  await db.execute(sql`
+/** A query that sends the notices, to the audiences in the order given. */
+export function notices(topic: Topic, ...audiences: SQL[]): SQL {
+  return sql`
     select pg_notify(${NOTICE_CHANNEL}, ${topic} || ':' || user_id)
-    from (${sql.join(audiences, sql` union `)}) as audience(user_id)`);
+    from (${sql.join(audiences, sql` union all `)}) as audience(user_id)`;
+}
+
+export async function notify(db: Sql, topic: Topic, ...audiences: SQL[]): Promise<void> {
+  await db.execute(notices(topic, ...audiences));
 }
 
 export function user(userId: string): SQL {

@@ -8,6 +8,7 @@ import {
   type StreamMessage,
 } from '@companion/core';
 import { and, eq, inArray, sql } from 'drizzle-orm';
+import { executePrepared } from '../config/prepared.config';
 import { refusal } from '../middleware/errors';
 import { receipts as receiptTable, shares } from '../schemas/tables.schema';
 import type { Caller } from '../types/app.types';
@@ -23,6 +24,9 @@ export async function overviewFor(db: Sql, caller: Caller): Promise<StreamMessag
     ? { kind: 'shares', shares: await listShares(db, caller) }
     : { kind: 'patients', patients: await listPatients(db, caller.userId) };
 }
+
+/** Written into the query, since a plan made without knowing the limit is a poor one. */
+const PAGE_SIZE = sql.raw(String(ALARMS_PER_MESSAGE));
 
 type WaitingRow = Record<'source' | 'patientId', string> & {
   seq: number;
@@ -55,7 +59,7 @@ export async function waitingAlarms(
   const places = JSON.stringify(sent === 'newest' ? {} : sent);
   const order = sent === 'newest' ? sql`desc` : sql`asc`;
 
-  const { rows } = await db.execute<WaitingRow>(sql`
+  const query = sql`
     select source.id as source, patient_id as "patientId", alarm.seq::float8, body as record
     from (${sources}) as source(id, patient_id, start_seq, carried_ids),
     lateral (
@@ -69,9 +73,10 @@ export async function waitingAlarms(
         and records.seq > coalesce((${places}::text::json->>source.id)::bigint, 0)
         and (first_seq > start_seq or records.id = any(carried_ids))
         and records.seq > coalesce(confirmed.seq, 0) and ${owed}
-      order by records.seq ${order} limit ${ALARMS_PER_MESSAGE}
+      order by records.seq ${order} limit ${PAGE_SIZE}
     ) as alarm
-    order by alarm.seq ${order} limit ${ALARMS_PER_MESSAGE}`);
+    order by alarm.seq ${order} limit ${PAGE_SIZE}`;
+  const rows = await executePrepared<WaitingRow>(db, query);
   if (sent === 'newest') rows.reverse();
   return rows.map(({ source, patientId, seq, record }) => ({
     patientId,

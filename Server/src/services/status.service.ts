@@ -1,4 +1,11 @@
-import { recordTime, SECOND_MS, type RecordOf, type SyncRecord } from '@companion/core';
+import {
+  isSimulatedSerial,
+  recordTime,
+  SECOND_MS,
+  type GlucoseReading,
+  type RecordOf,
+  type SyncRecord,
+} from '@companion/core';
 import { CLOCK_TOLERANCE_MS } from '../config/timing.config';
 import type { Latest, Moment, PatientStatus } from '../types/status.types';
 
@@ -14,8 +21,9 @@ function momentOf(time: string, sent: Moment): Moment {
 /** After a phone's clock is set back its newest records bear earlier dates, so both clocks count. */
 function isLater(next: Moment, held: Moment | undefined, sent: Moment): boolean {
   if (!held || next.phoneMs >= held.phoneMs) return true;
-  const heldIsInFuture = held.phoneMs > sent.phoneMs + CLOCK_TOLERANCE_MS;
-  return next.serverMs > held.serverMs + (heldIsInFuture ? -CLOCK_TOLERANCE_MS : TRAVEL_MS);
+  const futureMs = sent.phoneMs + CLOCK_TOLERANCE_MS;
+  const clockWasCorrected = held.phoneMs > futureMs && next.phoneMs <= futureMs;
+  return next.serverMs > held.serverMs + (clockWasCorrected ? -CLOCK_TOLERANCE_MS : TRAVEL_MS);
 }
 
 function laterOf<T>(
@@ -28,20 +36,22 @@ function laterOf<T>(
   return isLater(moment, held, sent) ? { ...moment, id: record.id, data: record.data } : held;
 }
 
-function hear(status: PatientStatus, moment: Moment, sent: Moment): void {
-  if (moment.phoneMs !== status.heard?.phoneMs && isLater(moment, status.heard, sent)) {
-    status.heard = moment;
-  }
+function hear(status: PatientStatus, moment: Moment, sent: Moment, simulated?: boolean): void {
+  const { heard } = status;
+  if (moment.phoneMs === heard?.phoneMs || !isLater(moment, heard, sent)) return;
+  // A clock that was set forward before the upload makes a new reading look hours old.
+  const serverMs = Math.max(moment.serverMs, heard?.serverMs ?? -Infinity);
+  status.heard = { ...moment, serverMs, simulated: simulated || undefined };
 }
 
-function noteSensorReading(status: PatientStatus, takenAt: string, sent: Moment): void {
-  const moment = momentOf(takenAt, sent);
+function noteSensorReading(status: PatientStatus, reading: GlucoseReading, sent: Moment): void {
+  const moment = momentOf(reading.takenAt, sent);
   const { sensor } = status;
   // A reading proves that there is a sensor, unless it is from before that sensor's removal.
   if (!sensor || (sensor.removed && moment.phoneMs > sensor.sinceMs)) {
     status.sensor = { sinceMs: moment.phoneMs, removed: false };
   }
-  hear(status, moment, sent);
+  hear(status, moment, sent, reading.simulated);
 }
 
 function noteSensor(status: PatientStatus, device: RecordOf<'device'>, sent: Moment): void {
@@ -56,7 +66,7 @@ function noteSensor(status: PatientStatus, device: RecordOf<'device'>, sent: Mom
   const paired = momentOf(data.pairedAt, sent);
   if (sensor?.id === id && sensor.sinceMs === paired.phoneMs && !sensor.removed) return;
   status.sensor = { id, sinceMs: paired.phoneMs, removed: false };
-  hear(status, paired, sent);
+  hear(status, paired, sent, isSimulatedSerial(data.serial));
 }
 
 /** The status after these new or changed records, which one sign-in sent at the moment `sent`. */
@@ -72,7 +82,7 @@ export function advanceStatus(
     if (record.type === 'device' && record.data.kind === 'sensor') noteSensor(status, record, sent);
     if (record.type === 'glucose') {
       status.glucose = laterOf(status.glucose, record, sent);
-      if (record.data.source === 'sensor') noteSensorReading(status, record.data.takenAt, sent);
+      if (record.data.source === 'sensor') noteSensorReading(status, record.data, sent);
     }
   }
   if (status.heard !== before.heard) status.phoneSignInId = signInId;

@@ -71,15 +71,23 @@ export function resumeWatch(runtime: Runtime, caller: Caller): Promise<void> {
   });
 }
 
+/** An alarm that ended too early must not silence this one. The phone numbers its turns alike. */
+async function unendedId(feed: Feed, firstId: string): Promise<string> {
+  for (let turn = 1; ; turn++) {
+    const id = turn === 1 ? firstId : `${firstId}-${turn}`;
+    await feed.load([id]);
+    if (feed.getAlarm(id)?.record.data.endedAt === undefined) return id;
+  }
+}
+
 async function raiseIfSilent(feed: Feed): Promise<void> {
   // Checked again under the lock: a reading or another server may have come first.
   if (feed.silentAtMs === null || feed.silentAtMs > Date.now()) return;
   feed.silentAtMs = null;
-  const { heard, glucose } = feed.status;
+  const { heard } = feed.status;
   if (!heard || !(await phoneIsSignedIn(feed))) return;
 
-  const id = noReadingAlarmId(feed.patientId, heard.phoneMs);
-  await feed.load([id]);
+  const id = await unendedId(feed, noReadingAlarmId(feed.patientId, heard.phoneMs));
   feed.status.gapAlarmId = id;
   if (feed.get(id)) return;
   const now = toIso(Date.now());
@@ -89,7 +97,7 @@ async function raiseIfSilent(feed: Feed): Promise<void> {
     message: 'No glucose reading has reached the server for 20 minutes.',
     raisedAt: now,
     seenBy: [],
-    simulated: glucose?.data.simulated,
+    simulated: heard.simulated,
   };
   feed.put({ type: 'alarm', id, updatedAt: now, deleted: false, data }, true);
 }

@@ -18,7 +18,7 @@ export interface PatientStatus {
   /** Has no `id` when only its readings are known. `sinceMs` is on the phone's clock. */
   sensor?: { id?: string; sinceMs: number; removed: boolean };
   /** The last sensor reading, or the pairing if that came later. */
-  heard?: Moment;
+  heard?: Moment & { simulated?: boolean };
   /** The `no_reading` alarm that covers the present silence. */
   gapAlarmId?: string;
   /** The sign-in of the phone that wears the sensor. A portal's sign-in raises no alarms. */

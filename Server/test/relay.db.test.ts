@@ -1,0 +1,174 @@
+import {
+  ALARMS_PER_MESSAGE,
+  HOUR_MS,
+  MINUTE_MS,
+  STREAM_UNAUTHORIZED,
+  toIso,
+  type SignInReply,
+} from '@companion/core';
+import { expect, it } from 'vitest';
+import {
+  call,
+  clientFor,
+  link,
+  loginAgain,
+  register,
+  registerPair,
+  watch,
+} from '../../tests/support/client';
+import { alarm, bolus, reading, revised, sensor } from '../../tests/support/records';
+import { eventually, ids, useServer } from './harness';
+
+const server = useServer({ timing: { heartbeatMs: 100, presenceMs: 2000, sweepMs: 100 } });
+
+it('A9: relays an alarm and each change to it, both ways, by either route', async () => {
+  const { patient, caregiver } = await registerPair(server.url);
+  const stranger = await watch(await register(server.url, 'caregiver'));
+  const [own, watching] = await Promise.all([watch(patient), watch(caregiver)]);
+  const low = alarm();
+  await patient.publish(low);
+  await eventually(() => expect(watching.alarms[0]).toMatchObject({ patientId: patient.id }));
+  await eventually(() => expect(own.latest(low.id)?.receivedBy).toEqual([caregiver.id]));
+
+  await caregiver.send('POST', `/alarms/${low.id}/seen`);
+  await eventually(() => expect(own.latest(low.id)?.seenBy).toEqual([caregiver.id]));
+
+  const change = { acknowledgedAt: toIso(Date.now()), endedAt: toIso(Date.now()) };
+  await patient.push([revised(low, change)]);
+  await eventually(() => expect(watching.latest(low.id)).toMatchObject(change));
+  expect(stranger.alarms).toEqual([]);
+});
+
+it('A9: catches up on all that was missed, and sends nothing confirmed again', async () => {
+  const { patient, caregiver } = await registerPair(server.url);
+  const missed = Array.from({ length: ALARMS_PER_MESSAGE + 20 }, () => alarm());
+  await patient.push(missed);
+  const first = await watch(caregiver);
+  expect(first.messages[0]?.kind).toBe('patients');
+  await eventually(async () => {
+    const { body } = await caregiver.send<{ messages: [] }>('GET', '/alerts/poll');
+    expect(body.messages).toHaveLength(1);
+  });
+  expect(first.alarmIds()).toEqual(ids(missed));
+  await first.close();
+
+  const next = alarm();
+  await patient.publish(next);
+  const second = await watch(caregiver);
+  await eventually(() => expect(second.alarmIds()).toEqual([next.id]));
+
+  const otherPhone = await watch(await loginAgain(caregiver));
+  await eventually(() => expect(otherPhone.alarmIds()).toEqual(ids([...missed, next])));
+});
+
+it('A11: sends an alarm again until it is confirmed, and only then counts it as received', async () => {
+  const { patient, caregiver } = await registerPair(server.url);
+  const silent = await watch(caregiver, { confirms: false });
+  await patient.publish(alarm());
+  await eventually(() => expect(silent.alarms.length).toBeGreaterThan(1));
+
+  const receipts = [silent.alarms[0]!.receipt];
+  const stranger = await register(server.url, 'caregiver');
+  await stranger.send('POST', '/alerts/received', { receipts });
+  expect((await patient.pull()).records[0]?.data).not.toHaveProperty('receivedBy');
+  await caregiver.send('POST', '/alerts/received', { receipts: [...receipts, ...receipts] });
+  expect((await patient.pull()).records[0]?.data).toMatchObject({ receivedBy: [caregiver.id] });
+  await silent.close();
+});
+
+it('gives a new caregiver only what still holds from before the share', async () => {
+  const patient = await register(server.url, 'patient');
+  const caregiver = await register(server.url, 'caregiver');
+  const watching = await watch(caregiver);
+  const thenMs = Date.now() - HOUR_MS;
+  const lows = [alarm(thenMs), alarm(thenMs + 1, { endedAt: toIso(thenMs + 2) })];
+  const occlusion = alarm(thenMs, { code: 'occlusion' });
+  await patient.push([...lows, occlusion]);
+  await link(patient, caregiver);
+
+  // Raised now, on a phone whose clock is a year behind.
+  const fresh = alarm(Date.now() - 365 * 24 * HOUR_MS);
+  await patient.push([revised(lows[0]!, { acknowledgedAt: toIso(Date.now()) }), fresh]);
+  await eventually(() => expect(watching.alarmIds()).toEqual([occlusion.id, fresh.id]));
+});
+
+it('A10: pushes the newest reading and bolus, with the reading’s true age', async () => {
+  const { patient, caregiver } = await registerPair(server.url);
+  const watching = await watch(caregiver);
+  const phoneMs = Date.now() + 5 * HOUR_MS;
+  const newest = reading(phoneMs - 10 * MINUTE_MS, { valueMgdl: 95 });
+  const running = bolus(phoneMs, { state: 'delivering', deliveredU: 0.5 });
+  const send = (records: unknown[]) => patient.push(records, toIso(phoneMs));
+  await send([newest, running]);
+  await send([reading(phoneMs - 15 * MINUTE_MS), bolus(phoneMs - HOUR_MS)]);
+  await send([revised(running, { state: 'cancelled' })]);
+
+  await eventually(() =>
+    expect(watching.patients()).toMatchObject([
+      { latestGlucose: newest.data, lastBolus: { state: 'cancelled', deliveredU: 0.5 } },
+    ]),
+  );
+  const ageMs = Date.now() - Date.parse(watching.patients()![0]!.glucoseObservedAt!);
+  expect(Math.floor(ageMs / MINUTE_MS)).toBe(10);
+
+  const corrected = reading(Date.now(), { valueMgdl: 60 });
+  await patient.push([corrected], toIso(Date.now()));
+  await eventually(() => expect(watching.patients()?.[0]?.latestGlucose).toEqual(corrected.data));
+});
+
+it('A8: tells caregivers when a removed sensor or the phone’s sign-out ends their alerts', async () => {
+  const { patient, caregiver } = await registerPair(server.url);
+  const watching = await watch(caregiver);
+  const expectMonitoring = (state: string) =>
+    eventually(() => expect(watching.patients()?.[0]?.monitoring).toBe(state));
+  await expectMonitoring('noSensor');
+
+  const [first, second] = [sensor(Date.now() - MINUTE_MS), sensor()];
+  await patient.push([first, second, revised(first, { state: 'removed' })]);
+  await expectMonitoring('on');
+  await patient.push([revised(second, { state: 'removed' }), reading(Date.now() - MINUTE_MS)]);
+  await expectMonitoring('noSensor');
+  await patient.push([sensor()]);
+  await expectMonitoring('on');
+
+  const elsewhere = await loginAgain(patient);
+  await patient.logout();
+  await expectMonitoring('signedOut');
+  await elsewhere.send('PUT', '/alerts/push-token', { token: 'installation' });
+  await expectMonitoring('on');
+  const { body } = await call<SignInReply>(`${server.url}/auth/refresh`, 'POST', elsewhere.signIn);
+  expect(body.user.pushToken).toBe('installation');
+});
+
+it('A11: shows a caregiver as reachable only while their app answers', async () => {
+  const { patient, caregiver } = await registerPair(server.url);
+  const own = await watch(patient);
+  const expectReachable = (reachable: boolean) =>
+    eventually(() => expect(own.shares()).toMatchObject([{ reachable }]));
+  await expectReachable(false);
+
+  const awake = await watch(caregiver);
+  await expectReachable(true);
+  await awake.close();
+  await expectReachable(false);
+
+  const suspended = await watch(caregiver, { answersHeartbeats: false });
+  await expectReachable(true);
+  await suspended.closed;
+  await expectReachable(false);
+
+  await caregiver.send('GET', '/alerts/poll');
+  await expectReachable(true);
+  await expectReachable(false);
+});
+
+it('closes a socket whose token is wrong, or whose sign-in ends', async () => {
+  const caregiver = await register(server.url, 'caregiver');
+  const forged = await watch(clientFor(server.url, { ...caregiver.signIn, accessToken: 'a.b.c' }));
+  expect([await forged.closed, forged.messages]).toEqual([STREAM_UNAUTHORIZED, []]);
+
+  const watching = await watch(caregiver);
+  await caregiver.logout();
+  expect(await watching.closed).toBe(STREAM_UNAUTHORIZED);
+  expect((await caregiver.send('GET', '/alerts/stream')).status).toBe(426);
+});

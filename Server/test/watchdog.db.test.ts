@@ -1,0 +1,120 @@
+import { HOUR_MS, MINUTE_MS, noReadingAlarmId, toIso } from '@companion/core';
+import { beforeAll, expect, it } from 'vitest';
+import { registerPair, watch, type Client } from '../../tests/support/client';
+import { alarm, reading, revised, sensor } from '../../tests/support/records';
+import { eventually, ids, later, useServer } from './harness';
+
+const server = useServer({ accessTokenSeconds: 3600, timing: { graceMs: 0, sweepMs: 20 } });
+const ago = (minutes: number) => Date.now() - minutes * MINUTE_MS;
+const alarmsOf = async (reader: Client, patient: Client) =>
+  (await reader.history(patient.id, 'types=alarm')).records;
+const gapAlarm = (patient: Client, startMs: number) => ({
+  ...alarm(Date.now(), { code: 'no_reading', level: 'caution' }),
+  id: noReadingAlarmId(patient.id, startMs),
+  revision: 1,
+});
+
+let canary: Awaited<ReturnType<typeof registerPair>>;
+let canaryMs = ago(100 * 60);
+beforeAll(async () => void (canary = await registerPair(server.url)));
+
+/** Resolves once the watchdog has dealt with everything that is due, by waiting for one more. */
+async function swept() {
+  const { patient, caregiver } = canary;
+  const paired = sensor((canaryMs += MINUTE_MS));
+  await patient.push([paired]);
+  const id = noReadingAlarmId(patient.id, canaryMs);
+  await eventually(async () => expect(ids(await alarmsOf(caregiver, patient))).toContain(id));
+  await patient.push([revised(paired, { state: 'removed' })]);
+}
+
+it('A8: raises no_reading once, for caregivers only, and ends it when readings resume', async () => {
+  const { patient, caregiver } = await registerPair(server.url);
+  const [own, watching] = await Promise.all([watch(patient), watch(caregiver)]);
+  const lastMs = ago(19);
+  await patient.push([reading(lastMs, { simulated: true }), reading(ago(1), { source: 'meter' })]);
+  await swept();
+  expect(await alarmsOf(caregiver, patient)).toEqual([]);
+
+  const id = noReadingAlarmId(patient.id, lastMs);
+  await later(1.5 * MINUTE_MS, async () => {
+    const raised = { code: 'no_reading', level: 'caution', simulated: true };
+    await eventually(() => expect(watching.latest(id)).toMatchObject(raised));
+    await patient.push([reading()]);
+  });
+  await eventually(() => expect(watching.latest(id)?.endedAt).toBeDefined());
+  expect(watching.alarmIds()).toEqual([id]);
+  expect(own.alarms).toEqual([]);
+  expect(await alarmsOf(patient, patient)).toEqual([]);
+  expect(ids((await patient.pull()).records)).not.toContain(id);
+});
+
+it('A8: merges the phone’s record of the same gap, and keeps who has seen it', async () => {
+  const { patient, caregiver } = await registerPair(server.url);
+  const pairedMs = ago(21);
+  await patient.push([sensor(pairedMs)]);
+  await swept();
+  const phones = gapAlarm(patient, pairedMs);
+  await caregiver.send('POST', `/alarms/${phones.id}/seen`);
+  await patient.publish(phones);
+  await swept();
+  const merged = [{ id: phones.id, revision: 1, data: { seenBy: [caregiver.id] } }];
+  expect(await alarmsOf(caregiver, patient)).toMatchObject(merged);
+  expect(await alarmsOf(patient, patient)).toMatchObject(merged);
+});
+
+it('A8: gives way to the phone’s alarm when that names a reading not yet uploaded', async () => {
+  const { patient, caregiver } = await registerPair(server.url);
+  await patient.push([reading(ago(60))]);
+  await swept();
+  const phones = gapAlarm(patient, ago(30));
+  await patient.publish(phones);
+  await patient.push([reading(ago(45))]);
+  await swept();
+  const all = await alarmsOf(caregiver, patient);
+  expect(all).toHaveLength(2);
+  expect(ids(all.filter(({ data }) => !('endedAt' in data)))).toEqual([phones.id]);
+});
+
+it('A8: is not silenced by an alarm for the same gap that ended too early', async () => {
+  const { patient, caregiver } = await registerPair(server.url);
+  const lastMs = ago(21);
+  const early = revised(gapAlarm(patient, lastMs), { endedAt: toIso(Date.now()) });
+  await patient.push([reading(lastMs), early]);
+  await swept();
+  expect(ids(await alarmsOf(caregiver, patient))).toContain(`${early.id}-2`);
+});
+
+it('A8: neither ends nor repeats the alarm while an old backlog arrives', async () => {
+  const { patient, caregiver } = await registerPair(server.url);
+  for (const minutes of [180, 120, 60]) {
+    await patient.push([reading(ago(minutes))], toIso(Date.now()));
+    await swept();
+  }
+  const [only, ...more] = await alarmsOf(caregiver, patient);
+  expect(only?.data).toMatchObject({ code: 'no_reading' });
+  expect(only?.data).not.toHaveProperty('endedAt');
+  expect(more).toEqual([]);
+});
+
+it.each([-5, 5])('A8: times the gap rightly when the phone’s clock is %i h off', async (hours) => {
+  const { patient, caregiver } = await registerPair(server.url);
+  const phoneMs = Date.now() + hours * HOUR_MS;
+  await patient.push([reading(phoneMs)], toIso(phoneMs));
+  await later(19 * MINUTE_MS, swept);
+  expect(await alarmsOf(caregiver, patient)).toEqual([]);
+  await later(21 * MINUTE_MS, swept);
+  expect(ids(await alarmsOf(caregiver, patient))).toEqual([noReadingAlarmId(patient.id, phoneMs)]);
+});
+
+it('A8: stays quiet after a removed sensor or a sign-out, which caregivers are told of', async () => {
+  const { patient, caregiver } = await registerPair(server.url);
+  const leaving = await registerPair(server.url);
+  const paired = sensor();
+  await patient.push([paired, revised(paired, { state: 'removed' })]);
+  await leaving.patient.push([reading()]);
+  await leaving.patient.logout();
+  await later(30 * MINUTE_MS, swept);
+  expect(await alarmsOf(caregiver, patient)).toEqual([]);
+  expect(await alarmsOf(leaving.caregiver, leaving.patient)).toEqual([]);
+});
