@@ -46,10 +46,10 @@ export function createMishaps(rig: Rig, makeNeighbour: () => SimulatedPatch): Mi
     cause(step, patch) {
       switch (step.do) {
         case 'patchFault':
-          if (step.on) count(step.fault);
-          return patch.setFaults({ [step.fault]: step.on });
+          count(step.fault);
+          return patch.setFaults({ [step.fault]: true });
         case 'airFault':
-          return rig.radio.setFaults(patch.serial, { [step.fault]: step.on });
+          return rig.radio.setFaults(patch.serial, { [step.fault]: true });
         case 'killAtWrite':
         case 'killAtFrame':
           fuses[step.do] = step.after;

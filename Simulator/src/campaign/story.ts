@@ -18,8 +18,8 @@ export type Step =
   | { do: 'tempBasal'; percent: number; durationMin: number }
   | { do: 'program'; ratesUph: number[] }
   | { do: 'actionHours'; hours: number }
-  | { do: 'patchFault'; fault: (typeof PATCH_FAULTS)[number]; on: boolean }
-  | { do: 'airFault'; fault: (typeof AIR_FAULTS)[number]; on: boolean }
+  | { do: 'patchFault'; fault: (typeof PATCH_FAULTS)[number] }
+  | { do: 'airFault'; fault: (typeof AIR_FAULTS)[number] }
   | { do: 'occlusion' | 'secondPatch' | 'smallFrames' | 'heal' }
   | { do: 'empty'; leavePulses: number }
   | { do: 'expiry'; inMs: number }
@@ -50,11 +50,12 @@ function bolus(dice: Dice): Step {
   };
 }
 
-const WEIGHTED: [number, (dice: Dice) => Step][] = [
+type Choices = [weight: number, make: (dice: Dice) => Step][];
+
+const ACTIONS: Choices = [
   [22, bolus],
-  [3, (dice) => ({ do: 'review', pulses: dice.int(1, 6) })],
-  [4, () => ({ do: 'sendReviewed' })],
-  [7, () => ({ do: 'cancel' })],
+  [2, (dice) => ({ do: 'review', pulses: dice.int(1, 6) })],
+  [3, () => ({ do: 'sendReviewed' })],
   [
     4,
     (dice) => ({
@@ -63,23 +64,32 @@ const WEIGHTED: [number, (dice: Dice) => Step][] = [
       durationMin: dice.pick([30, 60]),
     }),
   ],
-  [2, () => ({ do: 'cancelTemp' })],
   [3, (dice) => ({ do: 'program', ratesUph: [dice.int(0, 70) / 20, dice.int(0, 40) / 20] })],
   [1, (dice) => ({ do: 'actionHours', hours: dice.int(2, 8) })],
-  [3, () => ({ do: 'wake' })],
+];
+
+/** What a patient does when something seems wrong. */
+const REACTIONS: Choices = [
+  [6, bolus],
+  [5, () => ({ do: 'cancel' })],
+  [1, () => ({ do: 'cancelTemp' })],
+  [2, () => ({ do: 'tempBasal', percent: 0, durationMin: 30 })],
+  [2, () => ({ do: 'wake' })],
   [3, () => ({ do: 'replacePatch' })],
-  [8, (dice) => ({ do: 'patchFault', fault: dice.pick(PATCH_FAULTS), on: dice.chance(80) })],
-  [11, (dice) => ({ do: 'airFault', fault: dice.pick(AIR_FAULTS), on: dice.chance(80) })],
-  [7, () => ({ do: 'heal' })],
+];
+
+const FAULTS: Choices = [
+  [10, (dice) => ({ do: 'patchFault', fault: dice.pick(PATCH_FAULTS) })],
+  [14, (dice) => ({ do: 'airFault', fault: dice.pick(AIR_FAULTS) })],
   [1, () => ({ do: 'occlusion' })],
   [1, (dice) => ({ do: 'empty', leavePulses: dice.int(0, 6) })],
   [1, (dice) => ({ do: 'expiry', inMs: dice.int(0, 15 * SECOND_MS) })],
   [1, () => ({ do: 'secondPatch' })],
-  [1, () => ({ do: 'smallFrames' })],
+  [2, () => ({ do: 'smallFrames' })],
   [3, (dice) => ({ do: 'kill', downMs: dice.pick([0, 2 * SECOND_MS, MINUTE_MS, HOUR_MS]) })],
-  [5, (dice) => ({ do: 'killAtWrite', after: dice.int(0, 24) })],
-  [4, (dice) => ({ do: 'killAtFrame', after: dice.int(0, 6) })],
-  [4, (dice) => ({ do: 'storageFails', after: dice.int(0, 10), writes: dice.pick([2, 6, 1000]) })],
+  [7, (dice) => ({ do: 'killAtWrite', after: dice.int(0, 24) })],
+  [5, (dice) => ({ do: 'killAtFrame', after: dice.int(0, 6) })],
+  [5, (dice) => ({ do: 'storageFails', after: dice.int(0, 10), writes: dice.pick([2, 6, 1000]) })],
   [
     4,
     (dice) => ({
@@ -90,13 +100,29 @@ const WEIGHTED: [number, (dice: Dice) => Step][] = [
   ],
 ];
 
-const MAKERS = WEIGHTED.flatMap(([weight, make]) => Array.from({ length: weight }, () => make));
+function choose(dice: Dice, choices: Choices): Step {
+  return dice.pick(choices.flatMap(([weight, make]) => Array<typeof make>(weight).fill(make)))(
+    dice,
+  );
+}
+
+/** Faults matter most just before a command and while it is under way, so that is where they fall. */
+function makeScene(dice: Dice): Step[] {
+  const maybe = (percent: number, ...steps: Step[]): Step[] => (dice.chance(percent) ? steps : []);
+  return [
+    ...maybe(75, choose(dice, FAULTS)),
+    ...maybe(35, choose(dice, FAULTS)),
+    choose(dice, ACTIONS),
+    ...maybe(75, wait(dice)),
+    ...maybe(45, choose(dice, FAULTS)),
+    ...maybe(55, choose(dice, REACTIONS)),
+    wait(dice),
+    ...maybe(60, { do: 'heal' }, { do: 'wake' }, wait(dice)),
+  ];
+}
 
 export function makeStory(dice: Dice): Step[] {
-  return Array.from({ length: dice.int(4, 16) }).flatMap(() => {
-    const step = dice.pick(MAKERS)(dice);
-    return dice.chance(60) ? [step, wait(dice)] : [step];
-  });
+  return Array.from({ length: dice.int(1, 3) }).flatMap(() => makeScene(dice));
 }
 
 export function tellStep({ do: what, ...details }: Step): string {
