@@ -16,7 +16,7 @@ import {
   type Line,
 } from './lines';
 import { createRepeats, type Chain } from './repeats';
-import { createSounding } from './sounding';
+import { createSounding, type Arrival } from './sounding';
 import type { Alert, AlertsState } from './types';
 import { createVoice, noticeKeyOf, type VoiceOptions } from './voice';
 import { describeAlarm } from './wording';
@@ -24,9 +24,6 @@ import { describeAlarm } from './wording';
 export interface BoardOptions extends NoticePorts, VoiceOptions {
   relayOf?: (alarm: Alarm) => Alert['relay'];
 }
-
-/** `sounded`: the reader has been told already. `unquiet`: it ends its code's quiet period. */
-export type Arrival = 'new' | 'sounded' | 'unquiet';
 
 /**
  * The alarms of one phone, a patient's or a caregiver's: the list, and what sounds when. Changes
@@ -67,8 +64,8 @@ export function createBoard(options: BoardOptions): Board {
     stopUse: [],
     link: 'down',
   }));
-  /** Lines with a new alarm, and whether it has sounded already. */
-  const arrivals = new Map<string, boolean>();
+  /** Lines with a new alarm. */
+  const arrivals = new Map<string, Arrival>();
   let settled: { version: number; dueMs: number; chain?: Chain; rings: boolean } | undefined;
   let extras: Partial<AlertsState> | undefined;
 
@@ -111,9 +108,9 @@ export function createBoard(options: BoardOptions): Board {
   }
 
   function sound(nowMs: number): void {
-    for (const [id, sounded] of arrivals) {
+    for (const [id, arrival] of arrivals) {
       const line = lines.get(id);
-      if (line) sounding.announce(line, sounded, nowMs);
+      if (line) sounding.announce(line, arrival, nowMs);
     }
     arrivals.clear();
     sounding.run(nowMs);
@@ -134,10 +131,9 @@ export function createBoard(options: BoardOptions): Board {
       const line = withAlarm(before, alarm);
       lines.set(line);
       if (before?.alarmIds.includes(alarm.id)) return;
-      if (arrival === 'unquiet') sounding.endQuiet(line);
       // An older alarm that joins a run that still holds adds nothing to what the newest one says.
       if (line.alarm.id !== alarm.id && isOpen(line)) return;
-      arrivals.set(line.id, arrival === 'sounded' && arrivals.get(line.id) !== false);
+      if (arrival !== 'sounded' || !arrivals.has(line.id)) arrivals.set(line.id, arrival);
     },
 
     answer(line) {

@@ -96,8 +96,17 @@ export function withAlarm(line: Line | undefined, alarm: Alarm): Line {
   };
 }
 
+/** Parsing a time for each comparison was most of the cost of listing. */
+const raisedTimes = new WeakMap<Alarm, number>();
+
+function raisedMs({ alarm }: Line): number {
+  const atMs = raisedTimes.get(alarm) ?? Date.parse(alarm.raisedAt);
+  if (!raisedTimes.has(alarm)) raisedTimes.set(alarm, atMs);
+  return atMs;
+}
+
 export function newestFirst(a: Line, b: Line): number {
-  return Date.parse(b.alarm.raisedAt) - Date.parse(a.alarm.raisedAt);
+  return raisedMs(b) - raisedMs(a);
 }
 
 /** What still holds before what has ended, warnings before cautions, a low before anything else. */

@@ -1,9 +1,10 @@
 import type { Clock } from '../ports';
 import { ALARM_LEVELS, type AlarmCode, type AlarmData } from '../records';
 import { toIso } from '../time';
-import type { Arrival, Board } from './board';
+import type { Board } from './board';
 import type { Journal } from './journal';
 import { isOpen, type Line } from './lines';
+import type { Arrival } from './sounding';
 
 type Details = Omit<AlarmData, 'level' | 'code' | 'seenBy'>;
 

@@ -7,10 +7,13 @@ import { endsEarly, hasRecovered, isRunning, quietEndsAtMs, type Quiet } from '.
 import { REPEAT_MS, type Chain, type Repeats } from './repeats';
 import { noticeKeyOf, type Voice } from './voice';
 
+/** `sounded`: the reader has been told already. `unquiet`: no quiet period holds it back. */
+export type Arrival = 'new' | 'sounded' | 'unquiet';
+
 /** Decides when a line makes a sound. Recording it is another matter, and never waits on this. */
 export interface Sounding {
-  /** The line has a new alarm. `sounded` says that its booked notice has already told of it. */
-  announce(line: Line, sounded: boolean, nowMs: number): void;
+  /** The line has a new alarm. */
+  announce(line: Line, arrival: Arrival, nowMs: number): void;
   answer(line: Line, nowMs: number): void;
   /** A person's newest glucose value, which may end their quiet periods. */
   observe(userId: string, valueMgdl: number): void;
@@ -77,15 +80,16 @@ export function createSounding(lines: LineStore, voice: Voice, repeats: Repeats)
   }
 
   return {
-    announce(line, sounded, nowMs) {
+    announce(line, arrival, nowMs) {
       if (isAnswered(line)) return;
+      const sounded = arrival === 'sounded';
       const { level, code } = line.alarm;
       if (!isOpen(line)) {
         if (!sounded && !isRinging(line)) lines.setLate(withLate(lines.late(), line, nowMs));
         return;
       }
       if (!isActive(line, lines.open())) return;
-      const quiet = quietOf(line);
+      const quiet = arrival === 'unquiet' ? undefined : quietOf(line);
       if (quiet && isRunning(quiet, nowMs) && !isRinging(line)) {
         voice.show(line, { silent: true });
         lines.set({ ...line, waiting: true });

@@ -23,6 +23,7 @@ export function createSteadyClock(clock: Clock, records: Pick<RecordStore, 'slot
   const slot = records.slot('alarms.clock', z.number());
   let offsetMs = slot.read() ?? 0;
   let last = momentNow(clock);
+  let latestMs = -Infinity;
 
   return {
     nowMs() {
@@ -33,7 +34,8 @@ export function createSteadyClock(clock: Clock, records: Pick<RecordStore, 'slot
         offsetMs += Math.round(lostMs);
         attempt(() => slot.write(offsetMs));
       }
-      return now.wallMs + offsetMs;
+      latestMs = Math.max(latestMs, now.wallMs + offsetMs);
+      return latestMs;
     },
     toWallMs: (steadyMs) => steadyMs - offsetMs,
     fromWallMs: (wallMs) => wallMs + offsetMs,

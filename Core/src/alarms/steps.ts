@@ -30,12 +30,11 @@ export function createSteps(
     isBusy = true;
     try {
       while (queue.length > 0 && !isStopped) {
-        const nowMs = steady.nowMs();
         try {
-          while (queue.length > 0) queue.shift()?.(nowMs);
+          while (queue.length > 0) queue.shift()?.(steady.nowMs());
         } finally {
           // A change that fails must not keep what is already raised from sounding.
-          timer.runBy(settle(nowMs));
+          timer.runBy(settle(steady.nowMs()));
         }
       }
     } finally {

@@ -52,6 +52,7 @@ function createPhone<E extends Engine>(
   const random = createDice(7);
   let run = { alive: false, halt: () => {} };
   let handler: ((event: AlertEvent) => void) | undefined;
+  let driftMs = 0;
   let frozen: (() => void)[] | undefined;
 
   const phone = {
@@ -61,6 +62,8 @@ function createPhone<E extends Engine>(
     backend: {} as Partial<Backend>,
     online: true,
     storageFails: false,
+    /** Time that passes with each look at the clock, as it does on a real phone. */
+    msPerLook: 0,
     afterWrite: () => {},
     onPublish: (record: RecordOf<'alarm'>): void | Promise<void> => void record,
     published: [] as RecordOf<'alarm'>[],
@@ -88,6 +91,8 @@ function createPhone<E extends Engine>(
       const mine = (run = { alive: true, halt: own.halt });
       const clock: Clock = {
         ...own,
+        wallMs: () => own.wallMs() + (driftMs += phone.msPerLook),
+        monotonicMs: () => own.monotonicMs() + driftMs,
         after: (delayMs, task) => own.after(delayMs, () => (frozen ? frozen.push(task) : task())),
       };
       const life: Life = {

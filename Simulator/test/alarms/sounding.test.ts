@@ -55,6 +55,16 @@ describe('repeats and quiet periods', () => {
     },
   );
 
+  test('A4: an acknowledgement silences on a clock that moves while the app works', async () => {
+    const phone = await createPatient();
+    phone.msPerLook = 1;
+    await phone.readNow(50);
+    phone.answer('glucose_very_low');
+    await phone.read([50, 50]);
+    expect(phone.system.sounds()).toHaveLength(1);
+    expect(phone.state().takeover).toBeUndefined();
+  });
+
   test('A4: acknowledge 310, then 50 arrives, and it sounds', async () => {
     const phone = await acknowledged(310);
     await phone.readNow(50);
