@@ -59,12 +59,12 @@ export function createConnector(clock: Clock, manager: BleManager): Connector {
    * costs the device nothing, and wakes the app when the device is back.
    */
   function requestStanding(address: string): Promise<unknown> {
-    const request =
+    const request: Promise<unknown> =
       standing.get(address) ??
       manager
         .connectToDevice(address, {})
         .then(() => holdBriefly(address))
-        .finally(() => standing.delete(address));
+        .finally(() => standing.get(address) === request && standing.delete(address));
     standing.set(address, request);
     return request;
   }
@@ -86,12 +86,16 @@ export function createConnector(clock: Clock, manager: BleManager): Connector {
     return Math.max(SMALLEST_MTU, mtu) - ATT_HEADER_BYTES;
   }
 
+  /** An open request is made anew, so that one which the system has forgotten cannot block. */
+  async function letGo(address: string, isLost: boolean): Promise<void> {
+    standing.delete(address);
+    if (!stopped) await disconnect(address);
+    if (isLost && !stopped && Platform.OS === 'ios') requestStanding(address).catch(() => {});
+  }
+
   function onEnd(address: string, isLost: boolean): void {
     links.delete(address);
-    void inTurn(address, async () => {
-      if (!stopped) await disconnect(address);
-      if (isLost && !stopped && Platform.OS === 'ios') requestStanding(address).catch(() => {});
-    });
+    void inTurn(address, () => letGo(address, isLost));
   }
 
   async function establish(address: string): Promise<Link> {
@@ -104,7 +108,7 @@ export function createConnector(clock: Clock, manager: BleManager): Connector {
       links.set(address, link);
       return link;
     } catch (error) {
-      if (!stopped && !standing.has(address)) await disconnect(address);
+      await letGo(address, true);
       throw error;
     }
   }

@@ -75,6 +75,18 @@ describe('a stack that hangs', () => {
     expect([closed.mock.calls.length, isDeviceConnected()]).toEqual([1, false]);
   });
 
+  it.each(['android', 'ios'] as const)(
+    'is not held up by a forgotten attempt on %s',
+    async (os) => {
+      const { connect, time } = createRadioRig(os, { hangs: new Set(['connect']) });
+      await expect(connect()).rejects.toThrow('silent');
+      phone.hangs.clear();
+      // On iOS the request that was left open is lost too, and costs one more attempt.
+      const { link } = await connect().catch(connect);
+      expect(await time.until(link.read(ECHO))).toHaveLength(3);
+    },
+  );
+
   it('gives up on discovery, and frees the device', async () => {
     const rig = createRadioRig('android', { hangs: new Set(['discover']) });
     await expect(rig.connect()).rejects.toThrow('silent');

@@ -2,6 +2,7 @@ import type { Clock, Link } from '@companion/core';
 import type { SimulatedRadio } from '@companion/simulator';
 import { base64 } from '@scure/base';
 
+type Step = 'connect' | 'mtu' | 'discover' | 'write';
 type Listener<T extends unknown[]> = (...args: T) => void;
 
 export const BleErrorCode = { BluetoothUnauthorized: 101, LocationServicesDisabled: 601 };
@@ -29,7 +30,7 @@ export interface FakePhone {
   manager?: BleManager;
   /** Connections that iOS kept while the app was not running. */
   restored: Map<string, Link>;
-  hangs: Set<'write' | 'discover' | 'mtu'>;
+  hangs: Set<Step>;
   failsScans: number;
   /** Uses of the library that crash or misbehave on a phone. */
   misuses: string[];
@@ -75,7 +76,7 @@ export const reactNative = {
 
 const bleError = (errorCode: number) => Object.assign(new Error(`BLE ${errorCode}`), { errorCode });
 const wait = (ms: number) => new Promise<void>((resolve) => phone.clock.after(ms, resolve));
-const unless = (what: 'write' | 'discover' | 'mtu') =>
+const unless = (what: Step) =>
   phone.hangs.has(what) ? new Promise<void>(() => {}) : Promise.resolve();
 /** An id is not the serial, and differs between phones. */
 const serialOf = (id: string) => id.replace('id-', '');
@@ -90,7 +91,7 @@ interface Connection {
 /** The part of react-native-ble-plx that the adapter uses, with the habits it has on phones. */
 export class BleManager {
   readonly connections = new Map<string, Connection>();
-  private readonly pending = new Set<string>();
+  private readonly pending = new Map<string, object>();
   private readonly onDisconnect = new Set<Listener<[string]>>();
   private readonly cleanUps: (() => void)[] = [];
   private stopScan?: () => void;
@@ -157,12 +158,15 @@ export class BleManager {
       if (phone.os === 'ios') throw bleError(203);
       await this.cancelDeviceConnection(id);
     }
-    this.pending.add(id);
+    const attempt = {};
+    const isWanted = () => this.pending.get(id) === attempt;
+    this.pending.set(id, attempt);
+    await unless('connect');
     let link: Link | undefined;
     // iOS keeps a request without a timeout open until the device comes.
     do link = await phone.air.connect(serialOf(id)).catch(() => wait(500).then(() => undefined));
-    while (!link && phone.os === 'ios' && !options?.timeout && this.pending.has(id));
-    if (!this.pending.delete(id) || !link) {
+    while (!link && phone.os === 'ios' && !options?.timeout && isWanted());
+    if (!(isWanted() && this.pending.delete(id)) || !link) {
       link?.close();
       if (phone.os === 'android') this.announceEnd(id, 300);
       throw bleError(200);

@@ -6,7 +6,7 @@ import { toIso } from '../time';
 import type { LatestReadings } from './latest';
 import type { AgedReading } from './types';
 
-export interface Arrival extends Omit<AgedReading, 'reading'> {
+interface Arrival extends Omit<AgedReading, 'reading'> {
   reading: Omit<GlucoseReading, 'takenAt'>;
 }
 
