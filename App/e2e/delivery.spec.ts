@@ -1,0 +1,192 @@
+import type { Page } from '@playwright/test';
+import {
+  button,
+  causeOnPatch,
+  expect,
+  expectAccessible,
+  expectFits,
+  field,
+  goHome,
+  readLedger,
+  screenshots,
+  setFast,
+  setFault,
+  test,
+  useLargeText,
+} from './support';
+import { bolusState, confirmBolus, enterBolus, patientWithPatch, sendBolus } from './support/dosing';
+
+const NOT_DELIVERED = 'Not delivered – check patch';
+
+const progress = (page: Page) => page.getByTestId('bolus-progress').filter({ visible: true });
+
+/** The page's clock runs as usual, and `page.clock.runFor` skips a wait for app and patch alike. */
+async function patientWithClock(page: Page) {
+  await page.clock.install();
+  await patientWithPatch(page, ['patch']);
+}
+
+async function acknowledge(page: Page) {
+  await button(page.getByRole('alertdialog'), /^Acknowledge/).click();
+}
+
+test('Acceptance 5: an unacknowledged bolus fails after 10 s, and nothing is retried', async ({ page }) => {
+  await patientWithClock(page);
+  await setFault(page, 'Never acknowledges');
+  await enterBolus(page, { carbs: '20' });
+  await button(page, 'Review bolus').click();
+  await expect(button(page, 'Deliver 2.00 U')).toBeEnabled();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 3000);
+  await button(page, 'Deliver 2.00 U').click();
+
+  await page.clock.runFor(9900);
+  await expect(bolusState(page)).toHaveText('Sending');
+  await page.clock.runFor(100);
+  await expect(bolusState(page)).toHaveText(NOT_DELIVERED);
+  await page.clock.resume();
+  await expect(progress(page)).toContainText('The patch has confirmed that it never received it.');
+  await expect(bolusState(page)).toHaveText(NOT_DELIVERED);
+  await screenshots(page, 'bolus-never-received');
+
+  await setFault(page, 'Never acknowledges', false);
+  await page.clock.runFor(30_000);
+  expect(await readLedger(page)).toEqual({ bolusU: 0, commands: 1 });
+
+  await test.step('trying again is a new confirmation, with the meal filled in', async () => {
+    await button(page, 'Try again').click();
+    await expect(field(page, 'Carbs')).toHaveValue('20');
+    await setFast(page);
+    await confirmBolus(page);
+    await expect(bolusState(page)).toHaveText('Delivered');
+    expect(await readLedger(page)).toEqual({ bolusU: 2, commands: 2 });
+  });
+});
+
+test('D3, D4: a lost acknowledgement blocks a second bolus, and is then corrected', async ({ page }) => {
+  await patientWithClock(page);
+  await setFault(page, 'Drops its replies');
+  await sendBolus(page, { carbs: '5' });
+  await screenshots(page, 'bolus-sending');
+  await page.clock.runFor(10_000);
+  await expect(bolusState(page)).toHaveText(NOT_DELIVERED);
+  await expect(progress(page)).toContainText('Unconfirmed: up to 0.50 U may have been delivered.');
+  await expect(page.getByTestId('delivered')).toHaveText('?');
+  await expect(button(page, 'Try again')).toBeHidden();
+  await expectAccessible(page, 'an unconfirmed bolus');
+  await screenshots(page, 'bolus-unconfirmed');
+
+  await goHome(page);
+  await expect(page.getByTestId('active-insulin')).toContainText('up to 0.50 U unconfirmed');
+  await screenshots(page, 'home-unconfirmed');
+  await enterBolus(page);
+  await expect(page.getByTestId('bolus-block')).toContainText('The last bolus is unconfirmed.');
+  await expect(button(page, 'Review bolus')).toBeDisabled();
+  await screenshots(page, 'bolus-blocked');
+
+  await button(page, 'Show that bolus').click();
+  await page.clock.runFor(15_000);
+  await setFault(page, 'Drops its replies', false);
+  await page.clock.runFor(25_000);
+  await acknowledge(page);
+  await expect(bolusState(page)).toHaveText('Delivered');
+  await expect(progress(page)).toContainText('but the patch did take it');
+  await screenshots(page, 'bolus-corrected');
+
+  await goHome(page);
+  const card = page.getByTestId('bolus-card');
+  await expect(card).toContainText('Do not give this dose again.');
+  await expect(page.getByTestId('active-insulin')).not.toContainText('unconfirmed');
+  await screenshots(page, 'home-corrected');
+  await button(card, 'Dismiss').click();
+  await expect(card).toBeHidden();
+  expect(await readLedger(page)).toEqual({ bolusU: 0.5, commands: 1 });
+});
+
+test('D7, D8: a bolus outlives a reload and a lost link, and can be cancelled', async ({ page }) => {
+  await patientWithClock(page);
+  const delivered = page.getByTestId('delivered');
+  await sendBolus(page, { carbs: '70' });
+  await page.clock.runFor(30_000);
+  await screenshots(page, 'bolus-delivering');
+
+  await test.step('a reload returns to progress and Cancel', async () => {
+    await page.reload();
+    await expect(bolusState(page)).toHaveText('Delivering');
+    await expect(button(page, 'Cancel bolus')).toBeInViewport({ ratio: 1 });
+    await goHome(page);
+    await expect(button(page, 'Cancel bolus')).toBeInViewport({ ratio: 1 });
+    await screenshots(page, 'home-delivering');
+    await button(page, /^Delivering/).click();
+  });
+
+  await test.step('out of range, progress stands still while the patch goes on', async () => {
+    await setFault(page, 'Patch out of range');
+    await expect(bolusState(page)).toHaveText('Connection lost');
+    const lastKnown = await delivered.innerText();
+    await page.clock.runFor(10_000);
+    expect((await readLedger(page)).bolusU).toBeGreaterThan(Number(lastKnown));
+    await expect(delivered).toHaveText(lastKnown);
+    await screenshots(page, 'bolus-link-lost');
+  });
+
+  await test.step('an unanswered cancel says so, and is offered again', async () => {
+    await button(page, 'Cancel bolus').click();
+    await expect(bolusState(page)).toHaveText('Cancelling');
+    await screenshots(page, 'bolus-cancel-asked');
+    await page.clock.runFor(10_000);
+    await expect(progress(page)).toContainText('delivery may be continuing');
+    await screenshots(page, 'bolus-cancel-unanswered');
+    await button(page, 'Cancel again').click();
+    await setFault(page, 'Patch out of range', false);
+    await page.clock.runFor(30_000);
+    await expect(bolusState(page)).toHaveText('Cancelled');
+    await screenshots(page, 'bolus-cancelled');
+  });
+
+  expect(await readLedger(page)).toEqual({ bolusU: Number(await delivered.innerText()), commands: 1 });
+});
+
+test('D9, D10: an occlusion gives the partial amount, and blocks the next bolus', async ({ page }) => {
+  await patientWithClock(page);
+  await sendBolus(page, { carbs: '70' });
+  await page.clock.runFor(40_000);
+  await causeOnPatch(page, 'Occlude');
+  await acknowledge(page);
+  await expect(bolusState(page)).toHaveText('Stopped early');
+  const { bolusU } = await readLedger(page);
+  await expect(progress(page)).toContainText(`${bolusU.toFixed(2)} of 7.00 U delivered`);
+  await expect(progress(page)).toContainText('The patch is blocked');
+  await expect(button(page, 'Replace patch')).toBeVisible();
+  await screenshots(page, 'bolus-partial');
+
+  await goHome(page);
+  await expect(page.getByTestId('bolus-card')).toContainText('Stopped early');
+  await expect(page.getByTestId('patch-card')).toContainText('The patch is blocked');
+  await screenshots(page, 'home-occluded');
+  await enterBolus(page);
+  await expect(page.getByTestId('bolus-block')).toContainText('The patch is not active.');
+});
+
+test('at 320 px and 200% text no digit is clipped, and Cancel stays in view', async ({ page }) => {
+  const check = async (name: string) => {
+    await expectFits(page, name);
+    await screenshots(page, `large-${name}`);
+  };
+  await useLargeText(page);
+  await patientWithClock(page);
+  await check('home');
+  await enterBolus(page, { carbs: '22.5', glucose: '230', dose: '10.00' });
+  await check('form');
+  await button(page, 'Review bolus').click();
+  await check('confirm');
+  await button(page, 'Deliver 10.00 U').click();
+  await check('second');
+  await button(page, 'Yes, deliver 10.00 U').click();
+  await expect(button(page, 'Cancel bolus')).toBeInViewport({ ratio: 1 });
+  await check('progress');
+  await goHome(page);
+  await expect(button(page, 'Cancel bolus')).toBeInViewport({ ratio: 1 });
+  await check('home-delivering');
+  await button(page, 'Temp Basal').click();
+  await check('temp-basal');
+});
