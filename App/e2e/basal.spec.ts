@@ -24,7 +24,10 @@ test('basal programs and temp basals run only once the patch has taken them', as
   await test.step('B3: a program is refused at its rows, and keeps what was typed', async () => {
     await openSettings(page, 'Basal programs');
     await createProgram(page, 'Sick day', { '00:00': '3.5', '12:00': '1.23', '06:00': '2' });
-    await expect(page.getByRole('alert')).toContainText(['over your maximum basal of 3.00 U/h', 'use 1.20 or 1.25']);
+    await expect(page.getByRole('alert')).toContainText([
+      'over your maximum basal of 3.00 U/h',
+      'use 1.20 or 1.25',
+    ]);
     await expect(field(page, 'Rate from 12:00')).toHaveValue('1.23');
     await expectAccessible(page, 'the program editor');
     await screenshots(page, 'basal-errors');
@@ -34,7 +37,9 @@ test('basal programs and temp basals run only once the patch has taken them', as
     await screenshots(page, 'basal-start');
     await button(page, '08:00').click();
     await button(page, 'Save program').click();
-    await expect(program('Sick day')).toContainText('00:00 – 08:002.50 U/h08:00 – 24:002.00 U/hDaily total52.00 U');
+    await expect(program('Sick day')).toContainText(
+      '00:00 – 08:002.50 U/h08:00 – 24:002.00 U/hDaily total52.00 U',
+    );
     await expect(button(page, 'Delete Everyday')).toBeHidden();
     await screenshots(page, 'basal-programs');
   });
@@ -93,7 +98,9 @@ test('basal programs and temp basals run only once the patch has taken them', as
     await field(page, 'Rate from 08:00').fill('2.5');
     await button(page, 'Save program').click();
     await button(page, 'Send to patch').click();
-    await expect(page.getByTestId('basal-refusal')).toContainText('Change the running temp basal first.');
+    await expect(page.getByTestId('basal-refusal')).toContainText(
+      'Change the running temp basal first.',
+    );
     await button(page, 'Back').click();
     await button(page, 'Discard').click();
     await goHome(page);

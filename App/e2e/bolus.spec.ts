@@ -54,7 +54,7 @@ test('a newcomer goes from registration to a delivered bolus', async ({ page }) 
   await screenshots(page, 'home');
 
   await enterBolus(page, { carbs: '10' });
-  await expect(field(page, 'Glucose')).toHaveValue('120');
+  await expect(field(page, 'Glucose (mg/dL)')).toHaveValue('120');
   await expect(text(page, 'Read just now')).toBeVisible();
   await expect(text(page, 'From this app’s boluses only')).toBeVisible();
   await expect(field(page, 'Dose')).toHaveValue('1.00');
@@ -112,13 +112,13 @@ test('Acceptance 3 and Acceptance 4: the suggestion, the limit and what is typed
   });
 
   await test.step('a suggestion over the limit, or bad input, empties the dose', async () => {
-    await field(page, 'Carbs').fill('200');
+    await field(page, 'Carbs (g)').fill('200');
     await expect(page.getByTestId('notice-overMaximum')).toContainText('10.00 U');
     await expect(dose).toHaveValue('');
-    await field(page, 'Carbs').fill('301');
+    await field(page, 'Carbs (g)').fill('301');
     await expect(errors).toHaveText('Enter 0 to 300 g.');
-    await expect(field(page, 'Carbs')).toHaveValue('301');
-    await field(page, 'Carbs').fill('60');
+    await expect(field(page, 'Carbs (g)')).toHaveValue('301');
+    await field(page, 'Carbs (g)').fill('60');
     await expect(dose).toHaveValue('7.00');
   });
 
@@ -142,7 +142,7 @@ test('Acceptance 3 and Acceptance 4: the suggestion, the limit and what is typed
       await expect(dose).toHaveValue(typed);
       expect(await errors.count()).toBe(0);
     }
-    await field(page, 'Carbs').fill('30');
+    await field(page, 'Carbs (g)').fill('30');
     await button(page, 'Review bolus').click();
     await expect(page.getByTestId('final-dose')).toHaveText('0.05');
     await button(page, 'Deliver 0.05 U').click();
@@ -187,7 +187,7 @@ test('C7, C8: a low during the review sends nothing, fills in no dose and asks t
     await expect(dose).toHaveValue('2.00');
     await dose.focus();
     await sendReading(page, 230);
-    await expect(field(page, 'Glucose')).toHaveValue('230');
+    await expect(field(page, 'Glucose (mg/dL)')).toHaveValue('230');
     await expect(dose).toHaveValue('2.00');
   });
 
@@ -197,7 +197,7 @@ test('C7, C8: a low during the review sends nothing, fills in no dose and asks t
   await expect(page.getByTestId('bolus-refusal')).toContainText('Nothing was sent.');
   await expect(page.getByTestId('notice-lowGlucose')).toContainText('Glucose is low: 60');
   await expect(page.getByTestId('bolus-calculation')).toContainText('Suggestion1.50 U');
-  await expect(field(page, 'Carbs')).toHaveValue('15');
+  await expect(field(page, 'Carbs (g)')).toHaveValue('15');
   await expect(dose).toHaveValue('');
   await screenshots(page, 'bolus-low');
 

@@ -29,7 +29,7 @@ export async function createProgram(page: Page, name: string, rates: Record<stri
 export async function activateProgram(page: Page, name: string) {
   await button(page, `Activate ${name}`).click();
   await button(page, 'Start program').click();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.locator(`[aria-label="Activate ${name}"]`)).toHaveCount(0);
 }
 
 /** From Pairing to Home, with the example settings and a flat program of 0.80 U/h named Everyday. */
@@ -52,8 +52,8 @@ export async function patientWithPatch(page: Page, kinds?: Parameters<typeof pai
 /** From Home to the filled-in form. */
 export async function enterBolus(page: Page, { carbs, glucose, dose }: Meal = {}) {
   await button(page, 'Bolus').click();
-  if (carbs !== undefined) await field(page, 'Carbs').fill(carbs);
-  if (glucose !== undefined) await field(page, 'Glucose').fill(glucose);
+  if (carbs !== undefined) await field(page, 'Carbs (g)').fill(carbs);
+  if (glucose !== undefined) await page.getByRole('textbox', { name: /^Glucose/ }).fill(glucose);
   if (dose !== undefined) await field(page, 'Dose').fill(dose);
 }
 

@@ -56,7 +56,7 @@ export function BasalProgramScreen({ navigation, route }: RouteProps<'BasalProgr
   const [form, setForm] = useState(stored);
   const [submitted, setSubmitted] = useState(false);
   const [asking, setAsking] = useState(false);
-  const { refusal, send } = useBasalCommand();
+  const { refusal, sending, send } = useBasalCommand();
   const guard = useLeaveGuard(form !== stored);
 
   const read = readProgramForm(form, maxBasalUph);
@@ -67,18 +67,20 @@ export function BasalProgramScreen({ navigation, route }: RouteProps<'BasalProgr
     setForm({ ...form, ...change });
   }
 
-  async function save(): Promise<void> {
-    const saved = await send(async (): Promise<Outcome> => {
-      const outcome = await basal.saveProgram(form, id);
-      return outcome.ok ? DONE : refuse(Object.values(outcome.errors).join(' '));
-    });
-    setAsking(false);
-    if (!saved) return;
-    guard.release();
-    navigation.goBack();
+  async function store(): Promise<Outcome> {
+    const saved = await basal.saveProgram(form, id);
+    return saved.ok ? DONE : refuse(Object.values(saved.errors).join(' '));
   }
 
-  function submit(): Promise<void> | void {
+  function save(): void {
+    setAsking(false);
+    send(store, () => {
+      guard.release();
+      navigation.goBack();
+    });
+  }
+
+  function submit(): void {
     setSubmitted(true);
     if (read.ok) return running ? setAsking(true) : save();
   }
@@ -92,7 +94,7 @@ export function BasalProgramScreen({ navigation, route }: RouteProps<'BasalProgr
           <FieldMessage
             error={submitted && !read.ok ? 'Correct the marked fields to save.' : undefined}
           />
-          <Button label="Save program" onPress={submit} />
+          <Button label="Save program" busy={sending} onPress={submit} />
         </>
       }
     >

@@ -5,7 +5,6 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
-import { showToast } from '@/components/overlays/Toast';
 import { Screen } from '@/layouts/Screen.layout';
 import type { RouteProps } from '@/navigation/routes';
 import { usePatient, useRecordChanges } from '@/stores/engine';
@@ -25,13 +24,12 @@ export function BasalProgramsScreen({ navigation, route }: RouteProps<'BasalProg
   useRecordChanges('basalProgram');
   useEffect(() => pump.refresh(), [pump]);
   const programs = basal.programs();
+  const goHome = (): void => navigation.popTo('Tabs');
   const answer = <BasalCommandNotice refusal={refusal} />;
 
-  async function activate(id: string): Promise<void> {
+  function activate(id: string): void {
     setTriedId(id);
-    if (!(await send(() => basal.activate(id)))) return;
-    showToast('Basal program is running');
-    if (afterPairing) navigation.popTo('Tabs');
+    send(() => basal.activate(id), afterPairing ? goHome : undefined);
   }
 
   if (!therapy) return null;
@@ -47,12 +45,7 @@ export function BasalProgramsScreen({ navigation, route }: RouteProps<'BasalProg
             onPress={() => navigation.navigate('BasalProgram')}
           />
           {afterPairing && !running && (
-            <Button
-              label="Skip for now"
-              variant="quiet"
-              size="small"
-              onPress={() => navigation.popTo('Tabs')}
-            />
+            <Button label="Skip for now" variant="quiet" size="small" onPress={goHome} />
           )}
         </>
       }

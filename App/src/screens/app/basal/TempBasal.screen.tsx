@@ -28,7 +28,7 @@ export function TempBasalScreen({ navigation }: RouteProps<'TempBasal'>): ReactN
   const [percent, setPercent] = useState(100);
   const [durationMin, setDurationMin] = useState(60);
   const [asking, setAsking] = useState(false);
-  const { refusal, send } = useBasalCommand();
+  const { send, ...answer } = useBasalCommand();
   useEffect(() => pump.refresh(), [pump]);
 
   const preview = basal.previewTemp({ percent, durationMin });
@@ -40,10 +40,12 @@ export function TempBasalScreen({ navigation }: RouteProps<'TempBasal'>): ReactN
     </>
   );
 
-  async function start(): Promise<void> {
-    const taken = await send(() => basal.startTemp({ percent, durationMin }));
+  function start(): void {
     setAsking(false);
-    if (taken) navigation.popTo('Tabs');
+    send(
+      () => basal.startTemp({ percent, durationMin }),
+      () => navigation.popTo('Tabs'),
+    );
   }
 
   if (!therapy) return null;
@@ -52,7 +54,7 @@ export function TempBasalScreen({ navigation }: RouteProps<'TempBasal'>): ReactN
       title="Temp basal"
       footer={
         <>
-          <BasalCommandNotice refusal={refusal} />
+          <BasalCommandNotice {...answer} />
           {!preview.ok && (
             <Notice testID="temp-refusal" tone="warning" message={preview.message}>
               {!program && (
@@ -76,7 +78,7 @@ export function TempBasalScreen({ navigation }: RouteProps<'TempBasal'>): ReactN
       <TempBasalCard />
       <StepCard
         label="Percent"
-        hint="100% is your program unchanged. 0% stops basal."
+        hint="100% is unchanged, and 0% stops basal."
         {...LIMITS.tempBasalPercent}
         value={percent}
         valueText={`${percent}%`}

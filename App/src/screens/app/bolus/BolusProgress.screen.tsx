@@ -10,10 +10,11 @@ import { Notice } from '@/components/Notice';
 import { Body, Caption, Headline, Strong } from '@/components/Text';
 import { Screen } from '@/layouts/Screen.layout';
 import { formatDayAndClock } from '@/lib/time';
+import { useArmed } from '@/lib/useArmed';
 import type { RouteProps } from '@/navigation/routes';
 import { usePatient } from '@/stores/engine';
 import { usePumpNow } from '@/stores/pump';
-import { SpeedSwitch } from '../simulator/SpeedSwitch';
+import { SpeedSwitch } from '@/screens/app/simulator/SpeedSwitch';
 import { DoseRing } from './components/DoseRing';
 import { CancelBolusButton, CheckPatchButton } from './components/PatchActions';
 import { describeProgress } from './describe-progress';
@@ -28,28 +29,45 @@ interface NextStepsProps {
 function NextSteps({ tracked, patch, unheard, nowMs }: NextStepsProps): ReactNode {
   const navigation = useNavigation();
   const { id, bolus, open } = tracked;
-  const patchButton = (label: string): ReactNode => (
-    <Button label={label} variant="secondary" onPress={() => navigation.navigate('Pairing')} />
-  );
+  const toPairing = (): void => navigation.navigate('Pairing');
   if (open) {
     return (
       unheard && (
         <>
           <CheckPatchButton />
-          {patchButton('Replace patch')}
+          <Button label="Replace patch" variant="quiet" size="small" onPress={toPairing} />
         </>
       )
     );
   }
   if (bolus.state !== 'failed') return null;
-  if (patch?.condition !== 'ok') return patchButton(patch ? 'Replace patch' : 'Pair a patch');
+  if (patch?.condition !== 'ok') {
+    return (
+      <Button
+        label={patch ? 'Replace patch' : 'Pair a patch'}
+        variant="secondary"
+        onPress={toPairing}
+      />
+    );
+  }
   if (bolus.unconfirmed || nowMs - Date.parse(bolus.createdAt) > SAME_MEAL_MS) return null;
   const tryAgain = (): void => navigation.dispatch(StackActions.replace('Bolus', { retryOf: id }));
   return <Button label="Try again" variant="secondary" onPress={tryAgain} />;
 }
 
-export function BolusProgressScreen({ navigation, route }: RouteProps<'BolusProgress'>): ReactNode {
+/** It takes the place of Cancel, so a second tap on Cancel must not close the outcome unread. */
+function DoneButton({ id }: { id: string }): ReactNode {
+  const navigation = useNavigation();
   const { pump } = usePatient();
+  const armed = useArmed();
+  function done(): void {
+    pump.dismissBolus(id);
+    navigation.dispatch(StackActions.popTo('Tabs'));
+  }
+  return <Button label="Done" disabled={!armed} onPress={done} />;
+}
+
+export function BolusProgressScreen({ route }: RouteProps<'BolusProgress'>): ReactNode {
   const { boluses, patch, nowMs } = usePumpNow();
   const tracked = boluses.find(({ id }) => id === route.params.id);
   if (!tracked) {
@@ -69,17 +87,12 @@ export function BolusProgressScreen({ navigation, route }: RouteProps<'BolusProg
   const tone = kind === 'info' ? 'accent' : kind;
   const [lead, ...details] = lines;
 
-  function done(): void {
-    pump.dismissBolus(id);
-    navigation.popTo('Tabs');
-  }
-
   // The page scrolls by itself, so that Cancel stays in view at any text size.
   return (
     <Screen
       title="Bolus"
       scroll={false}
-      footer={open ? <CancelBolusButton cancel={cancel} /> : <Button label="Done" onPress={done} />}
+      footer={open ? <CancelBolusButton cancel={cancel} /> : <DoneButton id={id} />}
     >
       <ScrollView tabIndex={0} contentContainerClassName="gap-4 p-4">
         <Card
@@ -93,15 +106,15 @@ export function BolusProgressScreen({ navigation, route }: RouteProps<'BolusProg
               aria-live="assertive"
               testID="bolus-state"
               tone={tone}
-              className="text-center"
+              className="max-w-[280px] self-center text-center"
             >
               {title}
             </Headline>
             <Strong className="text-center">{lead}</Strong>
           </View>
-          <DoseRing bolus={bolus} tone={tone} />
+          <DoseRing bolus={bolus} tone={tone} lastKnown={unheard} small={next !== undefined} />
           {details.map((line) => (
-            <Body key={line} className="text-center">
+            <Body key={line} className="text-center text-sm">
               {line}
             </Body>
           ))}

@@ -25,7 +25,7 @@ function describeOpen({ bolus, cancel }: TrackedBolus, patch?: Patch): Progress 
       next:
         cancel === 'unanswered'
           ? `${KEEP_CLOSE} ${TAKE_OFF}`
-          : `Do not give this dose again yet. ${KEEP_CLOSE} The app keeps asking it what it did, and resends nothing.`,
+          : `Do not give this dose again yet. ${KEEP_CLOSE} The app keeps checking, and resends nothing.`,
       unheard: true,
     };
   }

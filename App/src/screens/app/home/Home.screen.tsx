@@ -1,5 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, type ReactNode, type RefObject } from 'react';
+import { ScrollView } from 'react-native';
+import { useStore } from 'zustand';
 import { Banners } from '@/layouts/Banners';
 import { Screen } from '@/layouts/Screen.layout';
 import { usePatient } from '@/stores/engine';
@@ -7,7 +9,7 @@ import { StopUseCards } from '../alerts/StopUseCards';
 import { BasalCommandNotice } from '../basal/components/BasalCommandNotice';
 import { TempBasalCard } from '../basal/components/TempBasalCard';
 import { ActionTiles } from './components/ActionTiles';
-import { BolusCards } from './components/BolusCards';
+import { BolusCards, needsAttention } from './components/BolusCards';
 import { GlucoseCard } from './components/GlucoseCard';
 import { PatchCard } from './components/PatchCard';
 
@@ -21,18 +23,35 @@ function useReturnToOpenBolus(): void {
   }, [navigation, pump]);
 }
 
+/** What is running or went wrong lies at the top, where a page left scrolled would hide it. */
+function useTopInView(): RefObject<ScrollView | null> {
+  const page = useRef<ScrollView>(null);
+  const news = useStore(usePatient().pump.state, ({ boluses, basalCommand, tempBasal }) =>
+    [boluses.find(needsAttention)?.bolus.state, basalCommand?.state, tempBasal?.id].join(''),
+  );
+  useFocusEffect(
+    useCallback(() => {
+      if (news) page.current?.scrollTo({ y: 0, animated: false });
+    }, [news]),
+  );
+  return page;
+}
+
 export function HomeScreen(): ReactNode {
   useReturnToOpenBolus();
+  const page = useTopInView();
   return (
-    <Screen title="Home">
-      <BolusCards />
-      <BasalCommandNotice />
-      <TempBasalCard />
-      <StopUseCards />
-      <Banners />
-      <GlucoseCard />
-      <ActionTiles />
-      <PatchCard />
+    <Screen title="Home" scroll={false}>
+      <ScrollView ref={page} contentContainerClassName="gap-4 p-4">
+        <BolusCards />
+        <BasalCommandNotice />
+        <TempBasalCard />
+        <StopUseCards />
+        <Banners />
+        <GlucoseCard />
+        <ActionTiles />
+        <PatchCard />
+      </ScrollView>
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { usePatient } from '@/stores/engine';
 import { CheckPatchButton } from '../../bolus/components/PatchActions';
+import type { BasalSender } from '../hooks/useBasalCommand';
 
 const SUBJECTS = { program: 'Basal program', tempBasal: 'Temp basal' };
 
@@ -15,7 +16,7 @@ const STATES = {
 } as const;
 
 /** The last basal command, until the patch has taken it or the patient has seen what became of it. */
-export function BasalCommandNotice({ refusal }: { refusal?: string }): ReactNode {
+export function BasalCommandNotice({ refusal, sending }: Partial<BasalSender>): ReactNode {
   const { pump, basal } = usePatient();
   const command = useStore(pump.state, (state) => state.basalCommand);
   return (
@@ -23,6 +24,7 @@ export function BasalCommandNotice({ refusal }: { refusal?: string }): ReactNode
       {refusal && (
         <Notice testID="basal-refusal" tone="warning" title="Nothing changed" message={refusal} />
       )}
+      {sending && command?.state !== 'pending' && <Notice message="Reaching the patch…" />}
       {command && (
         <Notice
           testID="basal-command"

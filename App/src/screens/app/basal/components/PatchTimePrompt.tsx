@@ -17,9 +17,9 @@ export function PatchTimePrompt(): ReactNode {
   if (patchMinute === undefined) return null;
   const [patchTime, phoneTime] = [formatMinuteOfDay(patchMinute), formatClock(nowMs)];
 
-  async function adopt(): Promise<void> {
-    await send(() => basal.adoptPhoneTime());
+  function adopt(): void {
     setAsking(false);
+    send(() => basal.adoptPhoneTime());
   }
 
   return (

@@ -16,7 +16,7 @@ import { SegmentTable } from './SegmentTable';
 
 interface ProgramCardProps {
   program: BasalProgram & { id: string };
-  onActivate: () => Promise<void>;
+  onActivate: () => void;
   /** What became of its activation. */
   children?: ReactNode;
 }
@@ -28,6 +28,11 @@ export function ProgramCard({ program, onActivate, children }: ProgramCardProps)
   const [undeleted, setUndeleted] = useState<string>();
   const { id, name, active, segments } = program;
   const close = (): void => setAsking(undefined);
+
+  function activate(): void {
+    close();
+    onActivate();
+  }
 
   function remove(): void {
     const removed = basal.deleteProgram(id);
@@ -67,7 +72,7 @@ export function ProgramCard({ program, onActivate, children }: ProgramCardProps)
         title={`Run “${name}” on the patch?`}
         message="The patch changes to these rates at once."
         confirmLabel="Start program"
-        onConfirm={() => onActivate().then(close)}
+        onConfirm={activate}
         onCancel={close}
       >
         <SegmentTable segments={segments} />

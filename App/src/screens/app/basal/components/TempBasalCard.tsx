@@ -11,14 +11,18 @@ import { CardHeading } from '../../home/components/CardHeading';
 export function TempBasalCard(): ReactNode {
   const { basal } = usePatient();
   const { tempBasal, nowMs } = usePumpNow();
-  if (!tempBasal || tempBasal.endsAtMs <= nowMs) return null;
+  if (!tempBasal) return null;
   const { percent, endsAtMs, cancel } = tempBasal;
   return (
     <Card testID="temp-basal-card" outline={cancel === 'unanswered' ? 'warning' : 'accent'}>
       <CardHeading
         icon={Percent}
         title={`Temp basal ${percent}%`}
-        detail={`${formatDuration(endsAtMs - nowMs)} left, until ${formatClock(endsAtMs)}`}
+        detail={
+          endsAtMs > nowMs
+            ? `${formatDuration(endsAtMs - nowMs)} left, until ${formatClock(endsAtMs)}`
+            : `Due to end at ${formatClock(endsAtMs)}. Not yet confirmed.`
+        }
       />
       {cancel === 'asked' && <Notice message="Waiting for the patch to confirm the cancel." />}
       {cancel === 'unanswered' && (

@@ -2,53 +2,55 @@ import { formatUnits, type Bolus } from '@companion/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { Body, Display } from '@/components/Text';
+import { Caption, Display, Headline } from '@/components/Text';
 import { useToneColor, type Tone } from '@/lib/tone';
 
-const SIZE = 232;
-const STROKE = 12;
-const RADIUS = (SIZE - STROKE) / 2;
-const ROUND = 2 * Math.PI * RADIUS;
-const CIRCLE = { cx: SIZE / 2, cy: SIZE / 2, r: RADIUS, fill: 'none', strokeWidth: STROKE };
+interface DoseRingProps {
+  bolus: Bolus;
+  tone: Tone;
+  /** The patch may have gone further than it last reported. */
+  lastKnown?: boolean;
+  /** Leaves room for words that matter more. */
+  small: boolean;
+}
 
 /** What the patch has reported, and nothing else: it never moves by itself, and unknown is not 0. */
-export function DoseRing({ bolus, tone }: { bolus: Bolus; tone: Tone }): ReactNode {
+export function DoseRing({ bolus, tone, lastKnown, small }: DoseRingProps): ReactNode {
   const { deliveredU, requestedU, unconfirmed } = bolus;
   const color = useToneColor(tone);
+  const [size, strokeWidth, Amount] = small ? [148, 8, Headline] : [232, 12, Display];
+  const r = (size - strokeWidth) / 2;
+  const round = 2 * Math.PI * r;
+  const circle = { cx: size / 2, cy: size / 2, r, fill: 'none', stroke: color, strokeWidth };
   const known = !unconfirmed && bolus.state !== 'pending';
-  const whole = `of ${formatUnits(requestedU)} U`;
+  const caption = { maxFontSizeMultiplier: 1.3, className: 'web:text-[min(0.875rem,18px)]' };
   return (
     <View
       accessible
-      role="img"
-      aria-label={`${known ? formatUnits(deliveredU) : 'An unknown amount'} ${whole} delivered`}
       className="items-center justify-center self-center"
-      style={{ width: SIZE, height: SIZE }}
+      style={{ width: size, height: size }}
     >
-      <View className="absolute inset-0 -rotate-90">
-        <Svg width={SIZE} height={SIZE}>
+      <View aria-hidden className="absolute inset-0 -rotate-90">
+        <Svg width={size} height={size}>
           <Circle
-            {...CIRCLE}
-            stroke={color}
+            {...circle}
             strokeOpacity={known ? 0.16 : 0.4}
-            strokeDasharray={known ? undefined : [ROUND / 48, ROUND / 96]}
+            strokeDasharray={known ? undefined : [round / 48, round / 96]}
           />
           {deliveredU > 0 && (
             <Circle
-              {...CIRCLE}
-              stroke={color}
+              {...circle}
               strokeLinecap="round"
-              strokeDasharray={[(ROUND * deliveredU) / requestedU, ROUND]}
+              strokeDasharray={[(round * deliveredU) / requestedU, round]}
             />
           )}
         </Svg>
       </View>
-      <Display testID="delivered" tone={known ? 'default' : tone}>
+      {known && lastKnown && <Caption {...caption}>at least</Caption>}
+      <Amount testID="delivered" tone={known ? 'default' : tone}>
         {known ? formatUnits(deliveredU) : unconfirmed ? '?' : '…'}
-      </Display>
-      <Body tone="muted" maxFontSizeMultiplier={1.5} className="web:text-[min(1rem,24px)]">
-        {whole}
-      </Body>
+      </Amount>
+      <Caption {...caption}>of {formatUnits(requestedU)} U</Caption>
     </View>
   );
 }

@@ -53,19 +53,18 @@ export function EntryStep({ entry, maxBolusU, refusal, onReview }: EntryStepProp
       {block && <BlockNotice block={block} />}
       <Card className={cramped ? undefined : 'flex-row'}>
         <View className={half}>
-          <NumberField ref={carbs} label="Carbs" unit="g" {...entry.field('carbs')} />
+          <NumberField ref={carbs} label="Carbs (g)" large {...entry.field('carbs')} />
         </View>
         <View className={half}>
           <NumberField
             ref={glucose}
-            label="Glucose"
-            unit={unit}
+            label={`Glucose (${unit})`}
+            large
             hint={
               readingAgeMs === undefined
                 ? 'Optional'
                 : `Read ${formatAge(readingAgeMs).toLowerCase()}`
             }
-            selectTextOnFocus
             {...entry.field('glucose')}
           />
         </View>
@@ -85,7 +84,6 @@ export function EntryStep({ entry, maxBolusU, refusal, onReview }: EntryStepProp
           unit="U"
           large
           hint={`You decide the dose, up to ${formatUnits(maxBolusU)} U.`}
-          selectTextOnFocus
           {...entry.field('dose')}
         />
       </Card>

@@ -1,9 +1,8 @@
-import type { TrackedBolus } from '@companion/core';
+import { SECOND_MS, type TrackedBolus } from '@companion/core';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ComponentProps, ReactNode } from 'react';
 import { Button } from '@/components/Button';
-import { showToast } from '@/components/overlays/Toast';
 import { usePatient } from '@/stores/engine';
 
 type Sized = Pick<ComponentProps<typeof Button>, 'size'>;
@@ -11,9 +10,10 @@ type Sized = Pick<ComponentProps<typeof Button>, 'size'>;
 /** Reads the patch's status. It sends no dose. */
 export function CheckPatchButton({ size }: Sized): ReactNode {
   const { pump } = usePatient();
-  function check(): void {
+  // A silent patch changes nothing on screen, so the button itself shows that it has asked.
+  function check(): Promise<void> {
     pump.refresh();
-    showToast('Asking the patch…');
+    return new Promise((shown) => setTimeout(shown, SECOND_MS));
   }
   return (
     <Button

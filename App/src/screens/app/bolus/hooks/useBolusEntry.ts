@@ -56,7 +56,8 @@ export function useBolusEntry(retryOf?: string): BolusEntry {
   const proposal = proposed.ok ? proposed.value : undefined;
   const unfed = calculator.propose({ carbs: '' });
   const reading = typed.glucose === undefined && unfed.ok ? unfed.value : undefined;
-  const filledU = proposal?.prefillU === undefined ? undefined : (heldU ?? proposal.prefillU);
+  if (proposal?.prefillU === undefined && heldU !== undefined) setHeldU(undefined);
+  const filledU = heldU ?? proposal?.prefillU;
 
   const texts: Record<EntryField, string> = {
     carbs,

@@ -6,9 +6,10 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Body, Strong } from '@/components/Text';
+import { Caption, Strong } from '@/components/Text';
 import { formatClock } from '@/lib/time';
 import { useToneColor, type Tone } from '@/lib/tone';
+import { useCramped } from '@/lib/useCramped';
 import { usePatient } from '@/stores/engine';
 import { CancelBolusButton, CheckPatchButton } from '../../bolus/components/PatchActions';
 import { describeProgress } from '../../bolus/describe-progress';
@@ -29,6 +30,10 @@ function BolusCard({ tracked, patch }: { tracked: TrackedBolus; patch?: Patch })
   const { id, bolus, open, cancel } = tracked;
   const { title, tone: kind, lines, next, unheard } = describeProgress(tracked, patch);
   const tone = kind === 'info' || kind === 'good' ? 'accent' : kind;
+  const [lead, ...details] = lines;
+  // Large text would push Cancel out of view, so there it comes before the words.
+  const cramped = useCramped();
+  const cancelButton = open && <CancelBolusButton cancel={cancel} size="small" />;
   return (
     <Card testID="bolus-card" outline={tone}>
       <CardHeading
@@ -41,14 +46,14 @@ function BolusCard({ tracked, patch }: { tracked: TrackedBolus; patch?: Patch })
       {bolus.state === 'delivering' && (
         <Bar share={bolus.deliveredU / bolus.requestedU} tone={tone} />
       )}
-      <Strong>{lines[0]}</Strong>
-      {open && <CancelBolusButton cancel={cancel} size="small" />}
-      {(lines.length > 1 || next) && (
-        <Body tone="muted" className="text-sm">
-          {[...lines.slice(1), next].join(' ')}
-        </Body>
-      )}
+      {cramped && cancelButton}
+      <View className="gap-1">
+        <Strong>{lead}</Strong>
+        {details.length > 0 && <Caption>{details.join(' ')}</Caption>}
+        {next && <Caption tone="default">{next}</Caption>}
+      </View>
       {unheard && <CheckPatchButton size="small" />}
+      {!cramped && cancelButton}
       {!open && (
         <Button
           label="Dismiss"
@@ -61,7 +66,7 @@ function BolusCard({ tracked, patch }: { tracked: TrackedBolus; patch?: Patch })
   );
 }
 
-function needsAttention({ bolus, open, dismissed }: TrackedBolus): boolean {
+export function needsAttention({ bolus, open, dismissed }: TrackedBolus): boolean {
   const wentAsAsked = bolus.state === 'completed' && !bolus.corrected;
   return open || !(dismissed || wentAsAsked);
 }

@@ -9,12 +9,12 @@ import { IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Figure, FigureRow } from '@/components/Figure';
 import { GlucoseDisplay } from '@/components/GlucoseDisplay';
-import { Notice } from '@/components/Notice';
 import { Title } from '@/components/Text';
 import { formatDuration } from '@/lib/time';
 import { usePatient } from '@/stores/engine';
 import { usePumpNow } from '@/stores/pump';
 import { ManualGlucoseSheet } from '../../glucose/ManualGlucose.sheet';
+import { GlucoseSources } from './GlucoseSources';
 
 function amount(units: number | undefined, unit: string): { value: string; unit?: string } {
   return units === undefined ? { value: '–' } : { value: formatUnits(units), unit };
@@ -25,7 +25,6 @@ export function GlucoseCard(): ReactNode {
   const { patch, tempBasal, nowMs } = usePumpNow();
   const [entering, setEntering] = useState(false);
   const { glucoseUnit, therapy } = settings.state.getState();
-  const { sensor, meter } = glucose.state.getState();
   const { activeU, unconfirmedU } = pump.insulinOnBoard();
   const temp = tempBasal && tempBasal.endsAtMs > nowMs ? tempBasal : undefined;
   return (
@@ -36,8 +35,7 @@ export function GlucoseCard(): ReactNode {
       </View>
       <View className="gap-5">
         <GlucoseDisplay latest={glucose.latest()} unit={glucoseUnit} target={therapy} />
-        {sensor?.fault && <Notice tone="caution" title="Sensor" message={sensor.fault} />}
-        {meter?.fault && <Notice tone="caution" title="Meter" message={meter.fault} />}
+        <GlucoseSources />
         <FigureRow>
           <Figure
             testID="active-insulin"
