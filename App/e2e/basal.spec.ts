@@ -1,15 +1,17 @@
 import {
+  activateProgram,
   button,
+  createProgram,
   expect,
   expectAccessible,
   field,
   goHome,
   openSettings,
+  patientWithPatch,
   screenshots,
   setFault,
   test,
 } from './support';
-import { activateProgram, createProgram, patientWithPatch } from './support/dosing';
 
 test('basal programs and temp basals run only once the patch has taken them', async ({ page }) => {
   const rate = page.getByTestId('basal-rate');

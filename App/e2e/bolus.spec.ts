@@ -1,12 +1,16 @@
 import type { Locator, Page } from '@playwright/test';
 import {
+  activateProgram,
+  bolusState,
   button,
+  enterBolus,
   expect,
   expectAccessible,
   field,
   heading,
   newUser,
   pairDevices,
+  patientWithPatch,
   readLedger,
   register,
   registerPatient,
@@ -16,7 +20,6 @@ import {
   test,
   text,
 } from './support';
-import { activateProgram, bolusState, enterBolus, patientWithPatch } from './support/dosing';
 
 async function boxOf(control: Locator) {
   await expect(control).toBeEnabled();

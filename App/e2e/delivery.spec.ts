@@ -1,26 +1,24 @@
 import type { Page } from '@playwright/test';
 import {
+  bolusState,
   button,
   causeOnPatch,
+  confirmBolus,
+  enterBolus,
   expect,
   expectAccessible,
   expectFits,
   field,
   goHome,
+  patientWithPatch,
   readLedger,
   screenshots,
+  sendBolus,
   setFast,
   setFault,
   test,
   useLargeText,
 } from './support';
-import {
-  bolusState,
-  confirmBolus,
-  enterBolus,
-  patientWithPatch,
-  sendBolus,
-} from './support/dosing';
 
 const NOT_DELIVERED = 'Not delivered – check patch';
 
