@@ -1,7 +1,14 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withUniwindConfig } = require('uniwind/metro');
 
-module.exports = withUniwindConfig(getDefaultConfig(__dirname), {
+const config = getDefaultConfig(__dirname);
+
+// These settings are written into the code as it is compiled, and Metro's cache overlooks them.
+// A real build would then inherit the simulator, or the server's address, from an earlier one.
+const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+config.cacheVersion += JSON.stringify(settings.sort());
+
+module.exports = withUniwindConfig(config, {
   cssEntryFile: './global.css',
   dtsFile: './.expo/uniwind-env.d.ts',
 });
