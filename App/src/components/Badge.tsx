@@ -36,8 +36,8 @@ export function Badge({ label, tone = 'muted', icon, className }: BadgeProps): R
   );
 }
 
-export function SimulatedMark(): ReactNode {
-  return <Badge label="Simulated" tone="accent" icon={FlaskConical} />;
+export function SimulatedMark({ className }: { className?: string }): ReactNode {
+  return <Badge label="Simulated" tone="accent" icon={FlaskConical} className={className} />;
 }
 
 /** Shows nothing once the server has the record. */

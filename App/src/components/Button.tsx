@@ -4,6 +4,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { createContext, use, useRef, useState, type ReactNode } from 'react';
 import { ActivityIndicator, Pressable, View } from 'react-native';
 import { useToneColor } from '@/lib/tone';
+import { useCramped } from '@/lib/useCramped';
 import { Icon } from './Icon';
 import { Strong } from './Text';
 
@@ -39,6 +40,7 @@ export function Button(props: ButtonProps): ReactNode {
   const { label, onPress, variant = 'primary', size = 'medium', icon, disabled } = props;
   const { hero, tone } = VARIANTS[variant];
   const color = useToneColor(tone);
+  const cramped = useCramped();
   const onTint = use(OnTintContext);
   const [waiting, setWaiting] = useState(false);
   // State alone would let through a second press that comes before the next render.
@@ -65,7 +67,7 @@ export function Button(props: ButtonProps): ReactNode {
       aria-busy={busy}
       testID={props.testID}
       className={cn(
-        'h-auto rounded-4xl',
+        'h-auto max-w-full rounded-4xl',
         SIZES[size],
         onTint && variant === 'secondary' && 'bg-surface',
         props.className,
@@ -75,9 +77,12 @@ export function Button(props: ButtonProps): ReactNode {
       {busy ? (
         <ActivityIndicator aria-hidden color={color} />
       ) : (
-        icon && <Icon icon={icon} tone={tone} />
+        icon && !cramped && <Icon icon={icon} tone={tone} />
       )}
-      <Strong tone={tone} className={cn('shrink text-center', size === 'large' && 'text-lg')}>
+      <Strong
+        tone={tone}
+        className={cn('shrink text-center', size === 'large' && !cramped && 'text-lg')}
+      >
         {label}
       </Strong>
     </HeroButton>

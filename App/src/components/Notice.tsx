@@ -37,8 +37,10 @@ export function Notice(props: NoticeProps): ReactNode {
     <View
       role={kind === 'caution' || kind === 'warning' ? 'alert' : 'status'}
       testID={testID}
-      className={cn('gap-3 rounded-3xl p-4', TONES[tone].tint)}
+      className="gap-3 rounded-3xl bg-surface p-4"
     >
+      {/* Over the page’s grey, a tint would look muddy. */}
+      <View className={cn('absolute inset-0 rounded-3xl', TONES[tone].tint)} />
       <View className={cramped ? 'gap-2' : 'flex-row gap-3'}>
         <View className={title ? 'pt-0.5' : undefined}>
           <Icon icon={props.icon ?? icon} tone={tone} />

@@ -33,15 +33,15 @@ function Header({ title, onBack, mark, actions }: PageProps): ReactNode {
     <View className="rounded-b-3xl bg-surface px-safe pt-safe shadow-surface">
       <View className={cn(COLUMN, 'min-h-18 flex-row items-center gap-2 px-4 py-2')}>
         {onBack && <IconButton icon={ArrowLeft} label="Back" onPress={onBack} />}
-        <View className="flex-1 flex-row flex-wrap items-center gap-x-2 pl-1">
+        <View className="flex-1 pl-1">
           <Heading
             role="heading"
             maxFontSizeMultiplier={1.2}
-            className={cn('shrink', onBack ? 'web:text-[min(1.25rem,24px)]' : 'web:text-[30px]')}
+            className={onBack ? 'web:text-[min(1.25rem,24px)]' : 'web:text-[30px]'}
           >
             {title}
           </Heading>
-          {mark && <View className="max-w-full">{mark}</View>}
+          {mark}
         </View>
         {actions}
       </View>

@@ -51,7 +51,7 @@ export function Screen({ onBack, actions, ...page }: ScreenProps): ReactNode {
       {...page}
       overTabs={isTab}
       onBack={isTab || onBack === null ? undefined : (onBack ?? (() => navigation.goBack()))}
-      mark={simulated && <SimulatedMark />}
+      mark={simulated && <SimulatedMark className="bg-transparent px-0 py-0" />}
       strip={<SyncStrip />}
       actions={
         <>

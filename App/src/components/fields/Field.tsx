@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { Icon } from '../Icon';
-import { Caption, Strong } from '../Text';
+import { Body, Caption } from '../Text';
 
 export interface FieldProps {
   label: string;
@@ -36,7 +36,7 @@ export function Field(props: FieldProps & { children: ReactNode }): ReactNode {
   const { label, hideLabel, hint, error, children } = props;
   return (
     <View className="gap-1.5">
-      {!hideLabel && <Strong className="text-sm">{label}</Strong>}
+      {!hideLabel && <Body className="font-medium text-sm">{label}</Body>}
       {children}
       <FieldMessage error={error} />
       {hint && !error && <Caption>{hint}</Caption>}

@@ -7,7 +7,7 @@ export function Slider({ label, valueText, onChange, ...range }: SliderProps): R
       type="range"
       aria-label={label}
       aria-valuetext={valueText}
-      className="h-11 w-full accent-accent scheme-light-dark"
+      className="h-11 w-full accent-accent-ink scheme-light-dark"
       onChange={({ target }) => onChange(target.valueAsNumber)}
       {...range}
     />

@@ -38,8 +38,9 @@ export function TextField(props: TextFieldProps): ReactNode {
           placeholderTextColorClassName="accent-muted"
           maxFontSizeMultiplier={large ? 1.4 : undefined}
           className={cn(
-            'min-h-12.5 min-w-0 px-4 py-2 font-normal text-[1rem] text-foreground tabular-nums web:outline-none',
+            'min-h-12.5 min-w-0 px-4 py-2 font-normal text-[1rem] text-foreground web:outline-none',
             !unitBelow && 'flex-1',
+            input.inputMode === 'decimal' && 'tabular-nums',
             large && 'min-h-16 font-semibold text-[30px] web:text-[min(1.875rem,42px)]',
           )}
           onFocus={(event) => {

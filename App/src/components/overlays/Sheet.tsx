@@ -1,5 +1,13 @@
 import X from 'lucide-react-native/icons/x';
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { IconButton } from '../Button';
@@ -16,7 +24,7 @@ const UnsavedContext = createContext<((unsaved: boolean) => void) | undefined>(u
 /** For a form inside a sheet: while it is unsaved, closing the sheet asks first. */
 export function useSheetGuard(unsaved: boolean): void {
   const setUnsaved = use(UnsavedContext);
-  useEffect(() => {
+  useLayoutEffect(() => {
     setUnsaved?.(unsaved);
     return () => setUnsaved?.(false);
   }, [setUnsaved, unsaved]);
@@ -31,9 +39,13 @@ interface SheetProps {
 }
 
 function OpenSheet({ title, onClose, children }: SheetProps): ReactNode {
-  const [unsaved, setUnsaved] = useState(false);
+  // Not state, so that a close which comes straight after a keystroke already knows of it.
+  const unsaved = useRef(false);
+  const setUnsaved = useCallback((value: boolean) => {
+    unsaved.current = value;
+  }, []);
   const [asking, setAsking] = useState(false);
-  const close = (): void => (unsaved ? setAsking(true) : onClose());
+  const close = (): void => (unsaved.current ? setAsking(true) : onClose());
   return (
     <>
       <Layer kind="sheet" label={title} onBack={close}>
