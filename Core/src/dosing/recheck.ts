@@ -13,10 +13,10 @@ export interface Basis {
   doses: BolusDose[];
 }
 
-function graveKinds({ proposal }: Basis): string {
-  return graveNotices(proposal)
-    .map(({ kind }) => kind)
-    .join();
+/** The first notice of `basis` that calls for a second confirmation and that `other` lacks. */
+function onlyIn(basis: Basis, other: Basis): string | undefined {
+  const known = other.proposal.notices.map(({ kind }) => kind);
+  return graveNotices(basis.proposal).find(({ kind }) => !known.includes(kind))?.message;
 }
 
 function formulaSettings({ therapy }: Basis): string {
@@ -27,7 +27,9 @@ function formulaSettings({ therapy }: Basis): string {
 export function whyOutdated(reviewed: Basis, now: Basis, reviewAgeMs: number): string | undefined {
   const [before, after] = [reviewed.proposal, now.proposal];
   if (reviewAgeMs > REVIEW_LIFE_MS) return 'The calculation is over 5 minutes old.';
-  if (graveKinds(reviewed) !== graveKinds(now)) return 'The notices for this dose have changed.';
+  const newNotice = onlyIn(now, reviewed);
+  if (newNotice) return newNotice;
+  if (onlyIn(reviewed, now)) return 'A notice for this dose no longer applies.';
   if ((before.glucoseMgdl === undefined) !== (after.glucoseMgdl === undefined)) {
     return 'The glucose reading has changed.';
   }

@@ -27,8 +27,8 @@ export interface ConnectionOptions {
 
 export interface Connection {
   isConnecting(): boolean;
-  /** Skips the pause, because the user is waiting. */
-  tryNow(): void;
+  /** Skips the pause because the user is waiting, and keeps pauses short for `hurryMs`. */
+  tryNow(hurryMs?: number): void;
   stop(): void;
 }
 
@@ -43,6 +43,7 @@ export function keepConnected(options: ConnectionOptions): Connection {
   let link: Link | undefined;
   let pending: object | undefined;
   let stopped = false;
+  let hurryUntilMs = 0;
   let cancelTimer: Unsubscribe | undefined;
 
   function schedule(delayMs: number, task: () => void): void {
@@ -57,7 +58,8 @@ export function keepConnected(options: ConnectionOptions): Connection {
   }
 
   function pauseMs(): number {
-    return RETRY_DELAYS_MS[Math.min(attempts, RETRY_DELAYS_MS.length - 1)] ?? 0;
+    const step = clock.monotonicMs() < hurryUntilMs ? 0 : attempts;
+    return RETRY_DELAYS_MS[Math.min(step, RETRY_DELAYS_MS.length - 1)] ?? 0;
   }
 
   function retryLater(): void {
@@ -101,7 +103,10 @@ export function keepConnected(options: ConnectionOptions): Connection {
 
   return {
     isConnecting: () => pending !== undefined,
-    tryNow,
+    tryNow(hurryMs = 0) {
+      hurryUntilMs = Math.max(hurryUntilMs, clock.monotonicMs() + hurryMs);
+      tryNow();
+    },
     stop() {
       stopped = true;
       pending = undefined;

@@ -1,7 +1,7 @@
 import { keepConnected, type ConnectionOptions, type LinkState } from '../link';
 import type { Unsubscribe } from '../live';
 import type { Link, Random } from '../ports';
-import { elapsedSince, momentNow, SECOND_MS, type Moment } from '../time';
+import { elapsedSince, MINUTE_MS, momentNow, SECOND_MS, type Moment } from '../time';
 import { openFrameLink } from './frame-link';
 import { createSeal } from './frames';
 import {
@@ -20,6 +20,10 @@ const ANSWER_WAITS_MS = [1, 2, 3, 5, 10, 20, 20].map((seconds) => seconds * SECO
 /** Reads in a row without an answer, after which the patch no longer counts as connected. */
 const MISSES_TOLERATED = 3;
 const REPORT_GRACE_MS = 4 * SECOND_MS;
+/** How long connection attempts follow closely for a waiting user, and for a halt: a whole bolus. */
+const HURRY_MS = { read: 10 * SECOND_MS, halt: 20 * MINUTE_MS };
+/** The longest between two transmissions of a halt that has not taken effect. */
+const HALT_REPEAT_MS = 1.5 * SECOND_MS;
 /** The most by which the patch's clock may run slower than the phone's. */
 const CLOCK_DRIFT = 0.0005;
 
@@ -74,9 +78,11 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
   let heard = { clockMs: 0, monotonicMs: clock.monotonicMs() };
   let cancelTimer: Unsubscribe | undefined;
 
+  const isHalting = (): boolean => options.halts().length > 0;
+
   function schedule(delayMs: number, task: () => void): void {
     cancelTimer?.();
-    cancelTimer = clock.after(delayMs, task);
+    cancelTimer = clock.after(isHalting() ? Math.min(delayMs, HALT_REPEAT_MS) : delayMs, task);
   }
 
   function patchClockMs(): number {
@@ -170,7 +176,11 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
     patchClockMs,
     canSend: () => session?.counter !== undefined,
     send: (command) => session && request(session, command),
-    check: () => (session ? read(session) : connection.tryNow()),
+    check() {
+      // Also with a link up, since it may be about to drop.
+      connection.tryNow(isHalting() ? HURRY_MS.halt : HURRY_MS.read);
+      if (session) read(session);
+    },
     stop() {
       session = undefined;
       cancelTimer?.();

@@ -59,15 +59,15 @@ export function createPump(options: PumpOptions): PumpCore {
 
   // Whatever the last run was waiting for, its 10 seconds cannot be vouched for.
   for (const command of journal.patch?.commands ?? []) overdue(station, command);
-  for (const running of [openBolus(journal), journal.patch?.temp]) {
-    if (running?.cancel) running.cancel = 'unanswered';
-  }
+  const cancelling = [openBolus(journal), journal.patch?.temp].filter((running) => running?.cancel);
+  for (const running of cancelling) if (running) running.cancel = 'unanswered';
   if (station.found === 'damaged') startDoubt(station);
   if (station.found === 'absent' && options.isRestoring()) startDoubt(station, true);
   noticeStored(station);
   const binding = createBinding(station, options, options.makeKeyPair ?? makeX25519Pair);
   station.connect();
   station.commit();
+  if (cancelling.length > 0) station.driver?.check();
 
   const unwatchServer = options.backend.onServerTime((serverMs, roundTripMs) => {
     serverAheadMs = serverMs - clock.monotonicMs();

@@ -262,7 +262,13 @@ describe('at send', () => {
     await bench.wait(1000);
     bench.rig.engine.glucose.enterManual('52');
     expect(bench.calculator.send(review, 2)).toEqual(
-      outdated('The notices for this dose have changed.'),
+      outdated('Glucose is low: 52, under 70 mg/dL. The formula takes nothing off for a low.'),
+    );
+    const duringLow = bench.review('3', { carbs: '30' });
+    await bench.wait(1000);
+    bench.rig.engine.glucose.enterManual('90');
+    expect(bench.calculator.send(duringLow, 2)).toEqual(
+      outdated('A notice for this dose no longer applies.'),
     );
   });
 

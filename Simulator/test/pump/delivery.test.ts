@@ -278,6 +278,35 @@ describe('cancel', () => {
     expect(bench.last.bolus).toMatchObject({ state: 'cancelled', deliveredU: 4.5 });
   });
 
+  test.each([false, true])(
+    'D7: reaches a patch within seconds of its return (restarted: %s)',
+    async (restarts) => {
+      const bench = await paired();
+      bench.send('10');
+      await bench.wait(1000);
+      bench.outOfRange(true);
+      await bench.wait(MINUTE_MS);
+      bench.pump.cancelBolus();
+      if (restarts) bench.rig.restart();
+      await bench.wait(2 * MINUTE_MS);
+      bench.outOfRange(false);
+      await bench.wait(3500);
+      expect(bench.last.bolus.state).toBe('cancelled');
+    },
+  );
+
+  test('D7: is repeated until it takes effect', async () => {
+    const bench = await paired();
+    bench.send('10');
+    await bench.wait(1000);
+    bench.patch.setFaults({ ignoresCancel: true });
+    bench.pump.cancelBolus();
+    await bench.wait(3000);
+    bench.patch.setFaults({ ignoresCancel: false });
+    await bench.wait(3000);
+    expect(bench.last.bolus.state).toBe('cancelled');
+  });
+
   test('D7: is still wanted after a restart', async () => {
     const bench = await paired();
     bench.send('10');
