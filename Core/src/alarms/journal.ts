@@ -22,7 +22,8 @@ export interface Journal {
   /** The alarms that the server did not have when the app started. */
   readonly backlog: readonly AlarmRecord[];
   find(id: string): AlarmData | undefined;
-  put(id: string, data: AlarmData): void;
+  /** A minor change to an alarm that the server has is left to the sync, which sends in batches. */
+  put(id: string, data: AlarmData, isMinor?: boolean): void;
   /** Whether the server holds some version of it. */
   isSent(id: string): boolean;
   /** The server has it, by another way. */
@@ -121,7 +122,7 @@ export function createJournal({ clock, records, channel, onSent }: JournalOption
     find: (id) => current(id)?.data,
     isSent: (id) => !neverSent.has(id),
 
-    put(id, data) {
+    put(id, data, isMinor) {
       const held = current(id);
       if (!held) neverSent.add(id);
       if (unsaved.has(id) || !attempt(() => records.put('alarm', id, data))) {
@@ -130,6 +131,7 @@ export function createJournal({ clock, records, channel, onSent }: JournalOption
         const version = { type: 'alarm' as const, id, updatedAt, deleted: false, revision, data };
         unsaved.set(id, [...(unsaved.get(id) ?? []), version]);
       }
+      if (isMinor && !neverSent.has(id) && !unsaved.has(id)) return;
       enqueue(id, data);
       changed.add(id);
     },

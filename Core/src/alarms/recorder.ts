@@ -29,7 +29,8 @@ export function createRecorder(
     for (const id of ids) {
       // The list's copy stands in for a record that storage never took.
       const data = journal.find(id) ?? (id === line.alarm.id ? line.alarm : undefined);
-      if (data) journal.put(id, { ...data, ...change });
+      // Readers take the state of a whole run from its newest alarm.
+      if (data) journal.put(id, { ...data, ...change }, id !== line.alarm.id);
     }
   }
 

@@ -14,6 +14,7 @@ const COLUMNS = ['time', 'mgdl', 'carbs_g'] as const;
 const SEPARATORS = [',', ';', '\t', '|'];
 const HEADER_WITHIN_ROWS = 50;
 const NO_VALUE = /^(|-|na|n\/a|#n\/a|nan|null|none)$/i;
+const SCIENTIFIC = /^\d(\.\d+)?E[+-]\d+$/i;
 const DATE_TIME =
   /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)[T\s]+(\d\d?):(\d\d)(:\d\d(?:\.\d+)?)?\s*(?:Z|UTC|GMT|([+-]\d\d):?(\d\d)?)?$/i;
 const LONGEST_TRACE_DAYS = 400;
@@ -70,6 +71,11 @@ function parseTime(text: string): Outcome<number> {
   return Date.parse(iso) >= DAY_MS ? accept(Date.parse(iso)) : refuse('That is too long ago.');
 }
 
+/** A spreadsheet may save 60 as 6.0E+01, which no field of the app takes. */
+function asTyped(cell = ''): string {
+  return SCIENTIFIC.test(cell) ? String(Number(cell)) : cell.normalize('NFKC');
+}
+
 function parseMgdl(text: string): Outcome<number> {
   const parsed = parseNumber(text);
   if (!parsed.ok) return parsed;
@@ -87,7 +93,7 @@ function readRow(row: Cells, places: number[], width: number): Outcome<TraceRow>
   if (cells.slice(width).some((cell) => cell !== '')) {
     return fail('it has more values than the header has columns. Quote a decimal comma.');
   }
-  const [time = '', mgdl = '', carbs = ''] = places.map((place) => cells[place]);
+  const [time = '', mgdl = '', carbs = ''] = places.map((place) => asTyped(cells[place]));
   const atMs = parseTime(time);
   const value = NO_VALUE.test(mgdl) ? accept(undefined) : parseMgdl(mgdl);
   const grams = NO_VALUE.test(carbs) ? accept(0) : parseCarbs(carbs);

@@ -34,6 +34,13 @@ describe('publishing', () => {
     expect(phone.records()).toMatchObject([{ synced: true }]);
   });
 
+  test('A9: the end of a long run is one request, and the rest of it is left to the sync', async () => {
+    const phone = await createPatient();
+    await phone.read([310, 320, 330, 100]);
+    expect(phone.published.map(({ data }) => data.valueMgdl)).toEqual([310, 320, 330, 330]);
+    expect(phone.records().map(({ synced }) => synced)).toEqual([false, false, true]);
+  });
+
   test('A9: the queue outlives a restart, and a warning that holds goes first', async () => {
     const phone = await createPatient();
     phone.online = false;

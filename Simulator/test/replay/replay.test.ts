@@ -58,6 +58,7 @@ describe('reading a trace', () => {
       'from Windows',
       [`\uFEFF${HEADER}\r`, '2027-03-01T08:00:00Z,97,\r', '2027-03-01T08:05:00Z,,16.5\r'],
     ],
+    ['with exponents', [HEADER, '2027-03-01T08:00:00Z,9.7E+01,', '2027-03-01T08:05:00Z,,1.65e+1']],
     ['with semicolons', ['time;mgdl;carbs_g', '2027-03-01 08:00;97,0;', '2027-03-01 08:05;;16,5']],
     [
       'with a title',
