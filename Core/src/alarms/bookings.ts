@@ -9,7 +9,7 @@ import type { NoticeText } from './wording';
 export const BOOKING_LAG_MS = 2 * SECOND_MS;
 /** A booking this near to the wanted time is left as it is. */
 const EARLY_MS = SECOND_MS;
-const LATE_MS = 30 * SECOND_MS;
+export const LATE_MS = 30 * SECOND_MS;
 
 export interface Booking {
   key: string;
@@ -81,13 +81,18 @@ export function createBookings(
     if ((entries.get(key)?.wallMs ?? Infinity) <= clock.wallMs()) unheeded(notifier.dismiss(key));
   }
 
+  /** Android counts a booking on the wall clock and iOS by time passed, so both must be right. */
+  function isOnTime({ wallMs, monotonicMs }: Entry, earliestMs: number, slackMs: number): boolean {
+    const byTimePassedMs = clock.wallMs() + (monotonicMs ?? Infinity) - clock.monotonicMs();
+    return [wallMs, byTimePassedMs].every(
+      (atMs) => atMs >= earliestMs - EARLY_MS && atMs <= earliestMs + slackMs + LATE_MS,
+    );
+  }
+
   function book({ key, dueMs, slackMs = 0, text }: Booking): boolean {
     const earliestMs = steady.toWallMs(dueMs) + BOOKING_LAG_MS;
     const held = entries.get(key);
-    const offByMs = (held?.wallMs ?? Infinity) - earliestMs;
-    if (offByMs >= -EARLY_MS && offByMs <= slackMs + LATE_MS && isSameText(held?.text, text)) {
-      return false;
-    }
+    if (held && isSameText(held.text, text) && isOnTime(held, earliestMs, slackMs)) return false;
     takeDown(key);
     const wallMs = earliestMs + slackMs;
     const inMs = wallMs - clock.wallMs();

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../time';
-import { createBookings, isSameText, type NoticePorts } from './bookings';
+import { createBookings, isSameText, LATE_MS, type NoticePorts } from './bookings';
 import type { NoticeText } from './wording';
 
 export const REPEAT_MS = 5 * MINUTE_MS;
@@ -29,19 +29,22 @@ function keyAt(dueMs: number): string {
 
 export function createRepeats(ports: NoticePorts): Repeats {
   const bookings = createBookings(ports, 'repeats', KEYS);
-  let kept: { fromMs?: number; wallMs: number; text?: NoticeText; isRinging: boolean } | undefined;
+  let kept:
+    { chain?: Chain; isRinging: boolean; clocksApartMs: number; zeroMs: number } | undefined;
 
   return {
     keep(chain, isRinging) {
-      const { fromMs, text } = chain ?? {};
-      const wallMs = ports.steady.toWallMs(fromMs ?? 0);
+      // Either of these moves when the phone's clock is changed, and the bookings must then move too.
+      const clocksApartMs = ports.clock.wallMs() - ports.clock.monotonicMs();
+      const zeroMs = ports.steady.toWallMs(0);
       const isSame =
-        kept?.wallMs === wallMs &&
-        kept.fromMs === fromMs &&
-        isSameText(kept.text, text) &&
+        kept?.zeroMs === zeroMs &&
+        Math.abs(kept.clocksApartMs - clocksApartMs) <= LATE_MS &&
+        kept.chain?.fromMs === chain?.fromMs &&
+        isSameText(kept.chain?.text, chain?.text) &&
         kept.isRinging === isRinging;
       if (isSame) return;
-      kept = { fromMs, wallMs, text, isRinging };
+      kept = { chain, isRinging, clocksApartMs, zeroMs };
       const wanted = chain
         ? Array.from({ length: BOOKED_REPEATS }, (_, index) => {
             const dueMs = chain.fromMs + index * REPEAT_MS;

@@ -16,8 +16,9 @@ import {
   createVirtualTime,
   offlineBackend,
   offlineChannel,
+  PATIENT,
+  unwatchedNotifier,
 } from '../testing';
-import { PATIENT, unwatchedNotifier } from './stand-ins';
 import { createWorld } from '../world';
 import type { TraceRow } from './trace';
 import { createWearer } from './wearer';
