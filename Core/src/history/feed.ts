@@ -7,7 +7,11 @@ import { createView } from './view';
 const PAGE_EVENTS = 100;
 /** A page that a restore or a bulk write has swollen to this many is cut back. */
 const SWOLLEN_EVENTS = 5 * PAGE_EVENTS;
-const WINDOW_PAGES = 10;
+/**
+ * A list only ever grows, up to this many pages, and the reader then asks for the next part.
+ * Dropping rows from a list while it scrolls makes it jump, and events would pass unseen.
+ */
+const PART_PAGES = 60;
 
 /** Equal times go by id, so that the order never depends on where a record came from. */
 function newestFirst(events: HistoryEvent[]): HistoryEvent[] {
@@ -24,18 +28,19 @@ export function createFeed(clock: Clock, source: Source): Feed {
 
   /** Newest first, each starting where the next ends. */
   let pages = [pageBefore(Infinity)];
-  /** The ends of the newer pages that have left the window, the nearest last. */
-  const leftEndsMs: number[] = [];
+  /** Where each newer part ends, the nearest last. */
+  const newerEndsMs: number[] = [];
   const oldestMs = (): number => pages.at(-1)?.fromMs ?? -Infinity;
 
   const view = createView(clock, source, {
     adjust() {
       if (source.standing().accessRemoved) {
         pages = [pageBefore(Infinity)];
-        leftEndsMs.length = 0;
+        newerEndsMs.length = 0;
       }
-      for (const page of pages) {
-        if (source.reachMs(page.toMs, SWOLLEN_EVENTS) > page.fromMs) {
+      // Only the outer pages can be open-ended, so only they can swell without bound.
+      for (const page of new Set([pages[0], pages.at(-1)])) {
+        if (page && source.reachMs(page.toMs, SWOLLEN_EVENTS) > page.fromMs) {
           page.fromMs = source.reachMs(page.toMs, PAGE_EVENTS);
         }
       }
@@ -50,32 +55,37 @@ export function createFeed(clock: Clock, source: Source): Feed {
       if (!page) return;
       await fillSegment(source, page, page === pages.at(-1) ? PAGE_EVENTS : SWOLLEN_EVENTS);
     },
-    compute() {
+    compute({ loading }) {
       const events = newestFirst(pages.flatMap((page) => segmentEvents(source, page)));
       // An entry whose time was edited between two fetches would otherwise be listed twice.
       const ids = new Set<string>();
       return {
         events: events.filter(({ id }) => !ids.has(id) && ids.add(id)),
         hasOlder: oldestMs() > -Infinity,
-        hasNewer: leftEndsMs.length > 0,
+        full: pages.length >= PART_PAGES && oldestMs() > -Infinity && !loading,
+        part: newerEndsMs.length,
       };
     },
   });
 
+  function open(toMs: number): void {
+    pages = [pageBefore(toMs)];
+    view.update();
+  }
+
   return {
     ...view,
-    older() {
-      const { hasOlder, loading } = view.state.getState();
-      if (!hasOlder || loading) return;
+    more() {
+      const { hasOlder, full, loading } = view.state.getState();
+      if (!hasOlder || full || loading) return;
       pages.push(pageBefore(oldestMs()));
-      leftEndsMs.push(...pages.splice(0, pages.length - WINDOW_PAGES).map((page) => page.toMs));
       view.update();
     },
-    newer() {
-      const [fromMs, toMs] = [pages[0]?.toMs, leftEndsMs.pop()];
-      if (fromMs === undefined || toMs === undefined) return;
-      pages = [openSegment({ fromMs, toMs }), ...pages].slice(0, WINDOW_PAGES);
-      view.update();
+    olderPart() {
+      if (!view.state.getState().full) return;
+      newerEndsMs.push(pages[0]?.toMs ?? Infinity);
+      open(oldestMs());
     },
+    newerPart: () => open(newerEndsMs.pop() ?? Infinity),
   };
 }

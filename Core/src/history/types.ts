@@ -26,10 +26,13 @@ export interface TrendsState extends Availability {
 }
 
 export interface FeedState extends Availability {
-  /** Newest first. A window of bounded length, which `older` and `newer` move. */
+  /** Newest first. */
   events: HistoryEvent[];
   hasOlder: boolean;
-  hasNewer: boolean;
+  /** This part of the history is as long as it gets, and older events are in the next. */
+  full: boolean;
+  /** 0 is the newest part. */
+  part: number;
 }
 
 /** It starts with what the phone holds, and does nothing more until it is watched. */
@@ -42,8 +45,10 @@ export interface HistoryView<State> {
 }
 
 export interface Feed extends HistoryView<FeedState> {
-  older(): void;
-  newer(): void;
+  /** Adds a page of older events, unless the part is full. */
+  more(): void;
+  olderPart(): void;
+  newerPart(): void;
 }
 
 /** `patientId` is a patient's own id, or that of someone who shares with this caregiver. */

@@ -11,6 +11,7 @@ import { FlashList } from '@shopify/flash-list';
 import { cn } from 'heroui-native/utils';
 import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { Button } from '@/components/Button';
 import { Caption } from '@/components/Text';
 import { formatDay } from '@/lib/time';
 import { useNow } from '@/lib/useNow';
@@ -30,13 +31,14 @@ type Item = (Row & { key: string }) | { key: string; dayMs: number };
 /** At the very top a new event pushes the list down; further on it must not move what is read. */
 const KEEP_PLACE = { autoscrollToTopThreshold: 8 };
 const PADDING = { paddingHorizontal: 16, paddingBottom: 16 };
+/** The default on phones. A browser's is twice that, which slows the first page. */
+const DRAW_AHEAD_PX = 250;
 
-function toItems({ events, hasNewer }: Pick<FeedState, 'events' | 'hasNewer'>): Item[] {
+function toItems(events: HistoryEvent[]): Item[] {
   const days = events.map((event) => localDay(clock, recordMs(event)));
   return events.flatMap((event, index): Item[] => {
     const day = days[index];
-    // A heading above a window's first row would jump when the newer page comes back.
-    const first = index === 0 ? !hasNewer : day !== days[index - 1];
+    const first = day !== days[index - 1];
     const row = { key: event.id, event, first, last: day !== days[index + 1] };
     return first ? [{ key: `day ${day}`, dayMs: recordMs(event) }, row] : [row];
   });
@@ -77,10 +79,11 @@ interface EventListProps {
 
 export function EventList({ feed, state, footer, onOpen }: EventListProps): ReactNode {
   const unit = useGlucoseUnit();
-  const { events, hasNewer } = state;
-  const items = useMemo(() => toItems({ events, hasNewer }), [events, hasNewer]);
+  const { events, full, part } = state;
+  const items = useMemo(() => toItems(events), [events]);
   return (
     <FlashList
+      key={part}
       testID="history-list"
       data={items}
       extraData={unit}
@@ -99,13 +102,34 @@ export function EventList({ feed, state, footer, onOpen }: EventListProps): Reac
           <DayHeading dayMs={item.dayMs} />
         )
       }
+      drawDistance={DRAW_AHEAD_PX}
       contentContainerStyle={PADDING}
       maintainVisibleContentPosition={KEEP_PLACE}
-      ListFooterComponent={footer}
-      onEndReached={feed.older}
+      ListHeaderComponent={
+        part > 0 ? (
+          <Button
+            label="Show newer events"
+            variant="secondary"
+            className="mt-3"
+            onPress={feed.newerPart}
+          />
+        ) : null
+      }
+      ListFooterComponent={
+        <>
+          {full && (
+            <Button
+              label="Show older events"
+              variant="secondary"
+              className="mt-4"
+              onPress={feed.olderPart}
+            />
+          )}
+          {footer}
+        </>
+      }
+      onEndReached={feed.more}
       onEndReachedThreshold={2}
-      onStartReached={feed.newer}
-      onStartReachedThreshold={2}
     />
   );
 }
