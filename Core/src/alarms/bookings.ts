@@ -11,7 +11,7 @@ export const BOOKING_LAG_MS = 2 * SECOND_MS;
 const EARLY_MS = SECOND_MS;
 export const LATE_MS = 30 * SECOND_MS;
 
-export interface Booking {
+interface Booking {
   key: string;
   /** In steady time, and still to come. */
   dueMs: number;

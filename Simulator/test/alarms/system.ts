@@ -1,6 +1,6 @@
 import type { Clock, Notice, Notifier, NotifierStatus, Unsubscribe } from '@companion/core';
 
-export interface Heard extends Notice {
+interface Heard extends Notice {
   atMs: number;
   /** The system showed it from a booking. */
   booked: boolean;
