@@ -6,8 +6,11 @@ import {
   expectAccessible,
   field,
   goHome,
+  newUser,
   openSettings,
-  patientWithPatch,
+  pairDevices,
+  register,
+  saveExampleSettings,
   screenshots,
   setFault,
   test,
@@ -20,11 +23,22 @@ test('basal programs and temp basals run only once the patch has taken them', as
   const tempCard = page.getByTestId('temp-basal-card').filter({ visible: true });
   const percent = page.getByRole('slider', { name: 'Percent' });
   await page.clock.install();
-  await patientWithPatch(page, ['patch']);
-  await expect(rate).toContainText('0.80 U/h');
+
+  await test.step('a patch paired without a program says so on Home, with the way to one', async () => {
+    await register(page, newUser('patient'));
+    await pairDevices(page, ['patch']);
+    await button(page, 'Continue').click();
+    await saveExampleSettings(page);
+    await button(page, 'Skip for now').click();
+    await expect(page.getByTestId('patch-card')).toContainText('No basal is running');
+    await expect(rate).toContainText('not running');
+    await screenshots(page, 'home-no-basal');
+    await button(page, 'Set up basal').click();
+    await createProgram(page, 'Everyday', { '00:00': '0.8' });
+    await activateProgram(page, 'Everyday');
+  });
 
   await test.step('B3: a program is refused at its rows, and keeps what was typed', async () => {
-    await openSettings(page, 'Basal programs');
     await createProgram(page, 'Sick day', { '00:00': '3.5', '12:00': '1.23', '06:00': '2' });
     await expect(page.getByRole('alert')).toContainText([
       'over your maximum basal of 3.00 U/h',

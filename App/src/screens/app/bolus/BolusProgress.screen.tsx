@@ -19,6 +19,9 @@ import { DoseRing } from './components/DoseRing';
 import { CancelBolusButton, CheckPatchButton } from './components/PatchActions';
 import { describeProgress } from './describe-progress';
 
+/** Narrow enough that the longest headline breaks at its dash. */
+const HEADLINE = { maxWidth: 252 };
+
 interface NextStepsProps {
   tracked: TrackedBolus;
   patch?: Patch;
@@ -106,7 +109,8 @@ export function BolusProgressScreen({ route }: RouteProps<'BolusProgress'>): Rea
               aria-live="assertive"
               testID="bolus-state"
               tone={tone}
-              className="max-w-[280px] self-center text-center"
+              className="self-center text-center"
+              style={HEADLINE}
             >
               {title}
             </Headline>

@@ -42,11 +42,10 @@ function describeOpen({ bolus, cancel }: TrackedBolus, patch?: Patch): Progress 
   if (bolus.state === 'pending') return record;
   if (patch && patch.link !== 'connected') {
     const since = `Last heard at ${formatClock(patch.lastHeardAtMs)}.`;
-    const goesOn = `The patch goes on to ${formatUnits(bolus.requestedU)} U without the phone.`;
     return {
       title: 'Connection lost',
       tone: 'caution',
-      lines: [...lines, `${since} ${goesOn}`],
+      lines: [...lines, `${since} The patch goes on delivering without the phone.`],
       next: `Do not give this dose again. ${KEEP_CLOSE}`,
       unheard: true,
     };

@@ -11,6 +11,7 @@ import { TempBasalCard } from '../basal/components/TempBasalCard';
 import { ActionTiles } from './components/ActionTiles';
 import { BolusCards, needsAttention } from './components/BolusCards';
 import { GlucoseCard } from './components/GlucoseCard';
+import { NoPatchCard } from './components/NoPatchCard';
 import { PatchCard } from './components/PatchCard';
 
 /** An app that starts in mid-bolus goes back to that bolus, unless it was opened for something else. */
@@ -40,17 +41,19 @@ function useTopInView(): RefObject<ScrollView | null> {
 export function HomeScreen(): ReactNode {
   useReturnToOpenBolus();
   const page = useTopInView();
+  const stillOnBody = useStore(usePatient().pump.state, (state) => Boolean(state.awaitingOffBody));
   return (
     <Screen title="Home" scroll={false}>
       <ScrollView ref={page} contentContainerClassName="gap-4 p-4">
         <BolusCards />
+        {stillOnBody && <NoPatchCard />}
         <BasalCommandNotice />
         <TempBasalCard />
         <StopUseCards />
         <Banners />
         <GlucoseCard />
         <ActionTiles />
-        <PatchCard />
+        {!stillOnBody && <PatchCard />}
       </ScrollView>
     </Screen>
   );

@@ -40,7 +40,9 @@ export function SegmentEditor({ segments, errors, onChange }: SegmentEditorProps
           <View key={segment.startMinute} className="gap-1.5">
             <View className="flex-row flex-wrap items-center justify-between gap-2">
               {index === 0 ? (
-                <Strong className="min-w-22 text-center">{start}</Strong>
+                <View className="min-w-22 items-center">
+                  <Strong>{start}</Strong>
+                </View>
               ) : (
                 <Button
                   label={start}

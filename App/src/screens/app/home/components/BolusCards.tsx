@@ -8,34 +8,25 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Caption, Strong } from '@/components/Text';
 import { formatClock } from '@/lib/time';
-import { useToneColor, type Tone } from '@/lib/tone';
 import { useCramped } from '@/lib/useCramped';
 import { usePatient } from '@/stores/engine';
 import { CancelBolusButton, CheckPatchButton } from '../../bolus/components/PatchActions';
 import { describeProgress } from '../../bolus/describe-progress';
+import { Bar } from './Bar';
 import { CardHeading } from './CardHeading';
-
-function Bar({ share, tone }: { share: number; tone: Tone }): ReactNode {
-  const backgroundColor = useToneColor(tone);
-  return (
-    <View aria-hidden className="h-2 overflow-hidden rounded-full bg-default">
-      <View className="h-2 rounded-full" style={{ width: `${share * 100}%`, backgroundColor }} />
-    </View>
-  );
-}
 
 function BolusCard({ tracked, patch }: { tracked: TrackedBolus; patch?: Patch }): ReactNode {
   const navigation = useNavigation();
   const { pump } = usePatient();
   const { id, bolus, open, cancel } = tracked;
   const { title, tone: kind, lines, next, unheard } = describeProgress(tracked, patch);
-  const tone = kind === 'info' || kind === 'good' ? 'accent' : kind;
+  const tone = kind === 'info' ? 'accent' : kind;
   const [lead, ...details] = lines;
   // Large text would push Cancel out of view, so there it comes before the words.
   const cramped = useCramped();
   const cancelButton = open && <CancelBolusButton cancel={cancel} size="small" />;
   return (
-    <Card testID="bolus-card" outline={tone}>
+    <Card testID="bolus-card" outline={tone === 'good' ? undefined : tone}>
       <CardHeading
         icon={Syringe}
         tone={tone}
@@ -66,9 +57,9 @@ function BolusCard({ tracked, patch }: { tracked: TrackedBolus; patch?: Patch })
   );
 }
 
-export function needsAttention({ bolus, open, dismissed }: TrackedBolus): boolean {
-  const wentAsAsked = bolus.state === 'completed' && !bolus.corrected;
-  return open || !(dismissed || wentAsAsked);
+/** Even a completed one stays until seen: if it just vanished, a late Cancel would seem to have worked. */
+export function needsAttention({ open, dismissed }: TrackedBolus): boolean {
+  return open || !dismissed;
 }
 
 /** The bolus that is running, and any outcome that the patient may not have seen. */

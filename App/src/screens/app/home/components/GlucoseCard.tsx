@@ -26,6 +26,8 @@ export function GlucoseCard(): ReactNode {
   const [entering, setEntering] = useState(false);
   const { glucoseUnit, therapy } = settings.state.getState();
   const { activeU, unconfirmedU } = pump.insulinOnBoard();
+  const rateUph = basal.rateNowUph();
+  const noBasal = patch !== undefined && rateUph === undefined;
   const temp = tempBasal && tempBasal.endsAtMs > nowMs ? tempBasal : undefined;
   return (
     <Card className="gap-0 pb-5">
@@ -49,14 +51,16 @@ export function GlucoseCard(): ReactNode {
             testID="basal-rate"
             icon={Gauge}
             label={temp ? 'Temp basal' : 'Basal'}
-            {...amount(basal.rateNowUph(), 'U/h')}
-            note={temp && `${formatDuration(temp.endsAtMs - nowMs)} left`}
+            {...amount(rateUph, 'U/h')}
+            tone={noBasal ? 'warning' : undefined}
+            note={noBasal ? 'not running' : temp && `${formatDuration(temp.endsAtMs - nowMs)} left`}
           />
           <Figure
             testID="reservoir"
             icon={Droplet}
             label="Reservoir"
             {...amount(patch?.reservoirU, 'U')}
+            note={patch && patch.link !== 'connected' ? 'last known' : undefined}
           />
         </FigureRow>
       </View>

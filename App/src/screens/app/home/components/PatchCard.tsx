@@ -1,18 +1,23 @@
-import { FAILURE_REASONS, formatUnits, type Patch, type PumpState } from '@companion/core';
+import { FAILURE_REASONS, formatUnits, type AlarmCode, type Patch } from '@companion/core';
 import { useNavigation } from '@react-navigation/native';
 import Bandage from 'lucide-react-native/icons/bandage';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
-import { Body, Caption, Title } from '@/components/Text';
-import { formatAge, formatDuration } from '@/lib/time';
+import { Caption, Title } from '@/components/Text';
+import { formatAge, formatDayAndClock, formatDuration } from '@/lib/time';
+import type { Tone } from '@/lib/tone';
+import { usePatient } from '@/stores/engine';
 import { usePumpNow } from '@/stores/pump';
 import { PatchTimePrompt } from '../../basal/components/PatchTimePrompt';
 import { CheckPatchButton } from '../../bolus/components/PatchActions';
+import { Bar } from './Bar';
 import { CardHeading } from './CardHeading';
+import { NoPatchCard } from './NoPatchCard';
 
 const LINKS = {
   connected: { label: 'Connected', tone: 'good' },
@@ -20,76 +25,62 @@ const LINKS = {
   disconnected: { label: 'Disconnected', tone: 'caution' },
 } as const;
 
-function describeAbsence({ awaitingOffBody, patchElsewhere }: PumpState): {
-  title: string;
-  detail: string;
-  message: string;
-  action: string;
-} {
-  if (awaitingOffBody) {
-    return {
-      title: 'Take the old patch off',
-      detail: awaitingOffBody.serial,
-      message: 'It did not confirm that it stopped, so it may still be delivering insulin.',
-      action: 'Finish removing it',
-    };
-  }
-  if (patchElsewhere) {
-    return {
-      title: 'Patch on another phone',
-      detail: patchElsewhere.serial,
-      message:
-        'It obeys only that phone, and may still be delivering. To dose from here, replace it.',
-      action: 'Replace patch',
-    };
-  }
-  return {
-    title: 'No patch',
-    detail: 'No basal is running',
-    message: 'Pair a patch to deliver insulin.',
-    action: 'Pair a patch',
-  };
-}
-
-function Stat({ label, value }: { label: string; value: string }): ReactNode {
+function Stat({ label, value, tone }: { label: string; value: string; tone?: Tone }): ReactNode {
   return (
     <View accessible className="grow">
       <Caption>{label}</Caption>
-      <Title role={undefined}>{value}</Title>
+      <Title role={undefined} tone={tone}>
+        {value}
+      </Title>
     </View>
   );
 }
 
-function expiry(
-  { expiresAtMs, condition }: Patch,
-  nowMs: number,
-): { label: string; value: string } {
-  if (condition === 'expired' || (expiresAtMs !== undefined && expiresAtMs <= nowMs)) {
-    return { label: 'Expiry', value: 'Expired' };
-  }
-  const value = expiresAtMs === undefined ? '–' : formatDuration(expiresAtMs - nowMs);
-  return { label: 'Expires in', value };
+/** Insulin and time left. Each turns amber with its caution. */
+function Supplies({ patch, nowMs }: { patch: Patch; nowMs: number }): ReactNode {
+  const { reservoirU, pairedAtMs, expiresAtMs, condition, link } = patch;
+  const alerts = useStore(usePatient().alerts.state, (state) => state.alerts);
+  const toneOf = (code: AlarmCode): Tone | undefined =>
+    alerts.some(({ active, alarm }) => active && alarm.code === code) ? 'caution' : undefined;
+  const leftMs = expiresAtMs === undefined ? undefined : expiresAtMs - nowMs;
+  const expired = condition === 'expired' || (leftMs !== undefined && leftMs <= 0);
+  const [low, expiring] = [toneOf('reservoir_low'), toneOf('patch_expiring')];
+  return (
+    <>
+      <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
+        <Stat
+          label={low ? 'Reservoir low' : 'Reservoir'}
+          value={reservoirU === undefined ? '–' : `${formatUnits(reservoirU)} U`}
+          tone={low}
+        />
+        {expired ? (
+          <Stat label="Expiry" value="Expired" tone="warning" />
+        ) : (
+          <Stat
+            label="Expires in"
+            value={leftMs === undefined ? '–' : formatDuration(leftMs)}
+            tone={expiring}
+          />
+        )}
+        <Badge {...LINKS[link]} className="self-center" />
+      </View>
+      {leftMs !== undefined && condition === 'ok' && !expired && (
+        <>
+          <Bar share={leftMs / (nowMs + leftMs - pairedAtMs)} tone={expiring ?? 'accent'} />
+          <Caption>Lasts until {formatDayAndClock(nowMs + leftMs, nowMs)}</Caption>
+        </>
+      )}
+    </>
+  );
 }
 
 export function PatchCard(): ReactNode {
   const navigation = useNavigation();
-  const state = usePumpNow();
-  const { patch, program, nowMs } = state;
+  const { patch, program, nowMs } = usePumpNow();
+  if (!patch) return <NoPatchCard />;
+
   const toPairing = (): void => navigation.navigate('Pairing');
-
-  if (!patch) {
-    const { message, action, ...heading } = describeAbsence(state);
-    const tone = state.awaitingOffBody ? 'warning' : undefined;
-    return (
-      <Card testID="patch-card" outline={tone}>
-        <CardHeading icon={Bandage} tone={tone} {...heading} />
-        <Body>{message}</Body>
-        <Button label={action} variant="secondary" onPress={toPairing} />
-      </Card>
-    );
-  }
-
-  const { serial, link, condition, reservoirU, lastHeardAtMs } = patch;
+  const { serial, link, condition, lastHeardAtMs } = patch;
   const fault = condition === 'ok' || condition === 'stopped' ? undefined : condition;
   return (
     <Card testID="patch-card" outline={fault && 'warning'}>
@@ -119,19 +110,12 @@ export function PatchCard(): ReactNode {
           />
         </Notice>
       )}
-      <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
-        <Stat
-          label="Reservoir"
-          value={reservoirU === undefined ? '–' : `${formatUnits(reservoirU)} U`}
-        />
-        <Stat {...expiry(patch, nowMs)} />
-        <Badge {...LINKS[link]} className="self-center" />
-      </View>
+      <Supplies patch={patch} nowMs={nowMs} />
       {link !== 'connected' && (
         <>
           <Caption>
             Last heard {formatAge(nowMs - lastHeardAtMs).toLowerCase()}. These figures are as last
-            known, and the patch goes on delivering without the phone.
+            known. A lost connection does not stop the patch.
           </Caption>
           <CheckPatchButton size="small" />
         </>
