@@ -4,6 +4,7 @@ import {
   createProgram,
   expect,
   expectAccessible,
+  expectFits,
   field,
   goHome,
   newUser,
@@ -47,6 +48,9 @@ test('basal programs and temp basals run only once the patch has taken them', as
     await expect(field(page, 'Rate from 12:00')).toHaveValue('1.23');
     await expectAccessible(page, 'the program editor');
     await screenshots(page, 'basal-errors');
+    await page.setViewportSize({ width: 320, height: 640 });
+    await expectFits(page, 'the program editor');
+    await page.setViewportSize({ width: 390, height: 844 });
     await field(page, 'Rate from 00:00').fill('2,5');
     await button(page, 'Remove segment 12:00').click();
     await button(page, 'Change start 06:00').click();

@@ -1,8 +1,8 @@
 import { SAME_MEAL_MS, type Patch, type TrackedBolus } from '@companion/core';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Syringe from 'lucide-react-native/icons/syringe';
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, ScrollView, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
@@ -10,6 +10,7 @@ import { Notice } from '@/components/Notice';
 import { Body, Caption, Headline, Strong } from '@/components/Text';
 import { Screen } from '@/layouts/Screen.layout';
 import { formatDayAndClock } from '@/lib/time';
+import type { Tone } from '@/lib/tone';
 import { useArmed } from '@/lib/useArmed';
 import type { RouteProps } from '@/navigation/routes';
 import { usePatient } from '@/stores/engine';
@@ -19,8 +20,26 @@ import { DoseRing } from './components/DoseRing';
 import { CancelBolusButton, CheckPatchButton } from './components/PatchActions';
 import { describeProgress } from './describe-progress';
 
-/** Narrow enough that the longest headline breaks at its dash. */
-const HEADLINE = { maxWidth: 252 };
+function StateHeadline({ title, tone }: { title: string; tone: Tone }): ReactNode {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+  return (
+    // Narrow enough that the longest headline breaks at its dash.
+    <View className="max-w-[252px] self-center">
+      <Headline
+        role="heading"
+        aria-live="assertive"
+        testID="bolus-state"
+        tone={tone}
+        className="text-center"
+      >
+        {title}
+      </Headline>
+    </View>
+  );
+}
 
 interface NextStepsProps {
   tracked: TrackedBolus;
@@ -104,16 +123,7 @@ export function BolusProgressScreen({ route }: RouteProps<'BolusProgress'>): Rea
           className="gap-4 py-5"
         >
           <View className="gap-1">
-            <Headline
-              role="heading"
-              aria-live="assertive"
-              testID="bolus-state"
-              tone={tone}
-              className="self-center text-center"
-              style={HEADLINE}
-            >
-              {title}
-            </Headline>
+            <StateHeadline title={title} tone={tone} />
             <Strong className="text-center">{lead}</Strong>
           </View>
           <DoseRing bolus={bolus} tone={tone} lastKnown={unheard} small={next !== undefined} />

@@ -34,33 +34,42 @@ export function SegmentEditor({ segments, errors, onChange }: SegmentEditorProps
   return (
     <>
       <Caption>Each rate runs from its start until the next, and the last until midnight.</Caption>
+      {/* On a narrow phone, a unit inside each field would squeeze its digits. */}
+      {!cramped && (
+        <View className="-mb-1 flex-row gap-2">
+          <View className="min-w-22">
+            <Strong className="text-center text-sm">Start</Strong>
+          </View>
+          <Strong className="text-sm">Rate (U/h)</Strong>
+        </View>
+      )}
       {segments.map((segment, index) => {
         const start = formatMinuteOfDay(segment.startMinute);
+        const rateField = (
+          <NumberField
+            label={`Rate from ${start}`}
+            hideLabel
+            unit={cramped ? 'U/h' : undefined}
+            value={segment.rate}
+            onChangeText={(rate) => put({ ...segment, rate }, segment)}
+          />
+        );
         return (
           <View key={segment.startMinute} className="gap-1.5">
-            <View className="flex-row flex-wrap items-center justify-between gap-2">
-              {index === 0 ? (
-                <View className="min-w-22 items-center">
-                  <Strong>{start}</Strong>
-                </View>
-              ) : (
-                <Button
-                  label={start}
-                  accessibleName={`Change start ${start}`}
-                  variant="secondary"
-                  className="min-w-22"
-                  onPress={() => setPlacing(segment)}
-                />
-              )}
-              <View className={cramped ? 'w-full' : 'flex-1'}>
-                <NumberField
-                  label={`Rate from ${start}`}
-                  hideLabel
-                  unit="U/h"
-                  value={segment.rate}
-                  onChangeText={(rate) => put({ ...segment, rate }, segment)}
-                />
+            <View className="flex-row items-center gap-2">
+              <View className="min-w-22">
+                {index === 0 ? (
+                  <Strong className="text-center">{start}</Strong>
+                ) : (
+                  <Button
+                    label={start}
+                    accessibleName={`Change start ${start}`}
+                    variant="secondary"
+                    onPress={() => setPlacing(segment)}
+                  />
+                )}
               </View>
+              <View className="flex-1">{!cramped && rateField}</View>
               <View className="w-11">
                 {index > 0 && (
                   <IconButton
@@ -71,6 +80,7 @@ export function SegmentEditor({ segments, errors, onChange }: SegmentEditorProps
                 )}
               </View>
             </View>
+            {cramped && rateField}
             <FieldMessage error={errors[`segment${index}`]} />
           </View>
         );

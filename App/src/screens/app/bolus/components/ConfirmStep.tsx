@@ -1,6 +1,5 @@
 import { formatGlucose, formatUnits, type Review } from '@companion/core';
 import Syringe from 'lucide-react-native/icons/syringe';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -79,11 +78,7 @@ export function ConfirmStep(props: ConfirmStepProps): ReactNode {
         outline={again ? 'warning' : 'accent'}
         className="items-center gap-1 py-6"
       >
-        <TintedIcon
-          icon={again ? TriangleAlert : Syringe}
-          tone={again ? 'warning' : 'accent'}
-          size={48}
-        />
+        {!again && <TintedIcon icon={Syringe} size={48} />}
         <Display testID="final-dose">{dose}</Display>
         <Body tone="muted">units of insulin</Body>
       </Card>

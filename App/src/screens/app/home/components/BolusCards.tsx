@@ -7,8 +7,9 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Caption, Strong } from '@/components/Text';
-import { formatClock } from '@/lib/time';
+import { formatDayAndClock } from '@/lib/time';
 import { useCramped } from '@/lib/useCramped';
+import { useNow } from '@/lib/useNow';
 import { usePatient } from '@/stores/engine';
 import { CancelBolusButton, CheckPatchButton } from '../../bolus/components/PatchActions';
 import { describeProgress } from '../../bolus/describe-progress';
@@ -18,6 +19,7 @@ import { CardHeading } from './CardHeading';
 function BolusCard({ tracked, patch }: { tracked: TrackedBolus; patch?: Patch }): ReactNode {
   const navigation = useNavigation();
   const { pump } = usePatient();
+  const nowMs = useNow();
   const { id, bolus, open, cancel } = tracked;
   const { title, tone: kind, lines, next, unheard } = describeProgress(tracked, patch);
   const tone = kind === 'info' ? 'accent' : kind;
@@ -31,7 +33,7 @@ function BolusCard({ tracked, patch }: { tracked: TrackedBolus; patch?: Patch })
         icon={Syringe}
         tone={tone}
         title={title}
-        detail={`Bolus at ${formatClock(bolus.createdAt)}`}
+        detail={`Bolus · ${formatDayAndClock(bolus.createdAt, nowMs)}`}
         onPress={() => navigation.navigate('BolusProgress', { id })}
       />
       {bolus.state === 'delivering' && (

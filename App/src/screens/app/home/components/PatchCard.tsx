@@ -9,13 +9,12 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Caption, Title } from '@/components/Text';
-import { formatAge, formatDayAndClock, formatDuration } from '@/lib/time';
+import { formatAge, formatDuration } from '@/lib/time';
 import type { Tone } from '@/lib/tone';
 import { usePatient } from '@/stores/engine';
 import { usePumpNow } from '@/stores/pump';
 import { PatchTimePrompt } from '../../basal/components/PatchTimePrompt';
 import { CheckPatchButton } from '../../bolus/components/PatchActions';
-import { Bar } from './Bar';
 import { CardHeading } from './CardHeading';
 import { NoPatchCard } from './NoPatchCard';
 
@@ -38,7 +37,7 @@ function Stat({ label, value, tone }: { label: string; value: string; tone?: Ton
 
 /** Insulin and time left. Each turns amber with its caution. */
 function Supplies({ patch, nowMs }: { patch: Patch; nowMs: number }): ReactNode {
-  const { reservoirU, pairedAtMs, expiresAtMs, condition, link } = patch;
+  const { reservoirU, expiresAtMs, condition, link } = patch;
   const alerts = useStore(usePatient().alerts.state, (state) => state.alerts);
   const toneOf = (code: AlarmCode): Tone | undefined =>
     alerts.some(({ active, alarm }) => active && alarm.code === code) ? 'caution' : undefined;
@@ -46,31 +45,23 @@ function Supplies({ patch, nowMs }: { patch: Patch; nowMs: number }): ReactNode 
   const expired = condition === 'expired' || (leftMs !== undefined && leftMs <= 0);
   const [low, expiring] = [toneOf('reservoir_low'), toneOf('patch_expiring')];
   return (
-    <>
-      <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
+    <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
+      <Stat
+        label={low ? 'Reservoir low' : 'Reservoir'}
+        value={reservoirU === undefined ? '–' : `${formatUnits(reservoirU)} U`}
+        tone={low}
+      />
+      {expired ? (
+        <Stat label="Expiry" value="Expired" tone="warning" />
+      ) : (
         <Stat
-          label={low ? 'Reservoir low' : 'Reservoir'}
-          value={reservoirU === undefined ? '–' : `${formatUnits(reservoirU)} U`}
-          tone={low}
+          label="Expires in"
+          value={leftMs === undefined ? '–' : formatDuration(leftMs)}
+          tone={expiring}
         />
-        {expired ? (
-          <Stat label="Expiry" value="Expired" tone="warning" />
-        ) : (
-          <Stat
-            label="Expires in"
-            value={leftMs === undefined ? '–' : formatDuration(leftMs)}
-            tone={expiring}
-          />
-        )}
-        <Badge {...LINKS[link]} className="self-center" />
-      </View>
-      {leftMs !== undefined && condition === 'ok' && !expired && (
-        <>
-          <Bar share={leftMs / (nowMs + leftMs - pairedAtMs)} tone={expiring ?? 'accent'} />
-          <Caption>Lasts until {formatDayAndClock(nowMs + leftMs, nowMs)}</Caption>
-        </>
       )}
-    </>
+      <Badge {...LINKS[link]} className="self-center" />
+    </View>
   );
 }
 
