@@ -65,6 +65,7 @@ test('Acceptance 9: revoking shows "access removed", but offline it says that it
   await button(patient, 'Revoke Test caregiver').click();
   await button(dialog, 'Revoke').click();
   await expect(dialog).toContainText('This has not taken effect');
+  await expect(patient.getByTestId('caregiver')).toContainText('Reach unknown');
   await screenshots(patient, 'revoke');
   await patient.context().setOffline(false);
   await button(dialog, 'Revoke').click();

@@ -32,9 +32,9 @@ let watcher: { refresh(): Promise<void>; stop: Unsubscribe } | undefined;
 
 function isSharing(engine: Engine): boolean {
   if (engine.role === 'caregiver') return engine.care.state.getState().patients.length > 0;
-  // Until the server has answered there may be caregivers, so a lost link is reported.
+  // While the server is silent, an invite may have been redeemed.
   const { shares, current } = engine.sharing.state.getState();
-  return shares.some(({ state }) => state === 'active') || (!current && shares.length === 0);
+  return shares.some(({ state }) => state === 'active' || (state === 'invited' && !current));
 }
 
 function watchEngine(engine: Engine): NonNullable<typeof watcher> {

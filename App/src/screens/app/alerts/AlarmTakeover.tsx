@@ -8,7 +8,8 @@ import { SimulatedMark } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Layer } from '@/components/overlays/Layer';
-import { Body, Caption, Headline, Overline } from '@/components/Text';
+import { Body, Caption, Headline, Overline, Title } from '@/components/Text';
+import { useCramped } from '@/lib/useCramped';
 import { useNow } from '@/lib/useNow';
 import { startSiren } from '@/services/siren.service';
 import { useEngine } from '@/stores/engine';
@@ -21,24 +22,27 @@ import { ANSWER_LABELS, describeTime, titleOf } from './wording';
 
 function Warning({ alert, armed }: { alert: Alert; armed: boolean }): ReactNode {
   const { alerts, role } = useEngine();
+  const hasStopUse = useStore(alerts.state, (state) => state.stopUse.length > 0);
+  const cramped = useCramped();
   const nowMs = useNow();
   return (
     <>
-      <ScrollView tabIndex={Platform.OS === 'web' ? 0 : undefined}>
-        <View className="items-center gap-2 rounded-b-4xl bg-danger px-4 pt-safe-offset-6 pb-6">
-          <Icon icon={OctagonAlert} tone="inverse" size={48} />
-          <Overline tone="inverse">Warning</Overline>
+      <ScrollView contentContainerClassName="grow" tabIndex={Platform.OS === 'web' ? 0 : undefined}>
+        <View className="grow items-center justify-center gap-2 rounded-b-4xl bg-danger px-4 pt-safe-offset-6 pb-6">
+          {!cramped && <Icon icon={OctagonAlert} tone="inverse" size={48} />}
+          <Overline tone="inverse" className="text-center">{hasStopUse ? 'Warning · stop-use notice below' : 'Warning'}</Overline>
           <Headline role="heading" tone="inverse" className="max-w-full text-center">
-            {titleOf(alert)}
-          </Headline>
+{alert.title}</Headline>
+{alert.patientName !== undefined && <Title role={undefined} tone="inverse" className="max-w-full text-center">{alert.patientName}</Title>}
           <Body tone="inverse" className="max-w-[528px] text-center text-lg">
             {alert.body}
           </Body>
           <Caption tone="inverse" className="text-center">
             {describeTime(alert, nowMs)}
+{!alert.active && ' · It has since ended'}
           </Caption>
         </View>
-        <View className="w-full max-w-[560px] gap-4 self-center p-4">
+        <View className="w-full max-w-[560px] gap-4 self-center px-4 pt-4">
           <StopUseCards takeover={{ armed }} />
           <View className="flex-row flex-wrap justify-center gap-2">
             <AlertProgress alert={alert} />

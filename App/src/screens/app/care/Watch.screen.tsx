@@ -49,18 +49,18 @@ export function WatchScreen(): ReactNode {
       {problems.map(({ id, title, detail }) => (
         <Notice key={id} tone="caution" title={title} message={detail} />
       ))}
+      {patients.map((patient) => (
+        <PatientGlucose key={patient.id} patient={patient} />
+      ))}
       {awake ? (
         <Notice title="The screen stays on" message={ADVICE} />
       ) : (
         <Notice
           tone="warning"
           title="The screen may turn off"
-          message="The system would not keep it on. Turn off auto-lock in its settings."
+          message={`Turn off auto-lock in system settings. ${ADVICE}`}
         />
       )}
-      {patients.map((patient) => (
-        <PatientGlucose key={patient.id} patient={patient} />
-      ))}
       <ActiveAlerts />
     </Screen>
   );

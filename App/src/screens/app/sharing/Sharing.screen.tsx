@@ -23,7 +23,8 @@ function Reach({ reachable }: { reachable: boolean | undefined }): ReactNode {
 }
 
 export function SharingScreen(): ReactNode {
-  const { sharing } = usePatient();
+  const { sharing, sync } = usePatient();
+ const offline = useStore(sync.state, (state) => state.offline);
   const { shares, current } = useStore(sharing.state);
   const nowMs = useNow();
   const [refusal, setRefusal] = useState<string>();
@@ -55,7 +56,7 @@ export function SharingScreen(): ReactNode {
               title={share.caregiverName ?? share.inviteEmail}
               detail={share.inviteEmail}
             >
-              <Reach reachable={current ? share.reachable : undefined} />
+              <Reach reachable={current && !offline ? share.reachable : undefined} />
               <Button
                 label="Revoke"
                 accessibleName={`Revoke ${share.caregiverName ?? share.inviteEmail}`}

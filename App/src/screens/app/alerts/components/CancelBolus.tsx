@@ -1,4 +1,3 @@
-import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -6,6 +5,7 @@ import { describeBolus } from '@/components/bolus/describe-bolus';
 import { Button } from '@/components/Button';
 import { Caption } from '@/components/Text';
 import { usePatient } from '@/stores/engine';
+import { CancelBolusButton } from '../../bolus/components/PatchActions';
 
 const CANCEL_NEWS = {
   asked: 'Asking the patch to stop…',
@@ -21,26 +21,16 @@ export function CancelBolus(): ReactNode {
   if (openId !== undefined && openId !== id) setId(openId);
 
   const tracked = boluses.find((bolus) => bolus.id === id);
-  if (!tracked) return null;
+  if (!tracked || (tracked.dismissed && !tracked.open)) return null;
   const { bolus, open, cancel } = tracked;
   const { title, lines } = describeBolus(bolus);
+ const news = open && cancel ? CANCEL_NEWS[cancel] : undefined;
   return (
     <View className="gap-2">
-      <Caption tone="default" className="text-center font-medium">
-        Bolus: {title}. {lines[0]}
-      </Caption>
-      {open && cancel && (
-        <Caption role="alert" tone="warning" className="text-center font-medium">
-          {CANCEL_NEWS[cancel]}
-        </Caption>
-      )}
-      <Button
-        label="Cancel bolus"
-        icon={CircleStop}
-        variant="danger"
-        disabled={!open}
-        onPress={() => pump.cancelBolus()}
-      />
-    </View>
+<Caption aria-live="polite" tone={news ? 'warning' : 'default'} maxFontSizeMultiplier={1.3} className="text-center font-medium web:text-[min(0.875rem,18px)]">
+{news ?? `Bolus: ${title}. ${lines[0]}`}
+</Caption>
+{open ? <CancelBolusButton cancel={cancel} /> : <Button label="Bolus ended" variant="secondary" disabled onPress={() => undefined} />}
+</View>
   );
 }

@@ -25,7 +25,7 @@ export function PatientGlucose({ patient }: { patient: PatientSummary }): ReactN
   return (
     <Card>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Title className="shrink">{displayName}</Title>
+        <Title className="max-w-full shrink">{displayName}</Title>
         {reading?.simulated && <SimulatedMark />}
       </View>
       <GlucoseDisplay latest={latest} unit={unit} target={patient} />
