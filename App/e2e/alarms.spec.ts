@@ -1,8 +1,24 @@
-import { button, expect, expectAccessible, fillRegistration, goHome, heading, newUser, openSettings, registerCaregiver, screenshots, test, text } from './support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  fillRegistration,
+  goHome,
+  heading,
+  newUser,
+  openSettings,
+  registerCaregiver,
+  screenshots,
+  test,
+  text,
+} from './support';
 import { answerTakeover, listenForAlarms, registerWithSensor, takeover } from './support/alarms';
 import { sendReading } from './support/simulator';
 
-test('permission is explained first, and a banner stands until it is given', async ({ page, context }) => {
+test('permission is explained first, and a banner stands until it is given', async ({
+  page,
+  context,
+}) => {
   await context.clearPermissions();
   await fillRegistration(page, newUser('caregiver'));
   await button(page, 'Create account').click();
@@ -21,7 +37,10 @@ test('permission is explained first, and a banner stands until it is given', asy
   await expect(banner).toBeHidden();
 });
 
-test('A11: with notifications blocked the test fails honestly, and warnings still show in the app', async ({ page, context }) => {
+test('A11: with notifications blocked the test fails honestly, and warnings still show in the app', async ({
+  page,
+  context,
+}) => {
   await context.clearPermissions();
   await context.grantPermissions([]);
   await registerWithSensor(page);
@@ -38,7 +57,9 @@ test('A11: with notifications blocked the test fails honestly, and warnings stil
   await expect(takeover(page)).toContainText('50 mg/dL');
 });
 
-test('the test takes the path of a real warning: notification, takeover and sound', async ({ page }) => {
+test('the test takes the path of a real warning: notification, takeover and sound', async ({
+  page,
+}) => {
   const alarms = await listenForAlarms(page);
   await registerCaregiver(page);
   await openSettings(page, 'Alarm readiness');
@@ -52,7 +73,9 @@ test('the test takes the path of a real warning: notification, takeover and soun
   await expect(text(page, 'The system took the test')).toBeVisible();
 });
 
-test('Acceptance 11: three low warnings in 40 minutes bring the stop-use notice', async ({ page }) => {
+test('Acceptance 11: three low warnings in 40 minutes bring the stop-use notice', async ({
+  page,
+}) => {
   await page.clock.install();
   await registerWithSensor(page);
   const notice = page.getByTestId('stop-use-low').filter({ visible: true });
@@ -65,7 +88,9 @@ test('Acceptance 11: three low warnings in 40 minutes bring the stop-use notice'
     await sendReading(page, 90);
   }
   await sendReading(page, 50);
-  await expect(takeover(page).getByTestId('stop-use-low')).toContainText('Contact a health professional now');
+  await expect(takeover(page).getByTestId('stop-use-low')).toContainText(
+    'Contact a health professional now',
+  );
   await screenshots(page, 'takeover-stop-use');
   await expectAccessible(page);
   await answerTakeover(page);
@@ -77,7 +102,9 @@ test('Acceptance 11: three low warnings in 40 minutes bring the stop-use notice'
   await screenshots(page, 'home-stop-use');
 });
 
-test('A5: the notice for highs offers no way to stop insulin; a tapped notification opens its alarm', async ({ page }) => {
+test('A5: the notice for highs offers no way to stop insulin; a tapped notification opens its alarm', async ({
+  page,
+}) => {
   const alarms = await listenForAlarms(page);
   await registerWithSensor(page);
   await sendReading(page, 320);

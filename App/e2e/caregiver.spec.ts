@@ -1,6 +1,27 @@
 import type { Page } from '@playwright/test';
-import { button, expect, expectAccessible, field, goHome, heading, openSettings, registerCaregiver, registerPatient, screenshots, test, text } from './support';
-import { answerTakeover, enterCode, invite, listenForAlarms, registerWithSensor, share, takeover } from './support/alarms';
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  goHome,
+  heading,
+  openSettings,
+  registerCaregiver,
+  registerPatient,
+  screenshots,
+  test,
+  text,
+} from './support';
+import {
+  answerTakeover,
+  enterCode,
+  invite,
+  listenForAlarms,
+  registerWithSensor,
+  share,
+  takeover,
+} from './support/alarms';
 import { sendReading } from './support/simulator';
 
 /** Makes any use of Bluetooth an error of the page, which fails the test. */
@@ -12,11 +33,17 @@ function forbidBluetooth(page: Page) {
   });
 }
 
-test('Acceptance 8: a glucose of 50 warns both phones within 10 s, and each answers its own', async ({ page: patient, newPhone }) => {
+test('Acceptance 8: a glucose of 50 warns both phones within 10 s, and each answers its own', async ({
+  page: patient,
+  newPhone,
+}) => {
   const caregiver = await newPhone();
   await forbidBluetooth(caregiver);
   const [own, relayed] = await Promise.all([listenForAlarms(patient), listenForAlarms(caregiver)]);
-  const [, { email }] = await Promise.all([registerWithSensor(patient), registerCaregiver(caregiver, { unit: 'mmol/L' })]);
+  const [, { email }] = await Promise.all([
+    registerWithSensor(patient),
+    registerCaregiver(caregiver, { unit: 'mmol/L' }),
+  ]);
   await share(patient, caregiver, email);
   await expect(patient.getByTestId('caregiver')).toContainText('Reachable now');
   await screenshots(patient, 'sharing');
@@ -26,7 +53,9 @@ test('Acceptance 8: a glucose of 50 warns both phones within 10 s, and each answ
     .poll(() => Promise.all([own.sounded(), relayed.sounded()]), { timeout: 10_000 })
     .toEqual([
       expect.arrayContaining([expect.stringMatching(/^Very low glucose.*50 mg\/dL/)]),
-      expect.arrayContaining([expect.stringMatching(/^Test patient: Very low glucose \(simulated\).*2\.8 mmol\/L/)]),
+      expect.arrayContaining([
+        expect.stringMatching(/^Test patient: Very low glucose \(simulated\).*2\.8 mmol\/L/),
+      ]),
     ]);
   await expect(takeover(patient)).toContainText('Reached Test caregiver, not seen yet');
   await screenshots(patient, 'takeover');
@@ -48,14 +77,21 @@ test('Acceptance 8: a glucose of 50 warns both phones within 10 s, and each answ
   await screenshots(caregiver, 'caregiver-home');
   await expectAccessible(caregiver);
   await expect(button(caregiver, /Simulator|Bolus|Pair/)).toHaveCount(0);
-  const simulatorKeys = (page: Page) => page.evaluate(() => Object.keys(localStorage).filter((key) => /sim/i.test(key)));
+  const simulatorKeys = (page: Page) =>
+    page.evaluate(() => Object.keys(localStorage).filter((key) => /sim/i.test(key)));
   expect(await simulatorKeys(patient)).not.toEqual([]);
   expect(await simulatorKeys(caregiver)).toEqual([]);
 });
 
-test('Acceptance 9: revoking shows "access removed", but offline it says that it has not taken effect', async ({ page: patient, newPhone }) => {
+test('Acceptance 9: revoking shows "access removed", but offline it says that it has not taken effect', async ({
+  page: patient,
+  newPhone,
+}) => {
   const caregiver = await newPhone();
-  const [, { email }] = await Promise.all([registerWithSensor(patient), registerCaregiver(caregiver)]);
+  const [, { email }] = await Promise.all([
+    registerWithSensor(patient),
+    registerCaregiver(caregiver),
+  ]);
   await share(patient, caregiver, email);
   await goHome(caregiver);
   await expect(heading(caregiver, 'Test patient')).toBeVisible();
@@ -71,7 +107,7 @@ test('Acceptance 9: revoking shows "access removed", but offline it says that it
   await button(dialog, 'Revoke').click();
   await expect(patient.getByTestId('caregiver')).toBeHidden();
 
-  const removed = text(caregiver, 'Test patient: access removed');
+  const removed = text(caregiver.getByRole('alert'), 'Test patient: access removed');
   await expect(removed).toBeVisible();
   await caregiver.reload();
   await expect(removed).toBeVisible();
@@ -81,10 +117,17 @@ test('Acceptance 9: revoking shows "access removed", but offline it says that it
   await expect(removed).toBeHidden();
 });
 
-test('A10: the picker changes patient, and a reading goes stale by its own time', async ({ page: caregiver, newPhone }) => {
+test('A10: the picker changes patient, and a reading goes stale by its own time', async ({
+  page: caregiver,
+  newPhone,
+}) => {
   await caregiver.clock.install();
   const [first, second] = await Promise.all([newPhone(), newPhone()]);
-  const [{ email }] = await Promise.all([registerCaregiver(caregiver), registerWithSensor(first), registerPatient(second, { name: 'Second patient' })]);
+  const [{ email }] = await Promise.all([
+    registerCaregiver(caregiver),
+    registerWithSensor(first),
+    registerPatient(second, { name: 'Second patient' }),
+  ]);
   await sendReading(first, 123);
   for (const patient of [first, second]) {
     await share(patient, caregiver, email);
@@ -105,7 +148,10 @@ test('A10: the picker changes patient, and a reading goes stale by its own time'
   await expectAccessible(caregiver);
 });
 
-test('S1: an invite says who may use it, and each refusal names its cause', async ({ page: patient, newPhone }) => {
+test('S1: an invite says who may use it, and each refusal names its cause', async ({
+  page: patient,
+  newPhone,
+}) => {
   const caregiver = await newPhone();
   await patient.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await Promise.all([registerPatient(patient), registerCaregiver(caregiver)]);
@@ -115,7 +161,9 @@ test('S1: an invite says who may use it, and each refusal names its cause', asyn
   await expect(text(patient, 'Enter an e-mail address')).toBeVisible();
 
   const code = await invite(patient, ' Other@Example.com ');
-  await expect(patient.getByTestId('invite')).toContainText(/No e-mail was sent.*registered as other@example\.com/);
+  await expect(patient.getByTestId('invite')).toContainText(
+    /No e-mail was sent.*registered as other@example\.com/,
+  );
   await screenshots(patient, 'invite');
   await expectAccessible(patient);
   await button(patient, 'Copy code').click();

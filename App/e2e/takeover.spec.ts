@@ -10,7 +10,9 @@ async function aimAt(page: Page, target: Locator) {
   return () => page.touchscreen.tap(x + width / 2, y + height / 2);
 }
 
-test('D7: a warning in mid-bolus keeps Cancel in reach, at 200% text too; A5: the stop-use notice pauses basal', async ({ page }) => {
+test('D7: a warning in mid-bolus keeps Cancel in reach, at 200% text too; A5: the stop-use notice pauses basal', async ({
+  page,
+}) => {
   await useLargeText(page);
   await patientWithPatch(page);
   await sendReading(page, 120);
@@ -46,9 +48,11 @@ test('no tap crosses between a warning and the dose button beneath it', async ({
   const tapDeliver = await aimAt(page, button(page, /^Deliver /));
 
   // From here time moves only when the test says so.
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 3000));
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 20_000));
   await sendReading(page, 320);
-  await expect.poll(async () => (await page.clock.runFor(100), takeover(page).isVisible())).toBe(true);
+  await expect
+    .poll(async () => (await page.clock.runFor(100), takeover(page).isVisible()))
+    .toBe(true);
   const acknowledge = button(takeover(page), 'Acknowledge');
   const tapAcknowledge = await aimAt(page, acknowledge);
   await tapDeliver();

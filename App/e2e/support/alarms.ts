@@ -1,6 +1,15 @@
 import { expect, type Page } from '@playwright/test';
 import { pairDevices, setFault } from './simulator';
-import { button, field, goHome, heading, newUser, openSettings, register, type TestUser } from './steps';
+import {
+  button,
+  field,
+  goHome,
+  heading,
+  newUser,
+  openSettings,
+  register,
+  type TestUser,
+} from './steps';
 
 declare const window: Window & { notices: Notification[]; sirens: Set<HTMLMediaElement> };
 
@@ -36,7 +45,9 @@ export async function listenForAlarms(page: Page) {
         window.notices.filter(({ silent }) => !silent).map(({ title, body }) => `${title} ${body}`),
       ),
     sirenOn: () =>
-      page.evaluate(() => [...window.sirens].some((audio) => !audio.paused && audio.currentTime > 0)),
+      page.evaluate(() =>
+        [...window.sirens].some((audio) => !audio.paused && audio.currentTime > 0),
+      ),
     tapLast: () => page.evaluate(() => window.notices.at(-1)!.dispatchEvent(new Event('click'))),
   };
 }

@@ -54,6 +54,7 @@ function createPhone(os: 'android' | 'ios', version: number) {
     service: { refuses: '' as '' | 'quietly' | 'loudly', types: [] as string[], tasksRunning: 0 },
     intents: [] as unknown[][],
     intentsFail: false,
+    vibrating: false,
     stored: new Map<string, boolean>(),
   };
 }
@@ -149,6 +150,7 @@ function fakeReactNative(phone: Phone) {
         subscribe(phone.appStateListeners, listener),
     },
     AppRegistry: { registerHeadlessTask: phone.tasks.set.bind(phone.tasks) },
+    Vibration: { vibrate: () => (phone.vibrating = true), cancel: () => (phone.vibrating = false) },
     Linking: { openSettings: async () => phone.intents.push(['app settings']) },
     PermissionsAndroid: { PERMISSIONS: {}, check: async () => phone.bluetoothAllowed },
     NativeModules: {

@@ -30,16 +30,23 @@ function Warning({ alert, armed }: { alert: Alert; armed: boolean }): ReactNode 
       <ScrollView contentContainerClassName="grow" tabIndex={Platform.OS === 'web' ? 0 : undefined}>
         <View className="grow items-center justify-center gap-2 rounded-b-4xl bg-danger px-4 pt-safe-offset-6 pb-6">
           {!cramped && <Icon icon={OctagonAlert} tone="inverse" size={48} />}
-          <Overline tone="inverse" className="text-center">{hasStopUse ? 'Warning · stop-use notice below' : 'Warning'}</Overline>
+          <Overline tone="inverse" className="text-center">
+            {hasStopUse ? 'Warning · stop-use notice below' : 'Warning'}
+          </Overline>
           <Headline role="heading" tone="inverse" className="max-w-full text-center">
-{alert.title}</Headline>
-{alert.patientName !== undefined && <Title role={undefined} tone="inverse" className="max-w-full text-center">{alert.patientName}</Title>}
+            {alert.title}
+          </Headline>
+          {alert.patientName !== undefined && (
+            <Title role={undefined} tone="inverse" className="max-w-full text-center">
+              {alert.patientName}
+            </Title>
+          )}
           <Body tone="inverse" className="max-w-[528px] text-center text-lg">
             {alert.body}
           </Body>
           <Caption tone="inverse" className="text-center">
             {describeTime(alert, nowMs)}
-{!alert.active && ' · It has since ended'}
+            {!alert.active && ' · It has since ended'}
           </Caption>
         </View>
         <View className="w-full max-w-[560px] gap-4 self-center px-4 pt-4">

@@ -24,7 +24,7 @@ function Reach({ reachable }: { reachable: boolean | undefined }): ReactNode {
 
 export function SharingScreen(): ReactNode {
   const { sharing, sync } = usePatient();
- const offline = useStore(sync.state, (state) => state.offline);
+  const offline = useStore(sync.state, (state) => state.offline);
   const { shares, current } = useStore(sharing.state);
   const nowMs = useNow();
   const [refusal, setRefusal] = useState<string>();

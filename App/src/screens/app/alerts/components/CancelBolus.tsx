@@ -24,13 +24,22 @@ export function CancelBolus(): ReactNode {
   if (!tracked || (tracked.dismissed && !tracked.open)) return null;
   const { bolus, open, cancel } = tracked;
   const { title, lines } = describeBolus(bolus);
- const news = open && cancel ? CANCEL_NEWS[cancel] : undefined;
+  const news = open && cancel ? CANCEL_NEWS[cancel] : undefined;
   return (
     <View className="gap-2">
-<Caption aria-live="polite" tone={news ? 'warning' : 'default'} maxFontSizeMultiplier={1.3} className="text-center font-medium web:text-[min(0.875rem,18px)]">
-{news ?? `Bolus: ${title}. ${lines[0]}`}
-</Caption>
-{open ? <CancelBolusButton cancel={cancel} /> : <Button label="Bolus ended" variant="secondary" disabled onPress={() => undefined} />}
-</View>
+      <Caption
+        aria-live="polite"
+        tone={news ? 'warning' : 'default'}
+        maxFontSizeMultiplier={1.3}
+        className="text-center font-medium web:text-[min(0.875rem,18px)]"
+      >
+        {news ?? `Bolus: ${title}. ${lines[0]}`}
+      </Caption>
+      {open ? (
+        <CancelBolusButton cancel={cancel} />
+      ) : (
+        <Button label="Bolus ended" variant="secondary" disabled onPress={() => undefined} />
+      )}
+    </View>
   );
 }
