@@ -1,0 +1,88 @@
+import type { Page } from '@playwright/test';
+import {
+  bolusState,
+  button,
+  expect,
+  field,
+  giveBolus,
+  goHome,
+  openSettings,
+  patientWithPatch,
+  readLedger,
+  register,
+  newUser,
+  pairDevices,
+  sendBolus,
+  sendReading,
+  test,
+  text,
+} from './support';
+
+/** Ends this phone's sign-in on the server, and has the phone find out. */
+async function endSignIn(page: Page) {
+  const stored = await page.evaluate(() => localStorage.getItem('companion-tokens'));
+  const refreshToken = /"refreshToken":"([^"]+)"/.exec(stored!)![1];
+  const refused = page.waitForResponse(
+    (reply) => reply.url().endsWith('/auth/refresh') && reply.status() === 401,
+  );
+  await expect(await page.request.post('/auth/logout', { data: { refreshToken } })).toBeOK();
+  await page.evaluate(() => window.dispatchEvent(new Event('online')));
+  await refused;
+}
+
+test('S5: an ended sign-in waits for Cancel, lets alarms through, and lets dosing continue offline', async ({
+  page,
+}) => {
+  const user = await patientWithPatch(page);
+  const signIn = page.getByRole('dialog', { name: 'Sign in' });
+  await sendBolus(page, { dose: '5' });
+  await expect(bolusState(page)).toHaveText(/Delivering/);
+
+  await openSettings(page);
+  await button(page, 'Sign out').click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
+  await expect(page.getByRole('dialog')).toContainText('A bolus is running');
+  await button(page, 'Stay signed in').click();
+  await goHome(page);
+
+  await endSignIn(page);
+  await expect(text(page, 'You are not signed in')).toBeVisible();
+  await button(page, 'Cancel bolus').click();
+  await button(signIn, 'Continue offline').click();
+
+  const before = await readLedger(page);
+  await giveBolus(page, { dose: '0.5' });
+  expect((await readLedger(page)).bolusU).toBeCloseTo(before.bolusU + 0.5);
+
+  await sendReading(page, 50);
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await button(page, /^Acknowledge/).click();
+
+  await button(page, 'Sign in').click();
+  await expect(field(signIn, 'E-mail')).toHaveValue(user.email);
+  await field(signIn, 'Password').fill(user.password);
+  await button(signIn, 'Sign in').click();
+  await expect(signIn).toBeHidden();
+  await expect(text(page, 'You are not signed in')).toBeHidden();
+});
+
+test('a warning covers a sheet and its dialog, and typed text outlasts it', async ({ page }) => {
+  await page.clock.install();
+  await register(page, newUser('patient'));
+  await pairDevices(page, ['patch']);
+  await goHome(page);
+  await button(page, 'Log').click();
+  await field(page, 'Carbs').fill('45');
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Keep editing')).toBeVisible();
+
+  // Half an hour with a patch and no basal program raises a warning.
+  await page.clock.fastForward('31:00');
+  const warning = page.getByRole('alertdialog');
+  await expect(warning).toContainText(/basal/i);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await page.keyboard.press('Escape');
+  await button(warning, /^Acknowledge/).click();
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'Carbs')).toHaveValue('45');
+});
