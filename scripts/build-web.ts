@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { expoExport, isEntryPoint, ROOT } from './expo';
 
 export const WEB_DIR = join(ROOT, 'App/dist');
@@ -41,6 +42,10 @@ export function buildWeb(): void {
   if (existsSync(STAMP) && readFileSync(STAMP, 'utf8') === wanted) return;
   console.error('Building the browser app…');
   expoExport(['--platform', 'web', '--output-dir', WEB_DIR]);
+  // Compressed once here, and not by the server for each visitor.
+  for (const file of filesUnder(WEB_DIR).filter((name) => /\.(js|css|ttf)$/.test(name))) {
+    writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
+  }
   writeFileSync(STAMP, wanted);
 }
 

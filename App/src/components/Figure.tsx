@@ -25,9 +25,9 @@ export function Figure({ label, value, unit, note, icon, tone, testID }: FigureP
         {value}
         {unit && <Caption className="tracking-normal"> {unit}</Caption>}
       </Title>
-      <Overline className="text-center">{label}</Overline>
+      <Overline className="px-1 text-center">{label}</Overline>
       {note && (
-        <Caption tone={tone ?? 'muted'} className="text-center">
+        <Caption tone={tone ?? 'muted'} className="px-1 text-center">
           {note}
         </Caption>
       )}
@@ -39,7 +39,7 @@ export function Figure({ label, value, unit, note, icon, tone, testID }: FigureP
 export function FigureRow({ children }: { children: ReactNode }): ReactNode {
   const cramped = useCramped();
   return (
-    <View className={cramped ? 'gap-3' : 'flex-row gap-1'}>
+    <View className={cramped ? 'gap-3' : 'flex-row'}>
       {Children.toArray(children).map((figure, index) => (
         <Fragment key={index}>
           {index > 0 && <View className={cn('bg-border', cramped ? 'h-px' : 'w-px')} />}

@@ -9,10 +9,7 @@ function textStyle(classes: string, defaults: Props = {}): (props: Props) => Rea
   return function StyledText(props) {
     const { tone = 'default', className, ...rest } = { ...defaults, ...props };
     return (
-      <Text
-        className={cn('web:max-w-full web:min-w-0', classes, TONES[tone].text, className)}
-        {...rest}
-      />
+      <Text className={cn('max-w-full min-w-0', classes, TONES[tone].text, className)} {...rest} />
     );
   };
 }

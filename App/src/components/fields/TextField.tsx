@@ -40,6 +40,7 @@ export function TextField(props: TextFieldProps): ReactNode {
           className={cn(
             'min-h-12.5 min-w-0 px-4 py-2 font-normal text-[1rem] text-foreground web:outline-none',
             !unitBelow && 'flex-1',
+            (unit || trailing) && !unitBelow && 'pr-1',
             input.inputMode === 'decimal' && 'tabular-nums',
             large && 'min-h-16 font-semibold text-[30px] web:text-[min(1.875rem,42px)]',
           )}
@@ -54,7 +55,7 @@ export function TextField(props: TextFieldProps): ReactNode {
           {...input}
         />
         {unit && (
-          <Body tone="muted" className={unitBelow ? 'px-4 pb-2' : 'pr-4'}>
+          <Body tone="muted" className={unitBelow ? 'px-4 pb-2' : 'pr-3'}>
             {unit}
           </Body>
         )}

@@ -9,7 +9,7 @@ const DROP = 'M0-22C8-11 15-4 15 5A15 15 0 0 1-15 5C-15-4-8-11 0-22Z';
 /** A patch, sending, beneath a day of glucose in its target band. */
 export function WelcomeArt(): ReactNode {
   return (
-    <View aria-hidden className="max-h-[400px] min-h-56 grow overflow-hidden rounded-4xl bg-accent">
+    <View aria-hidden className="max-h-[400px] min-h-44 grow overflow-hidden rounded-4xl bg-accent">
       <View className="absolute inset-0">
         <Svg width="100%" height="100%" viewBox="0 0 360 360" preserveAspectRatio="xMidYMid slice">
           <Defs>
