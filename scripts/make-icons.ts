@@ -1,9 +1,10 @@
 /**
  * Draws the icons and the splash image to App/assets/images.
- * Run with `npx tsx scripts/make-icons.ts PATH_TO_CHROMIUM`.
+ * Run with `npx tsx scripts/make-icons.ts`.
  */
 import { fileURLToPath } from 'node:url';
 import { chromium } from '@playwright/test';
+import { findChromium } from './chromium';
 
 const BLUE = '#0a6ee0';
 
@@ -28,7 +29,7 @@ const IMAGES = [
   { name: 'favicon', sizePx: 48, drawing: ground(22) + mark(0.9) },
 ];
 
-const browser = await chromium.launch({ executablePath: process.argv[2] });
+const browser = await chromium.launch({ executablePath: findChromium() });
 const page = await browser.newPage();
 for (const { name, sizePx, drawing } of IMAGES) {
   await page.setViewportSize({ width: sizePx, height: sizePx });
