@@ -16,26 +16,27 @@ afterEach(() => stops.splice(0).forEach((stop) => stop()));
 async function phoneOf(
   { email }: Client,
   onEvent?: (event: AlertEvent) => void,
-  silenceMs = 20_000,
+  waits: { silenceMs?: number; openWithinMs?: number } = {},
 ) {
   let secrets: string | undefined;
   const vault = { read: async () => secrets, write: async (text: string) => void (secrets = text) };
   const api = createApi({ baseUrl: server.url, vault });
   await api.signIn('/auth/login', { email, password: PASSWORD });
 
-  const network = { sockets: true, requests: true };
+  const network = { sockets: true, requests: true, slow: false };
   const nowhere = `ws://127.0.0.1:${await freePort()}`;
   const sockets: WebSocket[] = [];
   class Socket extends WebSocket {
     constructor(url: string) {
       super(network.sockets ? url : nowhere);
       sockets.push(this);
+      if (network.slow) this.once('open', () => this.pause());
     }
   }
   api.http.interceptors.request.use((request) =>
     network.requests ? request : Promise.reject(new Error('offline')),
   );
-  const timing = { firstRetryMs: 10, slowestRetryMs: 40, pollMs: 30, silenceMs };
+  const timing = { firstRetryMs: 10, slowestRetryMs: 40, pollMs: 30, ...waits };
   const channel = createAlertChannel({ api, WebSocket: Socket as never, timing });
   const events: AlertEvent[] = [];
   const link = () => events.findLast((event) => event.kind === 'link')?.link;
@@ -114,9 +115,21 @@ it.each([true, false])('A9: repeats only what the handler failed on (socket: %s)
   await eventually(async () => expect(await receivedIds(patient)).toHaveLength(2));
 });
 
+it('polls while a socket is late, and still takes that socket when it opens', async () => {
+  const { caregiver } = await registerPair(server.url);
+  const phone = await phoneOf(caregiver, undefined, { openWithinMs: 20 });
+  phone.network.slow = true;
+  phone.start();
+  await phone.expectLink('polling');
+  await eventually(() => expect(phone.sockets[0]?.isPaused).toBe(true));
+  phone.sockets[0]!.resume();
+  await phone.expectLink('socket');
+  expect(phone.sockets).toHaveLength(1);
+});
+
 it('replaces a socket that has gone quiet, though its token has expired meanwhile', async () => {
   const { caregiver } = await registerPair(server.url);
-  const phone = await phoneOf(caregiver, undefined, 500);
+  const phone = await phoneOf(caregiver, undefined, { silenceMs: 500 });
   phone.start();
   await phone.expectLink('socket');
   await later(20 * MINUTE_MS, async () => {

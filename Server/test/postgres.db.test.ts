@@ -2,7 +2,14 @@ import { createHash } from 'node:crypto';
 import { MINUTE_MS, STREAM_UNAUTHORIZED } from '@companion/core';
 import { signJWT } from 'better-auth/crypto';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { call, clientFor, PASSWORD, registerPair, watch } from '../../tests/support/client';
+import {
+  call,
+  clientFor,
+  loginAgain,
+  PASSWORD,
+  registerPair,
+  watch,
+} from '../../tests/support/client';
 import { query, startPostgres, type Postgres } from '../../tests/support/postgres';
 import { alarm, reading } from '../../tests/support/records';
 import { resetPassword, startServer, type RunningServer } from '../src';
@@ -83,6 +90,32 @@ describe.runIf(process.env.TEST_DATABASE_URL)('two servers on one PostgreSQL', (
     for (const secret of [email, PASSWORD, signIn.refreshToken, signIn.accessToken, 'valueMgdl']) {
       expect(logged.join()).not.toContain(secret);
     }
+  });
+
+  it('A9: owe a new sign-in the old alarms that no phone of that caregiver received', async () => {
+    const { patient, caregiver, watching } = await pairApart();
+    const [received, missed] = [alarm(), alarm()];
+    await patient.publish(received);
+    await eventually(async () =>
+      expect((await patient.pull()).records[0]?.data).toHaveProperty('receivedBy'),
+    );
+    await watching.close();
+    await patient.publish(missed);
+    const age = `update records set changed_at = now() - interval '29 days' where user_id = $1`;
+    await query(postgres.url, age, [patient.id]);
+
+    const newPhone = await watch(await loginAgain(caregiver));
+    await eventually(() => expect(newPhone.alarmIds()).toEqual([missed.id]));
+  });
+
+  it('S5: end an idle sign-in, and prolong one whose socket is open', async () => {
+    const { patient, caregiver, watching } = await pairApart();
+    const expire = `update sign_ins set expires_at = now() where user_id = any($1)`;
+    await query(postgres.url, expire, [[patient.id, caregiver.id]]);
+    const tidying = await startServer({ databaseUrl: postgres.url, timing: { presenceMs: 1 } });
+    await eventually(() => expect(watching.patients()?.[0]?.monitoring).toBe('signedOut'));
+    await tidying.close();
+    expect((await caregiver.send('GET', '/settings')).status).toBe(200);
   });
 
   it('store nothing from which a token can be made', async () => {

@@ -9,7 +9,7 @@ import {
 export type SocketClass = new (url: string) => WebSocket;
 
 export interface SocketTiming {
-  /** For the first message. Short, since polling waits for it. */
+  /** A socket with no first message by then is late. It may still open. */
   openWithinMs: number;
   /** The server's heartbeat comes every 10 s. A socket that misses two is dead. */
   silenceMs: number;
@@ -30,7 +30,7 @@ interface SocketOptions {
   timing: SocketTiming;
   accessToken(): Promise<string>;
   onMessage(message: StreamMessage): StreamReply | undefined;
-  /** An attempt failed, or the open socket did. Another attempt follows. */
+  /** The socket has failed or is late, and is of no use until its next message. */
   onLost(): void;
 }
 
@@ -95,7 +95,11 @@ export function keepSocketOpen(options: SocketOptions): Unsubscribe {
       };
     }
 
-    schedule(lose, timing.openWithinMs);
+    // Giving up on a late socket would add load to a server that is slow because it is busy.
+    schedule(() => {
+      schedule(lose, timing.silenceMs);
+      options.onLost();
+    }, timing.openWithinMs);
     options.accessToken().then(open).catch(lose);
   }
 

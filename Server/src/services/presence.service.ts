@@ -26,14 +26,15 @@ async function announce(db: Sql, rows: { signInId: string }[]): Promise<void> {
 export async function attend({ db, timing }: Runtime, attendees: Attendee[]): Promise<Set<string>> {
   const given = JSON.stringify(attendees.map(({ id, signInId }) => ({ id, sign_in_id: signInId })));
   // The subquery in `returning` sees the table as it was before this statement.
-  const { rows } = await db.execute<{ id: string; signInId: string; arrived: boolean }>(sql`
+  const renewal = sql`
     insert into presence as renewed (id, sign_in_id, until)
     select given.id, sign_in_id, now() + ${timing.presenceMs}::float8 * interval '1 millisecond'
-    from json_to_recordset(${given}::text::json) as given(id text, sign_in_id text)
-    join sign_ins on sign_ins.id = sign_in_id for key share of sign_ins
+    from json_to_recordset(${given}::text::json) as given(id text, sign_in_id text),
+    lateral (select from sign_ins where id = sign_in_id limit 1 for key share) as standing
     on conflict (id) do update set until = excluded.until
     returning id, sign_in_id as "signInId",
-      not exists (select from presence where id = renewed.id and until > now()) as arrived`);
+      (select until from presence where id = renewed.id) > now() is not true as arrived`;
+  const { rows } = await db.execute<Record<keyof Attendee, string> & { arrived: boolean }>(renewal);
   await announce(
     db,
     rows.filter((row) => row.arrived),

@@ -31,9 +31,10 @@ async function findShares(db: Sql, which: SQL): Promise<Share[]> {
       share: shares,
       patientName: patients.name,
       caregiverName: caregivers.name,
-      reachable: sql<boolean>`exists (
-        select from presence join sign_ins on sign_ins.id = sign_in_id
-        where user_id = shares.caregiver_id and until > now())`,
+      // Not `exists`, for which the planner would read everyone's presence.
+      reachable: sql<boolean>`(
+        select max((select max(until) from presence where sign_in_id = sign_ins.id))
+        from sign_ins where user_id = shares.caregiver_id) > now() is true`,
     })
     .from(shares)
     .innerJoin(patients, eq(patients.id, shares.patientId))
