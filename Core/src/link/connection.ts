@@ -2,10 +2,11 @@ import * as z from 'zod';
 import type { Unsubscribe } from '../live';
 import type { Clock, Link, Radio } from '../ports';
 import { attempt, type RecordStore } from '../store';
-import { SECOND_MS } from '../time';
+import { elapsedSince, momentNow, SECOND_MS, type Moment } from '../time';
 
 /** The pause before each attempt in a row. The last one repeats for ever. */
 const RETRY_DELAYS_MS = [1, 2, 5, 10, 30, 60].map((seconds) => seconds * SECOND_MS);
+const SHORTEST_PAUSE_MS = SECOND_MS;
 const CONNECT_TIMEOUT_MS = 20 * SECOND_MS;
 /** A link that lasts this long ends the run of attempts. One that drops sooner counts as a failure. */
 const STABLE_MS = 60 * SECOND_MS;
@@ -41,7 +42,7 @@ export function keepConnected(options: ConnectionOptions): Connection {
   const slot = options.records.slot(`attempts.${options.name}`, z.number());
   let attempts = slot.read() ?? 0;
   let link: Link | undefined;
-  let pending: object | undefined;
+  let pending: Moment | undefined;
   let stopped = false;
   let hurryUntilMs = 0;
   let cancelTimer: Unsubscribe | undefined;
@@ -63,10 +64,12 @@ export function keepConnected(options: ConnectionOptions): Connection {
   }
 
   function retryLater(): void {
+    // An attempt that outlasted the pause, as in a suspended app, has served it. The wake is short.
+    const served = pending !== undefined && elapsedSince(clock, pending) >= pauseMs();
     pending = undefined;
     link = undefined;
     if (stopped) return;
-    schedule(pauseMs(), tryNow);
+    schedule(served ? SHORTEST_PAUSE_MS : pauseMs(), tryNow);
     onChange();
   }
 
@@ -87,7 +90,7 @@ export function keepConnected(options: ConnectionOptions): Connection {
 
   function tryNow(): void {
     if (stopped || link || pending) return;
-    const mine = {};
+    const mine = momentNow(clock);
     pending = mine;
     count(attempts + 1);
     schedule(CONNECT_TIMEOUT_MS, retryLater);

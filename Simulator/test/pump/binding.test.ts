@@ -274,6 +274,18 @@ describe('the link', () => {
     expect(bench.state.patch?.link).toBe('connected');
   });
 
+  test('D12: an attempt that the app was suspended in has served its pause', async () => {
+    const bench = await paired();
+    bench.outOfRange(true);
+    await bench.wait(10 * MINUTE_MS);
+    while (bench.state.patch?.link !== 'connecting') await bench.wait(500);
+    await bench.wait(100);
+    bench.rig.time.phone.skewMs = HOUR_MS;
+    bench.outOfRange(false);
+    await bench.wait(3500);
+    expect(bench.state.patch?.link).toBe('connected');
+  });
+
   test('D12: a crash loop cannot drain the patch', async () => {
     const bench = await paired();
     const before = bench.rig.radio.counts.connectAttempts;
