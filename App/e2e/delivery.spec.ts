@@ -67,6 +67,11 @@ test('Acceptance 5: an unacknowledged bolus fails after 10 s, and nothing is ret
     await expect(bolusState(page)).toHaveText('Delivered');
     expect(await readLedger(page)).toEqual({ bolusU: 2, commands: 2 });
   });
+
+  await test.step('Home keeps an outcome until it has been closed', async () => {
+    await goHome(page);
+    await expect(page.getByTestId('bolus-card')).toContainText('2.00 of 2.00 U delivered');
+  });
 });
 
 test('D3, D4: a lost acknowledgement blocks a second bolus, and is then corrected', async ({
@@ -149,7 +154,7 @@ test('D6, D7, D8: a bolus outlives a reload and a lost link, and can be cancelle
     await expect(button(page, 'Cancel again')).toBeInViewport({ ratio: 1 });
     await screenshots(page, 'bolus-cancel-unanswered');
     await setFault(page, 'Patch out of range', false);
-    await page.clock.runFor(60_000);
+    await page.clock.runFor(10_000);
     await expect(bolusState(page)).toHaveText('Cancelled');
     await screenshots(page, 'bolus-cancelled');
   });

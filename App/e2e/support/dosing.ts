@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { pairDevices, setFast } from './simulator';
 import { button, field, heading, newUser, register, saveExampleSettings } from './steps';
 
-export interface Meal {
+interface Meal {
   carbs?: string;
   glucose?: string;
   dose?: string;

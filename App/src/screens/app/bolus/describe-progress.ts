@@ -2,7 +2,7 @@ import { formatUnits, type Patch, type TrackedBolus } from '@companion/core';
 import { describeBolus, type BolusDescription } from '@/components/bolus/describe-bolus';
 import { formatClock } from '@/lib/time';
 
-export interface Progress extends BolusDescription {
+interface Progress extends BolusDescription {
   /** What to do next. */
   next?: string;
   /** The phone is waiting for word that the patch has not given. */

@@ -10,8 +10,8 @@ import { useState } from 'react';
 import { useGlucoseUnit, usePatient } from '@/stores/engine';
 import { usePumpNow } from '@/stores/pump';
 
-export const ENTRY_FIELDS = ['carbs', 'glucose', 'dose'] as const;
-export type EntryField = (typeof ENTRY_FIELDS)[number];
+const ENTRY_FIELDS = ['carbs', 'glucose', 'dose'] as const;
+type EntryField = (typeof ENTRY_FIELDS)[number];
 
 /** What a valid amount passes through as it is typed: ".", "0", "0.0". */
 const UNFINISHED = /^0?[.,]?0?$/;
