@@ -1,4 +1,5 @@
-import { optionsFromEnv, startServer } from './index';
+#!/usr/bin/env node
+import { readCommand, USAGE, VERSION, type Command } from './cli/arguments';
 
 function explain(error: unknown): string {
   const { code, message } = error as NodeJS.ErrnoException;
@@ -7,13 +8,32 @@ function explain(error: unknown): string {
   return message;
 }
 
-try {
-  const server = await startServer(optionsFromEnv(process.env));
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => void server.close().then(() => process.exit(0)));
-  }
-  console.log(`Insulin Patch Companion is running at ${server.url}`);
-} catch (error) {
-  console.error(`The server could not start. ${explain(error)}`);
-  process.exit(1);
+function failWith(outcome: string): (error: unknown) => never {
+  return (error) => {
+    console.error(`${outcome} ${explain(error)}`);
+    process.exit(1);
+  };
 }
+
+/** The server is loaded only for the commands that need it, so that help comes at once. */
+async function run(command: Command): Promise<void> {
+  switch (command.name) {
+    case 'help':
+      return console.log(USAGE);
+    case 'version':
+      return console.log(VERSION);
+    case 'refuse':
+      console.error(`${command.reason}\n\n${USAGE}`);
+      return process.exit(2);
+    case 'serve': {
+      const { serve } = await import('./cli/serve');
+      return serve().catch(failWith('The server could not start.'));
+    }
+    case 'reset-password': {
+      const { askAndReset } = await import('./cli/reset-password');
+      return askAndReset(command.email).catch(failWith('The password was not changed.'));
+    }
+  }
+}
+
+await run(readCommand(process.argv.slice(2)));
