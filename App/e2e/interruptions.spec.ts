@@ -30,7 +30,7 @@ async function endSignIn(page: Page) {
   await refused;
 }
 
-test('S5: an ended sign-in waits for Cancel, lets alarms through, and lets dosing continue offline', async ({
+test('S5: a running bolus holds back sign-out and sign-in, and dosing and alarms continue offline', async ({
   page,
 }) => {
   const user = await patientWithPatch(page);
@@ -47,6 +47,7 @@ test('S5: an ended sign-in waits for Cancel, lets alarms through, and lets dosin
 
   await endSignIn(page);
   await expect(text(page, 'You are not signed in')).toBeVisible();
+  await expect(signIn).toBeHidden();
   await button(page, 'Cancel bolus').click();
   await button(signIn, 'Continue offline').click();
 

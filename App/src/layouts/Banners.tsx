@@ -4,6 +4,7 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { ReadinessBanner } from '@/screens/app/readiness/ReadinessBanner';
 import { useAccount, useEngine } from '@/stores/engine';
+import { openSignIn } from '@/stores/sign-in';
 
 function SignInEnded(): ReactNode {
   const account = useAccount();
@@ -20,9 +21,7 @@ function SignInEnded(): ReactNode {
           : 'No alarm can reach this phone.'
       }
     >
-      {signIn === 'offline' && (
-        <Button label="Sign in" size="small" onPress={() => account.returnToSignIn()} />
-      )}
+      <Button label="Sign in" size="small" onPress={() => openSignIn(account)} />
     </Notice>
   );
 }

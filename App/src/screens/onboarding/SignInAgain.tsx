@@ -5,29 +5,30 @@ import { Notice } from '@/components/Notice';
 import { Layer } from '@/components/overlays/Layer';
 import { Page } from '@/layouts/Page.layout';
 import { useAccount, useEngine } from '@/stores/engine';
+import { useSignInWanted } from '@/stores/sign-in';
 import { SignInForm } from './components/SignInForm';
 
-/** A bolus is on its way to the patch, or running. */
-function useBolusRunning(): boolean {
+/** A bolus is pending, running or unconfirmed. */
+function useBolusOpen(): boolean {
   const engine = useEngine();
   const pump = engine.role === 'patient' ? engine.pump.state : undefined;
   return useSyncExternalStore(
     useCallback((onChange: () => void) => pump?.subscribe(onChange) ?? (() => {}), [pump]),
-    () =>
-      pump?.getState().boluses.some(({ open, bolus }) => open && bolus.state !== 'failed') ?? false,
+    () => pump?.getState().boluses.some(({ open }) => open) ?? false,
   );
 }
 
 /**
  * Lies over the app when the server ends the sign-in, so "Continue offline" returns to the same
- * screen with whatever was typed. It waits for a running bolus, whose Cancel it would hide.
+ * screen with whatever was typed. It waits for an open bolus, whose state and Cancel it would hide.
  */
 export function SignInAgain(): ReactNode {
   const account = useAccount();
   const { role, user } = useEngine();
   const ended = useStore(account.state, (state) => state.signIn === 'ended');
-  const waiting = useBolusRunning();
-  if (!ended || waiting) return null;
+  const bolusOpen = useBolusOpen();
+  const { wanted } = useSignInWanted();
+  if (!ended || (bolusOpen && !wanted)) return null;
   const continueOffline = (): void => account.continueOffline();
   return (
     <Layer kind="signIn" label="Sign in" onBack={continueOffline}>

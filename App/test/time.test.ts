@@ -1,0 +1,39 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@companion/core';
+import { afterEach, expect, test, vi } from 'vitest';
+import { formatAge, formatDay, formatDuration, formatMinuteOfDay } from '@/lib/time';
+import { clock } from '@/services/clock.service';
+
+afterEach(() => vi.useRealTimers());
+
+test('durations round down, and are never negative', () => {
+  const lengths = [-1, HOUR_MS - 1, HOUR_MS, 150 * MINUTE_MS, DAY_MS, 84 * HOUR_MS - 1];
+  expect(lengths.map(formatDuration)).toEqual([
+    '0 min',
+    '59 min',
+    '1 h',
+    '2 h 30 min',
+    '1 d',
+    '3 d 11 h',
+  ]);
+  expect([59_999, 60_000].map(formatAge)).toEqual(['Just now', '1 min ago']);
+  expect([0, 390, 1440].map(formatMinuteOfDay)).toEqual(['00:00', '06:30', '24:00']);
+});
+
+test('days are named by the calendar', () => {
+  const at = (day: number, hour: number) => new Date(2026, 0, day, hour).getTime();
+  const names = [at(6, 0), at(5, 23), at(4, 23), at(0, 12)].map((ms) => formatDay(ms, at(6, 1)));
+  expect(names).toEqual(['Today', 'Yesterday', 'Sun 4 Jan', '31 Dec 2025']);
+});
+
+test('a delay too long for one timer does not fire early, and can be cancelled', () => {
+  vi.useFakeTimers();
+  const [kept, cancelled] = [vi.fn(), vi.fn()];
+  clock.after(30 * DAY_MS, kept);
+  const cancel = clock.after(30 * DAY_MS, cancelled);
+  vi.advanceTimersByTime(30 * DAY_MS - 1);
+  expect(kept).not.toHaveBeenCalled();
+  cancel();
+  vi.advanceTimersByTime(1);
+  expect(kept).toHaveBeenCalledOnce();
+  expect(cancelled).not.toHaveBeenCalled();
+});
