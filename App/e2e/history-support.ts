@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { button, expect, field, openTab, type TestUser } from './support';
+import { button, expect, field, openTab, registerPatient, type TestUser } from './support';
 
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -45,4 +45,55 @@ export async function openLog(page: Page) {
 export async function logCarbs(page: Page, grams: string) {
   await field(page, 'Carbs').fill(grams);
   await button(page, 'Save').click();
+}
+
+export const ago = (minutes: number) => iso(Date.now() - minutes * MINUTE_MS);
+
+/** One of each kind of event in the last hours, and two runs of readings with a gap between. */
+export function recentEvents() {
+  const calculation = { carbsU: 6, correctionU: 1, activeU: 0.5 };
+  const therapy = { carbRatio: 10, sensitivity: 50, targetHigh: 180 };
+  const bolus = { carbsG: 60, glucoseMgdl: 230, suggestedU: 6.5, requestedU: 6 };
+  return [
+    record('bolus', {
+      ...bolus,
+      calculation: { ...calculation, ...therapy },
+      deliveredU: 2.5,
+      state: 'cancelled',
+      createdAt: ago(30),
+    }),
+    record('carb', { grams: 60, takenAt: ago(31) }),
+    record('exercise', { minutes: 45, intensity: 'mid', startedAt: ago(90) }),
+    record('basalSpan', { startedAt: ago(120), endedAt: ago(90), rateUph: 1, deliveredU: 0.5 }),
+    record('tempBasal', { percent: 50, durationMin: 60, startedAt: ago(180), state: 'completed' }),
+    record('bolus', {
+      suggestedU: 0,
+      requestedU: 2,
+      deliveredU: 0,
+      state: 'failed',
+      failure: 'patchRemoved',
+      unconfirmed: true,
+      createdAt: ago(700),
+    }),
+    record('alarm', {
+      level: 'caution',
+      code: 'glucose_low',
+      message: 'Glucose is 60 mg/dL.',
+      valueMgdl: 60,
+      raisedAt: ago(600),
+      acknowledgedAt: ago(599),
+      endedAt: ago(585),
+    }),
+    record('device', { kind: 'meter', serial: 'SIM-M1', pairedAt: ago(800), state: 'removed' }),
+    reading(Date.now() - 600 * MINUTE_MS, 60),
+    reading(Date.now() - 585 * MINUTE_MS, 70),
+    reading(Date.now() - 215 * MINUTE_MS, 180),
+    reading(Date.now() - 200 * MINUTE_MS, 410),
+  ];
+}
+
+export async function patientWith(page: Page, records: object[]) {
+  const patient = await registerPatient(page);
+  await (await apiFor(page, patient)).push(records);
+  await page.reload();
 }

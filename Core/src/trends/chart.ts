@@ -19,7 +19,7 @@ export interface GlucoseBucket {
   bridged: boolean;
 }
 
-export interface Bar extends Span {
+interface Bar extends Span {
   basalU: number;
   bolusU: number;
   carbsG: number;

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { useToneColor } from '@/lib/tone';
 import { BARE_CHART, noLabel, Plot, xOf, type Frame } from './Plot';
@@ -38,14 +39,17 @@ export function InsulinPlot({ frame }: { frame: Frame }): ReactNode {
   return (
     <Plot frame={frame} heightPx={HEIGHT_PX} rules={rules}>
       {highestU > 0 && (
-        <BarChart
-          {...BARE_CHART}
-          disablePress
-          stackData={stackData}
-          width={frame.widthPx}
-          height={HEIGHT_PX}
-          maxValue={topU}
-        />
+        // The library stands its bars a pixel lower than its lines.
+        <View className="-mt-px">
+          <BarChart
+            {...BARE_CHART}
+            disablePress
+            stackData={stackData}
+            width={frame.widthPx}
+            height={HEIGHT_PX}
+            maxValue={topU}
+          />
+        </View>
       )}
     </Plot>
   );
