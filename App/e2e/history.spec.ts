@@ -72,27 +72,29 @@ test('History loads page after page as it is scrolled, and skips no event', asyn
   await openTab(page, 'History');
   await expect(rows(page, 'carb').first()).toBeVisible();
 
-  // Scrolls most of a screen at a time until the last entry shows, and counts those on the way.
-  const seenCount = await page.getByTestId('history-list').evaluate(async (list, lastIndex) => {
+  // Reads down the screen, then brings the last row read near the top, as a reader would.
+  const readInOrder = await page.getByTestId('history-list').evaluate(async (list, total) => {
     const scroller = [list, ...list.querySelectorAll('div')].find(
       (element) => getComputedStyle(element).overflowY === 'auto',
     )!;
-    const seen = new Set<number>();
-    while (!seen.has(lastIndex)) {
+    let read = 0;
+    while (read < total) {
+      await new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn)));
       const edges = scroller.getBoundingClientRect();
-      let drawnTo = edges.top;
+      const tops = new Map<number, number>();
       for (const row of list.querySelectorAll('[data-testid=event-carb]')) {
         const { top, bottom } = row.getBoundingClientRect();
-        if (bottom <= edges.top || top >= edges.bottom) continue;
-        seen.add(Math.round(10 * parseFloat(row.lastElementChild!.textContent)));
-        drawnTo = Math.max(drawnTo, bottom);
+        const index = Math.round(10 * parseFloat(row.lastElementChild!.textContent));
+        if (bottom > edges.top && top < edges.bottom) tops.set(index, top - edges.top);
       }
-      if (edges.bottom - drawnTo < 200) scroller.scrollTop += edges.height - 500;
-      await new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn)));
+      // An unread row that has left the top was jumped over. One not yet drawn is waited for.
+      if ([...tops].some(([index, top]) => index > read && top <= 0)) break;
+      while (tops.has(read)) read += 1;
+      scroller.scrollTop += Math.max(0, (tops.get(read - 1) ?? 0) - 100);
     }
-    return seen.size;
-  }, count - 1);
-  expect(seenCount).toBe(count);
+    return read;
+  }, count);
+  expect(readInOrder).toBe(count);
 });
 
 test('Acceptance 7: a caregiver who enters the code sees the history read-only, with no Bluetooth prompt', async ({
