@@ -134,12 +134,22 @@ it('ends an account’s sign-ins on both running servers when its password is re
   const env = { ...process.env, DATABASE_URL: postgres.url };
   const command = promisify(execFile)(process.execPath, args, { env });
   command.child.stdin!.end(password);
+  // Whoever knows the old password may be signing in at that very moment.
+  const meanwhile = [first, second].map(async (server) => {
+    let latest = lostPhone;
+    while (command.child.exitCode === null) {
+      latest = await loginAgain(on(server, phone)).catch(() => pause(200, latest));
+    }
+    return latest;
+  });
   await command;
 
   for (const socket of sockets) expect(await socket.closed).toBe(STREAM_UNAUTHORIZED);
   const post = async (path: string, body: object) =>
     (await call(second.url + path, 'POST', body)).status;
-  expect((await lostPhone.send('GET', '/settings')).status).toBe(401);
+  for (const client of [lostPhone, ...(await Promise.all(meanwhile))]) {
+    expect((await client.send('GET', '/settings')).status).toBe(401);
+  }
   expect(await post('/auth/refresh', lostPhone.signIn)).toBe(401);
   expect(await post('/auth/login', { email: phone.email, password: PASSWORD })).toBe(401);
   expect(await post('/auth/login', { email: phone.email, password })).toBe(200);

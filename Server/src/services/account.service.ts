@@ -17,6 +17,8 @@ import type { Database, Sql } from '../types/database.types';
 import { endSignIns } from './sign-in.service';
 import { forgetFailedLogins } from './throttle.service';
 
+const WRONG_LOGIN = 'The e-mail address or the password is wrong.';
+
 /** Each resolves to the token of the sign-in that it opened. */
 export interface Accounts {
   register(registration: Registration): Promise<string>;
@@ -34,6 +36,17 @@ function inTwoLanes(): <T>(job: () => Promise<T>) => Promise<T> {
     lanes.push(result.catch(() => undefined));
     return result;
   };
+}
+
+/** The lock makes it wait for a reset that is under way. */
+async function storedPassword(db: Sql, email: string): Promise<string | null | undefined> {
+  const [row] = await db
+    .select({ password: credentials.password })
+    .from(credentials)
+    .innerJoin(users, eq(users.id, credentials.userId))
+    .where(eq(users.email, email))
+    .for('share', { of: credentials });
+  return row?.password;
 }
 
 export function createAccounts(db: Sql, secret: string): Accounts {
@@ -83,12 +96,15 @@ export function createAccounts(db: Sql, secret: string): Accounts {
       }
     },
     async login(body) {
-      try {
-        return (await api.signInEmail({ body })).token;
-      } catch (error) {
+      const checked = await storedPassword(db, body.email);
+      const { token } = await api.signInEmail({ body }).catch((error: unknown) => {
         const wrong = isAPIError(error) && error.body?.code === 'INVALID_EMAIL_OR_PASSWORD';
-        throw wrong ? refusal(401, 'The e-mail address or the password is wrong.') : error;
-      }
+        throw wrong ? refusal(401, WRONG_LOGIN) : error;
+      });
+      // A reset while the old password was being checked came too early to end this sign-in.
+      if ((await storedPassword(db, body.email)) === checked) return token;
+      await db.delete(signIns).where(eq(signIns.token, token));
+      throw refusal(401, WRONG_LOGIN);
     },
   };
 }
