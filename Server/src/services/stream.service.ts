@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
   SECOND_MS,
   STREAM_UNAUTHORIZED,
@@ -14,6 +15,8 @@ import { SIGN_IN_AGAIN, type SignIns } from './sign-in.service';
 
 const HELLO_WITHIN_MS = 10 * SECOND_MS;
 const TRY_AGAIN_LATER = 1013;
+const BEATS_AT_ONCE = 40;
+const BETWEEN_BEATS_MS = 8;
 
 /** This server's sockets. What they are sent comes from the database, whichever server wrote it. */
 export interface Stream {
@@ -119,7 +122,11 @@ export async function openStream(runtime: Runtime, signIns: SignIns): Promise<St
     async beat() {
       // With no heartbeat, phones turn to polling, and tell their owners if that fails too.
       if (!listening) return;
-      for (const connection of await check(everyone())) connection.beat();
+      for (const [index, connection] of (await check(everyone())).entries()) {
+        // Thousands of heartbeats and their answers in one go would hold up an alarm.
+        if (index > 0 && index % BEATS_AT_ONCE === 0) await sleep(BETWEEN_BEATS_MS);
+        connection.beat();
+      }
     },
     async settled() {
       await Promise.all(departures);
