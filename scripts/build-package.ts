@@ -1,7 +1,7 @@
-import { rmSync } from 'node:fs';
-import { join } from 'node:path';
+import { cpSync, readdirSync, rmSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
 import { build } from 'esbuild';
-import manifest from '../package.json';
 import { buildWeb } from './build-web';
 import { ROOT } from './expo';
 
@@ -12,7 +12,18 @@ const BUNDLE_DIR = join(ROOT, 'Server/dist/bin');
 const REQUIRE = `import { createRequire as requireFor } from 'node:module';
 const require = requireFor(import.meta.url);`;
 
-/** Builds what the package ships: the browser app, and the server with its libraries bundled in. */
+/** PGlite looks for its WebAssembly and its data beside the module that holds its code. */
+function copyPglite(): void {
+  const folder = dirname(createRequire(import.meta.url).resolve('@electric-sql/pglite'));
+  for (const name of readdirSync(folder).filter((file) => /\.(wasm|data)$/.test(file))) {
+    cpSync(join(folder, name), join(BUNDLE_DIR, name));
+  }
+}
+
+/**
+ * Builds what the package ships: the browser app, and the server with every library bundled in.
+ * It has no dependencies, since npm 11 loses them in a global install from git (see prepare.js).
+ */
 export async function buildPackage(): Promise<void> {
   buildWeb();
   rmSync(BUNDLE_DIR, { recursive: true, force: true });
@@ -25,9 +36,8 @@ export async function buildPackage(): Promise<void> {
     format: 'esm',
     platform: 'node',
     target: 'node20',
-    // PGlite loads its WebAssembly from its own folder, so it is installed beside the bundle.
-    external: Object.keys(manifest.dependencies),
     banner: { js: REQUIRE },
     logLevel: 'warning',
   });
+  copyPglite();
 }

@@ -35,7 +35,7 @@ async function install(folder: string, spec: string, global: boolean) {
   return {
     command: join(global ? join(folder, 'bin') : join(modules, '.bin'), name),
     home: join(modules, name),
-    dependencies: global ? join(modules, name, 'node_modules') : modules,
+    modules,
   };
 }
 
@@ -45,9 +45,9 @@ for (const { title, source, global, ...details } of INSTALLS) {
     details,
     async ({ folder, start, browser, request }) => {
       const spec = await SOURCES[source](folder);
-      const { command, home, dependencies } = await install(folder, spec, global);
-      const others = readdirSync(dependencies).filter((entry) => !/^\./.test(entry));
-      expect(others.filter((entry) => entry !== name)).toEqual(['@electric-sql']);
+      const { command, home, modules } = await install(folder, spec, global);
+      expect(readdirSync(modules).filter((entry) => !entry.startsWith('.'))).toEqual([name]);
+      expect(readdirSync(home)).not.toContain('node_modules');
       expect(readdirSync(join(home, 'Server'))).toEqual(['dist', 'migrations']);
       expect(await run(folder, command, ['--version'])).toBe(version);
       expect(await run(folder, command, ['--help'])).toContain('DATABASE_URL');
