@@ -67,6 +67,13 @@ export function createSettings(options: SettingsOptions): Settings {
     return true;
   }
 
+  function maxBasalProblem(maxBasal: number): string | undefined {
+    if (maxBasal === saved.therapy?.maxBasal) return undefined;
+    const inForceUph = highestRateInForceUph?.() ?? 0;
+    if (maxBasal >= inForceUph) return undefined;
+    return `A basal rate of ${formatUnits(inForceUph)} U/h is in force. Lower that first.`;
+  }
+
   function merge(standing: SettingsBody): void {
     const theirs = {
       glucoseUnit: standing.glucoseUnit,
@@ -84,12 +91,17 @@ export function createSettings(options: SettingsOptions): Settings {
       glucoseUnit: keeps('glucoseUnit') ? saved.glucoseUnit : theirs.glucoseUnit,
       therapy: keeps('therapy') ? saved.therapy : theirs.therapy,
     };
+    const lowered = next.therapy;
+    const tooLow = lowered && maxBasalProblem(lowered.maxBasal);
+    if (tooLow && saved.therapy) next.therapy = { ...lowered, maxBasal: saved.therapy.maxBasal };
     next.unsent = (['glucoseUnit', 'therapy'] as const).filter(
       (part) => !isSame(next[part], theirs[part]),
     );
     if (next.unsent.length === 0) next.updatedAt = standing.updatedAt;
     else if (!isLaterHere) next.updatedAt = timeAfter(standing.updatedAt, 0);
     next.changedElsewhere = announce(saved, next);
+    const kept = `A lower maximum basal was set elsewhere, and not taken. ${tooLow}`;
+    if (tooLow && !next.changedElsewhere.includes(kept)) next.changedElsewhere.push(kept);
     if (isSame(next, saved)) return;
     slot.write(next);
     show(next);
@@ -101,12 +113,8 @@ export function createSettings(options: SettingsOptions): Settings {
     saveTherapy(form) {
       const parsed = parseTherapy(form, saved.therapy, saved.glucoseUnit);
       if (!parsed.ok) return parsed;
-      const { maxBasal } = parsed.value;
-      const inForceUph = highestRateInForceUph?.() ?? 0;
-      if (maxBasal < inForceUph && maxBasal !== saved.therapy?.maxBasal) {
-        const message = `A basal rate of ${formatUnits(inForceUph)} U/h is in force. Lower that first.`;
-        return { ok: false, errors: { maxBasal: message } };
-      }
+      const maxBasal = maxBasalProblem(parsed.value.maxBasal);
+      if (maxBasal) return { ok: false, errors: { maxBasal } };
       return edit('therapy', parsed.value) ? parsed : { ok: false, errors: { form: NOT_SAVED } };
     },
     setGlucoseUnit: (unit) => (edit('glucoseUnit', unit) ? DONE : refuse(NOT_SAVED)),
