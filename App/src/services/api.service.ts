@@ -1,5 +1,7 @@
 import {
   BackendError,
+  elapsedSince,
+  momentNow,
   SECOND_MS,
   signInReplySchema,
   type Backend,
@@ -9,6 +11,7 @@ import {
 import axios, { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { expectNoContent, parseReply, toBackendError } from './api-errors';
 import { createTokenKeeper, type Tokens, type Vault } from './api-tokens';
+import { clock } from './clock.service';
 
 type SignInCalls = 'logout' | 'actFor' | 'reportSignOuts' | 'onSignInEnded' | 'onServerTime';
 
@@ -92,10 +95,10 @@ export function createApi({ baseUrl, vault }: { baseUrl: string; vault: Vault })
 
   async function send(config: AxiosRequestConfig, tokens: Tokens): Promise<AxiosResponse> {
     const headers = { Authorization: `Bearer ${tokens.accessToken}` };
-    const sentAtMs = performance.now();
+    const sentAt = momentNow(clock);
     const response = await anonymous.request({ ...config, headers });
     const serverMs = Date.parse(String(response.headers.date));
-    const roundTripMs = performance.now() - sentAtMs;
+    const roundTripMs = elapsedSince(clock, sentAt);
     if (!Number.isNaN(serverMs)) timeListeners.forEach((hear) => hear(serverMs, roundTripMs));
     return response;
   }

@@ -5,7 +5,7 @@ export const SAME_MEAL_MS = 30 * MINUTE_MS;
 
 /**
  * The carb entry that this bolus is a second try for: that of the bolus it names, or that of the
- * last bolus if it did not complete, was recent and was for the same carbs.
+ * last meal bolus if it did not complete, was recent and was for the same carbs.
  */
 export function earlierMealId(
   boluses: TrackedBolus[],
@@ -13,7 +13,7 @@ export function earlierMealId(
 ): string | undefined {
   const named = boluses.find(({ id }) => id === attempt.retryOf);
   if (named) return named.bolus.carbEntryId;
-  const last = boluses[0]?.bolus;
+  const last = boluses.find(({ bolus }) => bolus.carbEntryId)?.bolus;
   if (!last || last.state === 'completed' || last.carbsG !== attempt.carbsG) return undefined;
   return attempt.nowMs - Date.parse(last.createdAt) <= SAME_MEAL_MS ? last.carbEntryId : undefined;
 }

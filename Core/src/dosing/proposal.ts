@@ -8,7 +8,8 @@ import { formatReading, formatUnits, toPulses } from '../units';
 import { suggest, type Dose } from './suggest';
 import type { BolusForm, BolusNotice, BolusNoticeKind, Proposal } from './types';
 
-const FRESH_MS = 15 * MINUTE_MS;
+/** How long a glucose value, read or typed, can be the ground for a dose. */
+export const GLUCOSE_FRESH_MS = 15 * MINUTE_MS;
 const LOW_MGDL = 70;
 
 /** With any of these the patient types the dose, and confirms it twice. */
@@ -26,7 +27,7 @@ export interface Situation {
 }
 
 function isFresh({ ageMs }: AgedReading): boolean {
-  return ageMs <= FRESH_MS;
+  return ageMs <= GLUCOSE_FRESH_MS;
 }
 
 /** A reading of unproven age can warn of a low, but is never the ground for more insulin. */

@@ -13,10 +13,10 @@ export interface Basis {
   doses: BolusDose[];
 }
 
-/** The first notice of `basis` that calls for a second confirmation and that `other` lacks. */
+/** The first notice of `basis` that calls for a second confirmation and that `other` does not say. */
 function onlyIn(basis: Basis, other: Basis): string | undefined {
-  const known = other.proposal.notices.map(({ kind }) => kind);
-  return graveNotices(basis.proposal).find(({ kind }) => !known.includes(kind))?.message;
+  const said = other.proposal.notices.map(({ message }) => message);
+  return graveNotices(basis.proposal).find(({ message }) => !said.includes(message))?.message;
 }
 
 function formulaSettings({ therapy }: Basis): string {

@@ -49,12 +49,16 @@ export interface PatchDriver {
   linkState(): LinkState;
   /** Never later than the patch's own clock. Meaningful once a report has arrived. */
   patchClockMs(): number;
-  /** A link is up and the patch's clock is known, though the patch may be silent. */
+  /** A link is up and the patch has reported in this run of the app, though it may be silent now. */
   canSend(): boolean;
+  /** False if the phone may have slept since the last report, so that a deadline could be past. */
+  isClockCurrent(): boolean;
   /** One transmission, never repeated or queued. */
   send(command: PatchCommand): void;
   /** Sends the halts and reads the status, connecting first if need be. */
   check(): void;
+  /** Reads the status if a link is up. */
+  poll(): void;
   stop(): void;
 }
 
@@ -75,7 +79,7 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
   const { clock, random, onChange } = options;
   const seal = createSeal(options.key);
   let session: Session | undefined;
-  let heard = { clockMs: 0, monotonicMs: clock.monotonicMs() };
+  let heard: { clockMs: number; at: Moment } | undefined;
   let cancelTimer: Unsubscribe | undefined;
 
   const isHalting = (): boolean => options.halts().length > 0;
@@ -86,9 +90,9 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
   }
 
   function patchClockMs(): number {
-    return Math.floor(
-      heard.clockMs + (clock.monotonicMs() - heard.monotonicMs) * (1 - CLOCK_DRIFT),
-    );
+    if (!heard) return 0;
+    const sinceMs = clock.monotonicMs() - heard.at.monotonicMs;
+    return Math.floor(heard.clockMs + sinceMs * (1 - CLOCK_DRIFT));
   }
 
   function request(open: Session, action: PatchAction): void {
@@ -128,7 +132,7 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
 
     const answersLatest = echo === open.nonce;
     open.counter = counter;
-    heard = { clockMs: Math.max(clockMs, patchClockMs()), monotonicMs: clock.monotonicMs() };
+    heard = { clockMs: Math.max(clockMs, patchClockMs()), at: momentNow(clock) };
     if (answersThisLink) open.misses = 0;
     if (answersLatest) open.waiting = false;
     options.onReport(report, answersLatest ? elapsedSince(clock, open.askedAt) : undefined);
@@ -174,12 +178,19 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
       return trying ? 'connecting' : 'disconnected';
     },
     patchClockMs,
-    canSend: () => session?.counter !== undefined,
+    canSend: () => session !== undefined && heard !== undefined,
+    isClockCurrent: () =>
+      heard !== undefined &&
+      elapsedSince(clock, heard.at) - (clock.monotonicMs() - heard.at.monotonicMs) < SECOND_MS,
+    poll: () => session && read(session),
     send: (command) => session && request(session, command),
     check() {
       // Also with a link up, since it may be about to drop.
       connection.tryNow(isHalting() ? HURRY_MS.halt : HURRY_MS.read);
-      if (session) read(session);
+      if (!session) return;
+      // A halt does not sit out the long wait of an earlier read.
+      if (isHalting()) session.waiting = false;
+      read(session);
     },
     stop() {
       session = undefined;

@@ -169,9 +169,10 @@ export function openGate(station: Station, therapy: () => TherapySettings | unde
       const suspends = percent === 0;
       const block = (suspends ? patchBlock : commandBlock)(state.getState());
       if (block) return refuse(block.message);
-      if (suspends && !ready()) {
+      const isSure = (): boolean => ready()?.driver.isClockCurrent() === true;
+      if (suspends && !isSure()) {
         station.driver?.check();
-        await station.until(() => ready() !== undefined);
+        await station.until(isSure);
       }
       const to = ready();
       if (!to) return NOT_REACHED;

@@ -95,7 +95,9 @@ export const journalSchema = z.object({
   /** Other phones' patches, and whether each has been replaced from here. */
   otherPatches: z.record(z.string(), z.boolean()),
   /** Since when this phone may not know of every bolus. */
-  doubt: z.object({ age: ageSchema, unlessNeverPaired: z.boolean() }).optional(),
+  doubt: z
+    .object({ age: ageSchema, actionHours: z.number(), unlessNeverPaired: z.boolean() })
+    .optional(),
   basalOutcome: z
     .object({
       kind: z.enum(['program', 'tempBasal']),

@@ -5,14 +5,19 @@ import type { Stored } from '../store';
 import { DAY_MS, HOUR_MS, toIso } from '../time';
 import type { PumpContext } from './context';
 import { longestBolusMs } from './deadlines';
-import { isOwn } from './journal';
+import { isOwn, type Journal } from './journal';
 
 // Patches and boluses that came by sync. They count as insulin, but command and block nothing.
 
 const LONGEST_ACTION_MS = LIMITS.actionHours.max * HOUR_MS;
 
 export function startDoubt({ journal, ages }: PumpContext, unlessNeverPaired = false): void {
-  journal.doubt = { age: ages.start(0), unlessNeverPaired };
+  journal.doubt = { age: ages.start(0), actionHours: 0, unlessNeverPaired };
+}
+
+/** Like a bolus, a doubt lasts for the longest action time that has been set during it. */
+export function prolongDoubt({ doubt }: Journal, actionHours: number): void {
+  if (doubt) doubt.actionHours = Math.max(doubt.actionHours, actionHours);
 }
 
 function otherPatches({ journal, records }: PumpContext): Stored<'device'>[] {
@@ -37,7 +42,8 @@ export function replaceOtherPatches(context: PumpContext): void {
 /** True while recent boluses may be missing from this phone. */
 export function isInDoubt(context: PumpContext, actionHours: number): boolean {
   const { doubt } = context.journal;
-  if (!doubt || doubt.age.ms >= actionTimeMs({}, actionHours)) return false;
+  if (patchElsewhere(context)) return true;
+  if (!doubt || doubt.age.ms >= actionTimeMs(doubt, actionHours)) return false;
   return !doubt.unlessNeverPaired || otherPatches(context).length > 0;
 }
 
@@ -59,7 +65,8 @@ export function notice(context: PumpContext, record: Stored, nowMs: number): boo
     const { state, removedAt = record.updatedAt } = record.data;
     const longGone = state === 'removed' && nowMs - Date.parse(removedAt) > LONGEST_ACTION_MS;
     if (longGone || record.id in journal.otherPatches) return false;
-    journal.otherPatches[record.id] = journal.patch !== undefined;
+    const pairedAtMs = Date.parse(record.data.pairedAt);
+    journal.otherPatches[record.id] = pairedAtMs < (journal.patch?.pairedAtMs ?? -Infinity);
     startDoubt(context);
     return true;
   }

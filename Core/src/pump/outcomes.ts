@@ -45,7 +45,7 @@ export function taken(context: PumpContext, patch: BoundPatch, command: OpenComm
       corrected: command.overdue || undefined,
     });
   } else if (command.kind !== 'bolus' && command.overdue) {
-    const message = 'The patch did take this change after all. It is in force.';
+    const message = 'This change was shown as not delivered, but the patch did take it.';
     journal.basalOutcome = { kind: command.kind, state: 'corrected', message };
   }
 }
@@ -61,7 +61,8 @@ export function notTaken(
   const message = `${FAILURE_REASONS[failure]} Basal is unchanged.`;
   close(patch, command);
   context.settle(command.id, refuse(message));
-  if (command.kind !== 'bolus') {
+  // A later temp basal has changed basal, whatever became of this command.
+  if (command.kind !== 'bolus' && (patch.temp?.commandId ?? 0) < command.id) {
     journal.basalOutcome = { kind: command.kind, state: 'failed', message };
   }
   const entry = bolusOf(journal, command.id);

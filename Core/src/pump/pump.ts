@@ -2,16 +2,18 @@ import type { Service } from '../live';
 import { makeX25519Pair, type MakeKeyPair } from '../patch';
 import type { Backend } from '../ports';
 import type { TherapySettings } from '../records';
-import { SECOND_MS } from '../time';
+import { MINUTE_MS, SECOND_MS } from '../time';
 import { createBinding } from './binding';
 import { highestRateUph, type PatchNow } from './basal-checks';
 import { openGate, type Gate } from './gate';
 import { openBolus } from './journal';
 import { insulinOnBoard, knownDoses, type BolusDose } from './on-board';
-import { isInDoubt, notice, noticeStored, startDoubt } from './other-phones';
+import { isInDoubt, notice, noticeStored, prolongDoubt, startDoubt } from './other-phones';
 import { overdue } from './outcomes';
 import { openStation, type StationOptions } from './station';
 import type { CancelState, Pump } from './types';
+
+const SAME_SKEW_MS = 2 * MINUTE_MS;
 
 export interface PumpOptions extends StationOptions {
   backend: Pick<Backend, 'onServerTime'>;
@@ -64,6 +66,7 @@ export function createPump(options: PumpOptions): PumpCore {
   if (station.found === 'damaged') startDoubt(station);
   if (station.found === 'absent' && options.isRestoring()) startDoubt(station, true);
   noticeStored(station);
+  station.state.subscribe(() => prolongDoubt(journal, actionHours()));
   const binding = createBinding(station, options, options.makeKeyPair ?? makeX25519Pair);
   station.connect();
   station.commit();
@@ -71,8 +74,10 @@ export function createPump(options: PumpOptions): PumpCore {
 
   const unwatchServer = options.backend.onServerTime((serverMs, roundTripMs) => {
     serverAheadMs = serverMs - clock.monotonicMs();
-    // The server's time comes in whole seconds.
-    ages.witness('server', serverMs, roundTripMs + SECOND_MS);
+    // Either clock can be set wrongly, so the server proves time only while the two keep in step.
+    const skew = Math.round((serverMs - clock.wallMs()) / SAME_SKEW_MS);
+    // Its time comes in whole seconds.
+    ages.witness(`server ${skew}`, serverMs, roundTripMs + SECOND_MS);
   });
   const unwatchRecords = records.subscribe((changes) => {
     const nowMs =
@@ -124,7 +129,7 @@ export function createPump(options: PumpOptions): PumpCore {
 
     wake() {
       station.deadlines.wake();
-      station.driver?.check();
+      station.driver?.poll();
     },
 
     stop() {

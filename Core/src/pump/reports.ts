@@ -1,9 +1,17 @@
 import type { PatchEvent, PatchReport, PatchStatus } from '../patch';
-import { SECOND_MS } from '../time';
+import { SECOND_MS, toIso } from '../time';
 import { toUnits } from '../units';
-import { endTemp, logSpan, setProgram, startTemp } from './basal-events';
+import { endTemp, logSpan, setProgram, simulatedMark, startTemp } from './basal-events';
 import type { PumpContext } from './context';
-import { reviseBolus, type BoundPatch, type OpenCommand } from './journal';
+import { longestBolusMs } from './deadlines';
+import {
+  recordIdOf,
+  reviseBolus,
+  type BolusEntry,
+  type BoundPatch,
+  type OpenCommand,
+} from './journal';
+import { startDoubt } from './other-phones';
 import { bolusOf, closeBolus, finishTime, notTaken, taken } from './outcomes';
 import { failureOf } from './wording';
 
@@ -45,10 +53,41 @@ function endBolus(
   });
 }
 
+/** Storage has lost writes, and the patch knows of a bolus that the journal does not. */
+function adoptBolus(
+  context: PumpContext,
+  patch: BoundPatch,
+  event: Extract<PatchEvent, { kind: 'bolusStarted' }>,
+): void {
+  const { journal, records, ages } = context;
+  const id = recordIdOf(patch, event.id);
+  const requestedU = toUnits(event.pulses);
+  const createdAt = toIso(patch.zeroAtMs + event.atMs);
+  const known = records.find('bolus', id)?.data ?? { suggestedU: 0, createdAt };
+  const entry: BolusEntry = {
+    id,
+    commandId: event.id,
+    dismissed: false,
+    age: ages.start(-longestBolusMs(requestedU)),
+    bolus: { ...known, requestedU, deliveredU: 0, state: 'delivering' },
+  };
+  journal.boluses.push(entry);
+  reviseBolus(journal, entry, {
+    failure: undefined,
+    unconfirmed: undefined,
+    simulated: simulatedMark(patch),
+  });
+  startDoubt(context);
+}
+
 function applyEvent(context: PumpContext, patch: BoundPatch, event: PatchEvent): void {
   const answered = patch.commands.find((command) => describes(event, command));
   if (answered) taken(context, patch, answered);
-  if (answered?.kind === 'program') setProgram(context, patch, answered.program);
+  if (event.kind === 'bolusStarted' && !answered) adoptBolus(context, patch, event);
+  // A program that the journal does not know must not be shown as the one before it.
+  if (event.kind === 'programSet') {
+    setProgram(context, patch, answered?.kind === 'program' ? answered.program : undefined);
+  }
 
   if (event.kind === 'refused') {
     const refused = patch.commands.find((command) => command.id === event.id);

@@ -1,11 +1,20 @@
-import { HOUR_MS, SECOND_MS, toPulses, toUnits, type Stored } from '@companion/core';
+import {
+  HOUR_MS,
+  PULSE_INTERVAL_MS,
+  SECOND_MS,
+  toPulses,
+  toUnits,
+  type Stored,
+} from '@companion/core';
 import type { LedgerBolus, SimulatedPatch } from '../patch';
 import type { Rig } from '../testing';
+import type { Step } from './story';
 import { Violation, type Transmission, type Witness } from './witness';
 
 // The campaign's rules, judged from the patches' own ledgers. No figure here comes from the engine.
 
 const START_WITHIN_MS = 10 * SECOND_MS;
+const HALT_WITHIN_MS = 300;
 const FLOAT_SLACK_U = 1e-9;
 
 export function demand(holds: boolean, problem: string): asserts holds {
@@ -75,11 +84,39 @@ export function judgeNow(rig: Rig, witness: Witness): void {
   if (!rig.isAlive()) return;
   const { activeU, unconfirmedU } = rig.engine.pump.insulinOnBoard();
   const actionHours = rig.engine.settings.state.getState().therapy?.actionHours ?? 0;
-  const truthU = trueActiveU(given, rig.time.clock.wallMs(), actionHours);
+  const truthOf = (some: Given[]): number =>
+    trueActiveU(some, rig.time.clock.wallMs(), actionHours);
+  const mostOf = (some: Transmission[]): number =>
+    toUnits(some.reduce((sum, { confirmation }) => sum + confirmation.pulses, 0));
   demand(
-    activeU + unconfirmedU + FLOAT_SLACK_U >= truthU,
+    activeU + unconfirmedU + FLOAT_SLACK_U >= truthOf(given),
     'active insulin was lower than the truth',
   );
+  demand(
+    activeU <= mostOf(given.map(({ sent }) => sent)) + FLOAT_SLACK_U,
+    'active insulin was invented',
+  );
+  const settled = given.filter(({ sent }) => isShownFinal(rig, sent.recordId));
+  demand(
+    activeU + FLOAT_SLACK_U >= truthOf(settled),
+    'delivered insulin was not counted as active',
+  );
+}
+
+function isShownFinal(rig: Rig, recordId: string): boolean {
+  const shown = rig.engine.pump.state.getState().boluses.find(({ id }) => id === recordId);
+  return !shown || (!shown.open && !shown.bolus.unconfirmed);
+}
+
+/** On a clear link, a cancel or a 0% temp basal takes effect at once, whatever else is going on. */
+export async function judgeHalt(rig: Rig, step: Step, patch: SimulatedPatch): Promise<void> {
+  const suspends = step.do === 'tempBasal' && step.percent === 0;
+  if (!suspends && step.do !== 'cancel') return;
+  await rig.time.advance(HALT_WITHIN_MS);
+  const { basalUph, bolusU } = patch.panel.getState();
+  if (suspends) return demand(basalUph === 0, 'a 0% temp basal was held back');
+  await rig.time.advance(PULSE_INTERVAL_MS);
+  demand(patch.panel.getState().bolusU === bolusU, 'a cancel was held back');
 }
 
 function judgeBolusRecords(rig: Rig, witness: Witness, abandoned: Set<string>): void {

@@ -4,6 +4,9 @@ import { CLEAR_AIR } from '../radio';
 import type { Rig } from '../testing';
 import { PATCH_FAULTS, type Step } from './story';
 
+/** Faults that can stand between a cancel and the patch. Failing storage must not. */
+const LASTING: Step['do'][] = ['patchFault', 'airFault', 'killAtWrite', 'killAtFrame'];
+
 export type FaultCounts = Record<string, number>;
 
 /** Makes a story's faults happen, and counts them. */
@@ -14,12 +17,15 @@ export interface Mishaps {
   cause(step: Step, patch: SimulatedPatch): void;
   overhear(fragment: Uint8Array): void;
   heal(): void;
+  /** No lasting fault has been caused since the last healing. */
+  isCalm(): boolean;
 }
 
 export function createMishaps(rig: Rig, makeNeighbour: () => SimulatedPatch): Mishaps {
   const counts: FaultCounts = {};
   const fuses = { killAtWrite: Infinity, killAtFrame: Infinity, storageFails: Infinity };
   let failingWrites = 0;
+  let isCalm = true;
 
   function count(kind: string): void {
     counts[kind] = (counts[kind] ?? 0) + 1;
@@ -43,7 +49,10 @@ export function createMishaps(rig: Rig, makeNeighbour: () => SimulatedPatch): Mi
   const mishaps: Mishaps = {
     counts,
 
+    isCalm: () => isCalm,
+
     cause(step, patch) {
+      if (LASTING.includes(step.do)) isCalm = false;
       switch (step.do) {
         case 'patchFault':
           count(step.fault);
@@ -91,6 +100,7 @@ export function createMishaps(rig: Rig, makeNeighbour: () => SimulatedPatch): Mi
     overhear: (fragment) => mishaps.neighbour?.write(PATCH_REQUESTS, fragment),
 
     heal() {
+      isCalm = true;
       Object.assign(fuses, {
         killAtWrite: Infinity,
         killAtFrame: Infinity,

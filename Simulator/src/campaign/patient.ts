@@ -87,7 +87,8 @@ export function createPatient(rig: Rig, witness: Witness): Patient {
           actionHours: String(step.hours),
         });
       case 'wake':
-        return rig.engine.wake();
+        rig.engine.wake();
+        return pump.refresh();
       case 'replacePatch':
         return void replace();
       default:

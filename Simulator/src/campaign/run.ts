@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@companion/core';
 import type { SimulatedPatch } from '../patch';
 import { createDice, createRig, EXAMPLE_THERAPY, type Rig } from '../testing';
-import { demand, judgeNow, judgeRecords } from './judge';
+import { demand, judgeHalt, judgeNow, judgeRecords } from './judge';
 import { createMishaps, type FaultCounts } from './mishaps';
 import { bindElsewhere } from './neighbour';
 import { createPatient, type Patient } from './patient';
@@ -82,7 +82,9 @@ export async function runStory(seed: number, story: Step[]): Promise<RunResult> 
     for (const step of story) {
       const patch = boundPatch(rig) ?? rig.patches.at(-1);
       if (patch) mishaps.cause(step, patch);
+      const isClear = mishaps.isCalm() && rig.engine.pump.state.getState().patch?.active;
       patient.act(step);
+      if (patch && isClear) await judgeHalt(rig, step, patch);
       await rig.time.advance(step.do === 'wait' ? step.ms : step.do === 'kill' ? step.downMs : 0);
       revive();
       judgeNow(rig, witness);

@@ -53,7 +53,7 @@ function bolus(dice: Dice): Step {
 type Choices = [weight: number, make: (dice: Dice) => Step][];
 
 const ACTIONS: Choices = [
-  [22, bolus],
+  [32, bolus],
   [2, (dice) => ({ do: 'review', pulses: dice.int(1, 6) })],
   [3, () => ({ do: 'sendReviewed' })],
   [
@@ -82,9 +82,9 @@ const FAULTS: Choices = [
   [10, (dice) => ({ do: 'patchFault', fault: dice.pick(PATCH_FAULTS) })],
   [14, (dice) => ({ do: 'airFault', fault: dice.pick(AIR_FAULTS) })],
   [1, () => ({ do: 'occlusion' })],
-  [1, (dice) => ({ do: 'empty', leavePulses: dice.int(0, 6) })],
+  [2, (dice) => ({ do: 'empty', leavePulses: dice.int(0, 6) })],
   [1, (dice) => ({ do: 'expiry', inMs: dice.int(0, 15 * SECOND_MS) })],
-  [1, () => ({ do: 'secondPatch' })],
+  [2, () => ({ do: 'secondPatch' })],
   [2, () => ({ do: 'smallFrames' })],
   [3, (dice) => ({ do: 'kill', downMs: dice.pick([0, 2 * SECOND_MS, MINUTE_MS, HOUR_MS]) })],
   [7, (dice) => ({ do: 'killAtWrite', after: dice.int(0, 24) })],
@@ -122,7 +122,7 @@ function makeScene(dice: Dice): Step[] {
 }
 
 export function makeStory(dice: Dice): Step[] {
-  return Array.from({ length: dice.int(1, 3) }).flatMap(() => makeScene(dice));
+  return Array.from({ length: dice.pick([1, 2, 3, 3]) }).flatMap(() => makeScene(dice));
 }
 
 export function tellStep({ do: what, ...details }: Step): string {

@@ -15,7 +15,12 @@ export interface VirtualTime {
   /** True time, which devices run on. */
   readonly clock: Clock;
   /** How far the phone's wall clock is off, and its zone. Both outlive a restart. */
-  readonly phone: { skewMs: number; utcOffsetMin: number };
+  readonly phone: {
+    skewMs: number;
+    utcOffsetMin: number;
+    /** Time that its monotonic clock has missed. Add no more than has passed unobserved. */
+    sleptMs: number;
+  };
   /** Its monotonic clock starts at zero. */
   startPhoneClock(): PhoneClock;
   /** Runs every timer that falls due, letting promises settle after each. */
@@ -33,7 +38,7 @@ export function createVirtualTime(startMs = Date.UTC(2027, 0, 6, 12)): VirtualTi
   let nowMs = startMs;
   // Latest first, so the next timer to run is popped from the end.
   const timers: Timer[] = [];
-  const phone = { skewMs: 0, utcOffsetMin: 0 };
+  const phone = { skewMs: 0, utcOffsetMin: 0, sleptMs: 0 };
 
   function after(delayMs: number, task: () => void): Unsubscribe {
     const timer = { dueMs: nowMs + Math.max(0, Math.ceil(delayMs)), task };
@@ -60,11 +65,11 @@ export function createVirtualTime(startMs = Date.UTC(2027, 0, 6, 12)): VirtualTi
     clock: { wallMs: () => nowMs, monotonicMs: () => nowMs, utcOffsetMin: () => 0, after },
     phone,
     startPhoneClock() {
-      const bootMs = nowMs;
+      const bootMs = nowMs - phone.sleptMs;
       let halted = false;
       return {
         wallMs: () => nowMs + phone.skewMs,
-        monotonicMs: () => nowMs - bootMs,
+        monotonicMs: () => nowMs - phone.sleptMs - bootMs,
         utcOffsetMin: () => phone.utcOffsetMin,
         after: (delayMs, task) => after(delayMs, () => halted || task()),
         halt() {

@@ -275,7 +275,7 @@ describe('temp basal', () => {
     expect(bench.state.basalCommand).toEqual({
       kind: 'tempBasal',
       state: 'corrected',
-      message: expect.stringMatching(/did take/),
+      message: expect.stringMatching(/did take it/),
     });
     bench.basal.dismissCommand();
     expect([bench.state.basalCommand, shownAndTrue()]).toEqual([undefined, [0.5, 0.5]]);
@@ -307,6 +307,45 @@ describe('temp basal', () => {
     bench.outOfRange(false);
     value(await bench.until(bench.basal.startTemp(ZERO), 3500));
     expect([shownAndTrue(), bench.count('tempBasal')]).toEqual([[0, 0], 1]);
+  });
+
+  test('B1: a lost 0% is not reported as "unchanged" once a second one has been taken', async () => {
+    const { bench } = await running();
+    bench.patch.setFaults({ neverAcknowledges: true });
+    void bench.basal.startTemp(ZERO);
+    await bench.wait(100);
+    bench.patch.setFaults({ neverAcknowledges: false });
+    value(await bench.until(bench.basal.startTemp(ZERO)));
+    expect([bench.state.basalCommand, bench.state.tempBasal?.percent]).toEqual([undefined, 0]);
+  });
+
+  test('D7: 0% reaches a patch that has not been heard for minutes', async () => {
+    const { bench } = await running();
+    bench.patch.setFaults({ dropsReplies: true });
+    bench.send('0.05');
+    await bench.wait(90_000);
+    void bench.basal.startTemp(ZERO);
+    await bench.wait(100);
+    expect(bench.patch.panel.getState().basalUph).toBe(0);
+  });
+
+  test('D7: 0% is not refused as late just after the phone has slept', async () => {
+    const { bench } = await running();
+    await bench.wait(59_000);
+    bench.rig.time.phone.sleptMs += 59_000;
+    value(await bench.until(bench.basal.startTemp(ZERO), 200));
+  });
+
+  test('B3: a maximum from elsewhere that is under the rate in force is not taken', async () => {
+    const { bench } = await running({ 0: '3' });
+    const { settings } = bench.rig.engine;
+    const theirs = { ...settings.state.getState().therapy, maxBasal: 1, carbRatio: 12 };
+    settings.merge({ ...theirs, glucoseUnit: 'mg/dL', updatedAt: '2027-01-06T13:00:00Z' });
+    expect(settings.state.getState().therapy).toMatchObject({ maxBasal: 3, carbRatio: 12 });
+    expect(settings.state.getState().changedElsewhere.at(-1)).toMatch(
+      /not taken.*3.00 U\/h is in force/,
+    );
+    expect(settings.unsent()?.maxBasal).toBe(3);
   });
 
   test('D6: a command that waits on a removed patch is answered', async () => {

@@ -291,6 +291,7 @@ describe('the link', () => {
     const before = bench.rig.radio.counts.connectAttempts;
     for (let crash = 0; crash < 50; crash++) {
       bench.rig.restart();
+      bench.rig.engine.wake();
       await bench.wait(2000);
     }
     expect(bench.rig.radio.counts.connectAttempts - before).toBe(2);

@@ -287,6 +287,16 @@ describe('at send', () => {
     );
   });
 
+  test('C7: a low that deepens sends the patient back', async () => {
+    const bench = await paired();
+    bench.rig.engine.glucose.enterManual('69');
+    const [first, second] = [1, 2].map(() => bench.review('0.05', { carbs: '60' }));
+    expect(bench.calculator.send(first!, 2).ok).toBe(true);
+    await bench.wait(3000);
+    bench.rig.engine.glucose.enterManual('40');
+    expect(bench.calculator.send(second!, 2)).toEqual(refusal(/^Glucose is low: 40/));
+  });
+
   test('C7: the reading goes stale, or a first one arrives', async () => {
     const bench = await paired();
     const without = bench.review('1', { carbs: '10' });
@@ -346,6 +356,7 @@ describe('the meal', () => {
   test('C13: its entry stays if the bolus fails, and a second try reuses it', async () => {
     const { bench, grams } = await afterFailure();
     const before = bench.stored('carb');
+    await bench.give('0.05');
     await bench.give('1', { carbs: '40' });
     expect([bench.stored('carb'), grams()]).toEqual([before, [40]]);
     await bench.give('1', { carbs: '40' });

@@ -307,6 +307,17 @@ describe('cancel', () => {
     expect(bench.last.bolus.state).toBe('cancelled');
   });
 
+  test('D7: is repeated also when the patch had already been silent for a while', async () => {
+    const bench = await paired();
+    bench.send('10');
+    await bench.wait(1000);
+    bench.patch.setFaults({ silent: true });
+    await bench.wait(28_000);
+    bench.pump.cancelBolus();
+    await bench.wait(10_000);
+    expect(bench.count('cancel')).toBeGreaterThanOrEqual(6);
+  });
+
   test('D7: is still wanted after a restart', async () => {
     const bench = await paired();
     bench.send('10');
@@ -438,5 +449,58 @@ describe('the phone’s clock', () => {
     expect(bench.last.bolus.finishedAt).toBe(bench.last.bolus.createdAt);
     const leftMs = bench.state.patch!.expiresAtMs! - (bench.rig.time.clock.wallMs() - HOUR_MS);
     expect(leftMs / HOUR_MS).toBeCloseTo(84, 1);
+  });
+});
+
+describe('storage that has lost its last writes', () => {
+  test.each([true, false])(
+    'S6: a bolus is found again on the patch (its record survived: %s)',
+    async (survived) => {
+      const bench = await paired();
+      const before = new Map(bench.rig.stored);
+      bench.send('6', { carbs: '60' });
+      await bench.wait(5000);
+      bench.rig.kill();
+      for (const key of bench.rig.stored.keys()) {
+        if (survived && !key.endsWith('slot/pump')) continue;
+        if (before.has(key)) bench.rig.stored.set(key, before.get(key)!);
+        else bench.rig.stored.delete(key);
+      }
+      bench.rig.restart();
+      await bench.wait(500);
+      expect(bench.last).toMatchObject({
+        open: true,
+        dismissed: false,
+        bolus: { state: 'delivering' },
+      });
+      expect(bench.pump.insulinOnBoard().activeU).toBe(6);
+      bench.pump.cancelBolus();
+      await bench.wait(100);
+      const { createdAt, ...record } = bench.stored('bolus')[0]!;
+      expect(record).toMatchObject({
+        state: 'cancelled',
+        requestedU: 6,
+        deliveredU: 0.1,
+        simulated: true,
+        suggestedU: survived ? 6 : 0,
+      });
+      expect(bench.rig.time.clock.wallMs() - Date.parse(createdAt)).toBeCloseTo(5600, -3);
+      expect([bench.stored('bolus').length, bench.propose({ carbs: '60' }).prefillU]).toEqual([
+        1,
+        undefined,
+      ]);
+    },
+  );
+
+  test('S6: a program that the phone does not know is not shown as the one before it', async () => {
+    const bench = await paired();
+    await bench.runProgram({ 0: '1' });
+    const before = new Map(bench.rig.stored);
+    await bench.runProgram({ 0: '2' });
+    bench.rig.kill();
+    before.forEach((text, key) => bench.rig.stored.set(key, text));
+    bench.rig.restart();
+    await bench.wait(500);
+    expect(bench.state.program).toBeUndefined();
   });
 });

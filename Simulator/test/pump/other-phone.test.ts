@@ -220,3 +220,30 @@ test('S6: with the records lost too, the calculator still says that boluses may 
   bench.rig.restart();
   expect(doubts(bench)).toBe(true);
 });
+
+test('D11: a newer patch on another phone keeps the guard up, and must come off before another pairs', async () => {
+  const bench = await paired();
+  bench.rig.engine.records.merge([otherPatch({ pairedAt: ago(-MINUTE_MS) })]);
+  await bench.wait(5 * HOUR_MS);
+  expect([doubts(bench), bench.calculator.block()]).toEqual([true, undefined]);
+  await bench.until(bench.pump.removePatch());
+  expect(bench.state.patchElsewhere?.serial).toBe('SIM-other');
+});
+
+test('C3, D11: shortening the action time does not end the guard', async () => {
+  const bench = await paired();
+  bench.settings({ actionHours: '6' });
+  bench.rig.engine.records.merge([otherPatch()]);
+  await bench.wait(2 * HOUR_MS + MINUTE_MS);
+  bench.settings({ actionHours: '2' });
+  expect(doubts(bench)).toBe(true);
+});
+
+test('C4: a server whose clock jumps proves nothing', async () => {
+  const server = withServerClock();
+  const bench = await paired({ backend: server.backend });
+  await bench.give('4');
+  server.tell(bench.rig.time.clock.wallMs());
+  server.tell(bench.rig.time.clock.wallMs() + 5 * HOUR_MS);
+  expect(bench.pump.insulinOnBoard().activeU).toBeCloseTo(4, 2);
+});

@@ -1,6 +1,7 @@
 import {
   formatGlucose,
   formatUnits,
+  GLUCOSE_FRESH_MS,
   isBlank,
   type BolusForm,
   type Proposal,
@@ -41,13 +42,20 @@ export interface BolusEntry {
 /** The three fields of the bolus form. Core does the reading and the checking. */
 export function useBolusEntry(retryOf?: string): BolusEntry {
   const { calculator } = usePatient();
-  const { boluses } = usePumpNow();
+  const { boluses, nowMs } = usePumpNow();
   const unit = useGlucoseUnit();
   const [typed, setTyped] = useState<Partial<Record<EntryField, string>>>({});
   // The filled-in dose as it was when the patient reached for it. It must not change under a finger.
   const [heldU, setHeldU] = useState<number>();
   const [focused, setFocused] = useState<EntryField>();
   const [submitted, setSubmitted] = useState(false);
+
+  const [glucoseTypedAtMs, setGlucoseTypedAtMs] = useState(nowMs);
+  // A form left open must not correct for a value from long ago, nor keep the dose typed for it.
+  if (typed.glucose !== undefined && nowMs - glucoseTypedAtMs > GLUCOSE_FRESH_MS) {
+    setTyped({ carbs: typed.carbs });
+    setHeldU(undefined);
+  }
 
   const earlierCarbsG = boluses.find(({ id }) => id === retryOf)?.bolus.carbsG;
   const carbs = typed.carbs ?? String(earlierCarbsG ?? '');
@@ -87,6 +95,7 @@ export function useBolusEntry(retryOf?: string): BolusEntry {
       error: shownError(name),
       onChangeText(text) {
         setTyped((before) => ({ ...before, [name]: text }));
+        if (name === 'glucose') setGlucoseTypedAtMs(nowMs);
         setHeldU(undefined);
         setSubmitted(false);
       },
