@@ -6,6 +6,7 @@ import {
   fillRegistration,
   goHome,
   heading,
+  inspect,
   newUser,
   openSettings,
   passAlarmStep,
@@ -115,6 +116,7 @@ test('a second tab starts no engine until the first is closed', async ({ page, c
   await second.goto('/');
   await expect(text(second, /another tab.*private window/)).toBeVisible();
   expect(calls).toEqual([]);
+  await inspect(second, 'second-tab');
 
   await page.close();
   await button(second, 'Try again').click();

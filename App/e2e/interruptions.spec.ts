@@ -12,6 +12,9 @@ import {
   register,
   newUser,
   pairDevices,
+  saveExampleSettings,
+  screenshots,
+  inspect,
   sendBolus,
   sendReading,
   test,
@@ -49,7 +52,10 @@ test('S5: a running bolus holds back sign-out and sign-in, and dosing and alarms
   await expect(text(page, 'You are not signed in')).toBeVisible();
   await expect(signIn).toBeHidden();
   await button(page, 'Cancel bolus').click();
+  await expect(signIn).toBeVisible();
+  await inspect(page, 'sign-in-ended');
   await button(signIn, 'Continue offline').click();
+  await screenshots(page, 'continued-offline');
 
   const before = await readLedger(page);
   await giveBolus(page, { dose: '0.5' });
@@ -86,4 +92,48 @@ test('a warning covers a sheet and its dialog, and typed text outlasts it', asyn
   await button(warning, /^Acknowledge/).click();
   await button(page, 'Keep editing').click();
   await expect(field(page, 'Carbs')).toHaveValue('45');
+});
+
+test('S6: a phone that cannot save says so, and keeps what was typed', async ({ page }) => {
+  await register(page, newUser('patient'));
+  await openSettings(page, 'Therapy settings');
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+  });
+  await saveExampleSettings(page);
+  await expect(page.getByRole('alert')).toContainText(/sav/);
+  await expect(field(page, 'Carb ratio')).toHaveValue('10');
+  await button(page, 'Back').click();
+  await button(page, 'Discard').click();
+  await goHome(page);
+  await expect(text(page, 'This phone could not save')).toBeVisible();
+});
+
+test('D7: a screen that breaks during a bolus still offers Cancel', async ({
+  page,
+  pageErrors,
+}) => {
+  await patientWithPatch(page, ['patch']);
+  await sendBolus(page, { dose: '5' });
+  await expect(bolusState(page)).toHaveText(/Delivering/);
+  await goHome(page);
+
+  // Settings cannot be drawn without this value of the example settings.
+  await page.evaluate(() => {
+    const { toFixed } = Number.prototype;
+    Number.prototype.toFixed = function (this: number, digits) {
+      if (Number(this) === 180) throw new Error('Broken on purpose');
+      return toFixed.call(this, digits);
+    };
+  });
+  await button(page, 'Settings').click();
+  await expect(text(page, 'This screen could not be shown')).toBeVisible();
+  await screenshots(page, 'broken');
+  await button(page, 'Cancel bolus').click();
+  await expect(button(page, 'Cancel bolus')).toBeHidden();
+  await button(page, 'Try again').click();
+  await expect(text(page, /Cancelled/).first()).toBeVisible();
+  expect(pageErrors.splice(0).filter((error) => !error.includes('on purpose'))).toEqual([]);
 });

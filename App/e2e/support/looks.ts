@@ -5,7 +5,7 @@ import { join } from 'node:path';
 declare const window: Window & { axe?: typeof axe };
 
 /** Waits for fonts and for two frames, so that a change of theme or size has been drawn. */
-export async function settle(page: Page) {
+async function settle(page: Page) {
   await page.evaluate(async () => {
     await document.fonts.ready;
     await new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)));
