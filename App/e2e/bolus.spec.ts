@@ -52,7 +52,8 @@ test('a newcomer goes from registration to a delivered bolus', async ({ page }) 
 
   await sendReading(page, 120);
   await expect(page.getByTestId('glucose-value')).toHaveText('120');
-  await expect(page.getByTestId('patch-card')).toContainText(/SIM-.*U.*3 d 1[12] h.*Connected/);
+  await expect(page.getByTestId('patch-card')).toContainText(/SIM-.*3 d 1[12] h.*Connected/);
+  await expect(page.getByTestId('reservoir')).toContainText(/(200.00|199.95)\s*U/);
   await expectAccessible(page, 'Home');
   await screenshots(page, 'home');
 

@@ -22,7 +22,7 @@ import { notTaken, overdue } from './outcomes';
 import type { Station } from './station';
 import { FAILURE_REASONS } from './wording';
 
-export type BolusOrder = Pick<
+type BolusOrder = Pick<
   Bolus,
   'carbsG' | 'glucoseMgdl' | 'suggestedU' | 'requestedU' | 'calculation' | 'carbEntryId'
 >;

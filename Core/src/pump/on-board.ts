@@ -24,7 +24,7 @@ export function knownDoses(journal: Journal): BolusDose[] {
 }
 
 /** The unreported rest of each bolus of unknown outcome, in full until it can no longer act. */
-export function unconfirmedUnits(journal: Journal, actionHours: number): number {
+function unconfirmedUnits(journal: Journal, actionHours: number): number {
   const pulses = journal.boluses
     .filter(isUnknown)
     .filter(({ commandId, age, bolus }) => commandId || age.ms < actionTimeMs(bolus, actionHours))

@@ -107,8 +107,10 @@ function applyStatus(context: PumpContext, patch: BoundPatch, status: PatchStatu
     if (barred) notTaken(context, patch, command, 'neverReceived');
   }
   const running = bolusOf(context.journal, status.bolusId);
-  // Progress stays in the journal. The record is rewritten when the bolus ends.
-  if (running) running.bolus = { ...running.bolus, deliveredU: toUnits(status.bolusPulses) };
+  const deliveredU = toUnits(status.bolusPulses);
+  if (running && running.bolus.deliveredU !== deliveredU) {
+    reviseBolus(context.journal, running, { deliveredU });
+  }
 }
 
 export function applyReport(

@@ -5,7 +5,7 @@ import { makeStory, tellStep, type Step } from './story';
 
 const FAILURES_TOLD = 3;
 
-export interface Failure {
+interface Failure {
   /** `--runs 1 --seed` with this number repeats it. */
   seed: number;
   violation: string;

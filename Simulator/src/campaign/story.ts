@@ -7,7 +7,7 @@ export const PATCH_FAULTS = [
   'dropsReplies',
   'ignoresCancel',
 ] as const;
-export const AIR_FAULTS = ['late', 'repeated', 'reordered', 'damaged', 'outOfRange'] as const;
+const AIR_FAULTS = ['late', 'repeated', 'reordered', 'damaged', 'outOfRange'] as const;
 
 /** One thing that the patient does, or that goes wrong. A story is a list of them. */
 export type Step =

@@ -23,7 +23,9 @@ describe('an acknowledged bolus', () => {
       deliveredU: 0.15,
       corrected: undefined,
     });
-    expect(bench.stored('bolus')).toMatchObject([{ state: 'delivering', simulated: true }]);
+    expect(bench.stored('bolus')).toMatchObject([
+      { state: 'delivering', deliveredU: 0.15, simulated: true },
+    ]);
     expect(bench.calculator.block()).toEqual({
       reason: 'commandOpen',
       message: 'A bolus is being delivered.',

@@ -56,7 +56,7 @@ export function isSimulated({ type, data }: SyncRecord): boolean {
 
 function describeBolusEvent(bolus: DataOf<'bolus'>): EventDescription {
   const { title, tone } = describeBolus(bolus);
-  const settled = !bolus.unconfirmed && bolus.state !== 'pending';
+  const settled = !bolus.unconfirmed && bolus.state !== 'pending' && bolus.state !== 'delivering';
   return {
     icon: Syringe,
     tone: tone === 'caution' || tone === 'warning' ? tone : undefined,

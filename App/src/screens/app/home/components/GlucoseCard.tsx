@@ -14,6 +14,7 @@ import { formatDuration } from '@/lib/time';
 import { usePatient } from '@/stores/engine';
 import { usePumpNow } from '@/stores/pump';
 import { ManualGlucoseSheet } from '../../glucose/ManualGlucose.sheet';
+import { useAlarmActive } from '../hooks/useAlarmActive';
 import { GlucoseSources } from './GlucoseSources';
 
 function amount(units: number | undefined, unit: string): { value: string; unit?: string } {
@@ -27,6 +28,7 @@ export function GlucoseCard(): ReactNode {
   const { glucoseUnit, therapy } = settings.state.getState();
   const { activeU, unconfirmedU } = pump.insulinOnBoard();
   const rateUph = basal.rateNowUph();
+  const reservoirLow = useAlarmActive('reservoir_low');
   const noBasal = patch !== undefined && rateUph === undefined;
   const temp = tempBasal && tempBasal.endsAtMs > nowMs ? tempBasal : undefined;
   return (
@@ -60,7 +62,10 @@ export function GlucoseCard(): ReactNode {
             icon={Droplet}
             label="Reservoir"
             {...amount(patch?.reservoirU, 'U')}
-            note={patch && patch.link !== 'connected' ? 'last known' : undefined}
+            tone={reservoirLow ? 'caution' : undefined}
+            note={
+              patch && patch.link !== 'connected' ? 'last known' : reservoirLow ? 'low' : undefined
+            }
           />
         </FigureRow>
       </View>

@@ -1,20 +1,18 @@
-import { FAILURE_REASONS, formatUnits, type AlarmCode, type Patch } from '@companion/core';
+import { FAILURE_REASONS, type Patch } from '@companion/core';
 import { useNavigation } from '@react-navigation/native';
 import Bandage from 'lucide-react-native/icons/bandage';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { Caption, Title } from '@/components/Text';
 import { formatAge, formatDuration } from '@/lib/time';
-import type { Tone } from '@/lib/tone';
-import { usePatient } from '@/stores/engine';
 import { usePumpNow } from '@/stores/pump';
 import { PatchTimePrompt } from '../../basal/components/PatchTimePrompt';
 import { CheckPatchButton } from '../../bolus/components/PatchActions';
+import { useAlarmActive } from '../hooks/useAlarmActive';
 import { CardHeading } from './CardHeading';
 import { NoPatchCard } from './NoPatchCard';
 
@@ -24,43 +22,17 @@ const LINKS = {
   disconnected: { label: 'Disconnected', tone: 'caution' },
 } as const;
 
-function Stat({ label, value, tone }: { label: string; value: string; tone?: Tone }): ReactNode {
+function Expiry({ patch, nowMs }: { patch: Patch; nowMs: number }): ReactNode {
+  const expiring = useAlarmActive('patch_expiring');
+  const leftMs = patch.expiresAtMs === undefined ? undefined : patch.expiresAtMs - nowMs;
+  const expired = patch.condition === 'expired' || (leftMs !== undefined && leftMs <= 0);
+  const left = leftMs === undefined ? '–' : formatDuration(leftMs);
   return (
     <View accessible className="grow">
-      <Caption>{label}</Caption>
-      <Title role={undefined} tone={tone}>
-        {value}
+      <Caption>{expired ? 'Expiry' : expiring ? 'Expires soon, in' : 'Expires in'}</Caption>
+      <Title role={undefined} tone={expired ? 'warning' : expiring ? 'caution' : undefined}>
+        {expired ? 'Expired' : left}
       </Title>
-    </View>
-  );
-}
-
-/** Insulin and time left. Each turns amber with its caution. */
-function Supplies({ patch, nowMs }: { patch: Patch; nowMs: number }): ReactNode {
-  const { reservoirU, expiresAtMs, condition, link } = patch;
-  const alerts = useStore(usePatient().alerts.state, (state) => state.alerts);
-  const toneOf = (code: AlarmCode): Tone | undefined =>
-    alerts.some(({ active, alarm }) => active && alarm.code === code) ? 'caution' : undefined;
-  const leftMs = expiresAtMs === undefined ? undefined : expiresAtMs - nowMs;
-  const expired = condition === 'expired' || (leftMs !== undefined && leftMs <= 0);
-  const [low, expiring] = [toneOf('reservoir_low'), toneOf('patch_expiring')];
-  return (
-    <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
-      <Stat
-        label={low ? 'Reservoir low' : 'Reservoir'}
-        value={reservoirU === undefined ? '–' : `${formatUnits(reservoirU)} U`}
-        tone={low}
-      />
-      {expired ? (
-        <Stat label="Expiry" value="Expired" tone="warning" />
-      ) : (
-        <Stat
-          label="Expires in"
-          value={leftMs === undefined ? '–' : formatDuration(leftMs)}
-          tone={expiring}
-        />
-      )}
-      <Badge {...LINKS[link]} className="self-center" />
     </View>
   );
 }
@@ -101,12 +73,15 @@ export function PatchCard(): ReactNode {
           />
         </Notice>
       )}
-      <Supplies patch={patch} nowMs={nowMs} />
+      <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
+        <Expiry patch={patch} nowMs={nowMs} />
+        <Badge {...LINKS[link]} className="self-center" />
+      </View>
       {link !== 'connected' && (
         <>
           <Caption>
-            Last heard {formatAge(nowMs - lastHeardAtMs).toLowerCase()}. These figures are as last
-            known. A lost connection does not stop the patch.
+            Last heard {formatAge(nowMs - lastHeardAtMs).toLowerCase()}. A lost connection does not
+            stop the patch.
           </Caption>
           <CheckPatchButton size="small" />
         </>

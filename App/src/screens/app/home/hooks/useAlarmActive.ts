@@ -1,0 +1,10 @@
+import type { AlarmCode } from '@companion/core';
+import { useStore } from 'zustand';
+import { usePatient } from '@/stores/engine';
+
+/** So that a figure turns amber with its caution, and no threshold is written here again. */
+export function useAlarmActive(code: AlarmCode): boolean {
+  return useStore(usePatient().alerts.state, ({ alerts }) =>
+    alerts.some(({ active, alarm }) => active && alarm.code === code),
+  );
+}
