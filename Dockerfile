@@ -1,9 +1,9 @@
-FROM node:20-bookworm-slim AS build
+FROM node:22-bookworm-slim AS build
 WORKDIR /source
 COPY . .
 RUN npm pack --pack-destination /tmp
 
-FROM node:20-bookworm-slim
+FROM node:22-bookworm-slim
 RUN --mount=from=build,source=/tmp,target=/built \
     npm install --global --ignore-scripts /built/insulin-patch-companion-*.tgz \
     && npm cache clean --force \

@@ -15,6 +15,7 @@ export default {
       vitest: { config: ['vitest.config.ts', 'tests/**/*.config.ts'] },
       // Scripts run the app's own Expo.
       ignoreDependencies: ['expo'],
+      ignoreBinaries: ['pg_dump'],
     },
     Server: { entry: ['src/main.ts', 'test/**/*.test.ts'] },
     Core: { entry: ['test/**/*.test.ts'] },
