@@ -1,9 +1,9 @@
+import { READING_GAP_MS } from '../glucose';
 import type { PatchCondition } from '../patch';
 import type { PumpState } from '../pump';
 import type { AlarmCode } from '../records';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
 import { formatUnits } from '../units';
-import { READING_GAP_MS } from './glucose-rules';
 
 const LOW_RESERVOIR_U = 10;
 const EXPIRING_MS = 8 * HOUR_MS;

@@ -1,4 +1,4 @@
-import type { AgedReading, Glucose } from '../glucose';
+import { READING_GAP_MS, type AgedReading, type Glucose } from '../glucose';
 import type { Pump } from '../pump';
 import { isSimulatedSerial, type AlarmCode } from '../records';
 import {
@@ -8,7 +8,6 @@ import {
   type Condition,
   type GapStart,
 } from './conditions';
-import { READING_GAP_MS } from './glucose-rules';
 import { createAnchor, type SteadyClock } from './steady-clock';
 
 interface FactsOptions {

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../time';
+import { READING_GAP_MS } from '../glucose';
 import type { ExtremeSide } from './types';
 
 /** Each threshold itself is on the safe side: 54 is a caution, and 70 raises nothing. */
@@ -13,9 +13,6 @@ export type GlucoseCode = keyof typeof GLUCOSE_ALARMS;
 /** Warnings first. */
 export const GLUCOSE_CODES = Object.keys(GLUCOSE_ALARMS) as GlucoseCode[];
 
-/** Readings further apart have a gap between them, and an older reading raises nothing. */
-export const READING_GAP_MS = 20 * MINUTE_MS;
-
 /** A reading that could alarm, at its steady time. */
 export interface Sample {
   atMs: number;
@@ -29,6 +26,13 @@ export function isGlucoseCode(code: string): code is GlucoseCode {
 export function isPast(code: GlucoseCode, valueMgdl: number): boolean {
   const { side, thresholdMgdl } = GLUCOSE_ALARMS[code];
   return side === 'low' ? valueMgdl < thresholdMgdl : valueMgdl > thresholdMgdl;
+}
+
+/** Whether an alarm of the `newer` code shows that one of the `older` code is over. */
+export function supersedes(newer: string, older: string): boolean {
+  if (!isGlucoseCode(newer) || !isGlucoseCode(older)) return newer === older;
+  // Only a warning's own caution holds at the warning's threshold.
+  return !isPast(older, GLUCOSE_ALARMS[newer].thresholdMgdl);
 }
 
 /** The gravest alarm that a value calls for. */

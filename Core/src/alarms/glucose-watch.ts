@@ -1,17 +1,10 @@
 import * as z from 'zod';
-import type { AgedReading, Glucose } from '../glucose';
+import { READING_GAP_MS, type AgedReading, type Glucose } from '../glucose';
 import { alarmId, type GlucoseReading } from '../records';
 import { attempt, type RecordStore } from '../store';
 import { MINUTE_MS, SECOND_MS, toIso } from '../time';
 import type { Board } from './board';
-import {
-  GLUCOSE_CODES,
-  isPast,
-  judgeReading,
-  READING_GAP_MS,
-  warningSide,
-  type Sample,
-} from './glucose-rules';
+import { GLUCOSE_CODES, isPast, judgeReading, warningSide, type Sample } from './glucose-rules';
 import type { Recorder } from './recorder';
 import {
   afterWarning,

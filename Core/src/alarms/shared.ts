@@ -2,8 +2,8 @@
 export { createBoard, type Board } from './board';
 export { createBookings, unheeded, type NoticePorts } from './bookings';
 export { createErrand } from './errand';
-export { isGlucoseCode } from './glucose-rules';
-export { lineIdOf } from './lines';
+export { isGlucoseCode, isPast, supersedes } from './glucose-rules';
+export { lineIdOf, type Line } from './lines';
 export type { AlertingOptions } from './patient-alerting';
 export { registerInstallation } from './registration';
 export { runSelfTest } from './self-test';

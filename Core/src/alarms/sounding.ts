@@ -83,7 +83,7 @@ export function createSounding(lines: LineStore, voice: Voice, repeats: Repeats)
     announce(line, arrival, nowMs) {
       if (isAnswered(line)) return;
       const sounded = arrival === 'sounded';
-      const { level, code } = line.alarm;
+      const { level, code, valueMgdl } = line.alarm;
       if (!isOpen(line)) {
         if (!sounded && !isRinging(line)) lines.setLate(withLate(lines.late(), line, nowMs));
         return;
@@ -95,7 +95,9 @@ export function createSounding(lines: LineStore, voice: Voice, repeats: Repeats)
         lines.set({ ...line, waiting: true });
       } else if (level === 'warning') {
         if (!sounded) voice.show(line);
-        lines.set({ ...line, waiting: isGlucoseCode(code), repeatMs: nowMs + REPEAT_MS });
+        // Without a value it gets no quiet period, and would call back the moment it was answered.
+        const callsBack = isGlucoseCode(code) && valueMgdl !== undefined;
+        lines.set({ ...line, waiting: callsBack, repeatMs: nowMs + REPEAT_MS });
       } else if (!sounded) {
         soundCaution(line, nowMs);
       }

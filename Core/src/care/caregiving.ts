@@ -53,6 +53,8 @@ export function createCaregiving(
     return Math.min(contactDueMs, nextDueMs);
   }
 
+  const takeDownRemoved = (id: string): void => unheeded(notifier.dismiss(`removed:${id}`));
+
   function removePatient(patientId: string): void {
     const patient = roster.find(patientId);
     if (!patient) return;
@@ -69,6 +71,7 @@ export function createCaregiving(
   function takePatients(patients: PatientSummary[]): void {
     for (const { id, displayName, monitoring, latestGlucose } of patients) {
       const before = roster.isListed(id) ? roster.find(id) : undefined;
+      if (!before) takeDownRemoved(id);
       if (displayName !== before?.displayName) board.reword();
       if (latestGlucose && latestGlucose.takenAt !== before?.latestGlucose?.takenAt) {
         receiveReading(board, id, latestGlucose);
@@ -150,7 +153,7 @@ export function createCaregiving(
       dismissRemoved(patientId) {
         const { removed } = roster.state.getState();
         roster.change({ removed: removed.filter(({ id }) => id !== patientId) });
-        unheeded(notifier.dismiss(`removed:${patientId}`));
+        takeDownRemoved(patientId);
       },
       async redeem(code) {
         const redeemed = await redeemCode(backend, code);
@@ -169,6 +172,7 @@ export function createCaregiving(
     stop() {
       for (const unsubscribe of subscriptions) unsubscribe();
       for (const part of [steps, registration, seen, contact, board]) part.stop();
+      for (const { id } of roster.state.getState().removed) takeDownRemoved(id);
     },
   };
 }

@@ -1,5 +1,30 @@
-import { isGlucoseCode, lineIdOf, type Board } from '../alarms/shared';
+import {
+  isGlucoseCode,
+  isPast,
+  lineIdOf,
+  supersedes,
+  type Board,
+  type Line,
+} from '../alarms/shared';
 import type { Alarm, GlucoseReading } from '../records';
+
+/**
+ * An ending travels behind newer alarms, can be lost with the patient's old phone, and is never sent
+ * by some clients. A warning left open would keep its caution silent, so later news ends it.
+ */
+function endOlder(
+  board: Board,
+  patientId: string,
+  at: string,
+  isOver: (line: Line) => boolean,
+): void {
+  for (const line of board.open()) {
+    const { userId, raisedAt } = line.alarm;
+    if (userId === patientId && Date.parse(raisedAt) < Date.parse(at) && isOver(line)) {
+      board.take({ ...line.alarm, endedAt: at });
+    }
+  }
+}
 
 /** Puts a patient's alarm on a caregiver's board. Copies come again and in any order. */
 export function receiveAlarm(board: Board, alarm: Alarm, caregiverId: string): void {
@@ -12,13 +37,12 @@ export function receiveAlarm(board: Board, alarm: Alarm, caregiverId: string): v
     board.take(alarm, alarm.receivedBy?.includes(caregiverId) ? 'sounded' : 'new');
   } else {
     if (valueMgdl !== undefined) board.observe(userId, valueMgdl);
-    // An ending can be lost with the patient's old phone, but a newer alarm of that code implies it.
-    for (const { id, alarm: other } of board.open()) {
-      const isOlder = Date.parse(other.raisedAt) < Date.parse(raisedAt);
-      if (id !== lineId && other.userId === userId && other.code === code && isOlder) {
-        board.take({ ...other, endedAt: raisedAt });
-      }
-    }
+    endOlder(
+      board,
+      userId,
+      raisedAt,
+      (line) => line.id !== lineId && supersedes(code, line.alarm.code),
+    );
     // This phone may have missed a recovery between two runs, so a new run is never kept quiet.
     board.take(alarm, level === 'warning' && !board.line(lineId) ? 'unquiet' : 'new');
   }
@@ -29,7 +53,7 @@ export function receiveAlarm(board: Board, alarm: Alarm, caregiverId: string): v
   if (isUnseen && line.alarm.seenBy.includes(caregiverId)) board.answer(line);
 }
 
-/** A shared reading can end a quiet period, unless an alarm has already told of a later one. */
+/** A shared reading can end alerts and quiet periods, unless an alarm has already told of a later one. */
 export function receiveReading(board: Board, patientId: string, reading: GlucoseReading): void {
   const isOvertaken = board
     .open()
@@ -39,5 +63,13 @@ export function receiveReading(board: Board, patientId: string, reading: Glucose
         isGlucoseCode(alarm.code) &&
         Date.parse(alarm.raisedAt) >= Date.parse(reading.takenAt),
     );
-  if (!isOvertaken) board.observe(patientId, reading.valueMgdl);
+  if (isOvertaken) return;
+  const { takenAt, valueMgdl } = reading;
+  board.observe(patientId, valueMgdl);
+  endOlder(
+    board,
+    patientId,
+    takenAt,
+    ({ alarm: { code } }) => isGlucoseCode(code) && !isPast(code, valueMgdl),
+  );
 }

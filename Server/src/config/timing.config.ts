@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from '@companion/core';
+import { MINUTE_MS, READING_GAP_MS, SECOND_MS } from '@companion/core';
 
 export interface Timing {
   heartbeatMs: number;
@@ -15,7 +15,7 @@ export interface Timing {
 export const DEFAULT_TIMING: Timing = {
   heartbeatMs: 10 * SECOND_MS,
   presenceMs: 30 * SECOND_MS,
-  gapMs: 20 * MINUTE_MS,
+  gapMs: READING_GAP_MS,
   graceMs: 30 * SECOND_MS,
   sweepMs: 2 * SECOND_MS,
 };

@@ -151,6 +151,47 @@ describe("a patient's alarms", () => {
     expect(caregiver.system.sounds()).toHaveLength(1);
   });
 
+  test('A4: a new caution sounds though it overtakes the ending of the warning before it', async () => {
+    const { patient, caregiver, time } = await createPair();
+    await patient.read([50], 1);
+    caregiver.answer('glucose_very_low');
+    patient.online = false;
+    await patient.read([100, 65], 1);
+    patient.online = true;
+    await time.advance(minutes(1));
+    expect(caregiver.system.sounds('Low glucose')).toHaveLength(1);
+  });
+
+  test('A9: a later reading ends a low whose ending never comes', async () => {
+    const { patient, caregiver, time } = await createPair();
+    await patient.read([50], 1);
+    const isActiveAfter = (reading: GlucoseReading) => {
+      caregiver.list({ ...SUMMARY, latestGlucose: reading });
+      return caregiver.alert('glucose_very_low').active;
+    };
+    const nowMs = time.clock.wallMs();
+    const readings = [readingAt(nowMs - minutes(5)), readingAt(nowMs - 1, 52), readingAt(nowMs)];
+    expect(readings.map(isActiveAfter)).toEqual([true, true, false]);
+  });
+
+  test("A9: alarms with only the spec's fields sound, and one answer silences each", async () => {
+    const { caregiver, time } = await createPair();
+    async function post(level: 'warning' | 'caution', code: string) {
+      const raisedAt = toIso(time.clock.wallMs());
+      const data = { level, code, message: 'From another client.', raisedAt, seenBy: [] };
+      caregiver.relay({ type: 'alarm', id: code, updatedAt: raisedAt, deleted: false, data });
+      await time.advance(minutes(1));
+    }
+    await post('warning', 'glucose_very_low');
+    caregiver.answer('glucose_very_low');
+    expect(caregiver.state().takeover).toBeUndefined();
+    await post('caution', 'glucose_low');
+    expect(caregiver.system.sounds().map(({ title }) => title)).toEqual([
+      'Test patient: Very low glucose',
+      'Test patient: Low glucose',
+    ]);
+  });
+
   test('a code from a newer app still sounds', async () => {
     const { patient, caregiver } = await createPair();
     await patient.readNow(65);
@@ -263,6 +304,14 @@ describe('access', () => {
     expect(caregiver.care()).toMatchObject({ patients: [], removed: [{ id: 'patient' }] });
     caregiver.engine.care.dismissRemoved('patient');
     expect(caregiver.care().removed).toEqual([]);
+    expect(caregiver.system.tray.size).toBe(0);
+  });
+
+  test.each(['a new invite', 'sign-out'])('S2: %s takes "access removed" away', async (cause) => {
+    const { caregiver } = await createPair();
+    caregiver.list();
+    if (cause === 'sign-out') caregiver.engine.stop();
+    else caregiver.list(SUMMARY);
     expect(caregiver.system.tray.size).toBe(0);
   });
 
