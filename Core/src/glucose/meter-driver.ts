@@ -9,6 +9,7 @@ import {
   type Driver,
   type DriverHost,
 } from './driver';
+import { READING_GAP_MS } from './gap';
 import { readingId, sessionTag } from './ids';
 import {
   CURRENT_TIME,
@@ -72,7 +73,10 @@ export function createMeterDriver({ clock, records, isAllSaved }: MeterDriverOpt
       if (!newest || known.has(id)) continue;
       known.add(id);
       progress.nextSequence = record.sequence + 1;
-      const provenMs = ageByMeter(record, nowMs);
+      const datedMs = ageByMeter(record, nowMs);
+      // A result that comes unasked is aged from its receipt, so no wrong date can silence it.
+      const isMisdated = occasion === 'live' && (datedMs ?? 0) > READING_GAP_MS;
+      const provenMs = isMisdated ? undefined : datedMs;
       if (occasion === 'beforePairing' && (provenMs ?? Infinity) > BEFORE_PAIRING_MS) continue;
       // A meter wakes to report a test, so without its clock the newest counts as just taken: a low
       // must alarm. Nothing is dosed from such an age.
@@ -83,7 +87,7 @@ export function createMeterDriver({ clock, records, isAllSaved }: MeterDriverOpt
       if (!value || ageMs === undefined) continue;
       host.onValue(id, value, {
         ageMs,
-        ageUnproven: provenMs === undefined && occasion !== 'live',
+        ageUnproven: isMisdated || (provenMs === undefined && occasion !== 'live'),
       });
     }
     progress.recentIds = [...known].slice(-KEPT_IDS);

@@ -61,6 +61,18 @@ describe('a meter', () => {
     expect(heard.map(({ ageMs }) => Math.round(ageMs / MINUTE_MS))).toEqual([62, 2]);
   });
 
+  it('A6: a live low alarms even when the meter dates it an hour back', async () => {
+    const { time, pair, latest, alarmCodes } = createWornRig();
+    let aheadMs = 0;
+    const clock = { ...time.clock, wallMs: () => time.clock.wallMs() + aheadMs };
+    const meter = createSimulatedMeter({ serial: 'SIM-M2', clock });
+    await pair('meter', meter);
+    meter.send(50);
+    aheadMs = HOUR_MS;
+    await time.advance(5000);
+    expect([latest().ageUnproven, alarmCodes()]).toEqual([true, ['glucose_very_low']]);
+  });
+
   it('A6: without a clock, its newest stored result alarms but is not dosed from', async () => {
     const { time, radio, pair, meter, latest, bringBack, alarmCodes } = createWornRig();
     await pair('meter', withoutClock(meter));
