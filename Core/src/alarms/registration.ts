@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import type { AlertChannel, Clock, Random } from '../ports';
+import type { AlertChannel, Backend, Clock, Random } from '../ports';
 import { newId } from '../records';
 import { attempt, type RecordStore } from '../store';
 import { createErrand, type Errand } from './errand';
@@ -9,9 +9,10 @@ interface RegistrationOptions {
   random: Random;
   records: Pick<RecordStore, 'slot'>;
   channel: AlertChannel;
+  backend: Pick<Backend, 'onSignInEnded'>;
 }
 
-/** Registers this installation's token once in each run of the app, trying until the server has it. */
+/** Registers this installation's token once in each run and sign-in, trying until the server has it. */
 export function registerInstallation(options: RegistrationOptions): Errand {
   const slot = options.records.slot('alarms.installation', z.string());
   const stored = slot.read();
@@ -22,6 +23,13 @@ export function registerInstallation(options: RegistrationOptions): Errand {
     if (!isRegistered) await options.channel.register(token);
     isRegistered = true;
   });
+  const stopListening = options.backend.onSignInEnded(() => (isRegistered = false));
   errand.run();
-  return errand;
+  return {
+    run: errand.run,
+    stop() {
+      stopListening();
+      errand.stop();
+    },
+  };
 }

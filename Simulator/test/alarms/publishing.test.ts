@@ -75,6 +75,18 @@ describe('publishing', () => {
     expect(phone.tokens).toEqual([expect.stringMatching(/^\w{20}$/), phone.tokens[0]]);
   });
 
+  test('A8: a new sign-in registers again, which has the server watch this phone', async () => {
+    const phone = await createPatient({ sensor: false });
+    let endSignIn = () => {};
+    phone.backend.onSignInEnded = (listener) => ((endSignIn = listener), () => {});
+    phone.start();
+    await phone.time.advance(minutes(1));
+    phone.tokens.length = 0;
+    endSignIn();
+    phone.deliver({ kind: 'link', link: 'socket' });
+    expect(phone.tokens).toHaveLength(1);
+  });
+
   test('A11: "reached" and "seen" come from the server alone, and do not silence the patient', async () => {
     const phone = await createPatient();
     phone.deliver({ kind: 'shares', shares: [SHARE] });
