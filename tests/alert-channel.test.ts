@@ -24,6 +24,7 @@ async function phoneOf(
   await api.signIn('/auth/login', { email, password: PASSWORD });
 
   const network = { sockets: true, requests: true, slow: false };
+  const notices = { muted: false };
   const nowhere = `ws://127.0.0.1:${await freePort()}`;
   const sockets: WebSocket[] = [];
   class Socket extends WebSocket {
@@ -37,12 +38,14 @@ async function phoneOf(
     network.requests ? request : Promise.reject(new Error('offline')),
   );
   const timing = { firstRetryMs: 10, slowestRetryMs: 40, pollMs: 30, ...waits };
-  const channel = createAlertChannel({ api, WebSocket: Socket as never, timing });
+  const isMuted = () => notices.muted;
+  const channel = createAlertChannel({ api, isMuted, WebSocket: Socket as never, timing });
   const events: AlertEvent[] = [];
   const link = () => events.findLast((event) => event.kind === 'link')?.link;
   return {
     channel,
     network,
+    notices,
     sockets,
     events,
     alarmIds: () => [...new Set(events.flatMap((e) => (e.kind === 'alarm' ? [e.record.id] : [])))],
@@ -77,6 +80,22 @@ it('carries an alarm from one phone to another, with no token in the address', a
   await eventually(async () =>
     expect((await patient.send('GET', '/shares')).body).toMatchObject([{ reachable: false }]),
   );
+});
+
+it.each([true, false])('A11: a muted phone is not reachable (socket: %s)', async (open) => {
+  const { patient, caregiver } = await registerPair(server.url);
+  const phone = await phoneOf(caregiver);
+  phone.network.sockets = open;
+  phone.start();
+  for (const muted of [false, true, false]) {
+    phone.notices.muted = muted;
+    const low = alarm();
+    await patient.push([low]);
+    await eventually(async () => {
+      expect((await patient.send('GET', '/shares')).body).toMatchObject([{ reachable: !muted }]);
+      expect(phone.alarmIds()).toContain(low.id);
+    });
+  }
 });
 
 it('A9: polls while no socket opens, says when nothing answers, and loses nothing', async () => {

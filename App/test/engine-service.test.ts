@@ -22,7 +22,7 @@ vi.mock('@/services/radio.service', () => ({ createRadio: vi.fn() }));
 vi.mock('@/services/random.service', () => ({ random: {} }));
 vi.mock('@/services/server-url', () => ({ serverUrl: vi.fn() }));
 vi.mock('@/services/vault.service', () => ({ createVault: vi.fn() }));
-vi.mock('@/stores/readiness.store', () => ({ watchReadiness: vi.fn() }));
+vi.mock('@/stores/readiness.store', () => ({ isMuted: () => false, watchReadiness: vi.fn() }));
 
 const wake = vi.fn();
 const load = () => import('@/services/engine.service');

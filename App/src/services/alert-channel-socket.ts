@@ -29,6 +29,7 @@ interface SocketOptions {
   Socket: SocketClass;
   timing: SocketTiming;
   accessToken(): Promise<string>;
+  isMuted(): boolean;
   onMessage(message: StreamMessage): StreamReply | undefined;
   /** The socket has failed or is late, and is of no use until its next message. */
   onLost(): void;
@@ -82,7 +83,7 @@ export function keepSocketOpen(options: SocketOptions): Unsubscribe {
     function open(token: string): void {
       if (current !== attempt) return;
       const socket = (attempt.socket = new Socket(url));
-      socket.onopen = () => socket.send(JSON.stringify({ token }));
+      socket.onopen = () => socket.send(JSON.stringify({ token, muted: options.isMuted() }));
       socket.onerror = lose;
       socket.onclose = lose;
       socket.onmessage = ({ data }) => {

@@ -16,6 +16,8 @@ const TIMING = { ...SOCKET_TIMING, pollMs: 4 * SECOND_MS, requestMs: 8 * SECOND_
 
 interface ChannelOptions {
   api: Pick<Api, 'http' | 'accessToken'>;
+  /** Whether an alarm that arrived now might go unheard. The server tells the patient. */
+  isMuted?: () => boolean;
   /** The platform's own, unless given. */
   WebSocket?: SocketClass;
   timing?: Partial<typeof TIMING>;
@@ -25,6 +27,7 @@ type Handler = (event: AlertEvent) => void;
 
 export function createAlertChannel(options: ChannelOptions): AlertChannel {
   const { http, accessToken } = options.api;
+  const { isMuted = (): boolean => false } = options;
   const timing = { ...TIMING, ...options.timing };
   const quickly = { timeout: timing.requestMs };
 
@@ -56,7 +59,7 @@ export function createAlertChannel(options: ChannelOptions): AlertChannel {
     /** A poll also renews an expired token, which the socket's next attempt then uses. */
     async function poll(stretch: NonNullable<typeof polling>): Promise<void> {
       const reply = await http
-        .get('/alerts/poll', quickly)
+        .get('/alerts/poll', { ...quickly, params: { muted: isMuted() } })
         .then((response) => parseReply(pollReplySchema, response))
         .catch(() => undefined);
       if (polling !== stretch) return;
@@ -82,13 +85,14 @@ export function createAlertChannel(options: ChannelOptions): AlertChannel {
       Socket: options.WebSocket ?? WebSocket,
       timing,
       accessToken,
+      isMuted,
       onMessage(message) {
         stopPolling();
         const receipts = deliver(message);
         const isHeartbeat = message.kind === 'heartbeat';
         if (isHeartbeat || !socketLive) handled({ kind: 'link', link: 'socket' });
         socketLive = true;
-        if (isHeartbeat) return { kind: 'alive' };
+        if (isHeartbeat) return { kind: 'alive', muted: isMuted() };
         return receipts.length > 0 ? { kind: 'received', receipts } : undefined;
       },
       onLost() {

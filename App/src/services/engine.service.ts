@@ -1,7 +1,7 @@
 import { SECOND_MS, startApp, type Account, type Ports } from '@companion/core';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState, Platform } from 'react-native';
-import { watchReadiness } from '@/stores/readiness.store';
+import { isMuted, watchReadiness } from '@/stores/readiness.store';
 import { createAlertChannel } from './alert-channel.service';
 import { createApi } from './api.service';
 import { createBackend } from './backend.service';
@@ -21,7 +21,7 @@ async function openPorts(): Promise<Ports> {
   const api = createApi({ baseUrl: serverUrl(), vault: createVault() });
   const storage = createStorage();
   const radio = createRadio(storage);
-  const channel = createAlertChannel({ api });
+  const channel = createAlertChannel({ api, isMuted });
   return { clock, random, storage, radio, notifier, backend: createBackend(api), channel };
 }
 

@@ -1,4 +1,5 @@
 import {
+  MINUTE_MS,
   SECOND_MS,
   type Notice,
   type Notifier,
@@ -62,6 +63,21 @@ Notifications.setNotificationHandler({
   },
 });
 
+async function schedule(notice: Notice, inMs: number, repeats: boolean): Promise<void> {
+  await prepared();
+  await Notifications.scheduleNotificationAsync({
+    identifier: bookingId(notice.key),
+    content: contentOf(notice),
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
+      // iOS refuses an interval of zero, and Android drops a time that has passed.
+      seconds: Math.max(1, Math.ceil(inMs / SECOND_MS)),
+      repeats,
+      channelId: CHANNELS[notice.level].id,
+    },
+  });
+}
+
 export const notifier = {
   async show(notice: Notice): Promise<void> {
     await prepared();
@@ -77,19 +93,7 @@ export const notifier = {
     }
   },
 
-  async book(notice: Notice, inMs: number): Promise<void> {
-    await prepared();
-    await Notifications.scheduleNotificationAsync({
-      identifier: bookingId(notice.key),
-      content: contentOf(notice),
-      trigger: {
-        type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
-        // iOS refuses an interval of zero, and Android drops a time that has passed.
-        seconds: Math.max(1, Math.ceil(inMs / SECOND_MS)),
-        channelId: CHANNELS[notice.level].id,
-      },
-    });
-  },
+  book: (notice: Notice, inMs: number): Promise<void> => schedule(notice, inMs, false),
 
   async unbook(key: string): Promise<void> {
     await prepared();
@@ -114,6 +118,34 @@ export const notifier = {
     await status();
   },
 } satisfies Notifier;
+
+const STOPPED: Notice = {
+  key: 'stopped',
+  level: 'caution',
+  title: 'The app is not running',
+  body: 'No new alarms reach this phone until you open it.',
+};
+const STOPPED_EVERY_MS = 30 * MINUTE_MS;
+const POSTPONE_EVERY_MS = 5 * MINUTE_MS;
+
+/**
+ * Android does not start the app after the phone restarts, and drops the bookings that fell due
+ * before its first unlock. A repeating one survives, so one is kept ahead for as long as the app runs.
+ */
+export function keepStoppedNoticeAhead(): Unsubscribe {
+  if (Platform.OS !== 'android') return () => undefined;
+  const postpone = (): void =>
+    void Promise.allSettled([
+      schedule(STOPPED, STOPPED_EVERY_MS, true),
+      notifier.dismiss(STOPPED.key),
+    ]);
+  const timer = setInterval(postpone, POSTPONE_EVERY_MS);
+  postpone();
+  return () => {
+    clearInterval(timer);
+    notifier.unbook(STOPPED.key).catch(() => undefined);
+  };
+}
 
 let lastTap: string | undefined;
 

@@ -88,3 +88,8 @@ export function onNoticeTap(listener: TapListener): Unsubscribe {
   tapListeners.add(listener);
   return () => tapListeners.delete(listener);
 }
+
+/** A closed tab can show nothing. */
+export function keepStoppedNoticeAhead(): Unsubscribe {
+  return () => undefined;
+}

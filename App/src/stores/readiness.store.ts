@@ -1,6 +1,7 @@
 import {
   assessReadiness,
   SECOND_MS,
+  warningObstacle,
   type Account,
   type AccountState,
   type PhonePlatform,
@@ -11,7 +12,7 @@ import {
 import { AppState, Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { background } from '@/services/background.service';
-import { notifier } from '@/services/notifier.service';
+import { keepStoppedNoticeAhead, notifier } from '@/services/notifier.service';
 
 type Engine = NonNullable<AccountState['engine']>;
 
@@ -35,6 +36,12 @@ function isSharing(engine: Engine): boolean {
   // While the server is silent, an invite may have been redeemed.
   const { shares, current } = engine.sharing.state.getState();
   return shares.some(({ state }) => state === 'active' || (state === 'invited' && !current));
+}
+
+function isNobodyReachable(engine: Engine): boolean {
+  if (engine.role === 'caregiver') return false;
+  const { shares, current } = engine.sharing.state.getState();
+  return current && !shares.some(({ reachable }) => reachable);
 }
 
 function watchEngine(engine: Engine): NonNullable<typeof watcher> {
@@ -63,6 +70,7 @@ function watchEngine(engine: Engine): NonNullable<typeof watcher> {
       platform: Platform.OS as PhonePlatform,
       link: link === 'down' && !graceOver ? 'connecting' : link,
       sharing: isSharing(engine),
+      nobodyReachable: isNobodyReachable(engine),
     });
     readinessStore.setState({ readiness, status: found.status });
   }
@@ -86,9 +94,11 @@ function watchEngine(engine: Engine): NonNullable<typeof watcher> {
     if (now === 'active') void refresh();
   });
   const ticker = setInterval(() => {
-    if (AppState.currentState === 'active') void recheck();
+    // A patient relies on what a caregiver's phone reports, most of all while it is put away.
+    if (AppState.currentState === 'active' || engine.role === 'caregiver') void recheck();
   }, RECHECK_MS);
   const subscriptions = [
+    keepStoppedNoticeAhead(),
     background.state.subscribe(() => void recheck()),
     engine.alerts.state.subscribe(assess),
     (engine.role === 'patient' ? engine.sharing : engine.care).state.subscribe(assess),
@@ -125,4 +135,10 @@ export function watchReadiness(account: Pick<Account, 'state'>): void {
 /** Checks again now, and retries a background service that was refused. */
 export async function refreshReadiness(): Promise<void> {
   await watcher?.refresh();
+}
+
+/** In front, the app sounds a warning itself. Behind, it has only notifications. */
+export function isMuted(): boolean {
+  const { status } = readinessStore.getState();
+  return AppState.currentState !== 'active' && (!status || warningObstacle(status) !== undefined);
 }

@@ -9,7 +9,7 @@ async function launch(role: 'patient' | 'caregiver', prepare?: (phone: Phone) =>
   const phone = installPhone('android');
   phone.android.granted = true;
   prepare?.(phone);
-  const { readinessStore, refreshReadiness, watchReadiness } =
+  const { isMuted, readinessStore, refreshReadiness, watchReadiness } =
     await import('@/stores/readiness.store');
   const alerts = { state: createStore(() => ({ link: 'socket' })), rebook: vi.fn() };
   const sharing = { state: createStore(() => ({ shares: [{ state: 'active' }], current: true })) };
@@ -20,6 +20,7 @@ async function launch(role: 'patient' | 'caregiver', prepare?: (phone: Phone) =>
   return {
     phone,
     alerts,
+    isMuted,
     refreshReadiness,
     banner: () => readinessStore.getState().readiness?.banner?.id,
     signIn: () => (state.setState({ engine }), pass()),
@@ -69,6 +70,19 @@ describe('the background service', () => {
     },
   );
 
+  it('A7: leaves a repeating notice, the only kind that outlasts any restart of the phone', async () => {
+    const { phone, signIn, signOut } = await launch('patient');
+    await signIn();
+    const [first] = phone.booked.values();
+    expect(first?.trigger).toMatchObject({ repeats: true, seconds: 30 * 60 });
+    await pass(5 * 60_000);
+    expect(phone.booked.size).toBe(1);
+    expect([...phone.booked.values()][0]).not.toBe(first);
+    await signOut();
+    await pass(5 * 60_000);
+    expect(phone.booked.size).toBe(0);
+  });
+
   it('carries on when Android restarts it with no screen, before the account has loaded', async () => {
     const { phone, signIn } = await launch('patient', (phone) => (phone.appState = 'background'));
     runTask(phone, 'alarms');
@@ -97,6 +111,18 @@ describe('the standing check', () => {
     phone.android.interruptionFilter = 2;
     await pass(15_000);
     expect(banner()).toBe('doNotDisturb');
+  });
+
+  it("A11: a caregiver's phone is muted once it is put away and could not sound", async () => {
+    const { phone, signIn, isMuted } = await launch('caregiver');
+    await signIn();
+    setAppState(phone, 'background');
+    expect(isMuted()).toBe(false);
+    phone.android.appSwitch = false;
+    await pass(15_000);
+    expect(isMuted()).toBe(true);
+    setAppState(phone, 'active');
+    expect(isMuted()).toBe(false);
   });
 
   it('A11: reports a link that stays down, but not a blink', async () => {

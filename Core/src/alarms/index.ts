@@ -1,4 +1,5 @@
 export { glucoseAlarmCode } from './glucose-rules';
 export { createPatientAlerting } from './patient-alerting';
+export { warningObstacle } from './self-test';
 export type * from './types';
 export { describeAlarm } from './wording';

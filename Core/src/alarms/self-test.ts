@@ -10,7 +10,8 @@ export function isTest(alarm: Alarm): boolean {
   return alarm.code === 'test';
 }
 
-function obstacleIn(status: NotifierStatus): string | undefined {
+/** What could keep a warning from being heard outside the app. */
+export function warningObstacle(status: NotifierStatus): string | undefined {
   const { permission, soundAllowed, channels, doNotDisturb } = status;
   if (permission === 'provisional') return 'notifications are set to arrive silently';
   if (permission === 'unsupported') return 'this browser has no notifications';
@@ -53,7 +54,9 @@ export async function runSelfTest(options: TestOptions): Promise<Outcome> {
     notifier.status(),
   ]);
   const obstacle =
-    status.status === 'fulfilled' ? obstacleIn(status.value) : 'its settings could not be read';
+    status.status === 'fulfilled'
+      ? warningObstacle(status.value)
+      : 'its settings could not be read';
   if (obstacle) return refuse(`A warning could be missed outside the app: ${obstacle}.`);
   return shown.status === 'fulfilled' ? DONE : refuse('The system refused the notification.');
 }

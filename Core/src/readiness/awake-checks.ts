@@ -2,7 +2,12 @@ import { note, ok, problem } from './check';
 import type { ReadinessCheck, ReadinessInput } from './types';
 
 /** Alarms between two people travel through the server. */
-export function linkChecks({ role, link, sharing }: ReadinessInput): ReadinessCheck[] {
+export function linkChecks({
+  role,
+  link,
+  sharing,
+  nobodyReachable,
+}: ReadinessInput): ReadinessCheck[] {
   const id = 'link';
   if (!sharing) {
     return [
@@ -13,6 +18,10 @@ export function linkChecks({ role, link, sharing }: ReadinessInput): ReadinessCh
   }
   if (link === 'connecting') {
     return [note(id, 'Connecting to the server', 'No alarm reaches a caregiver until it answers.')];
+  }
+  if (link !== 'down' && nobodyReachable) {
+    const detail = 'Their apps are closed, offline or unable to sound. Sharing shows each one.';
+    return [note(id, 'No caregiver is reachable now', detail)];
   }
   if (link !== 'down')
     return [ok(id, 'Connected to the server', 'Alarms travel through it to caregivers.')];

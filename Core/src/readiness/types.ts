@@ -17,6 +17,8 @@ export interface ReadinessInput {
   link: ChannelLink | 'connecting';
   /** A patient has caregivers, or a caregiver has patients, so the link carries alarms. */
   sharing: boolean;
+  /** The server says that none of a patient's caregivers would be alerted now. */
+  nobodyReachable?: boolean;
 }
 
 export type ReadinessFix =

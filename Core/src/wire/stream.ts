@@ -28,11 +28,14 @@ const deliverySchema = z.object({
 });
 export type AlarmDelivery = z.infer<typeof deliverySchema>;
 
-export const streamHelloSchema = z.object({ token: z.string() });
+/** The phone would get an alarm but might make no sound, so it must not count as reachable. */
+const muted = z.boolean().optional();
+
+export const streamHelloSchema = z.object({ token: z.string(), muted });
 
 /** What a client sends after its hello. */
 export const streamReplySchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('alive') }),
+  z.object({ kind: z.literal('alive'), muted }),
   receiptsSchema.extend({ kind: z.literal('received') }),
 ]);
 export type StreamReply = z.infer<typeof streamReplySchema>;

@@ -83,6 +83,13 @@ describe('readiness', () => {
     expect([mute(undefined), mute(false), mute(true)]).toEqual(['note', 'problem', 'ok']);
   });
 
+  it('A11: a link to the server is not called well while no caregiver is reachable', () => {
+    expect(assess({ nobodyReachable: true }).checks.find(({ id }) => id === 'link')).toMatchObject({
+      state: 'note',
+      title: 'No caregiver is reachable now',
+    });
+  });
+
   it('A11: a lost link is a problem for those who share, and never reads as connected', () => {
     expect(assess({ link: 'down' }).banner?.title).toBe('Caregivers are not getting your alarms');
     expect(assess({ link: 'down', role: 'caregiver' }).banner?.title).toBe(

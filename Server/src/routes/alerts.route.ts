@@ -36,11 +36,13 @@ export function alertRoutes({ runtime, signIns, stream }: Services): Router {
       method: 'get',
       path: '/alerts/poll',
       summary: 'Fetch what the socket would send',
+      request: { query: z.object({ muted: z.enum(['true', 'false']).optional() }) },
       responses: { 200: jsonReply(pollReplySchema, 'The overview, then alarms'), ...REFUSAL },
     },
     async (c) => {
       const { caller } = c.var;
-      await attend(runtime, [{ id: caller.signInId, signInId: caller.signInId }]);
+      const muted = c.req.valid('query').muted === 'true';
+      await attend(runtime, [{ id: caller.signInId, signInId: caller.signInId, muted }]);
       // The newest, so that old alarms which a client fails to keep can never hide a new one.
       const alarms = await waitingAlarms(db, caller, 'newest');
       const messages: StreamMessage[] = [await overviewFor(db, caller)];

@@ -23,7 +23,12 @@ export interface Connection extends Attendee {
   beat(): void;
 }
 
-export function createConnection(runtime: Runtime, socket: WebSocket, caller: Caller): Connection {
+export function createConnection(
+  runtime: Runtime,
+  socket: WebSocket,
+  caller: Caller,
+  muted = false,
+): Connection {
   const { db, log, timing } = runtime;
   const stale = new Set<'overview' | 'alarms'>();
   /** For each alarm that was sent and not confirmed: its place, and the heartbeat it went in. */
@@ -96,10 +101,14 @@ export function createConnection(runtime: Runtime, socket: WebSocket, caller: Ca
   return {
     id: randomUUID(),
     signInId: caller.signInId,
+    get muted() {
+      return muted;
+    },
     socket,
     refresh,
     receive(reply) {
       unansweredBeats = 0;
+      if (reply.kind === 'alive') muted = reply.muted === true;
       if (reply.kind !== 'received') return;
       // Reading waits for the database, so that no client can pile up work without bound.
       socket.pause();

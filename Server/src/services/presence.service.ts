@@ -8,6 +8,8 @@ import { notify } from './notice.service';
 export interface Attendee {
   id: string;
   signInId: string;
+  /** Its presence lapses at once, and the next sweep tells the patients. */
+  muted?: boolean;
 }
 
 /** Tells patients that a caregiver may have become reachable, or ceased to be. */
@@ -24,17 +26,25 @@ async function announce(db: Sql, rows: { signInId: string }[]): Promise<void> {
 
 /** Marks them as reachable for a while. Resolves to the ids of those whose sign-in still stands. */
 export async function attend({ db, timing }: Runtime, attendees: Attendee[]): Promise<Set<string>> {
-  const given = JSON.stringify(attendees.map(({ id, signInId }) => ({ id, sign_in_id: signInId })));
+  const given = JSON.stringify(
+    attendees.map(({ id, signInId, muted }) => ({
+      id,
+      sign_in_id: signInId,
+      for_ms: muted ? 0 : timing.presenceMs,
+    })),
+  );
   // The subquery in `returning` sees the table as it was before this statement.
   const renewal = sql`
     insert into presence as renewed (id, sign_in_id, until)
-    select given.id, sign_in_id, now() + ${timing.presenceMs}::float8 * interval '1 millisecond'
-    from json_to_recordset(${given}::text::json) as given(id text, sign_in_id text),
+    select given.id, sign_in_id, now() + for_ms * interval '1 millisecond'
+    from json_to_recordset(${given}::text::json) as given(id text, sign_in_id text, for_ms float8),
     lateral (select from sign_ins where id = sign_in_id limit 1 for key share) as standing
     on conflict (id) do update set until = excluded.until
     returning id, sign_in_id as "signInId",
       (select until from presence where id = renewed.id) > now() is not true as arrived`;
-  const { rows } = await db.execute<Record<keyof Attendee, string> & { arrived: boolean }>(renewal);
+  const { rows } = await db.execute<Record<'id' | 'signInId', string> & { arrived: boolean }>(
+    renewal,
+  );
   await announce(
     db,
     rows.filter((row) => row.arrived),

@@ -63,12 +63,12 @@ export async function openStream(runtime: Runtime, signIns: SignIns): Promise<St
   }
 
   async function greet(socket: WebSocket, hello: unknown): Promise<void> {
-    const token = streamHelloSchema.safeParse(hello).data?.token;
+    const { token, muted } = streamHelloSchema.safeParse(hello).data ?? {};
     const caller = token === undefined ? undefined : await signIns.identify(token);
     if (!caller) return socket.close(STREAM_UNAUTHORIZED, SIGN_IN_AGAIN);
     if (socket.readyState !== socket.OPEN) return;
 
-    const connection = createConnection(runtime, socket, caller);
+    const connection = createConnection(runtime, socket, caller, muted);
     const own = byUser.get(caller.userId) ?? new Set();
     byUser.set(caller.userId, own.add(connection));
     socket.on('message', (data) => {

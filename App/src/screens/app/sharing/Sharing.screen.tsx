@@ -46,7 +46,7 @@ export function SharingScreen(): ReactNode {
       {active.length > 0 && (
         <ListSection
           title="Caregivers"
-          footnote="Alarms reach a caregiver only while their app is connected. On an iPhone it must be open on screen."
+          footnote="Alarms reach a caregiver only while their app is connected and allowed to sound. On an iPhone it must be open on screen."
         >
           {active.map((share) => (
             <ListRow
