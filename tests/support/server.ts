@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { startServer, type RunningServer, type ServerOptions } from '@companion/server';
+import { blankCluster, writeBlankCluster } from './blank-cluster';
 import { createDatabase } from './postgres';
 
 const ROOT = fileURLToPath(new URL('../..', import.meta.url));
@@ -19,12 +20,14 @@ export async function createTestStorage(): Promise<StorageOptions & { remove(): 
     return { databaseUrl: url, remove: drop };
   }
   const dataDir = mkdtempSync(join(tmpdir(), 'companion-data-'));
+  await writeBlankCluster(join(dataDir, 'postgres'));
   return { dataDir, remove: async () => rmSync(dataDir, { recursive: true, force: true }) };
 }
 
 /** The real server in this process: in memory, or on a new database on TEST_DATABASE_URL. */
 export async function startTestServer(options: ServerOptions = {}): Promise<RunningServer> {
-  if (!process.env.TEST_DATABASE_URL) return startServer(options);
+  if (!process.env.TEST_DATABASE_URL)
+    return startServer({ snapshot: await blankCluster(), ...options });
   const { url, drop } = await createDatabase(process.env.TEST_DATABASE_URL);
   const server = await startServer({ ...options, databaseUrl: url });
   return { url: server.url, close: () => server.close().then(drop) };
