@@ -33,6 +33,21 @@ function isDelivering(engine: Engine | undefined): boolean {
   );
 }
 
+const OTHER_ACCOUNT_PAIRED =
+  'This account has a patch or sensor paired. To change accounts, continue offline and sign out in Settings.';
+
+/** Why another account cannot take this one's place. Sign-out warns of what that would end (S4). */
+function reasonToStay(engine: Engine | undefined): string | undefined {
+  if (engine?.role !== 'patient') return undefined;
+  if (isDelivering(engine)) return OTHER_ACCOUNT_BUSY;
+  const isPaired =
+    engine.pump.state.getState().patch !== undefined ||
+    engine.records
+      .all('device')
+      .some(({ data }) => data.kind !== 'meter' && data.state !== 'removed');
+  return isPaired ? OTHER_ACCOUNT_PAIRED : undefined;
+}
+
 export function createAccount({ storage, clock, backend, startEngine }: AccountOptions): Account {
   const state = createStore<AccountState>(() => ({ signIn: 'none' }));
   const engine = (): Engine | undefined => state.getState().engine;
@@ -90,10 +105,10 @@ export function createAccount({ storage, clock, backend, startEngine }: AccountO
     }
     const restore = !isNewAccount && !holdsAccount(storage, user.id);
     const next: Remembered = { user, signIn: 'valid', restore };
-    const isBusy = isDelivering(engine());
-    if (isBusy || !attempt(() => remember(storage, next))) {
+    const reason = reasonToStay(engine());
+    if (reason || !attempt(() => remember(storage, next))) {
       void logOut();
-      return notEntered(isBusy ? OTHER_ACCOUNT_BUSY : NOT_SAVED);
+      return notEntered(reason ?? NOT_SAVED);
     }
     close();
     const problem = open(next);
@@ -102,9 +117,8 @@ export function createAccount({ storage, clock, backend, startEngine }: AccountO
 
   async function enter(email: string, isNew: boolean, ask: () => Promise<User>): Promise<Entered> {
     if (isEntering) return notEntered('Still waiting for the server.');
-    if (isDelivering(engine()) && email !== engine()?.user.email) {
-      return notEntered(OTHER_ACCOUNT_BUSY);
-    }
+    const reason = email === engine()?.user.email ? undefined : reasonToStay(engine());
+    if (reason) return notEntered(reason);
     isEntering = true;
     try {
       return admit(await ask(), isNew);

@@ -3,6 +3,7 @@ import {
   createAccount,
   HOUR_MS,
   MINUTE_MS,
+  toIso,
   type Backend,
   type Bolus,
   type PatientEngine,
@@ -145,6 +146,25 @@ describe('a sign-in that the server ended', () => {
     expect([state().signIn, startEngine.mock.calls.length]).toEqual(['valid', 1]);
     expect(state().engine!.wake).toHaveBeenCalled();
   });
+
+  it.each(['patch', 'sensor'] as const)(
+    'S4: with a %s paired, gives way to another account only through sign-out and its warning',
+    async (kind) => {
+      const { account, signIn, server, state, backend } = setUp();
+      await signIn(PATIENT);
+      const { engine } = state();
+      const device = { kind, serial: 'SIM-1', pairedAt: toIso(NOW) };
+      engine!.records.put('device', 'd', { ...device, state: 'disconnected' });
+      server.endSignIn();
+      const refused = { ok: false, errors: { form: expect.stringMatching(/sign out/) } };
+      expect(await signIn(CAREGIVER)).toEqual(refused);
+      expect(await account.register({ ...FORM, email: OTHER.email })).toEqual(refused);
+      expect(backend.register).not.toHaveBeenCalled();
+      expect(state()).toEqual({ engine, signIn: 'ended' });
+      await account.signOut();
+      expect((await signIn(CAREGIVER)).ok).toBe(true);
+    },
+  );
 
   it('S4: gives way to another account only when no bolus is running', async () => {
     const { signIn, server, state, pump, backend } = setUp();
