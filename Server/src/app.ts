@@ -26,9 +26,12 @@ function when(applies: (req: HonoRequest) => boolean, step: MiddlewareHandler): 
 
 const hasOrigin = (req: HonoRequest): boolean => req.header('origin') !== undefined;
 
-const mayBeTooLarge = (req: HonoRequest): boolean =>
-  req.header('transfer-encoding') !== undefined ||
+const isChunked = (req: HonoRequest): boolean => req.header('transfer-encoding') !== undefined;
+
+const isTooLarge = (req: HonoRequest): boolean =>
   Number(req.header('content-length')) > LIMITS.requestBytes;
+
+const TOO_LARGE = { error: 'A request can hold 2 MB at most.' };
 
 export function createApp(services: Services, { webDir, trustProxy = false }: AppOptions): Hono {
   const app = new Hono();
@@ -56,9 +59,11 @@ export function createApp(services: Services, { webDir, trustProxy = false }: Ap
   });
   const limitBody = bodyLimit({
     maxSize: LIMITS.requestBytes,
-    onError: (c) => c.json({ error: 'A request can hold 2 MB at most.' }, 413),
+    // A body that was half read leaves its connection unfit for another request.
+    onError: (c) => c.json(TOO_LARGE, 413, { Connection: 'close' }),
   });
-  app.use(when(mayBeTooLarge, limitBody));
+  app.use(when(isChunked, limitBody));
+  app.use(when(isTooLarge, async (c) => c.json(TOO_LARGE, 413)));
   app.use('/auth/*', clientAddress(trustProxy));
 
   app.route('/', apiRoutes(services));

@@ -149,6 +149,16 @@ describe('settings', () => {
     expect((await put(at(0, { glucoseUnit: 'mmol/L' }))).body).toMatchObject({ carbRatio: 12 });
   });
 
+  it('takes the therapy fields alone as a change made now, and keeps the unit', async () => {
+    const { put } = await newPatient();
+    await put(at(MINUTE_MS, { ...therapy, glucoseUnit: 'mmol/L' }));
+    const changed = { ...therapy, carbRatio: 12 };
+    expect((await put(changed)).body).toMatchObject({ ...changed, glucoseUnit: 'mmol/L' });
+    expect((await put({ glucoseUnit: 'mg/dL' })).body).toMatchObject(changed);
+    expect((await put({ maxBolus: 5 })).body.error).toMatch(/^targetLow: .*seven/);
+    expect((await put({ max_bolus: 5 })).status).toBe(400);
+  });
+
   it('is not frozen by a clock that is years ahead', async () => {
     const { put, get } = await newPatient();
     await put(at(3650 * DAY_MS, { ...therapy, maxBolus: 25 }));
@@ -160,6 +170,12 @@ describe('settings', () => {
 
 describe('http', () => {
   const get = (path: string, headers = {}) => fetch(server.url + path, { headers });
+
+  it('names the content type that a body needs', async () => {
+    const response = await fetch(`${server.url}/auth/login`, { method: 'POST', body: '{}' });
+    expect(response.status).toBe(415);
+    expect(await response.json()).toEqual({ error: expect.stringContaining('application/json') });
+  });
 
   it('asks for a sign-in on every documented route that is not public', async () => {
     const { body } = await call<{ paths: Record<string, object> }>(

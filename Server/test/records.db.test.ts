@@ -61,13 +61,13 @@ describe('push', () => {
       updatedAt: toIso(NOON_MS - DAY_MS),
     };
     expect((await patient.push([failed, corrected, failed])).accepted).toEqual([failed.id]);
-    const { cursor, records } = await patient.pull();
+    const { cursor, mark, records } = await patient.pull();
     expect(records).toEqual([corrected]);
 
     const late = { ...failed, updatedAt: toIso(NOON_MS + DAY_MS) };
     const again = [corrected, late, { ...late, revision: 2 }, { ...late, revision: undefined }];
     expect((await patient.push(again)).rejected).toEqual([]);
-    expect(await patient.pull(cursor)).toEqual({ records: [], cursor, more: false });
+    expect(await patient.pull(cursor)).toEqual({ records: [], cursor, mark, more: false });
   });
 
   it('goes by the later updatedAt for edits, and for device records with no revision', async () => {
@@ -93,6 +93,29 @@ describe('push', () => {
     await patient.push([deleted[0], { ...deleted[1], data: undefined }]);
     await patient.push(entries);
     expect((await patient.pull()).records).toEqual(deleted);
+    expect((await patient.history(patient.id)).records).toEqual([]);
+  });
+
+  it('lets later edits and deletions replace an entry that is dated years ahead', async () => {
+    const patient = await newPatient();
+    const ahead = [carb(), carb()].map((one) => ({ ...one, updatedAt: '2099-01-01T00:00:00Z' }));
+    await patient.push(ahead);
+    const updatedAt = toIso(Date.now() + 1);
+    const edited = { ...carb(NOON_MS, { grams: 5 }), id: ahead[0]!.id, updatedAt };
+    await patient.push([edited, { type: 'carb', id: ahead[1]!.id, updatedAt, deleted: true }]);
+    expect((await patient.history(patient.id)).records).toEqual([edited]);
+  });
+
+  it('does not silently drop a change whose updatedAt was left as it was', async () => {
+    const patient = await newPatient();
+    const entry = carb(NOON_MS);
+    expect((await patient.push([entry, entry])).rejected).toEqual([]);
+    expect(await patient.push([{ ...entry, data: { ...entry.data, grams: 5 } }])).toEqual({
+      accepted: [],
+      rejected: [{ id: entry.id, reason: expect.stringMatching(/^updatedAt/) }],
+    });
+    await patient.push([{ ...entry, deleted: true }]);
+    await patient.push([entry]);
     expect((await patient.history(patient.id)).records).toEqual([]);
   });
 
@@ -126,6 +149,20 @@ describe('push', () => {
       expect(await response.json()).toEqual({ error: expect.stringContaining('2 MB') });
     }
     expect((await patient.pull()).records).toEqual([]);
+  });
+
+  it('answers the request that follows an oversized one on the same connection', async () => {
+    const patient = await newPatient();
+    const padding = 'x'.repeat(LIMITS.requestBytes);
+    for (let round = 0; round < 3; round += 1) {
+      expect((await patient.send('POST', '/sync/push', { padding })).status).toBe(413);
+      const init = { method: 'POST', body: padding + padding };
+      expect(await (await fetch(`${server.url}/sync/push`, init)).text()).toContain('2 MB');
+      for (let next = 0; next < 2; next += 1) {
+        expect(await (await fetch(`${server.url}/health`)).text()).toContain('ok');
+      }
+      expect((await patient.pull()).records).toEqual([]);
+    }
   });
 });
 
@@ -164,6 +201,7 @@ describe('pull', () => {
     await patient.push([after]);
     expect((await patient.pull(body.cursor)).records).toEqual([after]);
     expect((await patient.pull('999999')).records).toEqual([before, after]);
+    expect(await patient.pull('999999')).toMatchObject({ restarted: true });
     await expect(patient.pull('yesterday')).rejects.toThrow(/400: since/);
   });
 });
@@ -185,7 +223,9 @@ describe('history', () => {
 
     const range = `from=2026-06-01T14:00:00+02:00&to=${newest!.data.takenAt}&types=glucose,bolus`;
     expect((await patient.history(patient.id, range)).records).toEqual([middle, oldest]);
-    for (const wrong of ['cursor=abc', 'from=today', 'types=notes', 'limit=0']) {
+    await expect(patient.history(patient.id, 'from=2026-06-01')).rejects.toThrow(/from: .*zone/);
+    const reversed = 'to=2026-06-01T00:00:00Z&from=2026-06-02T00:00:00Z';
+    for (const wrong of [reversed, 'cursor=abc', 'from=today', 'types=notes', 'limit=0']) {
       await expect(patient.history(patient.id, wrong)).rejects.toThrow(
         `400: ${wrong.split('=')[0]}`,
       );

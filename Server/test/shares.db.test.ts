@@ -7,21 +7,26 @@ import { alarm, reading } from '../../tests/support/records';
 import { eventually, later, statuses, useServer } from './harness';
 
 const server = useServer({ accessTokenSeconds: 100 * 3600 });
-const redeem = (client: Client, code: string) =>
+const redeem = (client: Client, code: string | number) =>
   client.send<Share>('POST', '/shares/redeem', { code });
 const list = async (client: Client) => (await client.send<Share[]>('GET', '/shares')).body;
 const strangers = () =>
   Promise.all([register(server.url, 'patient'), register(server.url, 'caregiver')]);
 const otherThan = (code: string) => (code === '000000' ? '000001' : '000000');
 
+async function inviteWith4217(patient: Client, email: string) {
+  const dice = vi.spyOn(crypto, 'randomInt').mockImplementationOnce(() => 4217);
+  syncBuiltinESMExports();
+  const share = await patient.invite(email);
+  dice.mockRestore();
+  syncBuiltinESMExports();
+  return share;
+}
+
 it('S1: binds a code to the invited address, keeps its zeros, and spends it once', async () => {
   const [patient, caregiver] = await strangers();
   const other = await register(server.url, 'caregiver');
-  const dice = vi.spyOn(crypto, 'randomInt').mockImplementationOnce(() => 4217);
-  syncBuiltinESMExports();
-  const { code } = await patient.invite(` ${caregiver.email.toUpperCase()} `);
-  dice.mockRestore();
-  syncBuiltinESMExports();
+  const { code } = await inviteWith4217(patient, ` ${caregiver.email.toUpperCase()} `);
   expect(code).toBe('004217');
 
   expect((await redeem(other, code)).body.error).toMatch(/wrong/);
@@ -37,6 +42,12 @@ it('S1: binds a code to the invited address, keeps its zeros, and spends it once
   ]);
   await expect(patient.invite(caregiver.email)).rejects.toThrow('409');
   await expect(patient.invite(patient.email)).rejects.toThrow('your own');
+});
+
+it('S1: takes a code that was sent as a number, and so lost its zeros', async () => {
+  const [patient, caregiver] = await strangers();
+  await inviteWith4217(patient, caregiver.email);
+  expect((await redeem(caregiver, 4217)).body.state).toBe('active');
 });
 
 it('expires a code after 48 hours, or when it is replaced or withdrawn', async () => {

@@ -37,7 +37,7 @@ export function createBackend(api: Api): Backend {
     push: (records) =>
       post(pushReplySchema, '/sync/push', { records, sentAt: new Date().toISOString() }),
     cursor: async () => (await get(recordPageSchema.pick({ cursor: true }), '/sync/cursor')).cursor,
-    pull: (since) => get(recordPageSchema, '/sync/pull', { since }),
+    pull: (since, mark) => get(recordPageSchema, '/sync/pull', { since, mark }),
     history: (patientId, { types, ...query }) =>
       get(recordPageSchema, `/patients/${encodeURIComponent(patientId)}/history`, {
         ...query,

@@ -36,7 +36,7 @@ export interface Backend {
   /** Resolves to the settings that stand afterwards: the later `updatedAt` wins. */
   putSettings(settings: SettingsBody): Promise<SettingsBody>;
   push(records: SyncRecord[]): Promise<PushReply>;
-  pull(since: string): Promise<RecordPage>;
+  pull(since: string, mark?: string): Promise<RecordPage>;
   /** The cursor from which a pull gives only what changes after now. */
   cursor(): Promise<string>;
   history(patientId: string, query: HistoryQuery): Promise<RecordPage>;

@@ -3,7 +3,10 @@ import * as z from 'zod';
 import { LIMITS, type Range } from '../limits';
 import type { Random } from '../ports';
 
-export const timeSchema = z.iso.datetime({ offset: true });
+export const timeSchema = z.iso.datetime({
+  offset: true,
+  error: 'Use an ISO 8601 time with its zone, such as 2026-06-01T12:00:00Z.',
+});
 
 export const idSchema = z.string().min(LIMITS.idLength.min).max(LIMITS.idLength.max);
 

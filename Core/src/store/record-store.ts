@@ -4,6 +4,7 @@ import { toIso } from '../time';
 import { openAccountStorage } from './account-storage';
 import { openFiling } from './filing';
 import { openHealthLog } from './health';
+import { RECORD_TYPES } from './layouts';
 import { dayOf } from './page';
 import { createQueries } from './queries';
 import { openRoom } from './room';
@@ -100,6 +101,18 @@ export function openRecordStore({ storage: shared, clock, userId }: StoreOptions
     markSent(receipts) {
       const reasons = new Map(receipts.map(({ record, rejected }) => [record, rejected]));
       apply([...reasons.keys()], 'server', (sent, held) => marked(held, sent, reasons.get(sent)));
+    },
+    markAllUnsynced() {
+      for (const type of RECORD_TYPES) {
+        // Newest first, so that a full storage still has old days to give up.
+        for (const day of [...shelf.days(type)].reverse()) {
+          const synced = filing.page(type, day).rows.filter(({ record }) => record.synced);
+          filing.file(
+            synced.map(({ record }) => ({ ...record, synced: false })),
+            () => undefined,
+          );
+        }
+      }
     },
     merge(copies) {
       apply(copies, 'server', (copy, held) =>

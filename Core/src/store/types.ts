@@ -80,9 +80,11 @@ export interface RecordStore {
   outboxSize(): number;
   /** Marks versions as synced or rejected. One that has changed since stays unsynced. May throw. */
   markSent(receipts: readonly Receipt[]): void;
+  /** Puts every synced record back in the outbox, without telling listeners. May throw. */
+  markAllUnsynced(): void;
   /**
-   * Takes the server's copies, unless this phone's version ranks higher. An alarm's `seenBy` and
-   * `receivedBy` are taken whatever its rank. May throw.
+   * Takes the server's copies, unless this phone's version is unsynced or a device's, and ranks
+   * higher. An alarm's `seenBy` and `receivedBy` are taken whatever its rank. May throw.
    */
   merge(records: readonly SyncRecord[]): void;
   /** Listeners run after the write. */

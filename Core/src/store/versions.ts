@@ -58,8 +58,10 @@ export function revise(draft: SyncRecord, held: Stored | undefined, nowMs: numbe
 export function reconcile(held: Stored | undefined, copy: SyncRecord): Stored {
   if (!held) return { ...toWire(copy), synced: true };
   if (copy.deleted && !isEditable(copy.type)) return held;
+  // The server has judged a synced entry, and gives one from a clock that was ahead an earlier date.
+  const isJudged = held.synced && isEditable(held.type);
   const next: Stored =
-    versionRank(copy) < versionRank(held)
+    !isJudged && versionRank(copy) < versionRank(held)
       ? withAudience(held, copy)
       : { ...toWire(copy), synced: true };
   return next.synced === held.synced && isSame(toWire(next), toWire(held)) ? held : next;

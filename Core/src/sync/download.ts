@@ -5,6 +5,7 @@ import type { SyncRecord } from '../records';
 export const positionSchema = z.object({
   /** The server's cursor, up to which every change has been stored here. */
   cursor: z.string(),
+  mark: z.string().optional(),
   restore: z
     .object({
       stage: z.enum(['cursor', 'setUp', 'history', 'catchUp']),
@@ -25,6 +26,8 @@ export interface Download {
   records: SyncRecord[];
   position: Position;
   more: boolean;
+  /** The server has lost changes, as after a restore from a backup. */
+  restarted?: boolean;
 }
 
 /**
@@ -32,13 +35,13 @@ export interface Download {
  * and ends by pulling whatever changed after that cursor.
  */
 export async function downloadPage(
-  { cursor, restore }: Position,
+  { cursor, mark, restore }: Position,
   backend: Backend,
   userId: string,
 ): Promise<Download> {
   if (!restore || restore.stage === 'catchUp') {
-    const { records, more, cursor: next } = await backend.pull(cursor);
-    return { records, more, position: { cursor: next, restore: more ? restore : undefined } };
+    const { records, more, restarted, ...next } = await backend.pull(cursor, mark);
+    return { records, more, restarted, position: { ...next, restore: more ? restore : undefined } };
   }
   if (restore.stage === 'cursor') {
     const now = await backend.cursor();

@@ -84,6 +84,11 @@ export function createSync(options: SyncOptions): Sync & Service {
       const { setAside } = records.health.getState();
       const from = setAside > refetchedAfter && !saved.restore ? { cursor: '' } : saved;
       const page = await unlessStopped(downloadPage(from, backend, user.id));
+      if (page.restarted) {
+        // Before the merge, so that the backup's older versions do not replace this phone's.
+        records.markAllUnsynced();
+        due.add('upload');
+      }
       records.merge(page.records);
       if (from !== saved) refetchedAfter = setAside;
       saved = { ...page.position, lastSyncAtMs: saved.lastSyncAtMs };

@@ -17,6 +17,10 @@ export const recordPageSchema = z.object({
   records: z.array(recordSchema),
   cursor: z.string(),
   more: z.boolean(),
+  /** On a pull's last page. Sent back with the cursor, it shows whether the server lost changes. */
+  mark: z.string().optional(),
+  /** The server has lost changes from before the cursor, so this pull began at the start. */
+  restarted: z.boolean().optional(),
 });
 export type RecordPage = z.infer<typeof recordPageSchema>;
 

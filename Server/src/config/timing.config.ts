@@ -22,3 +22,13 @@ export const DEFAULT_TIMING: Timing = {
 
 /** A phone's clock that is no further ahead than this is taken as right. */
 export const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
+
+/**
+ * The time by which a person's change is ranked. One from a clock that is years ahead would beat
+ * every later change, so it counts as made now, after the version held, as does one with no time.
+ */
+export function changeTimeMs(stated: string | undefined, heldMs: number): number {
+  const nowMs = Date.now();
+  const statedMs = stated === undefined ? Infinity : Date.parse(stated);
+  return statedMs > nowMs + CLOCK_TOLERANCE_MS ? Math.max(nowMs, heldMs + 1) : statedMs;
+}

@@ -9,6 +9,8 @@ import { UNSTORABLE_TEXT } from '../schemas/http.schema';
 /** PostgreSQL's codes for text that it cannot hold. */
 const BAD_TEXT_CODES: unknown[] = ['22021', '22P05'];
 
+const NOT_JSON = 'Send the body as JSON, with the header Content-Type: application/json.';
+
 /** Thrown to refuse a request. The message is fit to show to a person. */
 export function refusal(status: ContentfulStatusCode, message: string): HTTPException {
   return new HTTPException(status, { message });
@@ -16,7 +18,9 @@ export function refusal(status: ContentfulStatusCode, message: string): HTTPExce
 
 export function answerErrors(log: Logger): ErrorHandler {
   return (error, c) => {
-    if (error instanceof HTTPException) return c.json({ error: error.message }, error.status);
+    if (error instanceof HTTPException) {
+      return c.json({ error: error.status === 415 ? NOT_JSON : error.message }, error.status);
+    }
     const code = error instanceof DrizzleQueryError && (error.cause as { code?: string }).code;
     if (BAD_TEXT_CODES.includes(code)) return c.json({ error: UNSTORABLE_TEXT }, 400);
     // The route's pattern, since a path holds ids and an alarm's id names its condition.

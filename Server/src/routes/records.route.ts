@@ -28,6 +28,7 @@ const pullQuerySchema = z.object({
     .string()
     .regex(/^\d{0,15}$/, 'Leave it empty, or use the cursor of an earlier pull.')
     .optional(),
+  mark: z.string().optional().describe('The mark that came with that cursor'),
 });
 
 /** An empty parameter counts as absent. */
@@ -90,8 +91,8 @@ export function recordRoutes({ runtime, signIns }: Services): Router {
       responses: PAGE,
     },
     async (c) => {
-      const since = Number(c.req.valid('query').since ?? 0);
-      return sendPage(c, await pullPage(runtime, c.var.caller.userId, since));
+      const { since, mark } = c.req.valid('query');
+      return sendPage(c, await pullPage(runtime, c.var.caller.userId, Number(since ?? 0), mark));
     },
   );
 
@@ -120,6 +121,9 @@ export function recordRoutes({ runtime, signIns }: Services): Router {
       const { userId } = c.var.caller;
       if (id !== userId) await requireActiveShare(runtime.db, id, userId);
       const query = c.req.valid('query');
+      if (Date.parse(query.from ?? '') > Date.parse(query.to ?? '')) {
+        throw refusal(400, 'to: This is earlier than from.');
+      }
       const limit = Math.min(query.limit ?? Infinity, HISTORY_PAGE_RECORDS);
       return sendPage(c, await historyPage(runtime, id, userId, { ...query, limit }));
     },

@@ -23,7 +23,7 @@ export function settingsRoutes({ runtime, signIns }: Services): Router {
       ...common,
       method: 'put',
       summary: 'Save the settings, unless later ones are stored',
-      request: jsonBody(z.preprocess(withoutNulls, settingsBodySchema)),
+      request: jsonBody(z.preprocess(withoutNulls, settingsBodySchema.partial())),
     },
     async (c) => c.json(await saveSettings(runtime, c.var.caller, c.req.valid('json')), 200),
   );

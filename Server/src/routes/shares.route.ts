@@ -7,10 +7,16 @@ import { createRouter, type Router, type Services } from './router';
 
 const ONE_SHARE = { 200: jsonReply(shareSchema, 'The share'), ...REFUSAL };
 
-const typedCodeSchema = z
-  .string()
-  .overwrite((typed) => typed.normalize('NFKC').replace(/[\s-]/g, ''))
-  .regex(/^\d{6}$/, 'Enter the six digits of the code.');
+const SIX_DIGITS = 'Enter the six digits of the code.';
+
+/** A code that was sent as a number has lost its leading zeros. */
+const typedCodeSchema = z.preprocess(
+  (sent) => (typeof sent === 'number' ? String(sent).padStart(6, '0') : sent),
+  z
+    .string(SIX_DIGITS)
+    .overwrite((typed) => typed.normalize('NFKC').replace(/[\s-]/g, ''))
+    .regex(/^\d{6}$/, SIX_DIGITS),
+);
 
 export function shareRoutes({ runtime, signIns, throttle }: Services): Router {
   const router = createRouter();

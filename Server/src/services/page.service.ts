@@ -1,4 +1,10 @@
-import { LIMITS, recordTime, type RecordType, type SyncRecord } from '@companion/core';
+import {
+  LIMITS,
+  recordTime,
+  type RecordPage,
+  type RecordType,
+  type SyncRecord,
+} from '@companion/core';
 import { eq, inArray, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import { refusal } from '../middleware/errors';
@@ -37,9 +43,9 @@ function readPage<Row extends Body>(
 }
 
 /** Records are stored as the JSON that is sent, so a page is only joined. */
-function pageJson({ rows, more }: Page<Body>, cursor: string): string {
+function pageJson({ rows, more }: Page<Body>, rest: Omit<RecordPage, 'records' | 'more'>): string {
   const bodies = rows.map((row) => row.body).join(',');
-  return `{"records":[${bodies}],"cursor":${JSON.stringify(cursor)},"more":${more}}`;
+  return `{"records":[${bodies}],${JSON.stringify({ ...rest, more }).slice(1)}`;
 }
 
 export async function latestSeq(db: Sql, userId: string): Promise<number> {
@@ -47,19 +53,43 @@ export async function latestSeq(db: Sql, userId: string): Promise<number> {
   return feed?.seq ?? 0;
 }
 
-/** The caller's records that changed after `since`, in the order of their changes. */
-export async function pullPage(database: Database, userId: string, since: number): Promise<string> {
-  const latest = await latestSeq(database.db, userId);
-  // Only a database restored from a backup is behind a cursor, and then anything may be new.
-  const after = since > latest ? 0 : since;
-  if (after === latest) return pageJson({ rows: [], more: false }, String(latest));
+/** Tells one history of the feed from another. Null once a later version has left that place. */
+function markAt(userId: string, seq: SQL | number): SQL {
+  return sql`(
+    select left(encode(sha256(convert_to(body::text, 'UTF8')), 'hex'), 16) from records
+    where user_id = ${userId} and seq = ${seq} limit 1)`;
+}
 
+type FeedEnd = { latest: number; latestMark: string | null; sinceMark: string | null };
+
+/** The caller's records that changed after `since`, in the order of their changes. */
+export async function pullPage(
+  database: Database,
+  userId: string,
+  since: number,
+  mark?: string,
+): Promise<string> {
+  const { rows } = await database.db.execute<FeedEnd>(sql`
+    select seq::float8 as latest, ${markAt(userId, sql`feeds.seq`)} as "latestMark",
+      ${markAt(userId, since)} as "sinceMark"
+    from feeds where user_id = ${userId}`);
+  const [end] = rows;
+  const latest = end?.latest ?? 0;
+  // A database restored from a backup is behind the cursor, or has filled its place anew.
+  const restarted = since > latest || Boolean(mark && end?.sinceMark && end.sinceMark !== mark);
+  const after = restarted ? 0 : since;
   const query = sql`
     select body::text, seq::text as place from records
     where user_id = ${userId} and seq > ${after} and seq <= ${latest} and not by_server
     order by seq`;
-  const page = await readPage<Body & { place: string }>(database, query, LIMITS.pushRecords);
-  return pageJson(page, (page.more && page.rows.at(-1)?.place) || String(latest));
+  const page =
+    after === latest
+      ? { rows: [], more: false }
+      : await readPage<Body & { place: string }>(database, query, LIMITS.pushRecords);
+  const position = page.more
+    ? { cursor: page.rows.at(-1)?.place ?? '' }
+    : { cursor: String(latest), mark: end?.latestMark ?? undefined };
+  return pageJson(page, { ...position, restarted: restarted || undefined });
 }
 
 function historyCursor({ body }: Body): string {
@@ -97,5 +127,5 @@ export async function historyPage(
     order by at_ms desc, id desc`;
   const page = await readPage(database, query, limit);
   const last = page.rows.at(-1);
-  return pageJson(page, last ? historyCursor(last) : (cursor ?? ''));
+  return pageJson(page, { cursor: last ? historyCursor(last) : (cursor ?? '') });
 }

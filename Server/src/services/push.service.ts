@@ -1,10 +1,13 @@
 import {
   isEditable,
+  isSame,
+  toIso,
   versionRank,
   type PushReply,
   type RecordOf,
   type SyncRecord,
 } from '@companion/core';
+import { changeTimeMs } from '../config/timing.config';
 import { readUpload, type Upload } from '../schemas/upload.schema';
 import type { Caller, Runtime } from '../types/app.types';
 import { changeFeed, type Feed, type Held } from './feed.service';
@@ -15,7 +18,7 @@ function supersedes(sent: SyncRecord, { record: held, byServer }: Held): boolean
   if (byServer) return true;
   const lead = versionRank(sent) - versionRank(held);
   // A client that numbers no revisions has only the time to tell its versions apart.
-  const byTime = lead === 0 && !isEditable(sent.type) && sent.revision === undefined;
+  const byTime = lead === 0 && sent.revision === undefined;
   return byTime ? Date.parse(sent.updatedAt) > Date.parse(held.updatedAt) : lead > 0;
 }
 
@@ -26,6 +29,18 @@ function keepServerFields(sent: RecordOf<'alarm'>, held?: RecordOf<'alarm'>): Re
   // The watchdog may have seen the gap close before the phone's record of it arrives.
   if (data.code === 'no_reading') data.endedAt ??= endedAt;
   return { ...sent, data };
+}
+
+/** As `judge`, for what a person wrote. */
+function judgeEdit(sent: SyncRecord, held?: SyncRecord): SyncRecord | string | undefined {
+  const heldMs = held ? versionRank(held) : -Infinity;
+  const atMs = changeTimeMs(sent.updatedAt, heldMs);
+  if (atMs !== versionRank(sent)) return { ...sent, updatedAt: toIso(atMs) };
+  if (atMs !== heldMs) return atMs > heldMs ? sent : undefined;
+  if (sent.deleted) return held?.deleted ? undefined : sent;
+  return !held?.deleted && isSame(sent.data, held?.data)
+    ? undefined
+    : 'updatedAt: Another version has this time. Give a change a later one.';
 }
 
 /** The version to store, the reason for refusing it, or nothing if the held one stands. */
@@ -39,6 +54,7 @@ function judge(feed: Feed, upload: Upload): SyncRecord | string | undefined {
     upload.kind === 'record'
       ? upload.record
       : held && { ...held.record, deleted: true, updatedAt: upload.updatedAt };
+  if (sent && isEditable(sent.type)) return judgeEdit(sent, held?.record);
   if (!sent || (held && !supersedes(sent, held))) return undefined;
   return sent.type === 'alarm' ? keepServerFields(sent, feed.getAlarm(sent.id)?.record) : sent;
 }

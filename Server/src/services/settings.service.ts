@@ -1,11 +1,12 @@
 import {
+  therapyFields,
   therapySettingsSchema,
   toIso,
   type SettingsBody,
   type TherapySettings,
 } from '@companion/core';
 import { eq } from 'drizzle-orm';
-import { CLOCK_TOLERANCE_MS } from '../config/timing.config';
+import { changeTimeMs } from '../config/timing.config';
 import { refusal } from '../middleware/errors';
 import { describeIssue } from '../schemas/http.schema';
 import { users } from '../schemas/tables.schema';
@@ -28,6 +29,8 @@ function theOne([held]: Held[]): Held {
 function checkTherapy(caller: Caller, fields: Partial<TherapySettings>): TherapySettings | null {
   if (Object.keys(fields).length === 0) return null;
   if (caller.role !== 'patient') throw refusal(403, 'Only a patient has therapy settings.');
+  const missing = Object.keys(therapyFields).find((name) => !(name in fields));
+  if (missing) throw refusal(400, `${missing}: Send all seven therapy fields, or none.`);
   const { data, error } = therapySettingsSchema.safeParse(fields);
   if (error) throw refusal(400, describeIssue(error));
   return data;
@@ -41,21 +44,22 @@ export async function readSettings(db: Sql, userId: string): Promise<SettingsBod
 export function saveSettings(
   database: Database,
   caller: Caller,
-  { glucoseUnit, updatedAt, ...fields }: SettingsBody,
+  { glucoseUnit, updatedAt, ...fields }: Partial<SettingsBody>,
 ): Promise<SettingsBody> {
   const therapy = checkTherapy(caller, fields);
+  if (!therapy && !glucoseUnit) throw refusal(400, 'Send the therapy fields, glucoseUnit or both.');
   const own = eq(users.id, caller.userId);
   return database.transaction(async (tx) => {
     const held = theOne(await tx.select().from(users).where(own).for('no key update'));
-    const nowMs = Date.now();
-    const statedMs = Date.parse(updatedAt);
-    // A date from a clock that is years ahead would otherwise beat every later change.
-    const atMs =
-      statedMs > nowMs + CLOCK_TOLERANCE_MS ? Math.max(nowMs, held.settingsAtMs + 1) : statedMs;
+    const atMs = changeTimeMs(updatedAt, held.settingsAtMs);
 
     let next: Held;
     if (atMs >= held.settingsAtMs) {
-      next = { glucoseUnit, therapy: therapy ?? held.therapy, settingsAtMs: atMs };
+      next = {
+        glucoseUnit: glucoseUnit ?? held.glucoseUnit,
+        therapy: therapy ?? held.therapy,
+        settingsAtMs: atMs,
+      };
     } else if (therapy && !held.therapy) {
       // A later change of unit elsewhere must not discard the only therapy settings there are.
       next = { glucoseUnit: held.glucoseUnit, therapy, settingsAtMs: held.settingsAtMs + 1 };
