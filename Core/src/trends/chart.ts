@@ -1,7 +1,8 @@
+import { READING_GAP_MS } from '../glucose';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
 import { localDay, localDayStartMs, type Zone } from './local-days';
 import type { Span } from './period';
-import { READING_GAP_MS, shareWithin, type Series, type TimedReading } from './series';
+import { shareWithin, type Series, type TimedReading } from './series';
 
 /** Ten minutes each over 24 hours, so that every gap leaves at least one of them empty. */
 const BUCKETS = 144;

@@ -14,9 +14,6 @@ export const TREND_TYPES: readonly RecordType[] = [
 /** A record that began this long before a period can still reach into it. */
 export const LOOKBACK_MS = LIMITS.exerciseMin.max * MINUTE_MS;
 
-/** Readings further apart than this have a gap between them, as for the `no_reading` alarm. */
-export const READING_GAP_MS = 20 * MINUTE_MS;
-
 export interface TimedReading {
   atMs: number;
   valueMgdl: number;

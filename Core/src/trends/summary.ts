@@ -1,7 +1,8 @@
+import { READING_GAP_MS } from '../glucose';
 import { DAY_MS, MINUTE_MS } from '../time';
 import { localDaysBetween, type Zone } from './local-days';
 import { isInSpan, type Span } from './period';
-import { READING_GAP_MS, shareWithin, type Series, type TimedReading } from './series';
+import { shareWithin, type Series, type TimedReading } from './series';
 
 export interface TargetRange {
   targetLow: number;
