@@ -19,6 +19,8 @@ import {
   joinFragments,
   makeX25519Pair,
   pairingOffer,
+  PATCH_REPORTS,
+  PATCH_REQUESTS,
   readPairingAnswer,
   toFragments,
   type PatchAction,
@@ -90,6 +92,14 @@ describe('the documented frames', () => {
   ])('%s', (name, nonce, historyFrom, action) => {
     expect(seal.close(encodeRequest({ nonce, historyFrom, action }))).toEqual(example(name));
     expect(decodeRequest(seal.open(example(name))!)).toEqual({ nonce, historyFrom, action });
+  });
+
+  test('the UUIDs', () => {
+    const [service, requests, reports] = doc.match(/8f3d[-0-9a-f]{32}/g)!;
+    expect([PATCH_REQUESTS, PATCH_REPORTS]).toEqual([
+      { service, uuid: requests },
+      { service, uuid: reports },
+    ]);
   });
 
   test('ack', () => {
@@ -181,6 +191,7 @@ describe('fragments', () => {
   test('a repeated or empty fragment is skipped, and a frame that lost one is dropped', () => {
     const [a, b, c] = toFragments(example('ack'), 20) as [Uint8Array, Uint8Array, Uint8Array];
     expect(joined([a, new Uint8Array(), b, b, c, c])).toEqual([example('ack')]);
+    expect(joined([a, b, ...toFragments(example('read'), 20)])).toEqual([example('read')]);
     expect(joined([a, c, a, b, c])).toEqual([example('ack')]);
   });
 });

@@ -33,7 +33,7 @@ export async function activateProgram(page: Page, name: string) {
 }
 
 /** From Pairing to Home, with the example settings and a flat program of 0.80 U/h named Everyday. */
-export async function setUpPatch(page: Page, kinds?: Parameters<typeof pairDevices>[1]) {
+async function setUpPatch(page: Page, kinds?: Parameters<typeof pairDevices>[1]) {
   await pairDevices(page, kinds);
   await button(page, 'Continue').click();
   await saveExampleSettings(page);

@@ -62,7 +62,7 @@ export interface Rig {
   /** Without a chance to save or say anything. */
   kill(): void;
   restart(): void;
-  addPatch(): SimulatedPatch;
+  addPatch(serial?: string): SimulatedPatch;
 }
 
 export function advertisementOf({ serial }: SimulatedPatch): Advertisement {
@@ -119,8 +119,7 @@ export function createRig(seed = 1, overrides: Partial<Ports> & StartOptions = {
       rig.kill();
       rig.engine = start({});
     },
-    addPatch() {
-      const serial = `SIM-P${patches.length + 1}`;
+    addPatch(serial = `SIM-P${patches.length + 1}`) {
       const patch = createSimulatedPatch({
         serial,
         clock: time.clock,

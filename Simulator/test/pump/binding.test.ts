@@ -299,6 +299,17 @@ describe('the link', () => {
     expect(bench.state.patch?.active).toBe(true);
   });
 
+  test('D12: for 10 s after the patient asks, attempts follow closely', async () => {
+    const bench = await paired();
+    bench.outOfRange(true);
+    await bench.wait(10 * MINUTE_MS);
+    bench.pump.refresh();
+    await bench.wait(4000);
+    bench.outOfRange(false);
+    await bench.wait(3500);
+    expect(bench.state.patch?.active).toBe(true);
+  });
+
   test('D12: Bluetooth coming back on reconnects at once', async () => {
     const bench = await paired();
     bench.rig.radio.setBluetooth('off');

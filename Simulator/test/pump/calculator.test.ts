@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, type Proposal } from '@companion/core';
+import { HOUR_MS, MINUTE_MS, type Proposal, type PumpCore } from '@companion/core';
 import { describe, expect, test } from 'vitest';
 import { advertisementOf, createRig } from '../../src/testing';
 import { paired, refusal, unpaired, value } from './bench';
@@ -150,6 +150,11 @@ describe('the suggestion', () => {
       ok: false,
       errors: { form: message },
     });
+    const { gate } = pump as PumpCore;
+    expect(gate.bolus({ suggestedU: 1, requestedU: 1 })).toEqual(refusal(message));
+    expect(await gate.program({ programId: 'day', name: 'Day', segments: [] })).toEqual(
+      refusal(message),
+    );
     expect(pump.insulinOnBoard()).toEqual({ activeU: 0, unconfirmedU: 0 });
     expect(await rig.time.until(basal.startTemp({ percent: 0, durationMin: 30 }))).toMatchObject({
       ok: true,
@@ -248,7 +253,8 @@ describe('at send', () => {
 
   test('C7: decay alone does not send the patient back', async () => {
     const bench = await paired();
-    await bench.give('4');
+    await bench.give('1');
+    await bench.give('3');
     const review = bench.review('2', { carbs: '60' });
     await bench.wait(4 * MINUTE_MS);
     expect(bench.propose({ carbs: '60' }).suggestedU).toBeGreaterThan(review.proposal.suggestedU);
@@ -377,6 +383,19 @@ describe('the meal', () => {
     await bench.wait(laterMs);
     bench.send('1', { carbs });
     expect(grams()).toEqual([40, Number(carbs)]);
+  });
+
+  test('D1: the gate refuses what no screen should have let through', async () => {
+    const bench = await paired();
+    const { gate } = bench.pump as PumpCore;
+    expect(gate.bolus({ suggestedU: 1, requestedU: 1.01 })).toEqual(
+      refusal('The patch cannot deliver that amount exactly.'),
+    );
+    for (const rateUph of [0.12, -1]) {
+      const program = { programId: 'day', name: 'Day', segments: [{ startMinute: 0, rateUph }] };
+      expect(await gate.program(program)).toEqual(refusal('Use a rate in steps of 0.05 U/h.'));
+    }
+    expect(bench.count('bolus') + bench.count('program')).toBe(0);
   });
 
   test('C13: no carbs make no entry, and a deleted entry stays deleted', async () => {

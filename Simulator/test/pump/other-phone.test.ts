@@ -247,3 +247,20 @@ test('C4: a server whose clock jumps proves nothing', async () => {
   server.tell(bench.rig.time.clock.wallMs() + 5 * HOUR_MS);
   expect(bench.pump.insulinOnBoard().activeU).toBeCloseTo(4, 2);
 });
+
+test('C2: each of another phone’s boluses counts once, and one never answered stops counting', async () => {
+  const bench = unpaired();
+  const second = { ...otherBolus({ state: 'pending', deliveredU: 0 }), id: 'other:2' };
+  bench.rig.engine.records.merge([otherBolus({ finishedAt: ago(HOUR_MS) }), second]);
+  bench.rig.time.phone.skewMs = 5 * HOUR_MS;
+  bench.rig.restart();
+  expect(bench.pump.insulinOnBoard()).toEqual({ activeU: 3, unconfirmedU: 4 });
+  await bench.wait(3 * HOUR_MS);
+  expect(bench.pump.insulinOnBoard()).toEqual({ activeU: 0, unconfirmedU: 0 });
+});
+
+test('D11: a patch that another phone has long held casts doubt, though it has not changed for a day', async () => {
+  const bench = await paired();
+  bench.rig.engine.records.merge([{ ...otherPatch(), updatedAt: ago(24 * HOUR_MS) }]);
+  expect(doubts(bench)).toBe(true);
+});
