@@ -7,6 +7,7 @@ import {
   MINUTE_MS,
   openRecordStore,
   RECORD_TYPES,
+  recordMs,
   toIso,
   toWire,
   versionRank,
@@ -247,7 +248,8 @@ describe('two phones on one account', () => {
     await phone.signIn(client);
     await phone.sync();
     expect(phone.engine().records.all('device')).toHaveLength(1);
-    expect(phone.engine().records.firstRecordMs()).toBe(nowMs - 998 * 5 * MINUTE_MS);
+    const [oldest] = phone.engine().records.between(['glucose', 'carb'], -Infinity, Infinity);
+    expect(recordMs(oldest!)).toBe(nowMs - 998 * 5 * MINUTE_MS);
 
     await client.push([bolus(nowMs), { ...meal, deleted: true, updatedAt: toIso(nowMs + 1) }]);
     phone.network.loses = () => false;

@@ -20,8 +20,6 @@ export interface Api extends Pick<Backend, SignInCalls> {
   /** Sends the bearer header, and after a 401 refreshes once and repeats the request. */
   readonly http: AxiosInstance;
   accessToken(): Promise<string>;
-  /** Gives a new access token. Calls that overlap share one request. */
-  refresh(): Promise<string>;
   signIn(route: '/auth/register' | '/auth/login', body: object): Promise<User>;
 }
 
@@ -85,6 +83,7 @@ export function createApi({ baseUrl, vault }: { baseUrl: string; vault: Vault })
     return tokensOf(old.userId);
   }
 
+  /** Calls that overlap share one request. */
   function refresh(old: Tokens): Promise<Tokens> {
     const shared =
       refreshes.get(old.refreshToken) ??
@@ -145,7 +144,6 @@ export function createApi({ baseUrl, vault }: { baseUrl: string; vault: Vault })
         sendSignedIn({ method, url, params, data, timeout, signal }),
     }),
     accessToken: async () => (await tokensOf(ownerId)).accessToken,
-    refresh: async () => (await refresh(await tokensOf(ownerId))).accessToken,
     async signIn(route, body) {
       // An earlier sign-out must reach the server first, or it would pass for the latest news.
       await reportSignOuts();

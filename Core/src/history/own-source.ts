@@ -28,7 +28,7 @@ export function createOwnSource(options: Options, types: readonly RecordType[]):
     },
     between: ({ fromMs, toMs }) => records.between(types, fromMs, toMs),
     reachMs(toMs, count) {
-      const reached = records.newest(types, toMs, count).records[count - 1];
+      const reached = records.newest(types, toMs, count)[count - 1];
       return reached ? recordMs(reached) : -Infinity;
     },
     overrides: ({ type, id }) =>

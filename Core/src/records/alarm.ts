@@ -3,7 +3,7 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import * as z from 'zod';
 import { idSchema, timeSchema } from './fields';
 
-export const alarmLevelSchema = z.enum(['warning', 'caution']);
+const alarmLevelSchema = z.enum(['warning', 'caution']);
 export type AlarmLevel = z.infer<typeof alarmLevelSchema>;
 
 export const ALARM_LEVELS = {

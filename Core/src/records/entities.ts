@@ -50,10 +50,9 @@ export const basalSpanSchema = z.object({
   percent: z.number().optional(),
   simulated,
 });
-export type BasalSpan = z.infer<typeof basalSpanSchema>;
 
 /** The terms of a suggestion, and the settings it was made under. */
-export const calculationSchema = z.object({
+const calculationSchema = z.object({
   carbsU: z.number(),
   correctionU: z.number(),
   activeU: z.number(),
@@ -63,7 +62,7 @@ export const calculationSchema = z.object({
 });
 export type Calculation = z.infer<typeof calculationSchema>;
 
-export const bolusFailureSchema = z.enum([
+const bolusFailureSchema = z.enum([
   'notSaved',
   'noAcknowledgement',
   'neverReceived',
@@ -100,7 +99,7 @@ export const bolusSchema = z.object({
 });
 export type Bolus = z.infer<typeof bolusSchema>;
 
-export const trendSchema = z.enum(['up2', 'up', 'flat', 'down', 'down2']);
+const trendSchema = z.enum(['up2', 'up', 'flat', 'down', 'down2']);
 export type Trend = z.infer<typeof trendSchema>;
 
 export const glucoseSchema = z.object({

@@ -1,15 +1,11 @@
 import type { RecordType } from '../records';
 import type { Filing } from './filing';
-import { isUndated, RECORD_TYPES } from './layouts';
 import { byTime, dayAt, isWaiting } from './page';
 import type { Row } from './row';
 import type { Shelf } from './shelf';
 import type { RecordStore, Stored } from './types';
 
-type Queries = Pick<
-  RecordStore,
-  'between' | 'all' | 'newest' | 'firstRecordMs' | 'outbox' | 'outboxSize'
->;
+type Queries = Pick<RecordStore, 'between' | 'all' | 'newest' | 'outbox' | 'outboxSize'>;
 
 function recordsOf<T extends RecordType>(rows: readonly Row[]): Stored<T>[] {
   return rows.map((row) => row.record as Stored<T>);
@@ -48,14 +44,6 @@ export function createQueries(shelf: Shelf, filing: Filing): Queries {
     return rows;
   }
 
-  function firstOf(type: RecordType): number {
-    for (const day of shelf.days(type)) {
-      const first = filing.page(type, day).rows.find((row) => !row.record.deleted);
-      if (first) return first.atMs;
-    }
-    return Infinity;
-  }
-
   return {
     between,
     all: (type) => between([type], -Infinity, Infinity),
@@ -63,14 +51,7 @@ export function createQueries(shelf: Shelf, filing: Filing): Queries {
       const rows = [...new Set(types)].flatMap((type) => newestOf(type, beforeMs, count));
       rows.sort(byTime).reverse();
       const lastMs = rows[count - 1]?.atMs ?? -Infinity;
-      const taken = rows.filter((row) => row.atMs >= lastMs);
-      const hasOlder =
-        taken.length < rows.length || types.some((type) => newestOf(type, lastMs, 0).length > 0);
-      return { records: recordsOf(taken), ...(hasOlder ? { nextBeforeMs: lastMs } : {}) };
-    },
-    firstRecordMs() {
-      const firstMs = Math.min(...RECORD_TYPES.filter((type) => !isUndated(type)).map(firstOf));
-      return Number.isFinite(firstMs) ? firstMs : undefined;
+      return recordsOf(rows.filter((row) => row.atMs >= lastMs));
     },
     outbox(limit) {
       const turn = (type: RecordType): number => (type === 'alarm' ? 0 : 1);

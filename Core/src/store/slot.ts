@@ -23,15 +23,13 @@ export function openSlot<T>(
     }
   }
 
-  const clear = (): void => storage.remove(key);
-
   return {
     read,
-    write: (value) => (value === undefined ? clear() : write(key, JSON.stringify(value))),
+    write: (value) =>
+      value === undefined ? storage.remove(key) : write(key, JSON.stringify(value)),
     wasDamaged() {
       read();
       return damaged;
     },
-    clear,
   };
 }

@@ -28,16 +28,9 @@ export interface Slot<T> {
   write(value: T): void;
   /** Whether the stored value failed its schema and was set aside in this run. */
   wasDamaged(): boolean;
-  clear(): void;
 }
 
 export type Entry = { [T in RecordType]: { type: T; id: string; data: DataOf<T> } }[RecordType];
-
-export interface NewestPage<T extends RecordType> {
-  records: Stored<T>[];
-  /** Where the next page starts. Absent when this phone holds nothing older. */
-  nextBeforeMs?: number;
-}
 
 /** The server's answer for one version of a record. */
 export interface Receipt {
@@ -70,9 +63,7 @@ export interface RecordStore {
    * Records from before `beforeMs`, newest first: `count` of them, and any more that share the last
    * one's time, so that no page boundary hides one.
    */
-  newest<T extends RecordType>(types: readonly T[], beforeMs: number, count: number): NewestPage<T>;
-  /** The time of the oldest record held, leaving out devices and programs. */
-  firstRecordMs(): number | undefined;
+  newest<T extends RecordType>(types: readonly T[], beforeMs: number, count: number): Stored<T>[];
   /** Before this, room was made and only the server has everything. 0 if nothing was dropped. */
   completeFromMs(): number;
   /** Unsynced records that the server has not refused: alarms first, then oldest first. */

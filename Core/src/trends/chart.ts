@@ -12,7 +12,7 @@ const HOURLY_UP_TO_MS = 3.5 * DAY_MS;
 const MAX_DAY_TICKS = 4;
 
 /** The readings in one step of the time grid. */
-export interface GlucoseBucket {
+interface GlucoseBucket {
   meanMgdl: number;
   lowMgdl: number;
   highMgdl: number;

@@ -1,4 +1,4 @@
-export { toChart, type Chart, type GlucoseBucket, type TimeStep } from './chart';
+export { toChart, type Chart, type TimeStep } from './chart';
 export { localDay, localDayStartMs, type Zone } from './local-days';
 export { isInSpan, periodSpan, type Period, type Span } from './period';
 export { LOOKBACK_MS, toSeries, TREND_TYPES } from './series';

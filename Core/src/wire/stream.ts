@@ -10,7 +10,7 @@ export const STREAM_UNAUTHORIZED = 4401;
 export const ALARMS_PER_MESSAGE = 200;
 
 /** Names one version of one alarm. A client sends it back once that version is safely kept. */
-export const alarmReceiptSchema = z.object({
+const alarmReceiptSchema = z.object({
   source: idSchema,
   alarmId: idSchema,
   seq: z.int().min(0),

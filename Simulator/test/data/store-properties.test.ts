@@ -1,5 +1,6 @@
 import {
   DAY_MS,
+  recordMs,
   recordSchema,
   recordTime,
   toIso,
@@ -139,11 +140,12 @@ it('agrees with a plain map through edits, moves, failing writes and restarts', 
     }
 
     const paged: Stored[] = [];
-    for (let beforeMs: number | undefined = Infinity; beforeMs !== undefined;) {
+    for (let beforeMs = Infinity; ;) {
       const page = store.newest(['carb', 'bolus'], beforeMs, dice.int(1, 3));
-      expect(page.records.length > 0).toBe(model.size > 0);
-      paged.push(...page.records);
-      beforeMs = page.nextBeforeMs;
+      expect(page.length > 0).toBe(paged.length < model.size);
+      if (page.length === 0) break;
+      paged.push(...page);
+      beforeMs = recordMs(page.at(-1)!);
     }
     const times = [...model.values()].map((entry) => entry.takenAt);
     expect(paged.map(recordTime)).toEqual(times.sort().reverse());

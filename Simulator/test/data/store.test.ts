@@ -3,8 +3,10 @@ import {
   HOUR_MS,
   MINUTE_MS,
   NewerStoreError,
+  recordMs,
   toIso,
   toWire,
+  TREND_TYPES,
   type RecordChange,
 } from '@companion/core';
 import { describe, expect, it, vi } from 'vitest';
@@ -191,14 +193,15 @@ describe('a year of data', () => {
     phone.disk.reads = 0;
     const store = phone.open();
     store.put('glucose', 'g:new:1', reading(NOW));
-    expect(store.newest(['glucose', 'basalSpan', 'carb'], Infinity, 50).records).toHaveLength(50);
+    expect(store.newest(['glucose', 'basalSpan', 'carb'], Infinity, 50)).toHaveLength(50);
     expect(phone.disk.reads).toBeLessThan(12);
   });
 
   it('reads back whole, also what no longer fits in memory', () => {
     const store = phone.open();
     expect(store.between(['glucose'], 0, NOW)).toHaveLength(105_120);
-    expect(store.firstRecordMs()).toBe(NOW - 365 * DAY_MS);
+    const [oldest] = store.between(TREND_TYPES, -Infinity, NOW - 364 * DAY_MS);
+    expect(recordMs(oldest!)).toBe(NOW - 365 * DAY_MS);
     expect(store.between(['glucose'], 0, NOW - 364 * DAY_MS).map(toWire)).toEqual(
       readingsFor(365).slice(0, 288),
     );
