@@ -1,8 +1,6 @@
-import { BackendError, type BackendFailure } from '@companion/core';
+import { BackendError, errorReplySchema, type BackendFailure } from '@companion/core';
 import { isAxiosError } from 'axios';
-import * as z from 'zod';
-
-const errorReplySchema = z.object({ error: z.string() });
+import type * as z from 'zod';
 
 const FAILURES: Record<number, BackendFailure> = {
   401: 'unauthorized',

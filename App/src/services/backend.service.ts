@@ -1,18 +1,16 @@
 import {
-  alarmSchema,
-  idSchema,
   pushReplySchema,
   recordPageSchema,
+  seenReplySchema,
   settingsBodySchema,
   shareSchema,
+  syncCursorSchema,
   type Backend,
 } from '@companion/core';
 import type { AxiosRequestConfig } from 'axios';
 import * as z from 'zod';
 import { expectNoContent, parseReply } from './api-errors';
 import type { Api } from './api.service';
-
-const seenReplySchema = alarmSchema.extend({ id: idSchema, userId: idSchema });
 
 export function createBackend(api: Api): Backend {
   async function call<T>(schema: z.ZodType<T>, request: AxiosRequestConfig): Promise<T> {
@@ -36,7 +34,7 @@ export function createBackend(api: Api): Backend {
     // `sentAt` lets the server tell a wrong clock from a backlog.
     push: (records) =>
       post(pushReplySchema, '/sync/push', { records, sentAt: new Date().toISOString() }),
-    cursor: async () => (await get(recordPageSchema.pick({ cursor: true }), '/sync/cursor')).cursor,
+    cursor: async () => (await get(syncCursorSchema, '/sync/cursor')).cursor,
     pull: (since, mark) => get(recordPageSchema, '/sync/pull', { since, mark }),
     history: (patientId, { types, ...query }) =>
       get(recordPageSchema, `/patients/${encodeURIComponent(patientId)}/history`, {

@@ -1,4 +1,4 @@
-import { ALARM_LEVELS, alarmId, noReadingAlarmId, type AlarmCode } from '../records';
+import { ALARM_LEVELS, alarmId, alarmIdOfTurn, noReadingAlarmId, type AlarmCode } from '../records';
 import { toIso } from '../time';
 import type { Board } from './board';
 import { createBookings, type NoticePorts } from './bookings';
@@ -48,9 +48,10 @@ export function createConditionWatch(options: ConditionWatchOptions): ConditionW
         ? noReadingAlarmId(userId, Number(cause))
         : alarmId(userId, code, cause);
     if (!(TIMED_CODES as readonly AlarmCode[]).includes(code)) return first;
-    let id = first;
-    for (let turn = 2; recorder.find(id)?.endedAt !== undefined; turn += 1) id = `${first}-${turn}`;
-    return id;
+    for (let turn = 1; ; turn += 1) {
+      const id = alarmIdOfTurn(first, turn);
+      if (recorder.find(id)?.endedAt === undefined) return id;
+    }
   }
 
   function raise(id: string, { code, message, simulated, dueMs }: Condition): void {

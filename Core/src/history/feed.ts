@@ -1,6 +1,7 @@
 import type { Clock } from '../ports';
+import { recordMs } from '../records';
 import { fillSegment, lackingSpan, openSegment, segmentEvents, type Segment } from './segment';
-import { recordMs, type Source } from './source';
+import type { Source } from './source';
 import type { Feed, HistoryEvent } from './types';
 import { createView } from './view';
 

@@ -1,3 +1,2 @@
 export { createHistory } from './history';
-export { recordMs } from './source';
 export type * from './types';

@@ -1,9 +1,9 @@
 import type { Backend } from '../ports';
-import { isEditable, type RecordType } from '../records';
+import { isEditable, recordMs, type RecordType } from '../records';
 import type { Settings } from '../settings';
 import type { RecordStore } from '../store';
 import type { Sync } from '../sync';
-import { recordMs, type Source } from './source';
+import type { Source } from './source';
 
 interface Options {
   userId: string;

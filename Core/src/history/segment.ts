@@ -1,7 +1,7 @@
-import { type SyncRecord } from '../records';
+import { recordMs, type SyncRecord } from '../records';
 import { toIso } from '../time';
 import { isInSpan, type Span } from '../trends';
-import { recordMs, type Source } from './source';
+import type { Source } from './source';
 import type { HistoryEvent } from './types';
 
 const REQUEST_RECORDS = 5000;

@@ -2,12 +2,12 @@ import * as z from 'zod';
 import type { Care } from '../care';
 import type { Unsubscribe } from '../live';
 import { BackendError, type Backend, type Clock } from '../ports';
-import { isEditable, recordSchema, type RecordType, type SyncRecord } from '../records';
+import { isEditable, recordMs, recordSchema, type RecordType, type SyncRecord } from '../records';
 import { RECORD_TYPES, type RecordStore } from '../store';
 import { isInSpan } from '../trends';
 import type { PatientSummary } from '../wire';
 import { fetchSpan } from './segment';
-import { recordMs, type Source } from './source';
+import type { Source } from './source';
 
 /** Enough for the 24-hour view of a five-minute sensor with its basal, and its look back. */
 const CACHED_RECORDS = 600;

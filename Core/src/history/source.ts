@@ -1,5 +1,5 @@
 import type { Unsubscribe } from '../live';
-import { recordTime, type RecordType, type SyncRecord } from '../records';
+import type { RecordType, SyncRecord } from '../records';
 import type { Span, TargetRange } from '../trends';
 import type { HistoryQuery, RecordPage } from '../wire';
 import type { HistoryEvent } from './types';
@@ -21,8 +21,4 @@ export interface Source {
   subscribe(listener: () => void): Unsubscribe;
   /** Brings the held part up to date, where nothing else does. */
   refresh(): void;
-}
-
-export function recordMs(record: SyncRecord): number {
-  return Date.parse(recordTime(record));
 }

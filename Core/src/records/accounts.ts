@@ -8,12 +8,9 @@ export type Role = z.infer<typeof roleSchema>;
 export const glucoseUnitSchema = z.enum(['mg/dL', 'mmol/L']);
 export type GlucoseUnit = z.infer<typeof glucoseUnitSchema>;
 
-export const emailSchema = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .max(254)
-  .pipe(z.email('Enter an e-mail address, such as name@example.com.'));
+export const NOT_AN_EMAIL = 'Enter an e-mail address, such as name@example.com.';
+
+export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email(NOT_AN_EMAIL));
 
 export const userSchema = z.object({
   id: idSchema,

@@ -19,6 +19,8 @@ const envelope = z.object({
   revision: z.int32().min(0).optional(),
 });
 
+export const alarmRecordSchema = envelope.extend({ type: z.literal('alarm'), data: alarmSchema });
+
 export const recordSchema = z.discriminatedUnion('type', [
   envelope.extend({ type: z.literal('device'), data: deviceSchema }),
   envelope.extend({ type: z.literal('basalProgram'), data: basalProgramSchema }),
@@ -28,7 +30,7 @@ export const recordSchema = z.discriminatedUnion('type', [
   envelope.extend({ type: z.literal('glucose'), data: glucoseSchema }),
   envelope.extend({ type: z.literal('carb'), data: carbSchema }),
   envelope.extend({ type: z.literal('exercise'), data: exerciseSchema }),
-  envelope.extend({ type: z.literal('alarm'), data: alarmSchema }),
+  alarmRecordSchema,
 ]);
 
 export type SyncRecord = z.infer<typeof recordSchema>;
@@ -64,6 +66,10 @@ export function recordTime(record: SyncRecord): string {
     case 'basalProgram':
       return record.updatedAt;
   }
+}
+
+export function recordMs(record: SyncRecord): number {
+  return Date.parse(recordTime(record));
 }
 
 /**

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { accept, DONE, refuse } from '../live';
 import { BackendError, type Backend } from '../ports';
-import { emailSchema, shareSchema, type Share } from '../records';
+import { emailSchema, NOT_AN_EMAIL, shareSchema, type Share } from '../records';
 import { attempt, type RecordStore } from '../store';
 import type { Sharing, SharingState } from './types';
 
@@ -57,7 +57,7 @@ export function createSharing(options: {
 
     async invite(email) {
       const parsed = emailSchema.safeParse(email);
-      if (!parsed.success) return refuse('Enter an e-mail address, such as name@example.com.');
+      if (!parsed.success) return refuse(NOT_AN_EMAIL);
       try {
         const share = await backend.invite(parsed.data);
         const isReplaced = (other: Share): boolean =>

@@ -1,4 +1,4 @@
-import { recordTime, type RecordType, type SyncRecord } from '../records';
+import { recordMs, type RecordType, type SyncRecord } from '../records';
 import { DAY_MS } from '../time';
 import { isUndated } from './layouts';
 import { decodeRow, encodeRow, type Row, type RowContext } from './row';
@@ -19,7 +19,7 @@ export function dayAt(type: RecordType, atMs: number): number {
 }
 
 export function dayOf(record: SyncRecord): number {
-  return dayAt(record.type, Date.parse(recordTime(record)));
+  return dayAt(record.type, recordMs(record));
 }
 
 export function isWaiting({ record }: Row): boolean {

@@ -1,5 +1,5 @@
 import type { Clock, Storage } from '../ports';
-import { recordSchema, recordTime, type RecordType, type SyncRecord } from '../records';
+import { recordMs, recordSchema, type RecordType, type SyncRecord } from '../records';
 import { toIso } from '../time';
 import { openAccountStorage } from './account-storage';
 import { openFiling } from './filing';
@@ -54,7 +54,7 @@ export function openRecordStore({ storage: shared, clock, userId }: StoreOptions
   }
 
   function heldVersionOf(record: SyncRecord): Stored | undefined {
-    return filing.locate(record.type, record.id, Date.parse(recordTime(record)));
+    return filing.locate(record.type, record.id, recordMs(record));
   }
 
   /** Saves what `decide` makes of each incoming record, given the version held by then. */

@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits';
 import {
+  recordMs,
   recordSchema,
-  recordTime,
   type GlucoseReading,
   type RecordType,
   type Trend,
@@ -89,7 +89,7 @@ export function encodeRow(record: Stored, context: RowContext): Row {
   const packed = [tail, shortSymbols, record.revision ?? '', updatedAt, ...cells].join(',');
   return {
     record,
-    atMs: Date.parse(recordTime(record)),
+    atMs: recordMs(record),
     text: packed.replace(/,+$/, '') + (json === '{}' ? '' : `\t${json}`),
   };
 }
@@ -171,5 +171,5 @@ export function decodeRow(text: string, context: RowContext): Row {
   const record = recordSchema.parse(fields) as Stored;
   record.synced = (marks & SYNCED) !== 0;
   if (typeof data.$rejected === 'string') record.rejected = data.$rejected;
-  return { record, atMs: Date.parse(recordTime(record)), text };
+  return { record, atMs: recordMs(record), text };
 }

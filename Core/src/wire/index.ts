@@ -1,4 +1,5 @@
 export * from './accounts';
 export * from './care';
+export * from './errors';
 export * from './records';
 export * from './stream';

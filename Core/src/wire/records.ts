@@ -1,10 +1,7 @@
 import * as z from 'zod';
-import { alarmSchema, recordSchema, type RecordType } from '../records';
+import { alarmSchema, idSchema, recordSchema, type RecordType } from '../records';
 
-export const alarmRecordSchema = recordSchema.options[0].extend({
-  type: z.literal('alarm'),
-  data: alarmSchema,
-});
+export const seenReplySchema = alarmSchema.extend({ id: idSchema, userId: idSchema });
 
 export const pushReplySchema = z.object({
   /** Includes records of which the server already holds this version or a later one. */

@@ -1,6 +1,5 @@
 import * as z from 'zod';
-import { alarmRecordSchema } from './records';
-import { idSchema, shareSchema } from '../records';
+import { alarmRecordSchema, idSchema, shareSchema } from '../records';
 import { patientSummarySchema } from './care';
 
 /** The close code of a socket whose token was refused or whose sign-in has ended. */

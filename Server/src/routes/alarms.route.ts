@@ -1,4 +1,4 @@
-import { alarmSchema, idSchema } from '@companion/core';
+import { idSchema, seenReplySchema } from '@companion/core';
 import type { MiddlewareHandler } from 'hono';
 import * as z from 'zod';
 import { refusal } from '../middleware/errors';
@@ -45,7 +45,7 @@ export function alarmRoutes({ runtime, signIns }: Services): Router {
       middleware: [requireSignIn(signIns, 'caregiver'), allowEmptyBody] as const,
       request: { params: idParams, body: { ...seenBody, required: false } },
       responses: {
-        200: jsonReply(alarmSchema.extend({ id: idSchema, userId: idSchema }), 'The alarm'),
+        200: jsonReply(seenReplySchema, 'The alarm'),
         ...REFUSAL,
       },
     },

@@ -1,4 +1,4 @@
-import { idSchema } from '@companion/core';
+import { errorReplySchema, idSchema } from '@companion/core';
 import * as z from 'zod';
 
 interface JsonContent<T extends z.ZodType> {
@@ -20,7 +20,7 @@ export function jsonBody<T extends z.ZodType>(
 }
 
 export const REFUSAL = {
-  '4XX': jsonReply(z.object({ error: z.string() }), 'Refused, with the reason'),
+  '4XX': jsonReply(errorReplySchema, 'Refused, with the reason'),
 };
 
 export const idParams = z.object({ id: idSchema });

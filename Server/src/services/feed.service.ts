@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { recordTime, type RecordOf, type SyncRecord } from '@companion/core';
+import { recordMs, type RecordOf, type SyncRecord } from '@companion/core';
 import { sql, type SQL } from 'drizzle-orm';
 import { executePrepared } from '../config/prepared.config';
 import { feeds } from '../schemas/tables.schema';
@@ -56,7 +56,7 @@ async function save(feed: Feed, changed: Held[], news: SQL[]): Promise<void> {
   const rows = changed.map(({ record, seq, byServer }) => ({
     id: record.id,
     type: record.type,
-    at_ms: Date.parse(recordTime(record)),
+    at_ms: recordMs(record),
     seq,
     deleted: record.deleted,
     by_server: byServer,

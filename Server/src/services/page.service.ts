@@ -1,6 +1,6 @@
 import {
   LIMITS,
-  recordTime,
+  recordMs,
   type RecordPage,
   type RecordType,
   type SyncRecord,
@@ -94,7 +94,7 @@ export async function pullPage(
 
 function historyCursor({ body }: Body): string {
   const record = JSON.parse(body) as SyncRecord;
-  const position = JSON.stringify([Date.parse(recordTime(record)), record.id]);
+  const position = JSON.stringify([recordMs(record), record.id]);
   return Buffer.from(position).toString('base64url');
 }
 

@@ -1,4 +1,10 @@
-import { ALARM_LEVELS, noReadingAlarmId, toIso, type SyncRecord } from '@companion/core';
+import {
+  ALARM_LEVELS,
+  alarmIdOfTurn,
+  noReadingAlarmId,
+  toIso,
+  type SyncRecord,
+} from '@companion/core';
 import { eq, lte } from 'drizzle-orm';
 import type { Timing } from '../config/timing.config';
 import { feeds, signIns } from '../schemas/tables.schema';
@@ -71,10 +77,10 @@ export function resumeWatch(runtime: Runtime, caller: Caller): Promise<void> {
   });
 }
 
-/** An alarm that ended too early must not silence this one. The phone numbers its turns alike. */
+/** An alarm that ended too early must not silence this one. */
 async function unendedId(feed: Feed, firstId: string): Promise<string> {
   for (let turn = 1; ; turn++) {
-    const id = turn === 1 ? firstId : `${firstId}-${turn}`;
+    const id = alarmIdOfTurn(firstId, turn);
     await feed.load([id]);
     if (feed.getAlarm(id)?.record.data.endedAt === undefined) return id;
   }
