@@ -2,6 +2,7 @@ import { SECOND_MS, type Live, type Role } from '@companion/core';
 import { AppRegistry, AppState, NativeModules, PermissionsAndroid, Platform } from 'react-native';
 import type BackgroundActions from 'react-native-background-actions';
 import { createStore } from 'zustand/vanilla';
+import { NEARBY_DEVICES_API } from './radio-permission';
 
 type ServiceOptions = Parameters<typeof BackgroundActions.start>[1];
 type ServiceType = 'connectedDevice' | 'specialUse';
@@ -50,7 +51,7 @@ if (Platform.OS === 'android') AppRegistry.registerHeadlessTask(TASK_NAME, () =>
 async function serviceType(role: Role): Promise<ServiceType> {
   if (role === 'caregiver') return 'specialUse';
   const allowed =
-    Number(Platform.Version) < 31 ||
+    Number(Platform.Version) < NEARBY_DEVICES_API ||
     (await PermissionsAndroid.check(PermissionsAndroid.PERMISSIONS.BLUETOOTH_CONNECT));
   return allowed ? 'connectedDevice' : 'specialUse';
 }

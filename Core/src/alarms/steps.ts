@@ -1,5 +1,6 @@
 import type { Clock } from '../ports';
-import { createDeadlineTimer, type SteadyClock } from './steady-clock';
+import { createDeadlineTimer } from './deadline-timer';
+import type { SteadyClock } from './steady-clock';
 
 type Change = (nowMs: number) => void;
 

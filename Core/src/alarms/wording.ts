@@ -1,6 +1,6 @@
 import type { Clock, Notice } from '../ports';
 import type { AlarmCode, AlarmData, GlucoseUnit } from '../records';
-import { MINUTE_MS, toIso } from '../time';
+import { toIso, toLocalMs } from '../time';
 import { formatGlucose, formatReading } from '../units';
 import { GLUCOSE_ALARMS, isGlucoseCode, type GlucoseCode } from './glucose-rules';
 
@@ -60,7 +60,7 @@ export function describeAlarm(alarm: Wordable, unit: GlucoseUnit): AlarmText {
 
 /** "03:12" in the phone's zone, after its date unless that is today. */
 export function timeOfDay(at: string, clock: Clock): string {
-  const local = (atMs: number): string => toIso(atMs + clock.utcOffsetMin(atMs) * MINUTE_MS);
+  const local = (atMs: number): string => toIso(toLocalMs(clock, atMs));
   const then = local(Date.parse(at));
   const date = then.slice(0, 10);
   const time = then.slice(11, 16);

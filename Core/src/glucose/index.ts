@@ -2,4 +2,4 @@ export { READING_GAP_MS } from './gap';
 export * from './glucose';
 export * from './sig';
 export type * from './types';
-export { meterValue, sensorValue } from './values';
+export { meterValue, sensorValue, toArrow } from './values';

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '../live';
 import type { Clock, Link } from '../ports';
-import { MINUTE_MS, SECOND_MS } from '../time';
+import { MINUTE_MS, SECOND_MS, toLocalMs } from '../time';
 import { openDialogue, type Driver, type DriverHost } from './driver';
 import type { SensorProgress } from './sensor-progress';
 import {
@@ -64,7 +64,7 @@ function serve(link: Link, host: DriverHost, options: SensorDriverOptions): void
     const startMs = await read();
     if (startMs !== undefined) return startMs;
     // The start time tells one session from the next, and a new sensor learns it from the phone.
-    const localMs = clock.wallMs() + clock.utcOffsetMin(clock.wallMs()) * MINUTE_MS;
+    const localMs = toLocalMs(clock, clock.wallMs());
     await dialogue.write(CGM_SESSION_START, encodeCgmSessionStart(localMs, crcRequired));
     return read();
   }

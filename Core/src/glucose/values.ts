@@ -66,7 +66,7 @@ function toWholeMgdl(mgdl: number, flagged: { low: boolean; high: boolean }): nu
   return sent;
 }
 
-function toArrow(rateMgdlPerMin: number): Trend {
+export function toArrow(rateMgdlPerMin: number): Trend {
   const speed = Math.abs(rateMgdlPerMin);
   if (speed < ARROW_MGDL_PER_MIN.single) return 'flat';
   const direction = rateMgdlPerMin > 0 ? 'up' : 'down';

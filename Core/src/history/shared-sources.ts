@@ -3,7 +3,7 @@ import type { Care } from '../care';
 import type { Unsubscribe } from '../live';
 import { BackendError, type Backend, type Clock } from '../ports';
 import { isEditable, recordMs, recordSchema, type RecordType, type SyncRecord } from '../records';
-import { RECORD_TYPES, type RecordStore } from '../store';
+import { attempt, RECORD_TYPES, type RecordStore } from '../store';
 import { isInSpan } from '../trends';
 import type { PatientSummary } from '../wire';
 import { fetchSpan } from './segment';
@@ -55,11 +55,8 @@ export function createSharedSources({ clock, records, backend, care }: Options):
 
   function keep(patients: Cached[]): void {
     cache = patients;
-    try {
-      slot.write({ version: 1, patients });
-    } catch {
-      // The store reports a failing write itself, and the next start wipes or fetches again.
-    }
+    // The store reports a failing write itself, and the next start wipes or fetches again.
+    attempt(() => slot.write({ version: 1, patients }));
   }
 
   function wipeRevoked(): void {

@@ -1,2 +1,3 @@
 export * from './durations';
 export * from './stopwatch';
+export * from './zone';

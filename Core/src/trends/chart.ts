@@ -1,6 +1,6 @@
 import { READING_GAP_MS } from '../glucose';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time';
-import { localDay, localDayStartMs, type Zone } from './local-days';
+import { DAY_MS, HOUR_MS, toLocalMs, type Zone } from '../time';
+import { localDay, localDayStartMs } from './local-days';
 import type { Span } from './period';
 import { shareWithin, type Series, type TimedReading } from './series';
 
@@ -83,7 +83,7 @@ function stepStarts(zone: Zone, span: Span, { count, unit }: TimeStep): number[]
     const atMs =
       unit === 'day' ? localDayStartMs(zone, firstDay + index) : midnightMs + index * HOUR_MS;
     if (atMs >= span.toMs) return starts;
-    const localHour = Math.floor((atMs + zone.utcOffsetMin(atMs) * MINUTE_MS) / HOUR_MS);
+    const localHour = Math.floor(toLocalMs(zone, atMs) / HOUR_MS);
     if (atMs >= span.fromMs && (unit === 'day' || localHour % count === 0)) starts.push(atMs);
   }
 }

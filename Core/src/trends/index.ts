@@ -1,5 +1,5 @@
 export { toChart, type Chart, type TimeStep } from './chart';
-export { localDay, localDayStartMs, type Zone } from './local-days';
+export { localDay, localDayStartMs } from './local-days';
 export { isInSpan, periodSpan, type Period, type Span } from './period';
 export { LOOKBACK_MS, toSeries, TREND_TYPES } from './series';
 export * from './summary';

@@ -1,11 +1,8 @@
-import type { Clock } from '../ports';
-import { DAY_MS, MINUTE_MS } from '../time';
-
-export type Zone = Pick<Clock, 'utcOffsetMin'>;
+import { DAY_MS, MINUTE_MS, toLocalMs, type Zone } from '../time';
 
 /** The local calendar day that holds `atMs`, counted from 1 January 1970. */
 export function localDay(zone: Zone, atMs: number): number {
-  return Math.floor((atMs + zone.utcOffsetMin(atMs) * MINUTE_MS) / DAY_MS);
+  return Math.floor(toLocalMs(zone, atMs) / DAY_MS);
 }
 
 /** The first moment of a local day, also where a clock change skips or repeats midnight. */

@@ -1,6 +1,6 @@
 import { READING_GAP_MS } from '../glucose';
-import { DAY_MS, MINUTE_MS } from '../time';
-import { localDaysBetween, type Zone } from './local-days';
+import { DAY_MS, MINUTE_MS, type Zone } from '../time';
+import { localDaysBetween } from './local-days';
 import { isInSpan, type Span } from './period';
 import { shareWithin, type Series, type TimedReading } from './series';
 

@@ -7,12 +7,12 @@ import {
   MINUTE_MS,
   recordMs,
   suggestBolus,
+  toArrow,
   toIso,
   type DataOf,
   type RecordType,
   type Span,
   type SyncRecord,
-  type Trend,
   type Zone,
 } from '@companion/core';
 import { createDice } from '../testing/dice';
@@ -24,7 +24,8 @@ export interface SampleOptions {
   zone: Zone;
 }
 
-const READING_MS = 5 * MINUTE_MS;
+const READING_MIN = 5;
+const READING_MS = READING_MIN * MINUTE_MS;
 const BASAL_SPAN_MS = LIMITS.basalSegmentMin * MINUTE_MS;
 /** Longer than any action time, so that no sample bolus is ever active insulin. */
 const BOLUS_CLEARANCE_MS = (LIMITS.actionHours.max + 1) * HOUR_MS;
@@ -78,12 +79,6 @@ function glucoseAt(atMs: number, pushes: readonly Push[]): number {
   return Math.round(Math.max(45, mgdl));
 }
 
-function trendOf(changeMgdl: number): Trend {
-  if (Math.abs(changeMgdl) < 5) return 'flat';
-  if (changeMgdl > 0) return changeMgdl < 10 ? 'up' : 'up2';
-  return changeMgdl > -10 ? 'down' : 'down2';
-}
-
 function sample<T extends RecordType>(type: T, atMs: number, data: DataOf<T>): SyncRecord {
   const id = `sample:${type}:${(atMs / MINUTE_MS).toString(36)}`;
   const marked: object = { ...data, simulated: true };
@@ -118,7 +113,7 @@ function sampleDay(options: SampleOptions, day: number): SyncRecord[] {
 
   for (let atMs = startMs; atMs < endMs; atMs += READING_MS) {
     const valueMgdl = glucoseAt(atMs, pushes);
-    const trend = trendOf(valueMgdl - glucoseAt(atMs - READING_MS, pushes));
+    const trend = toArrow((valueMgdl - glucoseAt(atMs - READING_MS, pushes)) / READING_MIN);
     const takenAt = toIso(atMs);
     records.push(sample('glucose', atMs, { valueMgdl, trend, source: 'sensor', takenAt }));
   }

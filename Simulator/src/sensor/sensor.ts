@@ -8,6 +8,7 @@ import {
   CGM_STATUS,
   decodeCgmSessionStart,
   MINUTE_MS,
+  toLocalMs,
   u16Bytes,
   type Clock,
   type Live,
@@ -118,7 +119,7 @@ export function createSimulatedSensor(options: {
     const session = state.session && ageMs() < LONGEST_SESSION_MS ? state.session : begin();
     while (!state.paused && session.dueMs <= ageMs()) {
       const wallMs = clock.wallMs() - (ageMs() - session.dueMs);
-      const mgdl = syntheticMgdl(wallMs + clock.utcOffsetMin(wallMs) * MINUTE_MS);
+      const mgdl = syntheticMgdl(toLocalMs(clock, wallMs));
       measure(session, session.dueMs, mgdl, {});
     }
     change?.(session);

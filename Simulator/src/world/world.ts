@@ -1,4 +1,11 @@
-import type { Clock, Live, MakeKeyPair, Random, Storage } from '@companion/core';
+import {
+  attempt,
+  type Clock,
+  type Live,
+  type MakeKeyPair,
+  type Random,
+  type Storage,
+} from '@companion/core';
 import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { createSimulatedMeter, type SimulatedMeter } from '../meter';
@@ -41,16 +48,7 @@ export interface World extends DevicesInUse {
 
 /** A real device does not fail because the phone's storage is full. */
 function forgiving(storage: Storage): Storage {
-  return {
-    ...storage,
-    set(key, value) {
-      try {
-        storage.set(key, value);
-      } catch {
-        // It goes on in memory.
-      }
-    },
-  };
+  return { ...storage, set: (key, value) => void attempt(() => storage.set(key, value)) };
 }
 
 /** Everything on the far side of the phone's radio. */
