@@ -10,6 +10,8 @@ import {
   EXAMPLE_THERAPY,
   offlineBackend,
   offlineChannel,
+  unwatchedNotifier,
+  userOf,
 } from '@companion/simulator/testing';
 import { describe, expect, it } from 'vitest';
 import { phone } from './fake-ble';
@@ -132,8 +134,6 @@ describe('on iOS', () => {
 });
 
 describe.each(['android', 'ios'] as const)('the engine over the adapter on %s', (os) => {
-  const done = async () => {};
-
   function setUp(role: 'patient' | 'caregiver') {
     const rig = createRadioRig(os, { largestMtu: 23 });
     const ports = {
@@ -143,20 +143,9 @@ describe.each(['android', 'ios'] as const)('the engine over the adapter on %s', 
       radio: rig.radio,
       backend: offlineBackend,
       channel: offlineChannel,
-      notifier: {
-        ...{ show: done, book: done, unbook: done, dismiss: done, requestPermission: done },
-        status: async () => ({ permission: 'granted' as const }),
-      },
+      notifier: unwatchedNotifier,
     };
-    const user = {
-      id: role,
-      role,
-      email: `${role}@example.com`,
-      displayName: `Test ${role}`,
-      glucoseUnit: 'mg/dL' as const,
-      disclaimerAcceptedAt: '2027-01-01T00:00:00.000Z',
-    };
-    return { ...rig, ports, user };
+    return { ...rig, ports, user: userOf(role) };
   }
 
   it.each([

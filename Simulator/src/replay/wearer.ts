@@ -1,6 +1,7 @@
 import {
   formatUnits,
   HOUR_MS,
+  LIMITS,
   SECOND_MS,
   type FormOutcome,
   type Outcome,
@@ -9,7 +10,7 @@ import {
 import { advertisementOf, EXAMPLE_THERAPY, type VirtualTime } from '../testing';
 import type { World } from '../world';
 
-const MAX_BOLUS_U = 25;
+const MAX_BOLUS_U = LIMITS.bolusU.max;
 const PROGRAM = { name: 'Replay', segments: [{ startMinute: 0, rate: '0.80' }] };
 /** A patch is changed before a bolus unless it will outlast it by this much, basal included. */
 const SPARE_U = 1;
@@ -67,9 +68,7 @@ export function createWearer(engine: PatientEngine, world: World, time: VirtualT
 
     async pairSensor() {
       world.sensor.setPaused(true);
-      const { serial, services } = world.sensor;
-      const found = { address: serial, serial, services, rssi: -50 };
-      must('pair the sensor', await engine.glucose.pair('sensor', found));
+      must('pair the sensor', await engine.glucose.pair('sensor', advertisementOf(world.sensor)));
     },
 
     async attend() {

@@ -1,6 +1,5 @@
 import {
   createPatientEngine,
-  PATCH_SERVICE,
   type Advertisement,
   type Notifier,
   type PatientEngine,
@@ -10,7 +9,7 @@ import {
   type User,
 } from '@companion/core';
 import { createSimulatedPatch, type SimulatedPatch } from '../patch';
-import { createSimulatedRadio, type SimulatedRadio } from '../radio';
+import { createSimulatedRadio, type Peripheral, type SimulatedRadio } from '../radio';
 import { createDice } from './dice';
 import { pooledKeyPair } from './key-pool';
 import { createMemoryStorage } from './memory-storage';
@@ -28,14 +27,18 @@ export const EXAMPLE_THERAPY: TherapyForm = {
   maxBasal: '3',
 };
 
-export const PATIENT: User = {
-  id: 'patient',
-  email: 'patient@example.com',
-  role: 'patient',
-  displayName: 'Test patient',
-  glucoseUnit: 'mg/dL',
-  disclaimerAcceptedAt: '2027-01-01T00:00:00.000Z',
-};
+export function userOf(role: User['role']): User {
+  return {
+    id: role,
+    email: `${role}@example.com`,
+    role,
+    displayName: `Test ${role}`,
+    glucoseUnit: 'mg/dL',
+    disclaimerAcceptedAt: '2027-01-01T00:00:00.000Z',
+  };
+}
+
+export const PATIENT = userOf('patient');
 
 const done = (): Promise<void> => Promise.resolve();
 
@@ -65,8 +68,8 @@ export interface Rig {
   addPatch(serial?: string): SimulatedPatch;
 }
 
-export function advertisementOf({ serial }: SimulatedPatch): Advertisement {
-  return { address: serial, serial, services: [PATCH_SERVICE], rssi: -50 };
+export function advertisementOf({ serial, services }: Peripheral): Advertisement {
+  return { address: serial, serial, services, rssi: -50 };
 }
 
 export function createRig(seed = 1, overrides: Partial<Ports> & StartOptions = {}): Rig {

@@ -174,7 +174,7 @@ describe("a patient's alarms", () => {
     expect(readings.map(isActiveAfter)).toEqual([true, true, false]);
   });
 
-  test("A9: alarms with only the spec's fields sound, and one answer silences each", async () => {
+  test('A9: alarms with only the required fields sound, and one answer silences each', async () => {
     const { caregiver, time } = await createPair();
     async function post(level: 'warning' | 'caution', code: string) {
       const raisedAt = toIso(time.clock.wallMs());

@@ -12,7 +12,6 @@ import {
   type PatientSummary,
   type Ports,
   type RecordOf,
-  type User,
 } from '@companion/core';
 import { expect } from 'vitest';
 import { createWorld } from '../../src';
@@ -23,6 +22,7 @@ import {
   createVirtualTime,
   EXAMPLE_THERAPY,
   offlineBackend,
+  userOf,
   type VirtualTime,
 } from '../../src/testing';
 import { pooledKeyPair } from '../../src/testing/key-pool';
@@ -30,17 +30,6 @@ import { mortalRadio, mortalStorage, type Life } from '../../src/testing/mortal-
 import { createSystem } from './system';
 
 export const minutes = (count: number) => count * MINUTE_MS;
-
-function userOf(role: User['role']): User {
-  return {
-    id: role,
-    email: `${role}@example.com`,
-    role,
-    displayName: `Test ${role}`,
-    glucoseUnit: 'mg/dL',
-    disclaimerAcceptedAt: '2027-01-01T00:00:00.000Z',
-  };
-}
 
 /** A phone that runs the real engine, and can be killed, suspended, filled up or cut off. */
 function createPhone<E extends Engine>(
@@ -161,8 +150,7 @@ export async function createPatient({ sensor = true, patch = false, program = tr
     },
     readNow: (value: number) => patient.read([value], 0),
     async pair(kind: 'sensor' | 'meter') {
-      const { serial, services } = world[kind];
-      const found = { address: serial, serial, services, rssi: -50 };
+      const found = advertisementOf(world[kind]);
       expect(await time.until(phone.engine.glucose.pair(kind, found))).toMatchObject({ ok: true });
       await time.advance(SECOND_MS);
     },

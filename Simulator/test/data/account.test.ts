@@ -10,9 +10,9 @@ import {
   type RegistrationForm,
   type User,
 } from '@companion/core';
-import { offlineBackend } from '@companion/simulator/testing';
+import { offlineBackend, PATIENT } from '@companion/simulator/testing';
 import { describe, expect, it, vi } from 'vitest';
-import { bolus, carb, createPhone, NOW, PATIENT } from './kit';
+import { bolus, carb, createPhone, NOW } from './kit';
 
 const OTHER: User = { ...PATIENT, id: 'other', email: 'other@example.com' };
 const CAREGIVER: User = { ...PATIENT, id: 'care', email: 'care@example.com', role: 'caregiver' };

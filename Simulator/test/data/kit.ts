@@ -6,20 +6,10 @@ import {
   type DataOf,
   type RecordOf,
   type Storage,
-  type User,
 } from '@companion/core';
-import { createMemoryStorage, createVirtualTime } from '@companion/simulator/testing';
+import { createMemoryStorage, createVirtualTime, PATIENT } from '@companion/simulator/testing';
 
 export const NOW = Date.UTC(2027, 0, 6, 12);
-
-export const PATIENT: User = {
-  id: 'patient',
-  email: 'patient@example.com',
-  role: 'patient',
-  displayName: 'Test patient',
-  glucoseUnit: 'mg/dL',
-  disclaimerAcceptedAt: toIso(NOW),
-};
 
 /** A phone whose storage can fill up, as a browser's does, or stop taking writes. */
 export function createPhone() {

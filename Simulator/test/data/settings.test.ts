@@ -1,7 +1,7 @@
 import { createLog, createSettings, DAY_MS, HOUR_MS, toIso } from '@companion/core';
-import { createDice, EXAMPLE_THERAPY } from '@companion/simulator/testing';
+import { createDice, EXAMPLE_THERAPY, PATIENT } from '@companion/simulator/testing';
 import { describe, expect, it } from 'vitest';
-import { carb, createPhone, NOW, PATIENT } from './kit';
+import { carb, createPhone, NOW } from './kit';
 
 const THERAPY = {
   targetLow: 70,

@@ -16,9 +16,9 @@ import {
   type SyncRecord,
   type User,
 } from '@companion/core';
-import { offlineBackend, EXAMPLE_THERAPY } from '@companion/simulator/testing';
+import { EXAMPLE_THERAPY, offlineBackend, PATIENT } from '@companion/simulator/testing';
 import { describe, expect, it } from 'vitest';
-import { alarm, bolus, carb, createPhone, idsOf, NOW, PATIENT, reading, readingsFor } from './kit';
+import { alarm, bolus, carb, createPhone, idsOf, NOW, reading, readingsFor } from './kit';
 
 /** Only the timing of sync is tested against this script. Its outcome is tested on the server. */
 function setUp(user: User = PATIENT) {

@@ -1,6 +1,6 @@
 import type { AgedReading, GlucoseDeviceKind } from '@companion/core';
 import { createSimulatedMeter, createSimulatedSensor, type Peripheral } from '../../src';
-import { createRig } from '../../src/testing';
+import { advertisementOf, createRig } from '../../src/testing';
 
 /** The real engine with a sensor and a meter in reach. The sensor is silent unless sent a value. */
 export function createWornRig(seed = 1) {
@@ -30,10 +30,7 @@ export function createWornRig(seed = 1) {
     async pair(kind: GlucoseDeviceKind, device: Peripheral = kind === 'sensor' ? sensor : meter) {
       radio.add(device);
       await radio.open();
-      const { serial, services } = device;
-      return time.until(
-        rig.engine.glucose.pair(kind, { address: serial, serial, services, rssi: -50 }),
-      );
+      return time.until(rig.engine.glucose.pair(kind, advertisementOf(device)));
     },
     restart() {
       rig.restart();
