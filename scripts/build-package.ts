@@ -1,9 +1,10 @@
-import { cpSync, readdirSync, rmSync } from 'node:fs';
+import { cpSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { build } from 'esbuild';
 import { buildWeb } from './build-web';
 import { ROOT } from './expo';
+import { thirdPartyLicences } from './licences';
 
 /** As deep as Server/src/config, so that the paths which modules there work out still hold. */
 const BUNDLE_DIR = join(ROOT, 'Server/dist/bin');
@@ -40,4 +41,5 @@ export async function buildPackage(): Promise<void> {
     logLevel: 'warning',
   });
   copyPglite();
+  writeFileSync(join(BUNDLE_DIR, '../THIRD-PARTY-LICENSES.txt'), thirdPartyLicences());
 }

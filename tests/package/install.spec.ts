@@ -49,6 +49,8 @@ for (const { title, source, global, ...details } of INSTALLS) {
       expect(readdirSync(modules).filter((entry) => !entry.startsWith('.'))).toEqual([name]);
       expect(readdirSync(home)).not.toContain('node_modules');
       expect(readdirSync(join(home, 'Server'))).toEqual(['dist', 'migrations']);
+      const licences = readFileSync(join(home, 'Server/dist/THIRD-PARTY-LICENSES.txt'), 'utf8');
+      expect(licences).toMatch(/^=== hono .*\n\nMIT License/m);
       expect(await run(folder, command, ['--version'])).toBe(version);
       expect(await run(folder, command, ['--help'])).toContain('DATABASE_URL');
       await expect(run(folder, command, ['--port'])).rejects.toMatchObject({ code: 2 });
