@@ -53,6 +53,13 @@ const FIELDS: Record<TherapyField, Field> = {
 
 const NAMES = Object.keys(FIELDS) as TherapyField[];
 
+export function therapyLabel(
+  name: TherapyField,
+  unit: GlucoseUnit,
+): { label: string; unit: string } {
+  return { label: FIELDS[name].label, unit: FIELDS[name].unit.replace('glucose', unit) };
+}
+
 export function showTherapy(therapy: TherapySettings | undefined, unit: GlucoseUnit): TherapyForm {
   const texts = NAMES.map((name) => [name, therapy ? FIELDS[name].show(therapy[name], unit) : '']);
   return Object.fromEntries(texts) as TherapyForm;
@@ -86,8 +93,8 @@ export function describeChanges(
   unit: GlucoseUnit,
 ): string[] {
   return NAMES.filter((name) => before[name] !== after[name]).map((name) => {
-    const field = FIELDS[name];
-    const [from, to] = [before, after].map((therapy) => field.show(therapy[name], unit));
-    return `${field.label} changed from ${from} to ${to} ${field.unit.replace('glucose', unit)}.`;
+    const field = therapyLabel(name, unit);
+    const [from, to] = [before, after].map((therapy) => FIELDS[name].show(therapy[name], unit));
+    return `${field.label} changed from ${from} to ${to} ${field.unit}.`;
   });
 }

@@ -1,5 +1,6 @@
 import { READING_GAP_MS } from '../glucose';
 import { DAY_MS, MINUTE_MS, type Zone } from '../time';
+import { formatUnits } from '../units';
 import { localDaysBetween } from './local-days';
 import { isInSpan, type Span } from './period';
 import { shareWithin, type Series, type TimedReading } from './series';
@@ -99,11 +100,13 @@ export function summarise(input: SummaryInput): Summary {
   const basalU = sum(series.basal, (basal) => shareWithin(basal.deliveredU, basal, span));
   const bolusU = sum(series.boluses, (bolus) => bolus.deliveredU);
   const begun = series.exercise.filter((exercise) => isInSpan(exercise.fromMs, span));
+  // The total adds the two figures as they are shown, or it could miss their sum by 0.01.
+  const shown = (units: number): number => Number(formatUnits(units / days));
   return {
     glucose: glucoseFigures(series.readings, input.target),
     coveragePct: coveragePct(series.readings, { fromMs: span.fromMs, toMs: endMs }),
     days,
-    totalUPerDay: (basalU + bolusU) / days,
+    totalUPerDay: shown(basalU) + shown(bolusU),
     basalUPerDay: basalU / days,
     bolusUPerDay: bolusU / days,
     unconfirmedU: sum(series.boluses, (bolus) => bolus.unconfirmedU),

@@ -118,6 +118,18 @@ describe('the summary', () => {
     });
   });
 
+  it('gives a total that is the sum of basal and bolus as they are shown', () => {
+    const records = [
+      bolus(START_MS, { requestedU: 1, deliveredU: 1 }),
+      ...basal(START_MS, START_MS + 60 * MINUTE_MS),
+    ];
+    expect(summary(records, days(3))).toMatchObject({
+      basalUPerDay: 1 / 3,
+      bolusUPerDay: 1 / 3,
+      totalUPerDay: 0.66,
+    });
+  });
+
   it('is not diluted by the hours of today that are still to come', () => {
     const asOfMs = START_MS + 6.25 * DAY_MS;
     expect(summary(basal(START_MS, asOfMs), days(7), { asOfMs }).basalUPerDay).toBeCloseTo(24);

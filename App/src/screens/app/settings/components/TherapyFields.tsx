@@ -1,4 +1,4 @@
-import type { GlucoseUnit, TherapyField } from '@companion/core';
+import { therapyLabel, type GlucoseUnit, type TherapyField } from '@companion/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
@@ -24,42 +24,24 @@ interface TherapyFieldsProps {
 }
 
 export function TherapyFields({ form, unit }: TherapyFieldsProps): ReactNode {
+  const field = (name: TherapyField, hint?: string): ReactNode => (
+    <NumberField {...therapyLabel(name, unit)} hint={hint} {...form.field(name)} />
+  );
   return (
     <>
       <Card>
         <Title>Target range</Title>
-        <Pair
-          left={<NumberField label="Low target" unit={unit} {...form.field('targetLow')} />}
-          right={<NumberField label="High target" unit={unit} {...form.field('targetHigh')} />}
-        />
+        <Pair left={field('targetLow')} right={field('targetHigh')} />
       </Card>
       <Card>
         <Title>Bolus calculation</Title>
-        <NumberField
-          label="Carb ratio"
-          unit="g/U"
-          hint="Grams of carbs that 1 U covers."
-          {...form.field('carbRatio')}
-        />
-        <NumberField
-          label="Sensitivity factor"
-          unit={`${unit} per U`}
-          hint="How far 1 U lowers your glucose."
-          {...form.field('sensitivity')}
-        />
-        <NumberField
-          label="Insulin action time"
-          unit="h"
-          hint="How long a bolus counts as active insulin."
-          {...form.field('actionHours')}
-        />
+        {field('carbRatio', 'Grams of carbs that 1 U covers.')}
+        {field('sensitivity', 'How far 1 U lowers your glucose.')}
+        {field('actionHours', 'How long a bolus counts as active insulin.')}
       </Card>
       <Card>
         <Title>Limits</Title>
-        <Pair
-          left={<NumberField label="Maximum bolus" unit="U" {...form.field('maxBolus')} />}
-          right={<NumberField label="Maximum basal" unit="U/h" {...form.field('maxBasal')} />}
-        />
+        <Pair left={field('maxBolus')} right={field('maxBasal')} />
       </Card>
     </>
   );
