@@ -97,6 +97,7 @@ test('C12: Bolus leads to the settings and back, and says what is still missing'
 test('Acceptance 3 and Acceptance 4: the suggestion, the limit and what is typed', async ({
   page,
 }) => {
+  await page.clock.install();
   await patientWithPatch(page, ['patch']);
   const dose = field(page, 'Dose');
   const errors = page.getByRole('alert');
@@ -113,6 +114,25 @@ test('Acceptance 3 and Acceptance 4: the suggestion, the limit and what is typed
     await expectAccessible(page, 'the confirmation');
     await screenshots(page, 'bolus-confirm');
     await button(page, 'Change dose').click();
+  });
+
+  await test.step('C6: a typed glucose, and the dose typed for it, last 15 minutes', async () => {
+    const glucose = field(page, 'Glucose (mg/dL)');
+    await dose.fill('6.5');
+    await page.clock.fastForward('14:00');
+    await expect(glucose).toHaveValue('230');
+    await page.clock.fastForward('01:10');
+    await expect(page.getByTestId('glucose-cleared')).toBeVisible();
+    await expect(glucose).toHaveValue('');
+    await expect(dose).toHaveValue('6.00');
+    await glucose.fill('230');
+  });
+
+  await test.step('the browser’s Back button asks before typed text is lost', async () => {
+    const asked = page.waitForEvent('dialog');
+    await page.evaluate(() => history.back());
+    await (await asked).dismiss();
+    await expect(dose).toHaveValue('7.00');
   });
 
   await test.step('a suggestion over the limit, or bad input, empties the dose', async () => {
@@ -198,8 +218,8 @@ test('C7, C8: a low during the review sends nothing, fills in no dose and asks t
   await button(page, 'Review bolus').click();
   await sendReading(page, 60);
   await button(page, 'Deliver 2.00 U').click();
-  await expect(page.getByTestId('bolus-refusal')).toContainText('Nothing was sent.');
-  await expect(page.getByTestId('notice-lowGlucose')).toContainText('Glucose is low: 60');
+  await expect(page.getByTestId('bolus-refusal')).toContainText(/is low: 60.*Nothing was sent\./);
+  await expect(text(page, 'Glucose is low: 60')).toHaveCount(1);
   await expect(page.getByTestId('bolus-calculation')).toContainText('Suggestion1.50 U');
   await expect(field(page, 'Carbs (g)')).toHaveValue('15');
   await expect(dose).toHaveValue('');

@@ -49,8 +49,9 @@ test('the Log refuses bad input, keeps what was typed, and edits and deletes', a
   await button(page, 'Close').click();
   await page.getByRole('dialog').last().getByRole('button').last().click();
   await log.getByLabel('Time').fill('2024-05-06T07:08');
-  await button(page, 'Save').click();
+  await button(page, 'Save').dblclick({ delay: 20 });
   await expect(log.getByTestId('event-carb')).toHaveText(/6 May 2024, 07:08.*12\.5 g/);
+  await expect(sheet(page, 'Carbs').or(log.getByRole('alert'))).toHaveCount(0);
 
   await radio(page, 'Exercise').click();
   await field(page, 'Duration').fill('601');

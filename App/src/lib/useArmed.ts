@@ -3,12 +3,15 @@ import { useEffect, useState } from 'react';
 /** Longer than the gap in a double tap, and shorter than it takes to read a dose. */
 const ARMING_MS = 500;
 
-/** False just after mounting, so that a button which appears under a finger takes no stray tap. */
-export function useArmed(): boolean {
-  const [armed, setArmed] = useState(false);
+/**
+ * False just after mounting, and again whenever `round` changes, so that a button which appears
+ * under a finger takes no stray tap.
+ */
+export function useArmed(round = 0): boolean {
+  const [armedRound, setArmedRound] = useState<number>();
   useEffect(() => {
-    const timer = setTimeout(() => setArmed(true), ARMING_MS);
+    const timer = setTimeout(() => setArmedRound(round), ARMING_MS);
     return () => clearTimeout(timer);
-  }, []);
-  return armed;
+  }, [round]);
+  return armedRound === round;
 }

@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState, type ReactNode } from 'react';
+import { useUnloadGuard } from '@/lib/useUnloadGuard';
 import { ConfirmDialog } from './ConfirmDialog';
 
 interface DiscardDialogProps {
@@ -33,6 +34,7 @@ export function useLeaveGuard(unsaved: boolean): LeaveGuard {
   const navigation = useNavigation();
   const released = useRef(false);
   const [held, setHeld] = useState<{ leave: () => void }>();
+  useUnloadGuard(unsaved);
   usePreventRemove(unsaved, ({ data }) => {
     const leave = (): void => navigation.dispatch(data.action);
     if (released.current) leave();

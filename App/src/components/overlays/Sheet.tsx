@@ -10,6 +10,7 @@ import {
 } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import Animated, { SlideInDown } from 'react-native-reanimated';
+import { useUnloadGuard } from '@/lib/useUnloadGuard';
 import { IconButton } from '../Button';
 import { AboveKeyboard } from '../Keyboard';
 import { Title } from '../Text';
@@ -24,6 +25,7 @@ const UnsavedContext = createContext<((unsaved: boolean) => void) | undefined>(u
 /** For a form inside a sheet: while it is unsaved, closing the sheet asks first. */
 export function useSheetGuard(unsaved: boolean): void {
   const setUnsaved = use(UnsavedContext);
+  useUnloadGuard(unsaved);
   useLayoutEffect(() => {
     setUnsaved?.(unsaved);
     return () => setUnsaved?.(false);

@@ -12,6 +12,7 @@ import { Screen } from '@/layouts/Screen.layout';
 import { formatDayAndClock } from '@/lib/time';
 import type { Tone } from '@/lib/tone';
 import { useArmed } from '@/lib/useArmed';
+import { useUnloadGuard } from '@/lib/useUnloadGuard';
 import type { RouteProps } from '@/navigation/routes';
 import { usePatient } from '@/stores/engine';
 import { usePumpNow } from '@/stores/pump';
@@ -92,6 +93,7 @@ function DoneButton({ id }: { id: string }): ReactNode {
 export function BolusProgressScreen({ route }: RouteProps<'BolusProgress'>): ReactNode {
   const { boluses, patch, nowMs } = usePumpNow();
   const tracked = boluses.find(({ id }) => id === route.params.id);
+  useUnloadGuard(tracked?.open ?? false);
   if (!tracked) {
     return (
       <Screen title="Bolus">

@@ -10,18 +10,20 @@ interface Progress extends BolusDescription {
 }
 
 const KEEP_CLOSE = 'Keep the phone next to the patch.';
-const CONTINUING = 'The patch has not answered the cancel, so delivery may be continuing.';
 const TAKE_OFF = 'To be sure that insulin stops, take the patch off your body.';
+
+export const CANCEL_NEWS = {
+  asked: 'Waiting for the patch to confirm the cancel.',
+  unanswered: 'The patch has not answered the cancel, so delivery may be continuing.',
+};
 
 function describeOpen({ bolus, cancel }: TrackedBolus, patch?: Patch): Progress {
   const record = describeBolus(bolus);
   const { lines } = record;
-  const cancelling = 'Waiting for the patch to confirm the cancel.';
   if (bolus.unconfirmed) {
-    const cancelLine = cancel && { asked: cancelling, unanswered: CONTINUING }[cancel];
     return {
       ...record,
-      lines: cancelLine ? [...lines, cancelLine] : lines,
+      lines: cancel ? [...lines, CANCEL_NEWS[cancel]] : lines,
       next:
         cancel === 'unanswered'
           ? `${KEEP_CLOSE} ${TAKE_OFF}`
@@ -33,12 +35,12 @@ function describeOpen({ bolus, cancel }: TrackedBolus, patch?: Patch): Progress 
     return {
       title: 'Cancel not confirmed',
       tone: 'warning',
-      lines: [CONTINUING, ...lines],
+      lines: [CANCEL_NEWS.unanswered, ...lines],
       next: `${KEEP_CLOSE} Cancel again. ${TAKE_OFF}`,
       unheard: true,
     };
   }
-  if (cancel) return { title: 'Cancelling', tone: 'caution', lines: [cancelling, ...lines] };
+  if (cancel) return { title: 'Cancelling', tone: 'caution', lines: [CANCEL_NEWS.asked, ...lines] };
   if (bolus.state === 'pending') return record;
   if (patch && patch.link !== 'connected') {
     const since = `Last heard at ${formatClock(patch.lastHeardAtMs)}.`;

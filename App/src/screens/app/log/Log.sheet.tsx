@@ -1,8 +1,10 @@
 import { periodSpan, recordMs, type HistoryEvent } from '@companion/core';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { ListSection } from '@/components/List';
 import { Sheet } from '@/components/overlays/Sheet';
 import { formatDayAndClock } from '@/lib/time';
+import { useArmed } from '@/lib/useArmed';
 import { useNow } from '@/lib/useNow';
 import { clock } from '@/services/clock.service';
 import { useGlucoseUnit, usePatient, useRecordChanges } from '@/stores/engine';
@@ -53,11 +55,13 @@ function RecentEntries({ saved }: { saved: EntryKey[] }): ReactNode {
 
 function Log(): ReactNode {
   const [saved, setSaved] = useState<EntryKey[]>([]);
+  // A save empties the form and moves the list to where Save was, so a second tap must hit neither.
+  const settled = useArmed(saved.length) || saved.length === 0;
   return (
-    <>
+    <View className="gap-4" pointerEvents={settled ? 'auto' : 'none'}>
       <EntryForm onSaved={(entry) => setSaved((before) => [...before, entry])} />
       <RecentEntries saved={saved} />
-    </>
+    </View>
   );
 }
 

@@ -6,11 +6,7 @@ import { Button } from '@/components/Button';
 import { Caption } from '@/components/Text';
 import { usePatient } from '@/stores/engine';
 import { CancelBolusButton } from '../../bolus/components/PatchActions';
-
-const CANCEL_NEWS = {
-  asked: 'Asking the patch to stop…',
-  unanswered: 'The patch has not answered. Delivery may be continuing.',
-};
+import { CANCEL_NEWS } from '../../bolus/describe-progress';
 
 /** The running bolus. It stays once that has ended, to show how, and so that no button moves. */
 export function CancelBolus(): ReactNode {

@@ -6,6 +6,7 @@ import { Notice } from '@/components/Notice';
 import { formatClock, formatDuration } from '@/lib/time';
 import { usePatient } from '@/stores/engine';
 import { usePumpNow } from '@/stores/pump';
+import { CANCEL_NEWS } from '../../bolus/describe-progress';
 import { CardHeading } from '../../home/components/CardHeading';
 
 export function TempBasalCard(): ReactNode {
@@ -24,7 +25,7 @@ export function TempBasalCard(): ReactNode {
             : `Due to end at ${formatClock(endsAtMs)}. Not yet confirmed.`
         }
       />
-      {cancel === 'asked' && <Notice message="Waiting for the patch to confirm the cancel." />}
+      {cancel === 'asked' && <Notice message={CANCEL_NEWS.asked} />}
       {cancel === 'unanswered' && (
         <Notice
           tone="warning"

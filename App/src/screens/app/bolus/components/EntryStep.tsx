@@ -1,4 +1,4 @@
-import { formatUnits, type Review } from '@companion/core';
+import { formatUnits, GLUCOSE_FRESH_MS, type Review } from '@companion/core';
 import { useRef, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
 import { BolusCalculation } from '@/components/bolus/BolusCalculation';
@@ -8,7 +8,7 @@ import { NumberField } from '@/components/fields/TextField';
 import { Notice } from '@/components/Notice';
 import { Body } from '@/components/Text';
 import { Screen } from '@/layouts/Screen.layout';
-import { formatAge } from '@/lib/time';
+import { formatAge, formatDuration } from '@/lib/time';
 import { useCramped } from '@/lib/useCramped';
 import { useGlucoseUnit, usePatient } from '@/stores/engine';
 import type { BolusEntry } from '../hooks/useBolusEntry';
@@ -32,6 +32,8 @@ export function EntryStep({ entry, maxBolusU, refusal, onReview }: EntryStepProp
   const glucose = useRef<TextInput>(null);
   const dose = useRef<TextInput>(null);
   const half = cramped ? undefined : 'flex-1';
+  // When a notice is why nothing was sent, the refusal says it, and it is not shown twice.
+  const notices = proposal?.notices.filter(({ message }) => !refusal?.includes(message)) ?? [];
 
   function review(): void {
     const result = entry.review();
@@ -69,7 +71,14 @@ export function EntryStep({ entry, maxBolusU, refusal, onReview }: EntryStepProp
           />
         </View>
       </Card>
-      {proposal && <ProposalNotices notices={proposal.notices} />}
+      {entry.glucoseCleared && (
+        <Notice
+          testID="glucose-cleared"
+          tone="caution"
+          message={`The glucose that you typed was over ${formatDuration(GLUCOSE_FRESH_MS)} old, so it was cleared. Check the dose again.`}
+        />
+      )}
+      <ProposalNotices notices={notices} />
       <Card>
         {proposal ? (
           <BolusCalculation {...proposal} />

@@ -30,6 +30,8 @@ export interface BolusEntry {
   proposal?: Proposal;
   /** The age of the reading in the glucose field, until the patient types there. */
   readingAgeMs?: number;
+  /** A typed glucose grew old and was cleared, and neither it nor a dose has been typed since. */
+  glucoseCleared: boolean;
   /** The patient has typed something. */
   edited: boolean;
   field(name: EntryField): FieldBinding;
@@ -51,9 +53,11 @@ export function useBolusEntry(retryOf?: string): BolusEntry {
   const [submitted, setSubmitted] = useState(false);
 
   const [glucoseTypedAtMs, setGlucoseTypedAtMs] = useState(nowMs);
+  const [glucoseCleared, setGlucoseCleared] = useState(false);
   // A form left open must not correct for a value from long ago, nor keep the dose typed for it.
   if (typed.glucose !== undefined && nowMs - glucoseTypedAtMs > GLUCOSE_FRESH_MS) {
     setTyped({ carbs: typed.carbs });
+    setGlucoseCleared(!isBlank(typed.glucose));
     setHeldU(undefined);
   }
 
@@ -87,6 +91,7 @@ export function useBolusEntry(retryOf?: string): BolusEntry {
   return {
     proposal,
     readingAgeMs: reading?.glucoseAgeMs,
+    glucoseCleared,
     edited: Object.values(typed).some((text) => !isBlank(text)),
     release: () => setHeldU(undefined),
 
@@ -96,6 +101,7 @@ export function useBolusEntry(retryOf?: string): BolusEntry {
       onChangeText(text) {
         setTyped((before) => ({ ...before, [name]: text }));
         if (name === 'glucose') setGlucoseTypedAtMs(nowMs);
+        if (name !== 'carbs') setGlucoseCleared(false);
         setHeldU(undefined);
         setSubmitted(false);
       },

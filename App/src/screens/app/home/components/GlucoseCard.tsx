@@ -23,7 +23,7 @@ function amount(units: number | undefined, unit: string): { value: string; unit?
 
 export function GlucoseCard(): ReactNode {
   const { glucose, settings, pump, basal } = usePatient();
-  const { patch, tempBasal, nowMs } = usePumpNow();
+  const { patch, tempBasal, basalCommand, nowMs } = usePumpNow();
   const [entering, setEntering] = useState(false);
   const { glucoseUnit, therapy } = settings.state.getState();
   const { activeU, unconfirmedU } = pump.insulinOnBoard();
@@ -31,6 +31,14 @@ export function GlucoseCard(): ReactNode {
   const reservoirLow = useAlarmActive('reservoir_low');
   const noBasal = patch !== undefined && rateUph === undefined;
   const temp = tempBasal && tempBasal.endsAtMs > nowMs ? tempBasal : undefined;
+  const empty = patch?.condition === 'empty';
+  const basalNote =
+    basalCommand?.state === 'unconfirmed'
+      ? 'change unconfirmed'
+      : noBasal
+        ? 'not running'
+        : undefined;
+  const level = empty ? 'empty' : reservoirLow ? 'low' : undefined;
   return (
     <Card className="gap-0 pb-5">
       <View className="flex-row items-center justify-between pl-1">
@@ -54,18 +62,16 @@ export function GlucoseCard(): ReactNode {
             icon={Gauge}
             label={temp ? 'Temp basal' : 'Basal'}
             {...amount(rateUph, 'U/h')}
-            tone={noBasal ? 'warning' : undefined}
-            note={noBasal ? 'not running' : temp && `${formatDuration(temp.endsAtMs - nowMs)} left`}
+            tone={basalNote && 'warning'}
+            note={basalNote ?? (temp && `${formatDuration(temp.endsAtMs - nowMs)} left`)}
           />
           <Figure
             testID="reservoir"
             icon={Droplet}
             label="Reservoir"
             {...amount(patch?.reservoirU, 'U')}
-            tone={reservoirLow ? 'caution' : undefined}
-            note={
-              patch && patch.link !== 'connected' ? 'last known' : reservoirLow ? 'low' : undefined
-            }
+            tone={empty ? 'warning' : reservoirLow ? 'caution' : undefined}
+            note={patch && patch.link !== 'connected' ? 'last known' : level}
           />
         </FigureRow>
       </View>
