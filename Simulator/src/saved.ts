@@ -1,4 +1,4 @@
-import type { Storage } from '@companion/core';
+import { attempt, type Storage } from '@companion/core';
 import type * as z from 'zod';
 
 export interface Saved<T> {
@@ -13,9 +13,11 @@ export function openSaved<T>(
   schema: z.ZodType<T>,
 ): Saved<T> {
   const key = savedKey(name);
-  const write = (value: T): void => storage?.set(key, JSON.stringify(value));
+  // A device goes on working when the phone's storage is full.
+  const write = (value: T): void => void attempt(() => storage?.set(key, JSON.stringify(value)));
+  const text = storage?.get(key);
   try {
-    return { value: schema.parse(JSON.parse(storage?.get(key) ?? '')), write };
+    return { value: text === undefined ? undefined : schema.parse(JSON.parse(text)), write };
   } catch {
     return { value: undefined, write };
   }

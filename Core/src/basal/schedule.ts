@@ -1,9 +1,9 @@
-import { LIMITS } from '../limits';
+import { isWithin, LIMITS, type Range } from '../limits';
 import { accept, refuse, type Outcome } from '../live';
 import { BASAL_SLOT_MS, BASAL_SLOTS } from '../patch';
 import type { Clock } from '../ports';
 import type { BasalSegment } from '../records';
-import { DAY_MS, MINUTE_MS } from '../time';
+import { DAY_MS, MINUTE_MS, toLocalMs } from '../time';
 import { formatUnits, isOnStep, toPulses, toUnits } from '../units';
 import type { TempBasalRequest } from './types';
 
@@ -14,8 +14,7 @@ export function timeOfDayMs(ms: number): number {
 }
 
 export function phoneTimeOfDayMs(clock: Clock): number {
-  const nowMs = Math.floor(clock.wallMs());
-  return timeOfDayMs(nowMs + clock.utcOffsetMin(nowMs) * MINUTE_MS);
+  return timeOfDayMs(toLocalMs(clock, Math.floor(clock.wallMs())));
 }
 
 /** Pulses an hour, for each half hour of the day. */
@@ -71,8 +70,8 @@ export function programProblem(segments: BasalSegment[], maxBasalUph: number): s
   return segments.map((_, index) => segmentProblem(segments, index, maxBasalUph)).find(Boolean);
 }
 
-function isStep(value: number, range: { min: number; max: number; step: number }): boolean {
-  return value >= range.min && value <= range.max && value % range.step === 0;
+function isStep(value: number, range: Range & { step: number }): boolean {
+  return isWithin(value, range) && value % range.step === 0;
 }
 
 export function tempRequestProblem({ percent, durationMin }: TempBasalRequest): string | undefined {

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { PATCH_CONDITIONS } from '../patch';
-import { basalSegmentSchema, bolusSchema, type DataOf, type RecordType } from '../records';
+import { basalSegmentSchema, bolusSchema } from '../records';
+import type { Entry } from '../store';
 
 // The pump's whole state is one stored value, so that no crash can leave half of a change behind.
 // Records of boluses and basal are copies of it, made after it has been saved.
@@ -82,8 +83,6 @@ const entrySchema = z.object({
 });
 export type BolusEntry = z.infer<typeof entrySchema>;
 
-export type Draft = { [T in RecordType]: { type: T; id: string; data: DataOf<T> } }[RecordType];
-
 export const journalSchema = z.object({
   version: z.literal(1),
   /** Starts the id of every patch and bolus of this phone. */
@@ -106,7 +105,7 @@ export const journalSchema = z.object({
     })
     .optional(),
   /** Records still to be written. The store checks each one. */
-  drafts: z.array(z.custom<Draft>((value) => value instanceof Object)),
+  drafts: z.array(z.custom<Entry>((value) => value instanceof Object)),
 });
 export type Journal = z.infer<typeof journalSchema>;
 
@@ -122,7 +121,7 @@ export function openBolus(journal: Journal): BolusEntry | undefined {
   return journal.boluses.find((entry) => entry.commandId !== undefined);
 }
 
-export function draft(journal: Journal, record: Draft): void {
+export function draft(journal: Journal, record: Entry): void {
   journal.drafts = [...journal.drafts.filter(({ id }) => id !== record.id), record];
 }
 

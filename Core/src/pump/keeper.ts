@@ -1,10 +1,10 @@
 import { newId } from '../records';
 import type { Unsubscribe } from '../live';
 import type { Clock, Random } from '../ports';
-import { attempt, type RecordStore } from '../store';
+import { attempt, type Entry, type RecordStore } from '../store';
 import { DAY_MS, SECOND_MS } from '../time';
 import { trackAges, type Ages } from './ages';
-import { journalSchema, type Draft, type Journal } from './journal';
+import { journalSchema, type Journal } from './journal';
 
 const RETRY_MS = 5 * SECOND_MS;
 const KEEP_BOLUS_MS = DAY_MS;
@@ -48,7 +48,7 @@ export function openKeeper(clock: Clock, random: Random, records: RecordStore): 
     return succeeds(() => slot.write(journal));
   }
 
-  function writeDraft(record: Draft): void {
+  function writeDraft(record: Entry): void {
     if (!succeeds(() => records.put(record.type, record.id, record.data))) return;
     journal.drafts = journal.drafts.filter((other) => other !== record);
   }

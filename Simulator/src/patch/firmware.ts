@@ -50,7 +50,7 @@ function carryOut(patch: PatchState, command: PatchCommand): void {
     const { pulses } = command;
     patch.bolus = { id, pulses, given: 0, nextPulseMs: nextPulseMs(patch) };
     patch.events.push({ kind: 'bolusStarted', atMs, id, pulses });
-    patch.ledger.boluses.push({ id, requestedPulses: pulses, startedMs: atMs, pulseTimesMs: [] });
+    patch.ledger.boluses.push({ id, startedMs: atMs, pulseTimesMs: [] });
   } else if (command.kind === 'program') {
     const { dayOffsetMs, pulsesPerHour } = command;
     changeBasal(patch, () => (patch.program = { dayOffsetMs, pulsesPerHour }));

@@ -22,8 +22,10 @@ import {
   type Unsubscribe,
 } from '@companion/core';
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
+import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { Central } from '../radio';
+import { openSaved } from '../saved';
 import { makeReport, obey } from './firmware';
 import { creditPerMs, halt, nextPulseMs, nextStepMs, runUntil } from './motor';
 import { newPatchState, type PatchState } from './state';
@@ -45,14 +47,10 @@ interface Saved {
   savedAtMs: number;
 }
 
-export function patchStorageKey(serial: string): string {
-  return `simulator.patch.${serial}`;
-}
-
 export function createSimulatedPatch(options: SimulatedPatchOptions): SimulatedPatch {
   const { serial, clock, random, storage, makeKeyPair = makeX25519Pair } = options;
-  const text = storage?.get(patchStorageKey(serial));
-  const saved = text ? (JSON.parse(text) as Saved) : undefined;
+  const memory = openSaved(storage, `patch.${serial}`, z.custom<Saved>());
+  const saved = memory.value;
   const state = saved?.state ?? newPatchState();
   const awayMs = saved ? Math.max(0, clock.wallMs() - saved.savedAtMs) : 0;
   // While it runs it follows the monotonic clock, so setting the phone's date does not move it.
@@ -105,7 +103,7 @@ export function createSimulatedPatch(options: SimulatedPatchOptions): SimulatedP
       const dueMs = Math.min(nextStepMs(state), central ? reported.atMs + HEARTBEAT_MS : Infinity);
       if (dueMs < Infinity) cancelTimer = clock.after(dueMs - state.clockMs, () => act());
     }
-    storage?.set(patchStorageKey(serial), JSON.stringify({ state, savedAtMs: clock.wallMs() }));
+    memory.write({ state, savedAtMs: clock.wallMs() });
     panel.setState(describe());
   }
 

@@ -6,7 +6,6 @@ const LIFE_MS = 84 * HOUR_MS;
 
 export interface LedgerBolus {
   id: number;
-  requestedPulses: number;
   startedMs: number;
   pulseTimesMs: number[];
 }
