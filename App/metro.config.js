@@ -1,7 +1,11 @@
+const { availableParallelism } = require('node:os');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withUniwindConfig } = require('uniwind/metro');
 
 const config = getDefaultConfig(__dirname);
+
+// Metro's own choice leaves half of a small machine idle.
+config.maxWorkers = Math.max(config.maxWorkers, Math.min(availableParallelism(), 4));
 
 // These settings are written into the code as it is compiled, and Metro's cache overlooks them.
 // A real build would then inherit the simulator, or the server's address, from an earlier one.
