@@ -310,6 +310,13 @@ describe('the link', () => {
     expect(bench.state.patch?.active).toBe(true);
   });
 
+  test('D8: a woken app reads the status over the link that it has', async () => {
+    const bench = await paired();
+    const reads = bench.count('read');
+    bench.rig.engine.wake();
+    expect(bench.count('read')).toBe(reads + 1);
+  });
+
   test('D12: Bluetooth coming back on reconnects at once', async () => {
     const bench = await paired();
     bench.rig.radio.setBluetooth('off');
