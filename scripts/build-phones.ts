@@ -14,6 +14,7 @@ const wantsSimulator = process.env.EXPO_PUBLIC_SIMULATOR === '1';
 expoExport([
   ...PLATFORMS.flatMap((name) => ['--platform', name]),
   '--no-bytecode',
+  '--no-minify',
   '--output-dir',
   output,
 ]);

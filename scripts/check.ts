@@ -1,0 +1,13 @@
+// Format, lint and types, side by side, since each of them uses one core.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+
+const CHECKS = [
+  'eslint --max-warnings 0 .',
+  'prettier --check --cache --log-level warn . && npm run -s types',
+];
+
+const exits = await Promise.all(
+  CHECKS.map((command) => once(spawn(command, { shell: true, stdio: 'inherit' }), 'exit')),
+);
+process.exitCode = exits.every(([code]) => code === 0) ? 0 : 1;
