@@ -5,7 +5,6 @@ export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('App/src', import.meta.url)) } },
   test: {
     include: ['{Core,Simulator,Server,App}/test/**/*.test.ts', 'tests/**/*.test.ts'],
-    maxWorkers: '100%',
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

@@ -7,6 +7,8 @@ export default defineConfig({
   test: {
     ...base.test,
     include: ['{Server/test,tests}/**/*.db.test.ts', 'tests/**/*.postgres.ts'],
+    // These mostly wait, so they can take every core.
+    maxWorkers: '100%',
     globalSetup: 'tests/support/postgres-setup.ts',
   },
 });
