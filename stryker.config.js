@@ -9,7 +9,9 @@ const bundle = [
 ];
 
 export default {
-  mutate: ['Core/src/{dosing,pump,patch,basal,link,input,units}/*.ts'],
+  mutate: [
+    'Core/src/{insulin/{formula,calculator,pump,basal},devices/{patch,link},model/{input,units}}/*.ts',
+  ],
   buildCommand: bundle.join(' '),
   testRunner: 'vitest',
   vitest: { configFile: 'tests/mutation/vitest.config.ts', related: false },

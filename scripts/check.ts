@@ -3,7 +3,8 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
 const CHECKS = [
-  'eslint --max-warnings 0 .',
+  'eslint --cache --cache-strategy content --cache-location node_modules/.cache/eslint/ --max-warnings 0 .',
+  'depcruise Core/src Simulator/src Server/src',
   'prettier --check --cache --log-level warn . && npm run -s types',
 ];
 

@@ -52,6 +52,8 @@ describe('a release build', () => {
       'RECEIVE_BOOT_COMPLETED',
       'REQUEST_IGNORE_BATTERY_OPTIMIZATIONS',
       'SCHEDULE_EXACT_ALARM',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
       'VIBRATE',
       'WAKE_LOCK',
     ]);

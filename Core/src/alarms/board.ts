@@ -1,6 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import type { Live } from '../live';
-import type { Alarm } from '../records';
+import type { Alarm, Live } from '../model';
 import { unheeded, type NoticePorts } from './bookings';
 import { showSummaryIfDue, SUMMARY_KEY } from './late-summary';
 import { openLineStore } from './line-store';

@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import type { Clock, Notifier } from '../ports';
-import { attempt, type RecordStore } from '../store';
-import { SECOND_MS } from '../time';
+import { SECOND_MS, type Clock } from '../model';
+import type { Notifier } from '../ports';
+import { attempt, type RecordStore } from '../data/store';
 import type { SteadyClock } from './steady-clock';
 import type { NoticeText } from './wording';
 

@@ -1,5 +1,11 @@
-import { ALARM_LEVELS, alarmId, alarmIdOfTurn, noReadingAlarmId, type AlarmCode } from '../records';
-import { toIso } from '../time';
+import {
+  ALARM_LEVELS,
+  alarmId,
+  alarmIdOfTurn,
+  noReadingAlarmId,
+  toIso,
+  type AlarmCode,
+} from '../model';
 import type { Board } from './board';
 import { createBookings, type NoticePorts } from './bookings';
 import { TIMED_CODES, type Condition } from './conditions';

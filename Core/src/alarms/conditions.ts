@@ -1,9 +1,7 @@
-import { READING_GAP_MS } from '../glucose';
-import type { PatchCondition } from '../patch';
-import type { PumpState } from '../pump';
-import type { AlarmCode } from '../records';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time';
-import { formatUnits } from '../units';
+import { READING_GAP_MS } from '../devices/glucose';
+import type { PatchCondition } from '../devices/patch';
+import type { PumpState } from '../insulin/pump';
+import { formatUnits, HOUR_MS, MINUTE_MS, SECOND_MS, type AlarmCode } from '../model';
 
 const LOW_RESERVOIR_U = 10;
 const EXPIRING_MS = 8 * HOUR_MS;

@@ -1,5 +1,4 @@
-import type { Unsubscribe } from '../live';
-import type { Clock } from '../ports';
+import type { Clock, Unsubscribe } from '../model';
 import type { SteadyClock } from './steady-clock';
 
 export interface DeadlineTimer {

@@ -1,6 +1,6 @@
-import { READING_GAP_MS, type AgedReading, type Glucose } from '../glucose';
-import type { Pump } from '../pump';
-import { isSimulatedSerial, type AlarmCode } from '../records';
+import { READING_GAP_MS, type AgedReading, type Glucose } from '../devices/glucose';
+import type { Pump } from '../insulin/pump';
+import { isSimulatedSerial, type AlarmCode } from '../model';
 import {
   bolusConditions,
   gapCondition,

@@ -1,6 +1,4 @@
-import type { Unsubscribe } from '../live';
-import type { Clock } from '../ports';
-import { SECOND_MS } from '../time';
+import { SECOND_MS, type Clock, type Unsubscribe } from '../model';
 
 const FIRST_PAUSE_MS = SECOND_MS;
 const LONGEST_PAUSE_MS = 30 * SECOND_MS;

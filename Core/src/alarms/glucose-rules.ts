@@ -1,4 +1,4 @@
-import { READING_GAP_MS } from '../glucose';
+import { READING_GAP_MS } from '../devices/glucose';
 import type { ExtremeSide } from './types';
 
 /** Each threshold itself is on the safe side: 54 is a caution, and 70 raises nothing. */

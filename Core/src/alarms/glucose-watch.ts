@@ -1,8 +1,7 @@
 import * as z from 'zod';
-import { READING_GAP_MS, type AgedReading, type Glucose } from '../glucose';
-import { alarmId, type GlucoseReading } from '../records';
-import { attempt, type RecordStore } from '../store';
-import { MINUTE_MS, SECOND_MS, toIso } from '../time';
+import { READING_GAP_MS, type AgedReading, type Glucose } from '../devices/glucose';
+import { alarmId, MINUTE_MS, SECOND_MS, toIso, type GlucoseReading } from '../model';
+import { attempt, type RecordStore } from '../data/store';
 import type { Board } from './board';
 import { GLUCOSE_CODES, isPast, judgeReading, warningSide, type Sample } from './glucose-rules';
 import type { Recorder } from './recorder';

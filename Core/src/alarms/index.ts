@@ -3,3 +3,6 @@ export { createPatientAlerting } from './patient-alerting';
 export { warningObstacle } from './self-test';
 export type * from './types';
 export { describeAlarm } from './wording';
+export * from './care';
+export * from './readiness';
+export * from './sharing';

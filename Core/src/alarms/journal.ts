@@ -1,7 +1,6 @@
-import { LIMITS } from '../limits';
-import { BackendError, type AlertChannel, type Clock } from '../ports';
-import type { AlarmData, RecordOf } from '../records';
-import { attempt, timeAfter, toWire, type RecordStore } from '../store';
+import { LIMITS, type AlarmData, type Clock, type RecordOf } from '../model';
+import { BackendError, type AlertChannel } from '../ports';
+import { attempt, timeAfter, toWire, type RecordStore } from '../data/store';
 import { createErrand } from './errand';
 
 type AlarmRecord = RecordOf<'alarm'>;

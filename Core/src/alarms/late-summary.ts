@@ -1,5 +1,5 @@
 import type { Notifier } from '../ports';
-import { MINUTE_MS, SECOND_MS } from '../time';
+import { MINUTE_MS, SECOND_MS } from '../model';
 import { unheeded } from './bookings';
 import type { Late, LineStore } from './line-store';
 import { gravestFirst, type Line } from './lines';

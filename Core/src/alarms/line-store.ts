@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { attempt, type RecordStore } from '../store';
+import { attempt, type RecordStore } from '../data/store';
 import { isOpen, lineSchema, surplus, type Line } from './lines';
 import { quietSchema, type Quiet } from './quiet';
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { alarmSchema, type Alarm } from '../records';
+import { alarmSchema, type Alarm } from '../model';
 
 /** Lines that need nothing more are kept up to this many. History holds every alarm. */
 const SETTLED_LINES = 100;

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { MINUTE_MS } from '../time';
+import { MINUTE_MS } from '../model';
 import { GLUCOSE_ALARMS, GLUCOSE_CODES, type GlucoseCode } from './glucose-rules';
 
 const QUIET_MS = { low: 15 * MINUTE_MS, high: 30 * MINUTE_MS };

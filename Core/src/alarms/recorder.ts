@@ -1,6 +1,4 @@
-import type { Clock } from '../ports';
-import { ALARM_LEVELS, type AlarmCode, type AlarmData } from '../records';
-import { toIso } from '../time';
+import { ALARM_LEVELS, toIso, type AlarmCode, type AlarmData, type Clock } from '../model';
 import type { Board } from './board';
 import type { Journal } from './journal';
 import { isOpen, type Line } from './lines';

@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import type { AlertChannel, Backend, Clock, Random } from '../ports';
-import { newId } from '../records';
-import { attempt, type RecordStore } from '../store';
+import { newId, type Clock, type Random } from '../model';
+import type { AlertChannel, Backend } from '../ports';
+import { attempt, type RecordStore } from '../data/store';
 import { createErrand, type Errand } from './errand';
 
 interface RegistrationOptions {

@@ -1,4 +1,4 @@
-import type { Alarm, Share } from '../records';
+import type { Alarm, Share } from '../model';
 import type { Alert } from './types';
 
 /** How far an alarm has travelled. "Reached" and "seen" rest on the server's word alone. */

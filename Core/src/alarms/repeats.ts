@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../time';
+import { MINUTE_MS } from '../model';
 import { createBookings, isSameText, LATE_MS, type NoticePorts } from './bookings';
 import type { NoticeText } from './wording';
 

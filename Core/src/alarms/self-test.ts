@@ -1,7 +1,5 @@
-import { DONE, refuse, type Outcome } from '../live';
-import type { Clock, Notifier, NotifierStatus } from '../ports';
-import type { Alarm } from '../records';
-import { toIso } from '../time';
+import { DONE, refuse, toIso, type Alarm, type Clock, type Outcome } from '../model';
+import type { Notifier, NotifierStatus } from '../ports';
 import type { Board } from './board';
 import type { Steps } from './steps';
 import { noticeKeyOf } from './voice';

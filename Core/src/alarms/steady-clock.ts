@@ -1,7 +1,6 @@
 import * as z from 'zod';
-import type { Clock } from '../ports';
-import { attempt, type RecordStore } from '../store';
-import { momentNow, SECOND_MS } from '../time';
+import { momentNow, SECOND_MS, type Clock } from '../model';
+import { attempt, type RecordStore } from '../data/store';
 
 /** The two clocks are read one after the other and tick unevenly, so less than this is noise. */
 const SET_BACK_MS = SECOND_MS;

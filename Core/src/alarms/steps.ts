@@ -1,4 +1,4 @@
-import type { Clock } from '../ports';
+import type { Clock } from '../model';
 import { createDeadlineTimer } from './deadline-timer';
 import type { SteadyClock } from './steady-clock';
 

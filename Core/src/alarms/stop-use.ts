@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { MINUTE_MS } from '../time';
+import { MINUTE_MS } from '../model';
 import { warningSide, type Sample } from './glucose-rules';
 import type { StopUseNotice } from './types';
 

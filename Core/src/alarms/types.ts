@@ -1,6 +1,5 @@
-import type { Live, Outcome } from '../live';
+import type { Alarm, Live, Outcome } from '../model';
 import type { ChannelLink } from '../ports';
-import type { Alarm } from '../records';
 
 /** One line of the Alerts list: an alarm, or a run of glucose warnings. */
 export interface Alert {

@@ -1,6 +1,6 @@
-import type { Clock, Notifier } from '../ports';
-import type { Alarm } from '../records';
-import type { Settings } from '../settings';
+import type { Alarm, Clock } from '../model';
+import type { Notifier } from '../ports';
+import type { Settings } from '../data/settings';
 import { unheeded } from './bookings';
 import type { Line } from './lines';
 import { noticeText, timeOfDay, type NoticeText } from './wording';

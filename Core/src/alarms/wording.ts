@@ -1,7 +1,14 @@
-import type { Clock, Notice } from '../ports';
-import type { AlarmCode, AlarmData, GlucoseUnit } from '../records';
-import { toIso, toLocalMs } from '../time';
-import { formatGlucose, formatReading } from '../units';
+import {
+  formatGlucose,
+  formatReading,
+  toIso,
+  toLocalMs,
+  type AlarmCode,
+  type AlarmData,
+  type Clock,
+  type GlucoseUnit,
+} from '../model';
+import type { Notice } from '../ports';
 import { GLUCOSE_ALARMS, isGlucoseCode, type GlucoseCode } from './glucose-rules';
 
 /** Alarms that a phone raises for its own reader alone. They are never records. */

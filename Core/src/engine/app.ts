@@ -1,4 +1,4 @@
-import { createAccount, type Account } from '../account';
+import { createAccount, type Account } from './account';
 import { createCaregiverEngine } from './caregiver';
 import { createPatientEngine } from './patient';
 import type { Ports } from './types';

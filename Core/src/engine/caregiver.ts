@@ -1,6 +1,6 @@
-import { createCaregiving } from '../care';
+import { createCaregiving } from '../alarms/care';
 import { createHistory } from '../history';
-import type { User } from '../records';
+import type { User } from '../model';
 import { joinServices, openAccountData } from './account-data';
 import type { CaregiverEngine, Ports, StartOptions } from './types';
 

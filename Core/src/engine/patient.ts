@@ -1,13 +1,12 @@
 import { createPatientAlerting } from '../alarms';
-import { createBasal } from '../basal';
-import { createCalculator } from '../dosing';
-import { createGlucose } from '../glucose';
+import { createBasal } from '../insulin/basal';
+import { createCalculator } from '../insulin/calculator';
+import { createGlucose } from '../devices/glucose';
 import { createHistory } from '../history';
-import type { Service } from '../live';
-import { createLog } from '../log';
-import { createPairing } from '../pairing';
-import { createPump } from '../pump';
-import type { User } from '../records';
+import type { Service, User } from '../model';
+import { createLog } from '../data/log';
+import { createPairing } from '../insulin/pairing';
+import { createPump } from '../insulin/pump';
 import { joinServices, openAccountData } from './account-data';
 import type { PatientEngine, Ports, StartOptions } from './types';
 
@@ -30,7 +29,7 @@ export function createPatientEngine(
   const parts = { ...shared, pump, glucose };
   const alerting = createPatientAlerting(parts);
   const pairing = createPairing(parts);
-  const history = createHistory(shared);
+  const history = createHistory(parts);
   const radio: Service = { wake: () => undefined, stop: () => ports.radio.close() };
 
   return {

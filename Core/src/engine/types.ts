@@ -1,20 +1,20 @@
 import type { Alerts } from '../alarms';
-import type { Basal } from '../basal';
-import type { Care } from '../care';
-import type { Calculator } from '../dosing';
-import type { Glucose } from '../glucose';
+import type { Basal } from '../insulin/basal';
+import type { Care } from '../alarms/care';
+import type { Calculator } from '../insulin/calculator';
+import type { Glucose } from '../devices/glucose';
 import type { History } from '../history';
-import type { Service } from '../live';
-import type { Log } from '../log';
-import type { Pairing } from '../pairing';
-import type { MakeKeyPair } from '../patch';
-import type { AlertChannel, Backend, Clock, Notifier, Radio, Random, Storage } from '../ports';
-import type { Pump } from '../pump';
-import type { User } from '../records';
-import type { Settings } from '../settings';
-import type { Sharing } from '../sharing';
-import type { RecordStore } from '../store';
-import type { Sync } from '../sync';
+import type { Clock, Random, Service, User } from '../model';
+import type { Log } from '../data/log';
+import type { Pairing } from '../insulin/pairing';
+import type { MakeKeyPair } from '../devices/patch';
+import type { AlertChannel, Backend, Notifier, Radio, ScreenLock, Storage } from '../ports';
+import type { Pump } from '../insulin/pump';
+import type { Settings } from '../data/settings';
+import type { Sharing } from '../alarms/sharing';
+import type { RealAccount, Unlock } from '../data';
+import type { RecordStore } from '../data/store';
+import type { Sync } from '../data/sync';
 
 export interface Ports {
   clock: Clock;
@@ -24,6 +24,8 @@ export interface Ports {
   notifier: Notifier;
   backend: Backend;
   channel: AlertChannel;
+  /** Absent in a browser. */
+  screenLock?: ScreenLock;
   /** X25519 unless given. */
   makeKeyPair?: MakeKeyPair;
 }
@@ -36,6 +38,8 @@ export interface StartOptions {
 export interface Engine extends Service {
   readonly user: User;
   readonly records: RecordStore;
+  readonly realAccount: RealAccount;
+  readonly unlock: Unlock;
   readonly settings: Settings;
   readonly sync: Sync;
   readonly alerts: Alerts;

@@ -1,5 +1,4 @@
-import type { Clock } from '../ports';
-import { recordMs } from '../records';
+import { recordMs, type Clock } from '../model';
 import { fillSegment, lackingSpan, openSegment, segmentEvents, type Segment } from './segment';
 import type { Source } from './source';
 import type { Feed, HistoryEvent } from './types';

@@ -1,11 +1,10 @@
-import type { Care } from '../care';
-import type { Service } from '../live';
-import type { Backend, Clock } from '../ports';
-import type { RecordType, User } from '../records';
-import type { Settings } from '../settings';
-import { RECORD_TYPES, type RecordStore } from '../store';
-import type { Sync } from '../sync';
-import { TREND_TYPES } from '../trends';
+import type { Care } from '../alarms/care';
+import type { Clock, RecordType, Service, User } from '../model';
+import type { Backend } from '../ports';
+import type { Settings } from '../data/settings';
+import { RECORD_TYPES, type RecordStore } from '../data/store';
+import type { Sync } from '../data/sync';
+import { TREND_TYPES } from './trends';
 import { createFeed } from './feed';
 import { createOwnSource } from './own-source';
 import { createSharedSources } from './shared-sources';

@@ -1,2 +1,3 @@
 export { createHistory } from './history';
 export type * from './types';
+export * from './trends';

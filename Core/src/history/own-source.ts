@@ -1,8 +1,8 @@
 import type { Backend } from '../ports';
-import { isEditable, recordMs, type RecordType } from '../records';
-import type { Settings } from '../settings';
-import type { RecordStore } from '../store';
-import type { Sync } from '../sync';
+import { isEditable, recordMs, type RecordType } from '../model';
+import type { Settings } from '../data/settings';
+import type { RecordStore } from '../data/store';
+import type { Sync } from '../data/sync';
 import type { Source } from './source';
 
 interface Options {

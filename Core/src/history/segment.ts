@@ -1,6 +1,5 @@
-import { recordMs, type SyncRecord } from '../records';
-import { toIso } from '../time';
-import { isInSpan, type Span } from '../trends';
+import { recordMs, toIso, type SyncRecord } from '../model';
+import { isInSpan, type Span } from './trends';
 import type { Source } from './source';
 import type { HistoryEvent } from './types';
 

@@ -1,11 +1,18 @@
 import * as z from 'zod';
-import type { Care } from '../care';
-import type { Unsubscribe } from '../live';
-import { BackendError, type Backend, type Clock } from '../ports';
-import { isEditable, recordMs, recordSchema, type RecordType, type SyncRecord } from '../records';
-import { attempt, RECORD_TYPES, type RecordStore } from '../store';
-import { isInSpan } from '../trends';
-import type { PatientSummary } from '../wire';
+import type { Care } from '../alarms/care';
+import {
+  isEditable,
+  recordMs,
+  recordSchema,
+  type Clock,
+  type PatientSummary,
+  type RecordType,
+  type SyncRecord,
+  type Unsubscribe,
+} from '../model';
+import { BackendError, type Backend } from '../ports';
+import { attempt, RECORD_TYPES, type RecordStore } from '../data/store';
+import { isInSpan } from './trends';
 import { fetchSpan } from './segment';
 import type { Source } from './source';
 

@@ -1,7 +1,5 @@
-import type { Unsubscribe } from '../live';
-import type { RecordType, SyncRecord } from '../records';
-import type { Span, TargetRange } from '../trends';
-import type { HistoryQuery, RecordPage } from '../wire';
+import type { HistoryQuery, RecordPage, RecordType, SyncRecord, Unsubscribe } from '../model';
+import type { Span, TargetRange } from './trends';
 import type { HistoryEvent } from './types';
 
 /** One patient's records of some types: a recent part held on this phone, and the server for the rest. */

@@ -1,4 +1,4 @@
-import type { Clock } from '../ports';
+import type { Clock } from '../model';
 import {
   LOOKBACK_MS,
   periodSpan,
@@ -7,7 +7,7 @@ import {
   toChart,
   toSeries,
   type Period,
-} from '../trends';
+} from './trends';
 import {
   fetchSpan,
   fillSegment,

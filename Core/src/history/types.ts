@@ -1,6 +1,5 @@
-import type { Live, Unsubscribe } from '../live';
-import type { RecordType, SyncRecord } from '../records';
-import type { Chart, Period, Summary, TargetRange } from '../trends';
+import type { Live, RecordType, SyncRecord, Unsubscribe } from '../model';
+import type { Chart, Period, Summary, TargetRange } from './trends';
 
 /** A record as listed. One that came straight from the server has no sync mark. */
 export type HistoryEvent = SyncRecord & { synced?: boolean; rejected?: string };

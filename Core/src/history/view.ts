@@ -1,7 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import type { Unsubscribe } from '../live';
-import type { Clock } from '../ports';
-import { MINUTE_MS, SECOND_MS } from '../time';
+import { MINUTE_MS, SECOND_MS, type Clock, type Unsubscribe } from '../model';
 import type { Source } from './source';
 import type { Availability, HistoryView } from './types';
 

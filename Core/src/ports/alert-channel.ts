@@ -1,6 +1,4 @@
-import type { Unsubscribe } from '../live';
-import type { RecordOf, Share } from '../records';
-import type { PatientSummary } from '../wire';
+import type { PatientSummary, RecordOf, Share, Unsubscribe } from '../model';
 
 export type ChannelLink = 'socket' | 'polling' | 'down';
 

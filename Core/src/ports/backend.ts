@@ -1,13 +1,16 @@
-import type { Unsubscribe } from '../live';
-import type { Alarm, Share, SyncRecord, User } from '../records';
 import type {
+  Alarm,
   Credentials,
   HistoryQuery,
   PushReply,
   RecordPage,
   Registration,
   SettingsBody,
-} from '../wire';
+  Share,
+  SyncRecord,
+  Unsubscribe,
+  User,
+} from '../model';
 
 /** `unauthorized` is thrown only after the one refresh has been refused too. */
 export type BackendFailure = 'unreachable' | 'unauthorized' | 'forbidden' | 'throttled' | 'refused';

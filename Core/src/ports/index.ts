@@ -1,7 +1,6 @@
 export * from './alert-channel';
 export * from './backend';
-export type * from './clock';
 export type * from './notifier';
 export type * from './radio';
-export type * from './random';
+export type * from './screen-lock';
 export type * from './storage';

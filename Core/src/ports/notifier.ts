@@ -1,4 +1,4 @@
-import type { AlarmLevel } from '../records';
+import type { AlarmLevel } from '../model';
 
 export interface Notice {
   /** Showing or booking the same key again replaces the earlier notice. */

@@ -1,4 +1,4 @@
-import type { Live, Unsubscribe } from '../live';
+import type { Live, Unsubscribe } from '../model';
 
 export type RadioState = 'closed' | 'ready' | 'denied' | 'off' | 'locationOff' | 'unsupported';
 

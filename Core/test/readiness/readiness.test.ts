@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { assessReadiness, type PhoneStatus, type ReadinessInput } from '../../src/readiness';
+import { assessReadiness, type PhoneStatus, type ReadinessInput } from '../../src/alarms/readiness';
 
 const HEALTHY: PhoneStatus = {
   permission: 'granted',

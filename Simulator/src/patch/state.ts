@@ -1,5 +1,15 @@
 import { HOUR_MS, toPulses, type PatchCondition, type PatchEvent } from '@companion/core';
-import type { PatchFaults } from './types';
+
+/** How the patch misbehaves. Faults of the link belong to the radio. */
+export interface PatchFaults {
+  /** Ignores doses, so nothing is delivered, and still answers status reads. */
+  neverAcknowledges: boolean;
+  /** Hears nothing and says nothing, though it stays connected. */
+  silent: boolean;
+  /** Obeys every command, and from the next one on sends no report. */
+  dropsReplies: boolean;
+  ignoresCancel: boolean;
+}
 
 const RESERVOIR_U = 200;
 const LIFE_MS = 84 * HOUR_MS;

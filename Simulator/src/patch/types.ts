@@ -1,17 +1,6 @@
 import type { Live, PatchCondition } from '@companion/core';
 import type { Peripheral } from '../radio';
-import type { Ledger } from './state';
-
-/** How the patch misbehaves. Faults of the air between it and the phone belong to the radio. */
-export interface PatchFaults {
-  /** Ignores doses, so nothing is delivered, and still answers status reads. */
-  neverAcknowledges: boolean;
-  /** Hears nothing and says nothing, though it stays connected. */
-  silent: boolean;
-  /** Obeys every command, and from the next one on sends no report. */
-  dropsReplies: boolean;
-  ignoresCancel: boolean;
-}
+import type { Ledger, PatchFaults } from './state';
 
 export interface PatchPanel {
   serial: string;

@@ -96,6 +96,10 @@ export function describeEvent({ type, data }: SyncRecord, unit: GlucoseUnit): Ev
       return { icon: CalendarClock, tone: 'muted', title: 'Basal program', note: data.name };
     case 'carb':
       return { icon: Utensils, title: 'Carbs', value: `${data.grams} g` };
+    case 'injection':
+      return { icon: Syringe, title: 'Injection', value: `${formatUnits(data.doseU)} U` };
+    case 'therapyChange':
+      return { icon: CalendarClock, tone: 'muted', title: 'Therapy changed' };
     case 'exercise':
       return {
         icon: Footprints,

@@ -42,6 +42,10 @@ export function eventFacts(event: SyncRecord, unit: GlucoseUnit, nowMs: number):
           ['Requested', units(data.requestedU)],
           ['Delivered', value],
         ];
+      case 'injection':
+        return [['Dose', value]];
+      case 'therapyChange':
+        return [];
       case 'basalSpan':
         return [
           ['Until', when(data.endedAt)],

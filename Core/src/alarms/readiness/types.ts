@@ -1,0 +1,49 @@
+import type { ChannelLink, NotifierStatus } from '../../ports';
+import type { Role } from '../../model';
+
+export type PhonePlatform = 'android' | 'ios' | 'web';
+
+export interface PhoneStatus extends NotifierStatus {
+  /** Whether iOS lets warnings pass the mute switch. Absent unless the build may ask for that. */
+  criticalAllowed?: boolean;
+}
+
+export interface ReadinessInput {
+  /** Absent when the system would not say. */
+  status: PhoneStatus | undefined;
+  role: Role;
+  platform: PhonePlatform;
+  /** `connecting` is the first moments of `down`, as at each start. */
+  link: ChannelLink | 'connecting';
+  /** A patient has caregivers, or a caregiver has patients, so the link carries alarms. */
+  sharing: boolean;
+  /** The server says that none of a patient's caregivers would be alerted now. */
+  nobodyReachable?: boolean;
+}
+
+export type ReadinessFix =
+  | 'ask'
+  | 'notificationSettings'
+  | 'warningSettings'
+  | 'cautionSettings'
+  | 'batterySettings'
+  | 'exactAlarmSettings'
+  | 'restartBackground'
+  | 'watchScreen';
+
+export interface ReadinessCheck {
+  id: string;
+  /** `note` is a limit of the platform, or a setting that the app cannot read. */
+  state: 'ok' | 'problem' | 'note';
+  /** Short enough for the banner. */
+  title: string;
+  detail: string;
+  fix?: ReadinessFix;
+}
+
+export interface Readiness {
+  /** Problems first, the gravest leading. */
+  checks: ReadinessCheck[];
+  /** What the standing banner names. Absent when no check has found a problem. */
+  banner?: ReadinessCheck;
+}

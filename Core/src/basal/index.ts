@@ -1,4 +1,0 @@
-export * from './basal';
-export * from './program-form';
-export { dailyTotalU } from './schedule';
-export type * from './types';

@@ -1,0 +1,126 @@
+import * as z from 'zod';
+import type { Storage } from '../../ports';
+import { DAY_MS, type RecordType } from '../../model';
+import { attempt } from './account-storage';
+import { isSeries, isUndated, RECORD_TYPES } from './layouts';
+import { dayAt, dayOf, without, withRecords, type Page } from './page';
+import type { PageCache, Write } from './page-cache';
+import type { Stored } from './types';
+
+/** Keeps each record on exactly one page. */
+export interface RecordIndex {
+  page(type: RecordType, day: number): Page;
+  /** Finds deleted records too. */
+  locate(type: RecordType, id: string, atMs?: number): Stored | undefined;
+  /** One write for each page. `onSaved` hears of each, since a later one may throw. */
+  save(records: readonly Stored[], onSaved: (records: readonly Stored[]) => void): void;
+}
+
+const MOVE_KEY = 'move';
+const moveSchema = z.object({
+  type: z.enum(RECORD_TYPES),
+  id: z.string(),
+  fromDay: z.int(),
+  toDay: z.int(),
+});
+type Move = z.infer<typeof moveSchema>;
+
+export function openRecordIndex(storage: Storage, cache: PageCache, write: Write): RecordIndex {
+  const indexes = new Map<RecordType, Map<string, number>>();
+  const idsByPage = new WeakMap<Page, Map<string, Stored>>();
+  /** A record that reached its new page while its old copy is still stored. */
+  let unfinished: Move | undefined;
+
+  function page(type: RecordType, day: number): Page {
+    const stored = cache.read(type, day);
+    const hasOldCopy = unfinished?.type === type && unfinished.fromDay === day;
+    return hasOldCopy ? without(stored, (record) => record.id === unfinished?.id) : stored;
+  }
+
+  function recordOn(type: RecordType, day: number, id: string): Stored | undefined {
+    const held = page(type, day);
+    const ids = idsByPage.get(held) ?? new Map(held.rows.map(({ record }) => [record.id, record]));
+    idsByPage.set(held, ids);
+    return ids.get(id);
+  }
+
+  function indexOf(type: RecordType): Map<string, number> {
+    let index = indexes.get(type);
+    if (index) return index;
+    index = new Map();
+    for (const day of cache.days(type)) {
+      for (const { record } of page(type, day).rows) index.set(record.id, day);
+    }
+    indexes.set(type, index);
+    return index;
+  }
+
+  function locate(type: RecordType, id: string, atMs?: number): Stored | undefined {
+    if (isUndated(type)) return recordOn(type, 0, id);
+    const day = atMs === undefined ? undefined : dayAt(type, atMs);
+    const onThatDay = day === undefined ? undefined : recordOn(type, day, id);
+    if (onThatDay) return onThatDay;
+    if (isSeries(type)) {
+      if (day === undefined) return undefined;
+      return recordOn(type, day - 1, id) ?? recordOn(type, day + 1, id);
+    }
+    const filedDay = indexOf(type).get(id);
+    return filedDay === undefined ? undefined : recordOn(type, filedDay, id);
+  }
+
+  function saveOnPage(type: RecordType, day: number, records: readonly Stored[]): void {
+    cache.save(withRecords(page(type, day), records), write);
+    for (const record of records) indexes.get(type)?.set(record.id, day);
+  }
+
+  function finishMove(): void {
+    if (!unfinished) return;
+    cache.save(page(unfinished.type, unfinished.fromDay), write);
+    storage.remove(MOVE_KEY);
+    unfinished = undefined;
+  }
+
+  /** The new copy is written before the old one goes, and a note tells the next start of both. */
+  function move(record: Stored, fromDay: number): void {
+    finishMove();
+    const note: Move = { type: record.type, id: record.id, fromDay, toDay: dayOf(record) };
+    write(MOVE_KEY, JSON.stringify(note));
+    saveOnPage(note.type, note.toDay, [record]);
+    unfinished = note;
+    attempt(finishMove);
+  }
+
+  const noteText = storage.get(MOVE_KEY);
+  if (noteText !== undefined) {
+    attempt(() => {
+      const note = moveSchema.parse(JSON.parse(noteText));
+      if (recordOn(note.type, note.toDay, note.id)) unfinished = note;
+      finishMove();
+    });
+  }
+
+  return {
+    page,
+    locate,
+    save(records, onSaved) {
+      const groups = new Map<string, { type: RecordType; day: number; records: Stored[] }>();
+      for (const record of records) {
+        const { type } = record;
+        const day = dayOf(record);
+        const held = locate(type, record.id, day * DAY_MS);
+        if (held && dayOf(held) !== day) {
+          move(record, dayOf(held));
+          onSaved([record]);
+          continue;
+        }
+        const group = groups.get(`${type}/${day}`) ?? { type, day, records: [] };
+        groups.set(`${type}/${day}`, group);
+        group.records.push(record);
+      }
+      for (const group of groups.values()) {
+        saveOnPage(group.type, group.day, group.records);
+        onSaved(group.records);
+      }
+    },
+  };
+}

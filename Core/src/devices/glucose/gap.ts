@@ -1,0 +1,4 @@
+import { MINUTE_MS } from '../../model';
+
+/** Readings further apart have a gap between them, and an older reading raises nothing. */
+export const READING_GAP_MS = 20 * MINUTE_MS;

@@ -1,0 +1,188 @@
+import * as z from 'zod';
+import { keepConnected, type Connection } from '../link';
+import {
+  DONE,
+  newId,
+  refuse,
+  SECOND_MS,
+  toIso,
+  type Clock,
+  type Outcome,
+  type Random,
+} from '../../model';
+import type { Advertisement, Link, Radio } from '../../ports';
+import { attempt, NOT_SAVED, type RecordStore } from '../../data/store';
+import type { Driver, DriverHost } from './driver';
+import type { GlucoseDevice, GlucoseDeviceKind } from './types';
+
+/** Long enough to type a passkey into the system's bonding prompt. */
+const PROOF_MS = 60 * SECOND_MS;
+/** How long pairing waits for the first report. The device is paired either way. */
+const FIRST_REPORT_MS = 5 * SECOND_MS;
+
+const bindingSchema = z.object({
+  deviceId: z.string(),
+  serial: z.string(),
+  address: z.string(),
+  pairedAtMs: z.number(),
+});
+type Binding = z.infer<typeof bindingSchema>;
+
+interface PairedDeviceOptions {
+  kind: GlucoseDeviceKind;
+  clock: Clock;
+  random: Random;
+  radio: Radio;
+  records: RecordStore;
+  driver: Driver;
+  onValue: (serial: string, ...value: Parameters<DriverHost['onValue']>) => void;
+  onChange: (device: GlucoseDevice | undefined) => void;
+}
+
+export interface PairedDevice {
+  pair(found: Advertisement): Promise<Outcome>;
+  remove(): Outcome;
+  tryNow(): void;
+  stop(): void;
+}
+
+/** The one sensor, or the one meter, of this phone. While there is none the radio is left alone. */
+export function keepPaired(options: PairedDeviceOptions): PairedDevice {
+  const { kind, clock, random, radio, records, driver, onValue, onChange } = options;
+  const slot = records.slot(`glucose.${kind}`, bindingSchema.nullable());
+  let connection: Connection | undefined;
+  let stopped = false;
+
+  /** Leaves `kept` as the account's only device of this kind that is not removed. */
+  function record(kept: Binding | null): void {
+    if (kept) {
+      const { deviceId, serial, pairedAtMs } = kept;
+      records.put('device', deviceId, {
+        kind,
+        serial,
+        pairedAt: toIso(pairedAtMs),
+        state: 'active',
+      });
+    }
+    for (const { id, data } of records.all('device')) {
+      if (data.kind !== kind || data.state === 'removed' || id === kept?.deviceId) continue;
+      records.put('device', id, { ...data, state: 'removed', removedAt: toIso(clock.wallMs()) });
+    }
+  }
+
+  /** Says whether it is saved. If not, the records go back to the device that stays paired. */
+  function bind(binding: Binding | null): boolean {
+    const isSaved = attempt(() => {
+      record(binding);
+      slot.write(binding);
+    });
+    if (!isSaved) attempt(() => record(slot.read() ?? null));
+    return isSaved;
+  }
+
+  function disconnect(): void {
+    const ended = connection;
+    connection = undefined;
+    ended?.stop();
+  }
+
+  function connect(binding: Binding, first?: { link: Link; onReady: () => void }): void {
+    const { deviceId, serial, address, pairedAtMs } = binding;
+    let unused = first?.link;
+    let linked: 'no' | 'unproven' | 'ready' = 'no';
+    let fault: string | undefined;
+
+    function show(): void {
+      if (connection !== mine) return;
+      const isConnecting = linked === 'unproven' || mine.isConnecting();
+      const link = linked === 'ready' ? 'connected' : isConnecting ? 'connecting' : 'disconnected';
+      onChange({ deviceId, serial, pairedAtMs, link, fault });
+    }
+
+    const host: DriverHost = {
+      serial,
+      onValue: (...value) => connection === mine && onValue(serial, ...value),
+      onFault(text) {
+        if (text === fault) return;
+        fault = text;
+        show();
+      },
+      onReady() {
+        if (linked === 'unproven') linked = 'ready';
+        show();
+        first?.onReady();
+      },
+    };
+
+    const mine = keepConnected({
+      clock,
+      records,
+      name: kind,
+      address,
+      // Pairing's own link is the first one, since a meter may switch off when a link ends.
+      radio: {
+        ...radio,
+        connect() {
+          const link = unused;
+          unused = undefined;
+          return link ? Promise.resolve(link) : radio.connect(address);
+        },
+      },
+      onLink(link) {
+        linked = 'unproven';
+        link.onClose(() => {
+          linked = 'no';
+          show();
+        });
+        driver.attach(link, host);
+      },
+      onChange: show,
+    });
+    connection = mine;
+    show();
+  }
+
+  async function prove(address: string): Promise<Link | undefined> {
+    const link = await radio.connect(address).catch(() => undefined);
+    try {
+      await link?.read(driver.proof).finally(clock.after(PROOF_MS, () => link.close()));
+      return link;
+    } catch {
+      link?.close();
+      return undefined;
+    }
+  }
+
+  const saved = slot.read();
+  if (saved) connect(saved);
+
+  return {
+    async pair({ serial, address }) {
+      const link = await prove(address);
+      if (!link) return refuse(`The ${kind} did not answer. Hold it near the phone and try again.`);
+      const binding = { deviceId: newId(random), serial, address, pairedAtMs: clock.wallMs() };
+      if (stopped || !bind(binding)) {
+        link.close();
+        return refuse(NOT_SAVED);
+      }
+      disconnect();
+      await new Promise<void>((resolve) => {
+        const cancelWait = clock.after(FIRST_REPORT_MS, resolve);
+        connect(binding, { link, onReady: () => resolve(cancelWait()) });
+        connection?.tryNow();
+      });
+      return DONE;
+    },
+    remove() {
+      if (!bind(null)) return refuse(NOT_SAVED);
+      disconnect();
+      onChange(undefined);
+      return DONE;
+    },
+    tryNow: () => connection?.tryNow(),
+    stop() {
+      stopped = true;
+      disconnect();
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export * from './glucose';
+export * from './link';
+export * from './patch';

@@ -1,0 +1,208 @@
+import { keepConnected, type ConnectionOptions, type LinkState } from '../link';
+import {
+  elapsedSince,
+  MINUTE_MS,
+  momentNow,
+  SECOND_MS,
+  type Moment,
+  type Random,
+  type Unsubscribe,
+} from '../../model';
+import type { Link } from '../../ports';
+import { openFrameLink } from './frame-link';
+import { createSeal } from './frames';
+import {
+  decodeReport,
+  encodeRequest,
+  HEARTBEAT_MS,
+  PULSE_INTERVAL_MS,
+  type PatchAction,
+  type PatchCommand,
+  type PatchHalt,
+  type PatchReport,
+} from './messages';
+
+/** How long each read in a row may go unanswered. After the last, the link is made anew. */
+const ANSWER_WAITS_MS = [1, 2, 3, 5, 10, 20, 20].map((seconds) => seconds * SECOND_MS);
+/** Reads in a row without an answer, after which the patch no longer counts as connected. */
+const MISSES_TOLERATED = 3;
+const REPORT_GRACE_MS = 4 * SECOND_MS;
+/** How long connection attempts follow closely for a waiting user, and for a halt: a whole bolus. */
+const HURRY_MS = { read: 10 * SECOND_MS, halt: 20 * MINUTE_MS };
+/** The longest between two transmissions of a halt that has not taken effect. */
+const HALT_REPEAT_MS = 1.5 * SECOND_MS;
+/** The most by which the patch's clock may run slower than the phone's. */
+const CLOCK_DRIFT = 0.0005;
+
+export interface PatchDriverOptions extends Pick<
+  ConnectionOptions,
+  'clock' | 'radio' | 'records' | 'address' | 'onChange'
+> {
+  random: Random;
+  key: Uint8Array;
+  /** How many of the patch's events have been taken in. */
+  historyFrom: () => number;
+  /** The highest command id that the phone has stopped waiting for. */
+  barThrough: () => number;
+  /** Cancels and stops still wanted. They go ahead of each read. */
+  halts: () => PatchHalt[];
+  /** Authentic and newer than any before it. `roundTripMs` is set when it answers a request. */
+  onReport: (report: PatchReport, roundTripMs?: number) => void;
+}
+
+/** All that the pump knows of a patch's protocol. Another maker's driver would implement this. */
+export interface PatchDriver {
+  /** `connected` only while the patch answers and the phone has its whole history. */
+  linkState(): LinkState;
+  /** Never later than the patch's own clock. Meaningful once a report has arrived. */
+  patchClockMs(): number;
+  /** A link is up and the patch has reported in this run of the app, though it may be silent now. */
+  canSend(): boolean;
+  /** False if the phone may have slept since the last report, so that a deadline could be past. */
+  isClockCurrent(): boolean;
+  /** One transmission, never repeated or queued. */
+  send(command: PatchCommand): void;
+  /** Sends the halts and reads the status, connecting first if need be. */
+  check(): void;
+  /** Reads the status if a link is up. */
+  poll(): void;
+  stop(): void;
+}
+
+interface Session {
+  link: Link;
+  write: (frame: Uint8Array) => void;
+  firstNonce: number;
+  nonce: number;
+  askedAt: Moment;
+  /** Unset until the patch has answered on this link, which a replayed report cannot do. */
+  counter?: number;
+  misses: number;
+  waiting: boolean;
+  current: boolean;
+}
+
+export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
+  const { clock, random, onChange } = options;
+  const seal = createSeal(options.key);
+  let session: Session | undefined;
+  let heard: { clockMs: number; at: Moment } | undefined;
+  let cancelTimer: Unsubscribe | undefined;
+
+  const isHalting = (): boolean => options.halts().length > 0;
+
+  function schedule(delayMs: number, task: () => void): void {
+    cancelTimer?.();
+    cancelTimer = clock.after(isHalting() ? Math.min(delayMs, HALT_REPEAT_MS) : delayMs, task);
+  }
+
+  function patchClockMs(): number {
+    if (!heard) return 0;
+    const sinceMs = clock.monotonicMs() - heard.at.monotonicMs;
+    return Math.floor(heard.clockMs + sinceMs * (1 - CLOCK_DRIFT));
+  }
+
+  function request(open: Session, action: PatchAction): void {
+    open.nonce += 1;
+    open.askedAt = momentNow(clock);
+    const body = encodeRequest({ nonce: open.nonce, historyFrom: options.historyFrom(), action });
+    // Asking again must not put off the verdict on a patch that is silent.
+    if (!open.waiting) schedule(ANSWER_WAITS_MS[open.misses] ?? 0, () => missed(open));
+    open.waiting = true;
+    open.write(seal.close(body));
+  }
+
+  function read(open: Session): void {
+    for (const halt of options.halts()) request(open, halt);
+    request(open, { kind: 'read', barThrough: options.barThrough() });
+  }
+
+  function missed(open: Session): void {
+    open.waiting = false;
+    open.misses += 1;
+    if (open.misses === ANSWER_WAITS_MS.length) return open.link.close();
+    read(open);
+    if (open.misses !== MISSES_TOLERATED) return;
+    open.current = false;
+    onChange();
+  }
+
+  function receive(open: Session, frame: Uint8Array): void {
+    const body = seal.open(frame);
+    const report = body && decodeReport(body);
+    if (!report || session !== open) return;
+    const { echo, counter, clockMs, eventCount, bolusId } = report.status;
+    const answersThisLink = echo > open.firstNonce && echo <= open.nonce;
+    // A silent patch has spoken unasked, so there is no need to sit out the pause.
+    if (echo === 0 && open.misses >= MISSES_TOLERATED) read(open);
+    if (open.counter === undefined ? !answersThisLink : counter <= open.counter) return;
+
+    const answersLatest = echo === open.nonce;
+    open.counter = counter;
+    heard = { clockMs: Math.max(clockMs, patchClockMs()), at: momentNow(clock) };
+    if (answersThisLink) open.misses = 0;
+    if (answersLatest) open.waiting = false;
+    options.onReport(report, answersLatest ? elapsedSince(clock, open.askedAt) : undefined);
+    if (session !== open) return;
+
+    const hasHistory = options.historyFrom() >= eventCount;
+    open.current = hasHistory && open.misses < MISSES_TOLERATED;
+    if (!hasHistory && !open.waiting) read(open);
+    if (!open.waiting) {
+      schedule((bolusId ? PULSE_INTERVAL_MS : HEARTBEAT_MS) + REPORT_GRACE_MS, () => read(open));
+    }
+    onChange();
+  }
+
+  function begin(link: Link): void {
+    // 31 bits, so that counting up never overflows the field or reaches the 0 of unasked reports.
+    const firstNonce = new DataView(Uint8Array.from(random.bytes(4)).buffer).getUint32(0) >>> 1;
+    const open: Session = {
+      link,
+      write: openFrameLink(link, (frame) => receive(open, frame)),
+      firstNonce,
+      nonce: firstNonce,
+      askedAt: momentNow(clock),
+      misses: 0,
+      waiting: false,
+      current: false,
+    };
+    session = open;
+    link.onClose(() => {
+      session = undefined;
+      cancelTimer?.();
+      onChange();
+    });
+    read(open);
+  }
+
+  const connection = keepConnected({ ...options, name: 'patch', onLink: begin });
+
+  return {
+    linkState() {
+      if (session?.current) return 'connected';
+      const trying = session ? session.misses < MISSES_TOLERATED : connection.isConnecting();
+      return trying ? 'connecting' : 'disconnected';
+    },
+    patchClockMs,
+    canSend: () => session !== undefined && heard !== undefined,
+    isClockCurrent: () =>
+      heard !== undefined &&
+      elapsedSince(clock, heard.at) - (clock.monotonicMs() - heard.at.monotonicMs) < SECOND_MS,
+    poll: () => session && read(session),
+    send: (command) => session && request(session, command),
+    check() {
+      // Also with a link up, since it may be about to drop.
+      connection.tryNow(isHalting() ? HURRY_MS.halt : HURRY_MS.read);
+      if (!session) return;
+      // A halt does not sit out the long wait of an earlier read.
+      if (isHalting()) session.waiting = false;
+      read(session);
+    },
+    stop() {
+      session = undefined;
+      cancelTimer?.();
+      connection.stop();
+    },
+  };
+}

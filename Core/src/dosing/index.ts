@@ -1,5 +1,0 @@
-export * from './calculator';
-export { SAME_MEAL_MS } from './meal';
-export { GLUCOSE_FRESH_MS } from './proposal';
-export { suggestBolus, type Suggestion, type SuggestionInput } from './suggest';
-export type * from './types';

@@ -1,4 +1,0 @@
-import { MINUTE_MS } from '../time';
-
-/** Readings further apart have a gap between them, and an older reading raises nothing. */
-export const READING_GAP_MS = 20 * MINUTE_MS;

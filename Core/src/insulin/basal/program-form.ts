@@ -1,0 +1,26 @@
+import { nameSchema, parseInsulin, type BasalProgram, type FormOutcome } from '../../model';
+import { programProblem, segmentProblem } from '../formula/basal-schedule';
+import type { ProgramField, ProgramForm } from './types';
+
+export function readProgramForm(
+  form: ProgramForm,
+  maxBasalUph: number,
+): FormOutcome<Omit<BasalProgram, 'active'>, ProgramField> {
+  const errors: Partial<Record<ProgramField | 'form', string>> = {};
+  const name = nameSchema.safeParse(form.name);
+  if (!name.success) errors.name = name.error.issues[0]?.message;
+
+  const segments = form.segments.map(({ startMinute, rate }, index) => {
+    const parsed = parseInsulin(rate);
+    if (!parsed.ok) errors[`segment${index}`] = parsed.message;
+    return { startMinute, rateUph: parsed.ok ? parsed.value : 0 };
+  });
+  segments.forEach((_, index) => {
+    const problem = segmentProblem(segments, index, maxBasalUph);
+    if (problem) errors[`segment${index}`] ??= problem;
+  });
+  if (segments.length === 0) errors.form = programProblem(segments, maxBasalUph);
+
+  if (!name.success || Object.keys(errors).length > 0) return { ok: false, errors };
+  return { ok: true, value: { name: name.data, segments } };
+}

@@ -1,0 +1,4 @@
+export * from './basal';
+export * from './calculator';
+export * from './pairing';
+export * from './pump';

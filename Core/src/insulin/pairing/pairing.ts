@@ -1,0 +1,103 @@
+import { createStore } from 'zustand/vanilla';
+import { CGM_SERVICE, METER_SERVICE, type Glucose } from '../../devices/glucose';
+import { refuse, type DeviceKind, type Service, type Unsubscribe } from '../../model';
+import { PATCH_SERVICE } from '../../devices/patch';
+import type { Advertisement, Radio } from '../../ports';
+import type { Pump } from '../pump';
+import type { Pairing, PairingState } from './types';
+
+/** A device is what its service says, whatever its name. So no other pump counts as a patch. */
+const KINDS: { kind: DeviceKind; service: string }[] = [
+  { kind: 'patch', service: PATCH_SERVICE },
+  { kind: 'sensor', service: CGM_SERVICE },
+  { kind: 'meter', service: METER_SERVICE },
+];
+
+/** A device advertises many times a second, and its signal wavers by this much lying still. */
+const SIGNAL_NOISE_DB = 4;
+
+export interface PairingOptions {
+  radio: Radio;
+  pump: Pick<Pump, 'pair'>;
+  glucose: Pick<Glucose, 'pair'>;
+}
+
+export function createPairing({ radio, pump, glucose }: PairingOptions): Pairing & Service {
+  const state = createStore<PairingState>(() => ({
+    radio: radio.state.getState(),
+    scanning: false,
+    found: [],
+  }));
+  const watchers = new Set<object>();
+  let stopScan: Unsubscribe | undefined;
+
+  function onFound(advertisement: Advertisement): void {
+    const kind = KINDS.find(({ service }) => advertisement.services.includes(service))?.kind;
+    const { found } = state.getState();
+    const known = found.find(({ address }) => address === advertisement.address);
+    const isSteady = known && Math.abs(known.rssi - advertisement.rssi) < SIGNAL_NOISE_DB;
+    if (!kind || (isSteady && known.serial === advertisement.serial)) return;
+    const device = { ...advertisement, kind };
+    state.setState({
+      found: known ? found.map((other) => (other === known ? device : other)) : [...found, device],
+    });
+  }
+
+  /** Scans exactly while someone is looking and Bluetooth is ready. */
+  function follow(): void {
+    const scanning = watchers.size > 0 && radio.state.getState() === 'ready';
+    if (scanning) {
+      stopScan ??= radio.scan(
+        KINDS.map(({ service }) => service),
+        onFound,
+      );
+    } else {
+      stopScan?.();
+      stopScan = undefined;
+    }
+    state.setState({ radio: radio.state.getState(), scanning, ...(!scanning && { found: [] }) });
+  }
+
+  function recheck(): void {
+    if (watchers.size > 0) void radio.open().then(follow);
+  }
+
+  const unwatchRadio = radio.state.subscribe(follow);
+
+  return {
+    state,
+
+    scan() {
+      const watcher = {};
+      watchers.add(watcher);
+      recheck();
+      return () => {
+        watchers.delete(watcher);
+        follow();
+      };
+    },
+
+    async pair(device) {
+      if (state.getState().pairing) return refuse('Another device is being paired. Wait for it.');
+      state.setState({ pairing: device.serial });
+      try {
+        const { kind, address } = device;
+        const outcome = await (kind === 'patch' ? pump.pair(device) : glucose.pair(kind, device));
+        const others = state.getState().found.filter((other) => other.address !== address);
+        if (outcome.ok) state.setState({ found: others });
+        return outcome;
+      } finally {
+        state.setState({ pairing: undefined });
+      }
+    },
+
+    recheck,
+    wake: recheck,
+
+    stop() {
+      watchers.clear();
+      unwatchRadio();
+      follow();
+    },
+  };
+}

@@ -1,5 +1,0 @@
-export * from './accounts';
-export * from './alarm';
-export * from './entities';
-export * from './fields';
-export * from './record';

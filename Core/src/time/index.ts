@@ -1,3 +1,0 @@
-export * from './durations';
-export * from './stopwatch';
-export * from './zone';
