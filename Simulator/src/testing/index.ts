@@ -1,5 +1,10 @@
 export * from './dice';
+export * from './key-pool';
 export * from './memory-storage';
+export type * from './notifications';
 export * from './offline-server';
+export type * from './phone';
 export * from './rig';
+export * from './stand-in-server';
+export * from './users';
 export * from './virtual-time';

@@ -1,20 +1,22 @@
 import {
+  createCaregiverEngine,
   createPatientEngine,
   type Advertisement,
+  type CaregiverEngine,
   type Notifier,
   type PatientEngine,
   type Ports,
   type StartOptions,
   type TherapyForm,
-  type User,
 } from '@companion/core';
 import { createSimulatedPatch, type SimulatedPatch } from '../patch';
 import { createSimulatedRadio, type Peripheral, type SimulatedRadio } from '../radio';
-import { createDice } from './dice';
+import { radioFor } from './app-process';
+import { createDice, type Dice } from './dice';
 import { pooledKeyPair } from './key-pool';
-import { createMemoryStorage } from './memory-storage';
-import { mortalRadio, mortalStorage, type Life } from './mortal-ports';
-import { offlineBackend, offlineChannel } from './offline-server';
+import { createPhone, type Phone } from './phone';
+import { createStandInServer, type StandInServer } from './stand-in-server';
+import { CAREGIVER, PATIENT } from './users';
 import { createVirtualTime, type VirtualTime } from './virtual-time';
 
 export const EXAMPLE_THERAPY: TherapyForm = {
@@ -27,19 +29,6 @@ export const EXAMPLE_THERAPY: TherapyForm = {
   maxBasal: '3',
 };
 
-export function userOf(role: User['role']): User {
-  return {
-    id: role,
-    email: `${role}@example.com`,
-    role,
-    displayName: `Test ${role}`,
-    glucoseUnit: 'mg/dL',
-    disclaimerAcceptedAt: '2027-01-01T00:00:00.000Z',
-  };
-}
-
-export const PATIENT = userOf('patient');
-
 const done = (): Promise<void> => Promise.resolve();
 
 export const unwatchedNotifier: Notifier = {
@@ -51,88 +40,88 @@ export const unwatchedNotifier: Notifier = {
   status: () => Promise.resolve({ permission: 'granted' }),
 };
 
-/** A patient's phone with the real engine, among simulated patches, in virtual time. */
-export interface Rig {
-  readonly time: VirtualTime;
+/** Ports given here replace the kit's own. */
+export type RigOptions = Partial<Ports> & StartOptions & { online?: boolean };
+
+/** A patient's phone among simulated patches. */
+export interface Rig extends Phone<PatientEngine> {
   readonly radio: SimulatedRadio;
-  readonly stored: Map<string, string>;
+  /** Of every phone on the account. */
   readonly patches: SimulatedPatch[];
-  /** Set these to watch, fail or kill the app at a write or a frame. */
-  readonly hooks: Partial<Omit<Life, 'isAlive'>>;
-  /** The latest run of the app, dead or alive. */
-  engine: PatientEngine;
-  isAlive(): boolean;
-  /** Without a chance to save or say anything. */
-  kill(): void;
-  restart(): void;
+  /** Only this phone's radio reaches it, until it is added to another's. */
   addPatch(serial?: string): SimulatedPatch;
+  /** Another phone signs in to the account: online and restoring, unless the options differ. */
+  addPhone(options?: RigOptions): Rig;
+  /** A caregiver's phone, online and already shared with. */
+  addCaregiver(options?: RigOptions): Phone<CaregiverEngine>;
+}
+
+/** What the phones of one rig have in common. */
+interface Surroundings {
+  time: VirtualTime;
+  random: Dice;
+  server: StandInServer;
+  patches: SimulatedPatch[];
 }
 
 export function advertisementOf({ serial, services }: Peripheral): Advertisement {
   return { address: serial, serial, services, rssi: -50 };
 }
 
-export function createRig(seed = 1, overrides: Partial<Ports> & StartOptions = {}): Rig {
-  const time = createVirtualTime();
-  const random = createDice(seed);
-  const radio = createSimulatedRadio({ clock: time.clock, random });
-  const stored = new Map<string, string>();
-  const hooks: Rig['hooks'] = {};
-  const patches: SimulatedPatch[] = [];
-  let run = { alive: false, halt: (): void => undefined };
+function createCaregiverPhone(
+  surroundings: Surroundings,
+  { online = true, restore, ...overrides }: RigOptions,
+): Phone<CaregiverEngine> {
+  return createPhone({
+    ...surroundings,
+    user: CAREGIVER,
+    online,
+    restore,
+    launch: (ports, options) =>
+      createCaregiverEngine({ ...ports, ...overrides }, CAREGIVER, options),
+  });
+}
 
-  function start(options: StartOptions): PatientEngine {
-    const clock = time.startPhoneClock();
-    const mine = { alive: true, halt: clock.halt };
-    run = mine;
-    const life: Life = {
-      isAlive: () => mine.alive,
-      onWrite: (phase) => hooks.onWrite?.(phase),
-      onFrame: () => hooks.onFrame?.(),
-      onSent: (address, bytes) => hooks.onSent?.(address, bytes),
-    };
-    const ports: Ports = {
-      clock,
-      random,
-      storage: mortalStorage(createMemoryStorage(stored), life),
-      radio: mortalRadio(radio, life),
-      notifier: unwatchedNotifier,
-      backend: offlineBackend,
-      channel: offlineChannel,
-      makeKeyPair: pooledKeyPair,
-      ...overrides,
-    };
-    return createPatientEngine(ports, PATIENT, options);
-  }
+function createPatientPhone(
+  surroundings: Surroundings,
+  { online = false, restore, ...overrides }: RigOptions,
+): Rig {
+  const { time, random, patches } = surroundings;
+  const { clock } = time;
+  const radio = createSimulatedRadio({ clock, random });
+  const forAnother = (): Surroundings => ({ ...surroundings, time: time.forAnotherPhone() });
+  const phone = createPhone({
+    ...surroundings,
+    user: PATIENT,
+    online,
+    restore,
+    launch: (ports, options, app, hooks) =>
+      createPatientEngine(
+        { ...ports, radio: radioFor(app, radio, hooks), ...overrides },
+        PATIENT,
+        options,
+      ),
+    onKill: () => radio.close(),
+  });
 
-  const rig: Rig = {
-    time,
+  return Object.assign(phone, {
     radio,
-    stored,
     patches,
-    hooks,
-    engine: start({ restore: overrides.restore }),
-    isAlive: () => run.alive,
-    kill() {
-      run.alive = false;
-      run.halt();
-      radio.close();
-    },
-    restart() {
-      rig.kill();
-      rig.engine = start({});
-    },
     addPatch(serial = `SIM-P${patches.length + 1}`) {
-      const patch = createSimulatedPatch({
-        serial,
-        clock: time.clock,
-        random,
-        makeKeyPair: pooledKeyPair,
-      });
+      const patch = createSimulatedPatch({ serial, clock, random, makeKeyPair: pooledKeyPair });
       patches.push(patch);
       radio.add(patch);
       return patch;
     },
-  };
-  return rig;
+    addPhone: (options?: RigOptions) =>
+      createPatientPhone(forAnother(), { online: true, restore: true, ...options }),
+    addCaregiver: (options: RigOptions = {}) => createCaregiverPhone(forAnother(), options),
+  });
+}
+
+/** The phone starts offline, unless the options say otherwise. */
+export function createRig(seed = 1, options: RigOptions = {}): Rig {
+  const time = createVirtualTime();
+  const server = createStandInServer(time.clock);
+  return createPatientPhone({ time, random: createDice(seed), server, patches: [] }, options);
 }

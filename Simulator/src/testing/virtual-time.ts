@@ -9,10 +9,13 @@ interface Timer {
 export interface PhoneClock extends Clock {
   /** Drops this run's timers and refuses new ones, as when the app is killed. */
   halt(): void;
+  /** Stops the monotonic clock and the timers, as when the phone sleeps. */
+  pause(): void;
+  resume(): void;
 }
 
 export interface VirtualTime {
-  /** True time, which devices run on. */
+  /** True time, which devices and the server run on. */
   readonly clock: Clock;
   /** How far the phone's wall clock is off, and its zone. Both outlive a restart. */
   readonly phone: {
@@ -23,68 +26,115 @@ export interface VirtualTime {
   };
   /** Its monotonic clock starts at zero. */
   startPhoneClock(): PhoneClock;
-  /** Runs every timer that falls due, letting promises settle after each. */
+  /** The same true time, with a `phone` of its own. */
+  forAnotherPhone(): VirtualTime;
+  /** Runs every timer that falls due, and all promise callbacks after each. */
   advance(byMs: number): Promise<void>;
-  /** Advances until the promise settles, and gives its result. */
+  /** Advances until the promise resolves or rejects, and gives its result. */
   until<T>(promise: Promise<T>, limitMs?: number): Promise<T>;
 }
 
 /** A tick queued from a microtask runs once all microtasks have, at a fraction of a timer's cost. */
-function settle(): Promise<void> {
-  return new Promise((resolve) => queueMicrotask(() => process.nextTick(resolve)));
+function flushPromises(): Promise<void> {
+  return new Promise((resolve) => void Promise.resolve().then(() => process.nextTick(resolve)));
+}
+
+function startPhoneClock(clock: Clock, phone: VirtualTime['phone']): PhoneClock {
+  const bootMs = clock.wallMs() - phone.sleptMs;
+  const waiting = new Set<Timer & { cancel?: Unsubscribe }>();
+  let pausedAtMs: number | undefined;
+  let halted = false;
+
+  function arm(timer: Timer & { cancel?: Unsubscribe }): void {
+    timer.cancel = clock.after(timer.dueMs - clock.wallMs(), () => {
+      waiting.delete(timer);
+      timer.task();
+    });
+  }
+
+  return {
+    wallMs: () => clock.wallMs() + phone.skewMs,
+    monotonicMs: () => (pausedAtMs ?? clock.wallMs()) - phone.sleptMs - bootMs,
+    utcOffsetMin: () => phone.utcOffsetMin,
+    after(delayMs, task) {
+      const timer: Timer & { cancel?: Unsubscribe } = {
+        dueMs: (pausedAtMs ?? clock.wallMs()) + delayMs,
+        task,
+        cancel: undefined,
+      };
+      if (!halted) waiting.add(timer);
+      if (!halted && pausedAtMs === undefined) arm(timer);
+      return () => void (waiting.delete(timer) && timer.cancel?.());
+    },
+    halt() {
+      halted = true;
+      for (const timer of waiting) timer.cancel?.();
+      waiting.clear();
+    },
+    pause() {
+      pausedAtMs ??= clock.wallMs();
+      for (const timer of waiting) timer.cancel?.();
+    },
+    resume() {
+      if (pausedAtMs === undefined) return;
+      const sleptMs = clock.wallMs() - pausedAtMs;
+      pausedAtMs = undefined;
+      phone.sleptMs += sleptMs;
+      for (const timer of waiting) {
+        timer.dueMs += sleptMs;
+        arm(timer);
+      }
+    },
+  };
 }
 
 export function createVirtualTime(startMs = Date.UTC(2027, 0, 6, 12)): VirtualTime {
   let nowMs = startMs;
   // Latest first, so the next timer to run is popped from the end.
   const timers: Timer[] = [];
-  const phone = { skewMs: 0, utcOffsetMin: 0, sleptMs: 0 };
 
   function after(delayMs: number, task: () => void): Unsubscribe {
     const timer = { dueMs: nowMs + Math.max(0, Math.ceil(delayMs)), task };
     timers.splice(timers.findLastIndex((other) => other.dueMs > timer.dueMs) + 1, 0, timer);
     return () => {
-      const index = timers.indexOf(timer);
+      const index = timers.lastIndexOf(timer);
       if (index >= 0) timers.splice(index, 1);
     };
   }
 
   async function run(endMs: number, isDone: () => boolean): Promise<void> {
-    await settle();
+    await flushPromises();
     for (let next = timers.at(-1); next && next.dueMs <= endMs; next = timers.at(-1)) {
       if (isDone()) return;
       timers.pop();
       nowMs = next.dueMs;
       next.task();
-      await settle();
+      await flushPromises();
     }
     if (!isDone()) nowMs = endMs;
   }
 
-  return {
-    clock: { wallMs: () => nowMs, monotonicMs: () => nowMs, utcOffsetMin: () => 0, after },
-    phone,
-    startPhoneClock() {
-      const bootMs = nowMs - phone.sleptMs;
-      let halted = false;
-      return {
-        wallMs: () => nowMs + phone.skewMs,
-        monotonicMs: () => nowMs - phone.sleptMs - bootMs,
-        utcOffsetMin: () => phone.utcOffsetMin,
-        after: (delayMs, task) => after(delayMs, () => halted || task()),
-        halt() {
-          halted = true;
-        },
-      };
-    },
-    advance: (byMs) => run(nowMs + byMs, () => false),
-    async until(promise, limitMs = 120_000) {
-      let settled = false;
-      const done = (): boolean => (settled = true);
-      promise.then(done, done);
-      await run(nowMs + limitMs, () => settled);
-      if (!settled) throw new Error(`Still waiting after ${limitMs} ms of virtual time`);
-      return promise;
-    },
-  };
+  async function until<T>(promise: Promise<T>, limitMs = 120_000): Promise<T> {
+    let isDone = false;
+    const done = (): boolean => (isDone = true);
+    promise.then(done, done);
+    await run(nowMs + limitMs, () => isDone);
+    if (!isDone) throw new Error(`Still waiting after ${limitMs} ms of virtual time`);
+    return promise;
+  }
+
+  const clock = { wallMs: () => nowMs, monotonicMs: () => nowMs, utcOffsetMin: () => 0, after };
+
+  function forAnotherPhone(): VirtualTime {
+    const phone = { skewMs: 0, utcOffsetMin: 0, sleptMs: 0 };
+    return {
+      clock,
+      phone,
+      startPhoneClock: () => startPhoneClock(clock, phone),
+      forAnotherPhone,
+      advance: (byMs) => run(nowMs + byMs, () => false),
+      until,
+    };
+  }
+  return forAnotherPhone();
 }
