@@ -9,7 +9,8 @@ import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { KeyboardRoot } from '@/components/Keyboard';
-import { ErrorBoundary } from '@/layouts/ErrorBoundary';
+import { DoubleTapCover } from '@/components/Tappable';
+import { ScreenBoundary } from '@/layouts/Boundaries';
 import { Halted } from '@/layouts/Halted.layout';
 import { Root } from '@/navigation/Root';
 import { startEngine } from '@/services/engine.service';
@@ -53,9 +54,10 @@ export function App(): ReactNode {
         <HeroUINativeProviderRaw config={HERO_CONFIG}>
           <View className="flex-1 bg-background">
             <StatusBar style="auto" />
-            <ErrorBoundary>
+            <ScreenBoundary>
               <Started />
-            </ErrorBoundary>
+            </ScreenBoundary>
+            <DoubleTapCover />
           </View>
         </HeroUINativeProviderRaw>
       </KeyboardRoot>

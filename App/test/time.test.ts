@@ -1,9 +1,33 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@companion/core';
 import { afterEach, expect, test, vi } from 'vitest';
-import { formatAge, formatDay, formatDuration, formatMinuteOfDay } from '@/lib/time';
+import {
+  formatAge,
+  formatDay,
+  formatClock,
+  formatDuration,
+  formatHour,
+  formatMinuteOfDay,
+} from '@/lib/time';
 import { clock } from '@/services/clock.service';
 
-afterEach(() => vi.useRealTimers());
+const calendar = vi.hoisted(() => ({ uses24hourClock: true }));
+vi.mock('@/lib/hour-cycle', () => ({ uses24HourClock: () => calendar.uses24hourClock }));
+
+afterEach(() => {
+  vi.useRealTimers();
+  calendar.uses24hourClock = true;
+});
+
+test('times follow the phone’s 12- or 24-hour setting', () => {
+  const at = (hour: number, minute: number) => new Date(2026, 0, 6, hour, minute).getTime();
+  const shown = () =>
+    [formatClock(at(14, 5)), formatHour(at(18, 0)), ...[0, 390, 720, 1440].map(formatMinuteOfDay)]
+      .join(', ')
+      .replaceAll('\u00a0', ' ');
+  expect(shown()).toBe('14:05, 18:00, 00:00, 06:30, 12:00, 24:00');
+  calendar.uses24hourClock = false;
+  expect(shown()).toBe('2:05 PM, 6 PM, 12:00 AM, 6:30 AM, 12:00 PM, 12:00 AM');
+});
 
 test('durations round down, and are never negative', () => {
   const lengths = [-1, HOUR_MS - 1, HOUR_MS, 150 * MINUTE_MS, DAY_MS, 84 * HOUR_MS - 1];
@@ -16,7 +40,6 @@ test('durations round down, and are never negative', () => {
     '3 d 11 h',
   ]);
   expect([59_999, 60_000].map(formatAge)).toEqual(['Just now', '1 min ago']);
-  expect([0, 390, 1440].map(formatMinuteOfDay)).toEqual(['00:00', '06:30', '24:00']);
 });
 
 test('days are named by the calendar', () => {

@@ -1,14 +1,14 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import axe from 'axe-core';
 import { join } from 'node:path';
 
 declare const window: Window & { axe?: typeof axe };
 
 /** Waits for fonts and for two frames, so that a change of theme or size has been drawn. */
-async function settle(page: Page) {
+async function drawn(page: Page) {
   await page.evaluate(async () => {
     await document.fonts.ready;
-    await new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)));
+    await new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done)));
   });
 }
 
@@ -18,14 +18,14 @@ export async function screenshots(page: Page, name: string) {
   if (!folder) return;
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
-    await settle(page);
+    await drawn(page);
     await page.screenshot({ path: join(folder, `${name}-${colorScheme}.png`) });
   }
 }
 
 export async function expectAccessible(page: Page, name = 'the screen', onlyRule?: string) {
   if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
-  await settle(page);
+  await drawn(page);
   const faults = await page.evaluate(async (rule) => {
     const { violations } = await window.axe!.run({
       resultTypes: ['violations'],
@@ -38,6 +38,34 @@ export async function expectAccessible(page: Page, name = 'the screen', onlyRule
       );
   }, onlyRule);
   expect.soft(faults, `axe on ${name}`).toEqual([]);
+}
+
+/** Each is wholly on screen as the page stands: not scrolled away, cut off or covered. */
+export async function expectInView(...targets: Locator[]) {
+  for (const target of targets) {
+    await expect(target).toBeInViewport({ ratio: 0.99 });
+    const uncovered = () =>
+      target.evaluate((element) => {
+        const { left, top, width, height } = element.getBoundingClientRect();
+        return [2, height / 2, height - 2].every((down) => {
+          const uppermost = document.elementFromPoint(left + width / 2, top + down);
+          return element.contains(uppermost) || uppermost?.contains(element);
+        });
+      });
+    await expect.poll(uncovered, { message: `${String(target)} is covered` }).toBe(true);
+  }
+}
+
+/** A finger goes where it was aimed, whatever has appeared there since. */
+export async function aimAt(target: Locator) {
+  await target.tap({ trial: true });
+  const { x, y, width, height } = (await target.boundingBox())!;
+  return () => target.page().touchscreen.tap(x + width / 2, y + height / 2);
+}
+
+export async function doubleTap(target: Locator) {
+  const tap = await aimAt(target);
+  await Promise.all([tap(), tap()]);
 }
 
 async function setScreen(page: Page, width: number, height: number, textPct: number) {
@@ -54,7 +82,7 @@ export async function useLargeText(page: Page) {
 
 /** No text leaves the screen's width or is cut, no number is split, and every target is 44 px. */
 export async function expectFits(page: Page, name = 'the screen') {
-  await settle(page);
+  await drawn(page);
   const faults = await page.evaluate(() => {
     const found: string[] = [];
     const shown = (element: Element) =>

@@ -2,10 +2,11 @@ import { Button as HeroButton } from 'heroui-native/button';
 import { cn } from 'heroui-native/utils';
 import type { LucideIcon } from 'lucide-react-native';
 import { createContext, use, useRef, useState, type ReactNode } from 'react';
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { ActivityIndicator, View, type GestureResponderEvent } from 'react-native';
 import { useToneColor } from '@/lib/tone';
 import { useCramped } from '@/lib/useCramped';
 import { Icon } from './Icon';
+import { isFirstTap, Tappable } from './Tappable';
 import { Strong } from './Text';
 
 const VARIANTS = {
@@ -32,6 +33,8 @@ interface ButtonProps {
   disabled?: boolean;
   /** A fuller name, where the label alone would not tell two buttons apart. */
   accessibleName?: string;
+  /** Each quick tap is meant. Otherwise a double tap counts as one. */
+  repeatable?: boolean;
   className?: string;
   testID?: string;
 }
@@ -47,8 +50,8 @@ export function Button(props: ButtonProps): ReactNode {
   const pressed = useRef(false);
   const busy = props.busy || waiting;
 
-  const press = (): void => {
-    if (busy || pressed.current) return;
+  const press = (event: GestureResponderEvent): void => {
+    if (busy || pressed.current || !(props.repeatable || isFirstTap(event))) return;
     const result = onPress();
     if (!(result instanceof Promise)) return;
     pressed.current = true;
@@ -94,13 +97,13 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   count?: number;
+  repeatable?: boolean;
   disabled?: boolean;
 }
 
 export function IconButton({ icon, label, count = 0, ...props }: IconButtonProps): ReactNode {
   return (
-    <Pressable
-      role="button"
+    <Tappable
       aria-label={label}
       className={cn(
         'size-11 items-center justify-center rounded-full bg-default active:opacity-60',
@@ -116,6 +119,6 @@ export function IconButton({ icon, label, count = 0, ...props }: IconButtonProps
           </Strong>
         </View>
       )}
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import type { ScrollViewProps } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import type { ScrollViewProps, View } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -31,6 +31,9 @@ export function FormScroll(props: ScrollViewProps & { footerHeight: number }): R
     />
   );
 }
+
+/** On a phone `FormScroll` already leaves room for a message beneath the focused field. */
+export const useKeptInView: (message?: string) => Ref<View> = () => null;
 
 export function OnKeyboard({ children }: Wrapper): ReactNode {
   const { bottom } = useSafeAreaInsets();

@@ -2,11 +2,12 @@ import { cn } from 'heroui-native/utils';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, Fragment, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { Tone } from '@/lib/tone';
 import { useCramped } from '@/lib/useCramped';
 import { Card } from './Card';
 import { Icon, TintedIcon } from './Icon';
+import { Tappable } from './Tappable';
 import { Body, Caption, Strong } from './Text';
 
 interface ListSectionProps {
@@ -76,14 +77,9 @@ export function ListRow(props: ListRowProps): ReactNode {
     </>
   );
   return onPress ? (
-    <Pressable
-      role="button"
-      testID={testID}
-      className={cn(classes, 'active:bg-default')}
-      onPress={onPress}
-    >
+    <Tappable testID={testID} className={cn(classes, 'active:bg-default')} onPress={onPress}>
       {content}
-    </Pressable>
+    </Tappable>
   ) : (
     <View testID={testID} className={classes}>
       {content}

@@ -2,18 +2,28 @@ import { MINUTE_MS } from '@companion/core';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
+import { uses24HourClock } from './hour-cycle';
 
 /** Milliseconds, or an ISO 8601 time. */
 type When = number | string;
 
-/** "14:05" */
-export function formatClock(at: When): string {
-  return format(at, 'HH:mm');
+/** "06:30" or "6:30 AM" for minute 390 of a day, as the phone is set. The day ends at "24:00". */
+export function formatMinuteOfDay(minute: number): string {
+  const hour = Math.floor(minute / 60);
+  const padded = (part: number): string => String(part).padStart(2, '0');
+  if (uses24HourClock()) return `${padded(hour)}:${padded(minute % 60)}`;
+  return `${hour % 12 || 12}:${padded(minute % 60)}\u00a0${hour % 24 < 12 ? 'AM' : 'PM'}`;
 }
 
-/** "06:30" for minute 390 of a day. */
-export function formatMinuteOfDay(minute: number): string {
-  return [Math.floor(minute / 60), minute % 60].map((n) => String(n).padStart(2, '0')).join(':');
+/** "14:05" or "2:05 PM". */
+export function formatClock(at: When): string {
+  const date = new Date(at);
+  return formatMinuteOfDay(date.getHours() * 60 + date.getMinutes());
+}
+
+/** "14:00" or "2 PM", for a chart's axis. */
+export function formatHour(at: When): string {
+  return formatClock(at).replace(':00\u00a0', '\u00a0');
 }
 
 /** "Today", "Yesterday", "Mon 4 Jan" or, in another year, "4 Jan 2025". */

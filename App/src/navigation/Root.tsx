@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { coveredProps } from '@/components/overlays/modal';
 import { ToastHost } from '@/components/overlays/Toast';
-import { ErrorBoundary } from '@/layouts/ErrorBoundary';
+import { ScreenBoundary } from '@/layouts/Boundaries';
 import { AlarmTakeover } from '@/screens/app/alerts/AlarmTakeover';
 import { SignInAgain } from '@/screens/onboarding/SignInAgain';
 import { EngineContext, useAccount } from '@/stores/engine';
@@ -42,7 +42,7 @@ export function Root(): ReactNode {
       >
         {/* Screens and layers have their own boundaries, so neither can take an alarm down. */}
         <Screens>
-          <ErrorBoundary>{engine ? <SignedInNavigator /> : <SignedOutNavigator />}</ErrorBoundary>
+          <ScreenBoundary>{engine ? <SignedInNavigator /> : <SignedOutNavigator />}</ScreenBoundary>
         </Screens>
         {engine && <SignInAgain />}
         {engine && <AlarmTakeover />}

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { ScreenBoundary } from '@/layouts/Boundaries';
 import { AlertsScreen } from '@/screens/app/alerts/Alerts.screen';
 import { BasalProgramScreen } from '@/screens/app/basal/BasalProgram.screen';
 import { BasalProgramsScreen } from '@/screens/app/basal/BasalPrograms.screen';
@@ -20,16 +21,34 @@ import { SharingScreen } from '@/screens/app/sharing/Sharing.screen';
 import { TrendsScreen } from '@/screens/app/trends/Trends.screen';
 import { AlarmPermissionScreen } from '@/screens/onboarding/AlarmPermission.screen';
 import { useEngine } from '@/stores/engine';
-import type { SignedInRoutes, TabRoutes } from './routes';
+import { navigationRef, type SignedInRoutes, type TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator<SignedInRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
 
+/** Each tab and screen fails alone. */
+function withBoundary(screen: { route: { name: string }; children: ReactElement }): ReactElement {
+  const { name } = screen.route;
+  const isTab = ['Tabs', 'Home', 'Trends', 'History'].includes(name);
+  return (
+    <ScreenBoundary
+      onBack={isTab ? undefined : () => navigationRef.goBack()}
+      onBolus={name === 'Bolus' ? undefined : () => navigationRef.navigate('Bolus')}
+    >
+      {screen.children}
+    </ScreenBoundary>
+  );
+}
+
 function Tabs(): ReactNode {
   const { role } = useEngine();
   return (
-    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={withBoundary}
+      screenOptions={{ headerShown: false }}
+    >
       <Tab.Screen name="Home" component={role === 'patient' ? HomeScreen : CaregiverHomeScreen} />
       <Tab.Screen name="Trends" component={TrendsScreen} />
       <Tab.Screen name="History" component={HistoryScreen} />
@@ -41,7 +60,7 @@ function Tabs(): ReactNode {
 export function SignedInNavigator(): ReactNode {
   const { role } = useEngine();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenLayout={withBoundary} screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="AlarmPermission" component={AlarmPermissionScreen} />
       <Stack.Screen name="Alerts" component={AlertsScreen} />
@@ -51,6 +70,7 @@ export function SignedInNavigator(): ReactNode {
       {role === 'patient' ? (
         <>
           <Stack.Screen name="Pairing" component={PairingScreen} />
+          <Stack.Screen name="PatchChange" component={PairingScreen} />
           <Stack.Screen name="Therapy" component={TherapyScreen} />
           <Stack.Screen name="Bolus" component={BolusScreen} />
           <Stack.Screen name="BolusProgress" component={BolusProgressScreen} />

@@ -16,11 +16,16 @@ const TABS: [keyof TabRoutes, LucideIcon][] = [
 ];
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  function open(name: string, target?: string): void {
+    // A list listens for this, to return to its top when its tab is tapped again.
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
   return (
     <View className="rounded-t-3xl bg-surface px-safe pb-safe shadow-surface">
       <View role="tablist" className="w-full max-w-[560px] flex-row self-center px-2">
-        {TABS.map(([name, icon]) => {
-          const selected = state.routes[state.index]?.name === name;
+        {TABS.map(([name, icon], index) => {
+          const selected = state.index === index;
           const tone = selected ? 'default' : 'muted';
           return (
             <Pressable
@@ -28,7 +33,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
               role="tab"
               aria-selected={selected}
               className="flex-1 items-center gap-1 pt-3 pb-2.5 active:opacity-60"
-              onPress={() => navigation.navigate(name)}
+              onPress={() => open(name, state.routes[index]?.key)}
             >
               <Icon icon={icon} tone={tone} size={26} strokeWidth={selected ? 2.6 : 1.8} />
               <Strong

@@ -21,10 +21,13 @@ export type SignedInRoutes = {
   AlarmPermission: undefined;
   Alerts: { alarmId?: string } | undefined;
   Settings: undefined;
+  Account: undefined;
   Notice: undefined;
   Readiness: undefined;
   // A patient's
   Pairing: undefined;
+  /** Stop and remove, pair, resume basal. It ends by going back to the screen that opened it. */
+  PatchChange: undefined;
   /** `then` is where the patient was going when settings turned out to be missing. */
   Therapy: { then?: 'Bolus' | 'BasalPrograms' | 'TempBasal'; afterPairing?: boolean } | undefined;
   Bolus: { retryOf?: string } | undefined;

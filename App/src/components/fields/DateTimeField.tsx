@@ -2,6 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { cn } from 'heroui-native/utils';
 import { useEffect, type ReactNode } from 'react';
 import { Platform, Pressable, View } from 'react-native';
+import { uses24HourClock } from '@/lib/hour-cycle';
 import { formatClock, formatDay } from '@/lib/time';
 import { useNow } from '@/lib/useNow';
 import { useAlarmShowing } from '@/stores/layers';
@@ -43,7 +44,9 @@ export function DateTimeField(props: DateTimeFieldProps): ReactNode {
       role="button"
       aria-label={`${field.label}, ${text}`}
       className={cn(FIELD_BOX, 'grow justify-center px-4 active:opacity-70')}
-      onPress={() => DateTimePickerAndroid.open({ ...picker, mode: partMode, is24Hour: true })}
+      onPress={() =>
+        DateTimePickerAndroid.open({ ...picker, mode: partMode, is24Hour: uses24HourClock() })
+      }
     >
       <Body>{text}</Body>
     </Pressable>

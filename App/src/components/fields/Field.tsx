@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { Icon } from '../Icon';
+import { useKeptInView } from '../Keyboard';
 import { Body, Caption } from '../Text';
 
 export interface FieldProps {
@@ -32,10 +33,11 @@ export function FieldMessage({ error }: { error?: string }): ReactNode {
 }
 
 /** A control between its label and its error or hint. */
-export function Field(props: FieldProps & { children: ReactNode }): ReactNode {
-  const { label, hideLabel, hint, error, children } = props;
+export function Field(props: FieldProps & { focused?: boolean; children: ReactNode }): ReactNode {
+  const { label, hideLabel, hint, error, focused, children } = props;
+  const ref = useKeptInView(focused ? error : undefined);
   return (
-    <View className="gap-1.5">
+    <View ref={ref} className="gap-1.5">
       {!hideLabel && <Body className="font-medium text-sm">{label}</Body>}
       {children}
       <FieldMessage error={error} />

@@ -22,7 +22,7 @@ export function TextField(props: TextFieldProps): ReactNode {
   // A long unit must never squeeze the digits.
   const unitBelow = useCramped() && unit !== undefined && unit.length > 3;
   return (
-    <Field label={label} hideLabel={hideLabel} hint={hint} error={error}>
+    <Field label={label} hideLabel={hideLabel} hint={hint} error={error} focused={focused}>
       <View
         className={cn(
           FIELD_BOX,

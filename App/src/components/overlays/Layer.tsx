@@ -1,7 +1,7 @@
 import { Portal } from 'heroui-native/portal';
 import { use, useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { ErrorBoundary } from '@/layouts/ErrorBoundary';
+import { ScreenBoundary } from '@/layouts/Boundaries';
 import { EngineContext } from '@/stores/engine';
 import { LAYER_RANKS, openLayer, useCovered } from '@/stores/layers';
 import { coveredProps, useModalBehaviour } from './modal';
@@ -33,7 +33,7 @@ function Frame({ kind, label, onBack, children }: LayerProps): ReactNode {
       onAccessibilityEscape={onBack}
       {...coveredProps(covered)}
     >
-      <ErrorBoundary onRetry={onBack}>{children}</ErrorBoundary>
+      <ScreenBoundary onBack={onBack}>{children}</ScreenBoundary>
     </View>
   );
 }

@@ -11,7 +11,7 @@ import { GlucoseDeviceSection } from './components/GlucoseDeviceSection';
 import { PatchSection } from './components/PatchSection';
 import { useScan } from './hooks/useScan';
 
-export function PairingScreen({ navigation }: RouteProps<'Pairing'>): ReactNode {
+export function PairingScreen({ navigation }: RouteProps<'Pairing' | 'PatchChange'>): ReactNode {
   const { pairing, pump, glucose, settings } = usePatient();
   const radio = useStore(pairing.state, (state) => state.radio);
   const isPairing = useStore(pairing.state, (state) => state.pairing !== undefined);
