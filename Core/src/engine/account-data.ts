@@ -20,7 +20,7 @@ export function openAccountData(
   const records = openRecordStore({ storage, clock, userId: user.id });
   const realAccount = watchRealAccount(records);
   const unlock = createUnlock(records, screenLock);
-  const settings = createSettings({ user, clock, records, highestRateInForceUph });
+  const settings = createSettings({ user, clock, records, unlock, highestRateInForceUph });
   const sync = createSync({ user, clock, records, settings, backend, restore });
   return { user, records, realAccount, unlock, settings, sync };
 }

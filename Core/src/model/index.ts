@@ -1,6 +1,7 @@
 export * from './input';
 export * from './limits';
 export * from './live';
+export * from './merge-settings';
 export type * from './random';
 export * from './records';
 export * from './single-flight';

@@ -1,4 +1,4 @@
-import { createLog, createSettings, DAY_MS, HOUR_MS, toIso } from '@companion/core';
+import { createLog, createSettings, DAY_MS, HOUR_MS, mergeSettings, toIso } from '@companion/core';
 import { createDice, EXAMPLE_THERAPY, PATIENT } from '@companion/simulator/testing';
 import { describe, expect, it } from 'vitest';
 import { carb, createPhone, NOW } from './kit';
@@ -152,7 +152,8 @@ describe('settings', () => {
     const { settings } = setUpSynced();
     settings.merge({ ...standing, glucoseUnit: 'mg/dL' });
     expect(settings.unsent()).toMatchObject(THERAPY);
-    expect(settings.unsent()!.updatedAt > standing.updatedAt).toBe(true);
+    const held = { ...standing, glucoseUnit: 'mg/dL' } as const;
+    expect(mergeSettings(held, settings.unsent()!)).toMatchObject(THERAPY);
   });
 });
 

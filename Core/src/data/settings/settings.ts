@@ -1,137 +1,166 @@
-import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 import {
   DONE,
+  fieldChangedMs,
   formatUnits,
-  glucoseUnitSchema,
+  mergeSettings,
   refuse,
+  settingsFrom,
   therapySettingsSchema,
-  timeSchema,
+  toIso,
   type Clock,
   type SettingsBody,
+  type TherapySettings,
   type User,
 } from '../../model';
-import { attempt, isSame, NOT_SAVED, timeAfter, type RecordStore } from '../store';
+import { attempt, isSame, NOT_SAVED, type RecordStore } from '../store';
+import type { Unlock } from '../unlock';
+import { storedSettingsSchema, type StoredSettings } from './stored-settings';
 import { describeChanges, parseTherapy, showTherapy } from './therapy-form';
-import type { Settings, SettingsState } from './types';
+import type { Settings, SettingsState, TherapyField, TherapyForm, TherapyOutcome } from './types';
 
 interface SettingsOptions {
   user: User;
   clock: Clock;
   records: RecordStore;
+  unlock?: Unlock;
   /** The highest rate that the active program or a running temp basal delivers. */
   highestRateInForceUph?: () => number;
 }
 
-const savedSchema = z.object({
-  glucoseUnit: glucoseUnitSchema,
-  therapy: therapySettingsSchema.optional(),
-  /** Absent until settings were first entered here or fetched. */
-  updatedAt: timeSchema.optional(),
-  /** The parts edited here that the server has not answered yet. */
-  unsent: z.array(z.enum(['glucoseUnit', 'therapy'])),
-  changedElsewhere: z.array(z.string()),
-});
-type Saved = z.infer<typeof savedSchema>;
-
 const KEPT_ANNOUNCEMENTS = 20;
 
-function stateOf({ glucoseUnit, therapy, changedElsewhere }: Saved): SettingsState {
-  return { glucoseUnit, therapy, changedElsewhere };
+const notSaved = (form: string): TherapyOutcome => ({ ok: false, errors: { form } });
+
+function stateOf({ settings, changedElsewhere }: StoredSettings): SettingsState {
+  const therapy = therapySettingsSchema.safeParse(settings).data;
+  return { glucoseUnit: settings.glucoseUnit, therapy, changedElsewhere };
 }
 
-function announce(before: Saved, { therapy, glucoseUnit }: Saved): string[] {
-  const lines =
-    before.therapy && therapy ? describeChanges(before.therapy, therapy, glucoseUnit) : [];
-  if (before.updatedAt !== undefined && !before.therapy && therapy) {
+/** An edit is dated after the value that it replaces, so that it stands even if the clock is behind. */
+function edited(settings: SettingsBody, edit: Partial<SettingsBody>, nowMs: number): SettingsBody {
+  return settingsFrom((field) => {
+    const value = edit[field] ?? settings[field];
+    const heldMs = fieldChangedMs(settings, field);
+    return [value, value === settings[field] ? heldMs : Math.max(nowMs, heldMs + 1)];
+  });
+}
+
+function describeArrival(before: StoredSettings, after: StoredSettings): string[] {
+  const [was, { therapy, glucoseUnit }] = [stateOf(before), stateOf(after)];
+  const lines = was.therapy && therapy ? describeChanges(was.therapy, therapy, glucoseUnit) : [];
+  if (before.known && !was.therapy && therapy) {
     lines.push('Therapy settings were entered. Check them in Settings.');
   }
-  if (before.glucoseUnit !== glucoseUnit) {
-    lines.push(`Glucose unit changed from ${before.glucoseUnit} to ${glucoseUnit}.`);
+  if (was.glucoseUnit !== glucoseUnit) {
+    lines.push(`Glucose unit changed from ${was.glucoseUnit} to ${glucoseUnit}.`);
   }
-  return [...before.changedElsewhere, ...lines].slice(-KEPT_ANNOUNCEMENTS);
+  return lines;
 }
 
 export function createSettings(options: SettingsOptions): Settings {
-  const { user, clock, records, highestRateInForceUph } = options;
-  const slot = records.slot('settings', savedSchema);
-  let saved = slot.read() ?? { glucoseUnit: user.glucoseUnit, unsent: [], changedElsewhere: [] };
-  const state = createStore(() => stateOf(saved));
+  const { user, clock, records, unlock, highestRateInForceUph } = options;
+  const slot = records.slot('settings', storedSettingsSchema);
+  let stored = slot.read() ?? {
+    settings: { glucoseUnit: user.glucoseUnit, updatedAt: toIso(0) },
+    known: false,
+    unsent: false,
+    changedElsewhere: [],
+  };
+  const state = createStore(() => stateOf(stored));
 
-  function show(next: Saved): void {
-    saved = next;
+  function publish(next: StoredSettings): void {
+    stored = next;
     state.setState(stateOf(next));
   }
 
-  function edit<Part extends Saved['unsent'][number]>(part: Part, value: Saved[Part]): boolean {
-    if (isSame(saved[part], value)) return true;
-    const updatedAt = timeAfter(saved.updatedAt, clock.wallMs());
-    const unsent = [...new Set([...saved.unsent, part])];
-    const next = { ...saved, [part]: value, updatedAt, unsent };
-    if (!attempt(() => slot.write(next))) return false;
-    show(next);
+  function save(edit: Partial<SettingsBody>): boolean {
+    if (isSame({ ...stored.settings, ...edit }, stored.settings)) return true;
+    const settings = edited(stored.settings, edit, clock.wallMs());
+    const next = { ...stored, settings, known: true, unsent: true };
+    if (!slot.tryWrite(next)) return false;
+    publish(next);
     return true;
   }
 
-  function maxBasalProblem(maxBasal: number): string | undefined {
-    if (maxBasal === saved.therapy?.maxBasal) return undefined;
+  function maxBasalProblem(maxBasal: number | undefined): string | undefined {
+    if (maxBasal === undefined || maxBasal === stored.settings.maxBasal) return undefined;
     const inForceUph = highestRateInForceUph?.() ?? 0;
     if (maxBasal >= inForceUph) return undefined;
     return `A basal rate of ${formatUnits(inForceUph)} U/h is in force. Lower that first.`;
   }
 
-  function merge(standing: SettingsBody): void {
-    const theirs = {
-      glucoseUnit: standing.glucoseUnit,
-      therapy: therapySettingsSchema.safeParse(standing).data,
-    };
-    const isLaterHere = Date.parse(saved.updatedAt ?? '') > Date.parse(standing.updatedAt);
-    const serverLostThem = isLaterHere && saved.unsent.length === 0;
-    // Each part stands by itself, so that switching units on a phone that was offline cannot bring
-    // back its old carb ratio. Therapy settings are never given up for none.
-    const keeps = (part: 'glucoseUnit' | 'therapy'): boolean =>
-      theirs[part] === undefined ||
-      (isLaterHere && (serverLostThem || saved.unsent.includes(part)));
-    const next: Saved = {
-      ...saved,
-      glucoseUnit: keeps('glucoseUnit') ? saved.glucoseUnit : theirs.glucoseUnit,
-      therapy: keeps('therapy') ? saved.therapy : theirs.therapy,
-    };
-    const lowered = next.therapy;
-    const tooLow = lowered && maxBasalProblem(lowered.maxBasal);
-    if (tooLow && saved.therapy) next.therapy = { ...lowered, maxBasal: saved.therapy.maxBasal };
-    next.unsent = (['glucoseUnit', 'therapy'] as const).filter(
-      (part) => !isSame(next[part], theirs[part]),
-    );
-    if (next.unsent.length === 0) next.updatedAt = standing.updatedAt;
-    else if (!isLaterHere) next.updatedAt = timeAfter(standing.updatedAt, 0);
-    next.changedElsewhere = announce(saved, next);
+  function checkTherapy(form: TherapyForm, opened: TherapyForm | undefined): TherapyOutcome {
+    const { therapy, glucoseUnit } = state.getState();
+    const current = showTherapy(therapy, glucoseUnit);
+    for (const field of Object.keys(form) as TherapyField[]) {
+      if (form[field] !== opened?.[field]) current[field] = form[field];
+    }
+    const parsed = parseTherapy(current, therapy, glucoseUnit);
+    const maxBasal = parsed.ok && maxBasalProblem(parsed.value.maxBasal);
+    return maxBasal ? { ok: false, errors: { maxBasal } } : parsed;
+  }
+
+  /** For History. The settings stand even if this record cannot be saved. */
+  function recordChange(was: TherapySettings | undefined, now: TherapySettings): void {
+    const changed = (Object.keys(now) as TherapyField[]).filter((key) => was?.[key] !== now[key]);
+    const only = (therapy: Partial<TherapySettings> = {}): Partial<TherapySettings> =>
+      Object.fromEntries(changed.map((field) => [field, therapy[field]]));
+    if (changed.length === 0) return;
+    const savedMs = Math.max(...changed.map((field) => fieldChangedMs(stored.settings, field)));
+    const id = `settings:${savedMs}:${changed[0]}`;
+    const data = { changedAt: toIso(clock.wallMs()), before: only(was), after: only(now) };
+    attempt(() => records.put('therapyChange', id, { kind: 'settings', ...data }));
+  }
+
+  function saveChecked(checked: TherapyOutcome): TherapyOutcome {
+    if (!checked.ok) return checked;
+    const was = state.getState().therapy;
+    if (!save(checked.value)) return notSaved(NOT_SAVED);
+    recordChange(was, checked.value);
+    return checked;
+  }
+
+  function merge(standing: SettingsBody, sent?: SettingsBody): void {
+    // The server dates a field from a clock that is ahead anew, so its answer outranks what it answers.
+    const own = settingsFrom((field) => {
+      const heldMs = fieldChangedMs(stored.settings, field);
+      return [stored.settings[field], sent && fieldChangedMs(sent, field) === heldMs ? 0 : heldMs];
+    });
+    let settings = mergeSettings(standing, own);
+    const tooLow = maxBasalProblem(settings.maxBasal);
+    if (tooLow) settings = edited(settings, { maxBasal: stored.settings.maxBasal }, 0);
+    const unsent = !isSame(settings, mergeSettings(standing, standing));
+    const next = { ...stored, settings, known: true, unsent };
+    const lines = [...stored.changedElsewhere, ...describeArrival(stored, next)];
     const kept = `A lower maximum basal was set elsewhere, and not taken. ${tooLow}`;
-    if (tooLow && !next.changedElsewhere.includes(kept)) next.changedElsewhere.push(kept);
-    if (isSame(next, saved)) return;
+    if (tooLow && !lines.includes(kept)) lines.push(kept);
+    next.changedElsewhere = lines.slice(-KEPT_ANNOUNCEMENTS);
+    if (isSame(next, stored)) return;
     slot.write(next);
-    show(next);
+    publish(next);
   }
 
   return {
     state,
-    therapyForm: () => showTherapy(saved.therapy, saved.glucoseUnit),
-    saveTherapy(form) {
-      const parsed = parseTherapy(form, saved.therapy, saved.glucoseUnit);
-      if (!parsed.ok) return parsed;
-      const maxBasal = maxBasalProblem(parsed.value.maxBasal);
-      if (maxBasal) return { ok: false, errors: { maxBasal } };
-      return edit('therapy', parsed.value) ? parsed : { ok: false, errors: { form: NOT_SAVED } };
+    therapyForm: () => showTherapy(state.getState().therapy, stored.settings.glucoseUnit),
+    saveTherapy: (form, opened) =>
+      unlock?.state.getState().enabled
+        ? notSaved('Unlock the phone to change therapy settings.')
+        : saveChecked(checkTherapy(form, opened)),
+    async unlockAndSaveTherapy(form, opened) {
+      const checked = checkTherapy(form, opened);
+      if (!checked.ok || isSame(checked.value, state.getState().therapy)) return checked;
+      const unlocked = (await unlock?.ask('Change therapy settings')) ?? DONE;
+      // Checked again, since another phone's change may have arrived while the lock was showing.
+      return unlocked.ok ? saveChecked(checkTherapy(form, opened)) : notSaved(unlocked.message);
     },
-    setGlucoseUnit: (unit) => (edit('glucoseUnit', unit) ? DONE : refuse(NOT_SAVED)),
+    setGlucoseUnit: (glucoseUnit) => (save({ glucoseUnit }) ? DONE : refuse(NOT_SAVED)),
     dismissChange() {
-      show({ ...saved, changedElsewhere: [] });
-      attempt(() => slot.write(saved));
+      publish({ ...stored, changedElsewhere: [] });
+      slot.tryWrite(stored);
     },
-    unsent() {
-      const { therapy, glucoseUnit, updatedAt, unsent } = saved;
-      return unsent.length > 0 && updatedAt ? { ...therapy, glucoseUnit, updatedAt } : undefined;
-    },
+    unsent: () => (stored.unsent ? stored.settings : undefined),
     merge,
   };
 }

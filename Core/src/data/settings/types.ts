@@ -20,15 +20,26 @@ export type TherapyField = keyof TherapySettings;
 /** The text of each field, with glucose values in the user's unit. */
 export type TherapyForm = Record<TherapyField, string>;
 
+export type TherapyOutcome = FormOutcome<TherapySettings, TherapyField>;
+
 export interface Settings {
   readonly state: Live<SettingsState>;
   /** The stored settings as field text. Saving it untouched changes nothing. */
   therapyForm(): TherapyForm;
-  saveTherapy(form: TherapyForm): FormOutcome<TherapySettings, TherapyField>;
+  /**
+   * `opened` is the form as it was first shown. A field that still has that text is not saved, so
+   * a change that came from another phone meanwhile stands. Refused while the screen lock is on.
+   */
+  saveTherapy(form: TherapyForm, opened?: TherapyForm): TherapyOutcome;
+  /** As `saveTherapy`, after asking for the screen lock if the form is valid and changes anything. */
+  unlockAndSaveTherapy(form: TherapyForm, opened?: TherapyForm): Promise<TherapyOutcome>;
   setGlucoseUnit(unit: GlucoseUnit): Outcome;
   dismissChange(): void;
   /** For sync: this phone's edit, until the server has answered it. */
   unsent(): SettingsBody | undefined;
-  /** For sync: takes the settings that stand on the server, unless an edit here is later. May throw. */
-  merge(standing: SettingsBody): void;
+  /**
+   * For sync: takes each field from the server, unless it was changed here later. `sent` is what
+   * `standing` answers, if it is the reply to a save. May throw.
+   */
+  merge(standing: SettingsBody, sent?: SettingsBody): void;
 }

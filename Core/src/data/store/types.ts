@@ -16,8 +16,11 @@ export type Stored<T extends RecordType = RecordType> = RecordOf<T> & {
 
 export interface RecordChange {
   record: Stored;
-  /** `local` is this phone's own write; `server` is a pull or a changed sync mark. */
-  origin: 'local' | 'server';
+  /**
+   * `local` is this phone's own write, `server` a pull or a changed sync mark, and `redated` a record
+   * that got its true times after the phone's clock was put right.
+   */
+  origin: 'local' | 'server' | 'redated';
 }
 
 export interface StoreHealth {

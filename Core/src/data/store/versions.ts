@@ -1,4 +1,4 @@
-import { isEditable, toIso, versionRank, type SyncRecord } from '../../model';
+import { isEditable, supersedes, toIso, versionRank, type SyncRecord } from '../../model';
 import type { Stored } from './types';
 
 /** A record without this phone's own marks. */
@@ -60,7 +60,7 @@ export function reconcile(held: Stored | undefined, copy: SyncRecord): Stored {
   // The server has judged a synced entry, and gives one from a clock that was ahead an earlier date.
   const isJudged = held.synced && isEditable(held.type);
   const next: Stored =
-    !isJudged && versionRank(copy) < versionRank(held)
+    !isJudged && supersedes(held, copy)
       ? withAudience(held, copy)
       : { ...toWire(copy), synced: true };
   return next.synced === held.synced && isSame(toWire(next), toWire(held)) ? held : next;

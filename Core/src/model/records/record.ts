@@ -90,3 +90,21 @@ export function recordMs(record: SyncRecord): number {
 export function versionRank(record: SyncRecord): number {
   return isEditable(record.type) ? Date.parse(record.updatedAt) : (record.revision ?? 0);
 }
+
+/** Whether `candidate` replaces `held`. Phone and server both decide it here. */
+export function supersedes(candidate: SyncRecord, held: SyncRecord): boolean {
+  const lead = versionRank(candidate) - versionRank(held);
+  if (lead !== 0) return lead > 0;
+  if (isEditable(candidate.type)) return candidate.deleted && !held.deleted;
+  // A client that numbers no revisions has only the time to tell its versions apart.
+  return (
+    candidate.revision === undefined && Date.parse(candidate.updatedAt) > Date.parse(held.updatedAt)
+  );
+}
+
+/** The record's own times: each field of its data whose name ends in `At`. */
+export function timeFieldsOf({ data }: Pick<SyncRecord, 'data'>): [name: string, time: string][] {
+  return Object.entries(data).filter(
+    (field): field is [string, string] => field[0].endsWith('At') && typeof field[1] === 'string',
+  );
+}

@@ -40,9 +40,27 @@ export const signInReplySchema = z.object({
 });
 export type SignInReply = z.infer<typeof signInReplySchema>;
 
-/** The therapy fields are all present or, until a patient has entered them, all absent. */
-export const settingsBodySchema = z
+export const renameSchema = z.object({ displayName: nameSchema });
+
+/** Deleting an account asks for its password again. */
+export const accountDeletionSchema = credentialsSchema.pick({ password: true });
+
+export const passwordChangeSchema = accountDeletionSchema.extend({ newPassword: passwordSchema });
+export type PasswordChange = z.infer<typeof passwordChangeSchema>;
+
+const settingsValuesSchema = z
   .object(therapyFields)
   .partial()
-  .extend({ glucoseUnit: glucoseUnitSchema, updatedAt: timeSchema });
+  .extend({ glucoseUnit: glucoseUnitSchema });
+
+export const settingsFieldSchema = settingsValuesSchema.keyof();
+export type SettingsField = z.infer<typeof settingsFieldSchema>;
+
+/** The therapy fields are all present or, until a patient has entered them, all absent. */
+export const settingsBodySchema = settingsValuesSchema.extend({
+  /** The latest change to any field. */
+  updatedAt: timeSchema,
+  /** When each field was last changed. A field that is not named counts as changed at `updatedAt`. */
+  fieldsUpdatedAt: z.partialRecord(settingsFieldSchema, timeSchema).optional(),
+});
 export type SettingsBody = z.infer<typeof settingsBodySchema>;
