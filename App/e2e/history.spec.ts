@@ -18,7 +18,9 @@ import {
   expectAccessible,
   field,
   heading,
+  openSimulator,
   openTab,
+  patientWithPatch,
   registerCaregiver,
   registerPatient,
   screenshots,
@@ -153,4 +155,24 @@ test('Acceptance 7: a caregiver who enters the code sees the history read-only, 
     await expect(page.getByTestId('trend-chart')).toHaveCount(0);
     expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('valueMgdl');
   });
+});
+
+test('a covered History draws and asks for nothing, so the screen over it opens', async ({
+  page,
+}) => {
+  await patientWithPatch(page);
+  await openSimulator(page);
+  await button(page, 'Fill two weeks of history').click();
+  await expect(text(page, /^Added \d+ records/)).toBeVisible();
+  await button(page, 'Close').click();
+  await openTab(page, 'Trends');
+  await expect(page.getByTestId('trend-chart')).toBeVisible();
+  await openTab(page, 'History');
+  await expect(rows(page, 'carb').or(rows(page, 'glucose')).first()).toBeVisible();
+  await openTab(page, 'Home');
+  await button(page, 'Settings').click();
+  await expect(heading(page, 'Settings')).toBeVisible();
+  await expect(page.getByTestId(/^(event-|trend-chart)/)).toHaveCount(0);
+  await openTab(page, 'History');
+  await expect(rows(page, 'carb').or(rows(page, 'glucose')).first()).toBeVisible();
 });

@@ -13,6 +13,7 @@ import { ForPatient } from './components/ForPatient';
 import { Shortfall } from './components/Shortfall';
 import { EVERYTHING, TypeFilter, type Filter } from './components/TypeFilter';
 import { WatchedPatient } from './components/WatchedPatient';
+import { WhileFocused } from './components/WhileFocused';
 import { EventDetailSheet } from './EventDetail.sheet';
 import { useWatched } from './hooks/useWatched';
 
@@ -61,24 +62,26 @@ function History({ patientId }: { patientId: string }): ReactNode {
           </View>
         )}
       </View>
-      <EventList
-        key={filter.label}
-        feed={feed}
-        state={state}
-        onOpen={setOpened}
-        footer={
-          <View className={role === 'patient' ? 'pb-20' : undefined}>
-            {loading && <Shortfall {...state} onRetry={feed.refresh} />}
-            {empty && (
-              <EmptyState
-                icon={ListIcon}
-                title="No events yet"
-                message={emptyMessage(filter, role === 'patient')}
-              />
-            )}
-          </View>
-        }
-      />
+      <WhileFocused>
+        <EventList
+          key={filter.label}
+          feed={feed}
+          state={state}
+          onOpen={setOpened}
+          footer={
+            <View className={role === 'patient' ? 'pb-20' : undefined}>
+              {loading && <Shortfall {...state} onRetry={feed.refresh} />}
+              {empty && (
+                <EmptyState
+                  icon={ListIcon}
+                  title="No events yet"
+                  message={emptyMessage(filter, role === 'patient')}
+                />
+              )}
+            </View>
+          }
+        />
+      </WhileFocused>
       {role === 'patient' && <LogButton />}
       {opened && (
         <EventDetailSheet

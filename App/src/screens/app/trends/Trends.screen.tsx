@@ -10,6 +10,7 @@ import { useEngine, useGlucoseUnit } from '@/stores/engine';
 import { ForPatient } from '../history/components/ForPatient';
 import { Shortfall } from '../history/components/Shortfall';
 import { WatchedPatient } from '../history/components/WatchedPatient';
+import { WhileFocused } from '../history/components/WhileFocused';
 import { useWatched } from '../history/hooks/useWatched';
 import { ChartCard } from './components/chart/ChartCard';
 import { datesError, lastDays, PeriodPicker, type Dates } from './components/PeriodPicker';
@@ -73,7 +74,13 @@ function Trends({ patientId }: { patientId: string }): ReactNode {
     <>
       <Segmented hideLabel label="View" options={KINDS} value={kind} onChange={setKind} />
       {picked && <PeriodPicker value={picked} onChange={setDates} />}
-      {error ? <FieldMessage error={error} /> : <Figures patientId={patientId} dates={picked} />}
+      {error ? (
+        <FieldMessage error={error} />
+      ) : (
+        <WhileFocused>
+          <Figures patientId={patientId} dates={picked} />
+        </WhileFocused>
+      )}
     </>
   );
 }
