@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import {
   formatReading,
   formatUnits,
+  parseCarbs,
   parseGlucose,
   parseInsulin,
   parseNumber,
@@ -113,7 +114,7 @@ test('C11: glucose rounds to whole mg/dL, sensitivity does not, and bounds are n
   });
   expect(parseSensitivity('50', 'mmol/L')).toEqual({
     ok: false,
-    message: 'Enter 0.6 to 27.7 mmol/L.',
+    message: 'Enter 0.56 to 27.77 mmol/L.',
   });
   expect(parseGlucose('12', 'mg/dL')).toEqual({ ok: false, message: 'Enter 20 to 600 mg/dL.' });
   expect(parseGlucose('x', 'mg/dL').ok).toBe(false);
@@ -132,5 +133,18 @@ test('C11: a number that reads as mmol/L is not taken as mg/dL', () => {
     message: expect.stringMatching(/whole number.*mmol\/L/),
   });
   expect(parseGlucose('120.0', 'mg/dL')).toEqual({ ok: true, value: 120 });
-  expect(parseGlucose('120.6', 'mg/dL')).toEqual({ ok: true, value: 121 });
 });
+
+test.each([
+  [parseCarbs('0.000001'), 'Use at most two decimals.'],
+  [parseCarbs('45.0001'), 'Use at most two decimals.'],
+  [parseGlucose('120.6', 'mg/dL'), 'Enter a whole number.'],
+  [parseGlucose('12.85', 'mmol/L'), 'Use at most one decimal.'],
+  [parseSensitivity('2.7777', 'mmol/L'), 'Use at most two decimals.'],
+  [parseSensitivity('50.0001', 'mg/dL'), 'Use at most two decimals.'],
+])(
+  'C9: a value with more decimals than screens show is refused, not rounded',
+  (parsed, message) => {
+    expect(parsed).toEqual({ ok: false, message });
+  },
+);

@@ -1,6 +1,8 @@
 import {
   accept,
   DONE,
+  HOUR_MS,
+  isOnStep,
   LIMITS,
   MINUTE_MS,
   newId,
@@ -14,69 +16,99 @@ import {
   type Outcome,
   type Random,
 } from '../../model';
+import type { Settings } from '../settings';
 import { attempt, NOT_SAVED, type RecordStore } from '../store';
-import type { Log } from './types';
+import type { Log, LogType } from './types';
 
 interface LogOptions {
   clock: Clock;
   random: Random;
   records: RecordStore;
+  settings: Pick<Settings, 'state'>;
 }
 
 /** Pickers work in whole minutes, and a meal is often logged just before it starts. */
 const AHEAD_MS = 5 * MINUTE_MS;
-/** Catches a year that is still being typed, which would put the entry centuries back. */
-const EARLIEST_MS = Date.UTC(2000, 0, 1);
 
-function parseMinutes(text: string): Outcome<number> {
-  const parsed = parseWithin(text, LIMITS.exerciseMin, 'minutes');
-  return !parsed.ok || Number.isInteger(parsed.value) ? parsed : refuse('Enter whole minutes.');
+function parseInjectedDose(text: string): Outcome<number> {
+  const dose = parseWithin(text, LIMITS.injectionU, 'U');
+  return !dose.ok || isOnStep(dose.value) ? dose : refuse('Use steps of 0.05 U, such as 2.50.');
 }
 
-export function createLog({ clock, random, records }: LogOptions): Log {
+/** An entry made of an amount and a time, or a message for whichever of the two is wrong. */
+function readEntry<Field extends string, Data>(
+  [field, amount]: [Field, Outcome<number>],
+  time: Outcome<string>,
+  toData: (amount: number, time: string) => Data,
+): FormOutcome<Data, Field | 'atMs'> {
+  if (amount.ok && time.ok) return { ok: true, value: toData(amount.value, time.value) };
+  const errors: Partial<Record<Field | 'atMs' | 'form', string>> = {};
+  if (!amount.ok) errors[field] = amount.message;
+  if (!time.ok) errors.atMs = time.message;
+  return { ok: false, errors };
+}
+
+export function createLog({ clock, random, records, settings }: LogOptions): Log {
   function parseTime(atMs: number): Outcome<string> {
-    if (!(atMs >= EARLIEST_MS)) return refuse('Choose a date and time.');
+    // A year that is still being typed would put the entry centuries back.
+    if (!(atMs >= LIMITS.timeMs.min)) return refuse('Choose a date and time.');
     if (atMs > clock.wallMs() + AHEAD_MS) return refuse('Choose a time that is not in the future.');
     return accept(toIso(atMs));
   }
 
-  function save<T extends 'carb' | 'exercise', Field extends string>(
-    entry: { type: T; id: string | undefined; atMs: number },
-    [field, amount]: [Field, Outcome<number>],
-    toData: (amount: number, time: string) => DataOf<T>,
-  ): FormOutcome<string, Field | 'atMs'> {
-    const errors: Partial<Record<Field | 'atMs' | 'form', string>> = {};
-    const time = parseTime(entry.atMs);
-    if (!amount.ok) errors[field] = amount.message;
-    if (!time.ok) errors.atMs = time.message;
-    if (!amount.ok || !time.ok) return { ok: false, errors };
+  function save<T extends LogType, Field extends string>(
+    type: T,
+    entry: FormOutcome<DataOf<T>, Field>,
+    id = newId(random),
+  ): FormOutcome<string, Field> {
+    if (!entry.ok) return entry;
     // Editing an entry that was deleted elsewhere brings it back, so what was typed is not lost.
-    const id = entry.id ?? newId(random);
-    const held = entry.id === undefined ? undefined : records.find(entry.type, id);
-    const data = { ...held?.data, ...toData(amount.value, time.value) } as DataOf<T>;
-    if (attempt(() => records.put(entry.type, id, data))) {
-      return { ok: true, value: id };
-    }
+    const saved = records.find<LogType>(type, id);
+    const data = { ...saved?.data, ...entry.value } as DataOf<T>;
+    if (attempt(() => records.put(type, id, data))) return { ok: true, value: id };
+    const errors: Partial<Record<Field | 'form', string>> = {};
     errors.form = NOT_SAVED;
     return { ok: false, errors };
   }
 
+  const reviewInjection: Log['reviewInjection'] = ({ dose, atMs }, id) => {
+    const saved = id === undefined ? undefined : records.find('injection', id)?.data;
+    // The amount of an older injection can still be corrected.
+    const keepsItsTime = saved !== undefined && Date.parse(saved.takenAt) === atMs;
+    const time =
+      !keepsItsTime && atMs < clock.wallMs() - LIMITS.injectionAgeHours * HOUR_MS
+        ? refuse(`Choose a time in the last ${LIMITS.injectionAgeHours} hours.`)
+        : parseTime(atMs);
+    const actionHours = saved?.actionHours ?? settings.state.getState().therapy?.actionHours;
+    return readEntry(['dose', parseInjectedDose(dose)], time, (doseU, takenAt) => ({
+      doseU,
+      takenAt,
+      actionHours,
+    }));
+  };
+
   return {
-    saveCarbs: (form, id) =>
-      save(
-        { type: 'carb', id, atMs: form.atMs },
+    saveCarbs(form, id) {
+      const entry = readEntry(
         ['grams', parseCarbs(form.grams)],
+        parseTime(form.atMs),
         (grams, takenAt) => ({ grams, takenAt }),
-      ),
-    saveExercise: (form, id) =>
-      save(
-        { type: 'exercise', id, atMs: form.atMs },
-        ['minutes', parseMinutes(form.minutes)],
+      );
+      return save('carb', entry, id);
+    },
+    saveExercise(form, id) {
+      const entry = readEntry(
+        ['minutes', parseWithin(form.minutes, LIMITS.exerciseMin, 'minutes', 0)],
+        parseTime(form.atMs),
         (minutes, startedAt) => ({ minutes, intensity: form.intensity, startedAt }),
-      ),
+      );
+      return save('exercise', entry, id);
+    },
+    reviewInjection,
+    saveInjection: (form, id) => save('injection', reviewInjection(form, id), id),
     remove: (type, id) =>
       attempt(() => records.remove(type, id))
         ? DONE
-        : refuse('Not deleted: this phone’s storage refused it. Try again.'),
+        : refuse('The phone could not delete it. Try again.'),
   };
 }

@@ -1,4 +1,4 @@
-import type { ExerciseEntry, FormOutcome, Outcome } from '../../model';
+import type { ExerciseEntry, FormOutcome, Injection, Outcome } from '../../model';
 
 export interface CarbForm {
   grams: string;
@@ -11,9 +11,21 @@ export interface ExerciseForm {
   atMs: number;
 }
 
+/** Rapid-acting insulin given by pen or syringe. */
+export interface InjectionForm {
+  dose: string;
+  atMs: number;
+}
+
+export type LogType = 'carb' | 'exercise' | 'injection';
+
 /** Saving gives the entry's id. With an `id` it edits that entry. */
 export interface Log {
   saveCarbs(form: CarbForm, id?: string): FormOutcome<string, keyof CarbForm>;
   saveExercise(form: ExerciseForm, id?: string): FormOutcome<string, keyof ExerciseForm>;
-  remove(type: 'carb' | 'exercise', id: string): Outcome;
+  /** What `saveInjection` would store, for the patient to confirm first. Saves nothing. */
+  reviewInjection(form: InjectionForm, id?: string): FormOutcome<Injection, keyof InjectionForm>;
+  /** It counts as active insulin from then on, and is never sent to the patch. */
+  saveInjection(form: InjectionForm, id?: string): FormOutcome<string, keyof InjectionForm>;
+  remove(type: LogType, id: string): Outcome;
 }

@@ -1,9 +1,10 @@
 import {
   accept,
+  formatAmount,
   formatGlucose,
+  formatSensitivity,
   formatUnits,
   LIMITS,
-  MGDL_PER_MMOL,
   parseGlucose,
   parseInsulin,
   parseNumber,
@@ -26,8 +27,6 @@ interface Field {
   parse(text: string, unit: GlucoseUnit): Outcome<number>;
 }
 
-const showNumber = (value: number): string => String(Number(value.toFixed(2)));
-
 function target(label: string): Field {
   return {
     label,
@@ -38,7 +37,7 @@ function target(label: string): Field {
 }
 
 function amount(label: string, range: Range, unit: string): Field {
-  return { label, unit, show: showNumber, parse: (text) => parseWithin(text, range, unit) };
+  return { label, unit, show: formatAmount, parse: (text) => parseWithin(text, range, unit) };
 }
 
 function insulin(label: string, range: Range, unit: string): Field {
@@ -56,7 +55,7 @@ const FIELDS: Record<TherapyField, Field> = {
   sensitivity: {
     label: 'Sensitivity factor',
     unit: 'glucose per U',
-    show: (mgdl, unit) => showNumber(unit === 'mmol/L' ? mgdl / MGDL_PER_MMOL : mgdl),
+    show: formatSensitivity,
     parse: parseSensitivity,
   },
   actionHours: amount('Insulin action time', LIMITS.actionHours, 'h'),
@@ -100,14 +99,42 @@ export function parseTherapy(
   return { ok: false, errors };
 }
 
+/** One setting's change, as text. `from` is absent when it was first entered. */
+export interface TherapyFieldChange {
+  name: TherapyField;
+  label: string;
+  from?: string;
+  to: string;
+  unit: string;
+}
+
+/** The fields of `after` that differ from `before`, in the form's order. */
+export function listChanges(
+  before: Partial<TherapySettings>,
+  after: Partial<TherapySettings>,
+  unit: GlucoseUnit,
+): TherapyFieldChange[] {
+  return NAMES.flatMap((name) => {
+    const [from, to] = [before[name], after[name]];
+    if (to === undefined || to === from) return [];
+    const { show } = FIELDS[name];
+    // 75 and 76 mg/dL are both 4.2 mmol/L, so such a change is given in mg/dL.
+    const shownIn = from !== undefined && show(from, unit) === show(to, unit) ? 'mg/dL' : unit;
+    return {
+      name,
+      ...therapyLabel(name, shownIn),
+      from: from === undefined ? undefined : show(from, shownIn),
+      to: show(to, shownIn),
+    };
+  });
+}
+
 export function describeChanges(
   before: TherapySettings,
   after: TherapySettings,
   unit: GlucoseUnit,
 ): string[] {
-  return NAMES.filter((name) => before[name] !== after[name]).map((name) => {
-    const field = therapyLabel(name, unit);
-    const [from, to] = [before, after].map((therapy) => FIELDS[name].show(therapy[name], unit));
-    return `${field.label} changed from ${from} to ${to} ${field.unit}.`;
-  });
+  return listChanges(before, after, unit).map(
+    (change) => `${change.label} changed from ${change.from} to ${change.to} ${change.unit}.`,
+  );
 }

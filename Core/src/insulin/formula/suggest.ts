@@ -14,6 +14,8 @@ export type DosingSettings = Pick<
 
 /** Insulin that has been given, or is being given. */
 export interface Dose {
+  /** A bolus unless given. `unconfirmed` may not have been given, and is counted as if it was. */
+  kind?: 'bolus' | 'injection' | 'unconfirmed';
   units: number;
   /** Since it finished. Zero or less counts in full. */
   ageMs: number;
@@ -25,9 +27,7 @@ export interface Suggestion extends Calculation {
   suggestedU: number;
 }
 
-export interface SuggestionInput {
-  carbsG?: number;
-  glucoseMgdl?: number;
+export interface SuggestionInput extends Meal {
   now: string;
   settings: DosingSettings;
   /** One without `finishedAt` is still running. */
@@ -35,8 +35,8 @@ export interface SuggestionInput {
 }
 
 /** The decimal that was typed, not the binary float nearest to it. */
-function exact(value: number): Fraction {
-  return new Fraction(value.toFixed(9));
+export function exact(value: number): Fraction {
+  return new Fraction(value.toFixed(12));
 }
 
 /** Shortening the setting must not make insulin that is already in the body vanish. */
@@ -52,23 +52,44 @@ export function activeInsulin(doses: Dose[], actionHours: number): Fraction {
   }, new Fraction(0));
 }
 
-/** The formula in exact arithmetic, rounded down to a whole pulse once, at the end. */
-export function suggest(
-  meal: { carbsG?: number; glucoseMgdl?: number },
-  settings: DosingSettings,
-  doses: Dose[],
-): Suggestion {
-  const { carbRatio, sensitivity, targetHigh, actionHours } = settings;
-  const carbs = exact(meal.carbsG ?? 0).div(exact(carbRatio));
-  const excessMgdl = Math.max(0, (meal.glucoseMgdl ?? 0) - targetHigh);
-  const correction = exact(excessMgdl).div(exact(sensitivity));
-  const active = activeInsulin(doses, actionHours);
-  const pulses = carbs.add(correction).sub(active).mul(PULSES_PER_U).floor().valueOf();
+export interface Meal {
+  carbsG?: number;
+  glucoseMgdl?: number;
+}
+
+/** The two terms that add insulin. */
+export function insulinNeeded(
+  { carbsG = 0, glucoseMgdl = 0 }: Meal,
+  { carbRatio, sensitivity, targetHigh }: Omit<DosingSettings, 'actionHours'>,
+): { carbs: Fraction; correction: Fraction } {
+  const excessMgdl = exact(Math.max(glucoseMgdl, targetHigh)).sub(exact(targetHigh));
   return {
-    suggestedU: toUnits(Math.max(0, pulses)),
+    carbs: exact(carbsG).div(exact(carbRatio)),
+    correction: excessMgdl.div(exact(sensitivity)),
+  };
+}
+
+/** Down to a whole pulse, and never under 0. */
+export function roundDose(units: Fraction): number {
+  return toUnits(Math.max(0, units.mul(PULSES_PER_U).floor().valueOf()));
+}
+
+/** The formula in exact arithmetic, rounded once, at the end. */
+export function suggest(meal: Meal, settings: DosingSettings, doses: Dose[]): Suggestion {
+  const { carbRatio, sensitivity, targetHigh, actionHours } = settings;
+  const { carbs, correction } = insulinNeeded(meal, settings);
+  const active = activeInsulin(doses, actionHours);
+  const partOf = (kind: Dose['kind']): number | undefined => {
+    const ofKind = doses.filter((dose) => dose.kind === kind);
+    return activeInsulin(ofKind, actionHours).valueOf() || undefined;
+  };
+  return {
+    suggestedU: roundDose(carbs.add(correction).sub(active)),
     carbsU: carbs.valueOf(),
     correctionU: correction.valueOf(),
     activeU: active.valueOf(),
+    injectedU: partOf('injection'),
+    unconfirmedU: partOf('unconfirmed'),
     carbRatio,
     sensitivity,
     targetHigh,

@@ -5,10 +5,30 @@ import type { GlucoseUnit } from '../records';
 import { formatUnits, isOnStep, MGDL_PER_MMOL, PULSES_PER_U, toUnits } from '../units';
 import { parseNumber } from './number';
 
-export function parseWithin(text: string, range: Range, unit: string): Outcome<number> {
+type Decimals = 0 | 1 | 2;
+
+const TOO_PRECISE = [
+  'Enter a whole number.',
+  'Use at most one decimal.',
+  'Use at most two decimals.',
+] as const;
+
+/** A value is refused if it has more decimals than screens show, since it would seem to change. */
+function withDecimals(value: number, decimals: Decimals): Outcome<number> {
+  return Number(value.toFixed(decimals)) === value ? accept(value) : refuse(TOO_PRECISE[decimals]);
+}
+
+export function parseWithin(
+  text: string,
+  range: Range,
+  unit: string,
+  decimals: Decimals = 2,
+): Outcome<number> {
   const parsed = parseNumber(text);
-  if (!parsed.ok || isWithin(parsed.value, range)) return parsed;
-  return refuse(`Enter ${range.min} to ${range.max} ${unit}.`);
+  if (!parsed.ok) return parsed;
+  return isWithin(parsed.value, range)
+    ? withDecimals(parsed.value, decimals)
+    : refuse(`Enter ${range.min} to ${range.max} ${unit}.`);
 }
 
 export function parseCarbs(text: string): Outcome<number> {
@@ -28,24 +48,27 @@ function parseMgdl(
   text: string,
   unit: GlucoseUnit,
   range: Range,
-  settle: (mgdl: Fraction) => Fraction,
+  precision: { decimals: Decimals; wholeMgdl: boolean },
 ): Outcome<number> {
+  const { decimals, wholeMgdl } = precision;
+  if (unit === 'mg/dL') return parseWithin(text, range, unit, wholeMgdl ? 0 : decimals);
   const parsed = parseNumber(text);
   if (!parsed.ok) return parsed;
-  const scale = unit === 'mmol/L' ? MGDL_PER_MMOL : 1;
-  const accepts = (typed: number): Outcome<number> => {
-    const mgdl = settle(new Fraction(typed.toFixed(6)).mul(scale)).valueOf();
-    return isWithin(mgdl, range) ? accept(mgdl) : refuse('');
+  const toMgdl = (mmol: number): number => {
+    const mgdl = new Fraction(mmol.toFixed(6)).mul(MGDL_PER_MMOL);
+    return (wholeMgdl ? mgdl.round() : mgdl).valueOf();
   };
-  const result = accepts(parsed.value);
-  if (result.ok) return result;
-  if (scale === 1) return refuse(`Enter ${range.min} to ${range.max} ${unit}.`);
-  // The bounds are named as the nearest tenths that would themselves be accepted.
-  const low = Math.round((range.min / scale) * 10);
-  const high = Math.round((range.max / scale) * 10);
-  const from = (accepts(low / 10).ok ? low : low + 1) / 10;
-  const to = (accepts(high / 10).ok ? high : high - 1) / 10;
-  return refuse(`Enter ${from.toFixed(1)} to ${to.toFixed(1)} ${unit}.`);
+  if (isWithin(toMgdl(parsed.value), range)) {
+    const typed = withDecimals(parsed.value, decimals);
+    return typed.ok ? accept(toMgdl(typed.value)) : typed;
+  }
+  // Each bound is named as the nearest value that would itself be accepted.
+  const nameBound = (boundMgdl: number, inwards: number): string => {
+    const nearest = Number((boundMgdl / MGDL_PER_MMOL).toFixed(decimals));
+    const step = isWithin(toMgdl(nearest), range) ? 0 : inwards / 10 ** decimals;
+    return (nearest + step).toFixed(decimals);
+  };
+  return refuse(`Enter ${nameBound(range.min, 1)} to ${nameBound(range.max, -1)} ${unit}.`);
 }
 
 /** A glucose value or target typed in the user's unit, as whole mg/dL. */
@@ -61,14 +84,12 @@ export function parseGlucose(
     !Number.isInteger(typed.value) &&
     typed.value * MGDL_PER_MMOL <= LIMITS.glucoseMgdl.max;
   if (unit === 'mg/dL' && couldBeMmol) {
-    return refuse(
-      'Enter a whole number in mg/dL. That looks like mmol/L, which Settings can switch to.',
-    );
+    return refuse('Enter a whole number in mg/dL. To use mmol/L, switch units in Settings.');
   }
-  return parseMgdl(text, unit, range, (mgdl) => mgdl.round());
+  return parseMgdl(text, unit, range, { decimals: 1, wholeMgdl: true });
 }
 
 /** Sensitivity typed in the user's unit, as mg/dL per unit. It is not rounded. */
 export function parseSensitivity(text: string, unit: GlucoseUnit): Outcome<number> {
-  return parseMgdl(text, unit, LIMITS.sensitivity, (mgdl) => mgdl);
+  return parseMgdl(text, unit, LIMITS.sensitivity, { decimals: 2, wholeMgdl: false });
 }

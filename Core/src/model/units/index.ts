@@ -1,2 +1,3 @@
+export * from './amount';
 export * from './glucose';
 export * from './insulin';
