@@ -1,3 +1,4 @@
+export * from './bind-elsewhere';
 export * from './dice';
 export * from './key-pool';
 export * from './memory-storage';

@@ -1,8 +1,9 @@
 import {
+  mergeSettings,
   recordMs,
   SECOND_MS,
+  supersedes,
   toIso,
-  versionRank,
   type Alarm,
   type AlertEvent,
   type Clock,
@@ -96,7 +97,7 @@ export function createStandInServer(clock: Clock): StandInServer {
 
   function accept(sent: SyncRecord, skewMs: number): void {
     const held = records.get(sent.id);
-    if (held && versionRank(sent) <= versionRank(held)) return;
+    if (held && !supersedes(sent, held)) return;
     const { seenBy = [], receivedBy } = alarms.get(sent.id)?.data ?? {};
     store(sent.type === 'alarm' ? { ...sent, data: { ...sent.data, seenBy, receivedBy } } : sent);
     updateSummary(sent, skewMs);
@@ -149,10 +150,7 @@ export function createStandInServer(clock: Clock): StandInServer {
     },
     settingsOf,
     saveSettings(user, sent) {
-      const held = settingsOf(user);
-      if (Date.parse(sent.updatedAt) >= Date.parse(held.updatedAt)) {
-        settings.set(user.id, { ...held, ...sent });
-      }
+      settings.set(user.id, mergeSettings(sent, settingsOf(user)));
       return settingsOf(user);
     },
     shares: () => [SHARE],
