@@ -1,4 +1,4 @@
-import type { PatientSummary, RecordOf, Share, Unsubscribe } from '../model';
+import type { EndedShare, PatientSummary, RecordOf, Share, Unsubscribe } from '../model';
 
 export type ChannelLink = 'socket' | 'polling' | 'down';
 
@@ -9,6 +9,11 @@ export type AlertEvent =
   | { kind: 'patients'; patients: PatientSummary[] }
   /** For a patient: their shares, with who is reachable now. */
   | { kind: 'shares'; shares: Share[] }
+  /**
+   * The other person revoked a share or deleted their account, perhaps while this user was signed
+   * out. It comes before the list that lacks them, and again if the handler throws. May repeat.
+   */
+  | { kind: 'shareEnded'; ended: EndedShare }
   /** Repeats with each heartbeat or poll, so it also tells that the server is alive. */
   | { kind: 'link'; link: ChannelLink };
 

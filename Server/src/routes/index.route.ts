@@ -22,6 +22,7 @@ export function apiRoutes(services: Services): Router {
       responses: { 200: jsonReply(z.object({ status: z.string() }), 'Ready') },
     },
     async (c) => {
+      services.runtime.checkHealth?.();
       await services.runtime.db.execute(sql`select 1`);
       return c.json({ status: 'ok' }, 200);
     },

@@ -1,4 +1,4 @@
-import type { GlucoseUnit, RecordType, Role, Share, TherapySettings } from '@companion/core';
+import type { GlucoseUnit, RecordType, Role, SettingsBody, Share, TherapySettings } from '@companion/core';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -40,6 +40,7 @@ export const users = pgTable('users', {
   glucoseUnit: text().$type<GlucoseUnit>().notNull(),
   therapy: jsonb().$type<TherapySettings>(),
   settingsAtMs: bigint(WHOLE).notNull().default(0),
+  settingsFieldsAt: jsonb().$type<SettingsBody['fieldsUpdatedAt']>(),
   ...stamps,
 });
 

@@ -1,66 +1,103 @@
 import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
+import type { RecordStore } from '../../data/store';
 import {
   accept,
   DONE,
   emailSchema,
+  endedShareSchema,
   NOT_AN_EMAIL,
+  readableItems,
   refuse,
   shareSchema,
+  type EndedShare,
+  type Outcome,
   type Share,
 } from '../../model';
-import { BackendError, type Backend } from '../../ports';
-import { attempt, type RecordStore } from '../../data/store';
+import { BackendError, type Backend, type Notifier } from '../../ports';
+import { onePerPerson } from './people';
+import { openRevocations } from './revocations';
 import type { Sharing, SharingState } from './types';
 
 const NO_SERVER = 'The server cannot be reached.';
+const NOT_CONFIRMED = 'Not confirmed. This has not taken effect as far as this phone knows, so they may still have access.';
+
+const isUnanswered = (error: unknown): boolean =>
+  !(error instanceof BackendError) || error.failure === 'unreachable';
 
 /** The server's own words where it gave a reason. */
 export function reasonOf(error: unknown): string {
-  if (!(error instanceof BackendError) || error.failure === 'unreachable') return NO_SERVER;
-  return error.failure === 'unauthorized' ? 'Sign in again first.' : error.message;
+  if (isUnanswered(error)) return NO_SERVER;
+  const { failure, message } = error as BackendError;
+  return failure === 'unauthorized' ? 'Sign in again first.' : message;
 }
 
 export interface SharingService extends Sharing {
   /** The server's list, as of now. */
   take(shares: Share[]): void;
+  /** A caregiver deleted their account. Throws if that cannot be stored, so that it comes again. */
+  takeEnded(ended: EndedShare): void;
   /** The server has gone silent, so nobody is known to be reachable. */
   lose(): void;
 }
 
-export function createSharing(options: {
+interface SharingOptions {
   records: Pick<RecordStore, 'slot'>;
   backend: Backend;
-}): SharingService {
-  const { backend } = options;
-  const slot = options.records.slot('sharing.shares', z.array(shareSchema));
-  const unknown = (shares: Share[]): SharingState => ({
-    shares: shares.map((share) => ({ ...share, reachable: undefined })),
-    current: false,
-  });
-  const state = createStore<SharingState>(() => unknown(slot.read() ?? []));
+  notifier: Pick<Notifier, 'show'>;
+}
 
-  function keep(shares: Share[], current = state.getState().current): void {
-    attempt(() => slot.write(shares));
-    state.setState({ shares, current });
+const withoutReach = (shares: Share[]): Share[] =>
+  shares.map((share) => ({ ...share, reachable: undefined }));
+
+export function createSharing({ records, backend, notifier }: SharingOptions): SharingService {
+  const sharesSlot = records.slot('sharing.shares', readableItems(shareSchema));
+  const endedSlot = records.slot('sharing.ended', z.array(endedShareSchema));
+  const revocations = openRevocations(records, backend);
+  const unconfirmed = new Set<string>();
+  const stored = withoutReach(sharesSlot.read() ?? []);
+  revocations.remember(stored);
+  const state = createStore<SharingState>(() => ({
+    shares: stored,
+    people: onePerPerson(stored, unconfirmed),
+    ended: endedSlot.read() ?? [],
+    current: false,
+  }));
+  const held = (): Share[] => state.getState().shares;
+
+  function show(shares: Share[], current = state.getState().current): void {
+    state.setState({ shares, people: onePerPerson(shares, unconfirmed), current });
   }
 
-  const lose = (): void => state.setState(unknown(state.getState().shares));
+  function keep(shares: Share[], current?: boolean): void {
+    revocations.remember(shares);
+    sharesSlot.tryWrite(withoutReach(shares));
+    show(shares, current);
+  }
+
+  function take(shares: Share[]): void {
+    unconfirmed.clear();
+    keep(shares, true);
+    revocations.repeat(shares);
+  }
+
+  const lose = (): void => show(withoutReach(held()), false);
+
+  async function refresh(): Promise<Outcome> {
+    try {
+      take(await backend.shares());
+      return DONE;
+    } catch (error) {
+      lose();
+      return refuse(reasonOf(error));
+    }
+  }
 
   return {
     state,
-    take: (shares) => keep(shares, true),
+    take,
     lose,
-
-    async refresh() {
-      try {
-        keep(await backend.shares(), true);
-        return DONE;
-      } catch (error) {
-        lose();
-        return refuse(reasonOf(error));
-      }
-    },
+    refresh,
 
     async invite(email) {
       const parsed = emailSchema.safeParse(email);
@@ -70,7 +107,7 @@ export function createSharing(options: {
         const isReplaced = (other: Share): boolean =>
           other.id === share.id ||
           (other.state === 'invited' && other.inviteEmail === share.inviteEmail);
-        keep([share, ...state.getState().shares.filter((other) => !isReplaced(other))]);
+        keep([share, ...held().filter((other) => !isReplaced(other))]);
         return accept(share);
       } catch (error) {
         return refuse(reasonOf(error));
@@ -81,11 +118,39 @@ export function createSharing(options: {
       try {
         await backend.revoke(shareId);
       } catch (error) {
+        // Only the reply may have been lost, so the server's list has the last word.
+        if (isUnanswered(error) && !(await refresh()).ok) {
+          unconfirmed.add(shareId);
+          show(held());
+          return refuse(NOT_CONFIRMED);
+        }
+        if (held().some(({ id, state }) => id === shareId && state === 'revoked')) return DONE;
         return refuse(`This has not taken effect, and they still have access. ${reasonOf(error)}`);
       }
+      unconfirmed.delete(shareId);
       const revoked = { state: 'revoked', reachable: undefined } as const;
-      keep(state.getState().shares.map((s) => (s.id === shareId ? { ...s, ...revoked } : s)));
+      keep(held().map((share) => (share.id === shareId ? { ...share, ...revoked } : share)));
       return DONE;
+    },
+
+    takeEnded(news) {
+      const known = state.getState().ended;
+      if (known.some(({ shareId }) => shareId === news.shareId)) return;
+      const ended = [...known, news];
+      endedSlot.write(ended);
+      state.setState({ ended });
+      const title = `${news.displayName} deleted their account`;
+      const body = 'They no longer get your alarms.';
+      // The line on the Sharing screen says the same, so a refused notification loses nothing.
+      notifier
+        .show({ key: `ended:${news.shareId}`, level: 'caution', title, body })
+        .catch(() => undefined);
+    },
+
+    dismissEnded(shareId) {
+      const ended = state.getState().ended.filter((other) => other.shareId !== shareId);
+      endedSlot.tryWrite(ended);
+      state.setState({ ended });
     },
   };
 }

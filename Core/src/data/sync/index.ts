@@ -1,2 +1,3 @@
+export { describeRejection } from './rejection';
 export { createSync } from './sync';
 export type * from './types';

@@ -55,7 +55,10 @@ export function createSync(options: SyncOptions): Sync & Service {
     offline,
     lastSyncAtMs: saved.lastSyncAtMs,
     unsynced: records.outboxSize(),
-    restoring: saved.restore && { records: saved.restore.records },
+    restoring: saved.restore && {
+      records: saved.restore.records,
+      ...(offline && { failed: true }),
+    },
   });
   const state = createStore(() => snapshot(false));
   const due = new Set<Job>();

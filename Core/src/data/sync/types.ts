@@ -6,7 +6,11 @@ export interface SyncState {
   lastSyncAtMs?: number;
   unsynced: number;
   /** Set while a new phone is fetching the account's history. */
-  restoring?: { records: number };
+  restoring?: {
+    records: number;
+    /** The last attempt failed. It is tried again, and until then the history is incomplete. */
+    failed?: boolean;
+  };
 }
 
 export interface Sync {

@@ -47,7 +47,10 @@ export const shareSchema = z.object({
   caregiverId: idSchema.optional(),
   inviteEmail: z.string(),
   code: z.string(),
+  createdAt: timeSchema.optional(),
   expiresAt: timeSchema,
+  /** When it was accepted or revoked, whichever came last. */
+  changedAt: timeSchema.optional(),
   state: z.enum(['invited', 'active', 'revoked', 'expired']),
   patientName: z.string().optional(),
   caregiverName: z.string().optional(),

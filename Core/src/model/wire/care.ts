@@ -1,19 +1,69 @@
 import * as z from 'zod';
-import { bolusSchema, glucoseSchema, idSchema, timeSchema } from '../records';
+import {
+  basalSpanSchema,
+  bolusSchema,
+  carbSchema,
+  deviceSchema,
+  glucoseSchema,
+  idSchema,
+  injectionSchema,
+  tempBasalSchema,
+  timeSchema,
+} from '../records';
+import { readableItems, readableOrAbsent } from './readable';
 
 export const ACCESS_REMOVED = 'access removed';
 
-/** What a caregiver's Home shows of one patient. */
+/**
+ * What a caregiver's Home shows of one patient. Every time in it is on the server's clock, whatever
+ * the patient's phone showed, except for `latestGlucose.takenAt`. Once an account is real, nothing
+ * simulated is in it (S9).
+ */
 export const patientSummarySchema = z.object({
   id: idSchema,
   displayName: z.string(),
+  /** Tells two patients of one name apart. */
+  email: z.string().optional(),
+  /** The account has paired a real device, so its simulated records count for nothing. */
+  realAccount: z.boolean().optional(),
   targetLow: z.number().optional(),
   targetHigh: z.number().optional(),
-  latestGlucose: glucoseSchema.optional(),
-  /** When `latestGlucose` was taken by the server's clock, whatever the patient's phone showed. */
-  glucoseObservedAt: timeSchema.optional(),
-  lastBolus: bolusSchema.optional(),
+  actionHours: z.number().optional(),
+  /** One of unsure age is given only if there is no other, and is then marked `ageUnsure`. */
+  latestGlucose: readableOrAbsent(glucoseSchema),
+  /** When `latestGlucose` was taken. */
+  glucoseObservedAt: readableOrAbsent(timeSchema),
+  /** The three hours up to and including `latestGlucose`, oldest first. */
+  recentGlucose: readableItems(z.object({ at: timeSchema, valueMgdl: z.int() })).optional(),
+  /** The latest one whose time is sure, in whatever state. */
+  lastBolus: readableOrAbsent(bolusSchema),
+  /** Every bolus that can still be active, oldest first. Some may have worn off. */
+  recentBoluses: readableItems(bolusSchema).optional(),
+  /** The same for injections. */
+  recentInjections: readableItems(injectionSchema).optional(),
+  lastCarbs: readableOrAbsent(carbSchema),
+  /** The patch that was paired last. It may have been removed since. */
+  patch: readableOrAbsent(deviceSchema),
+  /** The latest stretch of basal that the patch reported. */
+  lastBasalSpan: readableOrAbsent(basalSpanSchema),
+  /** The latest temp basal, if it was running when the phone last told of it. */
+  tempBasal: readableOrAbsent(tempBasalSchema),
+  /** When the server last heard from the patient's phone, to within two minutes. */
+  phoneHeardAt: readableOrAbsent(timeSchema),
   /** Anything but `on` means that no glucose alarm will come from this patient. */
   monitoring: z.enum(['on', 'signedOut', 'noSensor']),
+  /** With `signedOut`: the patient did not sign out, and their phone has to sign in again. */
+  signInEndedBy: readableOrAbsent(z.enum(['passwordChange', 'disuse'])),
 });
 export type PatientSummary = z.infer<typeof patientSummarySchema>;
+
+/** A share that the other person ended, which this user has not been told of yet. */
+export const endedShareSchema = z.object({
+  shareId: idSchema,
+  /** The other person. */
+  userId: idSchema,
+  displayName: z.string(),
+  reason: z.enum(['revoked', 'accountDeleted']),
+  endedAt: timeSchema,
+});
+export type EndedShare = z.infer<typeof endedShareSchema>;

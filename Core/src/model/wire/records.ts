@@ -1,12 +1,26 @@
 import * as z from 'zod';
 import { alarmSchema, idSchema, recordSchema, type RecordType } from '../records';
+import { readableOrAbsent } from './readable';
 
 export const seenReplySchema = alarmSchema.extend({ id: idSchema, userId: idSchema });
+
+const rejectionCodeSchema = z.enum([
+  'invalid',
+  'timeOutOfRange',
+  'notDeletable',
+  'idTaken',
+  'conflict',
+  'simulated',
+  'accountFull',
+]);
+export type RejectionCode = z.infer<typeof rejectionCodeSchema>;
 
 export const pushReplySchema = z.object({
   /** Includes records of which the server already holds this version or a later one. */
   accepted: z.array(z.string()),
-  rejected: z.array(z.object({ id: z.string(), reason: z.string() })),
+  rejected: z.array(
+    z.object({ id: z.string(), reason: z.string(), code: readableOrAbsent(rejectionCodeSchema) }),
+  ),
 });
 export type PushReply = z.infer<typeof pushReplySchema>;
 
