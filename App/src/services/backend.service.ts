@@ -1,14 +1,16 @@
 import {
   pushReplySchema,
+  readableItems,
   recordPageSchema,
   seenReplySchema,
   settingsBodySchema,
   shareSchema,
   syncCursorSchema,
+  userSchema,
   type Backend,
 } from '@companion/core';
 import type { AxiosRequestConfig } from 'axios';
-import * as z from 'zod';
+import type * as z from 'zod';
 import { expectNoContent, parseReply } from './api-errors';
 import type { Api } from './api.service';
 
@@ -29,11 +31,21 @@ export function createBackend(api: Api): Backend {
     reportSignOuts: api.reportSignOuts,
     onSignInEnded: api.onSignInEnded,
     onServerTime: api.onServerTime,
+    rename: (displayName) =>
+      call(userSchema, { method: 'PUT', url: '/account', data: { displayName } }),
+    changePassword: (change) => api.http.post('/account/password', change).then(expectNoContent),
+    deleteAccount: (password) =>
+      api.http.post('/account/delete', { password }).then(expectNoContent),
     getSettings: () => get(settingsBodySchema, '/settings'),
     putSettings: (data) => call(settingsBodySchema, { method: 'PUT', url: '/settings', data }),
     // `sentAt` lets the server tell a wrong clock from a backlog.
-    push: (records) =>
-      post(pushReplySchema, '/sync/push', { records, sentAt: new Date().toISOString() }),
+    push: (records, from) =>
+      post(pushReplySchema, '/sync/push', {
+        records,
+        sentAt: new Date().toISOString(),
+        since: from?.cursor,
+        mark: from?.mark,
+      }),
     cursor: async () => (await get(syncCursorSchema, '/sync/cursor')).cursor,
     pull: (since, mark) => get(recordPageSchema, '/sync/pull', { since, mark }),
     history: (patientId, { types, ...query }) =>
@@ -41,7 +53,7 @@ export function createBackend(api: Api): Backend {
         ...query,
         types: types?.join(','),
       }),
-    shares: () => get(z.array(shareSchema), '/shares'),
+    shares: () => get(readableItems(shareSchema), '/shares'),
     invite: (inviteEmail) => post(shareSchema, '/shares', { inviteEmail }),
     revoke: (shareId) =>
       api.http.delete(`/shares/${encodeURIComponent(shareId)}`).then(expectNoContent),

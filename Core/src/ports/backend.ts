@@ -2,6 +2,8 @@ import type {
   Alarm,
   Credentials,
   HistoryQuery,
+  PasswordChange,
+  PullPosition,
   PushReply,
   RecordPage,
   Registration,
@@ -35,10 +37,16 @@ export interface Backend {
   reportSignOuts(): Promise<boolean>;
   /** From now on calls carry this account's tokens or none, whoever has signed in since. */
   actFor(userId: string): void;
+  rename(displayName: string): Promise<User>;
+  /** Ends the account's other sign-ins. A wrong password is `forbidden`. */
+  changePassword(change: PasswordChange): Promise<void>;
+  /** A wrong password is `forbidden`, and a paired patch is `refused`. */
+  deleteAccount(password: string): Promise<void>;
   getSettings(): Promise<SettingsBody>;
-  /** Resolves to the settings that stand afterwards: the later `updatedAt` wins. */
+  /** Resolves to the settings that stand afterwards: each field's later change wins. */
   putSettings(settings: SettingsBody): Promise<SettingsBody>;
-  push(records: SyncRecord[]): Promise<PushReply>;
+  /** With `from`, the reply also says whether a pull is needed. */
+  push(records: SyncRecord[], from?: PullPosition): Promise<PushReply>;
   pull(since: string, mark?: string): Promise<RecordPage>;
   /** The cursor from which a pull gives only what changes after now. */
   cursor(): Promise<string>;

@@ -1,4 +1,11 @@
-import type { GlucoseUnit, RecordType, Role, SettingsBody, Share, TherapySettings } from '@companion/core';
+import type {
+  GlucoseUnit,
+  RecordType,
+  Role,
+  SettingsBody,
+  Share,
+  TherapySettings,
+} from '@companion/core';
 import { sql } from 'drizzle-orm';
 import {
   bigint,

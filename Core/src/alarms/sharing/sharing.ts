@@ -20,7 +20,8 @@ import { openRevocations } from './revocations';
 import type { Sharing, SharingState } from './types';
 
 const NO_SERVER = 'The server cannot be reached.';
-const NOT_CONFIRMED = 'Not confirmed. This has not taken effect as far as this phone knows, so they may still have access.';
+const NOT_CONFIRMED =
+  'Not confirmed. This has not taken effect as far as this phone knows, so they may still have access.';
 
 const isUnanswered = (error: unknown): boolean =>
   !(error instanceof BackendError) || error.failure === 'unreachable';

@@ -84,7 +84,7 @@ export function createSync(options: SyncOptions): Sync & Service {
     async settings() {
       settings.merge(await unlessStopped(backend.getSettings()));
       const edit = settings.unsent();
-      if (edit) settings.merge(await unlessStopped(backend.putSettings(edit)));
+      if (edit) settings.merge(await unlessStopped(backend.putSettings(edit)), edit);
       return false;
     },
     async download() {

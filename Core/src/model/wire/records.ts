@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { alarmSchema, idSchema, recordSchema, type RecordType } from '../records';
-import { readableOrAbsent } from './readable';
+import { readableItems, readableOrAbsent } from './readable';
 
 export const seenReplySchema = alarmSchema.extend({ id: idSchema, userId: idSchema });
 
@@ -15,7 +15,23 @@ const rejectionCodeSchema = z.enum([
 ]);
 export type RejectionCode = z.infer<typeof rejectionCodeSchema>;
 
-export const pushReplySchema = z.object({
+/** How far a client has pulled. */
+export interface PullPosition {
+  cursor: string;
+  mark?: string;
+}
+
+/** How a client finds out that the server was restored from a backup (S3). */
+const restoreCheckSchema = z.object({
+  /** Names the account's latest change. A client sends the last one that it got with each request. */
+  mark: z.string().optional(),
+  /** The server has lost changes that this client knows of. A pull then begins at the start. */
+  restarted: z.boolean().optional(),
+});
+
+export const pushReplySchema = restoreCheckSchema.extend({
+  /** Given if a pull up to here would bring back nothing but what was just sent. */
+  cursor: z.string().optional(),
   /** Includes records of which the server already holds this version or a later one. */
   accepted: z.array(z.string()),
   rejected: z.array(
@@ -24,14 +40,10 @@ export const pushReplySchema = z.object({
 });
 export type PushReply = z.infer<typeof pushReplySchema>;
 
-export const recordPageSchema = z.object({
-  records: z.array(recordSchema),
+export const recordPageSchema = restoreCheckSchema.extend({
+  records: readableItems(recordSchema),
   cursor: z.string(),
   more: z.boolean(),
-  /** On a pull's last page. Sent back with the cursor, it shows whether the server lost changes. */
-  mark: z.string().optional(),
-  /** The server has lost changes from before the cursor, so this pull began at the start. */
-  restarted: z.boolean().optional(),
 });
 export type RecordPage = z.infer<typeof recordPageSchema>;
 
@@ -46,4 +58,6 @@ export interface HistoryQuery {
   /** Comma-separated on the wire. */
   types?: RecordType[];
   limit?: number;
+  /** For a patient's own history. */
+  mark?: string;
 }
