@@ -60,6 +60,9 @@ export function createBoard(options: BoardOptions): Board {
   const state = createStore<AlertsState>(() => ({
     alerts: [],
     unanswered: 0,
+    active: [],
+    missed: [],
+    noInsulin: [],
     stopUse: [],
     link: 'down',
   }));
@@ -78,6 +81,8 @@ export function createBoard(options: BoardOptions): Board {
       ...describeAlarm(alarm, settings.state.getState().glucoseUnit),
       active: isActive(line, lines.open()),
       answered: isAnswered(line),
+      acknowledgedAt: alarm.acknowledgedAt,
+      glucose: alarm.valueMgdl === undefined ? undefined : { valueMgdl: alarm.valueMgdl },
       patientName: nameOf?.(alarm.userId),
       relay: relayOf?.(alarm),
     };
@@ -91,6 +96,8 @@ export function createBoard(options: BoardOptions): Board {
       !answered && (active || alarm.level === 'warning');
     return {
       alerts,
+      active: alerts.filter((alert) => alert.active),
+      banner: alerts.find((alert) => waits(alert) && alert.alarm.level === 'caution'),
       unanswered: alerts.filter(waits).length,
       takeover: alerts.find((alert) => alert.id === loudest?.id),
     };

@@ -1,7 +1,7 @@
 export { glucoseAlarmCode } from './glucose-rules';
 export { createPatientAlerting } from './patient-alerting';
 export { warningObstacle } from './self-test';
-export type * from './types';
+export * from './types';
 export { describeAlarm } from './wording';
 export * from './care';
 export * from './readiness';

@@ -134,6 +134,8 @@ export function createPatientAlerting(
           const line = board.line(alertId);
           if (line) recorder.acknowledge(line);
         }),
+      answerMissed: () => undefined,
+      usingInjections: () => undefined,
       test: () => runSelfTest({ ...ports, board, steps }),
       rebook: () =>
         steps.run(() => {

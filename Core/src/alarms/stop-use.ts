@@ -41,6 +41,9 @@ export function afterWarning(
 
 export function stopUseNotice({ side, raisedAt }: StandingStop): StopUseNotice {
   return {
+    patientId: '',
+    brief: false,
+    offers: { cancelBolus: side === 'low', stopBasal: side === 'low' },
     side,
     raisedAt,
     title: `Severe ${side} glucose persists`,

@@ -23,6 +23,7 @@ const TITLES = new Map<string, string>(
     patch_expired: 'Patch expired',
     bolus_corrected: 'Bolus record corrected',
     no_basal: 'No basal running',
+    patch_key_lost: 'Patch cannot be controlled',
     glucose_low: 'Low glucose',
     glucose_high: 'High glucose',
     reservoir_low: 'Reservoir low',

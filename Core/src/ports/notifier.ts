@@ -34,6 +34,11 @@ export interface Notifier {
   show(notice: Notice): Promise<void>;
   /** Has the system show the notice after `inMs`, even if the app is dead by then. */
   book(notice: Notice, inMs: number): Promise<void>;
+  /**
+   * As `book`, and again every `everyMs`. Only a system that can stop the app for good and drop
+   * single bookings offers it, as Android does at a restart.
+   */
+  bookRepeating?(notice: Notice, everyMs: number): Promise<void>;
   /** Withdraws the booking under this key. */
   unbook(key: string): Promise<void>;
   /** Takes a shown notice away. */

@@ -142,6 +142,8 @@ export function createCaregiving(
           const alarmIds = board.answer(line);
           if (!isLocal(line.alarm.code)) seen.add(line.alarm.userId, alarmIds);
         }),
+      answerMissed: () => undefined,
+      usingInjections: () => undefined,
       test: () => runSelfTest({ ...ports, board, steps }),
       rebook: () =>
         steps.run(() => {

@@ -2,6 +2,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import * as z from 'zod';
 import { idSchema, timeSchema } from './fields';
+import { glucoseSchema } from './glucose';
 
 const alarmLevelSchema = z.enum(['warning', 'caution']);
 export type AlarmLevel = z.infer<typeof alarmLevelSchema>;
@@ -14,6 +15,7 @@ export const ALARM_LEVELS = {
   patch_expired: 'warning',
   bolus_corrected: 'warning',
   no_basal: 'warning',
+  patch_key_lost: 'warning',
   glucose_low: 'caution',
   glucose_high: 'caution',
   reservoir_low: 'caution',
@@ -24,23 +26,45 @@ export const ALARM_LEVELS = {
 } as const satisfies Record<string, AlarmLevel>;
 export type AlarmCode = keyof typeof ALARM_LEVELS;
 
+const messageSchema = z.string().max(500);
+const caregiverIdsSchema = z.array(idSchema);
+
 export const alarmSchema = z.object({
   level: alarmLevelSchema,
   /** Open-ended, so that an older app still sounds an alarm that a newer one raised. */
   code: z.string().min(1).max(64),
-  message: z.string().max(500),
+  message: messageSchema,
   raisedAt: timeSchema,
   acknowledgedAt: timeSchema.optional(),
   /** Caregivers who marked it seen. Only the server changes this. */
-  seenBy: z.array(idSchema).default([]),
+  seenBy: caregiverIdsSchema.default([]),
   /** Caregivers whose phones have it. Only the server changes this. */
-  receivedBy: z.array(idSchema).optional(),
+  receivedBy: caregiverIdsSchema.optional(),
   /** Lets each reader see the value in their own unit. */
   valueMgdl: z.number().int().optional(),
+  /** Absent when the reading had no arrow. */
+  trend: glucoseSchema.shape.trend.optional(),
   /** The id of the first alarm in an unbroken run of glucose warnings. */
   runId: idSchema.optional(),
+  /**
+   * Shared by the alarms of one spell of danger: a low until glucose reaches 80, a high until it is
+   * down to 240, no insulin until basal runs. An answer quietens its own episode only.
+   */
+  episodeId: idSchema.optional(),
+  /** On a glucose warning: when the stop-use notice that stands for its side was raised. */
+  stopUseAt: timeSchema.optional(),
+  /** When delivery stopped. */
+  noInsulinSince: timeSchema.optional(),
+  /** The end of the patient's "I'm using injections". */
+  injectionsUntil: timeSchema.optional(),
+  /** The bolus that a blockage, an empty reservoir or expiry stopped. */
+  bolusCutShort: z.object({ deliveredU: z.number(), requestedU: z.number() }).optional(),
   /** When its condition ended. */
   endedAt: timeSchema.optional(),
+  /** How it ended, as in "0 of 2.00 U was given." */
+  endMessage: messageSchema.optional(),
+  /** The reading that ended a glucose alarm. */
+  endMgdl: z.number().int().optional(),
   simulated: z.boolean().optional(),
 });
 export type AlarmData = z.infer<typeof alarmSchema>;
