@@ -1,3 +1,3 @@
 export { createSettings } from './settings';
-export { describeChanges, parseTherapy, showTherapy, therapyLabel } from './therapy-form';
+export * from './therapy-form';
 export type * from './types';
