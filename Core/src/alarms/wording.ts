@@ -31,6 +31,7 @@ const TITLES = new Map<string, string>(
     no_reading: 'No glucose reading',
     bolus_unconfirmed: 'Bolus unconfirmed',
     patch_unreachable: 'Patch out of reach',
+    phone_silent: 'Phone not heard',
     test: 'Test warning',
     server_silent: 'No contact with the server',
     alerts_ended: 'Alerts have stopped',

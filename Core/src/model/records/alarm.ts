@@ -23,11 +23,12 @@ export const ALARM_LEVELS = {
   no_reading: 'caution',
   bolus_unconfirmed: 'caution',
   patch_unreachable: 'caution',
+  phone_silent: 'caution',
 } as const satisfies Record<string, AlarmLevel>;
 export type AlarmCode = keyof typeof ALARM_LEVELS;
 
 const messageSchema = z.string().max(500);
-const caregiverIdsSchema = z.array(idSchema);
+const caregiverIdsSchema = z.array(idSchema).max(1000);
 
 export const alarmSchema = z.object({
   level: alarmLevelSchema,
@@ -53,10 +54,10 @@ export const alarmSchema = z.object({
   episodeId: idSchema.optional(),
   /** On a glucose warning: when the stop-use notice that stands for its side was raised. */
   stopUseAt: timeSchema.optional(),
-  /** When delivery stopped. */
-  noInsulinSince: timeSchema.optional(),
+  /** When delivery stopped, or when the silence began. */
+  sinceAt: timeSchema.optional(),
   /** The end of the patient's "I'm using injections". */
-  injectionsUntil: timeSchema.optional(),
+  injectionsEndAt: timeSchema.optional(),
   /** The bolus that a blockage, an empty reservoir or expiry stopped. */
   bolusCutShort: z.object({ deliveredU: z.number(), requestedU: z.number() }).optional(),
   /** When its condition ended. */
