@@ -23,6 +23,9 @@ export const offlineBackend: Backend = {
   revoke: fail,
   redeem: fail,
   markSeen: fail,
+  rename: fail,
+  changePassword: fail,
+  deleteAccount: fail,
   onSignInEnded: listen,
   onServerTime: listen,
 };
