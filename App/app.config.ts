@@ -10,6 +10,10 @@ if (serverUrl && !development && !/^https:\/\//i.test(serverUrl)) {
   throw new Error('EXPO_PUBLIC_SERVER_URL must begin with https://, unless DEVELOPMENT_BUILD=1.');
 }
 
+// Two plugins write this one text, and either would remove it if told that it is not needed.
+const faceIDPermission =
+  'Face ID confirms that it is you before insulin is given or therapy settings change.';
+
 const BLUE = '#0a6ee0';
 
 const androidPermissions = (names: string[]): string[] =>
@@ -88,7 +92,8 @@ const config: ExpoConfig = {
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
-    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ['expo-local-authentication', { faceIDPermission }],
+    ['expo-secure-store', { faceIDPermission, configureAndroidBackup: false }],
     [
       'expo-splash-screen',
       {

@@ -17,6 +17,7 @@ vi.mock('@/services/storage.service', () => ({ createStorage: phone.createStorag
 vi.mock('@/services/alert-channel.service', () => ({ createAlertChannel: vi.fn() }));
 vi.mock('@/services/api.service', () => ({ createApi: vi.fn() }));
 vi.mock('@/services/backend.service', () => ({ createBackend: vi.fn() }));
+vi.mock('@/services/screen-lock.service', () => ({ screenLock: undefined }));
 vi.mock('@/services/notifier.service', () => ({ notifier: {} }));
 vi.mock('@/services/radio.service', () => ({ createRadio: vi.fn() }));
 vi.mock('@/services/random.service', () => ({ random: {} }));

@@ -10,6 +10,7 @@ import { claimInstance } from './instance-lock';
 import { notifier } from './notifier.service';
 import { createRadio } from './radio.service';
 import { random } from './random.service';
+import { screenLock } from './screen-lock.service';
 import { serverUrl } from './server-url';
 import { createStorage } from './storage.service';
 import { createVault } from './vault.service';
@@ -22,7 +23,8 @@ async function openPorts(): Promise<Ports> {
   const storage = createStorage();
   const radio = createRadio(storage);
   const channel = createAlertChannel({ api, isMuted });
-  return { clock, random, storage, radio, notifier, backend: createBackend(api), channel };
+  const backend = createBackend(api);
+  return { clock, random, storage, radio, notifier, backend, channel, screenLock };
 }
 
 function run(ports: Ports): Account {

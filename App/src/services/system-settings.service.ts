@@ -19,6 +19,12 @@ function androidIntent(page: SettingsPage): Parameters<typeof startActivityAsync
       const extra = { ...app, 'android.provider.extra.CHANNEL_ID': id };
       return [ActivityAction.CHANNEL_NOTIFICATION_SETTINGS, { extra }];
     }
+    case 'appSettings':
+      return [ActivityAction.APPLICATION_DETAILS_SETTINGS, { data }];
+    case 'bluetoothSettings':
+      return [ActivityAction.BLUETOOTH_SETTINGS];
+    case 'locationSettings':
+      return [ActivityAction.LOCATION_SOURCE_SETTINGS];
     case 'batterySettings':
       return [ActivityAction.REQUEST_IGNORE_BATTERY_OPTIMIZATIONS, { data }];
     case 'exactAlarmSettings':

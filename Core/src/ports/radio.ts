@@ -23,8 +23,15 @@ export interface Link {
   read(characteristic: Characteristic): Promise<Uint8Array>;
   /** Resolving says only that the link took the bytes, and the promise may never settle. */
   write(characteristic: Characteristic, bytes: Uint8Array): Promise<void>;
-  /** Lasts as long as the link. Nothing signals when it is ready; if it fails, the link closes. */
-  subscribe(characteristic: Characteristic, onValue: (bytes: Uint8Array) => void): void;
+  /**
+   * Lasts as long as the link. Nothing signals when it is ready. If it fails, the link closes,
+   * unless the characteristic is `optional` and the device does not have it.
+   */
+  subscribe(
+    characteristic: Characteristic,
+    onValue: (bytes: Uint8Array) => void,
+    options?: { optional?: boolean },
+  ): void;
   /** Called once, whichever side closed the link. */
   onClose(listener: () => void): void;
   close(): void;

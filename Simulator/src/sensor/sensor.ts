@@ -6,6 +6,7 @@ import {
   CGM_SERVICE,
   CGM_SESSION_START,
   CGM_STATUS,
+  createTimer,
   decodeCgmSessionStart,
   MINUTE_MS,
   toLocalMs,
@@ -13,7 +14,6 @@ import {
   type Clock,
   type Live,
   type Storage,
-  type Unsubscribe,
 } from '@companion/core';
 import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
@@ -31,6 +31,7 @@ const LONGEST_SESSION_MS = 65_000 * MINUTE_MS;
 /** Result range, E2E-CRC and trend; interstitial fluid, under the skin. */
 const FEATURE = [0x00, 0x91, 0x00, 0x59];
 const UNKNOWN_START = [0, 0, 0, 0, 0, 0, 0, 0x80, 0xff];
+const FLAG_BITS = { calibration: 1 << 11, temperature: 1 << 13 };
 
 const stateSchema = z.object({
   paused: z.boolean(),
@@ -59,6 +60,8 @@ export interface SensorExtras {
   rateMgdlPerMin?: number;
   /** The profile's 24 status bits. */
   status?: number;
+  /** Adds the status bit for "calibration required" or "too cold". */
+  flag?: keyof typeof FLAG_BITS;
 }
 
 export interface SimulatedSensor extends Peripheral {
@@ -67,6 +70,8 @@ export interface SimulatedSensor extends Peripheral {
   send(mgdl: number, extras?: SensorExtras): void;
   /** Paused, it takes only the readings that it is sent. */
   setPaused(paused: boolean): void;
+  /** Held, its frames wait as they do for a suspended phone, and then all arrive in one burst. */
+  setHeld(held: boolean): void;
   /** Forgets its readings and counts from minute 0, as when a new filament is put in. */
   restartSession(): void;
   stop(): void;
@@ -92,7 +97,8 @@ export function createSimulatedSensor(options: {
   const awayMs = Math.max(0, clock.wallMs() - (state.session?.atWallMs ?? 0));
   let zeroMs = clock.monotonicMs() - (state.session?.ageMs ?? 0) - awayMs;
   let central: Central | undefined;
-  let cancelTimer: Unsubscribe | undefined;
+  let heldFrames: Uint8Array[] | undefined;
+  const nextReading = createTimer(clock, () => act());
 
   const ageMs = (): number => clock.monotonicMs() - zeroMs;
   const minuteAt = (atMs: number): number => Math.floor(atMs / MINUTE_MS);
@@ -106,12 +112,14 @@ export function createSimulatedSensor(options: {
   function measure(session: Session, atMs: number, mgdl: number, extras: SensorExtras): void {
     const position = minuteAt(atMs);
     const gapMin = Math.max(INTERVAL_MIN, position - (session.records.at(-1)?.position ?? 0));
-    const { rateMgdlPerMin = (mgdl - (session.lastMgdl ?? mgdl)) / gapMin, status = 0 } = extras;
+    const { rateMgdlPerMin = (mgdl - (session.lastMgdl ?? mgdl)) / gapMin, flag } = extras;
+    const status = (extras.status ?? 0) | (flag ? FLAG_BITS[flag] : 0);
     const bytes = encodeRecord(mgdl, position, rateMgdlPerMin, status);
     if (session.records.push({ position, bytes }) > KEPT_RECORDS) session.records.shift();
     session.lastMgdl = Number.isFinite(mgdl) ? mgdl : undefined;
     session.dueMs = atMs + INTERVAL_MS;
-    central?.notify(CGM_MEASUREMENT, Uint8Array.from(bytes));
+    if (heldFrames) heldFrames.push(Uint8Array.from(bytes));
+    else central?.notify(CGM_MEASUREMENT, Uint8Array.from(bytes));
   }
 
   /** Takes the readings that have fallen due, also while nobody listened, then makes a change. */
@@ -123,8 +131,8 @@ export function createSimulatedSensor(options: {
       measure(session, session.dueMs, mgdl, {});
     }
     change?.(session);
-    cancelTimer?.();
-    if (central && !state.paused) cancelTimer = clock.after(session.dueMs - ageMs(), () => act());
+    nextReading.cancel();
+    if (central && !state.paused) nextReading.start(session.dueMs - ageMs());
     Object.assign(session, { ageMs: ageMs(), atWallMs: clock.wallMs() });
     publish();
   }
@@ -161,7 +169,7 @@ export function createSimulatedSensor(options: {
 
     disconnect() {
       central = undefined;
-      cancelTimer?.();
+      nextReading.cancel();
     },
 
     read({ uuid }) {
@@ -203,6 +211,11 @@ export function createSimulatedSensor(options: {
       act();
     },
 
-    stop: () => cancelTimer?.(),
+    setHeld(held) {
+      if (!held) heldFrames?.forEach((frame) => central?.notify(CGM_MEASUREMENT, frame));
+      heldFrames = held ? (heldFrames ?? []) : undefined;
+    },
+
+    stop: nextReading.cancel,
   };
 }

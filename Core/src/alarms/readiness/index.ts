@@ -1,2 +1,3 @@
 export * from './assess';
+export { bluetoothProblem } from './device-checks';
 export * from './types';

@@ -14,9 +14,7 @@ export function readingId(tag: string, position: number): string {
   return `g:${tag}:${position}`;
 }
 
-/** How many positions `id` lies after `earlierId`, when both are of one session. */
-export function positionsAfter(id: string, earlierId: string): number | undefined {
-  const [, tag, position] = id.split(':');
-  const [, earlierTag, earlierPosition] = earlierId.split(':');
-  return tag === earlierTag ? Number(position) - Number(earlierPosition) : undefined;
+export function parseReadingId(id: string): { tag: string; position: number } {
+  const [, tag = id, position] = id.split(':');
+  return { tag, position: Number(position) };
 }

@@ -1,4 +1,4 @@
-export { READING_GAP_MS } from './gap';
+export * from './gap';
 export * from './glucose';
 export * from './sig';
 export type * from './types';

@@ -1,9 +1,12 @@
+import { createNanoEvents } from 'nanoevents';
 import { toIso, type Clock, type GlucoseReading, type Unsubscribe } from '../../model';
 import { attempt, type RecordStore } from '../../data/store';
-import type { LatestReadings } from './latest';
+import type { ReadingAge } from './driver';
+import { READING_GAP_MS } from './gap';
 import type { AgedReading } from './types';
 
-interface Arrival extends Omit<AgedReading, 'reading'> {
+interface Arrival extends ReadingAge {
+  id: string;
   reading: Omit<GlucoseReading, 'takenAt'>;
 }
 
@@ -12,18 +15,12 @@ export interface Intake {
   take(arrival: Arrival): boolean;
   /** Saves the devices' readings that storage refused earlier, and says whether none is left. */
   flush(): boolean;
+  /** Listeners run in the order in which they were added. */
   onReading(listener: (reading: AgedReading) => void): Unsubscribe;
 }
 
-interface IntakeOptions {
-  clock: Clock;
-  records: RecordStore;
-  latest: LatestReadings;
-  onChange: () => void;
-}
-
-export function createIntake({ clock, records, latest, onChange }: IntakeOptions): Intake {
-  const listeners = new Set<(reading: AgedReading) => void>();
+export function createIntake(clock: Clock, records: RecordStore): Intake {
+  const events = createNanoEvents<{ reading: (reading: AgedReading) => void }>();
   const unsaved = new Set<AgedReading>();
 
   function save({ id, reading }: AgedReading): boolean {
@@ -39,25 +36,21 @@ export function createIntake({ clock, records, latest, onChange }: IntakeOptions
   }
 
   return {
-    take(arrival) {
-      const atMs = Math.round(clock.wallMs() - arrival.ageMs);
+    take({ id, ageMs, ...arrival }) {
+      const atMs = Math.round(clock.wallMs() - ageMs);
       // The app can die between saving a reading and noting that it has it.
-      const stored = records.find('glucose', arrival.id, atMs);
+      const stored = records.find('glucose', id, atMs);
       const reading = stored?.data ?? { ...arrival.reading, takenAt: toIso(atMs) };
-      const aged = { ...arrival, reading };
+      const historyOnly = arrival.historyOnly === true || ageMs > READING_GAP_MS;
+      const aged = { id, reading, ageMs, ageUnproven: reading.ageUnsure === true, historyOnly };
       flush();
       const isSaved = stored !== undefined || save(aged);
       // A person is told of the failure and enters the value again.
       if (!isSaved && reading.source !== 'manual') unsaved.add(aged);
-      latest.offer(aged);
-      onChange();
-      for (const listener of listeners) listener(aged);
+      events.emit('reading', aged);
       return isSaved;
     },
     flush,
-    onReading(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
+    onReading: (listener) => events.on('reading', listener),
   };
 }

@@ -1,131 +1,116 @@
-import * as z from 'zod';
-import { DAY_MS, MINUTE_MS, type Clock } from '../../model';
+import { createTimer, elapsedSince, momentNow, SECOND_MS, type Clock } from '../../model';
 import type { Link } from '../../ports';
-import type { RecordStore } from '../../data/store';
-import {
-  BEFORE_PAIRING_MS,
-  noteProgress,
-  openDialogue,
-  type Driver,
-  type DriverHost,
-} from './driver';
-import { READING_GAP_MS } from './gap';
-import { readingId, sessionTag } from './ids';
+import type { Driver, DriverHost } from './driver';
+import { trackMeterResults, type MeterOptions, type MeterResults } from './meter-results';
+import { openRequests } from './requests';
 import {
   CURRENT_TIME,
   decodeCurrentTime,
+  decodeMeterContext,
   decodeMeterMeasurement,
   encodeReportFrom,
   encodeReportLast,
-  hasBit,
+  METER_CONTEXT,
+  METER_DATE_TIME,
   METER_FEATURE,
   METER_MEASUREMENT,
   METER_RECORDS,
   RACP,
   type MeterRecord,
 } from './sig';
-import { meterFault, meterValue } from './values';
 
-const TIME_FAULT_BIT = 11;
-const KEPT_IDS = 20;
-/** An age beyond this comes from a meter's clock that was reset, and says nothing. */
-const OLDEST_MS = 365 * DAY_MS;
-
-const progressSchema = z.object({
-  serial: z.string(),
-  nextSequence: z.number(),
-  recentIds: z.array(z.string()),
-});
-
-interface MeterDriverOptions {
-  clock: Clock;
-  records: Pick<RecordStore, 'slot'>;
-  isAllSaved: () => boolean;
-}
-
-/** How records came: unasked, in a report, or in the first report after pairing. */
-type Occasion = 'live' | 'stored' | 'beforePairing';
-
-/** Undefined when the meter's clock cannot vouch for the record. */
-function ageByMeter(record: MeterRecord, meterNowMs: number | undefined): number | undefined {
-  if (meterNowMs === undefined || hasBit(record.status ?? 0, TIME_FAULT_BIT)) return undefined;
-  const ageMs = meterNowMs - takenLocalMs(record);
-  return ageMs >= 0 && ageMs <= OLDEST_MS ? ageMs : undefined;
-}
-
-function takenLocalMs({ baseLocalMs = NaN, offsetMin = 0 }: MeterRecord): number {
-  return baseLocalMs + offsetMin * MINUTE_MS;
-}
+/** Some meters stay connected and send a new result only when they are asked. */
+const POLL_MS = 30 * SECOND_MS;
 
 /** Speaks the Glucose profile. */
-export function createMeterDriver({ clock, records, isAllSaved }: MeterDriverOptions): Driver {
-  const slot = records.slot('glucose.meterProgress', progressSchema);
-  let progress = slot.read() ?? { serial: '', nextSequence: 0, recentIds: [] };
+export function createMeterDriver(options: MeterOptions): Driver {
+  const results = trackMeterResults(options);
+  return {
+    protectedValue: METER_FEATURE,
+    attach: (link, host) => serve(link, host, options.clock, results),
+  };
+}
 
-  function take(host: DriverHost, batch: MeterRecord[], occasion: Occasion, nowMs?: number): void {
-    const { serial } = host;
-    if (serial !== progress.serial) progress = { serial, nextSequence: 0, recentIds: [] };
-    const known = new Set(progress.recentIds);
-    const newest = batch.sort((a, b) => a.sequence - b.sequence)[batch.length - 1];
-    for (const record of batch) {
-      // With its time in the tag, a meter that counts from zero again reuses no id.
-      const id = readingId(sessionTag(serial, record.baseLocalMs), record.sequence);
-      if (!newest || known.has(id)) continue;
-      known.add(id);
-      progress.nextSequence = record.sequence + 1;
-      const datedMs = ageByMeter(record, nowMs);
-      // A result that comes unasked is aged from its receipt, so no wrong date can silence it.
-      const isMisdated = occasion === 'live' && (datedMs ?? 0) > READING_GAP_MS;
-      const provenMs = isMisdated ? undefined : datedMs;
-      if (occasion === 'beforePairing' && (provenMs ?? Infinity) > BEFORE_PAIRING_MS) continue;
-      // A meter wakes to report a test, so without its clock the newest counts as just taken: a low
-      // must alarm. Nothing is dosed from such an age.
-      const guessMs = record === newest ? 0 : ageByMeter(record, takenLocalMs(newest));
-      const ageMs = provenMs ?? guessMs;
-      const value = meterValue(record);
-      host.onFault(meterFault(record.status));
-      if (!value || ageMs === undefined) continue;
-      host.onValue(id, value, {
-        ageMs,
-        ageUnproven: isMisdated || (provenMs === undefined && occasion !== 'live'),
-      });
-    }
-    progress.recentIds = [...known].slice(-KEPT_IDS);
-    noteProgress(slot, progress, isAllSaved);
+function serve(link: Link, host: DriverHost, clock: Clock, results: MeterResults): void {
+  const requests = openRequests(clock, link, METER_RECORDS);
+  /** Measurements that have arrived and are not yet taken, by sequence number. */
+  const arrived = new Map<number, MeterRecord>();
+  const isKetone = new Map<number, boolean>();
+  let isBusy = false;
+  let lastAsked = momentNow(clock);
+  const poll = createTimer(clock, () => (isBusy ? undefined : run(askForNew)));
+
+  const lacksContext = ({ sequence, contextFollows }: MeterRecord): boolean =>
+    contextFollows && !isKetone.has(sequence);
+
+  /** Read anew each time, since its owner can set it while it is connected. */
+  const readClock = (): Promise<number | undefined> =>
+    requests
+      .read(CURRENT_TIME, decodeCurrentTime)
+      .catch(() => requests.read(METER_DATE_TIME, decodeCurrentTime))
+      .catch(() => undefined);
+
+  async function takeArrived(isLive: boolean): Promise<void> {
+    const nowMs = await readClock();
+    // Only its context tells ketones from glucose (A1), so a missing one is asked for once more.
+    const incomplete = [...arrived.values()].find(lacksContext);
+    if (incomplete) await requests.report(encodeReportFrom(incomplete.sequence));
+    const batch = [...arrived.values()].map((record) => ({
+      ...record,
+      isKetone: isKetone.get(record.sequence) === true,
+    }));
+    arrived.clear();
+    isKetone.clear();
+    results.take(host, { results: batch, isLive, nowMs });
   }
 
-  function attach(link: Link, host: DriverHost): void {
-    const dialogue = openDialogue(clock, link, METER_RECORDS);
-    let report: MeterRecord[] | undefined = [];
-
-    // Read anew each time, since its owner can set it while it is connected.
-    const readClock = (): Promise<number | undefined> =>
-      dialogue.read(CURRENT_TIME, decodeCurrentTime).catch(() => undefined);
-
-    async function catchUp(): Promise<void> {
-      // A meter refuses a request that overtakes the subscriptions, and they signal nothing.
-      await dialogue.read(METER_FEATURE, (value) => ({ ok: true, value }));
-      const isKnown = progress.serial === host.serial;
-      const code = isKnown && (await dialogue.report(encodeReportFrom(progress.nextSequence)));
-      // The last record also shows a meter whose count has started again.
-      if (code !== RACP.code.success) await dialogue.report(encodeReportLast());
-      const nowMs = await readClock();
-      const batch = report ?? [];
-      report = undefined;
-      take(host, batch, isKnown ? 'stored' : 'beforePairing', nowMs);
-      host.onReady();
-    }
-
-    link.subscribe(METER_MEASUREMENT, (bytes) => {
-      dialogue.heard();
-      const decoded = decodeMeterMeasurement(bytes);
-      // The next link asks again from the last good record.
-      if (!decoded.ok) link.close();
-      else if (report) report.push(decoded.value);
-      else void readClock().then((nowMs) => take(host, [decoded.value], 'live', nowMs));
-    });
-    catchUp().catch(() => link.close());
+  async function catchUp(): Promise<void> {
+    // A meter refuses a request that overtakes the subscriptions, and they signal nothing.
+    await requests.read(METER_FEATURE, (value) => ({ ok: true, value }));
+    const next = results.nextSequence(host.serial);
+    const code = next === undefined ? undefined : await requests.report(encodeReportFrom(next));
+    // The last record also shows a meter whose count has started again.
+    if (code !== RACP.code.success) await requests.report(encodeReportLast());
+    await takeArrived(false);
+    host.onReady();
   }
 
-  return { proof: METER_FEATURE, attach };
+  async function askForNew(): Promise<void> {
+    const previous = lastAsked;
+    lastAsked = momentNow(clock);
+    await requests.report(encodeReportFrom(results.nextSequence(host.serial) ?? 0));
+    // What was not there at the last poll is no older than that poll, unless the phone slept.
+    if (arrived.size > 0) await takeArrived(elapsedSince(clock, previous) <= 2 * POLL_MS);
+  }
+
+  /** The control point serves one request at a time. After a failure the next link asks again. */
+  function run(exchange: () => Promise<void>): void {
+    isBusy = true;
+    exchange().then(
+      () => {
+        isBusy = false;
+        poll.restart(POLL_MS);
+        if (arrived.size > 0) run(() => takeArrived(true));
+      },
+      () => link.close(),
+    );
+  }
+
+  link.subscribe(METER_MEASUREMENT, (bytes) => {
+    requests.extendReport();
+    const decoded = decodeMeterMeasurement(bytes);
+    if (!decoded.ok) return link.close();
+    arrived.set(decoded.value.sequence, decoded.value);
+    if (!isBusy) run(() => takeArrived(true));
+  });
+  link.subscribe(
+    METER_CONTEXT,
+    (bytes) => {
+      const decoded = decodeMeterContext(bytes);
+      if (decoded.ok) isKetone.set(decoded.value.sequence, decoded.value.isKetone);
+    },
+    { optional: true },
+  );
+  link.onClose(poll.stop);
+  run(catchUp);
 }

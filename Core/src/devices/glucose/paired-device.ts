@@ -1,7 +1,8 @@
 import * as z from 'zod';
-import { keepConnected, type Connection } from '../link';
+import { keepConnected, type Connection, type LinkState } from '../link';
 import {
   DONE,
+  isSimulatedSerial,
   newId,
   refuse,
   SECOND_MS,
@@ -16,7 +17,7 @@ import type { Driver, DriverHost } from './driver';
 import type { GlucoseDevice, GlucoseDeviceKind } from './types';
 
 /** Long enough to type a passkey into the system's bonding prompt. */
-const PROOF_MS = 60 * SECOND_MS;
+const BONDING_MS = 60 * SECOND_MS;
 /** How long pairing waits for the first report. The device is paired either way. */
 const FIRST_REPORT_MS = 5 * SECOND_MS;
 
@@ -47,7 +48,7 @@ export interface PairedDevice {
 }
 
 /** The one sensor, or the one meter, of this phone. While there is none the radio is left alone. */
-export function keepPaired(options: PairedDeviceOptions): PairedDevice {
+export function createPairedDevice(options: PairedDeviceOptions): PairedDevice {
   const { kind, clock, random, radio, records, driver, onValue, onChange } = options;
   const slot = records.slot(`glucose.${kind}`, bindingSchema.nullable());
   let connection: Connection | undefined;
@@ -55,6 +56,8 @@ export function keepPaired(options: PairedDeviceOptions): PairedDevice {
 
   /** Leaves `kept` as the account's only device of this kind that is not removed. */
   function record(kept: Binding | null): void {
+    // Giving up a simulated device must not end the real one on another phone (S9).
+    const sparesReal = isSimulatedSerial((kept ?? slot.read())?.serial ?? '');
     if (kept) {
       const { deviceId, serial, pairedAtMs } = kept;
       records.put('device', deviceId, {
@@ -66,6 +69,7 @@ export function keepPaired(options: PairedDeviceOptions): PairedDevice {
     }
     for (const { id, data } of records.all('device')) {
       if (data.kind !== kind || data.state === 'removed' || id === kept?.deviceId) continue;
+      if (sparesReal && !isSimulatedSerial(data.serial)) continue;
       records.put('device', id, { ...data, state: 'removed', removedAt: toIso(clock.wallMs()) });
     }
   }
@@ -89,13 +93,12 @@ export function keepPaired(options: PairedDeviceOptions): PairedDevice {
   function connect(binding: Binding, first?: { link: Link; onReady: () => void }): void {
     const { deviceId, serial, address, pairedAtMs } = binding;
     let unused = first?.link;
-    let linked: 'no' | 'unproven' | 'ready' = 'no';
+    let linked: LinkState = 'disconnected';
     let fault: string | undefined;
 
     function show(): void {
       if (connection !== mine) return;
-      const isConnecting = linked === 'unproven' || mine.isConnecting();
-      const link = linked === 'ready' ? 'connected' : isConnecting ? 'connecting' : 'disconnected';
+      const link = mine.isConnecting() ? 'connecting' : linked;
       onChange({ deviceId, serial, pairedAtMs, link, fault });
     }
 
@@ -108,7 +111,7 @@ export function keepPaired(options: PairedDeviceOptions): PairedDevice {
         show();
       },
       onReady() {
-        if (linked === 'unproven') linked = 'ready';
+        if (linked === 'connecting') linked = 'connected';
         show();
         first?.onReady();
       },
@@ -129,9 +132,9 @@ export function keepPaired(options: PairedDeviceOptions): PairedDevice {
         },
       },
       onLink(link) {
-        linked = 'unproven';
+        linked = 'connecting';
         link.onClose(() => {
-          linked = 'no';
+          linked = 'disconnected';
           show();
         });
         driver.attach(link, host);
@@ -142,10 +145,11 @@ export function keepPaired(options: PairedDeviceOptions): PairedDevice {
     show();
   }
 
-  async function prove(address: string): Promise<Link | undefined> {
+  /** Connects, and has the system bond with the device. */
+  async function bond(address: string): Promise<Link | undefined> {
     const link = await radio.connect(address).catch(() => undefined);
     try {
-      await link?.read(driver.proof).finally(clock.after(PROOF_MS, () => link.close()));
+      await link?.read(driver.protectedValue).finally(clock.after(BONDING_MS, () => link.close()));
       return link;
     } catch {
       link?.close();
@@ -158,7 +162,7 @@ export function keepPaired(options: PairedDeviceOptions): PairedDevice {
 
   return {
     async pair({ serial, address }) {
-      const link = await prove(address);
+      const link = await bond(address);
       if (!link) return refuse(`The ${kind} did not answer. Hold it near the phone and try again.`);
       const binding = { deviceId: newId(random), serial, address, pairedAtMs: clock.wallMs() };
       if (stopped || !bind(binding)) {

@@ -1,6 +1,17 @@
-import { MINUTE_MS, SECOND_MS, toLocalMs, type Clock, type Unsubscribe } from '../../model';
+import {
+  createTimer,
+  elapsedSince,
+  MINUTE_MS,
+  momentNow,
+  SECOND_MS,
+  toLocalMs,
+  type Clock,
+  type Moment,
+} from '../../model';
 import type { Link } from '../../ports';
-import { openDialogue, type Driver, type DriverHost } from './driver';
+import type { Driver, DriverHost } from './driver';
+import { readingId } from './ids';
+import { openRequests } from './requests';
 import type { SensorProgress } from './sensor-progress';
 import {
   CGM_FEATURE,
@@ -16,55 +27,69 @@ import {
   encodeReportFrom,
   RACP,
   type CgmRecord,
+  type CgmStatus,
 } from './sig';
 import { sensorFault, sensorValue } from './values';
 
 /** The pause before each catch-up in a row that met a bad frame. The last one repeats. */
 const CATCH_UP_DELAYS_MS = [0, 1, 2, 5, 15, 30].map((seconds) => seconds * SECOND_MS);
 /** How often in a row a report is asked for again because it left out a record that we hold. */
-const MAX_DOUBTS = 4;
+const MAX_INCOMPLETE_REPORTS = 4;
 /** For this long after a report, frames of it may still turn up. */
-const STRAGGLER_MS = MINUTE_MS;
+const LATE_FRAME_MS = MINUTE_MS;
+/** A record this far from the sensor's expected minute may be one of a burst. */
+const OFF_SCHEDULE_MIN = 2;
+/** The newest of a burst counts as live, unless the sensor says that it is older than this. */
+const LIVE_MIN = 5;
 
 interface SensorDriverOptions {
   clock: Clock;
   progress: SensorProgress;
-  /** Gives the id that a reading taken now would have. */
-  onSensorTime: (nowId: string) => void;
+  onClock: (name: string, nowMs: number) => void;
 }
 
 /** Speaks the Continuous Glucose Monitoring profile. */
 export function createSensorDriver(options: SensorDriverOptions): Driver {
-  return { proof: CGM_FEATURE, attach: (link, host) => serve(link, host, options) };
+  return { protectedValue: CGM_FEATURE, attach: (link, host) => serve(link, host, options) };
 }
 
 function serve(link: Link, host: DriverHost, options: SensorDriverOptions): void {
-  const { clock, progress, onSensorTime } = options;
-  const dialogue = openDialogue(clock, link, CGM_RECORDS);
+  const { clock, progress, onClock } = options;
+  const requests = openRequests(clock, link, CGM_RECORDS);
   let crcRequired = true;
   /** The sensor's own time, as last heard. Neither its date nor the phone's is ever used. */
-  let present: { offsetMin: number; monotonicMs: number } | undefined;
+  let present: { offsetMin: number; heard: Moment } | undefined;
+  /** Records that came off schedule, held until the sensor has said what time it is. */
+  let burst: CgmRecord[] | undefined;
   let phase: 'idle' | 'waiting' | 'asking' | 'reporting' = 'asking';
   let mayHaveMissed = false;
   let catchUpsInARow = 0;
-  /** A record that the report must repeat. A request has no CRC, so this shows that it was whole. */
-  let unechoedMin: number | undefined;
-  let doubts = 0;
+  /** A request has no CRC, so the report must repeat a known record to show that it arrived whole. */
+  let mustRepeatMin: number | undefined;
+  let incompleteReports = 0;
   let reportEndedMs = 0;
-  let cancelCatchUp: Unsubscribe | undefined;
+  const nextCatchUp = createTimer(clock, () => catchUp().catch(() => link.close()));
 
-  const isSettled = (): boolean =>
-    phase === 'idle' && clock.monotonicMs() - reportEndedMs > STRAGGLER_MS;
+  const isReportOver = (): boolean =>
+    phase === 'idle' && clock.monotonicMs() - reportEndedMs > LATE_FRAME_MS;
+
+  const readStatus = (): Promise<CgmStatus> =>
+    requests.read(CGM_STATUS, (bytes) => decodeCgmStatus(bytes, crcRequired));
+
+  function setPresent(offsetMin: number): void {
+    present = { offsetMin, heard: momentNow(clock) };
+    onClock(progress.tag(), offsetMin * MINUTE_MS);
+  }
 
   async function readSessionStart(): Promise<number | undefined> {
     const read = async (): Promise<number | undefined> =>
-      (await dialogue.read(CGM_SESSION_START, (bytes) => decodeCgmSessionStart(bytes, crcRequired)))
+      (await requests.read(CGM_SESSION_START, (bytes) => decodeCgmSessionStart(bytes, crcRequired)))
         .localMs;
     const startMs = await read();
     if (startMs !== undefined) return startMs;
     // The start time tells one session from the next, and a new sensor learns it from the phone.
     const localMs = toLocalMs(clock, clock.wallMs());
-    await dialogue.write(CGM_SESSION_START, encodeCgmSessionStart(localMs, crcRequired));
+    await requests.write(CGM_SESSION_START, encodeCgmSessionStart(localMs, crcRequired));
     return read();
   }
 
@@ -72,78 +97,103 @@ function serve(link: Link, host: DriverHost, options: SensorDriverOptions): void
     phase = 'asking';
     const newestMin = progress.listedMin().pop() ?? 0;
     const startMs = await readSessionStart();
-    const { offsetMin, status } = await dialogue.read(CGM_STATUS, (bytes) =>
-      decodeCgmStatus(bytes, crcRequired),
-    );
+    const { offsetMin, status } = await readStatus();
     const hasRewound = offsetMin < newestMin;
     const isNew = progress.enter({ serial: host.serial, startMs, nowMin: offsetMin, hasRewound });
-    if (isNew || !present || offsetMin > present.offsetMin) {
-      present = { offsetMin, monotonicMs: clock.monotonicMs() };
-      onSensorTime(progress.idOf(offsetMin));
-    }
+    if (isNew || !present || offsetMin > present.offsetMin) setPresent(offsetMin);
     host.onFault(sensorFault(status));
 
     phase = 'reporting';
     mayHaveMissed = false;
     // With none held there is nothing to repeat, so the next report has to confirm this one.
-    unechoedMin = progress.listedMin()[0] ?? (offsetMin > progress.fromMin() ? NaN : undefined);
-    const code = await dialogue.report(encodeReportFrom(progress.fromMin()));
+    mustRepeatMin = progress.listedMin()[0] ?? (offsetMin > progress.fromMin() ? NaN : undefined);
+    const code = await requests.report(encodeReportFrom(progress.fromMin()));
     phase = 'idle';
     reportEndedMs = clock.monotonicMs();
     progress.save();
     host.onReady();
-    doubts = unechoedMin === undefined ? 0 : doubts + 1;
+    incompleteReports = mustRepeatMin === undefined ? 0 : incompleteReports + 1;
     const isAnswered = code === RACP.code.success || code === RACP.code.noRecords;
-    if (mayHaveMissed || !isAnswered || (doubts > 0 && doubts <= MAX_DOUBTS)) askAgain();
-    else catchUpsInARow = doubts = 0;
+    if (
+      mayHaveMissed ||
+      !isAnswered ||
+      (incompleteReports > 0 && incompleteReports <= MAX_INCOMPLETE_REPORTS)
+    )
+      askAgain();
+    else catchUpsInARow = incompleteReports = 0;
   }
 
   function askAgain(): void {
     mayHaveMissed = true;
-    if (phase !== 'idle' || !dialogue.isOpen()) return;
+    if (phase !== 'idle' || !requests.isOpen()) return;
     phase = 'waiting';
     const delayMs = CATCH_UP_DELAYS_MS[Math.min(catchUpsInARow, CATCH_UP_DELAYS_MS.length - 1)];
     catchUpsInARow += 1;
-    cancelCatchUp = clock.after(delayMs ?? 0, () => void catchUp().catch(() => link.close()));
+    nextCatchUp.start(delayMs ?? 0);
   }
 
   function accept(record: CgmRecord, ageMs: number): void {
     progress.add(record.offsetMin);
     const value = sensorValue(record);
-    if (value) host.onValue(progress.idOf(record.offsetMin), value, { ageMs });
+    if (value) host.onValue(readingId(progress.tag(), record.offsetMin), value, { ageMs });
+  }
+
+  /** Takes records that came unasked, oldest first, when the sensor's count is at `nowMin`. */
+  function acceptLive(records: CgmRecord[], nowMin: number): void {
+    if (present && nowMin >= present.offsetMin) setPresent(nowMin);
+    for (const record of records) {
+      if (progress.has(record.offsetMin)) continue;
+      host.onFault(sensorFault(record.status));
+      accept(record, (nowMin - record.offsetMin) * MINUTE_MS);
+    }
+    if (isReportOver()) progress.forgetOlder();
+    progress.save();
+  }
+
+  /**
+   * A phone that was suspended gets its queued readings all at once (A6). The answer to a read
+   * comes after them, so it marks the end of the burst without a timer.
+   */
+  async function collectBurst(first: CgmRecord): Promise<void> {
+    const records = (burst = [first]);
+    const status = await readStatus().catch(() => undefined);
+    burst = undefined;
+    records.sort((a, b) => a.offsetMin - b.offsetMin);
+    const newestMin = Math.max(...records.map(({ offsetMin }) => offsetMin));
+    const isLive = !status || status.offsetMin - newestMin <= LIVE_MIN;
+    acceptLive(records, isLive ? newestMin : status.offsetMin);
   }
 
   function onRecord(record: CgmRecord): void {
     // Until the session is known a record has no id. The report that follows brings it again.
     if (!present) return;
     const { offsetMin } = record;
-    if (offsetMin === unechoedMin) unechoedMin = undefined;
+    if (offsetMin === mustRepeatMin) mustRepeatMin = undefined;
     const behindMin = present.offsetMin - offsetMin;
     const isKnown = progress.has(offsetMin);
     if (!isKnown && behindMin <= 0) {
-      present = { offsetMin, monotonicMs: clock.monotonicMs() };
-      host.onFault(sensorFault(record.status));
-      accept(record, 0);
-      if (isSettled()) progress.settle();
-      progress.save();
+      const driftMin = behindMin + elapsedSince(clock, present.heard) / MINUTE_MS;
+      if (burst) burst.push(record);
+      else if (Math.abs(driftMin) >= OFF_SCHEDULE_MIN) void collectBurst(record);
+      else acceptLive([record], offsetMin);
     } else if (phase === 'reporting') {
       if (isKnown) return;
-      accept(record, behindMin * MINUTE_MS + clock.monotonicMs() - present.monotonicMs);
-    } else if (!isKnown || isSettled()) {
+      accept(record, behindMin * MINUTE_MS + clock.monotonicMs() - present.heard.monotonicMs);
+    } else if (!isKnown || isReportOver()) {
       // An old offset that nobody asked for is a late frame, or the start of a new session.
       askAgain();
     }
   }
 
   link.subscribe(CGM_MEASUREMENT, (bytes) => {
-    dialogue.heard();
+    requests.extendReport();
     const decoded = decodeCgmMeasurement(bytes, crcRequired);
     if (decoded.ok) decoded.value.forEach(onRecord);
     else askAgain();
   });
-  link.onClose(() => cancelCatchUp?.());
+  link.onClose(nextCatchUp.stop);
 
-  dialogue
+  requests
     .read(CGM_FEATURE, decodeCgmFeature)
     .then((feature) => {
       crcRequired = feature.e2eCrc;

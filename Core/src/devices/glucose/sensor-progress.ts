@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import type { RecordStore } from '../../data/store';
 import { MINUTE_MS } from '../../model';
-import { BEFORE_PAIRING_MS, noteProgress } from './driver';
-import { readingId, sessionTag } from './ids';
+import { BEFORE_PAIRING_MS } from './driver';
+import { sessionTag } from './ids';
 
 /** How many of the newest offsets stay listed, so that one missing among them can still come. */
 const KEPT_OFFSETS = 6;
@@ -26,14 +26,16 @@ export interface SensorProgress {
     nowMin: number;
     hasRewound: boolean;
   }): boolean;
-  idOf(offsetMin: number): string;
+  /** Names the session, and so the sensor's count of minutes. */
+  tag(): string;
   fromMin(): number;
   /** The offsets held from `fromMin` on, ascending. */
   listedMin(): number[];
   has(offsetMin: number): boolean;
   add(offsetMin: number): void;
   /** Nothing older is missing, so it need not be asked for again. */
-  settle(): void;
+  forgetOlder(): void;
+  /** Does nothing while a reading is unsaved, so that a restart fetches that one again. */
   save(): void;
 }
 
@@ -65,18 +67,18 @@ export function trackSensorProgress(
       offsetsMin = new Set();
       return true;
     },
-    idOf: (offsetMin) => readingId(session.tag, offsetMin),
+    tag: () => session.tag,
     fromMin: () => session.fromMin,
     listedMin: ascending,
     has: (offsetMin) => offsetMin < session.fromMin || offsetsMin.has(offsetMin),
     add: (offsetMin) => void offsetsMin.add(offsetMin),
-    settle() {
+    forgetOlder() {
       const all = ascending();
       const newestDropped = all[all.length - KEPT_OFFSETS - 1];
       if (newestDropped === undefined) return;
       session.fromMin = newestDropped + 1;
       offsetsMin = new Set(all.slice(-KEPT_OFFSETS));
     },
-    save: () => noteProgress(slot, { ...session, offsetsMin: [...offsetsMin] }, isAllSaved),
+    save: () => void (isAllSaved() && slot.tryWrite({ ...session, offsetsMin: [...offsetsMin] })),
   };
 }

@@ -1,13 +1,16 @@
 import { glucoseSchema, LIMITS, MGDL_PER_MMOL, type GlucoseReading, type Trend } from '../../model';
 import { hasBit, type CgmRecord, type MeterRecord } from './sig';
 
-export type GlucoseValue = Pick<GlucoseReading, 'valueMgdl' | 'trend' | 'trendUnknown'>;
+export type GlucoseValue = Omit<GlucoseReading, 'source' | 'takenAt' | 'simulated'>;
+type Measured = Pick<GlucoseValue, 'valueMgdl' | 'flag'>;
 
 interface StatusBit {
   bit: number;
   text: string;
   /** A number sent along with it is no measurement. */
   voids?: true;
+  /** A number sent along with it is shown and can alarm, but is never dosed from. */
+  flag?: GlucoseReading['flag'];
 }
 
 /** The gravest first, since only one is shown. */
@@ -16,9 +19,9 @@ const SENSOR_FAULTS: StatusBit[] = [
   { bit: 2, text: 'The sensor does not match its transmitter.', voids: true },
   { bit: 3, text: 'The sensor reports a malfunction.', voids: true },
   { bit: 5, text: 'The sensor reports a fault.', voids: true },
-  { bit: 11, text: 'The sensor needs calibration.' },
-  { bit: 12, text: 'The sensor is too hot.' },
-  { bit: 13, text: 'The sensor is too cold.' },
+  { bit: 11, text: 'The sensor needs calibration.', flag: 'calibration' },
+  { bit: 12, text: 'The sensor is too hot.', flag: 'temperature' },
+  { bit: 13, text: 'The sensor is too cold.', flag: 'temperature' },
   { bit: 1, text: 'The sensor’s battery is low.' },
 ];
 
@@ -29,8 +32,8 @@ const METER_FAULTS: StatusBit[] = [
   { bit: 3, text: 'No result: the strip was not inserted properly.', voids: true },
   { bit: 4, text: 'No result: the strip is of the wrong type.', voids: true },
   { bit: 9, text: 'No result: the strip was pulled out too soon.', voids: true },
-  { bit: 7, text: 'No result: the meter is too hot.', voids: true },
-  { bit: 8, text: 'No result: the meter is too cold.', voids: true },
+  { bit: 7, text: 'The meter is too hot.', flag: 'temperature' },
+  { bit: 8, text: 'The meter is too cold.', flag: 'temperature' },
   { bit: 0, text: 'The meter’s battery is low.' },
 ];
 
@@ -71,21 +74,28 @@ export function toArrow(rateMgdlPerMin: number): Trend {
   return speed < ARROW_MGDL_PER_MIN.double ? direction : `${direction}2`;
 }
 
+/** Undefined when there is no number, or the device's status says that it is no measurement. */
+function toValue(valueMgdl: number | undefined, fault?: StatusBit): Measured | undefined {
+  if (valueMgdl === undefined || fault?.voids) return undefined;
+  return { valueMgdl, ...(fault?.flag && { flag: fault.flag }) };
+}
+
 /** Undefined when the record holds no glucose. */
 export function sensorValue(record: CgmRecord): GlucoseValue | undefined {
   const { mgdl, status, trendMgdlPerMin = NaN } = record;
   const valueMgdl = toWholeMgdl(mgdl, { low: hasBit(status, 22), high: hasBit(status, 23) });
-  if (valueMgdl === undefined || findFault(SENSOR_FAULTS, status)?.voids) return undefined;
-  if (Number.isNaN(trendMgdlPerMin)) return { valueMgdl, ...NO_TREND };
-  return { valueMgdl, trend: toArrow(trendMgdlPerMin) };
+  const value = toValue(valueMgdl, findFault(SENSOR_FAULTS, status));
+  const trend = Number.isNaN(trendMgdlPerMin) ? NO_TREND : { trend: toArrow(trendMgdlPerMin) };
+  return value && { ...value, ...trend };
 }
 
 /** Undefined when the record holds no glucose of the patient's. */
 export function meterValue({ sample, status = 0 }: MeterRecord): GlucoseValue | undefined {
-  const isControl =
-    sample?.type === CONTROL_SOLUTION.type || sample?.location === CONTROL_SOLUTION.location;
-  if (isControl || findFault(METER_FAULTS, status)?.voids) return undefined;
+  if (sample?.type === CONTROL_SOLUTION.type || sample?.location === CONTROL_SOLUTION.location) {
+    return undefined;
+  }
   const mgdl = sample ? sample.value * MGDL_PER[sample.unit] : NaN;
   const valueMgdl = toWholeMgdl(mgdl, { low: hasBit(status, 6), high: hasBit(status, 5) });
-  return valueMgdl === undefined ? undefined : { valueMgdl, ...NO_TREND };
+  const value = toValue(valueMgdl, findFault(METER_FAULTS, status));
+  return value && { ...value, ...NO_TREND };
 }

@@ -1,6 +1,16 @@
 import { createStore } from 'zustand/vanilla';
 import { CGM_SERVICE, METER_SERVICE, type Glucose } from '../../devices/glucose';
-import { refuse, type DeviceKind, type Service, type Unsubscribe } from '../../model';
+import type { RealAccount } from '../../data';
+import type { Sync } from '../../data/sync';
+import {
+  DONE,
+  isSimulatedSerial,
+  refuse,
+  type Outcome,
+  type DeviceKind,
+  type Service,
+  type Unsubscribe,
+} from '../../model';
 import { PATCH_SERVICE } from '../../devices/patch';
 import type { Advertisement, Radio } from '../../ports';
 import type { Pump } from '../pump';
@@ -18,16 +28,20 @@ const SIGNAL_NOISE_DB = 4;
 
 export interface PairingOptions {
   radio: Radio;
+  realAccount: RealAccount;
+  sync: Pick<Sync, 'state'>;
   pump: Pick<Pump, 'pair'>;
   glucose: Pick<Glucose, 'pair'>;
 }
 
-export function createPairing({ radio, pump, glucose }: PairingOptions): Pairing & Service {
+export function createPairing(options: PairingOptions): Pairing & Service {
+  const { radio, realAccount, sync, pump, glucose } = options;
   const state = createStore<PairingState>(() => ({
     radio: radio.state.getState(),
     scanning: false,
     found: [],
   }));
+  /** One entry for each screen that wants the scan. */
   const watchers = new Set<object>();
   let stopScan: Unsubscribe | undefined;
 
@@ -59,7 +73,19 @@ export function createPairing({ radio, pump, glucose }: PairingOptions): Pairing
   }
 
   function recheck(): void {
-    if (watchers.size > 0) void radio.open().then(follow);
+    const isBlocked = !['ready', 'closed'].includes(radio.state.getState());
+    if (watchers.size > 0 || isBlocked) void radio.open().then(follow);
+  }
+
+  function checkSimulatorAllowed(): Outcome {
+    if (realAccount.state.getState()) {
+      return refuse('This account has used a real device, so it cannot use the simulator.');
+    }
+    // A restore fetches the account's devices before it counts any history.
+    if (sync.state.getState().restoring?.records === 0) {
+      return refuse('Your account is still loading. Stay online, and try again in a moment.');
+    }
+    return DONE;
   }
 
   const unwatchRadio = radio.state.subscribe(follow);
@@ -79,6 +105,8 @@ export function createPairing({ radio, pump, glucose }: PairingOptions): Pairing
 
     async pair(device) {
       if (state.getState().pairing) return refuse('Another device is being paired. Wait for it.');
+      const allowed = isSimulatedSerial(device.serial) ? checkSimulatorAllowed() : DONE;
+      if (!allowed.ok) return allowed;
       state.setState({ pairing: device.serial });
       try {
         const { kind, address } = device;
@@ -91,6 +119,7 @@ export function createPairing({ radio, pump, glucose }: PairingOptions): Pairing
       }
     },
 
+    checkSimulatorAllowed,
     recheck,
     wake: recheck,
 

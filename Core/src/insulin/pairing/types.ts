@@ -6,6 +6,7 @@ export interface FoundDevice extends Advertisement {
 }
 
 export interface PairingState {
+  /** Follows the radio at all times. `closed` until a device is paired or looked for. */
   radio: RadioState;
   scanning: boolean;
   /** In the order first heard, so that a row never moves under a finger. */
@@ -18,7 +19,9 @@ export interface Pairing {
   readonly state: Live<PairingState>;
   /** Asks for Bluetooth permission if need be, then scans until unsubscribed. */
   scan(): Unsubscribe;
-  /** While scanning, looks again whether Bluetooth can be used. */
+  /** Looks again whether Bluetooth can be used, unless the app has not needed it yet. */
   recheck(): void;
+  /** S9: refused on a real account, and while a restore has not shown whether it is one. */
+  checkSimulatorAllowed(): Outcome;
   pair(device: FoundDevice): Promise<Outcome>;
 }

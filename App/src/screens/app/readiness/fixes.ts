@@ -1,4 +1,5 @@
 import type { ReadinessFix } from '@companion/core';
+import { Platform } from 'react-native';
 import { showToast } from '@/components/overlays/Toast';
 import { navigationRef } from '@/navigation/routes';
 import { notifier } from '@/services/notifier.service';
@@ -10,6 +11,9 @@ export const FIX_LABELS: Record<ReadinessFix, string> = {
   notificationSettings: 'Open settings',
   warningSettings: 'Open settings',
   cautionSettings: 'Open settings',
+  appSettings: 'Open settings',
+  bluetoothSettings: 'Turn on',
+  locationSettings: 'Turn on',
   batterySettings: 'Allow',
   exactAlarmSettings: 'Open settings',
   restartBackground: 'Try again',
@@ -23,7 +27,8 @@ export async function applyFix(fix: ReadinessFix): Promise<void> {
     else if (fix === 'watchScreen') navigationRef.navigate('Watch');
     else if (fix !== 'restartBackground') await openSystemSettings(fix);
   } catch {
-    showToast('The system did not answer. Open its settings yourself.');
+    showToast(
+ Platform.OS === 'web' ? 'Here Bluetooth is simulated. Switch it in the simulator panel.' : 'Settings did not open. Open them from your phone’s home screen.');
   }
   await refreshReadiness();
 }

@@ -20,5 +20,7 @@ export const METER_MEASUREMENT = sigCharacteristic(METER_SERVICE, '2a18');
 export const METER_FEATURE = sigCharacteristic(METER_SERVICE, '2a51');
 export const METER_RECORDS = sigCharacteristic(METER_SERVICE, '2a52');
 
-/** Optional on a meter. */
+/** A meter may lack any of these three. Some give their time in the Glucose service itself. */
+export const METER_CONTEXT = sigCharacteristic(METER_SERVICE, '2a34');
+export const METER_DATE_TIME = sigCharacteristic(METER_SERVICE, '2a08');
 export const CURRENT_TIME = sigCharacteristic(sigUuid('1805'), '2a2b');

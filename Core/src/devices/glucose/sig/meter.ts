@@ -36,6 +36,27 @@ export function decodeMeterMeasurement(bytes: Uint8Array): Decoded<MeterRecord> 
   });
 }
 
+export interface MeterContext {
+  sequence: number;
+  /** The measurement with this sequence number is of ketones, though it is sent as glucose. */
+  isKetone: boolean;
+}
+
+/** The profile reserves this value of the meal field, and meters that test ketones use it. */
+const KETONE_MEAL = 6;
+
+export function decodeMeterContext(bytes: Uint8Array): Decoded<MeterContext> {
+  return decodeWith(bytes, (frame) => {
+    const flags = frame.u8();
+    const sequence = frame.u16();
+    // Extended flags, then the kind and amount of carbohydrate, come before the meal.
+    if (hasBit(flags, 7)) frame.u8();
+    if (hasBit(flags, 0)) frame.u24();
+    return { sequence, isKetone: hasBit(flags, 1) && frame.u8() === KETONE_MEAL };
+  });
+}
+
+/** Current Time and Date Time begin with the same seven bytes. */
 export function decodeCurrentTime(bytes: Uint8Array): Decoded<number | undefined> {
   return decodeWith(bytes, (frame) => frame.dateTime());
 }
