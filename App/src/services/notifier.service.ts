@@ -95,6 +95,12 @@ export const notifier = {
 
   book: (notice: Notice, inMs: number): Promise<void> => schedule(notice, inMs, false),
 
+  // Only Android restarts without the app, and only there does a repeating booking outlive that.
+  bookRepeating:
+    Platform.OS === 'android'
+      ? (notice: Notice, everyMs: number): Promise<void> => schedule(notice, everyMs, true)
+      : undefined,
+
   async unbook(key: string): Promise<void> {
     await prepared();
     await Notifications.cancelScheduledNotificationAsync(bookingId(key));

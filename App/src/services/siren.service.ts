@@ -1,6 +1,7 @@
 import type { Unsubscribe } from '@companion/core';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { AppState, Vibration } from 'react-native';
+import cautionSound from '../../assets/sounds/caution.wav';
 import warningSound from '../../assets/sounds/warning.wav';
 
 const VIBRATION_MS = [0, 700, 500];
@@ -46,4 +47,11 @@ export function startSiren(): Unsubscribe {
     subscription.remove();
     silence();
   };
+}
+
+/** Plays the caution sound once, for a caution that comes while the app is in front (A13). */
+export function playCaution(): void {
+  const player = createAudioPlayer(cautionSound);
+  player.addListener('playbackStatusUpdate', ({ didJustFinish }) => didJustFinish && player.remove());
+  player.play();
 }

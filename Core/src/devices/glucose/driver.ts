@@ -13,6 +13,7 @@ export interface DriverHost {
   serial: string;
   onValue(id: string, value: GlucoseValue, age: ReadingAge): void;
   onFault(text: string | undefined): void;
+  onClockZero(wallMs: number): void;
   /** The device has answered over the path that readings take. */
   onReady(): void;
 }

@@ -3,6 +3,7 @@ import { keepConnected, type Connection, type LinkState } from '../link';
 import {
   DONE,
   isSimulatedSerial,
+  MINUTE_MS,
   newId,
   refuse,
   SECOND_MS,
@@ -95,11 +96,12 @@ export function createPairedDevice(options: PairedDeviceOptions): PairedDevice {
     let unused = first?.link;
     let linked: LinkState = 'disconnected';
     let fault: string | undefined;
+    let clockZeroMs: number | undefined;
 
     function show(): void {
       if (connection !== mine) return;
       const link = mine.isConnecting() ? 'connecting' : linked;
-      onChange({ deviceId, serial, pairedAtMs, link, fault });
+      onChange({ deviceId, serial, pairedAtMs, link, fault, clockZeroMs });
     }
 
     const host: DriverHost = {
@@ -108,6 +110,12 @@ export function createPairedDevice(options: PairedDeviceOptions): PairedDevice {
       onFault(text) {
         if (text === fault) return;
         fault = text;
+        show();
+      },
+      onClockZero(wallMs) {
+        // The sensor counts whole minutes, so a smaller difference is no change.
+        if (Math.abs(wallMs - (clockZeroMs ?? Infinity)) <= MINUTE_MS) return;
+        clockZeroMs = wallMs;
         show();
       },
       onReady() {

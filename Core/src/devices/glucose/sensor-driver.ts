@@ -79,6 +79,7 @@ function serve(link: Link, host: DriverHost, options: SensorDriverOptions): void
   function setPresent(offsetMin: number): void {
     present = { offsetMin, heard: momentNow(clock) };
     onClock(progress.tag(), offsetMin * MINUTE_MS);
+    host.onClockZero(clock.wallMs() - offsetMin * MINUTE_MS);
   }
 
   async function readSessionStart(): Promise<number | undefined> {
@@ -140,7 +141,6 @@ function serve(link: Link, host: DriverHost, options: SensorDriverOptions): void
 
   /** Takes records that came unasked, oldest first, when the sensor's count is at `nowMin`. */
   function acceptLive(records: CgmRecord[], nowMin: number): void {
-    if (present && nowMin >= present.offsetMin) setPresent(nowMin);
     for (const record of records) {
       if (progress.has(record.offsetMin)) continue;
       host.onFault(sensorFault(record.status));
@@ -160,8 +160,9 @@ function serve(link: Link, host: DriverHost, options: SensorDriverOptions): void
     burst = undefined;
     records.sort((a, b) => a.offsetMin - b.offsetMin);
     const newestMin = Math.max(...records.map(({ offsetMin }) => offsetMin));
-    const isLive = !status || status.offsetMin - newestMin <= LIVE_MIN;
-    acceptLive(records, isLive ? newestMin : status.offsetMin);
+    const nowMin = Math.max(newestMin, status?.offsetMin ?? 0);
+    setPresent(nowMin);
+    acceptLive(records, nowMin - newestMin <= LIVE_MIN ? newestMin : nowMin);
   }
 
   function onRecord(record: CgmRecord): void {
@@ -175,7 +176,10 @@ function serve(link: Link, host: DriverHost, options: SensorDriverOptions): void
       const driftMin = behindMin + elapsedSince(clock, present.heard) / MINUTE_MS;
       if (burst) burst.push(record);
       else if (Math.abs(driftMin) >= OFF_SCHEDULE_MIN) void collectBurst(record);
-      else acceptLive([record], offsetMin);
+      else {
+ setPresent(offsetMin);
+ acceptLive([record], offsetMin);
+}
     } else if (phase === 'reporting') {
       if (isKnown) return;
       accept(record, behindMin * MINUTE_MS + clock.monotonicMs() - present.heard.monotonicMs);

@@ -11,6 +11,8 @@ export interface GlucoseDevice {
   link: LinkState;
   /** What the device reports as wrong with itself, fit to show. */
   fault?: string;
+  /** The phone's time when the sensor's count of minutes was 0, by what it has said in this run. */
+  clockZeroMs?: number;
 }
 
 export interface AgedReading {

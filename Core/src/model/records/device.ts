@@ -8,6 +8,10 @@ export const deviceSchema = z.object({
   expiresAt: timeSchema.optional(),
   reservoirUnits: z.number().min(0).optional(),
   state: z.enum(['pairing', 'active', 'disconnected', 'expired', 'removed']),
+  /** A patch only: when its phone last heard it, kept to within ten minutes (A8). */
+  lastHeardAt: timeSchema.optional(),
+  /** A patch only: why it has stopped delivering. */
+  condition: z.enum(['ok', 'occluded', 'empty', 'expired']).optional(),
   removedAt: timeSchema.optional(),
 });
 export type Device = z.infer<typeof deviceSchema>;

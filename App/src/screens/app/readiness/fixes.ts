@@ -28,7 +28,10 @@ export async function applyFix(fix: ReadinessFix): Promise<void> {
     else if (fix !== 'restartBackground') await openSystemSettings(fix);
   } catch {
     showToast(
- Platform.OS === 'web' ? 'Here Bluetooth is simulated. Switch it in the simulator panel.' : 'Settings did not open. Open them from your phone’s home screen.');
+      Platform.OS === 'web'
+        ? 'Here Bluetooth is simulated. Switch it in the simulator panel.'
+        : 'Settings did not open. Open them from your phone’s home screen.',
+    );
   }
   await refreshReadiness();
 }

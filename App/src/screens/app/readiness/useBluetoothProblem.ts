@@ -15,5 +15,9 @@ export function useBluetoothProblem(): BluetoothProblem | undefined {
   const problem = bluetoothProblem(useStore(usePatient().pairing.state, ({ radio }) => radio));
   if (!problem) return undefined;
   const { title, detail, fix } = problem;
-  return { title, message: detail, fix: fix && { label: FIX_LABELS[fix], apply: () => applyFix(fix) } };
+  return {
+    title,
+    message: detail,
+    fix: fix && { label: FIX_LABELS[fix], apply: () => applyFix(fix) },
+  };
 }
