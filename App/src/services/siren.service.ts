@@ -52,6 +52,9 @@ export function startSiren(): Unsubscribe {
 /** Plays the caution sound once, for a caution that comes while the app is in front (A13). */
 export function playCaution(): void {
   const player = createAudioPlayer(cautionSound);
-  player.addListener('playbackStatusUpdate', ({ didJustFinish }) => didJustFinish && player.remove());
+  player.addListener(
+    'playbackStatusUpdate',
+    ({ didJustFinish }) => didJustFinish && player.remove(),
+  );
   player.play();
 }

@@ -104,7 +104,11 @@ describe('a release build', () => {
       Object.keys(infoPlist)
         .filter((key) => key.endsWith('UsageDescription'))
         .sort(),
-    ).toEqual(['NSBluetoothAlwaysUsageDescription', 'NSFaceIDUsageDescription', 'NSLocalNetworkUsageDescription']);
+    ).toEqual([
+      'NSBluetoothAlwaysUsageDescription',
+      'NSFaceIDUsageDescription',
+      'NSLocalNetworkUsageDescription',
+    ]);
   });
 
   it('refuses a plain HTTP server address', async () => {

@@ -177,9 +177,9 @@ function serve(link: Link, host: DriverHost, options: SensorDriverOptions): void
       if (burst) burst.push(record);
       else if (Math.abs(driftMin) >= OFF_SCHEDULE_MIN) void collectBurst(record);
       else {
- setPresent(offsetMin);
- acceptLive([record], offsetMin);
-}
+        setPresent(offsetMin);
+        acceptLive([record], offsetMin);
+      }
     } else if (phase === 'reporting') {
       if (isKnown) return;
       accept(record, behindMin * MINUTE_MS + clock.monotonicMs() - present.heard.monotonicMs);

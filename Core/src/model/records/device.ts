@@ -11,7 +11,7 @@ export const deviceSchema = z.object({
   /** A patch only: when its phone last heard it, kept to within ten minutes (A8). */
   lastHeardAt: timeSchema.optional(),
   /** A patch only: why it has stopped delivering. */
-  condition: z.enum(['ok', 'occluded', 'empty', 'expired']).optional(),
+  condition: z.enum(['occluded', 'empty', 'expired', 'stopped']).optional(),
   removedAt: timeSchema.optional(),
 });
 export type Device = z.infer<typeof deviceSchema>;
