@@ -24,6 +24,8 @@ export interface Ports {
   notifier: Notifier;
   backend: Backend;
   channel: AlertChannel;
+  /** The radio reaches only simulated devices. */
+  simulator?: boolean;
   /** Absent in a browser. */
   screenLock?: ScreenLock;
   /** X25519 unless given. */

@@ -1,4 +1,12 @@
-import { isEditable, supersedes, toIso, versionRank, type SyncRecord } from '../../model';
+import {
+  isClosed,
+  isEditable,
+  recordTime,
+  supersedes,
+  toIso,
+  versionRank,
+  type SyncRecord,
+} from '../../model';
 import type { Stored } from './types';
 
 /** A record without this phone's own marks. */
@@ -32,17 +40,23 @@ export function marked(
   return { ...toWire(held), ...mark };
 }
 
-/** Who has seen and received an alarm is the server's to say, so it is carried over from `source`. */
-function withAudience<R extends SyncRecord>(record: R, source: SyncRecord): R {
-  if (record.type !== 'alarm' || source.type !== 'alarm') return record;
-  const { seenBy, receivedBy } = source.data;
-  return { ...record, data: { ...record.data, seenBy, receivedBy } };
+/** What only the server writes is carried over from `source`. */
+function withServerFields<R extends SyncRecord>(record: R, source: SyncRecord): R {
+  if (record.type === 'alarm' && source.type === 'alarm') {
+    const { seenBy, receivedBy } = source.data;
+    return { ...record, data: { ...record.data, seenBy, receivedBy } };
+  }
+  // The time at which the server received a dose says nothing about a version with another time.
+  return 'receivedAt' in source.data && recordTime(record) === recordTime(source)
+    ? { ...record, data: { ...record.data, receivedAt: source.data.receivedAt } }
+    : record;
 }
 
 /** This phone's next version of a record, or `held` itself if nothing changes. */
 export function revise(draft: SyncRecord, held: Stored | undefined, nowMs: number): Stored {
+  if (held && isClosed(held) && !isClosed(draft)) return held;
   const next = {
-    ...(held ? withAudience(draft, held) : draft),
+    ...(held ? withServerFields(draft, held) : draft),
     updatedAt: timeAfter(held?.updatedAt, nowMs),
   };
   if (held?.deleted === next.deleted && isSame(held.data, next.data)) return held;
@@ -61,7 +75,7 @@ export function reconcile(held: Stored | undefined, copy: SyncRecord): Stored {
   const isJudged = held.synced && isEditable(held.type);
   const next: Stored =
     !isJudged && supersedes(held, copy)
-      ? withAudience(held, copy)
+      ? withServerFields(held, copy)
       : { ...toWire(copy), synced: true };
   return next.synced === held.synced && isSame(toWire(next), toWire(held)) ? held : next;
 }

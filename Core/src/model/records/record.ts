@@ -91,8 +91,15 @@ export function versionRank(record: SyncRecord): number {
   return isEditable(record.type) ? Date.parse(record.updatedAt) : (record.revision ?? 0);
 }
 
+/** A removed patch or a finished temp basal. Any phone can close one, and none reopens it (B6). */
+export function isClosed({ type, data }: SyncRecord): boolean {
+  if (type === 'device') return data.kind === 'patch' && data.state === 'removed';
+  return type === 'tempBasal' && data.state !== 'running';
+}
+
 /** Whether `candidate` replaces `held`. Phone and server both decide it here. */
 export function supersedes(candidate: SyncRecord, held: SyncRecord): boolean {
+  if (isClosed(candidate) !== isClosed(held)) return isClosed(candidate);
   const lead = versionRank(candidate) - versionRank(held);
   if (lead !== 0) return lead > 0;
   if (isEditable(candidate.type)) return candidate.deleted && !held.deleted;
