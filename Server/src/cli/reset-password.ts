@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { join, resolve } from 'node:path';
+import { DataDirInUseError } from '../config/data-lock.config';
 import { optionsFromEnv, resetPassword } from '../index';
 import { readNewPassword } from './password-prompt';
 
@@ -18,8 +19,7 @@ export async function askAndReset(email: string): Promise<void> {
 
   const password = await readNewPassword();
   await resetPassword({ databaseUrl, dataDir }, email, password).catch((error: Error) => {
-    const { code } = (error.cause ?? {}) as { code?: string };
-    throw code === 'ELOCKED' ? new Error(STOP_FIRST) : error;
+    throw error instanceof DataDirInUseError ? new Error(STOP_FIRST) : error;
   });
   console.log('The password is changed, and all of the account’s sign-ins have ended.');
 }

@@ -11,5 +11,5 @@ export async function openDatabase(options: DatabaseOptions, log: Logger): Promi
     return openPostgres(options.databaseUrl, MIGRATIONS, log);
   }
   const { openEmbedded } = await import('./embedded.config');
-  return openEmbedded(options, MIGRATIONS);
+  return openEmbedded(options, MIGRATIONS, log);
 }
