@@ -1,30 +1,58 @@
-import { SECOND_MS, type Clock, type Link, type Unsubscribe } from '@companion/core';
+import {
+  elapsedSince,
+  MINUTE_MS,
+  momentNow,
+  SECOND_MS,
+  type Clock,
+  type Link,
+  type Moment,
+  type WatchedDevice,
+} from '@companion/core';
 import { Platform } from 'react-native';
 import type { BleManager } from 'react-native-ble-plx';
 import { createBleLink } from './radio-link';
 
 const CONNECT_MS = 12 * SECOND_MS;
 const STEP_MS = 7 * SECOND_MS;
-/** Longer than the engine's longest pause between attempts. */
-const UNCLAIMED_MS = 90 * SECOND_MS;
+/** A standing request this old is made anew, in case the system has forgotten it. */
+const RENEW_MS = 2 * MINUTE_MS;
 const SMALLEST_MTU = 23;
 const WANTED_MTU = 185;
 const ATT_HEADER_BYTES = 3;
 
+export type Watch = WatchedDevice & { onReachable: () => void };
+
+interface ConnectorOptions {
+  clock: Clock;
+  manager: BleManager;
+  /** By address. */
+  watches: ReadonlyMap<string, Watch>;
+  /** An attempt found the device, or did not. */
+  onAttempt: (address: string, isFound: boolean) => void;
+}
+
 export interface Connector {
   connect(address: string): Promise<Link>;
-  /** iOS has connected the device by itself. It is let go again unless the engine wants it. */
-  holdBriefly(address: string): void;
+  /**
+   * Brings a device without a link into line with its watch: it gets a standing request, or is
+   * disconnected if nobody watches it. `renew` replaces a request that the system cannot fulfil.
+   */
+  follow(address: string, renew?: boolean): void;
   closeLinks(): void;
   stop(): void;
 }
 
-export function createConnector(clock: Clock, manager: BleManager): Connector {
+/**
+ * A standing request has no time limit, and the system fulfils it when the device is back. It wakes
+ * a suspended iPhone app, which runs no timer. On Android it stays out of the one queue that all
+ * direct attempts share, so an absent meter or sensor cannot hold up the patch.
+ */
+export function createConnector(options: ConnectorOptions): Connector {
+  const { clock, manager, watches, onAttempt } = options;
   const links = new Map<string, Link>();
-  /** What was last begun for each device. Two attempts at once would cancel each other. */
-  const turns = new Map<string, Promise<unknown>>();
-  const standing = new Map<string, Promise<unknown>>();
-  const unclaimed = new Map<string, Unsubscribe>();
+  /** The last task begun for each device. Two at once would cancel each other. */
+  const queues = new Map<string, Promise<unknown>>();
+  const standing = new Map<string, { connected: Promise<unknown>; made: Moment }>();
   let stopped = false;
 
   function within<T>(limitMs: number, operation: Promise<T>): Promise<T> {
@@ -34,46 +62,49 @@ export function createConnector(clock: Clock, manager: BleManager): Connector {
     });
   }
 
-  function inTurn<T>(address: string, task: () => Promise<T>): Promise<T> {
-    const result = (turns.get(address) ?? Promise.resolve()).then(task, task);
-    turns.set(address, result);
+  function enqueue<T>(address: string, task: () => Promise<T>): Promise<T> {
+    const result = (queues.get(address) ?? Promise.resolve()).then(task, task);
+    queues.set(address, result);
     return result;
   }
 
-  /** It fails for a device that is not connected, which is as good. */
-  const disconnect = (address: string): Promise<unknown> =>
-    within(STEP_MS, manager.cancelDeviceConnection(address)).catch(() => undefined);
+  const isConnected = (address: string): Promise<boolean> =>
+    manager.isDeviceConnected(address).catch(() => false);
 
-  function holdBriefly(address: string): void {
-    unclaimed.get(address)?.();
-    const release = (): Promise<unknown> =>
-      links.has(address) || stopped ? Promise.resolve() : disconnect(address);
-    unclaimed.set(
-      address,
-      clock.after(UNCLAIMED_MS, () => void inTurn(address, release)),
-    );
+  /** Android's direct attempt is the faster, so the patch and Pairing use it. */
+  const usesStanding = (address: string): boolean =>
+    Platform.OS === 'ios' || watches.get(address)?.urgent === false;
+
+  /** It fails for a device that is not connected, which is as good. */
+  async function disconnect(address: string): Promise<void> {
+    standing.delete(address);
+    if (!stopped) await within(STEP_MS, manager.cancelDeviceConnection(address)).catch(() => {});
   }
 
-  /**
-   * A suspended iPhone app runs no timer, so it cannot try again later. A request that stays open
-   * costs the device nothing, and wakes the app when the device is back.
-   */
   function requestStanding(address: string): Promise<unknown> {
-    const request: Promise<unknown> =
-      standing.get(address) ??
-      manager
-        .connectToDevice(address, {})
-        .then(() => holdBriefly(address))
-        .finally(() => standing.get(address) === request && standing.delete(address));
-    standing.set(address, request);
-    return request;
+    const known = standing.get(address);
+    if (known) return known.connected;
+    const connected: Promise<unknown> = manager
+      .connectToDevice(address, Platform.OS === 'android' ? { autoConnect: true } : {})
+      .then(() => watches.get(address)?.onReachable())
+      .finally(() => standing.get(address)?.connected === connected && standing.delete(address));
+    standing.set(address, { connected, made: momentNow(clock) });
+    return connected;
+  }
+
+  async function follow(address: string, renew: boolean): Promise<void> {
+    if (stopped || links.has(address)) return;
+    const watch = usesStanding(address) ? watches.get(address) : undefined;
+    if (!watch) return disconnect(address);
+    if (await isConnected(address)) return watch.onReachable();
+    const made = standing.get(address)?.made;
+    if (made && (renew || elapsedSince(clock, made) >= RENEW_MS)) await disconnect(address);
+    if (!stopped) requestStanding(address).catch(() => {});
   }
 
   async function reach(address: string): Promise<void> {
-    if (Platform.OS !== 'ios') await manager.connectToDevice(address, { timeout: CONNECT_MS });
-    else if (!(await manager.isDeviceConnected(address).catch(() => false))) {
-      await requestStanding(address);
-    }
+    if (!usesStanding(address)) await manager.connectToDevice(address, { timeout: CONNECT_MS });
+    else if (!(await isConnected(address))) await requestStanding(address);
   }
 
   async function prepare(address: string): Promise<number> {
@@ -86,37 +117,41 @@ export function createConnector(clock: Clock, manager: BleManager): Connector {
     return Math.max(SMALLEST_MTU, mtu) - ATT_HEADER_BYTES;
   }
 
-  /** An open request is made anew, so that one which the system has forgotten cannot block. */
-  async function letGo(address: string, isLost: boolean): Promise<void> {
-    standing.delete(address);
-    if (!stopped) await disconnect(address);
-    if (isLost && !stopped && Platform.OS === 'ios') requestStanding(address).catch(() => {});
+  async function release(address: string): Promise<void> {
+    await disconnect(address);
+    if (watches.has(address) && usesStanding(address) && !stopped) {
+      requestStanding(address).catch(() => {});
+    }
   }
 
-  function onEnd(address: string, isLost: boolean): void {
+  function onEnd(address: string): void {
     links.delete(address);
-    void inTurn(address, () => letGo(address, isLost));
+    void enqueue(address, () => release(address));
   }
 
   async function establish(address: string): Promise<Link> {
+    if (stopped) throw new Error('Bluetooth was closed.');
+    let isFound = false;
     try {
-      if (stopped) throw new Error('Bluetooth was closed.');
       await within(CONNECT_MS, reach(address));
+      isFound = true;
       const maxWriteBytes = await prepare(address);
-      const ended = (isLost: boolean): void => onEnd(address, isLost);
+      const ended = (): void => onEnd(address);
       const link = createBleLink({ clock, manager, address, maxWriteBytes, onEnd: ended });
       links.set(address, link);
       return link;
     } catch (error) {
-      await letGo(address, true);
+      await (isFound ? release(address) : follow(address, false));
       throw error;
+    } finally {
+      if (!stopped) onAttempt(address, isFound);
     }
   }
 
   async function connect(address: string): Promise<Link> {
     links.get(address)?.close();
-    // An attempt that was under way may have made a link since, which must end in its own turn.
-    const link = await inTurn(address, async () =>
+    // An attempt that was under way may have made a link since, which must be closed first too.
+    const link = await enqueue(address, async () =>
       links.has(address) ? undefined : establish(address),
     );
     return link ?? connect(address);
@@ -128,12 +163,11 @@ export function createConnector(clock: Clock, manager: BleManager): Connector {
 
   return {
     connect,
-    holdBriefly,
+    follow: (address, renew = false) => void enqueue(address, () => follow(address, renew)),
     closeLinks,
     stop() {
       stopped = true;
       closeLinks();
-      for (const cancel of unclaimed.values()) cancel();
     },
   };
 }

@@ -1,6 +1,6 @@
 import { SECOND_MS, type Clock, type Link } from '@companion/core';
 import { base64 } from '@scure/base';
-import type { BleManager, Subscription } from 'react-native-ble-plx';
+import { BleErrorCode, type BleManager, type Subscription } from 'react-native-ble-plx';
 
 const WRITE_MS = 30 * SECOND_MS;
 /** The first read of a protected value waits for the user to accept the bonding prompt. */
@@ -11,8 +11,8 @@ interface BleLinkOptions {
   manager: BleManager;
   address: string;
   maxWriteBytes: number;
-  /** Runs before the link's own listeners. `isLost` means that the phone did not end it. */
-  onEnd: (isLost: boolean) => void;
+  /** Runs before the link's own listeners. */
+  onEnd: () => void;
 }
 
 /** Wraps a device that is connected and whose services are discovered. */
@@ -23,11 +23,11 @@ export function createBleLink(options: BleLinkOptions): Link {
   const waiting = new Set<(error: Error) => void>();
   let isOpen = true;
 
-  function end(isLost: boolean): void {
+  function end(): void {
     if (!isOpen) return;
     isOpen = false;
     for (const subscription of subscriptions) subscription.remove();
-    onEnd(isLost);
+    onEnd();
     for (const reject of waiting) reject(new Error('The link closed.'));
     for (const listener of closeListeners) listener();
   }
@@ -35,7 +35,7 @@ export function createBleLink(options: BleLinkOptions): Link {
   /** The library cannot recall an operation, so one that overruns is ended with its link. */
   function operate<T>(limitMs: number, start: () => Promise<T>): Promise<T> {
     if (!isOpen) return Promise.reject(new Error('The link is closed.'));
-    const cancelLimit = clock.after(limitMs, () => end(true));
+    const cancelLimit = clock.after(limitMs, end);
     return new Promise<T>((resolve, reject) => {
       waiting.add(reject);
       void start()
@@ -45,10 +45,7 @@ export function createBleLink(options: BleLinkOptions): Link {
   }
 
   function checkConnection(): void {
-    manager.isDeviceConnected(address).then(
-      (isConnected) => isConnected || end(true),
-      () => end(true),
-    );
+    manager.isDeviceConnected(address).then((isConnected) => isConnected || end(), end);
   }
 
   // Android also sends this for an earlier attempt that failed, so the event alone proves nothing.
@@ -71,13 +68,14 @@ export function createBleLink(options: BleLinkOptions): Link {
         await manager.writeCharacteristicWithResponseForDevice(address, service, uuid, value);
       }),
 
-    subscribe({ service, uuid }, onValue) {
+    subscribe({ service, uuid }, onValue, { optional } = {}) {
       if (!isOpen) return;
       subscriptions.push(
-        manager.monitorCharacteristicForDevice(address, service, uuid, (error, notice) => {
+        manager.monitorCharacteristicForDevice(address, service, uuid, (error, sent) => {
+          if (optional && error?.errorCode === BleErrorCode.CharacteristicNotFound) return;
           // An error ends the monitor, and a link that hears nothing must not look alive.
-          if (error) end(true);
-          else if (isOpen && notice?.value) onValue(base64.decode(notice.value));
+          if (error) end();
+          else if (isOpen && sent?.value) onValue(base64.decode(sent.value));
         }),
       );
     },
@@ -87,6 +85,6 @@ export function createBleLink(options: BleLinkOptions): Link {
       else clock.after(0, listener);
     },
 
-    close: () => end(false),
+    close: end,
   };
 }

@@ -1,17 +1,35 @@
-import { SECOND_MS, type Advertisement, type Clock, type Unsubscribe } from '@companion/core';
-import { BleErrorCode, type BleManager, type Device } from 'react-native-ble-plx';
+import {
+  createTimer,
+  MINUTE_MS,
+  SECOND_MS,
+  type Advertisement,
+  type Clock,
+  type Unsubscribe,
+} from '@companion/core';
+import { BleErrorCode, ScanMode, type BleManager, type Device } from 'react-native-ble-plx';
 
 /** Android silently ignores an app that starts more than five scans in 30 seconds. */
 const RETRY_MS = 10 * SECOND_MS;
+/** Android stops giving results to a scan that has run for 30 minutes. */
+const RESTART_MS = 20 * MINUTE_MS;
 const LONGEST_SERIAL = 64;
 const WEAKEST_DBM = -100;
 
-interface ScanOptions {
+interface ScannerOptions {
   clock: Clock;
   manager: BleManager;
-  services: string[];
-  onFound: (advertisement: Advertisement) => void;
+  /** Any scan has heard this device. */
+  onHeard: (address: string) => void;
   onBlocked: (reason: 'denied' | 'locationOff') => void;
+}
+
+/** The library runs one scan at a time. Pairing's takes the place of the background search. */
+export interface Scanner {
+  /** Fast, because someone is watching the list. */
+  scanForPairing(services: string[], onFound: (found: Advertisement) => void): Unsubscribe;
+  /** Listens at low power for these services. An empty list ends the search. */
+  search(services: string[]): void;
+  stop(): void;
 }
 
 function toAdvertisement(device: Device): Advertisement {
@@ -25,42 +43,68 @@ function toAdvertisement(device: Device): Advertisement {
   };
 }
 
-/** The library runs one scan at a time, so the caller stops this one before it starts another. */
-export function startScan({
-  clock,
-  manager,
-  services,
-  onFound,
-  onBlocked,
-}: ScanOptions): Unsubscribe {
-  let stopped = false;
-  let cancelRetry: Unsubscribe | undefined;
+export function createScanner({ clock, manager, onHeard, onBlocked }: ScannerOptions): Scanner {
+  let pairing: { services: string[]; onFound: (found: Advertisement) => void } | undefined;
+  let searched: string[] = [];
+  /** Stands for the scan that is running, so that an earlier one's results are ignored. */
+  let running: object | undefined;
+  const nextStart = createTimer(clock, restart);
 
   function halt(): void {
-    cancelRetry?.();
-    manager.stopDeviceScan().catch(() => {});
+    nextStart.cancel();
+    if (running) manager.stopDeviceScan().catch(() => {});
+    running = undefined;
   }
 
-  function onError({ errorCode }: { errorCode?: BleErrorCode }): void {
-    if (stopped) return;
+  function restart(): void {
     halt();
-    cancelRetry = clock.after(RETRY_MS, start);
-    if (errorCode === BleErrorCode.LocationServicesDisabled) onBlocked('locationOff');
-    if (errorCode === BleErrorCode.BluetoothUnauthorized) onBlocked('denied');
-  }
+    const services = pairing?.services ?? searched;
+    if (services.length === 0) return;
+    const mine = (running = {});
+    nextStart.start(RESTART_MS);
 
-  function start(): void {
+    function onError({ errorCode }: { errorCode?: BleErrorCode }): void {
+      if (running !== mine) return;
+      halt();
+      nextStart.start(RETRY_MS);
+      // A paired device can connect without a scan, so only Pairing is blocked.
+      if (!pairing) return;
+      if (errorCode === BleErrorCode.LocationServicesDisabled) onBlocked('locationOff');
+      if (errorCode === BleErrorCode.BluetoothUnauthorized) onBlocked('denied');
+    }
+
+    const scanMode = pairing ? ScanMode.LowLatency : ScanMode.LowPower;
     manager
-      .startDeviceScan(services, { allowDuplicates: true }, (error, device) => {
-        if (error) onError(error);
-        else if (device && !stopped) onFound(toAdvertisement(device));
+      .startDeviceScan(services, { allowDuplicates: true, scanMode }, (error, device) => {
+        if (error) return onError(error);
+        if (!device || running !== mine) return;
+        pairing?.onFound(toAdvertisement(device));
+        onHeard(device.id);
       })
       .catch(onError);
   }
 
-  start();
-  return () => {
-    if (!stopped) halt();
-    stopped = true;
+  return {
+    scanForPairing(services, onFound) {
+      const mine = (pairing = { services, onFound });
+      restart();
+      return () => {
+        if (pairing !== mine) return;
+        pairing = undefined;
+        restart();
+      };
+    },
+
+    search(services) {
+      if (services.join() === searched.join()) return;
+      searched = services;
+      if (!pairing) restart();
+    },
+
+    stop() {
+      pairing = undefined;
+      searched = [];
+      halt();
+    },
   };
 }

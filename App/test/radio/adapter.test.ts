@@ -13,8 +13,8 @@ import {
   unwatchedNotifier,
   userOf,
 } from '@companion/simulator/testing';
-import { describe, expect, it } from 'vitest';
-import { phone } from './fake-ble';
+import { describe, expect, it, vi } from 'vitest';
+import { phone, ScanMode } from './fake-ble';
 import { createRadioRig, ECHO } from './rig';
 
 describe('permission', () => {
@@ -51,13 +51,20 @@ describe('permission', () => {
 
 describe('scanning', () => {
   it('reports that Location is off', async () => {
-    const { open, scanFor, air, radio } = createRadioRig('android');
-    air.setBluetooth('locationOff');
+    const { open, scanFor, nearby, radio } = createRadioRig('android');
+    nearby.setBluetooth('locationOff');
     await open();
     await scanFor(100);
     expect(radio.state.getState()).toBe('locationOff');
-    air.setBluetooth('ready');
+    nearby.setBluetooth('ready');
     expect(await open()).toBe('ready');
+  });
+
+  it('runs at low latency for Pairing', async () => {
+    const { open, scanFor } = createRadioRig('android');
+    await open();
+    await scanFor(100);
+    expect(phone.scanModes).toEqual([ScanMode.LowLatency]);
   });
 
   it('starts again after a failure', async () => {
@@ -83,8 +90,7 @@ describe('a stack that hangs', () => {
       const { connect, time } = createRadioRig(os, { hangs: new Set(['connect']) });
       await expect(connect()).rejects.toThrow('silent');
       phone.hangs.clear();
-      // On iOS the request that was left open is lost too, and costs one more attempt.
-      const { link } = await connect().catch(connect);
+      const { link } = await connect();
       expect(await time.until(link.read(ECHO))).toHaveLength(3);
     },
   );
@@ -111,23 +117,36 @@ describe('a stack that hangs', () => {
 
 describe('on iOS', () => {
   it('takes over a restored connection without breaking it', async () => {
-    const { air, time, address, connect } = createRadioRig('ios');
-    await air.open();
-    phone.restored.set(address, await time.until(air.connect('SIM-E1')));
+    const { nearby, time, address, connect } = createRadioRig('ios');
+    await nearby.open();
+    phone.restored.set(address, await time.until(nearby.connect('SIM-E1')));
     const { link } = await connect();
     await time.advance(600_000);
     expect(await time.until(link.read(ECHO))).toHaveLength(3);
-    expect(air.counts.connectAttempts).toBe(1);
+    expect(nearby.counts.connectAttempts).toBe(1);
   });
 
-  it('leaves a request open for a lost device, and lets it go if nobody wants it', async () => {
-    const { air, time, connect, isDeviceConnected } = createRadioRig('ios');
+  it('keeps a request open for a watched device, tells of its return, and lets it go', async () => {
+    const { nearby, time, radio, address, connect, isDeviceConnected } = createRadioRig('ios');
     await connect();
-    air.setFaults('SIM-E1', { outOfRange: true });
+    const onReachable = vi.fn();
+    const unwatch = radio.watch!({ address, urgent: true }, onReachable);
+    nearby.setFaults('SIM-E1', { outOfRange: true });
     await time.advance(60_000);
-    air.setFaults('SIM-E1', { outOfRange: false });
+    expect(onReachable).not.toHaveBeenCalled();
+    nearby.setFaults('SIM-E1', { outOfRange: false });
     await time.advance(5000);
-    expect(isDeviceConnected()).toBe(true);
+    expect([isDeviceConnected(), onReachable.mock.calls.length]).toEqual([true, 1]);
+    unwatch();
+    await time.advance(1000);
+    expect(isDeviceConnected()).toBe(false);
+  });
+
+  it('gives up a restored connection that nobody wants', async () => {
+    const { nearby, time, address, open, isDeviceConnected } = createRadioRig('ios');
+    await nearby.open();
+    phone.restored.set(address, await time.until(nearby.connect('SIM-E1')));
+    await open();
     await time.advance(120_000);
     expect(isDeviceConnected()).toBe(false);
   });
@@ -161,12 +180,12 @@ describe.each(['android', 'ios'] as const)('the engine over the adapter on %s', 
   });
 
   it('pairs all three devices and delivers a bolus in 20-byte frames, across a lost link', async () => {
-    const { ports, user, time, air } = setUp('patient');
+    const { ports, user, time, nearby } = setUp('patient');
     const { clock, random } = ports;
     const patch = createSimulatedPatch({ serial: 'SIM-P1', clock, random });
     const sensor = createSimulatedSensor({ serial: 'SIM-S1', clock });
     const meter = createSimulatedMeter({ serial: 'SIM-M1', clock });
-    [patch, sensor, meter].forEach(air.add);
+    [patch, sensor, meter].forEach(nearby.add);
     const { pairing, settings, calculator, pump, glucose } = createPatientEngine(ports, user);
     settings.saveTherapy(EXAMPLE_THERAPY);
     const stopScan = pairing.scan();
@@ -187,9 +206,9 @@ describe.each(['android', 'ios'] as const)('the engine over the adapter on %s', 
     expect(review.value.proposal.suggestedU).toBe(7);
     expect(calculator.send(review.value, 1)).toMatchObject({ ok: true });
     await time.advance(30_000);
-    air.setFaults('SIM-P1', { outOfRange: true });
+    nearby.setFaults('SIM-P1', { outOfRange: true });
     await time.advance(60_000);
-    air.setFaults('SIM-P1', { outOfRange: false });
+    nearby.setFaults('SIM-P1', { outOfRange: false });
     await time.advance(300_000);
 
     expect(pump.state.getState().boluses).toMatchObject([

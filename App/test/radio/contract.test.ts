@@ -11,10 +11,10 @@ describe.each(['simulator', 'android', 'ios'] as const)('the radio port on %s', 
   });
 
   it.each(['off', 'denied', 'unsupported'] as const)('reports %s, and its end', async (state) => {
-    const { radio, air, open } = createRadioRig(kind);
-    air.setBluetooth(state);
+    const { radio, nearby, open } = createRadioRig(kind);
+    nearby.setBluetooth(state);
     expect(await open()).toBe(state);
-    air.setBluetooth('ready');
+    nearby.setBluetooth('ready');
     expect(radio.state.getState()).toBe('ready');
   });
 
@@ -57,12 +57,12 @@ describe.each(['simulator', 'android', 'ios'] as const)('the radio port on %s', 
   it.each(['the phone', 'range', 'Bluetooth going off', 'closing the radio'] as const)(
     'tells once of a link ended by %s, and refuses to use it again',
     async (cause) => {
-      const { connect, time, air, radio, isDeviceConnected } = createRadioRig(kind);
+      const { connect, time, nearby, radio, isDeviceConnected } = createRadioRig(kind);
       const { link, closed } = await connect();
       const unanswered = expect(link.read(ECHO)).rejects.toThrow();
       if (cause === 'the phone') link.close();
-      if (cause === 'range') air.setFaults('SIM-E1', { outOfRange: true });
-      if (cause === 'Bluetooth going off') air.setBluetooth('off');
+      if (cause === 'range') nearby.setFaults('SIM-E1', { outOfRange: true });
+      if (cause === 'Bluetooth going off') nearby.setBluetooth('off');
       if (cause === 'closing the radio') radio.close();
       await time.advance(1000);
       await unanswered;
@@ -83,10 +83,10 @@ describe.each(['simulator', 'android', 'ios'] as const)('the radio port on %s', 
   });
 
   it('rejects an attempt out of range, and the link after it lasts', async () => {
-    const { connect, time, air } = createRadioRig(kind);
-    air.setFaults('SIM-E1', { outOfRange: true });
+    const { connect, time, nearby } = createRadioRig(kind);
+    nearby.setFaults('SIM-E1', { outOfRange: true });
     await expect(connect()).rejects.toThrow(/BLE|silent|reached/);
-    air.setFaults('SIM-E1', { outOfRange: false });
+    nearby.setFaults('SIM-E1', { outOfRange: false });
     const { link, heard, closed } = await connect();
     await time.advance(600_000);
     await time.until(link.write(ECHO, Uint8Array.of(1)));

@@ -5,7 +5,12 @@ import { base64 } from '@scure/base';
 type Step = 'connect' | 'mtu' | 'discover' | 'write';
 type Listener<T extends unknown[]> = (...args: T) => void;
 
-export const BleErrorCode = { BluetoothUnauthorized: 101, LocationServicesDisabled: 601 };
+export const BleErrorCode = {
+  BluetoothUnauthorized: 101,
+  CharacteristicNotFound: 404,
+  LocationServicesDisabled: 601,
+};
+export const ScanMode = { LowPower: 0, LowLatency: 2 };
 
 const STATES = {
   ready: 'PoweredOn',
@@ -21,7 +26,7 @@ export interface FakePhone {
   version: number;
   clock: Clock;
   /** The simulated devices are behind this. */
-  air: SimulatedRadio;
+  nearby: SimulatedRadio;
   largestMtu: number;
   granted: Set<string>;
   answer: 'allow' | 'deny' | 'noScreen';
@@ -32,13 +37,21 @@ export interface FakePhone {
   restored: Map<string, Link>;
   hangs: Set<Step>;
   failsScans: number;
+  /** The mode of each scan that was started. */
+  scanModes: number[];
+  /** Android must hear these devices in a scan before it can connect, each time Bluetooth starts. */
+  unbonded: Set<string>;
+  /** Characteristics that no device has. */
+  absent: Set<string>;
+  /** Runs before each event that would wake a suspended iPhone app. */
+  onEvent?: () => void;
   /** Uses of the library that crash or misbehave on a phone. */
   misuses: string[];
 }
 
 export const phone = {} as FakePhone;
 
-export function resetPhone(setUp: Pick<FakePhone, 'os' | 'clock' | 'air'> & Partial<FakePhone>) {
+export function resetPhone(setUp: Pick<FakePhone, 'os' | 'clock' | 'nearby'> & Partial<FakePhone>) {
   Object.assign(phone, {
     version: 34,
     largestMtu: 185,
@@ -50,6 +63,10 @@ export function resetPhone(setUp: Pick<FakePhone, 'os' | 'clock' | 'air'> & Part
     restored: new Map(),
     hangs: new Set(),
     failsScans: 0,
+    scanModes: [],
+    unbonded: new Set(),
+    absent: new Set(),
+    onEvent: undefined,
     misuses: [],
     ...setUp,
   });
@@ -80,6 +97,7 @@ const unless = (what: Step) =>
   phone.hangs.has(what) ? new Promise<void>(() => {}) : Promise.resolve();
 /** An id is not the serial, and differs between phones. */
 const serialOf = (id: string) => id.replace('id-', '');
+const isAdvertising = (serial: string) => !phone.nearby.panel.getState().faults[serial]?.outOfRange;
 
 interface Connection {
   link: Link;
@@ -96,6 +114,9 @@ export class BleManager {
   private readonly cleanUps: (() => void)[] = [];
   private stopScan?: () => void;
   private isStarted = false;
+  private readonly heard = new Set<string>();
+  /** Android makes one direct attempt at a time. */
+  private directQueue: Promise<unknown> = Promise.resolve();
 
   constructor(options?: {
     restoreStateIdentifier?: string;
@@ -105,7 +126,7 @@ export class BleManager {
     if (!options?.restoreStateIdentifier) phone.misuses.push('no restore identifier');
     phone.manager = this;
     phone.managersMade += 1;
-    void phone.air.open();
+    void phone.nearby.open();
     for (const [id, link] of phone.restored) this.keep(id, link);
     const connectedPeripherals = [...phone.restored.keys()].map((id) => ({ id }));
     void wait(1).then(() =>
@@ -117,33 +138,43 @@ export class BleManager {
     await wait(50);
     this.pending.clear();
     this.cleanUps.forEach((cleanUp) => cleanUp());
-    phone.air.close();
+    phone.nearby.close();
     phone.manager = undefined;
   }
 
   onStateChange(listener: Listener<[string]>, emitCurrent: boolean) {
-    const emit = () => listener(STATES[phone.air.panel.getState().bluetooth]);
+    const emit = () => {
+      this.heard.clear();
+      phone.onEvent?.();
+      listener(STATES[phone.nearby.panel.getState().bluetooth]);
+    };
     if (emitCurrent) void Promise.resolve().then(() => listener('Unknown'));
     void wait(100).then(() => ((this.isStarted = true), emit()));
     this.cleanUps.push(
-      phone.air.panel.subscribe((now, before) => now.bluetooth !== before.bluetooth && emit()),
+      phone.nearby.panel.subscribe((now, before) => now.bluetooth !== before.bluetooth && emit()),
     );
   }
 
   async startDeviceScan(
     services: string[] | null,
-    options: object | null,
+    options: { scanMode?: number } | null,
     listener: Listener<[Error | null, object | null]>,
   ) {
     if (!services || !options) phone.misuses.push('null scan argument');
     if (!this.isStarted) phone.misuses.push('scan before PoweredOn');
     if (this.stopScan) phone.misuses.push('second scan');
-    if (phone.air.state.getState() === 'locationOff') return listener(bleError(601), null);
+    if (phone.nearby.state.getState() === 'locationOff') return listener(bleError(601), null);
     if (phone.failsScans-- > 0) return listener(bleError(600), null);
-    this.stopScan = phone.air.scan(services ?? [], ({ serial, services: uuids, rssi }) => {
+    phone.scanModes.push(options?.scanMode ?? ScanMode.LowPower);
+    this.stopScan = phone.nearby.scan(services ?? [], ({ serial, services: uuids, rssi }) => {
+      this.heard.add(`id-${serial}`);
       const serviceUUIDs = uuids.map((uuid) => uuid.toUpperCase());
       listener(null, { id: `id-${serial}`, name: 'Cached', localName: serial, serviceUUIDs, rssi });
     });
+  }
+
+  get isScanning() {
+    return this.stopScan !== undefined;
   }
 
   async stopDeviceScan() {
@@ -151,7 +182,7 @@ export class BleManager {
     this.stopScan = undefined;
   }
 
-  async connectToDevice(id: string, options?: { timeout?: number }) {
+  async connectToDevice(id: string, options?: { timeout?: number; autoConnect?: boolean }) {
     if (!options) phone.misuses.push('null connect options');
     if (this.pending.has(id)) phone.misuses.push('two attempts at once');
     if (this.connections.has(id)) {
@@ -162,16 +193,30 @@ export class BleManager {
     const isWanted = () => this.pending.get(id) === attempt;
     this.pending.set(id, attempt);
     await unless('connect');
-    let link: Link | undefined;
-    // iOS keeps a request without a timeout open until the device comes.
-    do link = await phone.air.connect(serialOf(id)).catch(() => wait(500).then(() => undefined));
-    while (!link && phone.os === 'ios' && !options?.timeout && isWanted());
+    // Android settles the kind of address when the request is made.
+    const canFind = !phone.unbonded.has(id) || this.heard.has(id);
+    const isDirect = phone.os === 'android' && !options?.autoConnect;
+    const endMs = phone.clock.monotonicMs() + (options?.timeout ?? (isDirect ? 30_000 : Infinity));
+    const listen = async () => {
+      while (isWanted() && phone.clock.monotonicMs() < endMs) {
+        if (canFind && isAdvertising(serialOf(id))) {
+          const link = await phone.nearby.connect(serialOf(id)).catch(() => undefined);
+          if (link) return link;
+        }
+        await wait(500);
+      }
+      return undefined;
+    };
+    const link = await (isDirect
+      ? ((this.directQueue = this.directQueue.then(listen)) as ReturnType<typeof listen>)
+      : listen());
     if (!(isWanted() && this.pending.delete(id)) || !link) {
       link?.close();
       if (phone.os === 'android') this.announceEnd(id, 300);
       throw bleError(200);
     }
     this.keep(id, link);
+    phone.onEvent?.();
   }
 
   async cancelDeviceConnection(id: string) {
@@ -224,10 +269,12 @@ export class BleManager {
     listener: (error: Error | null, notice?: { value: string }) => void,
   ) {
     const { link, monitors } = this.discovered(id);
-    monitors.add(listener);
+    if (phone.absent.has(uuid)) void wait(1).then(() => listener(bleError(404)));
+    else monitors.add(listener);
     // It is not ready at once, and nothing says when it is.
     void wait(25).then(() =>
       link.subscribe({ service, uuid }, (bytes) => {
+        phone.onEvent?.();
         if (monitors.has(listener)) listener(null, { value: base64.encode(bytes) });
       }),
     );
@@ -251,7 +298,10 @@ export class BleManager {
   }
 
   private announceEnd(id: string, afterMs: number) {
-    void wait(afterMs).then(() => [...this.onDisconnect].forEach((listener) => listener(id)));
+    void wait(afterMs).then(() => {
+      phone.onEvent?.();
+      [...this.onDisconnect].forEach((listener) => listener(id));
+    });
   }
 
   private connected(id: string) {

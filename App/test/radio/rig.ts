@@ -15,12 +15,12 @@ export const ECHO = { service: '0000ec00-0000-1000-8000-00805f9b34fb', uuid: 'ec
 /** A radio of one kind, in reach of a device that sends back what it is sent. */
 export function createRadioRig(kind: 'simulator' | FakePhone['os'], setUp?: Partial<FakePhone>) {
   const time = createVirtualTime();
-  const air = createSimulatedRadio({ clock: time.clock, random: createDice(1) });
-  resetPhone({ os: kind === 'ios' ? 'ios' : 'android', clock: time.clock, air, ...setUp });
-  air.maxWriteBytes = phone.largestMtu - 3;
-  const radio: Radio = kind === 'simulator' ? air : createBleRadio(time.clock);
+  const nearby = createSimulatedRadio({ clock: time.clock, random: createDice(1) });
+  resetPhone({ os: kind === 'ios' ? 'ios' : 'android', clock: time.clock, nearby, ...setUp });
+  nearby.maxWriteBytes = phone.largestMtu - 3;
+  const radio: Radio = kind === 'simulator' ? nearby : createBleRadio(time.clock);
   const device = { echo: undefined as ((bytes: Uint8Array) => void) | undefined };
-  air.add({
+  nearby.add({
     serial: 'SIM-E1',
     services: [ECHO.service],
     connect: (central) => (device.echo = (bytes) => central.notify(ECHO, bytes)),
@@ -35,7 +35,7 @@ export function createRadioRig(kind: 'simulator' | FakePhone['os'], setUp?: Part
 
   return {
     time,
-    air,
+    nearby,
     radio,
     address,
     isDeviceConnected: () => device.echo !== undefined,

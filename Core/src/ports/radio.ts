@@ -37,12 +37,23 @@ export interface Link {
   close(): void;
 }
 
+/** A paired device that the engine wants connected at all times. */
+export interface WatchedDevice {
+  address: string;
+  /** The service that it advertises. */
+  service?: string;
+  /** Its attempts go ahead of other devices'. */
+  urgent: boolean;
+}
+
 export interface Radio {
   readonly state: Live<RadioState>;
-  /** The only call that can show a Bluetooth prompt. Safe to repeat. */
+  /** Can show a Bluetooth prompt, as `watch` can and nothing else does. Safe to repeat. */
   open(): Promise<RadioState>;
   scan(services: string[], onFound: (advertisement: Advertisement) => void): Unsubscribe;
   /** Rejects when the device cannot be reached. */
   connect(address: string): Promise<Link>;
+  /** Has the system look out for the device between attempts, and tells when it is back. */
+  watch?(device: WatchedDevice, onReachable: () => void): Unsubscribe;
   close(): void;
 }

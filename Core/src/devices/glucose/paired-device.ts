@@ -130,6 +130,8 @@ export function createPairedDevice(options: PairedDeviceOptions): PairedDevice {
       records,
       name: kind,
       address,
+      service: driver.protectedValue.service,
+      urgent: false,
       // Pairing's own link is the first one, since a meter may switch off when a link ends.
       radio: {
         ...radio,

@@ -1,18 +1,20 @@
 import * as z from 'zod';
 import {
+  createTimer,
   elapsedSince,
   momentNow,
   SECOND_MS,
   type Clock,
   type Moment,
-  type Unsubscribe,
 } from '../../model';
 import type { Link, Radio } from '../../ports';
-import { attempt, type RecordStore } from '../../data/store';
+import type { RecordStore } from '../../data/store';
 
 /** The pause before each attempt in a row. The last one repeats for ever. */
 const RETRY_DELAYS_MS = [1, 2, 5, 10, 30, 60].map((seconds) => seconds * SECOND_MS);
 const SHORTEST_PAUSE_MS = SECOND_MS;
+/** Between attempts on a device that is known to be back. A locked iPhone wakes for only 10 s. */
+const REACHABLE_PAUSE_MS = 5 * SECOND_MS;
 const CONNECT_TIMEOUT_MS = 20 * SECOND_MS;
 /** A link that lasts this long ends the run of attempts. One that drops sooner counts as a failure. */
 const STABLE_MS = 60 * SECOND_MS;
@@ -26,6 +28,10 @@ export interface ConnectionOptions {
   /** Names the stored count of attempts. */
   name: string;
   address: string;
+  /** The service that the device advertises. */
+  service?: string;
+  /** False for a device that takes no commands, so that its attempts never hold up the patch's. */
+  urgent?: boolean;
   /** A new link is up. Closing it starts the next attempt. */
   onLink: (link: Link) => void;
   /** An attempt began or ended, or the link closed. */
@@ -44,24 +50,27 @@ export interface Connection {
  * crashes in a loop cannot drain the device's battery either. The first attempt is made by a timer.
  */
 export function keepConnected(options: ConnectionOptions): Connection {
-  const { clock, radio, address, onLink, onChange } = options;
+  const { clock, radio, address, service, urgent = true, onLink, onChange } = options;
   const slot = options.records.slot(`attempts.${options.name}`, z.number());
   let attempts = slot.read() ?? 0;
   let link: Link | undefined;
   let pending: Moment | undefined;
+  let lastAttempt = momentNow(clock);
   let stopped = false;
   let hurryUntilMs = 0;
-  let cancelTimer: Unsubscribe | undefined;
 
-  function schedule(delayMs: number, task: () => void): void {
-    cancelTimer?.();
-    cancelTimer = clock.after(delayMs, task);
-  }
+  const retry = createTimer(clock, tryNow);
+  const timeout = createTimer(clock, retryLater);
+  const stable = createTimer(clock, () => count(0));
+  const whenReachable = createTimer(clock, () =>
+    pending ? whenReachable.start(REACHABLE_PAUSE_MS) : tryNow(),
+  );
+  const timers = [retry, timeout, stable, whenReachable];
 
   function count(value: number): void {
     attempts = value;
     // If this fails, the count in memory still paces this run.
-    attempt(() => slot.write(value));
+    slot.tryWrite(value);
   }
 
   function pauseMs(): number {
@@ -70,12 +79,14 @@ export function keepConnected(options: ConnectionOptions): Connection {
   }
 
   function retryLater(): void {
-    // An attempt that outlasted the pause, as in a suspended app, has served it. The wake is short.
-    const served = pending !== undefined && elapsedSince(clock, pending) >= pauseMs();
+    // An attempt that took longer than the pause, as in a suspended app, counts as the pause.
+    const hasPaused = pending !== undefined && elapsedSince(clock, pending) >= pauseMs();
     pending = undefined;
     link = undefined;
     if (stopped) return;
-    schedule(served ? SHORTEST_PAUSE_MS : pauseMs(), tryNow);
+    timeout.cancel();
+    stable.cancel();
+    retry.restart(hasPaused ? SHORTEST_PAUSE_MS : pauseMs());
     onChange();
   }
 
@@ -88,7 +99,8 @@ export function keepConnected(options: ConnectionOptions): Connection {
   function adopt(opened: Link): void {
     pending = undefined;
     link = opened;
-    schedule(STABLE_MS, () => count(0));
+    timers.forEach((timer) => timer.cancel());
+    stable.start(STABLE_MS);
     opened.onClose(retryLater);
     onLink(opened);
     onChange();
@@ -97,9 +109,10 @@ export function keepConnected(options: ConnectionOptions): Connection {
   function tryNow(): void {
     if (stopped || link || pending) return;
     const mine = momentNow(clock);
-    pending = mine;
+    pending = lastAttempt = mine;
     count(attempts + 1);
-    schedule(CONNECT_TIMEOUT_MS, retryLater);
+    retry.cancel();
+    timeout.start(CONNECT_TIMEOUT_MS);
     connect().then(
       (opened) => (pending === mine ? adopt(opened) : opened.close()),
       () => pending === mine && retryLater(),
@@ -107,8 +120,14 @@ export function keepConnected(options: ConnectionOptions): Connection {
     onChange();
   }
 
-  const unwatchRadio = radio.state.subscribe((state) => state === 'ready' && tryNow());
-  schedule(attempts < FREE_STARTS ? 0 : pauseMs(), tryNow);
+  const subscriptions = [
+    // The radio's first opening says nothing new, and must not cut a crash loop's pause short.
+    radio.state.subscribe((now, before) => now === 'ready' && before !== 'closed' && tryNow()),
+    radio.watch?.({ address, service, urgent }, () =>
+      whenReachable.start(Math.max(0, REACHABLE_PAUSE_MS - elapsedSince(clock, lastAttempt))),
+    ),
+  ];
+  retry.start(attempts < FREE_STARTS ? 0 : pauseMs());
 
   return {
     isConnecting: () => pending !== undefined,
@@ -119,8 +138,8 @@ export function keepConnected(options: ConnectionOptions): Connection {
     stop() {
       stopped = true;
       pending = undefined;
-      cancelTimer?.();
-      unwatchRadio();
+      timers.forEach((timer) => timer.stop());
+      subscriptions.forEach((unsubscribe) => unsubscribe?.());
       link?.close();
     },
   };
