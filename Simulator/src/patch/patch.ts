@@ -10,6 +10,7 @@ import {
   makeX25519Pair,
   PATCH_REPORTS,
   PATCH_SERVICE,
+  PROTOCOL_VERSION,
   toFragments,
   toPulses,
   toUnits,
@@ -155,9 +156,7 @@ export function createSimulatedPatch(options: SimulatedPatchOptions): SimulatedP
     ledger: state.ledger,
     connect: (connected) => act(() => (central = connected)),
     disconnect: () => act(() => (central = undefined)),
-    read() {
-      throw new Error('The patch has nothing to read');
-    },
+    read: () => Uint8Array.of(PROTOCOL_VERSION),
     write: (_, bytes) => onFragment(bytes),
     setFaults: (faults) =>
       act(() => {

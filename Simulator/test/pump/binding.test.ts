@@ -1,7 +1,6 @@
 import { HOUR_MS, MINUTE_MS, PATCH_REQUESTS, toFragments, toIso } from '@companion/core';
 import { describe, expect, test } from 'vitest';
-import { bindElsewhere } from '../../src/campaign/neighbour';
-import { advertisementOf, createDice } from '../../src/testing';
+import { advertisementOf, bindElsewhere, createDice } from '../../src/testing';
 import { paired, refusal, unpaired, value } from './bench';
 
 const NO_ANSWER = refusal('The patch did not answer. Hold the phone next to it and try again.');
@@ -27,6 +26,7 @@ describe('pairing', () => {
         state: 'active',
         reservoirUnits: 200,
         pairedAt: toIso(patch!.pairedAtMs),
+        lastHeardAt: toIso(nowMs),
         expiresAt: toIso(patch!.expiresAtMs!),
       },
     ]);

@@ -1,17 +1,18 @@
 import { equalBytes } from '@noble/curves/utils.js';
 import { accept, refuse, SECOND_MS, type Clock, type Outcome } from '../../model';
 import type { Advertisement, Link, Radio } from '../../ports';
-import { openFrameLink } from './frame-link';
+import { openFrameLink } from './frames';
+import { PATCH_VERSION } from './gatt';
 import { ALREADY_PAIRED, pairingOffer, readPairingAnswer, type KeyPair } from './keys';
 
 /** Long enough for the system's own Bluetooth pairing dialog. */
-const TIMEOUT_MS = 30 * SECOND_MS;
+const TIMEOUT_MS = 60 * SECOND_MS;
 const REPEAT_MS = 2 * SECOND_MS;
 
 const NO_ANSWER = refuse('The patch did not answer. Hold the phone next to it and try again.');
 const BOUND_ELSEWHERE = refuse('This patch is already paired with a phone. Use a new patch.');
 
-/** Makes the key that authenticates every later frame. The patch is bound once the key is used. */
+/** Bonds, and makes the key that authenticates every later frame. Its first use binds the patch. */
 export function agreePatchKey(
   { clock, radio }: { clock: Clock; radio: Radio },
   found: Advertisement,
@@ -35,13 +36,15 @@ export function agreePatchKey(
       if (key) finish(accept(key));
     }
 
-    function offer(opened: Link): void {
+    async function offer(opened: Link): Promise<void> {
       if (finished) return opened.close();
       link = opened;
       opened.onClose(() => {
         link = undefined;
         finish(NO_ANSWER);
       });
+      // Without a bond, a phone that has restarted may never find the patch again.
+      await opened.read(PATCH_VERSION);
       const send = openFrameLink(opened, onFrame);
       const repeat = (): void => {
         if (finished) return;
@@ -54,6 +57,7 @@ export function agreePatchKey(
     radio
       .open()
       .then(() => radio.connect(found.address))
-      .then(offer, () => finish(NO_ANSWER));
+      .then(offer)
+      .catch(() => finish(NO_ANSWER));
   });
 }

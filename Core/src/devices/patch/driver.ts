@@ -9,8 +9,8 @@ import {
   type Unsubscribe,
 } from '../../model';
 import type { Link } from '../../ports';
-import { openFrameLink } from './frame-link';
-import { createSeal } from './frames';
+import { createSeal, openFrameLink } from './frames';
+import { PATCH_SERVICE } from './gatt';
 import {
   decodeReport,
   encodeRequest,
@@ -56,9 +56,9 @@ export interface PatchDriver {
   linkState(): LinkState;
   /** Never later than the patch's own clock. Meaningful once a report has arrived. */
   patchClockMs(): number;
-  /** A link is up and the patch has reported in this run of the app, though it may be silent now. */
+  /** A link is up, the patch has reported in this run of the app, and it is not being stopped. */
   canSend(): boolean;
-  /** False if the phone may have slept since the last report, so that a deadline could be past. */
+  /** False if the phone may have slept since the patch last answered, so that a deadline could be past. */
   isClockCurrent(): boolean;
   /** One transmission, never repeated or queued. */
   send(command: PatchCommand): void;
@@ -87,6 +87,8 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
   const seal = createSeal(options.key);
   let session: Session | undefined;
   let heard: { clockMs: number; at: Moment } | undefined;
+  /** When the last answered request went out. An unasked report may have waited out a sleep. */
+  let clockReadAt: Moment | undefined;
   let cancelTimer: Unsubscribe | undefined;
 
   const isHalting = (): boolean => options.halts().length > 0;
@@ -141,7 +143,7 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
     open.counter = counter;
     heard = { clockMs: Math.max(clockMs, patchClockMs()), at: momentNow(clock) };
     if (answersThisLink) open.misses = 0;
-    if (answersLatest) open.waiting = false;
+    if (answersLatest) [open.waiting, clockReadAt] = [false, open.askedAt];
     options.onReport(report, answersLatest ? elapsedSince(clock, open.askedAt) : undefined);
     if (session !== open) return;
 
@@ -176,7 +178,12 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
     read(open);
   }
 
-  const connection = keepConnected({ ...options, name: 'patch', onLink: begin });
+  const connection = keepConnected({
+    ...options,
+    name: 'patch',
+    service: PATCH_SERVICE,
+    onLink: begin,
+  });
 
   return {
     linkState() {
@@ -185,10 +192,13 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
       return trying ? 'connecting' : 'disconnected';
     },
     patchClockMs,
-    canSend: () => session !== undefined && heard !== undefined,
-    isClockCurrent: () =>
-      heard !== undefined &&
-      elapsedSince(clock, heard.at) - (clock.monotonicMs() - heard.at.monotonicMs) < SECOND_MS,
+    canSend: () => !!session && !!heard && !options.halts().some(({ kind }) => kind === 'stop'),
+    isClockCurrent() {
+      if (!clockReadAt) return false;
+      const { wallMs, monotonicMs } = momentNow(clock);
+      const gapMs = wallMs - clockReadAt.wallMs - (monotonicMs - clockReadAt.monotonicMs);
+      return Math.abs(gapMs) < SECOND_MS;
+    },
     poll: () => session && read(session),
     send: (command) => session && request(session, command),
     check() {

@@ -2,6 +2,8 @@ import { equalBytes } from '@noble/curves/utils.js';
 import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { concatBytes } from '@noble/hashes/utils.js';
+import type { Link } from '../../ports';
+import { PATCH_REPORTS, PATCH_REQUESTS } from './gatt';
 
 export const TAG_BYTES = 16;
 const LAST_FRAGMENT = 0x80;
@@ -49,5 +51,19 @@ export function joinFragments(onFrame: (frame: Uint8Array) => void): (bytes: Uin
     if (index !== parts.length) return;
     parts.push(fragment.slice(1));
     if (header & LAST_FRAGMENT) onFrame(concatBytes(...parts.splice(0)));
+  };
+}
+
+/** Carries whole frames over a link, and gives the function that sends one. */
+export function openFrameLink(
+  link: Link,
+  onFrame: (frame: Uint8Array) => void,
+): (frame: Uint8Array) => void {
+  link.subscribe(PATCH_REPORTS, joinFragments(onFrame));
+  return (frame) => {
+    for (const fragment of toFragments(frame, link.maxWriteBytes)) {
+      // Neither outcome of a write says what the patch did. Only its reports do.
+      link.write(PATCH_REQUESTS, fragment).catch(() => undefined);
+    }
   };
 }

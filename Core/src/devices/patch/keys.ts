@@ -8,7 +8,7 @@ import { createSeal } from './frames';
 const KEY_BYTES = 32;
 const PAIR_OFFER = 0x01;
 const PAIR_ANSWER = 0x81;
-const PROTOCOL_VERSION = 1;
+export const PROTOCOL_VERSION = 1;
 
 /** What a patch that is bound to a phone answers to an offer. */
 export const ALREADY_PAIRED = Uint8Array.of(0x82);

@@ -5,6 +5,10 @@ import { createCodec, type MessageOf } from './layout';
 
 export const PULSE_INTERVAL_MS = 2 * SECOND_MS;
 export const HEARTBEAT_MS = 5 * MINUTE_MS;
+/** How long the phone waits for the patch to answer a command, a cancel or a stop. */
+export const ANSWER_TIMEOUT_MS = 10 * SECOND_MS;
+/** The deadline of a command that is never too late. */
+export const NO_DEADLINE = 0xffffffff;
 export const BASAL_SLOT_MS = LIMITS.basalSegmentMin * MINUTE_MS;
 export const BASAL_SLOTS = DAY_MS / BASAL_SLOT_MS;
 /** A span's `percent` when no temp basal ran. */

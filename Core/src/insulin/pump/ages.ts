@@ -1,46 +1,56 @@
-import type { Clock } from '../../model';
-import type { Age, Journal } from './journal';
+import type { Age, SavedState } from './saved-state';
 
-/**
- * Ages the journal's boluses by time that the monotonic clock, a patch or the server proves. The
- * wall clock plays no part, so setting it cannot make active insulin vanish.
- */
-export interface Ages {
-  /** Brings every age up to now. */
-  tick(): void;
-  /** An age of `ms` as of now. */
-  start(ms: number, origins?: Age['origins']): Age;
-  /** An outside clock showed `readingMs`: at most `sinceMs` ago, where that is known. */
-  witness(source: string, readingMs: number, sinceMs?: number): void;
+// Doses age by time that the monotonic clock, a patch or the server proves, or that the patient
+// confirms. Setting the phone's date therefore never makes active insulin vanish (C4).
+
+export function startAge(nowMs: number, ms = 0): Age {
+  return { ms, wallAtMs: nowMs - ms, confirmedMs: 0, origins: {}, uncoveredMs: {} };
 }
 
-export function trackAges(clock: Clock, journal: Journal): Ages {
-  let tickedAtMs = clock.monotonicMs();
+export function allAges({ boluses, otherDoses, historyIncomplete }: SavedState): Age[] {
+  const aged = [...boluses, ...otherDoses, ...(historyIncomplete ? [historyIncomplete] : [])];
+  return aged.map(({ age }) => age);
+}
 
-  function all(): Age[] {
-    const ages = journal.boluses.map((entry) => entry.age);
-    return journal.doubt ? [...ages, journal.doubt.age] : ages;
+export function ageMs(age: Age): number {
+  return age.ms + age.confirmedMs;
+}
+
+/** Time that only the phone's date shows: the phone slept or was off, or its clock was set ahead. */
+export function unprovenMs(age: Age, nowMs: number): number {
+  return nowMs - age.wallAtMs - age.ms;
+}
+
+function limitUnproven(age: Age, nowMs: number, mostMs: number): number {
+  const leftMs = Math.max(0, Math.min(unprovenMs(age, nowMs), mostMs));
+  age.wallAtMs = nowMs - age.ms - leftMs;
+  age.confirmedMs = Math.min(age.confirmedMs, leftMs);
+  return leftMs;
+}
+
+export function advanceAges(saved: SavedState, nowMs: number, byMs: number): void {
+  for (const age of allAges(saved)) {
+    age.ms += byMs;
+    limitUnproven(age, nowMs, Infinity);
   }
+}
 
-  function tick(): void {
-    const nowMs = clock.monotonicMs();
-    for (const age of all()) age.ms += nowMs - tickedAtMs;
-    tickedAtMs = nowMs;
+export interface ClockReading {
+  clock: string;
+  readingMs: number;
+  /** How long ago it can have been read, where that is known. */
+  delayMs?: number;
+}
+
+/** A patch's or the server's clock proves the time since it was first read, and disproves any more. */
+export function proveAges(saved: SavedState, nowMs: number, reading: ClockReading): void {
+  const { clock, readingMs, delayMs } = reading;
+  for (const age of allAges(saved)) {
+    const originMs = age.origins[clock];
+    if (originMs === undefined && delayMs === undefined) continue;
+    if (originMs !== undefined) age.ms = Math.max(age.ms, readingMs - originMs);
+    const mostMs = originMs === undefined ? Infinity : (age.uncoveredMs[clock] ?? 0);
+    age.uncoveredMs[clock] = limitUnproven(age, nowMs, mostMs);
+    age.origins[clock] = Math.min(originMs ?? Infinity, readingMs + (delayMs ?? Infinity) - age.ms);
   }
-
-  return {
-    tick,
-    start(ms, origins = {}) {
-      tick();
-      return { ms, origins };
-    },
-    witness(source, readingMs, sinceMs) {
-      tick();
-      for (const age of all()) {
-        const originMs = age.origins[source];
-        if (originMs !== undefined) age.ms = Math.max(age.ms, readingMs - originMs);
-        else if (sinceMs !== undefined) age.origins[source] = readingMs + sinceMs - age.ms;
-      }
-    },
-  };
 }

@@ -10,8 +10,8 @@ import {
   type TempBasalRequest,
 } from '../formula/basal-schedule';
 import { accept, MINUTE_MS, refuse, type Clock, type Outcome } from '../../model';
-import { ANSWER_TIMEOUT_MS } from './deadlines';
-import type { BoundPatch, Program } from './journal';
+import { ANSWER_TIMEOUT_MS } from '../../devices/patch';
+import type { BoundPatch, Program } from './saved-state';
 
 /** The bound patch, and the time on its clock. */
 export interface PatchNow {
@@ -32,6 +32,10 @@ function ratesAhead(program: Program, clockMs: number, lengthMs: number): number
   return ratesDuring(program.segments, patchTimeOfDayMs(program, clockMs), lengthMs);
 }
 
+function latestEndMs({ durationMin }: TempBasalRequest): number {
+  return durationMin * MINUTE_MS + ANSWER_TIMEOUT_MS;
+}
+
 export function checkTemp(
   { patch, clockMs }: PatchNow,
   request: TempBasalRequest,
@@ -41,8 +45,8 @@ export function checkTemp(
   if (problem) return refuse(problem);
   if (request.percent === 0) return accept({ minUph: 0, maxUph: 0 });
   if (!patch.program) return refuse('No basal program is running. Activate one first.');
-  const lengthMs = request.durationMin * MINUTE_MS + ANSWER_TIMEOUT_MS;
-  return scaledRange(ratesAhead(patch.program, clockMs, lengthMs), request.percent, maxBasalUph);
+  const rates = ratesAhead(patch.program, clockMs, latestEndMs(request));
+  return scaledRange(rates, request.percent, maxBasalUph);
 }
 
 export function programRefusal(
@@ -75,11 +79,7 @@ export function highestRateUph({ patch, clockMs }: PatchNow): number {
     : [];
   for (const command of patch.commands) {
     if (command.kind === 'program') programs.push(command.program);
-    if (command.kind !== 'tempBasal') continue;
-    temps.push({
-      percent: command.percent,
-      lengthMs: command.durationMin * MINUTE_MS + ANSWER_TIMEOUT_MS,
-    });
+    else temps.push({ percent: command.percent, lengthMs: latestEndMs(command) });
   }
   const rates = programs.flatMap((program) => [
     ...slotRates(program.segments).map((rate) => scaledUph(rate, 100)),

@@ -1,104 +1,219 @@
-import { bytesToHex } from '@noble/hashes/utils.js';
-import { accept, DONE, newId, refuse, toIso, type Outcome } from '../../model';
-import { agreePatchKey, PATCH_SERVICE, type MakeKeyPair } from '../../devices/patch';
-import { NOT_SAVED } from '../../data/store';
-import { endTemp, setProgram } from './basal-events';
-import { draft, type BoundPatch } from './journal';
-import { patchElsewhere, replaceOtherPatches, startDoubt } from './other-phones';
-import { abandoned } from './outcomes';
-import type { Station, StationOptions } from './station';
+import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
+import {
+  agreePatchKey,
+  makeX25519Pair,
+  openPatchDriver,
+  PATCH_SERVICE,
+  type MakeKeyPair,
+  type PatchHalt,
+} from '../../devices/patch';
+import {
+  DONE,
+  isSimulatedSerial,
+  MINUTE_MS,
+  newId,
+  toIso,
+  type Device,
+  type Random,
+} from '../../model';
+import type { Advertisement, Radio } from '../../ports';
+import { endTemp, setProgram } from './basal-records';
+import { endBasalCommand, endBolus } from './commands';
+import { markHistoryIncomplete, patchElsewhere, replaceOtherPatches } from './other-phones';
+import { refusal, type PumpRefusal } from './refusals';
+import { applyReport } from './reports';
+import { commandIdOf, newPatch, openBolus, queueRecord, type BoundPatch } from './saved-state';
+import type { PumpStore } from './store';
 import type { Pump } from './types';
-import { deviceRecord, viewPatch } from './view';
+import { viewNoInsulin, viewPatch } from './view';
 
-/** Pairing a patch with this phone, and letting go of it. */
-export function createBinding(
-  station: Station,
-  options: StationOptions,
-  makeKeyPair: MakeKeyPair,
+/** While a patch is heard its record says so at least this often, for other phones (A8). */
+const HEARD_STEP_MS = 10 * MINUTE_MS;
+
+export type PatchTimeListener = (deviceId: string, clockMs: number) => void;
+
+export interface BindingOptions {
+  random: Random;
+  radio: Radio;
+  makeKeyPair?: MakeKeyPair;
+  /** The radio is the simulator, so no real patch can be paired here. */
+  simulator?: boolean;
+}
+
+/** Pairs a patch with this phone, keeps its driver running, and lets go of it. */
+export function bindPatch(
+  pump: PumpStore,
+  options: BindingOptions,
+  onTime: PatchTimeListener,
 ): Pick<Pump, 'pair' | 'removePatch' | 'confirmOffBody'> {
-  const { journal, clock } = station;
+  const { saved, clock, records, realAccount } = pump;
+  const { random, radio, makeKeyPair = makeX25519Pair } = options;
+  let removing: BoundPatch | undefined;
+  let recorded = '';
 
-  function pairingProblem(): string | undefined {
-    if (journal.awaitingOffBody) return 'First confirm that the old patch is off your body.';
-    if (journal.patch || patchElsewhere(station)) return 'Remove the current patch first.';
-    return undefined;
+  function deviceRecord(patch: BoundPatch): Device {
+    const { serial, pairedAtMs, lastHeardAtMs, expiresAtMs, reservoirU, link } = viewPatch(
+      pump,
+      patch,
+    );
+    const linked = link === 'connected' ? 'active' : 'disconnected';
+    return {
+      kind: 'patch',
+      serial,
+      pairedAt: toIso(pairedAtMs),
+      lastHeardAt: toIso(lastHeardAtMs),
+      expiresAt: expiresAtMs === undefined ? undefined : toIso(expiresAtMs),
+      reservoirUnits: reservoirU,
+      condition: patch.condition === 'ok' ? undefined : patch.condition,
+      state:
+        reservoirU === undefined ? 'pairing' : patch.condition === 'expired' ? 'expired' : linked,
+    };
   }
 
-  function release(patch: BoundPatch): void {
-    const nowMs = clock.wallMs();
-    if (patch.condition !== 'stopped') journal.awaitingOffBody = { serial: patch.serial };
-    abandoned(station, patch);
-    endTemp(journal, patch, Math.max(0, nowMs - patch.zeroAtMs));
-    setProgram(station, patch);
-    const device = deviceRecord(viewPatch(patch, 'disconnected'));
-    const data = { ...device, state: 'removed' as const, removedAt: toIso(nowMs) };
-    draft(journal, { type: 'device', id: patch.deviceId, data });
-    journal.patch = undefined;
-    journal.basalOutcome = undefined;
-    station.connect();
-    station.commit();
+  /** Whole units only, or every pulse would make a record to sync. */
+  function recordDevice(patch: BoundPatch): void {
+    if (patch.replacedElsewhere || (recorded && pump.driver?.linkState() === 'connecting')) return;
+    const data = deviceRecord(patch);
+    const heard = Math.floor(patch.lastHeardAtMs / HEARD_STEP_MS);
+    const summary = [
+      data.state,
+      data.condition,
+      data.expiresAt,
+      Math.floor(data.reservoirUnits ?? 0),
+      heard,
+    ].join();
+    if (summary !== recorded) queueRecord(saved, { type: 'device', id: patch.deviceId, data });
+    recorded = summary;
   }
 
-  // Also ends a removal that the app died in, once the patch says that it has stopped.
-  station.state.subscribe(() => journal.patch?.condition === 'stopped' && release(journal.patch));
+  function halts(patch: BoundPatch): PatchHalt[] {
+    if (removing === patch) return [{ kind: 'stop' }];
+    const bolus = openBolus(saved);
+    const ids = [bolus?.cancel && commandIdOf(bolus), patch.temp?.cancel && patch.temp.commandId];
+    return ids.flatMap((id) => (id ? { kind: 'cancel', id } : []));
+  }
+
+  /** The patch must refuse every command that has been shown as not delivered (D5). */
+  function highestUnconfirmedId({ commands }: BoundPatch): number {
+    const bolus = openBolus(saved);
+    const ids = commands.filter(({ status }) => status === 'unconfirmed').map(({ id }) => id);
+    return Math.max(bolus?.status.kind === 'unconfirmed' ? commandIdOf(bolus) : 0, ...ids);
+  }
+
+  function connect(patch: BoundPatch): void {
+    const driver = openPatchDriver({
+      ...{ clock, random, radio, records },
+      address: patch.address,
+      key: hexToBytes(patch.key),
+      historyFrom: () => patch.eventsRead,
+      barThrough: () => highestUnconfirmedId(patch),
+      halts: () => halts(patch),
+      onReport(report, roundTripMs) {
+        pump.update((nowMs) => {
+          applyReport(pump, patch, report, { nowMs, clockMs: driver.patchClockMs(), roundTripMs });
+          // This also finishes a removal that the app died in.
+          if (patch.condition === 'stopped') release(patch, nowMs);
+          else recordDevice(patch);
+        });
+        onTime(patch.deviceId, driver.patchClockMs());
+      },
+      onChange() {
+        const shown = pump.state.getState().patch?.link;
+        const isNews = shown !== driver.linkState() || !driver.canSend();
+        if (pump.driver === driver && isNews) pump.update(() => recordDevice(patch));
+      },
+    });
+    pump.driver = driver;
+    recorded = '';
+    pump.update(() => recordDevice(patch));
+  }
+
+  /** An open bolus stays marked, at its latest possible finish (D6). */
+  function release(patch: BoundPatch, nowMs: number): void {
+    const { driver } = pump;
+    const bolus = openBolus(saved);
+    const clockMs = Math.min(nowMs - patch.zeroAtMs, patch.expiryMs ?? Infinity);
+    if (patch.condition !== 'stopped') saved.awaitingOffBody = { serial: patch.serial };
+    if (bolus) endBolus(saved, bolus, { kind: 'outcomeUnknown' });
+    for (const command of patch.commands) endBasalCommand(saved, patch, command, 'patchRemoved');
+    // The phone that replaced it has closed its records, and may run a program of its own.
+    if (patch.replacedElsewhere) saved.basalStoppedAtMs = undefined;
+    else {
+      saved.basalStoppedAtMs ??= patch.zeroAtMs + clockMs;
+      endTemp(pump, patch, clockMs, true);
+      setProgram(pump);
+      const data: Device = { ...deviceRecord(patch), state: 'removed', removedAt: toIso(nowMs) };
+      queueRecord(saved, { type: 'device', id: patch.deviceId, data });
+    }
+    saved.patch = undefined;
+    saved.basalOutcome = undefined;
+    pump.driver = undefined;
+    driver?.stop();
+  }
+
+  function pairingRefusal({ services, serial }: Advertisement): PumpRefusal | undefined {
+    if (!services.includes(PATCH_SERVICE)) return refusal('notAPatch');
+    if (realAccount.state.getState() && isSimulatedSerial(serial)) return refusal('simulatedPatch');
+    if (saved.awaitingOffBody) return refusal('oldPatchOnBody');
+    return saved.patch || patchElsewhere(pump) ? refusal('patchStillPaired') : undefined;
+  }
+
+  if (saved.patch) connect(saved.patch);
 
   return {
-    async pair(found): Promise<Outcome> {
-      if (!found.services.includes(PATCH_SERVICE)) return refuse('That is not a matching patch.');
-      const early = pairingProblem();
-      if (early) return refuse(early);
-      const key = await agreePatchKey(options, found, makeKeyPair(options.random));
+    async pair(found) {
+      const early = pairingRefusal(found);
+      if (early) return early;
+      const key = await agreePatchKey({ clock, radio }, found, makeKeyPair(random));
       if (!key.ok) return key;
-      const late = pairingProblem();
-      if (late) return refuse(late);
+      const late = pairingRefusal(found);
+      if (late) return late;
 
-      const nowMs = clock.wallMs();
-      journal.patch = {
-        deviceId: `${journal.phoneTag}-${newId(options.random).slice(0, 8)}`,
-        serial: found.serial,
-        address: found.address,
-        key: bytesToHex(key.value),
-        pairedAtMs: nowMs,
-        lastHeardAtMs: nowMs,
-        zeroAtMs: nowMs,
-        condition: 'ok',
-        lastCommandId: 0,
-        eventsRead: 0,
-        commands: [],
-      };
-      replaceOtherPatches(station);
+      const { serial, address } = found;
+      const deviceId = `${saved.phoneTag}-${newId(random).slice(0, 8)}`;
+      const pairedAtMs = clock.wallMs();
+      const binding = { deviceId, serial, address, pairedAtMs, key: bytesToHex(key.value) };
+      const patch = newPatch(binding, pairedAtMs);
+      const isSaved = pump.update((nowMs) => {
+        saved.basalStoppedAtMs = viewNoInsulin(pump)?.sinceMs ?? nowMs;
+        replaceOtherPatches(pump, nowMs);
+        saved.patch = patch;
+        for (const old of saved.boluses) old.dismissed ||= old.status.kind !== 'outcomeUnknown';
+      });
       // The first use of the key binds the patch for good, so the key must be safe before that.
-      if (!station.save()) {
-        journal.patch = undefined;
-        return refuse(NOT_SAVED);
+      if (!isSaved) {
+        pump.update(() => (saved.patch = undefined));
+        return refusal('keyNotSaved');
       }
-      station.connect();
-      station.driver?.check();
-      await station.until(() => station.driver?.linkState() === 'connected');
+      connect(patch);
+      pump.driver?.check();
+      await pump.until(() => pump.driver?.linkState() === 'connected');
       return DONE;
     },
 
     async removePatch() {
-      const { patch } = journal;
+      const { patch } = saved;
       if (patch) {
-        station.stopping = true;
-        station.driver?.check();
-        await station.until(() => journal.patch !== patch);
-        if (journal.patch === patch) release(patch);
-        return accept(patch.condition === 'stopped' ? 'stopped' : 'unanswered');
+        removing = patch;
+        pump.driver?.check();
+        await pump.until(() => saved.patch !== patch);
+        if (saved.patch === patch) pump.update((nowMs) => release(patch, nowMs));
+        return { ok: true, value: patch.condition === 'stopped' ? 'stopped' : 'unanswered' };
       }
-      const elsewhere = patchElsewhere(station);
-      if (!elsewhere) return refuse('No patch is paired.');
-      journal.awaitingOffBody = { serial: elsewhere.data.serial };
-      replaceOtherPatches(station);
-      startDoubt(station);
-      station.commit();
-      return accept('unanswered');
+      const serial = patchElsewhere(pump)?.data.serial;
+      if (!serial) return refusal('noPatch');
+      if (options.simulator && !isSimulatedSerial(serial)) return refusal('simulatedPatch');
+      pump.update((nowMs) => {
+        saved.awaitingOffBody = { serial };
+        saved.basalStoppedAtMs ??= nowMs;
+        replaceOtherPatches(pump, nowMs);
+        markHistoryIncomplete(pump);
+      });
+      return { ok: true, value: 'unanswered' };
     },
 
     confirmOffBody() {
-      journal.awaitingOffBody = undefined;
-      station.commit();
+      pump.update(() => (saved.awaitingOffBody = undefined));
       return DONE;
     },
   };

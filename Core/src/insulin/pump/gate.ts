@@ -1,31 +1,44 @@
-import { slotRates, type TempBasalRequest } from '../formula/basal-schedule';
-import { bolusBlock, commandBlock, doseProblem, NO_SETTINGS, patchBlock } from './bolus-checks';
 import {
-  accept,
-  refuse,
+  ANSWER_TIMEOUT_MS,
+  NO_DEADLINE,
+  type PatchCommand,
+  type PatchDriver,
+} from '../../devices/patch';
+import {
+  elapsedSince,
+  momentNow,
+  SECOND_MS,
   toIso,
   toPulses,
   type Bolus,
   type CarbEntry,
-  type Outcome,
-  type TherapySettings,
 } from '../../model';
-import type { PatchCommand, PatchDriver } from '../../devices/patch';
+import { slotRates, type TempBasalRequest } from '../formula/basal-schedule';
 import { checkTemp, phoneDayOffsetMs, programRefusal } from './basal-checks';
-import { simulatedMark } from './basal-events';
-import { COMMAND_LIFE_MS, longestBolusMs } from './deadlines';
+import { simulatedMark } from './basal-records';
 import {
-  draft,
+  bolusBlock,
+  commandBlock,
+  doseRefusal,
+  linkRefusal,
+  patchBlock,
+  type Conditions,
+} from './blocks';
+import { addBolus, endBasalCommand, failBolus, setBolusStatus } from './commands';
+import { basalFailureMessage, refusal, type PumpOutcome, type PumpRefusal } from './refusals';
+import {
+  bolusDetailsSchema,
+  openBolus,
+  queueRecord,
   recordIdOf,
-  reviseBolus,
-  type BolusEntry,
   type BoundPatch,
-  type OpenCommand,
   type Program,
-} from './journal';
-import { notTaken, overdue } from './outcomes';
-import type { Station } from './station';
-import { FAILURE_REASONS } from './wording';
+  type SentBasal,
+} from './saved-state';
+import type { PumpStore } from './store';
+
+/** How long after its confirmation the patch may still start a command (D5). */
+const COMMAND_LIFE_MS = ANSWER_TIMEOUT_MS - SECOND_MS;
 
 type BolusOrder = Pick<
   Bolus,
@@ -35,161 +48,186 @@ type BolusOrder = Pick<
 /** The only way to the patch. It checks every limit again, saves, and then transmits once. */
 export interface Gate {
   /** Gives the bolus's id. The meal, if any, is stored under the order's `carbEntryId`. */
-  bolus(order: BolusOrder, meal?: CarbEntry): Outcome<string>;
+  bolus(order: BolusOrder, meal?: CarbEntry): PumpOutcome<string>;
   /** The patch keeps its own time of day unless `usePhoneTime` is set or it has none yet. */
-  program(program: Omit<Program, 'dayOffsetMs'>, usePhoneTime?: boolean): Promise<Outcome>;
-  tempBasal(request: TempBasalRequest): Promise<Outcome>;
+  program(program: Omit<Program, 'dayOffsetMs'>, usePhoneTime?: boolean): Promise<PumpOutcome>;
+  tempBasal(request: TempBasalRequest): Promise<PumpOutcome>;
 }
 
-interface Ready {
+interface Target {
   patch: BoundPatch;
   driver: PatchDriver;
-  /** The id and deadline of the next command. */
-  head: { id: number; deadlineMs: number };
+  /** Of the next command. */
+  id: number;
   clockMs: number;
 }
 
-const NOT_REACHED = refuse(
-  'The patch could not be reached, so nothing was sent. Basal is unchanged.',
-);
+export function openGate(pump: PumpStore, conditions: () => Conditions): Gate {
+  const { saved, clock, records } = pump;
 
-export function openGate(station: Station, therapy: () => TherapySettings | undefined): Gate {
-  const { journal, clock, records, state } = station;
-
-  function ready(): Ready | undefined {
-    const { driver } = station;
-    const { patch } = journal;
-    if (!patch || !driver?.canSend() || station.stopping) return undefined;
-    const clockMs = driver.patchClockMs();
-    const head = { id: patch.lastCommandId + 1, deadlineMs: clockMs + COMMAND_LIFE_MS };
-    return { patch, driver, clockMs, head };
+  function target(): Target | undefined {
+    const { driver } = pump;
+    const { patch } = saved;
+    if (!patch || !driver?.canSend()) return undefined;
+    return { patch, driver, id: patch.lastCommandId + 1, clockMs: driver.patchClockMs() };
   }
 
-  /** `maySend` hears whether the command was saved, and has the last word. */
-  function transmit(
-    { patch, driver }: Ready,
-    command: OpenCommand,
-    frame: PatchCommand,
-    maySend: (saved: boolean) => boolean,
-  ): boolean {
-    patch.lastCommandId = command.id;
-    patch.commands.push(command);
-    const send = maySend(station.save());
-    if (send) {
-      station.deadlines.start(() => {
-        if (journal.patch !== patch || !patch.commands.includes(command)) return;
-        overdue(station, command);
-        station.commit();
-        driver.check();
-      });
-      driver.send(frame);
-    } else {
-      notTaken(station, patch, command, 'notSaved');
+  const notReached = (): PumpRefusal => refusal(linkRefusal(conditions().radio, 'notReached'));
+
+  /** After a sleep the patch's clock must be read again, or a deadline would already be past. */
+  function withPatchClock(then: (isCurrent: boolean) => void): void {
+    const isCurrent = (): boolean => pump.driver?.isClockCurrent() === true;
+    if (!isCurrent()) pump.driver?.poll();
+    pump.waitFor(
+      () => isCurrent() || !target(),
+      () => then(isCurrent() && target() !== undefined),
+    );
+  }
+
+  /** Only a 0% temp basal is sent when it could not be saved (D7). */
+  function sendBasal(to: Target, command: SentBasal, frame: PatchCommand): Promise<PumpOutcome> {
+    const { patch, driver } = to;
+    const isSaved = pump.update(() => {
+      patch.lastCommandId = command.id;
+      patch.commands.push(command);
+      saved.basalOutcome = undefined;
+    });
+    if (isSaved || frame.deadlineMs === NO_DEADLINE) driver.send(frame);
+    else pump.update(() => endBasalCommand(saved, patch, command, 'notSaved'));
+
+    return new Promise((resolve) =>
+      pump.waitFor(
+        () => command.status !== 'pending',
+        (answered) => {
+          if (!answered) pump.update(() => (command.status = 'unconfirmed'));
+          if (!answered) driver.check();
+          const { status } = command;
+          if (status === 'accepted') return resolve({ ok: true, value: undefined });
+          const code =
+            status === 'pending' || status === 'unconfirmed' ? 'noAcknowledgement' : status;
+          resolve({ ok: false, code, message: basalFailureMessage(code), sent: true });
+        },
+      ),
+    );
+  }
+
+  function sendTemp(
+    to: Target,
+    request: TempBasalRequest,
+    deadlineMs: number,
+  ): Promise<PumpOutcome> {
+    const checked = checkTemp(to, request, conditions().therapy?.maxBasal ?? 0);
+    if (!checked.ok) return Promise.resolve({ ...checked, code: 'basalLimit' });
+    const { percent, durationMin } = request;
+    const command = { kind: 'tempBasal', id: to.id, percent, durationMin } as const;
+    return sendBasal(to, { ...command, status: 'pending' }, { ...command, deadlineMs });
+  }
+
+  /** Stopping insulin waits for no other command, save or pause, and is never too late (D7). */
+  async function suspend(request: TempBasalRequest): Promise<PumpOutcome> {
+    const block = patchBlock(conditions());
+    if (block) return refusal(block.code);
+    if (!target()) {
+      pump.driver?.check();
+      await pump.until(() => target() !== undefined);
     }
-    station.commit();
-    return send;
+    const to = target();
+    return to ? sendTemp(to, request, NO_DEADLINE) : notReached();
   }
 
-  function transmitBasal(
-    to: Ready,
-    command: OpenCommand,
-    frame: PatchCommand,
-    evenUnsaved = false,
-  ): Promise<Outcome> {
-    const outcome = station.outcomeOf(command.id);
-    journal.basalOutcome = undefined;
-    transmit(to, command, frame, (saved) => saved || evenUnsaved);
-    return outcome;
-  }
-
-  function enter({ patch, head }: Ready, order: BolusOrder, actionHours: number): BolusEntry {
-    const longestMs = longestBolusMs(order.requestedU);
-    const entry: BolusEntry = {
-      id: recordIdOf(patch, head.id),
-      commandId: head.id,
-      dismissed: false,
-      age: station.ages.start(-longestMs),
-      bolus: {
-        ...order,
-        actionHours,
-        deliveredU: 0,
-        state: 'pending',
-        createdAt: toIso(clock.wallMs()),
-        simulated: simulatedMark(patch),
-      },
-    };
-    for (const earlier of journal.boluses) earlier.dismissed = true;
-    journal.boluses.push(entry);
-    reviseBolus(journal, entry, {});
-    return entry;
+  /** Basal limits depend on the patch's time of day, so they are checked once its clock is known. */
+  function changeBasal(send: (to: Target) => Promise<PumpOutcome>): Promise<PumpOutcome> {
+    return new Promise((resolve) =>
+      withPatchClock((isCurrent) => {
+        const block = commandBlock(conditions());
+        const to = isCurrent ? target() : undefined;
+        if (block) resolve(refusal(block.code));
+        else resolve(to ? send(to) : notReached());
+      }),
+    );
   }
 
   return {
     bolus(order, meal) {
-      const settings = therapy();
-      if (!settings) return refuse(NO_SETTINGS.message);
-      const pump = state.getState();
-      const problem =
-        bolusBlock(pump)?.message ??
-        doseProblem(order.requestedU, settings, pump.patch?.reservoirU);
-      if (problem) return refuse(problem);
-      const to = ready();
-      if (!to) return refuse(FAILURE_REASONS.patchRemoved);
+      const now = conditions();
+      const block = bolusBlock(now);
+      const refused = block ? refusal(block.code) : doseRefusal(now, order.requestedU);
+      if (refused) return refused;
+      const to = target();
+      if (!to) return refusal('patchRemoved');
+      const { patch, driver } = to;
+      const confirmedAt = momentNow(clock);
+      const { data: details } = bolusDetailsSchema.safeParse({
+        ...order,
+        deliveredU: 0,
+        actionHours: now.therapy?.actionHours,
+        createdAt: toIso(confirmedAt.wallMs),
+        simulated: simulatedMark(patch),
+      });
+      if (!details) return refusal('notSaved');
 
-      const { id } = enter(to, order, settings.actionHours);
-      if (meal && order.carbEntryId)
-        draft(journal, { type: 'carb', id: order.carbEntryId, data: meal });
-      const sent = transmit(
-        to,
-        { kind: 'bolus', id: to.head.id, overdue: false },
-        { kind: 'bolus', ...to.head, pulses: toPulses(order.requestedU) },
-        (saved) => saved && records.find('bolus', id) !== undefined,
-      );
-      return sent ? accept(id) : refuse(FAILURE_REASONS.notSaved);
-    },
-
-    async program(wanted, usePhoneTime) {
-      const settings = therapy();
-      if (!settings) return refuse(NO_SETTINGS.message);
-      const block = commandBlock(state.getState());
-      if (block) return refuse(block.message);
-      const to = ready();
-      if (!to) return NOT_REACHED;
-
-      const kept = usePhoneTime ? undefined : to.patch.program?.dayOffsetMs;
-      const dayOffsetMs = kept ?? phoneDayOffsetMs(clock, to.clockMs);
-      const program = { ...wanted, dayOffsetMs };
-      const refusal = programRefusal(to, program, settings.maxBasal);
-      if (refusal) return refuse(refusal);
-      return transmitBasal(
-        to,
-        { kind: 'program', id: to.head.id, overdue: false, program },
-        { kind: 'program', ...to.head, dayOffsetMs, pulsesPerHour: slotRates(program.segments) },
-      );
-    },
-
-    async tempBasal(request) {
-      const { percent, durationMin } = request;
-      // Stopping insulin waits for no other command, no save and no pause between connections.
-      const suspends = percent === 0;
-      const block = (suspends ? patchBlock : commandBlock)(state.getState());
-      if (block) return refuse(block.message);
-      const isSure = (): boolean => ready()?.driver.isClockCurrent() === true;
-      if (suspends && !isSure()) {
-        station.driver?.check();
-        await station.until(isSure);
+      const id = recordIdOf(patch, to.id);
+      const isSaved = pump.update((nowMs) => {
+        patch.lastCommandId = to.id;
+        addBolus(saved, nowMs, { id, status: { kind: 'pending' }, details });
+        if (meal && order.carbEntryId) {
+          queueRecord(saved, { type: 'carb', id: order.carbEntryId, data: meal });
+        }
+      });
+      const entry = openBolus(saved);
+      if (!entry) return refusal('notSaved');
+      const isPending = (): boolean => entry.status.kind === 'pending';
+      if (!isSaved || !records.find('bolus', id)) {
+        pump.update((nowMs) => failBolus(saved, nowMs, entry, 'notSaved'));
+        return refusal('notSaved');
       }
-      const to = ready();
-      if (!to) return NOT_REACHED;
 
-      const checked = checkTemp(to, request, therapy()?.maxBasal ?? 0);
-      if (!checked.ok) return checked;
-      return transmitBasal(
-        to,
-        { kind: 'tempBasal', id: to.head.id, overdue: false, percent, durationMin },
-        { kind: 'tempBasal', ...to.head, percent, durationMin },
-        suspends,
+      withPatchClock((isCurrent) => {
+        if (!isPending()) return;
+        const lifeMs = COMMAND_LIFE_MS - Math.ceil(elapsedSince(clock, confirmedAt));
+        if (!isCurrent || lifeMs <= 0) {
+          pump.update((nowMs) => failBolus(saved, nowMs, entry, 'neverReceived'));
+          return;
+        }
+        const deadlineMs = driver.patchClockMs() + lifeMs;
+        driver.send({ kind: 'bolus', id: to.id, deadlineMs, pulses: toPulses(order.requestedU) });
+      });
+      pump.waitFor(
+        () => !isPending(),
+        (answered) => {
+          if (answered) return;
+          pump.update(() => setBolusStatus(saved, entry, { kind: 'unconfirmed' }));
+          driver.check();
+        },
       );
+      return { ok: true, value: id };
     },
+
+    program: (wanted, usePhoneTime) =>
+      changeBasal(async (to) => {
+        const { id, patch, clockMs } = to;
+        const keptMs = usePhoneTime ? undefined : patch.program?.dayOffsetMs;
+        const dayOffsetMs = keptMs ?? phoneDayOffsetMs(clock, clockMs);
+        const program = { ...wanted, dayOffsetMs, commandId: id };
+        const message = programRefusal(to, program, conditions().therapy?.maxBasal ?? 0);
+        if (message) return { ok: false, code: 'basalLimit', message };
+        const pulsesPerHour = slotRates(program.segments);
+        return sendBasal(
+          to,
+          { kind: 'program', id, status: 'pending', program },
+          {
+            kind: 'program',
+            id,
+            deadlineMs: clockMs + COMMAND_LIFE_MS,
+            dayOffsetMs,
+            pulsesPerHour,
+          },
+        );
+      }),
+
+    tempBasal: (request) =>
+      request.percent === 0
+        ? suspend(request)
+        : changeBasal((to) => sendTemp(to, request, to.clockMs + COMMAND_LIFE_MS)),
   };
 }

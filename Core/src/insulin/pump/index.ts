@@ -1,4 +1,4 @@
-export { ANSWER_TIMEOUT_MS } from './deadlines';
+export { insulinFromRecords } from './doses';
 export * from './pump';
+export * from './refusals';
 export type * from './types';
-export { FAILURE_REASONS, NOT_DELIVERED } from './wording';

@@ -1,87 +1,166 @@
+import type { RecordChange, Stored } from '../../data/store';
+import {
+  bolusStatus,
+  DAY_MS,
+  HOUR_MS,
+  isOpenBolus,
+  LIMITS,
+  recordMs,
+  toIso,
+  type SyncRecord,
+} from '../../model';
 import { actionTimeMs } from '../formula/suggest';
-import { DAY_MS, HOUR_MS, LIMITS, toIso, type Bolus } from '../../model';
-import type { Stored } from '../../data/store';
-import type { PumpContext } from './context';
-import { longestBolusMs } from './deadlines';
-import { isOwn, type Journal } from './journal';
+import { ageMs, startAge } from './ages';
+import { closeTemp, setProgram, tempRecordId } from './basal-records';
+import { setBolusStatus } from './commands';
+import { bolusDose, isDoseRecord, noteDose } from './doses';
+import { queueRecord, type SavedState } from './saved-state';
+import type { PumpData } from './store';
 
-// Patches and boluses that came by sync. They count as insulin, but command and block nothing.
+// What the pump learns from records. They count as insulin, but command and block nothing (D11).
 
 const LONGEST_ACTION_MS = LIMITS.actionHours.max * HOUR_MS;
 
-export function startDoubt({ journal, ages }: PumpContext, unlessNeverPaired = false): void {
-  journal.doubt = { age: ages.start(0), actionHours: 0, unlessNeverPaired };
+export function isOwn(saved: SavedState, recordId: string): boolean {
+  return recordId.startsWith(saved.phoneTag);
 }
 
-/** Like a bolus, a doubt lasts for the longest action time that has been set during it. */
-export function prolongDoubt({ doubt }: Journal, actionHours: number): void {
-  if (doubt) doubt.actionHours = Math.max(doubt.actionHours, actionHours);
+export function markHistoryIncomplete({ saved, clock }: PumpData, unlessNeverPaired = false): void {
+  saved.historyIncomplete = { age: startAge(clock.wallMs()), actionHours: 0, unlessNeverPaired };
 }
 
-function otherPatches({ journal, records }: PumpContext): Stored<'device'>[] {
+/** Oldest first. */
+export function patchRecords({ records, realAccount }: PumpData): Stored<'device'>[] {
   return records
     .all('device')
-    .filter(({ id, data }) => data.kind === 'patch' && !isOwn(journal, id));
+    .filter((record) => record.data.kind === 'patch' && realAccount.counts(record))
+    .sort((a, b) => recordMs(a) - recordMs(b));
 }
 
-/** The account's newest patch, if another phone holds it and it has not been replaced from here. */
-export function patchElsewhere(context: PumpContext): Stored<'device'> | undefined {
-  const [newest] = otherPatches(context).sort(
-    (a, b) => Date.parse(b.data.pairedAt) - Date.parse(a.data.pairedAt),
-  );
-  const live = newest && newest.data.state !== 'removed';
-  return live && !context.journal.otherPatches[newest.id] ? newest : undefined;
+function otherPatches(pump: PumpData): Stored<'device'>[] {
+  return patchRecords(pump).filter(({ id }) => !isOwn(pump.saved, id));
 }
 
-export function replaceOtherPatches(context: PumpContext): void {
-  for (const { id } of otherPatches(context)) context.journal.otherPatches[id] = true;
+/** The newest patch that another phone holds and that has not been replaced from here. */
+export function patchElsewhere(pump: PumpData): Stored<'device'> | undefined {
+  const newest = otherPatches(pump)
+    .filter(({ id }) => !pump.saved.otherPatches[id])
+    .at(-1);
+  return newest?.data.state === 'removed' ? undefined : newest;
 }
 
 /** True while recent boluses may be missing from this phone. */
-export function isInDoubt(context: PumpContext, actionHours: number): boolean {
-  const { doubt } = context.journal;
-  if (patchElsewhere(context)) return true;
-  if (!doubt || doubt.age.ms >= actionTimeMs(doubt, actionHours)) return false;
-  return !doubt.unlessNeverPaired || otherPatches(context).length > 0;
+export function isHistoryIncomplete(pump: PumpData, actionHours: number): boolean {
+  const since = pump.saved.historyIncomplete;
+  if (patchElsewhere(pump)) return true;
+  if (!since || ageMs(since.age) >= actionTimeMs(since, actionHours)) return false;
+  return !since.unlessNeverPaired || otherPatches(pump).length > 0;
 }
 
-/** The other phone may never tell how it ended, so an open bolus is taken at its worst. */
-function asFinished(bolus: Bolus): Bolus & { finishedAt: string } {
-  const latest = toIso(Date.parse(bolus.createdAt) + longestBolusMs(bolus.requestedU));
-  const finishedAt = bolus.finishedAt ?? latest;
-  if (bolus.state === 'pending') return { ...bolus, finishedAt, unconfirmed: true };
-  if (bolus.state !== 'delivering') return { ...bolus, finishedAt };
-  return { ...bolus, finishedAt, state: 'completed', deliveredU: bolus.requestedU };
-}
-
-/** Takes in a record if it is another phone's and matters now. `nowMs` is the best time known. */
-export function notice(context: PumpContext, record: Stored, nowMs: number): boolean {
-  const { journal, ages } = context;
-  if (isOwn(journal, record.id)) return false;
-
-  if (record.type === 'device' && record.data.kind === 'patch') {
-    const { state, removedAt = record.updatedAt } = record.data;
-    const longGone = state === 'removed' && nowMs - Date.parse(removedAt) > LONGEST_ACTION_MS;
-    if (longGone || record.id in journal.otherPatches) return false;
-    const pairedAtMs = Date.parse(record.data.pairedAt);
-    journal.otherPatches[record.id] = pairedAtMs < (journal.patch?.pairedAtMs ?? -Infinity);
-    startDoubt(context);
-    return true;
+/** B6. Done again whenever the old phone, which may have been offline, sends the record open. */
+function closeIfReplaced(pump: PumpData, record: SyncRecord, nowMs: number): void {
+  const { saved } = pump;
+  const [deviceId = ''] = record.id.split(':');
+  if (!saved.otherPatches[deviceId]) return;
+  const atMs = saved.patch?.pairedAtMs ?? nowMs;
+  if (record.type === 'tempBasal' && record.data.state === 'running') {
+    closeTemp(pump, record, atMs - recordMs(record), true);
   }
-
-  if (record.type !== 'bolus') return false;
-  const bolus = asFinished(record.data);
-  const known = journal.boluses.find(({ id }) => id === record.id);
-  const ageMs = nowMs - Date.parse(bolus.finishedAt);
-  if (known) known.bolus = bolus;
-  else if (ageMs >= LONGEST_ACTION_MS) return false;
-  else journal.boluses.push({ id: record.id, bolus, age: ages.start(ageMs), dismissed: true });
-  return true;
+  if (record.type === 'device' && record.data.state !== 'removed') {
+    const data = { ...record.data, state: 'removed' as const, removedAt: toIso(atMs) };
+    queueRecord(saved, { type: 'device', id: record.id, data });
+  }
 }
 
-/** At start-up: the app may have died between storing a record and noticing it. */
-export function noticeStored(context: PumpContext): void {
-  const nowMs = context.clock.wallMs();
-  const boluses = context.records.between(['bolus'], nowMs - DAY_MS, nowMs + DAY_MS);
-  for (const record of [...otherPatches(context), ...boluses]) notice(context, record, nowMs);
+export function replaceOtherPatches(pump: PumpData, nowMs: number): void {
+  const patches = otherPatches(pump);
+  for (const { id } of patches) pump.saved.otherPatches[id] = true;
+  const temps = pump.records.between(['tempBasal'], nowMs - DAY_MS * 7, Infinity);
+  for (const record of [...patches, ...temps]) closeIfReplaced(pump, record, nowMs);
+  pump.saved.keyLost = undefined;
+  setProgram(pump);
+}
+
+function notePatch(pump: PumpData, record: Stored<'device'>, trueNowMs: number): void {
+  const { saved, realAccount } = pump;
+  const { id, updatedAt } = record;
+  const { kind, state, condition, removedAt = updatedAt, lastHeardAt = updatedAt } = record.data;
+  const longGone = state === 'removed' && trueNowMs - Date.parse(removedAt) > LONGEST_ACTION_MS;
+  if (kind !== 'patch' || longGone || !realAccount.counts(record)) return;
+  if (!(id in saved.otherPatches)) {
+    const own = patchRecords(pump).find((other) => other.id === saved.patch?.deviceId);
+    saved.otherPatches[id] = own !== undefined && recordMs(record) < recordMs(own);
+    markHistoryIncomplete(pump);
+  }
+  if (saved.patch || patchElsewhere(pump)?.id !== id) return;
+  saved.basalStoppedAtMs = condition && (saved.basalStoppedAtMs ?? Date.parse(lastHeardAt));
+}
+
+/** The store corrects the dates of records made under a fast clock, and the pump follows (S11). */
+function adoptDates({ saved }: PumpData, { type, id, data }: SyncRecord): void {
+  const { patch } = saved;
+  const entry = saved.boluses.find((own) => own.id === id);
+  if (type === 'bolus' && entry) {
+    const { createdAt, finishedAt = entry.details.finishedAt } = data;
+    setBolusStatus(saved, entry, entry.status, { createdAt, finishedAt });
+  }
+  if (type === 'device' && id === patch?.deviceId) patch.pairedAtMs = Date.parse(data.pairedAt);
+  if (type === 'tempBasal' && patch?.temp && id === tempRecordId(patch, patch.temp.commandId)) {
+    patch.temp.startedAt = data.startedAt;
+  }
+}
+
+/** Whether `noteRecord` has anything to do with this change. */
+export function concernsPump({ saved }: PumpData, { record, origin }: RecordChange): boolean {
+  if (record.id === saved.patch?.program?.programId) return origin === 'server';
+  if (!isDoseRecord(record) && record.type !== 'device' && record.type !== 'tempBasal')
+    return false;
+  const isRemoved = record.type === 'device' && record.data.state === 'removed';
+  return !isOwn(saved, record.id) || origin === 'redated' || isRemoved;
+}
+
+/** `trueNowMs` is the time by the clock that the record's dates are best read against. */
+export function noteRecord(pump: PumpData, record: Stored, nowMs: number, trueNowMs: number): void {
+  const { saved } = pump;
+  const { patch } = saved;
+  if (record.type === 'basalProgram') {
+    // A running program's record follows the patch, unless another phone has taken over (B3).
+    const isOurs = !patch?.replacedElsewhere && !patchElsewhere(pump);
+    if (isOurs) setProgram(pump, patch?.program);
+    return;
+  }
+  if (isOwn(saved, record.id) || saved.boluses.some(({ id }) => id === record.id)) {
+    adoptDates(pump, record);
+    const isRemoved = record.type === 'device' && record.data.state === 'removed';
+    if (isRemoved && record.id === patch?.deviceId) patch.replacedElsewhere = true;
+    return;
+  }
+  if (isDoseRecord(record)) noteDose(saved, record, nowMs, trueNowMs);
+  if (record.type === 'device') notePatch(pump, record, trueNowMs);
+  closeIfReplaced(pump, record, nowMs);
+}
+
+/** At start-up: the app may have died between storing a record and saving the pump's state. */
+export function noteStoredRecords(pump: PumpData, nowMs: number, isWhole: boolean): void {
+  const { saved, records } = pump;
+  for (const record of otherPatches(pump)) noteRecord(pump, record, nowMs, nowMs);
+  saved.otherDoses = saved.otherDoses.filter(({ id }) => !records.isDeleted('injection', id));
+  const held = saved.otherDoses.flatMap(({ kind, id }) => records.find(kind, id) ?? []);
+  const fromMs = Math.max(nowMs - DAY_MS, (saved.forgottenAtMs ?? 0) + 1);
+  for (const record of [
+    ...held,
+    ...records.between(['bolus', 'injection'], fromMs, nowMs + DAY_MS),
+  ]) {
+    if (!isDoseRecord(record) || saved.boluses.some(({ id }) => id === record.id)) continue;
+    if (record.type === 'bolus' && record.id.startsWith(`${saved.patch?.deviceId}:`)) {
+      if (isWhole) continue;
+      // Its entry was lost with the damaged state. It must be there again for Cancel to work.
+      const status = bolusStatus(record.data);
+      const age = startAge(nowMs, nowMs - bolusDose(record.data).endedAtMs);
+      const dismissed = !isOpenBolus(status);
+      saved.boluses.push({ id: record.id, status, details: record.data, age, dismissed });
+    } else if (!isWhole || !isOwn(saved, record.id)) {
+      noteDose(saved, record, nowMs, nowMs);
+    }
+  }
 }

@@ -1,139 +1,235 @@
-import { MINUTE_MS, SECOND_MS, type Service, type TherapySettings } from '../../model';
-import { makeX25519Pair, type MakeKeyPair } from '../../devices/patch';
+import { createNanoEvents } from 'nanoevents';
+import type { RealAccount } from '../../data';
+import type { RecordStore } from '../../data/store';
+import {
+  isSimulatedSerial,
+  MINUTE_MS,
+  SECOND_MS,
+  type Clock,
+  type DataOf,
+  type Service,
+  type TherapySettings,
+  type Unsubscribe,
+} from '../../model';
 import type { Backend } from '../../ports';
-import { createBinding } from './binding';
+import { proveAges } from './ages';
 import { highestRateUph, type PatchNow } from './basal-checks';
+import { openSpan } from './basal-records';
+import { bindPatch, type BindingOptions, type PatchTimeListener } from './binding';
+import { bolusBlock, doseRefusal, type Conditions } from './blocks';
+import { setBolusStatus } from './commands';
+import {
+  asRecent,
+  confirmAge,
+  doseToAskAbout,
+  insulinDoses,
+  insulinOnBoard,
+  savedDoses,
+} from './doses';
 import { openGate, type Gate } from './gate';
-import { openBolus } from './journal';
-import { insulinOnBoard, knownDoses, type BolusDose } from './on-board';
-import { isInDoubt, notice, noticeStored, prolongDoubt, startDoubt } from './other-phones';
-import { overdue } from './outcomes';
-import { openStation, type StationOptions } from './station';
-import type { CancelState, Pump } from './types';
+import {
+  concernsPump,
+  isHistoryIncomplete,
+  markHistoryIncomplete,
+  noteRecord,
+  noteStoredRecords,
+} from './other-phones';
+import type { PumpRefusal } from './refusals';
+import { openBolus, type AgedDose } from './saved-state';
+import { openPumpStore } from './store';
+import type { BolusBlock, CancelState, InsulinDose, Pump, RecentDose } from './types';
+import { viewPump } from './view';
 
 const SAME_SKEW_MS = 2 * MINUTE_MS;
 
-export interface PumpOptions extends StationOptions {
+export interface PumpOptions extends BindingOptions {
+  clock: Clock;
+  records: RecordStore;
+  realAccount: RealAccount;
   backend: Pick<Backend, 'onServerTime'>;
   therapy: () => TherapySettings | undefined;
   /** A new phone is still fetching the account's history. */
   isRestoring: () => boolean;
-  makeKeyPair?: MakeKeyPair;
 }
 
-/** The pump as the calculator and basal see it. Screens get only `Pump`. */
+/** The pump as the calculator, basal and alarms see it. Screens get only `Pump`. */
 export interface PumpCore extends Pump, Service {
   readonly gate: Gate;
-  doses(): BolusDose[];
+  block(): BolusBlock | undefined;
+  doseRefusal(doseU: number): PumpRefusal | undefined;
+  doses(): InsulinDose[];
+  /** The dose about which to ask whether it really was `ageMs` ago (C4). */
+  doseAgeQuestion(): RecentDose | undefined;
+  confirmDoseAge(): void;
   /** Recent boluses may be missing from this phone. */
   isHistoryIncomplete(): boolean;
   now(): PatchNow | undefined;
+  /** Basal that has no record yet: up to now or, out of reach, up to the patch's last report. */
+  openBasalSpan(): DataOf<'basalSpan'> | undefined;
+  /** Resolves to whether the patch answered in time. */
+  askPatch(): Promise<boolean>;
+  /** The patch's clock at each report, which can prove the age of a reading too (C6). */
+  onPatchTime(listener: PatchTimeListener): Unsubscribe;
   highestRateUph(): number;
   cancelTemp(): void;
   dismissBasalOutcome(): void;
 }
 
 export function createPump(options: PumpOptions): PumpCore {
-  const { clock, records, therapy } = options;
-  const station = openStation(options);
-  const { journal, ages } = station;
-  const cancelTurns = new WeakMap<object, object>();
+  const { clock, records, realAccount, therapy, radio } = options;
+  const pump = openPumpStore(options, viewPump);
+  const { saved, state, found } = pump;
+  const events = createNanoEvents<{ time: PatchTimeListener }>();
+  const latestCancel = new WeakMap<object, object>();
   let serverAheadMs: number | undefined;
 
   const actionHours = (): number => therapy()?.actionHours ?? 0;
+  const isConnected = (): boolean => pump.driver?.linkState() === 'connected';
 
-  function cancel(running: { cancel?: CancelState } | undefined): void {
-    if (!running) return;
-    const turn = {};
-    cancelTurns.set(running, turn);
-    running.cancel = 'asked';
-    // Sent before it is saved: nothing may hold a cancel back.
-    station.driver?.check();
-    station.commit();
-    station.deadlines.start(() => {
-      if (!running.cancel || cancelTurns.get(running) !== turn) return;
-      running.cancel = 'unanswered';
-      station.commit();
-    });
+  function conditions(): Conditions {
+    const isSimulated = isSimulatedSerial(saved.patch?.serial ?? '');
+    const simulatorBarred = isSimulated && realAccount.state.getState();
+    return {
+      ...state.getState(),
+      therapy: therapy(),
+      radio: radio.state.getState(),
+      simulatorBarred,
+    };
   }
 
-  // Whatever the last run was waiting for, its 10 seconds cannot be vouched for.
-  for (const command of journal.patch?.commands ?? []) overdue(station, command);
-  const cancelling = [openBolus(journal), journal.patch?.temp].filter((running) => running?.cancel);
-  for (const running of cancelling) if (running) running.cancel = 'unanswered';
-  if (station.found === 'damaged') startDoubt(station);
-  if (station.found === 'absent' && options.isRestoring()) startDoubt(station, true);
-  noticeStored(station);
-  station.state.subscribe(() => prolongDoubt(journal, actionHours()));
-  const binding = createBinding(station, options, options.makeKeyPair ?? makeX25519Pair);
-  station.connect();
-  station.commit();
-  if (cancelling.length > 0) station.driver?.check();
+  function now(): PatchNow | undefined {
+    const { patch } = saved;
+    const clockMs = isConnected() ? pump.driver?.patchClockMs() : undefined;
+    return patch && { patch, clockMs: clockMs ?? clock.wallMs() - patch.zeroAtMs };
+  }
 
-  const unwatchServer = options.backend.onServerTime((serverMs, roundTripMs) => {
-    serverAheadMs = serverMs - clock.monotonicMs();
-    // Either clock can be set wrongly, so the server proves time only while the two keep in step.
-    const skew = Math.round((serverMs - clock.wallMs()) / SAME_SKEW_MS);
-    // Its time comes in whole seconds.
-    ages.witness(`server ${skew}`, serverMs, roundTripMs + SECOND_MS);
+  function doses(): AgedDose[] {
+    const isReal = realAccount.state.getState();
+    return savedDoses(saved, pump.tick()).filter(({ simulated }) => !(isReal && simulated));
+  }
+
+  function askedDose(): AgedDose | undefined {
+    const patchId = isConnected() ? saved.patch?.deviceId : undefined;
+    return doseToAskAbout(doses(), { nowMs: pump.tick(), actionHours: actionHours(), patchId });
+  }
+
+  /** The driver repeats it until it takes effect, whether or not it could be saved (D7). */
+  function cancel(running: { cancel?: CancelState } | undefined): void {
+    if (!running) return;
+    const request = {};
+    latestCancel.set(running, request);
+    pump.update(() => (running.cancel = 'asked'));
+    pump.driver?.check();
+    const isRunning = (): boolean => running === openBolus(saved) || running === saved.patch?.temp;
+    pump.waitFor(
+      () => !isRunning() || latestCancel.get(running) !== request,
+      (answered) => answered || pump.update(() => (running.cancel = 'unanswered')),
+    );
+  }
+
+  pump.update((nowMs) => {
+    if (found === 'damaged') markHistoryIncomplete(pump);
+    if (found === 'absent' && options.isRestoring()) markHistoryIncomplete(pump, true);
+    noteStoredRecords(pump, nowMs, found === 'whole');
+    // Nobody knows how long the last run of the app had been waiting (D4).
+    const bolus = openBolus(saved);
+    if (bolus?.status.kind === 'pending') setBolusStatus(saved, bolus, { kind: 'unconfirmed' });
+    for (const command of saved.patch?.commands ?? []) command.status = 'unconfirmed';
+    for (const running of [bolus, saved.patch?.temp]) if (running) running.cancel &&= 'unanswered';
   });
-  const unwatchRecords = records.subscribe((changes) => {
-    const nowMs =
-      serverAheadMs === undefined ? clock.wallMs() : clock.monotonicMs() + serverAheadMs;
-    const noticed = changes.filter(({ record }) => notice(station, record, nowMs));
-    if (noticed.length > 0) station.commit();
-  });
+  const binding = bindPatch(pump, options, (...reading) => events.emit('time', ...reading));
+  if (openBolus(saved)?.cancel ?? saved.patch?.temp?.cancel) pump.driver?.check();
+
+  const subscriptions = [
+    // Like a bolus, missing history counts for the longest action time that is set meanwhile (C3).
+    state.subscribe(() => {
+      const since = saved.historyIncomplete;
+      if (since) since.actionHours = Math.max(since.actionHours, actionHours());
+    }),
+    options.backend.onServerTime((serverMs, roundTripMs) => {
+      serverAheadMs = serverMs - clock.monotonicMs();
+      // The server's clock can be set wrongly too. It counts as one clock only while its difference
+      // from the phone's stays the same. Its time comes in whole seconds.
+      const name = `server ${Math.round((serverMs - clock.wallMs()) / SAME_SKEW_MS)}`;
+      const delayMs = roundTripMs + SECOND_MS;
+      proveAges(saved, pump.tick(), { clock: name, readingMs: serverMs, delayMs });
+    }),
+    records.subscribe((changes) => {
+      const relevant = changes.filter((change) => concernsPump(pump, change));
+      if (relevant.length === 0) return;
+      pump.update((nowMs) => {
+        const serverNowMs =
+          serverAheadMs === undefined ? nowMs : clock.monotonicMs() + serverAheadMs;
+        for (const { record, origin } of relevant) {
+          noteRecord(pump, record, nowMs, origin === 'server' ? serverNowMs : nowMs);
+        }
+      });
+      // The patch's clock can prove the age of a new dose only from its next answer on.
+      const patchId = saved.patch?.deviceId ?? '';
+      if (saved.otherDoses.some(({ age }) => !(patchId in age.origins))) pump.driver?.poll();
+    }),
+  ];
 
   return {
     ...binding,
-    state: station.state,
-    gate: openGate(station, therapy),
-    now: station.now,
-    refresh: () => station.driver?.check(),
-    cancelBolus: () => cancel(openBolus(journal)),
-    cancelTemp: () => cancel(journal.patch?.temp),
+    state,
+    now,
+    gate: openGate(pump, conditions),
+    block: () => bolusBlock(conditions()),
+    doseRefusal: (doseU) => doseRefusal(conditions(), doseU),
+    doses: () => insulinDoses(doses()),
+    insulinOnBoard: () => insulinOnBoard(doses(), actionHours()),
+    lastDose: () => asRecent(doses()[0], clock.wallMs()),
+    onPatchTime: (listener) => events.on('time', listener),
+    refresh: () => pump.driver?.check(),
+    cancelBolus: () => cancel(openBolus(saved)),
+    cancelTemp: () => cancel(saved.patch?.temp),
+    doseAgeQuestion: () => asRecent(askedDose(), clock.wallMs()),
 
-    highestRateUph() {
-      const now = station.now();
-      return now ? highestRateUph(now) : 0;
-    },
-
-    doses() {
-      ages.tick();
-      return knownDoses(journal);
-    },
-
-    insulinOnBoard() {
-      ages.tick();
-      return insulinOnBoard(journal, actionHours());
+    confirmDoseAge() {
+      const asked = askedDose();
+      if (asked) pump.update((nowMs) => confirmAge(saved, nowMs, asked));
     },
 
     isHistoryIncomplete() {
-      ages.tick();
-      return options.isRestoring() || isInDoubt(station, actionHours());
+      pump.tick();
+      return options.isRestoring() || isHistoryIncomplete(pump, actionHours());
+    },
+
+    highestRateUph() {
+      const patchNow = now();
+      return patchNow ? highestRateUph(patchNow) : 0;
+    },
+
+    openBasalSpan() {
+      const patchNow = now();
+      if (!patchNow || isConnected()) return patchNow && openSpan(patchNow);
+      const { patch } = patchNow;
+      return openSpan({ patch, clockMs: patch.lastHeardAtMs - patch.zeroAtMs });
+    },
+
+    askPatch() {
+      const heardAtMs = saved.patch?.lastHeardAtMs;
+      pump.driver?.check();
+      return pump.until(() => saved.patch?.lastHeardAtMs !== heardAtMs && isConnected());
     },
 
     dismissBolus(id) {
-      const entry = journal.boluses.find((candidate) => candidate.id === id);
-      if (!entry || entry.commandId !== undefined) return;
-      entry.dismissed = true;
-      station.commit();
+      const entry = saved.boluses.find((candidate) => candidate.id === id);
+      if (entry && entry !== openBolus(saved)) pump.update(() => (entry.dismissed = true));
     },
 
-    dismissBasalOutcome() {
-      journal.basalOutcome = undefined;
-      station.commit();
-    },
+    dismissBasalOutcome: () =>
+      void pump.update(() => (saved.basalOutcome = saved.tempBasalNotCarried = undefined)),
 
     wake() {
-      station.deadlines.wake();
-      station.driver?.poll();
+      pump.wake();
+      pump.driver?.poll();
     },
 
     stop() {
-      unwatchServer();
-      unwatchRecords();
-      station.stop();
+      for (const unsubscribe of subscriptions) unsubscribe();
+      pump.stop();
     },
   };
 }

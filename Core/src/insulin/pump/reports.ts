@@ -1,137 +1,156 @@
 import type { PatchEvent, PatchReport, PatchStatus } from '../../devices/patch';
-import { SECOND_MS, toIso, toUnits } from '../../model';
-import { endTemp, logSpan, setProgram, simulatedMark, startTemp } from './basal-events';
-import type { PumpContext } from './context';
-import { longestBolusMs } from './deadlines';
+import { DAY_MS, isOpenBolus, SECOND_MS, toIso, toUnits, type BolusFailure } from '../../model';
+import { proveAges, startAge } from './ages';
+import { endTemp, logSpan, setProgram, simulatedMark, startTemp } from './basal-records';
+import { addBolus, endBasalCommand, endBolus, failBolus, setBolusStatus } from './commands';
+import { markHistoryIncomplete } from './other-phones';
+import { failureOf } from './refusals';
 import {
+  commandIdOf,
+  openBolus,
   recordIdOf,
-  reviseBolus,
-  type BolusEntry,
   type BoundPatch,
-  type OpenCommand,
-} from './journal';
-import { startDoubt } from './other-phones';
-import { bolusOf, closeBolus, finishTime, notTaken, taken } from './outcomes';
-import { failureOf } from './wording';
+  type OwnBolus,
+  type SentBasal,
+} from './saved-state';
+import type { PumpData } from './store';
+
+// What the patch reports is the only source of a command's outcome and of amounts (D2).
+
+type EventOf<K> = Extract<PatchEvent, { kind: K }>;
 
 /** Small differences are left alone, so that one basal span starts where the last one ended. */
 const CLOCK_TOLERANCE_MS = 5 * SECOND_MS;
+
+function findBolus({ saved }: PumpData, patch: BoundPatch, id: number): OwnBolus | undefined {
+  return saved.boluses.find((entry) => entry.id === recordIdOf(patch, id));
+}
+
+function bolusStarted(pump: PumpData, patch: BoundPatch, event: EventOf<'bolusStarted'>): void {
+  const { saved, records } = pump;
+  const entry = findBolus(pump, patch, event.id);
+  if (entry && isOpenBolus(entry.status)) {
+    const corrected = entry.status.kind === 'unconfirmed' || entry.details.corrected;
+    setBolusStatus(saved, entry, { kind: 'delivering' }, { corrected });
+  }
+  if (entry) return;
+
+  // Storage has lost writes or was damaged, so the patch knows of a bolus that the phone does not.
+  const id = recordIdOf(patch, event.id);
+  const startedAtMs = patch.zeroAtMs + event.atMs;
+  const known = records.find('bolus', id)?.data;
+  if (known && patch.lastHeardAtMs - startedAtMs > DAY_MS) return;
+  const details = {
+    ...(known ?? { suggestedU: 0, createdAt: toIso(startedAtMs) }),
+    requestedU: toUnits(event.pulses),
+    deliveredU: 0,
+    simulated: simulatedMark(patch),
+  };
+  addBolus(saved, patch.lastHeardAtMs, { id, status: { kind: 'delivering' }, details });
+  markHistoryIncomplete(pump);
+}
+
+function bolusEnded(pump: PumpData, patch: BoundPatch, event: EventOf<'bolusEnded'>): void {
+  const entry = findBolus(pump, patch, event.id);
+  if (!entry) return;
+  const { ending, atMs } = event;
+  entry.age = { ...startAge(patch.zeroAtMs + atMs), origins: { [patch.deviceId]: atMs } };
+  entry.details = { ...entry.details, deliveredU: toUnits(event.pulses) };
+  const isFault = ending !== 'completed' && ending !== 'cancelled';
+  endBolus(
+    pump.saved,
+    entry,
+    isFault ? { kind: 'failed', failure: failureOf(ending) } : { kind: ending },
+  );
+}
 
 /**
  * A 0% temp basal is sent even when it cannot be saved, so after a restart its id can be used again.
  * An event therefore answers a command only if it describes that command.
  */
-function describes(event: PatchEvent, command: OpenCommand): boolean {
-  if (!('id' in event) || event.id !== command.id) return false;
-  switch (command.kind) {
-    case 'bolus':
-      return event.kind === 'bolusStarted';
-    case 'program':
-      return event.kind === 'programSet';
-    case 'tempBasal':
-      return event.kind === 'tempStarted' && event.percent === command.percent;
-  }
+function accepts(event: PatchEvent, command: SentBasal): boolean {
+  return command.kind === 'program'
+    ? event.kind === 'programSet' && event.id === command.id
+    : event.kind === 'tempStarted' && event.id === command.id && event.percent === command.percent;
 }
 
-function endBolus(
-  { journal, ages }: PumpContext,
+/** Ends each command that still waits for the patch, if `applies` says that it never will start. */
+function failCommands(
+  { saved }: PumpData,
   patch: BoundPatch,
-  event: Extract<PatchEvent, { kind: 'bolusEnded' }>,
+  failure: BolusFailure,
+  applies: (commandId: number) => boolean,
 ): void {
-  const entry = bolusOf(journal, event.id);
-  if (!entry) return;
-  const { ending } = event;
-  closeBolus(entry);
-  entry.age = ages.start(0, { [patch.deviceId]: event.atMs });
-  reviseBolus(journal, entry, {
-    ...(ending === 'completed' || ending === 'cancelled'
-      ? { state: ending }
-      : { state: 'failed', failure: failureOf(ending) }),
-    deliveredU: toUnits(event.pulses),
-    finishedAt: finishTime(entry, patch.zeroAtMs + event.atMs),
-  });
+  for (const command of patch.commands) {
+    if (applies(command.id)) endBasalCommand(saved, patch, command, failure);
+  }
+  const bolus = openBolus(saved);
+  if (bolus && bolus.status.kind !== 'delivering' && applies(commandIdOf(bolus))) {
+    failBolus(saved, patch.lastHeardAtMs, bolus, failure);
+  }
 }
 
-/** Storage has lost writes, and the patch knows of a bolus that the journal does not. */
-function adoptBolus(
-  context: PumpContext,
-  patch: BoundPatch,
-  event: Extract<PatchEvent, { kind: 'bolusStarted' }>,
-): void {
-  const { journal, records, ages } = context;
-  const id = recordIdOf(patch, event.id);
-  const requestedU = toUnits(event.pulses);
-  const createdAt = toIso(patch.zeroAtMs + event.atMs);
-  const known = records.find('bolus', id)?.data ?? { suggestedU: 0, createdAt };
-  const entry: BolusEntry = {
-    id,
-    commandId: event.id,
-    dismissed: false,
-    age: ages.start(-longestBolusMs(requestedU)),
-    bolus: { ...known, requestedU, deliveredU: 0, state: 'delivering' },
-  };
-  journal.boluses.push(entry);
-  reviseBolus(journal, entry, {
-    failure: undefined,
-    unconfirmed: undefined,
-    simulated: simulatedMark(patch),
-  });
-  startDoubt(context);
-}
-
-function applyEvent(context: PumpContext, patch: BoundPatch, event: PatchEvent): void {
-  const answered = patch.commands.find((command) => describes(event, command));
-  if (answered) taken(context, patch, answered);
-  if (event.kind === 'bolusStarted' && !answered) adoptBolus(context, patch, event);
-  // A program that the journal does not know must not be shown as the one before it.
-  if (event.kind === 'programSet') {
-    setProgram(context, patch, answered?.kind === 'program' ? answered.program : undefined);
+function applyEvent(pump: PumpData, patch: BoundPatch, event: PatchEvent): void {
+  const accepted = patch.commands.find((command) => accepts(event, command));
+  if (accepted) endBasalCommand(pump.saved, patch, accepted, 'accepted');
+  switch (event.kind) {
+    case 'bolusStarted':
+      return bolusStarted(pump, patch, event);
+    case 'bolusEnded':
+      return bolusEnded(pump, patch, event);
+    case 'refused':
+      return failCommands(pump, patch, failureOf(event.refusal), (id) => id === event.id);
+    case 'tempStarted':
+      return startTemp(pump, patch, event);
+    case 'tempEnded':
+      return endTemp(pump, patch, event.atMs, event.ending !== 'cancelled');
+    case 'basalSpan':
+      return logSpan(pump, patch, event);
+    case 'programSet':
+      pump.saved.basalStoppedAtMs = undefined;
+      patch.spansUntilMs = event.atMs;
+      if (accepted?.kind === 'program') return setProgram(pump, accepted.program);
+      // A program that the phone does not know must not be shown as the one before it.
+      if (event.id > (patch.program?.commandId ?? 0)) setProgram(pump);
   }
-
-  if (event.kind === 'refused') {
-    const refused = patch.commands.find((command) => command.id === event.id);
-    if (refused) notTaken(context, patch, refused, failureOf(event.refusal));
-  }
-  if (event.kind === 'bolusEnded') endBolus(context, patch, event);
-  if (event.kind === 'tempStarted') startTemp(context.journal, patch, event);
-  if (event.kind === 'tempEnded') endTemp(context.journal, patch, event.atMs);
-  if (event.kind === 'basalSpan') logSpan(context.journal, patch, event);
 }
 
 /** Only with the whole history in hand does the lack of an event mean anything. */
-function applyStatus(context: PumpContext, patch: BoundPatch, status: PatchStatus): void {
-  patch.condition = status.condition;
-  for (const command of patch.commands) {
-    const barred = command.id <= status.highestId || status.condition === 'stopped';
-    if (barred) notTaken(context, patch, command, 'neverReceived');
+function applyStatus(pump: PumpData, patch: BoundPatch, status: PatchStatus): void {
+  const { condition, highestId } = status;
+  patch.condition = condition;
+  // A patch that halts ends its basal span at that moment.
+  if (condition !== 'ok') {
+    pump.saved.basalStoppedAtMs ??= patch.zeroAtMs + (patch.spansUntilMs ?? status.clockMs);
   }
-  const running = bolusOf(context.journal, status.bolusId);
+  failCommands(pump, patch, 'neverReceived', (id) => id <= highestId || condition === 'stopped');
+  const running = findBolus(pump, patch, status.bolusId);
   const deliveredU = toUnits(status.bolusPulses);
-  if (running && running.bolus.deliveredU !== deliveredU) {
-    reviseBolus(context.journal, running, { deliveredU });
+  if (running && running.details.deliveredU !== deliveredU) {
+    setBolusStatus(pump.saved, running, running.status, { deliveredU });
   }
 }
 
 export function applyReport(
-  context: PumpContext,
+  pump: PumpData,
   patch: BoundPatch,
   { status, events }: PatchReport,
-  timing: { patchClockMs: number; roundTripMs?: number },
+  { nowMs, clockMs, roundTripMs }: { nowMs: number; clockMs: number; roundTripMs?: number },
 ): void {
-  const wallMs = Math.floor(context.clock.wallMs());
-  const zeroAtMs = wallMs - timing.patchClockMs;
+  patch.lastHeardAtMs = Math.floor(nowMs);
+  const zeroAtMs = patch.lastHeardAtMs - clockMs;
   if (Math.abs(zeroAtMs - patch.zeroAtMs) > CLOCK_TOLERANCE_MS) patch.zeroAtMs = zeroAtMs;
-  patch.lastHeardAtMs = wallMs;
   patch.reservoirPulses = status.reservoirPulses;
   patch.expiryMs = status.expiresAtMs;
   patch.lastCommandId = Math.max(patch.lastCommandId, status.highestId);
 
-  // Each event is taken once and in order, however often the patch repeats it.
+  // Each event is applied once and in order, however often the patch repeats it.
   events.forEach((event, index) => {
     if (status.firstEvent + index !== patch.eventsRead) return;
-    applyEvent(context, patch, event);
+    applyEvent(pump, patch, event);
     patch.eventsRead += 1;
   });
-  if (patch.eventsRead === status.eventCount) applyStatus(context, patch, status);
-  context.ages.witness(patch.deviceId, status.clockMs, timing.roundTripMs);
+  if (patch.eventsRead === status.eventCount) applyStatus(pump, patch, status);
+  const reading = { clock: patch.deviceId, readingMs: status.clockMs, delayMs: roundTripMs };
+  proveAges(pump.saved, nowMs, reading);
 }

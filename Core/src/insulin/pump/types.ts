@@ -1,10 +1,13 @@
 import type { LinkState } from '../../devices/link';
-import type { BasalSegment, Bolus, Live, Outcome } from '../../model';
 import type { PatchCondition } from '../../devices/patch';
+import type { BasalSegment, Bolus, BolusStatus, Live, Outcome } from '../../model';
 import type { Advertisement } from '../../ports';
+import type { PumpOutcome, RefusalCode } from './refusals';
 
+/** Why no bolus can be sent. `reason` groups the codes by what the patient can do about them. */
 export interface BolusBlock {
   reason: 'noSettings' | 'noPatch' | 'patchNotActive' | 'commandOpen';
+  code: RefusalCode;
   message: string;
 }
 
@@ -19,7 +22,18 @@ export interface Patch {
   /** Connected, and in condition `ok`. Only an active patch takes a bolus. */
   active: boolean;
   reservoirU?: number;
+  /** When the patch's clock showed zero. This and the expiry are dated as of `lastHeardAtMs`. */
+  clockZeroMs: number;
   expiresAtMs?: number;
+}
+
+/** A patch that this phone cannot reach, as its synced record describes it. */
+export interface PatchElsewhere extends Pick<
+  Patch,
+  'deviceId' | 'serial' | 'pairedAtMs' | 'lastHeardAtMs' | 'expiresAtMs'
+> {
+  /** It was this phone's patch, and its key could not be read back (D13). */
+  keyLost: boolean;
 }
 
 /** Where a Cancel stands. `unanswered` means that delivery may be continuing. */
@@ -27,16 +41,23 @@ export type CancelState = 'asked' | 'unanswered';
 
 export interface TrackedBolus {
   id: string;
+  status: BolusStatus;
+  /** Its record, whose `state`, `failure` and `unconfirmed` follow from `status`. */
   bolus: Bolus;
-  /** Pending, running or unconfirmed on the present patch, so no other bolus can be sent. */
+  /** Pending, unconfirmed or delivering, so no other bolus can be sent. */
   open: boolean;
+  /** While it is delivering, as of the patch's last report. */
+  timeLeftMs?: number;
   cancel?: CancelState;
-  /** The patient has closed its outcome, so Home no longer shows it. */
+  /** Closed by the patient, or overtaken by a later bolus or a new patch. */
   dismissed: boolean;
+  /** Open, or ended in any way but a plain delivery and not yet dismissed. */
+  needsAttention: boolean;
 }
 
 export interface RunningProgram {
   programId: string;
+  name: string;
   segments: BasalSegment[];
 }
 
@@ -50,37 +71,81 @@ export interface RunningTempBasal {
 /** The latest basal command, from its sending until the patient dismisses an outcome. */
 export interface BasalCommand {
   kind: 'program' | 'tempBasal';
-  /** `corrected`: shown as unconfirmed, then found to have been taken. */
+  /** `corrected`: shown as unconfirmed, then found to have been accepted. */
   state: 'pending' | 'unconfirmed' | 'failed' | 'corrected';
   message: string;
 }
 
+/** No basal runs, and not by choice (A12). It lasts across removing and pairing a patch. */
+export interface BasalStopped {
+  /** The present patch, or the last one. */
+  deviceId: string;
+  sinceMs: number;
+  cause: 'occluded' | 'empty' | 'expired' | 'noProgram' | 'noPatch';
+  simulated: boolean;
+}
+
 export interface PumpState {
   patch?: Patch;
-  /** The account's patch is bound to another phone, and must be replaced to dose from this one. */
-  patchElsewhere?: { deviceId: string; serial: string };
+  /** The account's patch is not bound to this phone, and must be replaced to dose from here. */
+  patchElsewhere?: PatchElsewhere;
+  /** Another phone has replaced `patch`. It blocks nothing, and ends when `patch` is removed. */
+  replacedElsewhere?: { serial: string };
   /** A removed patch that never answered its stop. No other pairs until it is off the body. */
   awaitingOffBody?: { serial: string };
+  noInsulin?: BasalStopped;
   /** This phone's boluses of the last day or so, newest first. */
   boluses: TrackedBolus[];
   /** Only what the patch has acknowledged. */
   program?: RunningProgram;
   tempBasal?: RunningTempBasal;
   basalCommand?: BasalCommand;
+  /** While no program runs: the one that ran last, to offer to a new patch (B6). */
+  lastProgram?: { id: string; name: string };
+  /** A temp basal that ended with its patch, until it would have run out or is dismissed (B6). */
+  tempBasalNotCarried?: { percent: number; endsAtMs: number };
+}
+
+/** Insulin that may still be acting. */
+export interface InsulinDose {
+  /** Of its record. A bolus of unknown outcome gives two doses with one id. */
+  id: string;
+  /** `unconfirmed` is the part of a bolus that the patch never reported on (D3, D6). */
+  kind: 'bolus' | 'injection' | 'unconfirmed';
+  units: number;
+  /** Only time that has been proved (C4). */
+  ageMs: number;
+  actionHours?: number;
+}
+
+/** A bolus or an injection as the patient remembers it. A running bolus has its full amount. */
+export interface RecentDose {
+  id: string;
+  kind: 'bolus' | 'injection';
+  units: number;
+  /** How much more may have been given. */
+  unconfirmedU: number;
+  carbsG?: number;
+  /** Since it ended, with time that only the phone's date shows. Not for dosing. */
+  ageMs: number;
 }
 
 export interface InsulinOnBoard {
+  /** From boluses and injections. */
   activeU: number;
   /** The most that boluses of unknown outcome could add to `activeU`. */
   unconfirmedU: number;
 }
 
 export interface Pump {
+  /** Also published when a dose from another phone or an injection changes. */
   readonly state: Live<PumpState>;
   insulinOnBoard(): InsulinOnBoard;
+  /** The newest dose of the last day or so, from any phone. */
+  lastDose(): RecentDose | undefined;
   pair(found: Advertisement): Promise<Outcome>;
   /** Sends a stop and forgets the patch. Also replaces a patch that is bound elsewhere. */
-  removePatch(): Promise<Outcome<'stopped' | 'unanswered'>>;
+  removePatch(): Promise<PumpOutcome<'stopped' | 'unanswered'>>;
   confirmOffBody(): Outcome;
   /** Connects and reads the status at once. */
   refresh(): void;

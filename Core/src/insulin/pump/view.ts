@@ -1,72 +1,91 @@
-import type { LinkState } from '../../devices/link';
-import { toIso, toUnits, type Device } from '../../model';
-import type { PumpContext } from './context';
-import { isOwn, recordIdOf, type BoundPatch, type Journal } from './journal';
-import { patchElsewhere } from './other-phones';
-import type { BasalCommand, Patch, PumpState } from './types';
-import { NOT_DELIVERED } from './wording';
+import { PULSE_INTERVAL_MS } from '../../devices/patch';
+import { isOpenBolus, isSimulatedSerial, recordMs, toPulses, toUnits } from '../../model';
+import { patchElsewhere, patchRecords } from './other-phones';
+import { basalFailureMessage } from './refusals';
+import {
+  bolusRecord,
+  recordIdOf,
+  type BoundPatch,
+  type OwnBolus,
+  type SavedState,
+} from './saved-state';
+import type { PumpData } from './store';
+import type { BasalCommand, BasalStopped, Patch, PumpState, TrackedBolus } from './types';
 
-const PENDING = 'Waiting for the patch to acknowledge.';
-const UNCONFIRMED = `${NOT_DELIVERED}. It did not answer, and may still have taken the change.`;
+// The saved state as screens and alarms see it.
 
-export function viewPatch(patch: BoundPatch, link: LinkState): Patch {
+export function viewPatch({ driver }: PumpData, patch: BoundPatch): Patch {
   const { deviceId, serial, pairedAtMs, lastHeardAtMs, condition, reservoirPulses } = patch;
+  const link = driver?.linkState() ?? 'connecting';
   return {
-    deviceId,
-    serial,
-    pairedAtMs,
-    lastHeardAtMs,
-    condition,
-    link,
+    ...{ deviceId, serial, pairedAtMs, lastHeardAtMs, condition, link },
+    clockZeroMs: patch.zeroAtMs,
     active: link === 'connected' && condition === 'ok',
     reservoirU: reservoirPulses === undefined ? undefined : toUnits(reservoirPulses),
     expiresAtMs: patch.expiryMs === undefined ? undefined : patch.zeroAtMs + patch.expiryMs,
   };
 }
 
-function deviceState({ reservoirU, condition, link }: Patch): Device['state'] {
-  if (reservoirU === undefined) return 'pairing';
-  if (condition === 'expired') return 'expired';
-  return link === 'connected' ? 'active' : 'disconnected';
-}
-
-export function deviceRecord(patch: Patch): Device {
+function viewElsewhere(pump: PumpData): PumpState['patchElsewhere'] {
+  const record = pump.saved.patch ? undefined : patchElsewhere(pump);
+  if (!record) return undefined;
+  const { serial, expiresAt, lastHeardAt = record.updatedAt } = record.data;
   return {
-    kind: 'patch',
-    serial: patch.serial,
-    pairedAt: toIso(patch.pairedAtMs),
-    expiresAt: patch.expiresAtMs === undefined ? undefined : toIso(patch.expiresAtMs),
-    reservoirUnits: patch.reservoirU,
-    state: deviceState(patch),
+    deviceId: record.id,
+    serial,
+    pairedAtMs: recordMs(record),
+    lastHeardAtMs: Date.parse(lastHeardAt),
+    expiresAtMs: expiresAt === undefined ? undefined : Date.parse(expiresAt),
+    keyLost: pump.saved.keyLost === true,
   };
 }
 
-function basalCommand(journal: Journal): BasalCommand | undefined {
-  const open = journal.patch?.commands.filter((command) => command.kind !== 'bolus').at(-1);
-  if (!open) return journal.basalOutcome;
-  return open.overdue
-    ? { kind: open.kind, state: 'unconfirmed', message: UNCONFIRMED }
-    : { kind: open.kind, state: 'pending', message: PENDING };
+function viewBolus(entry: OwnBolus): TrackedBolus {
+  const { id, status, details, cancel, dismissed } = entry;
+  const open = isOpenBolus(status);
+  const isPlain = status.kind === 'completed' && !cancel && !details.corrected;
+  const pulsesLeft = toPulses(details.requestedU) - toPulses(details.deliveredU);
+  return {
+    ...{ id, status, open, dismissed },
+    bolus: bolusRecord(entry),
+    cancel: open ? cancel : undefined,
+    timeLeftMs: status.kind === 'delivering' ? pulsesLeft * PULSE_INTERVAL_MS : undefined,
+    needsAttention: open || !(dismissed || isPlain),
+  };
 }
 
-export function viewPump(context: PumpContext, link: LinkState): PumpState {
-  const { journal } = context;
-  const { patch, awaitingOffBody } = journal;
-  const elsewhere = patch ? undefined : patchElsewhere(context);
+function viewBasalCommand({ patch, basalOutcome }: SavedState): BasalCommand | undefined {
+  const { kind, status } = patch?.commands.at(-1) ?? {};
+  if (!kind) return basalOutcome;
+  return status === 'pending'
+    ? { kind, state: 'pending', message: 'Waiting for the patch to answer.' }
+    : { kind, state: 'unconfirmed', message: basalFailureMessage('noAcknowledgement') };
+}
+
+/** Without a patch of its own, a phone goes by the account's last patch, whichever phone had it. */
+export function viewNoInsulin(pump: PumpData): BasalStopped | undefined {
+  const { patch, basalStoppedAtMs } = pump.saved;
+  const last = patch ? undefined : (patchElsewhere(pump) ?? patchRecords(pump).at(-1));
+  const { removedAt, condition: lastCondition } = last?.data ?? {};
+  const sinceMs = basalStoppedAtMs ?? (removedAt ? Date.parse(removedAt) : undefined);
+  const { deviceId, serial } = patch ?? { deviceId: last?.id, serial: last?.data.serial };
+  if (sinceMs === undefined || !deviceId || !serial || patch?.replacedElsewhere) return undefined;
+  const condition = patch?.condition ?? (removedAt ? undefined : lastCondition) ?? 'stopped';
+  const cause = condition === 'ok' ? 'noProgram' : condition === 'stopped' ? 'noPatch' : condition;
+  return { deviceId, sinceMs, cause, simulated: isSimulatedSerial(serial) };
+}
+
+export function viewPump(pump: PumpData): PumpState {
+  const { saved, records, clock } = pump;
+  const { patch, awaitingOffBody, lastProgramId = '', tempBasalNotCarried: notCarried } = saved;
+  const lastProgram = patch?.program ? undefined : records.find('basalProgram', lastProgramId);
   return {
-    patch: patch && viewPatch(patch, link),
-    patchElsewhere: elsewhere && { deviceId: elsewhere.id, serial: elsewhere.data.serial },
+    patch: patch && viewPatch(pump, patch),
+    patchElsewhere: viewElsewhere(pump),
+    replacedElsewhere: patch?.replacedElsewhere ? { serial: patch.serial } : undefined,
     awaitingOffBody,
-    boluses: journal.boluses
-      .filter(({ id }) => isOwn(journal, id))
-      .map(({ id, bolus, commandId, cancel, dismissed }) => ({
-        id,
-        bolus,
-        open: commandId !== undefined,
-        cancel,
-        dismissed,
-      }))
-      .reverse(),
+    noInsulin: viewNoInsulin(pump),
+    boluses: saved.boluses.map(viewBolus).reverse(),
     program: patch?.program,
     tempBasal: patch?.temp && {
       id: recordIdOf(patch, patch.temp.commandId),
@@ -74,6 +93,9 @@ export function viewPump(context: PumpContext, link: LinkState): PumpState {
       endsAtMs: patch.zeroAtMs + patch.temp.endsMs,
       cancel: patch.temp.cancel,
     },
-    basalCommand: basalCommand(journal),
+    basalCommand: viewBasalCommand(saved),
+    lastProgram: lastProgram && { id: lastProgram.id, name: lastProgram.data.name },
+    tempBasalNotCarried:
+      notCarried && notCarried.endsAtMs > clock.wallMs() ? notCarried : undefined,
   };
 }

@@ -3,7 +3,7 @@ import { LIMITS } from '../limits';
 import { calculationSchema } from './calculation';
 import { idSchema, numberWithin, simulatedSchema, timeSchema } from './fields';
 
-const bolusFailureSchema = z.enum([
+export const bolusFailureSchema = z.enum([
   'notSaved',
   'noAcknowledgement',
   'neverReceived',
@@ -36,6 +36,44 @@ export const bolusSchema = z.object({
   unconfirmed: z.boolean().optional(),
   /** It was shown as not delivered, and the patch later reported that it had taken it. */
   corrected: z.boolean().optional(),
+  /** Set by the server on a bolus dated ahead of its clock: when it first held that date (C2). */
+  receivedAt: timeSchema.optional(),
   simulated: simulatedSchema,
 });
 export type Bolus = z.infer<typeof bolusSchema>;
+
+export const bolusStatusSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.enum(['pending', 'delivering', 'completed', 'cancelled']) }),
+  /** No acknowledgement came. The patch may have accepted it, and can still be asked. */
+  z.object({ kind: z.literal('unconfirmed') }),
+  /** Its patch was removed without reporting how it ended. */
+  z.object({ kind: z.literal('outcomeUnknown') }),
+  z.object({ kind: z.literal('failed'), failure: bolusFailureSchema.optional() }),
+]);
+export type BolusStatus = z.infer<typeof bolusStatusSchema>;
+
+type BolusFlags = Pick<Bolus, 'state' | 'failure' | 'unconfirmed'>;
+
+/** How a record says its status, in the spec's five states. */
+export function bolusFlags(status: BolusStatus): BolusFlags {
+  switch (status.kind) {
+    case 'unconfirmed':
+      return { state: 'failed', failure: 'noAcknowledgement', unconfirmed: true };
+    case 'outcomeUnknown':
+      return { state: 'failed', failure: 'patchRemoved', unconfirmed: true };
+    case 'failed':
+      return { state: 'failed', failure: status.failure, unconfirmed: undefined };
+    default:
+      return { state: status.kind, failure: undefined, unconfirmed: undefined };
+  }
+}
+
+export function bolusStatus({ state, failure, unconfirmed }: BolusFlags): BolusStatus {
+  if (unconfirmed) return { kind: failure === 'patchRemoved' ? 'outcomeUnknown' : 'unconfirmed' };
+  return state === 'failed' ? { kind: state, failure } : { kind: state };
+}
+
+/** The patch has yet to say how it ended. */
+export function isOpenBolus({ kind }: BolusStatus): boolean {
+  return kind === 'pending' || kind === 'unconfirmed' || kind === 'delivering';
+}

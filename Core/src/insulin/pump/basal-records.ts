@@ -1,0 +1,125 @@
+import { BASAL_SLOT_MS, NO_TEMP_BASAL, type PatchEvent } from '../../devices/patch';
+import {
+  HOUR_MS,
+  isSimulatedSerial,
+  MINUTE_MS,
+  PULSES_PER_U,
+  toIso,
+  toUnits,
+  type DataOf,
+  type TempBasal,
+} from '../../model';
+import { scaledUph } from '../formula/basal-schedule';
+import { rateNowUph, type PatchNow } from './basal-checks';
+import { queueRecord, recordIdOf, type BoundPatch, type Program } from './saved-state';
+import type { PumpData } from './store';
+
+// What ran as basal, from the patch's events to the saved state and the records.
+
+type EventOf<K> = Extract<PatchEvent, { kind: K }>;
+
+/** Every time zone's half hours fall on these. */
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
+/** More than the two clocks can drift apart in a patch's life. */
+const DRIFT_MS = 3 * MINUTE_MS;
+
+export function simulatedMark({ serial }: { serial: string }): true | undefined {
+  return isSimulatedSerial(serial) || undefined;
+}
+
+/** Marks the program that the patch runs as the one active program, or none. */
+export function setProgram({ saved, records }: PumpData, program?: Program): void {
+  const queued = saved.unsavedRecords.filter((record) => record.type === 'basalProgram');
+  for (const { id, data } of [...records.all('basalProgram'), ...queued]) {
+    if (!data.active || id === program?.programId) continue;
+    queueRecord(saved, { type: 'basalProgram', id, data: { ...data, active: false } });
+    saved.lastProgramId = id;
+  }
+  if (saved.patch) saved.patch.program = program;
+  if (!program) return;
+  const { programId: id, name, segments } = program;
+  saved.lastProgramId = id;
+  queueRecord(saved, { type: 'basalProgram', id, data: { name, segments, active: true } });
+}
+
+export function tempRecordId(patch: BoundPatch, commandId: number): string {
+  return `${recordIdOf(patch, commandId)}t`;
+}
+
+/** Closes a temp basal `ranMs` after its start. One cut short with its patch is not carried over. */
+export function closeTemp(
+  { saved, clock }: PumpData,
+  { id, data }: { id: string; data: TempBasal },
+  ranMs: number,
+  withPatch: boolean,
+): void {
+  const durationMs = data.durationMin * MINUTE_MS;
+  const startedAtMs = Date.parse(data.startedAt);
+  const endedAt = toIso(startedAtMs + Math.max(0, Math.min(ranMs, durationMs)));
+  const state = ranMs >= durationMs ? 'completed' : 'cancelled';
+  queueRecord(saved, { type: 'tempBasal', id, data: { ...data, state, endedAt } });
+  const endsAtMs = startedAtMs + durationMs;
+  if (withPatch && state === 'cancelled' && endsAtMs > clock.wallMs()) {
+    saved.tempBasalNotCarried = { percent: data.percent, endsAtMs };
+  }
+}
+
+function runningTemp(patch: BoundPatch, temp: NonNullable<BoundPatch['temp']>): TempBasal {
+  const { percent, durationMin, startedAt } = temp;
+  return { percent, durationMin, startedAt, state: 'running', simulated: simulatedMark(patch) };
+}
+
+export function startTemp(pump: PumpData, patch: BoundPatch, event: EventOf<'tempStarted'>): void {
+  const { id: commandId, atMs, percent, durationMin } = event;
+  const startedAt = toIso(patch.zeroAtMs + atMs);
+  const endsMs = atMs + durationMin * MINUTE_MS;
+  patch.temp = { commandId, percent, durationMin, startedAt, endsMs };
+  pump.saved.tempBasalNotCarried = undefined;
+  const data = runningTemp(patch, patch.temp);
+  queueRecord(pump.saved, { type: 'tempBasal', id: tempRecordId(patch, commandId), data });
+}
+
+export function endTemp(pump: PumpData, patch: BoundPatch, atMs: number, withPatch: boolean): void {
+  const { temp } = patch;
+  if (!temp) return;
+  const record = { id: tempRecordId(patch, temp.commandId), data: runningTemp(patch, temp) };
+  closeTemp(pump, record, atMs - temp.endsMs + temp.durationMin * MINUTE_MS, withPatch);
+  patch.temp = undefined;
+}
+
+/** The patch's half hours are put on the phone's, so that a span starts at 00:30 and not 00:29:59. */
+function spanTimeMs({ zeroAtMs, program }: BoundPatch, clockMs: number): number {
+  const atMs = zeroAtMs + clockMs;
+  const roundedMs = Math.round(atMs / QUARTER_HOUR_MS) * QUARTER_HOUR_MS;
+  const isHalfHour = program && (clockMs + program.dayOffsetMs) % BASAL_SLOT_MS === 0;
+  return isHalfHour && Math.abs(roundedMs - atMs) < DRIFT_MS ? roundedMs : atMs;
+}
+
+function spanTimes(
+  patch: BoundPatch,
+  fromMs: number,
+  toMs: number,
+): Pick<DataOf<'basalSpan'>, 'startedAt' | 'endedAt' | 'simulated'> {
+  const startedAtMs = spanTimeMs(patch, fromMs);
+  const endedAt = toIso(Math.max(startedAtMs, spanTimeMs(patch, toMs)));
+  return { startedAt: toIso(startedAtMs), endedAt, simulated: simulatedMark(patch) };
+}
+
+export function logSpan({ saved }: PumpData, patch: BoundPatch, event: EventOf<'basalSpan'>): void {
+  const percent = event.percent === NO_TEMP_BASAL ? undefined : event.percent;
+  const rateUph = scaledUph(event.pulsesPerHour, percent ?? 100);
+  const times = spanTimes(patch, event.startedMs, event.atMs);
+  const data = { ...times, rateUph, deliveredU: toUnits(event.pulses), percent };
+  queueRecord(saved, { type: 'basalSpan', id: `${patch.deviceId}:s${patch.eventsRead}`, data });
+  patch.spansUntilMs = event.atMs;
+}
+
+/** Basal since the last span, which the patch reports only once it ends. Right to within a pulse. */
+export function openSpan({ patch, clockMs }: PatchNow): DataOf<'basalSpan'> | undefined {
+  const fromMs = patch.spansUntilMs ?? Infinity;
+  const toMs = Math.min(clockMs, fromMs + BASAL_SLOT_MS);
+  const rateUph = toMs > fromMs ? rateNowUph({ patch, clockMs: fromMs }) : undefined;
+  if (rateUph === undefined) return undefined;
+  const deliveredU = toUnits(Math.floor((rateUph * PULSES_PER_U * (toMs - fromMs)) / HOUR_MS));
+  return { ...spanTimes(patch, fromMs, toMs), rateUph, deliveredU, percent: patch.temp?.percent };
+}

@@ -1,0 +1,180 @@
+import * as z from 'zod';
+import type { Entry } from '../../data/store';
+import { PATCH_CONDITIONS } from '../../devices/patch';
+import {
+  basalSegmentSchema,
+  bolusFailureSchema,
+  bolusFlags,
+  bolusSchema,
+  bolusStatusSchema,
+  isOpenBolus,
+  type Bolus,
+} from '../../model';
+
+// The pump's whole state is one stored value, so that no crash can leave half of a change behind.
+// Fields named `...AtMs` are on the phone's clock; other times are on the patch's.
+
+const ageSchema = z.object({
+  /** Time that a clock has proved. Negative while the moment may still lie ahead. */
+  ms: z.number(),
+  /** The moment by the phone's date. What that shows beyond `ms` is unproven. */
+  wallAtMs: z.number(),
+  /** Unproven time that the patient has confirmed. */
+  confirmedMs: z.number(),
+  /** For a patch's or the server's clock: the latest that it can have shown at that moment. */
+  origins: z.record(z.string(), z.number()),
+  /** For the same clocks: unproven time from before they were first read. */
+  uncoveredMs: z.record(z.string(), z.number()),
+});
+export type Age = z.infer<typeof ageSchema>;
+
+const cancelSchema = z.enum(['asked', 'unanswered']).optional();
+
+export const programSchema = z.object({
+  programId: z.string(),
+  name: z.string(),
+  segments: z.array(basalSegmentSchema),
+  /** The patch's time of day at its clock's zero. */
+  dayOffsetMs: z.number(),
+  /** No command up to this id has replaced it. */
+  commandId: z.number().optional(),
+});
+export type Program = z.infer<typeof programSchema>;
+
+const sentSchema = z.object({
+  id: z.number(),
+  status: z.enum(['pending', 'unconfirmed', 'accepted', ...bolusFailureSchema.options]),
+});
+const basalCommandSchema = z.discriminatedUnion('kind', [
+  sentSchema.extend({ kind: z.literal('program'), program: programSchema }),
+  sentSchema.extend({ kind: z.literal('tempBasal'), percent: z.number(), durationMin: z.number() }),
+]);
+export type SentBasal = z.infer<typeof basalCommandSchema>;
+
+/** All that is needed to reach a patch and stop it. */
+export const bindingSchema = z.object({
+  deviceId: z.string(),
+  serial: z.string(),
+  address: z.string(),
+  key: z.string().regex(/^[0-9a-f]{64}$/),
+  pairedAtMs: z.number(),
+});
+export type Binding = z.infer<typeof bindingSchema>;
+
+const patchSchema = bindingSchema.extend({
+  lastHeardAtMs: z.number(),
+  /** When the patch's clock showed zero. */
+  zeroAtMs: z.number(),
+  condition: z.enum(PATCH_CONDITIONS),
+  reservoirPulses: z.number().optional(),
+  expiryMs: z.number().optional(),
+  lastCommandId: z.number(),
+  eventsRead: z.number(),
+  /** Basal commands that are pending or unconfirmed. */
+  commands: z.array(basalCommandSchema),
+  program: programSchema.optional(),
+  /** Basal up to here has its records. */
+  spansUntilMs: z.number().optional(),
+  temp: z
+    .object({
+      commandId: z.number(),
+      percent: z.number(),
+      durationMin: z.number(),
+      startedAt: z.string(),
+      endsMs: z.number(),
+      cancel: cancelSchema,
+    })
+    .optional(),
+  replacedElsewhere: z.boolean().optional(),
+});
+export type BoundPatch = z.infer<typeof patchSchema>;
+
+/** Amounts have no bounds here, so that no report from a patch can make the state unsavable. */
+export const bolusDetailsSchema = bolusSchema
+  .omit({ state: true, failure: true, unconfirmed: true })
+  .extend({ requestedU: z.number(), deliveredU: z.number() });
+
+const ownBolusSchema = z.object({
+  id: z.string(),
+  status: bolusStatusSchema,
+  details: bolusDetailsSchema,
+  /** From its finish or, until the patch has reported that, from its latest possible finish. */
+  age: ageSchema,
+  cancel: cancelSchema,
+  dismissed: z.boolean(),
+});
+export type OwnBolus = z.infer<typeof ownBolusSchema>;
+
+const doseSchema = z.object({
+  id: z.string(),
+  kind: z.enum(['bolus', 'injection']),
+  units: z.number(),
+  unconfirmedU: z.number(),
+  carbsG: z.number().optional(),
+  actionHours: z.number().optional(),
+  simulated: z.boolean().optional(),
+  /** As its record has it, on the clock of the phone that made it. */
+  endedAtMs: z.number(),
+  age: ageSchema,
+});
+export type AgedDose = z.infer<typeof doseSchema>;
+
+export const savedStateSchema = z.object({
+  version: z.literal(2),
+  /** Starts the id of every patch and bolus of this phone. */
+  phoneTag: z.string().min(1),
+  patch: patchSchema.optional(),
+  awaitingOffBody: z.object({ serial: z.string() }).optional(),
+  /** The patch without a binding was this phone's own. */
+  keyLost: z.boolean().optional(),
+  /** Oldest first. */
+  boluses: z.array(ownBolusSchema),
+  /** Injections, and boluses from other phones. */
+  otherDoses: z.array(doseSchema),
+  /** Doses up to this date have run their course, even if the phone's date is set back to it. */
+  forgottenAtMs: z.number().optional(),
+  /** Other phones' patches, and whether each has been replaced from here. */
+  otherPatches: z.record(z.string(), z.boolean()),
+  /** Since when this phone may not know of every bolus. */
+  historyIncomplete: z
+    .object({ age: ageSchema, actionHours: z.number(), unlessNeverPaired: z.boolean() })
+    .optional(),
+  basalOutcome: z
+    .object({
+      kind: z.enum(['program', 'tempBasal']),
+      state: z.enum(['failed', 'corrected']),
+      message: z.string(),
+    })
+    .optional(),
+  basalStoppedAtMs: z.number().optional(),
+  lastProgramId: z.string().optional(),
+  tempBasalNotCarried: z.object({ percent: z.number(), endsAtMs: z.number() }).optional(),
+  /** Written to the record store, which checks them, after this state has been saved. */
+  unsavedRecords: z.array(z.custom<Entry>((value) => value instanceof Object)),
+});
+export type SavedState = z.infer<typeof savedStateSchema>;
+
+export function newPatch(binding: Binding, nowMs: number): BoundPatch {
+  const unread = { lastCommandId: 0, eventsRead: 0, commands: [] };
+  return { ...binding, ...unread, lastHeardAtMs: nowMs, zeroAtMs: nowMs, condition: 'ok' };
+}
+
+export function recordIdOf(patch: BoundPatch, commandId: number): string {
+  return `${patch.deviceId}:${commandId}`;
+}
+
+export function commandIdOf({ id }: OwnBolus): number {
+  return Number(id.split(':')[1]);
+}
+
+export function openBolus(saved: SavedState): OwnBolus | undefined {
+  return saved.boluses.find(({ status }) => isOpenBolus(status));
+}
+
+export function bolusRecord({ details, status }: OwnBolus): Bolus {
+  return { ...details, ...bolusFlags(status) };
+}
+
+export function queueRecord(saved: SavedState, record: Entry): void {
+  saved.unsavedRecords = [...saved.unsavedRecords.filter(({ id }) => id !== record.id), record];
+}

@@ -1,0 +1,146 @@
+import * as z from 'zod';
+import { createStore } from 'zustand/vanilla';
+import type { RealAccount } from '../../data';
+import type { Entry, RecordStore } from '../../data/store';
+import { ANSWER_TIMEOUT_MS, type PatchDriver } from '../../devices/patch';
+import {
+  createTimer,
+  elapsedSince,
+  MINUTE_MS,
+  momentNow,
+  SECOND_MS,
+  type Clock,
+  type Live,
+  type Moment,
+  type Random,
+  type Service,
+} from '../../model';
+import { advanceAges, allAges } from './ages';
+import { forgetOldDoses } from './doses';
+import { KEY_SLOT, loadState, STATE_SLOT, type Loaded } from './load';
+import { bindingSchema, savedStateSchema, type SavedState } from './saved-state';
+import type { PumpState } from './types';
+
+const RETRY_MS = 5 * SECOND_MS;
+/** Ages are saved this often, so that a restart loses too little proven time to ask about. */
+const SAVE_AGES_MS = 10 * MINUTE_MS;
+
+/** What the pump's rules read. They change `saved` only inside `update`. */
+export interface PumpData {
+  readonly clock: Clock;
+  readonly records: RecordStore;
+  readonly realAccount: RealAccount;
+  readonly saved: SavedState;
+  driver?: PatchDriver;
+}
+
+export interface PumpStore extends PumpData, Service {
+  readonly state: Live<PumpState>;
+  readonly found: Loaded['found'];
+  /**
+   * The one way to change the pump: applies the change, saves, and then publishes. If saving fails
+   * it returns false, and the pump goes on from memory and tries again.
+   */
+  update(change: (nowMs: number) => void): boolean;
+  /** Brings every age up to now, and gives the phone's time. */
+  tick(): number;
+  /** Calls `then` once an update makes `test` pass, or the patch has had its time to answer. */
+  waitFor(test: () => boolean, then: (passed: boolean) => void): void;
+  until(test: () => boolean): Promise<boolean>;
+}
+
+interface Wait {
+  since: Moment;
+  test: () => boolean;
+  end: () => void;
+}
+
+export function openPumpStore(
+  options: Omit<PumpData, 'saved'> & { random: Random },
+  view: (data: PumpData) => PumpState,
+): PumpStore {
+  const { clock, records, realAccount } = options;
+  const { saved, found, spareKey } = loadState(records, options.random, clock.wallMs());
+  const stateSlot = records.slot(STATE_SLOT, savedStateSchema);
+  const keySlot = records.slot(KEY_SLOT, bindingSchema.nullable());
+  const state = createStore(() => view({ clock, records, realAccount, saved }));
+  const saveTimer = createTimer(clock, () => update(() => undefined));
+  const waits = new Set<Wait>();
+  let keySaved = spareKey && spareKey.key;
+  let tickedAtMs = clock.monotonicMs();
+  let stopped = false;
+
+  function tick(): number {
+    const { wallMs, monotonicMs } = momentNow(clock);
+    advanceAges(saved, wallMs, monotonicMs - tickedAtMs);
+    tickedAtMs = monotonicMs;
+    return wallMs;
+  }
+
+  function writeState(): boolean {
+    if (!savedStateSchema.safeParse(saved).success || !stateSlot.tryWrite(saved)) return false;
+    const key = saved.patch?.key ?? null;
+    if (key === keySaved) return true;
+    if (keySlot.tryWrite(saved.patch ? bindingSchema.parse(saved.patch) : null)) keySaved = key;
+    return true;
+  }
+
+  /** A record that fails its schema can never be stored, so it is not kept waiting. */
+  function writeRecord(record: Entry): void {
+    try {
+      records.put(record.type, record.id, record.data);
+    } catch (error) {
+      if (!(error instanceof z.ZodError)) return;
+    }
+    saved.unsavedRecords = saved.unsavedRecords.filter((other) => other !== record);
+  }
+
+  function save(): boolean {
+    if (!writeState()) return false;
+    const queued = saved.unsavedRecords;
+    for (const record of queued) if (saved.unsavedRecords.includes(record)) writeRecord(record);
+    // A record left in the saved queue would be written again at the next start, over later edits.
+    if (saved.unsavedRecords !== queued) writeState();
+    return true;
+  }
+
+  function update(change: (nowMs: number) => void): boolean {
+    if (stopped) return false;
+    const nowMs = tick();
+    change(nowMs);
+    forgetOldDoses(saved, nowMs);
+    const isSaved = save();
+    if (!isSaved || saved.unsavedRecords.length > 0) saveTimer.restart(RETRY_MS);
+    else if (allAges(saved).length > 0) saveTimer.restart(SAVE_AGES_MS);
+    state.setState(view(store), true);
+    for (const wait of waits) if (wait.test()) wait.end();
+    return isSaved;
+  }
+
+  function waitFor(test: () => boolean, then: (passed: boolean) => void): void {
+    if (test()) return then(true);
+    const end = (): void => {
+      cancelTimeout();
+      if (waits.delete(wait)) then(test());
+    };
+    const wait = { since: momentNow(clock), test, end };
+    const cancelTimeout = clock.after(ANSWER_TIMEOUT_MS, end);
+    waits.add(wait);
+  }
+
+  const store: PumpStore = {
+    ...{ clock, records, realAccount, saved, found, state, update, tick, waitFor },
+    until: (test) => new Promise((resolve) => waitFor(test, resolve)),
+    wake() {
+      for (const { since, end } of waits)
+        if (elapsedSince(clock, since) >= ANSWER_TIMEOUT_MS) end();
+    },
+    stop() {
+      stopped = true;
+      waits.clear();
+      saveTimer.stop();
+      store.driver?.stop();
+    },
+  };
+  return store;
+}
