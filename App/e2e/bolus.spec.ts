@@ -1,21 +1,24 @@
+import { HOUR_MS, MINUTE_MS } from '@companion/core';
 import type { Locator, Page } from '@playwright/test';
 import {
   activateProgram,
   bolusState,
   button,
+  confirmBolus,
   enterBolus,
   expect,
   expectAccessible,
+  expectInView,
   field,
   heading,
   newUser,
+  openTab,
   pairDevices,
-  patientWithPatch,
   readLedger,
   register,
-  registerPatient,
   saveExampleSettings,
   screenshots,
+  seedPatient,
   sendReading,
   test,
   text,
@@ -31,6 +34,14 @@ async function doubleTap(page: Page, control: Locator) {
   const box = await boxOf(control);
   await page.mouse.dblclick(box.x + box.width / 2, box.y + box.height / 2, { delay: 20 });
   return box;
+}
+
+/** The value of a date-and-time field, in the page's zone. */
+function localMinute(page: Page, atMs: number) {
+  return page.evaluate((ms) => {
+    const localMs = ms - new Date(ms).getTimezoneOffset() * 60_000;
+    return new Date(localMs).toISOString().slice(0, 16);
+  }, atMs);
 }
 
 function overlap(a: { y: number; height: number }, b: { y: number; height: number }) {
@@ -60,7 +71,6 @@ test('a newcomer goes from registration to a delivered bolus', async ({ page }) 
   await enterBolus(page, { carbs: '10' });
   await expect(field(page, 'Glucose (mg/dL)')).toHaveValue('120');
   await expect(text(page, 'Read just now')).toBeVisible();
-  await expect(text(page, 'From this app’s boluses only')).toBeVisible();
   await expect(field(page, 'Dose')).toHaveValue('1.00');
   await expectAccessible(page, 'Bolus');
   await button(page, 'Review bolus').click();
@@ -81,7 +91,7 @@ test('a newcomer goes from registration to a delivered bolus', async ({ page }) 
 test('C12: Bolus leads to the settings and back, and says what is still missing', async ({
   page,
 }) => {
-  await registerPatient(page);
+  await seedPatient(page, { devices: [], therapy: false });
   await expect(page.getByTestId('patch-card')).toContainText('No patch');
   await screenshots(page, 'home-empty');
   await button(page, 'Bolus').click();
@@ -91,14 +101,14 @@ test('C12: Bolus leads to the settings and back, and says what is still missing'
   await expect(button(page, 'Review bolus')).toBeDisabled();
   await screenshots(page, 'bolus-no-patch');
   await button(page, 'Pair a patch').click();
-  await expect(heading(page, /^(Pairing|Devices)$/)).toBeVisible();
+  await expect(page.getByTestId('bolus-block')).toBeHidden();
 });
 
 test('Acceptance 3 and Acceptance 4: the suggestion, the limit and what is typed', async ({
   page,
 }) => {
   await page.clock.install();
-  await patientWithPatch(page, ['patch']);
+  await seedPatient(page, { devices: ['patch'] });
   const dose = field(page, 'Dose');
   const errors = page.getByRole('alert');
 
@@ -116,14 +126,16 @@ test('Acceptance 3 and Acceptance 4: the suggestion, the limit and what is typed
     await button(page, 'Change dose').click();
   });
 
-  await test.step('C6: a typed glucose, and the dose typed for it, last 15 minutes', async () => {
+  await test.step('C6, C9: a typed glucose lasts 15 minutes, and a typed dose stays', async () => {
     const glucose = field(page, 'Glucose (mg/dL)');
     await dose.fill('6.5');
     await page.clock.fastForward('14:00');
     await expect(glucose).toHaveValue('230');
     await page.clock.fastForward('01:10');
-    await expect(page.getByTestId('glucose-cleared')).toBeVisible();
+    await expect(page.getByTestId('notice-typedGlucoseCleared')).toBeVisible();
     await expect(glucose).toHaveValue('');
+    await expect(dose).toHaveValue('6.5');
+    await button(page, 'Use 6.00 U').click();
     await expect(dose).toHaveValue('6.00');
     await glucose.fill('230');
   });
@@ -151,12 +163,15 @@ test('Acceptance 3 and Acceptance 4: the suggestion, the limit and what is typed
     await button(page, 'Review bolus').click();
     await expect(errors).toHaveText('That is over your maximum bolus limit of 10.00 U.');
     await expect(dose).toHaveValue('12');
+    await expectInView(errors, dose);
     await screenshots(page, 'bolus-over-limit');
   });
 
   await test.step('C9: a dose off the step is refused with its neighbours', async () => {
     await dose.fill('1.23');
     await expect(errors).toContainText('use 1.20 or 1.25');
+    await dose.fill('0.04');
+    await expect(errors).toHaveText('The smallest dose is 0.05 U.');
   });
 
   await test.step('C10: .05 typed key by key is 0.05 U, and then follows nothing', async () => {
@@ -178,7 +193,7 @@ test('Acceptance 3 and Acceptance 4: the suggestion, the limit and what is typed
 test('C5: no double tap passes two steps, and one on the last sends one command', async ({
   page,
 }) => {
-  await patientWithPatch(page, ['patch']);
+  await seedPatient(page, { devices: ['patch'] });
   await enterBolus(page, { carbs: '20', dose: '5' });
   const review = await doubleTap(page, button(page, 'Review bolus'));
   const first = await doubleTap(page, button(page, 'Deliver 5.00 U'));
@@ -200,26 +215,27 @@ test('C5: no double tap passes two steps, and one on the last sends one command'
 test('C7, C8: a low during the review sends nothing, fills in no dose and asks twice', async ({
   page,
 }) => {
-  await patientWithPatch(page);
+  await seedPatient(page, { pauseSensor: true });
   const dose = field(page, 'Dose');
   await sendReading(page, 230);
   await enterBolus(page, { carbs: '15' });
   await expect(dose).toHaveValue('2.50');
 
-  await test.step('the dose follows a new reading, until the patient reaches for it', async () => {
+  await test.step('C9: the dose follows a new reading, also after a tap on it', async () => {
+    await dose.tap();
     await sendReading(page, 205);
-    await expect(dose).toHaveValue('2.00');
-    await dose.focus();
-    await sendReading(page, 230);
-    await expect(field(page, 'Glucose (mg/dL)')).toHaveValue('230');
+    await expect(field(page, 'Glucose (mg/dL)')).toHaveValue('205');
     await expect(dose).toHaveValue('2.00');
   });
 
   await button(page, 'Review bolus').click();
   await sendReading(page, 60);
   await button(page, 'Deliver 2.00 U').click();
-  await expect(page.getByTestId('bolus-refusal')).toContainText(/is low: 60.*Nothing was sent\./);
-  await expect(text(page, 'Glucose is low: 60')).toHaveCount(1);
+  await expect(page.getByTestId('bolus-refusal')).toContainText(
+    /glucose has changed. Nothing was sent/,
+  );
+  await expect(text(page, 'Your glucose is low: 60')).toHaveCount(1);
+  await expectInView(page.getByTestId('bolus-refusal'), page.getByTestId('notice-lowGlucose'));
   await expect(page.getByTestId('bolus-calculation')).toContainText('Suggestion1.50 U');
   await expect(field(page, 'Carbs (g)')).toHaveValue('15');
   await expect(dose).toHaveValue('');
@@ -228,6 +244,105 @@ test('C7, C8: a low during the review sends nothing, fills in no dose and asks t
   await dose.fill('1');
   await button(page, 'Review bolus').click();
   await button(page, 'Deliver 1.00 U').click();
-  await expect(page.getByTestId('second-confirmation')).toContainText('Glucose is low');
+  await expect(page.getByTestId('second-confirmation')).toContainText('Your glucose is low');
   expect(await readLedger(page)).toEqual({ bolusU: 0, commands: 0 });
+});
+
+test('on a 90-day account, a meal after an injection is suggested, delivered and on the ledger', async ({
+  page,
+}) => {
+  await seedPatient(page, { days: 90, pauseSensor: true, fast: true });
+  for (const tab of ['Trends', 'History', 'Home'] as const) await openTab(page, tab);
+  await sendReading(page, 230);
+  const injectedMs = Date.now() - HOUR_MS;
+  await button(page, 'Log').click();
+  await page.getByRole('radio', { name: 'Injection' }).click();
+  await field(page, 'Insulin injected').fill('4');
+  await page.getByLabel('Time', { exact: true }).fill(await localMinute(page, injectedMs));
+  await button(page, 'Review injection').click();
+  await button(page, 'Save 4.00 U').click();
+
+  await enterBolus(page, { carbs: '90' });
+  await expect(page.getByTestId('last-dose').last()).toContainText(/U.*ago/);
+  const printed = await page.getByTestId('bolus-calculation').innerText();
+  const [carbsU, correctionU, bolusesU, injectedU] = printed.match(/\d+\.\d\d(?= U)/g)!.map(Number);
+  expect([carbsU, correctionU, injectedU]).toEqual([9, 1, expect.closeTo(3, 1)]);
+  const sumU = carbsU! + correctionU! - bolusesU! - injectedU!;
+  await button(page, 'Review bolus').click();
+  const doseU = Number(await page.getByTestId('final-dose').innerText());
+  expect(Math.abs(doseU - sumU)).toBeLessThan(0.06);
+  await button(page, `Deliver ${doseU.toFixed(2)} U`).click();
+  await expect(bolusState(page)).toHaveText('Delivered', { timeout: 40_000 });
+  expect(await readLedger(page)).toEqual({ bolusU: doseU, commands: 1 });
+});
+
+test('a meal bolus takes three taps from Home, and a second helping is saved alone', async ({
+  page,
+}) => {
+  await seedPatient(page, { devices: ['patch'], fast: true });
+  await button(page, 'Bolus').tap();
+  await expect(field(page, 'Carbs (g)')).toBeFocused();
+  await page.keyboard.type('20');
+  await button(page, 'Review bolus').tap();
+  await button(page, 'Deliver 2.00 U').tap();
+  await expect(bolusState(page)).toHaveText('Delivered');
+  await button(page, 'Done').tap();
+
+  await enterBolus(page, { carbs: '15' });
+  await expect(page.getByTestId('last-dose').last()).toContainText('2.00 U for 20 g, just now');
+  await expectInView(page.getByTestId('notice-offsetByActiveInsulin'));
+  await screenshots(page, 'bolus-second-helping');
+  await doubleTap(page, button(page, 'Save carbs only'));
+  await expect(heading(page, 'Home')).toBeVisible();
+  await button(page, 'Log').click();
+  await expect(page.getByTestId('event-carb')).toHaveText([/15 g/, /20 g/]);
+  await button(page, 'Close').click();
+  expect(await readLedger(page)).toEqual({ bolusU: 2, commands: 1 });
+});
+
+test('C13: the same carbs after a cancelled bolus bring a question', async ({ page }) => {
+  await seedPatient(page, {
+    devices: ['patch'],
+    sinceMs: 5 * MINUTE_MS,
+    async prepare({ engine, time }) {
+      const review = engine.calculator.review({ carbs: '15' }, '1.5');
+      expect(review.ok && engine.calculator.send(review.value, 1).ok).toBe(true);
+      await time.advance(3000);
+      engine.pump.cancelBolus();
+    },
+  });
+  await enterBolus(page, { carbs: '15' });
+  await button(page, 'Review bolus').click();
+  await expectInView(page.getByTestId('bolus-refusal'), page.getByTestId('same-meal-question'));
+  await screenshots(page, 'bolus-same-meal');
+  await page.getByRole('radio', { name: 'More food' }).click();
+  await confirmBolus(page);
+  await button(page, 'Back').click();
+  await button(page, 'Log').click();
+  await expect(page.getByTestId('event-carb')).toHaveText([/15 g/, /15 g/]);
+});
+
+test('C11, S10: in mmol/L the sum adds up, and a change from elsewhere shows until dismissed', async ({
+  page,
+}) => {
+  const patient = await seedPatient(page, { devices: ['patch'], unit: 'mmol/L' });
+  await enterBolus(page, { carbs: '60', glucose: '12,8' });
+  await expect(page.getByTestId('bolus-calculation')).toContainText(
+    /6\.00 U.*\+ 1\.01 U\(12\.8 − 10\.0\) ÷ 2\.78.*− 0\.00 U.*Suggestion7\.00 U/,
+  );
+  const stored = () => patient.send<{ carbRatio?: number }>('GET', '/settings');
+  await expect.poll(stored).toMatchObject({ carbRatio: 10 });
+  const changed = {
+    carbRatio: 20,
+    updatedAt: new Date().toISOString(),
+    fieldsUpdatedAt: undefined,
+  };
+  await patient.send('PUT', '/settings', { ...(await stored()), ...changed });
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  const notice = page.getByTestId('changed-elsewhere');
+  await expect(notice).toContainText('Carb ratio changed from 10 to 20 g/U.');
+  await expect(field(page, 'Dose')).toHaveValue('4.00');
+  await screenshots(page, 'bolus-mmol');
+  await button(notice, 'Got it').click();
+  await expect(notice).toBeHidden();
 });

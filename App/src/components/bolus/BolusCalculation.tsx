@@ -1,49 +1,89 @@
-import { formatGlucose, formatUnits, type Proposal } from '@companion/core';
+import {
+  formatAmount,
+  formatGlucose,
+  formatSensitivity,
+  formatUnits,
+  printSum,
+  type Calculated,
+} from '@companion/core';
+import { cn } from 'heroui-native/utils';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useGlucoseUnit } from '@/stores/engine';
+import { useCramped } from '@/lib/useCramped';
+import { Caption, Overline, Strong } from '../Text';
 import { ValueLine } from '../ValueLine';
 
-type Props = Pick<Proposal, 'carbsG' | 'glucoseMgdl' | 'calculation' | 'suggestedU'>;
+/** In the unit that the sum was done in, which a later switch of units does not change. */
+function correctionWorking({ glucoseMgdl, calculation }: Calculated): string {
+  const { targetHigh, sensitivity, glucoseUnit: unit = 'mg/dL' } = calculation;
+  const usedMgdl = calculation.glucoseMgdl ?? glucoseMgdl;
+  if (usedMgdl === undefined) return 'No glucose';
+  const target = formatGlucose(targetHigh, unit);
+  if (usedMgdl <= targetHigh) return `Not over ${target}`;
+  return `(${formatGlucose(usedMgdl, unit)} − ${target}) ÷ ${formatSensitivity(sensitivity, unit)}`;
+}
 
-/** The terms of a suggestion, with the settings that it was made under. */
-export function BolusCalculation(props: Props): ReactNode {
-  const { carbsG, glucoseMgdl, calculation, suggestedU } = props;
-  const { carbsU, correctionU, activeU, carbRatio, sensitivity, targetHigh } = calculation;
-  const unit = useGlucoseUnit();
-  const show = (valueMgdl: number): string => formatGlucose(valueMgdl, unit);
+function roundingNote(totalU: number, suggestedU: number): string | undefined {
+  if (totalU === suggestedU) return undefined;
+  if (totalU < 0) return `The sum is −${formatUnits(-totalU)} U, which counts as 0.`;
+  return `The sum is ${formatUnits(totalU)} U, rounded down for the patch.`;
+}
 
-  function correctionNote(): string {
-    if (glucoseMgdl === undefined) return 'No glucose value';
-    const [glucose, target] = [show(glucoseMgdl), show(targetHigh)];
-    if (glucoseMgdl <= targetHigh) return `${glucose} ${unit} is not above ${target}`;
-    const factor = unit === 'mg/dL' ? Number(sensitivity.toFixed(1)) : show(sensitivity);
-    return `(${glucose} − ${target} ${unit}) ÷ ${factor} ${unit} per U`;
-  }
+interface TermProps {
+  label: string;
+  value: string;
+  working: string;
+}
 
+function Term({ label, value, working }: TermProps): ReactNode {
+  const cramped = useCramped();
+  if (cramped) return <ValueLine label={label} value={value} note={working} />;
+  return (
+    <View accessible className="shrink grow items-center gap-0.5">
+      <Overline>{label}</Overline>
+      <Strong className="font-semibold text-lg">{value}</Strong>
+      <Caption className="text-center text-xs">{working}</Caption>
+    </View>
+  );
+}
+
+/** The terms of a suggestion, printed so that they add up to it (C11). */
+export function BolusCalculation(props: Calculated): ReactNode {
+  const { carbsG, calculation, suggestedU } = props;
+  const sum = printSum(props);
+  const cramped = useCramped();
+  const divider = !cramped && <View className="w-px bg-border" />;
+  const less = (units: number): string => `− ${formatUnits(units)} U`;
   return (
     <View testID="bolus-calculation" className="gap-3">
-      <ValueLine
-        label="For carbs"
-        value={`${formatUnits(carbsU)} U`}
-        note={carbsG === undefined ? 'No carbs' : `${carbsG} g ÷ ${carbRatio} g per U`}
-      />
-      <ValueLine
-        label="Correction"
-        value={`+ ${formatUnits(correctionU)} U`}
-        note={correctionNote()}
-      />
-      <ValueLine
-        label="Active insulin"
-        value={`− ${formatUnits(activeU)} U`}
-        note="From this app’s boluses only"
-      />
-      <View className="h-px bg-border" />
-      <ValueLine
-        label="Suggestion"
-        value={`${formatUnits(suggestedU)} U`}
-        note={activeU > carbsU + correctionU ? 'Never under 0' : 'Rounded down to 0.05 U'}
-      />
+      <View className={cn('gap-2', !cramped && 'flex-row')}>
+        <Term
+          label="For carbs"
+          value={`${formatUnits(sum.carbsU)} U`}
+          working={carbsG ? `${formatAmount(carbsG)} g ÷ ${calculation.carbRatio}` : 'No carbs'}
+        />
+        {divider}
+        <Term
+          label="Correction"
+          value={`+ ${formatUnits(sum.correctionU)} U`}
+          working={correctionWorking(props)}
+        />
+        {divider}
+        <Term label="Active" value={less(sum.bolusesU)} working="From boluses" />
+      </View>
+      <View className="gap-1.5 border-t border-border pt-3">
+        {calculation.injectedU !== undefined && (
+          <ValueLine label="Active from injections" value={less(sum.injectedU)} />
+        )}
+        {calculation.unconfirmedU !== undefined && (
+          <ValueLine label="Unconfirmed, as if given" value={less(sum.unconfirmedU)} />
+        )}
+        <ValueLine
+          label="Suggestion"
+          value={`${formatUnits(suggestedU)} U`}
+          note={roundingNote(sum.totalU, suggestedU)}
+        />
+      </View>
     </View>
   );
 }

@@ -1,44 +1,59 @@
-import { FAILURE_REASONS, formatUnits, NOT_DELIVERED, type Bolus } from '@companion/core';
+import {
+  FAILURE_REASONS,
+  formatUnits,
+  NOT_DELIVERED,
+  type Bolus,
+  type BolusFailure,
+} from '@companion/core';
 
 export interface BolusDescription {
   title: string;
   tone: 'info' | 'good' | 'caution' | 'warning';
-  /** The amounts, then the reason, a sentence each. */
+  /** The amount, then the reason, a sentence each. */
   lines: string[];
 }
 
+/** What was wrong with the patch is in the past tense, so that it stays true once it is replaced. */
+const CAUSES: Record<BolusFailure, string> = {
+  ...FAILURE_REASONS,
+  notEnoughInsulin: 'The patch didn’t hold enough insulin.',
+  occluded: 'The patch was blocked.',
+  empty: 'The patch ran out of insulin.',
+  expired: 'The patch had expired.',
+};
+
+const CORRECTED = 'It was shown as not delivered, but the patch had started it.';
+
 /** What became of a bolus, in the same words on every screen. Unknown is never worded as none. */
 export function describeBolus(bolus: Bolus): BolusDescription {
-  const [requested, delivered] = [formatUnits(bolus.requestedU), formatUnits(bolus.deliveredU)];
-  const amounts = `${delivered} of ${requested} U delivered`;
-  const notes = [
-    bolus.failure && FAILURE_REASONS[bolus.failure],
-    bolus.corrected && 'It was first shown as not delivered, but the patch did take it.',
-  ].filter((note) => typeof note === 'string');
+  const { state, failure, corrected, deliveredU } = bolus;
+  const requested = formatUnits(bolus.requestedU);
+  if (bolus.unconfirmed) {
+    return {
+      title: failure === 'noAcknowledgement' ? NOT_DELIVERED : 'Outcome unknown',
+      tone: 'warning',
+      lines: [`Unconfirmed: up to ${requested} U may have been given.`],
+    };
+  }
+
+  const share = `${formatUnits(deliveredU)} of ${requested} U delivered`;
+  const given = deliveredU > 0 ? `${share}.` : 'No insulin was given.';
+  const notes = [...(failure ? [CAUSES[failure]] : []), ...(corrected ? [CORRECTED] : [])];
   const describe = (
     title: string,
     tone: BolusDescription['tone'],
-    line: string,
-  ): BolusDescription => ({ title, tone, lines: [line, ...notes] });
-
-  if (bolus.unconfirmed) {
-    const title = bolus.failure === 'noAcknowledgement' ? NOT_DELIVERED : 'Outcome unknown';
-    return describe(title, 'warning', `Unconfirmed: up to ${requested} U may have been delivered.`);
-  }
-  switch (bolus.state) {
+    amount: string,
+  ): BolusDescription => ({ title, tone, lines: [amount, ...notes] });
+  switch (state) {
     case 'pending':
-      return describe('Sending', 'info', `Waiting for the patch to acknowledge ${requested} U.`);
+      return describe('Sending', 'info', `Waiting for the patch to start ${requested} U.`);
     case 'delivering':
-      return describe('Delivering', 'info', `${amounts}, as last reported.`);
+      return describe('Delivering', 'info', `${share} so far.`);
     case 'completed':
-      return describe('Delivered', bolus.corrected ? 'caution' : 'good', `${amounts}.`);
+      return describe('Delivered', corrected ? 'caution' : 'good', given);
     case 'cancelled':
-      return describe('Cancelled', 'caution', `${amounts}.`);
+      return describe('Cancelled', 'caution', given);
     case 'failed':
-      return describe(
-        bolus.deliveredU > 0 ? 'Stopped early' : NOT_DELIVERED,
-        'warning',
-        `${amounts}.`,
-      );
+      return describe(deliveredU > 0 ? 'Stopped early' : NOT_DELIVERED, 'warning', given);
   }
 }

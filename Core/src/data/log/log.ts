@@ -84,6 +84,7 @@ export function createLog({ clock, random, records, settings }: LogOptions): Log
       doseU,
       takenAt,
       actionHours,
+      receivedAt: keepsItsTime ? saved.receivedAt : undefined,
     }));
   };
 

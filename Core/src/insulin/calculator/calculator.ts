@@ -1,124 +1,182 @@
-import type { Glucose } from '../../devices/glucose';
+import type { Unlock } from '../../data';
+import type { Settings } from '../../data/settings';
+import type { RecordStore } from '../../data/store';
+import { READING_FRESH_MS, type Glucose } from '../../devices/glucose';
 import {
   elapsedSince,
-  glucoseSchema,
+  formatGlucose,
+  formatUnits,
   isBlank,
+  LIMITS,
   momentNow,
-  newId,
   parseInsulin,
+  parseNumber,
+  PULSES_PER_U,
   refuse,
-  toIso,
+  singleFlight,
+  toUnits,
   type Clock,
   type FormOutcome,
+  type GlucoseUnit,
   type Moment,
   type Outcome,
   type Random,
+  type Refusal,
 } from '../../model';
-import type { PumpCore } from '../pump';
-import type { Settings } from '../../data/settings';
-import type { RecordStore } from '../../data/store';
-import { bolusBlock, doseProblem, NO_SETTINGS } from '../pump/bolus-checks';
-import { earlierMealId } from './meal';
+import { refusal, type PumpCore } from '../pump';
+import { createDraft, type TypedGlucose } from './draft';
+import { chooseGlucose } from './glucose-choice';
+import { createMeals } from './meal';
 import { makeProposal, secondConfirmation } from './proposal';
 import { whyOutdated, type Basis } from './recheck';
 import type { BolusForm, Calculator, Review } from './types';
+import { describeOutdated, REFUSALS, type OutdatedReason } from './wording';
 
 export interface CalculatorOptions {
   clock: Clock;
   random: Random;
   records: RecordStore;
   settings: Pick<Settings, 'state'>;
-  glucose: Pick<Glucose, 'latest'>;
+  unlock: Pick<Unlock, 'state' | 'ask'>;
+  glucose: Pick<Glucose, 'recent'>;
   pump: PumpCore;
 }
 
-interface Issued {
+/** What the calculator remembers of a review that it gave out. */
+interface IssuedReview {
   form: BolusForm;
   basis: Basis;
   at: Moment;
+  /** Shows one prompt, however often it is called meanwhile. */
+  askToUnlock: () => Promise<Outcome>;
   /** Once set, the review is spent. */
   outcome?: Outcome<string>;
 }
 
-const SOURCES = [undefined, ...glucoseSchema.shape.source.options];
-
 export function createCalculator(options: CalculatorOptions): Calculator {
-  const { clock, random, records, settings, glucose, pump } = options;
-  const issued = new WeakMap<Review, Issued>();
+  const { clock, settings, unlock, glucose, pump } = options;
+  const meals = createMeals(options);
+  const issued = new WeakMap<Review, IssuedReview>();
+  /** When the glucose of the last bolus was typed, for "Try again". */
+  let lastTyped: { bolusId: string; at: Moment } | undefined;
 
-  function workOut(form: BolusForm): FormOutcome<Basis, 'carbs' | 'glucose'> {
-    const { therapy, glucoseUnit } = settings.state.getState();
-    if (!therapy) return { ok: false, errors: { form: NO_SETTINGS.message } };
-    const doses = pump.doses();
-    const proposed = makeProposal(form, {
+  const unit = (): GlucoseUnit => settings.state.getState().glucoseUnit;
+
+  function calculate(form: BolusForm): FormOutcome<Basis, 'carbs' | 'glucose'> {
+    const { therapy } = settings.state.getState();
+    if (!therapy) return { ok: false, errors: { form: refusal('noSettings').message } };
+    const inputs = {
       therapy,
-      unit: glucoseUnit,
-      readings: SOURCES.flatMap((source) => glucose.latest(source) ?? []),
-      doses,
-      unconfirmedU: pump.insulinOnBoard().unconfirmedU,
+      unit: unit(),
+      glucose: chooseGlucose(glucose.recent()),
+      doses: pump.doses(),
       historyIncomplete: pump.isHistoryIncomplete(),
-    });
-    return proposed.ok
-      ? { ok: true, value: { proposal: proposed.value, therapy, doses } }
-      : proposed;
+      doseAgeUnsure: pump.doseAgeQuestion() !== undefined,
+    };
+    const proposed = makeProposal(form, inputs);
+    return proposed.ok ? { ok: true, value: { proposal: proposed.value, inputs } } : proposed;
   }
 
-  function deliver({ proposal, doseU }: Review, retryOf?: string): Outcome<string> {
+  function parseDose(text: string): Outcome<number> {
+    if (isBlank(text)) return refuse(REFUSALS.noDose);
+    const typed = parseNumber(text);
+    if (!typed.ok) return typed;
+    const dose = parseInsulin(text);
+    // A dose off the step is offered its neighbours only if both are allowed.
+    const upperU = dose.ok ? dose.value : toUnits(Math.ceil(typed.value * PULSES_PER_U));
+    const checkedU = typed.value < LIMITS.bolusU.min ? 0 : upperU;
+    return pump.doseRefusal(checkedU) ?? dose;
+  }
+
+  function recheck({ form, basis, at }: IssuedReview): OutdatedReason | undefined {
+    const { glucoseTyped } = basis.proposal.calculation;
+    const now = calculate(form);
+    if (!now.ok) return 'settingsChanged';
+    const isTooOld =
+      glucoseTyped && elapsedSince(clock, form.glucoseTypedAt ?? at) > READING_FRESH_MS;
+    return (
+      whyOutdated(basis, now.value, elapsedSince(clock, at)) ??
+      (isTooOld ? 'typedGlucoseTooOld' : undefined)
+    );
+  }
+
+  function deliver({ proposal, doseU }: Review, known: IssuedReview): Outcome<string> {
+    const outdated = recheck(known);
+    if (outdated) return refuse(describeOutdated(outdated));
     const { carbsG, glucoseMgdl, suggestedU, calculation } = proposal;
-    const order = { carbsG, glucoseMgdl, suggestedU, calculation, requestedU: doseU };
-    if (!carbsG) return pump.gate.bolus(order);
-    const nowMs = clock.wallMs();
-    const { boluses } = pump.state.getState();
-    const carbEntryId = earlierMealId(boluses, { carbsG, retryOf, nowMs }) ?? newId(random);
-    const takenAt = records.find('carb', carbEntryId)?.data.takenAt ?? toIso(nowMs);
-    return pump.gate.bolus({ ...order, carbEntryId }, { grams: carbsG, takenAt });
+    const meal = carbsG ? meals.entryFor(carbsG, known.form.retryOf) : undefined;
+    const sent = pump.gate.bolus(
+      { carbsG, glucoseMgdl, suggestedU, calculation, requestedU: doseU, carbEntryId: meal?.id },
+      meal?.changed,
+    );
+    if (sent.ok) lastTyped = { bolusId: sent.value, at: known.form.glucoseTypedAt ?? known.at };
+    return sent;
   }
 
-  function sendOnce(review: Review, { form, basis, at }: Issued): Outcome<string> {
-    const now = workOut(form);
-    const change = now.ok
-      ? whyOutdated(basis, now.value, elapsedSince(clock, at))
-      : 'Your settings have changed.';
-    return change
-      ? refuse(`${change} Nothing was sent. Check the dose again.`)
-      : deliver(review, form.retryOf);
+  function findConfirmed(review: Review, confirmations: number): IssuedReview | Refusal {
+    const known = issued.get(review);
+    if (!known) return refuse(REFUSALS.notReviewed);
+    const isConfirmed = review.secondConfirmation.length === 0 || confirmations >= 2;
+    return isConfirmed ? known : refuse(REFUSALS.notConfirmedTwice);
   }
 
-  return {
-    block: () =>
-      settings.state.getState().therapy ? bolusBlock(pump.state.getState()) : NO_SETTINGS,
+  function glucoseTypedFor(bolusId: string): TypedGlucose | undefined {
+    const { bolus } = pump.state.getState().boluses.find(({ id }) => id === bolusId) ?? {};
+    if (!bolus?.calculation?.glucoseTyped || bolus.glucoseMgdl === undefined) return undefined;
+    const at = lastTyped?.bolusId === bolusId ? lastTyped.at : undefined;
+    return { text: formatGlucose(bolus.glucoseMgdl, unit()), unit: unit(), at };
+  }
+
+  const calculator: Calculator = {
+    canRetry: meals.canRetry,
+    block: () => pump.block(),
+
+    openDraft(bolusId) {
+      const retry =
+        bolusId !== undefined && meals.canRetry(bolusId)
+          ? { bolusId, glucose: glucoseTypedFor(bolusId) }
+          : undefined;
+      return createDraft({ clock, calculator, meals, pump, unit, retry });
+    },
 
     propose(form) {
-      const basis = workOut(form);
+      const basis = calculate(form);
       return basis.ok ? { ok: true, value: basis.value.proposal } : basis;
     },
 
     review(form, doseText) {
-      const basis = workOut(form);
+      const basis = calculate(form);
       if (!basis.ok) return basis;
-      const dose = isBlank(doseText) ? refuse('Enter a dose.') : parseInsulin(doseText);
-      if (!dose.ok) return { ok: false, errors: { dose: dose.message } };
-      const state = pump.state.getState();
-      const block = bolusBlock(state);
+      const block = pump.block();
       if (block) return { ok: false, errors: { form: block.message } };
-      const { proposal, therapy } = basis.value;
-      const problem = doseProblem(dose.value, therapy, state.patch?.reservoirU);
-      if (problem) return { ok: false, errors: { dose: problem } };
+      const { proposal } = basis.value;
+      const dose = parseDose(doseText);
+      if (!dose.ok) return { ok: false, errors: { dose: dose.message } };
 
       const doseU = dose.value;
       const review = { proposal, doseU, secondConfirmation: secondConfirmation(proposal, doseU) };
-      issued.set(review, { form: { ...form }, basis: basis.value, at: momentNow(clock) });
+      issued.set(review, {
+        form: { ...form },
+        basis: basis.value,
+        at: momentNow(clock),
+        askToUnlock: singleFlight(() => unlock.ask(`Deliver ${formatUnits(doseU)} U of insulin`)),
+      });
       return { ok: true, value: Object.freeze(review) };
     },
 
     send(review, confirmations) {
-      const known = issued.get(review);
-      if (!known) return refuse('Review the dose first.');
-      if (review.secondConfirmation.length > 0 && confirmations < 2) {
-        return refuse('This dose needs a second confirmation.');
-      }
-      known.outcome ??= sendOnce(review, known);
-      return known.outcome;
+      const known = findConfirmed(review, confirmations);
+      if ('ok' in known) return known;
+      if (!known.outcome && unlock.state.getState().enabled) return refuse(REFUSALS.notUnlocked);
+      return (known.outcome ??= deliver(review, known));
+    },
+
+    async unlockAndSend(review, confirmations) {
+      const known = findConfirmed(review, confirmations);
+      if ('ok' in known) return known;
+      if (!known.outcome && !(await known.askToUnlock()).ok) return refuse(REFUSALS.notUnlocked);
+      return (known.outcome ??= deliver(review, known));
     },
   };
+  return calculator;
 }

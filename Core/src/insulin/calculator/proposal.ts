@@ -1,11 +1,7 @@
 import {
   accept,
-  formatReading,
-  formatUnits,
   isBlank,
-  isWithin,
   LIMITS,
-  MINUTE_MS,
   parseCarbs,
   parseGlucose,
   toPulses,
@@ -13,89 +9,89 @@ import {
   type GlucoseUnit,
   type TherapySettings,
 } from '../../model';
-import type { AgedReading } from '../../devices/glucose';
-import { suggest, type Dose } from '../formula/suggest';
+import { suggestAsPrinted } from '../formula/printed';
+import { actionTimeMs, type Suggestion } from '../formula/suggest';
+import type { InsulinDose } from '../pump';
+import type { GlucoseChoice } from './glucose-choice';
 import type { BolusForm, BolusNotice, BolusNoticeKind, Proposal } from './types';
+import {
+  describeFall,
+  describeFarAbove,
+  describeLow,
+  describeOverMaximum,
+  describeUnconfirmed,
+  describeUnused,
+  NOTICES,
+} from './wording';
 
-/** How long a glucose value, read or typed, can be the ground for a dose. */
-export const GLUCOSE_FRESH_MS = 15 * MINUTE_MS;
 const LOW_MGDL = 70;
 
-/** With any of these the patient types the dose, and confirms it twice. */
-const GRAVE: BolusNoticeKind[] = ['lowGlucose', 'unconfirmedInsulin', 'historyIncomplete'];
+/** With any of these the patient types the dose, and confirms it twice (C8, D6, D11). */
+const ASK_TWICE: BolusNoticeKind[] = ['lowGlucose', 'unconfirmedInsulin', 'historyIncomplete'];
 
-/** Everything that a proposal depends on, at one moment. */
-export interface Situation {
+/** Everything beside the form that a proposal depends on, at one moment. */
+export interface DosingInputs {
   therapy: TherapySettings;
   unit: GlucoseUnit;
-  /** The newest reading of all, then the newest of each source. */
-  readings: AgedReading[];
-  doses: Dose[];
-  unconfirmedU: number;
+  glucose: GlucoseChoice;
+  doses: InsulinDose[];
   historyIncomplete: boolean;
+  /** The patient has yet to say how long ago the last dose was (C4). */
+  doseAgeUnsure: boolean;
 }
 
-function isFresh({ ageMs }: AgedReading): boolean {
-  return ageMs <= GLUCOSE_FRESH_MS;
-}
-
-/** A reading of unproven age can warn of a low, but is never the ground for more insulin. */
-function usableReading([newest]: AgedReading[]): AgedReading | undefined {
-  if (!newest || newest.ageUnproven || !isFresh(newest)) return undefined;
-  return isWithin(newest.reading.valueMgdl, LIMITS.glucoseMgdl) ? newest : undefined;
-}
-
-function lowNotice(situation: Situation, glucoseMgdl = Infinity): string | undefined {
-  const { readings, therapy, unit } = situation;
-  const freshMgdl = readings.filter(isFresh).map(({ reading }) => reading.valueMgdl);
-  const lowestMgdl = Math.min(glucoseMgdl, ...freshMgdl);
+function lowNotice(inputs: DosingInputs, enteredMgdl = Infinity): string | undefined {
+  const { glucose, therapy, unit } = inputs;
+  const valueMgdl = Math.min(enteredMgdl, glucose.lowestMgdl ?? Infinity);
   const boundMgdl = Math.max(LOW_MGDL, therapy.targetLow);
-  if (lowestMgdl >= boundMgdl) return undefined;
-  const what = lowestMgdl === glucoseMgdl ? 'Glucose' : 'A recent reading';
-  const [value, bound] = [lowestMgdl, boundMgdl].map((mgdl) => formatReading(mgdl, unit));
-  return `${what} is low: ${value}, under ${bound} ${unit}. The formula takes nothing off for a low.`;
+  if (valueMgdl >= boundMgdl) return undefined;
+  return describeLow({ valueMgdl, boundMgdl, isEntered: valueMgdl === enteredMgdl }, unit);
 }
 
-function noticesFor(situation: Situation, suggestedU: number, glucoseMgdl?: number): BolusNotice[] {
-  const { therapy, unconfirmedU, historyIncomplete } = situation;
+function unconfirmedNotice({ doses, therapy }: DosingInputs): string | undefined {
+  const units = doses
+    .filter((dose) => dose.kind === 'unconfirmed')
+    .filter((dose) => dose.ageMs < actionTimeMs(dose, therapy.actionHours))
+    .reduce((sum, dose) => sum + dose.units, 0);
+  return units > 0 ? describeUnconfirmed(units) : undefined;
+}
+
+function noticesFor(
+  inputs: DosingInputs,
+  suggestion: Suggestion,
+  glucoseMgdl: number | undefined,
+): BolusNotice[] {
+  const { therapy, unit, glucose, historyIncomplete, doseAgeUnsure } = inputs;
+  const { suggestedU, carbsU, correctionU } = suggestion;
+  const isOffset = suggestedU === 0 && carbsU + correctionU >= LIMITS.bolusU.min;
+  const low = lowNotice(inputs, glucoseMgdl);
   const messages: [BolusNoticeKind, string | false | undefined][] = [
-    ['lowGlucose', lowNotice(situation, glucoseMgdl)],
-    [
-      'unconfirmedInsulin',
-      unconfirmedU > 0 &&
-        `Up to ${formatUnits(unconfirmedU)} U is unconfirmed. It may be in your body, and is not subtracted here.`,
-    ],
-    [
-      'historyIncomplete',
-      historyIncomplete &&
-        'Recent boluses may be missing from this phone, so active insulin may be higher than shown.',
-    ],
-    [
-      'overMaximum',
-      suggestedU > therapy.maxBolus &&
-        `The suggestion is over your maximum bolus limit of ${formatUnits(therapy.maxBolus)} U.`,
-    ],
-    [
-      'noCorrection',
-      glucoseMgdl === undefined && 'No glucose value, so no correction is included.',
-    ],
+    ['lowGlucose', low],
+    ['fallingFast', glucose.fallingFast && describeFall(low !== undefined)],
+    ['unconfirmedInsulin', unconfirmedNotice(inputs)],
+    ['historyIncomplete', historyIncomplete && NOTICES.historyIncomplete],
+    ['doseAgeUnsure', doseAgeUnsure && NOTICES.doseAgeUnsure],
+    ['readingNotUsed', glucose.unused && describeUnused(glucose.unused, unit)],
+    ['overMaximum', suggestedU > therapy.maxBolus && describeOverMaximum(therapy.maxBolus)],
+    ['offsetByActiveInsulin', isOffset && !doseAgeUnsure && NOTICES.offsetByActiveInsulin],
+    ['noCorrection', glucoseMgdl === undefined && NOTICES.noCorrection],
   ];
   return messages.flatMap(([kind, message]) => (message ? [{ kind, message }] : []));
 }
 
-export function graveNotices({ notices }: Pick<Proposal, 'notices'>): BolusNotice[] {
-  return notices.filter(({ kind }) => GRAVE.includes(kind));
+function reasonsToAskTwice(notices: BolusNotice[]): string[] {
+  return notices.filter(({ kind }) => ASK_TWICE.includes(kind)).map(({ message }) => message);
 }
 
 export function makeProposal(
   form: BolusForm,
-  situation: Situation,
+  inputs: DosingInputs,
 ): FormOutcome<Proposal, 'carbs' | 'glucose'> {
-  const { therapy, unit } = situation;
-  const reading = form.glucose === undefined ? usableReading(situation.readings) : undefined;
+  const { therapy, unit, doses, doseAgeUnsure } = inputs;
+  const used = form.glucose === undefined ? inputs.glucose.used : undefined;
   const typed = form.glucose ?? '';
   const carbs = isBlank(form.carbs) ? accept(undefined) : parseCarbs(form.carbs);
-  const glucose = isBlank(typed) ? accept(reading?.reading.valueMgdl) : parseGlucose(typed, unit);
+  const glucose = isBlank(typed) ? accept(used?.reading.valueMgdl) : parseGlucose(typed, unit);
   if (!carbs.ok || !glucose.ok) {
     return {
       ok: false,
@@ -107,21 +103,31 @@ export function makeProposal(
   }
 
   const meal = { carbsG: carbs.value, glucoseMgdl: glucose.value };
-  const { suggestedU, ...calculation } = suggest(meal, therapy, situation.doses);
-  const notices = noticesFor(situation, suggestedU, meal.glucoseMgdl);
-  const fills =
-    suggestedU > 0 && suggestedU <= therapy.maxBolus && graveNotices({ notices }).length === 0;
-  const prefillU = fills ? suggestedU : undefined;
+  const suggestion = suggestAsPrinted(meal, therapy, doses, unit);
+  const { suggestedU, ...terms } = suggestion;
+  const notices = noticesFor(inputs, suggestion, meal.glucoseMgdl);
+  const fillsIn =
+    suggestedU > 0 &&
+    suggestedU <= therapy.maxBolus &&
+    !doseAgeUnsure &&
+    reasonsToAskTwice(notices).length === 0;
   return {
     ok: true,
-    value: { ...meal, glucoseAgeMs: reading?.ageMs, calculation, suggestedU, prefillU, notices },
+    value: {
+      ...meal,
+      glucoseAgeMs: used?.ageMs,
+      glucoseTrend: used?.reading.trendUnknown ? undefined : used?.reading.trend,
+      calculation: isBlank(typed) ? terms : { ...terms, glucoseTyped: true },
+      suggestedU,
+      prefillU: fillsIn ? suggestedU : undefined,
+      notices,
+    },
   };
 }
 
-/** Why this dose must be confirmed twice. */
-export function secondConfirmation(proposal: Proposal, doseU: number): string[] {
-  const reasons = graveNotices(proposal).map(({ message }) => message);
-  if (2 * toPulses(doseU) <= 3 * toPulses(proposal.suggestedU)) return reasons;
-  const [dose, suggested] = [doseU, proposal.suggestedU].map(formatUnits);
-  return [`${dose} U is more than 50% above the suggested ${suggested} U.`, ...reasons];
+/** Why this dose must be confirmed twice (C5). */
+export function secondConfirmation({ notices, suggestedU }: Proposal, doseU: number): string[] {
+  const reasons = reasonsToAskTwice(notices);
+  const isFarAbove = 2 * toPulses(doseU) > 3 * toPulses(suggestedU);
+  return isFarAbove ? [describeFarAbove(doseU, suggestedU), ...reasons] : reasons;
 }

@@ -1,42 +1,65 @@
-import type { BolusDose } from '../pump/on-board';
-import { MINUTE_MS, type TherapySettings } from '../../model';
-import { graveNotices } from './proposal';
-import type { Proposal } from './types';
+import { MINUTE_MS } from '../../model';
+import { actionTimeMs } from '../formula/suggest';
+import type { InsulinDose } from '../pump';
+import type { DosingInputs } from './proposal';
+import type { BolusNoticeKind, Proposal } from './types';
+import type { OutdatedReason } from './wording';
 
 const REVIEW_LIFE_MS = 5 * MINUTE_MS;
 
 /** A proposal, and what it was worked out from. */
 export interface Basis {
   proposal: Proposal;
-  therapy: TherapySettings;
-  doses: BolusDose[];
+  inputs: DosingInputs;
 }
 
-/** The first notice of `basis` that calls for a second confirmation and that `other` does not say. */
-function onlyIn(basis: Basis, other: Basis): string | undefined {
-  const said = other.proposal.notices.map(({ message }) => message);
-  return graveNotices(basis.proposal).find(({ message }) => !said.includes(message))?.message;
+const noticeOf = ({ proposal }: Basis, kind: BolusNoticeKind): string | undefined =>
+  proposal.notices.find((notice) => notice.kind === kind)?.message;
+
+/** What the patient was told about glucose (C6, C8). A low that has moved is news too. */
+function glucoseWarnings(basis: Basis): string {
+  const kinds = ['fallingFast', 'readingNotUsed', 'noCorrection'] as const;
+  return [noticeOf(basis, 'lowGlucose'), ...kinds.map((kind) => !noticeOf(basis, kind))].join();
 }
 
-function formulaSettings({ therapy }: Basis): string {
-  return [therapy.carbRatio, therapy.sensitivity, therapy.targetHigh, therapy.actionHours].join();
+/** What the patient was told about active insulin (C4, D6, D11). */
+function insulinWarnings(basis: Basis): string {
+  const { historyIncomplete, doseAgeUnsure } = basis.inputs;
+  return [noticeOf(basis, 'unconfirmedInsulin'), historyIncomplete, doseAgeUnsure].join();
 }
 
-/** Why what the patient confirmed no longer stands. The decay of active insulin is no reason. */
-export function whyOutdated(reviewed: Basis, now: Basis, reviewAgeMs: number): string | undefined {
-  const [before, after] = [reviewed.proposal, now.proposal];
-  if (reviewAgeMs > REVIEW_LIFE_MS) return 'The calculation is over 5 minutes old.';
-  const newNotice = onlyIn(now, reviewed);
-  if (newNotice) return newNotice;
-  if (onlyIn(reviewed, now)) return 'A notice for this dose no longer applies.';
-  if ((before.glucoseMgdl === undefined) !== (after.glucoseMgdl === undefined)) {
-    return 'The glucose reading has changed.';
-  }
-  if (before.suggestedU === after.suggestedU) return undefined;
-  if (formulaSettings(reviewed) !== formulaSettings(now)) return 'Your settings have changed.';
-  const isNew = (dose: BolusDose): boolean =>
-    !reviewed.doses.some(({ id, units }) => id === dose.id && units === dose.units);
-  if (now.doses.some(isNew)) return 'Another bolus has changed active insulin.';
+function formulaSettings({ inputs: { therapy } }: Basis): string {
+  const { carbRatio, sensitivity, targetHigh, actionHours } = therapy;
+  return [carbRatio, sensitivity, targetHigh, actionHours].join();
+}
+
+/** A dose was added, corrected or deleted. One that has only grown older has not changed. */
+function dosesChanged(reviewed: Basis, now: Basis): boolean {
+  const [before, after] = [reviewed.inputs.doses, now.inputs.doses];
+  const isNew = (dose: InsulinDose): boolean =>
+    !before.some(
+      ({ id, units, ageMs }) => id === dose.id && units === dose.units && ageMs <= dose.ageMs,
+    );
+  const wasDeleted = (dose: InsulinDose): boolean =>
+    dose.ageMs + REVIEW_LIFE_MS < actionTimeMs(dose, now.inputs.therapy.actionHours) &&
+    !after.some(({ id }) => id === dose.id);
+  return after.some(isNew) || before.some(wasDeleted);
+}
+
+/** Why what the patient confirmed no longer stands (C7). The decay of active insulin is no reason. */
+export function whyOutdated(
+  reviewed: Basis,
+  now: Basis,
+  reviewAgeMs: number,
+): OutdatedReason | undefined {
+  const [beforeU, nowU] = [reviewed.proposal.suggestedU, now.proposal.suggestedU];
+  if (reviewAgeMs > REVIEW_LIFE_MS) return 'reviewTooOld';
+  if (reviewed.inputs.unit !== now.inputs.unit) return 'settingsChanged';
+  if (glucoseWarnings(reviewed) !== glucoseWarnings(now)) return 'glucoseChanged';
+  if (insulinWarnings(reviewed) !== insulinWarnings(now)) return 'activeInsulinChanged';
+  if (beforeU === nowU) return undefined;
+  if (formulaSettings(reviewed) !== formulaSettings(now)) return 'settingsChanged';
+  if (dosesChanged(reviewed, now)) return 'activeInsulinChanged';
   // Decay can only raise a suggestion, so this is a newer, lower reading.
-  return after.suggestedU < before.suggestedU ? 'The glucose reading has changed.' : undefined;
+  return nowU < beforeU ? 'glucoseChanged' : undefined;
 }

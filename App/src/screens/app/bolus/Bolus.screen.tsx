@@ -1,14 +1,15 @@
-import type { Review } from '@companion/core';
+import { formatAmount, type Review } from '@companion/core';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useLeaveGuard } from '@/components/overlays/LeaveGuard';
+import { showToast } from '@/components/overlays/Toast';
 import type { RouteProps } from '@/navigation/routes';
 import { usePatient } from '@/stores/engine';
 import { ConfirmStep } from './components/ConfirmStep';
 import { EntryStep } from './components/EntryStep';
-import { useBolusEntry } from './hooks/useBolusEntry';
+import { useBolusDraft } from './hooks/useBolusDraft';
 import { useTherapyFirst } from './hooks/useTherapyFirst';
 
-interface Asking {
+interface Confirming {
   review: Review;
   confirmation: 1 | 2;
 }
@@ -16,48 +17,50 @@ interface Asking {
 export function BolusScreen({ navigation, route }: RouteProps<'Bolus'>): ReactNode {
   const { pump, glucose, calculator } = usePatient();
   const therapy = useTherapyFirst({ then: 'Bolus' });
-  const entry = useBolusEntry(route.params?.retryOf);
-  const guard = useLeaveGuard(entry.edited);
-  const [asking, setAsking] = useState<Asking>();
-  const [refusal, setRefusal] = useState<string>();
+  const entry = useBolusDraft(route.params?.retryOf);
+  const guard = useLeaveGuard(entry.view.edited);
+  const [confirming, setConfirming] = useState<Confirming>();
 
   useEffect(() => {
     pump.refresh();
     glucose.refresh();
   }, [pump, glucose]);
 
-  function backToEntry(reason?: string): void {
-    entry.release();
-    setRefusal(reason);
-    setAsking(undefined);
+  async function confirm({ review, confirmation }: Confirming): Promise<void> {
+    if (confirmation === 1 && review.secondConfirmation.length > 0) {
+      return setConfirming({ review, confirmation: 2 });
+    }
+    const sent = await calculator.unlockAndSend(review, confirmation);
+    if (sent.ok) {
+      guard.release();
+      navigation.replace('BolusProgress', { id: sent.value });
+    } else {
+      entry.refuse(sent.message);
+      setConfirming(undefined);
+    }
   }
 
-  function confirm({ review, confirmation }: Asking): void {
-    if (confirmation === 1 && review.secondConfirmation.length > 0) {
-      return setAsking({ review, confirmation: 2 });
-    }
-    const sent = calculator.send(review, confirmation);
-    if (!sent.ok) return backToEntry(sent.message);
+  function leaveWithCarbsSaved(carbsG: number): void {
     guard.release();
-    navigation.replace('BolusProgress', { id: sent.value });
+    showToast(`${formatAmount(carbsG)} g saved. No insulin was given.`);
+    navigation.goBack();
   }
 
   if (!therapy) return null;
   return (
     <>
-      {asking ? (
+      {confirming ? (
         <ConfirmStep
-          key={asking.confirmation}
-          {...asking}
-          onConfirm={() => confirm(asking)}
-          onChange={() => backToEntry()}
+          key={confirming.confirmation}
+          {...confirming}
+          onConfirm={() => confirm(confirming)}
+          onChange={() => setConfirming(undefined)}
         />
       ) : (
         <EntryStep
           entry={entry}
-          maxBolusU={therapy.maxBolus}
-          refusal={refusal}
-          onReview={(review) => setAsking({ review, confirmation: 1 })}
+          onReview={(review) => setConfirming({ review, confirmation: 1 })}
+          onCarbsSaved={leaveWithCarbsSaved}
         />
       )}
       {guard.dialog}

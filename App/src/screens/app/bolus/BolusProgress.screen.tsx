@@ -1,4 +1,4 @@
-import { SAME_MEAL_MS, type Patch, type TrackedBolus } from '@companion/core';
+import { formatAmount, type Patch, type TrackedBolus } from '@companion/core';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Syringe from 'lucide-react-native/icons/syringe';
 import { useEffect, type ReactNode } from 'react';
@@ -6,11 +6,10 @@ import { AccessibilityInfo, Platform, ScrollView, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { Notice } from '@/components/Notice';
-import { Body, Caption, Headline, Strong } from '@/components/Text';
+import { Body, Caption, Headline, Strong, Title } from '@/components/Text';
 import { Screen } from '@/layouts/Screen.layout';
 import { formatDayAndClock } from '@/lib/time';
-import type { Tone } from '@/lib/tone';
+import { TONES, type Tone } from '@/lib/tone';
 import { useArmed } from '@/lib/useArmed';
 import { useUnloadGuard } from '@/lib/useUnloadGuard';
 import type { RouteProps } from '@/navigation/routes';
@@ -18,7 +17,7 @@ import { usePatient } from '@/stores/engine';
 import { usePumpNow } from '@/stores/pump';
 import { SpeedSwitch } from '@/screens/app/simulator/SpeedSwitch';
 import { DoseRing } from './components/DoseRing';
-import { CancelBolusButton, CheckPatchButton } from './components/PatchActions';
+import { CancelBolusButton, ChangePatchButton, CheckPatchButton } from './components/PatchActions';
 import { describeProgress } from './describe-progress';
 
 function StateHeadline({ title, tone }: { title: string; tone: Tone }): ReactNode {
@@ -42,44 +41,33 @@ function StateHeadline({ title, tone }: { title: string; tone: Tone }): ReactNod
   );
 }
 
-interface NextStepsProps {
+interface NextStepProps {
   tracked: TrackedBolus;
   patch?: Patch;
   unheard?: boolean;
-  nowMs: number;
 }
 
-function NextSteps({ tracked, patch, unheard, nowMs }: NextStepsProps): ReactNode {
+function NextStep({ tracked: { id, bolus, open }, patch, unheard }: NextStepProps): ReactNode {
   const navigation = useNavigation();
-  const { id, bolus, open } = tracked;
-  const toPairing = (): void => navigation.navigate('Pairing');
+  const { calculator } = usePatient();
   if (open) {
     return (
       unheard && (
         <>
           <CheckPatchButton />
-          <Button label="Replace patch" variant="quiet" size="small" onPress={toPairing} />
+          <ChangePatchButton variant="quiet" size="small" />
         </>
       )
     );
   }
   if (bolus.state !== 'failed') return null;
-  if (patch?.condition !== 'ok') {
-    return (
-      <Button
-        label={patch ? 'Replace patch' : 'Pair a patch'}
-        variant="secondary"
-        onPress={toPairing}
-      />
-    );
-  }
-  if (bolus.unconfirmed || nowMs - Date.parse(bolus.createdAt) > SAME_MEAL_MS) return null;
+  if (patch?.condition !== 'ok') return <ChangePatchButton variant="primary" />;
   const tryAgain = (): void => navigation.dispatch(StackActions.replace('Bolus', { retryOf: id }));
-  return <Button label="Try again" variant="secondary" onPress={tryAgain} />;
+  return calculator.canRetry(id) && <Button label="Try again" onPress={tryAgain} />;
 }
 
 /** It takes the place of Cancel, so a second tap on Cancel must not close the outcome unread. */
-function DoneButton({ id }: { id: string }): ReactNode {
+function DoneButton({ id, bolus }: TrackedBolus): ReactNode {
   const navigation = useNavigation();
   const { pump } = usePatient();
   const armed = useArmed();
@@ -87,7 +75,8 @@ function DoneButton({ id }: { id: string }): ReactNode {
     pump.dismissBolus(id);
     navigation.dispatch(StackActions.popTo('Tabs'));
   }
-  return <Button label="Done" disabled={!armed} onPress={done} />;
+  const variant = bolus.state === 'failed' ? 'secondary' : 'primary';
+  return <Button label="Done" variant={variant} disabled={!armed} onPress={done} />;
 }
 
 export function BolusProgressScreen({ route }: RouteProps<'BolusProgress'>): ReactNode {
@@ -106,8 +95,8 @@ export function BolusProgressScreen({ route }: RouteProps<'BolusProgress'>): Rea
     );
   }
 
-  const { id, bolus, open, cancel } = tracked;
-  const { title, tone: kind, lines, next, unheard } = describeProgress(tracked, patch);
+  const { bolus, open, cancel } = tracked;
+  const { title, tone: kind, lines, next, unheard, timeLeft } = describeProgress(tracked, patch);
   const tone = kind === 'info' ? 'accent' : kind;
   const [lead, ...details] = lines;
 
@@ -116,7 +105,7 @@ export function BolusProgressScreen({ route }: RouteProps<'BolusProgress'>): Rea
     <Screen
       title="Bolus"
       scroll={false}
-      footer={open ? <CancelBolusButton cancel={cancel} /> : <DoneButton id={id} />}
+      footer={open ? <CancelBolusButton cancel={cancel} /> : <DoneButton {...tracked} />}
     >
       <ScrollView tabIndex={0} contentContainerClassName="gap-4 p-4">
         <Card
@@ -124,24 +113,32 @@ export function BolusProgressScreen({ route }: RouteProps<'BolusProgress'>): Rea
           outline={tone === 'good' ? undefined : tone}
           className="gap-4 py-5"
         >
+          <StateHeadline title={title} tone={tone} />
+          <DoseRing bolus={bolus} tone={tone} lastKnown={unheard} small={unheard === true} />
           <View className="gap-1">
-            <StateHeadline title={title} tone={tone} />
-            <Strong className="text-center">{lead}</Strong>
+            <Title role={undefined} className="text-center">
+              {timeLeft ?? lead}
+            </Title>
+            {details.map((line) => (
+              <Body key={line} tone="muted" className="text-center">
+                {line}
+              </Body>
+            ))}
           </View>
-          <DoseRing bolus={bolus} tone={tone} lastKnown={unheard} small={next !== undefined} />
-          {details.map((line) => (
-            <Body key={line} className="text-center text-sm">
-              {line}
-            </Body>
-          ))}
-          <Caption className="text-center">{formatDayAndClock(bolus.createdAt, nowMs)}</Caption>
+          {next && (
+            <View className={`rounded-2xl px-4 py-3 ${TONES[tone].tint}`}>
+              <Strong testID="bolus-next" className="text-center">
+                {next}
+              </Strong>
+            </View>
+          )}
+          <Caption className="text-center">
+            {bolus.carbsG ? `For ${formatAmount(bolus.carbsG)} g · ` : ''}
+            {formatDayAndClock(bolus.createdAt, nowMs)}
+          </Caption>
         </Card>
-        {next && (
-          <Notice testID="bolus-next" tone={kind} title="What now" message={next}>
-            <NextSteps tracked={tracked} patch={patch} unheard={unheard} nowMs={nowMs} />
-          </Notice>
-        )}
-        {open && !bolus.unconfirmed && <SpeedSwitch />}
+        <NextStep tracked={tracked} patch={patch} unheard={unheard} />
+        {open && !unheard && <SpeedSwitch />}
       </ScrollView>
     </Screen>
   );

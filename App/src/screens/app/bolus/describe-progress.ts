@@ -1,33 +1,38 @@
-import { formatUnits, type Patch, type TrackedBolus } from '@companion/core';
+import { formatUnits, MINUTE_MS, type Patch, type TrackedBolus } from '@companion/core';
 import { describeBolus, type BolusDescription } from '@/components/bolus/describe-bolus';
 import { formatClock } from '@/lib/time';
 
 interface Progress extends BolusDescription {
-  /** What to do next. */
+  /** The one thing to do next. */
   next?: string;
-  /** The phone is waiting for word that the patch has not given. */
+  /** The phone is waiting for an answer that the patch has not given. */
   unheard?: boolean;
+  /** Only while the patch is heard to be delivering. */
+  timeLeft?: string;
 }
 
-const KEEP_CLOSE = 'Keep the phone next to the patch.';
-const TAKE_OFF = 'To be sure that insulin stops, take the patch off your body.';
+const DO_NOT_REPEAT = 'Don’t give this dose again.';
+const TAKE_OFF = 'To be sure that insulin stops, take the patch off.';
 
 export const CANCEL_NEWS = {
-  asked: 'Waiting for the patch to confirm the cancel.',
-  unanswered: 'The patch has not answered the cancel, so delivery may be continuing.',
+  asked: 'Waiting for the patch to stop.',
+  unanswered: 'The patch hasn’t answered, so delivery may be continuing.',
 };
 
-function describeOpen({ bolus, cancel }: TrackedBolus, patch?: Patch): Progress {
+function describeTimeLeft(leftMs: number): string {
+  return leftMs < MINUTE_MS
+    ? 'Under 1 min left'
+    : `About ${Math.round(leftMs / MINUTE_MS)} min left`;
+}
+
+function describeOpen({ bolus, cancel, timeLeftMs }: TrackedBolus, patch?: Patch): Progress {
   const record = describeBolus(bolus);
   const { lines } = record;
   if (bolus.unconfirmed) {
     return {
       ...record,
       lines: cancel ? [...lines, CANCEL_NEWS[cancel]] : lines,
-      next:
-        cancel === 'unanswered'
-          ? `${KEEP_CLOSE} ${TAKE_OFF}`
-          : `Do not give this dose again yet. ${KEEP_CLOSE} The app keeps checking, and resends nothing.`,
+      next: cancel === 'unanswered' ? TAKE_OFF : 'Don’t repeat this dose until the patch answers.',
       unheard: true,
     };
   }
@@ -35,40 +40,36 @@ function describeOpen({ bolus, cancel }: TrackedBolus, patch?: Patch): Progress 
     return {
       title: 'Cancel not confirmed',
       tone: 'warning',
-      lines: [CANCEL_NEWS.unanswered, ...lines],
-      next: `${KEEP_CLOSE} Cancel again. ${TAKE_OFF}`,
+      lines: [CANCEL_NEWS.unanswered],
+      next: TAKE_OFF,
       unheard: true,
     };
   }
-  if (cancel) return { title: 'Cancelling', tone: 'caution', lines: [CANCEL_NEWS.asked, ...lines] };
+  if (cancel) return { title: 'Cancelling', tone: 'caution', lines: [CANCEL_NEWS.asked] };
   if (bolus.state === 'pending') return record;
   if (patch && patch.link !== 'connected') {
-    const since = `Last heard at ${formatClock(patch.lastHeardAtMs)}.`;
     return {
       title: 'Connection lost',
       tone: 'caution',
-      lines: [...lines, `${since} The patch goes on delivering without the phone.`],
-      next: `Do not give this dose again. ${KEEP_CLOSE}`,
+      lines: [
+        'The patch keeps delivering without the phone.',
+        `It was last heard at ${formatClock(patch.lastHeardAtMs)}.`,
+      ],
+      next: DO_NOT_REPEAT,
       unheard: true,
     };
   }
+  const timeLeft = timeLeftMs === undefined ? undefined : describeTimeLeft(timeLeftMs);
   return bolus.corrected
-    ? { ...record, tone: 'caution', next: 'Do not give this dose again.' }
-    : record;
+    ? { ...record, timeLeft, tone: 'caution', next: DO_NOT_REPEAT }
+    : { ...record, timeLeft };
 }
 
 function nextAfter({ bolus }: TrackedBolus): string | undefined {
-  if (bolus.unconfirmed) {
-    return 'Make sure that the old patch is off your body. The calculator shows this amount for as long as it could be acting.';
-  }
-  if (bolus.state === 'completed') {
-    return bolus.corrected ? 'Do not give this dose again.' : undefined;
-  }
-  if (bolus.deliveredU > 0) {
-    const restU = formatUnits(bolus.requestedU - bolus.deliveredU);
-    return `${restU} U was not delivered, and will not be sent by itself. The delivered part counts as active insulin.`;
-  }
-  return 'No insulin was delivered, and nothing is sent again by itself.';
+  if (bolus.unconfirmed) return 'Make sure the old patch is off your body.';
+  if (bolus.state === 'completed') return bolus.corrected ? DO_NOT_REPEAT : undefined;
+  if (bolus.deliveredU === 0) return undefined;
+  return `The other ${formatUnits(bolus.requestedU - bolus.deliveredU)} U will not be given.`;
 }
 
 /** A bolus as it stands now: its record's words, with what the link and a cancel add to them. */

@@ -26,9 +26,10 @@ function ManualGlucoseForm({ onSaved }: { onSaved: () => void }): ReactNode {
     <>
       <NumberField
         large
+        autoFocus
         label="Blood glucose"
         unit={unit}
-        hint="Saved as measured now. A reading cannot be changed or deleted."
+        hint="Enter what you just measured. You can’t change or delete it later."
         value={text}
         error={error}
         onChangeText={(typed) => {

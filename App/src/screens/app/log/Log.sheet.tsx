@@ -1,45 +1,31 @@
-import { periodSpan, recordMs, type HistoryEvent } from '@companion/core';
+import { periodSpan, type HistoryEvent, type LogType } from '@companion/core';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { ListSection } from '@/components/List';
 import { Sheet } from '@/components/overlays/Sheet';
-import { formatDayAndClock } from '@/lib/time';
-import { useArmed } from '@/lib/useArmed';
 import { useNow } from '@/lib/useNow';
 import { clock } from '@/services/clock.service';
 import { useGlucoseUnit, usePatient, useRecordChanges } from '@/stores/engine';
 import { EventRow } from '../history/components/EventRow';
 import { EventDetailSheet } from '../history/EventDetail.sheet';
-import { EntryForm, type LogEntry } from './components/EntryForm';
+import { EntryForm } from './components/EntryForm';
 
-type EntryKey = Pick<LogEntry, 'type' | 'id'>;
+const TYPES: LogType[] = ['carb', 'exercise', 'injection'];
 
-/** Today's entries, and any just saved for an earlier day, so that every save is seen to land. */
-function RecentEntries({ saved }: { saved: EntryKey[] }): ReactNode {
-  const { records } = usePatient();
+/** So that a meal or an injection is not logged twice, and can be corrected from here. */
+function TodaysEntries(): ReactNode {
+  const { records, realAccount } = usePatient();
   const unit = useGlucoseUnit();
   const nowMs = useNow();
   const [opened, setOpened] = useState<HistoryEvent>();
-  useRecordChanges('carb', 'exercise');
+  useRecordChanges(...TYPES);
   const { fromMs } = periodSpan(clock, { kind: 'days', firstMs: nowMs, lastMs: nowMs });
-  const earlier = saved
-    .flatMap(({ type, id }) => records.find(type, id) ?? [])
-    .filter((entry) => recordMs(entry) < fromMs);
-  const entries = [...records.between(['carb', 'exercise'], fromMs, Infinity), ...earlier].sort(
-    (one, other) => recordMs(other) - recordMs(one),
-  );
+  const entries = records.between(TYPES, fromMs, Infinity).filter(realAccount.counts).reverse();
   return (
     <>
       {entries.length > 0 && (
-        <ListSection title={earlier.length > 0 ? 'Entries' : 'Today’s entries'}>
+        <ListSection title="Logged today">
           {entries.map((entry) => (
-            <EventRow
-              key={entry.id}
-              event={entry}
-              unit={unit}
-              when={earlier.length > 0 ? formatDayAndClock(recordMs(entry), nowMs) : undefined}
-              onPress={setOpened}
-            />
+            <EventRow key={entry.id} event={entry} unit={unit} onPress={setOpened} />
           ))}
         </ListSection>
       )}
@@ -53,22 +39,18 @@ function RecentEntries({ saved }: { saved: EntryKey[] }): ReactNode {
   );
 }
 
-function Log(): ReactNode {
-  const [saved, setSaved] = useState<EntryKey[]>([]);
-  // A save empties the form and moves the list to where Save was, so a second tap must hit neither.
-  const settled = useArmed(saved.length) || saved.length === 0;
-  return (
-    <View className="gap-4" pointerEvents={settled ? 'auto' : 'none'}>
-      <EntryForm onSaved={(entry) => setSaved((before) => [...before, entry])} />
-      <RecentEntries saved={saved} />
-    </View>
-  );
+interface LogSheetProps {
+  open: boolean;
+  onClose: () => void;
+  /** The kind of entry that it opens on: carbs unless given. */
+  type?: LogType;
 }
 
-export function LogSheet(props: { open: boolean; onClose: () => void }): ReactNode {
+export function LogSheet({ type, ...sheet }: LogSheetProps): ReactNode {
   return (
-    <Sheet title="Log" {...props}>
-      <Log />
+    <Sheet title="Log" {...sheet}>
+      <EntryForm type={type} onSaved={sheet.onClose} />
+      <TodaysEntries />
     </Sheet>
   );
 }

@@ -1,4 +1,11 @@
-import { describeChanges, parseTherapy, showTherapy, type TherapySettings } from '@companion/core';
+import {
+  describeChanges,
+  parseTherapy,
+  showTherapy,
+  type TherapyField,
+  type TherapyForm,
+  type TherapySettings,
+} from '@companion/core';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
@@ -7,13 +14,14 @@ import { Notice } from '@/components/Notice';
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
 import { useLeaveGuard } from '@/components/overlays/LeaveGuard';
 import { showToast } from '@/components/overlays/Toast';
+import { Refusal } from '@/components/Refusal';
 import { Body } from '@/components/Text';
-import { ChangedElsewhere } from '@/layouts/Banners';
 import { Screen } from '@/layouts/Screen.layout';
 import { IS_SIMULATOR_BUILD } from '@/lib/build';
-import { useForm } from '@/lib/useForm';
+import { useForm, type Form } from '@/lib/useForm';
 import type { RouteProps } from '@/navigation/routes';
-import { usePatient } from '@/stores/engine';
+import { useGlucoseUnit, usePatient } from '@/stores/engine';
+import { ChangedElsewhere } from '../bolus/components/ChangedElsewhere';
 import { TherapyFields } from './components/TherapyFields';
 
 /** For trying the simulator. They are nobody's prescription, and never a default. */
@@ -30,57 +38,74 @@ const EXAMPLE: TherapySettings = {
 function TherapyEditor({ onSaved }: { onSaved: () => void }): ReactNode {
   const { settings } = usePatient();
   const { therapy, glucoseUnit } = useStore(settings.state);
-  const form = useForm(settings.therapyForm());
-  const guard = useLeaveGuard(form.edited);
-  const [changes, setChanges] = useState<string[]>([]);
+  const stored = settings.therapyForm();
+  const form = useForm(stored);
+  // A field that the patient has not typed in follows changes from another phone (S10).
+  const [typed, setTyped] = useState<Partial<TherapyForm>>({});
+  const texts = { ...stored, ...typed };
+  const guard = useLeaveGuard(JSON.stringify(texts) !== JSON.stringify(stored));
+  const [confirming, setConfirming] = useState(false);
+  // A slip from 15 to 5 is within bounds and triples each meal's dose, so changes are read back.
+  const parsed = parseTherapy(texts, therapy, glucoseUnit);
+  const changes = parsed.ok && therapy ? describeChanges(therapy, parsed.value, glucoseUnit) : [];
 
-  const save = (): void => {
-    setChanges([]);
-    const outcome = settings.saveTherapy(form.texts);
+  const field: Form<TherapyField>['field'] = (name) => ({
+    ...form.field(name),
+    value: texts[name],
+    onChangeText(text) {
+      form.field(name).onChangeText(text);
+      setTyped((before) => ({ ...before, [name]: text }));
+    },
+  });
+
+  function fillExample(): void {
+    const example = showTherapy(EXAMPLE, glucoseUnit);
+    form.fill(example);
+    setTyped(example);
+  }
+
+  async function save(): Promise<void> {
+    const outcome = await settings.unlockAndSaveTherapy(texts, stored);
+    setConfirming(false);
     form.report(outcome);
     if (!outcome.ok) return;
     guard.release();
     onSaved();
-  };
-
-  // A slip from 15 to 5 is within bounds and triples each meal's dose, so changes are read back.
-  const review = (): void => {
-    const parsed = parseTherapy(form.texts, therapy, glucoseUnit);
-    const lines = parsed.ok && therapy ? describeChanges(therapy, parsed.value, glucoseUnit) : [];
-    if (lines.length > 0) setChanges(lines);
-    else save();
-  };
+  }
 
   return (
     <Screen
       title="Therapy settings"
       footer={
         <>
-          {form.errors.form && <Notice tone="warning" message={form.errors.form} />}
-          <Button label="Save settings" onPress={review} />
+          <Refusal message={form.errors.form} />
+          <Button
+            label="Save settings"
+            onPress={() => (changes.length > 0 ? setConfirming(true) : save())}
+          />
         </>
       }
     >
       <ChangedElsewhere />
-      <Notice message="Enter the values that your health professional gave you. Every dose is calculated from them.">
+      <Notice message="Enter the values your health professional gave you. Every suggested dose depends on them.">
         {IS_SIMULATOR_BUILD && !therapy && (
           <Button
             label="Fill example settings"
             variant="secondary"
             size="small"
             icon={FlaskConical}
-            onPress={() => form.fill(showTherapy(EXAMPLE, glucoseUnit))}
+            onPress={fillExample}
           />
         )}
       </Notice>
-      <TherapyFields form={form} unit={glucoseUnit} />
+      <TherapyFields form={{ field }} unit={glucoseUnit} />
       <ConfirmDialog
-        open={changes.length > 0}
+        open={confirming}
         title="Save these changes?"
         confirmLabel="Save changes"
         cancelLabel="Keep editing"
         onConfirm={save}
-        onCancel={() => setChanges([])}
+        onCancel={() => setConfirming(false)}
       >
         {changes.map((line) => (
           <Body key={line}>{line}</Body>
@@ -93,7 +118,7 @@ function TherapyEditor({ onSaved }: { onSaved: () => void }): ReactNode {
 
 export function TherapyScreen({ navigation, route }: RouteProps<'Therapy'>): ReactNode {
   const { then, afterPairing } = route.params ?? {};
-  const { therapy, glucoseUnit } = useStore(usePatient().settings.state);
+  const glucoseUnit = useGlucoseUnit();
 
   const leave = (): void => {
     if (then === 'BasalPrograms') return navigation.replace(then, { afterPairing });
@@ -102,7 +127,6 @@ export function TherapyScreen({ navigation, route }: RouteProps<'Therapy'>): Rea
     navigation.goBack();
   };
 
-  // A change from elsewhere starts the form afresh: old text would be read in the new unit, or
-  // would quietly put old values back.
-  return <TherapyEditor key={JSON.stringify([therapy, glucoseUnit])} onSaved={leave} />;
+  // A change of unit starts the form afresh, or what was typed would be read in the new unit.
+  return <TherapyEditor key={glucoseUnit} onSaved={leave} />;
 }

@@ -1,38 +1,80 @@
-import { formatGlucose, formatUnits, type Review } from '@companion/core';
-import Syringe from 'lucide-react-native/icons/syringe';
-import type { ReactNode } from 'react';
+import {
+  formatAmount,
+  formatGlucose,
+  formatUnits,
+  printSum,
+  type Proposal,
+  type Review,
+} from '@companion/core';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { TintedIcon } from '@/components/Icon';
+import { FigureRow } from '@/components/Figure';
 import { Notice } from '@/components/Notice';
-import { Body, Caption, Display } from '@/components/Text';
-import { ValueLine } from '@/components/ValueLine';
+import { Body, Caption, Display, Overline, Title } from '@/components/Text';
 import { Screen } from '@/layouts/Screen.layout';
+import { formatAge } from '@/lib/time';
 import { useArmed } from '@/lib/useArmed';
-import { useGlucoseUnit } from '@/stores/engine';
-import { ProposalNotices } from './ProposalNotices';
+import { useNow } from '@/lib/useNow';
+import { LastDose } from './MealCard';
+import { Explanations, Warnings } from './ProposalNotices';
+import { TrendArrow } from './TrendArrow';
 
 interface ConfirmStepProps {
   review: Review;
   confirmation: 1 | 2;
-  onConfirm: () => void;
+  onConfirm: () => Promise<void>;
   onChange: () => void;
 }
 
-function Summary({ proposal }: Review): ReactNode {
-  const { carbsG, glucoseMgdl, calculation, suggestedU } = proposal;
-  const unit = useGlucoseUnit();
+interface InputProps {
+  label: string;
+  value: string;
+  note?: string;
+  children?: ReactNode;
+}
+
+function Input({ label, value, note, children }: InputProps): ReactNode {
   return (
-    <Card>
-      <ValueLine label="Carbs" value={carbsG === undefined ? 'None' : `${carbsG} g`} />
-      <ValueLine
-        label="Glucose"
-        value={glucoseMgdl === undefined ? 'None' : `${formatGlucose(glucoseMgdl, unit)} ${unit}`}
-      />
-      <ValueLine label="Active insulin" value={`${formatUnits(calculation.activeU)} U`} />
-      <ValueLine label="Suggestion" value={`${formatUnits(suggestedU)} U`} />
-    </Card>
+    <View accessible className="items-center gap-0.5">
+      <Overline>{label}</Overline>
+      <View className="min-h-7 flex-row items-center gap-0.5">
+        <Title role={undefined}>{value}</Title>
+        {children}
+      </View>
+      {note && <Caption className="text-center text-xs">{note}</Caption>}
+    </View>
+  );
+}
+
+/** What the suggestion was worked out from. */
+function Inputs({ proposal }: { proposal: Proposal }): ReactNode {
+  const { carbsG, glucoseMgdl, glucoseAgeMs, glucoseTrend, calculation } = proposal;
+  const { bolusesU, injectedU, unconfirmedU } = printSum(proposal);
+  const unit = calculation.glucoseUnit ?? 'mg/dL';
+  const nowMs = useNow();
+  const [openedMs] = useState(nowMs);
+  const origin =
+    glucoseAgeMs === undefined ? 'Typed' : formatAge(glucoseAgeMs + Math.abs(nowMs - openedMs));
+  return (
+    <View testID="bolus-inputs">
+      <FigureRow>
+        <Input label="Carbs" value={carbsG ? `${formatAmount(carbsG)} g` : 'None'} />
+        {glucoseMgdl === undefined ? (
+          <Input label="Glucose" value="None" />
+        ) : (
+          <Input
+            label="Glucose"
+            value={formatGlucose(glucoseMgdl, unit)}
+            note={`${unit}\n${origin}`}
+          >
+            {glucoseTrend && <TrendArrow trend={glucoseTrend} />}
+          </Input>
+        )}
+        <Input label="Active" value={`${formatUnits(bolusesU + injectedU + unconfirmedU)} U`} />
+      </FigureRow>
+    </View>
   );
 }
 
@@ -43,9 +85,10 @@ function Summary({ proposal }: Review): ReactNode {
  */
 export function ConfirmStep(props: ConfirmStepProps): ReactNode {
   const { review, confirmation, onConfirm, onChange } = props;
+  const { proposal, doseU, secondConfirmation } = review;
   const armed = useArmed();
   const again = confirmation === 2;
-  const dose = formatUnits(review.doseU);
+  const dose = formatUnits(doseU);
   return (
     <Screen
       title={again ? 'Confirm again' : 'Confirm bolus'}
@@ -61,33 +104,42 @@ export function ConfirmStep(props: ConfirmStepProps): ReactNode {
           />
           {again && (
             <View className="min-h-13 justify-center">
-              <Caption className="text-center">Nothing has been sent yet.</Caption>
+              <Caption className="text-center">No insulin has been given yet.</Caption>
             </View>
           )}
           <Button label="Change dose" variant="secondary" disabled={!armed} onPress={onChange} />
         </>
       }
     >
-      {again &&
-        review.secondConfirmation.map((reason) => (
+      {again ? (
+        secondConfirmation.map((reason) => (
           <Notice key={reason} testID="second-confirmation" tone="warning" title={reason} />
-        ))}
-      <Card
-        accessible
-        aria-live="polite"
-        outline={again ? 'warning' : 'accent'}
-        className="items-center gap-1 py-6"
-      >
-        {!again && <TintedIcon icon={Syringe} size={48} />}
-        <Display testID="final-dose">{dose}</Display>
-        <Body tone="muted">units of insulin</Body>
-      </Card>
-      {!again && (
-        <>
-          <ProposalNotices notices={review.proposal.notices} />
-          <Summary {...review} />
-        </>
+        ))
+      ) : (
+        <Warnings notices={proposal.notices} />
       )}
+      <Card outline={again ? 'warning' : 'accent'} className="gap-4">
+        <View
+          accessible
+          aria-live="polite"
+          className={again ? 'items-center' : 'items-center py-4'}
+        >
+          <Display testID="final-dose">{dose}</Display>
+          <Body>units of insulin</Body>
+          <Caption className="pt-1 text-center">
+            {doseU === proposal.suggestedU
+              ? 'As suggested'
+              : `The suggestion is ${formatUnits(proposal.suggestedU)} U`}
+          </Caption>
+        </View>
+        {!again && (
+          <>
+            <Inputs proposal={proposal} />
+            <Explanations notices={proposal.notices} />
+            <LastDose />
+          </>
+        )}
+      </Card>
     </Screen>
   );
 }

@@ -1,101 +1,78 @@
-import { formatUnits, GLUCOSE_FRESH_MS, type Review } from '@companion/core';
+import { isBlank, type BolusField, type Review } from '@companion/core';
 import { useRef, type ReactNode } from 'react';
-import { View, type TextInput } from 'react-native';
-import { BolusCalculation } from '@/components/bolus/BolusCalculation';
+import { Keyboard, type TextInput } from 'react-native';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { NumberField } from '@/components/fields/TextField';
-import { Notice } from '@/components/Notice';
-import { Body } from '@/components/Text';
+import { Refusal } from '@/components/Refusal';
 import { Screen } from '@/layouts/Screen.layout';
-import { formatAge, formatDuration } from '@/lib/time';
-import { useCramped } from '@/lib/useCramped';
-import { useGlucoseUnit, usePatient } from '@/stores/engine';
-import type { BolusEntry } from '../hooks/useBolusEntry';
-import { BlockNotice } from './BlockNotice';
-import { ProposalNotices } from './ProposalNotices';
+import { usePatient } from '@/stores/engine';
+import type { BolusEntry } from '../hooks/useBolusDraft';
+import { BlockRefusal } from './BlockRefusal';
+import { ChangedElsewhere } from './ChangedElsewhere';
+import { DoseCard } from './DoseCard';
+import { MealCard } from './MealCard';
+import { Warnings } from './ProposalNotices';
+import { DoseAgeQuestion, SameMealQuestion } from './Questions';
 
 interface EntryStepProps {
   entry: BolusEntry;
-  maxBolusU: number;
-  /** Why the last confirmation sent nothing. */
-  refusal?: string;
   onReview: (review: Review) => void;
+  onCarbsSaved: (carbsG: number) => void;
 }
 
-export function EntryStep({ entry, maxBolusU, refusal, onReview }: EntryStepProps): ReactNode {
-  const { proposal, readingAgeMs } = entry;
+export function EntryStep({ entry, onReview, onCarbsSaved }: EntryStepProps): ReactNode {
+  const { draft, view } = entry;
   const block = usePatient().calculator.block();
-  const unit = useGlucoseUnit();
-  const cramped = useCramped();
   const carbs = useRef<TextInput>(null);
   const glucose = useRef<TextInput>(null);
   const dose = useRef<TextInput>(null);
-  const half = cramped ? undefined : 'flex-1';
-  // When a notice is why nothing was sent, the refusal says it, and it is not shown twice.
-  const notices = proposal?.notices.filter(({ message }) => !refusal?.includes(message)) ?? [];
+  const carbsG = view.proposal?.carbsG;
+  const hasNoDose = isBlank(view.texts.dose) || Number(view.texts.dose.replace(',', '.')) === 0;
 
-  function review(): void {
-    const result = entry.review();
-    // Focus brings the field and its error into view.
-    if (typeof result === 'string') ({ carbs, glucose, dose })[result].current?.focus();
-    else if (result) onReview(result);
+  function showErrors(errors: Partial<Record<BolusField | 'form', string>>): void {
+    entry.refuse(errors.form);
+    if (errors.carbs) carbs.current?.focus();
+    else if (errors.glucose) glucose.current?.focus();
+    else if (errors.dose) dose.current?.focus();
+    else Keyboard.dismiss();
   }
 
+  function review(): void {
+    const reviewed = draft.review();
+    if (!reviewed.ok) return showErrors(reviewed.errors);
+    entry.clearRefusal();
+    onReview(reviewed.value);
+  }
+
+  function saveCarbs(grams: number): void {
+    const saved = draft.saveCarbs();
+    if (saved.ok) onCarbsSaved(grams);
+    else showErrors(saved.errors);
+  }
+
+  // Everything that stops the button is in the footer with it, so it cannot be scrolled out of view.
   return (
     <Screen
       title="Bolus"
       footer={
-        <Button label="Review bolus" size="large" disabled={Boolean(block)} onPress={review} />
+        <>
+          {block && <BlockRefusal block={block} />}
+          {entry.refusal !== block?.message && (
+            <Refusal testID="bolus-refusal" message={entry.refusal} />
+          )}
+          {!entry.refusal && <Refusal testID="dose-refusal" message={entry.field('dose').error} />}
+          {carbsG !== undefined && carbsG > 0 && (hasNoDose || block) && (
+            <Button label="Save carbs only" variant="secondary" onPress={() => saveCarbs(carbsG)} />
+          )}
+          <Button label="Review bolus" size="large" disabled={Boolean(block)} onPress={review} />
+        </>
       }
     >
-      {refusal && refusal !== block?.message && (
-        <Notice testID="bolus-refusal" tone="warning" title="Not sent" message={refusal} />
-      )}
-      {block && <BlockNotice block={block} />}
-      <Card className={cramped ? undefined : 'flex-row'}>
-        <View className={half}>
-          <NumberField ref={carbs} label="Carbs (g)" large {...entry.field('carbs')} />
-        </View>
-        <View className={half}>
-          <NumberField
-            ref={glucose}
-            label={`Glucose (${unit})`}
-            large
-            hint={
-              readingAgeMs === undefined
-                ? 'Optional'
-                : `Read ${formatAge(readingAgeMs).toLowerCase()}`
-            }
-            {...entry.field('glucose')}
-          />
-        </View>
-      </Card>
-      {entry.glucoseCleared && (
-        <Notice
-          testID="glucose-cleared"
-          tone="caution"
-          message={`The glucose that you typed was over ${formatDuration(GLUCOSE_FRESH_MS)} old, so it was cleared. Check the dose again.`}
-        />
-      )}
-      <ProposalNotices notices={notices} />
-      <Card>
-        {proposal ? (
-          <BolusCalculation {...proposal} />
-        ) : (
-          <Body tone="muted">The suggestion appears once carbs and glucose can be read.</Body>
-        )}
-      </Card>
-      <Card>
-        <NumberField
-          ref={dose}
-          label="Dose"
-          unit="U"
-          large
-          hint={`You decide the dose, up to ${formatUnits(maxBolusU)} U.`}
-          {...entry.field('dose')}
-        />
-      </Card>
+      <Warnings notices={view.notices} />
+      <ChangedElsewhere />
+      <DoseAgeQuestion entry={entry} />
+      <MealCard entry={entry} carbsRef={carbs} glucoseRef={glucose} />
+      <SameMealQuestion entry={entry} />
+      <DoseCard entry={entry} ref={dose} />
     </Screen>
   );
 }

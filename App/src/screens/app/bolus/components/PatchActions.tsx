@@ -1,7 +1,9 @@
 import { SECOND_MS, type TrackedBolus } from '@companion/core';
+import { useNavigation } from '@react-navigation/native';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ComponentProps, ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { usePatient } from '@/stores/engine';
 
@@ -22,6 +24,23 @@ export function CheckPatchButton({ size }: Sized): ReactNode {
       variant="secondary"
       size={size}
       onPress={check}
+    />
+  );
+}
+
+/** Opens the guided patch change, which returns to this screen. */
+export function ChangePatchButton({
+  size,
+  variant = 'secondary',
+}: Pick<ComponentProps<typeof Button>, 'size' | 'variant'>): ReactNode {
+  const navigation = useNavigation();
+  const { patch, patchElsewhere } = useStore(usePatient().pump.state);
+  return (
+    <Button
+      label={patch || patchElsewhere ? 'Replace patch' : 'Pair a patch'}
+      variant={variant}
+      size={size}
+      onPress={() => navigation.navigate('PatchChange')}
     />
   );
 }

@@ -1,24 +1,28 @@
-import type { RecordOf } from '@companion/core';
+import { formatAmount, formatUnits } from '@companion/core';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { FieldMessage } from '@/components/fields/Field';
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
 import { usePatient } from '@/stores/engine';
+import type { LogEntry } from './EntryForm';
 
 interface DeleteEntryProps {
-  entry: RecordOf<'carb' | 'exercise'>;
+  entry: LogEntry;
   onDeleted: () => void;
+}
+
+function nameOf({ type, data }: LogEntry): string {
+  if (type === 'injection') return `the ${formatUnits(data.doseU)} U injection`;
+  return type === 'carb'
+    ? `${formatAmount(data.grams)} g of carbs`
+    : `${data.minutes} min of exercise`;
 }
 
 export function DeleteEntry({ entry, onDeleted }: DeleteEntryProps): ReactNode {
   const { log } = usePatient();
   const [asking, setAsking] = useState(false);
   const [error, setError] = useState<string>();
-  const what =
-    entry.type === 'carb'
-      ? `${entry.data.grams} g of carbs`
-      : `${entry.data.minutes} min of exercise`;
 
   function remove(): void {
     const outcome = log.remove(entry.type, entry.id);
@@ -34,8 +38,12 @@ export function DeleteEntry({ entry, onDeleted }: DeleteEntryProps): ReactNode {
       <ConfirmDialog
         destructive
         open={asking}
-        title={`Delete ${what}?`}
-        message="This cannot be undone. No insulin delivery changes."
+        title={`Delete ${nameOf(entry)}?`}
+        message={
+          entry.type === 'injection'
+            ? 'It will no longer count as active insulin, so suggested doses can go up.'
+            : 'You can’t undo this.'
+        }
         confirmLabel="Delete entry"
         onConfirm={remove}
         onCancel={() => setAsking(false)}

@@ -1,83 +1,142 @@
-import { recordMs, type ExerciseEntry, type RecordOf } from '@companion/core';
+import {
+  formatAmount,
+  formatUnits,
+  isBlank,
+  recordMs,
+  type ExerciseEntry,
+  type FormOutcome,
+  type Injection,
+  type LogType,
+  type RecordOf,
+} from '@companion/core';
 import { useRef, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 import { Button } from '@/components/Button';
 import { DateTimeField } from '@/components/fields/DateTimeField';
-import { FieldMessage } from '@/components/fields/Field';
 import { Segmented } from '@/components/fields/Segmented';
 import { NumberField } from '@/components/fields/TextField';
 import { useSheetGuard } from '@/components/overlays/Sheet';
+import { showToast } from '@/components/overlays/Toast';
+import { Refusal } from '@/components/Refusal';
 import { useNow } from '@/lib/useNow';
 import { clock } from '@/services/clock.service';
 import { usePatient } from '@/stores/engine';
 import { INTENSITIES } from '../../history/describe-event';
+import { ConfirmInjection } from './ConfirmInjection';
 
-export type LogEntry = RecordOf<'carb' | 'exercise'>;
+export type LogEntry = RecordOf<LogType>;
 
+/** Each kind keeps its own amount, so grams can never be saved as units of insulin. */
 interface Draft {
-  type: LogEntry['type'];
+  type: LogType;
   grams: string;
   minutes: string;
+  dose: string;
   intensity: ExerciseEntry['intensity'];
   /** Absent until it is changed: the entry is then timed when it is saved. */
   atMs?: number;
 }
 
-const BLANK: Draft = { type: 'carb', grams: '', minutes: '', intensity: 'mid' };
+const BLANK: Draft = { type: 'carb', grams: '', minutes: '', dose: '', intensity: 'mid' };
 
-const TYPES = [
-  { value: 'carb', label: 'Carbs' },
-  { value: 'exercise', label: 'Exercise' },
-] as const;
+const KINDS = {
+  carb: {
+    name: 'Carbs',
+    amount: 'grams',
+    field: {
+      label: 'Carbs',
+      unit: 'g',
+      hint: 'This gives no insulin. A bolus logs its own carbs.',
+    },
+  },
+  exercise: {
+    name: 'Exercise',
+    amount: 'minutes',
+    field: { label: 'Duration', unit: 'min', inputMode: 'numeric' },
+  },
+  injection: {
+    name: 'Injection',
+    amount: 'dose',
+    field: {
+      label: 'Insulin injected',
+      unit: 'U',
+      hint: 'Only rapid-acting insulin, by pen or syringe. Don’t log long-acting insulin here.',
+    },
+  },
+} as const;
+
+const TYPES = (['carb', 'exercise', 'injection'] as const).map((value) => {
+  return { value, label: KINDS[value].name };
+});
 
 const LEVELS = (['low', 'mid', 'high'] as const).map((value) => {
   return { value, label: INTENSITIES[value] };
 });
 
-function draftOf(entry: LogEntry | undefined): Draft {
-  if (!entry) return BLANK;
+function draftOf(entry: LogEntry): Draft {
   const timed = { ...BLANK, type: entry.type, atMs: recordMs(entry) };
-  return entry.type === 'carb'
-    ? { ...timed, grams: String(entry.data.grams) }
-    : { ...timed, minutes: String(entry.data.minutes), intensity: entry.data.intensity };
+  switch (entry.type) {
+    case 'carb':
+      return { ...timed, grams: formatAmount(entry.data.grams) };
+    case 'exercise':
+      return { ...timed, minutes: String(entry.data.minutes), intensity: entry.data.intensity };
+    case 'injection':
+      return { ...timed, dose: formatUnits(entry.data.doseU) };
+  }
 }
 
 interface EntryFormProps {
-  /** The entry to edit. Without one the form adds entries, and clears itself after each. */
+  /** The entry to edit. Without one the form adds an entry. */
   entry?: LogEntry;
-  onSaved: (saved: Pick<LogEntry, 'type' | 'id'>) => void;
+  /** The kind that a new entry starts as. */
+  type?: LogType;
+  /** The caller closes the form, which saves only once. */
+  onSaved: () => void;
 }
 
-export function EntryForm({ entry, onSaved }: EntryFormProps): ReactNode {
+export function EntryForm({ entry, type = 'carb', onSaved }: EntryFormProps): ReactNode {
   const { log } = usePatient();
   const nowMs = useNow();
-  const [initial] = useState(() => draftOf(entry));
+  const [initial] = useState(() => (entry ? draftOf(entry) : { ...BLANK, type }));
   const [draft, setDraft] = useState(initial);
   const [errors, setErrors] = useState<Partial<Record<keyof Draft | 'form', string>>>({});
-  // A second tap can come before the render that clears the form.
-  const savedDraft = useRef<Draft>(undefined);
-  const unsaved = entry
-    ? JSON.stringify(draft) !== JSON.stringify(initial)
-    : draft.grams + draft.minutes !== '';
-  useSheetGuard(unsaved);
+  const [confirming, setConfirming] = useState<Injection>();
+  // A second tap or Enter can come before the render that closes the form.
+  const isSaved = useRef(false);
+  const { name, amount, field } = KINDS[draft.type];
+  useSheetGuard(
+    entry
+      ? JSON.stringify(draft) !== JSON.stringify(initial)
+      : !isBlank(draft.grams + draft.minutes + draft.dose),
+  );
 
   function change(changed: Partial<Draft>): void {
     setDraft((before) => ({ ...before, ...changed }));
     setErrors({});
   }
 
-  function save(): void {
-    if (savedDraft.current === draft) return;
-    const { type } = draft;
-    const form = { ...draft, atMs: draft.atMs ?? clock.wallMs() };
-    const outcome =
-      type === 'carb' ? log.saveCarbs(form, entry?.id) : log.saveExercise(form, entry?.id);
+  function saveOnce(write: () => FormOutcome<string, keyof Draft>): void {
+    if (isSaved.current) return;
+    const outcome = write();
+    setConfirming(undefined);
     if (!outcome.ok) return setErrors(outcome.errors);
-    savedDraft.current = draft;
-    change({ [type === 'carb' ? 'grams' : 'minutes']: '', atMs: undefined });
+    isSaved.current = true;
+    showToast(`${name} saved`);
+    onSaved();
+  }
+
+  function submit(): void {
+    const form = { ...draft, atMs: draft.atMs ?? clock.wallMs() };
     Keyboard.dismiss();
-    AccessibilityInfo.announceForAccessibility('Saved');
-    onSaved({ type, id: outcome.value });
+    if (draft.type === 'carb') return saveOnce(() => log.saveCarbs(form, entry?.id));
+    if (draft.type === 'exercise') return saveOnce(() => log.saveExercise(form, entry?.id));
+    const reviewed = log.reviewInjection(form, entry?.id);
+    if (reviewed.ok) setConfirming(reviewed.value);
+    else setErrors(reviewed.errors);
+  }
+
+  function saveInjection({ takenAt }: Injection): void {
+    saveOnce(() => log.saveInjection({ dose: draft.dose, atMs: Date.parse(takenAt) }, entry?.id));
   }
 
   return (
@@ -88,47 +147,43 @@ export function EntryForm({ entry, onSaved }: EntryFormProps): ReactNode {
           label="Type of entry"
           options={TYPES}
           value={draft.type}
-          onChange={(type) => change({ type })}
+          onChange={(chosen) => change({ type: chosen })}
         />
       )}
-      {draft.type === 'carb' ? (
-        <NumberField
-          label="Carbs"
-          unit="g"
-          hint="Logging gives no insulin. A bolus logs its own carbs."
-          value={draft.grams}
-          error={errors.grams}
-          onChangeText={(grams) => change({ grams })}
-          onSubmitEditing={save}
+      <NumberField
+        key={draft.type}
+        large
+        {...field}
+        value={draft[amount]}
+        error={errors[amount]}
+        onChangeText={(text) => change({ [amount]: text })}
+        onSubmitEditing={submit}
+      />
+      {draft.type === 'exercise' && (
+        <Segmented
+          label="Intensity"
+          options={LEVELS}
+          value={draft.intensity}
+          onChange={(intensity) => change({ intensity })}
         />
-      ) : (
-        <>
-          <NumberField
-            label="Duration"
-            unit="min"
-            inputMode="numeric"
-            value={draft.minutes}
-            error={errors.minutes}
-            onChangeText={(minutes) => change({ minutes })}
-            onSubmitEditing={save}
-          />
-          <Segmented
-            label="Intensity"
-            options={LEVELS}
-            value={draft.intensity}
-            onChange={(intensity) => change({ intensity })}
-          />
-        </>
       )}
       <DateTimeField
         mode="datetime"
-        label={draft.type === 'carb' ? 'Time' : 'Start time'}
+        label={draft.type === 'exercise' ? 'Start time' : 'Time'}
         valueMs={draft.atMs ?? nowMs}
         error={errors.atMs}
         onChange={(atMs) => change({ atMs })}
       />
-      <FieldMessage error={errors.form} />
-      <Button label="Save" onPress={save} />
+      <Refusal message={errors.form} />
+      <Button label={draft.type === 'injection' ? 'Review injection' : 'Save'} onPress={submit} />
+      {confirming && (
+        <ConfirmInjection
+          injection={confirming}
+          before={entry?.type === 'injection' ? entry.data : undefined}
+          onConfirm={() => saveInjection(confirming)}
+          onCancel={() => setConfirming(undefined)}
+        />
+      )}
     </>
   );
 }

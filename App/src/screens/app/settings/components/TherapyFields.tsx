@@ -19,7 +19,7 @@ function Pair({ left, right }: { left: ReactNode; right: ReactNode }): ReactNode
 }
 
 interface TherapyFieldsProps {
-  form: Form<TherapyField>;
+  form: Pick<Form<TherapyField>, 'field'>;
   unit: GlucoseUnit;
 }
 
@@ -31,13 +31,16 @@ export function TherapyFields({ form, unit }: TherapyFieldsProps): ReactNode {
     <>
       <Card>
         <Title>Target range</Title>
-        <Pair left={field('targetLow')} right={field('targetHigh')} />
+        <Pair
+          left={field('targetLow', 'Under this, no dose is filled in.')}
+          right={field('targetHigh', 'Corrections aim for this value.')}
+        />
       </Card>
       <Card>
         <Title>Bolus calculation</Title>
         {field('carbRatio', 'Grams of carbs that 1 U covers.')}
         {field('sensitivity', 'How far 1 U lowers your glucose.')}
-        {field('actionHours', 'How long a bolus counts as active insulin.')}
+        {field('actionHours', 'How long a dose counts as active insulin.')}
       </Card>
       <Card>
         <Title>Limits</Title>
