@@ -14,6 +14,19 @@ function forbidImports(files, packages) {
   return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
 
+const NOT_IN_HERMES = 'Hermes, which runs the phone app, lacks this.';
+const ITERATOR_HELPERS = 'map|filter|flatMap|reduce|forEach|some|every|find|take|drop|toArray';
+
+const HERMES_SYNTAX = [
+  'MemberExpression[property.name="toSorted"]',
+  'MemberExpression[object.name=/^(Object|Map)$/][property.name="groupBy"]',
+  'MemberExpression[object.name="Array"][property.name="fromAsync"]',
+  'MemberExpression[object.name="Iterator"]',
+  // As in `map.values().filter(…)`. The forms on `Object` take an argument, and give arrays.
+  `MemberExpression[property.name=/^(${ITERATOR_HELPERS})$/][object.arguments.length=0][object.callee.property.name=/^(keys|values|entries)$/]`,
+  `MemberExpression[property.name=/^(${ITERATOR_HELPERS})$/][object.callee.property.name="matchAll"]`,
+].map((selector) => ({ selector, message: NOT_IN_HERMES }));
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '.stryker-tmp/', 'reports/', '**/uniwind-env.d.ts']),
   js.configs.recommended,
@@ -50,6 +63,11 @@ export default defineConfig(
   forbidImports(['Server/src/**'], ['@companion/app', '@companion/simulator']),
   forbidImports(['App/src/**'], ['@companion/server', '@companion/simulator/testing', 'node:*']),
   {
+    files: ['{App,Simulator}/src/**', 'App/index.ts'],
+    ignores: ['Simulator/src/{campaign,replay,testing}/**'],
+    rules: { 'no-restricted-syntax': ['error', ...HERMES_SYNTAX] },
+  },
+  {
     files: ['Core/src/**'],
     rules: {
       'no-restricted-properties': [
@@ -59,6 +77,7 @@ export default defineConfig(
       ],
       'no-restricted-syntax': [
         'error',
+        ...HERMES_SYNTAX,
         {
           selector: 'NewExpression[callee.name="Date"][arguments.length=0]',
           message: 'Use the clock port.',

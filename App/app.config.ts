@@ -5,6 +5,7 @@ const appId = process.env.APP_ID ?? 'com.example.insulinpatchcompanion';
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
 const development = process.env.DEVELOPMENT_BUILD === '1';
 const criticalAlerts = process.env.EXPO_PUBLIC_CRITICAL_ALERTS === '1';
+const keepAlive = process.env.EXPO_PUBLIC_IOS_KEEP_ALIVE !== '0';
 
 if (serverUrl && !development && !/^https:\/\//i.test(serverUrl)) {
   throw new Error('EXPO_PUBLIC_SERVER_URL must begin with https://, unless DEVELOPMENT_BUILD=1.');
@@ -34,6 +35,8 @@ const config: ExpoConfig = {
       ...(criticalAlerts && { 'com.apple.developer.usernotifications.critical-alerts': true }),
     },
     infoPlist: {
+      // Looping silence keeps a caregiver's app running. The Bluetooth plugin adds its own mode.
+      UIBackgroundModes: keepAlive ? ['audio'] : [],
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,
         NSAllowsLocalNetworking: development,
@@ -58,6 +61,8 @@ const config: ExpoConfig = {
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_CONNECTED_DEVICE',
       'FOREGROUND_SERVICE_SPECIAL_USE',
+      // A `connectedDevice` service throws without this or Bluetooth, which the user can withdraw.
+      'CHANGE_NETWORK_STATE',
     ]),
     blockedPermissions: [
       ...androidPermissions([

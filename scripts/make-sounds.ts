@@ -1,4 +1,4 @@
-/** Writes the two alarm sounds to App/assets/sounds. Run with `npx tsx scripts/make-sounds.ts`. */
+/** Writes the two alarm sounds and a silence to App/assets/sounds. Run with `npx tsx scripts/make-sounds.ts`. */
 import { writeFile } from 'node:fs/promises';
 
 interface Tone {
@@ -36,7 +36,7 @@ function render({ hz, soundS, restS }: Tone): number[] {
 
 /** Mono 16-bit PCM, which both systems take as a notification sound. */
 function toWav(samples: number[], loudness: number): Buffer {
-  const peak = samples.reduce((most, sample) => Math.max(most, Math.abs(sample)), 0);
+  const peak = samples.reduce((most, sample) => Math.max(most, Math.abs(sample)), 0) || 1;
   const wav = Buffer.alloc(44 + samples.length * 2);
   wav.write('RIFF', 0);
   wav.writeUInt32LE(wav.length - 8, 4);
@@ -63,3 +63,4 @@ async function write(name: string, tones: Tone[], loudness: number): Promise<voi
 
 await write('warning', Array.from({ length: 4 }, () => WARNING_BURST).flat(), 0.98);
 await write('caution', CAUTION, 0.8);
+await write('silence', [{ hz: 0, soundS: 0, restS: 5 }], 0);

@@ -1,6 +1,8 @@
 // Builds the package for `npm pack` and for an install from git, where npm runs only `prepare`.
+// After a plain install it applies the patches to libraries.
 import { lstatSync, mkdirSync, realpathSync, unlinkSync } from 'node:fs';
 import { isAbsolute, join } from 'node:path';
+import { applyPatches } from './patches.js';
 
 const { env } = process;
 
@@ -27,4 +29,6 @@ if (env.npm_package_resolved) {
   // Only packing names a folder here. A link that was asked for, as by `npm link`, must stay.
   const isPacking = isAbsolute(env.npm_package_resolved);
   if (isPacking && env.npm_config_global === 'true') undoLinkToClone();
+} else {
+  applyPatches();
 }

@@ -23,12 +23,27 @@ const SERVICE = {
   ],
 };
 
-/** Gives the background service its types, which its library leaves out, and bars plain HTTP. */
+const RECEIVER_NAME = 'expo.modules.alarmsupport.RestartReceiver';
+
+const RECEIVER = {
+  $: { 'android:name': RECEIVER_NAME, 'android:exported': 'false' as const },
+  'intent-filter': [
+    {
+      action: ['BOOT_COMPLETED', 'MY_PACKAGE_REPLACED'].map((name) => ({
+        $: { 'android:name': `android.intent.action.${name}` },
+      })),
+    },
+  ],
+};
+
+/** Gives the background service its types, starts it after a restart, and bars plain HTTP. */
 const withAlarmService: ConfigPlugin = (config) =>
   withAndroidManifest(config, (mod) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
     const others = application.service?.filter(({ $ }) => $['android:name'] !== SERVICE_NAME);
     application.service = [...(others ?? []), SERVICE];
+    const receivers = application.receiver?.filter(({ $ }) => $['android:name'] !== RECEIVER_NAME);
+    application.receiver = [...(receivers ?? []), RECEIVER];
     // The debug variant's own manifest allows it again, for the development server.
     application.$['android:usesCleartextTraffic'] = 'false';
     return mod;

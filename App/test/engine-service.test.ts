@@ -7,7 +7,11 @@ const phone = vi.hoisted(() => ({
   onNetwork: vi.fn(),
 }));
 
-vi.mock('@companion/core', () => ({ SECOND_MS: 1000, startApp: phone.startApp }));
+vi.mock('@companion/core', () => ({
+  SECOND_MS: 1000,
+  DAY_MS: 86_400_000,
+  startApp: phone.startApp,
+}));
 vi.mock('react-native', () => ({
   AppState: { currentState: 'background', addEventListener: phone.onAppState },
   Platform: { OS: 'android' },
@@ -46,6 +50,14 @@ test('the screens and the background task share one engine, woken by foreground 
 
   phone.onAppState.mock.calls[0]![1]('active');
   phone.onNetwork.mock.calls[0]![0]({ isConnected: true });
+  expect(wake).toHaveBeenCalledTimes(2);
+});
+
+test('a change of signal strength wakes nothing, and a change of network does', async () => {
+  await (await load()).startEngine();
+  const report = (type: string) =>
+    phone.onNetwork.mock.calls[0]![0]({ type, isConnected: true, isInternetReachable: true });
+  ['WIFI', 'WIFI', 'WIFI', 'CELLULAR', 'CELLULAR'].forEach(report);
   expect(wake).toHaveBeenCalledTimes(2);
 });
 

@@ -5,4 +5,5 @@ import type { background as phoneBackground } from './background.service';
 export const background: typeof phoneBackground = {
   state: createStore(() => ({})),
   runFor: () => Promise.resolve(),
+  describe: () => undefined,
 };

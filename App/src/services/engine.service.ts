@@ -1,11 +1,12 @@
 import { SECOND_MS, startApp, type Account, type Ports } from '@companion/core';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState, Platform } from 'react-native';
+import { IS_SIMULATOR_BUILD } from '@/lib/build';
 import { isMuted, watchReadiness } from '@/stores/readiness.store';
 import { createAlertChannel } from './alert-channel.service';
 import { createApi } from './api.service';
 import { createBackend } from './backend.service';
-import { clock } from './clock.service';
+import { clock, refreshZone } from './clock.service';
 import { claimInstance } from './instance-lock';
 import { notifier } from './notifier.service';
 import { createRadio } from './radio.service';
@@ -24,16 +25,24 @@ async function openPorts(): Promise<Ports> {
   const radio = createRadio(storage);
   const channel = createAlertChannel({ api, isMuted });
   const backend = createBackend(api);
-  return { clock, random, storage, radio, notifier, backend, channel, screenLock };
+  const simulator = IS_SIMULATOR_BUILD;
+  return { clock, random, storage, radio, notifier, backend, channel, screenLock, simulator };
 }
 
 function run(ports: Ports): Account {
   const account = startApp(ports);
   const wake = (): void => account.state.getState().engine?.wake();
   AppState.addEventListener('change', (state) => {
-    if (state === 'active') wake();
+    if (state !== 'active') return;
+    refreshZone();
+    wake();
   });
-  addNetworkStateListener(({ isConnected }) => {
+  let network: string | undefined;
+  addNetworkStateListener(({ type, isConnected, isInternetReachable }) => {
+    // Android also reports each change of signal strength.
+    const next = [type, isConnected, isInternetReachable].join();
+    if (next === network) return;
+    network = next;
     wake();
     // Fails at once without a network, which is how the offline banner comes up.
     if (!isConnected) void account.state.getState().engine?.sync.now();

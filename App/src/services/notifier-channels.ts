@@ -28,7 +28,7 @@ export const CHANNELS: Record<AlarmLevel, Channel> = {
   },
 };
 
-/** Android 7 has no channels, and there the notice itself carries its sound. */
+/** Android 7 has no channels, and there the notification itself carries its sound. */
 function hasChannels(): boolean {
   return Platform.OS === 'android' && Platform.Version >= 26;
 }

@@ -3,6 +3,7 @@ import { isBatteryOptimizationEnabledAsync } from 'expo-battery';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { createMMKV, type MMKV } from 'react-native-mmkv';
+import { readAlarmSettings } from './alarm-settings';
 import { background } from './background.service';
 import { readChannels } from './notifier-channels';
 
@@ -12,7 +13,7 @@ type Permissions = Notifications.NotificationPermissionsStatus;
 const CRITICAL_BUILD = process.env.EXPO_PUBLIC_CRITICAL_ALERTS === '1';
 
 /** Android's `NotificationManager.INTERRUPTION_FILTER_*`. */
-const FILTER = { unknown: 0, all: 1, priority: 2 };
+const FILTER = { unknown: 0, all: 1, priority: 2, alarms: 4 };
 
 /** Android 13 reports "denied" before it has ever asked, so only the app can tell them apart. */
 const memory = (): MMKV => createMMKV({ id: 'notifier' });
@@ -47,19 +48,24 @@ async function androidStatus(permissions: Permissions): Promise<PhoneStatus> {
   ]);
   const filter = permissions.android?.interruptionFilter ?? FILTER.unknown;
   const passes =
-    filter === FILTER.all || (filter === FILTER.priority && channels?.warningsOverrideDnd);
+    filter === FILTER.all ||
+    filter === FILTER.alarms ||
+    (filter === FILTER.priority && channels?.warningsOverrideDnd);
   return {
     permission: androidPermission(permissions),
     channels: channels?.states,
     doNotDisturb: filter === FILTER.unknown ? undefined : !passes,
     batteryRestricted,
-    backgroundRunning: background.state.getState().running,
   };
 }
 
 export async function readPhoneStatus(): Promise<PhoneStatus> {
   const permissions = await Notifications.getPermissionsAsync();
-  return Platform.OS === 'ios' ? iosStatus(permissions) : androidStatus(permissions);
+  return {
+    ...(Platform.OS === 'ios' ? iosStatus(permissions) : await androidStatus(permissions)),
+    ...readAlarmSettings(),
+    backgroundRunning: background.state.getState().running,
+  };
 }
 
 export async function askForPermission(): Promise<void> {

@@ -1,5 +1,4 @@
 import {
-  MINUTE_MS,
   SECOND_MS,
   type Notice,
   type Notifier,
@@ -34,7 +33,7 @@ function prepared(): Promise<void> {
   return preparing;
 }
 
-/** On iOS a notice shown under a booking's identifier would withdraw that booking. */
+/** On iOS a notification shown under a booking's identifier would withdraw that booking. */
 function bookingId(key: string): string {
   return `booked:${key}`;
 }
@@ -50,7 +49,7 @@ function contentOf(notice: Notice): Notifications.NotificationContentInput {
   return { ...text, sound, vibrate: vibrationPattern, interruptionLevel: 'timeSensitive' };
 }
 
-// Without a handler, a notice that comes while the app is open is dropped.
+// Without a handler, a notification that comes while the app is open is dropped.
 Notifications.setNotificationHandler({
   handleNotification: ({ request }) => {
     const loud = request.content.data?.silent !== true;
@@ -86,7 +85,7 @@ export const notifier = {
       content: contentOf(notice),
       trigger: Platform.OS === 'android' ? { channelId: CHANNELS[notice.level].id } : null,
     });
-    // The library also resolves for a notice that the system then throws away.
+    // The library also resolves for a notification that the system then throws away.
     const { permission, channels } = await status();
     if (permission !== 'granted' || channels?.[notice.level] === 'blocked') {
       throw new Error('Notifications are not allowed.');
@@ -124,34 +123,6 @@ export const notifier = {
     await status();
   },
 } satisfies Notifier;
-
-const STOPPED: Notice = {
-  key: 'stopped',
-  level: 'caution',
-  title: 'The app is not running',
-  body: 'No new alarms reach this phone until you open it.',
-};
-const STOPPED_EVERY_MS = 30 * MINUTE_MS;
-const POSTPONE_EVERY_MS = 5 * MINUTE_MS;
-
-/**
- * Android does not start the app after the phone restarts, and drops the bookings that fell due
- * before its first unlock. A repeating one survives, so one is kept ahead for as long as the app runs.
- */
-export function keepStoppedNoticeAhead(): Unsubscribe {
-  if (Platform.OS !== 'android') return () => undefined;
-  const postpone = (): void =>
-    void Promise.allSettled([
-      schedule(STOPPED, STOPPED_EVERY_MS, true),
-      notifier.dismiss(STOPPED.key),
-    ]);
-  const timer = setInterval(postpone, POSTPONE_EVERY_MS);
-  postpone();
-  return () => {
-    clearInterval(timer);
-    notifier.unbook(STOPPED.key).catch(() => undefined);
-  };
-}
 
 let lastTap: string | undefined;
 

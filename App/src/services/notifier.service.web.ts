@@ -23,7 +23,7 @@ function permission(): NotificationPermission {
 }
 
 function create({ key, title, body, level, silent = false }: Notice): Notification {
-  // Without `renotify`, a repeat under the same tag would replace the notice in silence.
+  // Without `renotify`, a repeat under the same tag would replace the notification in silence.
   const options = {
     body,
     tag: key,
@@ -87,9 +87,4 @@ export const notifier = {
 export function onNoticeTap(listener: TapListener): Unsubscribe {
   tapListeners.add(listener);
   return () => tapListeners.delete(listener);
-}
-
-/** A closed tab can show nothing. */
-export function keepStoppedNoticeAhead(): Unsubscribe {
-  return () => undefined;
 }

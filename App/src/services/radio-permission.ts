@@ -1,7 +1,7 @@
 import { PermissionsAndroid, Platform, type Permission } from 'react-native';
 
 /** Android 12, which gave Bluetooth permissions of its own. Before it a scan counted as locating. */
-export const NEARBY_DEVICES_API = 31;
+const NEARBY_DEVICES_API = 31;
 
 function neededPermissions(): Permission[] {
   // iOS asks by itself, when the manager is made.

@@ -1,26 +1,14 @@
 import type { Unsubscribe } from '@companion/core';
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { AppState, Vibration } from 'react-native';
 import cautionSound from '../../assets/sounds/caution.wav';
 import warningSound from '../../assets/sounds/warning.wav';
+import { playLooped, playOnce } from './audio';
 
 const VIBRATION_MS = [0, 700, 500];
 
-function startSound(): Unsubscribe {
-  const player = createAudioPlayer(warningSound);
-  let stopped = false;
-  player.loop = true;
-  void setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' })
-    .catch(() => undefined)
-    .then(() => stopped || player.play());
-  return () => {
-    stopped = true;
-    player.pause();
-    player.remove();
-  };
-}
+const isInFront = (): boolean => AppState.currentState !== 'background';
 
-/** Sounds and vibrates while the app is in front. Behind, the booked notifications repeat. */
+/** Sounds and vibrates while the app is in front. Behind, notifications repeat the warning. */
 export function startSiren(): Unsubscribe {
   let stopSound: Unsubscribe | undefined;
 
@@ -32,13 +20,9 @@ export function startSiren(): Unsubscribe {
 
   function follow(): void {
     silence();
-    if (AppState.currentState === 'background') return;
+    if (!isInFront()) return;
     Vibration.vibrate(VIBRATION_MS, true);
-    try {
-      stopSound = startSound();
-    } catch {
-      // The warning must still show and vibrate, and its notification has a sound of its own.
-    }
+    stopSound = playLooped(warningSound);
   }
 
   const subscription = AppState.addEventListener('change', follow);
@@ -49,12 +33,9 @@ export function startSiren(): Unsubscribe {
   };
 }
 
-/** Plays the caution sound once, for a caution that comes while the app is in front (A13). */
+/** Sounds a caution once while the app is in front, with or without notifications (A13). */
 export function playCaution(): void {
-  const player = createAudioPlayer(cautionSound);
-  player.addListener(
-    'playbackStatusUpdate',
-    ({ didJustFinish }) => didJustFinish && player.remove(),
-  );
-  player.play();
+  if (!isInFront()) return;
+  Vibration.vibrate();
+  playOnce(cautionSound);
 }

@@ -25,6 +25,8 @@ function androidIntent(page: SettingsPage): Parameters<typeof startActivityAsync
       return [ActivityAction.BLUETOOTH_SETTINGS];
     case 'locationSettings':
       return [ActivityAction.LOCATION_SOURCE_SETTINGS];
+    case 'soundSettings':
+      return [ActivityAction.SOUND_SETTINGS];
     case 'batterySettings':
       return [ActivityAction.REQUEST_IGNORE_BATTERY_OPTIMIZATIONS, { data }];
     case 'exactAlarmSettings':

@@ -1,18 +1,21 @@
 import {
   assessReadiness,
+  createTimer,
   SECOND_MS,
-  warningObstacle,
   type Account,
   type AccountState,
   type PhonePlatform,
   type PhoneStatus,
   type Readiness,
+  type ReadinessInput,
   type Unsubscribe,
 } from '@companion/core';
 import { AppState, Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { background } from '@/services/background.service';
-import { keepStoppedNoticeAhead, notifier } from '@/services/notifier.service';
+import { clock } from '@/services/clock.service';
+import { notifier } from '@/services/notifier.service';
+import { keepStandingNotification } from '@/services/standing-notification';
 
 type Engine = NonNullable<AccountState['engine']>;
 
@@ -22,7 +25,7 @@ interface ReadinessState {
   status?: PhoneStatus;
 }
 
-/** Do Not Disturb and a browser's site settings can change while the app stays in front. */
+/** Volume, Do Not Disturb and a browser's site settings can change while the app stays in front. */
 const RECHECK_MS = 15 * SECOND_MS;
 /** Every start and change of network drops the link for a moment, which is no cause for a banner. */
 const LINK_GRACE_MS = 5 * SECOND_MS;
@@ -31,78 +34,88 @@ export const readinessStore = createStore<ReadinessState>(() => ({}));
 
 let watcher: { refresh(): Promise<void>; stop: Unsubscribe } | undefined;
 
-function isSharing(engine: Engine): boolean {
-  if (engine.role === 'caregiver') return engine.care.state.getState().patients.length > 0;
-  // While the server is silent, an invite may have been redeemed.
+function factsOf(engine: Engine): Pick<ReadinessInput, 'sharing' | 'nobodyReachable' | 'devices'> {
+  if (engine.role === 'caregiver') {
+    return { sharing: engine.care.state.getState().patients.length > 0 };
+  }
   const { shares, current } = engine.sharing.state.getState();
-  return shares.some(({ state }) => state === 'active' || (state === 'invited' && !current));
-}
-
-function isNobodyReachable(engine: Engine): boolean {
-  if (engine.role === 'caregiver') return false;
-  const { shares, current } = engine.sharing.state.getState();
-  return current && !shares.some(({ reachable }) => reachable);
+  return {
+    // While the server is silent, an invite may have been redeemed.
+    sharing: shares.some(({ state }) => state === 'active' || (state === 'invited' && !current)),
+    nobodyReachable: current && !shares.some(({ reachable }) => reachable),
+    devices: {
+      radio: engine.pairing.state.getState().radio,
+      sensor: engine.glucose.state.getState().sensor,
+    },
+  };
 }
 
 function watchEngine(engine: Engine): NonNullable<typeof watcher> {
+  const { role, alerts } = engine;
   let stopped = false;
   let found: { status?: PhoneStatus } | undefined;
-  let graceTimer: ReturnType<typeof setTimeout> | undefined;
-  let graceOver = false;
+  let isLinkLost = false;
+  let isLinked = factsOf(engine).sharing;
+
+  const linkGrace = createTimer(clock, () => {
+    isLinkLost = true;
+    assess();
+  });
+  const nextCheck = createTimer(clock, () => {
+    nextCheck.start(RECHECK_MS);
+    // A patient relies on what a caregiver's phone reports, most of all while it is put away.
+    if (AppState.currentState === 'active' || role === 'caregiver') void recheck();
+  });
 
   function assess(): void {
     if (stopped) return;
-    const { link } = engine.alerts.state.getState();
-    if (link === 'down') {
-      graceTimer ??= setTimeout(() => {
-        graceOver = true;
-        assess();
-      }, LINK_GRACE_MS);
-    } else {
-      clearTimeout(graceTimer);
-      graceTimer = undefined;
-      graceOver = false;
+    const facts = factsOf(engine);
+    if (facts.sharing !== isLinked) {
+      isLinked = facts.sharing;
+      void background.runFor({ role, isLinked });
     }
+    const { link } = alerts.state.getState();
+    isLinkLost &&= link === 'down';
+    if (link !== 'down') linkGrace.cancel();
+    else if (!isLinkLost) linkGrace.start(LINK_GRACE_MS);
     if (!found) return;
     const readiness = assessReadiness({
+      ...facts,
       status: found.status,
-      role: engine.role,
+      role,
       platform: Platform.OS as PhonePlatform,
-      link: link === 'down' && !graceOver ? 'connecting' : link,
-      sharing: isSharing(engine),
-      nobodyReachable: isNobodyReachable(engine),
+      link: link === 'down' && !isLinkLost ? 'connecting' : link,
     });
     readinessStore.setState({ readiness, status: found.status });
   }
 
   async function recheck(): Promise<void> {
     const status = await notifier.status().catch(() => undefined);
-    const newlyAllowed =
+    const isNewlyAllowed =
       found && found.status?.permission !== 'granted' && status?.permission === 'granted';
     found = { status };
-    if (newlyAllowed && !stopped) engine.alerts.rebook();
+    if (isNewlyAllowed && !stopped) alerts.rebook();
     assess();
   }
 
   async function refresh(): Promise<void> {
-    await Promise.all([background.runFor(engine.role), recheck()]);
-    // The exact-alarm grant cannot be read, and bookings made before it stay inexact.
-    if (!stopped) engine.alerts.rebook();
+    await background.runFor({ role, isLinked });
+    await recheck();
+    // Bookings made before exact alarms were allowed stay inexact.
+    if (!stopped) alerts.rebook();
   }
 
   const foreground = AppState.addEventListener('change', (now) => {
     if (now === 'active') void refresh();
   });
-  const ticker = setInterval(() => {
-    // A patient relies on what a caregiver's phone reports, most of all while it is put away.
-    if (AppState.currentState === 'active' || engine.role === 'caregiver') void recheck();
-  }, RECHECK_MS);
+  const sources =
+    engine.role === 'patient' ? [engine.sharing, engine.pairing, engine.glucose] : [engine.care];
   const subscriptions = [
-    keepStoppedNoticeAhead(),
+    keepStandingNotification(engine),
     background.state.subscribe(() => void recheck()),
-    engine.alerts.state.subscribe(assess),
-    (engine.role === 'patient' ? engine.sharing : engine.care).state.subscribe(assess),
+    ...[alerts, ...sources].map(({ state }) => state.subscribe(assess)),
   ];
+  nextCheck.start(RECHECK_MS);
   void refresh();
 
   return {
@@ -110,26 +123,24 @@ function watchEngine(engine: Engine): NonNullable<typeof watcher> {
     stop() {
       stopped = true;
       foreground.remove();
-      clearInterval(ticker);
-      clearTimeout(graceTimer);
+      nextCheck.stop();
+      linkGrace.stop();
       subscriptions.forEach((unsubscribe) => unsubscribe());
       readinessStore.setState({}, true);
-      void background.runFor(undefined);
     },
   };
 }
 
 /** While an engine runs, keeps the app alive for it and checks that its alarms would be noticed. */
 export function watchReadiness(account: Pick<Account, 'state'>): void {
-  let watched: Engine | undefined;
-  function follow({ engine }: AccountState): void {
-    if (engine === watched) return;
-    watched = engine;
+  function follow(engine: Engine | undefined): void {
     watcher?.stop();
+    // With nobody signed in, this also ends a service that Android started after a restart.
+    if (watcher || !engine) void background.runFor(undefined);
     watcher = engine && watchEngine(engine);
   }
-  account.state.subscribe(follow);
-  follow(account.state.getState());
+  account.state.subscribe(({ engine }, before) => engine !== before.engine && follow(engine));
+  follow(account.state.getState().engine);
 }
 
 /** Checks again now, and retries a background service that was refused. */
@@ -139,6 +150,6 @@ export async function refreshReadiness(): Promise<void> {
 
 /** In front, the app sounds a warning itself. Behind, it has only notifications. */
 export function isMuted(): boolean {
-  const { status } = readinessStore.getState();
-  return AppState.currentState !== 'active' && (!status || warningObstacle(status) !== undefined);
+  const { readiness } = readinessStore.getState();
+  return AppState.currentState !== 'active' && readiness?.soundsInBackground !== true;
 }

@@ -43,6 +43,7 @@ describe('a release build', () => {
       'BLUETOOTH_ADMIN',
       'BLUETOOTH_CONNECT',
       'BLUETOOTH_SCAN',
+      'CHANGE_NETWORK_STATE',
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_CONNECTED_DEVICE',
       'FOREGROUND_SERVICE_SPECIAL_USE',
@@ -92,10 +93,26 @@ describe('a release build', () => {
     ]);
   });
 
-  it('gives iOS time-sensitive notices and Bluetooth, without push, audio or plain HTTP', () => {
+  it('lets the service start as a connected device after Bluetooth permission is withdrawn', () => {
+    // Android 14 throws unless the app holds one of these, or a Bluetooth permission.
+    const beyondWithdrawal = ['CHANGE_NETWORK_STATE', 'CHANGE_WIFI_STATE', 'NFC', 'TRANSMIT_IR'];
+    const held = names(native.android.manifest.manifest['uses-permission']);
+    expect(beyondWithdrawal.filter((name) => held.includes(name))).toHaveLength(1);
+  });
+
+  it('A7: starts watching again when Android restarts or the app is updated', () => {
+    const [receiver] = native.android.manifest.manifest.application[0].receiver;
+    expect(receiver.$['android:name']).toBe('expo.modules.alarmsupport.RestartReceiver');
+    expect(names(receiver['intent-filter'][0].action)).toEqual([
+      'BOOT_COMPLETED',
+      'MY_PACKAGE_REPLACED',
+    ]);
+  });
+
+  it('gives iOS time-sensitive notifications, audio and Bluetooth, without push or plain HTTP', () => {
     const { entitlements, infoPlist } = native.ios;
     expect(entitlements).toEqual({ 'com.apple.developer.usernotifications.time-sensitive': true });
-    expect(infoPlist.UIBackgroundModes).toEqual(['bluetooth-central']);
+    expect(infoPlist.UIBackgroundModes).toEqual(['audio', 'bluetooth-central']);
     expect(infoPlist.NSAppTransportSecurity).toEqual({
       NSAllowsArbitraryLoads: false,
       NSAllowsLocalNetworking: false,
@@ -118,12 +135,14 @@ describe('a release build', () => {
   });
 });
 
-it('adds critical alerts and local HTTP behind their flags', async () => {
+it('adds critical alerts and local HTTP, and drops background audio, behind their flags', async () => {
   const { ios } = await introspect({
     EXPO_PUBLIC_CRITICAL_ALERTS: '1',
+    EXPO_PUBLIC_IOS_KEEP_ALIVE: '0',
     DEVELOPMENT_BUILD: '1',
     EXPO_PUBLIC_SERVER_URL: 'http://localhost:3000',
   });
   expect(ios.entitlements['com.apple.developer.usernotifications.critical-alerts']).toBe(true);
   expect(ios.infoPlist.NSAppTransportSecurity.NSAllowsLocalNetworking).toBe(true);
+  expect(ios.infoPlist.UIBackgroundModes).toEqual(['bluetooth-central']);
 });

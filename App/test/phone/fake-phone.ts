@@ -3,6 +3,8 @@
  * libraries' native source, quirks included, and has never been compared with a real phone.
  */
 import { vi } from 'vitest';
+import { fakeAudio, type FakePlayer } from './fake-audio';
+import { androidBuild } from './native-build';
 
 interface Request {
   identifier: string;
@@ -19,6 +21,7 @@ interface Channel {
   importance: number;
   sound: string | null;
   bypassDnd?: boolean;
+  audioAttributes?: { usage: number };
 }
 type Behavior = { shouldShowBanner: boolean; shouldPlaySound: boolean };
 type Tap = { notification: { date: number; request: Request } };
@@ -41,7 +44,21 @@ function createPhone(os: 'android' | 'ios', version: number) {
     },
     android: { granted: false, refusals: 0, appSwitch: true, interruptionFilter: 1 },
     batteryOptimised: false,
-    bluetoothAllowed: false,
+    exactAlarms: true,
+    volumes: { ringer: 1, alarm: 1, media: 1 },
+    audio: {
+      mode: {} as {
+        playsInSilentMode?: boolean;
+        shouldPlayInBackground?: boolean;
+        interruptionMode?: string;
+      },
+      players: new Set<FakePlayer>(),
+      headphones: false,
+      isInCall: false,
+      fails: false,
+    },
+    /** The title and text of Android's standing notification. */
+    standing: [] as string[],
     channelsFail: false,
     channels: new Map<string, Channel>(),
     tray: new Map<string, Request & { sounded: boolean }>(),
@@ -75,15 +92,21 @@ function permissions({ os, version, ios, android }: Phone) {
   };
 }
 
-/** Drops a notice without a word, as the systems do. */
+/** Drops a notification without a word, as the systems do. */
 export async function present(phone: Phone, request: Request) {
   const channel = phone.channels.get(request.trigger?.channelId ?? '');
   if (permissions(phone).status !== 'granted' || channel?.importance === IMPORTANCE.NONE) return;
   const behavior =
     phone.appState === 'active' ? await phone.handler?.({ request }) : { shouldPlaySound: true };
   if (!behavior) return;
+  // From Android 15, a channel's alarm usage holds only for a notification of the alarm category.
+  const isAlarm =
+    channel?.audioAttributes?.usage === 4 && (phone.version < 35 || androidBuild.marksAlarms);
+  const volume = isAlarm ? phone.volumes.alarm : phone.volumes.ringer;
   const sounded =
-    behavior.shouldPlaySound && Boolean(request.content.sound || request.content.vibrate);
+    volume > 0 &&
+    behavior.shouldPlaySound &&
+    Boolean(request.content.sound || request.content.vibrate);
   phone.tray.set(request.identifier, { ...request, sounded });
 }
 
@@ -152,7 +175,7 @@ function fakeReactNative(phone: Phone) {
     AppRegistry: { registerHeadlessTask: phone.tasks.set.bind(phone.tasks) },
     Vibration: { vibrate: () => (phone.vibrating = true), cancel: () => (phone.vibrating = false) },
     Linking: { openSettings: async () => phone.intents.push(['app settings']) },
-    PermissionsAndroid: { PERMISSIONS: {}, check: async () => phone.bluetoothAllowed },
+    PermissionsAndroid: { PERMISSIONS: {}, check: async () => false },
     NativeModules: {
       RNBackgroundActions: {
         async start(options: { taskName: string; foregroundServiceType: string[] }) {
@@ -161,7 +184,10 @@ function fakeReactNative(phone: Phone) {
           phone.service.types.push(...options.foregroundServiceType);
           runTask(phone, options.taskName);
         },
-        stop: async () => undefined,
+        stop: async () => void (phone.standing = []),
+        async updateNotification({ taskTitle, taskDesc }: Record<string, string>) {
+          phone.standing = [taskTitle!, taskDesc!];
+        },
       },
     },
   };
@@ -179,6 +205,19 @@ export function installPhone(os: 'android' | 'ios', version = 35) {
       set: (key: string, value: boolean) => phone.stored.set(key, value),
     }),
   }));
+  vi.doMock('expo-audio', () => fakeAudio(phone));
+  for (const sound of ['warning', 'caution', 'silence']) {
+    vi.doMock(`../../assets/sounds/${sound}.wav`, () => ({ default: sound }));
+  }
+  vi.doMock('expo', () => ({
+    requireNativeModule: () => ({
+      readSettings: () =>
+        os === 'ios'
+          ? { volume: phone.volumes.media, headphones: phone.audio.headphones }
+          : { volume: phone.volumes.alarm, exactAlarms: phone.exactAlarms },
+    }),
+  }));
+  vi.doMock('@/lib/hour-cycle', () => ({ uses24HourClock: () => true }));
   vi.doMock('expo-battery', () => ({
     isBatteryOptimizationEnabledAsync: async () => phone.batteryOptimised,
   }));

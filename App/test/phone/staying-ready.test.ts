@@ -1,35 +1,70 @@
 import type { AccountState } from '@companion/core';
+import { createWorld } from '@companion/simulator';
+import { advertisementOf, createDice, createRig } from '@companion/simulator/testing';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
-import { installPhone, runTask, setAppState, type Phone } from './fake-phone';
+import { pauseAllPlayers, staysAwake } from './fake-audio';
+import { installPhone, IOS, runTask, setAppState, type Phone } from './fake-phone';
 
 const pass = (ms = 0) => vi.advanceTimersByTimeAsync(ms);
 
-async function launch(role: 'patient' | 'caregiver', prepare?: (phone: Phone) => void) {
-  const phone = installPhone('android');
+async function launch(
+  role: 'patient' | 'caregiver',
+  prepare?: (phone: Phone) => void,
+  os: Phone['os'] = 'android',
+) {
+  const phone = installPhone(os);
   phone.android.granted = true;
+  phone.ios.status = IOS.AUTHORIZED;
   prepare?.(phone);
   const { isMuted, readinessStore, refreshReadiness, watchReadiness } =
     await import('@/stores/readiness.store');
   const alerts = { state: createStore(() => ({ link: 'socket' })), rebook: vi.fn() };
   const sharing = { state: createStore(() => ({ shares: [{ state: 'active' }], current: true })) };
   const care = { state: createStore(() => ({ patients: [{}] })) };
-  const engine = { role, alerts, sharing, care } as unknown as AccountState['engine'];
+  const { clock } = await import('@/services/clock.service');
+  const world = createWorld({ clock, random: createDice(1) });
+  const patient = createRig(1, { clock, radio: world.radio }).engine;
+  const engine = { ...patient, role, alerts, sharing, care } as unknown as AccountState['engine'];
   const state = createStore<AccountState>(() => ({ signIn: 'none' }));
-  watchReadiness({ state });
+  // As in the app, where the account has loaded before anything watches it.
+  const watch = (start?: AccountState['engine']) => {
+    state.setState({ engine: start });
+    if (!isWatching) watchReadiness({ state });
+    isWatching = true;
+    return pass();
+  };
+  let isWatching = false;
   return {
+    world,
+    patient,
+    care,
+    problems: () =>
+      readinessStore
+        .getState()
+        .readiness!.checks.filter(({ state }) => state === 'problem')
+        .map(({ title }) => title),
+    async pairSensor() {
+      await world.radio.open();
+      void patient.glucose.pair('sensor', advertisementOf(world.sensor));
+      await pass(2000);
+      world.sensor.setPaused(true);
+    },
     phone,
     alerts,
     isMuted,
     refreshReadiness,
     banner: () => readinessStore.getState().readiness?.banner?.id,
-    signIn: () => (state.setState({ engine }), pass()),
-    signOut: () => (state.setState({ engine: undefined }), pass()),
+    signIn: () => watch(engine),
+    signOut: () => watch(),
   };
 }
 
 beforeEach(() => void vi.useFakeTimers());
-afterEach(() => void vi.useRealTimers());
+afterEach(() => {
+  vi.useRealTimers();
+  vi.unstubAllEnvs();
+});
 
 describe('the background service', () => {
   it('runs for a caregiver until sign-out, started once', async () => {
@@ -43,16 +78,10 @@ describe('the background service', () => {
     expect(phone.service.tasksRunning).toBe(0);
   });
 
-  it('claims a connected device only once Bluetooth is allowed', async () => {
+  it('runs for a patient as a connected device, whether or not Bluetooth is allowed', async () => {
     const { phone, signIn } = await launch('patient');
     await signIn();
-    phone.bluetoothAllowed = true;
-    setAppState(phone, 'active');
-    await pass();
-    expect(phone.service).toMatchObject({
-      types: ['specialUse', 'connectedDevice'],
-      tasksRunning: 1,
-    });
+    expect(phone.service).toMatchObject({ types: ['connectedDevice'], tasksRunning: 1 });
   });
 
   it.each(['quietly', 'loudly'] as const)(
@@ -70,17 +99,27 @@ describe('the background service', () => {
     },
   );
 
-  it('A7: leaves a repeating notice, the only kind that outlasts any restart of the phone', async () => {
-    const { phone, signIn, signOut } = await launch('patient');
-    await signIn();
-    const [first] = phone.booked.values();
-    expect(first?.trigger).toMatchObject({ repeats: true, seconds: 30 * 60 });
-    await pass(5 * 60_000);
-    expect(phone.booked.size).toBe(1);
-    expect([...phone.booked.values()][0]).not.toBe(first);
+  it('ends when Android starts it after a restart and nobody is signed in', async () => {
+    const { phone, signOut } = await launch('patient', (phone) => (phone.appState = 'background'));
+    runTask(phone, 'alarms');
     await signOut();
-    await pass(5 * 60_000);
-    expect(phone.booked.size).toBe(0);
+    expect(phone.service.tasksRunning).toBe(0);
+  });
+
+  it('A10: shows glucose, its time and active insulin, and never an old value', async () => {
+    vi.setSystemTime(new Date(2027, 0, 6, 14, 5));
+    const { phone, world, signIn, signOut, pairSensor } = await launch('patient');
+    await signIn();
+    expect(phone.standing).toEqual(['No current glucose', 'Active insulin 0.00 U']);
+    await pairSensor();
+    world.sensor.send(120, { rateMgdlPerMin: -1.5 });
+    await pass(15 * 60_000);
+    expect(phone.standing[0]).toBe('120 mg/dL ↘ at 14:05 (simulated)');
+    await pass(1000);
+    expect(phone.standing[0]).toBe('No current glucose');
+    await signOut();
+    await pass(60_000);
+    expect(phone.standing).toEqual([]);
   });
 
   it('carries on when Android restarts it with no screen, before the account has loaded', async () => {
@@ -92,7 +131,84 @@ describe('the background service', () => {
   });
 });
 
+describe('a caregiver’s iPhone', () => {
+  it('A11: stays awake while a patient is linked, without turning other audio down', async () => {
+    const { phone, care, signIn, signOut, banner, isMuted } = await launch(
+      'caregiver',
+      undefined,
+      'ios',
+    );
+    await signIn();
+    setAppState(phone, 'background');
+    await pass(60_000);
+    expect([staysAwake(phone), isMuted(), banner()]).toEqual([true, false, undefined]);
+    expect(phone.audio.mode.interruptionMode).toBe('mixWithOthers');
+    care.state.setState({ patients: [] });
+    expect(staysAwake(phone)).toBe(false);
+    care.state.setState({ patients: [{}] });
+    await pass();
+    expect(staysAwake(phone)).toBe(true);
+    await signOut();
+    await pass(5000);
+    expect(staysAwake(phone)).toBe(false);
+  });
+
+  it('A11: is not reachable while a call holds the audio, and takes up again after it', async () => {
+    const { phone, signIn, isMuted } = await launch('caregiver', undefined, 'ios');
+    await signIn();
+    setAppState(phone, 'background');
+    await pass(5000);
+    phone.audio.isInCall = true;
+    pauseAllPlayers(phone);
+    await pass(2000);
+    expect(isMuted()).toBe(true);
+    phone.audio.isInCall = false;
+    await pass(2000);
+    expect([staysAwake(phone), isMuted()]).toEqual([true, false]);
+  });
+
+  it('A11: in a build without the silence, says so and is not reachable once put away', async () => {
+    vi.stubEnv('EXPO_PUBLIC_IOS_KEEP_ALIVE', '0');
+    const { phone, signIn, banner, isMuted } = await launch('caregiver', undefined, 'ios');
+    await signIn();
+    setAppState(phone, 'background');
+    expect([staysAwake(phone), isMuted(), banner()]).toEqual([false, true, 'background']);
+  });
+
+  it('plays no silence for a patient, whom Bluetooth wakes', async () => {
+    const { phone, signIn } = await launch('patient', undefined, 'ios');
+    await signIn();
+    expect(staysAwake(phone)).toBe(false);
+  });
+});
+
 describe('the standing check', () => {
+  it.each<[Phone['os'], string, (phone: Phone) => void]>([
+    ['android', 'Alarm volume is too low', (phone) => (phone.volumes.alarm = 1 / 7)],
+    ['android', 'Repeat alarms may come late', (phone) => (phone.exactAlarms = false)],
+    ['ios', 'Alarms in the app are too quiet', (phone) => (phone.volumes.media = 0)],
+    ['ios', 'Alarms are going to your headphones', (phone) => (phone.audio.headphones = true)],
+  ])('A11: on %s says “%s”', async (os, title, change) => {
+    const { phone, signIn, problems } = await launch('caregiver', undefined, os);
+    await signIn();
+    expect(problems()).toEqual([]);
+    change(phone);
+    await pass(15_000);
+    expect(problems()).toEqual([title]);
+  });
+
+  it('A11: says that alarms cannot come without a sensor, its link or Bluetooth', async () => {
+    const { world, signIn, pairSensor, problems } = await launch('patient');
+    await signIn();
+    expect(problems()).toEqual(['No sensor is paired']);
+    await pairSensor();
+    expect(problems()).toEqual([]);
+    world.radio.setFaults(world.sensor.serial, { outOfRange: true });
+    expect(problems()).toEqual(['The sensor is not connected']);
+    world.radio.setBluetooth('off');
+    expect(problems()).toEqual(['Bluetooth is off']);
+  });
+
   it('A11: looks again, and books afresh, at every foreground', async () => {
     const { phone, alerts, signIn, banner } = await launch('patient');
     await signIn();

@@ -24,15 +24,19 @@ describe('readiness', () => {
     const { banner, checks } = assess({});
     expect(banner).toBeUndefined();
     expect(checks.filter(({ state }) => state === 'note').map(({ id }) => id)).toEqual([
-      'volume',
       'exactAlarms',
+      'volume',
     ]);
   });
 
   it.each<[Partial<PhoneStatus>, string, string]>([
-    [{ permission: 'notAsked' }, 'Notifications are not set up', 'ask'],
-    [{ permission: 'denied' }, 'Notifications were declined', 'ask'],
-    [{ permission: 'deniedForGood' }, 'Notifications are blocked', 'notificationSettings'],
+    [{ permission: 'notAsked' }, 'Alarms cannot reach you outside the app', 'ask'],
+    [{ permission: 'denied' }, 'Alarms cannot reach you outside the app', 'ask'],
+    [
+      { permission: 'deniedForGood' },
+      'Alarms cannot reach you outside the app',
+      'notificationSettings',
+    ],
     [{ permission: 'provisional' }, 'Notifications arrive silently', 'notificationSettings'],
     [{ soundAllowed: false }, 'Alarm sounds are off', 'notificationSettings'],
     [
@@ -52,6 +56,7 @@ describe('readiness', () => {
     ],
     [{ doNotDisturb: true }, 'Do Not Disturb may silence alarms', 'warningSettings'],
     [{ batteryRestricted: true }, 'Battery saving may delay alarms', 'batterySettings'],
+    [{ volume: 0 }, 'Alarm volume is too low', 'soundSettings'],
     [{ backgroundRunning: false }, 'Alarms stop when you leave the app', 'restartBackground'],
   ])('A11: %o names its cause and fix', (change, title, fix) => {
     for (const role of ['patient', 'caregiver'] as const) {
@@ -62,11 +67,24 @@ describe('readiness', () => {
     }
   });
 
+  it.each([
+    [{ radio: 'off', sensor: { link: 'disconnected' } }, ['Bluetooth is off']],
+    [{ radio: 'denied' }, ['Bluetooth permission is needed', 'No sensor is paired']],
+    [{ radio: 'closed' }, ['No sensor is paired']],
+    [{ radio: 'ready', sensor: { link: 'connected' } }, []],
+  ] as const)('A11: with %j the problems are %j, which Home says elsewhere', (devices, titles) => {
+    const { checks, banner } = assess({ devices });
+    expect(checks.filter(({ state }) => state === 'problem').map(({ title }) => title)).toEqual(
+      titles,
+    );
+    expect(banner).toBeUndefined();
+  });
+
   it('A11: a status that could not be read is a problem', () => {
     expect(assess({ status: undefined }).banner?.title).toBe('Notifications could not be checked');
   });
 
-  it("A11: a caregiver's iPhone always says that it cannot be woken", () => {
+  it("A11: a caregiver's iPhone that is not kept running says that it cannot be woken", () => {
     const iphone = {
       platform: 'ios',
       status: { permission: 'granted', criticalAllowed: true },

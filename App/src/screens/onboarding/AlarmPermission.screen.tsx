@@ -57,8 +57,8 @@ export function AlarmPermissionScreen(): ReactNode {
         <ListRow
           icon={TriangleAlert}
           tone="caution"
-          title="Cautions sound once"
-          detail="Low or high glucose, missing readings, or a patch that needs changing soon."
+          title="Cautions are gentler"
+          detail="Low or high glucose, missing readings, or a patch to change soon. Lows and missing readings repeat."
         />
       </ListSection>
     </Screen>

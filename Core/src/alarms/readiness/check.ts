@@ -9,3 +9,6 @@ function inState(state: ReadinessCheck['state']): MakeCheck {
 export const ok = inState('ok');
 export const note = inState('note');
 export const problem = inState('problem');
+
+/** A check that does not apply is false or undefined. */
+export type Checks = (ReadinessCheck | false | undefined)[];

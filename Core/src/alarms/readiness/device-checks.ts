@@ -1,6 +1,6 @@
 import type { RadioState } from '../../ports';
-import { problem } from './check';
-import type { ReadinessCheck } from './types';
+import { note, ok, problem, type Checks } from './check';
+import type { ReadinessCheck, ReadinessInput } from './types';
 
 const NO_DEVICES = 'No readings or alarms come in, and no bolus can be sent.';
 
@@ -34,4 +34,25 @@ export function bluetoothProblem(radio: RadioState): ReadinessCheck | undefined 
     case 'closed':
       return undefined;
   }
+}
+
+function sensorCheck(sensor: NonNullable<ReadinessInput['devices']>['sensor']): ReadinessCheck {
+  const id = 'sensor';
+  if (!sensor) {
+    const detail = 'Glucose alarms cannot come unless you test or type a value.';
+    return problem(id, 'No sensor is paired', detail, 'pairSensor');
+  }
+  if (sensor.link !== 'connected') {
+    const detail = 'Glucose alarms cannot come until it is back. Keep the phone near you.';
+    return problem(id, 'The sensor is not connected', detail);
+  }
+  if (sensor.fault) return note(id, 'Check the sensor', `${sensor.fault} Alarms could be missed.`);
+  return ok(id, 'The sensor is connected', 'A low or high reading raises an alarm.');
+}
+
+/** Whether readings reach a patient's phone, since without them there is nothing to alarm on. */
+export function deviceChecks({ devices }: ReadinessInput): Checks {
+  if (!devices) return [];
+  const bluetooth = bluetoothProblem(devices.radio);
+  return [bluetooth, !(bluetooth && devices.sensor) && sensorCheck(devices.sensor)];
 }

@@ -1,4 +1,5 @@
-import type { ChannelLink, NotifierStatus } from '../../ports';
+import type { GlucoseDevice } from '../../devices/glucose';
+import type { ChannelLink, NotifierStatus, RadioState } from '../../ports';
 import type { Role } from '../../model';
 
 export type PhonePlatform = 'android' | 'ios' | 'web';
@@ -6,6 +7,12 @@ export type PhonePlatform = 'android' | 'ios' | 'web';
 export interface PhoneStatus extends NotifierStatus {
   /** Whether iOS lets warnings pass the mute switch. Absent unless the build may ask for that. */
   criticalAllowed?: boolean;
+  /** From 0 to 1: Android's alarm volume, or an iPhone's media volume. */
+  volume?: number;
+  /** An iPhone's sound is going somewhere other than its own speaker. */
+  headphones?: boolean;
+  /** Android's "Alarms & reminders". */
+  exactAlarms?: boolean;
 }
 
 export interface ReadinessInput {
@@ -19,6 +26,8 @@ export interface ReadinessInput {
   sharing: boolean;
   /** The server says that none of a patient's caregivers would be alerted now. */
   nobodyReachable?: boolean;
+  /** Absent for a caregiver. */
+  devices?: { radio: RadioState; sensor?: Pick<GlucoseDevice, 'link' | 'fault'> };
 }
 
 export type ReadinessFix =
@@ -31,7 +40,9 @@ export type ReadinessFix =
   | 'locationSettings'
   | 'batterySettings'
   | 'exactAlarmSettings'
+  | 'soundSettings'
   | 'restartBackground'
+  | 'pairSensor'
   | 'watchScreen';
 
 export interface ReadinessCheck {
@@ -47,6 +58,8 @@ export interface ReadinessCheck {
 export interface Readiness {
   /** Problems first, the gravest leading. */
   checks: ReadinessCheck[];
-  /** What the standing banner names. Absent when no check has found a problem. */
+  /** What the standing banner names. Bluetooth and the sensor have their own places on Home. */
   banner?: ReadinessCheck;
+  /** A warning that came while the app is put away would be heard, as far as the app can tell. */
+  soundsInBackground: boolean;
 }

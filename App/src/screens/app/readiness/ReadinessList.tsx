@@ -12,7 +12,7 @@ import { applyFix, FIX_LABELS } from './fixes';
 const SECTIONS = [
   { state: 'problem', title: 'Alarms could be missed', icon: TriangleAlert, tone: 'caution' },
   { state: 'note', title: 'Good to know', icon: Info, tone: 'accent' },
-  { state: 'ok', title: 'In order', icon: CircleCheck, tone: 'good' },
+  { state: 'ok', title: 'Working', icon: CircleCheck, tone: 'good' },
 ] as const;
 
 function FixButton({ title, state, fix }: ReadinessCheck): ReactNode {

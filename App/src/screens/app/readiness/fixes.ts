@@ -16,6 +16,8 @@ export const FIX_LABELS: Record<ReadinessFix, string> = {
   locationSettings: 'Turn on',
   batterySettings: 'Allow',
   exactAlarmSettings: 'Open settings',
+  soundSettings: 'Open settings',
+  pairSensor: 'Pair a sensor',
   restartBackground: 'Try again',
   watchScreen: 'Watch',
 };
@@ -25,6 +27,7 @@ export async function applyFix(fix: ReadinessFix): Promise<void> {
   try {
     if (fix === 'ask') await notifier.requestPermission();
     else if (fix === 'watchScreen') navigationRef.navigate('Watch');
+    else if (fix === 'pairSensor') navigationRef.navigate('Pairing');
     else if (fix !== 'restartBackground') await openSystemSettings(fix);
   } catch {
     showToast(

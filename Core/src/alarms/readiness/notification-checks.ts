@@ -1,9 +1,11 @@
 import type { ChannelState, NotificationPermission } from '../../ports';
 import type { AlarmLevel } from '../../model';
-import { note, ok, problem } from './check';
-import type { PhonePlatform, PhoneStatus, ReadinessCheck } from './types';
+import { note, ok, problem, type Checks } from './check';
+import type { PhonePlatform, PhoneStatus, ReadinessCheck, ReadinessInput } from './types';
 
-const IN_APP_ONLY = 'Alarms show only while you are looking at the app.';
+const IN_APP_ONLY = 'Alarms cannot reach you outside the app';
+/** Under this share of full volume, an alarm would not wake anyone. */
+const QUIET_VOLUME = 0.25;
 
 export function permissionCheck(
   permission: NotificationPermission | undefined,
@@ -15,32 +17,27 @@ export function permissionCheck(
     case 'granted':
       return ok(id, 'Notifications are allowed', 'Alarms can show outside the app.');
     case 'notAsked':
-      return problem(id, 'Notifications are not set up', IN_APP_ONLY, 'ask');
     case 'denied':
-      return problem(id, 'Notifications were declined', IN_APP_ONLY, 'ask');
+      return problem(id, IN_APP_ONLY, 'Notifications are off.', 'ask');
     case 'deniedForGood': {
-      const place = platform === 'web' ? "this site's settings in the browser" : 'system settings';
-      return problem(
-        id,
-        'Notifications are blocked',
-        `${IN_APP_ONLY} Allow them in ${place}.`,
-        settings,
-      );
+      const place = platform === 'web' ? 'the browser’s site settings' : 'the phone’s settings';
+      const detail = `Notifications are blocked. Allow them in ${place}.`;
+      return problem(id, IN_APP_ONLY, detail, settings);
     }
     case 'provisional':
       return problem(
         id,
         'Notifications arrive silently',
-        'Choose immediate delivery, with sounds, in system settings.',
+        'Choose Immediate Delivery and Sounds in the phone’s settings.',
         settings,
       );
     case 'unsupported':
-      return problem(id, 'This browser has no notifications', IN_APP_ONLY);
+      return problem(id, IN_APP_ONLY, 'This browser has no notifications.');
     case undefined:
       return problem(
         id,
         'Notifications could not be checked',
-        'The system did not say whether they are allowed.',
+        'Send a test to see whether they work.',
         settings,
       );
   }
@@ -60,7 +57,12 @@ function channelCheck(level: AlarmLevel, state: ChannelState): ReadinessCheck {
         fix,
       );
     case 'blocked':
-      return problem(level, `${name} are switched off`, IN_APP_ONLY, fix);
+      return problem(
+        level,
+        `${name} are switched off`,
+        'They show only while you look at the app.',
+        fix,
+      );
   }
 }
 
@@ -96,13 +98,13 @@ function muteSwitchCheck(criticalAllowed: boolean | undefined): ReadinessCheck {
     : note(
         id,
         'Silent mode silences alarms',
-        'The app cannot check Silent mode or Focus. Keep the ringer on, and allow Time Sensitive notifications.',
+        'Keep the ringer on and loud. Allow Time Sensitive notifications in every Focus.',
         'notificationSettings',
       );
 }
 
 /** Whether a notification that is allowed would also be seen and heard. */
-export function soundChecks(status: PhoneStatus, platform: PhonePlatform): ReadinessCheck[] {
+export function notificationChecks(status: PhoneStatus, platform: PhonePlatform): Checks {
   const { soundAllowed, channels, doNotDisturb, criticalAllowed } = status;
   return [
     soundAllowed === false &&
@@ -116,10 +118,33 @@ export function soundChecks(status: PhoneStatus, platform: PhonePlatform): Readi
     doNotDisturb !== undefined && doNotDisturbCheck(doNotDisturb),
     platform === 'ios' && muteSwitchCheck(criticalAllowed),
     channels && channelCheck('caution', channels.caution),
-    note(
-      'volume',
-      'Check the volume yourself',
-      'The app cannot tell how loud alarms are. Send a test and listen.',
-    ),
-  ].filter((check) => typeof check === 'object');
+  ];
+}
+
+/** Android plays every alarm on its alarm volume. An iPhone plays those in the app as media. */
+export function volumeChecks({ status, platform }: ReadinessInput): Checks {
+  const { volume, headphones } = status ?? {};
+  if (volume === undefined) {
+    return [note('volume', 'Check the volume yourself', 'Send a test and listen.')];
+  }
+  const isQuiet = volume < QUIET_VOLUME;
+  if (platform === 'android') {
+    const id = 'alarmVolume';
+    return [
+      isQuiet
+        ? problem(id, 'Alarm volume is too low', 'Turn up the alarm volume.', 'soundSettings')
+        : ok(id, 'Alarm volume is up', 'Alarms use it even with the ringer off.'),
+    ];
+  }
+  const id = 'mediaVolume';
+  if (headphones) {
+    const detail =
+      'You could miss one if you are not wearing them. This goes for a speaker or car too.';
+    return [problem(id, 'Alarms are going to your headphones', detail)];
+  }
+  return [
+    isQuiet
+      ? problem(id, 'Alarms in the app are too quiet', 'Press the volume up button now.')
+      : ok(id, 'Volume is up', 'Alarms in the app use it, even in Silent mode.'),
+  ];
 }
