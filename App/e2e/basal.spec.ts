@@ -1,40 +1,48 @@
+import { EXAMPLE_THERAPY } from '@companion/simulator/testing';
+import type { Page } from '@playwright/test';
 import {
   activateProgram,
   button,
   createProgram,
+  doubleTap,
   expect,
   expectAccessible,
   expectFits,
+  expectInView,
   field,
   goHome,
-  newUser,
+  heading,
   openSettings,
-  pairDevices,
-  register,
-  saveExampleSettings,
+  passAlarmStep,
   screenshots,
+  seedPatient,
   setFault,
+  signIn,
   test,
+  text,
 } from './support';
+
+const programCard = (page: Page, name: string) =>
+  page.getByTestId('basal-program').filter({ hasText: name });
 
 test('basal programs and temp basals run only once the patch has taken them', async ({ page }) => {
   const rate = page.getByTestId('basal-rate');
-  const program = (name: string) => page.getByTestId('basal-program').filter({ hasText: name });
+  const program = (name: string) => programCard(page, name);
   const command = page.getByTestId('basal-command').filter({ visible: true });
   const tempCard = page.getByTestId('temp-basal-card').filter({ visible: true });
   const percent = page.getByRole('slider', { name: 'Percent' });
   await page.clock.install();
 
   await test.step('a patch paired without a program says so on Home, with the way to one', async () => {
-    await register(page, newUser('patient'));
-    await pairDevices(page, ['patch']);
-    await button(page, 'Continue').click();
-    await saveExampleSettings(page);
-    await button(page, 'Skip for now').click();
-    await expect(page.getByTestId('patch-card')).toContainText('No basal is running');
-    await expect(rate).toContainText('not running');
-    await screenshots(page, 'home-no-basal');
-    await button(page, 'Set up basal').click();
+    await seedPatient(page, {
+      devices: ['patch'],
+      therapy: false,
+      prepare: ({ engine }) => engine.settings.saveTherapy(EXAMPLE_THERAPY),
+    });
+    await expect(text(page, 'No basal is running')).toBeVisible();
+    await expect(rate).toContainText(/not running/i);
+    await openSettings(page, 'Basal programs');
+    await expect(text(page, 'No basal programs yet')).toBeVisible();
     await createProgram(page, 'Everyday', { '00:00': '0.8' });
     await activateProgram(page, 'Everyday');
   });
@@ -44,6 +52,7 @@ test('basal programs and temp basals run only once the patch has taken them', as
     await expect(page.getByRole('alert')).toContainText([
       'over your maximum basal of 3.00 U/h',
       'use 1.20 or 1.25',
+      'Check the rate from 00:00',
     ]);
     await expect(field(page, 'Rate from 12:00')).toHaveValue('1.23');
     await expectAccessible(page, 'the program editor');
@@ -69,7 +78,7 @@ test('basal programs and temp basals run only once the patch has taken them', as
     await button(page, 'Activate Sick day').click();
     await button(page, 'Start program').click();
     await page.clock.runFor(10_000);
-    await expect(command).toContainText('never received it. Basal is unchanged.');
+    await expect(command).toContainText('It never reached the patch. Basal is unchanged.');
     await expect(program('Everyday')).toContainText('Active');
     await screenshots(page, 'basal-not-taken');
     await setFault(page, 'Never acknowledges', false);
@@ -107,7 +116,6 @@ test('basal programs and temp basals run only once the patch has taken them', as
     await expect(page.getByRole('dialog')).toContainText('150% for 1 h 30 min');
     await button(page, 'Start temp basal').click();
     await expect(rate).toContainText(/3\.00 U\/hTemp basal1 h (29|30) min left/);
-    await expect(tempCard).toContainText('Temp basal 150%');
     await screenshots(page, 'home-temp-basal');
   });
 
@@ -127,8 +135,11 @@ test('basal programs and temp basals run only once the patch has taken them', as
   });
 
   await test.step('cancelling returns to the program', async () => {
+    await button(page, 'Temp Basal').click();
+    await expect(tempCard).toContainText('Temp basal 150%');
     await button(tempCard, 'Cancel temp basal').click();
     await expect(tempCard).toHaveCount(0);
+    await goHome(page);
     await expect(rate).toContainText('2.00 U/hBasal');
   });
 
@@ -142,4 +153,73 @@ test('basal programs and temp basals run only once the patch has taken them', as
     await button(page, 'Set the time').click();
     await expect(card).not.toContainText('different time');
   });
+});
+
+test('B6: basal stops in three taps, and going back to more insulin asks first', async ({
+  page,
+}) => {
+  const rate = page.getByTestId('basal-rate');
+  await seedPatient(page);
+  await button(page, 'Temp Basal').click();
+  await expectInView(button(page, 'Stop basal (0%)'));
+  await button(page, 'Stop basal (0%)').click();
+  await screenshots(page, 'temp-stop');
+  await button(page, 'Stop basal').click();
+  await expect(heading(page, 'Home')).toBeVisible();
+  await expect(rate).toContainText('0.00 U/h');
+
+  await button(page, 'Temp Basal').click();
+  await screenshots(page, 'temp-running');
+  await button(page, 'Cancel temp basal').click();
+  await expect(page.getByRole('dialog')).toContainText('You will get more insulin.');
+  await button(page, 'Keep 0%').click();
+  await expect(rate).toContainText('0.00 U/h');
+  await button(page, 'Cancel temp basal').click();
+  await button(page, 'Raise to 100%').click();
+  await expect(rate).toContainText('0.80 U/h');
+});
+
+test('a double tap saves one program, and a name in use or a rate over the maximum is named', async ({
+  page,
+}) => {
+  await seedPatient(page, {
+    async prepare({ engine: { basal, settings } }) {
+      const segments = [0, 390].map((startMinute, at) => ({ startMinute, rate: `${1 + at}` }));
+      await basal.saveProgram({ name: 'Sick day', segments });
+      settings.saveTherapy({ ...EXAMPLE_THERAPY, maxBasal: '1.5' });
+    },
+  });
+  await openSettings(page, 'Basal programs');
+  await expect(programCard(page, 'Sick day')).toContainText(
+    'The rate from 06:30 (2.00 U/h) is over',
+  );
+  await createProgram(page, 'everyday', { '00:00': '1' });
+  await expect(text(page, 'Another program has this name.')).toBeVisible();
+  await field(page, 'Name').fill('Sport');
+  await doubleTap(button(page, 'Save program'));
+  await expect(heading(page, 'Basal programs')).toBeVisible();
+  await expect(page.getByTestId('basal-program')).toHaveCount(3);
+  await expect(field(page, 'Name')).toHaveCount(0);
+});
+
+test('B3: a second phone says that its restore failed, then shows the running program locked', async ({
+  page,
+  newPhone,
+}) => {
+  const uploaded = page.waitForResponse('**/sync/push');
+  const patient = await seedPatient(page);
+  await uploaded;
+  const second = await newPhone();
+  await second.route('**/sync/pull*', (route) => route.abort());
+  await second.goto('/');
+  await signIn(second, patient);
+  await passAlarmStep(second);
+  await openSettings(second, 'Basal programs');
+  await expect(text(second, 'Your programs could not be loaded')).toBeVisible();
+  await expect(text(second, 'No basal programs yet')).toHaveCount(0);
+  await screenshots(second, 'basal-restore-failed');
+  await second.unrouteAll();
+  await expect(programCard(second, 'Everyday')).toContainText('Active', { timeout: 20_000 });
+  await expect(programCard(second, 'Everyday').getByRole('button')).toHaveCount(0);
+  await screenshots(second, 'basal-elsewhere');
 });

@@ -1,104 +1,84 @@
-import { NO_SETTINGS } from '../pump/bolus-checks';
-import {
-  DAY_MS,
-  DONE,
-  MINUTE_MS,
-  newId,
-  refuse,
-  type BasalProgram,
-  type Clock,
-  type Outcome,
-  type Random,
-} from '../../model';
-import type { PumpCore } from '../pump';
-import { checkTemp, patchTimeOfDayMs, rateNowUph } from '../pump/basal-checks';
-import type { Settings } from '../../data/settings';
-import { attempt, NOT_SAVED, type RecordStore } from '../../data/store';
-import { readProgramForm } from './program-form';
+import type { Unlock } from '../../data/unlock';
+import { DAY_MS, DONE, MINUTE_MS, refuse } from '../../model';
 import { phoneTimeOfDayMs, timeOfDayMs } from '../formula/basal-schedule';
-import type { Basal } from './types';
+import type { RunningProgram } from '../pump';
+import { checkTemp, patchTimeOfDayMs, rateNowUph } from '../pump/basal-checks';
+import { createPrograms, type ProgramsOptions } from './programs';
+import {
+  endingRaisesBasal,
+  programRaisesBasal,
+  tempRaisesBasal,
+  timeChangeRaisesBasal,
+} from './raises';
+import type { Basal, BasalOutcome } from './types';
 
 /** Under the smallest step between time zones, and well over any drift. */
 const TIME_TOLERANCE_MS = 10 * MINUTE_MS;
 
 const NO_PROGRAM = refuse('No basal program is running.');
 
-export interface BasalOptions {
-  clock: Clock;
-  random: Random;
-  records: RecordStore;
-  settings: Pick<Settings, 'state'>;
-  pump: PumpCore;
+export interface BasalOptions extends ProgramsOptions {
+  unlock: Unlock;
 }
 
-export function createBasal({ clock, random, records, settings, pump }: BasalOptions): Basal {
-  const maxBasalUph = (): number | undefined => settings.state.getState().therapy?.maxBasal;
-  const isRunning = (id: string): boolean => pump.now()?.patch.program?.programId === id;
+export function createBasal(options: BasalOptions): Basal {
+  const { clock, settings, pump, unlock } = options;
 
-  /** The patch's own copy stands for the running program, whatever a sync did to its record. */
-  function programs(): (BasalProgram & { id: string })[] {
-    const listed = records
-      .all('basalProgram')
-      .filter(({ id }) => !isRunning(id))
-      .map(({ id, data }) => ({ ...data, id, active: false }));
-    const running = pump.now()?.patch.program;
-    if (running) {
-      listed.push({
-        id: running.programId,
-        name: running.name,
-        segments: running.segments,
-        active: true,
-      });
+  /** A change that needs no screen lock is sent before this function returns. */
+  async function send(
+    raisesBasal: boolean,
+    command: () => Promise<BasalOutcome>,
+  ): Promise<BasalOutcome> {
+    if (raisesBasal && pump.state.getState().patch && unlock.state.getState().enabled) {
+      const unlocked = await unlock.ask('Raise basal insulin');
+      if (!unlocked.ok) return unlocked;
     }
-    return listed.sort((a, b) => a.name.localeCompare(b.name));
+    return command();
   }
 
-  function store(id: string, program: Omit<BasalProgram, 'active'>): Outcome {
-    return attempt(() => records.put('basalProgram', id, { ...program, active: false }))
-      ? DONE
-      : refuse(NOT_SAVED);
+  function sendProgram(program: RunningProgram): Promise<BasalOutcome> {
+    const running = pump.state.getState().program;
+    return send(programRaisesBasal(program.segments, running?.segments), () =>
+      pump.gate.program(program),
+    );
+  }
+
+  function cancelRaisesBasal(): boolean {
+    const { tempBasal } = pump.state.getState();
+    // Repeating a cancel that got no answer asks for nothing new.
+    return tempBasal !== undefined && !tempBasal.cancel && endingRaisesBasal(tempBasal);
   }
 
   return {
-    programs,
-    startTemp: pump.gate.tempBasal,
-    cancelTemp: pump.cancelTemp,
-    dismissCommand: pump.dismissBasalOutcome,
+    ...createPrograms(options, sendProgram),
+    cancelRaisesBasal,
+    dismissCommand: () => pump.dismissBasalOutcome(),
 
     rateNowUph() {
       const now = pump.now();
       return now && rateNowUph(now);
     },
 
-    async saveProgram(form, id = newId(random)) {
-      const maxUph = maxBasalUph();
-      if (maxUph === undefined) return { ok: false, errors: { form: NO_SETTINGS.message } };
-      const read = readProgramForm(form, maxUph);
-      if (!read.ok) return read;
-      const saved = isRunning(id)
-        ? await pump.gate.program({ programId: id, ...read.value })
-        : store(id, read.value);
-      return saved.ok ? { ok: true, value: id } : { ok: false, errors: { form: saved.message } };
-    },
-
-    deleteProgram(id) {
-      const onItsWay = pump
-        .now()
-        ?.patch.commands.some((open) => open.kind === 'program' && open.program.programId === id);
-      if (isRunning(id) || onItsWay) return refuse('The active program cannot be deleted.');
-      return attempt(() => records.remove('basalProgram', id)) ? DONE : refuse(NOT_SAVED);
-    },
-
-    async activate(id) {
-      const program = programs().find((candidate) => candidate.id === id);
-      if (!program) return refuse('That program no longer exists.');
-      return pump.gate.program({ programId: id, name: program.name, segments: program.segments });
-    },
-
     previewTemp(request) {
       const now = pump.now();
-      return now ? checkTemp(now, request, maxBasalUph() ?? 0) : NO_PROGRAM;
+      const maxBasalUph = settings.state.getState().therapy?.maxBasal ?? 0;
+      return now ? checkTemp(now, request, maxBasalUph) : NO_PROGRAM;
     },
+
+    startTemp(request) {
+      const { tempBasal } = pump.state.getState();
+      const running = tempBasal && {
+        percent: tempBasal.percent,
+        leftMs: tempBasal.endsAtMs - clock.wallMs(),
+      };
+      return send(tempRaisesBasal(request, running), () => pump.gate.tempBasal(request));
+    },
+
+    cancelTemp: () =>
+      send(cancelRaisesBasal(), () => {
+        pump.cancelTemp();
+        return Promise.resolve(DONE);
+      }),
 
     patchTimeIfDifferent() {
       const now = pump.now();
@@ -111,7 +91,8 @@ export function createBasal({ clock, random, records, settings, pump }: BasalOpt
 
     async adoptPhoneTime() {
       const program = pump.now()?.patch.program;
-      return program ? pump.gate.program(program, true) : NO_PROGRAM;
+      if (!program) return NO_PROGRAM;
+      return send(timeChangeRaisesBasal(program.segments), () => pump.gate.program(program, true));
     },
   };
 }

@@ -1,4 +1,4 @@
 export * from './basal';
 export * from './program-form';
-export { dailyTotalU, type TempBasalRequest } from '../formula/basal-schedule';
+export { dailyTotalU, programProblem, type TempBasalRequest } from '../formula/basal-schedule';
 export type * from './types';

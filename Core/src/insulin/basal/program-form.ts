@@ -2,13 +2,19 @@ import { nameSchema, parseInsulin, type BasalProgram, type FormOutcome } from '.
 import { programProblem, segmentProblem } from '../formula/basal-schedule';
 import type { ProgramField, ProgramForm } from './types';
 
+const comparable = (name: string): string => name.normalize().toLowerCase().replace(/\s+/g, ' ');
+
 export function readProgramForm(
   form: ProgramForm,
   maxBasalUph: number,
+  takenNames: readonly string[] = [],
 ): FormOutcome<Omit<BasalProgram, 'active'>, ProgramField> {
   const errors: Partial<Record<ProgramField | 'form', string>> = {};
   const name = nameSchema.safeParse(form.name);
   if (!name.success) errors.name = name.error.issues[0]?.message;
+  else if (takenNames.some((taken) => comparable(taken) === comparable(name.data))) {
+    errors.name = 'Another program has this name. Choose a different one.';
+  }
 
   const segments = form.segments.map(({ startMinute, rate }, index) => {
     const parsed = parseInsulin(rate);

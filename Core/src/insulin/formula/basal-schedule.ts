@@ -7,6 +7,7 @@ import {
   LIMITS,
   MINUTE_MS,
   refuse,
+  toIso,
   toLocalMs,
   toPulses,
   toUnits,
@@ -80,8 +81,23 @@ export function segmentProblem(
   return undefined;
 }
 
-export function programProblem(segments: BasalSegment[], maxBasalUph: number): string | undefined {
+/** "06:30" for minute 390. */
+function formatStart24h(startMinute: number): string {
+  return toIso(startMinute * MINUTE_MS).slice(11, 16);
+}
+
+/** What keeps a whole program from running. A rate over the maximum is named by its start. */
+export function programProblem(
+  segments: BasalSegment[],
+  maxBasalUph: number,
+  formatStart = formatStart24h,
+): string | undefined {
   if (segments.length === 0) return 'Add at least one segment.';
+  const over = segments.find(({ rateUph }) => rateUph > maxBasalUph);
+  if (over) {
+    const rate = `The rate from ${formatStart(over.startMinute)} (${formatUnits(over.rateUph)} U/h)`;
+    return `${rate} is over your maximum basal of ${formatUnits(maxBasalUph)} U/h.`;
+  }
   return segments.map((_, index) => segmentProblem(segments, index, maxBasalUph)).find(Boolean);
 }
 

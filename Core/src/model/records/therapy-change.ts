@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { therapyFields } from './accounts';
 import { basalProgramSchema } from './basal';
-import { simulatedSchema, timeSchema } from './fields';
+import { idSchema, simulatedSchema, timeSchema } from './fields';
 
 const someSettingsSchema = z.object(therapyFields).partial();
 
@@ -19,6 +19,7 @@ export const therapyChangeSchema = z.object({
   before: someSettingsSchema.optional(),
   after: someSettingsSchema.optional(),
   /** For the other kinds: the program as the change left it. */
+  programId: idSchema.optional(),
   program: basalProgramSchema.omit({ active: true }).optional(),
   simulated: simulatedSchema,
 });

@@ -2,9 +2,8 @@ import {
   DONE,
   formatUnits,
   readProgramForm,
-  refuse,
+  type BasalOutcome,
   type BasalProgram,
-  type Outcome,
   type ProgramForm,
 } from '@companion/core';
 import { useState, type ReactNode } from 'react';
@@ -12,12 +11,13 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { FieldMessage } from '@/components/fields/Field';
 import { TextField } from '@/components/fields/TextField';
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
 import { useLeaveGuard } from '@/components/overlays/LeaveGuard';
+import { Refusal } from '@/components/Refusal';
 import { Screen } from '@/layouts/Screen.layout';
 import { IS_SIMULATOR_BUILD } from '@/lib/build';
+import { formatMinuteOfDay } from '@/lib/time';
 import type { RouteProps } from '@/navigation/routes';
 import { usePatient } from '@/stores/engine';
 import { useTherapyFirst } from '../bolus/hooks/useTherapyFirst';
@@ -44,6 +44,14 @@ function toForm(program?: BasalProgram): ProgramForm {
   return { name: program.name, segments };
 }
 
+/** Names the first field that is wrong, which may be scrolled out of view. */
+function whatToFix(form: ProgramForm, errors: Partial<Record<string, string>>): string {
+  const wrong = form.segments.find((_, index) => errors[`segment${index}`]);
+  const field =
+    !errors.name && wrong ? `rate from ${formatMinuteOfDay(wrong.startMinute)}` : 'name';
+  return errors.form ?? `Not saved. Check the ${field}.`;
+}
+
 export function BasalProgramScreen({ navigation, route }: RouteProps<'BasalProgram'>): ReactNode {
   const id = route.params?.id;
   const { basal, pump } = usePatient();
@@ -54,22 +62,24 @@ export function BasalProgramScreen({ navigation, route }: RouteProps<'BasalProgr
   );
   const [stored] = useState(() => toForm(basal.programs().find((program) => program.id === id)));
   const [form, setForm] = useState(stored);
-  const [submitted, setSubmitted] = useState(false);
+  const [refused, setRefused] = useState(false);
   const [asking, setAsking] = useState(false);
   const { refusal, sending, send } = useBasalCommand();
   const guard = useLeaveGuard(form !== stored);
 
-  const read = readProgramForm(form, maxBasalUph);
-  const errors = submitted && !read.ok ? read.errors : {};
+  const read = basal.checkProgram(form, id);
+  const errors = refused && !read.ok ? read.errors : {};
   const rates = readProgramForm({ ...form, name: EXAMPLE.name }, maxBasalUph);
 
   function edit(change: Partial<ProgramForm>): void {
     setForm({ ...form, ...change });
   }
 
-  async function store(): Promise<Outcome> {
+  async function store(): Promise<BasalOutcome> {
     const saved = await basal.saveProgram(form, id);
-    return saved.ok ? DONE : refuse(Object.values(saved.errors).join(' '));
+    return saved.ok
+      ? DONE
+      : { ok: false, message: whatToFix(form, saved.errors), sent: saved.sent };
   }
 
   function save(): void {
@@ -81,7 +91,7 @@ export function BasalProgramScreen({ navigation, route }: RouteProps<'BasalProgr
   }
 
   function submit(): void {
-    setSubmitted(true);
+    setRefused(!read.ok);
     if (read.ok) return running ? setAsking(true) : save();
   }
 
@@ -91,9 +101,7 @@ export function BasalProgramScreen({ navigation, route }: RouteProps<'BasalProgr
       footer={
         <>
           {(running || refusal) && <BasalCommandNotice refusal={refusal} />}
-          <FieldMessage
-            error={submitted && !read.ok ? 'Correct the marked fields to save.' : undefined}
-          />
+          <Refusal message={refused && !read.ok ? whatToFix(form, errors) : undefined} />
           <Button label="Save program" busy={sending} onPress={submit} />
         </>
       }
@@ -126,7 +134,7 @@ export function BasalProgramScreen({ navigation, route }: RouteProps<'BasalProgr
       <ConfirmDialog
         open={asking}
         title="Change the running program?"
-        message="The patch changes to these rates at once."
+        message="Your basal changes to these rates right away."
         confirmLabel="Send to patch"
         onConfirm={save}
         onCancel={() => setAsking(false)}

@@ -1,3 +1,4 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -13,26 +14,46 @@ import { BasalCommandNotice } from './components/BasalCommandNotice';
 import { ProgramCard } from './components/ProgramCard';
 import { useBasalCommand } from './hooks/useBasalCommand';
 
+/** Mounted only once the account has loaded, since until then its settings may still arrive. */
+function AskForSettings({ afterPairing }: { afterPairing?: boolean }): ReactNode {
+  useTherapyFirst({ then: 'BasalPrograms', afterPairing });
+  return null;
+}
+
+function StillLoading({ failed }: { failed?: boolean }): ReactNode {
+  const { sync } = usePatient();
+  if (!failed) return <Notice message="Loading your programs from your account…" />;
+  return (
+    <Notice
+      tone="caution"
+      icon={CloudOff}
+      title="Your programs could not be loaded"
+      message="The server cannot be reached, so some may be missing here."
+    >
+      <Button label="Try again" variant="secondary" size="small" onPress={() => sync.now()} />
+    </Notice>
+  );
+}
+
 export function BasalProgramsScreen({ navigation, route }: RouteProps<'BasalPrograms'>): ReactNode {
   const afterPairing = route.params?.afterPairing;
-  const { basal, pump } = usePatient();
-  const therapy = useTherapyFirst({ then: 'BasalPrograms', afterPairing });
+  const { basal, pump, sync } = usePatient();
   const { patch, program: running } = useStore(pump.state);
+  const restoring = useStore(sync.state, (state) => state.restoring);
   const { refusal, send } = useBasalCommand();
   // The answer is shown on the card that was pressed, since the top of a long list is out of view.
   const [triedId, setTriedId] = useState<string>();
   useRecordChanges('basalProgram');
   useEffect(() => pump.refresh(), [pump]);
   const programs = basal.programs();
-  const goHome = (): void => navigation.popTo('Tabs');
+  const leave = (): void => navigation.goBack();
   const answer = <BasalCommandNotice refusal={refusal} />;
 
   function activate(id: string): void {
     setTriedId(id);
-    send(() => basal.activate(id), afterPairing ? goHome : undefined);
+    send(() => basal.activate(id), afterPairing ? leave : undefined);
   }
 
-  if (!therapy) return null;
   return (
     <Screen
       title="Basal programs"
@@ -45,20 +66,25 @@ export function BasalProgramsScreen({ navigation, route }: RouteProps<'BasalProg
             onPress={() => navigation.navigate('BasalProgram')}
           />
           {afterPairing && !running && (
-            <Button label="Skip for now" variant="quiet" size="small" onPress={goHome} />
+            <Button label="Skip for now" variant="quiet" size="small" onPress={leave} />
           )}
         </>
       }
     >
+      {restoring ? (
+        <StillLoading failed={restoring.failed} />
+      ) : (
+        <AskForSettings afterPairing={afterPairing} />
+      )}
       {!programs.some(({ id }) => id === triedId) && answer}
       {patch && !running && (
         <Notice
           tone="caution"
           title="No basal is running"
-          message={`This patch gives no basal insulin until you ${programs.length === 0 ? 'create and activate a program' : 'check a program and activate it'}.`}
+          message={`You get no basal insulin until you ${programs.length === 0 ? 'create and activate' : 'activate'} a program.`}
         />
       )}
-      {programs.length === 0 && (
+      {programs.length === 0 && !restoring && (
         <EmptyState
           icon={Gauge}
           title="No basal programs yet"

@@ -2,8 +2,8 @@ import { formatUnits, LIMITS, MINUTE_MS } from '@companion/core';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Notice } from '@/components/Notice';
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
+import { Refusal } from '@/components/Refusal';
 import { ValueLine } from '@/components/ValueLine';
 import { Screen } from '@/layouts/Screen.layout';
 import { formatClock, formatDuration } from '@/lib/time';
@@ -27,23 +27,30 @@ export function TempBasalScreen({ navigation }: RouteProps<'TempBasal'>): ReactN
   const { patch, program, tempBasal, nowMs } = usePumpNow();
   const [percent, setPercent] = useState(100);
   const [durationMin, setDurationMin] = useState(60);
-  const [asking, setAsking] = useState(false);
+  // The percent that is waiting to be confirmed.
+  const [asking, setAsking] = useState<number>();
   const { send, ...answer } = useBasalCommand();
   useEffect(() => pump.refresh(), [pump]);
 
   const preview = basal.previewTemp({ percent, durationMin });
   const duration = formatDuration(durationMin * MINUTE_MS);
-  const result = preview.ok && (
-    <>
-      <ValueLine label="Resulting rate" value={formatRates(preview.value)} />
-      <ValueLine label="Until" value={formatClock(nowMs + durationMin * MINUTE_MS)} />
-    </>
-  );
+  const stopping = asking === 0;
 
-  function start(): void {
-    setAsking(false);
+  function result(of: number): ReactNode {
+    const rates = basal.previewTemp({ percent: of, durationMin });
+    if (!rates.ok) return null;
+    return (
+      <>
+        <ValueLine label="Basal rate" value={formatRates(rates.value)} />
+        <ValueLine label="Until" value={formatClock(nowMs + durationMin * MINUTE_MS)} />
+      </>
+    );
+  }
+
+  function start(confirmed: number): void {
+    setAsking(undefined);
     send(
-      () => basal.startTemp({ percent, durationMin }),
+      () => basal.startTemp({ percent: confirmed, durationMin }),
       () => navigation.popTo('Tabs'),
     );
   }
@@ -56,29 +63,37 @@ export function TempBasalScreen({ navigation }: RouteProps<'TempBasal'>): ReactN
         <>
           <BasalCommandNotice {...answer} />
           {!preview.ok && (
-            <Notice testID="temp-refusal" tone="warning" message={preview.message}>
+            <Refusal testID="temp-refusal" message={preview.message}>
               {!program && (
                 <Button
                   label={patch ? 'Set up basal' : 'Pair a patch'}
                   variant="secondary"
                   size="small"
-                  onPress={() => navigation.navigate(patch ? 'BasalPrograms' : 'Pairing')}
+                  onPress={() => navigation.navigate(patch ? 'BasalPrograms' : 'PatchChange')}
                 />
               )}
-            </Notice>
+            </Refusal>
           )}
           <Button
             label="Review temp basal"
             disabled={!preview.ok}
-            onPress={() => setAsking(true)}
+            onPress={() => setAsking(percent)}
           />
+          {patch && (
+            <Button
+              label="Stop basal (0%)"
+              variant="dangerSoft"
+              size="small"
+              onPress={() => setAsking(0)}
+            />
+          )}
         </>
       }
     >
       <TempBasalCard />
       <StepCard
         label="Percent"
-        hint="100% is unchanged, and 0% stops basal."
+        hint="100% is your usual basal."
         {...LIMITS.tempBasalPercent}
         value={percent}
         valueText={`${percent}%`}
@@ -91,17 +106,21 @@ export function TempBasalScreen({ navigation }: RouteProps<'TempBasal'>): ReactN
         valueText={duration}
         onChange={setDurationMin}
       />
-      {result && <Card testID="temp-result">{result}</Card>}
-      <ConfirmDialog
-        open={asking}
-        title={`Run basal at ${percent}% for ${duration}?`}
-        message={`${tempBasal ? 'It replaces the running temp basal. ' : ''}Your program returns by itself afterwards.`}
-        confirmLabel="Start temp basal"
-        onConfirm={start}
-        onCancel={() => setAsking(false)}
-      >
-        {result}
-      </ConfirmDialog>
+      {preview.ok && <Card testID="temp-result">{result(percent)}</Card>}
+      {asking !== undefined && (
+        <ConfirmDialog
+          open
+          title={
+            stopping ? `Stop basal for ${duration}?` : `Run basal at ${asking}% for ${duration}?`
+          }
+          message={`${tempBasal ? `This replaces your ${tempBasal.percent}% temp basal. ` : ''}Afterwards your usual basal starts again by itself.`}
+          confirmLabel={stopping ? 'Stop basal' : 'Start temp basal'}
+          onConfirm={() => start(asking)}
+          onCancel={() => setAsking(undefined)}
+        >
+          {result(asking)}
+        </ConfirmDialog>
+      )}
     </Screen>
   );
 }

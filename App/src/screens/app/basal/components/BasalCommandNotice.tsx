@@ -1,7 +1,9 @@
+import type { BasalCommand } from '@companion/core';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
+import { Refusal } from '@/components/Refusal';
 import { usePatient } from '@/stores/engine';
 import { CheckPatchButton } from '../../bolus/components/PatchActions';
 import type { BasalSender } from '../hooks/useBasalCommand';
@@ -9,38 +11,44 @@ import type { BasalSender } from '../hooks/useBasalCommand';
 const SUBJECTS = { program: 'Basal program', tempBasal: 'Temp basal' };
 
 const STATES = {
-  pending: { tone: 'info', word: 'being sent' },
-  unconfirmed: { tone: 'warning', word: 'unconfirmed' },
-  failed: { tone: 'warning', word: 'not taken' },
-  corrected: { tone: 'caution', word: 'taken after all' },
+  pending: { tone: 'info', words: 'being sent' },
+  unconfirmed: { tone: 'warning', words: 'not confirmed' },
+  failed: { tone: 'warning', words: 'did not start' },
+  corrected: { tone: 'caution', words: 'started after all' },
 } as const;
 
-/** The last basal command, until the patch has taken it or the patient has seen what became of it. */
+export function describeBasalCommand({ kind, state }: BasalCommand): {
+  tone: 'info' | 'caution' | 'warning';
+  title: string;
+} {
+  return { tone: STATES[state].tone, title: `${SUBJECTS[kind]} ${STATES[state].words}` };
+}
+
+/** The one thing to do about a basal command, if there is any. */
+export function BasalCommandAction({ command }: { command: BasalCommand }): ReactNode {
+  const { basal } = usePatient();
+  if (command.state === 'pending') return null;
+  if (command.state === 'unconfirmed') return <CheckPatchButton size="small" />;
+  return (
+    <Button
+      label="Dismiss"
+      variant="secondary"
+      size="small"
+      onPress={() => basal.dismissCommand()}
+    />
+  );
+}
+
+/** The last basal command, until the patch has accepted it or the patient has seen how it ended. */
 export function BasalCommandNotice({ refusal, sending }: Partial<BasalSender>): ReactNode {
-  const { pump, basal } = usePatient();
-  const command = useStore(pump.state, (state) => state.basalCommand);
+  const command = useStore(usePatient().pump.state, (state) => state.basalCommand);
   return (
     <>
-      {refusal && (
-        <Notice testID="basal-refusal" tone="warning" title="Nothing changed" message={refusal} />
-      )}
-      {sending && command?.state !== 'pending' && <Notice message="Reaching the patch…" />}
+      <Refusal testID="basal-refusal" message={refusal} />
+      {sending && command?.state !== 'pending' && <Notice message="Contacting the patch…" />}
       {command && (
-        <Notice
-          testID="basal-command"
-          tone={STATES[command.state].tone}
-          title={`${SUBJECTS[command.kind]} ${STATES[command.state].word}`}
-          message={command.message}
-        >
-          {command.state === 'unconfirmed' && <CheckPatchButton size="small" />}
-          {(command.state === 'failed' || command.state === 'corrected') && (
-            <Button
-              label="Dismiss"
-              variant="secondary"
-              size="small"
-              onPress={() => basal.dismissCommand()}
-            />
-          )}
+        <Notice testID="basal-command" {...describeBasalCommand(command)} message={command.message}>
+          <BasalCommandAction command={command} />
         </Notice>
       )}
     </>

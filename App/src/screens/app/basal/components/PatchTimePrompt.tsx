@@ -25,7 +25,7 @@ export function PatchTimePrompt(): ReactNode {
   return (
     <Notice
       tone="caution"
-      title="The patch keeps a different time"
+      title="Your patch is set to a different time"
       message={`It is ${patchTime} on the patch and ${phoneTime} on this phone. Basal follows the patch’s time.`}
     >
       {refusal && <Notice tone="warning" message={refusal} />}
@@ -38,7 +38,7 @@ export function PatchTimePrompt(): ReactNode {
       <ConfirmDialog
         open={asking}
         title={`Set the patch to ${phoneTime}?`}
-        message="Basal changes at once to your program’s rate for that time."
+        message="Your basal changes right away to the rate for that time."
         confirmLabel="Set the time"
         onConfirm={adopt}
         onCancel={() => setAsking(false)}

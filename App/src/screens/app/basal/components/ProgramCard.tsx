@@ -1,21 +1,24 @@
-import type { BasalProgram } from '@companion/core';
+import { programProblem, type ListedProgram } from '@companion/core';
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { Badge } from '@/components/Badge';
 import { Button, IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
-import { Title } from '@/components/Text';
+import { Refusal } from '@/components/Refusal';
+import { Caption, Title } from '@/components/Text';
+import { formatMinuteOfDay } from '@/lib/time';
 import { usePatient } from '@/stores/engine';
 import { SegmentTable } from './SegmentTable';
 
 interface ProgramCardProps {
-  program: BasalProgram & { id: string };
+  program: ListedProgram;
   onActivate: () => void;
   /** What became of its activation. */
   children?: ReactNode;
@@ -23,10 +26,12 @@ interface ProgramCardProps {
 
 export function ProgramCard({ program, onActivate, children }: ProgramCardProps): ReactNode {
   const navigation = useNavigation();
-  const { basal } = usePatient();
+  const { basal, settings } = usePatient();
+  const maxBasalUph = useStore(settings.state, (state) => state.therapy?.maxBasal ?? Infinity);
   const [asking, setAsking] = useState<'activate' | 'delete'>();
-  const [undeleted, setUndeleted] = useState<string>();
-  const { id, name, active, segments } = program;
+  const [deleteRefusal, setDeleteRefusal] = useState<string>();
+  const { id, name, active, elsewhere, segments } = program;
+  const problem = !active && programProblem(segments, maxBasalUph, formatMinuteOfDay);
   const close = (): void => setAsking(undefined);
 
   function activate(): void {
@@ -36,7 +41,7 @@ export function ProgramCard({ program, onActivate, children }: ProgramCardProps)
 
   function remove(): void {
     const removed = basal.deleteProgram(id);
-    setUndeleted(removed.ok ? undefined : removed.message);
+    setDeleteRefusal(removed.ok ? undefined : removed.message);
     close();
   }
 
@@ -47,19 +52,25 @@ export function ProgramCard({ program, onActivate, children }: ProgramCardProps)
           <Title className="max-w-full">{name}</Title>
           {active && <Badge label="Active" tone="accent" icon={Check} className="self-center" />}
         </View>
-        <IconButton
-          icon={Pencil}
-          label={`Edit ${name}`}
-          onPress={() => navigation.navigate('BasalProgram', { id })}
-        />
+        {!elsewhere && (
+          <IconButton
+            icon={Pencil}
+            label={`Edit ${name}`}
+            onPress={() => navigation.navigate('BasalProgram', { id })}
+          />
+        )}
         {!active && (
           <IconButton icon={Trash2} label={`Delete ${name}`} onPress={() => setAsking('delete')} />
         )}
       </View>
       <SegmentTable segments={segments} />
-      {undeleted && <Notice tone="warning" message={undeleted} />}
+      {elsewhere && (
+        <Caption>Running on your patch. Change it on the phone that controls the patch.</Caption>
+      )}
+      {problem && <Notice tone="caution" message={`${problem} Edit it to use this program.`} />}
+      <Refusal message={deleteRefusal} />
       {children}
-      {!active && (
+      {!active && !problem && (
         <Button
           label="Activate"
           accessibleName={`Activate ${name}`}
@@ -70,7 +81,7 @@ export function ProgramCard({ program, onActivate, children }: ProgramCardProps)
       <ConfirmDialog
         open={asking === 'activate'}
         title={`Run “${name}” on the patch?`}
-        message="The patch changes to these rates at once."
+        message="Your basal changes to these rates right away."
         confirmLabel="Start program"
         onConfirm={activate}
         onCancel={close}

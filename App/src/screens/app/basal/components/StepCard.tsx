@@ -17,6 +17,7 @@ export function StepCard({ hint, ...slider }: SliderProps & { hint?: string }): 
       <Strong className="text-center text-sm">{label}</Strong>
       <View className="flex-row items-center gap-2">
         <IconButton
+          repeatable
           icon={Minus}
           label={`Decrease ${name}`}
           disabled={value <= min}
@@ -26,6 +27,7 @@ export function StepCard({ hint, ...slider }: SliderProps & { hint?: string }): 
           {valueText}
         </Headline>
         <IconButton
+          repeatable
           icon={Plus}
           label={`Increase ${name}`}
           disabled={value >= max}
