@@ -1,4 +1,4 @@
-import type { Share } from '@companion/core';
+import type { Share, SharedPerson } from '@companion/core';
 import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import ShareIcon from 'lucide-react-native/icons/share-2';
@@ -8,7 +8,7 @@ import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { showToast } from '@/components/overlays/Toast';
-import { Body, Caption, Headline } from '@/components/Text';
+import { Caption, Headline, Strong } from '@/components/Text';
 import { formatDayAndClock } from '@/lib/time';
 import { useNow } from '@/lib/useNow';
 
@@ -19,26 +19,36 @@ async function copy(code: string): Promise<void> {
   showToast(copied ? 'Code copied' : 'The code could not be copied');
 }
 
-async function pass({ code, inviteEmail }: Share): Promise<void> {
+async function openShareSheet({ code, inviteEmail }: Share): Promise<void> {
   const message = `To follow my glucose and alarms, register in Insulin Patch Companion as a caregiver with ${inviteEmail}, then enter the invite code ${code}.`;
   // A browser also rejects when its sheet is only closed.
   await ShareSheet.share({ message }).catch(() => undefined);
 }
 
-export function InviteCard({ share, onRevoke }: { share: Share; onRevoke: () => void }): ReactNode {
+export function InviteCard({
+  share,
+  onRevoke,
+}: {
+  share: SharedPerson;
+  onRevoke: () => void;
+}): ReactNode {
   const { code, inviteEmail, expiresAt } = share;
   const nowMs = useNow();
   return (
     <Card outline="accent" testID="invite">
-      <Badge label="Invited, not getting alarms yet" tone="accent" />
+      <Strong>{inviteEmail}</Strong>
       <Headline selectable testID="invite-code" className="text-center tracking-[6px]">
         {code}
       </Headline>
-      <Body>
-        No e-mail was sent, so give them this code yourself. It works once, for a caregiver account
-        registered as {inviteEmail}.
-      </Body>
+      <Badge label="Invited, not getting alarms yet" tone="accent" className="self-center" />
+      <Caption tone="default">
+        No e-mail was sent, so give them this code yourself. They must be registered as{' '}
+        {inviteEmail} to use it.
+      </Caption>
       <Caption>Expires {formatDayAndClock(expiresAt, nowMs)}</Caption>
+      {share.revokeUnconfirmed && (
+        <Caption tone="caution">Revoke not confirmed. The code may still work.</Caption>
+      )}
       <View className="flex-row flex-wrap gap-2">
         <Button
           label="Copy code"
@@ -53,7 +63,7 @@ export function InviteCard({ share, onRevoke }: { share: Share; onRevoke: () => 
             icon={ShareIcon}
             size="small"
             className="grow"
-            onPress={() => pass(share)}
+            onPress={() => openShareSheet(share)}
           />
         )}
       </View>

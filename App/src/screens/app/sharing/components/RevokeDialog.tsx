@@ -1,7 +1,7 @@
 import type { Share } from '@companion/core';
 import { useState, type ReactNode } from 'react';
-import { Notice } from '@/components/Notice';
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
+import { Refusal } from '@/components/Refusal';
 import { usePatient } from '@/stores/engine';
 
 export function RevokeDialog({ share, onClose }: { share: Share; onClose: () => void }): ReactNode {
@@ -21,14 +21,14 @@ export function RevokeDialog({ share, onClose }: { share: Share; onClose: () => 
       title={`Revoke ${share.caregiverName ?? share.inviteEmail}?`}
       message={
         share.state === 'active'
-          ? 'They stop getting your alarms and seeing your data at once, and are told so.'
+          ? 'They will no longer get your alarms or see your data. The app will tell them.'
           : 'The code stops working.'
       }
       confirmLabel="Revoke"
       onConfirm={revoke}
       onCancel={onClose}
     >
-      {refusal && <Notice tone="warning" message={refusal} />}
+      <Refusal message={refusal} />
     </ConfirmDialog>
   );
 }
