@@ -1,6 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { button, expect, field, openTab, registerPatient, type TestUser } from './support';
+import {
+  button,
+  expect,
+  field,
+  openTab,
+  seedPatient,
+  type PatientSeed,
+  type TestUser,
+} from './support';
 
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -17,35 +25,6 @@ export function record(type: string, data: object) {
 
 export const reading = (atMs: number, valueMgdl: number) =>
   record('glucose', { valueMgdl, trend: 'flat', source: 'sensor', takenAt: iso(atMs) });
-
-/** The account as another of its devices would use it: through the API. */
-export async function apiFor(page: Page, { email, password }: TestUser) {
-  const signedIn = await page.request.post('/auth/login', { data: { email, password } });
-  const headers = { authorization: `Bearer ${(await signedIn.json()).accessToken}` };
-  async function send(method: string, path: string, data?: object) {
-    const reply = await page.request.fetch(path, { method, headers, data });
-    expect(reply.ok(), await reply.text()).toBe(true);
-    return reply.status() === 204 ? undefined : reply.json();
-  }
-  async function push(records: object[]) {
-    for (let start = 0; start < records.length; start += 1000) {
-      const batch = records.slice(start, start + 1000);
-      expect((await send('POST', '/sync/push', { records: batch })).rejected).toEqual([]);
-    }
-  }
-  return { send, push };
-}
-
-export async function openLog(page: Page) {
-  await openTab(page, 'History');
-  await button(page, 'Log carbs or exercise').click();
-  return sheet(page, 'Log');
-}
-
-export async function logCarbs(page: Page, grams: string) {
-  await field(page, 'Carbs').fill(grams);
-  await button(page, 'Save').click();
-}
 
 export const ago = (minutes: number) => iso(Date.now() - minutes * MINUTE_MS);
 
@@ -92,8 +71,10 @@ export function recentEvents() {
   ];
 }
 
-export async function patientWith(page: Page, records: object[]) {
-  const patient = await registerPatient(page);
-  await (await apiFor(page, patient)).push(records);
+/** A patient on Home with these records and no device, unless the seed says otherwise. */
+export async function patientWith(page: Page, records: object[], seed: PatientSeed = {}) {
+  const patient = await seedPatient(page, { devices: [], therapy: false, ...seed });
+  await patient.push(records);
   await page.reload();
+  return patient;
 }

@@ -1,6 +1,8 @@
+import { HOUR_MS } from '@companion/core';
+import { EXAMPLE_THERAPY } from '@companion/simulator/testing';
+import type { Page } from '@playwright/test';
 import {
   ago,
-  apiFor,
   DAY_MS,
   iso,
   MINUTE_MS,
@@ -18,15 +20,67 @@ import {
   expectAccessible,
   field,
   heading,
-  openSimulator,
+  newUser,
   openTab,
-  patientWithPatch,
-  registerCaregiver,
-  registerPatient,
   screenshots,
+  seedAccount,
+  seedCaregiver,
+  seedPatient,
   test,
   text,
 } from './support';
+
+/** The list reuses its rows, so their order in the page is not their order on screen. */
+async function topToBottom(page: Page) {
+  const all = await page.getByTestId(/^(event|run)-/).evaluateAll((found: HTMLElement[]) =>
+    found.map((row) => ({
+      id: row.dataset.testid!,
+      words: row.textContent,
+      top: row.getBoundingClientRect().top,
+    })),
+  );
+  return all.sort((a, b) => a.top - b.top);
+}
+
+/**
+ * Reads carb rows numbered by their grams, from one number to another in either direction, and
+ * scrolls as a reader would. Gives the number reached before a row was jumped over.
+ */
+function readInOrder(page: Page, from: number, to: number) {
+  return page.getByTestId('history-list').evaluate(
+    async (list, [first, last]) => {
+      const scroller = [list, ...list.querySelectorAll('div')].find(
+        (element) => getComputedStyle(element).overflowY === 'auto',
+      )!;
+      const step = Math.sign(last - first);
+      let next = first;
+      for (let found = false; next !== last;) {
+        await new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn)));
+        const edges = scroller.getBoundingClientRect();
+        /** Each row's distance from the edge at which rows leave the screen. */
+        const distances = new Map<number, number>();
+        for (const row of list.querySelectorAll('[data-testid=event-carb]')) {
+          const { top, bottom } = row.getBoundingClientRect();
+          const index = Math.round(100 * parseFloat(row.lastElementChild!.textContent));
+          if (bottom <= edges.top || top >= edges.bottom) continue;
+          distances.set(index, step > 0 ? top - edges.top : edges.bottom - bottom);
+        }
+        found ||= distances.has(first);
+        if (!found) {
+          const [[index, px] = [first, 0]] = distances;
+          scroller.scrollTop += (first - index) * 69 + px * step - 100 * step;
+          continue;
+        }
+        // An unread row that has left the screen was jumped over. One not yet drawn is waited for.
+        if ([...distances].some(([index, px]) => (index - next) * step > 0 && px <= 0)) break;
+        while (next !== last && distances.has(next)) next += step;
+        scroller.scrollTop += step * Math.max(0, (distances.get(next - step) ?? 0) - 100);
+      }
+      return next;
+    },
+    [from, to] as const,
+  );
+}
 
 test('History lists every type newest first, filters them and opens their detail', async ({
   page,
@@ -35,14 +89,8 @@ test('History lists every type newest first, filters them and opens their detail
   await patientWith(page, recentEvents());
   await openTab(page, 'History');
   await expect(rows(page, 'device')).toBeVisible();
-  const listed = await page
-    .getByTestId(/^event-/)
-    .evaluateAll((all) =>
-      all
-        .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-        .map((row) => row.dataset.testid!.slice(6)),
-    );
-  expect(listed.filter((type) => type !== 'glucose').join(' ')).toBe(
+  const listed = (await topToBottom(page)).filter(({ id }) => !id.endsWith('glucose'));
+  expect(listed.map(({ id }) => id.replace('event-', '')).join(' ')).toBe(
     'bolus carb exercise basalSpan tempBasal alarm bolus device',
   );
   await expectAccessible(page, 'History');
@@ -63,45 +111,107 @@ test('History lists every type newest first, filters them and opens their detail
   await screenshots(page, 'bolus-detail');
 });
 
-test('History loads page after page as it is scrolled, and skips no event', async ({ page }) => {
-  const count = 450;
+test('History scrolls on by itself past what it holds and back, and skips no event', async ({
+  page,
+}) => {
   const nowMs = Date.now();
-  const entries = Array.from({ length: count }, (_, index) =>
-    record('carb', { grams: index / 10, takenAt: iso(nowMs - (index + 1) * 10 * MINUTE_MS) }),
+  const entries = Array.from({ length: 6300 }, (_, index) =>
+    record('carb', { grams: index / 100, takenAt: iso(nowMs - (index + 1) * 2 * MINUTE_MS) }),
   );
-  await page.setViewportSize({ width: 390, height: 2000 });
+  await page.setViewportSize({ width: 390, height: 1400 });
   await patientWith(page, entries);
   await openTab(page, 'History');
   await expect(rows(page, 'carb').first()).toBeVisible();
+  expect(await readInOrder(page, 0, 450)).toBe(450);
+  expect(await readInOrder(page, 5850, 6300)).toBe(6300);
+  expect(await readInOrder(page, 5750, 5350)).toBe(5350);
 
-  // Reads down the screen, then brings the last row read near the top, as a reader would.
-  const readInOrder = await page.getByTestId('history-list').evaluate(async (list, total) => {
-    const scroller = [list, ...list.querySelectorAll('div')].find(
-      (element) => getComputedStyle(element).overflowY === 'auto',
-    )!;
-    let read = 0;
-    while (read < total) {
-      await new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn)));
-      const edges = scroller.getBoundingClientRect();
-      const tops = new Map<number, number>();
-      for (const row of list.querySelectorAll('[data-testid=event-carb]')) {
-        const { top, bottom } = row.getBoundingClientRect();
-        const index = Math.round(10 * parseFloat(row.lastElementChild!.textContent));
-        if (bottom > edges.top && top < edges.bottom) tops.set(index, top - edges.top);
-      }
-      // An unread row that has left the top was jumped over. One not yet drawn is waited for.
-      if ([...tops].some(([index, top]) => index > read && top <= 0)) break;
-      while (tops.has(read)) read += 1;
-      scroller.scrollTop += Math.max(0, (tops.get(read - 1) ?? 0) - 100);
-    }
-    return read;
-  }, count);
-  expect(readInOrder).toBe(count);
+  const inView = (grams: string) => rows(page, 'carb').getByText(grams, { exact: true });
+  await openTab(page, 'Home');
+  await openTab(page, 'History');
+  await expect(inView('53.5 g')).toBeInViewport();
+  await openTab(page, 'History');
+  await expect(inView('0 g')).toBeInViewport();
+});
+
+test('All folds sensor readings into rows that open, and a doubtful reading says so', async ({
+  page,
+}) => {
+  const noonMs = new Date().setHours(-12, 0, 0, 0);
+  const at = (minutes: number) => noonMs + minutes * MINUTE_MS;
+  const result = { valueMgdl: 480, trend: 'flat', source: 'meter', takenAt: iso(at(-5)) };
+  await patientWith(page, [
+    ...Array.from({ length: 24 }, (_, index) => reading(at(index * 5), 100 + index)),
+    record('injection', { doseU: 4, takenAt: iso(at(62)) }),
+    record('glucose', { ...result, flag: 'temperature', ageUnsure: true }),
+  ]);
+  await openTab(page, 'History');
+  await expect
+    .poll(async () => (await topToBottom(page)).map(({ words }) => words))
+    .toEqual([
+      '11 sensor readings13:05–13:55113–123',
+      'Injection13:024.00 U',
+      '13 sensor readings12:00–13:00100–112',
+      'Glucose11:55 · Meter · Too hot or cold · Time unsure480 mg/dL',
+    ]);
+  await rows(page, 'glucose').click();
+  await expect(sheet(page, 'Glucose')).toContainText(/may be wrong.*older than the time shown/);
+  await button(page, 'Close').click();
+  await button(page, /^11 sensor readings/).click();
+  await expect(rows(page, 'glucose').getByText('123 mg/dL')).toBeInViewport();
+
+  await test.step('C14: an injection has its filter, and can be deleted', async () => {
+    await radio(page, 'Injections').click();
+    await rows(page, 'injection').click();
+    await expect(button(page, 'Edit')).toBeVisible();
+    await button(page, /^Delete/).click();
+    await button(page.getByRole('dialog', { name: /^Delete/ }), /^Delete/).click();
+    await expect(text(page, 'No events yet')).toBeVisible();
+  });
+});
+
+test('each change of a program or a setting is an event, and a rejected record says why', async ({
+  page,
+}) => {
+  await seedPatient(page, {
+    devices: ['patch'],
+    sinceMs: HOUR_MS,
+    async prepare({ engine: { basal, settings, records }, time }) {
+      const form = (name: string, rate: string) => ({ name, segments: [{ startMinute: 0, rate }] });
+      await time.advance(10 * MINUTE_MS);
+      await time.until(basal.saveProgram(form('Everyday', '1'), basal.programs()[0]!.id));
+      await time.advance(10 * MINUTE_MS);
+      await basal.saveProgram(form('Sport', '0.5'), 'sport');
+      await time.until(basal.activate('sport'));
+      await time.advance(10 * MINUTE_MS);
+      settings.saveTherapy({ ...EXAMPLE_THERAPY, carbRatio: '12' });
+      const meal = records.put('carb', 'meal', { grams: 20, takenAt: iso(time.clock.wallMs()) });
+      records.markSent([{ record: meal, rejected: 'data.takenAt: Invalid input' }]);
+    },
+  });
+  await openTab(page, 'History');
+  await rows(page, 'carb').click();
+  await expect(sheet(page, 'Carbs')).toContainText('It is saved on this phone only.');
+  await expect(sheet(page, 'Carbs')).not.toContainText('Invalid');
+  await button(page, 'Close').click();
+  await radio(page, 'Programs and settings').click();
+  await expect(rows(page, 'therapyChange')).toHaveCount(7);
+  await expect(rows(page, 'basalProgram')).toHaveCount(0);
+  expect((await topToBottom(page)).slice(0, 4).map(({ words }) => words)).toEqual(
+    [
+      /^Settings changed.*Carb ratio 10 → 12/,
+      /started.*Sport/,
+      /created.*Sport/,
+      /edited.*Everyday/,
+    ].map((words) => expect.stringMatching(words)),
+  );
+  await screenshots(page, 'history-changes');
+  await button(page, /^Basal program edited/).click();
+  await expect(sheet(page, 'Basal program edited')).toContainText('1.00 U/hDaily total24.00 U');
 });
 
 test('Acceptance 7: a caregiver who enters the code sees the history read-only, with no Bluetooth prompt', async ({
   page,
-  newPhone,
   context,
 }) => {
   await page.addInitScript(() => {
@@ -111,21 +221,27 @@ test('Acceptance 7: a caregiver who enters the code sees the history read-only, 
       },
     });
   });
-  const caregiver = await registerCaregiver(page, { unit: 'mmol/L' });
-  const patientPhone = await newPhone();
-  const api = await apiFor(patientPhone, await registerPatient(patientPhone));
+  const caregiver = await seedCaregiver(page, [], { unit: 'mmol/L' });
+  const api = await seedAccount(newUser('patient'));
   const therapy = { carbRatio: 10, sensitivity: 50, actionHours: 4, maxBolus: 10, maxBasal: 3 };
   const range = { targetLow: 90, targetHigh: 198, glucoseUnit: 'mg/dL', updatedAt: ago(0) };
   await api.send('PUT', '/settings', { ...therapy, ...range });
   const older = Array.from({ length: 700 }, (_, index) =>
     reading(Date.now() - 2 * DAY_MS - index * 5 * MINUTE_MS, 108),
   );
-  await api.push([...recentEvents(), ...older]);
-  const share = await api.send('POST', '/shares', { inviteEmail: caregiver.email });
+  await api.push([
+    ...recentEvents(),
+    ...older,
+    record('injection', { doseU: 4, takenAt: ago(10) }),
+  ]);
+  const share = await api.send<{ id: string; code: string }>('POST', '/shares', {
+    inviteEmail: caregiver.email,
+  });
 
   await field(page, 'Enter invite code').fill(share.code);
   await button(page, 'Link patient').click();
   await expect(rows(page, 'carb')).toContainText('60 g');
+  await expect(rows(page, 'injection')).toContainText('4.00 U');
   const watched = page.getByTestId('watched-patient').filter({ visible: true });
   await expect(watched).toHaveText(/Test patient.*Read-only.*Stale.*Last reading 3 h 20 min ago/);
   await expect(button(page, 'Log carbs or exercise')).toHaveCount(0);
@@ -138,6 +254,7 @@ test('Acceptance 7: a caregiver who enters the code sees the history read-only, 
   await openTab(page, 'Trends');
   await expect(page.getByTestId('average-glucose')).toContainText('10.0mmol/L');
   await expect(page.getByTestId('time-in-range')).toHaveText(/25%Target range\s5\.0–11\.0 mmol\/L/);
+  await expect(page.getByTestId('daily-dose')).toContainText('6.50 UIncludes 4.00 U by injection');
 
   await test.step('offline, it says what is missing', async () => {
     await context.setOffline(true);
@@ -160,11 +277,7 @@ test('Acceptance 7: a caregiver who enters the code sees the history read-only, 
 test('a covered History draws and asks for nothing, so the screen over it opens', async ({
   page,
 }) => {
-  await patientWithPatch(page);
-  await openSimulator(page);
-  await button(page, 'Fill two weeks of history').click();
-  await expect(text(page, /^Added \d+ records/)).toBeVisible();
-  await button(page, 'Close').click();
+  await seedPatient(page, { days: 14 });
   await openTab(page, 'Trends');
   await expect(page.getByTestId('trend-chart')).toBeVisible();
   await openTab(page, 'History');
@@ -175,4 +288,21 @@ test('a covered History draws and asks for nothing, so the screen over it opens'
   await expect(page.getByTestId(/^(event-|trend-chart)/)).toHaveCount(0);
   await openTab(page, 'History');
   await expect(rows(page, 'carb').or(rows(page, 'glucose')).first()).toBeVisible();
+});
+
+test('a caregiver whose server has gone down still sees the readings of Home in Trends', async ({
+  page,
+  context,
+}) => {
+  const patient = await seedAccount(newUser('patient'));
+  await patient.push(
+    [100, 120, 140].map((mgdl, at) => reading(Date.now() - (at + 1) * 5 * MINUTE_MS, mgdl)),
+  );
+  await seedCaregiver(page, [patient]);
+  await expect(text(page, /^100/).first()).toBeVisible();
+  await context.setOffline(true);
+  await openTab(page, 'Trends');
+  await expect(page.getByTestId('average-glucose')).toContainText('120mg/dL');
+  await expect(text(page, 'Last reading 5 min ago')).toBeVisible();
+  await expect(text(page, 'Some records are missing')).toBeVisible();
 });

@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
+import { format } from 'date-fns/format';
 import {
   DAY_MS,
   iso,
+  MINUTE_MS,
   patientWith,
   radio,
   reading,
@@ -14,11 +16,11 @@ import {
   expect,
   expectAccessible,
   expectFits,
+  heading,
   openSimulator,
   openTab,
-  patientWithPatch,
-  registerPatient,
   screenshots,
+  seedPatient,
   test,
   text,
   useLargeText,
@@ -36,7 +38,7 @@ function drawnRuns(page: Page) {
 test('Acceptance 2: with no data, Trends and History show their empty messages', async ({
   page,
 }) => {
-  await registerPatient(page);
+  await seedPatient(page, { devices: [], therapy: false });
   await openTab(page, 'Trends');
   await expect(text(page, 'No data in this period')).toBeVisible();
   await screenshots(page, 'trends-empty');
@@ -59,11 +61,14 @@ test('Trends sums up a day or a chosen period, and leaves gaps as gaps', async (
   await expect(page.getByTestId('average-glucose')).toHaveText(/180mg\/dL.*cover 3%/);
   await expect(page.getByTestId('time-in-range')).toHaveText(/50%Standard range\s70–180 mg\/dL/);
   await expect(page.getByTestId('daily-dose')).toHaveText(
-    /3\.00UBasal0\.50 UBolus2\.50 U.*up to 2\.00 U unconfirmed/,
+    /3\.00UBasal0\.50 ULast recorded.*Bolus2\.50 U.*up to 2\.00 U unconfirmed/,
   );
   await expect(page.getByTestId('daily-carbs')).toContainText('60g');
   await expect(page.getByTestId('daily-exercise')).toContainText('45min');
   await expect(page.getByRole('img', { name: /Lowest 60, highest 410 mg\/dL/ })).toBeVisible();
+  await expect(page.getByTestId('glucose-ranges')).toContainText(
+    '0%Very low<5425%Low54–6950%In range70–1800%High181–25025%Very high>250',
+  );
   const runs = await drawnRuns(page);
   expect(runs).toHaveLength(2);
   expect(Math.max(...runs)).toBeLessThan(6);
@@ -75,14 +80,63 @@ test('Trends sums up a day or a chosen period, and leaves gaps as gaps', async (
   await page.getByLabel('From', { exact: true }).fill('2024-03-01');
   await expect(page.getByTestId('average-glucose')).toContainText('90mg/dL');
   await expect(page.getByTestId('daily-carbs')).toContainText('25g');
+  const topOf = async (id: string) => (await page.getByTestId(id).boundingBox())!.y;
+  expect(await topOf('daily-dose')).toBeLessThan(await topOf('trend-chart'));
   await page.getByLabel('From', { exact: true }).fill('2024-03-04');
   await expect(text(page, 'No data in this period')).toBeVisible();
+});
+
+test('a day shows each dose and meal with its amount, and steps back and forward', async ({
+  page,
+}) => {
+  const noonMs = new Date().setHours(-36, 0, 0, 0);
+  const meal = (minutes: number, grams: number, doseU: number) => {
+    const at = iso(noonMs + minutes * MINUTE_MS);
+    const amounts = { suggestedU: doseU, requestedU: doseU, deliveredU: doseU };
+    return [
+      record('carb', { grams, takenAt: at }),
+      record('bolus', { ...amounts, state: 'completed', createdAt: at }),
+    ];
+  };
+  await patientWith(page, [...meal(5, 60, 6), ...meal(45, 30, 3)]);
+  await openTab(page, 'Trends');
+  await expect(button(page, 'Next day')).toBeDisabled();
+  await button(page, 'Previous day').click();
+  await expect(page.getByTestId('shown-day')).toHaveText('Yesterday');
+  await button(page, 'Previous day').click();
+  const amounts = page.getByTestId('bolus-marks').locator('text', { hasText: /./ });
+  await expect(amounts).toHaveText(['6.00', '3.00']);
+  await expect(page.getByTestId('carb-marks')).toContainText('6030');
+  const [first, second] = await Promise.all(
+    (await amounts.all()).map((each) => each.boundingBox()),
+  );
+  expect(second!.x).toBeGreaterThan(first!.x);
+  expect(Math.abs(second!.y - first!.y)).toBeGreaterThanOrEqual(first!.height);
+  await button(page, 'Next day').click();
+  await button(page, 'Next day').click();
+  await expect(page.getByTestId('shown-day')).toHaveText('Last 24 hours');
+});
+
+test('a period and History’s Today move on at midnight', async ({ page }) => {
+  await page.clock.install();
+  await patientWith(page, [record('carb', { grams: 20, takenAt: iso(Date.now()) })]);
+  await openTab(page, 'Trends');
+  await radio(page, 'Period').click();
+  const [last, today] = [page.getByLabel('To', { exact: true }), Date.now()];
+  await expect(last).toHaveValue(format(today, 'yyyy-MM-dd'));
+  await page.clock.fastForward(DAY_MS);
+  await expect(last).toHaveValue(format(today + DAY_MS, 'yyyy-MM-dd'));
+  await expect(radio(page, '14 d')).toBeChecked();
+  await openTab(page, 'History');
+  await expect(heading(page, 'Yesterday')).toBeVisible();
+  await page.clock.fastForward(DAY_MS);
+  await expect(heading(page, new RegExp(format(today, 'd MMM')))).toBeVisible();
 });
 
 test('sample history fills Trends, and is neither active insulin nor an alarm', async ({
   page,
 }) => {
-  await patientWithPatch(page);
+  await seedPatient(page);
   await openSimulator(page);
   await button(page, 'Fill two weeks of history').click();
   await expect(text(page, /^Added \d+ records/)).toBeVisible();

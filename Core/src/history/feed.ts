@@ -1,17 +1,15 @@
-import { recordMs, type Clock } from '../model';
-import { fillSegment, lackingSpan, openSegment, segmentEvents, type Segment } from './segment';
+import { MINUTE_MS, recordMs, type Clock, type SyncRecord } from '../model';
+import { fillSlice, missingSpan, openSlice, sliceEvents, type Slice } from './slice';
 import type { Source } from './source';
+import type { Span } from './trends';
 import type { Feed, HistoryEvent } from './types';
 import { createView } from './view';
 
 const PAGE_EVENTS = 100;
-/** A page that a restore or a bulk write has swollen to this many is cut back. */
-const SWOLLEN_EVENTS = 5 * PAGE_EVENTS;
-/**
- * A list only ever grows, up to this many pages, and the reader then asks for the next part.
- * Dropping rows from a list while it scrolls makes it jump, and events would pass unseen.
- */
-const PART_PAGES = 60;
+/** A page that a restore or a bulk write has grown by this many is cut back to its usual size. */
+const EXCESS_EVENTS = 400;
+/** With this many events held, pages far from the reader are let go before another is added. */
+const HELD_EVENTS = 6000;
 
 /** Equal times go by id, so that the order never depends on where a record came from. */
 function newestFirst(events: HistoryEvent[]): HistoryEvent[] {
@@ -21,57 +19,69 @@ function newestFirst(events: HistoryEvent[]): HistoryEvent[] {
     .map(({ event }) => event);
 }
 
+/**
+ * A program's record moves in time with each write, so its logged events stand in its place. A
+ * program with no events, as release 0.1.0 stored them all, is still listed as a record.
+ */
+function isLogged(program: SyncRecord, events: readonly SyncRecord[]): boolean {
+  return events.some((event) => {
+    if (event.type !== 'therapyChange' || !event.data.programId) return false;
+    // Activating one program also rewrites the record of the one that it replaces.
+    const atOneTime = Math.abs(recordMs(event) - recordMs(program)) < MINUTE_MS;
+    return event.data.programId === program.id || atOneTime;
+  });
+}
+
 /** Pages are spans of time and not counts, so new, edited and deleted records shift none of them. */
-export function createFeed(clock: Clock, source: Source): Feed {
-  const pageBefore = (toMs: number): Segment =>
-    openSegment({ fromMs: source.reachMs(toMs, PAGE_EVENTS), toMs });
+export function createFeed(clock: Clock, source: Source, pageEvents = PAGE_EVENTS): Feed {
+  const overfullEvents = pageEvents + EXCESS_EVENTS;
+  const pageBefore = (toMs: number): Slice =>
+    openSlice({ fromMs: source.nthNewestMs(toMs, pageEvents), toMs });
 
   /** Newest first, each starting where the next ends. */
   let pages = [pageBefore(Infinity)];
-  /** Where each newer part ends, the nearest last. */
-  const newerEndsMs: number[] = [];
+  /** The newer pages that were let go, without their records. The nearest is last. */
+  let newerSpans: Span[] = [];
   const oldestMs = (): number => pages.at(-1)?.fromMs ?? -Infinity;
 
   const view = createView(clock, source, {
     adjust() {
-      if (source.standing().accessRemoved) {
+      if (source.status().accessRemoved) {
         pages = [pageBefore(Infinity)];
-        newerEndsMs.length = 0;
+        newerSpans = [];
       }
-      // Only the outer pages can be open-ended, so only they can swell without bound.
+      // Only the outer pages can be open-ended, so only they can grow without bound.
       for (const page of new Set([pages[0], pages.at(-1)])) {
-        if (page && source.reachMs(page.toMs, SWOLLEN_EVENTS) > page.fromMs) {
-          page.fromMs = source.reachMs(page.toMs, PAGE_EVENTS);
+        if (page && source.nthNewestMs(page.toMs, overfullEvents) > page.fromMs) {
+          page.fromMs = source.nthNewestMs(page.toMs, pageEvents);
         }
       }
       // A page that was cut short no longer meets the next, so the list ends there for now.
       const cut = pages.findIndex((page, index) => page.fromMs !== pages[index + 1]?.toMs);
       pages = pages.slice(0, cut + 1);
     },
-    lacksBeforeMs: () =>
-      pages.some((page) => lackingSpan(source, page)) ? source.completeFromMs() : undefined,
-    async fill() {
-      const page = pages.find((each) => lackingSpan(source, each));
-      if (!page) return;
-      await fillSegment(source, page, page === pages.at(-1) ? PAGE_EVENTS : SWOLLEN_EVENTS);
+    missingBeforeMs: () =>
+      pages.some((page) => missingSpan(source, page)) ? source.completeFromMs() : undefined,
+    async fetchMissing() {
+      const page = pages.find((each) => missingSpan(source, each));
+      if (page) await fillSlice(source, page, page === pages.at(-1) ? pageEvents : overfullEvents);
     },
     compute({ loading }) {
-      const events = newestFirst(pages.flatMap((page) => segmentEvents(source, page)));
+      const held = newestFirst(pages.flatMap((page) => sliceEvents(source, page)));
       // An entry whose time was edited between two fetches would otherwise be listed twice.
       const ids = new Set<string>();
-      return {
-        events: events.filter(({ id }) => !ids.has(id) && ids.add(id)),
-        hasOlder: oldestMs() > -Infinity,
-        full: pages.length >= PART_PAGES && oldestMs() > -Infinity && !loading,
-        part: newerEndsMs.length,
-      };
+      const events = held
+        .filter(({ id }) => !ids.has(id) && ids.add(id))
+        .filter(
+          (event) =>
+            event.type !== 'basalProgram' ||
+            !(isLogged(event, held) || isLogged(event, source.therapyChanges())),
+        );
+      const hasOlder = oldestMs() > -Infinity;
+      const full = hasOlder && !loading && pages.length * pageEvents >= HELD_EVENTS;
+      return { events, hasOlder, full, part: newerSpans.length };
     },
   });
-
-  function open(toMs: number): void {
-    pages = [pageBefore(toMs)];
-    view.update();
-  }
 
   return {
     ...view,
@@ -81,11 +91,19 @@ export function createFeed(clock: Clock, source: Source): Feed {
       pages.push(pageBefore(oldestMs()));
       view.update();
     },
-    olderPart() {
+    olderPart(keepToMs = -Infinity) {
       if (!view.state.getState().full) return;
-      newerEndsMs.push(pages[0]?.toMs ?? Infinity);
-      open(oldestMs());
+      const next = pageBefore(oldestMs());
+      const newer = pages.filter(({ fromMs }) => fromMs > keepToMs);
+      newerSpans.push(...newer.map(({ fromMs, toMs }) => ({ fromMs, toMs })));
+      pages = [...pages.slice(newer.length), next];
+      view.update();
     },
-    newerPart: () => open(newerEndsMs.pop() ?? Infinity),
+    newerPart(keepFromMs = Infinity) {
+      const span = view.state.getState().loading ? undefined : newerSpans.pop();
+      if (!span) return;
+      pages = [openSlice(span), ...pages.filter(({ toMs }) => toMs > keepFromMs)];
+      view.update();
+    },
   };
 }

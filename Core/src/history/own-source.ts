@@ -1,12 +1,16 @@
 import type { Backend } from '../ports';
-import { isEditable, recordMs, type RecordType } from '../model';
+import { isEditable, recordMs, type RecordType, type User } from '../model';
+import type { RealAccount } from '../data/real-account';
+import type { PumpCore } from '../insulin/pump';
 import type { Settings } from '../data/settings';
 import type { RecordStore } from '../data/store';
 import type { Sync } from '../data/sync';
 import type { Source } from './source';
 
-interface Options {
-  userId: string;
+export interface OwnSourceOptions {
+  user: Pick<User, 'id'>;
+  realAccount: RealAccount;
+  pump?: Pick<PumpCore, 'openBasalSpan'>;
   records: RecordStore;
   settings: Pick<Settings, 'state'>;
   sync: Pick<Sync, 'state'>;
@@ -14,8 +18,8 @@ interface Options {
 }
 
 /** A patient's own records: the phone's store, and the server for what it dropped or still lacks. */
-export function createOwnSource(options: Options, types: readonly RecordType[]): Source {
-  const { userId, records, settings, sync, backend } = options;
+export function createOwnSource(options: OwnSourceOptions, types: readonly RecordType[]): Source {
+  const { user, realAccount, pump, records, settings, sync, backend } = options;
   const isRestoring = (): boolean => sync.state.getState().restoring !== undefined;
 
   return {
@@ -27,16 +31,23 @@ export function createOwnSource(options: Options, types: readonly RecordType[]):
       return droppedBeforeMs === 0 ? -Infinity : droppedBeforeMs;
     },
     between: ({ fromMs, toMs }) => records.between(types, fromMs, toMs),
-    reachMs(toMs, count) {
+    nthNewestMs(toMs, count) {
       const reached = records.newest(types, toMs, count)[count - 1];
       return reached ? recordMs(reached) : -Infinity;
     },
+    therapyChanges: () => records.between(['therapyChange'], -Infinity, Infinity),
+    knownSince() {
+      const data = pump?.openBasalSpan();
+      if (!data) return [];
+      return [{ type: 'basalSpan', id: 'open', updatedAt: data.endedAt, deleted: false, data }];
+    },
+    counts: (record) => realAccount.counts(record),
     overrides: ({ type, id }) =>
       isEditable(type) &&
       (!isRestoring() || records.isDeleted(type, id) || !!records.find(type, id)),
-    request: (query) => backend.history(userId, query),
+    request: (query) => backend.history(user.id, query),
     target: () => settings.state.getState().therapy,
-    standing: () => ({ accessRemoved: false }),
+    status: () => ({ accessRemoved: false }),
     subscribe(listener) {
       const subscriptions = [
         records.subscribe(listener),

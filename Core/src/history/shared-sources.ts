@@ -1,7 +1,9 @@
+import { createNanoEvents } from 'nanoevents';
 import * as z from 'zod';
 import type { Care } from '../alarms/care';
 import {
   isEditable,
+  isSimulated,
   recordMs,
   recordSchema,
   type Clock,
@@ -11,9 +13,9 @@ import {
   type Unsubscribe,
 } from '../model';
 import { BackendError, type Backend } from '../ports';
-import { attempt, RECORD_TYPES, type RecordStore } from '../data/store';
+import { RECORD_TYPES, type RecordStore } from '../data/store';
 import { isInSpan } from './trends';
-import { fetchSpan } from './segment';
+import { fetchSpan } from './slice';
 import type { Source } from './source';
 
 /** Enough for the 24-hour view of a five-minute sensor with its basal, and its look back. */
@@ -41,6 +43,31 @@ interface Options {
   care: Pick<Care, 'state' | 'accessRemoved'>;
 }
 
+/** The readings on the caregiver's Home that are newer than any of these records. */
+function summaryReadingsAfter(
+  known: readonly SyncRecord[],
+  { latestGlucose, glucoseObservedAt, recentGlucose }: Partial<PatientSummary> = {},
+): SyncRecord[] {
+  if (!latestGlucose) return [];
+  const { takenAt, valueMgdl } = latestGlucose;
+  const latestAt = glucoseObservedAt ?? takenAt;
+  // Records are timed by the patient's phone, and the summary by the server.
+  const phoneAheadMs = Date.parse(takenAt) - Date.parse(latestAt);
+  const knownToMs = known.reduce(
+    (toMs, record) => (record.type === 'glucose' ? Math.max(toMs, recordMs(record)) : toMs),
+    -Infinity,
+  );
+  return (recentGlucose ?? [{ at: latestAt, valueMgdl }])
+    .filter(({ at }) => Date.parse(at) + phoneAheadMs > knownToMs)
+    .map((reading) => ({
+      type: 'glucose',
+      id: reading.at,
+      updatedAt: reading.at,
+      deleted: false,
+      data: { ...latestGlucose, takenAt: reading.at, valueMgdl: reading.valueMgdl },
+    }));
+}
+
 /** A caregiver's sources. Each patient's newest records are kept for as long as they share. */
 export function createSharedSources({ clock, records, backend, care }: Options): {
   sourceOf(types: readonly RecordType[], patientId: string): Source;
@@ -48,7 +75,10 @@ export function createSharedSources({ clock, records, backend, care }: Options):
 } {
   const slot = records.slot('shared-history', cacheSchema);
   let cache = slot.read()?.patients ?? [];
-  const listeners = new Set<{ patientId: string; listener: () => void }>();
+  /** Its events are named by patient id. */
+  const changes = createNanoEvents<Record<string, () => void>>();
+  /** Patients whose last fetch failed. */
+  const unanswered = new Set<string>();
   /** Patients being fetched, and whether there was more news of them meanwhile. */
   const fetching = new Map<string, { again: boolean }>();
   let stopped = false;
@@ -56,19 +86,15 @@ export function createSharedSources({ clock, records, backend, care }: Options):
   const summaryOf = (patientId: string): PatientSummary | undefined =>
     care.state.getState().patients.find(({ id }) => id === patientId);
 
-  function tell(patientId: string): void {
-    for (const each of listeners) if (each.patientId === patientId) each.listener();
-  }
-
-  function keep(patients: Cached[]): void {
+  function saveCache(patients: Cached[]): void {
     cache = patients;
     // The store reports a failing write itself, and the next start wipes or fetches again.
-    attempt(() => slot.write({ version: 1, patients }));
+    slot.tryWrite({ version: 1, patients });
   }
 
   function wipeRevoked(): void {
     const shared = cache.filter(({ id }) => summaryOf(id));
-    if (shared.length < cache.length) keep(shared);
+    if (shared.length < cache.length) saveCache(shared);
   }
 
   function requestFor(patientId: string): Source['request'] {
@@ -91,21 +117,27 @@ export function createSharedSources({ clock, records, backend, care }: Options):
     const newest = await fetchSpan(server, everything, CACHED_RECORDS).catch(() => undefined);
     fetching.delete(id);
     // An answer that arrives after a revocation must not bring the records back.
-    if (!newest || stopped || !summaryOf(id)) return;
-    const fromMs = Number.isFinite(newest.fromMs) ? newest.fromMs : undefined;
-    const others = cache.filter((cached) => cached.id !== id);
-    keep([...others, { id, fetchedAtMs: clock.wallMs(), fromMs, records: newest.records }]);
-    tell(id);
+    if (stopped || !summaryOf(id)) return;
+    if (newest) {
+      unanswered.delete(id);
+      const fromMs = Number.isFinite(newest.fromMs) ? newest.fromMs : undefined;
+      const others = cache.filter((cached) => cached.id !== id);
+      saveCache([...others, { id, fetchedAtMs: clock.wallMs(), fromMs, records: newest.records }]);
+    } else {
+      unanswered.add(id);
+    }
+    changes.emit(id);
     if (run.again) await refresh(id);
   }
 
   wipeRevoked();
   const unsubscribe = care.state.subscribe((_now, before) => {
     wipeRevoked();
-    for (const patientId of new Set([...listeners].map((each) => each.patientId))) {
+    for (const [patientId, listeners] of Object.entries(changes.events)) {
+      if (!listeners?.length) continue;
       const was = before.patients.find(({ id }) => id === patientId);
       if (JSON.stringify(was) === JSON.stringify(summaryOf(patientId))) continue;
-      tell(patientId);
+      changes.emit(patientId);
       void refresh(patientId);
     }
   });
@@ -118,25 +150,25 @@ export function createSharedSources({ clock, records, backend, care }: Options):
       types,
       completeFromMs: () => (cached() ? (cached()?.fromMs ?? -Infinity) : Infinity),
       between: (span) => held().filter((each) => isInSpan(recordMs(each), span)),
-      reachMs(toMs, count) {
+      nthNewestMs(toMs, count) {
         const reached = held().filter((each) => recordMs(each) < toMs)[count - 1];
         return reached ? recordMs(reached) : -Infinity;
       },
+      therapyChanges: () => cached()?.records.filter((each) => each.type === 'therapyChange') ?? [],
+      knownSince: (known) => summaryReadingsAfter(known, summaryOf(patientId)),
+      counts: (record) => !(summaryOf(patientId)?.realAccount && isSimulated(record)),
       overrides: ({ type, id }) => isEditable(type) && held().some((each) => each.id === id),
       request: requestFor(patientId),
       target() {
         const { targetLow, targetHigh } = summaryOf(patientId) ?? {};
         return targetLow && targetHigh ? { targetLow, targetHigh } : undefined;
       },
-      standing: () => ({
+      status: () => ({
         fetchedAtMs: cached()?.fetchedAtMs,
+        missingAfterMs: unanswered.has(patientId) ? cached()?.fetchedAtMs : undefined,
         accessRemoved: !summaryOf(patientId),
       }),
-      subscribe(listener) {
-        const entry = { patientId, listener };
-        listeners.add(entry);
-        return () => void listeners.delete(entry);
-      },
+      subscribe: (listener) => changes.on(patientId, listener),
       refresh: () => void refresh(patientId),
     };
   }

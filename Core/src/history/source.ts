@@ -1,6 +1,13 @@
-import type { HistoryQuery, RecordPage, RecordType, SyncRecord, Unsubscribe } from '../model';
+import type {
+  HistoryQuery,
+  RecordOf,
+  RecordPage,
+  RecordType,
+  SyncRecord,
+  Unsubscribe,
+} from '../model';
 import type { Span, TargetRange } from './trends';
-import type { HistoryEvent } from './types';
+import type { Availability, HistoryEvent } from './types';
 
 /** One patient's records of some types: a recent part held on this phone, and the server for the rest. */
 export interface Source {
@@ -10,12 +17,18 @@ export interface Source {
   /** Held records in the span, in any order. */
   between(span: Span): HistoryEvent[];
   /** The time of the `count`th held record back from `toMs`. -Infinity if there are fewer. */
-  reachMs(toMs: number, count: number): number;
+  nthNewestMs(toMs: number, count: number): number;
+  /** Every held change of a setting or a program, whatever `types` says. */
+  therapyChanges(): RecordOf<'therapyChange'>[];
+  /** What the phone knows to have happened after these records, though it has no record of it yet. */
+  knownSince(records: readonly SyncRecord[]): SyncRecord[];
+  /** False for a simulated record on a real account (S9). */
+  counts(record: SyncRecord): boolean;
   /** The phone has its own version of this entry, which may be deleted or moved in time. */
   overrides(record: SyncRecord): boolean;
   request(query: HistoryQuery): Promise<RecordPage>;
   target(): TargetRange | undefined;
-  standing(): { fetchedAtMs?: number; accessRemoved: boolean };
+  status(): Pick<Availability, 'fetchedAtMs' | 'missingAfterMs' | 'accessRemoved'>;
   subscribe(listener: () => void): Unsubscribe;
   /** Brings the held part up to date, where nothing else does. */
   refresh(): void;

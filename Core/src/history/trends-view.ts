@@ -1,4 +1,4 @@
-import type { Clock } from '../model';
+import type { Clock, SyncRecord } from '../model';
 import {
   LOOKBACK_MS,
   periodSpan,
@@ -8,14 +8,7 @@ import {
   toSeries,
   type Period,
 } from './trends';
-import {
-  fetchSpan,
-  fillSegment,
-  lackingSpan,
-  openSegment,
-  segmentEvents,
-  type Segment,
-} from './segment';
+import { fetchSpan, fillSlice, missingSpan, openSlice, sliceEvents, type Slice } from './slice';
 import type { Source } from './source';
 import type { HistoryView, TrendsState } from './types';
 import { createView } from './view';
@@ -25,40 +18,47 @@ export function createTrendsView(
   source: Source,
   period: Period,
 ): HistoryView<TrendsState> {
+  let nowMs = clock.wallMs();
   let span = periodSpan(clock, period);
-  const open = (): Segment => openSegment({ ...span, fromMs: span.fromMs - LOOKBACK_MS });
-  let segment = open();
-  let serverHasEarlier = false;
+  const open = (): Slice => openSlice({ ...span, fromMs: span.fromMs - LOOKBACK_MS });
+  let slice = open();
+  /** The server's newest records from before the period, once they have been fetched. */
+  let fetchedEarlier: SyncRecord[] = [];
+
+  const counts = (record: SyncRecord): boolean => source.counts(record);
+
+  function holdsEarlier(): boolean {
+    const fromMs = source.nthNewestMs(span.fromMs, 1);
+    return fromMs > -Infinity && source.between({ fromMs, toMs: span.fromMs }).some(counts);
+  }
 
   return createView(clock, source, {
     adjust() {
+      nowMs = clock.wallMs();
       span = periodSpan(clock, period);
       // Only a clock or zone that was set back makes a period start earlier than it did.
-      if (span.fromMs - LOOKBACK_MS < segment.fromMs) segment = open();
-      segment.fromMs = span.fromMs - LOOKBACK_MS;
-      segment.toMs = span.toMs;
+      if (span.fromMs - LOOKBACK_MS < slice.fromMs) slice = open();
+      slice.fromMs = span.fromMs - LOOKBACK_MS;
+      slice.toMs = span.toMs;
     },
-    lacksBeforeMs: () => lackingSpan(source, segment) && source.completeFromMs(),
-    async fill() {
+    missingBeforeMs: () => missingSpan(source, slice) && source.completeFromMs(),
+    async fetchMissing() {
       const before = { fromMs: -Infinity, toMs: span.fromMs };
-      const [earlier] = await Promise.all([
-        serverHasEarlier || fetchSpan(source, before, 1),
-        fillSegment(source, segment),
-      ]);
-      serverHasEarlier = earlier === true || earlier.records.length > 0;
+      const [earlier] = await Promise.all([fetchSpan(source, before, 1), fillSlice(source, slice)]);
+      fetchedEarlier = earlier.records;
     },
     compute({ accessRemoved, fetchedAtMs }) {
       const own = source.target();
       const target = own ?? STANDARD_RANGE;
       const range = { target, standardTarget: own === undefined };
-      if (accessRemoved) segment = open();
-      const series = toSeries(segmentEvents(source, segment), span);
+      if (accessRemoved) slice = open();
+      const records = sliceEvents(source, slice).filter(counts);
+      const series = toSeries(records.concat(source.knownSince(records).filter(counts)), span);
       if (series.firstMs === Infinity) return range;
       // Days that are missing must not dilute the averages any more than days before the first.
       const hasEarlier =
-        !lackingSpan(source, segment) &&
-        (serverHasEarlier || source.reachMs(span.fromMs, 1) > -Infinity);
-      const asOfMs = fetchedAtMs ?? clock.wallMs();
+        !missingSpan(source, slice) && (fetchedEarlier.some(counts) || holdsEarlier());
+      const asOfMs = Math.max(fetchedAtMs ?? nowMs, series.readings.at(-1)?.atMs ?? 0);
       const summary = summarise({ series, span, asOfMs, hasEarlier, target, zone: clock });
       const chart = toChart(series, span, clock);
       return { ...range, trends: { summary, chart, simulated: series.simulated } };

@@ -12,6 +12,8 @@ export interface Availability {
   missingBeforeMs?: number;
   /** For a caregiver: when the server last gave this patient's newest records. */
   fetchedAtMs?: number;
+  /** For a caregiver: asking again has failed, so records after this time may be missing. */
+  missingAfterMs?: number;
   /** For a caregiver: the share has ended, and the view is empty. */
   accessRemoved: boolean;
 }
@@ -28,9 +30,9 @@ export interface FeedState extends Availability {
   /** Newest first. */
   events: HistoryEvent[];
   hasOlder: boolean;
-  /** This part of the history is as long as it gets, and older events are in the next. */
+  /** As many events are held as memory allows, so older ones come by `olderPart`. */
   full: boolean;
-  /** 0 is the newest part. */
+  /** How many newer pages have been let go. 0 while the newest event is held. */
   part: number;
 }
 
@@ -44,15 +46,17 @@ export interface HistoryView<State> {
 }
 
 export interface Feed extends HistoryView<FeedState> {
-  /** Adds a page of older events, unless the part is full. */
+  /** Adds a page of older events, unless the feed is full. */
   more(): void;
-  olderPart(): void;
-  newerPart(): void;
+  /** When full: adds a page of older events, and lets go of the pages after `keepToMs`. */
+  olderPart(keepToMs?: number): void;
+  /** Takes back one newer page, and lets go of the pages before `keepFromMs`. */
+  newerPart(keepFromMs?: number): void;
 }
 
 /** `patientId` is a patient's own id, or that of someone who shares with this caregiver. */
 export interface History {
   trends(patientId: string, period: Period): HistoryView<TrendsState>;
-  /** Every type of event, unless some are named. */
-  feed(patientId: string, types?: readonly RecordType[]): Feed;
+  /** Every type of event, unless some are named. A list that folds events asks for longer pages. */
+  feed(patientId: string, types?: readonly RecordType[], pageEvents?: number): Feed;
 }

@@ -1,18 +1,18 @@
 import { createStore } from 'zustand/vanilla';
-import { MINUTE_MS, SECOND_MS, type Clock, type Unsubscribe } from '../model';
+import { createTimer, MINUTE_MS, SECOND_MS, type Clock, type Unsubscribe } from '../model';
 import type { Source } from './source';
 import type { Availability, HistoryView } from './types';
 
-/** Changes come in bursts, and each burst is worth one recomputation. */
-const SETTLE_MS = 30;
+/** Changes that come within this time of each other are computed together. */
+const BATCH_MS = 30;
 const RETRY_MS = 5 * SECOND_MS;
 
 export interface ViewContent<Content> {
-  /** From what is at hand, without waiting. */
+  /** From what the phone has now, without waiting. */
   compute(availability: Availability): Content;
   /** The time before which something is still needed from the server. */
-  lacksBeforeMs(): number | undefined;
-  fill(): Promise<void>;
+  missingBeforeMs(): number | undefined;
+  fetchMissing(): Promise<void>;
   /** Brings its bounds in line with the time and with what the phone now holds. */
   adjust(): void;
 }
@@ -25,77 +25,65 @@ export function createView<Content>(
 ): HistoryView<Content & Availability> & { update(): void } {
   let watchers = 0;
   let everWatched = false;
-  let filling = false;
+  let fetching = false;
   let failed = false;
-  let cancelRetry: Unsubscribe | undefined;
-  let cancelSettle: Unsubscribe | undefined;
+  const retry = createTimer(clock, fetchMissing);
+  const nextUpdate = createTimer(clock, update);
+  const nextMinute = createTimer(clock, () => {
+    nextMinute.start(MINUTE_MS);
+    source.refresh();
+    update();
+  });
 
   function snapshot(): Content & Availability {
     content.adjust();
-    const standing = source.standing();
-    const lacksBeforeMs = standing.accessRemoved ? undefined : content.lacksBeforeMs();
-    if (lacksBeforeMs === undefined) failed = false;
+    const status = source.status();
+    const missingBeforeMs = status.accessRemoved ? undefined : content.missingBeforeMs();
+    if (missingBeforeMs === undefined) failed = false;
     const availability = {
-      ...standing,
-      loading: lacksBeforeMs !== undefined && !failed,
-      missingBeforeMs: failed ? lacksBeforeMs : undefined,
+      ...status,
+      loading: missingBeforeMs !== undefined && !failed,
+      missingBeforeMs: failed ? missingBeforeMs : undefined,
     };
     return { ...content.compute(availability), ...availability };
   }
 
   const state = createStore(snapshot);
 
-  function fill(): void {
+  async function fetchMissing(): Promise<void> {
     const { loading, missingBeforeMs } = state.getState();
-    if (filling || watchers === 0 || (!loading && missingBeforeMs === undefined)) return;
-    filling = true;
-    cancelRetry?.();
-    void content
-      .fill()
-      .then(
-        () => (failed = false),
-        () => (failed = true),
-      )
-      .then(() => {
-        filling = false;
-        // The statement of what is missing stays up during these tries, so that it does not flicker.
-        if (failed && watchers > 0) cancelRetry = clock.after(RETRY_MS, fill);
-        update();
-      });
+    if (fetching || watchers === 0 || (!loading && missingBeforeMs === undefined)) return;
+    fetching = true;
+    retry.cancel();
+    // `failed` stays set during a retry, so that the message about missing records does not flicker.
+    failed = await content.fetchMissing().then(
+      () => false,
+      () => true,
+    );
+    fetching = false;
+    if (watchers === 0) return;
+    if (failed) retry.start(RETRY_MS);
+    update();
   }
 
   function update(): void {
     state.setState(snapshot(), true);
-    if (!failed) fill();
-  }
-
-  function updateSoon(): void {
-    cancelSettle ??= clock.after(SETTLE_MS, () => {
-      cancelSettle = undefined;
-      if (watchers > 0) update();
-    });
+    if (!failed) void fetchMissing();
   }
 
   function watch(): Unsubscribe {
     watchers += 1;
-    const unsubscribe = source.subscribe(updateSoon);
-    const everyMinute = (): Unsubscribe =>
-      clock.after(MINUTE_MS, () => {
-        cancelTick = everyMinute();
-        source.refresh();
-        update();
-      });
-    let cancelTick = everyMinute();
-    source.refresh();
-    fill();
-    // Catches up with what changed unwatched. A new view is all but current, so it is drawn first.
-    const cancelCatchUp = clock.after(everWatched ? 0 : SECOND_MS, update);
+    const unsubscribe = source.subscribe(() => nextUpdate.restart(BATCH_MS));
+    nextMinute.start(MINUTE_MS);
+    // Takes in what changed while unwatched. A new view was only just computed, so it can wait.
+    nextUpdate.start(everWatched ? 0 : SECOND_MS);
     everWatched = true;
+    source.refresh();
+    void fetchMissing();
     return () => {
-      watchers -= 1;
       unsubscribe();
-      cancelTick();
-      cancelCatchUp();
+      watchers -= 1;
+      if (watchers === 0) for (const timer of [retry, nextUpdate, nextMinute]) timer.cancel();
     };
   }
 

@@ -45,6 +45,9 @@ const exercise = (atMs: number, minutes: number) =>
 const bolus = (atMs: number, data: Partial<Bolus>) =>
   record('bolus', { createdAt: toIso(atMs), state: 'completed', ...data });
 
+const injection = (atMs: number, doseU: number) =>
+  record('injection', { takenAt: toIso(atMs), doseU });
+
 /** Half-hour spans at 1 U/h. */
 function basal(fromMs: number, toMs: number) {
   return Array.from({ length: (toMs - fromMs) / (30 * MINUTE_MS) }, (_, index) => {
@@ -119,9 +122,10 @@ describe('the summary', () => {
   });
 
   it('gives a total that is the sum of basal and bolus as they are shown', () => {
+    const endedAt = toIso(START_MS + 3 * DAY_MS);
     const records = [
       bolus(START_MS, { requestedU: 1, deliveredU: 1 }),
-      ...basal(START_MS, START_MS + 60 * MINUTE_MS),
+      record('basalSpan', { startedAt: toIso(START_MS), endedAt, deliveredU: 1 }),
     ];
     expect(summary(records, days(3))).toMatchObject({
       basalUPerDay: 1 / 3,
@@ -154,6 +158,72 @@ describe('the summary', () => {
     );
     expect(summary(readings, days(1)).coveragePct).toBeCloseTo((100 * 725) / 1440);
     expect(summary(readings, days(1), { asOfMs: START_MS + 12 * HOUR_MS }).coveragePct).toBe(100);
+  });
+});
+
+describe('insulin per day', () => {
+  const day = (count: number) => START_MS + count * DAY_MS;
+  const sixUnits = (atMs: number) => bolus(atMs, { requestedU: 6, deliveredU: 6 });
+
+  it('B4: 24 U a day on three days of seven is 24 U, over 3 days', () => {
+    const records = [...basal(day(0.5), day(2.5)), ...basal(day(5), day(6))];
+    expect(summary(records, days(7), { hasEarlier: true })).toMatchObject({
+      totalUPerDay: 24,
+      insulinDays: 3,
+      days: 7,
+    });
+  });
+
+  it('B4: a meal logged three days back does not thin out a first dose', () => {
+    const records = [sixUnits(day(6.5)), carbs(day(3.5), 60)];
+    expect(summary(records, days(7), { asOfMs: day(6.6) }).totalUPerDay).toBe(6);
+  });
+
+  it('B4: a day on injections counts whole, and a bolus at a patch change adds no time', () => {
+    const records = [
+      sixUnits(day(0.5) - 10 * MINUTE_MS),
+      ...basal(day(0.5), day(2)),
+      ...basal(day(4), day(4) + HOUR_MS),
+      injection(day(4.3), 3),
+      injection(day(4.8), 2),
+      bolus(day(6), { requestedU: 5, deliveredU: 0, state: 'failed' }),
+    ];
+    expect(summary(records, days(7))).toMatchObject({
+      insulinDays: 2.5,
+      totalUPerDay: expect.closeTo(48 / 2.5),
+    });
+  });
+
+  it('C14: injections count in the bolus total and in the bars', () => {
+    const records = [sixUnits(day(0.2)), injection(day(0.6), 4)];
+    expect(summary(records, days(1))).toMatchObject({
+      bolusUPerDay: 10,
+      injectedUPerDay: 4,
+      totalUPerDay: 10,
+    });
+    expect(chart(records, days(7)).bars[0]?.bolusU).toBe(10);
+  });
+
+  it('says up to when basal is known, only if the period goes on and the patch is behind', () => {
+    const records = basal(day(0), day(0.5));
+    const untilMs = (asOfMs: number) => summary(records, days(1), { asOfMs }).basalUntilMs;
+    expect([day(0.5) + MINUTE_MS, day(0.5) + 25 * MINUTE_MS, day(2)].map(untilMs)).toEqual([
+      undefined,
+      day(0.5),
+      undefined,
+    ]);
+  });
+});
+
+describe('the standard ranges', () => {
+  it('puts each bound on its own side, whatever the target is', () => {
+    const values = [10, 53, 54, 69, 70, 180, 181, 250, 251, 700];
+    const readings = values.map((value, index) => reading(START_MS + index, value));
+    const target = { targetLow: 100, targetHigh: 120 };
+    expect(summary(readings, days(1), { target }).ranges.map(({ pct }) => pct)).toEqual([
+      20, 20, 20, 20, 20,
+    ]);
+    expect(summary([], days(1)).ranges).toEqual([]);
   });
 });
 
@@ -267,6 +337,30 @@ describe('the chart', () => {
       }),
       { ...SEEDED, numRuns: 300 },
     );
+  });
+
+  it('gives one day’s doses and meals each at its own time', () => {
+    const [first, second] = [START_MS + 5 * MINUTE_MS, START_MS + 40 * MINUTE_MS];
+    const records = [
+      injection(second, 3),
+      bolus(first, { requestedU: 6, deliveredU: 6 }),
+      bolus(second + 1, { requestedU: 2, deliveredU: 0, state: 'failed' }),
+      bolus(second + 2, { requestedU: 2, deliveredU: 0, state: 'failed', unconfirmed: true }),
+      carbs(second, 30),
+      carbs(first, 60),
+    ];
+    expect(chart(records, days(1)).entries).toEqual({
+      boluses: [
+        { atMs: first, deliveredU: 6, unconfirmedU: 0, injected: false },
+        { atMs: second, deliveredU: 3, unconfirmedU: 0, injected: true },
+        { atMs: second + 2, deliveredU: 0, unconfirmedU: 2, injected: false },
+      ],
+      carbs: [
+        { atMs: first, grams: 60 },
+        { atMs: second, grams: 30 },
+      ],
+    });
+    expect(chart(records, days(2)).entries).toBeUndefined();
   });
 
   it('marks every sixth local hour of a day', () => {

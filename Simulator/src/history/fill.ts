@@ -3,7 +3,7 @@ import {
   attempt,
   DAY_MS,
   isEditable,
-  isSimulatedSerial,
+  isRealDevice,
   MINUTE_MS,
   NOT_SAVED,
   recordMs,
@@ -29,8 +29,8 @@ export async function fillSampleHistory(
   clock: Clock,
 ): Promise<Outcome<number>> {
   const devices = records.all('device');
-  if (devices.some(({ data }) => !isSimulatedSerial(data.serial))) {
-    return refuse('This account has used a real device, so made-up history is not added to it.');
+  if (devices.some(isRealDevice)) {
+    return refuse('This account has used a real device, so it cannot take made-up history.');
   }
   const nowMs = clock.wallMs();
   const toMs = Math.min(nowMs - READING_CLEARANCE_MS, ...devices.map(recordMs));

@@ -37,15 +37,15 @@ const MEALS = [
 ];
 
 /** Something that moves glucose by `peakMgdl`, most of all `peakAfterMs` later. */
-interface Push {
+interface Effect {
   atMs: number;
   peakMgdl: number;
   peakAfterMs: number;
 }
 
 interface DayPlan {
-  meals: (Push & { grams: number })[];
-  exercise: (Push & { minutes: number; intensity: DataOf<'exercise'>['intensity'] })[];
+  meals: (Effect & { grams: number })[];
+  exercise: (Effect & { minutes: number; intensity: DataOf<'exercise'>['intensity'] })[];
 }
 
 /** A day depends on the seed and its date alone, so overlapping spans agree on it. */
@@ -69,12 +69,12 @@ function planDay({ seed, zone }: SampleOptions, day: number): DayPlan {
   return { meals, exercise: dice.chance(65) ? [workout] : [] };
 }
 
-function glucoseAt(atMs: number, pushes: readonly Push[]): number {
+function glucoseAt(atMs: number, effects: readonly Effect[]): number {
   const hours = atMs / HOUR_MS;
   let mgdl = 112 + 14 * Math.sin(hours / 4.7) + 8 * Math.sin(hours / 1.1) + 2 * Math.sin(hours * 5);
-  for (const push of pushes) {
-    const progress = Math.max(0, atMs - push.atMs) / push.peakAfterMs;
-    mgdl += push.peakMgdl * (progress * Math.exp(1 - progress)) ** 2;
+  for (const effect of effects) {
+    const progress = Math.max(0, atMs - effect.atMs) / effect.peakAfterMs;
+    mgdl += effect.peakMgdl * (progress * Math.exp(1 - progress)) ** 2;
   }
   return Math.round(Math.max(45, mgdl));
 }
@@ -103,7 +103,7 @@ function sampleBolus(atMs: number, carbsG: number, glucoseMgdl: number): SyncRec
 
 function sampleDay(options: SampleOptions, day: number): SyncRecord[] {
   const today = planDay(options, day);
-  const pushes = [planDay(options, day - 1), today].flatMap((plan): Push[] => [
+  const effects = [planDay(options, day - 1), today].flatMap((plan): Effect[] => [
     ...plan.meals,
     ...plan.exercise,
   ]);
@@ -112,8 +112,8 @@ function sampleDay(options: SampleOptions, day: number): SyncRecord[] {
   const records: SyncRecord[] = [];
 
   for (let atMs = startMs; atMs < endMs; atMs += READING_MS) {
-    const valueMgdl = glucoseAt(atMs, pushes);
-    const trend = toArrow((valueMgdl - glucoseAt(atMs - READING_MS, pushes)) / READING_MIN);
+    const valueMgdl = glucoseAt(atMs, effects);
+    const trend = toArrow((valueMgdl - glucoseAt(atMs - READING_MS, effects)) / READING_MIN);
     const takenAt = toIso(atMs);
     records.push(sample('glucose', atMs, { valueMgdl, trend, source: 'sensor', takenAt }));
   }
@@ -126,7 +126,7 @@ function sampleDay(options: SampleOptions, day: number): SyncRecord[] {
   for (const { atMs, grams } of today.meals) {
     records.push(sample('carb', atMs, { grams, takenAt: toIso(atMs) }));
     if (atMs > options.nowMs - BOLUS_CLEARANCE_MS) continue;
-    records.push(sampleBolus(atMs, grams, glucoseAt(atMs, pushes)));
+    records.push(sampleBolus(atMs, grams, glucoseAt(atMs, effects)));
   }
   for (const { atMs, minutes, intensity } of today.exercise) {
     records.push(sample('exercise', atMs, { minutes, intensity, startedAt: toIso(atMs) }));

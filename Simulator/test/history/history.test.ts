@@ -1,6 +1,16 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, toIso, type Storage } from '@companion/core';
+import {
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+  recordMs,
+  toIso,
+  type GlucoseReading,
+  type Storage,
+  type SyncRecord,
+} from '@companion/core';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { sampleHistory } from '../../src/history';
 import { createMemoryStorage } from '../../src/testing';
 import { carbs, createRig, PATIENT, reading } from './rig';
 
@@ -100,16 +110,41 @@ describe("a patient's history", () => {
     expect((await rig.scrollToEnd(feed)).ids).toEqual(idsOf(rig.server.records));
   });
 
-  it('holds one bounded part at a time, with nothing lost between two', async () => {
+  it('scrolls on and back in bounded memory, and keeps the rows near the reader', async () => {
     const rig = createRig();
     const { history, records } = rig.start('patient');
     const all = readings(rig.nowMs, 6250);
     records.merge(all);
     const feed = history.feed('patient');
+    const held = () => idsOf(feed.state.getState().events);
     expect(await rig.scrollToEnd(feed)).toEqual({ ids: idsOf(all), mostHeld: 6000 });
-    expect(feed.state.getState().part).toBe(1);
-    feed.newerPart();
-    expect(idsOf(feed.state.getState().events)).toEqual(idsOf(all.slice(0, 100)));
+    expect(held()).toEqual(idsOf(all.slice(5800)));
+    for (let first = 5700; first >= 0; first -= 100) {
+      feed.newerPart(recordMs(all[first + 250]!));
+      expect(held()).toEqual(idsOf(all.slice(first, first + 300)));
+    }
+    expect(feed.state.getState().part).toBe(0);
+  });
+
+  it('lists a program’s events in place of its record, and a 0.1.0 program as it was', () => {
+    const rig = createRig();
+    const { history, records } = rig.start('patient');
+    const program = { name: 'Day', segments: [{ startMinute: 0, rateUph: 1 }] };
+    const stored = (id: string, atMs: number): SyncRecord => {
+      const data = { ...program, active: false };
+      return { type: 'basalProgram', id, updatedAt: toIso(atMs), deleted: false, data };
+    };
+    records.merge([stored('logged', rig.nowMs), stored('old', rig.nowMs - 9 * DAY_MS)]);
+    const changedAt = toIso(rig.nowMs - 3 * DAY_MS);
+    records.put('therapyChange', 'event', {
+      kind: 'programActivated',
+      changedAt,
+      programId: 'logged',
+      program,
+    });
+    const listed = (pageEvents: number) =>
+      idsOf(history.feed('patient', undefined, pageEvents).state.getState().events);
+    expect([listed(100), listed(1)]).toEqual([['event', 'old'], []]);
   });
 
   it('stays one page long when thousands of records arrive at once', async () => {
@@ -155,6 +190,40 @@ describe("a patient's history", () => {
   });
 });
 
+it.each(['patient', 'caregiver'] as const)(
+  'S9: once an account is real, simulated records are in no total or chart of the %s',
+  async (role) => {
+    const rig = createRig();
+    const { history, records } = rig.start(role);
+    const span = { fromMs: rig.nowMs - 20 * DAY_MS, toMs: rig.nowMs - HOUR_MS };
+    const sample = sampleHistory({ seed: 1, span, nowMs: rig.nowMs, zone: rig.time.clock });
+    rig.server.records = [
+      reading('real', rig.nowMs, 45),
+      carbs('meal', rig.nowMs, 30),
+      ...[...sample].flat(),
+    ];
+    if (role === 'patient') records.merge(rig.server.records);
+    const period = { kind: 'days', firstMs: rig.nowMs - 6 * DAY_MS, lastMs: rig.nowMs } as const;
+    const view = history.trends(PATIENT.id, period);
+    view.watch();
+    await rig.settle();
+    expect(view.state.getState().trends?.summary.totalUPerDay).toBeGreaterThan(30);
+
+    const pairedAt = toIso(rig.nowMs);
+    records.put('device', 'real', { kind: 'sensor', serial: 'AB1', pairedAt, state: 'active' });
+    rig.care.state.setState({ patients: [{ ...PATIENT, realAccount: true }] });
+    await rig.settle();
+    const { summary, chart, simulated } = view.state.getState().trends!;
+    expect(summary).toMatchObject({
+      glucose: { readings: 1, averageMgdl: 45 },
+      totalUPerDay: 0,
+      carbsGPerDay: 30,
+      exerciseMinPerDay: 0,
+    });
+    expect([simulated, chart.glucose.filter(Boolean).length]).toEqual([false, 1]);
+  },
+);
+
 describe("a caregiver's history", () => {
   const stored = (storage: Storage) => storage.keys().map(storage.get).join();
 
@@ -198,6 +267,38 @@ describe("a caregiver's history", () => {
     rig.server.failure = '';
     await rig.time.advance(MINUTE_MS);
     expect((await rig.scrollToEnd(feed)).ids).toEqual(idsOf(rig.server.records));
+  });
+
+  it.each([
+    ['never opened', undefined],
+    ['opened while it was empty', 0],
+    ['opened an hour ago', 100],
+  ])('shows the readings of Home with the server down, in Trends %s', async (_, cached) => {
+    const rig = createRig();
+    const { history } = rig.start('caregiver');
+    rig.server.records = readings(rig.nowMs, cached ?? 0);
+    if (cached !== undefined) history.trends(PATIENT.id, LAST_DAY).watch()();
+    await rig.time.advance(HOUR_MS);
+    const onHome = readings(rig.nowMs + HOUR_MS, 37, 50).toReversed();
+    const summary = {
+      ...PATIENT,
+      latestGlucose: onHome.at(-1)!.data as GlucoseReading,
+      recentGlucose: onHome.map((each) => ({ at: toIso(recordMs(each)), valueMgdl: 50 })),
+    };
+    rig.care.state.setState({ patients: [summary] });
+    rig.server.failure = 'unreachable';
+    const view = history.trends(PATIENT.id, LAST_DAY);
+    view.watch();
+    await rig.settle();
+    const { trends, missingBeforeMs, missingAfterMs, fetchedAtMs } = view.state.getState();
+    expect(trends?.summary.glucose).toMatchObject({ readings: cached ? 112 : 37, lowestMgdl: 50 });
+    expect(missingBeforeMs ?? missingAfterMs).toBe(fetchedAtMs ?? Infinity);
+
+    rig.server.failure = '';
+    rig.server.records = onHome;
+    await rig.time.advance(MINUTE_MS);
+    expect(view.state.getState().missingAfterMs).toBeUndefined();
+    expect(view.state.getState().trends?.summary.glucose?.readings).toBe(37);
   });
 
   it('S2: a refused read removes the patient, empties the view and wipes the phone', async () => {

@@ -4,6 +4,7 @@ import {
   openRecordStore,
   recordMs,
   toIso,
+  watchRealAccount,
   type Backend,
   type CareState,
   type Feed,
@@ -70,7 +71,8 @@ export function createRig(storage: Storage = createMemoryStorage()) {
 
   function start(role: 'patient' | 'caregiver') {
     const records = openRecordStore({ storage, clock, userId: role });
-    const parts = { user: { id: role }, clock, records, settings, sync, backend };
+    const realAccount = watchRealAccount(records);
+    const parts = { user: { id: role }, clock, records, realAccount, settings, sync, backend };
     return { records, history: createHistory(role === 'patient' ? parts : { ...parts, care }) };
   }
 
@@ -87,7 +89,7 @@ export function createRig(storage: Storage = createMemoryStorage()) {
       ids.push(...shown.slice(shown.indexOf(ids.at(-1)!) + 1));
       mostHeld = Math.max(mostHeld, shown.length);
       if (!hasOlder) return { ids, mostHeld };
-      if (full) feed.olderPart();
+      if (full) feed.olderPart(recordMs(events.at(-150)!));
       else feed.more();
     }
   }

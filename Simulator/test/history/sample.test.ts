@@ -47,7 +47,7 @@ describe('sample history', () => {
     expect(recordMs(all().at(-1)!)).toBe(nowMs - 2 * DAY_MS - 5 * MINUTE_MS);
   });
 
-  it('is refused in an account that has used a real device', async () => {
+  it('S9: is refused in an account that has used a real device', async () => {
     const { fill, all, pair, nowMs } = setUp();
     pair('AB123', nowMs);
     expect(await fill()).toMatchObject({ ok: false });

@@ -38,6 +38,8 @@ export interface Chart {
   /** They cover the span, so the first and the last can be shorter than `barStep`. */
   bars: Bar[];
   barStep: TimeStep;
+  /** For a span of one day: each dose and meal by itself, oldest first. */
+  entries?: Pick<Series, 'boluses' | 'carbs'>;
   exercise: Span[];
   ticks: { atMs: number; unit: TimeStep['unit'] }[];
 }
@@ -108,6 +110,14 @@ function fillBars(series: Series, span: Span, starts: readonly number[]): Bar[] 
   return bars;
 }
 
+function entriesOf({ boluses, carbs }: Series): Chart['entries'] {
+  const byTime = (one: { atMs: number }, other: { atMs: number }): number => one.atMs - other.atMs;
+  return {
+    boluses: boluses.filter((bolus) => bolus.deliveredU + bolus.unconfirmedU > 0).sort(byTime),
+    carbs: carbs.filter(({ grams }) => grams > 0).sort(byTime),
+  };
+}
+
 /** Lays a series out on one time axis, in the same few points however long the span is. */
 export function toChart(series: Series, span: Span, zone: Zone): Chart {
   const lengthMs = span.toMs - span.fromMs;
@@ -125,6 +135,7 @@ export function toChart(series: Series, span: Span, zone: Zone): Chart {
     glucose: glucoseGrid(series.readings, span),
     bars: fillBars(series, span, stepStarts(zone, span, barStep)),
     barStep,
+    entries: days === 1 ? entriesOf(series) : undefined,
     exercise: series.exercise.map(({ fromMs, toMs }) => ({
       fromMs: Math.max(fromMs, span.fromMs),
       toMs: Math.min(toMs, span.toMs),

@@ -1,9 +1,10 @@
-import { LIMITS, MINUTE_MS, type RecordType, type SyncRecord } from '../../model';
+import { isSimulated, LIMITS, MINUTE_MS, type RecordType, type SyncRecord } from '../../model';
 import { isInSpan, overlapMs, type Span } from './period';
 
 export const TREND_TYPES: readonly RecordType[] = [
   'glucose',
   'bolus',
+  'injection',
   'basalSpan',
   'carb',
   'exercise',
@@ -17,11 +18,21 @@ export interface TimedReading {
   valueMgdl: number;
 }
 
+export interface TimedBolus {
+  atMs: number;
+  deliveredU: number;
+  /** The most that may have been given beyond `deliveredU`. */
+  unconfirmedU: number;
+  /** By pen or syringe. */
+  injected: boolean;
+}
+
 /** The measures of one span, each with its time parsed once. */
 export interface Series {
   /** Oldest first. */
   readings: TimedReading[];
-  boluses: { atMs: number; deliveredU: number; unconfirmedU: number }[];
+  /** Injections too. */
+  boluses: TimedBolus[];
   basal: (Span & { deliveredU: number })[];
   carbs: { atMs: number; grams: number }[];
   exercise: (Span & { minutes: number })[];
@@ -44,7 +55,7 @@ export function toSeries(records: readonly SyncRecord[], span: Span): Series {
   const admits = (record: SyncRecord, fromMs: number, toMs = fromMs): boolean => {
     if (!isInSpan(fromMs, span) && !(fromMs < span.fromMs && toMs > span.fromMs)) return false;
     series.firstMs = Math.min(series.firstMs, Math.max(fromMs, span.fromMs));
-    series.simulated ||= 'simulated' in record.data && record.data.simulated === true;
+    series.simulated ||= isSimulated(record);
     return true;
   };
 
@@ -63,7 +74,13 @@ export function toSeries(records: readonly SyncRecord[], span: Span): Series {
       const { deliveredU, requestedU, unconfirmed, state } = record.data;
       const unknown = unconfirmed === true || state === 'pending';
       const unconfirmedU = unknown ? Math.max(0, requestedU - deliveredU) : 0;
-      if (admits(record, atMs)) series.boluses.push({ atMs, deliveredU, unconfirmedU });
+      if (admits(record, atMs))
+        series.boluses.push({ atMs, deliveredU, unconfirmedU, injected: false });
+    } else if (record.type === 'injection') {
+      const atMs = Date.parse(record.data.takenAt);
+      const deliveredU = record.data.doseU;
+      if (admits(record, atMs))
+        series.boluses.push({ atMs, deliveredU, unconfirmedU: 0, injected: true });
     } else if (record.type === 'carb') {
       const atMs = Date.parse(record.data.takenAt);
       if (admits(record, atMs)) series.carbs.push({ atMs, grams: record.data.grams });

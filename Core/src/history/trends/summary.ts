@@ -1,7 +1,9 @@
 import { READING_GAP_MS } from '../../devices/glucose';
 import { DAY_MS, formatUnits, MINUTE_MS, type Zone } from '../../model';
+import { insulinDays } from './insulin-days';
 import { localDaysBetween } from './local-days';
 import { isInSpan, type Span } from './period';
+import { rangeShares, type RangeShare } from './ranges';
 import { shareWithin, type Series, type TimedReading } from './series';
 
 export interface TargetRange {
@@ -14,6 +16,8 @@ export const STANDARD_RANGE: TargetRange = { targetLow: 70, targetHigh: 180 };
 
 /** What the last reading before a gap stands for. */
 const LONE_READING_MS = 5 * MINUTE_MS;
+/** A patch in reach reports more often than this, so basal that is no older is up to date. */
+const CURRENT_BASAL_MS = 3 * MINUTE_MS;
 
 export interface GlucoseFigures {
   readings: number;
@@ -28,11 +32,18 @@ export interface Summary {
   glucose?: GlucoseFigures;
   /** How much of the period, as far as it has passed, has readings. */
   coveragePct: number;
-  /** What the daily figures are divided by. Never under 1, so nothing is extrapolated. */
+  ranges: RangeShare[];
+  /** What carbs and exercise are divided by. Never under 1, so nothing is extrapolated. */
   days: number;
+  /** The time with insulin records. Insulin is divided by it, or by 1 if it is less (B4). */
+  insulinDays: number;
+  /** Set when the period reaches the present, and basal is known only up to this earlier time. */
+  basalUntilMs?: number;
   totalUPerDay: number;
   basalUPerDay: number;
+  /** Injections included. */
   bolusUPerDay: number;
+  injectedUPerDay: number;
   /** The most that boluses of unknown outcome could add, over the whole period. */
   unconfirmedU: number;
   carbsGPerDay: number;
@@ -99,15 +110,25 @@ export function summarise(input: SummaryInput): Summary {
   const basalU = sum(series.basal, (basal) => shareWithin(basal.deliveredU, basal, span));
   const bolusU = sum(series.boluses, (bolus) => bolus.deliveredU);
   const begun = series.exercise.filter((exercise) => isInSpan(exercise.fromMs, span));
+  const injections = series.boluses.filter(({ injected }) => injected);
+  const recordedDays = insulinDays(series, { ...span, toMs: endMs }, input.zone);
+  // A clock change makes the last 24 hours a little more or less than one local day.
+  const perDay = (units: number): number => units / (days > 1 ? Math.max(1, recordedDays) : 1);
+  const basalEndMs = series.basal.reduce((latestMs, { toMs }) => Math.max(latestMs, toMs), 0);
+  const basalIsBehind = span.toMs > input.asOfMs && basalEndMs < input.asOfMs - CURRENT_BASAL_MS;
   // The total adds the two figures as they are shown, or it could miss their sum by 0.01.
-  const shown = (units: number): number => Number(formatUnits(units / days));
+  const shown = (units: number): number => Number(formatUnits(perDay(units)));
   return {
     glucose: glucoseFigures(series.readings, input.target),
     coveragePct: coveragePct(series.readings, { fromMs: span.fromMs, toMs: endMs }),
+    ranges: rangeShares(series.readings),
     days,
+    insulinDays: recordedDays,
+    basalUntilMs: basalEndMs > 0 && basalIsBehind ? basalEndMs : undefined,
     totalUPerDay: shown(basalU) + shown(bolusU),
-    basalUPerDay: basalU / days,
-    bolusUPerDay: bolusU / days,
+    basalUPerDay: perDay(basalU),
+    bolusUPerDay: perDay(bolusU),
+    injectedUPerDay: perDay(sum(injections, (injection) => injection.deliveredU)),
     unconfirmedU: sum(series.boluses, (bolus) => bolus.unconfirmedU),
     carbsGPerDay: sum(series.carbs, (carbs) => carbs.grams) / days,
     exerciseMinPerDay: sum(begun, (exercise) => exercise.minutes) / days,

@@ -1,4 +1,4 @@
-import { describeAlarm, type HistoryEvent } from '@companion/core';
+import { describeAlarm, describeRejection, isSimulated, type HistoryEvent } from '@companion/core';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -15,8 +15,8 @@ import { useNow } from '@/lib/useNow';
 import { useEngine, useGlucoseUnit } from '@/stores/engine';
 import { DeleteEntry } from '../log/components/DeleteEntry';
 import { EntryForm } from '../log/components/EntryForm';
-import { describeEvent, isSimulated } from './describe-event';
-import { eventFacts } from './event-facts';
+import { describeEvent } from './describe-event';
+import { eventFacts, readingCautions } from './event-facts';
 
 interface EventDetailProps {
   event: HistoryEvent;
@@ -26,12 +26,14 @@ interface EventDetailProps {
 function Facts({ event }: { event: HistoryEvent }): ReactNode {
   const unit = useGlucoseUnit();
   const nowMs = useNow();
+  const cautions = event.type === 'glucose' ? readingCautions(event.data) : [];
   return (
     <>
       {event.type === 'bolus' && <BolusOutcome bolus={event.data} />}
       {event.type === 'alarm' && (
         <Notice tone={event.data.level} message={describeAlarm(event.data, unit).body} />
       )}
+      {cautions.length > 0 && <Notice tone="caution" message={cautions.join(' ')} />}
       <Card>
         {eventFacts(event, unit, nowMs).map((fact) => (
           <ValueLine key={fact.label} {...fact} />
@@ -42,9 +44,7 @@ function Facts({ event }: { event: HistoryEvent }): ReactNode {
             <UnsyncedMark synced={event.synced ?? true} rejected={event.rejected} />
           </View>
         )}
-        {event.rejected !== undefined && (
-          <Caption>It still counts on this phone. The server’s reason: {event.rejected}</Caption>
-        )}
+        {event.rejected !== undefined && <Caption>{describeRejection(event.rejected)}</Caption>}
       </Card>
       {event.type === 'bolus' && event.data.calculation && (
         <Card>
@@ -59,9 +59,8 @@ function Facts({ event }: { event: HistoryEvent }): ReactNode {
 function Detail({ event, onClose }: EventDetailProps): ReactNode {
   const { role, records } = useEngine();
   const [editing, setEditing] = useState(false);
-  if (role !== 'patient' || (event.type !== 'carb' && event.type !== 'exercise')) {
-    return <Facts event={event} />;
-  }
+  const isEntry = event.type === 'carb' || event.type === 'exercise' || event.type === 'injection';
+  if (role !== 'patient' || !isEntry) return <Facts event={event} />;
   if (editing) return <EntryForm entry={event} onSaved={onClose} />;
   return (
     <>
@@ -72,7 +71,9 @@ function Detail({ event, onClose }: EventDetailProps): ReactNode {
           <DeleteEntry entry={event} onDeleted={onClose} />
         </>
       ) : (
-        <Caption>This entry is not on this phone, so it cannot be changed here yet.</Caption>
+        <Caption>
+          You can change this entry once this phone has finished loading your history.
+        </Caption>
       )}
     </>
   );

@@ -1,7 +1,8 @@
 import type { HistoryEvent } from '@companion/core';
+import { useScrollToTop } from '@react-navigation/native';
 import ListIcon from 'lucide-react-native/icons/list';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -10,11 +11,12 @@ import { useEngine } from '@/stores/engine';
 import { LogSheet } from '../log/Log.sheet';
 import { EventList } from './components/EventList';
 import { ForPatient } from './components/ForPatient';
-import { Shortfall } from './components/Shortfall';
+import { isComplete, LoadingRecords, MissingRecords } from './components/MissingRecords';
 import { EVERYTHING, TypeFilter, type Filter } from './components/TypeFilter';
 import { WatchedPatient } from './components/WatchedPatient';
 import { WhileFocused } from './components/WhileFocused';
 import { EventDetailSheet } from './EventDetail.sheet';
+import { useListing } from './hooks/useListing';
 import { useWatched } from './hooks/useWatched';
 
 function LogButton(): ReactNode {
@@ -33,53 +35,50 @@ function LogButton(): ReactNode {
 }
 
 function emptyMessage(filter: Filter, ownRecords: boolean): string {
-  if (filter !== EVERYTHING) return 'There is none of this type. Choose All to see the others.';
+  if (filter !== EVERYTHING) return 'Nothing of this kind so far. Choose All to see the rest.';
   return ownRecords
-    ? 'Readings, doses and alarms appear here. Tap Log to add carbs or exercise.'
+    ? 'Readings, doses and alarms appear here. Tap Log to add carbs, exercise or an injection.'
     : 'Readings, doses and alarms appear here once their phone has sent them.';
 }
 
 function History({ patientId }: { patientId: string }): ReactNode {
-  const { history, role } = useEngine();
-  const [filter, setFilter] = useState(EVERYTHING);
+  const { role } = useEngine();
+  const [listing, list] = useListing(patientId);
   const [opened, setOpened] = useState<HistoryEvent>();
-  const feed = useMemo(() => history.feed(patientId, filter.types), [history, patientId, filter]);
+  const { feed, filter } = listing;
   const state = useWatched(feed);
-  const { events, loading, missingBeforeMs } = state;
-  const empty = events.length === 0 && !loading && missingBeforeMs === undefined;
+  const { events, loading } = state;
+  useScrollToTop(useRef({ scrollToTop: () => list() }));
+
+  const footer = (
+    <View className={role === 'patient' ? 'pb-20' : undefined}>
+      {loading && <LoadingRecords />}
+      {events.length === 0 && isComplete(state) && (
+        <EmptyState
+          icon={ListIcon}
+          title="No events yet"
+          message={emptyMessage(filter, role === 'patient')}
+        />
+      )}
+    </View>
+  );
 
   return (
     <>
       <View className="gap-2 pt-3 pb-1">
-        <View className="px-4">
+        <View className="gap-2 px-4">
           <WatchedPatient fetchedAtMs={state.fetchedAtMs} />
+          <MissingRecords {...state} onRetry={feed.refresh} />
         </View>
-        <TypeFilter value={filter} onChange={setFilter} />
-        {/* Above the list, since rows that the phone does hold can run on past the missing ones. */}
-        {missingBeforeMs !== undefined && (
-          <View className="px-4">
-            <Shortfall {...state} onRetry={feed.refresh} />
-          </View>
-        )}
+        <TypeFilter value={filter} onChange={list} />
       </View>
       <WhileFocused>
         <EventList
-          key={filter.label}
-          feed={feed}
-          state={state}
+          key={listing.key}
+          listing={listing}
+          events={events}
           onOpen={setOpened}
-          footer={
-            <View className={role === 'patient' ? 'pb-20' : undefined}>
-              {loading && <Shortfall {...state} onRetry={feed.refresh} />}
-              {empty && (
-                <EmptyState
-                  icon={ListIcon}
-                  title="No events yet"
-                  message={emptyMessage(filter, role === 'patient')}
-                />
-              )}
-            </View>
-          }
+          footer={footer}
         />
       </WhileFocused>
       {role === 'patient' && <LogButton />}

@@ -1,21 +1,40 @@
 import {
+  dailyTotalU,
   formatGlucose,
   formatUnits,
   MINUTE_MS,
   recordTime,
+  type BasalProgram,
+  type GlucoseReading,
   type GlucoseUnit,
   type SyncRecord,
 } from '@companion/core';
 import { ARROWS } from '@/components/GlucoseDisplay';
 import type { ValueLineProps } from '@/components/ValueLine';
 import { formatDayAndClock, formatDuration, formatMinuteOfDay } from '@/lib/time';
-import { capitalised, describeEvent, INTENSITIES, SOURCES } from './describe-event';
+import { capitalised, describeEvent, INTENSITIES, settingChanges, SOURCES } from './describe-event';
 
 /** A fact without a value is left out. */
 type Fact = [label: string, value: string | undefined];
 
 function withUnit(amount: number | undefined, unit: string): string | undefined {
   return amount === undefined ? undefined : `${amount}${unit}`;
+}
+
+function programFacts({ name, segments }: Omit<BasalProgram, 'active'>): Fact[] {
+  const rates = segments.map(({ startMinute, rateUph }): Fact => {
+    return [`From ${formatMinuteOfDay(startMinute)}`, `${formatUnits(rateUph)} U/h`];
+  });
+  return [['Name', name], ...rates, ['Daily total', `${formatUnits(dailyTotalU(segments))} U`]];
+}
+
+/** What to know before relying on a reading, a sentence each. */
+export function readingCautions({ flag, ageUnsure }: GlucoseReading): string[] {
+  return [
+    flag === 'calibration' && 'The device needed calibrating, so this reading may be wrong.',
+    flag === 'temperature' && 'The device was too hot or too cold, so this reading may be wrong.',
+    ageUnsure && 'This reading may be older than the time shown.',
+  ].filter((caution) => typeof caution === 'string');
 }
 
 /** The lines of an event's detail view. */
@@ -25,7 +44,7 @@ export function eventFacts(event: SyncRecord, unit: GlucoseUnit, nowMs: number):
     amountU === undefined ? undefined : `${formatUnits(amountU)} U${per}`;
   const { value } = describeEvent(event, unit);
 
-  function particulars({ type, data }: SyncRecord): Fact[] {
+  function factsOf({ type, data }: SyncRecord): Fact[] {
     switch (type) {
       case 'glucose':
         return [
@@ -45,7 +64,7 @@ export function eventFacts(event: SyncRecord, unit: GlucoseUnit, nowMs: number):
       case 'injection':
         return [['Dose', value]];
       case 'therapyChange':
-        return [];
+        return data.program ? programFacts(data.program) : settingChanges(data, unit);
       case 'basalSpan':
         return [
           ['Until', when(data.endedAt)],
@@ -61,13 +80,7 @@ export function eventFacts(event: SyncRecord, unit: GlucoseUnit, nowMs: number):
           ['Ended', when(data.endedAt)],
         ];
       case 'basalProgram':
-        return [
-          ['Name', data.name],
-          ['Active', data.active ? 'Yes' : 'No'],
-          ...data.segments.map(({ startMinute, rateUph }): Fact => {
-            return [`From ${formatMinuteOfDay(startMinute)}`, units(rateUph, '/h')];
-          }),
-        ];
+        return programFacts(data);
       case 'carb':
         return [['Carbs', value]];
       case 'exercise':
@@ -78,7 +91,7 @@ export function eventFacts(event: SyncRecord, unit: GlucoseUnit, nowMs: number):
       case 'alarm':
         return [
           ['Level', capitalised(data.level)],
-          ['Acknowledged', when(data.acknowledgedAt) ?? 'No'],
+          ['Answered', when(data.acknowledgedAt) ?? 'No'],
           ['Seen by a caregiver', data.seenBy.length > 0 ? 'Yes' : undefined],
           ['Ended', when(data.endedAt)],
         ];
@@ -93,8 +106,8 @@ export function eventFacts(event: SyncRecord, unit: GlucoseUnit, nowMs: number):
     }
   }
 
-  const time: Fact = [event.type === 'basalProgram' ? 'Changed' : 'Time', when(recordTime(event))];
-  return [time, ...particulars(event)].flatMap(([label, text]) =>
+  const time: Fact = ['Time', when(recordTime(event))];
+  return [time, ...factsOf(event)].flatMap(([label, text]) =>
     text ? [{ label, value: text }] : [],
   );
 }

@@ -1,61 +1,61 @@
 import {
-  localDay,
-  MINUTE_MS,
-  recordMs,
-  type Feed,
-  type FeedState,
+  toHistoryRows,
   type GlucoseUnit,
   type HistoryEvent,
+  type HistoryRow,
 } from '@companion/core';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { cn } from 'heroui-native/utils';
-import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
+import { useStore } from 'zustand';
 import { Caption } from '@/components/Text';
 import { formatDay } from '@/lib/time';
 import { useNow } from '@/lib/useNow';
 import { clock } from '@/services/clock.service';
 import { useGlucoseUnit } from '@/stores/engine';
-import { EventRow } from './EventRow';
-
-interface Row {
-  event: HistoryEvent;
-  /** Its place among the rows of its day, which share one card. */
-  first: boolean;
-  last: boolean;
-}
-
-type Item = (Row & { key: string }) | { key: string; dayMs: number };
+import type { Listing } from '../hooks/useListing';
+import { EventRow, RunRow } from './EventRow';
 
 /** At the very top a new event pushes the list down; further on it must not move what is read. */
 const KEEP_PLACE = { autoscrollToTopThreshold: 8 };
 const PADDING = { paddingHorizontal: 16, paddingBottom: 16 };
 /** The default on phones. A browser's is twice that, which slows the first page. */
 const DRAW_AHEAD_PX = 250;
+/** The next page is added this many screens before either end of the list. */
+const LOAD_AHEAD_SCREENS = 2;
+/** Well over that, or letting go at one end would start loading at the other. */
+const KEPT_SCREENS = 3 * LOAD_AHEAD_SCREENS;
 
-function toItems(events: HistoryEvent[]): Item[] {
-  const days = events.map((event) => localDay(clock, recordMs(event)));
-  return events.flatMap((event, index): Item[] => {
-    const day = days[index];
-    const first = day !== days[index - 1];
-    const row = { key: event.id, event, first, last: day !== days[index + 1] };
-    return first ? [{ key: `day ${day}`, dayMs: recordMs(event) }, row] : [row];
-  });
-}
+type PressableRow = Exclude<HistoryRow, { kind: 'day' }>;
 
-function DayHeading({ dayMs }: { dayMs: number }): ReactNode {
+function DayHeading({ atMs }: { atMs: number }): ReactNode {
   return (
     <Caption role="heading" className="px-4 pt-4 pb-2 font-medium">
-      {formatDay(dayMs, useNow(MINUTE_MS))}
+      {formatDay(atMs, useNow())}
     </Caption>
   );
 }
 
-const CardRow = memo(function CardRow(
-  props: Row & { unit: GlucoseUnit; onPress: (event: HistoryEvent) => void },
-): ReactNode {
-  const { first, last, ...row } = props;
+interface CardRowProps {
+  row: PressableRow;
+  /** Its place among the rows of its day, which share one card. */
+  first: boolean;
+  last: boolean;
+  unit: GlucoseUnit;
+  onPress: (row: PressableRow) => void;
+}
+
+const CardRow = memo(function CardRow({ row, first, last, unit, onPress }: CardRowProps) {
   return (
     <View
       className={cn(
@@ -65,71 +65,96 @@ const CardRow = memo(function CardRow(
       )}
     >
       <View className={cn('mx-4 h-px', !first && 'bg-border')} />
-      <EventRow {...row} />
+      {row.kind === 'run' ? (
+        <RunRow events={row.events} open={row.open} unit={unit} onPress={() => onPress(row)} />
+      ) : (
+        <View className={row.inRun && 'pl-4'}>
+          <EventRow event={row.event} unit={unit} onPress={() => onPress(row)} />
+        </View>
+      )}
     </View>
   );
 });
 
 interface EventListProps {
-  feed: Feed;
-  state: FeedState;
+  listing: Listing;
+  events: HistoryEvent[];
   footer: ReactElement;
   onOpen: (event: HistoryEvent) => void;
 }
 
-export function EventList({ feed, state, footer, onOpen }: EventListProps): ReactNode {
+export function EventList({ listing, events, footer, onOpen }: EventListProps): ReactNode {
+  const { feed, place } = listing;
   const unit = useGlucoseUnit();
-  const { events, full, part } = state;
-  const items = useMemo(() => toItems(events), [events]);
+  const list = useRef<FlashListRef<HistoryRow>>(null);
+  const openRuns = useStore(place, (state) => state.openRuns);
+  const rows = useMemo(() => toHistoryRows(events, clock, openRuns), [events, openRuns]);
+  const [firstIndex] = useState(() =>
+    rows.findIndex(({ key }) => key === place.getState().topRowKey),
+  );
+
+  // The list reports its ends while it lays itself out, so the next page waits for the next frame.
+  const frame = useRef(0);
+  useEffect(() => () => cancelAnimationFrame(frame.current), []);
+  function load(side: 'older' | 'newer'): void {
+    const { full, part } = feed.state.getState();
+    if (side === 'newer' && part === 0) return;
+    const { startIndex = 0, endIndex = 0 } = list.current?.computeVisibleIndices() ?? {};
+    const keptRows = KEPT_SCREENS * (endIndex - startIndex + 1);
+    cancelAnimationFrame(frame.current);
+    frame.current = requestAnimationFrame(() => {
+      if (side === 'newer') feed.newerPart(rows[endIndex + keptRows]?.atMs ?? -Infinity);
+      else if (full) feed.olderPart(rows[startIndex - keptRows]?.atMs ?? Infinity);
+      else feed.more();
+    });
+  }
+
+  function rememberPlace(): void {
+    const index = list.current?.getFirstVisibleIndex() ?? 0;
+    place.setState({ topRowKey: index > 0 ? rows[index]?.key : undefined });
+  }
+
+  const press = useCallback(
+    (row: PressableRow): void => {
+      if (row.kind === 'event') return onOpen(row.event);
+      const open = new Set(place.getState().openRuns);
+      if (!open.delete(row.key)) open.add(row.key);
+      place.setState({ openRuns: open });
+    },
+    [onOpen, place],
+  );
+
   return (
     <FlashList
-      key={part}
+      ref={list}
       testID="history-list"
-      data={items}
+      data={rows}
       extraData={unit}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => ('event' in item ? 'event' : 'day')}
-      renderItem={({ item }) =>
-        'event' in item ? (
-          <CardRow
-            event={item.event}
-            first={item.first}
-            last={item.last}
-            unit={unit}
-            onPress={onOpen}
-          />
+      initialScrollIndex={firstIndex > 0 ? firstIndex : undefined}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.kind}
+      renderItem={({ item: row, index }) =>
+        row.kind === 'day' ? (
+          <DayHeading atMs={row.atMs} />
         ) : (
-          <DayHeading dayMs={item.dayMs} />
+          <CardRow
+            row={row}
+            first={rows[index - 1]?.kind === 'day'}
+            last={(rows[index + 1]?.kind ?? 'day') === 'day'}
+            unit={unit}
+            onPress={press}
+          />
         )
       }
       drawDistance={DRAW_AHEAD_PX}
       contentContainerStyle={PADDING}
       maintainVisibleContentPosition={KEEP_PLACE}
-      ListHeaderComponent={
-        part > 0 ? (
-          <Button
-            label="Show newer events"
-            variant="secondary"
-            className="mt-3"
-            onPress={feed.newerPart}
-          />
-        ) : null
-      }
-      ListFooterComponent={
-        <>
-          {full && (
-            <Button
-              label="Show older events"
-              variant="secondary"
-              className="mt-4"
-              onPress={feed.olderPart}
-            />
-          )}
-          {footer}
-        </>
-      }
-      onEndReached={feed.more}
-      onEndReachedThreshold={2}
+      ListFooterComponent={footer}
+      onScroll={rememberPlace}
+      onStartReached={() => load('newer')}
+      onStartReachedThreshold={LOAD_AHEAD_SCREENS}
+      onEndReached={() => load('older')}
+      onEndReachedThreshold={LOAD_AHEAD_SCREENS}
     />
   );
 }

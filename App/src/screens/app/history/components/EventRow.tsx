@@ -1,10 +1,20 @@
-import { recordTime, type GlucoseUnit, type HistoryEvent } from '@companion/core';
+import {
+  isSimulated,
+  recordTime,
+  type GlucoseUnit,
+  type HistoryEvent,
+  type RoutineEvent,
+} from '@companion/core';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { UnsyncedMark } from '@/components/Badge';
+import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/List';
-import { Strong } from '@/components/Text';
+import { Body, Strong } from '@/components/Text';
 import { formatClock } from '@/lib/time';
-import { describeEvent, isSimulated } from '../describe-event';
+import { describeEvent, describeRun } from '../describe-event';
 
 interface EventRowProps {
   event: HistoryEvent;
@@ -28,6 +38,41 @@ export function EventRow({ event, unit, when, onPress }: EventRowProps): ReactNo
       onPress={() => onPress(event)}
     >
       <UnsyncedMark synced={event.synced ?? true} rejected={event.rejected} />
+    </ListRow>
+  );
+}
+
+interface RunRowProps {
+  events: RoutineEvent[];
+  open: boolean;
+  unit: GlucoseUnit;
+  onPress: () => void;
+}
+
+/** Sensor readings or basal spans as one row, which opens to list them. */
+export function RunRow({ events, open, unit, onPress }: RunRowProps): ReactNode {
+  const { icon, title, value, note } = describeRun(events, unit);
+  return (
+    <ListRow
+      testID={`run-${events[0]?.type}`}
+      icon={icon}
+      tone="muted"
+      title={title}
+      detail={[note, events.some(isSimulated) && 'Simulated'].filter(Boolean).join(' · ')}
+      trailing={
+        <View className="flex-row items-center gap-1">
+          <Body tone="muted" className="shrink">
+            {value}
+          </Body>
+          <Icon icon={open ? ChevronUp : ChevronDown} tone="muted" size={16} />
+        </View>
+      }
+      onPress={onPress}
+    >
+      <UnsyncedMark
+        synced={events.every(({ synced }) => synced !== false)}
+        rejected={events.find(({ rejected }) => rejected)?.rejected}
+      />
     </ListRow>
   );
 }

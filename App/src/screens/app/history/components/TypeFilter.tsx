@@ -14,12 +14,14 @@ export const EVERYTHING: Filter = { label: 'All' };
 const FILTERS: Filter[] = [
   EVERYTHING,
   { label: 'Bolus', types: ['bolus'] },
+  { label: 'Injections', types: ['injection'] },
   { label: 'Carbs', types: ['carb'] },
   { label: 'Glucose', types: ['glucose'] },
   { label: 'Alarms', types: ['alarm'] },
   { label: 'Exercise', types: ['exercise'] },
-  { label: 'Basal', types: ['basalSpan', 'basalProgram'] },
+  { label: 'Basal', types: ['basalSpan'] },
   { label: 'Temp basal', types: ['tempBasal'] },
+  { label: 'Programs and settings', types: ['therapyChange', 'basalProgram'] },
   { label: 'Devices', types: ['device'] },
 ];
 

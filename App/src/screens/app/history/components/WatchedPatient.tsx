@@ -14,7 +14,7 @@ interface WatchedPatientProps {
   fetchedAtMs?: number;
 }
 
-function Line({ care, fetchedAtMs }: WatchedPatientProps & { care: Care }): ReactNode {
+function PatientAndAges({ care, fetchedAtMs }: WatchedPatientProps & { care: Care }): ReactNode {
   const nowMs = useNow();
   const state = useStore(care.state);
   const { patients, selectedId, removed } = state;
@@ -47,5 +47,5 @@ function Line({ care, fetchedAtMs }: WatchedPatientProps & { care: Care }): Reac
 /** For a caregiver: whose records these are, and how old. Nothing for a patient. */
 export function WatchedPatient(props: WatchedPatientProps): ReactNode {
   const engine = useEngine();
-  return engine.role === 'caregiver' ? <Line care={engine.care} {...props} /> : null;
+  return engine.role === 'caregiver' ? <PatientAndAges care={engine.care} {...props} /> : null;
 }

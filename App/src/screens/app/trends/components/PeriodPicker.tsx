@@ -1,23 +1,28 @@
-import { subDays } from 'date-fns/subDays';
 import { isSameDay } from 'date-fns/isSameDay';
+import { startOfDay } from 'date-fns/startOfDay';
+import { subDays } from 'date-fns/subDays';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { DateTimeField } from '@/components/fields/DateTimeField';
 import { Segmented } from '@/components/fields/Segmented';
 import { useCramped } from '@/lib/useCramped';
-import { useNow } from '@/lib/useNow';
 
 export interface Dates {
   firstMs: number;
   lastMs: number;
 }
 
+/** The last so many days move on at midnight. Dates that were picked stay. */
+export type PickedPeriod = { lastDays: number } | Dates;
+
 const LENGTHS = [7, 14, 30, 90].map((days) => ({ value: days, label: `${days} d` }));
 /** A browser reports each digit of a year as it is typed, and year 2 is not worth fetching. */
 const EARLIEST_MS = Date.UTC(2000, 0, 1);
 
-export function lastDays(count: number, nowMs: number): Dates {
-  return { firstMs: subDays(nowMs, count - 1).getTime(), lastMs: nowMs };
+export function datesOf(period: PickedPeriod, nowMs: number): Dates {
+  if (!('lastDays' in period)) return period;
+  const today = startOfDay(nowMs);
+  return { firstMs: subDays(today, period.lastDays - 1).getTime(), lastMs: today.getTime() };
 }
 
 export function datesError({ firstMs, lastMs }: Dates): string | undefined {
@@ -27,25 +32,25 @@ export function datesError({ firstMs, lastMs }: Dates): string | undefined {
 }
 
 interface PeriodPickerProps {
-  value: Dates;
-  onChange: (dates: Dates) => void;
+  dates: Dates;
+  nowMs: number;
+  onChange: (period: PickedPeriod) => void;
 }
 
-export function PeriodPicker({ value, onChange }: PeriodPickerProps): ReactNode {
-  const nowMs = useNow();
+export function PeriodPicker({ dates, nowMs, onChange }: PeriodPickerProps): ReactNode {
   const cramped = useCramped();
-  const length = LENGTHS.find(({ value: days }) => {
-    const { firstMs, lastMs } = lastDays(days, nowMs);
-    return isSameDay(firstMs, value.firstMs) && isSameDay(lastMs, value.lastMs);
+  const length = LENGTHS.find(({ value: lastDays }) => {
+    const { firstMs, lastMs } = datesOf({ lastDays }, nowMs);
+    return isSameDay(firstMs, dates.firstMs) && isSameDay(lastMs, dates.lastMs);
   });
   const field = (label: string, end: keyof Dates): ReactNode => (
     <View className={cramped ? undefined : 'min-w-36 flex-1'}>
       <DateTimeField
         mode="date"
         label={label}
-        valueMs={value[end]}
+        valueMs={dates[end]}
         maxMs={nowMs}
-        onChange={(atMs) => onChange({ ...value, [end]: atMs })}
+        onChange={(atMs) => onChange({ ...dates, [end]: atMs })}
       />
     </View>
   );
@@ -56,7 +61,7 @@ export function PeriodPicker({ value, onChange }: PeriodPickerProps): ReactNode 
         label="Length of period"
         options={LENGTHS}
         value={length?.value}
-        onChange={(days) => onChange(lastDays(days, nowMs))}
+        onChange={(lastDays) => onChange({ lastDays })}
       />
       <View className={cramped ? 'gap-3' : 'flex-row flex-wrap gap-3'}>
         {field('From', 'firstMs')}

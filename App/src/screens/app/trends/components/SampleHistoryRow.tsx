@@ -1,6 +1,5 @@
 import { fillSampleHistory } from '@companion/simulator';
-import type { ReactNode } from 'react';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { ListRow } from '@/components/List';
 import { clock } from '@/services/clock.service';
@@ -8,13 +7,14 @@ import { usePatient } from '@/stores/engine';
 
 /** For the simulator panel, so that a newcomer sees Trends and History at once. */
 export function SampleHistoryRow(): ReactNode {
-  const { records } = usePatient();
+  const { records, pairing } = usePatient();
   const [result, setResult] = useState<string>();
 
   async function fill(): Promise<void> {
-    const outcome = await fillSampleHistory(records, clock);
+    const allowed = pairing.checkSimulatorAllowed();
+    const outcome = allowed.ok ? await fillSampleHistory(records, clock) : allowed;
     if (!outcome.ok) setResult(outcome.message);
-    else if (outcome.value === 0) setResult('It is already filled.');
+    else if (outcome.value === 0) setResult('The two weeks are already there.');
     else setResult(`Added ${outcome.value} records. See Trends and History.`);
   }
 

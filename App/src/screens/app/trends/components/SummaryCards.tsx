@@ -1,4 +1,5 @@
 import {
+  DAY_MS,
   formatGlucose,
   formatUnits,
   type GlucoseUnit,
@@ -11,7 +12,11 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Body, Caption, Headline, Strong } from '@/components/Text';
 import { ValueLine } from '@/components/ValueLine';
+import { formatDayAndClock, formatDuration } from '@/lib/time';
 import { useCramped } from '@/lib/useCramped';
+import { useNow } from '@/lib/useNow';
+import { formatPercent } from '../format-percent';
+import { RangesCard } from './RangesCard';
 
 interface FigureCardProps {
   label: string;
@@ -46,9 +51,52 @@ function TwoUp({ children }: { children: [ReactNode, ReactNode] }): ReactNode {
   );
 }
 
-/** Rounding never turns "nearly all" into all, or "a little" into none. */
-function percent(pct: number): string {
-  return String(pct > 0 && pct < 100 ? Math.min(99, Math.max(1, Math.round(pct))) : pct);
+const formatDays = (days: number): string => `${Number(days.toFixed(1))} days`;
+
+function DailyDose({ summary }: { summary: Summary }): ReactNode {
+  const { days, insulinDays, injectedUPerDay, unconfirmedU, basalUntilMs } = summary;
+  const nowMs = useNow();
+  const recorded = insulinDays > 0 || summary.totalUPerDay > 0;
+  const basis =
+    Math.round(insulinDays * 10) > 10
+      ? `Average over ${formatDays(insulinDays)} with insulin records`
+      : `From ${formatDuration(insulinDays * DAY_MS)} of insulin records`;
+  return (
+    <FigureCard
+      testID="daily-dose"
+      label="Total daily dose"
+      value={recorded ? formatUnits(summary.totalUPerDay) : '–'}
+      unit="U"
+    >
+      {recorded && (
+        <>
+          <ValueLine
+            label="Basal"
+            value={`${formatUnits(summary.basalUPerDay)} U`}
+            note={
+              basalUntilMs ? `Last recorded ${formatDayAndClock(basalUntilMs, nowMs)}` : undefined
+            }
+          />
+          <ValueLine
+            label="Bolus"
+            value={`${formatUnits(summary.bolusUPerDay)} U`}
+            note={
+              injectedUPerDay > 0
+                ? `Includes ${formatUnits(injectedUPerDay)} U by injection`
+                : undefined
+            }
+          />
+        </>
+      )}
+      {unconfirmedU > 0 && (
+        <Caption tone="caution">
+          Not counted: up to {formatUnits(unconfirmedU)} U unconfirmed in this period
+        </Caption>
+      )}
+      {!recorded && <Caption>No insulin records in this period</Caption>}
+      {recorded && days > 1 && <Caption>{basis}</Caption>}
+    </FigureCard>
+  );
 }
 
 interface SummaryCardsProps {
@@ -60,9 +108,9 @@ interface SummaryCardsProps {
 
 export function SummaryCards(props: SummaryCardsProps): ReactNode {
   const { summary, target, standardTarget, unit } = props;
-  const { glucose, days, unconfirmedU } = summary;
+  const { glucose, ranges, days } = summary;
   const range = `${formatGlucose(target.targetLow, unit)}–${formatGlucose(target.targetHigh, unit)}`;
-  const basis = days > 1 ? `Average of ${Number(days.toFixed(1))} days` : undefined;
+  const basis = days > 1 ? `Over ${formatDays(days)}` : undefined;
   return (
     <>
       <TwoUp>
@@ -71,32 +119,19 @@ export function SummaryCards(props: SummaryCardsProps): ReactNode {
           label="Average glucose"
           value={glucose ? formatGlucose(glucose.averageMgdl, unit) : '–'}
           unit={unit}
-          note={`Readings cover ${percent(summary.coveragePct)}% of the period`}
+          note={`Readings cover ${formatPercent(summary.coveragePct)}% of the period`}
         />
         <FigureCard
           testID="time-in-range"
           label="Time in range"
-          value={glucose ? percent(glucose.timeInRangePct) : '–'}
+          value={glucose ? formatPercent(glucose.timeInRangePct) : '–'}
           unit="%"
           note={`${standardTarget ? 'Standard range' : 'Target range'}\n${range} ${unit}`}
         />
       </TwoUp>
+      {ranges.length > 0 && <RangesCard ranges={ranges} unit={unit} />}
       <View>
-        <FigureCard
-          testID="daily-dose"
-          label="Total daily dose"
-          value={formatUnits(summary.totalUPerDay)}
-          unit="U"
-          note={basis}
-        >
-          <ValueLine label="Basal" value={`${formatUnits(summary.basalUPerDay)} U`} />
-          <ValueLine label="Bolus" value={`${formatUnits(summary.bolusUPerDay)} U`} />
-          {unconfirmedU > 0 && (
-            <Caption tone="caution">
-              Not counted: up to {formatUnits(unconfirmedU)} U unconfirmed in this period
-            </Caption>
-          )}
-        </FigureCard>
+        <DailyDose summary={summary} />
       </View>
       <TwoUp>
         <FigureCard
@@ -104,12 +139,14 @@ export function SummaryCards(props: SummaryCardsProps): ReactNode {
           label="Carbs per day"
           value={summary.carbsGPerDay.toFixed(0)}
           unit="g"
+          note={basis}
         />
         <FigureCard
           testID="daily-exercise"
           label="Exercise per day"
           value={summary.exerciseMinPerDay.toFixed(0)}
           unit="min"
+          note={basis}
         />
       </TwoUp>
     </>

@@ -4,6 +4,7 @@ import {
   type GlucoseFigures,
   type GlucoseUnit,
   type TargetRange,
+  type TimedBolus,
   type TimeStep,
 } from '@companion/core';
 import { useState, type ReactNode } from 'react';
@@ -11,6 +12,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { SimulatedMark } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Caption, Title } from '@/components/Text';
+import { BolusPlot } from './BolusPlot';
 import { EntriesPlot } from './EntriesPlot';
 import { BAND_OPACITY, GlucosePlot, SPREAD_OPACITY } from './GlucosePlot';
 import { InsulinPlot } from './InsulinPlot';
@@ -28,9 +30,20 @@ const INSULIN_KEYS: LegendKey[] = [
   { label: 'Bolus', shape: 'bar', tone: 'accent' },
 ];
 const ENTRY_KEYS: LegendKey[] = [
-  { label: 'Carbs, sized by grams', shape: 'dot', tone: 'caution' },
+  { label: 'Carbs', shape: 'dot', tone: 'caution' },
   { label: 'Exercise', shape: 'block', tone: 'default' },
 ];
+
+function bolusKeys(boluses: TimedBolus[]): LegendKey[] {
+  const keys: LegendKey[] = [{ label: 'Patch', shape: 'bar', tone: 'accent' }];
+  if (boluses.some(({ injected }) => injected)) {
+    keys.push({ label: 'Injection', shape: 'bar', tone: 'default' });
+  }
+  if (boluses.some(({ unconfirmedU }) => unconfirmedU > 0)) {
+    keys.push({ label: 'Unconfirmed', shape: 'bar', tone: 'caution' });
+  }
+  return keys;
+}
 
 /** The page's widest column, and the padding of page and card: a first width, until it is measured. */
 const COLUMN_PX = 560;
@@ -50,6 +63,7 @@ export function ChartCard({ chart, glucose, simulated, target, unit }: ChartCard
   const window = useWindowDimensions();
   const [measuredPx, setMeasuredPx] = useState(Math.min(window.width, COLUMN_PX) - PADDING_PX);
   const frame = { chart, widthPx: measuredPx - GUTTER_PX };
+  const boluses = chart.entries?.boluses ?? [];
   const extremes = glucose
     ? `Lowest ${formatReading(glucose.lowestMgdl, unit)}, highest ${formatReading(glucose.highestMgdl, unit)} ${unit}`
     : 'No readings';
@@ -65,17 +79,26 @@ export function ChartCard({ chart, glucose, simulated, target, unit }: ChartCard
       <View
         accessible
         role="img"
-        aria-label={`Chart of glucose, insulin, carbs and exercise over time. ${extremes}. Its figures follow, and History lists each event.`}
+        aria-label={`Chart of glucose, insulin, carbs and exercise over time. ${extremes}. History lists each event.`}
         className="gap-1"
         // A tab that is out of sight measures 0.
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setMeasuredPx(layout.width)}
       >
         <Legend keys={GLUCOSE_KEYS} />
         <GlucosePlot frame={frame} target={target} unit={unit} />
-        <Legend title={`Insulin, U per ${stepName(chart.barStep)}`} keys={INSULIN_KEYS} />
+        {boluses.length > 0 && (
+          <>
+            <Legend title="Bolus, U" keys={bolusKeys(boluses)} />
+            <BolusPlot frame={frame} boluses={boluses} />
+          </>
+        )}
+        <Legend
+          title={`${chart.entries ? 'Basal' : 'Insulin'}, U per ${stepName(chart.barStep)}`}
+          keys={chart.entries ? [] : INSULIN_KEYS}
+        />
         <InsulinPlot frame={frame} />
+        <Legend title={chart.entries ? 'Meals, g' : 'Meals'} keys={ENTRY_KEYS} />
         <EntriesPlot frame={frame} />
-        <Legend keys={ENTRY_KEYS} />
       </View>
     </Card>
   );

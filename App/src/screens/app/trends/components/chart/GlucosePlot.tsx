@@ -6,6 +6,7 @@ import {
   type TargetRange,
 } from '@companion/core';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 import { Path, Rect } from 'react-native-svg';
 import { useToneColor } from '@/lib/tone';
@@ -76,24 +77,26 @@ export function GlucosePlot({ frame, target, unit }: GlucosePlotProps): ReactNod
     </>
   );
   return (
-    <Plot testID="glucose-line" frame={frame} heightPx={HEIGHT_PX} rules={rules} drawing={drawing}>
+    <Plot frame={frame} heightPx={HEIGHT_PX} rules={rules} drawing={drawing}>
       {buckets.some(Boolean) && (
-        <LineChart
-          {...BARE_CHART}
-          hideDataPoints
-          data={buckets.map((bucket) => ({
-            value: bucket && onScale(bucket.meanMgdl),
-            labelComponent: noLabel,
-          }))}
-          interpolateMissingValues={false}
-          width={frame.widthPx}
-          height={HEIGHT_PX}
-          maxValue={topMgdl}
-          spacing={stepPx}
-          initialSpacing={stepPx / 2}
-          color={line}
-          thickness={1.75}
-        />
+        <View testID="glucose-line">
+          <LineChart
+            {...BARE_CHART}
+            hideDataPoints
+            data={buckets.map((bucket) => ({
+              value: bucket && onScale(bucket.meanMgdl),
+              labelComponent: noLabel,
+            }))}
+            interpolateMissingValues={false}
+            width={frame.widthPx}
+            height={HEIGHT_PX}
+            maxValue={topMgdl}
+            spacing={stepPx}
+            initialSpacing={stepPx / 2}
+            color={line}
+            thickness={1.75}
+          />
+        </View>
       )}
     </Plot>
   );

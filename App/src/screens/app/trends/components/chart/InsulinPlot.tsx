@@ -4,7 +4,6 @@ import { BarChart } from 'react-native-gifted-charts';
 import { useToneColor } from '@/lib/tone';
 import { BARE_CHART, noLabel, Plot, xOf, type Frame } from './Plot';
 
-const HEIGHT_PX = 72;
 /** The share of its step that a bar fills. */
 const FILL = 0.78;
 
@@ -15,13 +14,16 @@ function scaleTopU(highestU: number): number {
   return step * magnitude;
 }
 
+/** Basal and bolus for each step of time. Where a day's boluses have their own plot, basal alone. */
 export function InsulinPlot({ frame }: { frame: Frame }): ReactNode {
   const [basal, bolus] = [useToneColor('muted'), useToneColor('accent')];
-  const { bars } = frame.chart;
+  const { entries } = frame.chart;
+  const bars = frame.chart.bars.map((bar) => (entries ? { ...bar, bolusU: 0 } : bar));
+  const heightPx = entries ? 40 : 72;
   const highestU = Math.max(...bars.map(({ basalU, bolusU }) => basalU + bolusU));
   const topU = scaleTopU(highestU);
   const rules = [0, 0.5, 1].map((share) => ({
-    y: HEIGHT_PX * (1 - share),
+    y: heightPx * (1 - share),
     label: String(topU * share),
   }));
   const stackData = bars.map(({ fromMs, toMs, basalU, bolusU }) => {
@@ -37,7 +39,7 @@ export function InsulinPlot({ frame }: { frame: Frame }): ReactNode {
     };
   });
   return (
-    <Plot frame={frame} heightPx={HEIGHT_PX} rules={rules}>
+    <Plot frame={frame} heightPx={heightPx} rules={rules}>
       {highestU > 0 && (
         // The library stands its bars a pixel lower than its lines.
         <View className="-mt-px">
@@ -46,7 +48,7 @@ export function InsulinPlot({ frame }: { frame: Frame }): ReactNode {
             disablePress
             stackData={stackData}
             width={frame.widthPx}
-            height={HEIGHT_PX}
+            height={heightPx}
             maxValue={topU}
           />
         </View>

@@ -69,7 +69,12 @@ export function Plot(props: PlotProps): ReactNode {
     ...rules.map(({ y }) => `M0 ${y}h${frame.widthPx}`),
   ];
   return (
-    <View aria-hidden className="pointer-events-none overflow-hidden" style={{ width, height }}>
+    <View
+      aria-hidden
+      testID={props.testID}
+      className="pointer-events-none overflow-hidden"
+      style={{ width, height }}
+    >
       <Svg width={width} height={height} viewBox={`${-GUTTER_PX} ${-MARGIN_PX} ${width} ${height}`}>
         <Path d={grid.join('')} stroke={muted} strokeOpacity={0.22} />
         {rules.map(({ y, label, color }) => (
@@ -80,10 +85,7 @@ export function Plot(props: PlotProps): ReactNode {
         {drawing}
       </Svg>
       {children && (
-        <View
-          testID={props.testID}
-          style={{ position: 'absolute', left: GUTTER_PX, right: 0, top: MARGIN_PX + 1 }}
-        >
+        <View style={{ position: 'absolute', left: GUTTER_PX, right: 0, top: MARGIN_PX + 1 }}>
           {children}
         </View>
       )}

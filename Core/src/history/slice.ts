@@ -6,31 +6,31 @@ import type { HistoryEvent } from './types';
 const REQUEST_RECORDS = 5000;
 
 /** A span of history. Only the server's part is kept; the phone's is read afresh each time. */
-export interface Segment extends Span {
+export interface Slice extends Span {
   fetched: SyncRecord[];
-  /** `fetched` has every record from the segment's start up to here. */
+  /** `fetched` has every record from the slice's start up to here. */
   fetchedToMs: number;
 }
 
-export function openSegment(span: Span): Segment {
+export function openSlice(span: Span): Slice {
   return { ...span, fetched: [], fetchedToMs: -Infinity };
 }
 
 /** The part that neither the phone holds nor the server has given. */
-export function lackingSpan(source: Source, segment: Segment): Span | undefined {
-  const fromMs = Math.max(segment.fromMs, segment.fetchedToMs);
-  const toMs = Math.min(segment.toMs, source.completeFromMs());
+export function missingSpan(source: Source, slice: Slice): Span | undefined {
+  const fromMs = Math.max(slice.fromMs, slice.fetchedToMs);
+  const toMs = Math.min(slice.toMs, source.completeFromMs());
   return fromMs < toMs ? { fromMs, toMs } : undefined;
 }
 
 /** In any order. Where both have a record, the phone's version stands. */
-export function segmentEvents(source: Source, segment: Segment): HistoryEvent[] {
-  const held = source.between(segment);
-  if (segment.fetched.length === 0) return held;
+export function sliceEvents(source: Source, slice: Slice): HistoryEvent[] {
+  const held = source.between(slice);
+  if (slice.fetched.length === 0) return held;
   const heldIds = new Set(held.map((event) => event.id));
-  const served = { ...segment, toMs: Math.min(segment.toMs, source.completeFromMs()) };
+  const served = { ...slice, toMs: Math.min(slice.toMs, source.completeFromMs()) };
   return held.concat(
-    segment.fetched.filter(
+    slice.fetched.filter(
       (record) =>
         !heldIds.has(record.id) && isInSpan(recordMs(record), served) && !source.overrides(record),
     ),
@@ -66,17 +66,13 @@ export async function fetchSpan(
   }
 }
 
-/** Adds what is lacking. If that is more than `enough`, the segment is cut short at its old end. */
-export async function fillSegment(
-  source: Source,
-  segment: Segment,
-  enough?: number,
-): Promise<void> {
-  const lacking = lackingSpan(source, segment);
-  if (!lacking) return;
-  const { records, fromMs } = await fetchSpan(source, lacking, enough);
-  const cut = fromMs > lacking.fromMs;
-  if (cut) segment.fromMs = Math.max(segment.fromMs, fromMs);
-  segment.fetched = cut ? records : records.concat(segment.fetched);
-  segment.fetchedToMs = lacking.toMs;
+/** Fetches what is missing. If that is more than `enough`, the slice is cut short at its old end. */
+export async function fillSlice(source: Source, slice: Slice, enough?: number): Promise<void> {
+  const missing = missingSpan(source, slice);
+  if (!missing) return;
+  const { records, fromMs } = await fetchSpan(source, missing, enough);
+  const cut = fromMs > missing.fromMs;
+  if (cut) slice.fromMs = Math.max(slice.fromMs, fromMs);
+  slice.fetched = cut ? records : records.concat(slice.fetched);
+  slice.fetchedToMs = missing.toMs;
 }
