@@ -1,9 +1,11 @@
 import {
+  fieldChangedMs,
+  mergeSettings,
+  settingsFrom,
   therapyFields,
   therapySettingsSchema,
   toIso,
   type SettingsBody,
-  type TherapySettings,
 } from '@companion/core';
 import { eq } from 'drizzle-orm';
 import { changeTimeMs } from '../config/timing.config';
@@ -15,59 +17,74 @@ import type { Database, Sql } from '../types/database.types';
 import { caregiversOf, notify } from './notice.service';
 import { SIGN_IN_AGAIN } from './sign-in.service';
 
-type Held = Pick<typeof users.$inferSelect, 'glucoseUnit' | 'therapy' | 'settingsAtMs'>;
-
-function toBody({ glucoseUnit, therapy, settingsAtMs }: Held): SettingsBody {
-  return { ...therapy, glucoseUnit, updatedAt: toIso(settingsAtMs) };
+function toBody([row]: (typeof users.$inferSelect)[]): SettingsBody {
+  if (!row) throw refusal(401, SIGN_IN_AGAIN);
+  return {
+    ...row.therapy,
+    glucoseUnit: row.glucoseUnit,
+    updatedAt: toIso(row.settingsAtMs),
+    fieldsUpdatedAt: row.settingsFieldsAt ?? undefined,
+  };
 }
 
-function theOne([held]: Held[]): Held {
-  if (!held) throw refusal(401, SIGN_IN_AGAIN);
-  return held;
-}
-
-function checkTherapy(caller: Caller, fields: Partial<TherapySettings>): TherapySettings | null {
-  if (Object.keys(fields).length === 0) return null;
+function checkFields(caller: Caller, sent: Partial<SettingsBody>): void {
+  const names = Object.keys(therapyFields);
+  if (!names.some((name) => name in sent)) {
+    if (!sent.glucoseUnit) throw refusal(400, 'Send the therapy fields, glucoseUnit or both.');
+    return;
+  }
   if (caller.role !== 'patient') throw refusal(403, 'Only a patient has therapy settings.');
-  const missing = Object.keys(therapyFields).find((name) => !(name in fields));
+  const missing = names.find((name) => !(name in sent));
   if (missing) throw refusal(400, `${missing}: Send all seven therapy fields, or none.`);
-  const { data, error } = therapySettingsSchema.safeParse(fields);
+  const { error } = therapySettingsSchema.safeParse(sent);
   if (error) throw refusal(400, describeIssue(error));
-  return data;
+}
+
+/**
+ * A client may send the whole body with one time, or with the field times that it last read. Only
+ * the fields that it changed then count as changed at `updatedAt`, so the others undo nothing.
+ */
+function withChangeTimes(sent: Partial<SettingsBody>, held: SettingsBody): SettingsBody {
+  return settingsFrom((field) => {
+    const heldMs = fieldChangedMs(held, field);
+    const own = sent.fieldsUpdatedAt?.[field];
+    if (own && Date.parse(own) !== heldMs) return [sent[field], changeTimeMs(own, heldMs)];
+    return [
+      sent[field],
+      sent[field] === held[field] ? heldMs : changeTimeMs(sent.updatedAt, heldMs),
+    ];
+  });
 }
 
 export async function readSettings(db: Sql, userId: string): Promise<SettingsBody> {
-  return toBody(theOne(await db.select().from(users).where(eq(users.id, userId))));
+  return toBody(await db.select().from(users).where(eq(users.id, userId)));
 }
 
-/** The later `updatedAt` wins. Resolves to the settings that stand afterwards. */
+/** Each field's later change wins. Resolves to the settings that stand afterwards. */
 export function saveSettings(
   database: Database,
   caller: Caller,
-  { glucoseUnit, updatedAt, ...fields }: Partial<SettingsBody>,
+  sent: Partial<SettingsBody>,
 ): Promise<SettingsBody> {
-  const therapy = checkTherapy(caller, fields);
-  if (!therapy && !glucoseUnit) throw refusal(400, 'Send the therapy fields, glucoseUnit or both.');
+  checkFields(caller, sent);
   const own = eq(users.id, caller.userId);
   return database.transaction(async (tx) => {
-    const held = theOne(await tx.select().from(users).where(own).for('no key update'));
-    const atMs = changeTimeMs(updatedAt, held.settingsAtMs);
-
-    let next: Held;
-    if (atMs >= held.settingsAtMs) {
-      next = {
-        glucoseUnit: glucoseUnit ?? held.glucoseUnit,
-        therapy: therapy ?? held.therapy,
-        settingsAtMs: atMs,
-      };
-    } else if (therapy && !held.therapy) {
-      // A later change of unit elsewhere must not discard the only therapy settings there are.
-      next = { glucoseUnit: held.glucoseUnit, therapy, settingsAtMs: held.settingsAtMs + 1 };
-    } else {
-      return toBody(held);
-    }
-    await tx.update(users).set(next).where(own);
+    const held = toBody(await tx.select().from(users).where(own).for('no key update'));
+    const next = mergeSettings(withChangeTimes(sent, held), held);
+    // A client that knows only `updatedAt` must never see it go back, or fall short of its own.
+    const heldMs = Date.parse(held.updatedAt);
+    const savedMs = changeTimeMs(sent.updatedAt, heldMs);
+    next.updatedAt = toIso(Math.max(Date.parse(next.updatedAt), heldMs, savedMs));
+    await tx
+      .update(users)
+      .set({
+        glucoseUnit: next.glucoseUnit,
+        therapy: therapySettingsSchema.safeParse(next).data,
+        settingsAtMs: Date.parse(next.updatedAt),
+        settingsFieldsAt: next.fieldsUpdatedAt,
+      })
+      .where(own);
     await notify(tx, 'overview', caregiversOf(caller.userId));
-    return toBody(next);
+    return next;
   });
 }

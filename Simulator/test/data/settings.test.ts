@@ -1,6 +1,14 @@
-import { createLog, createSettings, DAY_MS, HOUR_MS, mergeSettings, toIso } from '@companion/core';
+import {
+  createLog,
+  createSettings,
+  createUnlock,
+  DAY_MS,
+  HOUR_MS,
+  mergeSettings,
+  toIso,
+} from '@companion/core';
 import { createDice, EXAMPLE_THERAPY, PATIENT } from '@companion/simulator/testing';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { carb, createPhone, NOW } from './kit';
 
 const THERAPY = {
@@ -114,6 +122,35 @@ describe('settings', () => {
     expect(settings.state.getState()).toMatchObject({ therapy: THERAPY, glucoseUnit: 'mg/dL' });
   });
 
+  it('records each change for History, with only the fields that it changed', () => {
+    const { phone, settings } = setUpSynced();
+    settings.saveTherapy({ ...EXAMPLE_THERAPY, carbRatio: '12' });
+    settings.saveTherapy({ ...EXAMPLE_THERAPY, carbRatio: '12' });
+    const changes = phone.open().between(['therapyChange'], 0, Infinity);
+    expect(changes.map(({ data }) => data)).toEqual([
+      {
+        kind: 'settings',
+        changedAt: toIso(NOW),
+        before: { carbRatio: 10 },
+        after: { carbRatio: 12 },
+      },
+    ]);
+  });
+
+  it('S10: sends only the unit that the first release left unsent', () => {
+    const { phone, open } = setUp();
+    const updatedAt = toIso(NOW);
+    const left = { glucoseUnit: 'mmol/L', therapy: THERAPY, updatedAt, unsent: ['glucoseUnit'] };
+    phone.values.set(
+      'user/patient/slot/settings',
+      JSON.stringify({ ...left, changedElsewhere: [] }),
+    );
+    const settings = open();
+    expect(settings.state.getState()).toMatchObject({ therapy: THERAPY, glucoseUnit: 'mmol/L' });
+    settings.merge({ ...THERAPY, carbRatio: 15, glucoseUnit: 'mg/dL', updatedAt: toIso(NOW - 1) });
+    expect(settings.unsent()).toMatchObject({ carbRatio: 15, glucoseUnit: 'mmol/L' });
+  });
+
   it('dates an edit after the version it edits when the clock went back', () => {
     const { phone, settings } = setUpSynced();
     phone.time.phone.skewMs = -9 * DAY_MS;
@@ -154,6 +191,38 @@ describe('settings', () => {
     expect(settings.unsent()).toMatchObject(THERAPY);
     const held = { ...standing, glucoseUnit: 'mg/dL' } as const;
     expect(mergeSettings(held, settings.unsent()!)).toMatchObject(THERAPY);
+  });
+});
+
+describe('D14: the screen lock', () => {
+  function setUpLocked(answer: 'unlocked' | 'refused' | 'unavailable') {
+    const phone = createPhone();
+    const records = phone.open();
+    const ask = vi.fn(async () => answer);
+    const unlock = createUnlock(records, { ask });
+    return {
+      ask,
+      settings: createSettings({ user: PATIENT, clock: phone.clock, records, unlock }),
+    };
+  }
+
+  it.each([
+    ['unlocked', THERAPY],
+    ['unavailable', THERAPY],
+    ['refused', undefined],
+  ] as const)('saves therapy settings by its answer: %s', async (answer, therapy) => {
+    const { settings } = setUpLocked(answer);
+    expect(settings.saveTherapy(EXAMPLE_THERAPY).ok).toBe(false);
+    await settings.unlockAndSaveTherapy(EXAMPLE_THERAPY);
+    expect(settings.state.getState().therapy).toEqual(therapy);
+  });
+
+  it('is not asked for a form that is wrong or unchanged', async () => {
+    const { ask, settings } = setUpLocked('unlocked');
+    await settings.unlockAndSaveTherapy({ ...EXAMPLE_THERAPY, carbRatio: '1' });
+    await settings.unlockAndSaveTherapy(EXAMPLE_THERAPY);
+    await settings.unlockAndSaveTherapy(EXAMPLE_THERAPY);
+    expect(ask).toHaveBeenCalledOnce();
   });
 });
 
