@@ -1,3 +1,4 @@
+export * from './clock-correction';
 export * from './log';
 export * from './real-account';
 export * from './settings';

@@ -1,12 +1,9 @@
 import { createPatientAlerting } from '../alarms';
-import { createBasal } from '../insulin/basal';
-import { createCalculator } from '../insulin/calculator';
-import { createGlucose } from '../devices/glucose';
+import { createLog, startClockCorrection } from '../data';
+import { createGlucose } from '../devices';
 import { createHistory } from '../history';
+import { createBasal, createCalculator, createPairing, createPump } from '../insulin';
 import type { Service, User } from '../model';
-import { createLog } from '../data/log';
-import { createPairing } from '../insulin/pairing';
-import { createPump } from '../insulin/pump';
 import { joinServices, openAccountData } from './account-data';
 import type { PatientEngine, Ports, StartOptions } from './types';
 
@@ -20,12 +17,13 @@ export function createPatientEngine(
     highestRateInForceUph: (): number => pump.highestRateUph(),
   });
   const shared = { ...ports, ...data };
+  const clockCorrection = startClockCorrection(shared);
   const pump = createPump({
     ...shared,
     therapy: () => data.settings.state.getState().therapy,
     isRestoring: () => data.sync.state.getState().restoring !== undefined,
   });
-  const glucose = createGlucose(shared);
+  const glucose = createGlucose({ ...shared, onPatchTime: pump.onPatchTime });
   const parts = { ...shared, pump, glucose };
   const alerting = createPatientAlerting(parts);
   const pairing = createPairing(parts);
@@ -34,7 +32,7 @@ export function createPatientEngine(
 
   return {
     ...data,
-    ...joinServices([pump, glucose, pairing, alerting, data.sync, history, radio]),
+    ...joinServices([clockCorrection, pump, glucose, pairing, alerting, data.sync, history, radio]),
     role: 'patient',
     pump,
     glucose,

@@ -1,19 +1,27 @@
 import * as z from 'zod';
 import type { Storage } from '../../ports';
-import { DAY_MS, type RecordType } from '../../model';
+import type { RecordType } from '../../model';
 import { attempt } from './account-storage';
 import { isSeries, isUndated, RECORD_TYPES } from './layouts';
 import { dayAt, dayOf, without, withRecords, type Page } from './page';
 import type { PageCache, Write } from './page-cache';
 import type { Stored } from './types';
 
+export interface NewVersion {
+  record: Stored;
+  /** The stored version that it replaces. */
+  held?: Stored;
+}
+
 /** Keeps each record on exactly one page. */
 export interface RecordIndex {
   page(type: RecordType, day: number): Page;
   /** Finds deleted records too. */
   locate(type: RecordType, id: string, atMs?: number): Stored | undefined;
+  /** Looks only on the pages after `day`. */
+  locateAfter(type: RecordType, id: string, day: number): Stored | undefined;
   /** One write for each page. `onSaved` hears of each, since a later one may throw. */
-  save(records: readonly Stored[], onSaved: (records: readonly Stored[]) => void): void;
+  save(versions: readonly NewVersion[], onSaved: (records: readonly Stored[]) => void): void;
 }
 
 const MOVE_KEY = 'move';
@@ -102,12 +110,17 @@ export function openRecordIndex(storage: Storage, cache: PageCache, write: Write
   return {
     page,
     locate,
-    save(records, onSaved) {
+    locateAfter: (type, id, day) =>
+      cache
+        .days(type)
+        .filter((later) => later > day)
+        .map((later) => recordOn(type, later, id))
+        .find(Boolean),
+    save(versions, onSaved) {
       const groups = new Map<string, { type: RecordType; day: number; records: Stored[] }>();
-      for (const record of records) {
+      for (const { record, held } of versions) {
         const { type } = record;
         const day = dayOf(record);
-        const held = locate(type, record.id, day * DAY_MS);
         if (held && dayOf(held) !== day) {
           move(record, dayOf(held));
           onSaved([record]);

@@ -1,3 +1,4 @@
+import { createNanoEvents } from 'nanoevents';
 import {
   recordMs,
   recordSchema,
@@ -8,10 +9,10 @@ import {
 } from '../../model';
 import type { Storage } from '../../ports';
 import { openAccountStorage } from './account-storage';
-import { openRecordIndex } from './record-index';
+import { openRecordIndex, type NewVersion } from './record-index';
 import { openHealthLog } from './health';
-import { RECORD_TYPES } from './layouts';
-import { dayOf } from './page';
+import { isSeries, RECORD_TYPES } from './layouts';
+import { dayAt, dayOf } from './page';
 import { createQueries } from './queries';
 import { openEviction } from './eviction';
 import { openPageCache } from './page-cache';
@@ -34,33 +35,25 @@ export function openRecordStore({ storage: shared, clock, userId }: StoreOptions
   const eviction = openEviction(storage, clock, cache, health);
   const recordIndex = openRecordIndex(storage, cache, eviction.write);
   const queries = createQueries(cache, recordIndex);
-  const listeners = new Set<(changes: RecordChange[]) => void>();
+  const emitter = createNanoEvents<{ changed: (changes: RecordChange[]) => void }>();
 
-  /** A listener's fault must neither pass for a failed save nor keep a reading from the alarms. */
-  function notify(changes: RecordChange[]): void {
-    for (const listener of [...listeners]) {
-      try {
-        listener(changes);
-      } catch (error) {
-        // Left unhandled on purpose: the platform reports it without ending the app.
-        void Promise.reject(error);
-      }
-    }
-  }
-
-  function save(records: readonly Stored[], origin: RecordChange['origin']): void {
+  function save(versions: readonly NewVersion[], origin: RecordChange['origin']): void {
     const changes: RecordChange[] = [];
     try {
-      recordIndex.save(records, (saved) => {
+      recordIndex.save(versions, (saved) => {
         for (const record of saved) changes.push({ record, origin });
       });
     } finally {
-      if (changes.length > 0) notify(changes);
+      if (changes.length > 0) emitter.emit('changed', changes);
     }
   }
 
   function heldVersionOf(record: SyncRecord): Stored | undefined {
-    return recordIndex.locate(record.type, record.id, recordMs(record));
+    const { type, id, revision = 1 } = record;
+    const held = recordIndex.locate(type, id, recordMs(record));
+    // A reading is looked up by its time, but one that was re-dated left its first version ahead.
+    const mayBeAhead = !held && revision > 1 && isSeries(type);
+    return mayBeAhead ? recordIndex.locateAfter(type, id, dayAt(type, clock.wallMs())) : held;
   }
 
   /** Saves what `decide` makes of each incoming record, given the version held by then. */
@@ -69,12 +62,14 @@ export function openRecordStore({ storage: shared, clock, userId }: StoreOptions
     origin: RecordChange['origin'],
     decide: (record: SyncRecord, held: Stored | undefined) => Stored | undefined,
   ): (Stored | undefined)[] {
-    const changed = new Map<string, Stored>();
+    const changed = new Map<string, NewVersion>();
     const standing = incoming.map((record) => {
       const key = `${record.type}/${record.id}`;
-      const held = changed.get(key) ?? heldVersionOf(record);
-      const next = decide(record, held);
-      if (next && next !== held) changed.set(key, next);
+      const earlier = changed.get(key);
+      const held = earlier ? earlier.held : heldVersionOf(record);
+      const current = earlier?.record ?? held;
+      const next = decide(record, current);
+      if (next && next !== current) changed.set(key, { record: next, held });
       return next;
     });
     save([...changed.values()], origin);
@@ -114,7 +109,7 @@ export function openRecordStore({ storage: shared, clock, userId }: StoreOptions
         for (const day of [...cache.days(type)].reverse()) {
           const synced = recordIndex.page(type, day).rows.filter(({ record }) => record.synced);
           recordIndex.save(
-            synced.map(({ record }) => ({ ...record, synced: false })),
+            synced.map(({ record }) => ({ record: { ...record, synced: false } })),
             () => undefined,
           );
         }
@@ -125,10 +120,23 @@ export function openRecordStore({ storage: shared, clock, userId }: StoreOptions
         !held && eviction.hasDropped(copy.type, dayOf(copy)) ? undefined : reconcile(held, copy),
       );
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
+    redate(changes) {
+      const versions = changes.map(({ held, times }) => {
+        const draft = recordSchema.parse({ ...held, data: { ...held.data, ...times } });
+        return { record: revise(draft, held, clock.wallMs()), held };
+      });
+      save(versions, 'redated');
     },
+    subscribe: (listener) =>
+      emitter.on('changed', (changes) => {
+        // A listener's fault must neither pass for a failed save nor keep a reading from the alarms.
+        try {
+          listener(changes);
+        } catch (error) {
+          // Left unhandled on purpose: the platform reports it without ending the app.
+          void Promise.reject(error);
+        }
+      }),
     slot: (name, schema) =>
       openSlot(`slot/${name}`, schema, { storage, write: eviction.write, health }),
   };

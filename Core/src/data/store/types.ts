@@ -90,6 +90,8 @@ export interface RecordStore {
    * higher. An alarm's `seenBy` and `receivedBy` are taken whatever its rank. May throw.
    */
   merge(records: readonly SyncRecord[]): void;
+  /** Gives records other times, as new versions. May throw. */
+  redate(changes: readonly { held: Stored; times: Record<string, string> }[]): void;
   /** Listeners run after the write. */
   subscribe(listener: (changes: RecordChange[]) => void): Unsubscribe;
   slot<T>(name: string, schema: { parse(value: unknown): T }): Slot<T>;

@@ -57,7 +57,7 @@ export function revise(draft: SyncRecord, held: Stored | undefined, nowMs: numbe
   if (held && isClosed(held) && !isClosed(draft)) return held;
   const next = {
     ...(held ? withServerFields(draft, held) : draft),
-    updatedAt: timeAfter(held?.updatedAt, nowMs),
+    updatedAt: timeAfter(isEditable(draft.type) ? held?.updatedAt : undefined, nowMs),
   };
   if (held?.deleted === next.deleted && isSame(held.data, next.data)) return held;
   if (!isEditable(next.type)) next.revision = (held?.revision ?? 0) + 1;
