@@ -1,0 +1,146 @@
+import { createDice } from '@companion/simulator/testing';
+import type { Page } from '@playwright/test';
+import {
+  expect,
+  newUser,
+  seedAccount,
+  seedCaregiver,
+  seedPatient,
+  seedShare,
+  test,
+} from './support';
+
+// `WALK_STEPS=2000 WALK_SEED=7 npm run test:browser -- random-walk` takes a long walk.
+const STEPS = Number(process.env.WALK_STEPS ?? 50);
+const SEED = Number(process.env.WALK_SEED ?? 1);
+/** A walk this long must come to every screen and sheet. */
+const LONG_WALK = 1000;
+
+const EVERYONE = ['Home', 'Trends', 'History', 'Alerts', 'Settings', 'Account', 'Safety notice'];
+const PLACES = {
+  patient: [...EVERYONE, 'Bolus', 'Temp basal', 'Log', 'Basal programs', 'Sharing', 'Simulator'],
+  caregiver: EVERYONE,
+};
+
+const TYPED = ['1', '2', '30', '45', '50', '120', '0,5', '310', '', 'x', 'someone@example.com'];
+/** Answering these would end the walk. */
+const ENDS_THE_WALK = 'Sign out?';
+const CRASHED = /could not be shown/;
+
+interface Control {
+  name: string;
+  isField: boolean;
+}
+
+declare const window: Window & {
+  __REACT_DEVTOOLS_GLOBAL_HOOK__: object;
+  commits: number;
+  controls: HTMLElement[];
+};
+
+/** Runs in the page. React reports each render to this hook, in a production build too. */
+function countCommits() {
+  window.commits = 0;
+  window.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+    supportsFiber: true,
+    inject: () => 1,
+    onCommitFiberRoot: () => (window.commits += 1),
+  };
+}
+
+/** Runs in the page. Waits for a pause in rendering, then tells where it is and what can be used. */
+async function look() {
+  const first = window.commits;
+  for (let seen = -1; seen !== window.commits;) {
+    if (window.commits - first > 500) throw new Error('The page renders without end.');
+    seen = window.commits;
+    await new Promise((resolve) => setTimeout(resolve, 40));
+  }
+  const usable = (selector: string, within: ParentNode = document) =>
+    [...within.querySelectorAll<HTMLElement>(selector)].filter(
+      (element) => element.checkVisibility() && !element.closest('[inert], [aria-hidden=true]'),
+    );
+  const nameOf = (element?: HTMLElement) => element?.ariaLabel ?? element?.innerText ?? '';
+  const layer = usable('[role=dialog], [role=alertdialog]').at(-1);
+  const roles = ['button', 'tab', 'radio', 'switch', 'checkbox'].map((role) => `[role=${role}]`);
+  window.controls = usable(`button, input, ${roles.join()}`, layer).filter(
+    (element) => element.ariaDisabled !== 'true',
+  );
+  return {
+    place: nameOf(layer ?? usable('[role=heading]')[0]),
+    text: document.body.innerText,
+    controls: window.controls.map((element) => ({
+      name: nameOf(element),
+      isField: element.matches(
+        'input:is([type=text], [type=email], [type=password], :not([type]))',
+      ),
+    })),
+  };
+}
+
+/** Runs in the page. */
+function centreOf(index: number) {
+  const element = window.controls[index]!;
+  element.scrollIntoView({ block: 'center' });
+  const { x, y, width, height } = element.getBoundingClientRect();
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+async function walk(page: Page, role: keyof typeof PLACES, errors: string[]) {
+  const dice = createDice(SEED);
+  const uses = new Map<string, number>();
+  const places = new Set<string>();
+  const trail: string[] = [];
+  page.on('console', (message) => {
+    // A refused request is an answer, and the browser logs it all the same.
+    const isRefusal = /responded with a status of 4\d\d/.test(message.text());
+    if (message.type() === 'error' && !isRefusal) errors.push(message.text());
+  });
+
+  for (let step = 0; step < STEPS; step += 1) {
+    const { place, text, controls } = await page.evaluate(look);
+    const where = `Seed ${SEED}, step ${step}, after ${trail.slice(-12).join(' > ')}`;
+    expect(text, where).not.toMatch(CRASHED);
+    expect(errors, where).toEqual([]);
+    places.add(place);
+
+    // Rows that differ only in their figures count as one, and the less used one is likelier.
+    const keyOf = ({ name }: Control) => `${place}: ${name.replace(/[\d\s]+/g, ' ').slice(0, 24)}`;
+    const allowed = controls.filter(({ name }) => place !== ENDS_THE_WALK || name !== 'Sign out');
+    expect(allowed, where).not.toEqual([]);
+    const keys = [...new Set(allowed.map(keyOf))];
+    const drawn = [dice.pick(keys), dice.pick(keys), dice.pick(keys)];
+    const [key] = drawn.sort((a, b) => (uses.get(a) ?? 0) - (uses.get(b) ?? 0));
+    const control = dice.pick(allowed.filter((one) => keyOf(one) === key));
+    uses.set(key!, (uses.get(key!) ?? 0) + 1);
+    trail.push(key!);
+
+    const { x, y } = await page.evaluate(centreOf, controls.indexOf(control));
+    await page.mouse.click(x, y);
+    if (!control.isField) continue;
+    await page.keyboard.press('ControlOrMeta+A');
+    await page.keyboard.insertText(dice.pick(TYPED));
+  }
+  if (STEPS >= LONG_WALK) console.log(role, [...places].sort().join(', '));
+  expect([...places]).toEqual(expect.arrayContaining(STEPS >= LONG_WALK ? PLACES[role] : ['Home']));
+  expect(places.size).toBeGreaterThan(3);
+}
+
+test.setTimeout(60_000 + STEPS * 1000);
+
+test('a patient with 90 days of history meets no fault on a random walk', async ({
+  page,
+  pageErrors,
+}) => {
+  await page.addInitScript(countCommits);
+  const patient = await seedPatient(page, { days: 90, fast: true });
+  await seedShare(patient, await seedAccount(newUser('caregiver')));
+  await walk(page, 'patient', pageErrors);
+});
+
+test('their caregiver meets none either', async ({ page, newPhone, pageErrors }) => {
+  const patient = await seedPatient(await newPhone(), { days: 90 });
+  await page.addInitScript(countCommits);
+  await seedCaregiver(page, [patient]);
+  await walk(page, 'caregiver', pageErrors);
+});
