@@ -10,8 +10,8 @@ import {
   newUser,
   openSettings,
   passAlarmStep,
-  registerCaregiver,
-  registerPatient,
+  seedCaregiver,
+  seedPatient,
   signIn,
   test,
   text,
@@ -69,7 +69,7 @@ test('registration names each wrong field, keeps what was typed, and leads to Pa
 });
 
 test('S4: sign-out warns first, and sign-in says why it is refused', async ({ page }) => {
-  const user = await registerPatient(page);
+  const user = await seedPatient(page, { devices: [], therapy: false });
   await openSettings(page);
   await button(page, 'Sign out').click();
   await expect(page.getByRole('dialog')).toContainText(/keeps delivering.*Alarms stop/);
@@ -96,7 +96,7 @@ test('a signed-in app starts without the server, and says when it last synced', 
   page,
 }) => {
   const synced = page.waitForResponse(/\/sync\/pull/);
-  await registerPatient(page);
+  await seedPatient(page, { devices: [], therapy: false });
   await synced;
   await page.route(API, (route) => route.abort());
   await page.reload();
@@ -109,7 +109,7 @@ test('a signed-in app starts without the server, and says when it last synced', 
 });
 
 test('a second tab starts no engine until the first is closed', async ({ page, context }) => {
-  await registerCaregiver(page);
+  await seedCaregiver(page);
   const second = await context.newPage();
   const calls: string[] = [];
   second.on('request', (request) => API.test(request.url()) && calls.push(request.url()));
@@ -121,4 +121,34 @@ test('a second tab starts no engine until the first is closed', async ({ page, c
   await page.close();
   await button(second, 'Try again').click();
   await expect(heading(second, 'Home')).toBeVisible();
+});
+
+test('the account’s name and password can be changed, and the account deleted', async ({
+  page,
+  newPhone,
+}) => {
+  const user = await seedPatient(page, { devices: ['sensor'], days: 2 });
+  const caregiver = await newPhone();
+  await seedCaregiver(caregiver, [user]);
+  await openSettings(page, 'Account');
+  await inspect(page, 'account');
+  await field(page, 'Name').fill('Renamed patient');
+  await button(page, 'Save name').click();
+  await expect(text(caregiver, /Renamed patient/).first()).toBeVisible();
+
+  await field(page, 'Current password').fill('not the password');
+  await field(page, 'New password').fill('a new password');
+  await button(page, 'Change password').click();
+  await expect(page.getByRole('alert')).toHaveText('The password is wrong.');
+  await field(page, 'Current password').fill(user.password);
+  await button(page, 'Change password').click();
+  await expect(text(page, 'Password changed')).toBeVisible();
+
+  await button(page, 'Delete account').click();
+  await field(page, 'Password').fill('a new password');
+  await button(page, 'Delete for good').click();
+  await expect(text(caregiver, /deleted their account/).first()).toBeVisible();
+  await signIn(page, { ...user, password: 'a new password' });
+  await expect(page.getByRole('alert')).toContainText(/password is wrong/);
+  expect(await page.evaluate(() => Object.keys(localStorage).join())).not.toContain(user.id);
 });

@@ -6,15 +6,12 @@ import {
   field,
   giveBolus,
   goHome,
+  inspect,
   openSettings,
-  patientWithPatch,
   readLedger,
-  register,
-  newUser,
-  pairDevices,
   saveExampleSettings,
   screenshots,
-  inspect,
+  seedPatient,
   sendBolus,
   sendReading,
   test,
@@ -36,7 +33,7 @@ async function endSignIn(page: Page) {
 test('S5: a running bolus holds back sign-out and sign-in, and dosing and alarms continue offline', async ({
   page,
 }) => {
-  const user = await patientWithPatch(page);
+  const user = await seedPatient(page);
   const signIn = page.getByRole('dialog', { name: 'Sign in' });
   await sendBolus(page, { dose: '5' });
   await expect(bolusState(page)).toHaveText(/Delivering/);
@@ -75,9 +72,7 @@ test('S5: a running bolus holds back sign-out and sign-in, and dosing and alarms
 
 test('a warning covers a sheet and its dialog, and typed text outlasts it', async ({ page }) => {
   await page.clock.install();
-  await register(page, newUser('patient'));
-  await pairDevices(page, ['patch']);
-  await goHome(page);
+  await seedPatient(page, { devices: ['patch'], therapy: false });
   await button(page, 'Log').click();
   await field(page, 'Carbs').fill('45');
   await page.keyboard.press('Escape');
@@ -95,7 +90,7 @@ test('a warning covers a sheet and its dialog, and typed text outlasts it', asyn
 });
 
 test('S6: a phone that cannot save says so, and keeps what was typed', async ({ page }) => {
-  await register(page, newUser('patient'));
+  await seedPatient(page, { devices: [], therapy: false });
   await openSettings(page, 'Therapy settings');
   await page.evaluate(() => {
     Storage.prototype.setItem = () => {
@@ -115,7 +110,7 @@ test('D7: a screen that breaks during a bolus still offers Cancel', async ({
   page,
   pageErrors,
 }) => {
-  await patientWithPatch(page, ['patch']);
+  await seedPatient(page, { devices: ['patch'] });
   await sendBolus(page, { dose: '5' });
   await expect(bolusState(page)).toHaveText(/Delivering/);
   await goHome(page);

@@ -6,9 +6,9 @@ import {
   heading,
   openSettings,
   passAlarmStep,
-  registerCaregiver,
-  registerPatient,
   saveExampleSettings,
+  seedCaregiver,
+  seedPatient,
   signIn,
   test,
   text,
@@ -17,7 +17,7 @@ import {
 test('C12: therapy settings start empty, and values out of bounds are refused at their field', async ({
   page,
 }) => {
-  await registerPatient(page);
+  await seedPatient(page, { devices: [], therapy: false });
   await openSettings(page, 'Therapy settings');
   await button(page, 'Save settings').click();
   await expect(page.getByRole('alert')).toHaveText(Array(7).fill('Enter a number.'));
@@ -50,7 +50,7 @@ test('C11: switching units changes no value, and an edit is read back, then anno
   page,
   newPhone,
 }) => {
-  const user = await registerPatient(page);
+  const user = await seedPatient(page, { devices: [], therapy: false });
   await openSettings(page, 'Therapy settings');
   const uploaded = page.waitForResponse((reply) => reply.request().method() === 'PUT');
   await saveExampleSettings(page);
@@ -90,7 +90,7 @@ test('C11: switching units changes no value, and an edit is read back, then anno
 test('a caregiver’s Settings hold the notice and nothing about devices or doses', async ({
   page,
 }) => {
-  await registerCaregiver(page, { unit: 'mmol/L' });
+  await seedCaregiver(page, [], { unit: 'mmol/L' });
   await openSettings(page);
   await expect(page.getByRole('radio', { name: 'mmol/L' })).toBeChecked();
   await expect(button(page, /Therapy|Basal|Devices|Sharing|Simulator/)).toHaveCount(0);

@@ -32,11 +32,14 @@ function setUp() {
     register: vi.fn(find),
     login: vi.fn(find),
     logout: vi.fn(async () => {}),
+    rename: vi.fn(async (displayName: string) => ({ ...PATIENT, displayName })),
+    changePassword: vi.fn(async () => {}),
+    deleteAccount: vi.fn(async () => {}),
     actFor: vi.fn(),
     reportSignOuts: vi.fn(async () => false),
     onSignInEnded: (listener) => ((server.endSignIn = listener), () => {}),
   } satisfies Backend;
-  const pump = { boluses: [] as { open: boolean; bolus: Bolus }[] };
+  const pump = { boluses: [] as { open: boolean; bolus: Bolus }[], patch: undefined as unknown };
   const startEngine = vi.fn<Parameters<typeof createAccount>[0]['startEngine']>((user) => {
     const parts = { user, role: user.role, records: phone.open(user.id) };
     const service = { wake: vi.fn(), stop: vi.fn(), pump: { state: { getState: () => pump } } };
@@ -223,5 +226,48 @@ describe('signing out', () => {
     backend.reportSignOuts.mockClear().mockResolvedValue(false);
     await phone.time.advance(10 * MINUTE_MS);
     expect(backend.reportSignOuts).toHaveBeenCalledOnce();
+  });
+});
+
+describe('the account’s own details', () => {
+  it('shows a new name at once, and after a restart', async () => {
+    const { account, signIn, start } = setUp();
+    await signIn(PATIENT);
+    expect(await account.rename(' ')).toMatchObject({ errors: { displayName: 'Enter a name.' } });
+    await account.rename(' Another name ');
+    for (const { user } of [account, start().account]) {
+      expect(user.getState()?.displayName).toBe('Another name');
+    }
+  });
+
+  it('checks a new password before sending it, and passes on a refusal', async () => {
+    const { account, backend, signIn } = setUp();
+    await signIn(PATIENT);
+    const short = await account.changePassword({ password, newPassword: 'short' });
+    expect(!short.ok && Object.keys(short.errors)).toEqual(['newPassword']);
+    backend.changePassword.mockRejectedValue(new BackendError('forbidden', 'Wrong.'));
+    expect(await account.changePassword({ password, newPassword: password })).toEqual({
+      ok: false,
+      errors: { form: 'Wrong.' },
+    });
+    expect(backend.changePassword).toHaveBeenCalledOnce();
+  });
+
+  it('erases a deleted account from the phone, but not while a patch is paired or the server refuses', async () => {
+    const { account, backend, phone, pump, signIn, state } = setUp();
+    await signIn(PATIENT);
+    state().engine!.records.put('carb', 'c', carb(NOW));
+    pump.patch = {};
+    expect((await account.deleteAccount(password)).ok).toBe(false);
+    expect(backend.deleteAccount).not.toHaveBeenCalled();
+
+    pump.patch = undefined;
+    backend.deleteAccount.mockRejectedValueOnce(new BackendError('forbidden', 'Wrong.'));
+    expect((await account.deleteAccount('wrong')).ok).toBe(false);
+    expect(phone.open().find('carb', 'c')).toBeDefined();
+
+    expect((await account.deleteAccount(password)).ok).toBe(true);
+    expect(state()).toEqual({ signIn: 'none' });
+    expect([...phone.values.keys()]).toEqual([]);
   });
 });

@@ -1,6 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 import type { CaregiverEngine, PatientEngine } from '../types';
 import {
+  accountDeletionSchema,
+  passwordChangeSchema,
+  PATCH_STILL_PAIRED,
+  renameSchema,
   DONE,
   refuse,
   SECOND_MS,
@@ -11,12 +15,12 @@ import {
 } from '../../model';
 import { BackendError, type Backend, type Storage } from '../../ports';
 import { attempt, eraseAccount, holdsAccount, NewerStoreError, NOT_SAVED } from '../../data/store';
-import { parseRegistration, parseSignIn } from './forms';
+import { outcomeOf, parseRegistration, parseSignIn } from './forms';
 import { recall, remember, type Remembered } from './remembered';
 import type { Account, AccountState } from './types';
 
 type Engine = PatientEngine | CaregiverEngine;
-type Entered = FormOutcome<undefined, never>;
+type Accepted = FormOutcome<undefined, never>;
 
 interface AccountOptions {
   storage: Storage;
@@ -29,8 +33,8 @@ const SIGN_OUT_RETRY_MS = 30 * SECOND_MS;
 const OTHER_ACCOUNT_BUSY =
   'A bolus is running or unconfirmed on this phone. Change accounts once it has ended.';
 
-const ENTERED: Entered = { ok: true, value: undefined };
-const notEntered = (form: string): Entered => ({ ok: false, errors: { form } });
+const ACCEPTED: Accepted = { ok: true, value: undefined };
+const refused = (form: string): Accepted => ({ ok: false, errors: { form } });
 
 /** An unconfirmed bolus counts, since the patch may be delivering it. */
 function isDelivering(engine: Engine | undefined): boolean {
@@ -54,14 +58,30 @@ function reasonToStay(engine: Engine | undefined): string | undefined {
   return isPaired ? OTHER_ACCOUNT_PAIRED : undefined;
 }
 
+/** Sends a form that has passed its checks, and shows the server's refusal as the form's error. */
+async function submit<T, Field extends string>(
+  checked: FormOutcome<T, Field>,
+  send: (value: T) => Promise<void>,
+): Promise<FormOutcome<undefined, Field> | Accepted> {
+  if (!checked.ok) return checked;
+  try {
+    await send(checked.value);
+    return ACCEPTED;
+  } catch (error) {
+    if (error instanceof BackendError) return refused(error.message);
+    throw error;
+  }
+}
+
 export function createAccount({ storage, clock, backend, startEngine }: AccountOptions): Account {
   const state = createStore<AccountState>(() => ({ signIn: 'none' }));
+  const currentUser = createStore<User | undefined>(() => undefined);
   const engine = (): Engine | undefined => state.getState().engine;
   let isEntering = false;
   let cancelReport: Unsubscribe | undefined;
 
   function setSignIn(signIn: Remembered['signIn']): void {
-    const user = engine()?.user;
+    const user = currentUser.getState();
     if (!user) return;
     attempt(() => remember(storage, { user, signIn, restore: false }));
     state.setState({ signIn });
@@ -73,6 +93,7 @@ export function createAccount({ storage, clock, backend, startEngine }: AccountO
     try {
       const started = startEngine(user, { restore });
       if (restore) attempt(() => remember(storage, { user, signIn, restore: false }));
+      currentUser.setState(user, true);
       state.setState({ engine: started, signIn }, true);
       return undefined;
     } catch (error) {
@@ -86,6 +107,7 @@ export function createAccount({ storage, clock, backend, startEngine }: AccountO
     const closing = engine();
     if (!closing) return;
     closing.stop();
+    currentUser.setState(undefined, true);
     state.setState({ signIn: 'none' }, true);
     // A patient's records stay, since some may be unsynced. A caregiver holds only other people's.
     if (closing.role === 'caregiver') attempt(() => eraseAccount(storage, closing.user.id));
@@ -103,33 +125,34 @@ export function createAccount({ storage, clock, backend, startEngine }: AccountO
     void reportSignOuts();
   }
 
-  function admit(user: User, isNewAccount: boolean): Entered {
+  function admit(user: User, isNewAccount: boolean): Accepted {
     if (engine()?.user.id === user.id) {
+      currentUser.setState(user, true);
       setSignIn('valid');
       engine()?.wake();
-      return ENTERED;
+      return ACCEPTED;
     }
     const restore = !isNewAccount && !holdsAccount(storage, user.id);
     const next: Remembered = { user, signIn: 'valid', restore };
     const reason = reasonToStay(engine());
     if (reason || !attempt(() => remember(storage, next))) {
       void logOut();
-      return notEntered(reason ?? NOT_SAVED);
+      return refused(reason ?? NOT_SAVED);
     }
     close();
     const problem = open(next);
-    return problem === undefined ? ENTERED : notEntered(problem);
+    return problem === undefined ? ACCEPTED : refused(problem);
   }
 
-  async function enter(email: string, isNew: boolean, ask: () => Promise<User>): Promise<Entered> {
-    if (isEntering) return notEntered('Still waiting for the server.');
+  async function enter(email: string, isNew: boolean, ask: () => Promise<User>): Promise<Accepted> {
+    if (isEntering) return refused('Still waiting for the server.');
     const reason = email === engine()?.user.email ? undefined : reasonToStay(engine());
-    if (reason) return notEntered(reason);
+    if (reason) return refused(reason);
     isEntering = true;
     try {
       return admit(await ask(), isNew);
     } catch (error) {
-      if (error instanceof BackendError) return notEntered(error.message);
+      if (error instanceof BackendError) return refused(error.message);
       throw error;
     } finally {
       isEntering = false;
@@ -146,6 +169,7 @@ export function createAccount({ storage, clock, backend, startEngine }: AccountO
 
   return {
     state,
+    user: currentUser,
     async register(form) {
       const parsed = parseRegistration(form, clock.wallMs());
       if (!parsed.ok) return parsed;
@@ -172,6 +196,30 @@ export function createAccount({ storage, clock, backend, startEngine }: AccountO
       close();
       await logOut();
       return DONE;
+    },
+    rename: (displayName) =>
+      submit(outcomeOf(renameSchema.safeParse({ displayName })), async (checked) => {
+        const user = await backend.rename(checked.displayName);
+        if (user.id !== engine()?.user.id) return;
+        currentUser.setState(user, true);
+        setSignIn('valid');
+      }),
+    changePassword: (form) =>
+      submit(outcomeOf(passwordChangeSchema.safeParse(form)), (change) =>
+        backend.changePassword(change),
+      ),
+    async deleteAccount(password) {
+      const deleting = engine();
+      if (deleting?.role === 'patient' && deleting.pump.state.getState().patch) {
+        return refused(PATCH_STILL_PAIRED);
+      }
+      return submit(outcomeOf(accountDeletionSchema.safeParse({ password })), async () => {
+        await backend.deleteAccount(password);
+        attempt(() => remember(storage, undefined));
+        close();
+        if (deleting) attempt(() => eraseAccount(storage, deleting.user.id));
+        await logOut();
+      });
     },
   };
 }

@@ -9,9 +9,9 @@ import {
 } from '../../model';
 import type { RegistrationForm, SignInForm } from './types';
 
-function outcomeOf<T, Field extends string>(
+export function outcomeOf<T, Field extends string>(
   result: z.ZodSafeParseResult<T>,
-  errors: Partial<Record<Field | 'form', string>>,
+  errors: Partial<Record<Field | 'form', string>> = {},
 ): FormOutcome<T, Field> {
   for (const issue of result.error?.issues ?? []) errors[issue.path[0] as Field] ??= issue.message;
   return result.success && Object.keys(errors).length === 0
@@ -20,7 +20,7 @@ function outcomeOf<T, Field extends string>(
 }
 
 export function parseSignIn(form: SignInForm): FormOutcome<Credentials, keyof SignInForm> {
-  return outcomeOf(credentialsSchema.safeParse(form), {});
+  return outcomeOf(credentialsSchema.safeParse(form));
 }
 
 export function parseRegistration(

@@ -1,5 +1,13 @@
 import type { CaregiverEngine, PatientEngine } from '../types';
-import type { FormOutcome, GlucoseUnit, Live, Outcome, Role } from '../../model';
+import type {
+  FormOutcome,
+  GlucoseUnit,
+  Live,
+  Outcome,
+  PasswordChange,
+  Role,
+  User,
+} from '../../model';
 
 export interface SignInForm {
   email: string;
@@ -24,6 +32,8 @@ export interface AccountState {
 
 export interface Account {
   readonly state: Live<AccountState>;
+  /** The engine's user, with any change of name made since it started. */
+  readonly user: Live<User | undefined>;
   register(form: RegistrationForm): Promise<FormOutcome<undefined, keyof RegistrationForm>>;
   signIn(form: SignInForm): Promise<FormOutcome<undefined, keyof SignInForm>>;
   continueOffline(): void;
@@ -31,4 +41,9 @@ export interface Account {
   returnToSignIn(): void;
   /** Refused while a bolus is pending, running or unconfirmed. */
   signOut(): Promise<Outcome>;
+  rename(displayName: string): Promise<FormOutcome<undefined, 'displayName'>>;
+  /** Ends the account's sign-ins on every other phone. */
+  changePassword(form: PasswordChange): Promise<FormOutcome<undefined, keyof PasswordChange>>;
+  /** Erases the account and its data, on the server and this phone. Refused while a patch is paired. */
+  deleteAccount(password: string): Promise<FormOutcome<undefined, 'password'>>;
 }

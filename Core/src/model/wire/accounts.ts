@@ -45,6 +45,9 @@ export const renameSchema = z.object({ displayName: nameSchema });
 /** Deleting an account asks for its password again. */
 export const accountDeletionSchema = credentialsSchema.pick({ password: true });
 
+export const PATCH_STILL_PAIRED =
+  'A patch is still paired, and could not be stopped afterwards. Remove it first.';
+
 export const passwordChangeSchema = accountDeletionSchema.extend({ newPassword: passwordSchema });
 export type PasswordChange = z.infer<typeof passwordChangeSchema>;
 

@@ -4,6 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { Badge } from '@/components/Badge';
 import { Segmented } from '@/components/fields/Segmented';
 import { TintedIcon } from '@/components/Icon';
@@ -12,17 +13,18 @@ import { Caption, Title } from '@/components/Text';
 import { Screen } from '@/layouts/Screen.layout';
 import { GLUCOSE_UNIT_OPTIONS } from '@/lib/units';
 import type { RouteProps } from '@/navigation/routes';
-import { useEngine, useGlucoseUnit } from '@/stores/engine';
+import { useAccount, useEngine, useGlucoseUnit } from '@/stores/engine';
 import { PatientSections } from './components/PatientSections';
 import { SignOut } from './components/SignOut';
 
 function Profile(): ReactNode {
-  const { user, role } = useEngine();
+  const { role } = useEngine();
+  const user = useStore(useAccount().user);
   return (
     <View className="items-center gap-1 py-2">
       <TintedIcon icon={UserRound} size={64} />
-      <Title className="mt-1 max-w-full text-center">{user.displayName}</Title>
-      <Caption className="max-w-full text-center">{user.email}</Caption>
+      <Title className="mt-1 max-w-full text-center">{user?.displayName}</Title>
+      <Caption className="max-w-full text-center">{user?.email}</Caption>
       <Badge label={role === 'patient' ? 'Patient' : 'Caregiver'} className="mt-1 self-center" />
     </View>
   );
@@ -56,6 +58,12 @@ export function SettingsScreen({ navigation }: RouteProps<'Settings'>): ReactNod
       <Profile />
       {role === 'patient' && <PatientSections />}
       <ListSection title="This app">
+        <ListRow
+          icon={UserRound}
+          title="Account"
+          detail="Name, password, deleting"
+          onPress={() => navigation.navigate('Account')}
+        />
         <ListRow
           icon={BellRing}
           title="Alarm readiness and test"

@@ -4,16 +4,41 @@ import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { SwitchField } from '@/components/fields/Toggles';
 import { ListRow, ListSection } from '@/components/List';
+import { Refusal } from '@/components/Refusal';
 import { usePatient } from '@/stores/engine';
+
+function ScreenLockSwitch(): ReactNode {
+  const { unlock } = usePatient();
+  const { supported, enabled } = useStore(unlock.state);
+  const [refusal, setRefusal] = useState<string>();
+  if (!supported) return null;
+  const change = async (value: boolean): Promise<void> => {
+    const outcome = await unlock.setEnabled(value);
+    setRefusal(outcome.ok ? undefined : outcome.message);
+  };
+  return (
+    <View className="gap-2 p-4">
+      <SwitchField
+        label="Ask for the screen lock"
+        detail="Before a bolus, more basal or new therapy settings"
+        value={enabled}
+        onChange={(value) => void change(value)}
+      />
+      <Refusal message={refusal} />
+    </View>
+  );
+}
 
 export function PatientSections(): ReactNode {
   const navigation = useNavigation();
   const { settings, pump, glucose } = usePatient();
   const { therapy, glucoseUnit } = useStore(settings.state);
-  const hasProgram = useStore(pump.state, (state) => state.program !== undefined);
+  const hasNoProgram = useStore(pump.state, (state) => !state.program && !state.patchElsewhere);
   const patch = useStore(pump.state, (state) => state.patch !== undefined);
   const { sensor, meter } = useStore(glucose.state);
 
@@ -37,9 +62,10 @@ export function PatientSections(): ReactNode {
         <ListRow
           icon={CalendarClock}
           title="Basal programs"
-          detail={hasProgram ? undefined : 'None is running'}
+          detail={hasNoProgram ? 'None is running' : undefined}
           onPress={() => navigation.navigate('BasalPrograms')}
         />
+        <ScreenLockSwitch />
       </ListSection>
       <ListSection title="Connections">
         <ListRow

@@ -9,7 +9,7 @@ import { useAccount, useEngine } from '@/stores/engine';
 
 const CONSEQUENCES = {
   patient:
-    'Your patch keeps delivering insulin, and you cannot dose or stop it from here until you sign in again. Alarms stop, on this phone and for your caregivers.',
+    'Your patch keeps delivering insulin, and this phone cannot stop it until you sign in again. Alarms stop, for your caregivers too.',
   caregiver: 'This phone will get no more alarms, and forgets what was shared with it.',
 };
 
