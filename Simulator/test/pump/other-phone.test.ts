@@ -45,7 +45,7 @@ const otherPatch = (data: Partial<Device> = {}, id = 'other'): SyncRecord => ({
   },
 });
 
-const doubts = (bench: ReturnType<typeof unpaired>) =>
+const isGuarded = (bench: ReturnType<typeof unpaired>) =>
   bench.propose(MEAL).notices.some(({ kind }) => kind === 'historyIncomplete');
 
 function withServerClock() {
@@ -109,7 +109,7 @@ test('D11: a synced record is never a command and never blocks one', async () =>
     undefined,
     [],
   ]);
-  expect([bench.pump.insulinOnBoard(), doubts(bench)]).toEqual([
+  expect([bench.pump.insulinOnBoard(), isGuarded(bench)]).toEqual([
     { activeU: 0, unconfirmedU: 4 },
     true,
   ]);
@@ -120,20 +120,20 @@ test('D11: a synced record is never a command and never blocks one', async () =>
 test.each([
   [7, true],
   [9, false],
-])('D11: a patch that another phone removed %d hours ago casts doubt: %s', (hours, doubted) => {
+])('D11: a patch that another phone removed %d hours ago guards dosing: %s', (hours, guarded) => {
   const bench = unpaired();
   bench.rig.engine.records.merge([
     otherPatch({ state: 'removed', removedAt: ago(hours * HOUR_MS) }),
   ]);
   bench.rig.engine.records.merge([otherPatch({ kind: 'meter' }, 'meter')]);
-  expect([doubts(bench), bench.state.patchElsewhere]).toEqual([doubted, undefined]);
+  expect([isGuarded(bench), bench.state.patchElsewhere]).toEqual([guarded, undefined]);
 });
 
 test.each([
   ['never had a patch', [], false],
   ['once had one', [otherPatch({ state: 'removed', removedAt: ago(99 * HOUR_MS) })], true],
 ])(
-  'D11: a new phone doubts until restored, and after that if the account %s',
+  'D11: a new phone is guarded until restored, and after that if the account %s',
   async (_, records, after) => {
     let online = false;
     let standing: SettingsBody = { glucoseUnit: 'mg/dL', updatedAt: ago(HOUR_MS) };
@@ -151,10 +151,10 @@ test.each([
     };
     const bench = unpaired({ restore: true, backend });
     await bench.wait(1000);
-    expect(doubts(bench)).toBe(true);
+    expect(isGuarded(bench)).toBe(true);
     online = true;
     await bench.until(bench.rig.engine.sync.now());
-    expect(doubts(bench)).toBe(after);
+    expect(isGuarded(bench)).toBe(after);
   },
 );
 
@@ -198,7 +198,7 @@ test('C4: the server’s clock ages another phone’s bolus, and proves time wit
   expect(bench.pump.insulinOnBoard().activeU).toBeCloseTo(2 + 1 / 3600, 9);
 });
 
-test('S6: a damaged journal never silently lowers active insulin', async () => {
+test('S6: a damaged state never silently lowers active insulin', async () => {
   const bench = await paired();
   await bench.give('4');
   await bench.wait(HOUR_MS);
@@ -206,7 +206,7 @@ test('S6: a damaged journal never silently lowers active insulin', async () => {
   bench.rig.stored.set(key, '{"version":1');
   bench.rig.restart();
   expect(bench.pump.insulinOnBoard().activeU).toBeCloseTo(3, 2);
-  expect([doubts(bench), bench.state.patch?.serial]).toEqual([true, 'SIM-P1']);
+  expect([isGuarded(bench), bench.state.patch?.serial]).toEqual([true, 'SIM-P1']);
   expect(bench.rig.engine.records.health.getState().setAside).toBe(1);
 });
 
@@ -217,14 +217,14 @@ test('S6: with the records lost too, the calculator still says that boluses may 
     '[]',
   );
   bench.rig.restart();
-  expect(doubts(bench)).toBe(true);
+  expect(isGuarded(bench)).toBe(true);
 });
 
 test('D11: a newer patch on another phone keeps the guard up, and must come off before another pairs', async () => {
   const bench = await paired();
   bench.rig.engine.records.merge([otherPatch({ pairedAt: ago(-MINUTE_MS) })]);
   await bench.wait(5 * HOUR_MS);
-  expect([doubts(bench), bench.calculator.block()]).toEqual([true, undefined]);
+  expect([isGuarded(bench), bench.calculator.block()]).toEqual([true, undefined]);
   await bench.until(bench.pump.removePatch());
   expect(bench.state.patchElsewhere?.serial).toBe('SIM-other');
 });
@@ -235,7 +235,7 @@ test('C3, D11: shortening the action time does not end the guard', async () => {
   bench.rig.engine.records.merge([otherPatch()]);
   await bench.wait(2 * HOUR_MS + MINUTE_MS);
   bench.settings({ actionHours: '2' });
-  expect(doubts(bench)).toBe(true);
+  expect(isGuarded(bench)).toBe(true);
 });
 
 test('C4: a server whose clock jumps proves nothing', async () => {
@@ -258,8 +258,8 @@ test('C2: each of another phone’s boluses counts once, and one never answered 
   expect(bench.pump.insulinOnBoard()).toEqual({ activeU: 0, unconfirmedU: 0 });
 });
 
-test('D11: a patch that another phone has long held casts doubt, though it has not changed for a day', async () => {
+test('D11: a patch that another phone has long held guards dosing, though it has not changed for a day', async () => {
   const bench = await paired();
   bench.rig.engine.records.merge([{ ...otherPatch(), updatedAt: ago(24 * HOUR_MS) }]);
-  expect(doubts(bench)).toBe(true);
+  expect(isGuarded(bench)).toBe(true);
 });

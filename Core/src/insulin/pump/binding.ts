@@ -19,7 +19,12 @@ import {
 import type { Advertisement, Radio } from '../../ports';
 import { endTemp, setProgram } from './basal-records';
 import { endBasalCommand, endBolus } from './commands';
-import { markHistoryIncomplete, patchElsewhere, replaceOtherPatches } from './other-phones';
+import {
+  isReplacedElsewhere,
+  markHistoryIncomplete,
+  patchElsewhere,
+  replaceOtherPatches,
+} from './from-records';
 import { refusal, type PumpRefusal } from './refusals';
 import { applyReport } from './reports';
 import { commandIdOf, newPatch, openBolus, queueRecord, type BoundPatch } from './saved-state';
@@ -32,7 +37,7 @@ const HEARD_STEP_MS = 10 * MINUTE_MS;
 
 export type PatchTimeListener = (deviceId: string, clockMs: number) => void;
 
-export interface BindingOptions {
+export interface BindingOptions extends Pick<PumpStore, 'clock' | 'records'> {
   random: Random;
   radio: Radio;
   makeKeyPair?: MakeKeyPair;
@@ -46,16 +51,14 @@ export function bindPatch(
   options: BindingOptions,
   onTime: PatchTimeListener,
 ): Pick<Pump, 'pair' | 'removePatch' | 'confirmOffBody'> {
-  const { saved, clock, records, realAccount } = pump;
-  const { random, radio, makeKeyPair = makeX25519Pair } = options;
+  const { saved, clock, realAccount } = pump;
+  const { random, makeKeyPair = makeX25519Pair } = options;
   let removing: BoundPatch | undefined;
   let recorded = '';
 
   function deviceRecord(patch: BoundPatch): Device {
-    const { serial, pairedAtMs, lastHeardAtMs, expiresAtMs, reservoirU, link } = viewPatch(
-      pump,
-      patch,
-    );
+    const { serial, pairedAtMs, lastHeardAtMs } = patch;
+    const { expiresAtMs, reservoirU, link } = viewPatch(pump, patch);
     const linked = link === 'connected' ? 'active' : 'disconnected';
     return {
       kind: 'patch',
@@ -72,16 +75,11 @@ export function bindPatch(
 
   /** Whole units only, or every pulse would make a record to sync. */
   function recordDevice(patch: BoundPatch): void {
-    if (patch.replacedElsewhere || (recorded && pump.driver?.linkState() === 'connecting')) return;
+    if (recorded && pump.driver?.linkState() === 'connecting') return;
     const data = deviceRecord(patch);
     const heard = Math.floor(patch.lastHeardAtMs / HEARD_STEP_MS);
-    const summary = [
-      data.state,
-      data.condition,
-      data.expiresAt,
-      Math.floor(data.reservoirUnits ?? 0),
-      heard,
-    ].join();
+    const { state, condition, expiresAt, reservoirUnits = 0 } = data;
+    const summary = [state, condition, expiresAt, Math.floor(reservoirUnits), heard].join();
     if (summary !== recorded) queueRecord(saved, { type: 'device', id: patch.deviceId, data });
     recorded = summary;
   }
@@ -102,7 +100,7 @@ export function bindPatch(
 
   function connect(patch: BoundPatch): void {
     const driver = openPatchDriver({
-      ...{ clock, random, radio, records },
+      ...options,
       address: patch.address,
       key: hexToBytes(patch.key),
       historyFrom: () => patch.eventsRead,
@@ -118,8 +116,7 @@ export function bindPatch(
         onTime(patch.deviceId, driver.patchClockMs());
       },
       onChange() {
-        const shown = pump.state.getState().patch?.link;
-        const isNews = shown !== driver.linkState() || !driver.canSend();
+        const isNews = pump.state.getState().patch?.link !== driver.linkState();
         if (pump.driver === driver && isNews) pump.update(() => recordDevice(patch));
       },
     });
@@ -137,7 +134,7 @@ export function bindPatch(
     if (bolus) endBolus(saved, bolus, { kind: 'outcomeUnknown' });
     for (const command of patch.commands) endBasalCommand(saved, patch, command, 'patchRemoved');
     // The phone that replaced it has closed its records, and may run a program of its own.
-    if (patch.replacedElsewhere) saved.basalStoppedAtMs = undefined;
+    if (isReplacedElsewhere(pump)) saved.basalStoppedAtMs = undefined;
     else {
       saved.basalStoppedAtMs ??= patch.zeroAtMs + clockMs;
       endTemp(pump, patch, clockMs, true);
@@ -164,7 +161,7 @@ export function bindPatch(
     async pair(found) {
       const early = pairingRefusal(found);
       if (early) return early;
-      const key = await agreePatchKey({ clock, radio }, found, makeKeyPair(random));
+      const key = await agreePatchKey(options, found, makeKeyPair(random));
       if (!key.ok) return key;
       const late = pairingRefusal(found);
       if (late) return late;

@@ -42,15 +42,16 @@ export function bolusDose(bolus: Bolus): Omit<AgedDose, 'id' | 'age'> {
     endedAtMs: finishedAt
       ? Date.parse(finishedAt)
       : Date.parse(createdAt) + longestBolusMs(requestedU),
-    ...{ carbsG, actionHours, simulated },
+    carbsG,
+    actionHours,
+    simulated,
   };
 }
 
 /** `trueNowMs` is the best time known. No dose is younger than the server's copy, or ours (C2). */
 function recordDose(record: DoseRecord, nowMs: number, trueNowMs = nowMs): AgedDose {
   const { id, type, data } = record;
-  const { actionHours, simulated } = data;
-  const receivedAt = 'receivedAt' in data ? data.receivedAt : undefined;
+  const { actionHours, simulated, receivedAt } = data;
   const dose =
     type === 'bolus'
       ? bolusDose(data)
@@ -68,19 +69,18 @@ export function noteDose(
   record: DoseRecord,
   nowMs: number,
   trueNowMs: number,
+  provenMs = Infinity,
 ): void {
   const known = saved.otherDoses.find(({ id }) => id === record.id);
   saved.otherDoses = saved.otherDoses.filter((other) => other !== known);
   if (record.deleted) return;
   const dose = recordDose(record, nowMs, trueNowMs);
-  if (known?.endedAtMs === dose.endedAtMs) dose.age = known.age;
-  else if (known) {
-    // The clock may have been set since, so a new time proves no more than the step to it.
-    const movedMs = Math.max(0, known.age.ms + known.endedAtMs - dose.endedAtMs);
-    dose.age.ms = Math.min(dose.age.ms, movedMs);
-    if (dose.kind === 'bolus') dose.age.ms = Math.max(dose.age.ms, known.age.ms);
-  }
-  saved.otherDoses.push(dose);
+  // The clock may have been set since, so a new time proves no more than the step to it.
+  const mostMs = known ? known.age.ms + known.endedAtMs - dose.endedAtMs : provenMs;
+  // A bolus was counted from the latest that it could end, so later news never makes it younger.
+  const leastMs = known?.kind === 'bolus' ? known.age.ms : -Infinity;
+  dose.age.ms = Math.max(leastMs, Math.min(dose.age.ms, Math.max(0, mostMs)));
+  saved.otherDoses.push(known?.endedAtMs === dose.endedAtMs ? { ...dose, age: known.age } : dose);
 }
 
 /** After a day a dose is dropped, unless its date is so late that a restart would find it anew. */
@@ -88,6 +88,9 @@ export function forgetOldDoses(saved: SavedState, nowMs: number): void {
   saved.boluses = saved.boluses.filter(
     ({ dismissed, status, age }) => !dismissed || isOpenBolus(status) || ageMs(age) < DAY_MS,
   );
+  if (saved.historyIncomplete && ageMs(saved.historyIncomplete.age) > DAY_MS) {
+    saved.historyIncomplete = undefined;
+  }
   const old = saved.otherDoses.filter((dose) => ageMs(dose.age) > DAY_MS && dose.endedAtMs < nowMs);
   if (old.length === 0) return;
   saved.forgottenAtMs = Math.max(...old.map(({ endedAtMs }) => endedAtMs));

@@ -84,6 +84,12 @@ export function openGate(pump: PumpStore, conditions: () => Conditions): Gate {
     );
   }
 
+  /** The read that follows bars the command's id, and asks what became of it (D3, D5). */
+  function giveUp(markUnconfirmed: () => void): void {
+    pump.update(markUnconfirmed);
+    pump.driver?.check();
+  }
+
   /** Only a 0% temp basal is sent when it could not be saved (D7). */
   function sendBasal(to: Target, command: SentBasal, frame: PatchCommand): Promise<PumpOutcome> {
     const { patch, driver } = to;
@@ -98,13 +104,12 @@ export function openGate(pump: PumpStore, conditions: () => Conditions): Gate {
     return new Promise((resolve) =>
       pump.waitFor(
         () => command.status !== 'pending',
-        (answered) => {
-          if (!answered) pump.update(() => (command.status = 'unconfirmed'));
-          if (!answered) driver.check();
+        () => {
           const { status } = command;
           if (status === 'accepted') return resolve({ ok: true, value: undefined });
-          const code =
-            status === 'pending' || status === 'unconfirmed' ? 'noAcknowledgement' : status;
+          const isSilent = status === 'pending' || status === 'unconfirmed';
+          if (isSilent) giveUp(() => (command.status = 'unconfirmed'));
+          const code = isSilent ? 'noAcknowledgement' : status;
           resolve({ ok: false, code, message: basalFailureMessage(code), sent: true });
         },
       ),
@@ -185,7 +190,7 @@ export function openGate(pump: PumpStore, conditions: () => Conditions): Gate {
       withPatchClock((isCurrent) => {
         if (!isPending()) return;
         const lifeMs = COMMAND_LIFE_MS - Math.ceil(elapsedSince(clock, confirmedAt));
-        if (!isCurrent || lifeMs <= 0) {
+        if (!isCurrent || lifeMs <= 0 || entry.cancel) {
           pump.update((nowMs) => failBolus(saved, nowMs, entry, 'neverReceived'));
           return;
         }
@@ -194,11 +199,8 @@ export function openGate(pump: PumpStore, conditions: () => Conditions): Gate {
       });
       pump.waitFor(
         () => !isPending(),
-        (answered) => {
-          if (answered) return;
-          pump.update(() => setBolusStatus(saved, entry, { kind: 'unconfirmed' }));
-          driver.check();
-        },
+        (answered) =>
+          answered || giveUp(() => setBolusStatus(saved, entry, { kind: 'unconfirmed' })),
       );
       return { ok: true, value: id };
     },
@@ -212,17 +214,9 @@ export function openGate(pump: PumpStore, conditions: () => Conditions): Gate {
         const message = programRefusal(to, program, conditions().therapy?.maxBasal ?? 0);
         if (message) return { ok: false, code: 'basalLimit', message };
         const pulsesPerHour = slotRates(program.segments);
-        return sendBasal(
-          to,
-          { kind: 'program', id, status: 'pending', program },
-          {
-            kind: 'program',
-            id,
-            deadlineMs: clockMs + COMMAND_LIFE_MS,
-            dayOffsetMs,
-            pulsesPerHour,
-          },
-        );
+        const deadlineMs = clockMs + COMMAND_LIFE_MS;
+        const frame = { kind: 'program', id, deadlineMs, dayOffsetMs, pulsesPerHour } as const;
+        return sendBasal(to, { kind: 'program', id, status: 'pending', program }, frame);
       }),
 
     tempBasal: (request) =>

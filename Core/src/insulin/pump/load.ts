@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { RecordStore } from '../../data/store';
-import { bolusSchema, bolusStatus, isOpenBolus, newId, type Random } from '../../model';
+import { bolusSchema, bolusStatus, newId, type Random } from '../../model';
 import { startAge } from './ages';
 import { bolusDose } from './doses';
 import {
@@ -20,49 +20,42 @@ export const KEY_SLOT = 'patchKey';
 
 type Fields = Record<string, unknown>;
 
-/** Converts a value that fits the schema, and leaves null, which counts as damage, for any other. */
-function converted<T, R>(schema: z.ZodType<T>, convert: (value: T) => R): z.ZodType<R | null> {
-  return schema.transform((value): R | null => convert(value)).catch(null);
-}
-
-/** Version 1, of release 0.1.0, kept all phones' boluses in one list and their commands in another. */
+/**
+ * Version 1, of release 0.1.0, kept all phones' boluses in one list, and a bolus's command among
+ * the basal commands. What cannot be read becomes null, which counts as damage.
+ */
 function fromVersion1(old: Fields, nowMs: number): Fields {
   const age = z
     .looseObject({ ms: z.number() })
     .transform((proven) => ({ ...startAge(nowMs, proven.ms), ...proven }));
-  const bolus = z.looseObject({ id: z.string(), bolus: bolusSchema, age });
-  const commands = z.array(z.looseObject({ kind: z.string(), overdue: z.boolean() }));
-  const patch = z.looseObject({ commands, lastCommandId: z.number() });
-  const boluses = converted(z.array(bolus.nullable().catch(null)), (all) => all).parse(old.boluses);
+  const bolus = z.looseObject({ id: z.string(), bolus: bolusSchema, age }).nullable().catch(null);
+  const boluses = z.array(bolus).safeParse(old.boluses).data;
   const isOwn = (id: string): boolean => id.startsWith(String(old.phoneTag));
-  const { condition = 'ok', program, lastHeardAtMs, pairedAtMs } = Object(old.patch) as Fields;
+  const patch = Object(old.patch) as Fields;
+  const commands = z.array(z.looseObject({})).safeParse(patch.commands).data;
+  const haltedAtMs = patch.condition === 'ok' ? undefined : patch.lastHeardAtMs;
   return {
     ...old,
     version: 2,
-    patch: converted(patch, (bound) => ({
-      ...bound,
-      program: program && { ...program, commandId: bound.lastCommandId },
-      commands: bound.commands
-        .filter(({ kind }) => kind !== 'bolus')
+    patch: old.patch && {
+      ...patch,
+      program: patch.program && { ...patch.program, commandId: patch.lastCommandId },
+      commands: commands
+        ?.filter(({ kind }) => kind !== 'bolus')
         .map((command) => ({ ...command, status: 'unconfirmed' })),
-    }))
-      .optional()
-      .parse(old.patch),
-    boluses: boluses?.flatMap((entry): unknown => {
+    },
+    boluses: boluses?.flatMap((entry) => {
       if (!entry || !isOwn(entry.id)) return entry ? [] : null;
-      const status = bolusStatus(entry.bolus);
-      const wallAtMs = isOpenBolus(status) ? entry.age.wallAtMs : bolusDose(entry.bolus).endedAtMs;
-      return { ...entry, details: entry.bolus, status, age: { ...entry.age, wallAtMs } };
+      const aged = { ...entry.age, wallAtMs: bolusDose(entry.bolus).endedAtMs };
+      return { ...entry, details: entry.bolus, status: bolusStatus(entry.bolus), age: aged };
     }),
     otherDoses: boluses?.flatMap((entry) => {
       if (!entry || isOwn(entry.id)) return [];
       const aged = entry.age.ms < 0 ? startAge(nowMs) : entry.age;
       return { id: entry.id, ...bolusDose(entry.bolus), age: aged };
     }),
-    historyIncomplete: converted(z.looseObject({ age }), (since) => since)
-      .optional()
-      .parse(old.doubt),
-    basalStoppedAtMs: program ? (condition === 'ok' ? undefined : lastHeardAtMs) : pairedAtMs,
+    historyIncomplete: z.looseObject({ age }).nullish().catch(null).parse(old.doubt),
+    basalStoppedAtMs: patch.program ? haltedAtMs : patch.pairedAtMs,
     unsavedRecords: old.drafts,
   };
 }
@@ -88,12 +81,11 @@ export interface Loaded {
 }
 
 export function loadState(records: RecordStore, random: Random, nowMs: number): Loaded {
-  let original: Fields = {};
   let stored: Fields = {};
   const slot = records.slot(STATE_SLOT, {
     parse(value) {
-      original = Object(value) as Fields;
-      stored = original.version === 1 ? fromVersion1(original, nowMs) : original;
+      stored = Object(value) as Fields;
+      if (stored.version === 1) stored = fromVersion1(stored, nowMs);
       return savedStateSchema.parse(stored);
     },
   });
@@ -104,14 +96,14 @@ export function loadState(records: RecordStore, random: Random, nowMs: number): 
   const found = slot.wasDamaged() || spareKey ? 'damaged' : 'absent';
   const empty = { boluses: [], otherDoses: [], otherPatches: {}, unsavedRecords: [] };
   const saved: SavedState = { version: 2, phoneTag: '', ...empty, ...readableParts(stored) };
-  const binding = spareKey ?? bindingSchema.safeParse(original.patch).data;
-  if (!saved.patch && binding) {
-    // The patch's history, read from its start, gives back everything but the program's rates.
-    const program = programSchema.safeParse((Object(stored.patch) as Fields).program).data;
-    saved.patch = { ...newPatch(binding, nowMs), program };
-  }
-  // Under a new tag, a patch whose key is lost is another phone's, and is replaced as one.
+  const binding = spareKey ?? bindingSchema.safeParse(stored.patch).data;
+  const program = programSchema.safeParse((Object(stored.patch) as Fields).program).data;
+  saved.patch ??= binding && { ...newPatch(binding, nowMs), program };
+  // The patch's history, read again from its start, gives back everything but the program's rates.
+  if (saved.patch) saved.patch.eventsRead = 0;
+  // Under a new tag, a patch whose key is lost counts as another phone's, and is replaced as one.
   saved.phoneTag = saved.patch?.deviceId.split('-')[0] ?? newId(random).slice(0, 8);
-  saved.keyLost ||= found === 'damaged' && !saved.patch && spareKey === undefined;
+  const mayHavePatch = stored.patch !== undefined || stored.boluses === undefined;
+  saved.keyLost ||= found === 'damaged' && mayHavePatch && !saved.patch && spareKey !== null;
   return { saved, found, spareKey };
 }

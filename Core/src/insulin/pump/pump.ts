@@ -1,23 +1,19 @@
 import { createNanoEvents } from 'nanoevents';
-import type { RealAccount } from '../../data';
-import type { RecordStore } from '../../data/store';
 import {
   isSimulatedSerial,
   MINUTE_MS,
   SECOND_MS,
-  type Clock,
   type DataOf,
   type Service,
-  type TherapySettings,
   type Unsubscribe,
 } from '../../model';
 import type { Backend } from '../../ports';
-import { proveAges } from './ages';
+import { allAges, proveAges, unprovenMs } from './ages';
 import { highestRateUph, type PatchNow } from './basal-checks';
 import { openSpan } from './basal-records';
 import { bindPatch, type BindingOptions, type PatchTimeListener } from './binding';
 import { bolusBlock, doseRefusal, type Conditions } from './blocks';
-import { setBolusStatus } from './commands';
+import { endBolus, setBolusStatus } from './commands';
 import {
   asRecent,
   confirmAge,
@@ -33,21 +29,17 @@ import {
   markHistoryIncomplete,
   noteRecord,
   noteStoredRecords,
-} from './other-phones';
+} from './from-records';
 import type { PumpRefusal } from './refusals';
 import { openBolus, type AgedDose } from './saved-state';
-import { openPumpStore } from './store';
+import { openPumpStore, type PumpData } from './store';
 import type { BolusBlock, CancelState, InsulinDose, Pump, RecentDose } from './types';
 import { viewPump } from './view';
 
 const SAME_SKEW_MS = 2 * MINUTE_MS;
 
-export interface PumpOptions extends BindingOptions {
-  clock: Clock;
-  records: RecordStore;
-  realAccount: RealAccount;
+export interface PumpOptions extends BindingOptions, Pick<PumpData, 'realAccount' | 'therapy'> {
   backend: Pick<Backend, 'onServerTime'>;
-  therapy: () => TherapySettings | undefined;
   /** A new phone is still fetching the account's history. */
   isRestoring: () => boolean;
 }
@@ -66,8 +58,6 @@ export interface PumpCore extends Pump, Service {
   now(): PatchNow | undefined;
   /** Basal that has no record yet: up to now or, out of reach, up to the patch's last report. */
   openBasalSpan(): DataOf<'basalSpan'> | undefined;
-  /** Resolves to whether the patch answered in time. */
-  askPatch(): Promise<boolean>;
   /** The patch's clock at each report, which can prove the age of a reading too (C6). */
   onPatchTime(listener: PatchTimeListener): Unsubscribe;
   highestRateUph(): number;
@@ -133,6 +123,7 @@ export function createPump(options: PumpOptions): PumpCore {
     noteStoredRecords(pump, nowMs, found === 'whole');
     // Nobody knows how long the last run of the app had been waiting (D4).
     const bolus = openBolus(saved);
+    if (bolus && !saved.patch) endBolus(saved, bolus, { kind: 'outcomeUnknown' });
     if (bolus?.status.kind === 'pending') setBolusStatus(saved, bolus, { kind: 'unconfirmed' });
     for (const command of saved.patch?.commands ?? []) command.status = 'unconfirmed';
     for (const running of [bolus, saved.patch?.temp]) if (running) running.cancel &&= 'unanswered';
@@ -141,18 +132,18 @@ export function createPump(options: PumpOptions): PumpCore {
   if (openBolus(saved)?.cancel ?? saved.patch?.temp?.cancel) pump.driver?.check();
 
   const subscriptions = [
-    // Like a bolus, missing history counts for the longest action time that is set meanwhile (C3).
-    state.subscribe(() => {
-      const since = saved.historyIncomplete;
-      if (since) since.actionHours = Math.max(since.actionHours, actionHours());
-    }),
     options.backend.onServerTime((serverMs, roundTripMs) => {
       serverAheadMs = serverMs - clock.monotonicMs();
       // The server's clock can be set wrongly too. It counts as one clock only while its difference
       // from the phone's stays the same. Its time comes in whole seconds.
       const name = `server ${Math.round((serverMs - clock.wallMs()) / SAME_SKEW_MS)}`;
       const delayMs = roundTripMs + SECOND_MS;
-      proveAges(saved, pump.tick(), { clock: name, readingMs: serverMs, delayMs });
+      const nowMs = pump.tick();
+      const isNews = allAges(saved).some(
+        (age) => !(name in age.origins) || unprovenMs(age, nowMs) > SECOND_MS,
+      );
+      const reading = { clock: name, readingMs: serverMs, delayMs };
+      if (isNews) pump.update(() => proveAges(saved, nowMs, reading));
     }),
     records.subscribe((changes) => {
       const relevant = changes.filter((change) => concernsPump(pump, change));
@@ -206,12 +197,6 @@ export function createPump(options: PumpOptions): PumpCore {
       if (!patchNow || isConnected()) return patchNow && openSpan(patchNow);
       const { patch } = patchNow;
       return openSpan({ patch, clockMs: patch.lastHeardAtMs - patch.zeroAtMs });
-    },
-
-    askPatch() {
-      const heardAtMs = saved.patch?.lastHeardAtMs;
-      pump.driver?.check();
-      return pump.until(() => saved.patch?.lastHeardAtMs !== heardAtMs && isConnected());
     },
 
     dismissBolus(id) {

@@ -3,7 +3,7 @@ import { DAY_MS, isOpenBolus, SECOND_MS, toIso, toUnits, type BolusFailure } fro
 import { proveAges, startAge } from './ages';
 import { endTemp, logSpan, setProgram, simulatedMark, startTemp } from './basal-records';
 import { addBolus, endBasalCommand, endBolus, failBolus, setBolusStatus } from './commands';
-import { markHistoryIncomplete } from './other-phones';
+import { markHistoryIncomplete } from './from-records';
 import { failureOf } from './refusals';
 import {
   commandIdOf,
@@ -101,8 +101,10 @@ function applyEvent(pump: PumpData, patch: BoundPatch, event: PatchEvent): void 
     case 'refused':
       return failCommands(pump, patch, failureOf(event.refusal), (id) => id === event.id);
     case 'tempStarted':
-      return startTemp(pump, patch, event);
+      // When the history is read again, the temp basal that is running stays as it is.
+      return event.id > (patch.temp?.commandId ?? 0) ? startTemp(pump, patch, event) : undefined;
     case 'tempEnded':
+      if (event.id !== patch.temp?.commandId) return;
       return endTemp(pump, patch, event.atMs, event.ending !== 'cancelled');
     case 'basalSpan':
       return logSpan(pump, patch, event);

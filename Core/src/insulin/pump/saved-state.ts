@@ -85,7 +85,6 @@ const patchSchema = bindingSchema.extend({
       cancel: cancelSchema,
     })
     .optional(),
-  replacedElsewhere: z.boolean().optional(),
 });
 export type BoundPatch = z.infer<typeof patchSchema>;
 

@@ -14,6 +14,7 @@ import {
   type Moment,
   type Random,
   type Service,
+  type TherapySettings,
 } from '../../model';
 import { advanceAges, allAges } from './ages';
 import { forgetOldDoses } from './doses';
@@ -31,6 +32,7 @@ export interface PumpData {
   readonly records: RecordStore;
   readonly realAccount: RealAccount;
   readonly saved: SavedState;
+  readonly therapy: () => TherapySettings | undefined;
   driver?: PatchDriver;
 }
 
@@ -59,11 +61,12 @@ export function openPumpStore(
   options: Omit<PumpData, 'saved'> & { random: Random },
   view: (data: PumpData) => PumpState,
 ): PumpStore {
-  const { clock, records, realAccount } = options;
+  const { clock, records, realAccount, therapy } = options;
   const { saved, found, spareKey } = loadState(records, options.random, clock.wallMs());
   const stateSlot = records.slot(STATE_SLOT, savedStateSchema);
   const keySlot = records.slot(KEY_SLOT, bindingSchema.nullable());
-  const state = createStore(() => view({ clock, records, realAccount, saved }));
+  const data: PumpData = { clock, records, realAccount, therapy, saved };
+  const state = createStore(() => view(data));
   const saveTimer = createTimer(clock, () => update(() => undefined));
   const waits = new Set<Wait>();
   let keySaved = spareKey && spareKey.key;
@@ -77,14 +80,6 @@ export function openPumpStore(
     return wallMs;
   }
 
-  function writeState(): boolean {
-    if (!savedStateSchema.safeParse(saved).success || !stateSlot.tryWrite(saved)) return false;
-    const key = saved.patch?.key ?? null;
-    if (key === keySaved) return true;
-    if (keySlot.tryWrite(saved.patch ? bindingSchema.parse(saved.patch) : null)) keySaved = key;
-    return true;
-  }
-
   /** A record that fails its schema can never be stored, so it is not kept waiting. */
   function writeRecord(record: Entry): void {
     try {
@@ -96,23 +91,41 @@ export function openPumpStore(
   }
 
   function save(): boolean {
-    if (!writeState()) return false;
-    const queued = saved.unsavedRecords;
+    if (!savedStateSchema.safeParse(saved).success || !stateSlot.tryWrite(saved)) return false;
+    const { patch, unsavedRecords: queued } = saved;
+    const key = patch?.key ?? null;
+    if (key !== keySaved && keySlot.tryWrite(patch ? bindingSchema.parse(patch) : null))
+      keySaved = key;
+    // Writing one record can lead to another update, which writes the rest.
     for (const record of queued) if (saved.unsavedRecords.includes(record)) writeRecord(record);
     // A record left in the saved queue would be written again at the next start, over later edits.
-    if (saved.unsavedRecords !== queued) writeState();
+    if (saved.unsavedRecords !== queued) stateSlot.tryWrite(saved);
     return true;
+  }
+
+  function tidy(nowMs: number): void {
+    forgetOldDoses(saved, nowMs);
+    // A date from a clock that was ahead would put off the alarm for no insulin.
+    saved.basalStoppedAtMs &&= Math.min(saved.basalStoppedAtMs, nowMs);
+    // Like a bolus, missing history counts for the longest action time that is set meanwhile (C3).
+    const since = saved.historyIncomplete;
+    if (since) since.actionHours = Math.max(since.actionHours, therapy()?.actionHours ?? 0);
   }
 
   function update(change: (nowMs: number) => void): boolean {
     if (stopped) return false;
     const nowMs = tick();
     change(nowMs);
-    forgetOldDoses(saved, nowMs);
+    tidy(nowMs);
     const isSaved = save();
     if (!isSaved || saved.unsavedRecords.length > 0) saveTimer.restart(RETRY_MS);
     else if (allAges(saved).length > 0) saveTimer.restart(SAVE_AGES_MS);
-    state.setState(view(store), true);
+    try {
+      state.setState(view(store), true);
+    } catch (error) {
+      // A listener's fault must not hold back a Cancel. The platform reports it and carries on.
+      void Promise.reject(error);
+    }
     for (const wait of waits) if (wait.test()) wait.end();
     return isSaved;
   }
@@ -129,7 +142,12 @@ export function openPumpStore(
   }
 
   const store: PumpStore = {
-    ...{ clock, records, realAccount, saved, found, state, update, tick, waitFor },
+    ...data,
+    found,
+    state,
+    update,
+    tick,
+    waitFor,
     until: (test) => new Promise((resolve) => waitFor(test, resolve)),
     wake() {
       for (const { since, end } of waits)

@@ -1,6 +1,6 @@
 import { PULSE_INTERVAL_MS } from '../../devices/patch';
 import { isOpenBolus, isSimulatedSerial, recordMs, toPulses, toUnits } from '../../model';
-import { patchElsewhere, patchRecords } from './other-phones';
+import { isReplacedElsewhere, patchElsewhere, patchRecords } from './from-records';
 import { basalFailureMessage } from './refusals';
 import {
   bolusRecord,
@@ -18,7 +18,12 @@ export function viewPatch({ driver }: PumpData, patch: BoundPatch): Patch {
   const { deviceId, serial, pairedAtMs, lastHeardAtMs, condition, reservoirPulses } = patch;
   const link = driver?.linkState() ?? 'connecting';
   return {
-    ...{ deviceId, serial, pairedAtMs, lastHeardAtMs, condition, link },
+    deviceId,
+    serial,
+    pairedAtMs,
+    lastHeardAtMs,
+    condition,
+    link,
     clockZeroMs: patch.zeroAtMs,
     active: link === 'connected' && condition === 'ok',
     reservoirU: reservoirPulses === undefined ? undefined : toUnits(reservoirPulses),
@@ -46,7 +51,10 @@ function viewBolus(entry: OwnBolus): TrackedBolus {
   const isPlain = status.kind === 'completed' && !cancel && !details.corrected;
   const pulsesLeft = toPulses(details.requestedU) - toPulses(details.deliveredU);
   return {
-    ...{ id, status, open, dismissed },
+    id,
+    status,
+    open,
+    dismissed,
     bolus: bolusRecord(entry),
     cancel: open ? cancel : undefined,
     timeLeftMs: status.kind === 'delivering' ? pulsesLeft * PULSE_INTERVAL_MS : undefined,
@@ -69,7 +77,7 @@ export function viewNoInsulin(pump: PumpData): BasalStopped | undefined {
   const { removedAt, condition: lastCondition } = last?.data ?? {};
   const sinceMs = basalStoppedAtMs ?? (removedAt ? Date.parse(removedAt) : undefined);
   const { deviceId, serial } = patch ?? { deviceId: last?.id, serial: last?.data.serial };
-  if (sinceMs === undefined || !deviceId || !serial || patch?.replacedElsewhere) return undefined;
+  if (sinceMs === undefined || !deviceId || !serial || isReplacedElsewhere(pump)) return undefined;
   const condition = patch?.condition ?? (removedAt ? undefined : lastCondition) ?? 'stopped';
   const cause = condition === 'ok' ? 'noProgram' : condition === 'stopped' ? 'noPatch' : condition;
   return { deviceId, sinceMs, cause, simulated: isSimulatedSerial(serial) };
@@ -82,7 +90,7 @@ export function viewPump(pump: PumpData): PumpState {
   return {
     patch: patch && viewPatch(pump, patch),
     patchElsewhere: viewElsewhere(pump),
-    replacedElsewhere: patch?.replacedElsewhere ? { serial: patch.serial } : undefined,
+    replacedElsewhere: patch && isReplacedElsewhere(pump) ? { serial: patch.serial } : undefined,
     awaitingOffBody,
     noInsulin: viewNoInsulin(pump),
     boluses: saved.boluses.map(viewBolus).reverse(),

@@ -3,7 +3,7 @@ import {
   bolusStatus,
   DAY_MS,
   HOUR_MS,
-  isOpenBolus,
+  isClosed,
   LIMITS,
   recordMs,
   toIso,
@@ -21,7 +21,7 @@ import type { PumpData } from './store';
 
 const LONGEST_ACTION_MS = LIMITS.actionHours.max * HOUR_MS;
 
-export function isOwn(saved: SavedState, recordId: string): boolean {
+function isOwn(saved: SavedState, recordId: string): boolean {
   return recordId.startsWith(saved.phoneTag);
 }
 
@@ -49,6 +49,11 @@ export function patchElsewhere(pump: PumpData): Stored<'device'> | undefined {
   return newest?.data.state === 'removed' ? undefined : newest;
 }
 
+/** Another phone has closed the record of the patch that is bound here (B6). */
+export function isReplacedElsewhere({ saved, records }: PumpData): boolean {
+  return !!saved.patch && records.find('device', saved.patch.deviceId)?.data.state === 'removed';
+}
+
 /** True while recent boluses may be missing from this phone. */
 export function isHistoryIncomplete(pump: PumpData, actionHours: number): boolean {
   const since = pump.saved.historyIncomplete;
@@ -57,7 +62,7 @@ export function isHistoryIncomplete(pump: PumpData, actionHours: number): boolea
   return !since.unlessNeverPaired || otherPatches(pump).length > 0;
 }
 
-/** B6. Done again whenever the old phone, which may have been offline, sends the record open. */
+/** The old phone may have been offline, so its records can arrive after the replacement (B6). */
 function closeIfReplaced(pump: PumpData, record: SyncRecord, nowMs: number): void {
   const { saved } = pump;
   const [deviceId = ''] = record.id.split(':');
@@ -75,7 +80,8 @@ function closeIfReplaced(pump: PumpData, record: SyncRecord, nowMs: number): voi
 export function replaceOtherPatches(pump: PumpData, nowMs: number): void {
   const patches = otherPatches(pump);
   for (const { id } of patches) pump.saved.otherPatches[id] = true;
-  const temps = pump.records.between(['tempBasal'], nowMs - DAY_MS * 7, Infinity);
+  const fromMs = Math.min(...patches.filter((patch) => !isClosed(patch)).map(recordMs));
+  const temps = pump.records.between(['tempBasal'], fromMs, Infinity);
   for (const record of [...patches, ...temps]) closeIfReplaced(pump, record, nowMs);
   pump.saved.keyLost = undefined;
   setProgram(pump);
@@ -113,30 +119,23 @@ function adoptDates({ saved }: PumpData, { type, id, data }: SyncRecord): void {
 /** Whether `noteRecord` has anything to do with this change. */
 export function concernsPump({ saved }: PumpData, { record, origin }: RecordChange): boolean {
   if (record.id === saved.patch?.program?.programId) return origin === 'server';
-  if (!isDoseRecord(record) && record.type !== 'device' && record.type !== 'tempBasal')
-    return false;
-  const isRemoved = record.type === 'device' && record.data.state === 'removed';
-  return !isOwn(saved, record.id) || origin === 'redated' || isRemoved;
+  if (record.id === saved.patch?.deviceId && isClosed(record)) return true;
+  const isOfUse = isDoseRecord(record) || record.type === 'device' || record.type === 'tempBasal';
+  return isOfUse && (!isOwn(saved, record.id) || origin === 'redated');
 }
 
 /** `trueNowMs` is the time by the clock that the record's dates are best read against. */
 export function noteRecord(pump: PumpData, record: Stored, nowMs: number, trueNowMs: number): void {
   const { saved } = pump;
-  const { patch } = saved;
-  if (record.type === 'basalProgram') {
-    // A running program's record follows the patch, unless another phone has taken over (B3).
-    const isOurs = !patch?.replacedElsewhere && !patchElsewhere(pump);
-    if (isOurs) setProgram(pump, patch?.program);
-    return;
-  }
   if (isOwn(saved, record.id) || saved.boluses.some(({ id }) => id === record.id)) {
-    adoptDates(pump, record);
-    const isRemoved = record.type === 'device' && record.data.state === 'removed';
-    if (isRemoved && record.id === patch?.deviceId) patch.replacedElsewhere = true;
-    return;
+    return adoptDates(pump, record);
   }
   if (isDoseRecord(record)) noteDose(saved, record, nowMs, trueNowMs);
   if (record.type === 'device') notePatch(pump, record, trueNowMs);
+  // The running program's record follows the patch, unless another phone has taken over (B3).
+  if (record.type === 'basalProgram' && !isReplacedElsewhere(pump) && !patchElsewhere(pump)) {
+    setProgram(pump, saved.patch?.program);
+  }
   closeIfReplaced(pump, record, nowMs);
 }
 
@@ -147,20 +146,19 @@ export function noteStoredRecords(pump: PumpData, nowMs: number, isWhole: boolea
   saved.otherDoses = saved.otherDoses.filter(({ id }) => !records.isDeleted('injection', id));
   const held = saved.otherDoses.flatMap(({ kind, id }) => records.find(kind, id) ?? []);
   const fromMs = Math.max(nowMs - DAY_MS, (saved.forgottenAtMs ?? 0) + 1);
-  for (const record of [
-    ...held,
-    ...records.between(['bolus', 'injection'], fromMs, nowMs + DAY_MS),
-  ]) {
-    if (!isDoseRecord(record) || saved.boluses.some(({ id }) => id === record.id)) continue;
-    if (record.type === 'bolus' && record.id.startsWith(`${saved.patch?.deviceId}:`)) {
-      if (isWhole) continue;
+  const recent = records.between(['bolus', 'injection'], fromMs, nowMs + DAY_MS);
+  for (const record of [...held, ...recent]) {
+    const { id, type, data, updatedAt } = record;
+    if (isOwn(saved, id) && isWhole) continue;
+    if (saved.boluses.some((own) => own.id === id)) continue;
+    if (type === 'bolus' && saved.patch && id.startsWith(saved.patch.deviceId)) {
       // Its entry was lost with the damaged state. It must be there again for Cancel to work.
-      const status = bolusStatus(record.data);
-      const age = startAge(nowMs, nowMs - bolusDose(record.data).endedAtMs);
-      const dismissed = !isOpenBolus(status);
-      saved.boluses.push({ id: record.id, status, details: record.data, age, dismissed });
-    } else if (!isWhole || !isOwn(saved, record.id)) {
-      noteDose(saved, record, nowMs, nowMs);
+      const age = startAge(nowMs, nowMs - bolusDose(data).endedAtMs);
+      saved.boluses.push({ id, status: bolusStatus(data), details: data, age, dismissed: true });
+      continue;
     }
+    // Nothing proves the time since an injection was logged.
+    const provenMs = type === 'injection' ? Date.parse(updatedAt) - recordMs(record) : Infinity;
+    noteDose(saved, record, nowMs, nowMs, provenMs);
   }
 }

@@ -1,12 +1,10 @@
 import { HOUR_MS, MINUTE_MS, PATCH_REQUESTS, toFragments } from '@companion/core';
 import { expect, test } from 'vitest';
 import { advertisementOf } from '../../src/testing';
-import { paired, programForm, unpaired, value } from './bench';
+import { paired, programForm, unpaired, value, type Bench } from './bench';
 
 const ZERO = { percent: 0, durationMin: 30 };
 const HALF = { percent: 50, durationMin: 60 };
-
-type Bench = ReturnType<typeof unpaired>;
 
 async function running() {
   const bench = await paired();
@@ -18,7 +16,7 @@ async function running() {
   return { bench, commands };
 }
 
-/** Refuses the writes of the record store, and takes those of the pump's journal. */
+/** Refuses the writes of the record store, and takes those of the pump's own state. */
 function failRecords(bench: Bench, failing: boolean) {
   const { stored } = bench.rig;
   stored.set = (key, text) => {
@@ -64,7 +62,7 @@ test('D4: an unconfirmed bolus and its unanswered cancel outlive restarts, and a
   expect([bench.last.bolus.state, bench.state.basalCommand]).toEqual(['cancelled', undefined]);
 });
 
-test('S7: records that could not be written wait in the journal, through a restart', async () => {
+test('S7: records that could not be written wait in the saved state, through a restart', async () => {
   const bench = await paired();
   bench.send('0.1');
   failRecords(bench, true);
@@ -102,7 +100,7 @@ test('D4: no command is judged until the whole history has been read', async () 
   expect(bench.state.basalCommand).toMatchObject({ kind: 'tempBasal', state: 'corrected' });
 });
 
-test('D4: a word on one open command settles no other', async () => {
+test('D4: a word on one open command ends no other', async () => {
   const { bench } = await running();
   bench.patch.setFaults({ neverAcknowledges: true });
   bench.send('1');

@@ -1,1 +1,0 @@
-export type { InsulinDose as BolusDose } from './types';

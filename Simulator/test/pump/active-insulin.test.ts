@@ -1,0 +1,312 @@
+import {
+  DAY_MS,
+  HOUR_MS,
+  insulinFromRecords,
+  MINUTE_MS,
+  toIso,
+  type Bolus,
+  type SyncRecord,
+} from '@companion/core';
+import { describe, expect, test } from 'vitest';
+import { advertisementOf } from '../../src/testing';
+import { paired, secondPhone, unpaired, value, type Bench } from './bench';
+
+const MEAL = { carbs: '60', glucose: '100' };
+const YEAR_MS = 365 * DAY_MS;
+
+const activeU = (bench: Bench) => Math.round(bench.pump.insulinOnBoard().activeU * 100) / 100;
+const askedHours = (bench: Bench) => {
+  const question = bench.pump.doseAgeQuestion();
+  return question && Math.round(question.ageMs / HOUR_MS);
+};
+const inject = (bench: Bench, dose: string, agoMs = 0, id?: string) =>
+  value(bench.rig.engine.log.saveInjection({ dose, atMs: bench.nowMs() - agoMs }, id));
+
+function bolusAt(atMs: number, data: Partial<Bolus> = {}, revision = 1): SyncRecord {
+  const at = toIso(atMs);
+  const given = { suggestedU: 5, requestedU: 5, deliveredU: 5, state: 'completed' } as const;
+  const bolus = { ...given, createdAt: at, finishedAt: at, ...data };
+  return { type: 'bolus', id: 'other:1', updatedAt: at, deleted: false, revision, data: bolus };
+}
+
+/** 6 U, and then no patch. */
+async function betweenPatches(options?: Parameters<typeof paired>[0]) {
+  const bench = await paired(options);
+  await bench.give('6');
+  await bench.remove();
+  return bench;
+}
+
+describe('time that no clock proves', () => {
+  test('C4: off all night between two patches, it asks, and Yes proves it for good', async () => {
+    const bench = await betweenPatches();
+    await bench.switchOff(9 * HOUR_MS);
+    await bench.pair();
+    expect(bench.pump.doseAgeQuestion()).toMatchObject({ kind: 'bolus', units: 6 });
+    expect([askedHours(bench), activeU(bench)]).toEqual([9, 6]);
+    expect(bench.propose(MEAL).prefillU).toBeUndefined();
+    bench.pump.confirmDoseAge();
+    await bench.switchOff(0);
+    expect([askedHours(bench), bench.propose(MEAL).prefillU]).toEqual([undefined, 6]);
+  });
+
+  test.each([
+    [15 * MINUTE_MS, false],
+    [15 * MINUTE_MS + 1, true],
+  ])('C4: a stretch of %d ms is asked about: %s', async (ms, asked) => {
+    const bench = await betweenPatches();
+    bench.rig.time.phone.skewMs = ms;
+    expect(bench.pump.doseAgeQuestion() !== undefined).toBe(asked);
+    bench.pump.confirmDoseAge();
+    expect(activeU(bench)).toBe(asked ? 5.62 : 6);
+  });
+
+  test('C4: nothing is asked once the dose has run out, or after a restart of a running app', async () => {
+    const bench = await betweenPatches();
+    await bench.wait(3 * HOUR_MS);
+    await bench.switchOff(0);
+    expect([askedHours(bench), activeU(bench)]).toEqual([undefined, 1.5]);
+    await bench.wait(HOUR_MS + 10 * MINUTE_MS);
+    await bench.switchOff(9 * HOUR_MS);
+    expect([askedHours(bench), activeU(bench)]).toEqual([undefined, 0]);
+  });
+
+  test('C4: a connected patch answers for a clock set ahead, and overrules a wrong Yes', async () => {
+    const bench = await paired();
+    await bench.give('4');
+    bench.rig.time.phone.skewMs = 5 * HOUR_MS;
+    expect([askedHours(bench), activeU(bench)]).toEqual([undefined, 4]);
+    bench.outOfRange(true);
+    await bench.wait(100);
+    expect(askedHours(bench)).toBe(5);
+    bench.pump.confirmDoseAge();
+    expect(activeU(bench)).toBe(0);
+    bench.outOfRange(false);
+    await bench.wait(2000);
+    expect([askedHours(bench), activeU(bench)]).toEqual([undefined, 4]);
+    expect(bench.pump.lastDose()?.ageMs).toBeLessThan(MINUTE_MS);
+  });
+
+  test('C4: the server proves the night, and a later jump is left to the new patch', async () => {
+    const bench = await betweenPatches({ online: true });
+    await bench.sync();
+    bench.rig.network.setOnline(false);
+    await bench.switchOff(2 * HOUR_MS);
+    await bench.pair();
+    expect(askedHours(bench)).toBe(2);
+    bench.rig.network.setOnline(true);
+    await bench.sync();
+    expect([askedHours(bench), Math.round(activeU(bench))]).toEqual([undefined, 3]);
+    bench.pump.refresh();
+    await bench.wait(100);
+    bench.rig.time.phone.skewMs = HOUR_MS;
+    expect(askedHours(bench)).toBeUndefined();
+  });
+
+  test('C4: Yes about the last dose does not prove an earlier stretch', async () => {
+    const bench = await betweenPatches();
+    bench.rig.time.phone.skewMs = 2 * HOUR_MS;
+    inject(bench, '4');
+    await bench.switchOff(HOUR_MS);
+    expect(bench.pump.doseAgeQuestion()?.kind).toBe('injection');
+    bench.pump.confirmDoseAge();
+    expect([askedHours(bench), activeU(bench)]).toEqual([3, 7.5]);
+    bench.pump.confirmDoseAge();
+    expect([askedHours(bench), activeU(bench)]).toEqual([undefined, 4.5]);
+  });
+
+  test('C4: a clock that was set back hides no later stretch', async () => {
+    const bench = await betweenPatches();
+    bench.rig.time.phone.skewMs = -5 * HOUR_MS;
+    await bench.wait(10 * MINUTE_MS);
+    await bench.switchOff(3 * HOUR_MS);
+    expect(askedHours(bench)).toBe(3);
+  });
+});
+
+describe('a bolus dated in the future', () => {
+  test('C2: is as old as the server’s copy', () => {
+    const bench = unpaired();
+    const receivedAt = toIso(bench.nowMs() - 10 * DAY_MS);
+    bench.rig.engine.records.merge([bolusAt(bench.nowMs() + YEAR_MS, { receivedAt })]);
+    expect(bench.propose({ glucose: '400' }).suggestedU).toBe(4.4);
+  });
+
+  test.each([2 * DAY_MS, YEAR_MS])(
+    'C2: %d ms ahead, it ages from its arrival and never comes back',
+    async (aheadMs) => {
+      const bench = unpaired();
+      bench.rig.engine.records.merge([bolusAt(bench.nowMs() + aheadMs)]);
+      await bench.wait(2 * HOUR_MS);
+      expect(activeU(bench)).toBe(2.5);
+      for (let day = 0; day < 2; day++) {
+        await bench.wait(DAY_MS - 10 * MINUTE_MS);
+        bench.rig.restart();
+        expect(activeU(bench)).toBe(0);
+      }
+    },
+  );
+
+  test('C2: while it may run it counts in full, and its end never makes it younger', async () => {
+    const bench = unpaired();
+    const atMs = bench.nowMs() + YEAR_MS;
+    const running = { state: 'delivering', deliveredU: 1, finishedAt: undefined } as const;
+    bench.rig.engine.records.merge([bolusAt(atMs, running)]);
+    await bench.wait(210_000);
+    expect(bench.pump.insulinOnBoard().activeU).toBe(5);
+    await bench.wait(HOUR_MS);
+    bench.rig.engine.records.merge([bolusAt(atMs, {}, 2)]);
+    expect(activeU(bench)).toBe(3.75);
+  });
+});
+
+describe('injections', () => {
+  test('C14: count from their time, and follow edits and deletes across restarts', async () => {
+    const bench = unpaired();
+    const id = inject(bench, '6', HOUR_MS);
+    expect(bench.pump.doses()).toEqual([
+      { id, kind: 'injection', units: 6, ageMs: HOUR_MS, actionHours: 4 },
+    ]);
+    inject(bench, '4', 2 * HOUR_MS, id);
+    expect(activeU(bench)).toBe(2);
+    inject(bench, '4', HOUR_MS, id);
+    await bench.switchOff(0);
+    expect(activeU(bench)).toBe(3);
+    value(bench.rig.engine.log.remove('injection', id));
+    expect(bench.pump.doses()).toEqual([]);
+  });
+
+  test('C4, C14: an edit under a clock that was set ahead lowers nothing', () => {
+    const bench = unpaired();
+    const id = inject(bench, '4');
+    bench.rig.time.phone.skewMs = 5 * HOUR_MS;
+    inject(bench, '8', 5 * HOUR_MS, id);
+    expect(activeU(bench)).toBe(8);
+    inject(bench, '8', 6 * HOUR_MS, id);
+    expect([activeU(bench), askedHours(bench)]).toEqual([6, 6]);
+    inject(bench, '8', HOUR_MS, id);
+    expect([activeU(bench), askedHours(bench)]).toEqual([8, 1]);
+  });
+
+  test('C4, C14: the patch’s clock ages one while the app is closed', async () => {
+    const bench = await paired();
+    inject(bench, '4');
+    await bench.wait(100);
+    await bench.switchOff(HOUR_MS);
+    expect([activeU(bench), askedHours(bench)]).toEqual([3, undefined]);
+  });
+
+  test('C14: one from another phone counts, whatever this phone’s clock shows, until deleted', async () => {
+    const first = unpaired({ online: true });
+    const second = await secondPhone(first);
+    second.rig.time.phone.skewMs = 5 * HOUR_MS;
+    const id = inject(first, '6', HOUR_MS);
+    await first.sync();
+    await second.sync();
+    expect(activeU(second)).toBe(4.5);
+    value(first.rig.engine.log.remove('injection', id));
+    await first.sync();
+    await second.sync();
+    expect(activeU(second)).toBe(0);
+  });
+
+  test('S6, C14: a change that the pump could not save is found at the next start', async () => {
+    const bench = unpaired();
+    const [edited, deleted] = [inject(bench, '1'), inject(bench, '20')];
+    const before = bench.rig.stored.get('user/patient/slot/pump')!;
+    inject(bench, '2', 0, edited);
+    value(bench.rig.engine.log.remove('injection', deleted));
+    inject(bench, '4', HOUR_MS);
+    bench.rig.time.phone.skewMs = 22 * HOUR_MS;
+    bench.damage({ pump: before });
+    expect([activeU(bench), askedHours(bench)]).toEqual([5, 22]);
+  });
+
+  test('C4, C14: a date set back brings no old injection to life', async () => {
+    const bench = unpaired();
+    inject(bench, '6');
+    await bench.wait(2 * DAY_MS);
+    bench.rig.time.phone.skewMs = -2 * DAY_MS;
+    bench.rig.restart();
+    expect([bench.pump.doses(), bench.pump.lastDose()]).toEqual([[], undefined]);
+  });
+});
+
+test('D6: an open bolus on a removed patch is subtracted as if given, and decays', async () => {
+  const bench = await paired();
+  const id = bench.send('6', MEAL);
+  await bench.wait(10_100);
+  bench.outOfRange(true);
+  await bench.remove();
+  await bench.pair();
+  expect(bench.last).toMatchObject({ status: { kind: 'outcomeUnknown' }, needsAttention: true });
+  expect(bench.pump.doses()).toMatchObject([
+    { id, kind: 'bolus', units: 0.25 },
+    { id, kind: 'unconfirmed', units: 5.75 },
+  ]);
+  expect(bench.propose(MEAL)).toMatchObject({ suggestedU: 0, prefillU: undefined });
+  await bench.wait(2 * HOUR_MS + 230_000);
+  expect(bench.propose(MEAL).suggestedU).toBeCloseTo(3, 0);
+});
+
+test('the last dose is the newest that gave insulin, and a caregiver works out the same', async () => {
+  const bench = await paired();
+  const id = await bench.give('2', { carbs: '20' });
+  inject(bench, '4', HOUR_MS);
+  value(bench.rig.engine.log.remove('injection', inject(bench, '9')));
+  bench.patch.setFaults({ neverAcknowledges: true });
+  bench.send('1');
+  expect(bench.pump.lastDose()).toMatchObject({ units: 0, unconfirmedU: 1, ageMs: 0 });
+  await bench.wait(12 * MINUTE_MS);
+  const ageMs = expect.closeTo(12 * MINUTE_MS, -3);
+  const lastDose = { id, kind: 'bolus', units: 2, unconfirmedU: 0, carbsG: 20, ageMs };
+  expect(bench.pump.lastDose()).toEqual(lastDose);
+  expect(insulinFromRecords(bench.rig.engine.records.outbox(100), bench.nowMs(), 4)).toEqual({
+    activeU: expect.closeTo(bench.pump.insulinOnBoard().activeU, 2),
+    unconfirmedU: 0,
+    lastDose,
+  });
+});
+
+describe('a real account', () => {
+  test('S9: simulated doses stop counting, and the simulated patch takes no command', async () => {
+    const bench = await paired();
+    await bench.give('4');
+    inject(bench, '1');
+    const pairedAt = toIso(bench.nowMs());
+    bench.rig.engine.records.put('device', 'sensor', {
+      kind: 'sensor',
+      serial: 'S-1',
+      state: 'active',
+      pairedAt,
+    });
+    expect([activeU(bench), bench.pump.block()?.code]).toEqual([1, 'simulatedPatch']);
+    const refused = { code: 'simulatedPatch' };
+    expect(bench.pump.gate.bolus({ suggestedU: 1, requestedU: 1 })).toMatchObject(refused);
+    expect(await bench.basal.startTemp({ percent: 0, durationMin: 30 })).toMatchObject(refused);
+    await bench.remove();
+    expect(await bench.pump.pair(advertisementOf(bench.rig.addPatch()))).toMatchObject(refused);
+    expect(bench.state.noInsulin).toBeUndefined();
+  });
+
+  test('S9: another phone’s simulated patch and bolus change nothing on the real phone', async () => {
+    const bench = unpaired();
+    await bench.pair('P-1');
+    const bolus = bolusAt(bench.nowMs(), { simulated: true });
+    const pairedAt = toIso(bench.nowMs() + 1);
+    const data = { kind: 'patch', serial: 'SIM-9', state: 'active', pairedAt } as const;
+    bench.rig.engine.records.merge([bolus, { ...bolus, type: 'device', id: 'other', data }]);
+    expect(bench.propose(MEAL)).toMatchObject({ prefillU: 6, notices: [] });
+  });
+
+  test.each([
+    ['P-1', false],
+    ['SIM-P1', true],
+  ])('S9: a build with the simulator can replace %s: %s', async (serial, ok) => {
+    const phone = unpaired({ online: true });
+    await phone.pair(serial);
+    const browser = await secondPhone(phone, { simulator: true });
+    const refused = { ok: false, code: 'simulatedPatch' };
+    expect(await browser.pump.removePatch()).toMatchObject(ok ? { ok } : refused);
+  });
+});

@@ -1,0 +1,249 @@
+import { HOUR_MS, MINUTE_MS, toIso } from '@companion/core';
+import { describe, expect, test } from 'vitest';
+import { paired, programForm, secondPhone, unpaired, value, type Bench } from './bench';
+
+const near = (ms: number) => expect.closeTo(ms, -3);
+const patchStates = (bench: Bench) =>
+  bench.rig.engine.records.all('device').map(({ data }) => data.state);
+
+async function running(online = false) {
+  const bench = await paired({ online });
+  const programId = await bench.runProgram({ 0: '1' });
+  value(await bench.until(bench.basal.startTemp({ percent: 50, durationMin: 120 })));
+  return { bench, programId, endsAtMs: near(bench.nowMs() + 2 * HOUR_MS) };
+}
+
+describe('no insulin', () => {
+  test('A12: lasts from the blockage, across removal, pairing and restarts, until basal runs', async () => {
+    const { bench, programId } = await running();
+    await bench.wait(40 * MINUTE_MS);
+    const stopped = { sinceMs: near(bench.nowMs()), deviceId: bench.state.patch?.deviceId };
+    bench.rig.kill();
+    bench.patch.occlude();
+    await bench.switchOff(HOUR_MS);
+    expect(bench.state.noInsulin).toEqual({ ...stopped, cause: 'occluded', simulated: true });
+    await bench.remove();
+    await bench.switchOff(HOUR_MS);
+    expect(bench.state.noInsulin).toMatchObject({ ...stopped, cause: 'noPatch' });
+    await bench.pair();
+    expect(bench.state.noInsulin).toMatchObject({ sinceMs: stopped.sinceMs, cause: 'noProgram' });
+    value(await bench.until(bench.basal.activate(programId)));
+    expect(bench.state.noInsulin).toBeUndefined();
+  });
+
+  test('A12: is not raised before a first patch, by 0%, or by a segment of 0 U/h', async () => {
+    const bench = unpaired();
+    expect(bench.state.noInsulin).toBeUndefined();
+    await bench.pair();
+    expect(bench.state.noInsulin?.sinceMs).toEqual(near(bench.nowMs()));
+    await bench.runProgram({ 0: '0' });
+    value(await bench.until(bench.basal.startTemp({ percent: 0, durationMin: 60 })));
+    await bench.wait(2 * HOUR_MS);
+    expect(bench.state.noInsulin).toBeUndefined();
+  });
+
+  test.each([
+    [1, 1],
+    [90, 84],
+  ])(
+    'A12: a patch removed unheard after %d hours stopped after %d',
+    async (hours, stoppedHours) => {
+      const { bench } = await running();
+      const sinceMs = expect.closeTo(bench.nowMs() + stoppedHours * HOUR_MS, -5);
+      bench.outOfRange(true);
+      await bench.switchOff(hours * HOUR_MS);
+      await bench.remove();
+      expect(bench.state.noInsulin).toMatchObject({ sinceMs, cause: 'noPatch' });
+    },
+  );
+
+  test('A12, S11: does not stay dated ahead when the clock is put right', async () => {
+    const { bench } = await running();
+    bench.rig.time.phone.skewMs = 5 * HOUR_MS;
+    await bench.remove();
+    bench.rig.time.phone.skewMs = 0;
+    bench.rig.restart();
+    expect(bench.state.noInsulin?.sinceMs).toBe(bench.nowMs());
+  });
+
+  test('A8, A12: another phone knows when the patch was heard, expires, blocks and is removed', async () => {
+    const { bench } = await running(true);
+    await bench.wait(35 * MINUTE_MS);
+    const other = await secondPhone(bench);
+    const { deviceId, pairedAtMs, expiresAtMs } = bench.state.patch!;
+    expect(other.state).toMatchObject({
+      patchElsewhere: { deviceId, pairedAtMs, expiresAtMs, keyLost: false },
+      noInsulin: undefined,
+    });
+    expect(bench.nowMs() - other.state.patchElsewhere!.lastHeardAtMs).toBeLessThan(10 * MINUTE_MS);
+    const sinceMs = near(bench.nowMs());
+    bench.patch.occlude();
+    await bench.wait(20 * MINUTE_MS);
+    expect(other.state.noInsulin).toMatchObject({ deviceId, sinceMs, cause: 'occluded' });
+    const removedAtMs = bench.nowMs();
+    await bench.remove();
+    const third = await secondPhone(bench);
+    await other.sync();
+    expect([other.state.noInsulin, third.state.noInsulin]).toMatchObject([
+      { sinceMs, cause: 'noPatch' },
+      { sinceMs: near(removedAtMs), cause: 'noPatch' },
+    ]);
+    await bench.pair();
+    await bench.sync();
+    await other.sync();
+    expect(other.state.noInsulin).toBeUndefined();
+  });
+});
+
+describe('a new patch', () => {
+  test('B6: is offered the last program, and told of the temp basal until another starts', async () => {
+    const { bench, programId, endsAtMs } = await running();
+    expect(bench.state).toMatchObject({ lastProgram: undefined, tempBasalNotCarried: undefined });
+    await bench.remove();
+    await bench.pair();
+    await bench.switchOff(0);
+    expect(bench.state).toMatchObject({
+      lastProgram: { id: programId, name: 'Day' },
+      tempBasalNotCarried: { percent: 50, endsAtMs },
+    });
+    value(await bench.until(bench.basal.startTemp({ percent: 0, durationMin: 30 })));
+    bench.pump.cancelTemp();
+    await bench.wait(1000);
+    expect(bench.state.tempBasalNotCarried).toBeUndefined();
+  });
+
+  test.each(['dismissed', 'over'])('B6: is not told of a temp basal once it is %s', async (how) => {
+    const { bench } = await running();
+    bench.outOfRange(true);
+    await bench.remove();
+    expect(bench.state.tempBasalNotCarried?.percent).toBe(50);
+    if (how === 'over') await bench.switchOff(2 * HOUR_MS);
+    else bench.pump.dismissBasalOutcome();
+    expect(bench.state.tempBasalNotCarried).toBeUndefined();
+  });
+
+  test('ends what was said about the old one', async () => {
+    const bench = await paired();
+    bench.send('2');
+    await bench.wait(5000);
+    bench.patch.occlude();
+    await bench.remove();
+    expect(bench.last.needsAttention).toBe(true);
+    await bench.pair();
+    expect(bench.last.needsAttention).toBe(false);
+  });
+});
+
+describe('replacing a patch from another phone', () => {
+  test.each([true, false])(
+    'B6: closes its record, temp basal and program everywhere (old phone online: %s)',
+    async (online) => {
+      const { bench: old, programId, endsAtMs } = await running(true);
+      const other = await secondPhone(old);
+      old.rig.network.setOnline(online);
+      await old.give('3');
+      const removedAtMs = other.nowMs();
+      await other.remove();
+      expect(other.state).toMatchObject({
+        lastProgram: { id: programId },
+        tempBasalNotCarried: { percent: 50, endsAtMs },
+        noInsulin: { sinceMs: removedAtMs, cause: 'noPatch' },
+      });
+      old.patch.occlude();
+      await other.pair();
+      old.rig.network.setOnline(true);
+      for (const bench of [other, old, other]) await bench.sync();
+      for (const bench of [other, old]) {
+        expect(patchStates(bench)).toEqual(['removed', 'active']);
+        expect(bench.stored('tempBasal')).toMatchObject([{ state: 'cancelled' }]);
+        expect(bench.rig.engine.records.find('basalProgram', programId)?.data.active).toBe(false);
+      }
+      expect(old.state).toMatchObject({
+        replacedElsewhere: { serial: 'SIM-P1' },
+        noInsulin: undefined,
+      });
+
+      value(await other.until(other.basal.activate(programId)));
+      for (const bench of [other, old]) await bench.sync();
+      await old.remove();
+      expect(old.rig.engine.records.find('basalProgram', programId)?.data.active).toBe(true);
+      expect(old.state).toMatchObject({
+        replacedElsewhere: undefined,
+        patchElsewhere: { serial: 'SIM-P2' },
+        noInsulin: undefined,
+      });
+    },
+  );
+
+  test('B6: a temp basal that arrives afterwards is closed as of the new pairing', async () => {
+    const old = await paired({ online: true });
+    const other = await secondPhone(old);
+    old.rig.network.setOnline(false);
+    value(await old.until(old.basal.startTemp({ percent: 0, durationMin: 120 })));
+    await old.wait(HOUR_MS);
+    await other.remove();
+    await other.pair();
+    await old.wait(10 * MINUTE_MS);
+    old.rig.network.setOnline(true);
+    for (const bench of [old, other]) await bench.sync();
+    const endedAt = toIso(other.state.patch!.pairedAtMs);
+    expect(other.stored('tempBasal')).toMatchObject([{ state: 'cancelled', endedAt }]);
+  });
+
+  test('B3: the running program’s record is written back when another phone deletes it', async () => {
+    const { bench, programId } = await running(true);
+    const other = await secondPhone(bench);
+    other.rig.engine.records.remove('basalProgram', programId);
+    for (const phone of [other, bench, bench, other]) await phone.sync();
+    expect(other.rig.engine.records.find('basalProgram', programId)?.data.active).toBe(true);
+  });
+});
+
+describe('basal records', () => {
+  test.each([0, 345])('B4: spans end on the half hour, at UTC + %d min', async (utcOffsetMin) => {
+    const bench = unpaired();
+    bench.rig.time.phone.utcOffsetMin = utcOffsetMin;
+    await bench.wait(61_000);
+    await bench.pair();
+    await bench.wait(7000);
+    const id = value(await bench.basal.saveProgram(programForm({ 0: '1' })));
+    value(await bench.until(bench.basal.activate(id)));
+    await bench.wait(61 * MINUTE_MS);
+    const [first, second] = utcOffsetMin ? ['12:15', '12:45'] : ['12:30', '13:00'];
+    const at = (time: string) => `2027-01-06T${time}:00.000Z`;
+    expect(bench.stored('basalSpan')).toMatchObject([
+      { startedAt: expect.stringContaining('T12:01:08'), endedAt: at(first) },
+      { startedAt: at(first), endedAt: at(second) },
+    ]);
+  });
+
+  test('B4: a clock that is minutes off moves the spans with it', async () => {
+    const { bench } = await running();
+    bench.rig.time.phone.skewMs = 7 * MINUTE_MS;
+    await bench.wait(31 * MINUTE_MS);
+    expect(Date.parse(bench.stored('basalSpan').at(-1)!.endedAt)).toEqual(
+      near(Date.parse('2027-01-06T12:37Z')),
+    );
+  });
+
+  test('B4: basal since the last span counts up to now, or up to the last report', async () => {
+    const bench = await paired();
+    expect(bench.pump.openBasalSpan()).toBeUndefined();
+    await bench.runProgram({ 0: '2.4', 780: '1' });
+    value(await bench.until(bench.basal.startTemp({ percent: 50, durationMin: 120 })));
+    await bench.wait(56 * MINUTE_MS);
+    const span = { startedAt: '2027-01-06T12:30:00.000Z', rateUph: 1.2, percent: 50 };
+    expect(bench.pump.openBasalSpan()).toMatchObject({ ...span, deliveredU: 0.5 });
+    expect(Date.parse(bench.pump.openBasalSpan()!.endedAt)).toEqual(near(bench.nowMs()));
+    bench.outOfRange(true);
+    await bench.wait(HOUR_MS);
+    expect(bench.pump.openBasalSpan()).toMatchObject({ ...span, deliveredU: 0.5 });
+    bench.patch.occlude();
+    bench.outOfRange(false);
+    await bench.wait(2 * MINUTE_MS);
+    expect([bench.pump.openBasalSpan(), unpaired().pump.openBasalSpan()]).toEqual([
+      undefined,
+      undefined,
+    ]);
+  });
+});
