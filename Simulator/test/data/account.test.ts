@@ -119,7 +119,7 @@ describe('entering', () => {
   it('says so instead of starting on data of a newer release', async () => {
     const { phone, signIn, start } = setUp();
     await signIn(PATIENT);
-    phone.damage('format', () => '2');
+    phone.damage('format', () => '3');
     expect(start().state()).toEqual({ signIn: 'none', problem: expect.stringMatching(/newer/) });
   });
 });

@@ -109,7 +109,7 @@ describe('saving', () => {
   it('never writes over a newer format', () => {
     const phone = createPhone();
     phone.open().put('carb', 'c', carb(NOW));
-    phone.damage('format', () => '2');
+    phone.damage('format', () => '3');
     const before = new Map(phone.values);
     expect(() => phone.open()).toThrow(NewerStoreError);
     expect(phone.values).toEqual(before);

@@ -1,6 +1,7 @@
 import type { Storage } from '../../ports';
 
-const FORMAT = 1;
+/** Format 1 has the same pages. Each service reads its own slots of that format. */
+const FORMAT = 2;
 
 export const NOT_SAVED =
   'Not saved: this phone’s storage refused it. Free some space and try again.';
