@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 type Kind = 'patch' | 'sensor' | 'meter';
-type AirFault = 'out of range' | `frames ${'late' | 'repeated' | 'reordered' | 'damaged'}`;
+type RadioFault = 'out of range' | `frames ${'late' | 'repeated' | 'reordered' | 'damaged'}`;
 
 export type SimulatorSwitch =
   | 'Never acknowledges'
@@ -11,7 +11,9 @@ export type SimulatorSwitch =
   | 'Fast delivery'
   | 'Second patch nearby'
   | 'Pause the sensor'
-  | `${'Patch' | 'Sensor'} ${AirFault}`
+  | 'Sends only when asked'
+  | 'Meter out of range'
+  | `${'Patch' | 'Sensor'} ${RadioFault}`
   | `Bluetooth ${'off' | 'denied' | 'unsupported'}`;
 
 export type PatchEvent =
@@ -50,8 +52,10 @@ export async function sendReading(
   page: Page,
   mgdl: number,
   from: 'sensor' | 'meter' = 'sensor',
+  flag?: 'Calibrate' | 'Too cold',
 ): Promise<void> {
   const panel = await openSimulator(page);
+  if (flag) await panel.getByRole('radio', { name: flag }).click();
   await panel.getByRole('textbox', { name: 'Reading to send' }).fill(`${mgdl}`);
   await panel.getByRole('button', { name: `Send from ${from}` }).click();
   await expect(panel).toBeHidden();

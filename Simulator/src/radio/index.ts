@@ -1,4 +1,4 @@
-export { CLEAR_AIR } from './air';
+export { CLEAR_AIR } from './transmission';
 export type * from './peripheral';
 export * from './radio';
 export type * from './types';

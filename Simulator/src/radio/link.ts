@@ -1,24 +1,24 @@
 import type { Clock, Link } from '@companion/core';
-import { HOP_MS, type Carry } from './air';
+import { FRAME_MS, type Transmit } from './transmission';
 import type { Peripheral } from './peripheral';
 
 export interface SimulatedLink {
   readonly link: Link;
-  /** Ends both sides at once, and loses whatever is in the air. */
-  sever(): void;
+  /** Ends both sides at once, and loses the frames under way. */
+  drop(): void;
 }
 
 interface LinkOptions {
   clock: Clock;
   peripheral: Peripheral;
-  carry: Carry;
+  transmit: Transmit;
   frameBytes: number;
   /** The device has noticed the end, and can be connected again. */
   onFree: () => void;
 }
 
 export function openLink(options: LinkOptions): SimulatedLink {
-  const { clock, peripheral, carry, frameBytes, onFree } = options;
+  const { clock, peripheral, transmit, frameBytes, onFree } = options;
   const subscribers = new Map<string, (bytes: Uint8Array) => void>();
   const closeListeners: (() => void)[] = [];
   const waiting = new Set<(error: Error) => void>();
@@ -32,7 +32,7 @@ export function openLink(options: LinkOptions): SimulatedLink {
     for (const listener of closeListeners) listener();
   }
 
-  function sever(): void {
+  function drop(): void {
     if (deviceIsOn) {
       deviceIsOn = false;
       peripheral.disconnect();
@@ -43,7 +43,7 @@ export function openLink(options: LinkOptions): SimulatedLink {
 
   function close(): void {
     // Closing recalls nothing: a frame that has just left still reaches the device.
-    if (phoneIsOn) clock.after(HOP_MS, sever);
+    if (phoneIsOn) clock.after(FRAME_MS, drop);
     endPhoneSide();
   }
 
@@ -65,7 +65,10 @@ export function openLink(options: LinkOptions): SimulatedLink {
     notify({ uuid }, bytes) {
       if (!phoneIsOn) return;
       // A real stack cuts a notification to the frame size without a word.
-      carry(bytes.subarray(0, frameBytes), (frame) => phoneIsOn && subscribers.get(uuid)?.(frame));
+      transmit(
+        bytes.subarray(0, frameBytes),
+        (frame) => phoneIsOn && subscribers.get(uuid)?.(frame),
+      );
     },
   });
 
@@ -73,9 +76,9 @@ export function openLink(options: LinkOptions): SimulatedLink {
     maxWriteBytes: frameBytes,
     read: (characteristic) =>
       request((resolve, reject) =>
-        clock.after(HOP_MS, () => {
+        clock.after(FRAME_MS, () => {
           try {
-            if (deviceIsOn) carry(peripheral.read(characteristic), resolve);
+            if (deviceIsOn) transmit(peripheral.read(characteristic), resolve);
           } catch (error) {
             reject(error);
           }
@@ -84,12 +87,12 @@ export function openLink(options: LinkOptions): SimulatedLink {
     write: (characteristic, bytes) =>
       request((resolve) => {
         if (bytes.length > frameBytes) throw new Error(`A frame holds ${frameBytes} bytes.`);
-        carry(bytes, (frame) => deviceIsOn && peripheral.write(characteristic, frame));
-        clock.after(HOP_MS, resolve);
+        transmit(bytes, (frame) => deviceIsOn && peripheral.write(characteristic, frame));
+        clock.after(FRAME_MS, resolve);
       }),
     subscribe({ service, uuid }, onValue) {
       if (peripheral.services.includes(service)) subscribers.set(uuid, onValue);
-      else clock.after(HOP_MS, close);
+      else clock.after(FRAME_MS, close);
     },
     onClose(listener) {
       if (phoneIsOn) closeListeners.push(listener);
@@ -97,5 +100,5 @@ export function openLink(options: LinkOptions): SimulatedLink {
     },
     close,
   };
-  return { link, sever };
+  return { link, drop };
 }

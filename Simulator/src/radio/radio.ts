@@ -7,12 +7,12 @@ import {
   type Unsubscribe,
 } from '@companion/core';
 import { createStore } from 'zustand/vanilla';
-import { CLEAR_AIR, createAir, HOP_MS } from './air';
+import { CLEAR_AIR, createTransmitter, FRAME_MS } from './transmission';
 import { openLink, type SimulatedLink } from './link';
 import type { Peripheral } from './peripheral';
 import type { RadioCounts, RadioPanel, SimulatedRadio } from './types';
 
-const CONNECT_MS = 3 * HOP_MS;
+const CONNECT_MS = 3 * FRAME_MS;
 const GIVE_UP_MS = 2 * SECOND_MS;
 const ADVERTISE_MS = SECOND_MS / 2;
 
@@ -21,7 +21,7 @@ function signalDbm(serial: string): number {
   return -48 - ([...serial].reduce((sum, letter) => sum + letter.charCodeAt(0) * 7, 0) % 30);
 }
 
-/** The phone's radio and the air around it. `clock` is true time, which outlives the app. */
+/** The phone's radio and the devices in its range. `clock` is true time, which outlives the app. */
 export function createSimulatedRadio(options: { clock: Clock; random: Random }): SimulatedRadio {
   const { clock, random } = options;
   const state = createStore<RadioState>(() => 'closed');
@@ -42,12 +42,12 @@ export function createSimulatedRadio(options: { clock: Clock; random: Random }):
 
   function establish(peripheral: Peripheral): Link {
     const { serial } = peripheral;
-    links.get(serial)?.sever();
+    links.get(serial)?.drop();
     const opened = openLink({
       clock,
       peripheral,
       frameBytes: radio.maxWriteBytes,
-      carry: createAir({
+      transmit: createTransmitter({
         clock,
         random,
         counts,
@@ -74,7 +74,7 @@ export function createSimulatedRadio(options: { clock: Clock; random: Random }):
     },
 
     scan(wanted, onFound) {
-      let cancelTimer = clock.after(HOP_MS, listen);
+      let cancelTimer = clock.after(FRAME_MS, listen);
       function listen(): void {
         cancelTimer = clock.after(ADVERTISE_MS, listen);
         for (const { serial, services, isOnOffer } of [...peripherals.values()]) {
@@ -118,7 +118,7 @@ export function createSimulatedRadio(options: { clock: Clock; random: Random }):
 
     remove(serial) {
       peripherals.delete(serial);
-      links.get(serial)?.sever();
+      links.get(serial)?.drop();
     },
 
     setFaults(serial, changes) {
@@ -127,13 +127,13 @@ export function createSimulatedRadio(options: { clock: Clock; random: Random }):
       }));
       if (isInRange(serial) || !links.has(serial)) return;
       counts.faults.outOfRange += 1;
-      links.get(serial)?.sever();
+      links.get(serial)?.drop();
     },
 
     setBluetooth(bluetooth) {
       panel.setState({ bluetooth });
       if (state.getState() !== 'closed') state.setState(bluetooth, true);
-      if (bluetooth !== 'ready') for (const link of [...links.values()]) link.sever();
+      if (bluetooth !== 'ready') for (const link of [...links.values()]) link.drop();
     },
   };
   return radio;

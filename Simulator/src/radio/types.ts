@@ -3,8 +3,8 @@ import type { Peripheral } from './peripheral';
 
 export type FrameFault = 'late' | 'repeated' | 'reordered' | 'damaged';
 
-/** What the air does between the phone and one device, in both directions. */
-export type AirFaults = Record<FrameFault | 'outOfRange', boolean>;
+/** What goes wrong between the phone and one device, in both directions. */
+export type RadioFaults = Record<FrameFault | 'outOfRange', boolean>;
 
 /** What `open()` finds. */
 export type BluetoothCondition = Exclude<RadioState, 'closed'>;
@@ -12,14 +12,14 @@ export type BluetoothCondition = Exclude<RadioState, 'closed'>;
 export interface RadioPanel {
   bluetooth: BluetoothCondition;
   /** By serial. A device that is not listed has none. */
-  faults: Record<string, AirFaults>;
+  faults: Record<string, RadioFaults>;
 }
 
 export interface RadioCounts {
   opens: number;
   connectAttempts: number;
   /** Frames that were hit; for `outOfRange`, links dropped and attempts refused. */
-  faults: Record<keyof AirFaults, number>;
+  faults: Record<keyof RadioFaults, number>;
 }
 
 export interface SimulatedRadio extends Radio {
@@ -32,6 +32,6 @@ export interface SimulatedRadio extends Radio {
   /** Its serial is also its address. */
   add(peripheral: Peripheral): void;
   remove(serial: string): void;
-  setFaults(serial: string, faults: Partial<AirFaults>): void;
+  setFaults(serial: string, faults: Partial<RadioFaults>): void;
   setBluetooth(condition: BluetoothCondition): void;
 }

@@ -13,7 +13,7 @@ import { createSimulatedPatch, type SimulatedPatch } from '../patch';
 import { createSimulatedRadio, type SimulatedRadio } from '../radio';
 import { openSaved } from '../saved';
 import { createSimulatedSensor, type SimulatedSensor } from '../sensor';
-import { stockShelf } from './shelf';
+import { createDevicePool } from './device-pool';
 
 const radioSchema = z.object({
   bluetooth: z.enum(['ready', 'denied', 'off', 'locationOff', 'unsupported']),
@@ -47,14 +47,14 @@ export interface World extends DevicesInUse {
 }
 
 /** A real device does not fail because the phone's storage is full. */
-function forgiving(storage: Storage): Storage {
+function ignoringFailures(storage: Storage): Storage {
   return { ...storage, set: (key, value) => void attempt(() => storage.set(key, value)) };
 }
 
 /** Everything on the far side of the phone's radio. */
 export function createWorld(options: WorldOptions): World {
   const { clock, random, makeKeyPair } = options;
-  const storage = options.storage && forgiving(options.storage);
+  const storage = options.storage && ignoringFailures(options.storage);
   const radio = createSimulatedRadio({ clock, random });
 
   const savedRadio = openSaved(storage, 'radio', radioSchema);
@@ -63,17 +63,17 @@ export function createWorld(options: WorldOptions): World {
   radio.panel.subscribe((switches) => savedRadio.write(switches));
 
   const shared = { radio, random, storage, onChange: () => panel.setState(describe()) };
-  const patches = stockShelf({
+  const patches = createDevicePool({
     ...shared,
     kind: 'patch',
     make: (serial) => createSimulatedPatch({ serial, clock, random, storage, makeKeyPair }),
   });
-  const sensors = stockShelf({
+  const sensors = createDevicePool({
     ...shared,
     kind: 'sensor',
     make: (serial) => createSimulatedSensor({ serial, clock, storage }),
   });
-  const meters = stockShelf({
+  const meters = createDevicePool({
     ...shared,
     kind: 'meter',
     make: (serial) => createSimulatedMeter({ serial, clock, storage }),

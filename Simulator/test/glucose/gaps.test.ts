@@ -27,6 +27,57 @@ describe('backfill', () => {
     },
   );
 
+  it.each([
+    ['awake', 0],
+    ['asleep', HOUR_MS],
+  ])(
+    'A6: an hour in one burst, on a phone that was %s, is history but for the newest',
+    async (_, sleptMs) => {
+      const { send, sensor, time, heard, latest, alarmCodes } = await wearing('sensor');
+      await send(100);
+      sensor.setHeld(true);
+      for (const mgdl of [60, 52, 48, 50, 75, 90, 95, 100, 104, 108, 110, 112]) {
+        await time.advance(5 * MINUTE_MS);
+        sensor.send(mgdl);
+      }
+      time.phone.sleptMs += sleptMs;
+      sensor.setHeld(false);
+      await time.advance(1000);
+      expect(heard.slice(1).map(({ ageMs }) => minutes(ageMs))).toEqual([
+        55, 50, 45, 40, 35, 30, 25, 20, 15, 10, 5, 0,
+      ]);
+      expect(heard.filter(({ historyOnly }) => historyOnly)).toHaveLength(7);
+      expect([latest().reading.valueMgdl, minutes(latest().ageMs)]).toEqual([112, 0]);
+      expect(alarmCodes().filter((code) => code !== 'no_reading')).toEqual([]);
+    },
+  );
+
+  it('A6: a low that ends a burst alarms, even if the link is lost as it arrives', async () => {
+    const { send, sensor, radio, time, alarmCodes } = await wearing('sensor');
+    await send(100);
+    sensor.setHeld(true);
+    for (const mgdl of [80, 50]) {
+      await time.advance(5 * MINUTE_MS);
+      sensor.send(mgdl);
+    }
+    sensor.setHeld(false);
+    await time.advance(15);
+    radio.setFaults('SIM-S1', { outOfRange: true });
+    await time.advance(0);
+    expect(alarmCodes()).toEqual(['glucose_very_low']);
+  });
+
+  it('C6: a reading that was itself held up for half an hour is not fresh', async () => {
+    const { send, sensor, time, latest } = await wearing('sensor');
+    await send(100);
+    sensor.setHeld(true);
+    await send(250);
+    await time.advance(30 * MINUTE_MS);
+    sensor.setHeld(false);
+    await time.advance(1000);
+    expect([latest().reading.valueMgdl, minutes(latest().ageMs)]).toEqual([250, 30]);
+  });
+
   it('never displaces a newer reading', async () => {
     const { send, radio, time, latest, bringBack, rig } = await wearing('sensor');
     radio.setFaults('SIM-S1', { outOfRange: true });
@@ -64,7 +115,7 @@ describe('backfill', () => {
     expect(values()).toEqual([103]);
   });
 
-  it('stores each reading once and as sent, through bad air, kills and clock jumps', async () => {
+  it('stores each reading once and as sent, through radio faults, kills and clock jumps', async () => {
     for (let seed = 1; seed <= 40; seed += 1) {
       const { sensor, radio, time, rig, restart, values, latest } = await wearing('sensor', seed);
       const dice = createDice(seed);

@@ -131,7 +131,8 @@ describe('the simulated world', () => {
     const values = new Map<string, string>();
     const { time, pair } = await load(undefined, createMemoryStorage(values));
     await pair('patch');
-    for (const key of values.keys()) if (!key.includes('shelf')) values.set(key, '{"sta');
+    for (const key of values.keys())
+      if (!key.startsWith('simulator.shelf.')) values.set(key, '{"sta');
     const storage = { ...createMemoryStorage(values), set: () => expect.unreachable() };
     const world = createWorld({ clock: time.clock, random: createDice(3), storage });
     expect(world.patch.panel.getState().paired).toBe(false);

@@ -100,6 +100,18 @@ describe('a live sensor', () => {
     expect(fault()).toBeUndefined();
   });
 
+  it.each([
+    [1 << 10, undefined],
+    [1 << 11, 'calibration'],
+    [1 << 12, 'temperature'],
+    [1 << 13, 'temperature'],
+  ])('C6: with status %d a reading is flagged %s, and still alarms', async (status, flag) => {
+    const { send, stored, alarmCodes } = await wearing('sensor');
+    await send(480, { status });
+    expect(stored().map(({ data }) => [data.valueMgdl, data.flag])).toEqual([[480, flag]]);
+    expect(alarmCodes()).toEqual(['glucose_very_high']);
+  });
+
   it('refuses a record without a CRC from a sensor that features one', async () => {
     const { sensor, pair, time, values } = createWornRig();
     let phone: Central | undefined;

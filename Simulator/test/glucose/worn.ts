@@ -1,10 +1,10 @@
 import type { AgedReading, GlucoseDeviceKind } from '@companion/core';
 import { createSimulatedMeter, createSimulatedSensor, type Peripheral } from '../../src';
-import { advertisementOf, createRig } from '../../src/testing';
+import { advertisementOf, createRig, type RigOptions } from '../../src/testing';
 
 /** The real engine with a sensor and a meter in reach. The sensor is silent unless sent a value. */
-export function createWornRig(seed = 1) {
-  const rig = createRig(seed);
+export function createWornRig(seed = 1, options?: RigOptions) {
+  const rig = createRig(seed, options);
   const { time, radio } = rig;
   const sensor = createSimulatedSensor({ serial: 'SIM-S1', clock: time.clock });
   const meter = createSimulatedMeter({ serial: 'SIM-M1', clock: time.clock });
@@ -40,8 +40,11 @@ export function createWornRig(seed = 1) {
     async bringBack(serial: string) {
       await time.advance(0);
       radio.setFaults(serial, { outOfRange: false });
-      rig.engine.glucose.refresh();
-      await time.advance(5000);
+      // An attempt that was already failing takes two seconds to end.
+      for (const waitMs of [2500, 2500]) {
+        rig.engine.glucose.refresh();
+        await time.advance(waitMs);
+      }
     },
   };
 }

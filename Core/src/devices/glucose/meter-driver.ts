@@ -70,7 +70,10 @@ function serve(link: Link, host: DriverHost, clock: Clock, results: MeterResults
     const next = results.nextSequence(host.serial);
     const code = next === undefined ? undefined : await requests.report(encodeReportFrom(next));
     // The last record also shows a meter whose count has started again.
-    if (code !== RACP.code.success) await requests.report(encodeReportLast());
+    const lastCode = code === RACP.code.success ? code : await requests.report(encodeReportLast());
+    // A meter need not offer that request, and the first poll must not find old results.
+    if (next === undefined && lastCode !== RACP.code.success)
+      await requests.report(encodeReportFrom(0));
     await takeArrived(false);
     host.onReady();
   }

@@ -4,7 +4,8 @@ import { IconButton } from '@/components/Button';
 import { ListSection } from '@/components/List';
 import { Sheet } from '@/components/overlays/Sheet';
 import { SampleHistoryRow } from '../trends/components/SampleHistoryRow';
-import { AirControls, BluetoothControls } from './components/RadioControls';
+import { MeterControls } from './components/MeterControls';
+import { FaultControls, BluetoothControls } from './components/RadioControls';
 import { PatchControls } from './components/PatchControls';
 import { ReadingControls } from './components/ReadingControls';
 
@@ -22,8 +23,10 @@ export function SimulatorSheet(): ReactNode {
         <ListSection title="History">
           <SampleHistoryRow />
         </ListSection>
-        <AirControls kind="patch" />
-        <AirControls kind="sensor" />
+        <MeterControls />
+        <FaultControls kind="patch" />
+        <FaultControls kind="sensor" />
+        <FaultControls kind="meter" />
         <BluetoothControls />
       </Sheet>
     </>

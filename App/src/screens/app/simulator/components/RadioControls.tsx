@@ -1,4 +1,4 @@
-import type { AirFaults, BluetoothCondition } from '@companion/simulator';
+import type { RadioFaults, BluetoothCondition } from '@companion/simulator';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { ListSection } from '@/components/List';
@@ -6,7 +6,7 @@ import { getWorld } from '@/services/simulator.service';
 import { usePatient } from '@/stores/engine';
 import { SwitchRow } from './SwitchRow';
 
-const AIR_FAULTS: { fault: keyof AirFaults; words: string }[] = [
+const FAULTS: { fault: keyof RadioFaults; words: string }[] = [
   { fault: 'outOfRange', words: 'out of range' },
   { fault: 'late', words: 'frames late' },
   { fault: 'repeated', words: 'frames repeated' },
@@ -20,23 +20,24 @@ const CONDITIONS: { condition: BluetoothCondition; label: string }[] = [
   { condition: 'unsupported', label: 'Bluetooth unsupported' },
 ];
 
-const NAMES = { patch: 'Patch', sensor: 'Sensor' };
+const NAMES = { patch: 'Patch', sensor: 'Sensor', meter: 'Meter' };
 
-export function AirControls({ kind }: { kind: keyof typeof NAMES }): ReactNode {
+export function FaultControls({ kind }: { kind: keyof typeof NAMES }): ReactNode {
   const { pump, glucose } = usePatient();
   const { radio, panel } = getWorld();
   const serial = useStore(panel, (devices) => devices[kind].serial);
   const faults = useStore(radio.panel, (switches) => switches.faults[serial]);
 
-  const set = (fault: keyof AirFaults, on: boolean): void => {
+  const set = (fault: keyof RadioFaults, on: boolean): void => {
     radio.setFaults(serial, { [fault]: on });
     // Otherwise whoever is trying it out waits for the next attempt, up to a minute.
     if (fault === 'outOfRange' && !on) (kind === 'patch' ? pump : glucose).refresh();
   };
 
+  // A meter's frames carry no checksum, so it is offered only the first fault.
   return (
     <ListSection title={`${NAMES[kind]} radio`}>
-      {AIR_FAULTS.map(({ fault, words }) => (
+      {(kind === 'meter' ? FAULTS.slice(0, 1) : FAULTS).map(({ fault, words }) => (
         <SwitchRow
           key={fault}
           label={`${NAMES[kind]} ${words}`}

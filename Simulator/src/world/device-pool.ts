@@ -11,7 +11,7 @@ interface Device extends Peripheral {
   stop?(): void;
 }
 
-interface ShelfOptions<T> {
+interface PoolOptions<T> {
   kind: 'patch' | 'sensor' | 'meter';
   radio: SimulatedRadio;
   random: Random;
@@ -21,7 +21,7 @@ interface ShelfOptions<T> {
 }
 
 /** Every device of one kind. An unpaired one is always on offer, and a paired one never is. */
-export interface Shelf<T> {
+export interface DevicePool<T> {
   /** The paired device that a phone was last connected to, or else the first on offer. */
   inUse(): T;
   spares(): T[];
@@ -29,8 +29,9 @@ export interface Shelf<T> {
   setSpareCount(count: number): void;
 }
 
-export function stockShelf<T extends Device>(options: ShelfOptions<T>): Shelf<T> {
+export function createDevicePool<T extends Device>(options: PoolOptions<T>): DevicePool<T> {
   const { kind, radio, random, storage, make, onChange } = options;
+  // Browsers hold the list of serials under this name.
   const saved = openSaved(storage, `shelf.${kind}`, z.array(z.string()));
   let devices: T[] = [];
 
@@ -64,7 +65,7 @@ export function stockShelf<T extends Device>(options: ShelfOptions<T>): Shelf<T>
     storage?.remove(savedKey(`${kind}.${device.serial}`));
   }
 
-  function restock(spareCount: number): void {
+  function keepSpares(spareCount: number): void {
     spares().slice(spareCount).forEach(discard);
     while (spares().length < spareCount) add(newSerial());
     if (storage) devices.filter(isPaired).slice(0, -KEPT_PAIRED).forEach(discard);
@@ -73,7 +74,7 @@ export function stockShelf<T extends Device>(options: ShelfOptions<T>): Shelf<T>
 
   function use(device: T): void {
     devices = [...devices.filter((other) => other !== device), device];
-    restock(Math.max(1, spares().length));
+    keepSpares(Math.max(1, spares().length));
     onChange();
   }
 
@@ -84,14 +85,14 @@ export function stockShelf<T extends Device>(options: ShelfOptions<T>): Shelf<T>
       // A device whose saved state cannot be read is gone, as if it had been lost.
     }
   }
-  restock(Math.max(1, spares().length));
+  keepSpares(Math.max(1, spares().length));
 
   return {
     inUse: () => (devices.filter(isPaired).pop() ?? devices[0]) as T,
     spares,
     all: () => devices,
     setSpareCount(count) {
-      restock(count);
+      keepSpares(count);
       onChange();
     },
   };

@@ -1,13 +1,14 @@
 import { SECOND_MS, type Clock, type Random } from '@companion/core';
-import type { AirFaults, FrameFault, RadioCounts } from './types';
+import type { RadioFaults, FrameFault, RadioCounts } from './types';
 
 /** What an undisturbed frame takes. It is constant, so such frames keep their order. */
-export const HOP_MS = 10;
+export const FRAME_MS = 10;
 const LATEST_MS = 20 * SECOND_MS;
 /** Long enough for the next frame, or the next exchange, to overtake. */
 const OVERTAKEN_MS = 300;
 
-export const CLEAR_AIR: AirFaults = {
+/** No faults. */
+export const CLEAR_AIR: RadioFaults = {
   outOfRange: false,
   late: false,
   repeated: false,
@@ -16,17 +17,23 @@ export const CLEAR_AIR: AirFaults = {
 };
 
 /** Takes one frame across, and hands over whatever arrives. */
-export type Carry = (bytes: Uint8Array, arrive: (bytes: Uint8Array) => void) => void;
+export type Transmit = (bytes: Uint8Array, arrive: (bytes: Uint8Array) => void) => void;
 
-interface AirOptions {
+interface TransmitterOptions {
   clock: Clock;
   random: Random;
   counts: RadioCounts;
-  faults: () => AirFaults | undefined;
+  faults: () => RadioFaults | undefined;
   faultPercent: () => number;
 }
 
-export function createAir({ clock, random, counts, faults, faultPercent }: AirOptions): Carry {
+export function createTransmitter({
+  clock,
+  random,
+  counts,
+  faults,
+  faultPercent,
+}: TransmitterOptions): Transmit {
   function below(limit: number): number {
     const [high = 0, low = 0] = random.bytes(2);
     return Math.floor(((high * 256 + low) / 65536) * limit);
@@ -46,7 +53,7 @@ export function createAir({ clock, random, counts, faults, faultPercent }: AirOp
 
   return (bytes, arrive) => {
     const frame = hits('damaged') ? damage(bytes) : bytes.slice();
-    let delayMs = HOP_MS;
+    let delayMs = FRAME_MS;
     if (hits('late')) delayMs += 1 + below(LATEST_MS);
     if (hits('reordered')) delayMs += 1 + below(OVERTAKEN_MS);
     clock.after(delayMs, () => arrive(frame));
