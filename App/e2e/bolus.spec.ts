@@ -98,7 +98,7 @@ test('C12: Bolus leads to the settings and back, and says what is still missing'
   await saveExampleSettings(page);
   await expect(page.getByTestId('bolus-block')).toContainText('No patch is paired.');
   await expect(page.getByTestId('notice-noCorrection')).toBeVisible();
-  await expect(button(page, 'Review bolus')).toBeDisabled();
+  await expect(button(page, 'Review bolus')).toBeHidden();
   await screenshots(page, 'bolus-no-patch');
   await button(page, 'Pair a patch').click();
   await expect(page.getByTestId('bolus-block')).toBeHidden();

@@ -82,7 +82,7 @@ test('D3, D4: a lost acknowledgement blocks a second bolus, and is then correcte
   await page.clock.runFor(10_000);
   await expect(bolusState(page)).toHaveText(NOT_DELIVERED);
   await expect(progress(page)).toContainText('Unconfirmed: up to 0.50 U may have been given.');
-  await expect(page.getByTestId('delivered')).toHaveText('?');
+  await expect(page.getByTestId('unconfirmed-amount')).toHaveText('0.50 U');
   await expect(button(page, 'Try again')).toBeHidden();
   await expectInView(page.getByTestId('bolus-next'), button(page, 'Cancel bolus'));
   await expectAccessible(page, 'an unconfirmed bolus');
@@ -93,7 +93,7 @@ test('D3, D4: a lost acknowledgement blocks a second bolus, and is then correcte
   await screenshots(page, 'home-unconfirmed');
   await enterBolus(page);
   await expect(page.getByTestId('bolus-block')).toContainText('The last bolus is unconfirmed.');
-  await expect(button(page, 'Review bolus')).toBeDisabled();
+  await expect(button(page, 'Review bolus')).toBeHidden();
   await screenshots(page, 'bolus-blocked');
 
   await button(page, 'Show that bolus').click();
@@ -176,7 +176,7 @@ test('D6, D7, D8: a bolus outlives a reload and a lost link, and can be cancelle
     await page.clock.runFor(10_000);
     await button(page, 'Back').click();
     await expect(bolusState(page)).toHaveText('Outcome unknown');
-    await expect(delivered).toHaveText('?');
+    await expect(progress(page)).toContainText(/Unconfirmed: up to \d\.\d\d U/);
     await screenshots(page, 'bolus-removed');
     await button(page, 'Done').click();
     await expect(page.getByTestId('old-patch')).toContainText('may still be delivering insulin');

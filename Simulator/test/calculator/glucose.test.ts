@@ -152,9 +152,9 @@ describe('a low', () => {
       await sense(sent[0], sent[1]);
       const proposal = bench.propose({ carbs: '30' });
       expect(proposal).toMatchObject({ glucoseMgdl: undefined, prefillU: undefined });
+      expect(said(proposal)[0]).toMatch(/^A recent reading is low and falling fast: (50|LOW)/);
       expect(kinds(proposal)).toEqual([
         'lowGlucose',
-        'fallingFast',
         'readingNotUsed',
         'noCorrection',
       ]);

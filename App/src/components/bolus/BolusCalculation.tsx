@@ -8,10 +8,13 @@ import {
 } from '@companion/core';
 import { cn } from 'heroui-native/utils';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useCramped } from '@/lib/useCramped';
 import { Caption, Overline, Strong } from '../Text';
 import { ValueLine } from '../ValueLine';
+
+/** Three terms side by side need this much of the screen's width, at the usual text size. */
+const NARROWEST_PT = 350;
 
 /** In the unit that the sum was done in, which a later switch of units does not change. */
 function correctionWorking({ glucoseMgdl, calculation }: Calculated): string {
@@ -33,11 +36,11 @@ interface TermProps {
   label: string;
   value: string;
   working: string;
+  stacked: boolean;
 }
 
-function Term({ label, value, working }: TermProps): ReactNode {
-  const cramped = useCramped();
-  if (cramped) return <ValueLine label={label} value={value} note={working} />;
+function Term({ label, value, working, stacked }: TermProps): ReactNode {
+  if (stacked) return <ValueLine label={label} value={value} note={working} />;
   return (
     <View accessible className="shrink grow items-center gap-0.5">
       <Overline>{label}</Overline>
@@ -51,25 +54,26 @@ function Term({ label, value, working }: TermProps): ReactNode {
 export function BolusCalculation(props: Calculated): ReactNode {
   const { carbsG, calculation, suggestedU } = props;
   const sum = printSum(props);
-  const cramped = useCramped();
-  const divider = !cramped && <View className="w-px bg-border" />;
+  const { width, fontScale } = useWindowDimensions();
+  const stacked = useCramped() || width / fontScale < NARROWEST_PT;
+  const divider = !stacked && <View className="w-px bg-border" />;
   const less = (units: number): string => `− ${formatUnits(units)} U`;
   return (
     <View testID="bolus-calculation" className="gap-3">
-      <View className={cn('gap-2', !cramped && 'flex-row')}>
-        <Term
+      <View className={cn('gap-2', !stacked && 'flex-row')}>
+        <Term stacked={stacked}
           label="For carbs"
           value={`${formatUnits(sum.carbsU)} U`}
           working={carbsG ? `${formatAmount(carbsG)} g ÷ ${calculation.carbRatio}` : 'No carbs'}
         />
         {divider}
-        <Term
+        <Term stacked={stacked}
           label="Correction"
           value={`+ ${formatUnits(sum.correctionU)} U`}
           working={correctionWorking(props)}
         />
         {divider}
-        <Term label="Active" value={less(sum.bolusesU)} working="From boluses" />
+        <Term stacked={stacked} label="Active" value={less(sum.bolusesU)} working="From boluses" />
       </View>
       <View className="gap-1.5 border-t border-border pt-3">
         {calculation.injectedU !== undefined && (

@@ -15,7 +15,6 @@ import type { InsulinDose } from '../pump';
 import type { GlucoseChoice } from './glucose-choice';
 import type { BolusForm, BolusNotice, BolusNoticeKind, Proposal } from './types';
 import {
-  describeFall,
   describeFarAbove,
   describeLow,
   describeOverMaximum,
@@ -45,7 +44,8 @@ function lowNotice(inputs: DosingInputs, enteredMgdl = Infinity): string | undef
   const valueMgdl = Math.min(enteredMgdl, glucose.lowestMgdl ?? Infinity);
   const boundMgdl = Math.max(LOW_MGDL, therapy.targetLow);
   if (valueMgdl >= boundMgdl) return undefined;
-  return describeLow({ valueMgdl, boundMgdl, isEntered: valueMgdl === enteredMgdl }, unit);
+  const isEntered = valueMgdl === enteredMgdl;
+  return describeLow({ valueMgdl, boundMgdl, isEntered, fallingFast: glucose.fallingFast }, unit);
 }
 
 function unconfirmedNotice({ doses, therapy }: DosingInputs): string | undefined {
@@ -67,7 +67,7 @@ function noticesFor(
   const low = lowNotice(inputs, glucoseMgdl);
   const messages: [BolusNoticeKind, string | false | undefined][] = [
     ['lowGlucose', low],
-    ['fallingFast', glucose.fallingFast && describeFall(low !== undefined)],
+    ['fallingFast', glucose.fallingFast && !low && NOTICES.fallingFast],
     ['unconfirmedInsulin', unconfirmedNotice(inputs)],
     ['historyIncomplete', historyIncomplete && NOTICES.historyIncomplete],
     ['doseAgeUnsure', doseAgeUnsure && NOTICES.doseAgeUnsure],

@@ -33,7 +33,10 @@ export const REFUSALS = {
   notUnlocked: 'The phone was not unlocked, so no insulin was given.',
 };
 
+const NOT_LOWERED = 'The suggestion is not lowered for that.';
+
 export const NOTICES = {
+  fallingFast: `Your glucose is falling fast. ${NOT_LOWERED}`,
   doseAgeUnsure: 'The time since your last dose is not certain, so that dose is counted as recent.',
   historyIncomplete:
     'Recent boluses may be missing from this phone, so active insulin may be higher than shown.',
@@ -43,8 +46,6 @@ export const NOTICES = {
     'The suggestion is 0 because all active insulin is subtracted, even if it was for earlier food.',
   noCorrection: 'No glucose value, so no correction is included.',
 };
-
-const NOT_LOWERED = 'The suggestion is not lowered for that.';
 
 const UNUSED_BECAUSE: Record<UnusedReason, string> = {
   calibration: 'it needs calibration',
@@ -70,19 +71,16 @@ export function describeUnused(
 
 /** `isEntered` is false when the low is a reading other than the value in the glucose field. */
 export function describeLow(
-  low: { valueMgdl: number; boundMgdl: number; isEntered: boolean },
+  low: { valueMgdl: number; boundMgdl: number; isEntered: boolean; fallingFast: boolean },
   unit: GlucoseUnit,
 ): string {
-  const { valueMgdl, boundMgdl, isEntered } = low;
+  const { valueMgdl, boundMgdl, isEntered, fallingFast } = low;
   // 75 mg/dL is under a low target of 76, but both are printed as 4.2 mmol/L.
   const printsAsBound = formatGlucose(valueMgdl, unit) === formatGlucose(boundMgdl, unit);
   const what = isEntered ? 'Your glucose' : 'A recent reading';
   const standing = printsAsBound ? 'at your low target' : 'low';
-  return `${what} is ${standing}: ${withUnit(valueMgdl, unit)}. ${NOT_LOWERED}`;
-}
-
-export function describeFall(isAlsoLow: boolean): string {
-  return isAlsoLow ? 'It is falling fast.' : `Your glucose is falling fast. ${NOT_LOWERED}`;
+  const fall = fallingFast ? ' and falling fast' : '';
+  return `${what} is ${standing}${fall}: ${withUnit(valueMgdl, unit)}. ${NOT_LOWERED}`;
 }
 
 export function describeUnconfirmed(units: number): string {

@@ -1,4 +1,4 @@
-import { formatAmount, type Patch, type TrackedBolus } from '@companion/core';
+import { formatAmount, formatUnits, type Patch, type TrackedBolus } from '@companion/core';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Syringe from 'lucide-react-native/icons/syringe';
 import { useEffect, type ReactNode } from 'react';
@@ -6,7 +6,7 @@ import { AccessibilityInfo, Platform, ScrollView, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { Body, Caption, Headline, Strong, Title } from '@/components/Text';
+import { Body, Caption, Display, Headline, Strong, Title } from '@/components/Text';
 import { Screen } from '@/layouts/Screen.layout';
 import { formatDayAndClock } from '@/lib/time';
 import { TONES, type Tone } from '@/lib/tone';
@@ -37,6 +37,19 @@ function StateHeadline({ title, tone }: { title: string; tone: Tone }): ReactNod
       >
         {title}
       </Headline>
+    </View>
+  );
+}
+
+function UnconfirmedAmount({ units }: { units: number }): ReactNode {
+  return (
+    <View accessible className="items-center">
+      <Strong className="text-center">Unconfirmed: up to </Strong>
+      <Display testID="unconfirmed-amount">
+        {formatUnits(units)}
+        <Headline> U </Headline>
+      </Display>
+      <Strong className="text-center">may have been given.</Strong>
     </View>
   );
 }
@@ -99,6 +112,7 @@ export function BolusProgressScreen({ route }: RouteProps<'BolusProgress'>): Rea
   const { title, tone: kind, lines, next, unheard, timeLeft } = describeProgress(tracked, patch);
   const tone = kind === 'info' ? 'accent' : kind;
   const [lead, ...details] = lines;
+  const isShownAbove = bolus.unconfirmed || bolus.state === 'completed';
 
   // The page scrolls by itself, so that Cancel stays in view at any text size.
   return (
@@ -111,20 +125,24 @@ export function BolusProgressScreen({ route }: RouteProps<'BolusProgress'>): Rea
         <Card
           testID="bolus-progress"
           outline={tone === 'good' ? undefined : tone}
-          className="gap-4 py-5"
+          className="gap-3 py-5"
         >
           <StateHeadline title={title} tone={tone} />
-          <DoseRing bolus={bolus} tone={tone} lastKnown={unheard} small={unheard === true} />
-          <View className="gap-1">
-            <Title role={undefined} className="text-center">
-              {timeLeft ?? lead}
-            </Title>
+          {bolus.unconfirmed ? (
+            <UnconfirmedAmount units={bolus.requestedU} />
+          ) : (
+            <DoseRing bolus={bolus} tone={tone} lastKnown={unheard} small={unheard === true} />
+          )}
+            {!isShownAbove && (
+              <Title role={undefined} className="text-center">
+                {timeLeft ?? lead}
+              </Title>
+            )}
             {details.map((line) => (
               <Body key={line} tone="muted" className="text-center">
                 {line}
               </Body>
             ))}
-          </View>
           {next && (
             <View className={`rounded-2xl px-4 py-3 ${TONES[tone].tint}`}>
               <Strong testID="bolus-next" className="text-center">

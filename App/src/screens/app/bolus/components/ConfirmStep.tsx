@@ -6,20 +6,23 @@ import {
   type Proposal,
   type Review,
 } from '@companion/core';
+import Activity from 'lucide-react-native/icons/activity';
+import Droplet from 'lucide-react-native/icons/droplet';
+import Utensils from 'lucide-react-native/icons/utensils';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { FigureRow } from '@/components/Figure';
+import { Figure, FigureRow } from '@/components/Figure';
+import { ARROWS } from '@/components/GlucoseDisplay';
 import { Notice } from '@/components/Notice';
-import { Body, Caption, Display, Overline, Title } from '@/components/Text';
+import { Body, Caption, Display } from '@/components/Text';
 import { Screen } from '@/layouts/Screen.layout';
 import { formatAge } from '@/lib/time';
 import { useArmed } from '@/lib/useArmed';
 import { useNow } from '@/lib/useNow';
-import { LastDose } from './MealCard';
+import { LastDose } from './LastDose';
 import { Explanations, Warnings } from './ProposalNotices';
-import { TrendArrow } from './TrendArrow';
 
 interface ConfirmStepProps {
   review: Review;
@@ -28,51 +31,38 @@ interface ConfirmStepProps {
   onChange: () => void;
 }
 
-interface InputProps {
-  label: string;
-  value: string;
-  note?: string;
-  children?: ReactNode;
-}
-
-function Input({ label, value, note, children }: InputProps): ReactNode {
-  return (
-    <View accessible className="items-center gap-0.5">
-      <Overline>{label}</Overline>
-      <View className="min-h-7 flex-row items-center gap-0.5">
-        <Title role={undefined}>{value}</Title>
-        {children}
-      </View>
-      {note && <Caption className="text-center text-xs">{note}</Caption>}
-    </View>
-  );
-}
-
 /** What the suggestion was worked out from. */
 function Inputs({ proposal }: { proposal: Proposal }): ReactNode {
-  const { carbsG, glucoseMgdl, glucoseAgeMs, glucoseTrend, calculation } = proposal;
+  const { carbsG, glucoseMgdl, glucoseAgeMs, glucoseTrend, calculation, notices } = proposal;
   const { bolusesU, injectedU, unconfirmedU } = printSum(proposal);
   const unit = calculation.glucoseUnit ?? 'mg/dL';
   const nowMs = useNow();
   const [openedMs] = useState(nowMs);
-  const origin =
-    glucoseAgeMs === undefined ? 'Typed' : formatAge(glucoseAgeMs + Math.abs(nowMs - openedMs));
+  const arrow = glucoseTrend && ARROWS[glucoseTrend];
+  const age = glucoseAgeMs === undefined ? 'Typed by you' : formatAge(glucoseAgeMs + Math.abs(nowMs - openedMs));
+  const isAlarming = notices.some(({ kind }) => kind === 'lowGlucose' || kind === 'fallingFast');
   return (
     <View testID="bolus-inputs">
       <FigureRow>
-        <Input label="Carbs" value={carbsG ? `${formatAmount(carbsG)} g` : 'None'} />
+        <Figure icon={Utensils} label="Carbs" value={formatAmount(carbsG ?? 0)} unit="g" />
         {glucoseMgdl === undefined ? (
-          <Input label="Glucose" value="None" />
+          <Figure icon={Droplet} label="Glucose" value="None" />
         ) : (
-          <Input
-            label="Glucose"
+          <Figure
+            icon={arrow?.icon ?? Droplet}
+            tone={isAlarming ? 'warning' : undefined}
+            label={arrow?.label ?? 'Glucose'}
             value={formatGlucose(glucoseMgdl, unit)}
-            note={`${unit}\n${origin}`}
-          >
-            {glucoseTrend && <TrendArrow trend={glucoseTrend} />}
-          </Input>
+            unit={unit}
+            note={age}
+          />
         )}
-        <Input label="Active" value={`${formatUnits(bolusesU + injectedU + unconfirmedU)} U`} />
+        <Figure
+          icon={Activity}
+          label="Active"
+          value={formatUnits(bolusesU + injectedU + unconfirmedU)}
+          unit="U"
+        />
       </FigureRow>
     </View>
   );
@@ -122,7 +112,7 @@ export function ConfirmStep(props: ConfirmStepProps): ReactNode {
         <View
           accessible
           aria-live="polite"
-          className={again ? 'items-center' : 'items-center py-4'}
+          className={again ? 'items-center' : 'items-center pt-2 pb-1'}
         >
           <Display testID="final-dose">{dose}</Display>
           <Body>units of insulin</Body>

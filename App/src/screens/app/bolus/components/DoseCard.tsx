@@ -82,7 +82,7 @@ export function DoseCard({ entry, ref }: { entry: BolusEntry; ref: Ref<TextInput
 
   function takeSuggestion(): void {
     draft.followSuggestion();
-    entry.clearRefusal();
+    entry.refuse(undefined);
   }
 
   return (

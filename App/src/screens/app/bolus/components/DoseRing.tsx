@@ -14,15 +14,15 @@ interface DoseRingProps {
   small: boolean;
 }
 
-/** What the patch has reported, and nothing else: it never moves by itself, and unknown is not 0. */
+/** What the patch has reported, and nothing else: it never moves by itself. */
 export function DoseRing({ bolus, tone, lastKnown, small }: DoseRingProps): ReactNode {
-  const { deliveredU, requestedU, unconfirmed } = bolus;
+  const { deliveredU, requestedU } = bolus;
   const color = useToneColor(tone);
   const [size, strokeWidth, Amount] = small ? [148, 8, Headline] : [232, 12, Display];
   const r = (size - strokeWidth) / 2;
   const round = 2 * Math.PI * r;
   const circle = { cx: size / 2, cy: size / 2, r, fill: 'none', stroke: color, strokeWidth };
-  const known = !unconfirmed && bolus.state !== 'pending';
+  const known = bolus.state !== 'pending';
   const caption = { maxFontSizeMultiplier: 1.3, className: 'web:text-[min(0.875rem,18px)]' };
   return (
     <View
@@ -48,7 +48,7 @@ export function DoseRing({ bolus, tone, lastKnown, small }: DoseRingProps): Reac
       </View>
       {known && lastKnown && <Caption {...caption}>at least</Caption>}
       <Amount testID="delivered" tone={known ? 'default' : tone}>
-        {known ? formatUnits(deliveredU) : unconfirmed ? '?' : '…'}
+        {known ? formatUnits(deliveredU) : '…'}
       </Amount>
       <Caption {...caption}>of {formatUnits(requestedU)} U</Caption>
     </View>

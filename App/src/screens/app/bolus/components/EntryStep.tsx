@@ -1,17 +1,19 @@
 import { isBlank, type BolusField, type Review } from '@companion/core';
+import { cn } from 'heroui-native/utils';
 import { useRef, type ReactNode } from 'react';
-import { Keyboard, type TextInput } from 'react-native';
+import { Keyboard, View, type TextInput } from 'react-native';
 import { Button } from '@/components/Button';
 import { Refusal } from '@/components/Refusal';
 import { Screen } from '@/layouts/Screen.layout';
+import { useCramped } from '@/lib/useCramped';
 import { usePatient } from '@/stores/engine';
 import type { BolusEntry } from '../hooks/useBolusDraft';
-import { BlockRefusal } from './BlockRefusal';
 import { ChangedElsewhere } from './ChangedElsewhere';
 import { DoseCard } from './DoseCard';
 import { MealCard } from './MealCard';
 import { Warnings } from './ProposalNotices';
 import { DoseAgeQuestion, SameMealQuestion } from './Questions';
+import { UnblockButton } from './UnblockButton';
 
 interface EntryStepProps {
   entry: BolusEntry;
@@ -25,11 +27,18 @@ export function EntryStep({ entry, onReview, onCarbsSaved }: EntryStepProps): Re
   const carbs = useRef<TextInput>(null);
   const glucose = useRef<TextInput>(null);
   const dose = useRef<TextInput>(null);
-  const carbsG = view.proposal?.carbsG;
+  const cramped = useCramped();
+  const { carbsG = 0, suggestedU } = view.proposal ?? {};
   const hasNoDose = isBlank(view.texts.dose) || Number(view.texts.dose.replace(',', '.')) === 0;
+  const offersSaving = carbsG > 0 && (hasNoDose || block !== undefined);
+  const isLow = view.notices.some(({ kind }) => kind === 'lowGlucose');
+  const savingLeads = offersSaving && !block && (isLow || suggestedU === 0);
+  const size = offersSaving ? 'medium' : 'large';
+  const half = offersSaving && !cramped ? 'min-h-16 flex-1 px-2' : undefined;
 
   function showErrors(errors: Partial<Record<BolusField | 'form', string>>): void {
     entry.refuse(errors.form);
+    entry.showAllErrors();
     if (errors.carbs) carbs.current?.focus();
     else if (errors.glucose) glucose.current?.focus();
     else if (errors.dose) dose.current?.focus();
@@ -39,13 +48,13 @@ export function EntryStep({ entry, onReview, onCarbsSaved }: EntryStepProps): Re
   function review(): void {
     const reviewed = draft.review();
     if (!reviewed.ok) return showErrors(reviewed.errors);
-    entry.clearRefusal();
+    entry.refuse(undefined);
     onReview(reviewed.value);
   }
 
-  function saveCarbs(grams: number): void {
+  function saveCarbs(): void {
     const saved = draft.saveCarbs();
-    if (saved.ok) onCarbsSaved(grams);
+    if (saved.ok) onCarbsSaved(carbsG);
     else showErrors(saved.errors);
   }
 
@@ -55,15 +64,32 @@ export function EntryStep({ entry, onReview, onCarbsSaved }: EntryStepProps): Re
       title="Bolus"
       footer={
         <>
-          {block && <BlockRefusal block={block} />}
+          <Refusal testID="bolus-block" message={block?.message} />
           {entry.refusal !== block?.message && (
             <Refusal testID="bolus-refusal" message={entry.refusal} />
           )}
           {!entry.refusal && <Refusal testID="dose-refusal" message={entry.field('dose').error} />}
-          {carbsG !== undefined && carbsG > 0 && (hasNoDose || block) && (
-            <Button label="Save carbs only" variant="secondary" onPress={() => saveCarbs(carbsG)} />
-          )}
-          <Button label="Review bolus" size="large" disabled={Boolean(block)} onPress={review} />
+          <View className={cn('gap-3', half && 'flex-row')}>
+            {offersSaving && (
+              <Button
+                label="Save carbs only"
+                variant={savingLeads ? 'primary' : 'secondary'}
+                className={half}
+                onPress={saveCarbs}
+              />
+            )}
+            {block ? (
+              <UnblockButton code={block.code} size={size} className={half} />
+            ) : (
+              <Button
+                label="Review bolus"
+                variant={savingLeads ? 'secondary' : 'primary'}
+                size={size}
+                className={half}
+                onPress={review}
+              />
+            )}
+          </View>
         </>
       }
     >

@@ -1,38 +1,28 @@
-import type { DraftView } from '@companion/core';
+import type { DraftView, Trend } from '@companion/core';
 import { cn } from 'heroui-native/utils';
-import History from 'lucide-react-native/icons/history';
 import type { ReactNode, Ref } from 'react';
 import { View, type TextInput } from 'react-native';
-import { describeLastDose } from '@/components/bolus/describe-last-dose';
 import { Card } from '@/components/Card';
 import { NumberField } from '@/components/fields/TextField';
+import { ARROWS } from '@/components/GlucoseDisplay';
 import { Icon } from '@/components/Icon';
-import { Caption } from '@/components/Text';
 import { formatAge } from '@/lib/time';
 import { useCramped } from '@/lib/useCramped';
-import { useGlucoseUnit, usePatient } from '@/stores/engine';
+import { useGlucoseUnit } from '@/stores/engine';
 import type { BolusEntry } from '../hooks/useBolusDraft';
-import { TrendArrow } from './TrendArrow';
+import { LastDose } from './LastDose';
 
 function glucoseHint({ reading, texts }: DraftView): string {
   if (reading) return `Read ${formatAge(reading.ageMs).toLowerCase()}`;
   return texts.glucose === '' ? 'Optional' : 'Typed by you';
 }
 
-export function LastDose(): ReactNode {
-  const lastDose = usePatient().pump.lastDose();
-  const cramped = useCramped();
+function TrendArrow({ trend }: { trend: Trend }): ReactNode {
+  const { icon, label } = ARROWS[trend];
+  const tone = trend === 'down2' ? 'warning' : 'default';
   return (
-    <View testID="last-dose" className="flex-row items-center gap-2 border-t border-border pt-3">
-      {!cramped && <Icon icon={History} tone="muted" size={16} />}
-      <Caption className="flex-1">
-        {lastDose ? 'Last dose: ' : 'No recent dose'}
-        {lastDose && (
-          <Caption tone="default" className="font-medium">
-            {describeLastDose(lastDose)}
-          </Caption>
-        )}
-      </Caption>
+    <View role="img" aria-label={label} className="pr-2">
+      <Icon icon={icon} tone={tone} size={28} strokeWidth={2.5} />
     </View>
   );
 }
@@ -47,12 +37,11 @@ export function MealCard({ entry, carbsRef, glucoseRef }: MealCardProps): ReactN
   const { view } = entry;
   const unit = useGlucoseUnit();
   const cramped = useCramped();
-  const half = cramped ? undefined : 'flex-1';
   const trend = view.reading?.trend;
   return (
     <Card>
       <View className={cn('gap-3', !cramped && 'flex-row')}>
-        <View className={half}>
+        <View className={cn(!cramped && 'flex-4')}>
           <NumberField
             ref={carbsRef}
             label="Carbs (g)"
@@ -62,14 +51,14 @@ export function MealCard({ entry, carbsRef, glucoseRef }: MealCardProps): ReactN
             {...entry.field('carbs')}
           />
         </View>
-        <View className={half}>
+        <View className={cn(!cramped && 'flex-5')}>
           <NumberField
             ref={glucoseRef}
             label={`Glucose (${unit})`}
             large
             selectTextOnFocus={view.reading !== undefined}
             hint={glucoseHint(view)}
-            trailing={trend && <TrendArrow trend={trend} className="pr-2" />}
+            trailing={trend && <TrendArrow trend={trend} />}
             {...entry.field('glucose')}
           />
         </View>

@@ -7,10 +7,10 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { usePatient } from '@/stores/engine';
 
-type Sized = Pick<ComponentProps<typeof Button>, 'size'>;
+export type ButtonLook = Pick<ComponentProps<typeof Button>, 'size' | 'variant' | 'className'>;
 
 /** Reads the patch's status. It sends no dose. */
-export function CheckPatchButton({ size }: Sized): ReactNode {
+export function CheckPatchButton(look: ButtonLook): ReactNode {
   const { pump } = usePatient();
   // A silent patch changes nothing on screen, so the button itself shows that it has asked.
   function check(): Promise<void> {
@@ -22,24 +22,21 @@ export function CheckPatchButton({ size }: Sized): ReactNode {
       label="Check patch now"
       icon={RefreshCw}
       variant="secondary"
-      size={size}
+      {...look}
       onPress={check}
     />
   );
 }
 
 /** Opens the guided patch change, which returns to this screen. */
-export function ChangePatchButton({
-  size,
-  variant = 'secondary',
-}: Pick<ComponentProps<typeof Button>, 'size' | 'variant'>): ReactNode {
+export function ChangePatchButton(look: ButtonLook): ReactNode {
   const navigation = useNavigation();
   const { patch, patchElsewhere } = useStore(usePatient().pump.state);
   return (
     <Button
       label={patch || patchElsewhere ? 'Replace patch' : 'Pair a patch'}
-      variant={variant}
-      size={size}
+      variant="secondary"
+      {...look}
       onPress={() => navigation.navigate('PatchChange')}
     />
   );
@@ -49,7 +46,7 @@ export function ChangePatchButton({
 export function CancelBolusButton({
   cancel,
   size,
-}: Sized & Pick<TrackedBolus, 'cancel'>): ReactNode {
+}: Pick<ButtonLook, 'size'> & Pick<TrackedBolus, 'cancel'>): ReactNode {
   const { pump } = usePatient();
   return (
     <Button

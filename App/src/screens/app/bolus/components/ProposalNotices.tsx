@@ -26,7 +26,7 @@ interface NoticesProps {
   notices: BolusNotice[];
 }
 
-/** One card for all of them, with the most serious in the largest type. */
+/** One card for all of them, led by the first sentence of the most serious. */
 export function Warnings({ notices }: NoticesProps): ReactNode {
   const cramped = useCramped();
   const warnings = notices.filter(({ kind }) => LEVELS[kind] !== 'explanation');
@@ -42,15 +42,15 @@ export function Warnings({ notices }: NoticesProps): ReactNode {
           </View>
         )}
         <View className="flex-1 gap-1.5">
-          {warnings.map(({ kind, message }) => (
-            <Body
-              key={kind}
-              testID={`notice-${kind}`}
-              className={LEVELS[kind] === 'warning' ? 'font-semibold' : 'font-medium text-sm'}
-            >
-              {message}
-            </Body>
-          ))}
+          {warnings.map(({ kind, message }, index) => {
+            const [fact, ...rest] = index === 0 ? message.split(/(?<=\.) /) : [undefined, message];
+            return (
+              <View key={kind} testID={`notice-${kind}`}>
+                {fact && <Body className="font-semibold text-lg leading-snug">{fact} </Body>}
+                {rest.length > 0 && <Caption tone="default">{rest.join(' ')}</Caption>}
+              </View>
+            );
+          })}
         </View>
       </View>
     </View>

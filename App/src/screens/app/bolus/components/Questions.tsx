@@ -55,8 +55,7 @@ export function SameMealQuestion({ entry }: { entry: BolusEntry }): ReactNode {
   return (
     <Card testID="same-meal-question" outline={answer === undefined ? 'caution' : undefined}>
       <Strong role="alert">
-        You logged {formatAmount(carbsG)} g {formatAge(ageMs).toLowerCase()}, and that bolus didn’t
-        finish. Is this the same meal?
+        The bolus for {formatAmount(carbsG)} g, {formatAge(ageMs).toLowerCase()}, didn’t finish. Is this the same meal?
       </Strong>
       <Segmented
         hideLabel
@@ -65,7 +64,7 @@ export function SameMealQuestion({ entry }: { entry: BolusEntry }): ReactNode {
         value={answer === undefined ? undefined : answer ? 'same' : 'more'}
         onChange={(meal) => {
           entry.draft.answerSameMeal(meal === 'same');
-          entry.clearRefusal();
+          entry.refuse(undefined);
         }}
       />
     </Card>

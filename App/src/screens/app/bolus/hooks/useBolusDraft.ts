@@ -1,6 +1,7 @@
-import { isBlank, type BolusDraft, type BolusField, type DraftView } from '@companion/core';
+import { isBlank, type BolusDraft, type BolusField, type BolusNotice, type DraftView } from '@companion/core';
 import { useState } from 'react';
 import { useStore } from 'zustand';
+import { useArmed } from '@/lib/useArmed';
 import { usePatient, useRecordChanges } from '@/stores/engine';
 import { usePumpNow } from '@/stores/pump';
 
@@ -21,9 +22,9 @@ export interface BolusEntry {
   field(name: BolusField): FieldBinding;
   /** Why the last tap on a button did not act, until something is typed. */
   refusal?: string;
-  /** Shows a refusal, and with it the error of every field, even one that is still empty. */
   refuse(message?: string): void;
-  clearRefusal(): void;
+  /** Shows the error of every field, even one that is still empty, until something is typed. */
+  showAllErrors(): void;
 }
 
 /** Core's draft of a bolus, kept current, and when each of its errors is shown. */
@@ -31,31 +32,39 @@ export function useBolusDraft(retryOf?: string): BolusEntry {
   const { calculator } = usePatient();
   const [draft] = useState(() => calculator.openDraft(retryOf));
   const [focused, setFocused] = useState<BolusField>();
-  const [refused, setRefused] = useState<{ message?: string }>();
+  const [refusal, setRefusal] = useState<string>();
+  const [showsAllErrors, setShowsAllErrors] = useState(false);
+  const [glucoseKey, setGlucoseKey] = useState({ count: 0, noticesBefore: [] as BolusNotice[] });
   useStore(draft.state);
   useRecordChanges('carb', 'glucose');
   usePumpNow();
-  const view = draft.view();
+  const current = draft.view();
+  // Typing 230 passes through 23. The notices wait for a pause, so that no low flashes up.
+  const hasPaused = useArmed(glucoseKey.count) || glucoseKey.count === 0;
+  const view = hasPaused ? current : { ...current, notices: glucoseKey.noticesBefore };
 
   function shownError(name: BolusField): string | undefined {
     const text = view.texts[name];
     // Nearly every glucose value begins with digits that are out of range.
     const isTyping = focused === name && (name === 'glucose' || UNFINISHED.test(text.trim()));
-    return refused || !(isTyping || isBlank(text)) ? view.errors[name] : undefined;
+    return showsAllErrors || !(isTyping || isBlank(text)) ? view.errors[name] : undefined;
   }
 
   return {
     draft,
     view,
-    refusal: refused?.message,
-    refuse: (message) => setRefused({ message }),
-    clearRefusal: () => setRefused(undefined),
+    refusal,
+    refuse: setRefusal,
+    showAllErrors: () => setShowsAllErrors(true),
     field: (name) => ({
       value: view.texts[name],
       error: shownError(name),
       onChangeText(text) {
         draft.type(name, text);
-        setRefused(undefined);
+        setRefusal(undefined);
+        setShowsAllErrors(false);
+        if (name !== 'glucose') return;
+        setGlucoseKey({ count: glucoseKey.count + 1, noticesBefore: view.notices });
       },
       onFocus: () => setFocused(name),
       onBlur: () => setFocused(undefined),
