@@ -66,7 +66,12 @@ test('C6, C8: at 50 and falling fast, the warning, a refusal and both confirmati
   const warning = byId(page, 'notice-lowGlucose');
   await expect(warning).toContainText('Your glucose is low and falling fast: 50 mg/dL.');
   const arrow = page.getByRole('img', { name: 'Falling fast' });
-  await expectInView(warning, arrow, byId(page, 'bolus-calculation'), button(page, 'Save carbs only'));
+  await expectInView(
+    warning,
+    arrow,
+    byId(page, 'bolus-calculation'),
+    button(page, 'Save carbs only'),
+  );
   await inspect(page, 'low-1-form');
 
   await field(page, 'Dose').fill('12');
@@ -78,7 +83,12 @@ test('C6, C8: at 50 and falling fast, the warning, a refusal and both confirmati
   await field(page, 'Dose').fill('3');
   await button(page, 'Review bolus').click();
   await expect(button(page, 'Deliver 3.00 U')).toBeEnabled();
-  await expectInView(warning, byId(page, 'bolus-inputs'), byId(page, 'final-dose'), button(page, 'Change dose'));
+  await expectInView(
+    warning,
+    byId(page, 'bolus-inputs'),
+    byId(page, 'final-dose'),
+    button(page, 'Change dose'),
+  );
   await inspect(page, 'low-3-confirm');
 
   await button(page, 'Deliver 3.00 U').click();

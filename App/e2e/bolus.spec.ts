@@ -11,7 +11,9 @@ import {
   expectInView,
   field,
   heading,
+  inspect,
   newUser,
+  openSettings,
   openTab,
   pairDevices,
   readLedger,
@@ -22,6 +24,7 @@ import {
   sendReading,
   test,
   text,
+  type SeededUser,
 } from './support';
 
 async function boxOf(control: Locator) {
@@ -42,6 +45,19 @@ function localMinute(page: Page, atMs: number) {
     const localMs = ms - new Date(ms).getTimezoneOffset() * 60_000;
     return new Date(localMs).toISOString().slice(0, 16);
   }, atMs);
+}
+
+/** From 10 to 20, as the portal would. The app then comes to the front, and syncs. */
+async function changeRatioElsewhere(page: Page, patient: SeededUser) {
+  const stored = () => patient.send<{ carbRatio?: number }>('GET', '/settings');
+  await expect.poll(stored).toMatchObject({ carbRatio: 10 });
+  const changed = {
+    carbRatio: 20,
+    updatedAt: new Date().toISOString(),
+    fieldsUpdatedAt: undefined,
+  };
+  await patient.send('PUT', '/settings', { ...(await stored()), ...changed });
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 }
 
 function overlap(a: { y: number; height: number }, b: { y: number; height: number }) {
@@ -330,19 +346,31 @@ test('C11, S10: in mmol/L the sum adds up, and a change from elsewhere shows unt
   await expect(page.getByTestId('bolus-calculation')).toContainText(
     /6\.00 U.*\+ 1\.01 U\(12\.8 − 10\.0\) ÷ 2\.78.*− 0\.00 U.*Suggestion7\.00 U/,
   );
-  const stored = () => patient.send<{ carbRatio?: number }>('GET', '/settings');
-  await expect.poll(stored).toMatchObject({ carbRatio: 10 });
-  const changed = {
-    carbRatio: 20,
-    updatedAt: new Date().toISOString(),
-    fieldsUpdatedAt: undefined,
-  };
-  await patient.send('PUT', '/settings', { ...(await stored()), ...changed });
-  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await changeRatioElsewhere(page, patient);
   const notice = page.getByTestId('changed-elsewhere');
   await expect(notice).toContainText('Carb ratio changed from 10 to 20 g/U.');
   await expect(field(page, 'Dose')).toHaveValue('4.00');
   await screenshots(page, 'bolus-mmol');
   await button(notice, 'Got it').click();
   await expect(notice).toBeHidden();
+});
+
+test('S10: Therapy settings keep what was typed, and take a change from elsewhere', async ({
+  page,
+}) => {
+  const patient = await seedPatient(page, { devices: [] });
+  await openSettings(page, 'Therapy');
+  await expect(text(page, 'Corrections aim for this value.')).toBeVisible();
+  await inspect(page, 'therapy');
+  await field(page, 'Low target').fill('80');
+  await changeRatioElsewhere(page, patient);
+  await expect(field(page, 'Carb ratio')).toHaveValue('20');
+  await button(page, 'Save settings').click();
+  await expect(page.getByRole('dialog', { name: 'Save these changes?' })).toContainText(
+    /\?Low target changed from 70 to 80 mg.dL\.Save/,
+  );
+  await button(page, 'Save changes').click();
+  await expect
+    .poll(() => patient.send('GET', '/settings'))
+    .toMatchObject({ targetLow: 80, carbRatio: 20 });
 });

@@ -153,11 +153,7 @@ describe('a low', () => {
       const proposal = bench.propose({ carbs: '30' });
       expect(proposal).toMatchObject({ glucoseMgdl: undefined, prefillU: undefined });
       expect(said(proposal)[0]).toMatch(/^A recent reading is low and falling fast: (50|LOW)/);
-      expect(kinds(proposal)).toEqual([
-        'lowGlucose',
-        'readingNotUsed',
-        'noCorrection',
-      ]);
+      expect(kinds(proposal)).toEqual(['lowGlucose', 'readingNotUsed', 'noCorrection']);
     },
   );
 

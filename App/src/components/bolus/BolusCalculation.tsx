@@ -61,13 +61,15 @@ export function BolusCalculation(props: Calculated): ReactNode {
   return (
     <View testID="bolus-calculation" className="gap-3">
       <View className={cn('gap-2', !stacked && 'flex-row')}>
-        <Term stacked={stacked}
+        <Term
+          stacked={stacked}
           label="For carbs"
           value={`${formatUnits(sum.carbsU)} U`}
           working={carbsG ? `${formatAmount(carbsG)} g ÷ ${calculation.carbRatio}` : 'No carbs'}
         />
         {divider}
-        <Term stacked={stacked}
+        <Term
+          stacked={stacked}
           label="Correction"
           value={`+ ${formatUnits(sum.correctionU)} U`}
           working={correctionWorking(props)}

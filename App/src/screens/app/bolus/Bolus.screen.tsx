@@ -35,7 +35,8 @@ export function BolusScreen({ navigation, route }: RouteProps<'Bolus'>): ReactNo
       guard.release();
       navigation.replace('BolusProgress', { id: sent.value });
     } else {
-      entry.refuse(sent.message);
+      // The form shows a block by itself, and only for as long as it lasts.
+      entry.refuse(calculator.block() ? 'Nothing was sent.' : sent.message);
       setConfirming(undefined);
     }
   }

@@ -133,16 +133,16 @@ export function BolusProgressScreen({ route }: RouteProps<'BolusProgress'>): Rea
           ) : (
             <DoseRing bolus={bolus} tone={tone} lastKnown={unheard} small={unheard === true} />
           )}
-            {!isShownAbove && (
-              <Title role={undefined} className="text-center">
-                {timeLeft ?? lead}
-              </Title>
-            )}
-            {details.map((line) => (
-              <Body key={line} tone="muted" className="text-center">
-                {line}
-              </Body>
-            ))}
+          {!isShownAbove && (
+            <Title role={undefined} className="text-center">
+              {timeLeft ?? lead}
+            </Title>
+          )}
+          {details.map((line) => (
+            <Body key={line} tone="muted" className="text-center">
+              {line}
+            </Body>
+          ))}
           {next && (
             <View className={`rounded-2xl px-4 py-3 ${TONES[tone].tint}`}>
               <Strong testID="bolus-next" className="text-center">

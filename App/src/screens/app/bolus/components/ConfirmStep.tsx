@@ -39,7 +39,10 @@ function Inputs({ proposal }: { proposal: Proposal }): ReactNode {
   const nowMs = useNow();
   const [openedMs] = useState(nowMs);
   const arrow = glucoseTrend && ARROWS[glucoseTrend];
-  const age = glucoseAgeMs === undefined ? 'Typed by you' : formatAge(glucoseAgeMs + Math.abs(nowMs - openedMs));
+  const age =
+    glucoseAgeMs === undefined
+      ? 'Typed by you'
+      : formatAge(glucoseAgeMs + Math.abs(nowMs - openedMs));
   const isAlarming = notices.some(({ kind }) => kind === 'lowGlucose' || kind === 'fallingFast');
   return (
     <View testID="bolus-inputs">

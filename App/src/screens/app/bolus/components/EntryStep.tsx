@@ -23,7 +23,8 @@ interface EntryStepProps {
 
 export function EntryStep({ entry, onReview, onCarbsSaved }: EntryStepProps): ReactNode {
   const { draft, view } = entry;
-  const block = usePatient().calculator.block();
+  const { calculator } = usePatient();
+  const block = calculator.block();
   const carbs = useRef<TextInput>(null);
   const glucose = useRef<TextInput>(null);
   const dose = useRef<TextInput>(null);
@@ -47,7 +48,7 @@ export function EntryStep({ entry, onReview, onCarbsSaved }: EntryStepProps): Re
 
   function review(): void {
     const reviewed = draft.review();
-    if (!reviewed.ok) return showErrors(reviewed.errors);
+    if (!reviewed.ok) return showErrors(calculator.block() ? {} : reviewed.errors);
     entry.refuse(undefined);
     onReview(reviewed.value);
   }
@@ -65,9 +66,7 @@ export function EntryStep({ entry, onReview, onCarbsSaved }: EntryStepProps): Re
       footer={
         <>
           <Refusal testID="bolus-block" message={block?.message} />
-          {entry.refusal !== block?.message && (
-            <Refusal testID="bolus-refusal" message={entry.refusal} />
-          )}
+          <Refusal testID="bolus-refusal" message={entry.refusal} />
           {!entry.refusal && <Refusal testID="dose-refusal" message={entry.field('dose').error} />}
           <View className={cn('gap-3', half && 'flex-row')}>
             {offersSaving && (

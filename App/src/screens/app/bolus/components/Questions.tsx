@@ -55,7 +55,8 @@ export function SameMealQuestion({ entry }: { entry: BolusEntry }): ReactNode {
   return (
     <Card testID="same-meal-question" outline={answer === undefined ? 'caution' : undefined}>
       <Strong role="alert">
-        The bolus for {formatAmount(carbsG)} g, {formatAge(ageMs).toLowerCase()}, didn’t finish. Is this the same meal?
+        The bolus for {formatAmount(carbsG)} g, {formatAge(ageMs).toLowerCase()}, is unfinished. Is
+        this the same meal?
       </Strong>
       <Segmented
         hideLabel

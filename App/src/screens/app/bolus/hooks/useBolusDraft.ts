@@ -1,4 +1,10 @@
-import { isBlank, type BolusDraft, type BolusField, type BolusNotice, type DraftView } from '@companion/core';
+import {
+  isBlank,
+  type BolusDraft,
+  type BolusField,
+  type BolusNotice,
+  type DraftView,
+} from '@companion/core';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useArmed } from '@/lib/useArmed';
