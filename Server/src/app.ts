@@ -1,13 +1,13 @@
-import { LIMITS } from '@companion/core';
-import { Hono, type HonoRequest, type MiddlewareHandler } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
+import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import { secureHeaders } from 'hono/secure-headers';
+import { createBodyBudget, limitBody } from './middleware/body-limits';
 import { clientAddress } from './middleware/client-address';
 import { answerErrors } from './middleware/errors';
 import { webBuild } from './middleware/web-build';
 import { apiRoutes } from './routes/index.route';
 import type { Services } from './routes/router';
+import type { AppEnv } from './types/app.types';
 
 const SELF = ["'self'"];
 const SELF_OR_INLINE_DATA = [...SELF, 'data:', 'blob:'];
@@ -19,22 +19,11 @@ export interface AppOptions {
   trustProxy?: boolean;
 }
 
-/** CORS and the body limit turn bodies into web streams, which is slow, so most requests skip them. */
-function when(applies: (req: HonoRequest) => boolean, step: MiddlewareHandler): MiddlewareHandler {
-  return (c, next) => (applies(c.req) ? step(c, next) : next());
-}
-
-const hasOrigin = (req: HonoRequest): boolean => req.header('origin') !== undefined;
-
-const isChunked = (req: HonoRequest): boolean => req.header('transfer-encoding') !== undefined;
-
-const isTooLarge = (req: HonoRequest): boolean =>
-  Number(req.header('content-length')) > LIMITS.requestBytes;
-
-const TOO_LARGE = { error: 'A request can hold 2 MB at most.' };
-
-export function createApp(services: Services, { webDir, trustProxy = false }: AppOptions): Hono {
-  const app = new Hono();
+export function createApp(
+  services: Services,
+  { webDir, trustProxy = false }: AppOptions,
+): Hono<AppEnv> {
+  const app = new Hono<AppEnv>();
   app.use(
     secureHeaders({
       xFrameOptions: 'DENY',
@@ -52,18 +41,16 @@ export function createApp(services: Services, { webDir, trustProxy = false }: Ap
     }),
   );
   // There are no cookies, so another origin, such as the portal, gains nothing without a token.
-  app.use(when(hasOrigin, cors({ exposeHeaders: ['Date'], maxAge: 7200 })));
+  const allowOrigin = cors({ exposeHeaders: ['Date'], maxAge: 7200 });
+  // CORS turns bodies into web streams, which is slow, so requests from phones skip it.
+  app.use((c, next) => (c.req.header('origin') === undefined ? next() : allowOrigin(c, next)));
+  const admission = { queues: services.runtime.queues, holdBody: createBodyBudget() };
   app.use((c, next) => {
     c.header('Cache-Control', 'no-store');
+    c.set('admission', admission);
     return next();
   });
-  const limitBody = bodyLimit({
-    maxSize: LIMITS.requestBytes,
-    // A body that was half read leaves its connection unfit for another request.
-    onError: (c) => c.json(TOO_LARGE, 413, { Connection: 'close' }),
-  });
-  app.use(when(isChunked, limitBody));
-  app.use(when(isTooLarge, async (c) => c.json(TOO_LARGE, 413)));
+  app.use(limitBody);
   app.use('/auth/*', clientAddress(trustProxy));
 
   app.route('/', apiRoutes(services));

@@ -7,10 +7,13 @@ import type { DestinationStream } from 'pino';
 import { WebSocketServer } from 'ws';
 import { createApp, type AppOptions } from './app';
 import { openDatabase } from './config/db.config';
+import { SERVER_LIMITS } from './config/limits.config';
 import { createLogger } from './config/logger.config';
 import { DEFAULT_TIMING, type Timing } from './config/timing.config';
 import { createAccounts, replacePassword } from './services/account.service';
+import { createQueues } from './services/queue.service';
 import { createSignIns, loadSecret } from './services/sign-in.service';
+import { upgradeStatuses } from './services/status-upgrade.service';
 import { openStream } from './services/stream.service';
 import { createThrottle } from './services/throttle.service';
 import { startUpkeep } from './services/upkeep.service';
@@ -18,7 +21,6 @@ import type { Runtime } from './types/app.types';
 import type { DatabaseOptions } from './types/database.types';
 
 const GOING_AWAY = 1001;
-const SOCKET_MESSAGE_BYTES = 256 * 1024;
 const DRAIN_MS = 3 * SECOND_MS;
 
 export interface ServerOptions extends DatabaseOptions, AppOptions {
@@ -26,6 +28,8 @@ export interface ServerOptions extends DatabaseOptions, AppOptions {
   port?: number;
   host?: string;
   accessTokenSeconds?: number;
+  /** The most that one account's records may take, as JSON. */
+  accountBytes?: number;
   timing?: Partial<Timing>;
   /** Standard error, unless given. */
   logTo?: DestinationStream;
@@ -55,23 +59,26 @@ async function drain(http: Server, sockets: WebSocketServer): Promise<void> {
 
 async function serve(runtime: Runtime, options: ServerOptions): Promise<RunningServer> {
   const { port = 0, host = '127.0.0.1', accessTokenSeconds = 15 * 60 } = options;
+  await upgradeStatuses(runtime);
   const secret = await loadSecret(runtime.db);
   const signIns = createSignIns(runtime, secret, accessTokenSeconds);
   const stream = await openStream(runtime, signIns);
-  const accounts = createAccounts(runtime.db, secret);
   const throttle = createThrottle(runtime.db);
+  const accounts = createAccounts(runtime, secret, throttle);
   const app = createApp({ runtime, accounts, signIns, throttle, stream }, options);
 
-  const sockets = new WebSocketServer({ noServer: true, maxPayload: SOCKET_MESSAGE_BYTES });
+  const sockets = new WebSocketServer({ noServer: true, maxPayload: SERVER_LIMITS.receiptBytes });
   const http = createAdaptorServer({ fetch: app.fetch, websocket: { server: sockets } }) as Server;
   // Longer than a proxy keeps an idle connection, so that none is reused just as it closes.
   http.keepAliveTimeout = 2.5 * MINUTE_MS;
+  // A body that has stopped arriving holds memory. Node's own limit is five minutes.
+  http.requestTimeout = MINUTE_MS;
   await once(http.listen(port, host), 'listening');
   const stopUpkeep = startUpkeep(runtime, stream);
 
   async function shutDown(): Promise<void> {
     await Promise.all([drain(http, sockets), stopUpkeep()]);
-    await stream.settled();
+    await stream.departed();
     await runtime.close();
   }
   let closing: Promise<void> | undefined;
@@ -86,8 +93,10 @@ export async function startServer(options: ServerOptions = {}): Promise<RunningS
   const log = createLogger(options.logTo);
   const database = await openDatabase(options, log);
   const timing = { ...DEFAULT_TIMING, ...options.timing };
+  const queues = createQueues({ embedded: !options.databaseUrl });
+  const { accountBytes = SERVER_LIMITS.accountBytes } = options;
   try {
-    return await serve({ ...database, log, timing }, options);
+    return await serve({ ...database, log, timing, queues, accountBytes }, options);
   } catch (error) {
     await database.close();
     throw error;

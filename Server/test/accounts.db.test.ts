@@ -145,7 +145,10 @@ describe('settings', () => {
 
     const newer = at(-MINUTE_MS, { ...therapy, carbRatio: 12 });
     await put(newer);
-    expect((await put(at(-2 * MINUTE_MS))).body).toEqual(newer);
+    expect((await put(at(-2 * MINUTE_MS))).body).toEqual({
+      ...newer,
+      fieldsUpdatedAt: expect.any(Object),
+    });
     expect((await put(at(0, { glucoseUnit: 'mmol/L' }))).body).toMatchObject({ carbRatio: 12 });
   });
 

@@ -112,7 +112,7 @@ describe('push', () => {
     expect((await patient.push([entry, entry])).rejected).toEqual([]);
     expect(await patient.push([{ ...entry, data: { ...entry.data, grams: 5 } }])).toEqual({
       accepted: [],
-      rejected: [{ id: entry.id, reason: expect.stringMatching(/^updatedAt/) }],
+      rejected: [{ id: entry.id, code: 'conflict', reason: expect.stringMatching(/^updatedAt/) }],
     });
     await patient.push([{ ...entry, deleted: true }]);
     await patient.push([entry]);

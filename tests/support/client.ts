@@ -3,8 +3,10 @@ import { once } from 'node:events';
 import { Agent, request } from 'node:http';
 import { text } from 'node:stream/consumers';
 import {
+  applySummaryChange,
   streamMessageSchema,
   type AlarmDelivery,
+  type PatientSummary,
   type PushReply,
   type RecordPage,
   type Role,
@@ -106,6 +108,8 @@ export async function registerPair(url: string) {
 }
 
 interface WatchOptions {
+  /** Asks for what the app does: whole summaries, and then their changes. */
+  changes?: boolean;
   confirms?: boolean;
   answersHeartbeats?: boolean;
   onAlarm?(delivery: AlarmDelivery): void;
@@ -113,15 +117,24 @@ interface WatchOptions {
 
 /** Opens the alert stream, and resolves once its first message has come. */
 export async function watch(client: Client, options: WatchOptions = {}) {
-  const { confirms = true, answersHeartbeats = true, onAlarm } = options;
+  const { changes, confirms = true, answersHeartbeats = true, onAlarm } = options;
   const socket = new WebSocket(`${client.url.replace('http', 'ws')}/alerts/stream`);
   const messages: StreamMessage[] = [];
   const alarms: AlarmDelivery[] = [];
+  let patients: PatientSummary[] | undefined;
+  let bytes = 0;
   const closed = new Promise<number>((resolve) => socket.once('close', resolve));
   socket.on('error', () => undefined);
   socket.on('message', (data) => {
     const message = streamMessageSchema.parse(JSON.parse(String(data)));
     messages.push(message);
+    bytes += String(data).length;
+    if (message.kind === 'patients') patients = message.patients;
+    for (const change of message.kind === 'patientChanges' ? message.changes : []) {
+      patients = patients?.map((one) =>
+        one.id === change.id ? applySummaryChange(one, change) : one,
+      );
+    }
     if (message.kind === 'heartbeat' && answersHeartbeats) socket.send('{"kind":"alive"}');
     if (message.kind !== 'alarms') return;
     alarms.push(...message.alarms);
@@ -130,7 +143,7 @@ export async function watch(client: Client, options: WatchOptions = {}) {
     if (confirms) socket.send(JSON.stringify({ kind: 'received', receipts }));
   });
   await once(socket, 'open');
-  socket.send(JSON.stringify({ token: client.signIn.accessToken }));
+  socket.send(JSON.stringify({ token: client.signIn.accessToken, changes }));
   await Promise.race([once(socket, 'message'), closed]);
 
   return {
@@ -140,7 +153,8 @@ export async function watch(client: Client, options: WatchOptions = {}) {
     closed,
     alarmIds: () => [...new Set(alarms.map(({ record }) => record.id))],
     latest: (id: string) => alarms.findLast(({ record }) => record.id === id)?.record.data,
-    patients: () => messages.findLast((message) => message.kind === 'patients')?.patients,
+    patients: () => patients,
+    bytes: () => bytes,
     shares: () => messages.findLast((message) => message.kind === 'shares')?.shares,
     async close() {
       socket.close();

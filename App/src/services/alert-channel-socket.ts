@@ -1,10 +1,12 @@
 import {
+  createTimer,
   SECOND_MS,
   streamMessageSchema,
   type StreamMessage,
   type StreamReply,
   type Unsubscribe,
 } from '@companion/core';
+import { clock } from './clock.service';
 
 export type SocketClass = new (url: string) => WebSocket;
 
@@ -51,20 +53,29 @@ function readMessage(data: unknown): StreamMessage | undefined {
 export function keepSocketOpen(options: SocketOptions): Unsubscribe {
   const { url, Socket, timing } = options;
   let retryMs = timing.firstRetryMs;
-  let timer: ReturnType<typeof setTimeout> | undefined;
   /** Events from any attempt but this one are ignored. */
   let current: { socket?: WebSocket } | undefined;
-
-  function schedule(task: () => void, delayMs: number): void {
-    clearTimeout(timer);
-    timer = setTimeout(task, delayMs);
-  }
+  const retry = createTimer(clock, connect);
+  const silence = createTimer(clock, giveUp);
+  // Giving up on a late socket would add load to a server that is slow because it is busy.
+  const lateness = createTimer(clock, () => {
+    silence.restart(timing.silenceMs);
+    options.onLost();
+  });
 
   function abandon(): void {
     const socket = current?.socket;
     current = undefined;
-    clearTimeout(timer);
+    for (const timer of [retry, silence, lateness]) timer.cancel();
     socket?.close();
+  }
+
+  function giveUp(): void {
+    abandon();
+    // Spread out, so that a server's restart does not bring every phone back in one instant.
+    retry.start(retryMs * (0.5 + Math.random() / 2));
+    retryMs = Math.min(2 * retryMs, timing.slowestRetryMs);
+    options.onLost();
   }
 
   function connect(): void {
@@ -72,35 +83,28 @@ export function keepSocketOpen(options: SocketOptions): Unsubscribe {
     current = attempt;
 
     function lose(): void {
-      if (current !== attempt) return;
-      abandon();
-      // Spread out, so that a server's restart does not bring every phone back in one instant.
-      schedule(connect, retryMs * (0.5 + Math.random() / 2));
-      retryMs = Math.min(2 * retryMs, timing.slowestRetryMs);
-      options.onLost();
+      if (current === attempt) giveUp();
     }
 
     function open(token: string): void {
       if (current !== attempt) return;
       const socket = (attempt.socket = new Socket(url));
-      socket.onopen = () => socket.send(JSON.stringify({ token, muted: options.isMuted() }));
+      socket.onopen = () =>
+        socket.send(JSON.stringify({ token, muted: options.isMuted(), changes: true }));
       socket.onerror = lose;
       socket.onclose = lose;
       socket.onmessage = ({ data }) => {
         const message = current === attempt ? readMessage(data) : undefined;
         if (!message) return;
-        schedule(lose, timing.silenceMs);
+        lateness.cancel();
+        silence.restart(timing.silenceMs);
         retryMs = timing.firstRetryMs;
         const reply = options.onMessage(message);
         if (reply && socket.readyState === socket.OPEN) socket.send(JSON.stringify(reply));
       };
     }
 
-    // Giving up on a late socket would add load to a server that is slow because it is busy.
-    schedule(() => {
-      schedule(lose, timing.silenceMs);
-      options.onLost();
-    }, timing.openWithinMs);
+    lateness.start(timing.openWithinMs);
     options.accessToken().then(open).catch(lose);
   }
 

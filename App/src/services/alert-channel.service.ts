@@ -1,16 +1,21 @@
 import {
   ALARMS_PER_MESSAGE,
+  createTimer,
   pollReplySchema,
   SECOND_MS,
+  type AccountVersion,
   type AlertChannel,
   type AlertEvent,
-  type AlarmReceipt,
-  type StreamMessage,
+  type ChannelLink,
+  type Receipts,
   type Unsubscribe,
 } from '@companion/core';
+import { createNanoEvents } from 'nanoevents';
+import { createReceiver } from './alert-channel-receiver';
 import { keepSocketOpen, SOCKET_TIMING, type SocketClass } from './alert-channel-socket';
 import { expectNoContent, parseReply } from './api-errors';
 import type { Api } from './api.service';
+import { clock } from './clock.service';
 
 const TIMING = { ...SOCKET_TIMING, pollMs: 4 * SECOND_MS, requestMs: 8 * SECOND_MS };
 
@@ -23,18 +28,20 @@ interface ChannelOptions {
   timing?: Partial<typeof TIMING>;
 }
 
-type Handler = (event: AlertEvent) => void;
-
 export function createAlertChannel(options: ChannelOptions): AlertChannel {
   const { http, accessToken } = options.api;
   const { isMuted = (): boolean => false } = options;
   const timing = { ...TIMING, ...options.timing };
   const quickly = { timeout: timing.requestMs };
+  const events = createNanoEvents<{ account(version: AccountVersion | undefined): void }>();
 
-  function subscribe(handler: Handler): Unsubscribe {
+  function subscribe(handler: (event: AlertEvent) => void): Unsubscribe {
     let stopped = false;
+    let isSocketLive = false;
     /** The present stretch of polling. An answer to an earlier one may be out of date. */
-    let polling: { timer?: ReturnType<typeof setTimeout> } | undefined;
+    let polling: { cursor?: string } | undefined;
+    const receiver = createReceiver(handled);
+    const pollTimer = createTimer(clock, poll);
 
     /** A handler that fails on one event must still get the next. */
     function handled(event: AlertEvent): boolean {
@@ -47,39 +54,41 @@ export function createAlertChannel(options: ChannelOptions): AlertChannel {
       }
     }
 
-    /** Returns receipts for the alarms that the handler took. The rest will come again. */
-    function deliver(message: StreamMessage): AlarmReceipt[] {
-      if (message.kind === 'patients' || message.kind === 'shares') handled(message);
-      if (message.kind !== 'alarms') return [];
-      return message.alarms
-        .filter(({ patientId, record }) => handled({ kind: 'alarm', patientId, record }))
-        .map(({ receipt }) => receipt);
+    function report(link: ChannelLink): void {
+      if (link === 'down') receiver.disconnect();
+      handled({ kind: 'link', link });
+      events.emit('account', receiver.accountVersion());
     }
 
+    const confirm = (receipts: Receipts): Promise<number> =>
+      http.post('/alerts/received', receipts, quickly).then(
+        () => receipts.receipts.length,
+        () => 0,
+      );
+
     /** A poll also renews an expired token, which the socket's next attempt then uses. */
-    async function poll(stretch: NonNullable<typeof polling>): Promise<void> {
+    async function poll(): Promise<void> {
+      const stretch = (polling ??= {});
+      const params = { muted: isMuted(), changes: true, since: stretch.cursor };
       const reply = await http
-        .get('/alerts/poll', { ...quickly, params: { muted: isMuted() } })
+        .get('/alerts/poll', { ...quickly, params })
         .then((response) => parseReply(pollReplySchema, response))
         .catch(() => undefined);
       if (polling !== stretch) return;
-      const receipts = reply?.messages.flatMap(deliver) ?? [];
-      handled({ kind: 'link', link: reply ? 'polling' : 'down' });
+      stretch.cursor = reply?.cursor;
+      const answers = reply?.messages.flatMap((message) => receiver.take(message) ?? []) ?? [];
+      report(reply ? 'polling' : 'down');
 
-      const confirmed =
-        receipts.length > 0 &&
-        (await http.post('/alerts/received', { receipts }, quickly).catch(() => false));
+      const confirmed = await Promise.all(answers.map(confirm));
       if (polling !== stretch) return;
-      const moreWaiting = confirmed && receipts.length === ALARMS_PER_MESSAGE;
-      stretch.timer = setTimeout(() => void poll(stretch), moreWaiting ? 0 : timing.pollMs);
+      pollTimer.restart(confirmed.includes(ALARMS_PER_MESSAGE) ? 0 : timing.pollMs);
     }
 
     function stopPolling(): void {
-      clearTimeout(polling?.timer);
+      pollTimer.cancel();
       polling = undefined;
     }
 
-    let socketLive = false;
     const closeSocket = keepSocketOpen({
       url: http.getUri({ url: '/alerts/stream' }).replace(/^http/, 'ws'),
       Socket: options.WebSocket ?? WebSocket,
@@ -88,16 +97,16 @@ export function createAlertChannel(options: ChannelOptions): AlertChannel {
       isMuted,
       onMessage(message) {
         stopPolling();
-        const receipts = deliver(message);
-        const isHeartbeat = message.kind === 'heartbeat';
-        if (isHeartbeat || !socketLive) handled({ kind: 'link', link: 'socket' });
-        socketLive = true;
-        if (isHeartbeat) return { kind: 'alive', muted: isMuted() };
-        return receipts.length > 0 ? { kind: 'received', receipts } : undefined;
+        const receipts = receiver.take(message);
+        if (message.kind === 'heartbeat' || !isSocketLive) report('socket');
+        else if (message.kind === 'account') events.emit('account', receiver.accountVersion());
+        isSocketLive = true;
+        if (message.kind === 'heartbeat') return { kind: 'alive', muted: isMuted() };
+        return receipts && { kind: 'received', ...receipts };
       },
       onLost() {
-        socketLive = false;
-        if (!polling) void poll((polling = {}));
+        isSocketLive = false;
+        if (!polling) void poll();
       },
     });
 
@@ -112,5 +121,6 @@ export function createAlertChannel(options: ChannelOptions): AlertChannel {
     register: (token) => http.put('/alerts/push-token', { token }).then(expectNoContent),
     publish: (alarm) => http.post('/alarms', alarm, quickly).then(expectNoContent),
     subscribe,
+    onAccountVersion: (listener) => events.on('account', listener),
   };
 }

@@ -21,7 +21,7 @@ const secretsSchema = z.object({
 });
 type Secrets = z.infer<typeof secretsSchema>;
 
-export interface TokenKeeper {
+export interface TokenStore {
   /** Rejects as `unreachable` while the vault cannot be read, which is not a lost sign-in. */
   read(): Promise<Secrets>;
   /** Holds from now on, even if the vault refuses it. */
@@ -38,7 +38,7 @@ function parse(text: string | undefined): Secrets {
   }
 }
 
-export function createTokenKeeper(vault: Vault): TokenKeeper {
+export function createTokenStore(vault: Vault): TokenStore {
   let secrets: Secrets | undefined;
   // Reads and writes take turns, so that a slow one cannot undo a later one.
   let turn: Promise<unknown> = Promise.resolve();

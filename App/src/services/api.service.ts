@@ -5,12 +5,12 @@ import {
   SECOND_MS,
   signInReplySchema,
   type Backend,
-  type Unsubscribe,
   type User,
 } from '@companion/core';
 import axios, { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import { createNanoEvents } from 'nanoevents';
 import { expectNoContent, parseReply, toBackendError } from './api-errors';
-import { createTokenKeeper, type Tokens, type Vault } from './api-tokens';
+import { createTokenStore, type Tokens, type Vault } from './api-tokens';
 import { clock } from './clock.service';
 
 type SignInCalls = 'logout' | 'actFor' | 'reportSignOuts' | 'onSignInEnded' | 'onServerTime';
@@ -25,33 +25,30 @@ export interface Api extends Pick<Backend, SignInCalls> {
 
 const TIMEOUT_MS = 15 * SECOND_MS;
 
-function listen<T>(listeners: Set<T>, listener: T): Unsubscribe {
-  listeners.add(listener);
-  return () => void listeners.delete(listener);
-}
-
 const signInEnded = (): BackendError =>
   new BackendError('unauthorized', 'Your sign-in has ended. Sign in again.');
 
 export function createApi({ baseUrl, vault }: { baseUrl: string; vault: Vault }): Api {
   const defaults = { baseURL: baseUrl, timeout: TIMEOUT_MS };
   const anonymous = axios.create(defaults);
-  const keeper = createTokenKeeper(vault);
-  const endListeners = new Set<() => void>();
-  const timeListeners = new Set<(serverMs: number, roundTripMs: number) => void>();
+  const tokenStore = createTokenStore(vault);
+  const events = createNanoEvents<{
+    signInEnded(): void;
+    serverTime(serverMs: number, roundTripMs: number): void;
+  }>();
   const refreshes = new Map<string, Promise<Tokens>>();
   let ownerId: string | undefined;
 
   anonymous.interceptors.response.use(undefined, (error) => Promise.reject(toBackendError(error)));
 
   function end(userId: string | undefined): BackendError {
-    if (ownerId === undefined || userId === ownerId) endListeners.forEach((listener) => listener());
+    if (ownerId === undefined || userId === ownerId) events.emit('signInEnded');
     return signInEnded();
   }
 
   /** A call is bound to its account when it is made, so a later sign-in cannot lend it tokens. */
   async function tokensOf(userId: string | undefined): Promise<Tokens> {
-    const { tokens } = await keeper.read();
+    const { tokens } = await tokenStore.read();
     if (!tokens || (userId !== undefined && tokens.userId !== userId)) throw end(userId);
     return tokens;
   }
@@ -59,7 +56,7 @@ export function createApi({ baseUrl, vault }: { baseUrl: string; vault: Vault })
   /** Leaves alone a sign-in or sign-out that came in between, and tells whether none did. */
   async function replace(old: Tokens, tokens: Tokens | undefined): Promise<boolean> {
     let isCurrent = false;
-    await keeper.update((secrets) => {
+    await tokenStore.update((secrets) => {
       isCurrent = secrets.tokens?.refreshToken === old.refreshToken;
       return isCurrent ? { ...secrets, tokens } : secrets;
     });
@@ -98,7 +95,7 @@ export function createApi({ baseUrl, vault }: { baseUrl: string; vault: Vault })
     const response = await anonymous.request({ ...config, headers });
     const serverMs = Date.parse(String(response.headers.date));
     const roundTripMs = elapsedSince(clock, sentAt);
-    if (!Number.isNaN(serverMs)) timeListeners.forEach((hear) => hear(serverMs, roundTripMs));
+    if (!Number.isNaN(serverMs)) events.emit('serverTime', serverMs, roundTripMs);
     return response;
   }
 
@@ -116,14 +113,14 @@ export function createApi({ baseUrl, vault }: { baseUrl: string; vault: Vault })
 
   async function reportSignOuts(): Promise<boolean> {
     try {
-      for (const refreshToken of (await keeper.read()).signedOut) {
+      for (const refreshToken of (await tokenStore.read()).signedOut) {
         await anonymous
           .post('/auth/logout', { refreshToken })
           .then(expectNoContent)
           .catch((error: BackendError) => {
             if (error.failure === 'unreachable' || error.failure === 'throttled') throw error;
           });
-        await keeper.update((secrets) => ({
+        await tokenStore.update((secrets) => ({
           ...secrets,
           signedOut: secrets.signedOut.filter((token) => token !== refreshToken),
         }));
@@ -148,11 +145,11 @@ export function createApi({ baseUrl, vault }: { baseUrl: string; vault: Vault })
       // An earlier sign-out must reach the server first, or it would pass for the latest news.
       await reportSignOuts();
       const { user, ...pair } = parseReply(signInReplySchema, await anonymous.post(route, body));
-      await keeper.update((secrets) => ({ ...secrets, tokens: { userId: user.id, ...pair } }));
+      await tokenStore.update((secrets) => ({ ...secrets, tokens: { userId: user.id, ...pair } }));
       return user;
     },
     async logout() {
-      await keeper.update((secrets) =>
+      await tokenStore.update((secrets) =>
         secrets.tokens
           ? { signedOut: [...secrets.signedOut, secrets.tokens.refreshToken] }
           : secrets,
@@ -163,7 +160,7 @@ export function createApi({ baseUrl, vault }: { baseUrl: string; vault: Vault })
       ownerId = userId;
     },
     reportSignOuts,
-    onSignInEnded: (listener) => listen(endListeners, listener),
-    onServerTime: (listener) => listen(timeListeners, listener),
+    onSignInEnded: (listener) => events.on('signInEnded', listener),
+    onServerTime: (listener) => events.on('serverTime', listener),
   };
 }

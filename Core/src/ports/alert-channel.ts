@@ -1,10 +1,20 @@
-import type { EndedShare, PatientSummary, RecordOf, Share, Unsubscribe } from '../model';
+import type {
+  AccountVersion,
+  EndedShare,
+  PatientSummary,
+  RecordOf,
+  Share,
+  Unsubscribe,
+} from '../model';
 
 export type ChannelLink = 'socket' | 'polling' | 'down';
 
 export type AlertEvent =
-  /** A new or changed alarm: of a caregiver's patient, or the patient's own. May repeat. */
-  | { kind: 'alarm'; patientId: string; record: RecordOf<'alarm'> }
+  /**
+   * A new or changed alarm: of a caregiver's patient, or the patient's own. May repeat. With `more`,
+   * another follows at once, and none of them is confirmed if the handler throws on the last.
+   */
+  | { kind: 'alarm'; patientId: string; record: RecordOf<'alarm'>; more?: true }
   /** For a caregiver: everyone who shares with them now. Sent first after each connection. */
   | { kind: 'patients'; patients: PatientSummary[] }
   /** For a patient: their shares, with who is reachable now. */
@@ -27,4 +37,9 @@ export interface AlertChannel {
    * caregiver once their handler has returned; if it throws, the alarm is sent again.
    */
   subscribe(handler: (event: AlertEvent) => void): Unsubscribe;
+  /**
+   * While someone is subscribed: the account's version when it changes and with each heartbeat or
+   * poll, or undefined when the server does not answer.
+   */
+  onAccountVersion?(listener: (version: AccountVersion | undefined) => void): Unsubscribe;
 }

@@ -1,10 +1,10 @@
-import { MINUTE_MS, READING_GAP_MS, SECOND_MS } from '@companion/core';
+import { LIMITS, READING_GAP_MS, SECOND_MS } from '@companion/core';
 
 export interface Timing {
   heartbeatMs: number;
   /** How long a client may go unheard and still count as reachable. */
   presenceMs: number;
-  /** The silence after which `no_reading` is due. */
+  /** The silence after which the watchdog alerts caregivers. */
   gapMs: number;
   /** Time for a reading or a backlog to travel, and for phones to return after an outage. */
   graceMs: number;
@@ -20,9 +20,6 @@ export const DEFAULT_TIMING: Timing = {
   sweepMs: 2 * SECOND_MS,
 };
 
-/** A phone's clock that is no further ahead than this is taken as right. */
-export const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
-
 /**
  * The time by which a person's change is ranked. One from a clock that is years ahead would beat
  * every later change, so it counts as made now, after the version held, as does one with no time.
@@ -30,5 +27,5 @@ export const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 export function changeTimeMs(stated: string | undefined, heldMs: number): number {
   const nowMs = Date.now();
   const statedMs = stated === undefined ? Infinity : Date.parse(stated);
-  return statedMs > nowMs + CLOCK_TOLERANCE_MS ? Math.max(nowMs, heldMs + 1) : statedMs;
+  return statedMs > nowMs + LIMITS.clockToleranceMs ? Math.max(nowMs, heldMs + 1) : statedMs;
 }

@@ -5,7 +5,7 @@ import { refusal } from '../middleware/errors';
 import { requireSignIn } from '../middleware/require-sign-in';
 import { BEARER, idParams, jsonBody, jsonReply, REFUSAL } from '../schemas/http.schema';
 import { pushRecords } from '../services/push.service';
-import { markSeen } from '../services/relay.service';
+import { markSeen } from '../services/receipt.service';
 import { createRouter, type Router, type Services } from './router';
 
 const seenBody = jsonBody(z.object({ patientId: idSchema.nullish() })).body;
@@ -30,7 +30,9 @@ export function alarmRoutes({ runtime, signIns }: Services): Router {
       responses: { 204: { description: 'Stored' }, ...REFUSAL },
     },
     async (c) => {
-      const [rejected] = (await pushRecords(runtime, c.var.caller, [c.req.valid('json')])).rejected;
+      const [rejected] = (
+        await pushRecords(runtime, c.var.caller, { records: [c.req.valid('json')] })
+      ).rejected;
       if (rejected) throw refusal(400, rejected.reason);
       return c.body(null, 204);
     },

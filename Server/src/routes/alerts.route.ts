@@ -6,16 +6,27 @@ import * as z from 'zod';
 import { requireSignIn } from '../middleware/require-sign-in';
 import { BEARER, jsonBody, jsonReply, REFUSAL } from '../schemas/http.schema';
 import { users } from '../schemas/tables.schema';
-import { attend } from '../services/presence.service';
-import { confirm, overviewFor, waitingAlarms } from '../services/relay.service';
+import { createOverview, createPollMemory } from '../services/overview.service';
+import { attend, hearPhones } from '../services/presence.service';
+import { confirm } from '../services/receipt.service';
+import { skipConfirmed, waitingAlarms } from '../services/relay.service';
 import { resumeWatch } from '../services/watchdog.service';
 import { createRouter, type Router, type Services } from './router';
 
 const STORED = { 204: { description: 'Stored' }, ...REFUSAL };
 
+const flag = z.enum(['true', 'false']).optional();
+
+const pollQuerySchema = z.object({
+  muted: flag,
+  changes: flag.describe('As in the socket’s first message'),
+  since: z.string().optional().describe('With changes: the cursor of the last poll'),
+});
+
 export function alertRoutes({ runtime, signIns, stream }: Services): Router {
   const router = createRouter();
   const { db } = runtime;
+  const polls = createPollMemory();
   const signedIn = { security: BEARER, middleware: requireSignIn(signIns) };
 
   router.openAPIRegistry.registerPath({
@@ -36,18 +47,22 @@ export function alertRoutes({ runtime, signIns, stream }: Services): Router {
       method: 'get',
       path: '/alerts/poll',
       summary: 'Fetch what the socket would send',
-      request: { query: z.object({ muted: z.enum(['true', 'false']).optional() }) },
+      request: { query: pollQuerySchema },
       responses: { 200: jsonReply(pollReplySchema, 'The overview, then alarms'), ...REFUSAL },
     },
     async (c) => {
       const { caller } = c.var;
-      const muted = c.req.valid('query').muted === 'true';
-      await attend(runtime, [{ id: caller.signInId, signInId: caller.signInId, muted }]);
-      // The newest, so that old alarms which a client fails to keep can never hide a new one.
-      const alarms = await waitingAlarms(db, caller, 'newest');
-      const messages: StreamMessage[] = [await overviewFor(db, caller)];
+      const { muted, changes, since } = c.req.valid('query');
+      await attend(runtime, [{ id: caller.signInId, caller, muted: muted === 'true' }]);
+      await hearPhones(runtime, [caller]);
+      await skipConfirmed(db, caller);
+      const alarms = await waitingAlarms(db, caller);
+      const overview = polls.take(caller, since) ?? createOverview(caller, changes === 'true');
+      const messages: StreamMessage[] = await overview.people(db);
       if (alarms.length > 0) messages.push({ kind: 'alarms', alarms });
-      return c.json({ messages }, 200);
+      messages.push(...(await overview.account(db)));
+      const cursor = changes === 'true' ? polls.keep(caller, overview) : undefined;
+      return c.json({ messages, cursor }, 200);
     },
   );
 
@@ -61,7 +76,7 @@ export function alertRoutes({ runtime, signIns, stream }: Services): Router {
       responses: STORED,
     },
     async (c) => {
-      await confirm(runtime, c.var.caller, c.req.valid('json').receipts);
+      await confirm(runtime, c.var.caller, c.req.valid('json'));
       return c.body(null, 204);
     },
   );

@@ -1,6 +1,7 @@
 import {
   credentialsSchema,
   isWithin,
+  LIMITS,
   registrationSchema,
   signInReplySchema,
 } from '@companion/core';
@@ -13,25 +14,24 @@ import {
   UNSTORABLE_TEXT,
   withoutNulls,
 } from '../schemas/http.schema';
+import { OUT_OF_RANGE } from '../schemas/upload.schema';
 import { createRouter, type Router, type Services } from './router';
 
 const SIGNED_IN = { 200: jsonReply(signInReplySchema, 'The tokens and the user'), ...REFUSAL };
 
 const refreshTokenBody = jsonBody(z.object({ refreshToken: z.string() }));
 
-const STORABLE_MS = { min: Date.UTC(1900, 0), max: Date.UTC(9999, 0) };
-
 const storableRegistration = registrationSchema
   .refine(({ displayName }) => !hasUnstorableText(JSON.stringify(displayName)), {
     path: ['displayName'],
     message: UNSTORABLE_TEXT,
   })
-  .refine(({ disclaimerAcceptedAt }) => isWithin(Date.parse(disclaimerAcceptedAt), STORABLE_MS), {
+  .refine(({ disclaimerAcceptedAt }) => isWithin(Date.parse(disclaimerAcceptedAt), LIMITS.timeMs), {
     path: ['disclaimerAcceptedAt'],
-    message: 'This time is out of range.',
+    message: OUT_OF_RANGE,
   });
 
-export function authRoutes({ accounts, signIns, throttle }: Services): Router {
+export function authRoutes({ runtime, accounts, signIns }: Services): Router {
   const router = createRouter();
 
   router.openapi(
@@ -43,8 +43,8 @@ export function authRoutes({ accounts, signIns, throttle }: Services): Router {
       responses: SIGNED_IN,
     },
     async (c) => {
-      await throttle.register(c.var.clientAddress);
-      return c.json(await signIns.adopt(await accounts.register(c.req.valid('json'))), 200);
+      const opened = await accounts.register(c.req.valid('json'), c.var.clientAddress);
+      return c.json(await signIns.adopt(opened), 200);
     },
   );
 
@@ -57,10 +57,7 @@ export function authRoutes({ accounts, signIns, throttle }: Services): Router {
       responses: SIGNED_IN,
     },
     async (c) => {
-      const credentials = c.req.valid('json');
-      const succeeded = await throttle.login(credentials.email, c.var.clientAddress);
-      const opened = await accounts.login(credentials);
-      await succeeded();
+      const opened = await accounts.login(c.req.valid('json'), c.var.clientAddress);
       return c.json(await signIns.adopt(opened), 200);
     },
   );
@@ -73,7 +70,10 @@ export function authRoutes({ accounts, signIns, throttle }: Services): Router {
       request: refreshTokenBody,
       responses: SIGNED_IN,
     },
-    async (c) => c.json(await signIns.refresh(c.req.valid('json').refreshToken), 200),
+    async (c) => {
+      const { refreshToken } = c.req.valid('json');
+      return c.json(await runtime.queues.refreshes(() => signIns.refresh(refreshToken)), 200);
+    },
   );
 
   router.openapi(
@@ -85,7 +85,7 @@ export function authRoutes({ accounts, signIns, throttle }: Services): Router {
       responses: { 204: { description: 'Both tokens have stopped working' }, ...REFUSAL },
     },
     async (c) => {
-      await signIns.end(c.req.valid('json').refreshToken);
+      await runtime.queues.refreshes(() => signIns.end(c.req.valid('json').refreshToken));
       return c.body(null, 204);
     },
   );

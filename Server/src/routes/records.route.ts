@@ -7,29 +7,45 @@ import {
 } from '@companion/core';
 import type { Context, TypedResponse } from 'hono';
 import * as z from 'zod';
+import { SERVER_LIMITS } from '../config/limits.config';
 import { refusal } from '../middleware/errors';
 import { requireSignIn } from '../middleware/require-sign-in';
-import { BEARER, idParams, jsonBody, jsonReply, REFUSAL } from '../schemas/http.schema';
+import {
+  BEARER,
+  idParams,
+  jsonBody,
+  jsonReply,
+  REFUSAL,
+  withoutNulls,
+} from '../schemas/http.schema';
 import { recordTypeSchema } from '../schemas/upload.schema';
 import { historyPage, latestSeq, pullPage } from '../services/page.service';
 import { pushRecords } from '../services/push.service';
-import { requireActiveShare } from '../services/share.service';
 import { createRouter, type Router, type Services } from './router';
 
-const HISTORY_PAGE_RECORDS = 10_000;
+const sinceSchema = z
+  .string()
+  .regex(/^\d{0,15}$/, 'Leave it empty, or use the cursor of an earlier pull.');
+
+const markSchema = z
+  .string()
+  .max(64)
+  .describe('The last mark that the server gave')
+  .transform((mark) => mark || undefined);
 
 const pushBodySchema = z.object({
-  records: z.array(z.unknown()).describe('Each is checked alone, against the record schema'),
-  sentAt: timeSchema.nullish().describe('The sender’s clock now'),
+  // Counted in the route, since zod would visit every item of a huge list before it counts them.
+  records: z.custom<unknown[]>(Array.isArray, 'Send a list of records.').meta({
+    type: 'array',
+    items: {},
+    description: 'Each is checked alone, against the record schema',
+  }),
+  sentAt: timeSchema.optional().describe('The sender’s clock now'),
+  since: sinceSchema.optional().describe('The sender’s pull cursor'),
+  mark: markSchema.optional(),
 });
 
-const pullQuerySchema = z.object({
-  since: z
-    .string()
-    .regex(/^\d{0,15}$/, 'Leave it empty, or use the cursor of an earlier pull.')
-    .optional(),
-  mark: z.string().optional().describe('The mark that came with that cursor'),
-});
+const pullQuerySchema = z.object({ since: sinceSchema.optional(), mark: markSchema.optional() });
 
 /** An empty parameter counts as absent. */
 function unlessEmpty<T extends z.ZodType>(
@@ -44,12 +60,17 @@ function unlessEmpty<T extends z.ZodType>(
 /** The `+` of an offset arrives as a space unless the client escaped it. */
 const timeParameter = unlessEmpty(timeSchema, (text) => text.replace(' ', '+'));
 
+const MOST_TYPES = 50;
+
 const historyQuerySchema = z.object({
   from: timeParameter,
   to: timeParameter,
   cursor: z.string().optional(),
-  types: unlessEmpty(z.array(recordTypeSchema), (text) => text.split(',').map((t) => t.trim())),
+  types: unlessEmpty(z.array(recordTypeSchema), (text) => [
+    ...new Set(text.split(',', MOST_TYPES).map((type) => type.trim())),
+  ]),
   limit: unlessEmpty(z.int().min(1), Number),
+  mark: markSchema.optional(),
 });
 
 const PAGE = { 200: jsonReply(recordPageSchema, 'One page of records'), ...REFUSAL };
@@ -69,15 +90,15 @@ export function recordRoutes({ runtime, signIns }: Services): Router {
       summary: 'Upload records',
       security: BEARER,
       middleware: requireSignIn(signIns, 'patient'),
-      request: jsonBody(pushBodySchema),
+      request: jsonBody(z.preprocess(withoutNulls, pushBodySchema)),
       responses: { 200: jsonReply(pushReplySchema, 'What became of each record'), ...REFUSAL },
     },
     async (c) => {
-      const { records, sentAt } = c.req.valid('json');
-      if (records.length > LIMITS.pushRecords) {
+      const body = c.req.valid('json');
+      if (body.records.length > LIMITS.pushRecords) {
         throw refusal(413, `Send at most ${LIMITS.pushRecords} records at a time.`);
       }
-      return c.json(await pushRecords(runtime, c.var.caller, records, sentAt ?? undefined), 200);
+      return c.json(await pushRecords(runtime, c.var.caller, body, c.var.arrivedMs), 200);
     },
   );
 
@@ -119,12 +140,11 @@ export function recordRoutes({ runtime, signIns }: Services): Router {
     async (c) => {
       const { id } = c.req.valid('param');
       const { userId } = c.var.caller;
-      if (id !== userId) await requireActiveShare(runtime.db, id, userId);
       const query = c.req.valid('query');
       if (Date.parse(query.from ?? '') > Date.parse(query.to ?? '')) {
         throw refusal(400, 'to: This is earlier than from.');
       }
-      const limit = Math.min(query.limit ?? Infinity, HISTORY_PAGE_RECORDS);
+      const limit = Math.min(query.limit ?? Infinity, SERVER_LIMITS.historyRecords);
       return sendPage(c, await historyPage(runtime, id, userId, { ...query, limit }));
     },
   );

@@ -1,5 +1,7 @@
 import type {
+  EndedShare,
   GlucoseUnit,
+  PatientSummary,
   RecordType,
   Role,
   SettingsBody,
@@ -107,23 +109,46 @@ export const attempts = pgTable('attempts', {
   expire: bigint(WHOLE),
 });
 
-/** One row for each patient. Every writer of that patient's records locks it first. */
+/** One row for each patient. Every write to that patient's records goes through it. */
 export const feeds = pgTable(
   'feeds',
   {
     userId: key().primaryKey().references(owner, CASCADE),
     seq: bigint(WHOLE).notNull().default(0),
     status: jsonb().$type<PatientStatus>().notNull().default({}),
-    /** When the watchdog raises `no_reading`, unless a reading moves it first. */
+    /** When the watchdog next looks at it. */
     silentAtMs: bigint(WHOLE),
+    /** Rises with each write, so that a writer can tell that another came first. */
+    version: bigint(WHOLE).notNull().default(0),
+    /** Names the latest change to the records. */
+    mark: key(),
+    /** The size of the records, as JSON. */
+    bytes: bigint(WHOLE).notNull().default(0),
+    phoneHeardAtMs: bigint(WHOLE),
+    /** Why the phone's last sign-in ended, unless the patient signed out. */
+    signInEndedBy: text().$type<NonNullable<PatientSummary['signInEndedBy']>>(),
   },
   (table) => [index().on(table.silentAtMs)],
 );
 
+/** The marks that a feed has had. A client with any other one holds changes that were lost. */
+export const earlierMarks = pgTable(
+  'earlier_marks',
+  {
+    userId: key().notNull().references(owner, CASCADE),
+    mark: key().notNull(),
+    replacedAt: timestamp(UTC).notNull().defaultNow(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.mark] }), index().on(table.replacedAt)],
+);
+
+/** Deleted accounts whose records are still being deleted. */
+export const removedAccounts = pgTable('removed_accounts', { userId: key().primaryKey() });
+
 export const records = pgTable(
   'records',
   {
-    // No foreign key: the locked feed already proves the owner, and a check per row slows uploads.
+    // No foreign key: the feed already proves the owner, and a check per row slows uploads.
     userId: key().notNull(),
     id: key().notNull(),
     type: text().$type<RecordType>().notNull(),
@@ -140,8 +165,14 @@ export const records = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),
-    index('records_by_seq').on(table.userId, table.seq),
-    index('records_by_time').on(table.userId, table.atMs, table.id),
+    // Each has a condition that a search by id lacks. Otherwise, for an account that its statistics
+    // do not know, the planner may search through any of them, reading the whole account each time.
+    index('records_by_seq')
+      .on(table.userId, table.seq)
+      .where(sql`seq > 0 and not by_server`),
+    index('records_by_time')
+      .on(table.userId, table.atMs, table.id)
+      .where(sql`not deleted`),
     index('events_by_time')
       .on(table.userId, table.atMs, table.id)
       .where(sql`type not in ('glucose', 'basalSpan')`),
@@ -166,6 +197,8 @@ export const shares = pgTable(
     /** So are these earlier ones, which were still active when the share began. */
     carriedAlarmIds: text().array().notNull().default([]),
     createdAt: stamps.createdAt,
+    /** When it was accepted or revoked. */
+    changedAt: timestamp(UTC),
   },
   (table) => [
     index().on(table.patientId),
@@ -178,6 +211,31 @@ export const shares = pgTable(
       .on(table.patientId, table.caregiverId)
       .where(sql`state = 'active'`),
   ],
+);
+
+/** Word for a user that the other person ended a share. It is kept until they confirm it. */
+export const endedShares = pgTable(
+  'ended_shares',
+  {
+    userId: key().notNull().references(owner, CASCADE),
+    otherId: key().notNull(),
+    shareId: key().notNull(),
+    displayName: text().notNull(),
+    reason: text().$type<EndedShare['reason']>().notNull(),
+    endedAt: timestamp(UTC).notNull().defaultNow(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.otherId] })],
+);
+
+/** For each source of alarms, the place in its feed up to which one sign-in is owed nothing. */
+export const relayPositions = pgTable(
+  'relay_positions',
+  {
+    signInId: key().notNull().references(signIn, CASCADE),
+    source: key().notNull(),
+    seq: bigint(WHOLE).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.signInId, table.source] })],
 );
 
 /** The version of each alarm that one sign-in has confirmed. */

@@ -9,33 +9,26 @@ import { drizzleAdapter } from 'better-auth/adapters/drizzle';
 import { isAPIError } from 'better-auth/api';
 import { hashPassword, verifyPassword } from 'better-auth/crypto';
 import { betterAuth } from 'better-auth/minimal';
-import { eq, sql } from 'drizzle-orm';
+import { eq, ne, sql } from 'drizzle-orm';
 import { refusal } from '../middleware/errors';
 import { describeIssue } from '../schemas/http.schema';
 import { credentials, signIns, users, verifications } from '../schemas/tables.schema';
+import type { Caller, Runtime } from '../types/app.types';
 import type { Database, Sql } from '../types/database.types';
 import { endSignIns } from './sign-in.service';
-import { forgetFailedLogins } from './throttle.service';
+import { forgetFailedLogins, type Throttle } from './throttle.service';
 
 const WRONG_LOGIN = 'The e-mail address or the password is wrong.';
 
-/** Each resolves to the token of the sign-in that it opened. */
+/** Every call hashes a password, so each waits its turn among everyone's. */
 export interface Accounts {
-  register(registration: Registration): Promise<string>;
-  login(credentials: Credentials): Promise<string>;
-}
-
-/**
- * Hashing shares Node's four worker threads with the token check of every request. Keeping it to
- * two means that a rush of logins cannot hold up an alarm.
- */
-function inTwoLanes(): <T>(job: () => Promise<T>) => Promise<T> {
-  const lanes: Promise<unknown>[] = [Promise.resolve(), Promise.resolve()];
-  return (job) => {
-    const result = Promise.resolve(lanes.shift()).then(job);
-    lanes.push(result.catch(() => undefined));
-    return result;
-  };
+  /** Resolves to the token of the sign-in that it opened, as does `login`. */
+  register(registration: Registration, address: string | undefined): Promise<string>;
+  login(credentials: Credentials, address: string | undefined): Promise<string>;
+  /** A wrong one counts as a failed login, and rejects with a 429 after too many. */
+  checkPassword(userId: string, password: string): Promise<boolean>;
+  /** Ends every sign-in of the account but the caller's. */
+  setPassword(caller: Caller, newPassword: string): Promise<void>;
 }
 
 /** The lock makes it wait for a reset that is under way. */
@@ -49,8 +42,20 @@ async function storedPassword(db: Sql, email: string): Promise<string | null | u
   return row?.password;
 }
 
-export function createAccounts(db: Sql, secret: string): Accounts {
-  const inLane = inTwoLanes();
+/** `keptSignInId` is the one sign-in that stands afterwards. */
+async function storePassword(
+  tx: Sql,
+  userId: string,
+  hash: string,
+  keptSignInId = '',
+): Promise<void> {
+  await tx.update(credentials).set({ password: hash }).where(eq(credentials.userId, userId));
+  const others = sql`${eq(signIns.userId, userId)} and ${ne(signIns.id, keptSignInId)}`;
+  await endSignIns(tx, others, 'passwordChange');
+}
+
+export function createAccounts(runtime: Runtime, secret: string, throttle: Throttle): Accounts {
+  const { db, queues } = runtime;
   // Only its API is called. Its own routes are not served, so the address is never used.
   const { api } = betterAuth({
     secret,
@@ -63,10 +68,6 @@ export function createAccounts(db: Sql, secret: string): Accounts {
       enabled: true,
       minPasswordLength: LIMITS.passwordLength.min,
       maxPasswordLength: LIMITS.passwordLength.max,
-      password: {
-        hash: (password) => inLane(() => hashPassword(password)),
-        verify: (attempt) => inLane(() => verifyPassword(attempt)),
-      },
     },
     user: {
       additionalFields: {
@@ -80,31 +81,56 @@ export function createAccounts(db: Sql, secret: string): Accounts {
     telemetry: { enabled: false },
   });
 
-  return {
-    async register({ displayName, disclaimerAcceptedAt, glucoseUnit = 'mg/dL', ...rest }) {
-      // A registration that died before its password was stored must not keep the address.
-      await db.delete(users).where(sql`
-        email = ${rest.email} and created_at < now() - interval '1 minute'
-        and not exists (select from credentials where user_id = users.id)`);
-      try {
-        const accepted = new Date(disclaimerAcceptedAt);
-        const body = { ...rest, name: displayName, glucoseUnit, disclaimerAcceptedAt: accepted };
-        return (await api.signUpEmail({ body })).token ?? '';
-      } catch (error) {
-        const taken = isAPIError(error) && (await db.$count(users, eq(users.email, rest.email)));
-        throw taken ? refusal(409, 'This e-mail address already has an account. Sign in.') : error;
-      }
-    },
-    async login(body) {
-      const checked = await storedPassword(db, body.email);
-      const { token } = await api.signInEmail({ body }).catch((error: unknown) => {
-        const wrong = isAPIError(error) && error.body?.code === 'INVALID_EMAIL_OR_PASSWORD';
-        throw wrong ? refusal(401, WRONG_LOGIN) : error;
-      });
-      // A reset while the old password was being checked came too early to end this sign-in.
-      if ((await storedPassword(db, body.email)) === checked) return token;
+  async function register(registration: Registration, address?: string): Promise<string> {
+    const { displayName, disclaimerAcceptedAt, glucoseUnit = 'mg/dL', ...rest } = registration;
+    await throttle.register(address);
+    // A registration that died before its password was stored must not keep the address.
+    await db.delete(users).where(sql`
+      email = ${rest.email} and created_at < now() - interval '1 minute'
+      and not exists (select from credentials where user_id = users.id)`);
+    try {
+      const accepted = new Date(disclaimerAcceptedAt);
+      const body = { ...rest, name: displayName, glucoseUnit, disclaimerAcceptedAt: accepted };
+      return (await api.signUpEmail({ body })).token ?? '';
+    } catch (error) {
+      const taken = isAPIError(error) && (await db.$count(users, eq(users.email, rest.email)));
+      throw taken ? refusal(409, 'This e-mail address already has an account. Sign in.') : error;
+    }
+  }
+
+  async function login(body: Credentials, address?: string): Promise<string> {
+    const succeeded = await throttle.login(body.email, address);
+    const checked = await storedPassword(db, body.email);
+    const { token } = await api.signInEmail({ body }).catch((error: unknown) => {
+      const wrong = isAPIError(error) && error.body?.code === 'INVALID_EMAIL_OR_PASSWORD';
+      throw wrong ? refusal(401, WRONG_LOGIN) : error;
+    });
+    // A reset while the old password was being checked came too early to end this sign-in.
+    if ((await storedPassword(db, body.email)) !== checked) {
       await db.delete(signIns).where(eq(signIns.token, token));
       throw refusal(401, WRONG_LOGIN);
+    }
+    await succeeded();
+    return token;
+  }
+
+  async function checkPassword(userId: string, password: string): Promise<boolean> {
+    const [owner] = await db.select({ email: users.email }).from(users).where(eq(users.id, userId));
+    const hash = owner && (await storedPassword(db, owner.email));
+    if (!owner || !hash) return false;
+    const succeeded = await throttle.login(owner.email, undefined);
+    const isRight = await verifyPassword({ hash, password });
+    if (isRight) await succeeded();
+    return isRight;
+  }
+
+  return {
+    register: (...given) => queues.passwords(() => register(...given)),
+    login: (...given) => queues.passwords(() => login(...given)),
+    checkPassword: (...given) => queues.passwords(() => checkPassword(...given)),
+    async setPassword({ userId, signInId }, newPassword) {
+      const hash = await queues.passwords(() => hashPassword(newPassword));
+      await runtime.transaction((tx) => storePassword(tx, userId, hash, signInId));
     },
   };
 }
@@ -121,8 +147,7 @@ export async function replacePassword(
   await database.transaction(async (tx) => {
     const [owner] = await tx.select({ id: users.id }).from(users).where(eq(users.email, email));
     if (!owner) throw new Error('No account has this e-mail address.');
-    await tx.update(credentials).set({ password }).where(eq(credentials.userId, owner.id));
-    await endSignIns(tx, eq(signIns.userId, owner.id));
+    await storePassword(tx, owner.id, password);
     await forgetFailedLogins(tx, email);
   });
 }

@@ -2,13 +2,17 @@ import { randomUUID } from 'node:crypto';
 import {
   ALARMS_PER_MESSAGE,
   type AlarmReceipt,
+  type Receipts,
   type StreamMessage,
   type StreamReply,
 } from '@companion/core';
 import type { WebSocket } from 'ws';
 import type { Caller, Runtime } from '../types/app.types';
+import type { Topic } from './notice.service';
+import { createOverview } from './overview.service';
 import type { Attendee } from './presence.service';
-import { confirm, overviewFor, waitingAlarms } from './relay.service';
+import { confirm } from './receipt.service';
+import { skipConfirmed, waitingAlarms } from './relay.service';
 
 const RETRY_MS = 500;
 const UNREAD_BYTES = 8 * 1024 * 1024;
@@ -17,105 +21,145 @@ const UNREAD_BYTES = 8 * 1024 * 1024;
 export interface Connection extends Attendee {
   readonly socket: WebSocket;
   /** Sends what has changed, unless the client already has it. */
-  refresh(...topics: ('overview' | 'alarms')[]): void;
+  refresh(topic: Exclude<Topic, 'signIns'>): void;
+  /** Looks at everything again, as after changes may have been missed. Never rejects. */
+  refreshAll(): Promise<void>;
   receive(reply: StreamReply): void;
+  /** Whether the app has said anything since the last heartbeat. */
+  isAnswering(): boolean;
   /** Sends a heartbeat, and again whatever was not confirmed since the one before. */
   beat(): void;
 }
+
+/** In the order in which they are done. `allAlarms` includes those that were sent before. */
+const JOBS = ['confirmations', 'allAlarms', 'alarms', 'overview', 'account'] as const;
+type Job = (typeof JOBS)[number];
 
 export function createConnection(
   runtime: Runtime,
   socket: WebSocket,
   caller: Caller,
-  muted = false,
+  hello: { muted?: boolean; changes?: boolean },
 ): Connection {
-  const { db, log, timing } = runtime;
-  const stale = new Set<'overview' | 'alarms'>();
+  const { db, log, timing, queues } = runtime;
+  const inTurn = queues.account(caller.userId, 'sockets');
+  const overview = createOverview(caller, hello.changes === true);
+  const due = new Set<Job>();
+  const confirmations: Receipts[] = [];
   /** For each alarm that was sent and not confirmed: its place, and the heartbeat it went in. */
   const unconfirmed = new Map<string, { seq: number; beat: number }>();
   const keyOf = ({ source, alarmId }: AlarmReceipt): string => `${source}:${alarmId}`;
+  /** For each source, the place up to which alarms have been sent. */
   let sent: Record<string, number> = {};
-  let lastOverview = '';
-  let sending = false;
+  /** A full message left older alarms out. They follow once it is confirmed. */
+  let hasBacklog = false;
+  let working: Promise<void> | undefined;
+  let isGreeted = false;
   let failing = false;
+  let muted = hello.muted === true;
   let beats = 0;
   let unansweredBeats = 0;
-  let confirming = Promise.resolve();
 
   const send = (message: StreamMessage): void => socket.send(JSON.stringify(message));
 
   async function sendOverview(): Promise<void> {
-    const overview = JSON.stringify(await overviewFor(db, caller));
-    if (overview !== lastOverview) socket.send(overview);
-    lastOverview = overview;
+    (await overview.people(db)).forEach(send);
+    isGreeted = true;
   }
 
   async function sendAlarms(): Promise<void> {
-    const places = sent;
-    const alarms = await waitingAlarms(db, caller, places);
+    const alarms = await waitingAlarms(db, caller, sent);
     if (alarms.length === 0) return;
     // A client must know of a patient before it gets that patient's first alarm.
-    if (caller.role === 'caregiver' && alarms.some((a) => !lastOverview.includes(a.patientId))) {
-      await sendOverview();
-    }
+    if (!alarms.every(({ patientId }) => overview.knows(patientId))) await sendOverview();
     send({ kind: 'alarms', alarms });
     for (const { receipt } of alarms) {
-      places[receipt.source] = receipt.seq;
+      sent[receipt.source] = Math.max(receipt.seq, sent[receipt.source] ?? 0);
       unconfirmed.set(keyOf(receipt), { seq: receipt.seq, beat: beats });
     }
-    if (alarms.length === ALARMS_PER_MESSAGE) stale.add('alarms');
+    hasBacklog ||= alarms.length === ALARMS_PER_MESSAGE;
   }
 
-  /** One query at a time, so that messages leave in order and a burst of notices costs one. */
-  async function flush(): Promise<void> {
-    if (sending) return;
-    sending = true;
+  /** Between searches, so that none finds the version which only adds this client's own receipt. */
+  async function storeConfirmations(): Promise<void> {
+    // One that fails is not tried again: the alarms that it names are sent again instead.
+    const taken = confirmations.splice(0, 1);
+    if (confirmations.length > 0) due.add('confirmations');
+    else socket.resume();
+    for (const answer of taken) {
+      await confirm(runtime, caller, answer);
+      for (const receipt of answer.receipts) {
+        const key = keyOf(receipt);
+        if (unconfirmed.get(key)?.seq === receipt.seq) unconfirmed.delete(key);
+      }
+    }
+    if (hasBacklog && unconfirmed.size === 0) due.add('allAlarms');
+  }
+
+  const jobs: Record<Job, () => Promise<void>> = {
+    confirmations: storeConfirmations,
+    async allAlarms() {
+      if (!isGreeted) await sendOverview();
+      unconfirmed.clear();
+      [sent, hasBacklog] = [{}, false];
+      await sendAlarms();
+      await skipConfirmed(db, caller);
+    },
+    alarms: sendAlarms,
+    overview: sendOverview,
+    account: async () => (await overview.account(db)).forEach(send),
+  };
+
+  /** A receipt that has arrived is stored even if the socket has closed since. */
+  const nextJob = (): Job | undefined =>
+    JOBS.find(
+      (job) => due.has(job) && (job === 'confirmations' || socket.readyState === socket.OPEN),
+    );
+
+  /** One query at a time, so that messages leave in order and a burst of changes costs one. */
+  async function work(): Promise<void> {
     try {
-      while (stale.size > 0 && socket.readyState === socket.OPEN) {
-        if (stale.delete('overview')) await sendOverview();
-        if (stale.delete('alarms')) await sendAlarms();
+      for (let job = nextJob(); job; job = nextJob()) {
+        due.delete(job);
+        await inTurn(jobs[job]);
       }
       failing = false;
     } catch (err) {
       if (!failing) log.error({ err }, 'Relaying failed; retrying');
       failing = true;
-      setTimeout(refresh, RETRY_MS, 'overview', 'alarms').unref();
+      setTimeout(() => void refreshAll(), RETRY_MS).unref();
     } finally {
-      sending = false;
+      working = undefined;
     }
   }
 
-  function refresh(...topics: ('overview' | 'alarms')[]): void {
-    for (const topic of topics) stale.add(topic);
-    void flush();
+  function run(...wanted: Job[]): Promise<void> {
+    for (const job of wanted) due.add(job);
+    // The embedded database tells of a change in the middle of its commit, so work starts later.
+    return (working ??= Promise.resolve().then(work));
   }
 
-  async function store(receipts: AlarmReceipt[]): Promise<void> {
-    await confirm(runtime, caller, receipts);
-    for (const receipt of receipts) {
-      const key = keyOf(receipt);
-      if (unconfirmed.get(key)?.seq === receipt.seq) unconfirmed.delete(key);
-    }
-  }
+  const refreshAll = (): Promise<void> =>
+    run('allAlarms', 'account', ...(isGreeted ? (['overview'] as const) : []));
 
   return {
     id: randomUUID(),
-    signInId: caller.signInId,
+    caller,
     get muted() {
       return muted;
     },
     socket,
-    refresh,
+    refresh: (topic) => void run(topic),
+    refreshAll,
+    isAnswering: () => unansweredBeats === 0,
     receive(reply) {
       unansweredBeats = 0;
       if (reply.kind === 'alive') muted = reply.muted === true;
       if (reply.kind !== 'received') return;
       // Reading waits for the database, so that no client can pile up work without bound.
       socket.pause();
-      confirming = confirming
-        .then(() => store(reply.receipts))
-        .catch((err: unknown) => log.error({ err }, 'Storing receipts failed'))
-        .finally(() => socket.resume());
+      confirmations.push(reply);
+      void run('confirmations');
     },
     beat() {
       // The app itself must answer: a suspended one can keep its socket and sound nothing.
@@ -124,10 +168,10 @@ export function createConnection(
       // A heartbeat promises that alarms would get through.
       if (!failing) send({ kind: 'heartbeat' });
       beats++;
-      if (![...unconfirmed.values()].some(({ beat }) => beat < beats - 1)) return;
-      unconfirmed.clear();
-      sent = {};
-      refresh('alarms');
+      const isOverdue = [...unconfirmed.values()].some(({ beat }) => beat < beats - 1);
+      // Places are soon forgotten, since a database restored from a backup uses them again.
+      const isDone = unconfirmed.size === 0 && Object.keys(sent).length > 0;
+      if (isOverdue || isDone) void run('allAlarms');
     },
   };
 }

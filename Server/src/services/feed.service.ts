@@ -1,11 +1,12 @@
-import { isDeepStrictEqual } from 'node:util';
+import { randomBytes } from 'node:crypto';
 import { recordMs, type RecordOf, type SyncRecord } from '@companion/core';
-import { sql, type SQL } from 'drizzle-orm';
-import { executePrepared } from '../config/prepared.config';
+import { eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { prepare } from '../config/prepared.config';
 import { feeds } from '../schemas/tables.schema';
-import type { Database, Sql } from '../types/database.types';
+import type { Runtime } from '../types/app.types';
+import type { Sql } from '../types/database.types';
 import type { PatientStatus } from '../types/status.types';
-import { caregiversOf, notices, user } from './notice.service';
+import { NOTIFY_CHANNEL } from './notice.service';
 
 export interface Held<T extends SyncRecord = SyncRecord> {
   record: T;
@@ -14,120 +15,236 @@ export interface Held<T extends SyncRecord = SyncRecord> {
   byServer: boolean;
 }
 
-/** One patient's records and status, locked. What is changed here is saved together or not at all. */
+/**
+ * A feed is one patient's records, numbered in the order of their changes, with the status that
+ * they add up to. What is changed here is saved together or not at all.
+ */
 export interface Feed {
-  readonly tx: Sql;
   readonly patientId: string;
   readonly seq: number;
+  /** Names the latest change. No two share one, even across a restore from a backup. */
+  readonly mark: string | undefined;
+  /** The feed has never had the mark that the caller came with. */
+  readonly isMarkLost: boolean;
+  /** The size of all its records, as JSON. */
+  readonly bytes: number;
   status: PatientStatus;
+  /** When the watchdog next looks at it. */
   silentAtMs: number | null;
+  phoneHeardAtMs: number | null;
   /** Fetches these records, so that `get` knows them. */
   load(ids: string[]): Promise<void>;
   get(id: string): Held | undefined;
   getAlarm(id: string): Held<RecordOf<'alarm'>> | undefined;
-  /** Returns the place of this version in the feed. */
-  put(record: SyncRecord, byServer?: boolean): number;
+  put(record: SyncRecord, byServer?: boolean): void;
 }
 
-type FeedRow = Pick<Feed, 'seq' | 'status' | 'silentAtMs'>;
+type FeedRow = Pick<Feed, 'seq' | 'bytes' | 'isMarkLost' | 'status'> &
+  Record<'silentAtMs' | 'phoneHeardAtMs', number | null> & {
+    version: number;
+    mark: string | null;
+    held: (Held & { bytes: number })[] | null;
+  };
 
-async function lockFeed(tx: Sql, userId: string): Promise<FeedRow> {
-  const lock = sql`
-    select seq::float8, status, silent_at_ms::float8 as "silentAtMs" from feeds
-    where user_id = ${userId} for update`;
-  const [row] = await executePrepared<FeedRow>(tx, lock);
-  if (row) return row;
-  await tx.insert(feeds).values({ userId }).onConflictDoNothing();
-  return lockFeed(tx, userId);
+/** For a query on `feeds`. A database that was restored from a backup lacks all later marks (S3). */
+export function markIsLost(mark: Placeholder): SQL {
+  return sql`(${mark}::text is not null and ${mark}::text is distinct from feeds.mark and not exists (
+    select from earlier_marks where user_id = feeds.user_id and mark = ${mark}::text))`;
 }
 
 /** `limit 1` makes it one index probe for each id, however stale the planner's statistics are. */
-async function fetchHeld(tx: Sql, userId: string, ids: string[]): Promise<Held[]> {
-  const { rows } = await tx.execute<{ record: SyncRecord; seq: number; byServer: boolean }>(sql`
-    select held.* from json_array_elements_text(${JSON.stringify(ids)}::text::json) as wanted(id),
-    lateral (
-      select body as record, seq::float8, by_server as "byServer" from records
-      where user_id = ${userId} and id = wanted.id limit 1
-    ) as held`);
-  return rows;
+const readFeed = prepare<{ userId: string; ids: string; mark: string | null }, FeedRow>(
+  ({ userId, ids, mark }) => sql`
+    select version::float8, seq::float8, bytes::float8, mark, status,
+      silent_at_ms::float8 as "silentAtMs", phone_heard_at_ms::float8 as "phoneHeardAtMs",
+      ${markIsLost(mark)} as "isMarkLost",
+      (select json_agg(held) from json_array_elements_text(${ids}::text::json) as wanted(id),
+        lateral (
+          select body as record, seq, by_server as "byServer", octet_length(body::text) as bytes
+          from records where user_id = feeds.user_id and id = wanted.id limit 1
+        ) as held) as held
+    from feeds where user_id = ${userId}`,
+);
+
+type SaveValues = Record<'userId' | 'status' | 'added' | 'replaced', string> &
+  Record<'version' | 'seq' | 'bytes', number> &
+  Record<'silentAtMs' | 'phoneHeardAtMs', number | null> &
+  Record<'mark' | 'earlierMark', string | null> &
+  Record<'caregiverTopics' | 'patientTopics', string>;
+
+/** No id or JSON holds these: PostgreSQL's own text has no use for them, and JSON escapes them. */
+const [ROW_END, FIELD_END] = ['\x1e', '\x1f'];
+
+/** Splitting text costs the database far less than taking the same rows out of JSON. */
+function rowsOf(text: Placeholder): SQL {
+  return sql`(
+    select field[1]::json #>> '{}' as id, field[2] as type, field[3]::bigint as at_ms,
+      field[4]::bigint as seq, field[5]::boolean as deleted, field[6]::boolean as by_server,
+      field[7]::json as body
+    from string_to_table(${text}::text, E'\\x1e') as line,
+      lateral (select string_to_array(line, E'\\x1f') as field offset 0) as fields)`;
 }
 
-async function save(feed: Feed, changed: Held[], news: SQL[]): Promise<void> {
-  const rows = changed.map(({ record, seq, byServer }) => ({
-    id: record.id,
-    type: record.type,
-    at_ms: recordMs(record),
-    seq,
-    deleted: record.deleted,
-    by_server: byServer,
-    body: record,
-  }));
-  const statement = sql`
+/** One statement, so one round trip. It does nothing if the feed has changed since it was read. */
+const saveFeed = prepare<SaveValues, object>(
+  (v) => sql`
     with feed as (
       update feeds
-      set seq = ${feed.seq}, silent_at_ms = ${feed.silentAtMs},
-        status = ${JSON.stringify(feed.status)}::text::jsonb
-      where user_id = ${feed.patientId}
-    ), stored as (
+      set version = version + 1, seq = ${v.seq}, bytes = ${v.bytes}, mark = ${v.mark},
+        status = ${v.status}::text::jsonb, silent_at_ms = ${v.silentAtMs},
+        phone_heard_at_ms = greatest(phone_heard_at_ms, ${v.phoneHeardAtMs})
+      where user_id = ${v.userId} and version = ${v.version}
+      returning user_id
+    ), marked as (
+      insert into earlier_marks (user_id, mark)
+      select user_id, ${v.earlierMark}::text from feed where ${v.earlierMark}::text is not null
+    ), added as (
       insert into records (user_id, id, type, at_ms, seq, first_seq, deleted, by_server, body)
-      select ${feed.patientId}, id, type, at_ms, seq, seq, deleted, by_server, body
-      from json_to_recordset(${JSON.stringify(rows)}::text::json) as sent(
-        id text, type text, at_ms bigint, seq bigint, deleted boolean, by_server boolean, body json
-      )
+      select user_id, id, type, at_ms, seq, seq, deleted, by_server, body
+      from feed, ${rowsOf(v.added)} as sent
+    ), replaced as (
+      insert into records (user_id, id, type, at_ms, seq, first_seq, deleted, by_server, body)
+      select user_id, id, type, at_ms, seq, seq, deleted, by_server, body
+      from feed, ${rowsOf(v.replaced)} as sent
       on conflict (user_id, id) do update set
         at_ms = excluded.at_ms, seq = excluded.seq, deleted = excluded.deleted,
         by_server = excluded.by_server, body = excluded.body, changed_at = now()
     )
-    ${news.length > 0 ? sql.join(news, sql` union all `) : sql`select`}`;
-  await executePrepared(feed.tx, statement);
+    select (
+      select count(pg_notify(${NOTIFY_CHANNEL}, topic || ':' || listener)) from (
+        select caregiver_id, string_to_table(${v.caregiverTopics}::text, ',') from shares
+        where patient_id = feed.user_id and state = 'active'
+        union all select feed.user_id, string_to_table(${v.patientTopics}::text, ',')
+      ) as audience(listener, topic)
+    ) from feed`,
+);
+
+/** Above this, a plan that was made while the table was tiny would cost more than a new one. */
+const FEW_IDS = 20;
+
+interface FeedRequest {
+  /** Records to fetch along with the feed. */
+  ids?: string[];
+  mark?: string;
+}
+
+async function fetchFeed(db: Sql, userId: string, request: FeedRequest): Promise<FeedRow> {
+  const { ids = [], mark = null } = request;
+  const values = { userId, ids: JSON.stringify(ids), mark };
+  const [row] = await readFeed(db, values, ids.length > FEW_IDS);
+  if (row) return row;
+  await db.insert(feeds).values({ userId }).onConflictDoNothing();
+  return fetchFeed(db, userId, request);
+}
+
+/** The feed, and the function that saves it and tells whether nobody else wrote in between. */
+async function openFeed(
+  db: Sql,
+  patientId: string,
+  request: FeedRequest,
+): Promise<[Feed, () => Promise<boolean>]> {
+  const { held: fetched, ...before } = await fetchFeed(db, patientId, request);
+  const statusBefore = JSON.stringify(before.status);
+  const known = new Map(fetched?.map((held) => [held.record.id, held]));
+  const stored = new Set(known.keys());
+  const asked = new Set(request.ids);
+  const changed = new Map<string, Held & { json: string }>();
+
+  const feed = {
+    ...before,
+    patientId,
+    mark: before.mark ?? undefined,
+    async load(ids) {
+      const missing = ids.filter((id) => !asked.has(id));
+      if (missing.length === 0) return;
+      for (const id of missing) asked.add(id);
+      for (const held of (await fetchFeed(db, patientId, { ids: missing })).held ?? []) {
+        known.set(held.record.id, held);
+        stored.add(held.record.id);
+      }
+    },
+    get: (id) => known.get(id),
+    getAlarm(id) {
+      const held = known.get(id);
+      return held?.record.type === 'alarm' ? { ...held, record: held.record } : undefined;
+    },
+    put(record, byServer = false): void {
+      const json = JSON.stringify(record);
+      const held = { record, seq: ++feed.seq, byServer, json, bytes: Buffer.byteLength(json) };
+      feed.bytes += held.bytes - (known.get(record.id)?.bytes ?? 0);
+      if (changed.size === 0) feed.mark = randomBytes(9).toString('base64url');
+      known.set(record.id, held);
+      changed.set(record.id, held);
+    },
+  } satisfies Feed;
+
+  async function save(): Promise<boolean> {
+    const status = JSON.stringify(feed.status);
+    const isStatusNew = status !== statusBefore;
+    const isWatchNew =
+      feed.silentAtMs !== before.silentAtMs || feed.phoneHeardAtMs !== before.phoneHeardAtMs;
+    if (changed.size === 0 && !isStatusNew && !isWatchNew) return true;
+
+    const all = [...changed.values()];
+    const encode = (isStored: boolean): string =>
+      all
+        .filter(({ record }) => stored.has(record.id) === isStored)
+        .map(({ record, seq, byServer, json }) => {
+          const { id, type, deleted } = record;
+          const fields = [JSON.stringify(id), type, recordMs(record), seq, deleted, byServer, json];
+          return fields.join(FIELD_END);
+        })
+        .join(ROW_END);
+    const alarms = all.some(({ record }) => record.type === 'alarm') ? ['alarms'] : [];
+    const onlyAlarms = all.length > 0 && all.every(({ record }) => record.type === 'alarm');
+    const rows = await saveFeed(db, {
+      ...feed,
+      userId: patientId,
+      status,
+      mark: feed.mark ?? null,
+      earlierMark: all.length > 0 ? before.mark : null,
+      added: encode(false),
+      replaced: encode(true),
+      caregiverTopics: [...alarms, ...(onlyAlarms ? [] : ['overview'])].join(),
+      patientTopics: [...alarms, ...(all.length > 0 ? ['account'] : [])].join(),
+    });
+    return rows.length > 0;
+  }
+
+  return [feed, save];
 }
 
 /**
- * The only way to write a patient's records. The lock is held until the commit, so places in the
+ * The only way to write a patient's records. Each save builds on the one before, so places in the
  * feed become visible in order, and a reader's cursor can never step over an unfinished write.
+ * `change` runs again if another server wrote first, so it must write through `feed` alone.
  */
 export function changeFeed<T>(
-  database: Database,
+  { db, queues }: Runtime,
   patientId: string,
   change: (feed: Feed) => T | Promise<T>,
+  request: FeedRequest = {},
 ): Promise<T> {
-  return database.transaction(async (tx) => {
-    const before = await lockFeed(tx, patientId);
-    const known = new Map<string, Held>();
-    const feed = {
-      tx,
-      patientId,
-      seq: before.seq,
-      status: { ...before.status },
-      silentAtMs: before.silentAtMs,
-      async load(ids) {
-        const missing = ids.filter((id) => !known.has(id));
-        if (missing.length === 0) return;
-        for (const held of await fetchHeld(tx, patientId, missing)) known.set(held.record.id, held);
-      },
-      get: (id) => known.get(id),
-      getAlarm(id) {
-        const held = known.get(id);
-        return held?.record.type === 'alarm' ? { ...held, record: held.record } : undefined;
-      },
-      put(record, byServer = false): number {
-        known.set(record.id, { record, seq: ++feed.seq, byServer });
-        return feed.seq;
-      },
-    } satisfies Feed;
-
-    const result = await change(feed);
-
-    const changed = [...known.values()].filter((held) => held.seq > before.seq);
-    const statusChanged = !isDeepStrictEqual(feed.status, before.status);
-    const news: SQL[] = [];
-    if (changed.some((held) => held.record.type === 'alarm')) {
-      news.push(notices('alarms', caregiversOf(patientId), user(patientId)));
+  return queues.feed(patientId)(async () => {
+    for (;;) {
+      const [feed, save] = await openFeed(db, patientId, request);
+      const result = await change(feed);
+      if (await save()) return result;
     }
-    if (statusChanged) news.push(notices('overview', caregiversOf(patientId)));
-    if (changed.length > 0 || statusChanged || feed.silentAtMs !== before.silentAtMs) {
-      await save(feed, changed, news);
-    }
-    return result;
   });
+}
+
+/**
+ * Keeps the feed as it is until the transaction ends. A change that began before then starts again,
+ * and so sees what the transaction did to the patient's shares.
+ */
+export async function lockFeed(tx: Sql, userId: string): Promise<Pick<Feed, 'seq' | 'status'>> {
+  await tx.insert(feeds).values({ userId }).onConflictDoNothing();
+  const [locked] = await tx
+    .update(feeds)
+    .set({ version: sql`version + 1` })
+    .where(eq(feeds.userId, userId))
+    .returning({ seq: feeds.seq, status: feeds.status });
+  if (!locked) throw new Error('The account has been deleted.');
+  return locked;
 }

@@ -1,28 +1,29 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Sql } from '../types/database.types';
 
-export const NOTICE_CHANNEL = 'relay';
+/** The channel of PostgreSQL's NOTIFY, through which every server hears of every write. */
+export const NOTIFY_CHANNEL = 'relay';
 
 /**
- * What one user's connections should look at again. A notice carries no data, so one that is
- * missed or repeated does no harm, and one sent in a transaction goes out only if that commits.
+ * What one user's sockets should look at again. NOTIFY carries no data, so one that is missed or
+ * repeated does no harm, and one sent in a transaction goes out only if that commits.
  */
-export type Topic = 'alarms' | 'overview' | 'signIns';
+export type Topic = 'alarms' | 'overview' | 'account' | 'signIns';
 
-export function readNotice(payload: string): { topic: Topic; userId: string } {
+export function readPayload(payload: string): { topic: Topic; userId: string } {
   const [topic, userId = ''] = payload.split(':');
   return { topic: topic as Topic, userId };
 }
 
-/** A query that sends the notices, to the audiences in the order given. */
-export function notices(topic: Topic, ...audiences: SQL[]): SQL {
+/** A query that notifies the audiences, in the order given. */
+export function notifying(topic: Topic, ...audiences: SQL[]): SQL {
   return sql`
-    select pg_notify(${NOTICE_CHANNEL}, ${topic} || ':' || user_id)
+    select pg_notify(${NOTIFY_CHANNEL}, ${topic} || ':' || user_id)
     from (${sql.join(audiences, sql` union all `)}) as audience(user_id)`;
 }
 
 export async function notify(db: Sql, topic: Topic, ...audiences: SQL[]): Promise<void> {
-  await db.execute(notices(topic, ...audiences));
+  await db.execute(notifying(topic, ...audiences));
 }
 
 export function user(userId: string): SQL {

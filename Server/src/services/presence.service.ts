@@ -1,13 +1,17 @@
+import { MINUTE_MS } from '@companion/core';
 import { eq, lte, sql, type SQL } from 'drizzle-orm';
 import { presence } from '../schemas/tables.schema';
-import type { Runtime } from '../types/app.types';
+import type { Caller, Runtime } from '../types/app.types';
 import type { Sql } from '../types/database.types';
-import { notify } from './notice.service';
+import { notify, notifying } from './notice.service';
+
+/** How often caregivers are told that a patient's phone is still being heard. */
+export const HEARD_TOLD_MS = 2 * MINUTE_MS;
 
 /** A socket, or a sign-in that polls. */
 export interface Attendee {
   id: string;
-  signInId: string;
+  caller: Caller;
   /** Its presence lapses at once, and the next sweep tells the patients. */
   muted?: boolean;
 }
@@ -24,12 +28,46 @@ async function announce(db: Sql, rows: { signInId: string }[]): Promise<void> {
   );
 }
 
+/**
+ * Notes that these patients' phones were heard, no more often than the watchdog's grace allows for.
+ * A phone that the watchdog had reported as silent is looked at again at once.
+ */
+export async function hearPhones({ db, timing }: Runtime, callers: Caller[]): Promise<void> {
+  const phones = callers.filter(({ role }) => role === 'patient');
+  if (phones.length === 0) return;
+  const nowMs = sql`${Date.now()}::bigint`;
+  // Each patient's intervals begin at a moment of their own, so that not all are told at once.
+  const interval = (atMs: SQL): SQL =>
+    sql`(${atMs} + hashtext(feeds.user_id)) / ${HEARD_TOLD_MS}::bigint`;
+  await db.execute(sql`
+    with due as (
+      select feed.* from json_to_recordset(${JSON.stringify(phones)}::text::json)
+        as phone("userId" text, "signInId" text),
+      lateral (
+        select user_id, coalesce(phone_heard_at_ms, 0) as before_ms from feeds
+        where user_id = "userId" and status->>'phoneSignInId' = "signInId"
+          and (coalesce(phone_heard_at_ms, 0) <= ${nowMs} - ${timing.graceMs}::bigint
+            or status ? 'alertedAtMs')
+        for no key update skip locked
+      ) as feed
+    ), heard as (
+      update feeds set phone_heard_at_ms = ${nowMs},
+        silent_at_ms = case when status ? 'alertedAtMs' then ${nowMs} else silent_at_ms end
+      from due where feeds.user_id = due.user_id
+      returning feeds.user_id, ${interval(sql`before_ms`)} <> ${interval(nowMs)} as is_news
+    ) ${notifying(
+      'overview',
+      sql`select caregiver_id from heard join shares on patient_id = heard.user_id
+          where is_news and state = 'active'`,
+    )}`);
+}
+
 /** Marks them as reachable for a while. Resolves to the ids of those whose sign-in still stands. */
 export async function attend({ db, timing }: Runtime, attendees: Attendee[]): Promise<Set<string>> {
   const given = JSON.stringify(
-    attendees.map(({ id, signInId, muted }) => ({
+    attendees.map(({ id, caller, muted }) => ({
       id,
-      sign_in_id: signInId,
+      sign_in_id: caller.signInId,
       for_ms: muted ? 0 : timing.presenceMs,
     })),
   );

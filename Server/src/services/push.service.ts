@@ -1,6 +1,11 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   isEditable,
+  isRealDevice,
   isSame,
+  isSimulated,
+  LIMITS,
+  supersedes,
   toIso,
   versionRank,
   type PushReply,
@@ -8,88 +13,161 @@ import {
   type SyncRecord,
 } from '@companion/core';
 import { changeTimeMs } from '../config/timing.config';
-import { readUpload, type Upload } from '../schemas/upload.schema';
+import { readUpload, type Rejection, type Upload } from '../schemas/upload.schema';
 import type { Caller, Runtime } from '../types/app.types';
-import { changeFeed, type Feed, type Held } from './feed.service';
+import { changeFeed, type Feed } from './feed.service';
+import { ACCOUNT_FULL, isOverQuota, makeRoomForAlarms } from './quota.service';
 import { advanceStatus } from './status.service';
 import { followUpload } from './watchdog.service';
 
-function supersedes(sent: SyncRecord, { record: held, byServer }: Held): boolean {
-  if (byServer) return true;
-  const lead = versionRank(sent) - versionRank(held);
-  // A client that numbers no revisions has only the time to tell its versions apart.
-  const byTime = lead === 0 && sent.revision === undefined;
-  return byTime ? Date.parse(sent.updatedAt) > Date.parse(held.updatedAt) : lead > 0;
-}
+const CHECK_SLICE_MS = 10;
+
+const SIMULATED: Rejection = {
+  code: 'simulated',
+  reason: 'This account has a real device, so it takes no simulated records.',
+};
+const CONFLICT: Rejection = {
+  code: 'conflict',
+  reason: 'updatedAt: Another version has this time. Give a change a later one.',
+};
+
+/** The version to store, why it is refused, or nothing if the held one stands. */
+type Verdict = SyncRecord | Rejection | undefined;
 
 /** Who has an alarm and who has seen it is the server's to say, whatever the phone sent. */
-function keepServerFields(sent: RecordOf<'alarm'>, held?: RecordOf<'alarm'>): RecordOf<'alarm'> {
+function withAudience(sent: RecordOf<'alarm'>, held?: RecordOf<'alarm'>): RecordOf<'alarm'> {
   const { seenBy = [], receivedBy, endedAt } = held?.data ?? {};
-  const data = { ...sent.data, seenBy, receivedBy };
-  // The watchdog may have seen the gap close before the phone's record of it arrives.
-  if (data.code === 'no_reading') data.endedAt ??= endedAt;
-  return { ...sent, data };
+  // The watchdog or a new phone may have ended it, which the sender need not know yet (B6).
+  return {
+    ...sent,
+    data: { ...sent.data, seenBy, receivedBy, endedAt: sent.data.endedAt ?? endedAt },
+  };
+}
+
+type Dose = RecordOf<'bolus' | 'injection'>;
+
+const isDose = (record?: SyncRecord): record is Dose =>
+  record?.type === 'bolus' || record?.type === 'injection';
+
+const doseTime = ({ type, data }: Dose): string =>
+  type === 'bolus' ? (data.finishedAt ?? data.createdAt) : data.takenAt;
+
+/** A dose that is dated in the future was given no later than when the server first held it (C2). */
+function withReceivedAt<T extends Dose>(sent: T, held: SyncRecord | undefined): T {
+  const nowMs = Date.now();
+  const isAhead = Date.parse(doseTime(sent)) > nowMs + LIMITS.clockToleranceMs;
+  const earlier =
+    isDose(held) && doseTime(held) === doseTime(sent) ? held.data.receivedAt : undefined;
+  const receivedAt = earlier ?? (isAhead ? toIso(nowMs) : undefined);
+  return receivedAt === sent.data.receivedAt
+    ? sent
+    : { ...sent, data: { ...sent.data, receivedAt } };
 }
 
 /** As `judge`, for what a person wrote. */
-function judgeEdit(sent: SyncRecord, held?: SyncRecord): SyncRecord | string | undefined {
+function judgeEdit(sent: SyncRecord, held?: SyncRecord): Verdict {
   const heldMs = held ? versionRank(held) : -Infinity;
   const atMs = changeTimeMs(sent.updatedAt, heldMs);
   if (atMs !== versionRank(sent)) return { ...sent, updatedAt: toIso(atMs) };
-  if (atMs !== heldMs) return atMs > heldMs ? sent : undefined;
-  if (sent.deleted) return held?.deleted ? undefined : sent;
-  return !held?.deleted && isSame(sent.data, held?.data)
-    ? undefined
-    : 'updatedAt: Another version has this time. Give a change a later one.';
+  if (!held || supersedes(sent, held)) return sent;
+  const differsAtSameTime =
+    atMs === heldMs && !sent.deleted && (held.deleted || !isSame(sent.data, held.data));
+  return differsAtSameTime ? CONFLICT : undefined;
 }
 
-/** The version to store, the reason for refusing it, or nothing if the held one stands. */
-function judge(feed: Feed, upload: Upload): SyncRecord | string | undefined {
-  if (upload.kind === 'invalid') return upload.reason;
-  const held = feed.get(upload.id);
+function judge(feed: Feed, upload: Upload): Verdict {
+  if (upload.kind === 'invalid') return { code: upload.code, reason: upload.reason };
+  const { record: held, byServer } = feed.get(upload.id) ?? {};
   const { type } = upload.kind === 'record' ? upload.record : upload;
-  if (held && held.record.type !== type) return `This id belongs to a ${held.record.type} record.`;
+  if (held && held.type !== type) {
+    return { code: 'idTaken', reason: `This id belongs to a ${held.type} record.` };
+  }
 
-  const sent =
+  const asSent =
     upload.kind === 'record'
       ? upload.record
-      : held && { ...held.record, deleted: true, updatedAt: upload.updatedAt };
-  if (sent && isEditable(sent.type)) return judgeEdit(sent, held?.record);
-  if (!sent || (held && !supersedes(sent, held))) return undefined;
-  return sent.type === 'alarm' ? keepServerFields(sent, feed.getAlarm(sent.id)?.record) : sent;
+      : held && { ...held, deleted: true, updatedAt: upload.updatedAt };
+  if (!asSent) return undefined;
+  const sent = isDose(asSent) ? withReceivedAt(asSent, held) : asSent;
+  if (isEditable(sent.type)) return judgeEdit(sent, held);
+  if (held && !byServer && !supersedes(sent, held)) return undefined;
+  return sent.type === 'alarm' ? withAudience(sent, feed.getAlarm(sent.id)?.record) : sent;
 }
 
-/** `sentAt` is the phone's clock at sending. Without it, that clock is taken to be right. */
-export function pushRecords(
+/** Pauses now and then, since a thousand faulty records can take a second to check. */
+async function readUploads(records: unknown[]): Promise<Upload[]> {
+  const uploads: Upload[] = [];
+  let pauseAtMs = performance.now() + CHECK_SLICE_MS;
+  for (const record of records) {
+    uploads.push(readUpload(record));
+    if (performance.now() < pauseAtMs) continue;
+    await nextTurn();
+    pauseAtMs = performance.now() + CHECK_SLICE_MS;
+  }
+  return uploads;
+}
+
+export interface PushRequest {
+  records: unknown[];
+  /** The phone's clock at sending. Without it, that clock is taken to be right. */
+  sentAt?: string;
+  /** The sender's pull cursor and mark. */
+  since?: string;
+  mark?: string;
+}
+
+export async function pushRecords(
   runtime: Runtime,
   caller: Caller,
-  records: unknown[],
-  sentAt?: string,
+  { records, sentAt, since, mark }: PushRequest,
+  arrivedMs = Date.now(),
 ): Promise<PushReply> {
-  const serverMs = Date.now();
-  const sent = { serverMs, phoneMs: sentAt === undefined ? serverMs : Date.parse(sentAt) };
-  const uploads = records.map(readUpload);
+  const sent = {
+    serverMs: arrivedMs,
+    phoneMs: sentAt === undefined ? arrivedMs : Date.parse(sentAt),
+  };
+  const uploads = await readUploads(records);
+  let bytes = 0;
 
-  return changeFeed(runtime, caller.userId, async (feed) => {
-    await feed.load(uploads.filter(({ kind }) => kind !== 'invalid').map(({ id }) => id));
+  async function store(feed: Feed): Promise<PushReply> {
     const accepted = new Set<string>();
     const rejected: PushReply['rejected'] = [];
     const stored: SyncRecord[] = [];
+    let isReal = feed.status.real === true;
+    let senderHasAll = Number(since) === feed.seq && !feed.isMarkLost;
+
     for (const upload of uploads) {
-      const verdict = judge(feed, upload);
-      if (typeof verdict === 'string') {
-        rejected.push({ id: upload.id, reason: verdict });
+      let verdict = judge(feed, upload);
+      if (verdict && 'type' in verdict) {
+        if (isReal && isSimulated(verdict) && !verdict.deleted) verdict = SIMULATED;
+        else if (isOverQuota(runtime, feed, verdict)) verdict = ACCOUNT_FULL;
+      }
+      if (verdict && 'code' in verdict) {
+        rejected.push({ id: upload.id, ...verdict });
         continue;
       }
       accepted.add(upload.id);
       if (!verdict) continue;
       feed.put(verdict);
       stored.push(verdict);
+      isReal ||= isRealDevice(verdict);
+      senderHasAll &&= upload.kind === 'record' && verdict === upload.record;
     }
 
     const before = feed.status;
+    const seqOfUpload = feed.seq;
     feed.status = advanceStatus(before, stored, sent, caller.signInId);
-    await followUpload(feed, before, stored, runtime.timing);
-    return { accepted: [...accepted], rejected };
-  });
+    await followUpload(feed, { before, stored, signInId: caller.signInId }, runtime.timing);
+    bytes = feed.bytes;
+
+    const reply = { accepted: [...accepted], rejected };
+    if (since === undefined) return reply;
+    const cursor = senderHasAll ? String(seqOfUpload) : undefined;
+    return { ...reply, cursor, mark: feed.mark, restarted: feed.isMarkLost || undefined };
+  }
+
+  const ids = uploads.filter(({ kind }) => kind !== 'invalid').map(({ id }) => id);
+  const reply = await changeFeed(runtime, caller.userId, store, { ids, mark });
+  await makeRoomForAlarms(runtime, caller.userId, bytes, reply.accepted.length);
+  return reply;
 }

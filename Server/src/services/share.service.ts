@@ -1,21 +1,16 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import {
-  ACCESS_REMOVED,
-  HOUR_MS,
-  LIMITS,
-  toIso,
-  type PatientSummary,
-  type Share,
-} from '@companion/core';
-import { and, desc, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import { ACCESS_REMOVED, DAY_MS, HOUR_MS, LIMITS, toIso, type Share } from '@companion/core';
+import { and, desc, eq, gt, inArray, ne, not, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { SERVER_LIMITS } from '../config/limits.config';
 import { refusal } from '../middleware/errors';
-import { feeds, shares, users } from '../schemas/tables.schema';
+import { shares, users } from '../schemas/tables.schema';
 import type { Caller } from '../types/app.types';
 import type { Database, Sql } from '../types/database.types';
-import { changeFeed } from './feed.service';
+import { tellOfEnding, withdrawEnding } from './ended-share.service';
+import { lockFeed } from './feed.service';
 import { notify, user } from './notice.service';
-import { hasSensor } from './status.service';
+import { holdingAlarmIds } from './status.service';
 
 const CODE_DIGITS = 6;
 const SHARES_LISTED = 500;
@@ -48,6 +43,8 @@ async function findShares(db: Sql, which: SQL): Promise<Share[]> {
     caregiverId: share.caregiverId ?? undefined,
     inviteEmail: share.inviteEmail,
     code: share.code,
+    createdAt: toIso(share.createdAt.getTime()),
+    changedAt: share.changedAt ? toIso(share.changedAt.getTime()) : undefined,
     expiresAt: toIso(share.expiresAt.getTime()),
     state: share.state === 'invited' && share.expiresAt <= new Date() ? 'expired' : share.state,
     patientName,
@@ -77,9 +74,34 @@ export async function requireActiveShare(
   if ((await db.$count(shares, pair)) === 0) throw refusal(403, ACCESS_REMOVED);
 }
 
+/** Refuses an invite that is one too many, and forgets the oldest shares that have ended. */
+async function makeRoomForInvite(tx: Sql, patientId: string): Promise<void> {
+  const { sharesPerPatient, invitesPerDay, endedSharesKept } = SERVER_LIMITS;
+  const own = eq(shares.patientId, patientId);
+  const isOpen = sql`(${isActive} or state = 'invited' and ${gt(shares.expiresAt, new Date())})`;
+  if ((await tx.$count(shares, and(own, isOpen))) >= sharesPerPatient) {
+    throw refusal(
+      409,
+      `You can have ${sharesPerPatient} caregivers and invites at most. Remove one first.`,
+    );
+  }
+  const isToday = gt(shares.createdAt, new Date(Date.now() - DAY_MS));
+  if ((await tx.$count(shares, and(own, isToday))) >= invitesPerDay) {
+    throw refusal(429, `You can make ${invitesPerDay} invites a day. Try again tomorrow.`);
+  }
+  const oldest = tx
+    .select({ id: shares.id })
+    .from(shares)
+    .where(and(own, not(isOpen)))
+    .orderBy(desc(shares.createdAt))
+    .offset(endedSharesKept);
+  await tx.delete(shares).where(inArray(shares.id, oldest));
+}
+
 /** A new invite replaces the patient's earlier one for that address. */
 export function invite(database: Database, patientId: string, inviteEmail: string): Promise<Share> {
-  return changeFeed(database, patientId, async ({ tx }) => {
+  return database.transaction(async (tx) => {
+    await lockFeed(tx, patientId);
     if (await tx.$count(users, and(eq(users.id, patientId), eq(users.email, inviteEmail)))) {
       throw refusal(400, 'This is your own e-mail address. Enter your caregiver’s.');
     }
@@ -91,29 +113,21 @@ export function invite(database: Database, patientId: string, inviteEmail: strin
       .update(shares)
       .set({ state: 'expired' })
       .where(and(earlier, eq(shares.state, 'invited')));
+    await makeRoomForInvite(tx, patientId);
 
     const id = randomUUID();
-    const expiresAt = new Date(Date.now() + LIMITS.inviteHours * HOUR_MS);
+    const createdAt = new Date();
+    const expiresAt = new Date(createdAt.getTime() + LIMITS.inviteHours * HOUR_MS);
     for (;;) {
       const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
       const stored = await tx
         .insert(shares)
-        .values({ id, patientId, inviteEmail, code, expiresAt, state: 'invited' })
+        .values({ id, patientId, inviteEmail, code, createdAt, expiresAt, state: 'invited' })
         .onConflictDoNothing()
         .returning({ id: shares.id });
       if (stored.length > 0) return announce(tx, id);
     }
   });
-}
-
-/** The newest alarm of each code, if it still holds. A new caregiver needs these and no others. */
-function activeAlarmIds(patientId: string): SQL {
-  return sql`array(
-    select id from (
-      select distinct on (body->'data'->>'code') id, body from records
-      where user_id = ${patientId} and type = 'alarm' and changed_at > now() - interval '1 day'
-      order by body->'data'->>'code', at_ms desc, first_seq desc
-    ) as newest where body->'data'->>'endedAt' is null)`;
 }
 
 /** A code is looked for only among the invites to the caller's own address (S1). */
@@ -133,17 +147,25 @@ export async function redeem(
   if (!found) throw refusal(400, WRONG_CODE);
 
   // Under the patient's lock, every alarm is either before the share or relayed through it.
-  return changeFeed(database, found.patientId, async ({ tx, seq, patientId }) => {
+  return database.transaction(async (tx) => {
+    const { seq, status } = await lockFeed(tx, found.patientId);
     const [share] = await findShares(tx, eq(shares.id, found.id));
     if (share?.caregiverId) throw refusal(400, 'This code has already been used.');
     if (share?.state !== 'invited') throw refusal(400, 'This code has expired. Ask for a new one.');
+    const { patientsPerCaregiver } = SERVER_LIMITS;
+    const followed = await tx.$count(shares, and(eq(shares.caregiverId, caregiverId), isActive));
+    if (followed >= patientsPerCaregiver) {
+      throw refusal(409, `One account can follow ${patientsPerCaregiver} people at most.`);
+    }
+    await withdrawEnding(tx, caregiverId, found.patientId);
     await tx
       .update(shares)
       .set({
         state: 'active',
         caregiverId,
         startSeq: seq,
-        carriedAlarmIds: activeAlarmIds(patientId),
+        carriedAlarmIds: holdingAlarmIds(status),
+        changedAt: new Date(),
       })
       .where(eq(shares.id, found.id));
     await notify(tx, 'alarms', user(caregiverId));
@@ -152,45 +174,15 @@ export async function redeem(
 }
 
 export function revoke(database: Database, patientId: string, shareId: string): Promise<void> {
-  return changeFeed(database, patientId, async ({ tx }) => {
-    const own = and(eq(shares.id, shareId), eq(shares.patientId, patientId));
+  return database.transaction(async (tx) => {
+    await lockFeed(tx, patientId);
+    const own = sql`${eq(shares.id, shareId)} and ${eq(shares.patientId, patientId)}`;
     if ((await tx.$count(shares, own)) === 0) throw refusal(404, 'There is no such share.');
+    await tellOfEnding(tx, patientId, own, 'revoked');
     await tx
       .update(shares)
-      .set({ state: 'revoked' })
+      .set({ state: 'revoked', changedAt: new Date() })
       .where(and(own, ne(shares.state, 'revoked')));
     await announce(tx, shareId);
-  });
-}
-
-/** Everyone who shares with this caregiver now. */
-export async function listPatients(db: Sql, caregiverId: string): Promise<PatientSummary[]> {
-  const rows = await db
-    .select({
-      id: users.id,
-      displayName: users.name,
-      therapy: users.therapy,
-      status: feeds.status,
-      signedIn: sql<boolean>`exists (
-        select from sign_ins where user_id = users.id
-        and id = coalesce(feeds.status->>'phoneSignInId', id))`,
-    })
-    .from(shares)
-    .innerJoin(users, eq(users.id, shares.patientId))
-    .innerJoin(feeds, eq(feeds.userId, shares.patientId))
-    .where(and(eq(shares.caregiverId, caregiverId), isActive))
-    .orderBy(shares.createdAt);
-  return rows.map(({ id, displayName, therapy, status, signedIn }) => {
-    const whileSignedIn = hasSensor(status) ? 'on' : 'noSensor';
-    return {
-      id,
-      displayName,
-      targetLow: therapy?.targetLow,
-      targetHigh: therapy?.targetHigh,
-      latestGlucose: status.glucose?.data,
-      glucoseObservedAt: status.glucose && toIso(status.glucose.serverMs),
-      lastBolus: status.bolus?.data,
-      monitoring: signedIn ? whileSignedIn : 'signedOut',
-    };
   });
 }

@@ -1,9 +1,18 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { DAY_MS, toIso, type SignInReply, type User } from '@companion/core';
+import {
+  DAY_MS,
+  SECOND_MS,
+  toIso,
+  type PatientSummary,
+  type SignInReply,
+  type User,
+} from '@companion/core';
 import { signJWT, verifyJWT } from 'better-auth/crypto';
 import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
+import { SERVER_LIMITS } from '../config/limits.config';
 import { refusal } from '../middleware/errors';
-import { secrets, signIns, users } from '../schemas/tables.schema';
+import { feeds, secrets, signIns, users } from '../schemas/tables.schema';
 import type { Caller } from '../types/app.types';
 import type { Database, Sql } from '../types/database.types';
 import { caregiversOf, notify, patientsOf, user } from './notice.service';
@@ -13,13 +22,20 @@ export const SIGN_IN_AGAIN = 'Sign in again.';
 /** A sign-in ends after this long without use. */
 export const SIGN_IN_IDLE_MS = 90 * DAY_MS;
 
+const REMEMBERED_TOKENS = 20_000;
+
+/** What an access token says. `sub` is the user, and `exp` is in seconds. */
+export type Claims = { sub: string; proof: string; exp: number };
+
 export interface SignIns {
   /** Takes over a sign-in that better-auth has just opened, and gives it its tokens. */
   adopt(openedToken: string): Promise<SignInReply>;
   refresh(refreshToken: string): Promise<SignInReply>;
   end(refreshToken: string): Promise<void>;
-  /** Undefined for a token that is forged or expired, or whose sign-in has ended. */
-  identify(accessToken: string): Promise<Caller | undefined>;
+  /** Undefined for a token that is forged or expired. It asks nothing of the database. */
+  readToken(accessToken: string): Promise<Claims | undefined>;
+  /** Undefined if the token's sign-in has ended. */
+  identify(claims: Claims): Promise<Caller | undefined>;
 }
 
 /**
@@ -41,7 +57,7 @@ export async function loadSecret(db: Sql): Promise<string> {
   return row.value;
 }
 
-function toUser(row: typeof users.$inferSelect): User {
+export function toUser(row: typeof users.$inferSelect): User {
   return {
     id: row.id,
     email: row.email,
@@ -53,13 +69,36 @@ function toUser(row: typeof users.$inferSelect): User {
   };
 }
 
-/** Closes their sockets, and tells those who relied on them. */
-export async function endSignIns(tx: Sql, which: SQL): Promise<void> {
-  const ended = await tx.delete(signIns).where(which).returning({ userId: signIns.userId });
+/** Closes their sockets, and tells those who relied on them. Without `reason`, they signed out. */
+export async function endSignIns(
+  tx: Sql,
+  which: SQL,
+  reason?: PatientSummary['signInEndedBy'],
+): Promise<void> {
+  const ended = await tx
+    .delete(signIns)
+    .where(which)
+    .returning({ id: signIns.id, userId: signIns.userId });
   for (const userId of new Set(ended.map((row) => row.userId))) {
+    const ids = sql.param(ended.filter((row) => row.userId === userId).map((row) => row.id));
+    const wasThePhone = sql`(status->>'phoneSignInId' = any(${ids}::text[])) is not false`;
+    await tx
+      .update(feeds)
+      .set({ signInEndedBy: reason ?? null })
+      .where(and(eq(feeds.userId, userId), wasThePhone));
     await notify(tx, 'signIns', user(userId));
     await notify(tx, 'overview', caregiversOf(userId), patientsOf(userId));
   }
+}
+
+/** An account's least recently used sign-ins past the limit, but never one that carries alarms. */
+function surplusOf(userId: string): SQL {
+  return sql`id in (
+    select id from sign_ins where user_id = ${userId}
+      and not exists (select from presence where sign_in_id = sign_ins.id)
+      and not exists (
+        select from feeds where user_id = ${userId} and status->>'phoneSignInId' = sign_ins.id)
+    order by expires_at desc offset ${SERVER_LIMITS.signInsPerAccount})`;
 }
 
 export function createSignIns(
@@ -91,15 +130,25 @@ export function createSignIns(
     .where(and(eq(signIns.token, sql.placeholder('token')), gt(signIns.expiresAt, sql`now()`)))
     .prepare('find_caller');
 
+  // Checking a signature takes a trip to a worker thread, which is most of a small request's time.
+  const verified = new LRUCache<string, Claims>({ max: REMEMBERED_TOKENS });
+
   return {
-    adopt: (openedToken) => issue(openedToken, randomToken()),
+    async adopt(openedToken) {
+      const reply = await issue(openedToken, randomToken());
+      await endSignIns(db, surplusOf(reply.user.id), 'disuse');
+      return reply;
+    },
     // The token stays the same, since a phone that lost the reply would be signed out by a new one.
     refresh: (refreshToken) => issue(hash(hash(refreshToken)), refreshToken),
     end: (refreshToken) =>
       database.transaction((tx) => endSignIns(tx, eq(signIns.token, hash(hash(refreshToken))))),
-    async identify(accessToken) {
-      const claims = await verifyJWT<{ proof: string }>(accessToken, secret);
-      return claims ? (await findCaller.execute({ token: hash(claims.proof) }))[0] : undefined;
+    async readToken(accessToken) {
+      const claims = verified.get(accessToken) ?? (await verifyJWT<Claims>(accessToken, secret));
+      if (!claims || claims.exp * SECOND_MS <= Date.now()) return undefined;
+      verified.set(accessToken, claims);
+      return claims;
     },
+    identify: async ({ proof }) => (await findCaller.execute({ token: hash(proof) }))[0],
   };
 }

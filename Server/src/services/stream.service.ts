@@ -6,11 +6,13 @@ import {
   streamHelloSchema,
   streamReplySchema,
 } from '@companion/core';
+import { HTTPException } from 'hono/http-exception';
 import type { RawData, WebSocket } from 'ws';
+import { SERVER_LIMITS } from '../config/limits.config';
 import type { Runtime } from '../types/app.types';
 import { createConnection, type Connection } from './connection.service';
-import { NOTICE_CHANNEL, readNotice } from './notice.service';
-import { attend, leave } from './presence.service';
+import { NOTIFY_CHANNEL, readPayload } from './notice.service';
+import { attend, hearPhones, leave } from './presence.service';
 import { SIGN_IN_AGAIN, type SignIns } from './sign-in.service';
 
 const HELLO_WITHIN_MS = 10 * SECOND_MS;
@@ -23,7 +25,7 @@ export interface Stream {
   accept(socket: WebSocket): void;
   beat(): Promise<void>;
   /** Resolves once the sockets that have closed no longer count as reachable. */
-  settled(): Promise<void>;
+  departed(): Promise<void>;
 }
 
 function parseJson(data: RawData): unknown {
@@ -34,8 +36,14 @@ function parseJson(data: RawData): unknown {
   }
 }
 
+/** The newest stay, since a phone that reconnects leaves dead sockets behind. */
+function dropOldest(sockets: WebSocket[], most: number): void {
+  for (const socket of sockets.slice(0, -most)) socket.terminate();
+}
+
 export async function openStream(runtime: Runtime, signIns: SignIns): Promise<Stream> {
   const byUser = new Map<string, Set<Connection>>();
+  const withoutHello = new Set<WebSocket>();
   const departures = new Set<Promise<void>>();
   let listening = false;
 
@@ -49,6 +57,11 @@ export async function openStream(runtime: Runtime, signIns: SignIns): Promise<St
     for (const { id, socket } of connections) {
       if (!standing.has(id)) socket.close(STREAM_UNAUTHORIZED, SIGN_IN_AGAIN);
     }
+    const answering = connections.filter((connection) => connection.isAnswering());
+    await hearPhones(
+      runtime,
+      answering.map(({ caller }) => caller),
+    );
     // One that closed meanwhile has just been renewed after it left.
     const gone = connections.filter(({ socket }) => socket.readyState === socket.CLOSED);
     for (const connection of gone) depart(connection);
@@ -62,15 +75,14 @@ export async function openStream(runtime: Runtime, signIns: SignIns): Promise<St
     departures.add(departure);
   }
 
-  async function greet(socket: WebSocket, hello: unknown): Promise<void> {
-    const { token, muted } = streamHelloSchema.safeParse(hello).data ?? {};
-    const caller = token === undefined ? undefined : await signIns.identify(token);
-    if (!caller) return socket.close(STREAM_UNAUTHORIZED, SIGN_IN_AGAIN);
-    if (socket.readyState !== socket.OPEN) return;
-
-    const connection = createConnection(runtime, socket, caller, muted);
+  async function join(connection: Connection): Promise<void> {
+    const { socket, caller } = connection;
     const own = byUser.get(caller.userId) ?? new Set();
     byUser.set(caller.userId, own.add(connection));
+    dropOldest(
+      [...own].map((other) => other.socket),
+      SERVER_LIMITS.socketsPerAccount,
+    );
     socket.on('message', (data) => {
       const reply = streamReplySchema.safeParse(parseJson(data)).data;
       if (reply) connection.receive(reply);
@@ -81,27 +93,41 @@ export async function openStream(runtime: Runtime, signIns: SignIns): Promise<St
       depart(connection);
     });
     await check([connection]);
-    connection.refresh('overview', 'alarms');
+    await connection.refreshAll();
     // It may have been polling, and must not count as reachable for that after this socket closes.
     await leave(runtime.db, caller.signInId);
   }
 
-  await runtime.listen(NOTICE_CHANNEL, {
+  async function greet(socket: WebSocket, message: unknown): Promise<void> {
+    const hello = streamHelloSchema.safeParse(message).data;
+    const claims = hello && (await signIns.readToken(hello.token));
+    if (!hello || !claims) return socket.close(STREAM_UNAUTHORIZED, SIGN_IN_AGAIN);
+    await runtime.queues.account(
+      claims.sub,
+      'greetings',
+    )(async () => {
+      if (socket.readyState !== socket.OPEN) return;
+      const caller = await signIns.identify(claims);
+      if (!caller) return socket.close(STREAM_UNAUTHORIZED, SIGN_IN_AGAIN);
+      if (socket.readyState !== socket.OPEN) return;
+      await join(createConnection(runtime, socket, caller, hello));
+    });
+  }
+
+  await runtime.listen(NOTIFY_CHANNEL, {
     onNotice(payload) {
-      const { topic, userId } = readNotice(payload);
+      const { topic, userId } = readPayload(payload);
       const connections = [...(byUser.get(userId) ?? [])];
       // The embedded database calls this in the middle of a commit.
-      queueMicrotask(() => {
-        if (topic === 'signIns') check(connections).catch(report);
-        else for (const connection of connections) connection.refresh(topic);
-      });
+      if (topic === 'signIns') queueMicrotask(() => void check(connections).catch(report));
+      else for (const connection of connections) connection.refresh(topic);
     },
     onListening() {
       listening = true;
       const all = everyone();
       check(all)
         .catch(report)
-        .finally(() => all.forEach((connection) => connection.refresh('overview', 'alarms')));
+        .finally(() => all.forEach((connection) => void connection.refreshAll()));
     },
     onLost() {
       listening = false;
@@ -110,12 +136,19 @@ export async function openStream(runtime: Runtime, signIns: SignIns): Promise<St
 
   return {
     accept(socket) {
+      withoutHello.add(socket);
+      socket.once('close', () => withoutHello.delete(socket));
+      if (withoutHello.size > SERVER_LIMITS.socketsWithoutHello) {
+        dropOldest([...withoutHello], SERVER_LIMITS.socketsWithoutHello);
+      }
       once(socket, 'message', { signal: AbortSignal.timeout(HELLO_WITHIN_MS) }).then(
-        ([data]) =>
+        ([data]) => {
+          withoutHello.delete(socket);
           greet(socket, parseJson(data as RawData)).catch((error: unknown) => {
-            report(error);
+            if (!(error instanceof HTTPException)) report(error);
             socket.close(TRY_AGAIN_LATER);
-          }),
+          });
+        },
         () => socket.terminate(),
       );
     },
@@ -128,7 +161,7 @@ export async function openStream(runtime: Runtime, signIns: SignIns): Promise<St
         connection.beat();
       }
     },
-    async settled() {
+    async departed() {
       await Promise.all(departures);
     },
   };

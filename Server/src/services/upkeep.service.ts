@@ -1,13 +1,25 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS, HOUR_MS } from '@companion/core';
 import { and, inArray, lt, sql } from 'drizzle-orm';
-import { attempts, presence, receipts, signIns } from '../schemas/tables.schema';
+import {
+  attempts,
+  earlierMarks,
+  endedShares,
+  presence,
+  receipts,
+  signIns,
+} from '../schemas/tables.schema';
 import type { Runtime } from '../types/app.types';
 import { dropAbsent } from './presence.service';
 import { RELAY_WINDOW } from './relay.service';
+import { continueRemovals } from './removal.service';
 import { endSignIns, SIGN_IN_IDLE_MS } from './sign-in.service';
 import type { Stream } from './stream.service';
 import { raiseSilences } from './watchdog.service';
+
+/** A phone that has missed changes for longer than this uploads its records again, to be safe. */
+const MARKS_KEPT = sql`interval '30 days'`;
+const ENDINGS_KEPT = sql`interval '180 days'`;
 
 async function tidy(runtime: Runtime): Promise<void> {
   const { db } = runtime;
@@ -18,9 +30,11 @@ async function tidy(runtime: Runtime): Promise<void> {
     .update(signIns)
     .set({ expiresAt: new Date(nowMs + SIGN_IN_IDLE_MS) })
     .where(and(connected, lt(signIns.expiresAt, new Date(nowMs + SIGN_IN_IDLE_MS - DAY_MS))));
-  await runtime.transaction((tx) => endSignIns(tx, lt(signIns.expiresAt, sql`now()`)));
+  await runtime.transaction((tx) => endSignIns(tx, lt(signIns.expiresAt, sql`now()`), 'disuse'));
   await db.delete(attempts).where(lt(attempts.expire, nowMs));
   await db.delete(receipts).where(lt(receipts.createdAt, sql`now() - ${RELAY_WINDOW}`));
+  await db.delete(earlierMarks).where(lt(earlierMarks.replacedAt, sql`now() - ${MARKS_KEPT}`));
+  await db.delete(endedShares).where(lt(endedShares.endedAt, sql`now() - ${ENDINGS_KEPT}`));
 }
 
 /** Runs the server's recurring jobs. Returns the function that stops them and waits for them. */
@@ -56,6 +70,7 @@ export function startUpkeep(runtime: Runtime, stream: Stream): () => Promise<voi
   const jobs = [
     repeat(() => stream.beat(), timing.heartbeatMs),
     repeat(sweep, timing.sweepMs),
+    repeat(() => continueRemovals(runtime.db), timing.sweepMs),
     repeat(() => tidy(runtime), HOUR_MS, timing.presenceMs),
   ];
   return async () => {

@@ -1,83 +1,53 @@
 import {
   ALARM_LEVELS,
+  alarmId,
   alarmIdOfTurn,
   noReadingAlarmId,
   toIso,
+  type AlarmData,
+  type RecordOf,
   type SyncRecord,
 } from '@companion/core';
 import { eq, lte } from 'drizzle-orm';
 import type { Timing } from '../config/timing.config';
 import { feeds, signIns } from '../schemas/tables.schema';
 import type { Caller, Runtime } from '../types/app.types';
+import type { Sql } from '../types/database.types';
 import type { PatientStatus } from '../types/status.types';
 import { changeFeed, type Feed } from './feed.service';
-import { hasSensor } from './status.service';
+import { advanceStatus, hasPatch, hasSensor } from './status.service';
 
 const PATIENTS_PER_SWEEP = 500;
 
+const MESSAGES = {
+  no_reading: 'No glucose reading has reached the server for 20 minutes.',
+  phone_silent: 'Their phone has not been heard for 20 minutes, so its alarms cannot reach you.',
+};
+
+function putAlarm(feed: Feed, id: string, data: AlarmData): void {
+  const nowMs = Date.now();
+  const record: RecordOf<'alarm'> = {
+    type: 'alarm',
+    id,
+    updatedAt: toIso(nowMs),
+    deleted: false,
+    data,
+  };
+  feed.put(record, true);
+  feed.status = advanceStatus(feed.status, [record], { phoneMs: nowMs, serverMs: nowMs });
+}
+
 /** An alarm that the phone raised is the phone's to end. */
-async function closeGap(feed: Feed): Promise<void> {
-  const { gapAlarmId } = feed.status;
-  if (gapAlarmId === undefined) return;
-  delete feed.status.gapAlarmId;
-  await feed.load([gapAlarmId]);
-  const held = feed.getAlarm(gapAlarmId);
-  if (!held?.byServer) return;
-  const now = toIso(Date.now());
-  feed.put({ ...held.record, updatedAt: now, data: { ...held.record.data, endedAt: now } }, true);
+async function end(feed: Feed, open: 'gapAlarmId' | 'silenceAlarmId'): Promise<void> {
+  const id = feed.status[open];
+  if (id === undefined) return;
+  delete feed.status[open];
+  await feed.load([id]);
+  const held = feed.getAlarm(id);
+  if (held?.byServer) putAlarm(feed, id, { ...held.record.data, endedAt: toIso(Date.now()) });
 }
 
-/** One silence makes one alarm, so nothing is due while one is open. */
-function setDeadline(feed: Feed, { gapMs, graceMs }: Timing): void {
-  const { heard, gapAlarmId } = feed.status;
-  const watching = heard && hasSensor(feed.status) && gapAlarmId === undefined;
-  // An old reading may be the start of a backlog, so the rest gets time to arrive.
-  feed.silentAtMs = watching ? Math.max(heard.serverMs + gapMs, Date.now()) + graceMs : null;
-}
-
-/** Ends or moves the watch after an upload that changed `records` and the status. */
-export async function followUpload(
-  feed: Feed,
-  before: PatientStatus,
-  records: SyncRecord[],
-  timing: Timing,
-): Promise<void> {
-  const { heard } = feed.status;
-  const heardAnew = heard !== undefined && heard !== before.heard;
-  const resumed = heardAnew && Date.now() - heard.serverMs <= timing.gapMs;
-  if (resumed || !hasSensor(feed.status)) await closeGap(feed);
-
-  for (const record of records) {
-    if (record.type !== 'alarm' || record.data.code !== 'no_reading') continue;
-    const isCurrent = record.id === feed.status.gapAlarmId;
-    if (record.data.endedAt !== undefined) {
-      if (isCurrent) delete feed.status.gapAlarmId;
-    } else if (!isCurrent && heard && Date.parse(record.data.raisedAt) > heard.phoneMs) {
-      // The phone names the gap by a reading that has not been uploaded yet.
-      await closeGap(feed);
-      feed.status.gapAlarmId = record.id;
-    }
-  }
-
-  const changed =
-    feed.status.gapAlarmId !== before.gapAlarmId || feed.status.sensor !== before.sensor;
-  if (heardAnew || changed) setDeadline(feed, timing);
-}
-
-async function phoneIsSignedIn({ tx, status }: Feed): Promise<boolean> {
-  return (await tx.$count(signIns, eq(signIns.id, status.phoneSignInId ?? ''))) > 0;
-}
-
-/** A patient's app has started. If the last phone signed out, this one is watched in its place. */
-export function resumeWatch(runtime: Runtime, caller: Caller): Promise<void> {
-  return changeFeed(runtime, caller.userId, async (feed) => {
-    if (await phoneIsSignedIn(feed)) return;
-    feed.status.phoneSignInId = caller.signInId;
-    setDeadline(feed, runtime.timing);
-  });
-}
-
-/** An alarm that ended too early must not silence this one. */
+/** An alarm of the same cause that ended too early must not silence this one. */
 async function unendedId(feed: Feed, firstId: string): Promise<string> {
   for (let turn = 1; ; turn++) {
     const id = alarmIdOfTurn(firstId, turn);
@@ -86,29 +56,125 @@ async function unendedId(feed: Feed, firstId: string): Promise<string> {
   }
 }
 
-async function raiseIfSilent(feed: Feed): Promise<void> {
-  // Checked again under the lock: a reading or another server may have come first.
-  if (feed.silentAtMs === null || feed.silentAtMs > Date.now()) return;
-  feed.silentAtMs = null;
-  const { heard } = feed.status;
-  if (!heard || !(await phoneIsSignedIn(feed))) return;
-
-  const id = await unendedId(feed, noReadingAlarmId(feed.patientId, heard.phoneMs));
-  feed.status.gapAlarmId = id;
-  if (feed.get(id)) return;
-  const now = toIso(Date.now());
-  const data = {
-    level: ALARM_LEVELS.no_reading,
-    code: 'no_reading',
-    message: 'No glucose reading has reached the server for 20 minutes.',
-    raisedAt: now,
-    seenBy: [],
-    simulated: heard.simulated,
-  };
-  feed.put({ type: 'alarm', id, updatedAt: now, deleted: false, data }, true);
+async function raise(
+  feed: Feed,
+  code: keyof typeof MESSAGES,
+  firstId: string,
+  { serverMs, simulated }: { serverMs: number; simulated?: boolean },
+): Promise<string> {
+  const id = await unendedId(feed, firstId);
+  if (feed.get(id)) return id;
+  const times = { raisedAt: toIso(Date.now()), sinceAt: toIso(serverMs) };
+  const text = { level: ALARM_LEVELS[code], code, message: MESSAGES[code] };
+  putAlarm(feed, id, { ...text, ...times, seenBy: [], simulated });
+  feed.status.alertedAtMs = Date.now();
+  return id;
 }
 
-/** Raises `no_reading` for the caregivers of each patient whose phone has gone silent (A8). */
+/** One silence makes one alarm, so nothing is due until the phone has been heard since the last. */
+function silenceDueMs({ status, phoneHeardAtMs }: Feed, { gapMs, graceMs }: Timing): number {
+  const isWatched = hasPatch(status) && phoneHeardAtMs !== null && status.alertedAtMs === undefined;
+  return isWatched ? phoneHeardAtMs + gapMs + graceMs : Infinity;
+}
+
+export function setNextLook(feed: Feed, timing: Timing): void {
+  const dueMs = Math.min(feed.status.gapDueMs ?? Infinity, silenceDueMs(feed, timing));
+  feed.silentAtMs = dueMs === Infinity ? null : dueMs;
+}
+
+function setGapDue({ status }: Feed, { gapMs, graceMs }: Timing): void {
+  const { heard, gapAlarmId } = status;
+  const isWatched = heard && hasSensor(status) && gapAlarmId === undefined;
+  // An old reading may be the start of a backlog, so the rest gets time to arrive.
+  status.gapDueMs = isWatched ? Math.max(heard.serverMs + gapMs, Date.now()) + graceMs : undefined;
+}
+
+async function endSilence(feed: Feed): Promise<void> {
+  delete feed.status.alertedAtMs;
+  await end(feed, 'silenceAlarmId');
+}
+
+async function hearPhone(feed: Feed): Promise<void> {
+  feed.phoneHeardAtMs = Date.now();
+  await endSilence(feed);
+}
+
+/** Ends or moves the watch after an upload, which turned the status `before` into the feed's. */
+export async function followUpload(
+  feed: Feed,
+  { before, stored, signInId }: { before: PatientStatus; stored: SyncRecord[]; signInId: string },
+  timing: Timing,
+): Promise<void> {
+  const { heard, phoneSignInId = signInId } = feed.status;
+  if (phoneSignInId === signInId && stored.length > 0) await hearPhone(feed);
+  if (!hasPatch(feed.status)) await end(feed, 'silenceAlarmId');
+
+  const heardAnew = heard !== undefined && heard !== before.heard;
+  const resumed = heardAnew && Date.now() - heard.serverMs <= timing.gapMs;
+  const wasSimulated = feed.status.real && before.heard?.simulated;
+  if (resumed || wasSimulated || !hasSensor(feed.status)) await end(feed, 'gapAlarmId');
+
+  for (const record of stored) {
+    if (record.type !== 'alarm' || record.data.code !== 'no_reading') continue;
+    const isCurrent = record.id === feed.status.gapAlarmId;
+    if (record.data.endedAt !== undefined) {
+      if (isCurrent) delete feed.status.gapAlarmId;
+    } else if (!isCurrent && heard && Date.parse(record.data.raisedAt) > heard.phoneMs) {
+      // The phone names the gap by a reading that has not been uploaded yet.
+      await end(feed, 'gapAlarmId');
+      feed.status.gapAlarmId = record.id;
+    }
+  }
+
+  const { gapAlarmId, sensor } = feed.status;
+  if (heard !== before.heard || gapAlarmId !== before.gapAlarmId || sensor !== before.sensor) {
+    setGapDue(feed, timing);
+  }
+  setNextLook(feed, timing);
+}
+
+async function phoneIsSignedIn(db: Sql, { status }: Feed): Promise<boolean> {
+  return (await db.$count(signIns, eq(signIns.id, status.phoneSignInId ?? ''))) > 0;
+}
+
+/** A patient's app has started. If the last phone signed out, this one is watched in its place. */
+export function resumeWatch(runtime: Runtime, caller: Caller): Promise<void> {
+  return changeFeed(runtime, caller.userId, async (feed) => {
+    if (await phoneIsSignedIn(runtime.db, feed)) return;
+    feed.status.phoneSignInId = caller.signInId;
+    await hearPhone(feed);
+    setGapDue(feed, runtime.timing);
+    setNextLook(feed, runtime.timing);
+  });
+}
+
+/** Decides anew what is due: a reading, a heartbeat or another server may have come first. */
+async function look({ db, timing }: Runtime, feed: Feed): Promise<void> {
+  if (!(await phoneIsSignedIn(db, feed))) {
+    // Caregivers are told of that instead.
+    feed.silentAtMs = null;
+    return;
+  }
+  const { patientId, phoneHeardAtMs: heardMs } = feed;
+  if ((heardMs ?? 0) > (feed.status.alertedAtMs ?? Infinity)) await endSilence(feed);
+
+  const { heard, patch, gapDueMs = Infinity } = feed.status;
+  if (gapDueMs <= Date.now()) {
+    delete feed.status.gapDueMs;
+    const firstId = heard && noReadingAlarmId(patientId, heard.phoneMs);
+    const id = heard && firstId && (await raise(feed, 'no_reading', firstId, heard));
+    feed.status.gapAlarmId = id;
+  }
+  if (heardMs !== null && silenceDueMs(feed, timing) <= Date.now()) {
+    const firstId = alarmId(patientId, 'phone_silent', String(heardMs));
+    const since = { serverMs: heardMs, simulated: patch?.simulated };
+    const id = await raise(feed, 'phone_silent', firstId, since);
+    feed.status = { ...feed.status, silenceAlarmId: id, alertedAtMs: Date.now() };
+  }
+  setNextLook(feed, timing);
+}
+
+/** Alerts the caregivers of each patient whose sensor or phone has gone silent (A8). */
 export async function raiseSilences(runtime: Runtime): Promise<void> {
   const due = await runtime.db
     .select({ userId: feeds.userId })
@@ -117,7 +183,7 @@ export async function raiseSilences(runtime: Runtime): Promise<void> {
     .orderBy(feeds.silentAtMs)
     .limit(PATIENTS_PER_SWEEP);
   for (const { userId } of due) {
-    await changeFeed(runtime, userId, raiseIfSilent).catch((err: unknown) => {
+    await changeFeed(runtime, userId, (feed) => look(runtime, feed)).catch((err: unknown) => {
       runtime.log.error({ err }, 'The watchdog failed for one patient');
     });
   }

@@ -1,12 +1,17 @@
 import type { Role } from '@companion/core';
 import type { Logger } from 'pino';
 import type { Timing } from '../config/timing.config';
+import type { HoldBody } from '../middleware/body-limits';
+import type { Queues } from '../services/queue.service';
 import type { Database } from './database.types';
 
 /** What every service works with. */
 export interface Runtime extends Database {
   readonly log: Logger;
   readonly timing: Timing;
+  readonly queues: Queues;
+  /** The most that one account's records may take, as JSON. */
+  readonly accountBytes: number;
 }
 
 export interface Caller {
@@ -16,5 +21,11 @@ export interface Caller {
 }
 
 export interface AppEnv {
-  Variables: { caller: Caller; clientAddress: string | undefined };
+  Variables: {
+    caller: Caller;
+    /** When the request came, before it waited for its turn. */
+    arrivedMs: number;
+    clientAddress: string | undefined;
+    admission: { queues: Queues; holdBody: HoldBody };
+  };
 }

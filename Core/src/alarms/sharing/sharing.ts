@@ -10,6 +10,7 @@ import {
   readableItems,
   refuse,
   shareSchema,
+  type Clock,
   type EndedShare,
   type Outcome,
   type Share,
@@ -40,21 +41,28 @@ export interface SharingService extends Sharing {
   takeEnded(ended: EndedShare): void;
   /** The server has gone silent, so nobody is known to be reachable. */
   lose(): void;
+  stop(): void;
 }
 
 interface SharingOptions {
   records: Pick<RecordStore, 'slot'>;
   backend: Backend;
+  clock: Clock;
   notifier: Pick<Notifier, 'show'>;
 }
 
 const withoutReach = (shares: Share[]): Share[] =>
   shares.map((share) => ({ ...share, reachable: undefined }));
 
-export function createSharing({ records, backend, notifier }: SharingOptions): SharingService {
+export function createSharing({
+  records,
+  backend,
+  clock,
+  notifier,
+}: SharingOptions): SharingService {
   const sharesSlot = records.slot('sharing.shares', readableItems(shareSchema));
   const endedSlot = records.slot('sharing.ended', z.array(endedShareSchema));
-  const revocations = openRevocations(records, backend);
+  const revocations = openRevocations(records, backend, clock);
   const unconfirmed = new Set<string>();
   const stored = withoutReach(sharesSlot.read() ?? []);
   revocations.remember(stored);
@@ -99,6 +107,7 @@ export function createSharing({ records, backend, notifier }: SharingOptions): S
     take,
     lose,
     refresh,
+    stop: revocations.stop,
 
     async invite(email) {
       const parsed = emailSchema.safeParse(email);

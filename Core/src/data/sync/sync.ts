@@ -1,19 +1,20 @@
-import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 import {
+  createTimer,
   MINUTE_MS,
   SECOND_MS,
   type Clock,
   type Service,
-  type Unsubscribe,
   type User,
 } from '../../model';
-import { BackendError, type Backend } from '../../ports';
+import { BackendError, type AlertChannel, type Backend } from '../../ports';
 import type { Settings } from '../settings';
-import { attempt, type RecordStore } from '../store';
-import { downloadPage, NEW_PHONE, positionSchema } from './download';
+import type { RecordStore } from '../store';
+import { watchAccount } from './account-watch';
+import { downloadPage } from './download';
+import { openPosition } from './position';
 import type { Sync, SyncState } from './types';
-import { isProgress, uploadBatch } from './upload';
+import { isProgress, nextBatch, receiptsFor } from './upload';
 
 interface SyncOptions {
   user: User;
@@ -21,54 +22,42 @@ interface SyncOptions {
   records: RecordStore;
   settings: Settings;
   backend: Backend;
+  /** Without it, sync asks the server for changes every minute. */
+  channel?: Pick<AlertChannel, 'onAccountVersion'>;
   /** This phone has not held the account before. */
   restore?: boolean;
 }
 
-const savedSchema = positionSchema.extend({ lastSyncAtMs: z.number().optional() });
-type Saved = z.infer<typeof savedSchema>;
-
 /** In order of urgency. After each request the most urgent job that is due goes next. */
-const JOBS = ['upload', 'settings', 'download'] as const;
+const JOBS = ['upload', 'settings', 'download', 'downloadIfBehind'] as const;
 type Job = (typeof JOBS)[number];
+const EVERYTHING: Job[] = ['upload', 'settings', 'download'];
 
-/** How long each cause waits, and what it then runs. */
-const TRIGGERS = {
-  news: [250, ['upload']],
-  progress: [10 * SECOND_MS, ['upload']],
-  // With a request that hangs until its time-out, this still syncs within 30 s of a network's return.
-  retry: [12 * SECOND_MS, JOBS],
-  poll: [MINUTE_MS, JOBS],
-} as const;
-type Trigger = keyof typeof TRIGGERS;
+const EDIT_MS = 250;
+const PROGRESS_MS = 10 * SECOND_MS;
+/** With a request that hangs until its time-out, this still syncs within 30 s of a network's return. */
+const RETRY_MS = 12 * SECOND_MS;
+const POLL_MS = MINUTE_MS;
 
 export function createSync(options: SyncOptions): Sync & Service {
-  const { user, clock, records, settings, backend } = options;
+  const { user, clock, records, settings, backend, channel } = options;
   const isPatient = user.role === 'patient';
-  const slot = records.slot('sync', savedSchema);
-  const stored = slot.read();
-  const startsRestore = isPatient && !stored && (options.restore === true || slot.wasDamaged());
-  let saved: Saved = stored ?? (startsRestore ? NEW_PHONE : { cursor: '' });
-  if (startsRestore) attempt(() => slot.write(saved));
+  const position = openPosition(records, { isPatient, isNewPhone: options.restore === true });
 
-  const snapshot = (offline: boolean): SyncState => ({
-    offline,
-    lastSyncAtMs: saved.lastSyncAtMs,
-    unsynced: records.outboxSize(),
-    restoring: saved.restore && {
-      records: saved.restore.records,
-      ...(offline && { failed: true }),
-    },
-  });
-  const state = createStore(() => snapshot(false));
+  function snapshot(offline: boolean, failed: boolean): SyncState {
+    const { lastSyncAtMs, restore } = position.get();
+    const restoring = restore && { records: restore.records, ...(failed && { failed }) };
+    return { offline, lastSyncAtMs, unsynced: records.outboxSize(), restoring };
+  }
+  const state = createStore(() => snapshot(false, false));
   const due = new Set<Job>();
-  const timers = new Map<Trigger, Unsubscribe>();
   let running: Promise<void> | undefined;
+  let hasFailed = false;
   let stopped = false;
   let refetchedAfter = 0;
 
   function publish(offline = state.getState().offline): void {
-    state.setState(snapshot(offline));
+    state.setState(snapshot(offline, hasFailed));
   }
 
   /** A reply that arrives after `stop` must not write to a store that another engine now holds. */
@@ -78,30 +67,47 @@ export function createSync(options: SyncOptions): Sync & Service {
     return reply;
   }
 
-  /** Each resolves to whether it has more to do. */
-  const steps: Record<Job, () => Promise<boolean>> = {
-    upload: () => uploadBatch(records, (batch) => unlessStopped(backend.push(batch))),
+  /** The server may hold a good copy of whatever was set aside here. */
+  const needsRefetch = (): boolean =>
+    records.health.getState().setAside > refetchedAfter && !position.get().restore;
+
+  /** Each makes one request, and adds whatever job its reply calls for. */
+  const jobs: Record<Job, () => Promise<void> | void> = {
+    async upload() {
+      const batch = nextBatch(records);
+      if (batch.length === 0) return;
+      const hasBacklog = records.outboxSize() > batch.length;
+      const { cursor, mark, restore } = position.get();
+      const reply = await unlessStopped(backend.push(batch, { cursor, mark }));
+      position.takeMark(reply);
+      const receipts = receiptsFor(batch, reply);
+      records.markSent(receipts);
+      if (reply.restarted) add(EVERYTHING);
+      if (hasBacklog && receipts.length > 0) due.add('upload');
+      if (reply.cursor !== undefined && !restore) position.update({ cursor: reply.cursor });
+      else if (reply.mark !== undefined) due.add('download');
+    },
     async settings() {
       settings.merge(await unlessStopped(backend.getSettings()));
       const edit = settings.unsent();
       if (edit) settings.merge(await unlessStopped(backend.putSettings(edit)), edit);
-      return false;
     },
     async download() {
-      // The server may hold a good copy of whatever was set aside here.
       const { setAside } = records.health.getState();
-      const from = setAside > refetchedAfter && !saved.restore ? { cursor: '' } : saved;
+      const refetches = needsRefetch();
+      const from = refetches ? { ...position.get(), cursor: '' } : position.get();
       const page = await unlessStopped(downloadPage(from, backend, user.id));
-      if (page.restarted) {
-        // Before the merge, so that the backup's older versions do not replace this phone's.
-        records.markAllUnsynced();
-        due.add('upload');
-      }
+      // Before the merge, so that a backup's older versions do not replace this phone's.
+      position.takeMark(page);
+      if (page.restarted) add(EVERYTHING);
       records.merge(page.records);
-      if (from !== saved) refetchedAfter = setAside;
-      saved = { ...page.position, lastSyncAtMs: saved.lastSyncAtMs };
-      if (page.more) attempt(() => slot.write(saved));
-      return page.more;
+      if (refetches) refetchedAfter = setAside;
+      position.update(page.next);
+      if (page.more) due.add('download');
+    },
+    // Decided only now, since the change that the server told of may be this phone's own upload.
+    downloadIfBehind() {
+      if (watch.toldMark() !== position.get().mark) due.add('download');
     },
   };
 
@@ -114,8 +120,9 @@ export function createSync(options: SyncOptions): Sync & Service {
     for (; job && !stopped; job = JOBS.find((name) => due.has(name) && !failed.has(name))) {
       due.delete(job);
       try {
-        if (await steps[job]()) due.add(job);
+        await jobs[job]();
         hasReached = true;
+        if (job === 'download') hasFailed = false;
         if (job !== 'settings') publish(offline);
       } catch (error) {
         due.add(job);
@@ -128,52 +135,71 @@ export function createSync(options: SyncOptions): Sync & Service {
     }
     running = undefined;
     if (stopped) return;
-    if (failed.size > 0) schedule('retry');
-    else {
-      saved = { ...saved, lastSyncAtMs: clock.wallMs() };
-      attempt(() => slot.write(saved));
-    }
-    if (!offline || !state.getState().offline) publish(offline);
-    if (!offline) schedule('poll');
+    const hadFailed = hasFailed;
+    hasFailed = failed.size > 0;
+    if (hasFailed) timers.retry.start(RETRY_MS);
+    else position.update({ lastSyncAtMs: clock.wallMs() });
+    if (!offline || !state.getState().offline || !hadFailed) publish(offline);
+    if (!offline) timers.poll.start(POLL_MS);
   }
 
-  function run(jobs: readonly Job[]): Promise<void> {
-    for (const job of jobs) if (isPatient || job === 'settings') due.add(job);
+  function add(wanted: readonly Job[]): void {
+    for (const job of wanted) if (isPatient || job === 'settings') due.add(job);
+    if (wanted === EVERYTHING) watch.asked();
+  }
+
+  function run(wanted: readonly Job[]): Promise<void> {
+    add(wanted);
     if (settings.unsent()) due.add('settings');
     if (stopped || due.size === 0) return running ?? Promise.resolve();
     return (running ??= Promise.resolve().then(work));
   }
 
-  /** One timer for each cause: asking again while it runs neither doubles nor postpones it. */
-  function schedule(trigger: Trigger): void {
-    if (stopped || timers.has(trigger)) return;
-    const [delayMs, jobs] = TRIGGERS[trigger];
-    const cancel = clock.after(delayMs, () => {
-      timers.delete(trigger);
-      void run(jobs);
-    });
-    timers.set(trigger, cancel);
+  /** Asks for everything, unless the server is telling of changes itself. */
+  function catchUp(): void {
+    if (watch.mustAsk() || hasFailed || needsRefetch()) return void run(EVERYTHING);
+    if (records.outboxSize() > 0) return void run(['upload']);
+    if (!running) position.update({ lastSyncAtMs: clock.wallMs() });
+    timers.poll.start(POLL_MS);
   }
 
+  const timers = {
+    edit: createTimer(clock, () => run(['upload'])),
+    progress: createTimer(clock, () => run(['upload'])),
+    retry: createTimer(clock, () => run(EVERYTHING)),
+    poll: createTimer(clock, catchUp),
+  };
+  const watch = watchAccount({
+    clock,
+    channel,
+    onChange(changed) {
+      if (changed === 'connection') void run(EVERYTHING);
+      else void run([changed === 'records' ? 'downloadIfBehind' : 'settings']);
+    },
+  });
   const subscriptions = [
+    watch.stop,
     records.subscribe((changes) => {
       publish();
-      const own = changes.filter((change) => change.origin === 'local');
-      if (own.length > 0) schedule(own.every(isProgress) ? 'progress' : 'news');
+      const own = changes.filter((change) => change.origin !== 'server');
+      if (own.length === 0) return;
+      if (own.every(isProgress)) timers.progress.start(PROGRESS_MS);
+      else timers.edit.start(EDIT_MS);
     }),
     settings.state.subscribe(() => {
-      if (settings.unsent()) schedule('news');
+      if (settings.unsent()) timers.edit.start(EDIT_MS);
     }),
   ];
-  void run(JOBS);
+  void run(EVERYTHING);
 
   return {
     state,
-    now: () => run(JOBS),
-    wake: () => void run(JOBS),
+    now: () => run(EVERYTHING),
+    wake: catchUp,
     stop() {
       stopped = true;
-      for (const end of [...subscriptions, ...timers.values()]) end();
+      for (const unsubscribe of subscriptions) unsubscribe();
+      for (const timer of Object.values(timers)) timer.stop();
     },
   };
 }

@@ -4,3 +4,4 @@ export * from './errors';
 export * from './readable';
 export * from './records';
 export * from './stream';
+export * from './summary-change';

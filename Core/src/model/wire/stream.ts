@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import { alarmRecordSchema, idSchema, shareSchema } from '../records';
-import { patientSummarySchema } from './care';
+import { endedShareSchema, patientSummarySchema } from './care';
+import { readableItems } from './readable';
+import { summaryChangeSchema } from './summary-change';
 
 /** The close code of a socket whose token was refused or whose sign-in has ended. */
 export const STREAM_UNAUTHORIZED = 4401;
@@ -16,9 +18,20 @@ const alarmReceiptSchema = z.object({
 });
 export type AlarmReceipt = z.infer<typeof alarmReceiptSchema>;
 
+/** Cut first, since zod would check every item of a huge list before it counts them. */
+function receiptList<T>(item: z.ZodType<T>): z.ZodType<T[]> {
+  return z.preprocess(
+    (sent) => (Array.isArray(sent) ? sent.slice(0, ALARMS_PER_MESSAGE + 1) : sent),
+    z.array(item).max(ALARMS_PER_MESSAGE),
+  );
+}
+
 export const receiptsSchema = z.object({
-  receipts: z.array(alarmReceiptSchema).max(ALARMS_PER_MESSAGE),
+  receipts: receiptList(alarmReceiptSchema),
+  /** The ended shares that the user has now been told of. */
+  endedShareIds: receiptList(idSchema).optional(),
 });
+export type Receipts = z.infer<typeof receiptsSchema>;
 
 const deliverySchema = z.object({
   patientId: idSchema,
@@ -30,7 +43,12 @@ export type AlarmDelivery = z.infer<typeof deliverySchema>;
 /** The phone would get an alarm but might make no sound, so it must not count as reachable. */
 const muted = z.boolean().optional();
 
-export const streamHelloSchema = z.object({ token: z.string(), muted });
+export const streamHelloSchema = z.object({
+  token: z.string(),
+  muted,
+  /** Asks for whole summaries once and their changes afterwards, and for the other messages below. */
+  changes: z.boolean().optional(),
+});
 
 /** What a client sends after its hello. */
 export const streamReplySchema = z.discriminatedUnion('kind', [
@@ -39,13 +57,29 @@ export const streamReplySchema = z.discriminatedUnion('kind', [
 ]);
 export type StreamReply = z.infer<typeof streamReplySchema>;
 
+/** The state of the caller's own account. A part that differs from before has something to fetch. */
+const accountVersionSchema = z.object({
+  /** The same as a pull's. */
+  mark: z.string().optional(),
+  settings: z.string(),
+});
+export type AccountVersion = z.infer<typeof accountVersionSchema>;
+
 export const streamMessageSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('patients'), patients: z.array(patientSummarySchema) }),
-  z.object({ kind: z.literal('shares'), shares: z.array(shareSchema) }),
-  z.object({ kind: z.literal('alarms'), alarms: z.array(deliverySchema) }),
+  z.object({ kind: z.literal('patients'), patients: readableItems(patientSummarySchema) }),
+  z.object({ kind: z.literal('shares'), shares: readableItems(shareSchema) }),
+  z.object({ kind: z.literal('alarms'), alarms: readableItems(deliverySchema) }),
   z.object({ kind: z.literal('heartbeat') }),
+  // Only for a client that asked for `changes`.
+  z.object({ kind: z.literal('patientChanges'), changes: readableItems(summaryChangeSchema) }),
+  z.object({ kind: z.literal('endedShares'), ended: readableItems(endedShareSchema) }),
+  accountVersionSchema.extend({ kind: z.literal('account') }),
 ]);
 export type StreamMessage = z.infer<typeof streamMessageSchema>;
 
 /** A poll brings the messages that a socket would. */
-export const pollReplySchema = z.object({ messages: z.array(streamMessageSchema) });
+export const pollReplySchema = z.object({
+  messages: readableItems(streamMessageSchema),
+  /** With `changes`: sent back as `since`, it leaves out what this reply already told. */
+  cursor: z.string().optional(),
+});
