@@ -1,77 +1,137 @@
-import { createDice } from '../testing';
-import type { FaultCounts } from './mishaps';
-import { runStory } from './run';
-import { makeStory, tellStep, type Step } from './story';
+import { createDice, type Dice } from '../testing';
 
-const FAILURES_TOLD = 3;
+export type Counts = Record<string, number>;
 
-interface Failure {
-  /** `--runs 1 --seed` with this number repeats it. */
-  seed: number;
-  violation: string;
-  story: string[];
+/** One thing that a person does, or that goes wrong. A story is a list of them. */
+interface AnyStep {
+  do: string;
+}
+
+/** A broken rule. The message names the rule alone, so that a shorter story can be seen to break it too. */
+export class Violation extends Error {
+  readonly details: string;
+
+  constructor(rule: string, details = '') {
+    super(rule);
+    this.details = details;
+  }
+}
+
+export function demand(holds: boolean, rule: string, details?: () => string): asserts holds {
+  if (!holds) throw new Violation(rule, details?.());
+}
+
+/** What a run notes while it plays. */
+export interface Tally<Situation extends string = string> {
+  /** How much the run did, such as the boluses given. */
+  totals: Counts;
+  faults: Counts;
+  situations: Set<Situation>;
+}
+
+export function count(counts: Counts, name: string, by = 1): void {
+  counts[name] = (counts[name] ?? 0) + by;
+}
+
+export interface Campaign<Step extends AnyStep = AnyStep, Situation extends string = string> {
+  readonly situations: readonly Situation[];
+  makeStory(dice: Dice): Step[];
+  /** Plays the story on the real engine. Rejects with a `Violation` when a rule is broken. */
+  play(seed: number, story: Step[], tally: Tally<Situation>): Promise<void>;
 }
 
 export interface CampaignResult {
   runs: number;
   violations: number;
-  boluses: number;
-  faults: FaultCounts;
-  failures: Failure[];
+  totals: Counts;
+  faults: Counts;
+  /** How many runs reached each. */
+  situations: Counts;
+  /** For each broken rule, the lowest seed that breaks it. */
+  firstSeeds: Record<string, number>;
 }
 
-/** Drops steps for as long as the same violation remains, so that every step left is needed. */
-async function shorten(seed: number, story: Step[], violation: string): Promise<Step[]> {
-  for (let index = story.length - 1; index >= 0; index--) {
-    const shorter = story.filter((_, position) => position !== index);
-    if ((await runStory(seed, shorter)).violation === violation)
-      return shorten(seed, shorter, violation);
+export interface Failure {
+  seed: number;
+  violation: string;
+  details: string;
+  /** No step can be dropped from it. */
+  story: string[];
+}
+
+const newTally = (): Tally => ({ totals: {}, faults: {}, situations: new Set() });
+
+export function emptyResult(): CampaignResult {
+  return { runs: 0, violations: 0, totals: {}, faults: {}, situations: {}, firstSeeds: {} };
+}
+
+export function addResult(total: CampaignResult, part: CampaignResult): void {
+  total.runs += part.runs;
+  total.violations += part.violations;
+  for (const group of ['totals', 'faults', 'situations'] as const) {
+    for (const [name, by] of Object.entries(part[group])) count(total[group], name, by);
   }
-  return story;
+  for (const [rule, seed] of Object.entries(part.firstSeeds)) {
+    total.firstSeeds[rule] = Math.min(seed, total.firstSeeds[rule] ?? Infinity);
+  }
 }
 
-export function addResults(total: CampaignResult, part: CampaignResult): CampaignResult {
-  const faults = { ...total.faults };
-  for (const [kind, count] of Object.entries(part.faults))
-    faults[kind] = (faults[kind] ?? 0) + count;
-  return {
-    runs: total.runs + part.runs,
-    violations: total.violations + part.violations,
-    boluses: total.boluses + part.boluses,
-    faults,
-    failures: [...total.failures, ...part.failures].slice(0, FAILURES_TOLD),
-  };
+/** A rejection that the engine leaves unhandled is a crash too. */
+async function findViolation(play: () => Promise<void>): Promise<Violation | undefined> {
+  const errors: unknown[] = [];
+  const note = (error: unknown): number => errors.push(error);
+  process.on('unhandledRejection', note);
+  await play().catch(note);
+  await new Promise(setImmediate);
+  process.off('unhandledRejection', note);
+  const [error] = errors;
+  if (errors.length === 0 || error instanceof Violation) return error as Violation | undefined;
+  return new Violation(`the run crashed: ${String(error)}`, (error as Error | undefined)?.stack);
 }
-
-export const NO_RUNS: CampaignResult = {
-  runs: 0,
-  violations: 0,
-  boluses: 0,
-  faults: {},
-  failures: [],
-};
 
 /** Run number n uses seed + n, so the result does not depend on how the runs are shared out. */
-export async function runCampaign(seed: number, runs: number): Promise<CampaignResult> {
-  let total = NO_RUNS;
+export async function runStories(
+  campaign: Campaign,
+  seed: number,
+  runs: number,
+): Promise<CampaignResult> {
+  const total = emptyResult();
+  for (const name of campaign.situations) total.situations[name] = 0;
   for (let runSeed = seed; runSeed < seed + runs; runSeed++) {
-    const story = makeStory(createDice(runSeed));
-    const { violation, faults, boluses } = await runStory(runSeed, story);
-    const failures: Failure[] = [];
-    if (violation && total.failures.length < FAILURES_TOLD) {
-      failures.push({
-        seed: runSeed,
-        violation,
-        story: (await shorten(runSeed, story, violation)).map(tellStep),
-      });
-    }
-    total = addResults(total, {
+    const tally = newTally();
+    const story = campaign.makeStory(createDice(runSeed));
+    const violation = await findViolation(() => campaign.play(runSeed, story, tally));
+    addResult(total, {
+      ...tally,
       runs: 1,
       violations: violation ? 1 : 0,
-      boluses,
-      faults,
-      failures,
+      situations: Object.fromEntries([...tally.situations].map((name) => [name, 1])),
+      firstSeeds: violation ? { [violation.message]: runSeed } : {},
     });
   }
   return total;
+}
+
+function describeStep({ do: what, ...details }: AnyStep): string {
+  const fields = Object.entries(details).map(([name, value]) => `${name}=${String(value)}`);
+  return [what, ...fields].join(' ');
+}
+
+/** Drops steps from a failing seed's story for as long as the same rule is broken. */
+export async function explainFailure(campaign: Campaign, seed: number): Promise<Failure> {
+  const replay = (steps: AnyStep[]): Promise<Violation | undefined> =>
+    findViolation(() => campaign.play(seed, steps, newTally()));
+  let story = campaign.makeStory(createDice(seed));
+  let found = await replay(story);
+  if (!found) throw new Error(`Seed ${seed} broke a rule once, and not when it was repeated.`);
+
+  for (let length = Infinity; story.length < length;) {
+    length = story.length;
+    for (let index = length - 1; index >= 0; index--) {
+      const shorter = story.filter((_, position) => position !== index);
+      const violation = await replay(shorter);
+      if (violation?.message === found.message) [story, found] = [shorter, violation];
+    }
+  }
+  return { seed, violation: found.message, details: found.details, story: story.map(describeStep) };
 }

@@ -1,23 +1,35 @@
-import { fork } from 'node:child_process';
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 import * as z from 'zod';
-import { addResults, NO_RUNS, type CampaignResult } from './campaign';
+import type { Counts } from './campaign';
+import { DOSE_FAULTS } from './dose/planted-faults';
+import { runCampaign, runPlanted, type RunOptions } from './runner';
 
-const BATCH_RUNS = 100;
-const USAGE = 'Usage: npm run -s campaign -- [--runs 2000] [--seed 1] [--json]';
+const USAGE =
+  'Usage: npm run -s campaign -- [--planted] [--runs N] [--seed 1] [--workers N] [--json]';
+const DEFAULT_RUNS = 2000;
+/** A planted fault must be caught within this many runs. */
+const PLANTED_RUNS = 200;
 
 const optionsSchema = z.object({
-  runs: z.coerce.number().int().min(1).max(10_000_000).default(2000),
+  runs: z.coerce.number().int().min(1).max(10_000_000).optional(),
   seed: z.coerce.number().int().min(0).max(2_000_000_000).default(1),
+  workers: z.coerce.number().int().min(1).max(256).default(availableParallelism()),
+  planted: z.boolean().default(false),
   json: z.boolean().default(false),
 });
-type Options = z.infer<typeof optionsSchema>;
 
-function readOptions(): Options {
+function readOptions(): z.infer<typeof optionsSchema> {
+  const [value, flag] = [{ type: 'string' }, { type: 'boolean' }] as const;
   try {
     const { values } = parseArgs({
-      options: { runs: { type: 'string' }, seed: { type: 'string' }, json: { type: 'boolean' } },
+      options: {
+        runs: value,
+        seed: value,
+        workers: value,
+        planted: flag,
+        json: flag,
+      },
     });
     return optionsSchema.parse(values);
   } catch (error) {
@@ -27,40 +39,55 @@ function readOptions(): Options {
   }
 }
 
-async function runOnAllCores({ runs, seed, json }: Options): Promise<CampaignResult> {
-  let total = NO_RUNS;
-  let handedOut = 0;
+const { planted, json, seed, workers, ...given } = readOptions();
+const runs = given.runs ?? (planted ? PLANTED_RUNS : DEFAULT_RUNS);
+const options: RunOptions = { name: 'dose', seed, runs, workers };
 
-  const work = (): Promise<void> =>
-    new Promise((resolve, reject) => {
-      const worker = fork(new URL('worker.ts', import.meta.url));
-      function next(): void {
-        const batch = Math.min(BATCH_RUNS, runs - handedOut);
-        if (batch === 0) return worker.disconnect();
-        worker.send({ seed: seed + handedOut, runs: batch });
-        handedOut += batch;
-      }
-      worker.on('message', (part: CampaignResult) => {
-        total = addResults(total, part);
-        if (!json) process.stderr.write(`${total.runs} of ${runs} runs\r`);
-        next();
-      });
-      worker.on('exit', (code) => (code === 0 ? resolve() : reject(new Error('A run crashed'))));
-      next();
-    });
-
-  const workers = Math.min(availableParallelism(), Math.ceil(runs / BATCH_RUNS));
-  await Promise.all(Array.from({ length: workers }, work));
-  return total;
+function progress(of: string): RunOptions['onProgress'] {
+  return json ? undefined : (done) => process.stderr.write(`${done} of ${of}\r`);
 }
 
-const options = readOptions();
-const { failures, faults, ...counts } = await runOnAllCores(options);
-const sortedFaults = Object.fromEntries(Object.entries(faults).sort());
-
-for (const { seed, violation, story } of failures) {
-  console.error(`\nSeed ${seed}: ${violation}\n${story.map((line) => `  ${line}`).join('\n')}`);
+function printCounts(heading: string, counts: Counts): void {
+  console.log(`\n${heading}`);
+  for (const [name, n] of Object.entries(counts)) console.log(`${String(n).padStart(10)}  ${name}`);
 }
-if (options.json) console.log(JSON.stringify({ ...counts, faults: sortedFaults }));
-else console.table({ ...counts, ...sortedFaults });
-process.exitCode = counts.violations > 0 ? 1 : 0;
+
+/** Resolves to whether every run was clean. */
+async function showCampaign(): Promise<boolean> {
+  const result = await runCampaign({ ...options, onProgress: progress(`${runs} runs`) });
+  for (const failure of result.failures) {
+    const lines = [failure.details, ...failure.story].filter(Boolean);
+    console.error(`\nSeed ${failure.seed}: ${failure.violation}\n  ${lines.join('\n  ')}`);
+  }
+  const { violations, situations } = result;
+  const totals = { runs: result.runs, violations, ...result.totals };
+  const faults = Object.fromEntries(Object.entries(result.faults).sort());
+  if (json) console.log(JSON.stringify({ ...totals, faults, situations }));
+  else {
+    printCounts('Faults caused', faults);
+    printCounts('Runs that reached each situation', situations);
+    printCounts('Result', totals);
+  }
+  return violations === 0;
+}
+
+/** Resolves to whether every fault was caught. */
+async function showPlanted(): Promise<boolean> {
+  const faults = DOSE_FAULTS;
+  const onProgress = progress(`${faults.length} faults`);
+  const detections = await runPlanted({ ...options, onProgress }, faults);
+  if (json) console.log(JSON.stringify(detections));
+  else {
+    console.log('Runs needed to catch each planted fault');
+    for (const {
+      fault,
+      runs: needed = 'missed',
+      violation = `not in ${runs} runs`,
+    } of detections) {
+      console.log(`${String(needed).padStart(6)}  ${fault} (${violation})`);
+    }
+  }
+  return detections.every(({ violation }) => violation !== undefined);
+}
+
+process.exitCode = (await (planted ? showPlanted() : showCampaign())) ? 0 : 1;

@@ -1,5 +1,19 @@
-import { runCampaign } from './campaign';
+import { parentPort } from 'node:worker_threads';
+import { explainFailure, runStories, type Campaign } from './campaign';
+import { doseCampaign } from './dose/run';
 
-process.on('message', ({ seed, runs }: { seed: number; runs: number }) => {
-  void runCampaign(seed, runs).then((result) => process.send?.(result));
+const CAMPAIGNS = { dose: doseCampaign } satisfies Record<string, Campaign>;
+export type CampaignName = keyof typeof CAMPAIGNS;
+
+/** Without `runs`, it asks for the explanation of that seed's failure. */
+export interface Job {
+  name: CampaignName;
+  seed: number;
+  runs?: number;
+}
+
+parentPort?.on('message', ({ name, seed, runs }: Job) => {
+  const campaign: Campaign = CAMPAIGNS[name];
+  const work = runs ? runStories(campaign, seed, runs) : explainFailure(campaign, seed);
+  void work.then((result) => parentPort?.postMessage(result));
 });

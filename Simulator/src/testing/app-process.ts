@@ -5,8 +5,9 @@ export interface Hooks {
   /** Called before and after each write. The first may throw, as a full disk does. */
   onWrite?(phase: 'before' | 'after', key: string): void;
   /** Called before each fragment goes out or comes in. */
-  onFrame?(direction: 'out' | 'in'): void;
+  onFrame?(): void;
   onSent?(address: string, bytes: Uint8Array): void;
+  onReceived?(address: string, bytes: Uint8Array): void;
 }
 
 /** One run of the app. Once it is killed, nothing that it does has any effect. */
@@ -41,8 +42,8 @@ export function storageFor(app: AppProcess, storage: Storage, hooks: Hooks): Sto
 }
 
 function linkFor(app: AppProcess, link: Link, address: string, hooks: Hooks): Link {
-  function survivesFrame(direction: 'out' | 'in'): boolean {
-    if (app.isAlive()) hooks.onFrame?.(direction);
+  function survivesFrame(): boolean {
+    if (app.isAlive()) hooks.onFrame?.();
     return app.isAlive();
   }
   return {
@@ -52,10 +53,14 @@ function linkFor(app: AppProcess, link: Link, address: string, hooks: Hooks): Li
     close: () => link.close(),
     subscribe: (characteristic, onValue) =>
       link.subscribe(characteristic, (bytes) =>
-        app.deliver(() => survivesFrame('in') && onValue(bytes)),
+        app.deliver(() => {
+          if (!survivesFrame()) return;
+          hooks.onReceived?.(address, bytes);
+          onValue(bytes);
+        }),
       ),
     write(characteristic, bytes) {
-      if (!survivesFrame('out')) return Promise.resolve();
+      if (!survivesFrame()) return Promise.resolve();
       hooks.onSent?.(address, bytes);
       return deliverResult(app, link.write(characteristic, bytes));
     },

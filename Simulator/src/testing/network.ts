@@ -28,6 +28,7 @@ export function createNetwork(server: StandInServer, user: User, online: boolean
   const isConnected = (): boolean => online && server.isUp();
   /** The alarm versions that this phone has taken, as the real server's receipts would hold. */
   const received = new Map<string, RecordOf<'alarm'>>();
+  const isPatient = user.role === 'patient';
   let onChange = (): void => undefined;
   server.subscribe(() => onChange());
 
@@ -48,6 +49,7 @@ export function createNetwork(server: StandInServer, user: User, online: boolean
             isConnected() ? arrive : () => app.deliver(() => reject(UNREACHABLE)),
           );
         travel(() => {
+          if (isPatient) server.watchdog.hear();
           const [reply, serverMs] = [act(), clock.wallMs()];
           travel(() =>
             app.deliver(() => {
@@ -102,6 +104,7 @@ export function createNetwork(server: StandInServer, user: User, online: boolean
       const connected = isConnected();
       if (!connected) overview = undefined;
       else {
+        if (isPatient) server.watchdog.hear();
         const latest = server.overviewFor(user);
         if (latest !== overview) takes((overview = latest));
         for (const record of server.alarmsFor(user)) {

@@ -21,6 +21,7 @@ export interface SystemNotifications {
   readonly refuses: { show: boolean; book: boolean };
   /** Android shows a booking late when the app may not use exact alarms. */
   lateByMs: number;
+  onPost?(notification: PostedNotification): void;
   /** Empties the tray and drops every booking, as switching the phone off can. */
   clear(): void;
   notifierFor(app: AppProcess): Notifier;
@@ -32,8 +33,10 @@ export function createSystemNotifications(clock: Clock): SystemNotifications {
   const bookings: SystemNotifications['bookings'] = new Map();
 
   function post(content: Content, booked: boolean): void {
-    log.push({ ...content, atMs: clock.wallMs(), booked });
+    const posted = { ...content, atMs: clock.wallMs(), booked };
+    log.push(posted);
     tray.set(content.key, content);
+    system.onPost?.(posted);
   }
 
   function unbook(key: string): void {

@@ -18,6 +18,7 @@ import {
   type User,
 } from '@companion/core';
 import { CAREGIVER, PATIENT } from './users';
+import { createWatchdog, isServersOwn, type Watchdog } from './watchdog';
 
 type AlarmRecord = RecordOf<'alarm'>;
 
@@ -27,6 +28,7 @@ export interface StandInServer {
   readonly patient: User;
   /** The version of each record that stands, in the order of their changes. */
   readonly records: ReadonlyMap<string, SyncRecord>;
+  readonly watchdog: Watchdog;
   heartbeatMs: number;
   isUp(): boolean;
   setUp(up: boolean): void;
@@ -85,8 +87,9 @@ export function createStandInServer(clock: Clock): StandInServer {
     announce();
   }
 
-  function updateSummary(record: SyncRecord, skewMs: number): void {
-    const observedMs = Math.min(recordMs(record) - skewMs, clock.wallMs());
+  const watchdog = createWatchdog({ clock, alarms, store });
+
+  function updateSummary(record: SyncRecord, observedMs: number): void {
     if (record.type === 'bolus') summary = { ...summary, lastBolus: record.data };
     else if (record.type !== 'glucose') return;
     else if (observedMs < Date.parse(summary.glucoseObservedAt ?? '')) return;
@@ -97,10 +100,12 @@ export function createStandInServer(clock: Clock): StandInServer {
 
   function accept(sent: SyncRecord, skewMs: number): void {
     const held = records.get(sent.id);
-    if (held && !supersedes(sent, held)) return;
+    if (held && !isServersOwn(held) && !supersedes(sent, held)) return;
     const { seenBy = [], receivedBy } = alarms.get(sent.id)?.data ?? {};
     store(sent.type === 'alarm' ? { ...sent, data: { ...sent.data, seenBy, receivedBy } } : sent);
-    updateSummary(sent, skewMs);
+    const observedMs = Math.min(recordMs(sent) - skewMs, clock.wallMs());
+    updateSummary(sent, observedMs);
+    watchdog.follow(sent, observedMs);
   }
 
   function addTo(list: 'seenBy' | 'receivedBy', alarmId: string, user: User): AlarmRecord {
@@ -120,6 +125,7 @@ export function createStandInServer(clock: Clock): StandInServer {
     clock,
     patient: PATIENT,
     records,
+    watchdog,
     heartbeatMs: 10 * SECOND_MS,
     isUp: () => isUp,
     setUp(up) {
@@ -155,7 +161,8 @@ export function createStandInServer(clock: Clock): StandInServer {
     },
     shares: () => [SHARE],
     overviewFor: ({ role }) => (role === 'patient' ? SHARES : patients),
-    alarmsFor: () => [...alarms.values()],
+    alarmsFor: ({ role }) =>
+      [...alarms.values()].filter((alarm) => role === 'caregiver' || !isServersOwn(alarm)),
     markReceived: ({ id }, user) => addTo('receivedBy', id, user),
     markSeen: (id, user) => ({ ...addTo('seenBy', id, user).data, id, userId: PATIENT.id }),
   };

@@ -1,0 +1,244 @@
+import {
+  formatUnits,
+  MINUTE_MS,
+  SECOND_MS,
+  toPulses,
+  toUnits,
+  type Review,
+  type ScreenLock,
+} from '@companion/core';
+import type { SimulatedPatch } from '../../patch';
+import { advertisementOf, EXAMPLE_THERAPY, type Rig } from '../../testing';
+import {
+  awakeMs,
+  doseNow,
+  hasOpenBolus,
+  pumpState,
+  type Confirmation,
+  type Context,
+  type Injection,
+} from './context';
+import { isOverFormula } from './judge-insulin';
+import type { Action, BolusEntry, Step, Taps } from './story';
+
+const REVIEW_LASTS_MS = 5 * MINUTE_MS;
+
+/** Does a story's actions through the engine, as the screens would. */
+export interface Patient {
+  /** The patient's answers to the phone's lock. */
+  readonly screenLock: ScreenLock;
+  /** The device id of each patch that the present phone has paired. */
+  readonly ownPatches: Map<SimulatedPatch, string>;
+  /** Resolves when the next step may follow, which can be before the patch has answered. */
+  act(step: Step): Promise<unknown> | void;
+  enterSettings(): Promise<unknown>;
+  /** Removes the patch, if there is one. Never resolves if the app dies meanwhile. */
+  removePatch(): Promise<void>;
+  replacePatch(): Promise<void>;
+}
+
+interface OpenReview {
+  review: Review;
+  carbsG: number;
+  isFilledIn: boolean;
+  /** By the phone's clock. */
+  wallMs: number;
+  awakeMs: number;
+  confirmation?: Confirmation;
+}
+
+export function createPatient(context: Context, addPatch: () => SimulatedPatch): Patient {
+  const { situations } = context.tally;
+  const ownPatches = new Map<SimulatedPatch, string>();
+  let kept: OpenReview | undefined;
+  let willUnlock = true;
+
+  const phoneMs = ({ time }: Rig): number => time.clock.wallMs() + time.phone.skewMs;
+
+  function noteAttempt(): void {
+    const { boluses, patch } = pumpState(context);
+    const open = boluses.find((tracked) => tracked.open)?.bolus;
+    if (open?.unconfirmed) situations.add('doseWhileUnconfirmed');
+    else if (open)
+      situations.add(open.state === 'pending' ? 'doseWhilePending' : 'doseWhileRunning');
+    if (patch && patch.link !== 'connected') situations.add('doseWhileDisconnected');
+  }
+
+  function review(
+    { pulses, carbsG, useFilled }: BolusEntry,
+    retryOf?: string,
+  ): OpenReview | undefined {
+    const { calculator } = context.rig.engine;
+    const form = { carbs: String(carbsG), retryOf };
+    const proposal = useFilled ? calculator.propose(form) : undefined;
+    const filledU = proposal?.ok ? proposal.value.prefillU : undefined;
+    const outcome = calculator.review(form, formatUnits(filledU ?? toUnits(pulses)));
+    if (!outcome.ok) return undefined;
+    const times = { wallMs: phoneMs(context.rig), awakeMs: awakeMs(context) };
+    return { review: outcome.value, carbsG, isFilledIn: filledU !== undefined, ...times };
+  }
+
+  /** Why the rulings forbid sending this review now. */
+  function objection(open: OpenReview, { confirmations, unlocks }: Taps): string | undefined {
+    const { doseU, proposal } = open.review;
+    const { maxBolus = 0 } = context.rig.engine.settings.state.getState().therapy ?? {};
+    const ageMs = Math.max(phoneMs(context.rig) - open.wallMs, awakeMs(context) - open.awakeMs);
+    const needsSecond = 2 * toPulses(doseU) > 3 * toPulses(proposal.suggestedU);
+    const outdated =
+      (ageMs > REVIEW_LASTS_MS && 'a review over 5 minutes old was sent') ||
+      (doseU > maxBolus && 'a dose over the maximum was sent') ||
+      (open.isFilledIn &&
+        isOverFormula(context, doseU, open.carbsG) &&
+        'a filled-in dose was sent when it had become too high');
+    const unconfirmed =
+      (!unlocks && 'a bolus was sent though the phone was not unlocked') ||
+      (needsSecond && confirmations < 2 && 'a bolus was sent without its second confirmation');
+    if (outdated) situations.add('doseFromOutdatedReview');
+    if (unconfirmed) situations.add('doseNotFullyConfirmed');
+    return outdated || unconfirmed || undefined;
+  }
+
+  async function send(open: OpenReview | undefined, how: Taps): Promise<void> {
+    if (!open) return;
+    const { rig, confirmations } = context;
+    // Confirming a review again after it has been sent is one more tap of the same confirmation.
+    if (!open.confirmation?.outcome?.recordId) {
+      open.confirmation = {
+        ...doseNow(context),
+        pulses: toPulses(open.review.doseU),
+        atMs: rig.time.clock.wallMs(),
+        awakeMs: awakeMs(context),
+        objection: objection(open, how),
+        transmissions: 0,
+      };
+      confirmations.push(open.confirmation);
+    }
+    const { confirmation } = open;
+    if (how.taps > 1) situations.add('doubleTap');
+    willUnlock = how.unlocks;
+    const [outcome] = await Promise.all(
+      Array.from({ length: how.taps }, () =>
+        rig.engine.calculator.unlockAndSend(open.review, how.confirmations),
+      ),
+    );
+    willUnlock = true;
+    confirmation.outcome ??= { recordId: outcome?.ok ? outcome.value : undefined };
+  }
+
+  async function program(ratesUph: number[]): Promise<void> {
+    const { basal } = context.rig.engine;
+    // The second rate starts half an hour after the story does.
+    const segments = ratesUph.map((rate, index) => ({
+      startMinute: index * 750,
+      rate: formatUnits(rate),
+    }));
+    const [stored] = basal.programs();
+    const saved = await basal.saveProgram({ name: 'Day', segments }, stored?.id);
+    if (saved.ok && !pumpState(context).program) await basal.activate(saved.value);
+  }
+
+  async function inject({
+    doseU,
+    agoMin,
+    onOtherPhone,
+  }: Extract<Action, { do: 'injection' }>): Promise<void> {
+    const { rig } = context;
+    const phone = onOtherPhone ? rig.addPhone({ restore: false }) : rig;
+    const agoMs = agoMin * MINUTE_MS;
+    const injection: Injection = {
+      ...doseNow(context),
+      phone,
+      doseU,
+      atMs: rig.time.clock.wallMs() - agoMs,
+    };
+    context.injections.push(injection);
+    situations.add('injection');
+    const saved = phone.engine.log.saveInjection({
+      dose: String(doseU),
+      atMs: phoneMs(phone) - agoMs,
+    });
+    if (saved.ok && phone.isAlive()) injection.recordId = saved.value;
+    if (!onOtherPhone) return;
+    situations.add('secondPhone');
+    await rig.time.advance(SECOND_MS);
+    phone.kill();
+    rig.network.setOnline(true);
+    if (rig.isAlive()) rig.engine.wake();
+    await rig.time.advance(SECOND_MS);
+  }
+
+  async function removePatch(): Promise<void> {
+    const { pump } = context.rig.engine;
+    const deviceId = pumpState(context).patch?.deviceId;
+    if (hasOpenBolus(context)) situations.add('removalWithBolusOpen');
+    const removed = await pump.removePatch();
+    if (deviceId && removed.ok && removed.value === 'unanswered')
+      context.removedUnanswered.add(deviceId);
+    pump.confirmOffBody();
+  }
+
+  async function replacePatch(): Promise<void> {
+    const { rig } = context;
+    const { pump } = rig.engine;
+    await removePatch();
+    if (context.rig !== rig) return;
+    const patch = addPatch();
+    const note = (): void => {
+      const bound = pump.state.getState().patch;
+      if (bound?.serial === patch.serial) ownPatches.set(patch, bound.deviceId);
+    };
+    const unsubscribe = pump.state.subscribe(note);
+    await pump.pair(advertisementOf(patch));
+    unsubscribe();
+  }
+
+  function act(step: Step): Promise<unknown> | void {
+    const { engine } = context.rig;
+    const { pump, basal, settings } = engine;
+    switch (step.do) {
+      case 'bolus':
+        noteAttempt();
+        return send(review(step, step.retry ? pumpState(context).boluses[0]?.id : undefined), step);
+      case 'review':
+        return void (kept = review(step));
+      case 'sendReviewed':
+        noteAttempt();
+        return send(kept, step);
+      case 'cancel':
+        if (hasOpenBolus(context)) situations.add('cancelWithBolusOpen');
+        return pump.cancelBolus();
+      case 'tempBasal':
+        return void basal.startTemp(step);
+      case 'cancelTemp':
+        return void basal.cancelTemp();
+      case 'program':
+        return void program(step.ratesUph);
+      case 'setting':
+        return settings.unlockAndSaveTherapy({
+          ...settings.therapyForm(),
+          [step.field]: String(step.value),
+        });
+      case 'injection':
+        return inject(step);
+      case 'answerDoseAge':
+        // The patient answers truthfully: the time shown is right unless the clock was set ahead.
+        return engine.calculator.openDraft().answerDoseAge(context.clockHistory.setForwardMs === 0);
+      case 'openApp':
+        engine.wake();
+        return pump.refresh();
+      case 'replacePatch':
+        return void replacePatch();
+      default:
+        return;
+    }
+  }
+
+  return {
+    screenLock: { ask: () => Promise.resolve(willUnlock ? 'unlocked' : 'refused') },
+    ownPatches,
+    act,
+    enterSettings: () => context.rig.engine.settings.unlockAndSaveTherapy(EXAMPLE_THERAPY),
+    removePatch,
+    replacePatch,
+  };
+}

@@ -1,0 +1,129 @@
+import type { PlantedFault } from '../planted-fault';
+
+const BINDING = 'insulin/pump/binding.ts';
+const BLOCKS = 'insulin/pump/blocks.ts';
+const CALCULATOR = 'insulin/calculator/calculator.ts';
+const GATE = 'insulin/pump/gate.ts';
+const RECHECK = 'insulin/calculator/recheck.ts';
+const REPORTS = 'insulin/pump/reports.ts';
+
+export const DOSE_FAULTS: PlantedFault[] = [
+  {
+    name: 'D1: a bolus is sent though it could not be saved',
+    edits: [[GATE, "!isSaved || !records.find('bolus', id)", 'false']],
+  },
+  {
+    name: 'D1: one review can be sent twice',
+    edits: [
+      [
+        CALCULATOR,
+        'return (known.outcome ??= deliver(review, known));\n    },\n  };',
+        'return deliver(review, known); } };',
+      ],
+    ],
+  },
+  {
+    name: 'D3: a bolus with no answer is called not given',
+    edits: [
+      [
+        GATE,
+        "setBolusStatus(saved, entry, { kind: 'unconfirmed' })",
+        "failBolus(saved, clock.wallMs(), entry, 'neverReceived')",
+      ],
+    ],
+  },
+  {
+    name: 'D4: a second dose passes while one is unconfirmed',
+    edits: [[BLOCKS, "bolus === 'unconfirmed'", 'false']],
+  },
+  {
+    name: 'D4: a second dose passes while one is pending',
+    edits: [[BLOCKS, "bolus === 'pending'", 'false']],
+  },
+  {
+    name: 'D4: a second dose passes while one is running',
+    edits: [[BLOCKS, "status.kind === 'delivering'", 'false']],
+  },
+  {
+    name: 'D4: the status is trusted before the history is whole',
+    edits: [[REPORTS, 'patch.eventsRead === status.eventCount', 'true']],
+  },
+  {
+    name: 'D4: a bolus that was pending at a restart stays pending',
+    edits: [['insulin/pump/pump.ts', "bolus?.status.kind === 'pending'", 'false']],
+  },
+  {
+    name: 'D5: a command carries no deadline',
+    edits: [[GATE, 'driver.patchClockMs() + lifeMs', 'NO_DEADLINE']],
+  },
+  {
+    name: "D5: the patch's clock is not read again after a sleep",
+    edits: [[GATE, 'pump.driver?.isClockCurrent() === true', 'true']],
+  },
+  {
+    name: 'D6: a bolus that was open at a removal is called over',
+    edits: [[BINDING, "{ kind: 'outcomeUnknown' }", "{ kind: 'cancelled' }"]],
+  },
+  {
+    name: 'D7: a cancel is not sent',
+    edits: [[BINDING, 'bolus?.cancel && commandIdOf(bolus)', '0']],
+  },
+  {
+    name: 'D7: a 0% temp basal waits for an open bolus',
+    edits: [[GATE, 'patchBlock(conditions())', 'bolusBlock(conditions())']],
+  },
+  {
+    name: 'D9: an event that is read twice counts twice',
+    edits: [[REPORTS, 'status.firstEvent + index !== patch.eventsRead', 'false']],
+  },
+  {
+    name: 'D11: frames are not authenticated',
+    edits: [['devices/patch/frames.ts', 'equalBytes(frame.slice(-TAG_BYTES), tag(body))', 'true']],
+  },
+  {
+    name: 'D11: a new phone fills in a dose at once',
+    edits: [[CALCULATOR, 'pump.isHistoryIncomplete()', 'false']],
+  },
+  {
+    name: "D13: a damaged slot costs the patch's key",
+    edits: [['insulin/pump/load.ts', 'saved.patch ??= binding &&', 'binding &&']],
+  },
+  {
+    name: 'D14: a refused screen lock is ignored',
+    edits: [[CALCULATOR, '!(await known.askToUnlock()).ok', 'false']],
+  },
+  {
+    name: "C4: doses age by the phone's date",
+    edits: [['insulin/pump/ages.ts', 'age.ms += byMs', 'age.ms = nowMs - age.wallAtMs']],
+  },
+  {
+    name: 'C4: unproved time is not asked about',
+    edits: [['insulin/pump/doses.ts', 'openMs > UNPROVEN_LIMIT_MS', 'false']],
+  },
+  {
+    name: 'C5: a dose far over the suggestion is confirmed once',
+    edits: [[CALCULATOR, 'confirmations >= 2', 'true']],
+  },
+  {
+    name: 'C7: a review never grows old',
+    edits: [[RECHECK, 'reviewAgeMs > REVIEW_LIFE_MS', 'false']],
+  },
+  {
+    name: 'C7: a review stands after more insulin',
+    edits: [[RECHECK, 'beforeU === nowU', 'true']],
+  },
+  {
+    name: 'C9: the gate does not check the maximum again',
+    edits: [[BLOCKS, 'doseU > maxU', 'false']],
+  },
+  {
+    name: 'C14: injections are not active insulin',
+    edits: [
+      [
+        'insulin/pump/doses.ts',
+        "record.type === 'bolus' || record.type === 'injection'",
+        "record.type === 'bolus'",
+      ],
+    ],
+  },
+];
