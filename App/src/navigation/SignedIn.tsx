@@ -14,6 +14,7 @@ import { HistoryScreen } from '@/screens/app/history/History.screen';
 import { HomeScreen } from '@/screens/app/home/Home.screen';
 import { PairingScreen } from '@/screens/app/pairing/Pairing.screen';
 import { ReadinessScreen } from '@/screens/app/readiness/Readiness.screen';
+import { AccountScreen } from '@/screens/app/settings/Account.screen';
 import { NoticeScreen } from '@/screens/app/settings/Notice.screen';
 import { SettingsScreen } from '@/screens/app/settings/Settings.screen';
 import { TherapyScreen } from '@/screens/app/settings/Therapy.screen';
@@ -65,6 +66,7 @@ export function SignedInNavigator(): ReactNode {
       <Stack.Screen name="AlarmPermission" component={AlarmPermissionScreen} />
       <Stack.Screen name="Alerts" component={AlertsScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="Notice" component={NoticeScreen} />
       <Stack.Screen name="Readiness" component={ReadinessScreen} />
       {role === 'patient' ? (
