@@ -99,8 +99,9 @@ test('A9, S2: 1,000 alarms through cuts, restarts and kills: none lost, none sho
   for (const phone of [...patients, caregiver]) {
     const inList = phone.alerts().alerts.flatMap(({ alarmIds }) => alarmIds);
     expect(new Set(inList).size).toBe(inList.length);
-    const shown = phone.notices.flatMap(({ key, alarmId }) =>
-      key === 'alarm:late' ? [] : (alarmId ?? []),
+    // What is unanswered sounds again at each start (A7), which `notices` leaves out.
+    const shown = phone.notices.flatMap(({ code, alarmId }) =>
+      code === 'missed' ? [] : (alarmId ?? []),
     );
     expect(shown.length).toBeGreaterThan(0);
     expect(shown.filter((id, index) => shown.indexOf(id) !== index)).toEqual([]);

@@ -86,6 +86,7 @@ export async function signUp<R extends Role>(baseUrl: string, role: R) {
       },
     };
     const done = async () => {};
+    let isStarting = true;
     const account = startApp({
       clock,
       random,
@@ -98,11 +99,12 @@ export async function signUp<R extends Role>(baseUrl: string, role: R) {
       backend: mortal<Backend>(createBackend(api), isAlive),
       channel: mortal(channel, isAlive),
       notifier: {
-        show: async (notice) => void (alive && notices.push(notice)),
+        show: async (notice) => void (alive && !isStarting && notices.push(notice)),
         status: async () => ({ permission: 'granted' }),
         ...{ book: done, unbook: done, dismiss: done, requestPermission: done },
       },
     });
+    isStarting = false;
     function kill() {
       alive = false;
       endings.forEach((end) => end());

@@ -1,130 +1,110 @@
-import * as z from 'zod';
-import { SECOND_MS, type Clock } from '../model';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../model';
 import type { Notifier } from '../ports';
-import { attempt, type RecordStore } from '../data/store';
-import type { SteadyClock } from './steady-clock';
-import type { NoticeText } from './wording';
+import { ignoreRefusal, NOT_RUNNING, notificationOf } from './notifications';
+import type { Booking } from './rules';
+import type { Reader } from './view';
 
-/** A booking sounds this long after its deadline, which gives a living app time to withdraw it. */
-export const BOOKING_LAG_MS = 2 * SECOND_MS;
-/** A booking this near to the wanted time is left as it is. */
-const EARLY_MS = SECOND_MS;
-export const LATE_MS = 30 * SECOND_MS;
+/** iOS holds 64. The keys are fixed, so a new run can withdraw what an earlier one left. */
+const KEYS = Array.from({ length: 60 }, (_, index) => `booking:${index}`);
+const REPEATS_FOR_MS = 2 * HOUR_MS;
+/** A booking sounds this long after its deadline, which gives a running app time to withdraw it. */
+const LAG_MS = 2 * SECOND_MS;
+/** A deadline that moves with every report is booked this much later, and so is moved less often. */
+const SLACK_MS = 50 * SECOND_MS;
+const SLACK_CODES = ['patch_unreachable', 'not_watching'];
+const NOT_RUNNING_EVERY_MS = 30 * MINUTE_MS;
+const NOT_RUNNING_MOVED_MS = 5 * MINUTE_MS;
 
-interface Booking {
-  key: string;
-  /** In steady time, and still to come. */
-  dueMs: number;
-  slackMs?: number;
-  text: NoticeText;
-}
-
-interface Entry {
-  wallMs: number;
-  /** Absent for a booking from an earlier run of the app. */
-  monotonicMs?: number;
-  /** Absent when it must be booked afresh. */
-  text?: NoticeText;
-}
-
-/** Notices left with the operating system, to sound even if the app is dead by then. */
+/** Notifications left with the operating system, to sound even if the app is dead by then (A7). */
 export interface Bookings {
-  /**
-   * Books these and withdraws the rest. One whose time has passed stays while `lingers` says so:
-   * the app counts it as sounded, so a system that runs late must still get to sound it.
-   */
-  keep(wanted: readonly Booking[], lingers?: (key: string) => boolean): void;
-  /** Only if every clock says that its time has passed. In doubt, the app sounds it too. */
-  hasSounded(key: string): boolean;
+  /** Books these and withdraws the rest. Gives the time by which it must be called again. */
+  keep(wanted: readonly Booking[], nowMs: number): number;
   /** Makes the next `keep` book everything afresh. */
   distrust(): void;
+  withdrawAll(nowMs: number): void;
 }
 
-export interface NoticePorts {
-  clock: Clock;
-  steady: SteadyClock;
-  notifier: Notifier;
-  records: Pick<RecordStore, 'slot'>;
+interface Series {
+  dueMs: number;
+  keys: string[];
+  text?: string;
 }
 
-/** For calls to the notifier. A refusal blocks nothing, and the readiness list reports its cause. */
-export function unheeded(call: Promise<void>): void {
-  call.catch(() => undefined);
-}
+export function createBookings(notifier: Notifier, reader: Reader): Bookings {
+  const booked = new Map<string, Series>();
+  let free = [...KEYS];
+  /** Keys that may be booked or shown, and are not wanted unless they are used again. */
+  const leftovers = new Map(KEYS.map((key) => [key, { mayBeShown: true }]));
+  let reminderMovedMs = -Infinity;
 
-export function isSameText(a: NoticeText | undefined, b: NoticeText | undefined): boolean {
-  return a?.title === b?.title && a?.body === b?.body && a?.alarmId === b?.alarmId;
-}
-
-/** `keys` is every key that may be booked, so that one that storage forgot is withdrawn too. */
-export function createBookings(
-  ports: NoticePorts,
-  name: string,
-  keys: readonly string[],
-): Bookings {
-  const { clock, steady, notifier } = ports;
-  const slot = ports.records.slot(`alarms.${name}`, z.array(z.tuple([z.string(), z.number()])));
-  const entries = new Map<string, Entry>(slot.read()?.map(([key, wallMs]) => [key, { wallMs }]));
-  for (const key of keys) if (!entries.has(key)) unheeded(notifier.unbook(key));
-
-  function save(): void {
-    attempt(() => slot.write([...entries].map(([key, { wallMs }]) => [key, wallMs])));
+  function release(name: string, { dueMs, keys }: Series, nowMs: number): void {
+    booked.delete(name);
+    free = [...keys, ...free];
+    for (const key of keys) leftovers.set(key, { mayBeShown: dueMs <= nowMs });
   }
 
-  function hasSounded(key: string): boolean {
-    const entry = entries.get(key);
-    if (!entry || clock.wallMs() < entry.wallMs) return false;
-    return entry.monotonicMs === undefined || clock.monotonicMs() >= entry.monotonicMs;
-  }
-
-  function takeDown(key: string): void {
-    if ((entries.get(key)?.wallMs ?? Infinity) <= clock.wallMs()) unheeded(notifier.dismiss(key));
-  }
-
-  /** Android counts a booking on the wall clock and iOS by time passed, so both must be right. */
-  function isOnTime({ wallMs, monotonicMs }: Entry, earliestMs: number, slackMs: number): boolean {
-    const byTimePassedMs = clock.wallMs() + (monotonicMs ?? Infinity) - clock.monotonicMs();
-    return [wallMs, byTimePassedMs].every(
-      (atMs) => atMs >= earliestMs - EARLY_MS && atMs <= earliestMs + slackMs + LATE_MS,
-    );
-  }
-
-  function book({ key, dueMs, slackMs = 0, text }: Booking): boolean {
-    const earliestMs = steady.toWallMs(dueMs) + BOOKING_LAG_MS;
-    const held = entries.get(key);
-    if (held && isSameText(held.text, text) && isOnTime(held, earliestMs, slackMs)) return false;
-    takeDown(key);
-    const wallMs = earliestMs + slackMs;
-    const inMs = wallMs - clock.wallMs();
-    const entry = { wallMs, monotonicMs: clock.monotonicMs() + inMs, text };
-    entries.set(key, entry);
-    notifier.book({ ...text, key }, inMs).catch(() => {
-      // The system will not sound it, so the app must.
-      if (entries.get(key) !== entry) return;
-      entries.delete(key);
-      unheeded(notifier.unbook(key));
-      save();
+  function book({ source, everyMs = 0 }: Booking, { dueMs, keys }: Series, nowMs: number): void {
+    keys.forEach((key, index) => {
+      const atMs = dueMs + index * everyMs;
+      const notification = { ...notificationOf(source, reader, atMs), key };
+      if (leftovers.get(key)?.mayBeShown) ignoreRefusal(notifier.dismiss(key));
+      leftovers.delete(key);
+      // If it is refused, whatever was booked under this key must not sound in its place.
+      ignoreRefusal(
+        notifier.book(notification, atMs + LAG_MS - nowMs).catch(() => notifier.unbook(key)),
+      );
     });
-    return true;
+  }
+
+  function sync(wanted: readonly Booking[], nowMs: number): void {
+    let spare = Math.max(0, KEYS.length - wanted.length);
+    const plans = wanted.slice(0, KEYS.length).map((booking) => {
+      const { source, dueMs, everyMs = Infinity } = booking;
+      const { key, code = '', title, body } = notificationOf(source, reader, dueMs);
+      const repeats = Math.min(spare, Math.floor(REPEATS_FOR_MS / everyMs));
+      spare -= repeats;
+      const slackMs = !('alarm' in source) && SLACK_CODES.includes(code) ? SLACK_MS : 0;
+      return { booking, name: key, count: 1 + repeats, slackMs, text: `${title}\n${body}` };
+    });
+    for (const [name, series] of booked) {
+      const plan = plans.find((one) => one.name === name);
+      const lateMs = series.dueMs - (plan?.booking.dueMs ?? 0);
+      const isOnTime = plan && lateMs >= -SECOND_MS && lateMs <= plan.slackMs + SECOND_MS;
+      const isRight = isOnTime && plan.text === series.text && plan.count === series.keys.length;
+      if (!isRight) release(name, series, nowMs);
+    }
+    for (const { booking, name, count, slackMs, text } of plans) {
+      if (booked.has(name)) continue;
+      const series = { dueMs: booking.dueMs + slackMs, keys: free.splice(0, count), text };
+      booked.set(name, series);
+      book(booking, series, nowMs);
+    }
+    for (const [key, { mayBeShown }] of leftovers) {
+      ignoreRefusal(notifier.unbook(key));
+      if (mayBeShown) ignoreRefusal(notifier.dismiss(key));
+    }
+    leftovers.clear();
   }
 
   return {
-    hasSounded,
-    keep(wanted, lingers) {
-      let changed = false;
-      for (const booking of wanted) changed = book(booking) || changed;
-      for (const key of entries.keys()) {
-        if (wanted.some((booking) => booking.key === key)) continue;
-        if (hasSounded(key) && lingers?.(key)) continue;
-        unheeded(notifier.unbook(key));
-        takeDown(key);
-        entries.delete(key);
-        changed = true;
+    keep(wanted, nowMs) {
+      sync(wanted, nowMs);
+      if (!notifier.bookRepeating) return Infinity;
+      // Android drops single bookings that fall due while it is off, and keeps a repeating one.
+      if (nowMs >= reminderMovedMs + NOT_RUNNING_MOVED_MS) {
+        reminderMovedMs = nowMs;
+        ignoreRefusal(notifier.bookRepeating(NOT_RUNNING, NOT_RUNNING_EVERY_MS));
+        ignoreRefusal(notifier.dismiss(NOT_RUNNING.key));
       }
-      if (changed) save();
+      return reminderMovedMs + NOT_RUNNING_MOVED_MS;
     },
     distrust() {
-      for (const entry of entries.values()) entry.text = undefined;
+      reminderMovedMs = -Infinity;
+      for (const series of booked.values()) series.text = undefined;
+    },
+    withdrawAll(nowMs) {
+      sync([], nowMs);
+      ignoreRefusal(notifier.unbook(NOT_RUNNING.key));
     },
   };
 }

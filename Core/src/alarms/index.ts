@@ -1,5 +1,5 @@
-export { glucoseAlarmCode } from './glucose-rules';
-export { createPatientAlerting } from './patient-alerting';
+export { createPatientAlerting } from './patient/patient-alerting';
+export { glucoseAlarmCode, NO_INSULIN_CODES } from './rules';
 export { warningObstacle } from './self-test';
 export * from './types';
 export { describeAlarm } from './wording';

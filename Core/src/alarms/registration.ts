@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { newId, type Clock, type Random } from '../model';
 import type { AlertChannel, Backend } from '../ports';
-import { attempt, type RecordStore } from '../data/store';
-import { createErrand, type Errand } from './errand';
+import type { RecordStore } from '../data/store';
+import { createRetrier, type Retrier } from './retrier';
 
 interface RegistrationOptions {
   clock: Clock;
@@ -13,23 +13,23 @@ interface RegistrationOptions {
 }
 
 /** Registers this installation's token once in each run and sign-in, trying until the server has it. */
-export function registerInstallation(options: RegistrationOptions): Errand {
+export function registerInstallation(options: RegistrationOptions): Retrier {
   const slot = options.records.slot('alarms.installation', z.string());
   const stored = slot.read();
   const token = stored ?? newId(options.random);
-  if (stored === undefined) attempt(() => slot.write(token));
+  if (stored === undefined) slot.tryWrite(token);
   let isRegistered = false;
-  const errand = createErrand(options.clock, async () => {
+  const retrier = createRetrier(options.clock, async () => {
     if (!isRegistered) await options.channel.register(token);
     isRegistered = true;
   });
   const stopListening = options.backend.onSignInEnded(() => (isRegistered = false));
-  errand.run();
+  retrier.run();
   return {
-    run: errand.run,
+    run: retrier.run,
     stop() {
       stopListening();
-      errand.stop();
+      retrier.stop();
     },
   };
 }

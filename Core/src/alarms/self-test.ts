@@ -1,12 +1,5 @@
-import { DONE, refuse, toIso, type Alarm, type Clock, type Outcome } from '../model';
+import { DONE, refuse, type Outcome } from '../model';
 import type { Notifier, NotifierStatus } from '../ports';
-import type { Board } from './board';
-import type { Steps } from './steps';
-import { noticeKeyOf } from './voice';
-
-export function isTest(alarm: Alarm): boolean {
-  return alarm.code === 'test';
-}
 
 /** What could keep a warning from being heard outside the app. */
 export function warningObstacle(status: NotifierStatus): string | undefined {
@@ -20,35 +13,13 @@ export function warningObstacle(status: NotifierStatus): string | undefined {
   return doNotDisturb ? 'Do Not Disturb is on' : undefined;
 }
 
-interface TestOptions {
-  userId: string;
-  clock: Clock;
-  notifier: Notifier;
-  board: Board;
-  steps: Steps;
-}
-
-/**
- * Raises a warning for this phone alone. It sounds, takes over the screen and repeats as any other
- * does, and leaves the list once it is answered.
- */
-export async function runSelfTest(options: TestOptions): Promise<Outcome> {
-  const { userId, clock, notifier, board, steps } = options;
-  const alarm: Alarm = {
-    id: 'test',
-    userId,
-    level: 'warning',
-    code: 'test',
-    message: 'This is how a warning arrives on this phone. Nobody else is told of it.',
-    raisedAt: toIso(clock.wallMs()),
-    seenBy: [],
-  };
-  steps.run(() => {
-    board.forget(isTest);
-    board.take(alarm);
-  });
+/** `raise` sounds a warning on this phone alone, and gives the system's answer to its notification. */
+export async function runSelfTest(
+  notifier: Notifier,
+  raise: (message: string) => Promise<void>,
+): Promise<Outcome> {
   const [shown, status] = await Promise.allSettled([
-    board.lastShown(noticeKeyOf(alarm)),
+    raise('This is how a warning arrives on this phone. Nobody else is told of it.'),
     notifier.status(),
   ]);
   const obstacle =

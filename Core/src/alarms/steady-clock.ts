@@ -1,50 +1,98 @@
 import * as z from 'zod';
+import type { RecordStore } from '../data/store';
 import { momentNow, SECOND_MS, type Clock } from '../model';
-import { attempt, type RecordStore } from '../data/store';
 
 /** The two clocks are read one after the other and tick unevenly, so less than this is noise. */
-const SET_BACK_MS = SECOND_MS;
+const NOISE_MS = SECOND_MS;
+const SERVER_TOLERANCE_MS = 30 * SECOND_MS;
+
+const marksSchema = z.object({
+  pins: z.record(z.string(), z.object({ wallMs: z.number(), steadyMs: z.number() })),
+  /** The steady time at which each other clock showed zero. */
+  zeros: z.record(z.string(), z.object({ id: z.string(), steadyMs: z.number() })),
+});
 
 /**
- * The time that every alarm deadline is kept in. It follows the wall clock forwards, since the
- * monotonic clock may stand still in sleep, and never backwards. So changing the phone's clock can
- * bring an alarm sooner, but not later.
+ * The time of every alarm deadline, and the only place that deals with changes of the phone's clock.
+ * It follows that clock forwards, since the monotonic clock can stand still in sleep, and never
+ * backwards. So a change can bring an alarm sooner, but not later.
  */
 export interface SteadyClock {
   nowMs(): number;
-  /** What the wall clock, as it is set now, shows at that steady time. */
-  toWallMs(steadyMs: number): number;
-  fromWallMs(wallMs: number): number;
+  /** Goes up when the phone's clock is set, or the phone has slept. */
+  jumps(): number;
+  /** The steady time of a past event. It keeps its first answer, whatever the clock does later. */
+  pin(name: string, wallMs: number): number;
+  /** Catches up with a time stored by an earlier run, and tells whether it was behind. */
+  reach(storedMs: number): boolean;
+  /**
+   * Another clock has just shown that it stood at zero at `zeroWallMs`. If more time has passed by
+   * it, the phone's clock was set back while the app was closed, and this one catches up.
+   */
+  compare(name: string, id: string, zeroWallMs: number, toleranceMs: number): void;
+  compareServer(serverMs: number, roundTripMs: number): void;
+  /** The server's date and time, or the phone's until the server has answered. */
+  serverMs(): number;
 }
 
 export function createSteadyClock(clock: Clock, records: Pick<RecordStore, 'slot'>): SteadyClock {
-  const slot = records.slot('alarms.clock', z.number());
-  let offsetMs = slot.read() ?? 0;
+  const offsetSlot = records.slot('alarms.clock', z.number());
+  const marksSlot = records.slot('alarms.clockMarks', marksSchema);
+  const marks = marksSlot.read() ?? { pins: {}, zeros: {} };
+  let offsetMs = offsetSlot.read() ?? 0;
   let last = momentNow(clock);
   let latestMs = -Infinity;
+  let jumps = 0;
+
+  function advance(byMs: number): void {
+    offsetMs += Math.round(byMs);
+    jumps += 1;
+    marksSlot.tryWrite(marks);
+    offsetSlot.tryWrite(offsetMs);
+  }
+
+  function nowMs(): number {
+    const now = momentNow(clock);
+    const lostMs = now.monotonicMs - last.monotonicMs - (now.wallMs - last.wallMs);
+    last = now;
+    if (lostMs >= NOISE_MS) advance(lostMs);
+    if (lostMs <= -NOISE_MS) jumps += 1;
+    latestMs = Math.max(latestMs, now.wallMs + offsetMs);
+    return latestMs;
+  }
+
+  function compare(name: string, id: string, zeroWallMs: number, toleranceMs: number): void {
+    nowMs();
+    const held = marks.zeros[name];
+    const steadyMs = zeroWallMs + offsetMs;
+    if (held?.id === id && held.steadyMs - steadyMs > toleranceMs) {
+      advance(held.steadyMs - steadyMs);
+    } else if (held?.id !== id || steadyMs - held.steadyMs > toleranceMs) {
+      marks.zeros[name] = { id, steadyMs };
+      marksSlot.tryWrite(marks);
+    }
+  }
 
   return {
-    nowMs() {
-      const now = momentNow(clock);
-      const lostMs = now.monotonicMs - last.monotonicMs - (now.wallMs - last.wallMs);
-      last = now;
-      if (lostMs >= SET_BACK_MS) {
-        offsetMs += Math.round(lostMs);
-        attempt(() => slot.write(offsetMs));
-      }
-      latestMs = Math.max(latestMs, now.wallMs + offsetMs);
-      return latestMs;
-    },
-    toWallMs: (steadyMs) => steadyMs - offsetMs,
-    fromWallMs: (wallMs) => wallMs + offsetMs,
-  };
-}
+    nowMs,
+    jumps: () => jumps,
+    compare,
+    compareServer: (serverMs, roundTripMs) =>
+      compare('server', '', clock.wallMs() - serverMs, SERVER_TOLERANCE_MS + roundTripMs),
+    serverMs: () => nowMs() - (marks.zeros.server?.steadyMs ?? offsetMs),
 
-/** Pins a wall-clock time to steady time when it first appears, so a later change cannot move it. */
-export function createAnchor(convert: (wallMs: number) => number): (wallMs: number) => number {
-  let pinned: { wallMs: number; steadyMs: number } | undefined;
-  return (wallMs) => {
-    if (pinned?.wallMs !== wallMs) pinned = { wallMs, steadyMs: convert(wallMs) };
-    return pinned.steadyMs;
+    pin(name, wallMs) {
+      const held = marks.pins[name];
+      if (held?.wallMs === wallMs) return held.steadyMs;
+      const steadyMs = Math.min(nowMs(), wallMs + offsetMs);
+      marks.pins[name] = { wallMs, steadyMs };
+      return steadyMs;
+    },
+
+    reach(storedMs) {
+      const behindMs = storedMs - nowMs();
+      if (behindMs >= NOISE_MS) advance(behindMs);
+      return behindMs >= NOISE_MS;
+    },
   };
 }

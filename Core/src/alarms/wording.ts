@@ -1,18 +1,20 @@
 import {
+  DAY_MS,
   formatGlucose,
   formatReading,
-  toIso,
-  toLocalMs,
+  formatUnits,
+  HOUR_MS,
+  MINUTE_MS,
   type AlarmCode,
   type AlarmData,
-  type Clock,
   type GlucoseUnit,
 } from '../model';
-import type { Notice } from '../ports';
-import { GLUCOSE_ALARMS, isGlucoseCode, type GlucoseCode } from './glucose-rules';
+import type { LocalCode } from './rules/state';
+import { GLUCOSE_ALARMS, isGlucoseCode, type GlucoseCode } from './rules/thresholds';
+import type { ExtremeSide } from './types';
 
-/** Alarms that a phone raises for its own reader alone. They are never records. */
-export type LocalCode = 'test' | 'server_silent' | 'alerts_ended';
+// Alarm text states facts and gives no treatment advice (A11). It holds no clock time, since only
+// the screens know whether the phone counts 12 hours or 24.
 
 const TITLES = new Map<string, string>(
   Object.entries({
@@ -22,7 +24,7 @@ const TITLES = new Map<string, string>(
     reservoir_empty: 'Reservoir empty',
     patch_expired: 'Patch expired',
     bolus_corrected: 'Bolus record corrected',
-    no_basal: 'No basal running',
+    no_basal: 'No insulin',
     patch_key_lost: 'Patch cannot be controlled',
     glucose_low: 'Low glucose',
     glucose_high: 'High glucose',
@@ -38,53 +40,100 @@ const TITLES = new Map<string, string>(
   } satisfies Record<AlarmCode | LocalCode, string>),
 );
 
+export const MESSAGES = {
+  occlusion: 'The patch is blocked and delivers no insulin.',
+  reservoir_empty: 'The patch is empty and delivers no insulin.',
+  patch_expired: 'The patch has expired and delivers no insulin.',
+  noPatch: 'No patch is paired, so no insulin is being delivered.',
+  noProgram: 'The patch has no basal program, so no basal insulin is running.',
+  patch_key_lost: 'The patch is still delivering insulin. This phone can no longer control it.',
+  bolus_corrected: 'was shown as not delivered, but the patch did start it.',
+  bolus_unconfirmed: 'is unconfirmed. Some or all of it may have been given.',
+  reservoir_low: 'Under 10 U is left in the patch.',
+  patch_expiring: 'The patch expires within 8 hours.',
+  no_reading: 'The sensor has sent no reading for over 20 minutes.',
+  patch_unreachable: 'The phone has not heard from the patch for over 20 minutes.',
+  heardByNoPhone: 'No phone has heard from the patch for over 20 minutes.',
+  server_silent: 'No alarms can reach this phone until the server answers again.',
+  signedOut: 'They signed out, so you will get none of their alarms.',
+  passwordChange: 'Their password was changed. You get no alarms until they sign in again.',
+  disuse: 'Their sign-in has run out. You get no alarms until they sign in again.',
+  noSensor: 'They have no sensor paired, so you will get no alarms from one.',
+};
+
 export interface AlarmText {
   title: string;
   body: string;
 }
 
-type Wordable = Pick<AlarmData, 'level' | 'code' | 'message' | 'valueMgdl' | 'simulated'>;
+export type Wordable = Pick<AlarmData, 'level' | 'code' | 'message'> & Partial<AlarmData>;
 
-export function glucoseMessage(code: GlucoseCode, valueMgdl: number, unit: GlucoseUnit): string {
-  const { side, thresholdMgdl } = GLUCOSE_ALARMS[code];
-  const value = formatReading(valueMgdl, unit);
-  if (value !== formatGlucose(valueMgdl, unit)) {
-    const threshold = `${formatGlucose(thresholdMgdl, unit)} ${unit}`;
-    return `Glucose reads ${value}, far ${side === 'low' ? 'under' : 'over'} ${threshold}.`;
-  }
-  return `Glucose is ${value} ${unit}.`;
+export function formatSpan(spanMs: number): string {
+  if (spanMs >= 2 * DAY_MS) return `${Math.floor(spanMs / DAY_MS)} days`;
+  const hours = Math.floor(spanMs / HOUR_MS);
+  const minutes = Math.floor((spanMs % HOUR_MS) / MINUTE_MS);
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 
-/** An alarm in the reader's own unit. It states facts, and gives no advice. */
-export function describeAlarm(alarm: Wordable, unit: GlucoseUnit): AlarmText {
-  const { code, valueMgdl } = alarm;
+export function glucoseText(valueMgdl: number, unit: GlucoseUnit): string {
+  const value = formatReading(valueMgdl, unit);
+  return value === formatGlucose(valueMgdl, unit) ? `${value} ${unit}` : value;
+}
+
+/** `when` puts it in the past: empty, or as in " 12 min ago". */
+export function glucoseMessage(
+  code: GlucoseCode,
+  { valueMgdl, ageUnsure }: { valueMgdl: number; ageUnsure?: boolean },
+  unit: GlucoseUnit,
+  when?: string,
+): string {
+  const { side, thresholdMgdl } = GLUCOSE_ALARMS[code];
+  const value = glucoseText(valueMgdl, unit);
+  if (ageUnsure) return `The meter showed ${value}. It cannot say how long ago.`;
+  const far = `, far ${side === 'low' ? 'under' : 'over'} ${glucoseText(thresholdMgdl, unit)}`;
+  const verb = when === undefined ? 'is' : 'was';
+  return `Glucose ${verb} ${value}${when ?? ''}${value.endsWith(unit) ? '' : far}.`;
+}
+
+/** An alarm in the reader's own unit. */
+export function describeAlarm(alarm: Wordable, unit: GlucoseUnit, when?: string): AlarmText {
+  const { code, level, message, valueMgdl, bolusCutShort: cut } = alarm;
+  const title = TITLES.get(code) ?? (level === 'warning' ? 'Warning' : 'Caution');
+  if (isGlucoseCode(code) && valueMgdl !== undefined) {
+    return { title, body: glucoseMessage(code, { ...alarm, valueMgdl }, unit, when) };
+  }
+  const stopped = cut && ` A bolus stopped at ${partOf(cut)}.`;
+  return { title, body: message + (stopped ?? '') };
+}
+
+export function partOf(bolus: { deliveredU: number; requestedU: number }): string {
+  const given = bolus.deliveredU === 0 ? '0' : formatUnits(bolus.deliveredU);
+  return `${given} of ${formatUnits(bolus.requestedU)} U`;
+}
+
+export function describeEnding(alarm: Wordable, unit: GlucoseUnit): string {
+  const { endedAt, endMgdl, endMessage } = alarm;
+  if (endedAt === undefined) return 'No reading for over an hour.';
+  if (endMgdl !== undefined) return `Ended at ${glucoseText(endMgdl, unit)}.`;
+  return endMessage === undefined ? 'Ended.' : `Ended. ${endMessage}`;
+}
+
+/** It leads with the professional, and gives the stop rule (A5). */
+export function describeStopUse(side: ExtremeSide): AlarmText {
+  const rule =
+    'Contact a health professional now. ' +
+    'Stop using insulin delivery at once if severe low or high glucose persists.';
+  const meanwhile = '\n\nGoing without insulin is dangerous too. Ask how to take it meanwhile.';
   return {
-    title: TITLES.get(code) ?? (alarm.level === 'warning' ? 'Warning' : 'Caution'),
-    body:
-      isGlucoseCode(code) && valueMgdl !== undefined
-        ? glucoseMessage(code, valueMgdl, unit)
-        : alarm.message,
+    title: `Severe ${side} glucose persists`,
+    body: side === 'low' ? rule : rule + meanwhile,
   };
 }
 
-/** "03:12" in the phone's zone, after its date unless that is today. */
-export function timeOfDay(at: string, clock: Clock): string {
-  const local = (atMs: number): string => toIso(toLocalMs(clock, atMs));
-  const then = local(Date.parse(at));
-  const date = then.slice(0, 10);
-  const time = then.slice(11, 16);
-  return local(clock.wallMs()).startsWith(date) ? time : `${date} ${time}`;
-}
-
-export type NoticeText = Omit<Notice, 'key' | 'silent'>;
-
-/** A notification has no badge or heading, so its title says whose it is and if it is simulated. */
-export function noticeText(alarm: Wordable, unit: GlucoseUnit, patientName?: string): NoticeText {
-  const { title, body } = describeAlarm(alarm, unit);
-  const whose = patientName === undefined ? '' : `${patientName}: `;
+export function describeRemoval(patientName: string, reason?: string): AlarmText {
   return {
-    level: alarm.level,
-    title: `${whose}${title}${alarm.simulated ? ' (simulated)' : ''}`,
-    body,
+    title: `${patientName}: ${reason === 'accountDeleted' ? 'account deleted' : 'access removed'}`,
+    body: 'You no longer get their alarms, and their data has left this phone.',
   };
 }

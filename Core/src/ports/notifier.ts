@@ -8,6 +8,8 @@ export interface Notice {
   body: string;
   /** Updates the text without sound or vibration. */
   silent?: boolean;
+  /** What it is about: an alarm's code, or a name such as `missed`. */
+  code?: string;
   /** The alarm that a tap opens. */
   alarmId?: string;
 }

@@ -52,6 +52,8 @@ function printTable(result: ReplayResult): void {
     ['Bolus U, by the app', formatUnits(toUnits(pulses))],
     ['Bolus U, by the patches', formatUnits(result.patchBolusU)],
     ['Stop-use notices', result.stopUseNotices],
+    ['Sounds', result.sounds],
+    ['Longest silent low (min)', result.longestSilentLowMin],
     ['Alarms', codes.length],
     ...[...counts].map(([code, count]): [string, number] => [`  ${code}`, count]),
   ];

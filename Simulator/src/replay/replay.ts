@@ -1,7 +1,9 @@
 import {
   createPatientEngine,
+  glucoseAlarmCode,
   glucoseFigures,
   MINUTE_MS,
+  READING_GAP_MS,
   SECOND_MS,
   STANDARD_RANGE,
   toPulses,
@@ -37,6 +39,38 @@ export interface ReplayResult {
   patchBolusU: number;
   alarms: Alarm[];
   stopUseNotices: number;
+  sounds: number;
+  /** The longest that glucose stayed under 70 without a sound about it. */
+  longestSilentLowMin: number;
+}
+
+/** A low lasts from its first reading until one of 70 or more, or until its last before a gap. */
+function longestSilentLowMs(
+  readings: { atMs: number; mgdl: number }[],
+  soundsMs: number[],
+): number {
+  let longestMs = 0;
+  let silentFromMs: number | undefined;
+  let sound = 0;
+  for (const [index, { atMs, mgdl }] of readings.entries()) {
+    if (atMs - (readings[index - 1]?.atMs ?? atMs) > READING_GAP_MS) silentFromMs = undefined;
+    for (
+      let soundMs = soundsMs[sound];
+      soundMs !== undefined && soundMs <= atMs;
+      soundMs = soundsMs[++sound]
+    ) {
+      if (silentFromMs === undefined) continue;
+      longestMs = Math.max(longestMs, soundMs - silentFromMs);
+      silentFromMs = soundMs;
+    }
+    longestMs = Math.max(longestMs, atMs - (silentFromMs ?? atMs));
+    silentFromMs = isLow(glucoseAlarmCode(mgdl)) ? (silentFromMs ?? atMs) : undefined;
+  }
+  return longestMs;
+}
+
+function isLow(code: string | undefined): boolean {
+  return code === 'glucose_low' || code === 'glucose_very_low';
 }
 
 /** Runs rows, in time order, through the simulated devices and the real engine in virtual time. */
@@ -47,13 +81,20 @@ export async function replay(
   const time = createVirtualTime((rows[0]?.atMs ?? 0) - SET_UP_MS);
   const random = createDice(1);
   const world = createWorld({ clock: time.clock, random });
+  const sounds: { atMs: number; code?: string }[] = [];
   const engine = createPatientEngine(
     {
       clock: time.startPhoneClock(),
       random,
       storage: createMemoryStorage(),
       radio: world.radio,
-      notifier: unwatchedNotifier,
+      notifier: {
+        ...unwatchedNotifier,
+        show({ silent, code }) {
+          if (!silent) sounds.push({ atMs: time.clock.wallMs(), code });
+          return Promise.resolve();
+        },
+      },
       backend: offlineBackend,
       channel: offlineChannel,
     },
@@ -99,6 +140,7 @@ export async function replay(
     all('glucose').map(({ data }) => data),
     STANDARD_RANGE,
   );
+  const lowSoundsMs = sounds.filter(({ code }) => isLow(code)).map(({ atMs }) => atMs);
   const pulses = world.patches().map((patch) => toPulses(patch.panel.getState().bolusU));
   return {
     readings: figures?.readings ?? 0,
@@ -108,5 +150,7 @@ export async function replay(
     patchBolusU: toUnits(pulses.reduce((sum, count) => sum + count, 0)),
     alarms: all('alarm').map(({ id, data }) => ({ id, userId: PATIENT.id, ...data })),
     stopUseNotices: stopUseNotices.size,
+    sounds: sounds.length,
+    longestSilentLowMin: Math.round(longestSilentLowMs(readings, lowSoundsMs) / MINUTE_MS),
   };
 }

@@ -1,6 +1,7 @@
 import {
   accept,
   DAY_MS,
+  formatAmount,
   glucoseSchema,
   parseCarbs,
   parseNumber,
@@ -76,6 +77,12 @@ function asTyped(cell = ''): string {
   return SCIENTIFIC.test(cell) ? String(Number(cell)) : cell.normalize('NFKC');
 }
 
+/** The carbs field takes two decimals, and a spreadsheet may hold more. */
+function toTwoDecimals(text: string): string {
+  const parsed = parseNumber(text);
+  return parsed.ok ? formatAmount(parsed.value) : text;
+}
+
 function parseMgdl(text: string): Outcome<number> {
   const parsed = parseNumber(text);
   if (!parsed.ok) return parsed;
@@ -96,7 +103,7 @@ function readRow(row: Cells, places: number[], width: number): Outcome<TraceRow>
   const [time = '', mgdl = '', carbs = ''] = places.map((place) => asTyped(cells[place]));
   const atMs = parseTime(time);
   const value = NO_VALUE.test(mgdl) ? accept(undefined) : parseMgdl(mgdl);
-  const grams = NO_VALUE.test(carbs) ? accept(0) : parseCarbs(carbs);
+  const grams = NO_VALUE.test(carbs) ? accept(0) : parseCarbs(toTwoDecimals(carbs));
   const quoted = (text: string): string => JSON.stringify(text.slice(0, 40));
   if (!atMs.ok) return fail(`time is ${quoted(time)}. ${atMs.message}`);
   if (!value.ok) return fail(`mgdl is ${quoted(mgdl)}. ${value.message}`);
@@ -105,7 +112,7 @@ function readRow(row: Cells, places: number[], width: number): Outcome<TraceRow>
     line,
     atMs: atMs.value,
     mgdl: value.value,
-    carbs: grams.value > 0 ? carbs : undefined,
+    carbs: grams.value > 0 ? toTwoDecimals(carbs) : undefined,
   });
 }
 

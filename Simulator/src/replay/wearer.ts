@@ -20,7 +20,7 @@ const SPARE_MS = HOUR_MS / 2;
 export interface Wearer {
   /** Does not move time itself, so it can run beside the others. */
   pairSensor(): Promise<void>;
-  /** Acknowledges warnings, and changes a patch that has stopped. */
+  /** Changes a patch that has stopped. */
   attend(): Promise<void>;
   eat(carbs: string): Promise<void>;
   awaitBolus(): Promise<void>;
@@ -36,6 +36,11 @@ export function createWearer(engine: PatientEngine, world: World, time: VirtualT
   const { pump, basal, calculator, alerts } = engine;
   const therapy = { ...EXAMPLE_THERAPY, maxBolus: String(MAX_BOLUS_U) };
   must('save the settings', engine.settings.saveTherapy(therapy));
+  // Whatever sounds is answered at once. A silent update goes unnoticed, as it would on a phone.
+  alerts.state.subscribe(({ takeover, banner, missed }) => {
+    const calling = takeover ?? banner ?? missed[0];
+    if (calling) alerts.answer(calling.id);
+  });
 
   async function awaitBolus(): Promise<void> {
     const giveUpMs = time.clock.wallMs() + HOUR_MS;
@@ -72,9 +77,6 @@ export function createWearer(engine: PatientEngine, world: World, time: VirtualT
     },
 
     async attend() {
-      for (const { id, answered, alarm } of alerts.state.getState().alerts) {
-        if (!answered && alarm.level === 'warning') alerts.answer(id);
-      }
       if (!pump.state.getState().patch?.active) await changePatch();
     },
 

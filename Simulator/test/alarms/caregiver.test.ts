@@ -25,13 +25,12 @@ describe("a patient's alarms", () => {
     caregiver.engine.settings.setGlucoseUnit('mmol/L');
     await patient.readNow(45);
     caregiver.relay(patient.published[0]!);
-    caregiver.start();
     caregiver.relay(patient.published[0]!);
     await time.advance(minutes(1));
-    expect(caregiver.system.log).toMatchObject([
+    expect(caregiver.notifications.log).toMatchObject([
       {
         title: 'Test patient: Very low glucose (simulated)',
-        body: '12:00 – Glucose is 2.5 mmol/L.',
+        body: 'Glucose is 2.5 mmol/L.',
       },
     ]);
     expect(caregiver.state().takeover).toMatchObject({ patientName: 'Test patient', active: true });
@@ -43,7 +42,7 @@ describe("a patient's alarms", () => {
     patient.answer('glucose_very_low');
     await time.advance(minutes(11));
     expect(caregiver.state().takeover?.alarm.acknowledgedAt).toBeDefined();
-    expect([patient, caregiver].map(({ system }) => system.sounds().length)).toEqual([1, 3]);
+    expect([patient, caregiver].map((phone) => phone.sounds().length)).toEqual([1, 3]);
   });
 
   test('A9: an old copy does not bring back an alert that has ended', async () => {
@@ -51,7 +50,7 @@ describe("a patient's alarms", () => {
     await patient.read([65, 100], 1);
     caregiver.relay(patient.published[0]!);
     expect(caregiver.state().alerts).toMatchObject([{ active: false }]);
-    expect(caregiver.system.sounds()).toHaveLength(1);
+    expect(caregiver.sounds()).toHaveLength(1);
   });
 
   test('A9: "seen" silences at once, covers the run, and is sent after a restart', async () => {
@@ -61,17 +60,17 @@ describe("a patient's alarms", () => {
     caregiver.online = false;
     caregiver.answer('glucose_very_low');
     expect(caregiver.state()).toMatchObject({ takeover: undefined, unanswered: 0 });
-    caregiver.start();
+    caregiver.restart();
     await time.advance(minutes(1));
     caregiver.online = true;
     await time.advance(minutes(10));
     expect(caregiver.seen.reverse()).toEqual(patient.records().map(({ id }) => id));
-    expect(caregiver.system.sounds()).toHaveLength(3);
+    expect(caregiver.sounds()).toHaveLength(3);
   });
 
   test('A4: "seen" starts a quiet period, which a further fall or a new run ends', async () => {
     const { patient, caregiver } = await createPair();
-    const sounds = () => caregiver.system.sounds().length;
+    const sounds = () => caregiver.sounds().length;
     await patient.read([50], 1);
     caregiver.answer('glucose_very_low');
     await patient.read([45], 1);
@@ -83,13 +82,14 @@ describe("a patient's alarms", () => {
     expect(sounds()).toBe(3);
   });
 
-  test("A4: a shared reading ends a caution's quiet period", async () => {
-    const { patient, caregiver, time } = await createPair();
-    await patient.read([68, 75, 68, 85], 1);
-    expect(caregiver.system.sounds()).toHaveLength(1);
-    caregiver.list({ ...SUMMARY, latestGlucose: readingAt(time.clock.wallMs(), 85) });
+  test("A4: a recovery ends a caution's quiet period", async () => {
+    const { patient, caregiver } = await createPair();
+    await patient.read([68], 1);
+    caregiver.answer('glucose_low');
+    await patient.read([75, 68, 85], 1);
+    expect(caregiver.sounds()).toHaveLength(1);
     await patient.readNow(68);
-    expect(caregiver.system.sounds()).toHaveLength(2);
+    expect(caregiver.sounds()).toHaveLength(2);
   });
 
   test('A6: late alarms that have ended are one summary, and one that holds sounds by itself', async () => {
@@ -98,14 +98,14 @@ describe("a patient's alarms", () => {
     await patient.read([65, 50, 48, 100, 260, 310]);
     patient.online = true;
     await time.advance(minutes(1));
-    expect(caregiver.system.sounds().map(({ title }) => title)).toEqual([
+    expect(caregiver.sounds().map(({ title }) => title)).toEqual([
       'Test patient: Very high glucose (simulated)',
       '3 earlier alarms',
     ]);
-    expect(caregiver.system.sounds()[1]!.body).toContain('12:10 – Glucose is 48 mg/dL.');
+    expect(caregiver.sounds()[1]!.body).toContain('20 min ago. Glucose was 48 mg/dL.');
     caregiver.answer('glucose_very_high');
     await time.advance(minutes(10));
-    expect(caregiver.system.sounds()).toHaveLength(2);
+    expect(caregiver.sounds()).toHaveLength(2);
     expect(caregiver.alert('glucose_very_low')).toMatchObject({ answered: false, active: false });
   });
 
@@ -121,7 +121,7 @@ describe("a patient's alarms", () => {
     await time.advance(minutes(1));
     expect(patient.published).toHaveLength(1);
     expect(caregiver.state().alerts).toHaveLength(1);
-    expect(caregiver.system.sounds()).toHaveLength(1);
+    expect(caregiver.sounds()).toHaveLength(1);
   });
 
   test('a new sign-in does not sound what this caregiver has had or seen', async () => {
@@ -135,7 +135,7 @@ describe("a patient's alarms", () => {
     }
     await time.advance(minutes(10));
     expect(caregiver.state().alerts.map(({ answered }) => answered)).toEqual([true, false]);
-    expect(caregiver.system.sounds()).toEqual([]);
+    expect(caregiver.sounds()).toEqual([]);
   });
 
   test('an alarm that cannot be saved sounds once, and is asked for again until it is', async () => {
@@ -148,7 +148,7 @@ describe("a patient's alarms", () => {
     expect(again).toThrow();
     caregiver.storageFails = false;
     again();
-    expect(caregiver.system.sounds()).toHaveLength(1);
+    expect(caregiver.sounds()).toHaveLength(1);
   });
 
   test('A4: a new caution sounds though it overtakes the ending of the warning before it', async () => {
@@ -159,7 +159,7 @@ describe("a patient's alarms", () => {
     await patient.read([100, 65], 1);
     patient.online = true;
     await time.advance(minutes(1));
-    expect(caregiver.system.sounds('Low glucose')).toHaveLength(1);
+    expect(caregiver.sounds('Low glucose')).toHaveLength(1);
   });
 
   test('A9: a later reading ends a low whose ending never comes', async () => {
@@ -186,7 +186,7 @@ describe("a patient's alarms", () => {
     caregiver.answer('glucose_very_low');
     expect(caregiver.state().takeover).toBeUndefined();
     await post('caution', 'glucose_low');
-    expect(caregiver.system.sounds().map(({ title }) => title)).toEqual([
+    expect(caregiver.sounds().map(({ title }) => title)).toEqual([
       'Test patient: Very low glucose',
       'Test patient: Low glucose',
     ]);
@@ -213,37 +213,37 @@ describe('when alarms cannot arrive', () => {
     await time.advance(minutes(10));
     caregiver.online = false;
     await time.advance(minutes(1.5));
-    expect(caregiver.system.log).toEqual([]);
+    expect(caregiver.notifications.log).toEqual([]);
     await time.advance(minutes(8));
-    expect(caregiver.system.sounds()).toMatchObject([{ title: 'No contact with the server' }]);
+    expect(caregiver.sounds()).toMatchObject([{ title: 'No contact with the server' }]);
     caregiver.online = true;
     await time.advance(10 * SECOND_MS);
     expect(caregiver.alert('server_silent').active).toBe(false);
-    expect(caregiver.system.tray.size).toBe(0);
+    expect(caregiver.notifications.tray.size).toBe(0);
   });
 
   test('A8: an app that has stopped running says "Not watching", and only that', async () => {
     const { caregiver, time } = await createPair();
     caregiver.kill();
     await time.advance(minutes(4));
-    expect(caregiver.system.sounds()).toMatchObject([{ title: 'Not watching', booked: true }]);
-    caregiver.start();
+    expect(caregiver.sounds()).toMatchObject([{ title: 'Not watching', booked: true }]);
+    caregiver.restart();
     await time.advance(minutes(10));
-    expect(caregiver.system.sounds()).toHaveLength(1);
-    expect(caregiver.system.tray.size).toBe(0);
+    expect(caregiver.sounds()).toHaveLength(1);
+    expect(caregiver.notifications.tray.size).toBe(0);
   });
 
   test('A8: an app that wakes after a short sleep does not blame the server', async () => {
     const { caregiver, time } = await createPair();
-    caregiver.suspend();
+    caregiver.sleep();
     caregiver.online = false;
     const deliver = caregiver.deliver;
     caregiver.deliver = () => undefined;
     await time.advance(minutes(2.5));
-    caregiver.resume();
+    caregiver.wake();
     Object.assign(caregiver, { deliver, online: true });
     await time.advance(minutes(5));
-    expect(caregiver.system.log).toEqual([]);
+    expect(caregiver.notifications.log).toEqual([]);
   });
 
   test.each([
@@ -254,10 +254,10 @@ describe('when alarms cannot arrive', () => {
     async (monitoring, words) => {
       const { caregiver } = await createPair();
       caregiver.list({ ...SUMMARY, monitoring });
-      caregiver.start();
-      caregiver.list({ ...SUMMARY, monitoring });
-      expect(caregiver.system.sounds()).toMatchObject([{ body: expect.stringContaining(words) }]);
       caregiver.answer('alerts_ended');
+      caregiver.restart();
+      caregiver.list({ ...SUMMARY, monitoring });
+      expect(caregiver.sounds()).toMatchObject([{ body: expect.stringContaining(words) }]);
       caregiver.list(SUMMARY);
       expect(caregiver.alert('alerts_ended').active).toBe(false);
       expect(caregiver.seen).toEqual([]);
@@ -268,7 +268,7 @@ describe('when alarms cannot arrive', () => {
     const { caregiver, time } = await createPair();
     const nowMs = time.clock.wallMs();
     caregiver.list({ ...SUMMARY, latestGlucose: readingAt(nowMs) });
-    caregiver.start();
+    caregiver.restart();
     const [cached] = caregiver.care().patients;
     const staleAt = (wallMs: number, patient = cached!, clockBehindMs = 0) =>
       isStale(sharedReadingAgeMs(patient, { clockBehindMs }, wallMs)!);
@@ -290,21 +290,21 @@ describe('access', () => {
     caregiver.answer('glucose_very_high');
     caregiver.online = true;
     await patient.read([50], 1);
-    const heard = caregiver.system.sounds().length;
+    const heard = caregiver.sounds().length;
 
     caregiver.list();
     await patient.read([45], 10);
-    caregiver.start();
-    expect(caregiver.system.sounds().slice(heard)).toMatchObject([
+    caregiver.restart();
+    expect(caregiver.sounds().slice(heard)).toMatchObject([
       { title: 'Test patient: access removed' },
     ]);
     expect(caregiver.state()).toMatchObject({ alerts: [], takeover: undefined });
-    expect(caregiver.system.bookings.size).toBe(0);
+    expect(caregiver.notifications.bookings.size).toBe(0);
     expect([...caregiver.stored.values()].join()).not.toMatch(/Mgdl|glucose_/);
     expect(caregiver.care()).toMatchObject({ patients: [], removed: [{ id: 'patient' }] });
     caregiver.engine.care.dismissRemoved('patient');
     expect(caregiver.care().removed).toEqual([]);
-    expect(caregiver.system.tray.size).toBe(0);
+    expect(caregiver.notifications.tray.size).toBe(0);
   });
 
   test.each(['a new invite', 'sign-out'])('S2: %s takes "access removed" away', async (cause) => {
@@ -312,7 +312,7 @@ describe('access', () => {
     caregiver.list();
     if (cause === 'sign-out') caregiver.engine.stop();
     else caregiver.list(SUMMARY);
-    expect(caregiver.system.tray.size).toBe(0);
+    expect(caregiver.notifications.tray.size).toBe(0);
   });
 
   test('S2: a "seen" that the server forbids also means that access was removed', async () => {

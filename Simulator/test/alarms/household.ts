@@ -10,45 +10,44 @@ import {
   type Clock,
   type Engine,
   type PatientSummary,
-  type Ports,
+  type Notifier,
+  type Role,
   type RecordOf,
 } from '@companion/core';
 import { expect } from 'vitest';
-import { createWorld } from '../../src';
+import { createWorld, type World } from '../../src';
 import {
   advertisementOf,
   createDice,
-  createMemoryStorage,
+  createStandInServer,
   createVirtualTime,
   EXAMPLE_THERAPY,
-  offlineBackend,
+  pooledKeyPair,
   userOf,
+  type StandInServer,
   type VirtualTime,
 } from '../../src/testing';
-import { pooledKeyPair } from '../../src/testing/key-pool';
-import { mortalRadio, mortalStorage, type Life } from '../../src/testing/mortal-ports';
-import { createSystem } from './system';
+import { radioFor } from '../../src/testing/app-process';
+import { createPhone } from '../../src/testing/phone';
 
 export const minutes = (count: number) => count * MINUTE_MS;
 
-/** A phone that runs the real engine, and can be killed, suspended, filled up or cut off. */
-function createPhone<E extends Engine>(
-  time: VirtualTime,
-  launch: (ports: Omit<Ports, 'radio'>, life: Life) => E,
-) {
-  const system = createSystem(time.clock);
-  const stored = new Map<string, string>();
-  const random = createDice(7);
-  let run = { alive: false, halt: () => {} };
+type Launch<E extends Engine> = Parameters<typeof createPhone<E>>[0]['launch'];
+
+interface Place {
+  time: VirtualTime;
+  server: StandInServer;
+  /** Alarms go through the stand-in server. Otherwise the test hands each event to the phone. */
+  relayed: boolean;
+  restore?: boolean;
+}
+
+function createAlarmPhone<E extends Engine>(role: Role, place: Place, launch: Launch<E>) {
   let handler: ((event: AlertEvent) => void) | undefined;
   let driftMs = 0;
-  let frozen: (() => void)[] | undefined;
-
-  const phone = {
-    system,
-    stored,
-    engine: undefined as unknown as E,
+  const wiring = {
     backend: {} as Partial<Backend>,
+    notifier: {} as Partial<Notifier>,
     online: true,
     storageFails: false,
     /** Time that passes with each look at the clock, as it does on a real phone. */
@@ -57,87 +56,87 @@ function createPhone<E extends Engine>(
     onPublish: (record: RecordOf<'alarm'>): void | Promise<void> => void record,
     published: [] as RecordOf<'alarm'>[],
     tokens: [] as string[],
-    state: () => phone.engine.alerts.state.getState(),
-    alert: (code: string) => phone.state().alerts.find(({ alarm }) => alarm.code === code)!,
-    answer: (code: string) => phone.engine.alerts.answer(phone.alert(code).id),
-    deliver: (event: AlertEvent) => void (run.alive && handler?.(event)),
-    isAlive: () => run.alive,
-    kill() {
-      run.alive = false;
-      run.halt();
-    },
-    /** Its timers stand still until `resume`. */
-    suspend: () => void (frozen = []),
-    resume() {
-      const due = frozen ?? [];
-      frozen = undefined;
-      phone.engine.wake();
-      due.forEach((task) => task());
-    },
-    start() {
-      phone.kill();
-      const own = time.startPhoneClock();
-      const mine = (run = { alive: true, halt: own.halt });
-      const clock: Clock = {
-        ...own,
-        wallMs: () => own.wallMs() + (driftMs += phone.msPerLook),
-        monotonicMs: () => own.monotonicMs() + driftMs,
-        after: (delayMs, task) => own.after(delayMs, () => (frozen ? frozen.push(task) : task())),
-      };
-      const life: Life = {
-        isAlive: () => mine.alive,
-        onFrame() {},
-        onSent() {},
-        onWrite(phase) {
-          if (phase === 'after') phone.afterWrite();
-          else if (phone.storageFails) throw new Error('Storage is full');
-        },
-      };
+  };
+  let self = wiring;
+
+  const phone = createPhone<E>({
+    ...place,
+    user: userOf(role),
+    random: createDice(place.restore ? 8 : 7),
+    online: place.relayed,
+    launch(ports, options, app, hooks) {
       function reach() {
-        if (!phone.online || !mine.alive) throw new BackendError('unreachable', 'Offline');
+        if (!self.online || !app.isAlive()) throw new BackendError('unreachable', 'Offline');
       }
       const channel: AlertChannel = {
-        register: async (token) => void (reach(), phone.tokens.push(token)),
+        register: async (token) => void (reach(), self.tokens.push(token)),
         async publish(record) {
           reach();
-          await phone.onPublish(record);
-          phone.published.push(record);
+          await self.onPublish(record);
+          self.published.push(record);
         },
         subscribe(next) {
-          handler = next;
+          handler = (event) => app.deliver(() => next(event));
           return () => void (handler = undefined);
         },
       };
-      const backend = new Proxy(offlineBackend, {
-        get: (offline, name: keyof Backend) =>
-          (phone.online && phone.backend[name]) || offline[name],
+      const backend = new Proxy(ports.backend, {
+        get: (own, name: keyof Backend) => (self.online && self.backend[name]) || own[name],
       });
-      const storage = mortalStorage(createMemoryStorage(stored), life);
-      const notifier = system.notifierFor(life.isAlive);
-      const ports = { clock, random, storage, notifier, backend, channel };
-      phone.engine = launch({ ...ports, makeKeyPair: pooledKeyPair }, life);
+      const clock: Clock = {
+        ...ports.clock,
+        wallMs: () => ports.clock.wallMs() + (driftMs += self.msPerLook),
+        monotonicMs: () => ports.clock.monotonicMs() + driftMs,
+      };
+      const notifier = { ...ports.notifier, ...self.notifier };
+      const wired = place.relayed ? {} : { backend, channel };
+      return launch({ ...ports, ...wired, clock, notifier }, options, app, hooks);
     },
+  });
+  phone.hooks.onWrite = (phase) => {
+    if (phase === 'after') self.afterWrite();
+    else if (self.storageFails) throw new Error('Storage is full');
   };
-  return phone;
+
+  const state = () => phone.engine.alerts.state.getState();
+  const alert = (code: string) => state().alerts.find(({ alarm }) => alarm.code === code)!;
+  const sounds = (title = '') =>
+    phone.notifications.log.filter((one) => !one.silent && one.title.includes(title));
+  const whole = Object.assign(phone, wiring, {
+    state,
+    alert,
+    sounds,
+    /** Whole minutes from the first sound to each. */
+    soundMinutes: (title = '') =>
+      sounds(title).map(({ atMs }, _, all) => Math.round((atMs - all[0]!.atMs) / MINUTE_MS)),
+    answer: (code: string) => phone.engine.alerts.answer(alert(code).id),
+    deliver: (event: AlertEvent) => handler?.(event),
+  });
+  self = whole;
+  return whole;
 }
 
-export async function createPatient({ sensor = true, patch = false, program = true } = {}) {
-  const time = createVirtualTime();
+export async function createPatient(
+  { sensor = true, patch = false, program = true, relayed = false } = {},
+  /** Another phone of the account, whose devices this one can reach too. */
+  other?: { time: VirtualTime; server: StandInServer; world: World },
+) {
+  const time = other?.time.forAnotherPhone() ?? createVirtualTime();
+  const server = other?.server ?? createStandInServer(time.clock);
   const random = createDice(3);
-  const world = createWorld({ clock: time.clock, random, makeKeyPair: pooledKeyPair });
-  const phone = createPhone(time, (ports, life) => {
+  const world =
+    other?.world ?? createWorld({ clock: time.clock, random, makeKeyPair: pooledKeyPair });
+  const place = { time, server, relayed, restore: other !== undefined };
+  const phone = createAlarmPhone('patient', place, (ports, options, app, hooks) => {
     world.radio.close();
-    return createPatientEngine(
-      { ...ports, radio: mortalRadio(world.radio, life) },
-      userOf('patient'),
-    );
+    const radio = radioFor(app, world.radio, hooks);
+    return createPatientEngine({ ...ports, radio }, userOf('patient'), options);
   });
-  phone.start();
   phone.engine.settings.saveTherapy(EXAMPLE_THERAPY);
   await world.radio.open();
 
   const patient = Object.assign(phone, {
-    time,
+    relayed,
     world,
     records: () => phone.engine.records.between(['alarm'], -Infinity, Infinity),
     codes: () => patient.records().map(({ data }) => data.code),
@@ -194,8 +193,11 @@ export const SUMMARY: PatientSummary = {
 
 /** A caregiver's phone. It gets whatever the patient's publishes, and a heartbeat, while online. */
 export function addCaregiver(patient: Awaited<ReturnType<typeof createPatient>>) {
-  const { time } = patient;
-  const phone = createPhone(time, (ports) => createCaregiverEngine(ports, userOf('caregiver')));
+  const { server, relayed } = patient;
+  const time = patient.time.forAnotherPhone();
+  const phone = createAlarmPhone('caregiver', { time, server, relayed }, (ports) =>
+    createCaregiverEngine(ports, userOf('caregiver')),
+  );
   const seen: string[] = [];
   const relay = (record: RecordOf<'alarm'>) =>
     phone.deliver({ kind: 'alarm', patientId: 'patient', record });
@@ -211,9 +213,8 @@ export function addCaregiver(patient: Awaited<ReturnType<typeof createPatient>>)
     phone.deliver({ kind: 'link', link: phone.online ? 'socket' : 'down' });
     time.clock.after(10 * SECOND_MS, beat);
   }
-  phone.start();
   list(SUMMARY);
-  beat();
+  if (!relayed) beat();
   return Object.assign(phone, {
     seen,
     relay,

@@ -9,10 +9,10 @@ const SEEDS = 40;
 async function liveThrough(seed: number) {
   const dice = createDice(seed);
   const phone = await createPatient({ sensor: false });
-  const { time, system } = phone;
+  const { time } = phone;
   phone.msPerLook = dice.int(0, 1);
   const nowMs = () => time.clock.wallMs();
-  const warnings = () => system.sounds().filter(({ level }) => level === 'warning');
+  const warnings = () => phone.sounds().filter(({ level }) => level === 'warning');
   const story: string[] = [];
   let answeredMs = -Infinity;
 
@@ -20,10 +20,10 @@ async function liveThrough(seed: number) {
     async read() {
       const value = dice.pick([38, 45, 50, 53, 60, 69, 75, 100, 245, 260, 310]);
       story.push(String(value));
-      const before = system.sounds('Very low').length;
+      const before = phone.sounds('Very low').length;
       phone.engine.glucose.enterManual(String(value));
       if (value >= 54 || nowMs() - answeredMs < minutes(15)) return;
-      expect(system.sounds('Very low').length, story.join(' ')).toBeGreaterThan(before);
+      expect(phone.sounds('Very low').length, story.join(' ')).toBeGreaterThan(before);
       expect(phone.state().takeover?.alarm.valueMgdl, story.join(' ')).toBe(value);
     },
     async answer() {
@@ -42,12 +42,12 @@ async function liveThrough(seed: number) {
     async die() {
       phone.kill();
       await acts.wait();
-      phone.start();
+      phone.restart();
     },
     async sleep() {
-      phone.suspend();
+      phone.sleep();
       await acts.wait();
-      phone.resume();
+      phone.wake();
     },
     async fill() {
       phone.storageFails = true;

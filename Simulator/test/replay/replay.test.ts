@@ -1,4 +1,4 @@
-import { HOUR_MS, toIso } from '@companion/core';
+import { HOUR_MS, MINUTE_MS, toIso } from '@companion/core';
 import { describe, expect, test } from 'vitest';
 import { replay } from '../../src/replay/replay';
 import { readTrace } from '../../src/replay/trace';
@@ -44,7 +44,18 @@ describe('a replay', () => {
     const result = await replay(rowsOf(HEADER, ...hours.map(meal)));
     expect(result.boluses.map(({ deliveredU }) => deliveredU)).toEqual(hours.map(() => 25));
     expect(result).toMatchObject({ readings: 0, averageMgdl: null, patchBolusU: 250 });
-    expect(result.alarms.map(({ code }) => code)).not.toContain('no_basal');
+    // Only the change of the expired patch carries on an episode without insulin (A12).
+    const codes = result.alarms.map(({ code }) => code);
+    expect(codes).toEqual(['patch_expiring', 'patch_expired', 'no_basal']);
+  });
+
+  test('A4: counts sounds, and the longest that a low goes without one', async () => {
+    const at = (minute: number) => toIso(Date.UTC(2027, 2, 1) + minute * MINUTE_MS);
+    const values = [100, 50, ...Array(14).fill(58), 100];
+    const result = await replay(
+      rowsOf(HEADER, ...values.map((mgdl, i) => `${at(5 * i)},${mgdl},`)),
+    );
+    expect(result).toMatchObject({ sounds: 3, longestSilentLowMin: 30 });
   });
 });
 

@@ -1,157 +1,177 @@
-import type { Alerts } from '../types';
-import {
-  createBoard,
-  createSteadyClock,
-  createSteps,
-  registerInstallation,
-  runSelfTest,
-  unheeded,
-  type AlertingOptions,
-} from '../shared';
 import {
   accept,
   MINUTE_MS,
-  newId,
   type Alarm,
+  type EndedShare,
   type PatientSummary,
   type Service,
 } from '../../model';
-import type { AlertEvent, ChannelLink } from '../../ports';
-import { createContactWatch } from './contact-watch';
-import { receiveAlarm, receiveReading } from './inbox';
-import { createLocalAlarms, isLocal } from './local-alarm';
+import type { AlertEvent } from '../../ports';
+import { ignoreRefusal } from '../notifications';
+import { registerInstallation } from '../registration';
+import { toObservation, type AlarmEvent } from '../rules';
+import { createRunner, type AlertingOptions } from '../runner';
+import { createSteadyClock } from '../steady-clock';
+import type { Alerts } from '../types';
+import { describeRemoval, MESSAGES } from '../wording';
+import { labelOf } from './overview';
 import { redeemCode } from './redeem';
 import { openRoster } from './roster';
 import { createSeenQueue } from './seen-queue';
 import type { Care } from './types';
 
-const ALERTS_ENDED = {
-  signedOut: 'They signed out, so you will get none of their alarms.',
-  noSensor: 'They have no sensor paired, so you will get no alarms from one.',
-};
+/** Long enough for a server's restart or a change of network to pass unremarked. */
+const SERVER_SILENT_MS = 2 * MINUTE_MS;
 
+/** Connects the alarm rules to what the server tells a caregiver. */
 export function createCaregiving(
   options: AlertingOptions,
 ): { alerts: Alerts; care: Care } & Service {
-  const { clock, random, records, settings, notifier, channel, backend } = options;
-  const userId = options.user.id;
+  const { clock, records, notifier, channel, backend } = options;
   const steady = createSteadyClock(clock, records);
-  const ports = { ...options, steady, userId };
-  const steps = createSteps(clock, steady, settle);
   const roster = openRoster(records);
-  const board = createBoard({ ...ports, nameOf: (id) => roster.find(id)?.displayName });
-  const local = createLocalAlarms(board, clock, () => newId(random));
-  const contact = createContactWatch(ports, local);
-  const accessRemoved = (patientId: string): void => steps.run(() => removePatient(patientId));
+  const runner = createRunner(options, steady, {
+    wallMs: steady.serverMs,
+    wasEnded: () => false,
+    conditions,
+    perform(effects) {
+      for (const effect of effects) {
+        if (effect.kind === 'markSeen') seen.add(effect.patientId, effect.alarmIds);
+      }
+    },
+    nameOf(patientId) {
+      const patient = roster.find(patientId);
+      return patient && labelOf(patient, roster.state.getState());
+    },
+  });
   const seen = createSeenQueue({
-    ...ports,
-    onSeen: (alarm) => steps.run(() => board.knows(alarm) && board.take(alarm)),
+    ...options,
+    onSeen: (alarm) =>
+      roster.find(alarm.userId) && runner.dispatch({ kind: 'alarms', alarms: [alarm] }),
     onForbidden: accessRemoved,
   });
-  let isSaved = true;
+  let heardMs = steady.nowMs();
+  let jumps = steady.jumps();
+  /** The alarms of one message take effect, and are stored, together. */
+  let arriving: Alarm[] = [];
 
-  function settle(nowMs: number): number {
-    const contactDueMs = contact.run(nowMs, roster.state.getState().patients.length > 0);
-    const { nextDueMs, saved } = board.settle(nowMs);
-    isSaved = saved;
-    return Math.min(contactDueMs, nextDueMs);
+  function conditions(nowMs: number): AlarmEvent {
+    if (jumps !== steady.jumps()) {
+      // Ages are counted on the server's clock, which any request brings.
+      jumps = steady.jumps();
+      options.sync.wake();
+    }
+    if (roster.state.getState().patients.length === 0) {
+      heardMs = nowMs;
+      return { kind: 'conditions', conditions: [] };
+    }
+    const silence = { code: 'server_silent', subject: 'server', askFirst: true } as const;
+    const details = { message: MESSAGES.server_silent };
+    return {
+      kind: 'conditions',
+      conditions: [{ ...silence, dueMs: heardMs + SERVER_SILENT_MS, details }],
+    };
   }
 
-  const takeDownRemoved = (id: string): void => unheeded(notifier.dismiss(`removed:${id}`));
+  const dismissRemoval = (id: string): void => ignoreRefusal(notifier.dismiss(`removed:${id}`));
 
-  function removePatient(patientId: string): void {
-    const patient = roster.find(patientId);
-    if (!patient) return;
-    const title = `${patient.displayName}: access removed`;
-    const body = 'You no longer get their alarms, and their data has left this phone.';
-    unheeded(notifier.show({ key: `removed:${patientId}`, level: 'caution', title, body }));
-    board.forget((alarm) => alarm.userId === patientId);
-    seen.forget(patientId);
+  function remove(id: string, displayName: string, reason?: EndedShare['reason']): boolean {
+    const text = describeRemoval(displayName, reason);
+    const silent = roster.isRemoved(id);
+    ignoreRefusal(
+      notifier.show({
+        key: `removed:${id}`,
+        code: 'access_removed',
+        level: 'caution',
+        silent,
+        ...text,
+      }),
+    );
+    runner.dispatch({ kind: 'forget', patientId: id });
+    seen.forget(id);
     // The roster goes last: if the app dies before then, the server's next list brings this round again.
-    board.settle(steady.nowMs());
-    roster.remove(patient);
+    const isSaved = roster.remove({ id, displayName, reason });
+    runner.dispatch();
+    return isSaved;
+  }
+
+  function accessRemoved(patientId: string): void {
+    const patient = roster.find(patientId);
+    if (patient) remove(patient.id, patient.displayName);
+  }
+
+  function takePatient(patient: PatientSummary, before?: PatientSummary): void {
+    const { id: patientId, latestGlucose, glucoseObservedAt, lastBasalSpan, monitoring } = patient;
+    const steadyMs = (at: string): number =>
+      steady.nowMs() + Math.min(0, Date.parse(at) - steady.serverMs());
+    if (!before) dismissRemoval(patientId);
+    if (patient.realAccount) runner.dispatch({ kind: 'forget', patientId, onlySimulated: true });
+    const isNew = latestGlucose && latestGlucose.takenAt !== before?.latestGlucose?.takenAt;
+    runner.dispatch({
+      kind: 'patientNews',
+      patientId,
+      reading: isNew
+        ? toObservation(latestGlucose, steadyMs(glucoseObservedAt ?? latestGlucose.takenAt))
+        : undefined,
+      basalRanMs: lastBasalSpan?.deliveredU ? steadyMs(lastBasalSpan.startedAt) : undefined,
+    });
+    if (monitoring === 'on' || (before && before.monitoring !== monitoring)) {
+      const message =
+        monitoring === 'on' ? undefined : MESSAGES[patient.signInEndedBy ?? monitoring];
+      runner.dispatch({ kind: 'local', patientId, code: 'alerts_ended', message });
+    }
   }
 
   function takePatients(patients: PatientSummary[]): void {
-    for (const { id, displayName, monitoring, latestGlucose } of patients) {
-      const before = roster.isListed(id) ? roster.find(id) : undefined;
-      if (!before) takeDownRemoved(id);
-      if (displayName !== before?.displayName) board.reword();
-      if (latestGlucose && latestGlucose.takenAt !== before?.latestGlucose?.takenAt) {
-        receiveReading(board, id, latestGlucose);
-      }
-      if (monitoring === 'on') local.end(id, 'alerts_ended');
-      else if (before && before.monitoring !== monitoring) {
-        local.raise(id, 'alerts_ended', ALERTS_ENDED[monitoring]);
-      }
-    }
-    for (const { id } of roster.replace(patients)) removePatient(id);
+    const before = patients.map(({ id }) => (roster.isListed(id) ? roster.find(id) : undefined));
+    const gone = roster.replace(patients);
+    patients.forEach((patient, index) => takePatient(patient, before[index]));
+    for (const { id } of gone) accessRemoved(id);
+    if (patients.some(({ displayName }, index) => displayName !== before[index]?.displayName))
+      runner.reword();
   }
 
-  function takeLink(link: ChannelLink): void {
-    if (link === board.state.getState().link) return;
-    board.setExtras({ link });
-    if (link === 'down') return;
-    seen.retry();
-    registration.run();
-  }
-
-  function takeAlarm(alarm: Alarm): void {
-    if (!roster.isRemoved(alarm.userId)) receiveAlarm(board, alarm, userId);
-  }
-
+  /** Throwing has the server keep what it sent and send it again, for as long as access stands. */
   function onEvent(event: AlertEvent): void {
-    steps.run((nowMs) => {
-      if (event.kind === 'link') takeLink(event.link);
-      if (event.kind === 'link' && event.link === 'down') return;
-      contact.heard(nowMs);
-      roster.heard(clock.wallMs());
-      if (event.kind === 'patients') takePatients(event.patients);
-      if (event.kind !== 'alarm') return;
-      takeAlarm({ ...event.record.data, id: event.record.id, userId: event.patientId });
-    });
-    // Throwing has the server keep the alarm and send it again, for as long as access stands.
-    if (event.kind === 'alarm' && (!isSaved || roster.isRemoved(event.patientId))) {
-      throw new Error('This phone has not stored the alarm.');
+    if (event.kind === 'link' && runner.setLink(event.link) && event.link !== 'down') {
+      seen.retry();
+      registration.run();
     }
+    if (event.kind === 'link' && event.link === 'down') return;
+    if (event.kind === 'alarm') {
+      const { id, data } = event.record;
+      const isSimulatedOnReal = data.simulated && roster.find(event.patientId)?.realAccount;
+      if (!isSimulatedOnReal) arriving.push({ ...data, id, userId: event.patientId });
+      if (event.more) return;
+    }
+    heardMs = steady.nowMs();
+    roster.heard(clock.wallMs());
+    const alarms = arriving.filter(({ userId }) => !roster.isRemoved(userId));
+    let isStored = alarms.length === arriving.length;
+    arriving = [];
+    if (alarms.length > 0) runner.dispatch({ kind: 'alarms', alarms });
+    if (event.kind === 'patients') takePatients(event.patients);
+    if (event.kind === 'shareEnded') {
+      isStored = remove(event.ended.userId, event.ended.displayName, event.ended.reason);
+    }
+    runner.dispatch();
+    if (!isStored || (event.kind === 'alarm' && !runner.isSaved()))
+      throw new Error('This phone has not stored it.');
   }
 
   function takeServerTime(serverMs: number, roundTripMs: number): void {
     const behindMs = Math.max(0, serverMs - clock.wallMs());
     const knownMs = roster.state.getState().clockBehindMs ?? 0;
-    if (Math.abs(behindMs - knownMs) > roundTripMs + MINUTE_MS / 2) {
-      steps.run(() => roster.change({ clockBehindMs: behindMs }));
-    }
+    if (Math.abs(behindMs - knownMs) > roundTripMs + MINUTE_MS / 2)
+      roster.change({ clockBehindMs: behindMs });
   }
 
-  steps.run();
+  runner.start([]);
   const registration = registerInstallation(options);
-  const subscriptions = [
-    settings.state.subscribe(() => steps.run(board.reword)),
-    backend.onServerTime(takeServerTime),
-    channel.subscribe(onEvent),
-  ];
+  const subscriptions = [backend.onServerTime(takeServerTime), channel.subscribe(onEvent)];
 
   return {
-    alerts: {
-      state: board.state,
-      answer: (alertId) =>
-        steps.run(() => {
-          const line = board.line(alertId);
-          if (!line) return;
-          const alarmIds = board.answer(line);
-          if (!isLocal(line.alarm.code)) seen.add(line.alarm.userId, alarmIds);
-        }),
-      answerMissed: () => undefined,
-      usingInjections: () => undefined,
-      test: () => runSelfTest({ ...ports, board, steps }),
-      rebook: () =>
-        steps.run(() => {
-          board.rebook();
-          contact.rebook();
-        }),
-    },
-
+    alerts: runner.alerts,
     care: {
       state: roster.state,
       accessRemoved,
@@ -159,26 +179,25 @@ export function createCaregiving(
       dismissRemoved(patientId) {
         const { removed } = roster.state.getState();
         roster.change({ removed: removed.filter(({ id }) => id !== patientId) });
-        takeDownRemoved(patientId);
+        dismissRemoval(patientId);
       },
       async redeem(code) {
         const redeemed = await redeemCode(backend, code);
         if (!redeemed.ok) return redeemed;
         const { patientId: id, patientName: displayName = 'Patient' } = redeemed.value;
-        steps.run(() => roster.expect({ id, displayName, monitoring: 'on' }));
+        roster.expect({ id, displayName, monitoring: 'on' });
+        runner.reword();
         return accept(id);
       },
     },
-
     wake() {
-      steps.run();
+      runner.dispatch();
       seen.retry();
     },
-
     stop() {
       for (const unsubscribe of subscriptions) unsubscribe();
-      for (const part of [steps, registration, seen, contact, board]) part.stop();
-      for (const { id } of roster.state.getState().removed) takeDownRemoved(id);
+      for (const part of [runner, registration, seen]) part.stop();
+      for (const { id } of roster.state.getState().removed) dismissRemoval(id);
     },
   };
 }

@@ -1,3 +1,3 @@
 export { createCaregiving } from './caregiving';
-export { isStale, sharedReadingAgeMs } from './staleness';
+export { isStale, patientOverview, sharedReadingAgeMs } from './overview';
 export type * from './types';

@@ -1,13 +1,27 @@
 import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { MINUTE_MS, patientSummarySchema, type Live, type PatientSummary } from '../../model';
-import { attempt, type RecordStore } from '../../data/store';
+import {
+  endedShareSchema,
+  MINUTE_MS,
+  patientSummarySchema,
+  type Live,
+  type PatientSummary,
+} from '../../model';
+import type { RecordStore } from '../../data/store';
 import type { CareState } from './types';
+
+const HEARD_SAVED_EVERY_MS = 5 * MINUTE_MS;
 
 const storedSchema = z.object({
   patients: z.array(patientSummarySchema),
   selectedId: z.string().optional(),
-  removed: z.array(z.object({ id: z.string(), displayName: z.string() })),
+  removed: z.array(
+    z.object({
+      id: z.string(),
+      displayName: z.string(),
+      reason: endedShareSchema.shape.reason.optional(),
+    }),
+  ),
   heardAtMs: z.number().optional(),
   clockBehindMs: z.number().optional(),
 });
@@ -23,7 +37,8 @@ export interface Roster {
   expect(patient: PatientSummary): void;
   /** Whether the server has listed them, so that their `monitoring` is its word. */
   isListed(patientId: string): boolean;
-  remove(patient: PatientSummary): void;
+  /** Tells whether storage took it. */
+  remove(patient: CareState['removed'][number]): boolean;
   heard(atMs: number): void;
   change(changes: Partial<CareState>): void;
 }
@@ -35,14 +50,15 @@ export function openRoster(records: Pick<RecordStore, 'slot'>): Roster {
   const expected = new Map<string, { wasMissed: boolean }>();
   let savedHeardAtMs = 0;
 
-  function change(changes: Partial<CareState>): void {
+  function change(changes: Partial<CareState>): boolean {
     const next = { ...state.getState(), ...changes };
     const isSelected = next.patients.some(({ id }) => id === next.selectedId);
     next.selectedId = isSelected ? next.selectedId : next.patients[0]?.id;
     next.removed = next.removed.filter((gone) => !next.patients.some(({ id }) => id === gone.id));
     savedHeardAtMs = next.heardAtMs ?? 0;
-    attempt(() => slot.write(next));
+    const isSaved = slot.tryWrite(next);
     state.setState(next);
+    return isSaved;
   }
 
   const find = (patientId: string): PatientSummary | undefined =>
@@ -73,17 +89,18 @@ export function openRoster(records: Pick<RecordStore, 'slot'>): Roster {
       change({ patients: isKnown ? patients : [...patients, patient], selectedId: patient.id });
     },
 
-    remove({ id, displayName }) {
+    remove(gone) {
+      const { id } = gone;
       const { patients, removed } = state.getState();
       expected.delete(id);
-      change({
+      return change({
         patients: patients.filter((patient) => patient.id !== id),
-        removed: [...removed, { id, displayName }],
+        removed: [...removed.filter((other) => other.id !== id), gone],
       });
     },
 
     heard(heardAtMs) {
-      if (Math.abs(heardAtMs - savedHeardAtMs) >= MINUTE_MS) change({ heardAtMs });
+      if (Math.abs(heardAtMs - savedHeardAtMs) >= HEARD_SAVED_EVERY_MS) change({ heardAtMs });
       else state.setState({ heardAtMs });
     },
   };

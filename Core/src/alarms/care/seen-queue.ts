@@ -1,8 +1,8 @@
 import * as z from 'zod';
-import { createErrand } from '../shared';
+import { createRetrier } from '../retrier';
 import type { Alarm, Clock } from '../../model';
 import { BackendError, type Backend } from '../../ports';
-import { attempt, type RecordStore } from '../../data/store';
+import type { RecordStore } from '../../data/store';
 
 const queueSchema = z.array(z.object({ patientId: z.string(), alarmId: z.string() }));
 type Queue = z.infer<typeof queueSchema>;
@@ -25,13 +25,13 @@ export interface SeenQueue {
 
 export function createSeenQueue(options: SeenQueueOptions): SeenQueue {
   const slot = options.records.slot('care.seen', queueSchema);
-  const errand = createErrand(options.clock, send);
+  const retrier = createRetrier(options.clock, send);
   let queue = slot.read() ?? [];
   let isStopped = false;
 
   function keep(next: Queue): void {
     queue = next;
-    attempt(() => slot.write(queue));
+    slot.tryWrite(queue);
   }
 
   const forget = (patientId: string): void =>
@@ -52,18 +52,18 @@ export function createSeenQueue(options: SeenQueueOptions): SeenQueue {
     }
   }
 
-  if (queue.length > 0) errand.run();
+  if (queue.length > 0) retrier.run();
 
   return {
     add(patientId, alarmIds) {
       keep([...queue, ...alarmIds.map((alarmId) => ({ patientId, alarmId }))]);
-      errand.run();
+      retrier.run();
     },
     forget,
-    retry: errand.run,
+    retry: retrier.run,
     stop() {
       isStopped = true;
-      errand.stop();
+      retrier.stop();
     },
   };
 }

@@ -45,6 +45,10 @@ export const alarmSchema = z.object({
   valueMgdl: z.number().int().optional(),
   /** Absent when the reading had no arrow. */
   trend: glucoseSchema.shape.trend.optional(),
+  /** The reading is a meter's, and may be much older than `raisedAt`. */
+  ageUnsure: z.boolean().optional(),
+  /** The patch that it is about. Removing that patch, from any phone, ends it. */
+  deviceId: idSchema.optional(),
   /** The id of the first alarm in an unbroken run of glucose warnings. */
   runId: idSchema.optional(),
   /**
@@ -52,6 +56,8 @@ export const alarmSchema = z.object({
    * down to 240, no insulin until basal runs. An answer quietens its own episode only.
    */
   episodeId: idSchema.optional(),
+  /** On a glucose caution: the reading that raised it also ended its warning. */
+  onWayBack: z.boolean().optional(),
   /** On a glucose warning: when the stop-use notice that stands for its side was raised. */
   stopUseAt: timeSchema.optional(),
   /** When delivery stopped, or when the silence began. */

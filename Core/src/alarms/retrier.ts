@@ -1,26 +1,26 @@
-import { SECOND_MS, type Clock, type Unsubscribe } from '../model';
+import { createTimer, SECOND_MS, type Clock } from '../model';
 
 const FIRST_PAUSE_MS = SECOND_MS;
 const LONGEST_PAUSE_MS = 30 * SECOND_MS;
 
-export interface Errand {
-  /** Runs it now, or again as soon as the run under way is over. */
+export interface Retrier {
+  /** Runs the task now, or again as soon as the run under way is over. */
   run(): void;
   stop(): void;
 }
 
 /** Runs `task` one at a time, and again after growing pauses for as long as it rejects. */
-export function createErrand(clock: Clock, task: () => Promise<void>): Errand {
+export function createRetrier(clock: Clock, task: () => Promise<void>): Retrier {
+  const timer = createTimer(clock, run);
   let pauseMs = FIRST_PAUSE_MS;
   let phase: 'idle' | 'running' | 'again' | 'stopped' = 'idle';
-  let cancelPause: Unsubscribe | undefined;
 
   function finish(failed: boolean): void {
     if (phase === 'stopped') return;
     const isWanted = phase === 'again';
     phase = 'idle';
     if (isWanted) return run();
-    if (failed) cancelPause = clock.after(pauseMs, run);
+    if (failed) timer.start(pauseMs);
     pauseMs = failed ? Math.min(2 * pauseMs, LONGEST_PAUSE_MS) : FIRST_PAUSE_MS;
   }
 
@@ -28,7 +28,7 @@ export function createErrand(clock: Clock, task: () => Promise<void>): Errand {
     if (phase === 'running') phase = 'again';
     if (phase !== 'idle') return;
     phase = 'running';
-    cancelPause?.();
+    timer.cancel();
     task().then(
       () => finish(false),
       () => finish(true),
@@ -39,7 +39,7 @@ export function createErrand(clock: Clock, task: () => Promise<void>): Errand {
     run,
     stop() {
       phase = 'stopped';
-      cancelPause?.();
+      timer.stop();
     },
   };
 }

@@ -1,23 +1,15 @@
-import { LIMITS, type AlarmData, type Clock, type RecordOf } from '../model';
-import { BackendError, type AlertChannel } from '../ports';
-import { attempt, timeAfter, toWire, type RecordStore } from '../data/store';
-import { createErrand } from './errand';
+import { attempt, timeAfter, toWire, type RecordStore } from '../../data/store';
+import { LIMITS, type AlarmData, type Clock, type RecordOf } from '../../model';
+import { BackendError, type AlertChannel } from '../../ports';
+import { createRetrier } from '../retrier';
 
 type AlarmRecord = RecordOf<'alarm'>;
-
-interface JournalOptions {
-  clock: Clock;
-  records: RecordStore;
-  channel: AlertChannel;
-  /** The server has stored an alarm for the first time. */
-  onSent: () => void;
-}
 
 /**
  * The patient's alarm records and their way to the server. The queue that outlives a restart is
  * the unsynced records themselves. A record that storage refuses is held here and sent all the same.
  */
-export interface Journal {
+export interface Publisher {
   /** The alarms that the server did not have when the app started. */
   readonly backlog: readonly AlarmRecord[];
   find(id: string): AlarmData | undefined;
@@ -25,7 +17,7 @@ export interface Journal {
   put(id: string, data: AlarmData, isMinor?: boolean): void;
   /** Whether the server holds some version of it. */
   isSent(id: string): boolean;
-  /** The server has it, by another way. */
+  /** The sync has sent it. */
   markSynced(id: string): void;
   /** Saves what storage refused before, and publishes what has changed. */
   flush(): void;
@@ -33,69 +25,60 @@ export interface Journal {
   stop(): void;
 }
 
-/** Warnings that still hold travel first, then such cautions, then endings and acknowledgements. */
-function laneOf({ level, endedAt, acknowledgedAt }: AlarmData): number {
-  if (endedAt !== undefined || acknowledgedAt !== undefined) return 2;
-  return level === 'warning' ? 0 : 1;
+/**
+ * What still holds travels first, warnings ahead and the newest leading (A9). A caution's ending
+ * goes before its warning's, or the caution would seem to hold again in between.
+ */
+function inTurn([, a]: [string, AlarmData], [, b]: [string, AlarmData]): number {
+  const rank = ({ level, endedAt }: AlarmData): number =>
+    level === 'warning' ? (endedAt ? 3 : 0) : endedAt ? 2 : 1;
+  return rank(a) - rank(b) || (a.endedAt ? 0 : Date.parse(b.raisedAt) - Date.parse(a.raisedAt));
 }
 
-export function createJournal({ clock, records, channel, onSent }: JournalOptions): Journal {
-  const lanes = [new Set<string>(), new Set<string>(), new Set<string>()];
+/** `onSent` is called when the server has stored an alarm for the first time. */
+export function createPublisher(
+  { clock, records, channel }: { clock: Clock; records: RecordStore; channel: AlertChannel },
+  onSent: () => void,
+): Publisher {
+  const backlog = records.outbox(LIMITS.pushRecords).filter((record) => record.type === 'alarm');
+  const queue = new Map(backlog.map(({ id, data }) => [id, data]));
+  const neverSent = new Set(
+    backlog.filter(({ data }) => !data.receivedBy?.length).map(({ id }) => id),
+  );
   /** Each version in turn, so that the store's revision catches up with what was published. */
   const unsaved = new Map<string, AlarmRecord[]>();
-  const neverSent = new Set<string>();
   const inFlight = new Set<string>();
   const changed = new Set<string>();
-  const errand = createErrand(clock, drain);
+  const retrier = createRetrier(clock, drain);
   let isStopped = false;
 
   function current(id: string): AlarmRecord | undefined {
     return unsaved.get(id)?.at(-1) ?? records.find('alarm', id);
   }
 
-  function dequeue(id: string): void {
-    for (const lane of lanes) lane.delete(id);
-  }
-
-  function enqueue(id: string, data: AlarmData): void {
-    dequeue(id);
-    lanes[laneOf(data)]?.add(id);
-  }
-
   async function publish(id: string): Promise<void> {
     const record = current(id);
-    if (!record) return dequeue(id);
+    if (!record) return void queue.delete(id);
     inFlight.add(id);
-    try {
-      await channel.publish(toWire(record));
-    } finally {
-      inFlight.delete(id);
-    }
+    await channel.publish(toWire(record)).finally(() => inFlight.delete(id));
     if (isStopped) return;
-    if (current(id)?.revision === record.revision) dequeue(id);
-    else errand.run();
+    if (current(id)?.revision === record.revision) queue.delete(id);
+    else retrier.run();
     attempt(() => records.markSent([{ record }]));
     if (neverSent.delete(id)) onSent();
   }
 
   async function drain(): Promise<void> {
-    const refused = new Set<string>();
-    const next = (): string | undefined => {
-      for (const lane of lanes) {
-        for (const id of lane) if (!refused.has(id) && !inFlight.has(id)) return id;
-      }
-      return undefined;
-    };
-    for (let id = next(); id !== undefined && !isStopped; id = next()) {
-      try {
-        await publish(id);
-      } catch (error) {
+    let refusal: BackendError | undefined;
+    for (const [id] of [...queue].sort(inTurn)) {
+      if (isStopped || inFlight.has(id) || !queue.has(id)) continue;
+      await publish(id).catch((error: unknown) => {
         // One alarm that the server will not take must not hold back the others.
         if (!(error instanceof BackendError) || error.failure !== 'refused') throw error;
-        refused.add(id);
-      }
+        refusal = error;
+      });
     }
-    if (refused.size > 0) throw new Error('The server refused an alarm.');
+    if (refusal) throw refusal;
   }
 
   function saveHeld(): void {
@@ -109,12 +92,7 @@ export function createJournal({ clock, records, channel, onSent }: JournalOption
     }
   }
 
-  const backlog = records.outbox(LIMITS.pushRecords).filter((record) => record.type === 'alarm');
-  for (const { id, data } of backlog) {
-    enqueue(id, data);
-    if (!data.receivedBy?.length) neverSent.add(id);
-  }
-  if (backlog.length > 0) errand.run();
+  if (backlog.length > 0) retrier.run();
 
   return {
     backlog,
@@ -131,31 +109,31 @@ export function createJournal({ clock, records, channel, onSent }: JournalOption
         unsaved.set(id, [...(unsaved.get(id) ?? []), version]);
       }
       if (isMinor && !neverSent.has(id) && !unsaved.has(id)) return;
-      enqueue(id, data);
+      queue.set(id, data);
       changed.add(id);
     },
 
     markSynced(id) {
-      if (!unsaved.has(id) && records.find('alarm', id)?.synced) dequeue(id);
+      if (!unsaved.has(id) && records.find('alarm', id)?.synced) queue.delete(id);
       if (neverSent.delete(id)) onSent();
     },
 
     flush() {
       saveHeld();
       if (changed.size === 0) return;
-      // A new alarm does not wait behind a request that hangs.
-      for (const id of changed) {
-        if (!lanes[2]?.has(id) && !inFlight.has(id)) publish(id).catch(errand.run);
-      }
+      // An alarm that holds does not wait behind a request that hangs.
+      const holding = [...queue].filter(([id, data]) => changed.has(id) && !data.endedAt);
       changed.clear();
-      errand.run();
+      for (const [id] of holding.sort(inTurn))
+        if (!inFlight.has(id)) publish(id).catch(retrier.run);
+      retrier.run();
     },
 
-    retry: errand.run,
+    retry: retrier.run,
 
     stop() {
       isStopped = true;
-      errand.stop();
+      retrier.stop();
     },
   };
 }

@@ -1,0 +1,147 @@
+import { READING_GAP_MS, type AgedReading, type GlucoseDevice } from '../../devices/glucose';
+import type { Patch, PatchElsewhere, PumpState, TrackedBolus } from '../../insulin/pump';
+import {
+  formatUnits,
+  HOUR_MS,
+  isSimulatedSerial,
+  MINUTE_MS,
+  SECOND_MS,
+  toIso,
+  type AlarmCode,
+} from '../../model';
+import type { Condition } from '../rules';
+import type { SteadyClock } from '../steady-clock';
+import { MESSAGES, partOf } from '../wording';
+
+const LOW_RESERVOIR_U = 10;
+const EXPIRING_MS = 8 * HOUR_MS;
+const UNREACHABLE_MS = 20 * MINUTE_MS;
+const NO_BASAL_MS = 30 * MINUTE_MS;
+/** A reading that is a moment late is no gap. With the lag of every booking, this makes 5 s (A3). */
+const READING_GRACE_MS = 3 * SECOND_MS;
+const NOW = -Infinity;
+const STOP_CODES = {
+  occluded: 'occlusion',
+  empty: 'reservoir_empty',
+  expired: 'patch_expired',
+} as const;
+
+export interface DeviceFacts {
+  pump: PumpState;
+  sensor?: GlucoseDevice;
+  lastSensorReading?: AgedReading;
+  /** The server answers, so news from the account's other phones would have come. */
+  isOnline: boolean;
+  isRaised(code: AlarmCode): boolean;
+  nowMs: number;
+  steady: Pick<SteadyClock, 'pin' | 'serverMs'>;
+}
+
+function sensorConditions({
+  sensor,
+  lastSensorReading: last,
+  nowMs,
+  steady,
+}: DeviceFacts): Condition[] {
+  if (!sensor) return [];
+  const pairedMs = steady.pin('sensorPaired', sensor.pairedAtMs);
+  const hasRead = last !== undefined && nowMs - last.ageMs >= pairedMs;
+  const sinceMs = hasRead ? Date.parse(last.reading.takenAt) : sensor.pairedAtMs;
+  const simulated = isSimulatedSerial(sensor.serial) || undefined;
+  const details = { message: MESSAGES.no_reading, simulated, sinceAt: toIso(sinceMs) };
+  const dueMs = (hasRead ? nowMs - last.ageMs : pairedMs) + READING_GAP_MS + READING_GRACE_MS;
+  // The server names the gap by the same time, so that the two make one alarm (A8).
+  return [{ code: 'no_reading', subject: sensor.deviceId, cause: String(sinceMs), dueMs, details }];
+}
+
+function patchConditions(patch: Patch | PatchElsewhere, facts: DeviceFacts): Condition[] {
+  const { pump, nowMs, steady, isRaised } = facts;
+  const { deviceId, lastHeardAtMs, expiresAtMs = Infinity } = patch;
+  const own = 'link' in patch ? patch : undefined;
+  const simulated = isSimulatedSerial(patch.serial) || undefined;
+  const found: Condition[] = [];
+  function add(
+    code: AlarmCode & keyof typeof MESSAGES,
+    more?: Partial<Condition>,
+    extra?: Partial<Condition['details']>,
+  ): void {
+    const details = { message: MESSAGES[code], simulated, deviceId, ...extra };
+    if (more?.dueMs !== Infinity)
+      found.push({ code, subject: deviceId, dueMs: NOW, details, ...more });
+  }
+  // Another phone's times are read by the server's clock, since this one's may be wrong.
+  const heardMs = own
+    ? steady.pin('patchHeard', lastHeardAtMs)
+    : nowMs + lastHeardAtMs - steady.serverMs();
+  const expiresMs = heardMs + expiresAtMs - lastHeardAtMs;
+
+  const cause = own?.condition ?? pump.noInsulin?.cause;
+  if (cause === 'occluded' || cause === 'empty' || cause === 'expired') {
+    const cut = pump.boluses.find(
+      ({ id, bolus }) => id.startsWith(deviceId) && bolus.failure === cause,
+    );
+    const bolusCutShort = cut && {
+      deliveredU: cut.bolus.deliveredU,
+      requestedU: cut.bolus.requestedU,
+    };
+    const sinceAt = pump.noInsulin && toIso(pump.noInsulin.sinceMs);
+    add(STOP_CODES[cause], {}, { sinceAt, bolusCutShort });
+  }
+  if (cause !== 'expired') add('patch_expired', { dueMs: expiresMs, askFirst: true });
+  if (
+    cause !== 'expired' &&
+    (expiresMs > nowMs || (isRaised('patch_expiring') && !isRaised('patch_expired')))
+  ) {
+    add('patch_expiring', { dueMs: expiresMs - EXPIRING_MS, askFirst: true });
+  }
+  const leftU = own?.reservoirU;
+  const isLow = leftU === undefined ? isRaised('reservoir_low') : leftU < LOW_RESERVOIR_U;
+  if (isLow && cause !== 'empty') add('reservoir_low');
+  if ('keyLost' in patch && patch.keyLost) add('patch_key_lost');
+  if (own || facts.isOnline || isRaised('patch_unreachable')) {
+    const timing = { dueMs: heardMs + UNREACHABLE_MS, askFirst: true, neverBooked: !own };
+    const silence = { ...timing, cause: `${deviceId}@${lastHeardAtMs}` };
+    add('patch_unreachable', silence, own ? {} : { message: MESSAGES.heardByNoPhone });
+  }
+  return found;
+}
+
+function noBasalConditions({ pump: { noInsulin }, steady }: DeviceFacts): Condition[] {
+  if (noInsulin?.cause !== 'noPatch' && noInsulin?.cause !== 'noProgram') return [];
+  const { sinceMs, cause } = noInsulin;
+  const simulated = noInsulin.simulated || undefined;
+  const details = { message: MESSAGES[cause], simulated, sinceAt: toIso(sinceMs) };
+  const dueMs = steady.pin('noInsulin', sinceMs) + NO_BASAL_MS;
+  return [{ code: 'no_basal', subject: 'basal', cause: String(sinceMs), dueMs, details }];
+}
+
+function bolusConditions(
+  { id: subject, bolus, open }: TrackedBolus,
+  deviceId?: string,
+): Condition[] {
+  if (!bolus.corrected && !(bolus.unconfirmed && open)) return [];
+  const code = bolus.corrected ? 'bolus_corrected' : 'bolus_unconfirmed';
+  const message = `A bolus of ${formatUnits(bolus.requestedU)} U ${MESSAGES[code]}`;
+  return [
+    { code, subject, dueMs: NOW, details: { message, simulated: bolus.simulated, deviceId } },
+  ];
+}
+
+/** Everything that is wrong with the devices, or will be unless they are heard from. */
+export function deviceConditions(facts: DeviceFacts): Condition[] {
+  const { patch, patchElsewhere, replacedElsewhere, boluses } = facts.pump;
+  if (replacedElsewhere) return sensorConditions(facts);
+  const worn = patch ?? patchElsewhere;
+  return [
+    ...sensorConditions(facts),
+    ...(worn ? patchConditions(worn, facts) : []),
+    ...noBasalConditions(facts),
+    ...boluses.flatMap((tracked) => bolusConditions(tracked, patch?.deviceId)),
+  ];
+}
+
+/** How an alarm about this bolus ended (A9). */
+export function bolusEnding({ bolus, open }: TrackedBolus): string {
+  if (bolus.unconfirmed) return `Up to ${formatUnits(bolus.requestedU)} U may have been given.`;
+  return open ? 'The patch did start it.' : `${partOf(bolus)} was given.`;
+}

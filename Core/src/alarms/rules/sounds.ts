@@ -1,0 +1,61 @@
+import { MINUTE_MS, type AlarmCode, type AlarmData } from '../../model';
+import type { LocalCode } from './state';
+
+export interface SoundRule {
+  /** Until it is answered, it sounds this often. Absent: once. */
+  everyMs?: number;
+  /** An answer quietens it for this long. So does a sound, if it sounds only once. */
+  quietMs?: number;
+  /** If it still holds when the quiet is over, it sounds again. */
+  callsBack?: boolean;
+}
+
+const minutes = (count: number): number => count * MINUTE_MS;
+
+/** The table of sounds, for patient and caregiver alike (A4). */
+// prettier-ignore
+const SOUNDS = {
+  glucose_very_low:  { everyMs: minutes(5),  quietMs: minutes(15), callsBack: true },
+  glucose_very_high: { everyMs: minutes(5),  quietMs: minutes(30), callsBack: true },
+  no_insulin:        { everyMs: minutes(5),  quietMs: minutes(30), callsBack: true },
+  warning:           { everyMs: minutes(5) },
+  glucose_low:       { everyMs: minutes(15), quietMs: minutes(30), callsBack: true },
+  not_heard:         { everyMs: minutes(30) },
+  glucose_high:      {                       quietMs: minutes(30) },
+  caution:           {},
+} satisfies Record<string, SoundRule>;
+
+type Row = keyof typeof SOUNDS;
+
+/** Any other code, also one from a newer app, takes the row of its level. */
+const ROWS = new Map<string, Row>(
+  Object.entries({
+    glucose_very_low: 'glucose_very_low',
+    glucose_very_high: 'glucose_very_high',
+    occlusion: 'no_insulin',
+    reservoir_empty: 'no_insulin',
+    patch_expired: 'no_insulin',
+    no_basal: 'no_insulin',
+    glucose_low: 'glucose_low',
+    no_reading: 'not_heard',
+    patch_unreachable: 'not_heard',
+    phone_silent: 'not_heard',
+    server_silent: 'not_heard',
+    glucose_high: 'glucose_high',
+  } satisfies Partial<Record<AlarmCode | LocalCode, Row>>),
+);
+
+export function soundRuleOf({ code, level }: Pick<AlarmData, 'code' | 'level'>): SoundRule {
+  return SOUNDS[ROWS.get(code) ?? level];
+}
+
+/** Blocked, empty, expired and no basal are one danger (A12). */
+export function isNoInsulin(code: string): boolean {
+  return ROWS.get(code) === 'no_insulin';
+}
+
+export const NO_INSULIN_CODES = [...ROWS.keys()].filter(isNoInsulin) as AlarmCode[];
+
+export function isNotHeard(code: string): boolean {
+  return ROWS.get(code) === 'not_heard';
+}
