@@ -6,7 +6,7 @@ export function bundleCommand(suite) {
   return [
     `esbuild ${suite} --outfile=tests/bundle/suite.cjs`,
     '--bundle --platform=node --external:vitest --alias:@companion/core=./Core/src/index.ts',
-    `--define:import.meta.url='"${import.meta.resolve('./tests/bundle/suite.cjs')}"'`,
+    '--define:import.meta.url=bundleUrl',
   ].join(' ');
 }
 

@@ -2,6 +2,7 @@
 // runner for Vitest starts a new worker for each mutant, which costs far more than the tests do.
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { pathToFileURL } from 'node:url';
 import { format } from 'node:util';
 import { compileFunction } from 'node:vm';
 import * as vitest from 'vitest';
@@ -49,7 +50,8 @@ function failureOf({ run }) {
 }
 
 function createRunner() {
-  const evaluate = compileFunction(readFileSync(BUNDLE, 'utf8'), ['require']);
+  const bundle = compileFunction(readFileSync(BUNDLE, 'utf8'), ['bundleUrl', 'require']);
+  const evaluate = bundle.bind(undefined, pathToFileURL(BUNDLE).href);
   /** Neighbouring mutants tend to fall to the same test, so the latest killers run first. */
   const rank = new Map();
   let kills = 0;
