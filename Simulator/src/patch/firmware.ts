@@ -67,7 +67,7 @@ function carryOut(patch: PatchState, command: PatchCommand): void {
   }
 }
 
-export function obey(patch: PatchState, action: PatchAction): void {
+export function handleRequest(patch: PatchState, action: PatchAction): void {
   switch (action.kind) {
     case 'read':
       patch.highestId = Math.max(patch.highestId, action.barThrough);

@@ -2,6 +2,7 @@ import {
   ALREADY_PAIRED,
   answerPairingOffer,
   createSeal,
+  createTimer,
   decodeRequest,
   encodeReport,
   HEARTBEAT_MS,
@@ -20,14 +21,13 @@ import {
   type Random,
   type Seal,
   type Storage,
-  type Unsubscribe,
 } from '@companion/core';
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { Central } from '../radio';
 import { openSaved } from '../saved';
-import { makeReport, obey } from './firmware';
+import { makeReport, handleRequest } from './firmware';
 import { creditPerMs, halt, nextPulseMs, nextStepMs, runUntil } from './motor';
 import { newPatchState, type PatchState } from './state';
 import type { PatchPanel, SimulatedPatch } from './types';
@@ -50,8 +50,8 @@ interface Saved {
 
 export function createSimulatedPatch(options: SimulatedPatchOptions): SimulatedPatch {
   const { serial, clock, random, storage, makeKeyPair = makeX25519Pair } = options;
-  const memory = openSaved(storage, `patch.${serial}`, z.custom<Saved>());
-  const saved = memory.value;
+  const slot = openSaved(storage, `patch.${serial}`, z.custom<Saved>());
+  const saved = slot.value;
   const state = saved?.state ?? newPatchState();
   const awayMs = saved ? Math.max(0, clock.wallMs() - saved.savedAtMs) : 0;
   // While it runs it follows the monotonic clock, so setting the phone's date does not move it.
@@ -59,8 +59,8 @@ export function createSimulatedPatch(options: SimulatedPatchOptions): SimulatedP
   let seal = state.key ? createSeal(hexToBytes(state.key)) : undefined;
   let central: Central | undefined;
   let historyFrom = 0;
-  let reported = { atMs: 0, news: '' };
-  let cancelTimer: Unsubscribe | undefined;
+  let reported = { atMs: 0, facts: '' };
+  const nextStep = createTimer(clock, () => update());
 
   function describe(): PatchPanel {
     const pulses = state.ledger.boluses.reduce((sum, bolus) => sum + bolus.pulseTimesMs.length, 0);
@@ -85,26 +85,26 @@ export function createSimulatedPatch(options: SimulatedPatchOptions): SimulatedP
     }
   }
 
-  function news(): string {
+  function reportedFacts(): string {
     return `${state.events.length} ${state.bolus?.given} ${state.condition} ${state.expiresAtMs}`;
   }
 
   function report(echo: number): void {
-    reported = { atMs: state.clockMs, news: news() };
+    reported = { atMs: state.clockMs, facts: reportedFacts() };
     if (seal && central) transmit(seal.close(encodeReport(makeReport(state, echo, historyFrom))));
   }
 
   /** Catches up with the clock, makes a change, and tells the phone of anything new. */
-  function act(change?: () => void): void {
+  function update(change?: () => void): void {
     if (seal) runUntil(state, Math.floor(clock.monotonicMs() - zeroMs));
     change?.();
-    cancelTimer?.();
+    nextStep.cancel();
     if (seal) {
-      if (news() !== reported.news || state.clockMs >= reported.atMs + HEARTBEAT_MS) report(0);
+      if (reportedFacts() !== reported.facts || state.clockMs >= reported.atMs + HEARTBEAT_MS) report(0);
       const dueMs = Math.min(nextStepMs(state), central ? reported.atMs + HEARTBEAT_MS : Infinity);
-      if (dueMs < Infinity) cancelTimer = clock.after(dueMs - state.clockMs, () => act());
+      if (dueMs < Infinity) nextStep.start(dueMs - state.clockMs);
     }
-    memory.write({ state, savedAtMs: clock.wallMs() });
+    slot.write({ state, savedAtMs: clock.wallMs() });
     panel.setState(describe());
   }
 
@@ -142,46 +142,46 @@ export function createSimulatedPatch(options: SimulatedPatchOptions): SimulatedP
     if (ignores(action)) return;
     if (state.faults.dropsReplies && action.kind !== 'read') state.muted = true;
     historyFrom = request.historyFrom;
-    obey(state, action);
+    handleRequest(state, action);
     report(request.nonce);
   }
 
-  const onFragment = joinFragments((frame) => act(() => receive(frame)));
-  act();
+  const onFragment = joinFragments((frame) => update(() => receive(frame)));
+  update();
 
   return {
     serial,
     services: [PATCH_SERVICE],
     panel,
     ledger: state.ledger,
-    connect: (connected) => act(() => (central = connected)),
-    disconnect: () => act(() => (central = undefined)),
+    connect: (connected) => update(() => (central = connected)),
+    disconnect: () => update(() => (central = undefined)),
     read: () => Uint8Array.of(PROTOCOL_VERSION),
     write: (_, bytes) => onFragment(bytes),
     setFaults: (faults) =>
-      act(() => {
+      update(() => {
         state.faults = { ...state.faults, ...faults };
         state.muted &&= state.faults.dropsReplies;
         report(0);
       }),
     setFast: (fast) =>
-      act(() => {
+      update(() => {
         state.fast = fast;
         if (state.bolus)
           state.bolus.nextPulseMs = Math.min(state.bolus.nextPulseMs, nextPulseMs(state));
       }),
-    occlude: () => act(() => halt(state, 'occluded')),
+    occlude: () => update(() => halt(state, 'occluded')),
     drainTo: (reservoirU) =>
-      act(() => {
+      update(() => {
         state.reservoirPulses = Math.min(state.reservoirPulses, toPulses(reservoirU));
         if (state.reservoirPulses === 0) halt(state, 'empty');
         report(0);
       }),
     expireIn: (inMs) =>
-      act(() => {
+      update(() => {
         state.expiresAtMs = Math.min(state.expiresAtMs, state.clockMs + inMs);
         if (state.clockMs >= state.expiresAtMs) halt(state, 'expired');
       }),
-    stop: () => cancelTimer?.(),
+    stop: nextStep.cancel,
   };
 }

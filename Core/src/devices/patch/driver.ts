@@ -1,12 +1,12 @@
 import { keepConnected, type ConnectionOptions, type LinkState } from '../link';
 import {
+  createTimer,
   elapsedSince,
   MINUTE_MS,
   momentNow,
   SECOND_MS,
   type Moment,
   type Random,
-  type Unsubscribe,
 } from '../../model';
 import type { Link } from '../../ports';
 import { createSeal, openFrameLink } from './frames';
@@ -79,6 +79,7 @@ interface Session {
   counter?: number;
   misses: number;
   waiting: boolean;
+  /** The patch answers, and the phone has its whole history. */
   current: boolean;
 }
 
@@ -89,13 +90,12 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
   let heard: { clockMs: number; at: Moment } | undefined;
   /** When the last answered request went out. An unasked report may have waited out a sleep. */
   let clockReadAt: Moment | undefined;
-  let cancelTimer: Unsubscribe | undefined;
+  const nextRead = createTimer(clock, () => session && (session.waiting ? missed : read)(session));
 
   const isHalting = (): boolean => options.halts().length > 0;
 
-  function schedule(delayMs: number, task: () => void): void {
-    cancelTimer?.();
-    cancelTimer = clock.after(isHalting() ? Math.min(delayMs, HALT_REPEAT_MS) : delayMs, task);
+  function readAgainIn(delayMs: number): void {
+    nextRead.restart(isHalting() ? Math.min(delayMs, HALT_REPEAT_MS) : delayMs);
   }
 
   function patchClockMs(): number {
@@ -108,8 +108,8 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
     open.nonce += 1;
     open.askedAt = momentNow(clock);
     const body = encodeRequest({ nonce: open.nonce, historyFrom: options.historyFrom(), action });
-    // Asking again must not put off the verdict on a patch that is silent.
-    if (!open.waiting) schedule(ANSWER_WAITS_MS[open.misses] ?? 0, () => missed(open));
+    // Asking again must not restart the wait, or a silent patch would never count as lost.
+    if (!open.waiting) readAgainIn(ANSWER_WAITS_MS[open.misses] ?? 0);
     open.waiting = true;
     open.write(seal.close(body));
   }
@@ -135,7 +135,7 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
     if (!report || session !== open) return;
     const { echo, counter, clockMs, eventCount, bolusId } = report.status;
     const answersThisLink = echo > open.firstNonce && echo <= open.nonce;
-    // A silent patch has spoken unasked, so there is no need to sit out the pause.
+    // A patch that counted as lost has sent a report, so it is read again at once.
     if (echo === 0 && open.misses >= MISSES_TOLERATED) read(open);
     if (open.counter === undefined ? !answersThisLink : counter <= open.counter) return;
 
@@ -143,16 +143,17 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
     open.counter = counter;
     heard = { clockMs: Math.max(clockMs, patchClockMs()), at: momentNow(clock) };
     if (answersThisLink) open.misses = 0;
-    if (answersLatest) [open.waiting, clockReadAt] = [false, open.askedAt];
+    if (answersLatest) {
+      open.waiting = false;
+      clockReadAt = open.askedAt;
+    }
     options.onReport(report, answersLatest ? elapsedSince(clock, open.askedAt) : undefined);
     if (session !== open) return;
 
     const hasHistory = options.historyFrom() >= eventCount;
     open.current = hasHistory && open.misses < MISSES_TOLERATED;
     if (!hasHistory && !open.waiting) read(open);
-    if (!open.waiting) {
-      schedule((bolusId ? PULSE_INTERVAL_MS : HEARTBEAT_MS) + REPORT_GRACE_MS, () => read(open));
-    }
+    if (!open.waiting) readAgainIn((bolusId ? PULSE_INTERVAL_MS : HEARTBEAT_MS) + REPORT_GRACE_MS);
     onChange();
   }
 
@@ -172,7 +173,7 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
     session = open;
     link.onClose(() => {
       session = undefined;
-      cancelTimer?.();
+      nextRead.cancel();
       onChange();
     });
     read(open);
@@ -205,13 +206,13 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
       // Also with a link up, since it may be about to drop.
       connection.tryNow(isHalting() ? HURRY_MS.halt : HURRY_MS.read);
       if (!session) return;
-      // A halt does not sit out the long wait of an earlier read.
+      // A cancel or stop is repeated soon, however long an earlier read was going to wait.
       if (isHalting()) session.waiting = false;
       read(session);
     },
     stop() {
       session = undefined;
-      cancelTimer?.();
+      nextRead.stop();
       connection.stop();
     },
   };
