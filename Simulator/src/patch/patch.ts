@@ -100,7 +100,8 @@ export function createSimulatedPatch(options: SimulatedPatchOptions): SimulatedP
     change?.();
     nextStep.cancel();
     if (seal) {
-      if (reportedFacts() !== reported.facts || state.clockMs >= reported.atMs + HEARTBEAT_MS) report(0);
+      if (reportedFacts() !== reported.facts || state.clockMs >= reported.atMs + HEARTBEAT_MS)
+        report(0);
       const dueMs = Math.min(nextStepMs(state), central ? reported.atMs + HEARTBEAT_MS : Infinity);
       if (dueMs < Infinity) nextStep.start(dueMs - state.clockMs);
     }

@@ -77,6 +77,19 @@ describe('a damaged value', () => {
     expect(bench.state.boluses).toMatchObject([{ id, needsAttention: false }]);
   });
 
+  test('D5, D13: the id of a bolus that never reached the patch is not used again', async () => {
+    const bench = await paired();
+    bench.rig.time.phone.skewMs = HOUR_MS;
+    bench.send('1');
+    bench.outOfRange(true);
+    await bench.wait(1000);
+    bench.outOfRange(false);
+    bench.damage({ pump: '' });
+    await bench.wait(2000);
+    await bench.give('0.1');
+    expect(bench.stored('bolus').map(({ state }) => state)).toEqual(['failed', 'completed']);
+  });
+
   test('D13: the second copy of the key is made again, and goes with its patch', async () => {
     const bench = await paired();
     bench.damage({ patchKey: '{}' });

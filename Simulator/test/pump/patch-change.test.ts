@@ -247,3 +247,47 @@ describe('basal records', () => {
     ]);
   });
 });
+
+describe('a clock that was ahead', () => {
+  test.each([
+    ['in mid-bolus', 10_000, true],
+    ['in mid-bolus, unseen until the server tells', 10_000, false],
+    ['after the bolus', 10 * MINUTE_MS, true],
+  ])('S11: put right %s, it leaves every record at its true time', async (_, afterMs, seen) => {
+    const bench = unpaired();
+    const startMs = bench.nowMs();
+    bench.rig.time.phone.skewMs = 5 * HOUR_MS;
+    if (seen) bench.rig.wake();
+    else {
+      bench.rig.stored.clear();
+      bench.rig.restart();
+      value(bench.settings({}));
+    }
+    await bench.pair();
+    await bench.runProgram({ 0: '1' });
+    value(await bench.until(bench.basal.startTemp({ percent: 50, durationMin: 30 })));
+    bench.send('3');
+    await bench.wait(afterMs);
+    bench.rig.time.phone.skewMs = 0;
+    bench.rig.wake();
+    await bench.wait(3 * MINUTE_MS);
+    bench.rig.network.setOnline(true);
+    await bench.sync();
+    await bench.wait(startMs + HOUR_MS - bench.nowMs() + 1000);
+
+    const minutes = (...times: (string | undefined)[]) =>
+      times.map((at) => Math.round((Date.parse(at!) - startMs) / MINUTE_MS) + 0);
+    for (const { createdAt, finishedAt } of [bench.last.bolus, ...bench.stored('bolus')]) {
+      expect(minutes(createdAt, finishedAt)).toEqual([0, 2]);
+    }
+    expect(bench.stored('tempBasal').map((temp) => minutes(temp.startedAt, temp.endedAt))).toEqual([
+      [0, 30],
+    ]);
+    expect(minutes(...bench.stored('basalSpan').map(({ endedAt }) => endedAt))).toEqual([
+      0, 30, 30, 60,
+    ]);
+    const { pairedAt, expiresAt } = bench.rig.engine.records.all('device')[0]!.data;
+    expect(minutes(pairedAt, expiresAt)).toEqual([0, 84 * 60]);
+    expect(bench.pump.insulinOnBoard().activeU).toBeCloseTo(3 * (1 - 58 / 240), 2);
+  });
+});

@@ -38,9 +38,14 @@ export function setBolusStatus(
   queueRecord(saved, { type: 'bolus', id: entry.id, data: bolusRecord(entry) });
 }
 
-/** Its finish comes from its age. A clock that was set back must not end it before it began. */
-export function endBolus(saved: SavedState, entry: OwnBolus, status: BolusStatus): void {
-  const finishedAtMs = Math.max(entry.age.wallAtMs, Date.parse(entry.details.createdAt));
+/** A clock that was set back must not end it before it began. */
+export function endBolus(
+  saved: SavedState,
+  entry: OwnBolus,
+  status: BolusStatus,
+  atMs = entry.age.wallAtMs,
+): void {
+  const finishedAtMs = Math.max(atMs, Date.parse(entry.details.createdAt));
   // After a completed bolus the Cancel stays, so that the patient is told that it came too late.
   if (status.kind !== 'completed') entry.cancel = undefined;
   setBolusStatus(saved, entry, status, { finishedAt: toIso(finishedAtMs) });

@@ -4,6 +4,7 @@ import {
   DAY_MS,
   HOUR_MS,
   isClosed,
+  isOpenBolus,
   LIMITS,
   recordMs,
   toIso,
@@ -12,9 +13,9 @@ import {
 import { actionTimeMs } from '../formula/suggest';
 import { ageMs, startAge } from './ages';
 import { closeTemp, setProgram, tempRecordId } from './basal-records';
-import { setBolusStatus } from './commands';
+import { endBolus, setBolusStatus } from './commands';
 import { bolusDose, isDoseRecord, noteDose } from './doses';
-import { queueRecord, type SavedState } from './saved-state';
+import { commandIdOf, queueRecord, type SavedState } from './saved-state';
 import type { PumpData } from './store';
 
 // What the pump learns from records. They count as insulin, but command and block nothing (D11).
@@ -107,8 +108,11 @@ function adoptDates({ saved }: PumpData, { type, id, data }: SyncRecord): void {
   const { patch } = saved;
   const entry = saved.boluses.find((own) => own.id === id);
   if (type === 'bolus' && entry) {
-    const { createdAt, finishedAt = entry.details.finishedAt } = data;
-    setBolusStatus(saved, entry, entry.status, { createdAt, finishedAt });
+    entry.details = { ...entry.details, createdAt: data.createdAt };
+    // One that ended after the clock was put right has a finish that the store cannot correct.
+    const endedAtMs = Math.min(entry.age.wallAtMs, bolusDose(data).endedAtMs);
+    if (isOpenBolus(entry.status)) setBolusStatus(saved, entry, entry.status);
+    else endBolus(saved, entry, entry.status, endedAtMs);
   }
   if (type === 'device' && id === patch?.deviceId) patch.pairedAtMs = Date.parse(data.pairedAt);
   if (type === 'tempBasal' && patch?.temp && id === tempRecordId(patch, patch.temp.commandId)) {
@@ -149,9 +153,11 @@ export function noteStoredRecords(pump: PumpData, nowMs: number, isWhole: boolea
   const recent = records.between(['bolus', 'injection'], fromMs, nowMs + DAY_MS);
   for (const record of [...held, ...recent]) {
     const { id, type, data, updatedAt } = record;
-    if (isOwn(saved, id) && isWhole) continue;
-    if (saved.boluses.some((own) => own.id === id)) continue;
-    if (type === 'bolus' && saved.patch && id.startsWith(saved.patch.deviceId)) {
+    const patch = saved.patch && id.startsWith(saved.patch.deviceId) ? saved.patch : undefined;
+    // The patch may never have seen this id, so its report cannot say that the id is taken.
+    if (patch) patch.lastCommandId = Math.max(patch.lastCommandId, commandIdOf(record));
+    if ((isOwn(saved, id) && isWhole) || saved.boluses.some((own) => own.id === id)) continue;
+    if (type === 'bolus' && patch) {
       // Its entry was lost with the damaged state. It must be there again for Cancel to work.
       const age = startAge(nowMs, nowMs - bolusDose(data).endedAtMs);
       saved.boluses.push({ id, status: bolusStatus(data), details: data, age, dismissed: true });

@@ -8,6 +8,7 @@ import {
   newPatch,
   programSchema,
   savedStateSchema,
+  spareKeySchema,
   type Binding,
   type SavedState,
 } from './saved-state';
@@ -90,7 +91,7 @@ export function loadState(records: RecordStore, random: Random, nowMs: number): 
     },
   });
   const whole = slot.read();
-  const spareKey = records.slot(KEY_SLOT, bindingSchema.nullable()).read();
+  const spareKey = records.slot(KEY_SLOT, spareKeySchema).read();
   if (whole) return { saved: whole, found: 'whole', spareKey };
 
   const found = slot.wasDamaged() || spareKey ? 'damaged' : 'absent';

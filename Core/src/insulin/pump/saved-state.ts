@@ -59,6 +59,7 @@ export const bindingSchema = z.object({
   key: z.string().regex(/^[0-9a-f]{64}$/),
   pairedAtMs: z.number(),
 });
+export const spareKeySchema = bindingSchema.nullable();
 export type Binding = z.infer<typeof bindingSchema>;
 
 const patchSchema = bindingSchema.extend({
@@ -162,7 +163,7 @@ export function recordIdOf(patch: BoundPatch, commandId: number): string {
   return `${patch.deviceId}:${commandId}`;
 }
 
-export function commandIdOf({ id }: OwnBolus): number {
+export function commandIdOf({ id }: { id: string }): number {
   return Number(id.split(':')[1]);
 }
 

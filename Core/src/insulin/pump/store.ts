@@ -19,7 +19,7 @@ import {
 import { advanceAges, allAges } from './ages';
 import { forgetOldDoses } from './doses';
 import { KEY_SLOT, loadState, STATE_SLOT, type Loaded } from './load';
-import { bindingSchema, savedStateSchema, type SavedState } from './saved-state';
+import { savedStateSchema, spareKeySchema, type SavedState } from './saved-state';
 import type { PumpState } from './types';
 
 const RETRY_MS = 5 * SECOND_MS;
@@ -64,7 +64,7 @@ export function openPumpStore(
   const { clock, records, realAccount, therapy } = options;
   const { saved, found, spareKey } = loadState(records, options.random, clock.wallMs());
   const stateSlot = records.slot(STATE_SLOT, savedStateSchema);
-  const keySlot = records.slot(KEY_SLOT, bindingSchema.nullable());
+  const keySlot = records.slot(KEY_SLOT, spareKeySchema);
   const data: PumpData = { clock, records, realAccount, therapy, saved };
   const state = createStore(() => view(data));
   const saveTimer = createTimer(clock, () => update(() => undefined));
@@ -94,8 +94,7 @@ export function openPumpStore(
     if (!savedStateSchema.safeParse(saved).success || !stateSlot.tryWrite(saved)) return false;
     const { patch, unsavedRecords: queued } = saved;
     const key = patch?.key ?? null;
-    if (key !== keySaved && keySlot.tryWrite(patch ? bindingSchema.parse(patch) : null))
-      keySaved = key;
+    if (key !== keySaved && keySlot.tryWrite(spareKeySchema.parse(patch ?? null))) keySaved = key;
     // Writing one record can lead to another update, which writes the rest.
     for (const record of queued) if (saved.unsavedRecords.includes(record)) writeRecord(record);
     // A record left in the saved queue would be written again at the next start, over later edits.
