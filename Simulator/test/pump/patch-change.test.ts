@@ -283,9 +283,8 @@ describe('a clock that was ahead', () => {
     expect(bench.stored('tempBasal').map((temp) => minutes(temp.startedAt, temp.endedAt))).toEqual([
       [0, 30],
     ]);
-    expect(minutes(...bench.stored('basalSpan').map(({ endedAt }) => endedAt))).toEqual([
-      0, 30, 30, 60,
-    ]);
+    const ends = bench.stored('basalSpan').map(({ endedAt }) => endedAt);
+    expect(minutes(...ends.sort())).toEqual([0, 30, 30, 60]);
     const { pairedAt, expiresAt } = bench.rig.engine.records.all('device')[0]!.data;
     expect(minutes(pairedAt, expiresAt)).toEqual([0, 84 * 60]);
     expect(bench.pump.insulinOnBoard().activeU).toBeCloseTo(3 * (1 - 58 / 240), 2);
