@@ -5,6 +5,7 @@ import type {
   PhoneStatus,
   Unsubscribe,
 } from '@companion/core';
+import { createNanoEvents } from 'nanoevents';
 
 type TapListener = (alarmId: string | undefined) => void;
 
@@ -12,7 +13,7 @@ const PERMISSIONS = { default: 'notAsked', granted: 'granted', denied: 'deniedFo
 
 const shown = new Map<string, Notification>();
 const bookings = new Map<string, ReturnType<typeof setTimeout>>();
-const tapListeners = new Set<TapListener>();
+const events = createNanoEvents<{ tap: TapListener }>();
 
 /** Chrome on Android grants the permission, then refuses notifications made by a page. */
 let constructorRefused = false;
@@ -46,7 +47,7 @@ async function show(notice: Notice): Promise<void> {
   notification.addEventListener('click', () => {
     window.focus();
     notification.close();
-    tapListeners.forEach((listener) => listener(notice.alarmId));
+    events.emit('tap', notice.alarmId);
   });
 }
 
@@ -85,6 +86,5 @@ export const notifier = {
 } satisfies Notifier;
 
 export function onNoticeTap(listener: TapListener): Unsubscribe {
-  tapListeners.add(listener);
-  return () => tapListeners.delete(listener);
+  return events.on('tap', listener);
 }

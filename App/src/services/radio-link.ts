@@ -1,5 +1,6 @@
 import { SECOND_MS, type Clock, type Link } from '@companion/core';
 import { base64 } from '@scure/base';
+import { createNanoEvents } from 'nanoevents';
 import { BleErrorCode, type BleManager, type Subscription } from 'react-native-ble-plx';
 
 const WRITE_MS = 30 * SECOND_MS;
@@ -19,8 +20,7 @@ interface BleLinkOptions {
 export function createBleLink(options: BleLinkOptions): Link {
   const { clock, manager, address, maxWriteBytes, onEnd } = options;
   const subscriptions: Subscription[] = [];
-  const closeListeners: (() => void)[] = [];
-  const waiting = new Set<(error: Error) => void>();
+  const events = createNanoEvents<{ close: () => void }>();
   let isOpen = true;
 
   function end(): void {
@@ -28,8 +28,7 @@ export function createBleLink(options: BleLinkOptions): Link {
     isOpen = false;
     for (const subscription of subscriptions) subscription.remove();
     onEnd();
-    for (const reject of waiting) reject(new Error('The link closed.'));
-    for (const listener of closeListeners) listener();
+    events.emit('close');
   }
 
   /** The library cannot recall an operation, so one that overruns is ended with its link. */
@@ -37,10 +36,8 @@ export function createBleLink(options: BleLinkOptions): Link {
     if (!isOpen) return Promise.reject(new Error('The link is closed.'));
     const cancelLimit = clock.after(limitMs, end);
     return new Promise<T>((resolve, reject) => {
-      waiting.add(reject);
-      void start()
-        .then(resolve, reject)
-        .finally(() => waiting.delete(reject));
+      const unsubscribe = events.on('close', () => reject(new Error('The link closed.')));
+      void start().then(resolve, reject).finally(unsubscribe);
     }).finally(cancelLimit);
   }
 
@@ -81,7 +78,7 @@ export function createBleLink(options: BleLinkOptions): Link {
     },
 
     onClose(listener) {
-      if (isOpen) closeListeners.push(listener);
+      if (isOpen) events.on('close', listener);
       else clock.after(0, listener);
     },
 

@@ -1,4 +1,5 @@
 import type { Clock, Link } from '@companion/core';
+import { createNanoEvents } from 'nanoevents';
 import { FRAME_MS, type Transmit } from './transmission';
 import type { Peripheral } from './peripheral';
 
@@ -20,16 +21,14 @@ interface LinkOptions {
 export function openLink(options: LinkOptions): SimulatedLink {
   const { clock, peripheral, transmit, frameBytes, onFree } = options;
   const subscribers = new Map<string, (bytes: Uint8Array) => void>();
-  const closeListeners: (() => void)[] = [];
-  const waiting = new Set<(error: Error) => void>();
+  const events = createNanoEvents<{ close: () => void }>();
   let phoneIsOn = true;
   let deviceIsOn = true;
 
   function endPhoneSide(): void {
     if (!phoneIsOn) return;
     phoneIsOn = false;
-    for (const reject of waiting) reject(new Error('The link closed.'));
-    for (const listener of closeListeners) listener();
+    events.emit('close');
   }
 
   function drop(): void {
@@ -52,9 +51,9 @@ export function openLink(options: LinkOptions): SimulatedLink {
   ): Promise<T> {
     return new Promise((resolve, reject) => {
       if (!phoneIsOn) throw new Error('The link is closed.');
-      waiting.add(reject);
+      const unsubscribe = events.on('close', () => reject(new Error('The link closed.')));
       start((value) => {
-        waiting.delete(reject);
+        unsubscribe();
         resolve(value);
       }, reject);
     });
@@ -95,7 +94,7 @@ export function openLink(options: LinkOptions): SimulatedLink {
       else clock.after(FRAME_MS, close);
     },
     onClose(listener) {
-      if (phoneIsOn) closeListeners.push(listener);
+      if (phoneIsOn) events.on('close', listener);
       else clock.after(0, listener);
     },
     close,

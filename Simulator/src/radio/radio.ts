@@ -1,4 +1,5 @@
 import {
+  createTimer,
   SECOND_MS,
   type Clock,
   type Link,
@@ -74,9 +75,10 @@ export function createSimulatedRadio(options: { clock: Clock; random: Random }):
     },
 
     scan(wanted, onFound) {
-      let cancelTimer = clock.after(FRAME_MS, listen);
+      const timer = createTimer(clock, listen);
+      timer.start(FRAME_MS);
       function listen(): void {
-        cancelTimer = clock.after(ADVERTISE_MS, listen);
+        timer.start(ADVERTISE_MS);
         for (const { serial, services, isOnOffer } of [...peripherals.values()]) {
           if (isOnOffer?.() === false) continue;
           const isHeard = scans.has(stop) && isReady() && isInRange(serial) && !links.has(serial);
@@ -87,7 +89,7 @@ export function createSimulatedRadio(options: { clock: Clock; random: Random }):
       }
       function stop(): void {
         scans.delete(stop);
-        cancelTimer();
+        timer.stop();
       }
       scans.add(stop);
       return stop;
