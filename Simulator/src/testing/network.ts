@@ -1,5 +1,7 @@
 import {
   BackendError,
+  createTimer,
+  type AccountVersion,
   type AlertChannel,
   type AlertEvent,
   type Backend,
@@ -7,6 +9,7 @@ import {
   type RecordOf,
   type User,
 } from '@companion/core';
+import { createNanoEvents } from 'nanoevents';
 import type { AppProcess } from './app-process';
 import { offlineBackend } from './offline-server';
 import type { StandInServer } from './stand-in-server';
@@ -23,134 +26,149 @@ export interface Network {
   portsFor(app: AppProcess, phoneClock: Clock): { backend: Backend; channel: AlertChannel };
 }
 
-export function createNetwork(server: StandInServer, user: User, online: boolean): Network {
-  const { clock } = server;
-  const isConnected = (): boolean => online && server.isUp();
+type Requests = Backend & Pick<AlertChannel, 'publish'>;
+
+interface Way {
+  server: StandInServer;
+  user: User;
+  isConnected(): boolean;
   /** The alarm versions that this phone has taken, as the real server's receipts would hold. */
-  const received = new Map<string, RecordOf<'alarm'>>();
-  const isPatient = user.role === 'patient';
-  let onChange = (): void => undefined;
-  server.subscribe(() => onChange());
+  received: Map<string, RecordOf<'alarm'>>;
+  /** Set by the present run of the app. */
+  onChange?(): void;
+}
 
-  function backendFor(
-    app: AppProcess,
-    phoneClock: Clock,
-  ): Backend & Omit<AlertChannel, 'subscribe' | 'register'> {
-    const timeListeners = new Set<Parameters<Backend['onServerTime']>[0]>();
+function requestsFor(
+  { server, user, isConnected }: Way,
+  app: AppProcess,
+  phoneClock: Clock,
+): Requests {
+  const { clock } = server;
+  const events = createNanoEvents<{ time: Parameters<Backend['onServerTime']>[0] }>();
 
-    /** An outage that starts after the server has acted loses only the reply. */
-    function request<T>(act: () => T): Promise<T> {
-      if (!isConnected() || !app.isAlive()) return Promise.reject(UNREACHABLE);
-      const sentAtMs = phoneClock.monotonicMs();
-      return new Promise((resolve, reject) => {
-        const travel = (arrive: () => void): unknown =>
-          clock.after(
-            TRAVEL_MS,
-            isConnected() ? arrive : () => app.deliver(() => reject(UNREACHABLE)),
-          );
-        travel(() => {
-          if (isPatient) server.watchdog.hear();
-          const [reply, serverMs] = [act(), clock.wallMs()];
-          travel(() =>
-            app.deliver(() => {
-              for (const tell of timeListeners) tell(serverMs, phoneClock.monotonicMs() - sentAtMs);
-              resolve(reply);
-            }),
-          );
-        });
+  /** An outage that starts after the server has acted loses only the reply. */
+  function request<T>(act: () => T): Promise<T> {
+    if (!isConnected() || !app.isAlive()) return Promise.reject(UNREACHABLE);
+    const sentAtMs = phoneClock.monotonicMs();
+    return new Promise((resolve, reject) => {
+      const fail = (): void => app.deliver(() => reject(UNREACHABLE));
+      const travel = (arrive: () => void): unknown =>
+        clock.after(TRAVEL_MS, isConnected() ? arrive : fail);
+      travel(() => {
+        server.hear(user);
+        const [reply, serverMs] = [act(), clock.wallMs()];
+        travel(() =>
+          app.deliver(() => {
+            events.emit('time', serverMs, phoneClock.monotonicMs() - sentAtMs);
+            resolve(reply);
+          }),
+        );
       });
-    }
-
-    function push(records: Parameters<Backend['push']>[0]): ReturnType<Backend['push']> {
-      const phoneMs = phoneClock.wallMs();
-      return request(() => server.push(records, phoneMs));
-    }
-
-    return {
-      ...offlineBackend,
-      getSettings: () => request(() => server.settingsOf(user)),
-      putSettings: (settings) => request(() => server.saveSettings(user, settings)),
-      push,
-      publish: (alarm) => push([alarm]).then(() => undefined),
-      pull: (since) => request(() => server.pull(since)),
-      cursor: () => request(() => server.cursor()),
-      history: (_, query) => request(() => server.history(query)),
-      shares: () => request(() => server.shares()),
-      markSeen: (alarmId) => request(() => server.markSeen(alarmId, user)),
-      onServerTime(listener) {
-        timeListeners.add(listener);
-        return () => void timeListeners.delete(listener);
-      },
-    };
+    });
   }
 
-  function subscribe(app: AppProcess, handler: (event: AlertEvent) => void): () => void {
-    let isOpen = true;
-    let isScheduled = false;
-    let overview: AlertEvent | undefined;
-    let wasConnected: boolean | undefined;
-    let cancelHeartbeat = (): void => undefined;
+  const push: Backend['push'] = (records, from) => {
+    const phoneMs = phoneClock.wallMs();
+    return request(() => {
+      const isUpToDate = from?.cursor === server.cursor();
+      const reply = server.push(records, phoneMs);
+      return { ...reply, mark: server.cursor(), cursor: isUpToDate ? server.cursor() : undefined };
+    });
+  };
 
-    function takes(event: AlertEvent): boolean {
-      try {
-        handler(event);
-        return app.isAlive();
-      } catch {
-        return false;
-      }
+  return {
+    ...offlineBackend,
+    getSettings: () => request(() => server.settingsOf(user)),
+    putSettings: (settings) => request(() => server.saveSettings(user, settings)),
+    push,
+    publish: (alarm) => push([alarm]).then(() => undefined),
+    pull: (since) => request(() => server.pull(since)),
+    cursor: () => request(() => server.cursor()),
+    history: (_, query) => request(() => server.history(query)),
+    shares: () => request(() => server.shares()),
+    markSeen: (alarmId) => request(() => server.markSeen(alarmId, user)),
+    onServerTime: (listener) => events.on('time', listener),
+  };
+}
+
+function streamFor(
+  way: Way,
+  app: AppProcess,
+): Pick<AlertChannel, 'subscribe' | 'onAccountVersion'> {
+  const { server, user, received } = way;
+  const events = createNanoEvents<{ version: (version: AccountVersion | undefined) => void }>();
+  let handler: ((event: AlertEvent) => void) | undefined;
+  let told: { isConnected?: boolean; overview?: AlertEvent; version?: AccountVersion } = {};
+
+  /** An event that the app throws on, or dies in, is not confirmed. */
+  function takes(event: AlertEvent): boolean {
+    try {
+      handler?.(event);
+      return app.isAlive();
+    } catch {
+      return false;
     }
-
-    function send(isHeartbeat: boolean): void {
-      const connected = isConnected();
-      if (!connected) overview = undefined;
-      else {
-        if (isPatient) server.watchdog.hear();
-        const latest = server.overviewFor(user);
-        if (latest !== overview) takes((overview = latest));
-        for (const record of server.alarmsFor(user)) {
-          if (received.get(record.id) === record) continue;
-          if (!takes({ kind: 'alarm', patientId: server.patient.id, record })) continue;
-          received.set(record.id, server.markReceived(record, user));
-        }
-      }
-      if (connected === wasConnected && !isHeartbeat) return;
-      wasConnected = connected;
-      takes({ kind: 'link', link: connected ? 'socket' : 'down' });
-      cancelHeartbeat();
-      if (!connected) return;
-      cancelHeartbeat = clock.after(server.heartbeatMs, () =>
-        app.deliver(() => isOpen && send(true)),
-      );
-    }
-
-    onChange = () => {
-      if (isScheduled) return;
-      isScheduled = true;
-      clock.after(TRAVEL_MS, () =>
-        app.deliver(() => {
-          isScheduled = false;
-          if (isOpen) send(false);
-        }),
-      );
-    };
-    onChange();
-    return () => void (isOpen = false);
   }
+
+  function sendAlarms(): void {
+    const patientId = server.patient.id;
+    const waiting = server.alarmsFor(user).filter((record) => received.get(record.id) !== record);
+    const taken = waiting.filter((record) =>
+      takes({ kind: 'alarm', patientId, record, ...(record !== waiting.at(-1) && { more: true }) }),
+    );
+    if (taken.at(-1) !== waiting.at(-1)) return;
+    for (const record of taken) received.set(record.id, server.markReceived(record, user));
+  }
+
+  function send(isHeartbeat: boolean): void {
+    if (!handler) return;
+    const before = told;
+    const isConnected = way.isConnected();
+    told = isConnected
+      ? { isConnected, overview: server.overviewFor(user), version: server.versionFor(user) }
+      : { isConnected };
+    if (told.overview && told.overview !== before.overview) takes(told.overview);
+    if (isConnected) sendAlarms();
+    const isLinkNews = isHeartbeat || isConnected !== before.isConnected;
+    if (isLinkNews || told.version !== before.version) events.emit('version', told.version);
+    if (!isLinkNews) return;
+    takes({ kind: 'link', link: isConnected ? 'socket' : 'down' });
+    if (!isConnected) return heartbeat.cancel();
+    server.hear(user);
+    heartbeat.restart(server.heartbeatMs);
+  }
+
+  const heartbeat = createTimer(server.clock, () => app.deliver(() => send(true)));
+  const change = createTimer(server.clock, () => app.deliver(() => send(false)));
+  way.onChange = () => change.start(TRAVEL_MS);
+
+  return {
+    subscribe(next) {
+      handler = next;
+      told = {};
+      change.start(TRAVEL_MS);
+      return () => void (handler = undefined);
+    },
+    onAccountVersion: (listener) => events.on('version', listener),
+  };
+}
+
+export function createNetwork(server: StandInServer, user: User, online: boolean): Network {
+  const isConnected = (): boolean => online && server.isUp();
+  const way: Way = { server, user, isConnected, received: new Map() };
+  server.subscribe(() => way.onChange?.());
 
   return {
     isConnected,
     setOnline(next) {
       online = next;
-      onChange();
+      way.onChange?.();
     },
     portsFor(app, phoneClock) {
-      const { publish, ...backend } = backendFor(app, phoneClock);
-      const channel: AlertChannel = {
-        register: () => (isConnected() ? Promise.resolve() : Promise.reject(UNREACHABLE)),
-        publish,
-        subscribe: (handler) => subscribe(app, handler),
-      };
-      return { backend, channel };
+      const backend = requestsFor(way, app, phoneClock);
+      const register = (): Promise<void> =>
+        isConnected() ? Promise.resolve() : Promise.reject(UNREACHABLE);
+      return { backend, channel: { register, publish: backend.publish, ...streamFor(way, app) } };
     },
   };
 }

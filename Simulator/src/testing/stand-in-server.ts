@@ -4,6 +4,7 @@ import {
   SECOND_MS,
   supersedes,
   toIso,
+  type AccountVersion,
   type Alarm,
   type AlertEvent,
   type Clock,
@@ -12,6 +13,7 @@ import {
   type PushReply,
   type RecordOf,
   type RecordPage,
+  type Role,
   type SettingsBody,
   type Share,
   type SyncRecord,
@@ -32,7 +34,7 @@ export interface StandInServer {
   heartbeatMs: number;
   isUp(): boolean;
   setUp(up: boolean): void;
-  /** Called when an alarm or an overview changes, and when the server goes down or comes back. */
+  /** Called when anything that it holds changes, and when the server goes down or comes back. */
   subscribe(listener: () => void): void;
   /** `phoneMs` is the sender's clock. Without it, that clock is taken to be right. */
   push(records: SyncRecord[], phoneMs?: number): PushReply;
@@ -44,6 +46,10 @@ export interface StandInServer {
   shares(): Share[];
   /** The same object for as long as nothing in it changes. */
   overviewFor(user: User): AlertEvent;
+  /** The same object for as long as nothing in it changes. */
+  versionFor(user: User): AccountVersion;
+  /** That user's phone has been in contact. */
+  hear(user: User): void;
   alarmsFor(user: User): AlarmRecord[];
   markReceived(alarm: AlarmRecord, user: User): AlarmRecord;
   markSeen(alarmId: string, user: User): Alarm;
@@ -74,6 +80,10 @@ export function createStandInServer(clock: Clock): StandInServer {
   };
   let patients: AlertEvent = { kind: 'patients', patients: [summary] };
   let isUp = true;
+  const versions: Record<Role, AccountVersion> = {
+    patient: { mark: '0', settings: '' },
+    caregiver: { settings: '' },
+  };
 
   const announce = (): void => listeners.forEach((listener) => listener());
   const cursor = (): string => String(changes.length);
@@ -82,8 +92,8 @@ export function createStandInServer(clock: Clock): StandInServer {
     records.delete(record.id);
     records.set(record.id, record);
     changes.push(record);
-    if (record.type !== 'alarm') return;
-    alarms.set(record.id, record);
+    versions.patient = { ...versions.patient, mark: cursor() };
+    if (record.type === 'alarm') alarms.set(record.id, record);
     announce();
   }
 
@@ -95,7 +105,6 @@ export function createStandInServer(clock: Clock): StandInServer {
     else if (observedMs < Date.parse(summary.glucoseObservedAt ?? '')) return;
     else summary = { ...summary, latestGlucose: record.data, glucoseObservedAt: toIso(observedMs) };
     patients = { kind: 'patients', patients: [summary] };
-    announce();
   }
 
   function accept(sent: SyncRecord, skewMs: number): void {
@@ -140,6 +149,7 @@ export function createStandInServer(clock: Clock): StandInServer {
     pull: (since) => ({
       records: changes.slice(Number(since)).filter((record) => records.get(record.id) === record),
       cursor: cursor(),
+      mark: cursor(),
       more: false,
     }),
     cursor,
@@ -157,10 +167,14 @@ export function createStandInServer(clock: Clock): StandInServer {
     settingsOf,
     saveSettings(user, sent) {
       settings.set(user.id, mergeSettings(sent, settingsOf(user)));
+      versions[user.role] = { ...versions[user.role], settings: JSON.stringify(settingsOf(user)) };
+      announce();
       return settingsOf(user);
     },
     shares: () => [SHARE],
     overviewFor: ({ role }) => (role === 'patient' ? SHARES : patients),
+    versionFor: ({ role }) => versions[role],
+    hear: ({ role }) => void (role === 'patient' && watchdog.hear()),
     alarmsFor: ({ role }) =>
       [...alarms.values()].filter((alarm) => role === 'caregiver' || !isServersOwn(alarm)),
     markReceived: ({ id }, user) => addTo('receivedBy', id, user),

@@ -44,7 +44,7 @@ export function createWatchdog({ clock, alarms, store }: WatchdogOptions): Watch
   const phonesGaps = new Set<string>();
   let reading = { atMs: -Infinity, phoneMs: 0 };
   let heardAtMs = 0;
-  let hasDevice = false;
+  let hasPatch = false;
 
   function raise(code: Code, firstId: string, sinceMs: number): void {
     let id = firstId;
@@ -71,7 +71,7 @@ export function createWatchdog({ clock, alarms, store }: WatchdogOptions): Watch
   const phoneTimer = createTimer(clock, () => {
     const leftMs = heardAtMs + SILENCE_MS + GRACE_MS - clock.wallMs();
     if (leftMs > 0) return phoneTimer.start(leftMs);
-    if (!hasDevice || open.no_reading) return;
+    if (!hasPatch || open.no_reading) return;
     raise('phone_silent', alarmId(PATIENT.id, 'phone_silent', String(heardAtMs)), heardAtMs);
   });
 
@@ -91,7 +91,7 @@ export function createWatchdog({ clock, alarms, store }: WatchdogOptions): Watch
       phoneTimer.start(SILENCE_MS + GRACE_MS);
     },
     follow({ type, id, data }, atMs) {
-      if (type === 'device') hasDevice = true;
+      if (type === 'device' && data.kind === 'patch') hasPatch = data.state !== 'removed';
       if (type === 'glucose' && data.source === 'sensor')
         followReading(Date.parse(data.takenAt), atMs);
       if (type !== 'alarm' || data.code !== 'no_reading') return;
