@@ -1,14 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import {
-  button,
-  expect,
-  field,
-  openTab,
-  seedPatient,
-  type PatientSeed,
-  type TestUser,
-} from './support';
+import { seedPatient, type PatientSeed } from './support';
 
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;

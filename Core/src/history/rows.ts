@@ -8,7 +8,7 @@ export type RoutineEvent = HistoryEvent & RecordOf<'glucose' | 'basalSpan'>;
 /** One line of the History list. Its key stays the same while newer or older events are added. */
 export type HistoryRow = { key: string; atMs: number } & (
   | { kind: 'day' }
-  | { kind: 'event'; event: HistoryEvent; inRun?: true }
+  | { kind: 'event'; event: HistoryEvent }
   /** Two or more sensor readings, or basal spans, with no other event between them. Newest first. */
   | { kind: 'run'; events: RoutineEvent[]; open: boolean }
 );
@@ -17,15 +17,15 @@ function isRoutine(event: HistoryEvent): event is RoutineEvent {
   return event.type === 'basalSpan' || (event.type === 'glucose' && event.data.source === 'sensor');
 }
 
-function eventRow(event: HistoryEvent, inRun?: true): HistoryRow {
-  return { kind: 'event', key: event.id, atMs: recordMs(event), event, inRun };
+function eventRow(event: HistoryEvent): HistoryRow {
+  return { kind: 'event', key: event.id, atMs: recordMs(event), event };
 }
 
 function runRows(key: string, events: RoutineEvent[], open: boolean): HistoryRow[] {
   const [newest] = events;
-  if (!newest || events.length === 1) return events.map((event) => eventRow(event));
+  if (!newest || events.length === 1) return events.map(eventRow);
   const run: HistoryRow = { kind: 'run', key, atMs: recordMs(newest), events, open };
-  return open ? [run, ...events.map((event) => eventRow(event, true))] : [run];
+  return open ? [run, ...events.map(eventRow)] : [run];
 }
 
 /**

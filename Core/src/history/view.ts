@@ -27,7 +27,10 @@ export function createView<Content>(
   let everWatched = false;
   let fetching = false;
   let failed = false;
-  const retry = createTimer(clock, fetchMissing);
+  const retry = createTimer(clock, () => {
+    source.refresh();
+    void fetchMissing();
+  });
   const nextUpdate = createTimer(clock, update);
   const nextMinute = createTimer(clock, () => {
     nextMinute.start(MINUTE_MS);
@@ -62,13 +65,14 @@ export function createView<Content>(
     );
     fetching = false;
     if (watchers === 0) return;
-    if (failed) retry.start(RETRY_MS);
     update();
   }
 
   function update(): void {
     state.setState(snapshot(), true);
     if (!failed) void fetchMissing();
+    const unanswered = failed || state.getState().missingAfterMs !== undefined;
+    if (unanswered && watchers > 0) retry.start(RETRY_MS);
   }
 
   function watch(): Unsubscribe {

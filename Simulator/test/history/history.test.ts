@@ -296,7 +296,7 @@ describe("a caregiver's history", () => {
 
     rig.server.failure = '';
     rig.server.records = onHome;
-    await rig.time.advance(MINUTE_MS);
+    await rig.time.advance(6000);
     expect(view.state.getState().missingAfterMs).toBeUndefined();
     expect(view.state.getState().trends?.summary.glucose?.readings).toBe(37);
   });

@@ -68,9 +68,7 @@ const CardRow = memo(function CardRow({ row, first, last, unit, onPress }: CardR
       {row.kind === 'run' ? (
         <RunRow events={row.events} open={row.open} unit={unit} onPress={() => onPress(row)} />
       ) : (
-        <View className={row.inRun && 'pl-4'}>
-          <EventRow event={row.event} unit={unit} onPress={() => onPress(row)} />
-        </View>
+        <EventRow event={row.event} unit={unit} onPress={() => onPress(row)} />
       )}
     </View>
   );

@@ -12,7 +12,7 @@ import { View } from 'react-native';
 import { UnsyncedMark } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/List';
-import { Body, Strong } from '@/components/Text';
+import { Body, Caption, Strong } from '@/components/Text';
 import { formatClock } from '@/lib/time';
 import { describeEvent, describeRun } from '../describe-event';
 
@@ -61,9 +61,10 @@ export function RunRow({ events, open, unit, onPress }: RunRowProps): ReactNode 
       detail={[note, events.some(isSimulated) && 'Simulated'].filter(Boolean).join(' · ')}
       trailing={
         <View className="flex-row items-center gap-1">
-          <Body tone="muted" className="shrink">
-            {value}
-          </Body>
+          <View className="shrink items-end">
+            <Body tone="muted">{value}</Body>
+            {events[0]?.type === 'glucose' && <Caption className="text-xs">{unit}</Caption>}
+          </View>
           <Icon icon={open ? ChevronUp : ChevronDown} tone="muted" size={16} />
         </View>
       }

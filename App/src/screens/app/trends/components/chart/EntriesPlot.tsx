@@ -1,23 +1,19 @@
 import { formatAmount } from '@companion/core';
-import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
-import { formatHour } from '@/lib/time';
 import { useToneColor } from '@/lib/tone';
 import { AmountLabels, placeLabels } from './AmountLabels';
-import { AxisLabel, dotPath, Plot, rectPath, xOf, type Frame } from './Plot';
+import { dotPath, Plot, rectPath, xOf, type Frame } from './Plot';
 
 const CARBS_Y = 6;
 const EXERCISE_Y = 20;
 const BLOCK_PX = 10;
-const LABELS_PX = 14;
-const HALF_LABEL_PX = 20;
 const THINNEST_BLOCK_PX = 2;
 
-/** Carb markers, exercise blocks and, beneath them, the labels of the time axis. */
+/** Carb markers and exercise blocks. For one day, each meal has its own marker and amount. */
 export function EntriesPlot({ frame }: { frame: Frame }): ReactNode {
   const [carbs, exercise] = [useToneColor('caution'), useToneColor('default')];
-  const { bars, entries, ticks } = frame.chart;
+  const { bars, entries } = frame.chart;
   const meals =
     entries?.carbs ??
     bars.map(({ fromMs, toMs, carbsG }) => ({ atMs: (fromMs + toMs) / 2, grams: carbsG }));
@@ -41,28 +37,12 @@ export function EntriesPlot({ frame }: { frame: Frame }): ReactNode {
     const x = Math.min(xOf(frame, fromMs), frame.widthPx - width);
     return rectPath(x, top + EXERCISE_Y, width, BLOCK_PX);
   });
-  const times = ticks
-    .filter(({ atMs }) => xOf(frame, atMs) <= frame.widthPx - HALF_LABEL_PX)
-    .map(({ atMs, unit }) => (
-      <AxisLabel key={atMs} x={xOf(frame, atMs)} y={heightPx + LABELS_PX + 4} textAnchor="middle">
-        {unit === 'hour' ? formatHour(atMs) : format(atMs, 'd MMM')}
-      </AxisLabel>
-    ));
   const drawing = (
     <>
       <AmountLabels {...placed} marksY={top + CARBS_Y} />
       <Path d={markers.join('')} fill={carbs} />
       <Path d={blocks.join('')} fill={exercise} />
-      {times}
     </>
   );
-  return (
-    <Plot
-      testID="carb-marks"
-      frame={frame}
-      heightPx={heightPx}
-      belowPx={LABELS_PX}
-      drawing={drawing}
-    />
-  );
+  return <Plot testID="carb-marks" frame={frame} heightPx={heightPx} timeAxis drawing={drawing} />;
 }

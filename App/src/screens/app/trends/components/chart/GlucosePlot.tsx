@@ -12,7 +12,7 @@ import { Path, Rect } from 'react-native-svg';
 import { useToneColor } from '@/lib/tone';
 import { BARE_CHART, dotPath, noLabel, Plot, rectPath, type Frame } from './Plot';
 
-const HEIGHT_PX = 190;
+const HEIGHT_PX = 150;
 const LABEL_PX = 15;
 const LOWEST_TOP_MGDL = 270;
 export const BAND_OPACITY = 0.16;
@@ -77,7 +77,7 @@ export function GlucosePlot({ frame, target, unit }: GlucosePlotProps): ReactNod
     </>
   );
   return (
-    <Plot frame={frame} heightPx={HEIGHT_PX} rules={rules} drawing={drawing}>
+    <Plot timeAxis frame={frame} heightPx={HEIGHT_PX} rules={rules} drawing={drawing}>
       {buckets.some(Boolean) && (
         <View testID="glucose-line">
           <LineChart

@@ -1,13 +1,17 @@
 import type { Chart } from '@companion/core';
+import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path, Text as SvgText, type TextProps } from 'react-native-svg';
+import { formatHour } from '@/lib/time';
 import { useToneColor } from '@/lib/tone';
 
 /** Room at the left of every plot for its scale, so that all of them share one time axis. */
 export const GUTTER_PX = 34;
 /** Room above and below a plot for half a label. */
 const MARGIN_PX = 8;
+const TIME_AXIS_PX = 14;
+const HALF_TIME_LABEL_PX = 20;
 
 export interface Frame {
   chart: Chart;
@@ -47,11 +51,21 @@ export function AxisLabel(props: TextProps): ReactNode {
   return <SvgText fontFamily="Inter_500Medium" fontSize={12} fill={fill} {...props} />;
 }
 
+function TimeLabels({ frame, y }: { frame: Frame; y: number }): ReactNode {
+  return frame.chart.ticks
+    .filter(({ atMs }) => xOf(frame, atMs) <= frame.widthPx - HALF_TIME_LABEL_PX)
+    .map(({ atMs, unit }) => (
+      <AxisLabel key={atMs} x={xOf(frame, atMs)} y={y} textAnchor="middle">
+        {unit === 'hour' ? formatHour(atMs) : format(atMs, 'd MMM')}
+      </AxisLabel>
+    ));
+}
+
 interface PlotProps {
   frame: Frame;
   heightPx: number;
-  /** Extra room beneath, for labels. */
-  belowPx?: number;
+  /** Writes the times beneath the plot. */
+  timeAxis?: boolean;
   rules?: { y: number; label: string; color?: string }[];
   /** Shapes, with the plot's top left corner as their origin. */
   drawing?: ReactNode;
@@ -61,7 +75,8 @@ interface PlotProps {
 }
 
 export function Plot(props: PlotProps): ReactNode {
-  const { frame, heightPx, belowPx = 0, rules = [], drawing, children } = props;
+  const { frame, heightPx, timeAxis, rules = [], drawing, children } = props;
+  const belowPx = timeAxis ? TIME_AXIS_PX : 0;
   const muted = useToneColor('muted');
   const [width, height] = [GUTTER_PX + frame.widthPx, heightPx + belowPx + 2 * MARGIN_PX];
   const grid = [
@@ -82,6 +97,7 @@ export function Plot(props: PlotProps): ReactNode {
             {label}
           </AxisLabel>
         ))}
+        {timeAxis && <TimeLabels frame={frame} y={heightPx + TIME_AXIS_PX + 4} />}
         {drawing}
       </Svg>
       {children && (
