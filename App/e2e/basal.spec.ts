@@ -210,13 +210,14 @@ test('B3: a second phone says that its restore failed, then shows the running pr
   const patient = await seedPatient(page);
   await uploaded;
   const second = await newPhone();
-  await second.route('**/sync/pull*', (route) => route.abort());
+  await second.route(/\/(sync|patients)\//, (route) => route.abort());
   await second.goto('/');
   await signIn(second, patient);
   await passAlarmStep(second);
   await openSettings(second, 'Basal programs');
   await expect(text(second, 'Your programs could not be loaded')).toBeVisible();
   await expect(text(second, 'No basal programs yet')).toHaveCount(0);
+  await expect(second.getByTestId('basal-program')).toHaveCount(0);
   await screenshots(second, 'basal-restore-failed');
   await second.unrouteAll();
   await expect(programCard(second, 'Everyday')).toContainText('Active', { timeout: 20_000 });

@@ -43,6 +43,17 @@ describe('the list of programs', () => {
     expect((await basal.saveProgram(programForm({ 0: '2' }), id)).ok).toBe(true);
   });
 
+  test('B3: a phone whose patch was replaced leaves the new patch’s program alone', async () => {
+    const { bench, second } = await withSecondPhone();
+    bench.outOfRange(true);
+    await replaceFrom(second);
+    const id = value(await second.engine.basal.saveProgram(programForm({ 0: '2' }, 'New')));
+    value(await bench.until(second.engine.basal.activate(id)));
+    await bench.wait(6 * MINUTE_MS);
+    expect(bench.basal.deleteProgram(id).ok).toBe(false);
+    expect(second.engine.records.find('basalProgram', id)?.data.active).toBe(true);
+  });
+
   test.each(['Sport day', ' sport  DAY '])('a second program named %j is refused', async (name) => {
     const { basal } = unpaired();
     const id = value(await basal.saveProgram(programForm({ 0: '1' }, 'Sport day')));

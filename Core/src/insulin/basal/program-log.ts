@@ -22,9 +22,14 @@ const lastRunSchema = basalProgramSchema
 type LastRun = z.infer<typeof lastRunSchema>;
 
 export function isSameProgram(one: Contents, other: Contents): boolean {
-  const text = ({ name, segments }: Contents): string =>
-    JSON.stringify([name, segments.map(({ startMinute, rateUph }) => [startMinute, rateUph])]);
-  return text(one) === text(other);
+  return (
+    one.name === other.name &&
+    one.segments.length === other.segments.length &&
+    one.segments.every(({ startMinute, rateUph }, index) => {
+      const segment = other.segments[index];
+      return segment?.startMinute === startMinute && segment.rateUph === rateUph;
+    })
+  );
 }
 
 type LogChange = (kind: Kind, programId: string, program: Contents) => void;

@@ -33,9 +33,11 @@ export function createPrograms(
 
   /** The patch's own copy stands for the running program, whatever a sync did to its record. */
   function programs(): ListedProgram[] {
-    const { patch, patchElsewhere, program: running } = pump.state.getState();
+    const { patch, patchElsewhere, replacedElsewhere, program: running } = pump.state.getState();
     // During a restore a program can arrive before the record of its patch.
-    const mayRunElsewhere = !patch && Boolean(patchElsewhere ?? sync.state.getState().restoring);
+    const mayRunElsewhere = Boolean(
+      patch ? replacedElsewhere : (patchElsewhere ?? sync.state.getState().restoring),
+    );
     const listed = records
       .all('basalProgram')
       .filter(({ id }) => id !== running?.programId)
