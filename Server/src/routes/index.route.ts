@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import * as z from 'zod';
 import { jsonReply } from '../schemas/http.schema';
+import { accountRoutes } from './account.route';
 import { alarmRoutes } from './alarms.route';
 import { alertRoutes } from './alerts.route';
 import { authRoutes } from './auth.route';
@@ -9,7 +10,15 @@ import { createRouter, type Router, type Services } from './router';
 import { settingsRoutes } from './settings.route';
 import { shareRoutes } from './shares.route';
 
-const AREAS = [authRoutes, settingsRoutes, recordRoutes, shareRoutes, alarmRoutes, alertRoutes];
+const AREAS = [
+  authRoutes,
+  accountRoutes,
+  settingsRoutes,
+  recordRoutes,
+  shareRoutes,
+  alarmRoutes,
+  alertRoutes,
+];
 
 export function apiRoutes(services: Services): Router {
   const router = createRouter();

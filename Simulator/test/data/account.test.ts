@@ -41,7 +41,12 @@ function setUp() {
   } satisfies Backend;
   const pump = { boluses: [] as { open: boolean; bolus: Bolus }[], patch: undefined as unknown };
   const startEngine = vi.fn<Parameters<typeof createAccount>[0]['startEngine']>((user) => {
-    const parts = { user, role: user.role, records: phone.open(user.id) };
+    const parts = {
+      user,
+      role: user.role,
+      sync: { now: async () => {} },
+      records: phone.open(user.id),
+    };
     const service = { wake: vi.fn(), stop: vi.fn(), pump: { state: { getState: () => pump } } };
     return { ...parts, ...service } as unknown as PatientEngine;
   });

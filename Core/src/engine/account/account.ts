@@ -214,6 +214,8 @@ export function createAccount({ storage, clock, backend, startEngine }: AccountO
         return refused(PATCH_STILL_PAIRED);
       }
       return submit(outcomeOf(accountDeletionSchema.safeParse({ password })), async () => {
+        // The server must first hear of a patch that was just removed.
+        await deleting?.sync.now();
         await backend.deleteAccount(password);
         attempt(() => remember(storage, undefined));
         close();
