@@ -49,6 +49,7 @@ const setBackSchema = z.object({
     }),
   ),
 });
+const setBacksSchema = z.array(setBackSchema);
 type SetBack = z.infer<typeof setBackSchema>;
 
 interface ClockCorrectionOptions {
@@ -92,7 +93,7 @@ function redate(records: RecordStore, setBack: SetBack, aheadMs: number): void {
 
 export function startClockCorrection({ clock, records, backend }: ClockCorrectionOptions): Service {
   const logSlot = records.slot('clock.log', clockLogSchema);
-  const setBackSlot = records.slot('clock.setBack', z.array(setBackSchema));
+  const setBackSlot = records.slot('clock.setBack', setBacksSchema);
   const stored = logSlot.read();
   const runStartMs = (stored?.last.runMs ?? 0) - clock.monotonicMs();
   const read = (): ClockReading => ({

@@ -10,7 +10,7 @@ import type { Engine, Ports, StartOptions } from './types';
 
 /** What both roles keep: records, settings and their sync. */
 export function openAccountData(
-  { storage, clock, backend, screenLock }: Omit<Ports, 'radio'>,
+  { storage, clock, backend, channel, screenLock }: Omit<Ports, 'radio'>,
   user: User,
   options: StartOptions & { highestRateInForceUph?: () => number },
 ): Pick<Engine, 'user' | 'records' | 'realAccount' | 'unlock' | 'settings'> & {
@@ -21,7 +21,7 @@ export function openAccountData(
   const realAccount = watchRealAccount(records);
   const unlock = createUnlock(records, screenLock);
   const settings = createSettings({ user, clock, records, unlock, highestRateInForceUph });
-  const sync = createSync({ user, clock, records, settings, backend, restore });
+  const sync = createSync({ user, clock, records, settings, backend, channel, restore });
   return { user, records, realAccount, unlock, settings, sync };
 }
 

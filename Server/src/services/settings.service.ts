@@ -14,7 +14,7 @@ import { describeIssue } from '../schemas/http.schema';
 import { users } from '../schemas/tables.schema';
 import type { Caller } from '../types/app.types';
 import type { Database, Sql } from '../types/database.types';
-import { caregiversOf, notify } from './notice.service';
+import { caregiversOf, notify, user } from './notice.service';
 import { SIGN_IN_AGAIN } from './sign-in.service';
 
 function toBody([row]: (typeof users.$inferSelect)[]): SettingsBody {
@@ -84,6 +84,7 @@ export function saveSettings(
         settingsFieldsAt: next.fieldsUpdatedAt,
       })
       .where(own);
+    await notify(tx, 'account', user(caller.userId));
     await notify(tx, 'overview', caregiversOf(caller.userId));
     return next;
   });

@@ -3,7 +3,6 @@ import {
   LIMITS,
   recordMs,
   recordSchema,
-  toIso,
   type GlucoseReading,
   type RecordType,
   type Trend,
@@ -43,7 +42,7 @@ function symbolOf(index: number): string {
 /** Only a time that would read back as the very same text is stored as a number. */
 function exactMs(time: unknown): number | undefined {
   const atMs = typeof time === 'string' ? Date.parse(time) : NaN;
-  return !Number.isNaN(atMs) && toIso(atMs) === time ? atMs : undefined;
+  return !Number.isNaN(atMs) && pageTimeToIso(atMs) === time ? atMs : undefined;
 }
 
 function splitId(id: string, { type, stems }: RowContext): [stem: number, tail: string] {
