@@ -1,28 +1,33 @@
 import type { Page } from '@playwright/test';
 import {
   button,
+  causeOnPatch,
   expect,
-  expectAccessible,
+  expectInView,
   field,
   goHome,
   heading,
+  inspect,
   openSettings,
-  registerCaregiver,
-  registerPatient,
-  screenshots,
+  seedCaregiver,
+  seedPatient,
+  sendReading,
   test,
   text,
 } from './support';
 import {
   answerTakeover,
+  curve,
   enterCode,
   invite,
   listenForAlarms,
-  registerWithSensor,
+  mealBolus,
   share,
   takeover,
+  withReadings,
 } from './support/alarms';
-import { sendReading } from './support/simulator';
+
+const part = (page: Page, id: string) => page.getByTestId(id).filter({ visible: true });
 
 /** Makes any use of Bluetooth an error of the page, which fails the test. */
 function forbidBluetooth(page: Page) {
@@ -33,20 +38,54 @@ function forbidBluetooth(page: Page) {
   });
 }
 
-test('Acceptance 8: a glucose of 50 warns both phones within 10 s, and each answers its own', async ({
+test('Acceptance 7: the code opens a read-only history, with no Bluetooth and no controls', async ({
   page: patient,
   newPhone,
 }) => {
   const caregiver = await newPhone();
   await forbidBluetooth(caregiver);
-  const [own, relayed] = await Promise.all([listenForAlarms(patient), listenForAlarms(caregiver)]);
+  const meal = { 30: mealBolus('45', '4.50') };
   const [, { email }] = await Promise.all([
-    registerWithSensor(patient),
-    registerCaregiver(caregiver, { unit: 'mmol/L' }),
+    seedPatient(patient, withReadings(curve(150, 172, 128, 104, 126), meal)),
+    seedCaregiver(caregiver),
   ]);
   await share(patient, caregiver, email);
   await expect(patient.getByTestId('caregiver')).toContainText('Reachable now');
-  await screenshots(patient, 'sharing');
+  await expect(text(caregiver, 'Read-only')).toBeVisible();
+  await expect(button(caregiver, /Bolus.*4\.50/)).toBeVisible();
+  await inspect(caregiver, 'caregiver-history');
+
+  await goHome(caregiver);
+  await expect(part(caregiver, 'glucose')).toContainText(/126.*In range/);
+  await expect(part(caregiver, 'last-dose')).toContainText(/4\.50 U for 45 g, \d\d min ago/);
+  await expect(part(caregiver, 'last-carbs')).toContainText(/45 g, \d\d min ago/);
+  await expect(part(caregiver, 'patch-state')).toContainText(/as of.*Expires in 3 d 8 h/);
+  await expect(part(caregiver, 'phone-heard')).toContainText(/Just now|\d min ago/);
+  await expect(field(caregiver, 'Enter invite code')).toHaveCount(0);
+  await expect(button(caregiver, 'Enter invite code')).toBeVisible();
+  await expectInView(part(caregiver, 'hero'), part(caregiver, 'phone-heard'));
+  await inspect(caregiver, 'caregiver-calm');
+  await expect(button(caregiver, /Simulator|Bolus|Pair/)).toHaveCount(0);
+  const simulatorKeys = (page: Page) =>
+    page.evaluate(() => Object.keys(localStorage).filter((key) => /sim/i.test(key)));
+  expect(await simulatorKeys(patient)).not.toEqual([]);
+  expect(await simulatorKeys(caregiver)).toEqual([]);
+
+  await button(caregiver, /^Watch screen/).click();
+  await expectInView(part(caregiver, 'bedside'));
+  await inspect(caregiver, 'watch-calm');
+});
+
+test('Acceptance 8: a glucose of 50 warns both phones within 10 s, and each answers its own', async ({
+  page: patient,
+  newPhone,
+}) => {
+  const caregiver = await newPhone();
+  const [own, relayed] = await Promise.all([listenForAlarms(patient), listenForAlarms(caregiver)]);
+  const meals = { 30: mealBolus('70', '7.00'), 34: mealBolus('30', '3.00') };
+  const user = await seedPatient(patient, withReadings(curve(140, 160, 130, 76), meals));
+  await seedCaregiver(caregiver, [user], { unit: 'mmol/L' });
+  await expect(part(caregiver, 'glucose-value')).toHaveText('4.2');
 
   await sendReading(patient, 50);
   await expect
@@ -58,29 +97,28 @@ test('Acceptance 8: a glucose of 50 warns both phones within 10 s, and each answ
       ]),
     ]);
   await expect(takeover(patient)).toContainText('Reached Test caregiver, not seen yet');
-  await screenshots(patient, 'takeover');
   await answerTakeover(patient);
   await expect(takeover(caregiver)).toContainText('Test patient acknowledged at');
+  await expect(part(caregiver, 'warning-insulin')).toContainText(/9\.\d\d U/);
   expect(await relayed.sirenOn()).toBe(true);
-  await screenshots(caregiver, 'takeover-caregiver');
+  await inspect(caregiver, 'takeover-caregiver');
   await answerTakeover(caregiver);
 
-  await goHome(patient);
   await button(patient, /^Alerts/).click();
   await expect(patient.getByTestId('alert').first()).toContainText('Seen by Test caregiver');
-  await screenshots(patient, 'alerts');
-  await expectAccessible(patient);
 
-  await goHome(caregiver);
-  await expect(caregiver.getByTestId('glucose-value')).toHaveText('2.8');
-  await expect(caregiver.getByTestId('alert')).toContainText(['Active']);
-  await screenshots(caregiver, 'caregiver-home');
-  await expectAccessible(caregiver);
-  await expect(button(caregiver, /Simulator|Bolus|Pair/)).toHaveCount(0);
-  const simulatorKeys = (page: Page) =>
-    page.evaluate(() => Object.keys(localStorage).filter((key) => /sim/i.test(key)));
-  expect(await simulatorKeys(patient)).not.toEqual([]);
-  expect(await simulatorKeys(caregiver)).toEqual([]);
+  // A9: a further low in the same run leaves the earlier answers in view.
+  await sendReading(patient, 49);
+  await expect(part(caregiver, 'glucose-value')).toHaveText('2.7');
+  await expect(part(caregiver, 'alert-glucose_very_low')).toContainText(/2\.7.*acknowledged at/);
+  await expect(part(caregiver, 'active-insulin')).toContainText(/9\.\d\d U/);
+
+  await sendReading(patient, 48);
+  await expect(part(caregiver, 'stop-use-low')).toContainText('Contact a health professional');
+  await expectInView(part(caregiver, 'hero'), part(caregiver, 'stop-use-low'));
+  await inspect(caregiver, 'caregiver-low');
+  await button(caregiver, /^Watch screen/).click();
+  await inspect(caregiver, 'watch-low');
 });
 
 test('Acceptance 9: revoking shows "access removed", but offline it says that it has not taken effect', async ({
@@ -88,64 +126,111 @@ test('Acceptance 9: revoking shows "access removed", but offline it says that it
   newPhone,
 }) => {
   const caregiver = await newPhone();
-  const [, { email }] = await Promise.all([
-    registerWithSensor(patient),
-    registerCaregiver(caregiver),
-  ]);
-  await share(patient, caregiver, email);
-  await goHome(caregiver);
-  await expect(heading(caregiver, 'Test patient')).toBeVisible();
+  await seedCaregiver(caregiver, [await seedPatient(patient)]);
+  const hero = heading(part(caregiver, 'hero'), 'Test patient');
+  await expect(hero).toBeVisible();
 
+  await openSettings(patient, 'Sharing');
   const dialog = patient.getByRole('dialog');
+  await expect(patient.getByTestId('caregiver')).toBeVisible();
   await patient.context().setOffline(true);
   await button(patient, 'Revoke Test caregiver').click();
   await button(dialog, 'Revoke').click();
   await expect(dialog).toContainText('This has not taken effect');
-  await expect(patient.getByTestId('caregiver')).toContainText('Reach unknown');
-  await screenshots(patient, 'revoke');
   await patient.context().setOffline(false);
-  await button(dialog, 'Revoke').click();
-  await expect(patient.getByTestId('caregiver')).toBeHidden();
 
   const removed = text(caregiver.getByRole('alert'), 'Test patient: access removed');
+  await button(dialog, 'Revoke').click();
   await expect(removed).toBeVisible();
   await caregiver.reload();
   await expect(removed).toBeVisible();
-  await expect(heading(caregiver, 'Test patient')).toBeHidden();
-  await screenshots(caregiver, 'access-removed');
-  await button(caregiver, /^Dismiss/).click();
+  await expect(hero).toBeHidden();
+  await button(caregiver, 'Dismiss').click();
   await expect(removed).toBeHidden();
 });
 
-test('A10: the picker changes patient, and a reading goes stale by its own time', async ({
+test('A12: two patients of one name are told apart, and every fact is one person’s', async ({
+  page: caregiver,
+  newPhone,
+}) => {
+  const [first, second] = await Promise.all([newPhone(), newPhone()]);
+  const [well, blocked] = await Promise.all([
+    seedPatient(first, withReadings([118, 123], { 0: mealBolus('30', '3.00') })),
+    seedPatient(second, withReadings([170, 188])),
+  ]);
+  await seedCaregiver(caregiver, [well, blocked]);
+  const pick = (email: string) => caregiver.getByRole('radio', { name: email });
+  await pick(well.email).click();
+  await causeOnPatch(second, 'Occlude');
+  await expect(takeover(caregiver)).toContainText(blocked.email);
+  await answerTakeover(caregiver);
+
+  await expect(pick(blocked.email)).toContainText('No insulin since');
+  await expect(part(caregiver, 'hero')).toContainText(new RegExp(`${well.email}.*123`));
+  await expect(part(caregiver, 'last-dose')).toContainText('3.00 U');
+  await expect(part(caregiver, 'no-insulin')).toHaveCount(0);
+
+  await pick(blocked.email).click();
+  await expect(part(caregiver, 'no-insulin')).toContainText(blocked.email);
+  await expect(part(caregiver, 'last-dose')).not.toContainText('3.00 U');
+  await expectInView(part(caregiver, 'glucose'), part(caregiver, 'no-insulin'));
+  await inspect(caregiver, 'caregiver-two');
+
+  await answerTakeover(second);
+  await button(second, 'I’m using injections').click();
+  await button(second, 'Quiet for 4 hours').click();
+  await expect(part(caregiver, 'no-insulin')).toContainText('Using injections until');
+  await button(caregiver, /^Watch screen/).click();
+  await expect(part(caregiver, 'bedside')).toHaveCount(2);
+  await inspect(caregiver, 'watch-two');
+});
+
+test('A10: a reading goes stale by its own time, and the phone’s silence shows', async ({
   page: caregiver,
   newPhone,
 }) => {
   await caregiver.clock.install();
-  const [first, second] = await Promise.all([newPhone(), newPhone()]);
-  const [{ email }] = await Promise.all([
-    registerCaregiver(caregiver),
-    registerWithSensor(first),
-    registerPatient(second, { name: 'Second patient' }),
-  ]);
-  await sendReading(first, 123);
-  for (const patient of [first, second]) {
-    await share(patient, caregiver, email);
-    await goHome(caregiver);
-  }
-  await expect(text(caregiver, 'Second patient has no sensor paired.')).toBeVisible();
-  await screenshots(caregiver, 'caregiver-picker');
-  await caregiver.getByRole('radio', { name: 'Test patient' }).click();
-  const glucose = caregiver.getByTestId('glucose');
-  await expect(glucose).toContainText('123');
+  const patient = await newPhone();
+  await seedCaregiver(caregiver, [await seedPatient(patient, withReadings(curve(150, 140, 96)))]);
+  const glucose = part(caregiver, 'glucose');
+  await expect(glucose).toContainText('96');
   await expect(glucose).not.toContainText('Stale');
 
+  await patient.close();
+  await caregiver.context().setOffline(true);
   await caregiver.clock.fastForward('16:00');
   await expect(glucose).toContainText('Stale');
+  await expect(glucose.getByRole('img')).toHaveCount(0);
+  await expect(part(caregiver, 'phone-heard')).toContainText(/1\d min ago/);
+  await expectInView(glucose);
+  await inspect(caregiver, 'caregiver-stale');
   await button(caregiver, /^Watch screen/).click();
-  await expect(heading(caregiver, 'Second patient')).toBeVisible();
-  await screenshots(caregiver, 'watch');
-  await expectAccessible(caregiver);
+  await expect(part(caregiver, 'bedside')).toContainText('Stale');
+  await inspect(caregiver, 'watch-stale');
+});
+
+test('A13: with notifications refused, a caregiver who reopens the app is shown the low they missed', async ({
+  page: caregiver,
+  newPhone,
+}) => {
+  await caregiver.context().clearPermissions();
+  await caregiver.context().grantPermissions([]);
+  const patient = await newPhone();
+  await seedCaregiver(caregiver, [await seedPatient(patient, withReadings([90]))]);
+  await expect(part(caregiver, 'glucose-value')).toHaveText('90');
+  await caregiver.goto('/health');
+  await sendReading(patient, 41);
+  await answerTakeover(patient);
+  const ended = patient.waitForResponse(
+    (response) => response.request().postData()?.includes('"endedAt"') ?? false,
+  );
+  await sendReading(patient, 75);
+  await ended;
+
+  await caregiver.goto('/');
+  const missed = takeover(caregiver).or(part(caregiver, 'missed')).first();
+  await expect(missed).toContainText(/Very low glucose.*41 mg\/dL.*Ended/);
+  await inspect(caregiver, 'caregiver-missed');
 });
 
 test('S1: an invite says who may use it, and each refusal names its cause', async ({
@@ -154,7 +239,7 @@ test('S1: an invite says who may use it, and each refusal names its cause', asyn
 }) => {
   const caregiver = await newPhone();
   await patient.context().grantPermissions(['clipboard-read', 'clipboard-write']);
-  await Promise.all([registerPatient(patient), registerCaregiver(caregiver)]);
+  await Promise.all([seedPatient(patient, { devices: [] }), seedCaregiver(caregiver)]);
   await openSettings(patient, 'Sharing');
   await field(patient, 'Caregiver’s e-mail').fill('not an address');
   await button(patient, 'Create invite code').click();

@@ -1,13 +1,10 @@
 import type { Page } from '@playwright/test';
 import {
   activateProgram,
-  bolusState,
   button,
-  enterBolus,
   expect,
   field,
   fillRegistration,
-  goHome,
   heading,
   inspect,
   newUser,
@@ -16,16 +13,17 @@ import {
   openTab,
   pairDevices,
   passAlarmStep,
-  registerCaregiver,
-  sendReading,
+  seedPatient,
   test,
-  text,
 } from './support';
+import { invite, mealBolus, withReadings } from './support/alarms';
 
-const dialog = (page: Page) => page.getByRole('dialog');
+// `inspect` holds each screen to axe in light and dark, and to 320 px at 200% text. Home, Bolus, the
+// alarms, the caregiver's screens and a patch change are inspected in their own specs.
 
-async function onboarding(page: Page) {
-  await page.context().clearPermissions();
+const closeSheet = (page: Page) => button(page.getByRole('dialog'), 'Close').click();
+
+test('the screens before an account', async ({ page }) => {
   await page.goto('/');
   await expect(button(page, 'Sign in')).toBeVisible();
   await inspect(page, 'welcome');
@@ -34,20 +32,18 @@ async function onboarding(page: Page) {
   await inspect(page, 'sign-in');
   await button(page, 'Back').click();
   await button(page, 'Create account').click();
+  await button(page, 'Continue').click();
   await inspect(page, 'notice');
   await page.getByRole('checkbox').click();
   await button(page, 'Continue').click();
   await inspect(page, 'role');
+});
+
+test('a new patient’s way from the account to a running basal', async ({ page }) => {
   await fillRegistration(page, newUser('patient', { name: 'Test patient with a very long name' }));
   await inspect(page, 'account');
   await button(page, 'Create account').click();
-  await expect(heading(page, 'Alarms')).toBeVisible();
-  await inspect(page, 'alarm-permission');
   await passAlarmStep(page);
-  await page.context().grantPermissions(['notifications']);
-}
-
-async function patchSetUp(page: Page) {
   await inspect(page, 'pairing');
   await pairDevices(page);
   await inspect(page, 'paired');
@@ -61,37 +57,28 @@ async function patchSetUp(page: Page) {
   await button(page, 'Save program').click();
   await inspect(page, 'basal-programs');
   await activateProgram(page, 'Example');
-}
+  await expect(heading(page, 'Home')).toBeVisible();
+});
 
-async function dosing(page: Page) {
-  await sendReading(page, 124);
-  await inspect(page, 'home');
-  await button(page, 'Temp Basal').click();
-  await inspect(page, 'temp-basal');
-  await goHome(page);
-  await enterBolus(page, { carbs: '45', dose: '10.00' });
-  await inspect(page, 'bolus');
-  await button(page, 'Review bolus').click();
-  await inspect(page, 'bolus-review');
-  await button(page, /^Deliver /).click();
-  await inspect(page, 'bolus-second-confirmation');
-  await button(page, /^Yes, deliver /).click();
-  await expect(bolusState(page)).toHaveText(/Delivering/);
-  await inspect(page, 'bolus-progress');
-  await goHome(page);
-  await inspect(page, 'home-delivering');
-}
-
-async function sheetsAndTabs(page: Page) {
+test('an empty Home, its sheets and Temp basal', async ({ page }) => {
+  await seedPatient(page, { devices: ['patch'] });
+  await inspect(page, 'home-empty');
   await openSimulator(page);
   await inspect(page, 'simulator');
-  await button(dialog(page), 'Close').click();
+  await closeSheet(page);
   await button(page, 'Enter glucose').click();
+  await expect(field(page, 'Blood glucose')).toBeVisible();
   await inspect(page, 'manual-glucose');
-  await button(dialog(page), 'Close').click();
+  await closeSheet(page);
   await button(page, 'Log').click();
   await inspect(page, 'log');
-  await button(dialog(page), 'Close').click();
+  await closeSheet(page);
+  await button(page, 'Temp Basal').click();
+  await inspect(page, 'temp-basal');
+});
+
+test('Trends and History', async ({ page }) => {
+  await seedPatient(page, { days: 3, ...withReadings([124], { 0: mealBolus('20', '2.00') }) });
   await openTab(page, 'Trends');
   await inspect(page, 'trends');
   await page.getByRole('radio', { name: 'Period' }).click();
@@ -100,10 +87,10 @@ async function sheetsAndTabs(page: Page) {
   await inspect(page, 'history');
   await button(page, /Bolus/).first().click();
   await inspect(page, 'event');
-  await button(dialog(page), 'Close').click();
-}
+});
 
-async function settings(page: Page) {
+test('Settings, Alarm readiness and Sharing', async ({ page }) => {
+  await seedPatient(page);
   await openSettings(page);
   await inspect(page, 'settings');
   await button(page, 'Sign out').click();
@@ -111,46 +98,6 @@ async function settings(page: Page) {
   await button(page, 'Stay signed in').click();
   await button(page, /^Alarm readiness/).click();
   await inspect(page, 'readiness');
-}
-
-async function sharingAndAlarm(patient: Page, caregiver: Page) {
-  const { email } = await registerCaregiver(caregiver, { unit: 'mmol/L' });
-  await inspect(caregiver, 'caregiver-alone');
-  await openSettings(patient, 'Sharing');
-  await field(patient, 'Caregiver’s e-mail').fill(email);
-  await button(patient, 'Create invite code').click();
-  const code = await text(patient, /^\d{3} ?\d{3}$/).innerText();
-  await inspect(patient, 'sharing');
-  await field(caregiver, 'Enter invite code').fill(code);
-  await button(caregiver, 'Link patient').click();
-  await expect(text(caregiver, 'Read-only')).toBeVisible();
-  await inspect(caregiver, 'caregiver-history');
-  await goHome(caregiver);
-
-  await goHome(patient);
-  await sendReading(patient, 50);
-  await expect(patient.getByRole('alertdialog')).toBeVisible();
-  await inspect(patient, 'takeover');
-  await button(patient, /^Acknowledge/).click();
-  await button(patient, /^Alerts/).click();
-  await inspect(patient, 'alerts');
-
-  await button(caregiver.getByRole('alertdialog'), /seen/i).click();
-  await expect(caregiver.getByRole('alertdialog')).toBeHidden();
-  await inspect(caregiver, 'caregiver-home');
-  await button(caregiver, /^Watch screen/).click();
-  await inspect(caregiver, 'watch');
-}
-
-test('every screen passes axe in light and dark, and fits 320 px at 200% text', async ({
-  page,
-  newPhone,
-}) => {
-  test.slow();
-  await onboarding(page);
-  await patchSetUp(page);
-  await dosing(page);
-  await sheetsAndTabs(page);
-  await settings(page);
-  await sharingAndAlarm(page, await newPhone());
+  await invite(page, newUser('caregiver').email);
+  await inspect(page, 'sharing');
 });

@@ -1,27 +1,89 @@
-import type { Locator, Page } from '@playwright/test';
-import { button, expect, expectFits, goHome, screenshots, test, useLargeText } from './support';
-import { answerTakeover, takeover } from './support/alarms';
-import { bolusState, enterBolus, patientWithPatch, sendBolus } from './support/dosing';
-import { readLedger, sendReading } from './support/simulator';
+import {
+  aimAt,
+  bolusState,
+  button,
+  causeOnPatch,
+  enterBolus,
+  expect,
+  expectFits,
+  expectInView,
+  field,
+  goHome,
+  inspect,
+  openSimulator,
+  readLedger,
+  screenshots,
+  seedPatient,
+  sendBolus,
+  sendReading,
+  test,
+  useLargeText,
+} from './support';
+import { answerTakeover, curve, mealBolus, takeover, withReadings } from './support/alarms';
 
-/** A finger goes where it was aimed, whatever has appeared there since. */
-async function aimAt(page: Page, target: Locator) {
-  const { x, y, width, height } = (await target.boundingBox())!;
-  return () => page.touchscreen.tap(x + width / 2, y + height / 2);
-}
+test('a low fills the screen with its value, active insulin and one next step', async ({
+  page,
+}) => {
+  await seedPatient(page, withReadings(curve(140, 160, 120, 72), { 12: mealBolus('60', '6.00') }));
+  await sendReading(page, 50);
+  const value = takeover(page).getByTestId('warning-value');
+  const insulin = takeover(page).getByTestId('warning-insulin');
+  await expect(value).toHaveText('50');
+  expect((await value.boundingBox())!.height).toBeGreaterThan(180);
+  await expect(insulin).toContainText(/3\.\d\d U/);
+  await expect(takeover(page)).not.toContainText(/caregiver/i);
+  await expect(button(takeover(page), 'Acknowledge')).toBeEnabled();
+  await expectInView(value, insulin, button(takeover(page), 'Acknowledge'));
+  await inspect(page, 'takeover-low');
 
-test('D7: a warning in mid-bolus keeps Cancel in reach, at 200% text too; A5: the stop-use notice pauses basal', async ({
+  await button(takeover(page), 'Log carbs').click();
+  await expect(takeover(page)).toBeHidden();
+  await expect(field(page.getByRole('dialog'), 'Carbs')).toBeVisible();
+});
+
+test('D9: a blockage in mid-bolus says how much was given, and offers a new patch', async ({
+  page,
+}) => {
+  await seedPatient(page, withReadings([160, 164]));
+  await sendBolus(page, { carbs: '60' });
+  await expect(bolusState(page)).toHaveText('Delivering');
+  await causeOnPatch(page, 'Occlude');
+  await expect(takeover(page)).toContainText(/Patch blocked.*0\.\d\d of 6\.00\sU/);
+  await expect(button(takeover(page), 'Replace patch')).toBeEnabled();
+  await expectInView(button(takeover(page), 'Replace patch'));
+  await inspect(page, 'takeover-blocked');
+});
+
+test('A5, D7: with the stop-use notice and a running bolus, the value and Cancel are in view', async ({
+  page,
+}) => {
+  await seedPatient(page, withReadings([52, 85, 51, 90, 110]));
+  await sendBolus(page, { carbs: '80' });
+  await sendReading(page, 48);
+  const warning = takeover(page);
+  await expect(button(warning, /^Set basal to 0%/)).toBeEnabled();
+  await expectInView(
+    warning.getByTestId('warning-value'),
+    button(warning, /^Set basal to 0%/),
+    button(warning, 'Cancel bolus'),
+  );
+  await inspect(page, 'takeover-stop-use');
+});
+
+test('D7: a warning in mid-bolus keeps Cancel in reach, at 200% text too; A5: the stop-use notice stops basal', async ({
   page,
 }) => {
   await useLargeText(page);
-  await patientWithPatch(page);
-  await sendReading(page, 120);
+  await seedPatient(page, withReadings([120]));
   await sendBolus(page, { carbs: '80' });
   await expect(bolusState(page)).toHaveText('Delivering');
-  const tapCancel = await aimAt(page, button(page, 'Cancel bolus'));
+  const tapCancel = await aimAt(button(page, 'Cancel bolus'));
   await sendReading(page, 50);
-  await expect(button(takeover(page), 'Cancel bolus')).toBeInViewport({ ratio: 1 });
-  await expect(takeover(page).getByRole('heading')).toBeInViewport({ ratio: 1 });
+  await expectInView(
+    button(takeover(page), 'Cancel bolus'),
+    takeover(page).getByRole('heading'),
+    takeover(page).getByTestId('warning-value'),
+  );
   await screenshots(page, 'takeover-bolus-large');
   await tapCancel();
   await expect(takeover(page)).toContainText('Bolus: Cancelled');
@@ -40,27 +102,29 @@ test('D7: a warning in mid-bolus keeps Cancel in reach, at 200% text too; A5: th
 
 test('no tap crosses between a warning and the dose button beneath it', async ({ page }) => {
   await page.clock.install();
-  await patientWithPatch(page);
-  await sendReading(page, 120);
+  await seedPatient(page, withReadings([120]));
   await enterBolus(page, { carbs: '20' });
   await button(page, 'Review bolus').click();
-  await expect(button(page, /^Deliver /)).toBeEnabled();
-  const tapDeliver = await aimAt(page, button(page, /^Deliver /));
+  const tapDeliver = await aimAt(button(page, /^Deliver /));
 
   // From here time moves only when the test says so.
+  const panel = await openSimulator(page);
+  await field(panel, 'Reading to send').fill('320');
+  const tapSend = await aimAt(button(panel, 'Send from sensor'));
   await page.clock.pauseAt(await page.evaluate(() => Date.now() + 20_000));
-  await sendReading(page, 320);
+  await tapSend();
   await expect
     .poll(async () => (await page.clock.runFor(100), takeover(page).isVisible()))
     .toBe(true);
   const acknowledge = button(takeover(page), 'Acknowledge');
-  const tapAcknowledge = await aimAt(page, acknowledge);
+  await page.clock.runFor(500);
   await tapDeliver();
-  await tapAcknowledge();
+  await acknowledge.tap({ force: true });
   await expect(acknowledge).toBeDisabled();
   await page.clock.runFor(1000);
   await expect(acknowledge).toBeEnabled();
 
+  const tapAcknowledge = await aimAt(acknowledge);
   await tapAcknowledge();
   await expect(acknowledge).toBeDisabled();
   for (const jab of [tapAcknowledge, tapDeliver, tapAcknowledge, tapDeliver]) {

@@ -1,4 +1,6 @@
+import { MINUTE_MS } from '@companion/core';
 import { expect, type Page } from '@playwright/test';
+import type { PatientSeed } from './seed';
 import { pairDevices, setFault } from './simulator';
 import {
   button,
@@ -11,7 +13,7 @@ import {
   type TestUser,
 } from './steps';
 
-declare const window: Window & { notices: Notification[]; sirens: Set<HTMLMediaElement> };
+declare const window: Window & { notifications: Notification[]; sirens: Set<HTMLMediaElement> };
 
 export const takeover = (page: Page) => page.getByRole('alertdialog');
 
@@ -21,16 +23,62 @@ export async function answerTakeover(page: Page) {
   await expect(takeover(page)).toBeHidden();
 }
 
+export const cautionBanner = (page: Page) =>
+  page.getByTestId('caution-banner').filter({ visible: true });
+
+type Prepare = NonNullable<PatientSeed['prepare']>;
+
+/**
+ * A seed whose sensor took these readings five minutes apart, the last about a minute ago, and takes
+ * no more by itself. Every alert was answered. `before[n]` runs just ahead of reading `n`.
+ */
+export function withReadings(values: number[], before: Record<number, Prepare> = {}): PatientSeed {
+  const stepMs = 5 * MINUTE_MS;
+  return {
+    pauseSensor: true,
+    sinceMs: values.length * stepMs + MINUTE_MS,
+    async prepare(phone) {
+      const { engine, world, time } = phone;
+      const startMs = time.clock.wallMs();
+      for (const [index, mgdl] of values.entries()) {
+        await before[index]?.(phone);
+        await time.advance(startMs + (index + 1) * stepMs - time.clock.wallMs());
+        world.sensor.send(mgdl, { rateMgdlPerMin: (mgdl - (values[index - 1] ?? mgdl)) / 5 });
+        await time.advance(1000);
+        for (const { id } of engine.alerts.state.getState().alerts) engine.alerts.answer(id);
+      }
+    },
+  };
+}
+
+/** Three hours of readings that pass smoothly through these values. */
+export function curve(...through: number[]) {
+  return Array.from({ length: 36 }, (_, index) => {
+    const at = (index / 35) * (through.length - 1);
+    const [from, to] = [through[Math.floor(at)]!, through[Math.ceil(at)]!];
+    const share = at > through.length - 2 ? at % 1 : (1 - Math.cos((at % 1) * Math.PI)) / 2;
+    return Math.round(from + (to - from) * share);
+  });
+}
+
+/** For `withReadings`: a meal bolus of exactly this dose. */
+export const mealBolus =
+  (carbs: string, dose: string): Prepare =>
+  ({ engine: { calculator } }) => {
+    const review = calculator.review({ carbs }, dose);
+    expect(review.ok && calculator.send(review.value, 2)).toMatchObject({ ok: true });
+  };
+
 /** Records what the page hands to the browser's own notifications and audio. Call it first. */
 export async function listenForAlarms(page: Page) {
   await page.addInitScript(() => {
-    window.notices = [];
+    window.notifications = [];
     window.sirens = new Set();
     globalThis.Notification = new Proxy(Notification, {
       construct(Real, [title, options]) {
-        const notice = new Real(title, options);
-        window.notices.push(notice);
-        return notice;
+        const notification = new Real(title, options);
+        window.notifications.push(notification);
+        return notification;
       },
     });
     const { play } = HTMLMediaElement.prototype;
@@ -42,13 +90,18 @@ export async function listenForAlarms(page: Page) {
   return {
     sounded: () =>
       page.evaluate(() =>
-        window.notices.filter(({ silent }) => !silent).map(({ title, body }) => `${title} ${body}`),
+        window.notifications
+          .filter(({ silent }) => !silent)
+          .map(({ title, body }) => `${title} ${body}`),
       ),
     sirenOn: () =>
       page.evaluate(() =>
         [...window.sirens].some((audio) => !audio.paused && audio.currentTime > 0),
       ),
-    tapLast: () => page.evaluate(() => window.notices.at(-1)!.dispatchEvent(new Event('click'))),
+    /** The files that the app itself has played. */
+    played: () => page.evaluate(() => [...window.sirens].map(({ src }) => src)),
+    tapLast: () =>
+      page.evaluate(() => window.notifications.at(-1)!.dispatchEvent(new Event('click'))),
   };
 }
 
@@ -70,6 +123,9 @@ export async function invite(patient: Page, email: string) {
 }
 
 export async function enterCode(caregiver: Page, code: string) {
+  const row = button(caregiver, 'Enter invite code');
+  await expect(row.or(field(caregiver, 'Enter invite code'))).toBeVisible();
+  if (await row.isVisible()) await row.click();
   await field(caregiver, 'Enter invite code').fill(code);
   await button(caregiver, 'Link patient').click();
 }

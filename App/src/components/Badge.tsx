@@ -42,6 +42,6 @@ export function SimulatedMark({ className }: { className?: string }): ReactNode 
 
 /** Shows nothing once the server has the record. */
 export function UnsyncedMark(record: { synced: boolean; rejected?: string }): ReactNode {
-  if (record.rejected) return <Badge label="Refused by server" tone="caution" icon={CloudOff} />;
+  if (record.rejected) return <Badge label="On this phone only" tone="caution" icon={CloudOff} />;
   return record.synced ? null : <Badge label="Not synced" icon={CloudOff} />;
 }

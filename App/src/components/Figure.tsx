@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { Tone } from '@/lib/tone';
 import { useCramped } from '@/lib/useCramped';
 import { TintedIcon } from './Icon';
-import { Caption, Overline, Title } from './Text';
+import { Caption, Headline, Overline, Title } from './Text';
 
 interface FigureProps {
   label: string;
@@ -14,20 +14,31 @@ interface FigureProps {
   note?: string;
   icon?: LucideIcon;
   tone?: Tone;
+  large?: boolean;
   testID?: string;
 }
 
-export function Figure({ label, value, unit, note, icon, tone, testID }: FigureProps): ReactNode {
+export function Figure(props: FigureProps): ReactNode {
+  const { label, value, unit, note, icon, tone, large, testID } = props;
+  const Value = large ? Headline : Title;
+  const quiet = tone === 'inverse' ? tone : 'muted';
   return (
-    <View accessible testID={testID} className="items-center gap-1">
+    <View accessible testID={testID} className="items-center gap-0.5">
       {icon && <TintedIcon icon={icon} tone={tone} size={36} />}
-      <Title role={undefined} tone={tone} className="text-center">
+      <Value role={undefined} tone={tone} className="text-center">
         {value}
-        {unit && <Caption className="tracking-normal"> {unit}</Caption>}
-      </Title>
-      <Overline className="px-1 text-center">{label}</Overline>
+        {unit && (
+          <Caption tone={quiet} className="tracking-normal">
+            {' '}
+            {unit}
+          </Caption>
+        )}
+      </Value>
+      <Overline tone={quiet} className="text-center">
+        {label}
+      </Overline>
       {note && (
-        <Caption tone={tone ?? 'muted'} className="px-1 text-center">
+        <Caption tone={tone ?? quiet} className="px-1 text-center text-xs">
           {note}
         </Caption>
       )}
@@ -36,13 +47,14 @@ export function Figure({ label, value, unit, note, icon, tone, testID }: FigureP
 }
 
 /** Figures side by side between hairlines. With large text they stack. */
-export function FigureRow({ children }: { children: ReactNode }): ReactNode {
+export function FigureRow(props: { children: ReactNode; onColor?: boolean }): ReactNode {
   const cramped = useCramped();
+  const hairline = cn(props.onColor ? 'bg-white/30' : 'bg-border', cramped ? 'h-px' : 'w-px');
   return (
     <View className={cramped ? 'gap-3' : 'flex-row'}>
-      {Children.toArray(children).map((figure, index) => (
+      {Children.toArray(props.children).map((figure, index) => (
         <Fragment key={index}>
-          {index > 0 && <View className={cn('bg-border', cramped ? 'h-px' : 'w-px')} />}
+          {index > 0 && <View className={hairline} />}
           <View className={cramped ? undefined : 'flex-1'}>{figure}</View>
         </Fragment>
       ))}

@@ -1,28 +1,16 @@
-import {
-  ALARM_LEVELS,
-  formatReading,
-  glucoseAlarmCode,
-  isStale,
-  type GlucoseReading,
-  type GlucoseUnit,
-  type Trend,
-} from '@companion/core';
+import type { Trend } from '@companion/core';
+import { cn } from 'heroui-native/utils';
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowDownRight from 'lucide-react-native/icons/arrow-down-right';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
-import Check from 'lucide-react-native/icons/check';
 import ChevronsDown from 'lucide-react-native/icons/chevrons-down';
 import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
-import Clock from 'lucide-react-native/icons/clock';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatAge } from '@/lib/time';
 import type { Tone } from '@/lib/tone';
-import { Badge } from './Badge';
 import { Icon } from './Icon';
-import { Body, Display } from './Text';
+import { Display } from './Text';
 
 export const ARROWS: Record<Trend, { icon: LucideIcon; label: string }> = {
   up2: { icon: ChevronsUp, label: 'Rising fast' },
@@ -32,81 +20,49 @@ export const ARROWS: Record<Trend, { icon: LucideIcon; label: string }> = {
   down2: { icon: ChevronsDown, label: 'Falling fast' },
 };
 
-interface Target {
-  targetLow?: number;
-  targetHigh?: number;
-}
+// Widths as shares of the font size.
+const DIGIT = 0.62;
+const POINT = 0.3;
+const LETTER = 0.72;
+const ARROW = 0.62;
 
-interface Standing {
-  label: string;
-  tone: Tone;
-  icon?: LucideIcon;
-}
-
-const ALARMING = {
-  glucose_very_low: 'Very low',
-  glucose_low: 'Low',
-  glucose_high: 'High',
-  glucose_very_high: 'Very high',
-};
-
-const STALE: Standing = { label: 'Stale', tone: 'warning', icon: Clock };
-
-const UNPROVEN: Standing = { label: 'Age not confirmed', tone: 'caution', icon: Clock };
-
-function standingOf(valueMgdl: number, { targetLow, targetHigh }: Target): Standing | undefined {
-  const code = glucoseAlarmCode(valueMgdl);
-  if (code) return { label: ALARMING[code], tone: ALARM_LEVELS[code], icon: TriangleAlert };
-  if (targetLow === undefined || targetHigh === undefined) return undefined;
-  if (valueMgdl < targetLow) return { label: 'Below target', tone: 'default' };
-  if (valueMgdl > targetHigh) return { label: 'Above target', tone: 'default' };
-  return { label: 'In range', tone: 'good', icon: Check };
+function widthOf(character: string): number {
+  if (character === '.') return POINT;
+  return /\d/.test(character) ? DIGIT : LETTER;
 }
 
 interface GlucoseDisplayProps {
-  latest?: { reading: GlucoseReading; ageMs: number; ageUnproven?: boolean };
-  unit: GlucoseUnit;
-  /** Therapy settings, or a patient's summary. */
-  target?: Target;
+  value: string;
+  trend?: Trend;
+  tone: Tone;
+  /** The number is as large as these two allow. */
+  maxSize: number;
+  maxWidth: number;
+  className?: string;
+  testID?: string;
 }
 
-/** An old value is greyed and loses its arrow, so that it cannot pass for the present one. */
-export function GlucoseDisplay({ latest, unit, target = {} }: GlucoseDisplayProps): ReactNode {
-  if (!latest) {
-    return (
-      <View testID="glucose" className="items-center">
-        <Display aria-hidden tone="muted">
-          – –
-        </Display>
-        <Body tone="muted" className="text-center">
-          No reading yet
-        </Body>
-      </View>
-    );
-  }
-  const { reading, ageMs, ageUnproven } = latest;
-  const stale = isStale(ageMs);
-  const old = stale || ageUnproven;
-  const standing = stale ? STALE : ageUnproven ? UNPROVEN : standingOf(reading.valueMgdl, target);
-  const alarming = standing?.tone === 'warning' || standing?.tone === 'caution';
-  const tone = old ? 'muted' : alarming ? standing.tone : 'default';
-  const arrow = old || reading.trendUnknown ? undefined : ARROWS[reading.trend];
+/** A glucose value with its arrow, on one line. */
+export function GlucoseDisplay(props: GlucoseDisplayProps): ReactNode {
+  const { value, trend, tone, maxSize, maxWidth, className, testID } = props;
+  const arrow = trend && ARROWS[trend];
+  const width = [...value].reduce((sum, character) => sum + widthOf(character), arrow ? ARROW : 0);
+  const size = Math.floor(Math.min(maxSize, maxWidth / width));
   return (
-    <View accessible testID="glucose" className="items-center gap-1">
-      <View className="flex-row items-center gap-2">
-        <Display testID="glucose-value" tone={tone}>
-          {formatReading(reading.valueMgdl, unit)}
-        </Display>
-        {arrow && (
-          <View role="img" aria-label={arrow.label}>
-            <Icon icon={arrow.icon} tone={tone} size={44} strokeWidth={2.5} />
-          </View>
-        )}
-      </View>
-      <Body tone="muted" className="text-center">
-        {unit} · {formatAge(ageMs)}
-      </Body>
-      {standing && <Badge {...standing} className="mt-1 self-center" />}
+    <View className={cn('flex-row items-center', className)}>
+      <Display
+        testID={testID}
+        tone={tone}
+        allowFontScaling={false}
+        style={{ fontSize: size, lineHeight: Math.round(size * 1.1), letterSpacing: -size * 0.03 }}
+      >
+        {value}
+      </Display>
+      {arrow && (
+        <View role="img" aria-label={arrow.label}>
+          <Icon icon={arrow.icon} tone={tone} size={size * ARROW} strokeWidth={2.5} />
+        </View>
+      )}
     </View>
   );
 }

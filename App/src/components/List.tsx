@@ -46,6 +46,8 @@ interface ListRowProps {
   /** Of the icon. */
   tone?: Tone;
   onPress?: () => void;
+  /** For a row that folds others away. */
+  expanded?: boolean;
   /** At the right, in place of the chevron. Give a row with a control here no `onPress`. */
   trailing?: ReactNode;
   /** Beneath the text: badges, say. */
@@ -77,12 +79,39 @@ export function ListRow(props: ListRowProps): ReactNode {
     </>
   );
   return onPress ? (
-    <Tappable testID={testID} className={cn(classes, 'active:bg-default')} onPress={onPress}>
+    <Tappable
+      testID={testID}
+      aria-expanded={props.expanded}
+      className={cn(classes, 'active:bg-default')}
+      onPress={onPress}
+    >
       {content}
     </Tappable>
   ) : (
     <View testID={testID} className={classes}>
       {content}
+    </View>
+  );
+}
+
+interface FactRowProps {
+  icon: LucideIcon;
+  tone?: Tone;
+  label: string;
+  value: string;
+  testID?: string;
+}
+
+/** A row whose value matters more than its label. */
+export function FactRow({ icon, tone, label, value, testID }: FactRowProps): ReactNode {
+  const cramped = useCramped();
+  return (
+    <View accessible testID={testID} className="flex-row items-center gap-3 px-4 py-3">
+      {!cramped && <TintedIcon icon={icon} tone={tone} size={44} />}
+      <View className="flex-1">
+        <Caption>{label}</Caption>
+        <Strong tone={tone}>{value}</Strong>
+      </View>
     </View>
   );
 }

@@ -4,7 +4,9 @@ import { use, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { StatusLine } from '@/components/StatusLine';
+import { CautionBanner } from '@/screens/app/alerts/CautionBanner';
 import { EngineContext } from '@/stores/engine';
+import { useCovered } from '@/stores/layers';
 import { ErrorBoundary } from './ErrorBoundary';
 import { Halted } from './Halted.layout';
 
@@ -24,15 +26,20 @@ function BolusActions({ pump, onBolus }: Exits & { pump: Pump }): ReactNode {
 
 function FaultScreen({ onRetry, onBack, onBolus }: Exits & { onRetry: () => void }): ReactNode {
   const engine = use(EngineContext);
+  // A sheet or a dialog shows the banner itself.
+  const inFront = !useCovered();
   return (
-    <Halted
-      title="This screen could not be shown"
-      message="If it happens again, close the app and reopen it."
-      onRetry={onRetry}
-    >
-      {engine?.role === 'patient' && <BolusActions pump={engine.pump} onBolus={onBolus} />}
-      {onBack && <Button label="Back" variant="quiet" onPress={onBack} />}
-    </Halted>
+    <>
+      <Halted
+        title="This screen could not be shown"
+        message="If it happens again, close the app and reopen it."
+        onRetry={onRetry}
+      >
+        {engine?.role === 'patient' && <BolusActions pump={engine.pump} onBolus={onBolus} />}
+        {onBack && <Button label="Back" variant="quiet" onPress={onBack} />}
+      </Halted>
+      {inFront && <CautionBanner className="px-4 pb-safe-offset-4" />}
+    </>
   );
 }
 

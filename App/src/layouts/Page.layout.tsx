@@ -18,6 +18,8 @@ export interface PageProps {
   actions?: ReactNode;
   /** One line that stays beneath the header. */
   strip?: ReactNode;
+  /** Stays above the footer, where it moves neither the content nor the main action. */
+  banner?: ReactNode;
   /** The main action. It stays in view, above the keyboard too, unless the text is very large. */
   footer?: ReactNode;
   /** False for a page that is one list, which then does its own scrolling and padding. */
@@ -51,7 +53,7 @@ function Header({ title, onBack, mark, actions }: PageProps): ReactNode {
 
 /** The frame of every page. Once signed in, use `Screen`, which fills in the header. */
 export function Page(props: PageProps): ReactNode {
-  const { strip, footer, scroll = true, overTabs, children } = props;
+  const { strip, banner, footer, scroll = true, overTabs, children } = props;
   const [footerHeight, setFooterHeight] = useState(0);
   const cramped = useCramped();
   const pinned = Boolean(footer) && !(cramped && scroll);
@@ -61,10 +63,7 @@ export function Page(props: PageProps): ReactNode {
       {strip}
       <View className="flex-1 px-safe">
         {scroll ? (
-          <FormScroll
-            footerHeight={pinned ? footerHeight : 0}
-            contentContainerStyle={{ flexGrow: 1 }}
-          >
+          <FormScroll footerHeight={footerHeight} contentContainerStyle={{ flexGrow: 1 }}>
             <View
               className={cn(COLUMN, 'grow gap-4 p-4', !pinned && !overTabs && 'pb-safe-offset-6')}
             >
@@ -76,18 +75,19 @@ export function Page(props: PageProps): ReactNode {
           <View className={cn(COLUMN, 'flex-1')}>{children}</View>
         )}
       </View>
-      {pinned && (
-        <OnKeyboard>
-          <View
-            className="bg-background px-safe"
-            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-          >
+      <OnKeyboard>
+        <View
+          className="bg-background px-safe"
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        >
+          {(banner || pinned) && (
             <View className={cn(COLUMN, 'gap-3 px-4 pt-3', overTabs ? 'pb-3' : 'pb-safe-offset-4')}>
-              {footer}
+              {banner}
+              {pinned && footer}
             </View>
-          </View>
-        </OnKeyboard>
-      )}
+          )}
+        </View>
+      </OnKeyboard>
     </View>
   );
 }

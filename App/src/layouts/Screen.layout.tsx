@@ -1,14 +1,17 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { use, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { SimulatedMark } from '@/components/Badge';
 import { IconButton } from '@/components/Button';
+import { CautionBanner } from '@/screens/app/alerts/CautionBanner';
 import { SimulatorButton } from '@/screens/app/simulator/SimulatorButton';
 import { useEngine } from '@/stores/engine';
+import { useCovered } from '@/stores/layers';
 import { useShowsSimulatedData } from '@/stores/simulated';
+import { PartBoundary } from './Boundaries';
 import { Page, type PageProps } from './Page.layout';
 import { SyncStrip } from './SyncStrip';
 
@@ -43,7 +46,10 @@ interface ScreenProps extends Pick<
 /** A signed-in page. A tab gets Alerts and Settings in its header; any other gets Back. */
 export function Screen({ onBack, actions, ...page }: ScreenProps): ReactNode {
   const navigation = useNavigation();
-  const { role } = useEngine();
+  const { role, alerts } = useEngine();
+  const hasCaution = useStore(alerts.state, (state) => state.banner !== undefined);
+  const focused = useIsFocused();
+  const covered = useCovered();
   const simulated = useShowsSimulatedData();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   return (
@@ -52,7 +58,12 @@ export function Screen({ onBack, actions, ...page }: ScreenProps): ReactNode {
       overTabs={isTab}
       onBack={isTab || onBack === null ? undefined : (onBack ?? (() => navigation.goBack()))}
       mark={simulated && <SimulatedMark className="bg-transparent px-0 py-0" />}
-      strip={<SyncStrip />}
+      strip={
+        <PartBoundary name="The sync status">
+          <SyncStrip />
+        </PartBoundary>
+      }
+      banner={hasCaution && focused && !covered && <CautionBanner />}
       actions={
         <>
           {actions}

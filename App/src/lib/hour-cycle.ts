@@ -1,6 +1,6 @@
-const { hour12 } = new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions();
+import { getCalendars } from 'expo-localization';
 
-/** A browser tells only the custom of its language. */
+/** The phone's own switch, which can differ from the custom of its region. */
 export function uses24HourClock(): boolean {
-  return !hour12;
+  return getCalendars()[0].uses24hourClock ?? true;
 }

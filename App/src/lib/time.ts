@@ -39,6 +39,14 @@ export function formatDayAndClock(at: When, nowMs: number): string {
   return `${formatDay(at, nowMs)}, ${formatClock(at)}`;
 }
 
+/** For the middle of a sentence: "14:05", or on another day "14:05 yesterday". */
+export function formatWhen(at: When, nowMs: number): string {
+  const daysAhead = differenceInCalendarDays(at, nowMs);
+  if (daysAhead === 0) return formatClock(at);
+  if (Math.abs(daysAhead) > 1) return `${formatClock(at)} on ${formatDay(at, nowMs)}`;
+  return `${formatClock(at)} ${daysAhead > 0 ? 'tomorrow' : 'yesterday'}`;
+}
+
 /** "45 min", "2 h 30 min" or "3 d 11 h", rounded down. */
 export function formatDuration(durationMs: number): string {
   const minutes = Math.max(0, Math.floor(durationMs / MINUTE_MS));

@@ -1,7 +1,8 @@
 import { useCSSVariable } from 'uniwind';
 
 /** In the product's words: a caution is amber and a warning red. HeroUI calls amber "warning". */
-export type Tone = 'default' | 'muted' | 'accent' | 'good' | 'caution' | 'warning' | 'inverse';
+export type Tone =
+  'default' | 'muted' | 'accent' | 'good' | 'caution' | 'warning' | 'inverse' | 'onAmber';
 
 interface ToneStyle {
   text: string;
@@ -17,6 +18,11 @@ export const TONES: Record<Tone, ToneStyle> = {
   caution: { text: 'text-warning-ink', tint: 'bg-warning/15', variable: '--color-warning-ink' },
   warning: { text: 'text-danger-ink', tint: 'bg-danger/12', variable: '--color-danger-ink' },
   inverse: { text: 'text-white', tint: 'bg-black/20', variable: '--color-accent-foreground' },
+  onAmber: {
+    text: 'text-warning-foreground',
+    tint: 'bg-black/10',
+    variable: '--color-warning-foreground',
+  },
 };
 
 /** For what takes no class: icons, drawings and charts. */

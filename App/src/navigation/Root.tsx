@@ -8,9 +8,11 @@ import { coveredProps } from '@/components/overlays/modal';
 import { ToastHost } from '@/components/overlays/Toast';
 import { ScreenBoundary } from '@/layouts/Boundaries';
 import { AlarmTakeover } from '@/screens/app/alerts/AlarmTakeover';
+import { LogSheet } from '@/screens/app/log/Log.sheet';
 import { SignInAgain } from '@/screens/onboarding/SignInAgain';
 import { EngineContext, useAccount } from '@/stores/engine';
 import { useCovered } from '@/stores/layers';
+import { closeLogSheet, useLogSheet } from '@/stores/log-sheet';
 import { navigationRef } from './routes';
 import { SignedInNavigator } from './SignedIn';
 import { SignedOutNavigator } from './SignedOut';
@@ -24,6 +26,10 @@ function Screens({ children }: { children: ReactNode }): ReactNode {
       {children}
     </View>
   );
+}
+
+function Log(): ReactNode {
+  return <LogSheet open={useLogSheet().open} onClose={closeLogSheet} />;
 }
 
 export function Root(): ReactNode {
@@ -44,6 +50,7 @@ export function Root(): ReactNode {
         <Screens>
           <ScreenBoundary>{engine ? <SignedInNavigator /> : <SignedOutNavigator />}</ScreenBoundary>
         </Screens>
+        {engine?.role === 'patient' && <Log />}
         {engine && <SignInAgain />}
         {engine && <AlarmTakeover />}
         <PortalHost />

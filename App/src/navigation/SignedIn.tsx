@@ -13,6 +13,7 @@ import { WatchScreen } from '@/screens/app/care/Watch.screen';
 import { HistoryScreen } from '@/screens/app/history/History.screen';
 import { HomeScreen } from '@/screens/app/home/Home.screen';
 import { PairingScreen } from '@/screens/app/pairing/Pairing.screen';
+import { PatchChangeScreen } from '@/screens/app/patch-change/PatchChange.screen';
 import { ReadinessScreen } from '@/screens/app/readiness/Readiness.screen';
 import { AccountScreen } from '@/screens/app/settings/Account.screen';
 import { NoticeScreen } from '@/screens/app/settings/Notice.screen';
@@ -72,7 +73,7 @@ export function SignedInNavigator(): ReactNode {
       {role === 'patient' ? (
         <>
           <Stack.Screen name="Pairing" component={PairingScreen} />
-          <Stack.Screen name="PatchChange" component={PairingScreen} />
+          <Stack.Screen name="PatchChange" component={PatchChangeScreen} />
           <Stack.Screen name="Therapy" component={TherapyScreen} />
           <Stack.Screen name="Bolus" component={BolusScreen} />
           <Stack.Screen name="BolusProgress" component={BolusProgressScreen} />

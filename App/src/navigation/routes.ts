@@ -26,8 +26,11 @@ export type SignedInRoutes = {
   Readiness: undefined;
   // A patient's
   Pairing: undefined;
-  /** Stop and remove, pair, resume basal. It ends by going back to the screen that opened it. */
-  PatchChange: undefined;
+  /**
+   * Stop and remove, pair, resume basal; then back to the screen that opened it. `keepPatch` goes
+   * straight to the last step, for a new patch with no program.
+   */
+  PatchChange: { keepPatch?: boolean } | undefined;
   /** `then` is where the patient was going when settings turned out to be missing. */
   Therapy: { then?: 'Bolus' | 'BasalPrograms' | 'TempBasal'; afterPairing?: boolean } | undefined;
   Bolus: { retryOf?: string } | undefined;

@@ -2,6 +2,7 @@ import { Portal } from 'heroui-native/portal';
 import { use, useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { ScreenBoundary } from '@/layouts/Boundaries';
+import { CautionBanner } from '@/screens/app/alerts/CautionBanner';
 import { EngineContext } from '@/stores/engine';
 import { LAYER_RANKS, openLayer, useCovered } from '@/stores/layers';
 import { coveredProps, useModalBehaviour } from './modal';
@@ -33,7 +34,12 @@ function Frame({ kind, label, onBack, children }: LayerProps): ReactNode {
       onAccessibilityEscape={onBack}
       {...coveredProps(covered)}
     >
-      <ScreenBoundary onBack={onBack}>{children}</ScreenBoundary>
+      {kind !== 'alarm' && !covered && (
+        <CautionBanner className="bg-black/60 px-4 pt-safe-offset-2" />
+      )}
+      <View className="flex-1">
+        <ScreenBoundary onBack={onBack}>{children}</ScreenBoundary>
+      </View>
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { Segmented } from '@/components/fields/Segmented';
 import { TextField } from '@/components/fields/TextField';
 import { Notice } from '@/components/Notice';
 import { useLeaveGuard } from '@/components/overlays/LeaveGuard';
+import { Refusal } from '@/components/Refusal';
 import { Page } from '@/layouts/Page.layout';
 import { GLUCOSE_UNIT_OPTIONS } from '@/lib/units';
 import { useForm } from '@/lib/useForm';
@@ -31,13 +32,13 @@ export function AccountDetailsScreen({
       onBack={() => navigation.goBack()}
       footer={
         <>
-          {form.errors.form && <Notice tone="warning" message={form.errors.form} />}
+          <Refusal message={form.errors.form} />
           <Button label="Create account" onPress={submit} />
         </>
       }
     >
       {!isPatient && (
-        <Notice message="Use the e-mail address that you were invited at. An invite code works with no other." />
+        <Notice message="Use the e-mail address that the patient invited. Their code works only with that one." />
       )}
       <TextField
         label="Name"

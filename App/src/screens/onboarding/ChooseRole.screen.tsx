@@ -3,9 +3,9 @@ import type { LucideIcon } from 'lucide-react-native';
 import Droplet from 'lucide-react-native/icons/droplet';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
 import { Card } from '@/components/Card';
 import { TintedIcon } from '@/components/Icon';
+import { Tappable } from '@/components/Tappable';
 import { Body, Caption, Title } from '@/components/Text';
 import { Page } from '@/layouts/Page.layout';
 import type { RouteProps } from '@/navigation/routes';
@@ -29,9 +29,8 @@ export function ChooseRoleScreen({ navigation, route }: RouteProps<'ChooseRole'>
   return (
     <Page title="Choose your role" onBack={() => navigation.goBack()}>
       {ROLES.map(({ role, icon, title, detail }) => (
-        <Pressable
+        <Tappable
           key={role}
-          role="button"
           className="rounded-3xl active:opacity-70"
           onPress={() => navigation.navigate('AccountDetails', { ...route.params, role })}
         >
@@ -42,9 +41,9 @@ export function ChooseRoleScreen({ navigation, route }: RouteProps<'ChooseRole'>
             </Title>
             <Body tone="muted">{detail}</Body>
           </Card>
-        </Pressable>
+        </Tappable>
       ))}
-      <Caption className="px-4 text-center">An account keeps its role.</Caption>
+      <Caption className="px-4 text-center">You cannot change this later.</Caption>
     </Page>
   );
 }

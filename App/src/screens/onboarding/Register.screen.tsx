@@ -16,16 +16,23 @@ export function RegisterScreen({ navigation }: RouteProps<'Register'>): ReactNod
   };
 
   return (
-    <Page title="Before you start" onBack={() => navigation.goBack()}>
+    <Page
+      title="Before you start"
+      onBack={() => navigation.goBack()}
+      footer={
+        <>
+          <CheckboxField
+            label="I have read and accept this notice"
+            value={noticeAccepted}
+            error={tried && !noticeAccepted ? 'Tick the box to continue.' : undefined}
+            className="px-2"
+            onChange={setNoticeAccepted}
+          />
+          <Button label="Continue" onPress={proceed} />
+        </>
+      }
+    >
       <NoticePoints />
-      <CheckboxField
-        label="I have read and accept this notice"
-        value={noticeAccepted}
-        error={tried && !noticeAccepted ? 'Tick the box to continue.' : undefined}
-        className="mt-auto px-2"
-        onChange={setNoticeAccepted}
-      />
-      <Button label="Continue" onPress={proceed} />
     </Page>
   );
 }

@@ -38,7 +38,7 @@ export function SignInAgain(): ReactNode {
           title="Your sign-in has ended"
           message={
             role === 'patient'
-              ? 'Your patch, your sensor and this phone’s alarms keep working, and you can dose offline. Caregivers get none of your alarms until you sign in.'
+              ? 'You can still dose, and this phone still alarms. Caregivers get no alarms until you sign in.'
               : 'No alarm can reach this phone until you sign in.'
           }
         >

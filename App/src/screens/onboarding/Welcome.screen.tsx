@@ -22,15 +22,15 @@ export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>): ReactNode 
           Insulin Patch Companion
         </Headline>
         <Body tone="muted" className="text-center">
-          Dose through your patch, follow your glucose, and keep the people who care for you in the
-          know.
+          Give insulin from your phone, follow your glucose, and share alarms with the people who
+          care for you.
         </Body>
       </View>
       <View className="gap-3">
         <Button label="Create account" onPress={() => navigation.navigate('Register')} />
         <Button label="Sign in" variant="secondary" onPress={() => navigation.navigate('SignIn')} />
         {IS_SIMULATOR_BUILD && (
-          <Caption className="text-center">This build uses simulated devices.</Caption>
+          <Caption className="text-center">This is a demo. Its devices are simulated.</Caption>
         )}
       </View>
     </ScrollView>

@@ -1,72 +1,107 @@
 import type { Alert } from '@companion/core';
 import Check from 'lucide-react-native/icons/check';
-import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, ScrollView, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
-import { SimulatedMark } from '@/components/Badge';
 import { Button } from '@/components/Button';
-import { Icon } from '@/components/Icon';
+import { ConcernCard } from '@/components/concerns/ConcernCard';
 import { Layer } from '@/components/overlays/Layer';
-import { Body, Caption, Headline, Overline, Title } from '@/components/Text';
+import { Body, Headline } from '@/components/Text';
+import { PartBoundary } from '@/layouts/Boundaries';
+import { ErrorBoundary } from '@/layouts/ErrorBoundary';
 import { useCramped } from '@/lib/useCramped';
 import { useNow } from '@/lib/useNow';
-import { startSiren } from '@/services/siren.service';
 import { useEngine } from '@/stores/engine';
+import { stopUseConcern } from './alert-concerns';
 import { AlertProgress } from './components/AlertProgress';
 import { CancelBolus } from './components/CancelBolus';
-import { useNoticeTaps } from './hooks/useNoticeTaps';
+import { NextStepButton } from './components/NextStepButton';
+import { StopBasal } from './components/StopBasal';
+import { WarningPanel } from './components/WarningPanel';
+import { useAlarmSounds } from './hooks/useAlarmSounds';
+import { useNotificationTaps } from './hooks/useNotificationTaps';
 import { useTapGuard } from './hooks/useTapGuard';
-import { StopUseCards } from './StopUseCards';
-import { ANSWER_LABELS, describeTime, titleOf } from './wording';
+import { ANSWER_LABELS, titleOf } from './wording';
 
-function Warning({ alert, armed }: { alert: Alert; armed: boolean }): ReactNode {
+const COLUMN = 'w-full max-w-[560px] gap-3 self-center px-4 pt-3';
+
+interface WarningProps {
+  alert: Alert;
+  armed: boolean;
+}
+
+function Details({ alert, armed }: WarningProps): ReactNode {
   const { alerts, role } = useEngine();
-  const hasStopUse = useStore(alerts.state, (state) => state.stopUse.length > 0);
-  const cramped = useCramped();
   const nowMs = useNow();
+  const notice = useStore(alerts.state, ({ stopUse }) =>
+    stopUse.find(({ patientId, brief }) => patientId === alert.alarm.userId && !brief),
+  );
+  const actions = role === 'patient' && notice?.side === 'low' && (
+    <StopBasal offered={notice.offers.stopBasal} disabled={!armed} />
+  );
+  return (
+    <>
+      <WarningPanel alert={alert} compact={notice !== undefined} />
+      <View className={`${COLUMN} web:empty:hidden`}>
+        {notice && (
+          <ConcernCard concern={{ ...stopUseConcern(notice, nowMs), detail: undefined, actions }} />
+        )}
+        <AlertProgress alert={alert} className="self-center" />
+      </View>
+    </>
+  );
+}
+
+/** Stands in if the details cannot be drawn, so that the warning can still be read and answered. */
+function BareWarning({ alert }: { alert: Alert }): ReactNode {
+  return (
+    <View className="grow justify-center gap-2 bg-danger p-safe-offset-4">
+      <Headline role="heading" tone="inverse" className="text-center">
+        {titleOf(alert)}
+      </Headline>
+      <Body tone="inverse" className="text-center">
+        {alert.body}
+      </Body>
+    </View>
+  );
+}
+
+function Warning({ alert, armed }: WarningProps): ReactNode {
+  const { alerts, role } = useEngine();
+  const cramped = useCramped();
+  const answer = (): void => alerts.answer(alert.id);
+  const nextStep = alert.nextStep && (
+    <NextStepButton
+      step={alert.nextStep}
+      variant="secondary"
+      size="medium"
+      disabled={!armed}
+      onPress={answer}
+    />
+  );
   return (
     <>
       <ScrollView contentContainerClassName="grow" tabIndex={Platform.OS === 'web' ? 0 : undefined}>
-        <View className="grow items-center justify-center gap-2 rounded-b-4xl bg-danger px-4 pt-safe-offset-6 pb-6">
-          {!cramped && <Icon icon={OctagonAlert} tone="inverse" size={48} />}
-          <Overline tone="inverse" className="text-center">
-            {hasStopUse ? 'Warning · stop-use notice below' : 'Warning'}
-          </Overline>
-          <Headline role="heading" tone="inverse" className="max-w-full text-center">
-            {alert.title}
-          </Headline>
-          {alert.patientName !== undefined && (
-            <Title role={undefined} tone="inverse" className="max-w-full text-center">
-              {alert.patientName}
-            </Title>
-          )}
-          <Body tone="inverse" className="max-w-[528px] text-center text-lg">
-            {alert.body}
-          </Body>
-          <Caption tone="inverse" className="text-center">
-            {describeTime(alert, nowMs)}
-            {!alert.active && ' · It has since ended'}
-          </Caption>
-        </View>
-        <View className="w-full max-w-[560px] gap-4 self-center px-4 pt-4">
-          <StopUseCards takeover={{ armed }} />
-          <View className="flex-row flex-wrap justify-center gap-2">
-            <AlertProgress alert={alert} />
-            {alert.alarm.simulated && <SimulatedMark />}
-          </View>
-        </View>
+        <ErrorBoundary key={alert.id} fallback={() => <BareWarning alert={alert} />}>
+          <Details alert={alert} armed={armed} />
+        </ErrorBoundary>
+        {cramped && <View className={COLUMN}>{nextStep}</View>}
       </ScrollView>
       {/* Cancel lies lowest, where the bolus screen has it, and works from the first moment. */}
-      <View className="w-full max-w-[560px] gap-3 self-center px-4 pt-3 pb-safe-offset-4">
+      <View className={`${COLUMN} pb-safe-offset-4`}>
+        {!cramped && nextStep}
         <Button
           label={ANSWER_LABELS[role]}
           icon={Check}
           size="large"
           disabled={!armed}
-          onPress={() => alerts.answer(alert.id)}
+          onPress={answer}
         />
-        {role === 'patient' && <CancelBolus />}
+        {role === 'patient' && (
+          <PartBoundary name="The bolus">
+            <CancelBolus />
+          </PartBoundary>
+        )}
       </View>
     </>
   );
@@ -76,14 +111,8 @@ function Warning({ alert, armed }: { alert: Alert; armed: boolean }): ReactNode 
 export function AlarmTakeover(): ReactNode {
   const takeover = useStore(useEngine().alerts.state, (state) => state.takeover);
   const { shown, armed, onTouch } = useTapGuard(takeover);
-  const sounding = takeover !== undefined;
-  const spoken = takeover && `Warning. ${titleOf(takeover)}. ${takeover.body}`;
-
-  useNoticeTaps();
-  useEffect(() => (sounding ? startSiren() : undefined), [sounding]);
-  useEffect(() => {
-    if (spoken) AccessibilityInfo.announceForAccessibility(spoken);
-  }, [spoken]);
+  useNotificationTaps();
+  useAlarmSounds();
 
   if (!shown) return null;
   return (

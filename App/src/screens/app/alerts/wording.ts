@@ -1,9 +1,16 @@
 import type { Alert, Role } from '@companion/core';
-import { formatClock, formatDayAndClock } from '@/lib/time';
+import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { formatDayAndClock, formatWhen } from '@/lib/time';
 
 export const ANSWER_LABELS: Record<Role, string> = {
   patient: 'Acknowledge',
   caregiver: 'Mark as seen',
+};
+
+export const LEVELS = {
+  warning: { label: 'Warning', icon: OctagonAlert },
+  caution: { label: 'Caution', icon: TriangleAlert },
 };
 
 export function titleOf({ title, patientName }: Alert): string {
@@ -14,16 +21,16 @@ export function titleOf({ title, patientName }: Alert): string {
 export function describeTime({ alarm, alarmIds, firstRaisedAt }: Alert, nowMs: number): string {
   const time = formatDayAndClock(alarm.raisedAt, nowMs);
   if (alarmIds.length === 1) return time;
-  return `${time} · ${alarmIds.length} warnings since ${formatClock(firstRaisedAt)}`;
+  return `${time} · ${alarmIds.length} warnings since ${formatWhen(firstRaisedAt, nowMs)}`;
 }
 
 export function describeRelay({ stage, names }: NonNullable<Alert['relay']>): string {
   const who = names.join(', ') || 'a caregiver';
   switch (stage) {
     case 'waiting':
-      return 'Waiting to be sent';
+      return 'Not sent to caregivers yet';
     case 'sent':
-      return 'No caregiver has received it';
+      return 'No caregiver has received it yet';
     case 'reached':
       return `Reached ${who}, not seen yet`;
     case 'seen':

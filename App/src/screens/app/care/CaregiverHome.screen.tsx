@@ -1,70 +1,96 @@
-import type { Bolus } from '@companion/core';
 import { useNavigation } from '@react-navigation/native';
-import Eye from 'lucide-react-native/icons/eye';
-import Syringe from 'lucide-react-native/icons/syringe';
+import Moon from 'lucide-react-native/icons/moon';
+import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { describeBolus } from '@/components/bolus/describe-bolus';
+import { Card } from '@/components/Card';
+import type { Concern } from '@/components/concerns/concern';
+import { Concerns } from '@/components/concerns/Concerns';
 import { EmptyState } from '@/components/EmptyState';
 import { ListRow, ListSection } from '@/components/List';
-import { Banners } from '@/layouts/Banners';
+import { Sheet } from '@/components/overlays/Sheet';
+import { HomeLayout } from '@/layouts/Home.layout';
 import { Screen } from '@/layouts/Screen.layout';
-import { formatDayAndClock } from '@/lib/time';
 import { useNow } from '@/lib/useNow';
 import { useCaregiver } from '@/stores/engine';
-import { ActiveAlerts } from './components/ActiveAlerts';
+import { ReadinessBanner } from '../readiness/ReadinessBanner';
+import { PatientFacts } from './components/PatientFacts';
 import { PatientGlucose } from './components/PatientGlucose';
 import { PatientPicker } from './components/PatientPicker';
 import { RedeemForm } from './components/RedeemForm';
-import { RemovedNotices } from './components/RemovedNotices';
+import { patientConcerns, useOwnConcerns } from './hooks/useCareConcerns';
+import { useOverviews } from './hooks/useOverviews';
 
-function LastBolus({ bolus }: { bolus: Bolus | undefined }): ReactNode {
-  const nowMs = useNow();
-  if (!bolus) return <ListRow icon={Syringe} title="No bolus yet" />;
-  const { title, tone, lines } = describeBolus(bolus);
+function Links(): ReactNode {
+  const navigation = useNavigation();
+  const [entering, setEntering] = useState(false);
+  const close = (): void => setEntering(false);
   return (
-    <ListRow
-      testID="last-bolus"
-      icon={Syringe}
-      tone={tone === 'info' ? 'accent' : tone}
-      title={`Last bolus: ${title}`}
-      detail={[...lines, formatDayAndClock(bolus.createdAt, nowMs)].join('\n')}
-    />
+    <>
+      <ListSection>
+        <ListRow
+          icon={Moon}
+          title="Watch screen"
+          detail="A dim display for the bedside"
+          onPress={() => navigation.navigate('Watch')}
+        />
+        <ListRow icon={UserRoundPlus} title="Enter invite code" onPress={() => setEntering(true)} />
+      </ListSection>
+      <Sheet open={entering} title="Link another patient" onClose={close}>
+        <RedeemForm onLinked={close} />
+      </Sheet>
+    </>
   );
 }
 
+function named(concern: Concern, name: string): Concern {
+  const { title, line = title } = concern;
+  return { ...concern, title: `${name}: ${title}`, line: `${name}: ${line}` };
+}
+
 export function CaregiverHomeScreen(): ReactNode {
-  const navigation = useNavigation();
-  const { patients, selectedId } = useStore(useCaregiver().care.state);
-  const patient = patients.find(({ id }) => id === selectedId);
-  return (
-    <Screen title="Home">
-      <RemovedNotices />
-      <Banners />
-      <PatientPicker />
-      {patient ? (
-        <>
-          <PatientGlucose patient={patient} />
-          <ActiveAlerts />
-          <ListSection>
-            <LastBolus bolus={patient.lastBolus} />
-            <ListRow
-              icon={Eye}
-              title="Watch screen"
-              detail="Keeps the screen on, for the bedside"
-              onPress={() => navigation.navigate('Watch')}
-            />
-          </ListSection>
-        </>
-      ) : (
+  const { care, alerts } = useCaregiver();
+  const selectedId = useStore(care.state, (state) => state.selectedId);
+  const alertsState = useStore(alerts.state);
+  const patients = useOverviews();
+  const own = useOwnConcerns();
+  const nowMs = useNow();
+  const patient = patients.find(({ summary }) => summary.id === selectedId);
+
+  if (!patient) {
+    return (
+      <Screen title="Home">
+        <Concerns concerns={own} />
+        <ReadinessBanner />
         <EmptyState
           icon={UsersRound}
           title="Nobody shares with you"
-          message="Ask the patient to invite you from Sharing in their app, and to give you the code."
+          message="Ask the patient to invite you from Sharing in their app. They will give you a code."
         />
-      )}
-      <RedeemForm first={!patient} />
-    </Screen>
+        <Card>
+          <RedeemForm />
+        </Card>
+      </Screen>
+    );
+  }
+
+  const theirs = patientConcerns(patient.summary, alertsState, nowMs).map((concern) =>
+    patients.length > 1 ? named(concern, patient.label) : concern,
+  );
+  const concerns = [
+    ...theirs.filter(({ tone }) => tone === 'warning'),
+    ...own,
+    ...theirs.filter(({ tone }) => tone !== 'warning'),
+  ];
+  return (
+    <HomeLayout concerns={concerns}>
+      <PatientPicker />
+      <PatientGlucose patient={patient} />
+      <Concerns concerns={concerns} />
+      <ReadinessBanner />
+      <PatientFacts patient={patient} />
+      <Links />
+    </HomeLayout>
   );
 }

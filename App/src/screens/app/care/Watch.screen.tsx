@@ -1,67 +1,65 @@
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { useEffect, useState, type ReactNode } from 'react';
-import { AppState, Platform } from 'react-native';
+import { StatusBar } from 'expo-status-bar';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
+import { ScopedTheme } from 'uniwind';
 import { useStore } from 'zustand';
-import { Notice } from '@/components/Notice';
-import { Screen } from '@/layouts/Screen.layout';
-import { useCaregiver } from '@/stores/engine';
+import { IconButton } from '@/components/Button';
+import { Caption, Strong, Title } from '@/components/Text';
+import { formatClock } from '@/lib/time';
+import { useNow } from '@/lib/useNow';
+import type { RouteProps } from '@/navigation/routes';
+import { useCovered } from '@/stores/layers';
 import { readinessStore } from '@/stores/readiness.store';
-import { ActiveAlerts } from './components/ActiveAlerts';
-import { PatientGlucose } from './components/PatientGlucose';
-import { RemovedNotices } from './components/RemovedNotices';
+import { CautionBanner } from '../alerts/CautionBanner';
+import { BedsideGlucose } from './components/BedsideGlucose';
+import { useOwnConcerns } from './hooks/useCareConcerns';
+import { useOverviews } from './hooks/useOverviews';
+import { useScreenAwake } from './hooks/useScreenAwake';
 
-const TAG = 'watch';
-
-const ADVICE =
-  Platform.OS === 'ios'
-    ? 'Leave this open, plugged in, with the volume up. If you lock the iPhone or open another app, no alarm arrives until you come back.'
-    : 'Leave this open, plugged in, with the volume up.';
-
-/** False when the system refused. A browser lets go whenever its tab is hidden, so it asks again. */
-function useScreenAwake(): boolean {
-  const [awake, setAwake] = useState(true);
-  useEffect(() => {
-    const hold = (): void => {
-      if (AppState.currentState !== 'active') return;
-      activateKeepAwakeAsync(TAG).then(
-        () => setAwake(true),
-        () => setAwake(false),
-      );
-    };
-    const subscription = AppState.addEventListener('change', hold);
-    hold();
-    return () => {
-      subscription.remove();
-      deactivateKeepAwake(TAG).catch(() => undefined);
-    };
-  }, []);
-  return awake;
-}
-
-export function WatchScreen(): ReactNode {
-  const patients = useStore(useCaregiver().care.state, (state) => state.patients);
+/** A bedside display: black in either theme, with the screen kept on. */
+export function WatchScreen({ navigation }: RouteProps<'Watch'>): ReactNode {
+  const patients = useOverviews();
   const checks = useStore(readinessStore, (state) => state.readiness?.checks) ?? [];
-  const problems = checks.filter(({ state, fix }) => state === 'problem' && fix !== 'watchScreen');
   const awake = useScreenAwake();
+  const covered = useCovered();
+  const nowMs = useNow();
+  const problems = [
+    ...useOwnConcerns().map(({ title }) => title),
+    ...checks
+      .filter(({ state, fix }) => state === 'problem' && fix !== 'watchScreen')
+      .map(({ title }) => title),
+    ...(awake ? [] : ['The screen may turn off. Switch off auto-lock.']),
+  ];
   return (
-    <Screen title="Watch">
-      <RemovedNotices />
-      {problems.map(({ id, title, detail }) => (
-        <Notice key={id} tone="caution" title={title} message={detail} />
-      ))}
-      {patients.map((patient) => (
-        <PatientGlucose key={patient.id} patient={patient} />
-      ))}
-      {awake ? (
-        <Notice title="The screen stays on" message={ADVICE} />
-      ) : (
-        <Notice
-          tone="warning"
-          title="The screen may turn off"
-          message={`Turn off auto-lock in system settings. ${ADVICE}`}
-        />
-      )}
-      <ActiveAlerts />
-    </Screen>
+    <ScopedTheme theme="dark">
+      <View className="flex-1 bg-black p-safe-offset-4">
+        <StatusBar style="light" />
+        <View className="flex-row items-center gap-3">
+          <IconButton icon={ArrowLeft} label="Back" onPress={() => navigation.goBack()} />
+          <Title tone="muted" className="flex-1">
+            Watch
+          </Title>
+          <Strong tone="muted">{formatClock(nowMs)}</Strong>
+        </View>
+        <ScrollView
+          tabIndex={Platform.OS === 'web' ? 0 : undefined}
+          contentContainerClassName="grow gap-2 py-2"
+        >
+          {problems.map((problem) => (
+            <Strong key={problem} role="alert" tone="caution" className="text-center">
+              {problem}
+            </Strong>
+          ))}
+          <View className="grow justify-evenly gap-6">
+            {patients.map((patient) => (
+              <BedsideGlucose key={patient.summary.id} patient={patient} count={patients.length} />
+            ))}
+          </View>
+          <Caption className="text-center">Keep the phone plugged in, with the volume up.</Caption>
+        </ScrollView>
+        {!covered && <CautionBanner />}
+      </View>
+    </ScopedTheme>
   );
 }

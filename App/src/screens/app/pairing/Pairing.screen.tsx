@@ -6,19 +6,21 @@ import { Screen } from '@/layouts/Screen.layout';
 import type { RouteProps } from '@/navigation/routes';
 import { usePatient } from '@/stores/engine';
 import { BluetoothIntro } from './components/BluetoothIntro';
-import { BluetoothProblem } from './components/BluetoothProblem';
 import { GlucoseDeviceSection } from './components/GlucoseDeviceSection';
 import { PatchSection } from './components/PatchSection';
+import { RadioProblem } from './components/RadioProblem';
+import { useBasalSetUp } from './hooks/useBasalSetUp';
 import { useScan } from './hooks/useScan';
 
-export function PairingScreen({ navigation }: RouteProps<'Pairing' | 'PatchChange'>): ReactNode {
-  const { pairing, pump, glucose, settings } = usePatient();
+export function PairingScreen({ navigation }: RouteProps<'Pairing'>): ReactNode {
+  const { pairing, pump, glucose } = usePatient();
   const radio = useStore(pairing.state, (state) => state.radio);
   const isPairing = useStore(pairing.state, (state) => state.pairing !== undefined);
   const hasPatch = useStore(pump.state, (state) => state.patch !== undefined);
   const hasGlucoseDevice = useStore(glucose.state, (state) => Boolean(state.sensor ?? state.meter));
   const hasDevice = hasPatch || hasGlucoseDevice;
   const [isExplained, setExplained] = useState(hasDevice || radio !== 'closed');
+  const setUpBasal = useBasalSetUp();
   useScan(isExplained);
 
   useEffect(() => {
@@ -27,11 +29,10 @@ export function PairingScreen({ navigation }: RouteProps<'Pairing' | 'PatchChang
   }, [pump, glucose]);
 
   const proceed = (): void => {
-    const { patch, program } = pump.state.getState();
-    if (!patch || program) navigation.goBack();
-    else if (settings.state.getState().therapy) {
-      navigation.replace('BasalPrograms', { afterPairing: true });
-    } else navigation.replace('Therapy', { then: 'BasalPrograms', afterPairing: true });
+    const { patch, program, lastProgram } = pump.state.getState();
+    if (patch?.condition !== 'ok' || program) navigation.goBack();
+    else if (lastProgram) navigation.replace('PatchChange', { keepPatch: true });
+    else setUpBasal();
   };
 
   return (
@@ -50,11 +51,11 @@ export function PairingScreen({ navigation }: RouteProps<'Pairing' | 'PatchChang
       }
     >
       {!isExplained && <BluetoothIntro />}
-      <BluetoothProblem radio={radio} />
+      <RadioProblem />
       <PatchSection />
       <GlucoseDeviceSection kind="sensor" />
       <GlucoseDeviceSection kind="meter" />
-      <Notice message="This app is for use only with its matching patch, and pairs no other. Check each serial number against the one on your device." />
+      <Notice message="This app works only with its matching patch. Check each serial number against the one on your device." />
     </Screen>
   );
 }

@@ -39,7 +39,7 @@ export function CredentialFields(props: CredentialFieldsProps): ReactNode {
         trailing={
           <Pressable
             role="button"
-            aria-label={shown ? 'Hide what is typed' : 'Show what is typed'}
+            aria-label={shown ? 'Hide password' : 'Show password'}
             className="size-12 items-center justify-center active:opacity-60"
             onPress={() => setShown(!shown)}
           >

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
+import { Refusal } from '@/components/Refusal';
 import { Caption } from '@/components/Text';
 import { useForm } from '@/lib/useForm';
 import { useAccount } from '@/stores/engine';
@@ -23,10 +23,10 @@ export function SignInForm({ email = '' }: { email?: string }): ReactNode {
   return (
     <>
       <CredentialFields form={form} onSubmit={submit} />
-      {form.errors.form && <Notice tone="warning" message={form.errors.form} />}
+      <Refusal message={form.errors.form} />
       <Button label="Sign in" busy={busy} onPress={submit} />
       <Caption className="text-center">
-        Forgot your password? Whoever runs your server can set a new one.
+        Forgot your password? Ask the person who runs your server to reset it.
       </Caption>
     </>
   );

@@ -17,13 +17,24 @@ const STAGES = {
 } as const;
 
 /** What the other side knows: the caregivers for a patient, and the patient for a caregiver. */
-export function AlertProgress({ alert }: { alert: Alert }): ReactNode {
-  const { relay, patientName, alarm } = alert;
-  if (relay) return <Badge label={describeRelay(relay)} {...STAGES[relay.stage]} />;
+export function AlertProgress({
+  alert,
+  className,
+}: {
+  alert: Alert;
+  className?: string;
+}): ReactNode {
+  const { relay, patientName, alarm, acknowledgedAt } = alert;
+  if (relay)
+    return <Badge label={describeRelay(relay)} {...STAGES[relay.stage]} className={className} />;
   if (patientName === undefined) return null;
-  if (alarm.acknowledgedAt) {
-    const label = `${patientName} acknowledged at ${formatClock(alarm.acknowledgedAt)}`;
-    return <Badge label={label} icon={Check} tone="good" />;
+  if (acknowledgedAt) {
+    const label = `${patientName} acknowledged at ${formatClock(acknowledgedAt)}`;
+    return <Badge label={label} icon={Check} tone="good" className={className} />;
   }
-  return alarm.level === 'warning' && <Badge label={`${patientName} has not acknowledged`} />;
+  return (
+    alarm.level === 'warning' && (
+      <Badge label={`${patientName} has not acknowledged`} className={className} />
+    )
+  );
 }

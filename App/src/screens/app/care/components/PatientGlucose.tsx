@@ -1,37 +1,39 @@
-import { sharedReadingAgeMs, type PatientSummary } from '@companion/core';
+import { isStale } from '@companion/core';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { useStore } from 'zustand';
-import { SimulatedMark } from '@/components/Badge';
-import { Card } from '@/components/Card';
-import { GlucoseDisplay } from '@/components/GlucoseDisplay';
-import { Notice } from '@/components/Notice';
+import { Figure } from '@/components/Figure';
+import { GlucoseHero } from '@/components/glucose/GlucoseHero';
+import { ActiveInsulinFigure, amount } from '@/components/InsulinFigures';
 import { Title } from '@/components/Text';
-import { useNow } from '@/lib/useNow';
-import { useCaregiver, useGlucoseUnit } from '@/stores/engine';
+import { formatDuration } from '@/lib/time';
+import type { LinkedPatient } from '../hooks/useOverviews';
 
-const SILENCES = {
-  signedOut: { title: 'No alarms will come', reason: 'has signed out.' },
-  noSensor: { title: 'No sensor alarms will come', reason: 'has no sensor paired.' },
-};
-
-export function PatientGlucose({ patient }: { patient: PatientSummary }): ReactNode {
-  const { displayName, latestGlucose: reading, monitoring } = patient;
-  const unit = useGlucoseUnit();
-  const nowMs = useNow();
-  const ageMs = sharedReadingAgeMs(patient, useStore(useCaregiver().care.state), nowMs);
-  const latest = reading && ageMs !== undefined ? { reading, ageMs } : undefined;
-  const silence = monitoring === 'on' ? undefined : SILENCES[monitoring];
+/** What the patient's own hero shows, under their name. */
+export function PatientGlucose({ patient }: { patient: LinkedPatient }): ReactNode {
+  const { summary, label, latest, recent, changeMgdl, insulin, basal, tempBasal, patch } = patient;
+  // A phone that has gone quiet may have given more since.
+  const quiet = patient.phoneAgeMs === undefined || isStale(patient.phoneAgeMs);
+  const lastKnown = patch && (quiet || isStale(patch.ageMs)) ? 'last known' : undefined;
   return (
-    <Card>
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Title className="max-w-full shrink">{displayName}</Title>
-        {reading?.simulated && <SimulatedMark />}
-      </View>
-      <GlucoseDisplay latest={latest} unit={unit} target={patient} />
-      {silence && (
-        <Notice tone="caution" title={silence.title} message={`${displayName} ${silence.reason}`} />
-      )}
-    </Card>
+    <GlucoseHero
+      heading={<Title className="pt-1">{label}</Title>}
+      latest={latest}
+      recent={recent}
+      changeMgdl={changeMgdl}
+      target={summary}
+    >
+      <ActiveInsulinFigure insulin={insulin} note={insulin && quiet ? 'may be more' : undefined} />
+      <Figure
+        testID="basal-rate"
+        label={tempBasal ? 'Temp basal' : 'Basal'}
+        {...(tempBasal ? { value: `${tempBasal.percent}%` } : amount(basal?.rateUph, 'U/h'))}
+        note={tempBasal ? `${formatDuration(tempBasal.leftMs)} left` : basal && 'last reported'}
+      />
+      <Figure
+        testID="reservoir"
+        label="Reservoir"
+        {...amount(patch?.reservoirU, 'U')}
+        note={lastKnown}
+      />
+    </GlucoseHero>
   );
 }

@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { TextField } from '@/components/fields/TextField';
 import { useCaregiver } from '@/stores/engine';
 
-export function RedeemForm({ first }: { first: boolean }): ReactNode {
+export function RedeemForm({ onLinked }: { onLinked?: () => void }): ReactNode {
   const { care, user } = useCaregiver();
   const navigation = useNavigation();
   const [code, setCode] = useState('');
@@ -22,11 +21,12 @@ export function RedeemForm({ first }: { first: boolean }): ReactNode {
     setError(undefined);
     setCode('');
     Keyboard.dismiss();
+    onLinked?.();
     navigation.navigate('Tabs', { screen: 'History' });
   };
 
   return (
-    <Card>
+    <>
       <TextField
         label="Enter invite code"
         hint={`Six digits, from a patient who has invited ${user.email}.`}
@@ -37,12 +37,7 @@ export function RedeemForm({ first }: { first: boolean }): ReactNode {
         onChangeText={setCode}
         onSubmitEditing={() => void redeem()}
       />
-      <Button
-        label="Link patient"
-        variant={first ? 'primary' : 'secondary'}
-        busy={busy}
-        onPress={redeem}
-      />
-    </Card>
+      <Button label="Link patient" busy={busy} onPress={redeem} />
+    </>
   );
 }

@@ -4,12 +4,13 @@ import type { LucideIcon } from 'lucide-react-native';
 import Percent from 'lucide-react-native/icons/percent';
 import Syringe from 'lucide-react-native/icons/syringe';
 import Utensils from 'lucide-react-native/icons/utensils';
-import { useState, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { TintedIcon } from '@/components/Icon';
+import { Tappable } from '@/components/Tappable';
 import { Strong } from '@/components/Text';
 import { useCramped } from '@/lib/useCramped';
-import { LogSheet } from '../../log/Log.sheet';
+import { openLogSheet } from '@/stores/log-sheet';
 
 interface TileProps {
   label: string;
@@ -21,11 +22,10 @@ interface TileProps {
 function Tile({ label, icon, main, onPress }: TileProps): ReactNode {
   const cramped = useCramped();
   return (
-    <Pressable
-      role="button"
+    <Tappable
       aria-label={label}
       className={cn(
-        'items-center gap-2 rounded-3xl py-4 active:opacity-70',
+        'items-center gap-1.5 rounded-3xl py-3.5 active:opacity-70',
         cramped ? 'flex-row gap-3 px-4' : 'flex-1 px-1',
         main ? 'bg-accent' : 'bg-surface shadow-surface',
       )}
@@ -38,20 +38,18 @@ function Tile({ label, icon, main, onPress }: TileProps): ReactNode {
       >
         {label}
       </Strong>
-    </Pressable>
+    </Tappable>
   );
 }
 
 export function ActionTiles(): ReactNode {
   const navigation = useNavigation();
   const cramped = useCramped();
-  const [logging, setLogging] = useState(false);
   return (
     <View className={cn('gap-3', !cramped && 'flex-row')}>
       <Tile label="Bolus" icon={Syringe} main onPress={() => navigation.navigate('Bolus')} />
       <Tile label="Temp Basal" icon={Percent} onPress={() => navigation.navigate('TempBasal')} />
-      <Tile label="Log" icon={Utensils} onPress={() => setLogging(true)} />
-      <LogSheet open={logging} onClose={() => setLogging(false)} />
+      <Tile label="Log" icon={Utensils} onPress={openLogSheet} />
     </View>
   );
 }

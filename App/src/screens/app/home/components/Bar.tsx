@@ -6,8 +6,11 @@ import { useToneColor, type Tone } from '@/lib/tone';
 export function Bar({ share, tone }: { share: number; tone: Tone }): ReactNode {
   const backgroundColor = useToneColor(tone);
   return (
-    <View aria-hidden className="h-2 overflow-hidden rounded-full bg-default">
-      <View className="h-2 rounded-full" style={{ width: `${share * 100}%`, backgroundColor }} />
+    <View aria-hidden className="h-1.5 overflow-hidden rounded-full bg-default">
+      <View
+        className="h-1.5 rounded-full"
+        style={{ width: `${Math.min(Math.max(share, 0), 1) * 100}%`, backgroundColor }}
+      />
     </View>
   );
 }

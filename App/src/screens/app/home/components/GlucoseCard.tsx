@@ -1,81 +1,69 @@
-import { formatUnits } from '@companion/core';
-import Activity from 'lucide-react-native/icons/activity';
-import Droplet from 'lucide-react-native/icons/droplet';
-import Gauge from 'lucide-react-native/icons/gauge';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { IconButton } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Figure, FigureRow } from '@/components/Figure';
-import { GlucoseDisplay } from '@/components/GlucoseDisplay';
-import { Title } from '@/components/Text';
+import { Figure } from '@/components/Figure';
+import { GlucoseHero } from '@/components/glucose/GlucoseHero';
+import { RECENT_SPAN_MS } from '@/components/glucose/GlucoseLine';
+import { ActiveInsulinFigure, amount } from '@/components/InsulinFigures';
 import { formatDuration } from '@/lib/time';
 import { usePatient } from '@/stores/engine';
 import { usePumpNow } from '@/stores/pump';
 import { ManualGlucoseSheet } from '../../glucose/ManualGlucose.sheet';
 import { useAlarmActive } from '../hooks/useAlarmActive';
-import { GlucoseSources } from './GlucoseSources';
 
-function amount(units: number | undefined, unit: string): { value: string; unit?: string } {
-  return units === undefined ? { value: '–' } : { value: formatUnits(units), unit };
+function BasalFigure(): ReactNode {
+  const { basal } = usePatient();
+  const { patch, tempBasal, basalCommand, noInsulin, nowMs } = usePumpNow();
+  const rateUph = basal.rateNowUph();
+  const temp = tempBasal && tempBasal.endsAtMs > nowMs ? tempBasal : undefined;
+  const stopped = patch !== undefined && (rateUph === undefined || noInsulin !== undefined);
+  const problem =
+    basalCommand?.state === 'unconfirmed' ? 'change unconfirmed' : stopped ? 'not running' : '';
+  return (
+    <Figure
+      testID="basal-rate"
+      label={temp ? 'Temp basal' : 'Basal'}
+      {...amount(rateUph, 'U/h')}
+      tone={problem ? 'warning' : undefined}
+      note={problem || (temp && `${formatDuration(temp.endsAtMs - nowMs)} left`)}
+    />
+  );
+}
+
+function ReservoirFigure(): ReactNode {
+  const { patch } = usePumpNow();
+  const low = useAlarmActive('reservoir_low');
+  const empty = patch?.condition === 'empty';
+  const level = empty ? 'empty' : low ? 'low' : undefined;
+  return (
+    <Figure
+      testID="reservoir"
+      label="Reservoir"
+      {...amount(patch?.reservoirU, 'U')}
+      tone={empty ? 'warning' : low ? 'caution' : undefined}
+      note={patch && patch.link !== 'connected' ? 'last known' : level}
+    />
+  );
 }
 
 export function GlucoseCard(): ReactNode {
-  const { glucose, settings, pump, basal } = usePatient();
-  const { patch, tempBasal, basalCommand, nowMs } = usePumpNow();
+  const { glucose, settings, pump } = usePatient();
   const [entering, setEntering] = useState(false);
-  const { glucoseUnit, therapy } = settings.state.getState();
-  const { activeU, unconfirmedU } = pump.insulinOnBoard();
-  const rateUph = basal.rateNowUph();
-  const reservoirLow = useAlarmActive('reservoir_low');
-  const noBasal = patch !== undefined && rateUph === undefined;
-  const temp = tempBasal && tempBasal.endsAtMs > nowMs ? tempBasal : undefined;
-  const empty = patch?.condition === 'empty';
-  const basalNote =
-    basalCommand?.state === 'unconfirmed'
-      ? 'change unconfirmed'
-      : noBasal
-        ? 'not running'
-        : undefined;
-  const level = empty ? 'empty' : reservoirLow ? 'low' : undefined;
+  usePumpNow();
   return (
-    <Card className="gap-0 pb-5">
-      <View className="flex-row items-center justify-between pl-1">
-        <Title>Glucose</Title>
-        <IconButton icon={Plus} label="Enter glucose" onPress={() => setEntering(true)} />
-      </View>
-      <View className="gap-5">
-        <GlucoseDisplay latest={glucose.latest()} unit={glucoseUnit} target={therapy} />
-        <GlucoseSources />
-        <FigureRow>
-          <Figure
-            testID="active-insulin"
-            icon={Activity}
-            label="Active insulin"
-            {...amount(activeU, 'U')}
-            tone={unconfirmedU > 0 ? 'warning' : undefined}
-            note={unconfirmedU > 0 ? `up to ${formatUnits(unconfirmedU)} U unconfirmed` : undefined}
-          />
-          <Figure
-            testID="basal-rate"
-            icon={Gauge}
-            label={temp ? 'Temp basal' : 'Basal'}
-            {...amount(rateUph, 'U/h')}
-            tone={basalNote && 'warning'}
-            note={basalNote ?? (temp && `${formatDuration(temp.endsAtMs - nowMs)} left`)}
-          />
-          <Figure
-            testID="reservoir"
-            icon={Droplet}
-            label="Reservoir"
-            {...amount(patch?.reservoirU, 'U')}
-            tone={empty ? 'warning' : reservoirLow ? 'caution' : undefined}
-            note={patch && patch.link !== 'connected' ? 'last known' : level}
-          />
-        </FigureRow>
-      </View>
+    <>
+      <GlucoseHero
+        latest={glucose.latest()}
+        recent={glucose.trace(RECENT_SPAN_MS)}
+        changeMgdl={glucose.change()?.deltaMgdl}
+        target={settings.state.getState().therapy}
+        action={<IconButton icon={Plus} label="Enter glucose" onPress={() => setEntering(true)} />}
+      >
+        <ActiveInsulinFigure insulin={pump.insulinOnBoard()} />
+        <BasalFigure />
+        <ReservoirFigure />
+      </GlucoseHero>
       <ManualGlucoseSheet open={entering} onClose={() => setEntering(false)} />
-    </Card>
+    </>
   );
 }

@@ -1,89 +1,96 @@
-import { FAILURE_REASONS, type Patch } from '@companion/core';
+import type { Patch } from '@companion/core';
 import { useNavigation } from '@react-navigation/native';
+import { cn } from 'heroui-native/utils';
 import Bandage from 'lucide-react-native/icons/bandage';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Notice } from '@/components/Notice';
-import { Caption, Title } from '@/components/Text';
+import { CardHeading } from '@/components/CardHeading';
+import { Caption, Strong } from '@/components/Text';
 import { formatAge, formatDuration } from '@/lib/time';
+import { useCramped } from '@/lib/useCramped';
 import { usePumpNow } from '@/stores/pump';
 import { PatchTimePrompt } from '../../basal/components/PatchTimePrompt';
 import { CheckPatchButton } from '../../bolus/components/PatchActions';
+import { describePatch } from '../../pairing/describe-patch';
+import { useBluetoothProblem } from '../../readiness/useBluetoothProblem';
 import { useAlarmActive } from '../hooks/useAlarmActive';
-import { CardHeading } from './CardHeading';
-import { NoPatchCard } from './NoPatchCard';
+import { Bar } from './Bar';
 
-const LINKS = {
-  connected: { label: 'Connected', tone: 'good' },
-  connecting: { label: 'Connecting', tone: 'caution' },
-  disconnected: { label: 'Disconnected', tone: 'caution' },
-} as const;
+interface HeadingProps {
+  title: string;
+  detail: string;
+  action: string;
+}
 
-function Expiry({ patch, nowMs }: { patch: Patch; nowMs: number }): ReactNode {
-  const expiring = useAlarmActive('patch_expiring');
-  const leftMs = patch.expiresAtMs === undefined ? undefined : patch.expiresAtMs - nowMs;
-  const expired = patch.condition === 'expired' || (leftMs !== undefined && leftMs <= 0);
-  const left = leftMs === undefined ? '–' : formatDuration(leftMs);
+function Heading({ title, detail, action }: HeadingProps): ReactNode {
+  const navigation = useNavigation();
+  const cramped = useCramped();
   return (
-    <View accessible className="grow">
-      <Caption>{expired ? 'Expiry' : expiring ? 'Expires soon, in' : 'Expires in'}</Caption>
-      <Title role={undefined} tone={expired ? 'warning' : expiring ? 'caution' : undefined}>
-        {expired ? 'Expired' : left}
-      </Title>
+    <View className={cn('gap-2', !cramped && 'flex-row items-center')}>
+      <View className={cn(!cramped && 'flex-1')}>
+        <CardHeading icon={Bandage} title={title} detail={detail} />
+      </View>
+      <Button
+        label={action}
+        variant="secondary"
+        size="small"
+        onPress={() => navigation.navigate('PatchChange')}
+      />
+    </View>
+  );
+}
+
+function TimeLeft({ patch, nowMs }: { patch: Patch; nowMs: number }): ReactNode {
+  const tone = useAlarmActive('patch_expiring') ? 'caution' : undefined;
+  const { pairedAtMs, expiresAtMs, condition } = patch;
+  if (expiresAtMs === undefined || condition !== 'ok') {
+    return <Strong>{condition === 'ok' ? '' : 'Delivers no insulin'}</Strong>;
+  }
+  const leftMs = expiresAtMs - nowMs;
+  return (
+    <View className="grow gap-1.5">
+      <Strong tone={tone}>
+        {leftMs > 0 ? `Expires in ${formatDuration(leftMs)}` : 'Due to have expired'}
+      </Strong>
+      <Bar share={leftMs / (expiresAtMs - pairedAtMs)} tone={tone ?? 'accent'} />
     </View>
   );
 }
 
 export function PatchCard(): ReactNode {
-  const navigation = useNavigation();
-  const { patch, program, nowMs } = usePumpNow();
-  if (!patch) return <NoPatchCard />;
+  const { patch, patchElsewhere, awaitingOffBody, program, nowMs } = usePumpNow();
+  const bluetoothProblem = useBluetoothProblem();
+  // Both have a card or a line above.
+  if (awaitingOffBody || (!patch && patchElsewhere)) return null;
+  if (!patch) {
+    return (
+      <Card testID="patch-card">
+        <Heading title="No patch" detail="No basal is running" action="Pair a patch" />
+      </Card>
+    );
+  }
 
-  const toPairing = (): void => navigation.navigate('Pairing');
-  const { serial, link, condition, lastHeardAtMs } = patch;
-  const fault = condition === 'ok' || condition === 'stopped' ? undefined : condition;
+  const { status, detail } = describePatch(patch, program !== undefined);
   return (
-    <Card testID="patch-card" outline={fault && 'warning'}>
-      <CardHeading
-        icon={Bandage}
-        tone={fault && 'warning'}
-        title="Patch"
-        detail={serial}
-        onPress={toPairing}
-      />
-      {fault && (
-        <Notice tone="warning" title={FAILURE_REASONS[fault]}>
-          <Button label="Replace patch" variant="secondary" size="small" onPress={toPairing} />
-        </Notice>
-      )}
-      {!fault && !program && (
-        <Notice
-          tone="warning"
-          title="No basal is running"
-          message="This patch has no basal program yet."
-        >
-          <Button
-            label="Set up basal"
-            variant="secondary"
-            size="small"
-            onPress={() => navigation.navigate('BasalPrograms')}
-          />
-        </Notice>
-      )}
-      <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
-        <Expiry patch={patch} nowMs={nowMs} />
-        <Badge {...LINKS[link]} className="self-center" />
+    <Card testID="patch-card">
+      <Heading title="Patch" detail={patch.serial} action="Change patch" />
+      <View className="flex-row flex-wrap items-center justify-between gap-x-5 gap-y-2">
+        <TimeLeft patch={patch} nowMs={nowMs} />
+        <View className="max-w-full flex-row flex-wrap items-center gap-2">
+          {detail && <Caption>{detail}</Caption>}
+          <Badge {...status} />
+        </View>
       </View>
-      {link !== 'connected' && (
+      {patch.link !== 'connected' && (
         <>
           <Caption>
-            Last heard {formatAge(nowMs - lastHeardAtMs).toLowerCase()}. A lost connection does not
-            stop the patch.
+            Last heard {formatAge(nowMs - patch.lastHeardAtMs).toLowerCase()}.
+            {!detail && ' It keeps delivering without the phone.'}
           </Caption>
-          <CheckPatchButton size="small" />
+          {!bluetoothProblem && <CheckPatchButton size="small" />}
         </>
       )}
       <PatchTimePrompt />

@@ -4,7 +4,7 @@ import { usePatient } from '@/stores/engine';
 
 /** So that a figure turns amber with its caution, and no threshold is written here again. */
 export function useAlarmActive(code: AlarmCode): boolean {
-  return useStore(usePatient().alerts.state, ({ alerts }) =>
-    alerts.some(({ active, alarm }) => active && alarm.code === code),
+  return useStore(usePatient().alerts.state, ({ active }) =>
+    active.some(({ alarm }) => alarm.code === code),
   );
 }

@@ -12,12 +12,12 @@ export function BluetoothIntro(): ReactNode {
       <TintedIcon icon={Bluetooth} size={56} />
       <Title>Connect your devices</Title>
       <Body>
-        The app uses Bluetooth to control your patch and to receive glucose from your sensor or
-        meter. You can pair any one of them alone.
+        The app uses Bluetooth to control your patch and read your sensor or meter. Pair the ones
+        that you have.
       </Body>
       <Body tone="muted">
         {IS_SIMULATOR_BUILD
-          ? 'This build finds only simulated devices. No real insulin is delivered.'
+          ? 'This demo finds only simulated devices. No real insulin is delivered.'
           : 'Your phone will ask for permission next.'}
       </Body>
     </Card>

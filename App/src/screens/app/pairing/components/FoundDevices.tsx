@@ -1,10 +1,11 @@
 import type { DeviceKind, FoundDevice } from '@companion/core';
 import { useState, type ReactNode } from 'react';
-import { ActivityIndicator, Pressable, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useStore } from 'zustand';
 import { TintedIcon } from '@/components/Icon';
 import { ListRow, ListSection } from '@/components/List';
-import { Notice } from '@/components/Notice';
+import { Refusal } from '@/components/Refusal';
+import { Tappable } from '@/components/Tappable';
 import { Caption, Strong } from '@/components/Text';
 import { useToneColor } from '@/lib/tone';
 import { useCramped } from '@/lib/useCramped';
@@ -31,8 +32,7 @@ function FoundRow({ device, pairing, onPress }: FoundRowProps): ReactNode {
   const verb = pairing === device.serial ? 'Pairing…' : 'Pair';
   const action = <Strong tone="accent">{verb}</Strong>;
   return (
-    <Pressable
-      role="button"
+    <Tappable
       aria-label={`${KINDS[device.kind].title} ${device.serial}. ${signal}. ${verb}`}
       aria-busy={pairing === device.serial}
       disabled={pairing !== undefined}
@@ -46,7 +46,7 @@ function FoundRow({ device, pairing, onPress }: FoundRowProps): ReactNode {
         {cramped && action}
       </View>
       {!cramped && action}
-    </Pressable>
+    </Tappable>
   );
 }
 
@@ -95,7 +95,7 @@ export function FoundDevices({ kind, title = KINDS[kind].title }: FoundDevicesPr
           />
         )}
       </ListSection>
-      {failure && <Notice tone="warning" title="Not paired" message={failure} />}
+      <Refusal message={failure && `Not paired. ${failure}`} />
     </>
   );
 }

@@ -5,12 +5,15 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
 import { usePatient } from '@/stores/engine';
+import { LINKS } from '../describe-patch';
 import { FoundDevices } from './FoundDevices';
 import { PairedDevice } from './PairedDevice';
 
+/** A meter is off between tests, which is no cause for concern. */
+const METER_OFF = { label: 'Paired', tone: 'muted' } as const;
+
 const AFTER_REMOVAL: Record<GlucoseDeviceKind, string> = {
-  sensor:
-    'Its readings stop, and so do glucose alarms from it, for you and your caregivers. Past readings are kept.',
+  sensor: 'Its readings and alarms stop, for you and your caregivers. Past readings are kept.',
   meter: 'Its results no longer reach the app. Past readings are kept.',
 };
 
@@ -33,10 +36,27 @@ export function GlucoseDeviceSection({ kind }: { kind: GlucoseDeviceKind }): Rea
     <>
       <PairedDevice
         kind={kind}
-        {...device}
-        onReplace={() => setReplacedId(device.deviceId)}
-        onRemove={() => setAsking(true)}
-      />
+        serial={device.serial}
+        fault={device.fault}
+        status={kind === 'meter' && device.link !== 'connected' ? METER_OFF : LINKS[device.link]}
+      >
+        <Button
+          label="Replace"
+          accessibleName={`Replace ${kind}`}
+          variant="secondary"
+          size="small"
+          className="grow"
+          onPress={() => setReplacedId(device.deviceId)}
+        />
+        <Button
+          label="Remove"
+          accessibleName={`Remove ${kind}`}
+          variant="dangerSoft"
+          size="small"
+          className="grow"
+          onPress={() => setAsking(true)}
+        />
+      </PairedDevice>
       {failure && <Notice tone="warning" title="Not removed" message={failure} />}
       {replacedId === device.deviceId && (
         <>

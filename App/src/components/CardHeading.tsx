@@ -1,17 +1,18 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
-import { Icon, TintedIcon } from '@/components/Icon';
-import { Caption, Title } from '@/components/Text';
+import { View } from 'react-native';
 import type { Tone } from '@/lib/tone';
 import { useCramped } from '@/lib/useCramped';
+import { Icon, TintedIcon } from './Icon';
+import { Tappable } from './Tappable';
+import { Caption, Title } from './Text';
 
 interface CardHeadingProps {
   icon: LucideIcon;
   tone?: Tone;
   title: string;
-  detail: string;
+  detail?: string;
   onPress?: () => void;
 }
 
@@ -23,16 +24,21 @@ export function CardHeading({ icon, tone, title, detail, onPress }: CardHeadingP
     <>
       {!cramped && <TintedIcon icon={icon} tone={tone} size={44} />}
       <View className="flex-1">
-        <Title role={onPress ? undefined : 'heading'}>{title}</Title>
-        <Caption>{detail}</Caption>
+        <Title
+          role={onPress ? undefined : 'heading'}
+          className="text-[18px] leading-[1.3] web:text-[min(1.125rem,28px)]"
+        >
+          {title}
+        </Title>
+        {detail && <Caption>{detail}</Caption>}
       </View>
     </>
   );
   return onPress ? (
-    <Pressable role="button" className={`${row} active:opacity-60`} onPress={onPress}>
+    <Tappable className={`${row} active:opacity-60`} onPress={onPress}>
       {content}
       <Icon icon={ChevronRight} tone="muted" />
-    </Pressable>
+    </Tappable>
   ) : (
     <View className={row}>{content}</View>
   );

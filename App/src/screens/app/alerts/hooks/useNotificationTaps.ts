@@ -3,7 +3,7 @@ import { navigationRef } from '@/navigation/routes';
 import { onNoticeTap } from '@/services/notifier.service';
 
 /** Opens the alarm whose notification was tapped. */
-export function useNoticeTaps(): void {
+export function useNotificationTaps(): void {
   useEffect(() => {
     const listen = (): (() => void) =>
       onNoticeTap((alarmId) => {

@@ -1,0 +1,199 @@
+import type { Page } from '@playwright/test';
+import {
+  bolusState,
+  button,
+  causeOnPatch,
+  doubleTap,
+  expect,
+  expectInView,
+  field,
+  goHome,
+  heading,
+  inspect,
+  openTab,
+  seedPatient,
+  sendBolus,
+  sendReading,
+  setFault,
+  test,
+  text,
+} from './support';
+import { answerTakeover, curve, mealBolus, takeover, withReadings } from './support/alarms';
+
+const part = (page: Page, id: string) => page.getByTestId(id).filter({ visible: true });
+
+test('calm: glucose with its line and change, the last dose and the patch, all in view', async ({
+  page,
+}) => {
+  const meal = { 33: mealBolus('60', '6.00') };
+  await seedPatient(page, withReadings(curve(150, 172, 128, 104, 126), meal));
+  await expect(part(page, 'glucose')).toContainText(/126.*In range/);
+  await expect(part(page, 'glucose-change')).toHaveText('+3 since last reading');
+  await expect(part(page, 'last-dose')).toContainText(/6\.00\sU for 60\sg, 1\d min ago/);
+  await expect(part(page, 'patch-card')).toContainText(/SIM-.*Expires in 3 d 8 h.*Connected/);
+  await expect(button(page, 'Dismiss')).toHaveCount(0);
+  await expect(page.locator('[data-testid=recent-glucose] path')).toHaveAttribute(
+    'd',
+    /^M[^ML]+(L[^ML]+){34,35}$/,
+  );
+  await expectInView(...['hero', 'last-dose', 'patch-card'].map((id) => part(page, id)));
+  await inspect(page, 'home-calm');
+});
+
+test('A5, B6: in a lasting low the one button stops insulin, and none raises it', async ({
+  page,
+}) => {
+  await seedPatient(
+    page,
+    withReadings([...curve(140, 150, 110, 58).slice(3), 53, 52, 50], {
+      30: ({ engine, time }) =>
+        time.until(engine.basal.startTemp({ percent: 50, durationMin: 120 })),
+    }),
+  );
+  const notice = part(page, 'stop-use-low');
+  const stop = button(notice, 'Set basal to 0% for 30 min');
+  await expect(notice).toContainText('Contact a health professional now');
+  await expect(part(page, 'temp-basal-line')).toContainText('Temp basal 50%');
+  await expect(button(page, /Cancel temp basal/)).toHaveCount(0);
+  await expectInView(part(page, 'hero'), stop);
+  await inspect(page, 'home-low');
+
+  await setFault(page, 'Patch out of range');
+  await stop.click();
+  await expect(part(page, 'refusal')).toContainText('Basal may still be running', {
+    timeout: 20_000,
+  });
+  await expectInView(part(page, 'glucose'), part(page, 'refusal'));
+});
+
+test('D3, D7: an unconfirmed bolus and the stop-use notice leave glucose and Cancel in view', async ({
+  page,
+}) => {
+  await page.clock.install();
+  await seedPatient(page, withReadings([...curve(170, 210, 280, 298).slice(3), 310, 322, 335]));
+  await setFault(page, 'Answers nothing');
+  await sendBolus(page, { dose: '2.00' });
+  await page.clock.fastForward(11_000);
+  await expect(bolusState(page)).toHaveText('Not delivered – check patch');
+  await goHome(page);
+  await expect(part(page, 'active-insulin')).toContainText('up to 2.00 U unconfirmed');
+  await expectInView(part(page, 'hero'), button(page, 'Cancel bolus'), part(page, 'stop-use-high'));
+  await inspect(page, 'home-unconfirmed');
+
+  await part(page, 'stop-use-high').click();
+  await expect(page.getByRole('dialog')).toContainText('Contact a health professional now');
+});
+
+test('D7: a running bolus keeps its Cancel in view, on a Home that was left scrolled', async ({
+  page,
+}) => {
+  await seedPatient(page, withReadings(curve(110, 96, 120, 142)));
+  await page.setViewportSize({ width: 390, height: 600 });
+  await part(page, 'patch-card').scrollIntoViewIfNeeded();
+  await sendBolus(page, { carbs: '80' });
+  await goHome(page);
+  await expectInView(part(page, 'glucose'));
+  await page.setViewportSize({ width: 390, height: 844 });
+  await expectInView(part(page, 'hero'), button(page, 'Cancel bolus'));
+  await inspect(page, 'home-delivering');
+  await doubleTap(button(page, 'Cancel bolus'));
+  await expect(part(page, 'bolus-card')).toContainText('Cancelled');
+  await button(page, 'Dismiss').click();
+  await expect(part(page, 'bolus-card')).toHaveCount(0);
+});
+
+test('A12: a blocked patch shows since when there is no insulin, and injections quieten it', async ({
+  page,
+}) => {
+  const blocked = withReadings(curve(120, 132, 170, 236), {
+    20: ({ world }) => world.patch.occlude(),
+  });
+  await seedPatient(page, blocked);
+  const card = part(page, 'no-insulin');
+  await expect(card).toContainText(/No insulin since \d\d:\d\d.*Patch blocked · 1 h 2\d min/);
+  await expect(part(page, 'patch-card')).toContainText('Blocked');
+  await expectInView(part(page, 'hero'), button(card, 'Replace patch'));
+  await inspect(page, 'home-blocked');
+
+  await button(card, 'I’m using injections').click();
+  await page.getByRole('radio', { name: '12 h' }).click();
+  await inspect(page, 'injections');
+  await button(page, 'Quiet for 12 hours').click();
+  await expect(card).toContainText(/Using injections until .*No patch insulin since/);
+});
+
+test('with Bluetooth off, Home names the cause and its fix', async ({ page }) => {
+  await seedPatient(page, withReadings([118, 120]));
+  await setFault(page, 'Bluetooth off');
+  await expect(part(page, 'bluetooth')).toContainText('Bluetooth is off');
+  await expect(text(page, /Keep the phone/)).toHaveCount(0);
+  await expectInView(part(page, 'hero'), button(page, 'Turn on'));
+  await inspect(page, 'home-bluetooth');
+  await setFault(page, 'Bluetooth off', false);
+  await expect(part(page, 'bluetooth')).toHaveCount(0);
+});
+
+test('stopping basal from Home takes three taps', async ({ page }) => {
+  await seedPatient(page);
+  for (const name of ['Temp Basal', 'Stop basal (0%)', 'Stop basal']) {
+    await button(page, name).click();
+  }
+  await expect(part(page, 'temp-basal-line')).toContainText('Temp basal 0%');
+  await expect(part(page, 'basal-rate')).toContainText('0.00 U/h');
+});
+
+test('a double tap on Save or Done acts once, and reaches nothing beneath', async ({ page }) => {
+  await seedPatient(page, { fast: true, ...withReadings([120]) });
+  await sendBolus(page, { carbs: '5' });
+  await expect(bolusState(page)).toHaveText('Delivered');
+  // The Trends tab lies beneath Done.
+  await doubleTap(button(page, 'Done'));
+  await expect(heading(page, 'Home')).toBeVisible();
+
+  await button(page, 'Log').click();
+  await field(page, 'Carbs').fill('17');
+  await doubleTap(button(page, /^Save/));
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(heading(page, 'Home')).toBeVisible();
+  await openTab(page, 'History');
+  await expect(button(page, /17\sg/)).toHaveCount(1);
+});
+
+test.describe('on a phone with a 12-hour clock', () => {
+  test.use({ locale: 'en-US' });
+
+  test('times have AM or PM', async ({ page }) => {
+    await seedPatient(page);
+    await causeOnPatch(page, 'Occlude');
+    await expect(takeover(page)).toContainText(/Today, \d\d?:\d\d\s[AP]M/);
+    await answerTakeover(page);
+    await expect(part(page, 'no-insulin')).toContainText(/since \d\d?:\d\d\s[AP]M/);
+  });
+});
+
+test('a fault in one tab takes neither Bolus, Cancel nor an alarm with it', async ({
+  page,
+  pageErrors,
+}) => {
+  await seedPatient(page, withReadings([120, 122]));
+  const breakClockTimes = () =>
+    page.evaluate(() => {
+      Date.prototype.getHours = () => {
+        throw new Error('planted');
+      };
+    });
+  await sendBolus(page, { carbs: '80' });
+  await goHome(page);
+  await breakClockTimes();
+  await openTab(page, 'History');
+  await expect(heading(page, 'This screen could not be shown')).toBeVisible();
+  await expect(text(page, /patch/i)).toHaveCount(0);
+  await button(page, 'Cancel bolus').click();
+
+  await button(page, 'Bolus').click();
+  await expect(field(page, 'Carbs (g)')).toBeVisible();
+  await sendReading(page, 50);
+  await expect(takeover(page)).toContainText('50 mg/dL');
+  await answerTakeover(page);
+  expect(pageErrors.splice(0).filter((error) => !error.includes('planted'))).toEqual([]);
+});

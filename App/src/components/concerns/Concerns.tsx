@@ -1,0 +1,48 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Sheet } from '../overlays/Sheet';
+import { StatusLine } from '../StatusLine';
+import { Body, Caption } from '../Text';
+import { mostUrgent, type Concern } from './concern';
+import { ConcernCard } from './ConcernCard';
+
+/** One card for the most urgent thing, and one line that opens for each of the others. */
+export function Concerns({ concerns }: { concerns: Concern[] }): ReactNode {
+  const [openedId, setOpenedId] = useState<string>();
+  const card = mostUrgent(concerns);
+  const lines = concerns.filter((concern) => concern !== card);
+  const opened = concerns.find(({ id }) => id === openedId);
+  if (openedId !== undefined && !opened) setOpenedId(undefined);
+  // A button in the sheet may lead to another screen, which the sheet would cover.
+  useFocusEffect(useCallback(() => () => setOpenedId(undefined), []));
+
+  return (
+    <>
+      {card && <ConcernCard key={card.id} concern={card} />}
+      {lines.length > 0 && (
+        <View className="gap-2">
+          {lines.map(({ id, tone, icon, title, line = title, open }) => (
+            <StatusLine
+              key={id}
+              testID={id}
+              tone={tone}
+              icon={icon}
+              title={line}
+              onPress={open ?? (() => setOpenedId(id))}
+            />
+          ))}
+        </View>
+      )}
+      {opened && (
+        <Sheet open title={opened.title} onClose={() => setOpenedId(undefined)}>
+          <View className="gap-1 px-1">
+            {opened.detail && <Caption>{opened.detail}</Caption>}
+            {opened.message && <Body>{opened.message}</Body>}
+          </View>
+          {opened.actions}
+        </Sheet>
+      )}
+    </>
+  );
+}

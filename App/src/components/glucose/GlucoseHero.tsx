@@ -1,0 +1,82 @@
+import { formatReading } from '@companion/core';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { formatAge } from '@/lib/time';
+import { useGlucoseUnit } from '@/stores/engine';
+import { Badge } from '../Badge';
+import { Card } from '../Card';
+import { FigureRow } from '../Figure';
+import { GlucoseDisplay } from '../GlucoseDisplay';
+import { Body, Caption } from '../Text';
+import {
+  describeChange,
+  describeReading,
+  type LatestReading,
+  type Target,
+} from './describe-reading';
+import { GlucoseLine, type RecentReading } from './GlucoseLine';
+
+/** The page's and the card's padding, and the round button. */
+const BESIDE_NUMBER_PT = 116;
+
+interface GlucoseHeroProps {
+  latest?: LatestReading;
+  recent: readonly RecentReading[];
+  changeMgdl?: number;
+  target?: Target;
+  /** Above the number: whose it is. */
+  heading?: ReactNode;
+  /** A round button beside the number. */
+  action?: ReactNode;
+  /** Three `Figure`s. */
+  children: ReactNode;
+}
+
+/** The first card of Home, the same for a patient and a caregiver. */
+export function GlucoseHero(props: GlucoseHeroProps): ReactNode {
+  const { latest, recent, changeMgdl, target = {}, heading, action, children } = props;
+  const unit = useGlucoseUnit();
+  const { width } = useWindowDimensions();
+  const { old, tone, trend, status } = describeReading(latest, target);
+  return (
+    <Card testID="hero" className="gap-2 pt-3">
+      {heading}
+      <View className="flex-row items-start">
+        <View accessible testID="glucose" className="flex-1">
+          <GlucoseDisplay
+            testID="glucose-value"
+            value={latest ? formatReading(latest.reading.valueMgdl, unit) : '––'}
+            trend={trend}
+            tone={tone}
+            maxSize={76}
+            maxWidth={width - BESIDE_NUMBER_PT}
+            className="gap-1"
+          />
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+            <Body tone="muted">
+              {latest ? `${unit} · ${formatAge(latest.ageMs)}` : 'No reading yet'}
+            </Body>
+            {status && <Badge {...status} className="self-center" />}
+          </View>
+        </View>
+        {action && <View className="absolute top-1 right-0">{action}</View>}
+      </View>
+      {recent.length > 0 && (
+        <View>
+          <GlucoseLine readings={recent} target={target} unit={unit} tone={tone} />
+          <View className="flex-row flex-wrap justify-between gap-x-3">
+            <Caption>Last 3 hours</Caption>
+            {changeMgdl !== undefined && !old && (
+              <Caption testID="glucose-change" tone="default" className="font-medium">
+                {describeChange(changeMgdl, unit)}
+              </Caption>
+            )}
+          </View>
+        </View>
+      )}
+      <View className="mt-1 border-t border-border pt-3">
+        <FigureRow>{children}</FigureRow>
+      </View>
+    </Card>
+  );
+}

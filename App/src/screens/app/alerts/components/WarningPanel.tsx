@@ -1,0 +1,88 @@
+import { formatReading, type Alert } from '@companion/core';
+import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { describeReading } from '@/components/glucose/describe-reading';
+import { ARROWS, GlucoseDisplay } from '@/components/GlucoseDisplay';
+import { Figure, FigureRow } from '@/components/Figure';
+import { Icon } from '@/components/Icon';
+import { ActiveInsulinFigure } from '@/components/InsulinFigures';
+import { Body, Caption, Headline, Overline, Title } from '@/components/Text';
+import { formatAge } from '@/lib/time';
+import { useCramped } from '@/lib/useCramped';
+import { useNow } from '@/lib/useNow';
+import { useGlucoseUnit } from '@/stores/engine';
+import { usePatientFacts } from '../hooks/usePatientFacts';
+import { describeTime } from '../wording';
+
+const PADDING_PT = 32;
+
+function Facts({ alert, withGlucose }: { alert: Alert; withGlucose: boolean }): ReactNode {
+  const { latest, insulin } = usePatientFacts(alert.alarm.userId);
+  const unit = useGlucoseUnit();
+  const glucose = withGlucose && latest && !describeReading(latest).old ? latest : undefined;
+  if (!glucose && !insulin) return null;
+  return (
+    <View className="mt-2 w-full max-w-[528px] rounded-3xl bg-black/25 py-3">
+      <FigureRow onColor>
+        {glucose && (
+          <Figure
+            large
+            tone="inverse"
+            label="Glucose now"
+            value={formatReading(glucose.reading.valueMgdl, unit)}
+            unit={unit}
+            note={formatAge(glucose.ageMs)}
+          />
+        )}
+        {insulin && <ActiveInsulinFigure insulin={insulin} onWarning />}
+      </FigureRow>
+    </View>
+  );
+}
+
+/** The red part of the takeover. `compact` leaves room for the stop-use notice beneath it. */
+export function WarningPanel({ alert, compact }: { alert: Alert; compact: boolean }): ReactNode {
+  const { title, body, patientName, active, ending, alarm } = alert;
+  const { width, height } = useWindowDimensions();
+  const unit = useGlucoseUnit();
+  const cramped = useCramped();
+  const nowMs = useNow();
+  // A value that no longer holds must not fill the screen as if it did.
+  const glucose = active ? alert.glucose : undefined;
+  return (
+    <View className="grow items-center justify-center gap-1 rounded-b-4xl bg-danger px-4 pt-safe-offset-5 pb-4">
+      {!glucose && !cramped && !compact && <Icon icon={OctagonAlert} tone="inverse" size={72} />}
+      <Overline tone="inverse" allowFontScaling={false} className="mt-1 text-[12px] leading-[16px]">
+        {[active ? 'Warning' : 'Earlier warning', alarm.simulated && 'Simulated']
+          .filter(Boolean)
+          .join(' · ')}
+      </Overline>
+      {patientName !== undefined && (
+        <Title role={undefined} tone="inverse" className="text-center">
+          {patientName}
+        </Title>
+      )}
+      <Headline role="heading" tone="inverse" className="text-center">
+        {title}
+      </Headline>
+      {glucose && (
+        <GlucoseDisplay
+          testID="warning-value"
+          value={formatReading(glucose.valueMgdl, unit)}
+          trend={glucose.trend}
+          tone="inverse"
+          maxSize={height * (compact || cramped ? 0.13 : 0.23)}
+          maxWidth={width - PADDING_PT}
+        />
+      )}
+      <Body tone="inverse" className="max-w-[528px] text-center font-medium text-lg">
+        {[body, glucose?.trend && `${ARROWS[glucose.trend].label}.`, ending].join(' ').trim()}
+      </Body>
+      <Caption tone="inverse" className="text-center">
+        {describeTime(alert, nowMs)}
+      </Caption>
+      <Facts alert={alert} withGlucose={!glucose} />
+    </View>
+  );
+}

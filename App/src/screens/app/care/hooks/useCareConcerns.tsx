@@ -1,0 +1,92 @@
+import { ACCESS_REMOVED, type AlertsState, type PatientSummary } from '@companion/core';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import { useStore } from 'zustand';
+import { Button } from '@/components/Button';
+import { applying, type Concern } from '@/components/concerns/concern';
+import { useAppConcerns } from '@/layouts/useAppConcerns';
+import { useNow } from '@/lib/useNow';
+import { useCaregiver } from '@/stores/engine';
+import {
+  alertConcern,
+  isAboutNoInsulin,
+  missedConcern,
+  noInsulinConcern,
+  shownElsewhere,
+  stopUseConcern,
+} from '../../alerts/alert-concerns';
+
+const SIGN_IN_ENDED = {
+  passwordChange: 'Their password was changed. They need to sign in again.',
+  disuse: 'Their sign-in has expired. They need to sign in again.',
+};
+
+function unmonitoredConcern({ monitoring, signInEndedBy }: PatientSummary): Concern | undefined {
+  const shared = { id: 'unmonitored', tone: 'caution', icon: BellOff } as const;
+  if (monitoring === 'noSensor') {
+    return { ...shared, title: 'No sensor alarms will come', message: 'No sensor is paired.' };
+  }
+  if (monitoring === 'on') return undefined;
+  const message = signInEndedBy ? SIGN_IN_ENDED[signInEndedBy] : 'They have signed out.';
+  return { ...shared, title: 'No alarms will come', message };
+}
+
+/** All that is wrong with one patient, the most urgent first. */
+export function patientConcerns(
+  patient: PatientSummary,
+  state: AlertsState,
+  nowMs: number,
+): Concern[] {
+  const theirs = ({ patientId }: { patientId: string }): boolean => patientId === patient.id;
+  const [stopUse, noInsulin] = [state.stopUse.find(theirs), state.noInsulin.find(theirs)];
+  const active = state.active.filter(({ alarm }) => alarm.userId === patient.id);
+  const cause = active.find(isAboutNoInsulin);
+  const concerns = applying([
+    stopUse && stopUseConcern(stopUse, nowMs),
+    ...active
+      .filter((alert) => !shownElsewhere(alert, state))
+      .map((alert) => alertConcern(alert, nowMs)),
+    noInsulin &&
+      noInsulinConcern(
+        noInsulin,
+        cause?.alarm.code === 'no_basal' ? undefined : cause?.title,
+        nowMs,
+      ),
+    !active.some(({ alarm }) => alarm.code === 'alerts_ended') && unmonitoredConcern(patient),
+  ]);
+  const isWarning = ({ tone }: Concern): number => Number(tone === 'warning');
+  return concerns.sort((a, b) => isWarning(b) - isWarning(a));
+}
+
+/** What is wrong on the caregiver's own side, or concerns more than one patient. */
+export function useOwnConcerns(): Concern[] {
+  const { alerts, care } = useCaregiver();
+  const { active, missed } = useStore(alerts.state);
+  const { patients, removed } = useStore(care.state);
+  const nowMs = useNow();
+  return applying([
+    ...useAppConcerns(),
+    ...active
+      .filter(({ alarm }) => !patients.some(({ id }) => id === alarm.userId))
+      .map((alert) => alertConcern(alert, nowMs)),
+    missedConcern(missed, alerts, nowMs),
+    ...removed.map(({ id, displayName, reason }): Concern => ({
+      id: `removed-${id}`,
+      tone: 'caution',
+      icon: UserRoundX,
+      title:
+        reason === 'accountDeleted'
+          ? `${displayName}: account deleted`
+          : `${displayName}: ${ACCESS_REMOVED}`,
+      message: 'You no longer get their alarms or see their data.',
+      actions: (
+        <Button
+          label="Dismiss"
+          variant="secondary"
+          size="small"
+          onPress={() => care.dismissRemoved(id)}
+        />
+      ),
+    })),
+  ]);
+}
