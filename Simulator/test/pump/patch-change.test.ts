@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, toIso } from '@companion/core';
+import { HOUR_MS, MINUTE_MS } from '@companion/core';
 import { describe, expect, test } from 'vitest';
 import { paired, programForm, secondPhone, unpaired, value, type Bench } from './bench';
 
@@ -175,7 +175,7 @@ describe('replacing a patch from another phone', () => {
     },
   );
 
-  test('B6: a temp basal that arrives afterwards is closed as of the new pairing', async () => {
+  test('B6: a temp basal that arrives afterwards is closed as of the removal', async () => {
     const old = await paired({ online: true });
     const other = await secondPhone(old);
     old.rig.network.setOnline(false);
@@ -186,8 +186,33 @@ describe('replacing a patch from another phone', () => {
     await old.wait(10 * MINUTE_MS);
     old.rig.network.setOnline(true);
     for (const bench of [old, other]) await bench.sync();
-    const endedAt = toIso(other.state.patch!.pairedAtMs);
+    const endedAt = other.rig.engine.records.all('device')[0]?.data.removedAt;
     expect(other.stored('tempBasal')).toMatchObject([{ state: 'cancelled', endedAt }]);
+  });
+
+  test('B6: nothing is closed until the patient says that it is off the body', async () => {
+    const { bench: old } = await running(true);
+    const other = await secondPhone(old);
+    value(await other.pump.removePatch());
+    for (const bench of [other, old]) await bench.sync();
+    expect([patchStates(old), other.state.noInsulin]).toEqual([['active'], undefined]);
+    expect(old.stored('tempBasal')).toMatchObject([{ state: 'running' }]);
+  });
+
+  test('B6: the old phone never closes the new patch, even one dated before its own', async () => {
+    const { bench: old } = await running(true);
+    const other = await secondPhone(old);
+    other.rig.time.phone.skewMs = -5 * HOUR_MS;
+    await other.remove();
+    await other.pair();
+    for (const bench of [other, old]) await bench.sync();
+    old.rig.radio.setFaults('SIM-P1', { outOfRange: true });
+    await old.remove();
+    for (const bench of [old, other]) await bench.sync();
+    expect([other.state.replacedElsewhere, old.state.patchElsewhere?.serial]).toEqual([
+      undefined,
+      'SIM-P2',
+    ]);
   });
 
   test('B3: the running program’s record is written back when another phone deletes it', async () => {

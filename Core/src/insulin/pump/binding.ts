@@ -23,7 +23,8 @@ import {
   isReplacedElsewhere,
   markHistoryIncomplete,
   patchElsewhere,
-  replaceOtherPatches,
+  markOtherPatchesReplaced,
+  closeOtherPatches,
 } from './from-records';
 import { refusal, type PumpRefusal } from './refusals';
 import { applyReport } from './reports';
@@ -173,7 +174,8 @@ export function bindPatch(
       const patch = newPatch(binding, pairedAtMs);
       const isSaved = pump.update((nowMs) => {
         saved.basalStoppedAtMs = viewNoInsulin(pump)?.sinceMs ?? nowMs;
-        replaceOtherPatches(pump, nowMs);
+        markOtherPatchesReplaced(pump);
+        closeOtherPatches(pump, nowMs);
         saved.patch = patch;
         for (const old of saved.boluses) old.dismissed ||= old.status.kind !== 'outcomeUnknown';
       });
@@ -200,17 +202,19 @@ export function bindPatch(
       const serial = patchElsewhere(pump)?.data.serial;
       if (!serial) return refusal('noPatch');
       if (options.simulator && !isSimulatedSerial(serial)) return refusal('simulatedPatch');
-      pump.update((nowMs) => {
+      pump.update(() => {
         saved.awaitingOffBody = { serial };
-        saved.basalStoppedAtMs ??= nowMs;
-        replaceOtherPatches(pump, nowMs);
+        markOtherPatchesReplaced(pump);
         markHistoryIncomplete(pump);
       });
       return { ok: true, value: 'unanswered' };
     },
 
     confirmOffBody() {
-      pump.update(() => (saved.awaitingOffBody = undefined));
+      pump.update((nowMs) => {
+        if (saved.awaitingOffBody) closeOtherPatches(pump, nowMs, saved.awaitingOffBody.serial);
+        saved.awaitingOffBody = undefined;
+      });
       return DONE;
     },
   };

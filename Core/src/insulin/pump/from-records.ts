@@ -63,29 +63,36 @@ export function isHistoryIncomplete(pump: PumpData, actionHours: number): boolea
   return !since.unlessNeverPaired || otherPatches(pump).length > 0;
 }
 
-/** The old phone may have been offline, so its records can arrive after the replacement (B6). */
-function closeIfReplaced(pump: PumpData, record: SyncRecord, nowMs: number): void {
-  const { saved } = pump;
-  const [deviceId = ''] = record.id.split(':');
-  if (!saved.otherPatches[deviceId]) return;
-  const atMs = saved.patch?.pairedAtMs ?? nowMs;
-  if (record.type === 'tempBasal' && record.data.state === 'running') {
-    closeTemp(pump, record, atMs - recordMs(record), true);
-  }
-  if (record.type === 'device' && record.data.state !== 'removed') {
-    const data = { ...record.data, state: 'removed' as const, removedAt: toIso(atMs) };
-    queueRecord(saved, { type: 'device', id: record.id, data });
+export function markOtherPatchesReplaced(pump: PumpData): void {
+  for (const { id } of otherPatches(pump)) pump.saved.otherPatches[id] = true;
+}
+
+/**
+ * Closing a patch's record ends its alarms on every phone, so only the patient's word does it: that
+ * the patch with this serial is off the body, or that a new one is on it (B6).
+ */
+export function closeOtherPatches(pump: PumpData, nowMs: number, serial?: string): void {
+  for (const record of otherPatches(pump)) {
+    if (isClosed(record) || (serial && serial !== record.data.serial)) continue;
+    const data = { ...record.data, state: 'removed' as const, removedAt: toIso(nowMs) };
+    queueRecord(pump.saved, { type: 'device', id: record.id, data });
+    for (const temp of pump.records.between(['tempBasal'], recordMs(record), Infinity)) {
+      if (temp.id.startsWith(record.id)) closeIfRunning(pump, temp, nowMs);
+    }
+    setProgram(pump);
   }
 }
 
-export function replaceOtherPatches(pump: PumpData, nowMs: number): void {
-  const patches = otherPatches(pump);
-  for (const { id } of patches) pump.saved.otherPatches[id] = true;
-  const fromMs = Math.min(...patches.filter((patch) => !isClosed(patch)).map(recordMs));
-  const temps = pump.records.between(['tempBasal'], fromMs, Infinity);
-  for (const record of [...patches, ...temps]) closeIfReplaced(pump, record, nowMs);
-  pump.saved.keyLost = undefined;
-  setProgram(pump);
+function closeIfRunning(pump: PumpData, temp: Stored<'tempBasal'>, atMs: number): void {
+  if (!isClosed(temp)) closeTemp(pump, temp, atMs - recordMs(temp), true);
+}
+
+/** The old phone may have been offline, so a temp basal can arrive after its patch was replaced. */
+function noteTemp(pump: PumpData, temp: Stored<'tempBasal'>): void {
+  const [deviceId = ''] = temp.id.split(':');
+  const removedAt = pump.records.find('device', deviceId)?.data.removedAt;
+  if (removedAt && pump.saved.otherPatches[deviceId])
+    closeIfRunning(pump, temp, Date.parse(removedAt));
 }
 
 function notePatch(pump: PumpData, record: Stored<'device'>, trueNowMs: number): void {
@@ -96,7 +103,7 @@ function notePatch(pump: PumpData, record: Stored<'device'>, trueNowMs: number):
   if (kind !== 'patch' || longGone || !realAccount.counts(record)) return;
   if (!(id in saved.otherPatches)) {
     const own = patchRecords(pump).find((other) => other.id === saved.patch?.deviceId);
-    saved.otherPatches[id] = own !== undefined && recordMs(record) < recordMs(own);
+    saved.otherPatches[id] = !!own && !isClosed(own) && recordMs(record) < recordMs(own);
     markHistoryIncomplete(pump);
   }
   if (saved.patch || patchElsewhere(pump)?.id !== id) return;
@@ -136,11 +143,11 @@ export function noteRecord(pump: PumpData, record: Stored, nowMs: number, trueNo
   }
   if (isDoseRecord(record)) noteDose(saved, record, nowMs, trueNowMs);
   if (record.type === 'device') notePatch(pump, record, trueNowMs);
+  if (record.type === 'tempBasal') noteTemp(pump, record);
   // The running program's record follows the patch, unless another phone has taken over (B3).
   if (record.type === 'basalProgram' && !isReplacedElsewhere(pump) && !patchElsewhere(pump)) {
     setProgram(pump, saved.patch?.program);
   }
-  closeIfReplaced(pump, record, nowMs);
 }
 
 /** At start-up: the app may have died between storing a record and saving the pump's state. */

@@ -76,7 +76,7 @@ function readableParts(stored: Fields): Partial<SavedState> {
 
 export interface Loaded {
   saved: SavedState;
-  found: 'whole' | 'absent' | 'damaged';
+  found: 'whole' | 'absent' | 'damaged' | 'keyLost';
   /** What the second slot holds: null for no patch, undefined if it cannot be read. */
   spareKey?: Binding | null;
 }
@@ -105,6 +105,6 @@ export function loadState(records: RecordStore, random: Random, nowMs: number): 
   // Under a new tag, a patch whose key is lost counts as another phone's, and is replaced as one.
   saved.phoneTag = saved.patch?.deviceId.split('-')[0] ?? newId(random).slice(0, 8);
   const mayHavePatch = stored.patch !== undefined || stored.boluses === undefined;
-  saved.keyLost ||= found === 'damaged' && mayHavePatch && !saved.patch && spareKey !== null;
-  return { saved, found, spareKey };
+  const isKeyLost = found === 'damaged' && mayHavePatch && !saved.patch && spareKey !== null;
+  return { saved, found: isKeyLost ? 'keyLost' : found, spareKey };
 }

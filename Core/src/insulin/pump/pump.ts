@@ -29,6 +29,7 @@ import {
   markHistoryIncomplete,
   noteRecord,
   noteStoredRecords,
+  patchElsewhere,
 } from './from-records';
 import type { PumpRefusal } from './refusals';
 import { openBolus, type AgedDose } from './saved-state';
@@ -118,7 +119,8 @@ export function createPump(options: PumpOptions): PumpCore {
   }
 
   pump.update((nowMs) => {
-    if (found === 'damaged') markHistoryIncomplete(pump);
+    if (found === 'keyLost') saved.keyLostFor = patchElsewhere(pump)?.id;
+    if (found === 'damaged' || found === 'keyLost') markHistoryIncomplete(pump);
     if (found === 'absent' && options.isRestoring()) markHistoryIncomplete(pump, true);
     noteStoredRecords(pump, nowMs, found === 'whole');
     // Nobody knows how long the last run of the app had been waiting (D4).

@@ -125,8 +125,8 @@ export const savedStateSchema = z.object({
   phoneTag: z.string().min(1),
   patch: patchSchema.optional(),
   awaitingOffBody: z.object({ serial: z.string() }).optional(),
-  /** The patch without a binding was this phone's own. */
-  keyLost: z.boolean().optional(),
+  /** The id of a patch that was this phone's until its key was lost. */
+  keyLostFor: z.string().optional(),
   /** Oldest first. */
   boluses: z.array(ownBolusSchema),
   /** Injections, and boluses from other phones. */

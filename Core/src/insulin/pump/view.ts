@@ -41,7 +41,7 @@ function viewElsewhere(pump: PumpData): PumpState['patchElsewhere'] {
     pairedAtMs: recordMs(record),
     lastHeardAtMs: Date.parse(lastHeardAt),
     expiresAtMs: expiresAt === undefined ? undefined : Date.parse(expiresAt),
-    keyLost: pump.saved.keyLost === true,
+    keyLost: pump.saved.keyLostFor === record.id,
   };
 }
 
