@@ -29,10 +29,10 @@ export interface Publisher {
  * What still holds travels first, warnings ahead and the newest leading (A9). A caution's ending
  * goes before its warning's, or the caution would seem to hold again in between.
  */
-function inTurn([, a]: [string, AlarmData], [, b]: [string, AlarmData]): number {
-  const rank = ({ level, endedAt }: AlarmData): number =>
-    level === 'warning' ? (endedAt ? 3 : 0) : endedAt ? 2 : 1;
-  return rank(a) - rank(b) || (a.endedAt ? 0 : Date.parse(b.raisedAt) - Date.parse(a.raisedAt));
+function turnOf({ level, endedAt, raisedAt }: AlarmData): number {
+  if (endedAt) return level === 'warning' ? 3 : 2;
+  // The time is a fraction under 1, so it orders alarms of one level only.
+  return (level === 'warning' ? 0 : 1) - Date.parse(raisedAt) / Number.MAX_SAFE_INTEGER;
 }
 
 /** `onSent` is called when the server has stored an alarm for the first time. */
@@ -41,7 +41,7 @@ export function createPublisher(
   onSent: () => void,
 ): Publisher {
   const backlog = records.outbox(LIMITS.pushRecords).filter((record) => record.type === 'alarm');
-  const queue = new Map(backlog.map(({ id, data }) => [id, data]));
+  const queue = new Map(backlog.map(({ id, data }) => [id, turnOf(data)]));
   const neverSent = new Set(
     backlog.filter(({ data }) => !data.receivedBy?.length).map(({ id }) => id),
   );
@@ -68,17 +68,27 @@ export function createPublisher(
     if (neverSent.delete(id)) onSent();
   }
 
+  function nextInTurn(refused: Set<string>): string | undefined {
+    let next: [string, number] | undefined;
+    for (const entry of queue) {
+      const [id, turn] = entry;
+      if (turn < (next?.[1] ?? Infinity) && !refused.has(id) && !inFlight.has(id)) next = entry;
+    }
+    return next?.[0];
+  }
+
   async function drain(): Promise<void> {
-    let refusal: BackendError | undefined;
-    for (const [id] of [...queue].sort(inTurn)) {
-      if (isStopped || inFlight.has(id) || !queue.has(id)) continue;
-      await publish(id).catch((error: unknown) => {
+    const refused = new Set<string>();
+    for (let id = nextInTurn(refused); id && !isStopped; id = nextInTurn(refused)) {
+      try {
+        await publish(id);
+      } catch (error) {
         // One alarm that the server will not take must not hold back the others.
         if (!(error instanceof BackendError) || error.failure !== 'refused') throw error;
-        refusal = error;
-      });
+        refused.add(id);
+      }
     }
-    if (refusal) throw refusal;
+    if (refused.size > 0) throw new Error('The server refused an alarm.');
   }
 
   function saveHeld(): void {
@@ -109,7 +119,7 @@ export function createPublisher(
         unsaved.set(id, [...(unsaved.get(id) ?? []), version]);
       }
       if (isMinor && !neverSent.has(id) && !unsaved.has(id)) return;
-      queue.set(id, data);
+      queue.set(id, turnOf(data));
       changed.add(id);
     },
 
@@ -122,10 +132,10 @@ export function createPublisher(
       saveHeld();
       if (changed.size === 0) return;
       // An alarm that holds does not wait behind a request that hangs.
-      const holding = [...queue].filter(([id, data]) => changed.has(id) && !data.endedAt);
+      for (const id of [...changed].reverse()) {
+        if (!inFlight.has(id) && !current(id)?.data.endedAt) publish(id).catch(retrier.run);
+      }
       changed.clear();
-      for (const [id] of holding.sort(inTurn))
-        if (!inFlight.has(id)) publish(id).catch(retrier.run);
       retrier.run();
     },
 
