@@ -1,10 +1,14 @@
 import {
+  ALARMS_PER_MESSAGE,
   BackendError,
   isStale,
+  patientOverview,
   SECOND_MS,
   sharedReadingAgeMs,
   toIso,
+  type Bolus,
   type GlucoseReading,
+  type PatientSummary,
   type Share,
 } from '@companion/core';
 import { describe, expect, test } from 'vitest';
@@ -192,6 +196,31 @@ describe("a patient's alarms", () => {
     ]);
   });
 
+  test('A9: coming back to 900 or 2,700 alarms, a live warning is first and the cost is in step', async () => {
+    async function bytesWrittenFor(count: number) {
+      const { caregiver, time } = await createPair();
+      let bytes = 0;
+      caregiver.hooks.onWrite = (phase, key) => {
+        if (phase === 'after') bytes += caregiver.stored.get(key)?.length ?? 0;
+      };
+      for (let index = 0; index < count; index += 1) {
+        const raisedAt = toIso(time.clock.wallMs() - minutes(index && 5 * (count - index)));
+        const code = 'glucose_very_high';
+        const ending = index === 0 ? {} : { endedAt: raisedAt, runId: `run ${Math.floor(index / 3)}` };
+        const data = { level: 'warning' as const, code, message: 'High.', raisedAt, seenBy: [], ...ending };
+        const record = { type: 'alarm', id: `${code}:${index}`, updatedAt: raisedAt, deleted: false, data } as const;
+        const more = (index + 1) % ALARMS_PER_MESSAGE !== 0 && index + 1 < count;
+        caregiver.deliver({ kind: 'alarm', patientId: 'patient', record, more });
+      }
+      await time.advance(minutes(1));
+      expect(caregiver.sounds().map(({ code }) => code)).toEqual(['glucose_very_high', 'missed']);
+      expect(caregiver.state().takeover?.active).toBe(true);
+      return bytes;
+    }
+    const [few, many] = [await bytesWrittenFor(900), await bytesWrittenFor(2700)];
+    expect(many).toBeLessThan(Math.min(3 * few, 1_000_000));
+  });
+
   test('a code from a newer app still sounds', async () => {
     const { patient, caregiver } = await createPair();
     await patient.readNow(65);
@@ -247,16 +276,17 @@ describe('when alarms cannot arrive', () => {
   });
 
   test.each([
-    ['signedOut', 'signed out'],
-    ['noSensor', 'no sensor'],
+    ['signedOut', 'signed out', undefined],
+    ['signedOut', 'password', 'passwordChange'],
+    ['noSensor', 'no sensor', undefined],
   ] as const)(
     'A8: a caregiver is told once when monitoring becomes %s',
-    async (monitoring, words) => {
+    async (monitoring, words, signInEndedBy) => {
       const { caregiver } = await createPair();
-      caregiver.list({ ...SUMMARY, monitoring });
+      caregiver.list({ ...SUMMARY, monitoring, signInEndedBy });
       caregiver.answer('alerts_ended');
       caregiver.restart();
-      caregiver.list({ ...SUMMARY, monitoring });
+      caregiver.list({ ...SUMMARY, monitoring, signInEndedBy });
       expect(caregiver.sounds()).toMatchObject([{ body: expect.stringContaining(words) }]);
       caregiver.list(SUMMARY);
       expect(caregiver.alert('alerts_ended').active).toBe(false);
@@ -307,6 +337,31 @@ describe('access', () => {
     expect(caregiver.notifications.tray.size).toBe(0);
   });
 
+  test.each([
+    ['revoked', 'Other patient: access removed'],
+    ['accountDeleted', 'Other patient: account deleted'],
+  ] as const)('S2: a share that ended while they were signed out (%s) is told once', async (reason, title) => {
+    const { caregiver, time } = await createPair();
+    const endedAt = toIso(time.clock.wallMs());
+    const ended = { shareId: 'share', userId: 'other', displayName: 'Other patient', reason, endedAt };
+    const tell = () => caregiver.deliver({ kind: 'shareEnded', ended });
+    caregiver.storageFails = true;
+    expect(tell).toThrow();
+    caregiver.storageFails = false;
+    tell();
+    caregiver.restart();
+    expect(caregiver.sounds()).toMatchObject([{ title }]);
+    expect(caregiver.care()).toMatchObject({ patients: [SUMMARY], removed: [{ id: 'other', reason }] });
+  });
+
+  test('S9: a real account’s simulated alarms leave the list, and no longer sound', async () => {
+    const { patient, caregiver } = await createPair();
+    await patient.readNow(50);
+    caregiver.list({ ...SUMMARY, realAccount: true });
+    await patient.read([310], 6);
+    expect([caregiver.state().alerts, caregiver.sounds().length]).toEqual([[], 1]);
+  });
+
   test.each(['a new invite', 'sign-out'])('S2: %s takes "access removed" away', async (cause) => {
     const { caregiver } = await createPair();
     caregiver.list();
@@ -349,5 +404,48 @@ describe('access', () => {
     caregiver.backend.redeem = () => Promise.reject(new BackendError(failure, 'Wrong code.'));
     const message = expect.stringContaining(words);
     expect(await caregiver.engine.care.redeem(typed)).toEqual({ ok: false, message });
+  });
+});
+
+describe('the overview of a patient', () => {
+  const nowMs = Date.UTC(2027, 0, 6, 12);
+  const ago = (count: number) => toIso(nowMs - minutes(count));
+  const bolus = (units: number, ageMin: number): Bolus => {
+    const amounts = { suggestedU: units, requestedU: units, deliveredU: units };
+    return { ...amounts, state: 'completed', createdAt: ago(ageMin), finishedAt: ago(ageMin) };
+  };
+  const patient: PatientSummary = {
+    ...SUMMARY,
+    email: 'a@example.com',
+    actionHours: 4,
+    latestGlucose: readingAt(nowMs - minutes(4), 50),
+    recentGlucose: [58, 50].map((valueMgdl, index) => ({ at: ago(9 - 5 * index), valueMgdl })),
+    recentBoluses: [bolus(8, 60), bolus(3, 0)],
+    lastCarbs: { grams: 60, takenAt: ago(61) },
+    patch: { kind: 'patch', serial: 'P-1', state: 'active', pairedAt: ago(600), lastHeardAt: ago(7) },
+    lastBasalSpan: { startedAt: ago(40), endedAt: ago(10), rateUph: 0.8, deliveredU: 0.4 },
+    phoneHeardAt: ago(2),
+  };
+
+  test('A10: it has all the active insulin, and each fact its age by the server’s clock', () => {
+    const care = { patients: [patient], removed: [], clockBehindMs: minutes(60) };
+    expect(patientOverview(patient, care, nowMs - minutes(60))).toMatchObject({
+      label: 'Test patient',
+      latest: { ageMs: minutes(4) },
+      changeMgdl: -8,
+      insulin: { activeU: 9 },
+      lastDose: { units: 3 },
+      lastCarbs: { grams: 60, ageMs: minutes(61) },
+      basal: { rateUph: 0.8 },
+      patch: { condition: 'ok', ageMs: minutes(7) },
+      phoneAgeMs: minutes(2),
+    });
+  });
+
+  test('a blocked patch has no basal, and two patients of one name are told apart', () => {
+    const blocked = { ...patient, patch: { ...patient.patch!, condition: 'occluded' as const } };
+    const care = { patients: [blocked, { ...SUMMARY, id: 'other' }], removed: [] };
+    const label = 'Test patient (a@example.com)';
+    expect(patientOverview(blocked, care, nowMs)).toMatchObject({ label, basal: undefined });
   });
 });

@@ -174,7 +174,7 @@ export async function createPatient(
       });
     },
     /** Cuts the air to a device, or opens it again. */
-    reach: (kind: 'sensor' | 'patch', inRange: boolean) =>
+    reach: (kind: 'sensor' | 'meter' | 'patch', inRange: boolean) =>
       world.radio.setFaults(world[kind].serial, { outOfRange: !inRange }),
   });
 

@@ -1,0 +1,349 @@
+import { DAY_MS, HOUR_MS, SECOND_MS, toIso } from '@companion/core';
+import { describe, expect, test } from 'vitest';
+import { addCaregiver, createPatient, minutes } from './household';
+
+/** Two real engines with the stand-in server between them. */
+async function createFamily(options: Parameters<typeof createPatient>[0] = {}) {
+  const patient = await createPatient({ ...options, relayed: true });
+  patient.server.heartbeatMs = minutes(1);
+  const caregiver = addCaregiver(patient);
+  await patient.time.advance(SECOND_MS);
+  const both = [patient, caregiver];
+  function answerBoth() {
+    for (const phone of both) phone.engine.alerts.answer((phone.state().takeover ?? phone.state().banner)!.id);
+  }
+  return { patient, caregiver, both, answerBoth, time: patient.time };
+}
+
+const PATCH_ONLY = { sensor: false, patch: true };
+
+/** The first phone is gone for good, and the patient signs in on another. */
+async function reinstall(old: Awaited<ReturnType<typeof createPatient>>) {
+  await old.time.advance(minutes(2));
+  old.powerOff();
+  const phone = await createPatient({ sensor: false, relayed: true }, old);
+  await phone.time.advance(5 * SECOND_MS);
+  return phone;
+}
+
+describe('no insulin', () => {
+  test('A12: an acknowledged blockage calls back for 3 hours, on both phones', async () => {
+    const { patient, both, answerBoth, time } = await createFamily(PATCH_ONLY);
+    patient.world.patch.occlude();
+    await time.advance(SECOND_MS);
+    for (let turn = 0; turn < 6; turn += 1) {
+      answerBoth();
+      await time.advance(minutes(30) + SECOND_MS);
+    }
+    for (const phone of both) expect(phone.soundMinutes()).toEqual([0, 30, 60, 90, 120, 150, 180]);
+    expect(patient.state().takeover?.nextStep).toBe('replacePatch');
+  });
+
+  test('A12: with no patch for 12 hours both phones say since when, until basal runs', async () => {
+    const { patient, caregiver, both, answerBoth, time } = await createFamily(PATCH_ONLY);
+    const removedMs = time.clock.wallMs();
+    await time.until(patient.engine.pump.removePatch());
+    await time.advance(minutes(31));
+    patient.engine.alerts.usingInjections(12);
+    await time.advance(SECOND_MS);
+    caregiver.answer('no_basal');
+    await time.advance(12 * HOUR_MS - minutes(1));
+    for (const phone of both) {
+      const [{ since, injectionsUntil }] = phone.state().noInsulin as [{ since: string; injectionsUntil: string }];
+      expect(Date.parse(since) - removedMs).toBeLessThan(SECOND_MS);
+      expect(Date.parse(injectionsUntil) - time.clock.wallMs()).toBeLessThan(minutes(1));
+    }
+    await time.advance(minutes(2));
+    for (const phone of both) expect(phone.soundMinutes('No insulin')).toEqual([0, 721]);
+    expect(patient.state().takeover?.nextStep).toBe('pairPatch');
+
+    answerBoth();
+    await patient.pairPatch();
+    expect(patient.state().active).toMatchObject([{ nextStep: 'startBasal' }]);
+    await patient.startProgram();
+    await time.advance(SECOND_MS);
+    for (const phone of both) expect(phone.state()).toMatchObject({ noInsulin: [], active: [] });
+  });
+
+  test('A12: a 0% temp basal raises nothing', async () => {
+    const phone = await createPatient(PATCH_ONLY);
+    await phone.time.until(phone.engine.basal.startTemp({ percent: 0, durationMin: 60 }));
+    await phone.time.advance(minutes(50));
+    expect(phone.codes()).toEqual([]);
+  });
+
+  test('B6: replacing a blocked patch from a new phone closes its alarm for the caregiver', async () => {
+    const { patient, caregiver, time } = await createFamily(PATCH_ONLY);
+    patient.world.patch.drainTo(5);
+    await time.advance(minutes(2));
+    patient.world.patch.occlude();
+    const phone = await reinstall(patient);
+    expect(phone.state().takeover?.title).toBe('Patch blocked');
+
+    await time.until(phone.engine.pump.removePatch());
+    phone.engine.pump.confirmOffBody();
+    await time.advance(SECOND_MS);
+    expect(caregiver.state().active.map(({ title }) => title)).toEqual(['No insulin']);
+    await phone.pairPatch();
+    await phone.startProgram();
+    await time.advance(SECOND_MS);
+    expect(caregiver.state()).toMatchObject({ active: [], noInsulin: [] });
+  });
+
+  test('B6: basal on a new phone ends the "No insulin" that the old one raised', async () => {
+    const { patient, caregiver, time } = await createFamily(PATCH_ONLY);
+    await time.until(patient.engine.pump.removePatch());
+    await time.advance(minutes(31));
+    const phone = await reinstall(patient);
+    await phone.pairPatch();
+    await phone.startProgram();
+    await time.advance(SECOND_MS);
+    expect(caregiver.state()).toMatchObject({ active: [], noInsulin: [] });
+  });
+
+  test('A8: after a reinstall, the patch on the body alarms as unreachable and at its expiry', async () => {
+    const { patient, caregiver, time } = await createFamily(PATCH_ONLY);
+    patient.world.patch.expireIn(HOUR_MS);
+    const phone = await reinstall(patient);
+    await time.advance(minutes(21));
+    expect(phone.alert('patch_unreachable').body).toContain('No phone has heard');
+    expect(phone.state().takeover).toBeUndefined();
+    await time.advance(minutes(39));
+    for (const one of [phone, caregiver]) expect(one.state().takeover?.title).toBe('Patch expired');
+  });
+
+  test('A8: a second phone raises nothing about a patch that the first one hears', async () => {
+    const { patient, time } = await createFamily(PATCH_ONLY);
+    const second = await createPatient({ sensor: false, relayed: true }, patient);
+    patient.restart();
+    await time.advance(HOUR_MS);
+    second.kill();
+    await time.advance(HOUR_MS);
+    second.restart();
+    await time.advance(minutes(5));
+    expect([second.sounds(), second.codes()]).toEqual([[], []]);
+  });
+
+  test('D13: a lost key is a warning that the patch still delivers and cannot be controlled', async () => {
+    const { patient, both, time } = await createFamily(PATCH_ONLY);
+    for (const slot of ['pump', 'patchKey']) patient.stored.set(`user/patient/slot/${slot}`, '{');
+    patient.restart();
+    await time.advance(SECOND_MS);
+    const body = 'The patch is still delivering insulin. This phone can no longer control it.';
+    for (const phone of both) expect(phone.state()).toMatchObject({ takeover: { body }, noInsulin: [] });
+  });
+
+  test('A9: an unconfirmed bolus that turns out not given says so', async () => {
+    const { patient, both, time } = await createFamily(PATCH_ONLY);
+    patient.world.patch.setFaults({ silent: true });
+    patient.bolus('2');
+    await time.advance(11 * SECOND_MS);
+    patient.world.patch.setFaults({ silent: false });
+    await time.advance(minutes(3));
+    for (const phone of both) {
+      expect(phone.alert('bolus_unconfirmed').ending).toBe('Ended. 0 of 2.00 U was given.');
+    }
+  });
+});
+
+describe('glucose', () => {
+  test('A2, A4: 100, 50, then 58 for two hours is a low that calls back on both phones', async () => {
+    const { patient, both, answerBoth } = await createFamily();
+    await patient.read([100, 50], 1);
+    for (let turn = 0; turn < 4; turn += 1) {
+      answerBoth();
+      await patient.read(Array(6).fill(58));
+      await patient.time.advance(SECOND_MS);
+    }
+    for (const phone of both) {
+      expect(phone.soundMinutes()).toEqual([0, 31, 61, 91, 121]);
+      expect(phone.state().active).toMatchObject([{ title: 'Low glucose' }]);
+    }
+  });
+
+  test('A4: 305 marked seen, then 298, 302, 297 and 301, is one sound for the caregiver', async () => {
+    const { patient, caregiver } = await createFamily();
+    await patient.read([305], 1);
+    caregiver.answer('glucose_very_high');
+    await patient.read([298, 302, 297, 301]);
+    expect(caregiver.sounds()).toHaveLength(1);
+  });
+
+  test('A9: 50, both answer, then 49, and the earlier answers stay in view', async () => {
+    const { patient, caregiver, answerBoth, time } = await createFamily();
+    await patient.read([50], 1);
+    const acknowledgedAt = toIso(time.clock.wallMs());
+    answerBoth();
+    await time.advance(SECOND_MS);
+    await patient.read([49], 1);
+    expect(caregiver.state().alerts).toMatchObject([{ acknowledgedAt, glucose: { valueMgdl: 49 } }]);
+    expect(patient.state().alerts).toMatchObject([{ acknowledgedAt, relay: { stage: 'seen' } }]);
+  });
+
+  test('A11: a patient with no caregiver is told nothing about caregivers', async () => {
+    const phone = await createPatient();
+    await phone.readNow(50);
+    expect(phone.state().takeover).toMatchObject({ relay: undefined, nextStep: 'logCarbs' });
+  });
+
+  test('A13: with notifications refused, 55 in mid-bolus is a sound and a banner in the app', async () => {
+    const phone = await createPatient({ patch: true });
+    phone.notifications.refuses.show = true;
+    phone.bolus('5');
+    await phone.readNow(55);
+    const { banner, lastSound } = phone.state();
+    expect([banner?.body, lastSound]).toEqual(['Glucose is 55 mg/dL.', { level: 'caution' }]);
+    await phone.read([55, 55, 55]);
+    expect(phone.state().lastSound).not.toBe(lastSound);
+    phone.engine.alerts.answer(banner!.id);
+    expect(phone.state().banner).toBeUndefined();
+  });
+
+  test('A13: a caregiver who reopens the app after a 41 and a 75 is shown the missed low', async () => {
+    const { patient, caregiver, time } = await createFamily();
+    caregiver.notifications.refuses.show = true;
+    caregiver.kill();
+    await patient.read([41, 75]);
+    caregiver.restart();
+    await time.advance(5 * SECOND_MS);
+    const missed = [{ body: 'Glucose was 41 mg/dL.', ending: 'Ended at 75 mg/dL.' }];
+    expect(caregiver.state()).toMatchObject({ missed, lastSound: { level: 'warning' } });
+    caregiver.engine.alerts.answerMissed();
+    expect(caregiver.state()).toMatchObject({ missed: [], unanswered: 0 });
+  });
+
+  test('A7: a gap that fell due while the phone was off sounds at start-up', async () => {
+    const phone = await createPatient();
+    await phone.readNow(100);
+    phone.reach('sensor', false);
+    phone.powerOff();
+    await phone.time.advance(8 * HOUR_MS);
+    phone.restart();
+    expect(phone.sounds()).toMatchObject([{ code: 'no_reading', booked: false }]);
+  });
+
+  test('A6: during a live 45, a six-hour-old 130 from a meter with no clock ends nothing', async () => {
+    const { patient, both, time } = await createFamily();
+    patient.world.meter.setHabits({ clock: 'none' });
+    await patient.pair('meter');
+    patient.reach('meter', false);
+    patient.world.meter.send(130);
+    await patient.read(Array(18).fill(100), 20);
+    await patient.readNow(45);
+    patient.reach('meter', true);
+    await time.advance(minutes(3));
+    const readings = patient.engine.records.between(['glucose'], 0, Infinity);
+    expect(readings.map(({ data }) => data.valueMgdl)).toContain(130);
+    for (const phone of both) expect(phone.state().takeover?.active).toBe(true);
+  });
+
+  test('A6: an hour of readings in one burst, with a low that ended 40 minutes ago, raises no low', async () => {
+    const phone = await createPatient();
+    await phone.read([100]);
+    phone.world.sensor.setHeld(true);
+    await phone.read([100, 50, 48, 45, 90, 95, 100, 100, 100, 105, 110]);
+    await phone.readNow(115);
+    phone.world.sensor.setHeld(false);
+    await phone.time.advance(minutes(1));
+    expect(phone.engine.glucose.latest()?.reading.valueMgdl).toBe(115);
+    expect([phone.codes(), phone.state().stopUse]).toEqual([['no_reading'], []]);
+  });
+
+  test('A5: the low notice offers only what there is to stop, and the caregiver sees it', async () => {
+    const { patient, caregiver, time } = await createFamily({ patch: true });
+    const offers = () => patient.state().stopUse[0]?.offers;
+    patient.bolus('10');
+    await patient.read([52, 50, 48], 1);
+    expect(offers()).toEqual({ cancelBolus: true, stopBasal: true });
+    expect(caregiver.state().stopUse).toMatchObject([{ patientId: 'patient', side: 'low' }]);
+    expect(caregiver.notifications.tray.get('stop-use:patient:low')?.silent).toBe(true);
+    patient.engine.pump.cancelBolus();
+    await time.advance(minutes(1));
+    expect(offers()).toEqual({ cancelBolus: false, stopBasal: true });
+    patient.world.patch.drainTo(0);
+    await time.advance(minutes(2));
+    expect(offers()).toEqual({ cancelBolus: false, stopBasal: false });
+  });
+
+  test('S9: once the account is real, simulated readings and devices raise and end nothing', async () => {
+    const phone = await createPatient({ patch: true });
+    await phone.readNow(310);
+    const pairedAt = toIso(phone.time.clock.wallMs());
+    const data = { kind: 'meter', serial: 'M-1', pairedAt, state: 'active' } as const;
+    phone.engine.records.merge([{ type: 'device', id: 'real', updatedAt: pairedAt, deleted: false, data }]);
+    expect([phone.state().alerts, phone.notifications.tray.size]).toEqual([[], 0]);
+    phone.engine.glucose.enterManual('45');
+    phone.world.patch.occlude();
+    await phone.read([110, 310], 1);
+    phone.restart();
+    await phone.time.advance(minutes(1));
+    expect(phone.state().alerts).toMatchObject([{ active: true, glucose: { valueMgdl: 45 } }]);
+  });
+});
+
+describe("the phone's clock", () => {
+  test('A6: setting it a week ahead raises nothing about a working patch, on either phone', async () => {
+    const { patient, both, time } = await createFamily(PATCH_ONLY);
+    for (const phone of both) phone.time.phone.skewMs = 7 * DAY_MS;
+    patient.wake();
+    await time.advance(HOUR_MS);
+    expect(both.map((phone) => phone.sounds())).toEqual([[], []]);
+    expect(patient.codes()).toEqual([]);
+  });
+
+  test.each([
+    ['the sensor', { sensor: true }],
+    ['the patch', PATCH_ONLY],
+    ['the server', { sensor: false, relayed: true }],
+  ])('A4: set back while the app is closed, it stretches no quiet once %s answers', async (_, options) => {
+    const phone = await createPatient(options);
+    await phone.time.advance(minutes(1));
+    phone.engine.glucose.enterManual('310');
+    phone.answer('glucose_very_high');
+    phone.powerOff();
+    await phone.time.advance(minutes(15));
+    phone.time.phone.skewMs = -minutes(14);
+    phone.restart();
+    await phone.time.advance(minutes(17));
+    const [, callBack] = phone.soundMinutes('Very high');
+    expect(callBack).toBeGreaterThanOrEqual(29);
+    expect(callBack).toBeLessThanOrEqual(31);
+  });
+
+  test('A6: a caregiver gets a caution though the patient’s clock was set back after a warning', async () => {
+    const { patient, caregiver, answerBoth, time } = await createFamily({ sensor: false });
+    patient.engine.glucose.enterManual('50');
+    await time.advance(minutes(1));
+    answerBoth();
+    patient.kill();
+    patient.time.phone.skewMs = -5 * HOUR_MS;
+    patient.restart();
+    for (const value of ['100', '65']) patient.engine.glucose.enterManual(value);
+    await time.advance(minutes(1));
+    expect(caregiver.state().banner?.body).toBe('Glucose is 65 mg/dL.');
+  });
+
+  test('A4: a caregiver whose clock is set ahead still gets call-backs', async () => {
+    const { patient, caregiver } = await createFamily();
+    caregiver.time.phone.skewMs = 5 * HOUR_MS;
+    await patient.read([100, 50], 2);
+    caregiver.answer('glucose_very_low');
+    await patient.read([50, 50, 50, 50], 4);
+    expect(caregiver.soundMinutes()).toEqual([0, 17]);
+  });
+});
+
+test('A7: where the system can, "The app is not running" is kept ahead until sign-out', async () => {
+  const phone = await createPatient({ sensor: false });
+  const system = phone.notifications.notifierFor({ isAlive: () => true, deliver() {} });
+  phone.notifier = { bookRepeating: system.book };
+  phone.restart();
+  await phone.time.advance(2 * HOUR_MS);
+  expect(phone.sounds()).toEqual([]);
+  phone.kill();
+  await phone.time.advance(minutes(31));
+  expect(phone.sounds()).toMatchObject([{ title: 'The app is not running', booked: true }]);
+  phone.restart();
+  phone.engine.stop();
+  expect([phone.notifications.bookings.size, phone.notifications.tray.size]).toEqual([0, 0]);
+});
