@@ -11,7 +11,7 @@ const REPEATS_FOR_MS = 2 * HOUR_MS;
 const LAG_MS = 2 * SECOND_MS;
 /** A deadline that moves with every report is booked this much later, and so is moved less often. */
 const SLACK_MS = 50 * SECOND_MS;
-const SLACK_CODES = ['patch_unreachable', 'not_watching'];
+const SLACK_CODES = ['patch_unreachable', 'server_silent'];
 const NOT_RUNNING_EVERY_MS = 30 * MINUTE_MS;
 const NOT_RUNNING_MOVED_MS = 5 * MINUTE_MS;
 
@@ -25,34 +25,40 @@ export interface Bookings {
 }
 
 interface Series {
+  source: Booking['source'];
   dueMs: number;
   keys: string[];
-  text?: string;
+}
+
+/** Whether the two are worded alike. */
+function isSame(a: Booking['source'], b: Booking['source']): boolean {
+  if ('alarm' in a && 'alarm' in b) {
+    const { id, message, endedAt } = a.alarm;
+    const isSameAlarm =
+      id === b.alarm.id && message === b.alarm.message && endedAt === b.alarm.endedAt;
+    return isSameAlarm && a.valueMgdl === b.valueMgdl && Math.abs(a.atMs - b.atMs) < MINUTE_MS;
+  }
+  return 'details' in a && 'details' in b && a.details.message === b.details.message;
 }
 
 export function createBookings(notifier: Notifier, reader: Reader): Bookings {
-  const booked = new Map<string, Series>();
-  let free = [...KEYS];
-  /** Keys that may be booked or shown, and are not wanted unless they are used again. */
-  const leftovers = new Map(KEYS.map((key) => [key, { mayBeShown: true }]));
+  let booked: Series[] = [];
+  let isTrusted = false;
+  /** Keys that may be booked and are not wanted, each with whether it may have been shown. */
+  const leftovers = new Map(KEYS.map((key) => [key, true]));
   let reminderMovedMs = -Infinity;
 
-  function release(name: string, { dueMs, keys }: Series, nowMs: number): void {
-    booked.delete(name);
-    free = [...keys, ...free];
-    for (const key of keys) leftovers.set(key, { mayBeShown: dueMs <= nowMs });
-  }
-
   function book({ source, everyMs = 0 }: Booking, { dueMs, keys }: Series, nowMs: number): void {
+    const fixed = 'details' in source ? notificationOf(source, reader, dueMs) : undefined;
     keys.forEach((key, index) => {
       const atMs = dueMs + index * everyMs;
-      const notification = { ...notificationOf(source, reader, atMs), key };
-      if (leftovers.get(key)?.mayBeShown) ignoreRefusal(notifier.dismiss(key));
+      const notification = { ...(fixed ?? notificationOf(source, reader, atMs)), key };
+      if (leftovers.get(key)) ignoreRefusal(notifier.dismiss(key));
       leftovers.delete(key);
       // If it is refused, whatever was booked under this key must not sound in its place.
-      ignoreRefusal(
-        notifier.book(notification, atMs + LAG_MS - nowMs).catch(() => notifier.unbook(key)),
-      );
+      notifier
+        .book(notification, atMs + LAG_MS - nowMs)
+        .catch(() => ignoreRefusal(notifier.unbook(key)));
     });
   }
 
@@ -60,30 +66,38 @@ export function createBookings(notifier: Notifier, reader: Reader): Bookings {
     let spare = Math.max(0, KEYS.length - wanted.length);
     const plans = wanted.slice(0, KEYS.length).map((booking) => {
       const { source, dueMs, everyMs = Infinity } = booking;
-      const { key, code = '', title, body } = notificationOf(source, reader, dueMs);
       const repeats = Math.min(spare, Math.floor(REPEATS_FOR_MS / everyMs));
       spare -= repeats;
-      const slackMs = !('alarm' in source) && SLACK_CODES.includes(code) ? SLACK_MS : 0;
-      return { booking, name: key, count: 1 + repeats, slackMs, text: `${title}\n${body}` };
+      const slackMs = 'code' in source && SLACK_CODES.includes(source.code) ? SLACK_MS : 0;
+      const held = booked.find(
+        (series) =>
+          isTrusted &&
+          series.keys.length === 1 + repeats &&
+          series.dueMs >= dueMs - SECOND_MS &&
+          series.dueMs <= dueMs + slackMs + SECOND_MS &&
+          isSame(series.source, source),
+      );
+      return { booking, held, count: 1 + repeats, dueMs: dueMs + slackMs };
     });
-    for (const [name, series] of booked) {
-      const plan = plans.find((one) => one.name === name);
-      const lateMs = series.dueMs - (plan?.booking.dueMs ?? 0);
-      const isOnTime = plan && lateMs >= -SECOND_MS && lateMs <= plan.slackMs + SECOND_MS;
-      const isRight = isOnTime && plan.text === series.text && plan.count === series.keys.length;
-      if (!isRight) release(name, series, nowMs);
+    const kept = plans.flatMap(({ held }) => held ?? []);
+    if (isTrusted && kept.length === plans.length && kept.length === booked.length) return;
+    for (const { keys, dueMs } of booked.filter((series) => !kept.includes(series))) {
+      for (const key of keys) leftovers.set(key, dueMs <= nowMs);
     }
-    for (const { booking, name, count, slackMs, text } of plans) {
-      if (booked.has(name)) continue;
-      const series = { dueMs: booking.dueMs + slackMs, keys: free.splice(0, count), text };
-      booked.set(name, series);
-      book(booking, series, nowMs);
-    }
-    for (const [key, { mayBeShown }] of leftovers) {
+    const free = [...new Set([...leftovers.keys(), ...KEYS])].filter(
+      (key) => !kept.some(({ keys }) => keys.includes(key)),
+    );
+    booked = plans.map(({ booking, held, count, dueMs }) => {
+      const series = held ?? { source: booking.source, dueMs, keys: free.splice(0, count) };
+      if (!held) book(booking, series, nowMs);
+      return series;
+    });
+    for (const [key, mayBeShown] of leftovers) {
       ignoreRefusal(notifier.unbook(key));
       if (mayBeShown) ignoreRefusal(notifier.dismiss(key));
     }
     leftovers.clear();
+    isTrusted = true;
   }
 
   return {
@@ -100,7 +114,7 @@ export function createBookings(notifier: Notifier, reader: Reader): Bookings {
     },
     distrust() {
       reminderMovedMs = -Infinity;
-      for (const series of booked.values()) series.text = undefined;
+      isTrusted = false;
     },
     withdrawAll(nowMs) {
       sync([], nowMs);

@@ -1,6 +1,5 @@
 export { createPatientAlerting } from './patient/patient-alerting';
 export { glucoseAlarmCode, NO_INSULIN_CODES } from './rules';
-export { warningObstacle } from './self-test';
 export * from './types';
 export { describeAlarm } from './wording';
 export * from './care';

@@ -1,13 +1,6 @@
 import { MINUTE_MS, type Alarm } from '../model';
 import type { Notice } from '../ports';
-import {
-  dangerOf,
-  isGlucoseCode,
-  levelOf,
-  SUMMARY_KEY,
-  type AlertGroup,
-  type Condition,
-} from './rules';
+import { dangerOf, levelOf, SUMMARY_KEY, type AlertGroup, type Condition } from './rules';
 import type { StopUseNotice } from './types';
 import type { Reader } from './view';
 import { describeAlarm, formatSpan, type AlarmText, type Wordable } from './wording';
@@ -60,12 +53,13 @@ export function notificationOf(
     return { key: code, code, level, ...text };
   }
   const { alarm, valueMgdl } = source;
-  const { id: alarmId, code, level, endedAt } = alarm;
+  const { id: alarmId, code, level, raisedAt, endedAt, sinceAt, bolusCutShort } = alarm;
   const ageMs = atMs - source.atMs;
   const when = ageMs >= JUST_NOW_MS ? ` ${formatSpan(ageMs)} ago` : endedAt && '';
   const { title, body } = textOf({ ...alarm, valueMgdl }, reader, when);
-  const began = when && !(isGlucoseCode(code) && valueMgdl !== undefined) && !alarm.bolusCutShort;
-  const more = endedAt ? ' It has since ended.' : began ? ` First raised${when}.` : '';
+  const lastedMs = sinceAt && !bolusCutShort && ageMs + Date.parse(raisedAt) - Date.parse(sinceAt);
+  const lasting = when && lastedMs ? ` It has been ${formatSpan(lastedMs)}.` : '';
+  const more = endedAt ? ' It has since ended.' : lasting;
   return { key: dangerOf(alarm), code, level, alarmId, title, body: body + more };
 }
 
@@ -86,7 +80,7 @@ export function summaryOf(groups: AlertGroup[], reader: Reader, nowMs: number): 
 export function stopUseNotificationOf(notice: StopUseNotice, reader: Reader): Notice {
   const { patientId, side, body } = notice;
   const name = reader.nameOf?.(patientId);
-  const key = name ? `stop-use:${patientId}:${side}` : `stop-use:${side}`;
+  const key = `stop-use:${patientId}:${side}`;
   const title = name ? `${name}: ${notice.title}` : notice.title;
   return { key, code: 'stop_use', level: 'warning', title, body, silent: true };
 }

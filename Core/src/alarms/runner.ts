@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { RealAccount } from '../data';
 import type { Settings } from '../data/settings';
 import type { RecordStore } from '../data/store';
-import { createTimer, type Clock, type Random, type Service, type User } from '../model';
+import { createTimer, MINUTE_MS, type Clock, type Random, type Service, type User } from '../model';
 import type { AlertChannel, Backend, ChannelLink, Notice, Notifier } from '../ports';
 import { createBookings } from './bookings';
 import { ignoreRefusal, notificationOf, stopUseNotificationOf, summaryOf } from './notifications';
@@ -150,8 +150,9 @@ export function createRunner(options: AlertingOptions, steady: SteadyClock, role
       try {
         run(queue.shift());
       } catch (error) {
-        // One event that fails must not keep the next from sounding.
+        // One event that fails must not keep the next, or a repeat, from sounding.
         failures.push(error);
+        timer.start(MINUTE_MS);
       }
     }
     if (phase === 'busy') phase = 'idle';
@@ -163,9 +164,14 @@ export function createRunner(options: AlertingOptions, steady: SteadyClock, role
     dispatch();
   }
 
+  function rebook(): void {
+    bookings.distrust();
+    reword();
+  }
+
   const answer = (alertIds: string[]): void => dispatch({ kind: 'answer', alertIds });
   const subscriptions = [
-    settings.state.subscribe((now, before) => now.glucoseUnit !== before.glucoseUnit && reword()),
+    settings.state.subscribe((now, before) => now.glucoseUnit !== before.glucoseUnit && rebook()),
     options.backend.onServerTime((serverMs, roundTripMs) => {
       steady.compareServer(serverMs, roundTripMs);
       if (jumps !== steady.jumps()) dispatch();
@@ -189,10 +195,7 @@ export function createRunner(options: AlertingOptions, steady: SteadyClock, role
           dispatch({ kind: 'local', patientId: user.id, code: 'test', message });
           return lastShown;
         }),
-      rebook() {
-        bookings.distrust();
-        dispatch();
-      },
+      rebook,
     },
 
     start(events) {

@@ -1,8 +1,9 @@
 import { DONE, refuse, type Outcome } from '../model';
-import type { Notifier, NotifierStatus } from '../ports';
+import type { Notifier } from '../ports';
+import type { PhoneStatus } from './readiness';
 
 /** What could keep a warning from being heard outside the app. */
-export function warningObstacle(status: NotifierStatus): string | undefined {
+function warningObstacle(status: PhoneStatus): string | undefined {
   const { permission, soundAllowed, channels, doNotDisturb } = status;
   if (permission === 'provisional') return 'notifications are set to arrive silently';
   if (permission === 'unsupported') return 'this browser has no notifications';
@@ -10,6 +11,7 @@ export function warningObstacle(status: NotifierStatus): string | undefined {
   if (channels?.warning === 'blocked') return 'warnings are switched off in system settings';
   if (soundAllowed === false) return 'sounds are switched off for this app';
   if (channels?.warning === 'lowered') return 'warnings are turned down in system settings';
+  if (status.volume === 0) return 'the volume is at zero';
   return doNotDisturb ? 'Do Not Disturb is on' : undefined;
 }
 

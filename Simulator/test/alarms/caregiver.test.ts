@@ -206,9 +206,23 @@ describe("a patient's alarms", () => {
       for (let index = 0; index < count; index += 1) {
         const raisedAt = toIso(time.clock.wallMs() - minutes(index && 5 * (count - index)));
         const code = 'glucose_very_high';
-        const ending = index === 0 ? {} : { endedAt: raisedAt, runId: `run ${Math.floor(index / 3)}` };
-        const data = { level: 'warning' as const, code, message: 'High.', raisedAt, seenBy: [], ...ending };
-        const record = { type: 'alarm', id: `${code}:${index}`, updatedAt: raisedAt, deleted: false, data } as const;
+        const ending =
+          index === 0 ? {} : { endedAt: raisedAt, runId: `run ${Math.floor(index / 3)}` };
+        const data = {
+          level: 'warning' as const,
+          code,
+          message: 'High.',
+          raisedAt,
+          seenBy: [],
+          ...ending,
+        };
+        const record = {
+          type: 'alarm',
+          id: `${code}:${index}`,
+          updatedAt: raisedAt,
+          deleted: false,
+          data,
+        } as const;
         const more = (index + 1) % ALARMS_PER_MESSAGE !== 0 && index + 1 < count;
         caregiver.deliver({ kind: 'alarm', patientId: 'patient', record, more });
       }
@@ -340,19 +354,31 @@ describe('access', () => {
   test.each([
     ['revoked', 'Other patient: access removed'],
     ['accountDeleted', 'Other patient: account deleted'],
-  ] as const)('S2: a share that ended while they were signed out (%s) is told once', async (reason, title) => {
-    const { caregiver, time } = await createPair();
-    const endedAt = toIso(time.clock.wallMs());
-    const ended = { shareId: 'share', userId: 'other', displayName: 'Other patient', reason, endedAt };
-    const tell = () => caregiver.deliver({ kind: 'shareEnded', ended });
-    caregiver.storageFails = true;
-    expect(tell).toThrow();
-    caregiver.storageFails = false;
-    tell();
-    caregiver.restart();
-    expect(caregiver.sounds()).toMatchObject([{ title }]);
-    expect(caregiver.care()).toMatchObject({ patients: [SUMMARY], removed: [{ id: 'other', reason }] });
-  });
+  ] as const)(
+    'S2: a share that ended while they were signed out (%s) is told once',
+    async (reason, title) => {
+      const { caregiver, time } = await createPair();
+      const endedAt = toIso(time.clock.wallMs());
+      const ended = {
+        shareId: 'share',
+        userId: 'other',
+        displayName: 'Other patient',
+        reason,
+        endedAt,
+      };
+      const tell = () => caregiver.deliver({ kind: 'shareEnded', ended });
+      caregiver.storageFails = true;
+      expect(tell).toThrow();
+      caregiver.storageFails = false;
+      tell();
+      caregiver.restart();
+      expect(caregiver.sounds()).toMatchObject([{ title }]);
+      expect(caregiver.care()).toMatchObject({
+        patients: [SUMMARY],
+        removed: [{ id: 'other', reason }],
+      });
+    },
+  );
 
   test('S9: a real account’s simulated alarms leave the list, and no longer sound', async () => {
     const { patient, caregiver } = await createPair();
@@ -422,7 +448,13 @@ describe('the overview of a patient', () => {
     recentGlucose: [58, 50].map((valueMgdl, index) => ({ at: ago(9 - 5 * index), valueMgdl })),
     recentBoluses: [bolus(8, 60), bolus(3, 0)],
     lastCarbs: { grams: 60, takenAt: ago(61) },
-    patch: { kind: 'patch', serial: 'P-1', state: 'active', pairedAt: ago(600), lastHeardAt: ago(7) },
+    patch: {
+      kind: 'patch',
+      serial: 'P-1',
+      state: 'active',
+      pairedAt: ago(600),
+      lastHeardAt: ago(7),
+    },
     lastBasalSpan: { startedAt: ago(40), endedAt: ago(10), rateUph: 0.8, deliveredU: 0.4 },
     phoneHeardAt: ago(2),
   };

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, SECOND_MS, toIso } from '@companion/core';
+import { DAY_MS, HOUR_MS, noReadingAlarmId, SECOND_MS, toIso } from '@companion/core';
 import { describe, expect, test } from 'vitest';
 import { addCaregiver, createPatient, minutes } from './household';
 
@@ -10,7 +10,8 @@ async function createFamily(options: Parameters<typeof createPatient>[0] = {}) {
   await patient.time.advance(SECOND_MS);
   const both = [patient, caregiver];
   function answerBoth() {
-    for (const phone of both) phone.engine.alerts.answer((phone.state().takeover ?? phone.state().banner)!.id);
+    for (const phone of both)
+      phone.engine.alerts.answer((phone.state().takeover ?? phone.state().banner)!.id);
   }
   return { patient, caregiver, both, answerBoth, time: patient.time };
 }
@@ -49,7 +50,9 @@ describe('no insulin', () => {
     caregiver.answer('no_basal');
     await time.advance(12 * HOUR_MS - minutes(1));
     for (const phone of both) {
-      const [{ since, injectionsUntil }] = phone.state().noInsulin as [{ since: string; injectionsUntil: string }];
+      const [{ since, injectionsUntil }] = phone.state().noInsulin as [
+        { since: string; injectionsUntil: string },
+      ];
       expect(Date.parse(since) - removedMs).toBeLessThan(SECOND_MS);
       expect(Date.parse(injectionsUntil) - time.clock.wallMs()).toBeLessThan(minutes(1));
     }
@@ -130,7 +133,8 @@ describe('no insulin', () => {
     patient.restart();
     await time.advance(SECOND_MS);
     const body = 'The patch is still delivering insulin. This phone can no longer control it.';
-    for (const phone of both) expect(phone.state()).toMatchObject({ takeover: { body }, noInsulin: [] });
+    for (const phone of both)
+      expect(phone.state()).toMatchObject({ takeover: { body }, noInsulin: [] });
   });
 
   test('A9: an unconfirmed bolus that turns out not given says so', async () => {
@@ -176,7 +180,9 @@ describe('glucose', () => {
     answerBoth();
     await time.advance(SECOND_MS);
     await patient.read([49], 1);
-    expect(caregiver.state().alerts).toMatchObject([{ acknowledgedAt, glucose: { valueMgdl: 49 } }]);
+    expect(caregiver.state().alerts).toMatchObject([
+      { acknowledgedAt, glucose: { valueMgdl: 49 } },
+    ]);
     expect(patient.state().alerts).toMatchObject([{ acknowledgedAt, relay: { stage: 'seen' } }]);
   });
 
@@ -270,7 +276,9 @@ describe('glucose', () => {
     await phone.readNow(310);
     const pairedAt = toIso(phone.time.clock.wallMs());
     const data = { kind: 'meter', serial: 'M-1', pairedAt, state: 'active' } as const;
-    phone.engine.records.merge([{ type: 'device', id: 'real', updatedAt: pairedAt, deleted: false, data }]);
+    phone.engine.records.merge([
+      { type: 'device', id: 'real', updatedAt: pairedAt, deleted: false, data },
+    ]);
     expect([phone.state().alerts, phone.notifications.tray.size]).toEqual([[], 0]);
     phone.engine.glucose.enterManual('45');
     phone.world.patch.occlude();
@@ -295,20 +303,23 @@ describe("the phone's clock", () => {
     ['the sensor', { sensor: true }],
     ['the patch', PATCH_ONLY],
     ['the server', { sensor: false, relayed: true }],
-  ])('A4: set back while the app is closed, it stretches no quiet once %s answers', async (_, options) => {
-    const phone = await createPatient(options);
-    await phone.time.advance(minutes(1));
-    phone.engine.glucose.enterManual('310');
-    phone.answer('glucose_very_high');
-    phone.powerOff();
-    await phone.time.advance(minutes(15));
-    phone.time.phone.skewMs = -minutes(14);
-    phone.restart();
-    await phone.time.advance(minutes(17));
-    const [, callBack] = phone.soundMinutes('Very high');
-    expect(callBack).toBeGreaterThanOrEqual(29);
-    expect(callBack).toBeLessThanOrEqual(31);
-  });
+  ])(
+    'A4: set back while the app is closed, it stretches no quiet once %s answers',
+    async (_, options) => {
+      const phone = await createPatient(options);
+      await phone.time.advance(minutes(1));
+      phone.engine.glucose.enterManual('310');
+      phone.answer('glucose_very_high');
+      phone.powerOff();
+      await phone.time.advance(minutes(15));
+      phone.time.phone.skewMs = -minutes(14);
+      phone.restart();
+      await phone.time.advance(minutes(17));
+      const [, callBack] = phone.soundMinutes('Very high');
+      expect(callBack).toBeGreaterThanOrEqual(29);
+      expect(callBack).toBeLessThanOrEqual(31);
+    },
+  );
 
   test('A6: a caregiver gets a caution though the patient’s clock was set back after a warning', async () => {
     const { patient, caregiver, answerBoth, time } = await createFamily({ sensor: false });
@@ -321,6 +332,19 @@ describe("the phone's clock", () => {
     for (const value of ['100', '65']) patient.engine.glucose.enterManual(value);
     await time.advance(minutes(1));
     expect(caregiver.state().banner?.body).toBe('Glucose is 65 mg/dL.');
+  });
+
+  test('A8: a gap keeps the id that the server gives it, though the clock was set back', async () => {
+    const phone = await createPatient();
+    await phone.readNow(100);
+    const lastMs = Date.parse(phone.engine.glucose.latest()!.reading.takenAt);
+    phone.reach('sensor', false);
+    phone.powerOff();
+    await phone.time.advance(minutes(25));
+    phone.time.phone.skewMs = -HOUR_MS;
+    phone.restart();
+    await phone.time.advance(minutes(21));
+    expect(phone.records()).toMatchObject([{ id: noReadingAlarmId('patient', lastMs) }]);
   });
 
   test('A4: a caregiver whose clock is set ahead still gets call-backs', async () => {

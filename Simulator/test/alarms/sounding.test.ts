@@ -1,4 +1,4 @@
-import { DAY_MS, SECOND_MS, type NotifierStatus } from '@companion/core';
+import { DAY_MS, SECOND_MS, type PhoneStatus } from '@companion/core';
 import { describe, expect, test, vi } from 'vitest';
 import { createPatient, minutes } from './household';
 
@@ -302,12 +302,13 @@ describe('wording and the test', () => {
     expect(phone.sounds()).toHaveLength(1);
   });
 
-  test.each<[Partial<NotifierStatus>, string]>([
+  test.each<[Partial<PhoneStatus>, string]>([
     [{ permission: 'deniedForGood' }, 'not allowed'],
     [{ permission: 'provisional' }, 'silently'],
     [{ soundAllowed: false }, 'sounds are switched off'],
     [{ channels: { warning: 'blocked', caution: 'ok' } }, 'switched off'],
     [{ channels: { warning: 'lowered', caution: 'ok' } }, 'turned down'],
+    [{ volume: 0 }, 'volume'],
     [{ doNotDisturb: true }, 'Do Not Disturb'],
     [{}, 'refused'],
   ])('A11: the test reports %j as a failure', async (status, cause) => {

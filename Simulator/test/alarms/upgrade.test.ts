@@ -15,7 +15,11 @@ function oldRow(code: string, atMs: number, alarm: object, row: object) {
 }
 
 /** Replaces what the alarms have stored with release 0.1.0's slots, and starts the app. */
-function upgrade(phone: { stored: Map<string, string>; restart(): void }, user: string, slots: object) {
+function upgrade(
+  phone: { stored: Map<string, string>; restart(): void },
+  user: string,
+  slots: object,
+) {
   for (const key of phone.stored.keys()) if (key.includes('slot/alarms.')) phone.stored.delete(key);
   for (const [name, value] of Object.entries(slots)) {
     phone.stored.set(`user/${user}/slot/${name}`, JSON.stringify(value));
@@ -30,7 +34,12 @@ test('A5, A7: 0.1.0’s unanswered warning and stop-use notice carry over, and i
   const system = phone.notifications.notifierFor({ isAlive: () => true, deliver() {} });
   await system.book({ key: 'repeat:7', level: 'warning', title: 'Old', body: '' }, minutes(3));
   upgrade(phone, 'patient', {
-    'alarms.list': { lines: [oldRow('glucose_very_low', atMs, run, { repeatMs: atMs + minutes(5), waiting: true })], quiet: [] },
+    'alarms.list': {
+      lines: [
+        oldRow('glucose_very_low', atMs, run, { repeatMs: atMs + minutes(5), waiting: true }),
+      ],
+      quiet: [],
+    },
     'alarms.glucose': {
       recent: [{ id: 'reading', atMs, valueMgdl: 48 }],
       stops: [{ side: 'low', raisedAt: toIso(atMs), lastWarningMs: atMs }],

@@ -77,16 +77,8 @@ export function createCaregiving(
 
   function remove(id: string, displayName: string, reason?: EndedShare['reason']): boolean {
     const text = describeRemoval(displayName, reason);
-    const silent = roster.isRemoved(id);
-    ignoreRefusal(
-      notifier.show({
-        key: `removed:${id}`,
-        code: 'access_removed',
-        level: 'caution',
-        silent,
-        ...text,
-      }),
-    );
+    const about = { key: `removed:${id}`, code: 'access_removed', level: 'caution' } as const;
+    ignoreRefusal(notifier.show({ ...about, ...text, silent: roster.isRemoved(id) }));
     runner.dispatch({ kind: 'forget', patientId: id });
     seen.forget(id);
     // The roster goes last: if the app dies before then, the server's next list brings this round again.
@@ -100,21 +92,22 @@ export function createCaregiving(
     if (patient) remove(patient.id, patient.displayName);
   }
 
-  function takePatient(patient: PatientSummary, before?: PatientSummary): void {
-    const { id: patientId, latestGlucose, glucoseObservedAt, lastBasalSpan, monitoring } = patient;
-    const steadyMs = (at: string): number =>
-      steady.nowMs() + Math.min(0, Date.parse(at) - steady.serverMs());
-    if (!before) dismissRemoval(patientId);
-    if (patient.realAccount) runner.dispatch({ kind: 'forget', patientId, onlySimulated: true });
-    const isNew = latestGlucose && latestGlucose.takenAt !== before?.latestGlucose?.takenAt;
+  function takeNews({ id, latestGlucose, glucoseObservedAt, lastBasalSpan }: PatientSummary): void {
+    const steadyMs = (at: string): number => steady.nowMs() + Date.parse(at) - steady.serverMs();
+    const atMs = latestGlucose ? steadyMs(glucoseObservedAt ?? latestGlucose.takenAt) : 0;
     runner.dispatch({
       kind: 'patientNews',
-      patientId,
-      reading: isNew
-        ? toObservation(latestGlucose, steadyMs(glucoseObservedAt ?? latestGlucose.takenAt))
-        : undefined,
+      patientId: id,
+      reading: latestGlucose && toObservation(latestGlucose, atMs),
       basalRanMs: lastBasalSpan?.deliveredU ? steadyMs(lastBasalSpan.startedAt) : undefined,
     });
+  }
+
+  function takePatient(patient: PatientSummary, before?: PatientSummary): void {
+    const { id: patientId, monitoring } = patient;
+    if (!before) dismissRemoval(patientId);
+    if (patient.realAccount) runner.dispatch({ kind: 'forget', patientId, onlySimulated: true });
+    takeNews(patient);
     if (monitoring === 'on' || (before && before.monitoring !== monitoring)) {
       const message =
         monitoring === 'on' ? undefined : MESSAGES[patient.signInEndedBy ?? monitoring];
@@ -127,8 +120,9 @@ export function createCaregiving(
     const gone = roster.replace(patients);
     patients.forEach((patient, index) => takePatient(patient, before[index]));
     for (const { id } of gone) accessRemoved(id);
-    if (patients.some(({ displayName }, index) => displayName !== before[index]?.displayName))
-      runner.reword();
+    if (patients.some(({ displayName }, index) => displayName !== before[index]?.displayName)) {
+      runner.alerts.rebook();
+    }
   }
 
   /** Throwing has the server keep what it sent and send it again, for as long as access stands. */
@@ -150,20 +144,26 @@ export function createCaregiving(
     let isStored = alarms.length === arriving.length;
     arriving = [];
     if (alarms.length > 0) runner.dispatch({ kind: 'alarms', alarms });
+    // A shared reading that came first gives the true age of an alarm dated by a wrong clock.
+    for (const patient of roster.state.getState().patients) {
+      if (alarms.some(({ userId }) => userId === patient.id)) takeNews(patient);
+    }
     if (event.kind === 'patients') takePatients(event.patients);
     if (event.kind === 'shareEnded') {
       isStored = remove(event.ended.userId, event.ended.displayName, event.ended.reason);
     }
     runner.dispatch();
-    if (!isStored || (event.kind === 'alarm' && !runner.isSaved()))
+    if (!isStored || (event.kind === 'alarm' && !runner.isSaved())) {
       throw new Error('This phone has not stored it.');
+    }
   }
 
   function takeServerTime(serverMs: number, roundTripMs: number): void {
     const behindMs = Math.max(0, serverMs - clock.wallMs());
     const knownMs = roster.state.getState().clockBehindMs ?? 0;
-    if (Math.abs(behindMs - knownMs) > roundTripMs + MINUTE_MS / 2)
+    if (Math.abs(behindMs - knownMs) > roundTripMs + MINUTE_MS / 2) {
       roster.change({ clockBehindMs: behindMs });
+    }
   }
 
   runner.start([]);

@@ -46,7 +46,8 @@ function sensorConditions({
   if (!sensor) return [];
   const pairedMs = steady.pin('sensorPaired', sensor.pairedAtMs);
   const hasRead = last !== undefined && nowMs - last.ageMs >= pairedMs;
-  const sinceMs = hasRead ? Date.parse(last.reading.takenAt) : sensor.pairedAtMs;
+  const takenMs = last ? Date.parse(last.reading.takenAt) : -Infinity;
+  const sinceMs = hasRead ? takenMs : Math.max(takenMs, sensor.pairedAtMs);
   const simulated = isSimulatedSerial(sensor.serial) || undefined;
   const details = { message: MESSAGES.no_reading, simulated, sinceAt: toIso(sinceMs) };
   const dueMs = (hasRead ? nowMs - last.ageMs : pairedMs) + READING_GAP_MS + READING_GRACE_MS;

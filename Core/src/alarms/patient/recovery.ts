@@ -1,6 +1,14 @@
 import { READING_GAP_MS, type AgedReading, type Glucose } from '../../devices/glucose';
 import type { Pump } from '../../insulin/pump';
-import { alarmId, DAY_MS, toIso, type Alarm, type AlarmCode, type RecordOf } from '../../model';
+import {
+  alarmId,
+  DAY_MS,
+  recordMs,
+  toIso,
+  type Alarm,
+  type AlarmCode,
+  type RecordOf,
+} from '../../model';
 import { findGroup, type AlertGroup } from '../rules';
 import type { AlertingOptions, Runner } from '../runner';
 import type { Publisher } from './publisher';
@@ -30,11 +38,9 @@ export function lostAlarms(
   backlog: readonly RecordOf<'alarm'>[],
   runner: Runner,
 ): Alarm[] {
-  const lastDay = runner.wasDamaged
-    ? records.between(['alarm'], clock.wallMs() - DAY_MS, Infinity)
-    : [];
-  return [...lastDay, ...backlog]
-    .filter((record) => realAccount.counts(record))
+  const fromMs = clock.wallMs() - DAY_MS;
+  return (runner.wasDamaged ? records.between(['alarm'], fromMs, Infinity) : backlog)
+    .filter((record) => realAccount.counts(record) && recordMs(record) >= fromMs)
     .map(({ id, data }) => ({ ...data, id, userId: user.id }))
     .filter(
       ({ level, endedAt, acknowledgedAt }) => !endedAt || (level === 'warning' && !acknowledgedAt),

@@ -12,6 +12,7 @@ import { WARNING_OF } from './thresholds';
 
 /** The list keeps this many missed warnings, and as many other finished alerts. History keeps all. */
 const FINISHED_KEPT = 100;
+const LEVELS: Record<string, AlarmLevel> = { ...ALARM_LEVELS, test: 'warning' };
 
 export const isLocal = (code: string): boolean => (LOCAL_CODES as readonly string[]).includes(code);
 export const isOpen = ({ alarm }: AlertGroup): boolean => alarm.endedAt === undefined;
@@ -19,10 +20,7 @@ export const isWarning = ({ alarm }: AlertGroup): boolean => alarm.level === 'wa
 export const isMissed = ({ status }: AlertGroup): boolean => ['late', 'missed'].includes(status);
 export const isBefore = (a: string, b: string): boolean => Date.parse(a) < Date.parse(b);
 
-export function levelOf(code: string): AlarmLevel {
-  const levels: Record<string, AlarmLevel> = { ...ALARM_LEVELS, test: 'warning' };
-  return levels[code] ?? 'caution';
-}
+export const levelOf = (code: string): AlarmLevel => LEVELS[code] ?? 'caution';
 
 /** One patient's alerts of one danger share a notification, a rhythm and an answer. */
 export function dangerOf({ userId, code }: Pick<Alarm, 'userId' | 'code'>): string {
@@ -94,8 +92,10 @@ function joining(group: AlertGroup, alarm: Alarm, arrival: Arrival): Partial<Ale
   const alarmIds = isKnown ? group.alarmIds : [...group.alarmIds, alarm.id];
   const { raisedAt, valueMgdl, trend, endedAt, endMgdl } = alarm;
   if (!isKnown && !isBefore(raisedAt, group.alarm.raisedAt)) {
-    const status = group.status === 'calling' && endedAt ? 'calling' : 'new';
-    return { ...arrival, alarm, alarmIds, valueMgdl, trend, status };
+    // One that is calling goes on until it is answered, and sounds at once for an alarm that holds.
+    const status = group.status === 'calling' ? 'calling' : 'new';
+    const soundedMs = endedAt ? group.soundedMs : undefined;
+    return { ...arrival, alarm, alarmIds, valueMgdl, trend, status, soundedMs };
   }
   return {
     // A run ends as a whole, and an answer to its newest alarm covers the older ones.

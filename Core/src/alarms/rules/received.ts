@@ -38,6 +38,9 @@ function receive(step: Step, alarm: Alarm): void {
       const isSameSilence = isNotHeard(alarm.code) && Math.abs(atMs - other.atMs) < READING_GAP_MS;
       if (isSameSilence) update(step, group, { status, soundedMs, answeredCount });
     }
+    const { valueMgdl, raisedAt: takenAt } = alarm;
+    if (valueMgdl !== undefined)
+      observe(step, alarm.userId, { ...alarm, valueMgdl, takenAt, atMs });
   }
 
   // After a new sign-in the server sends again what this reader has had, or has answered elsewhere.
@@ -60,9 +63,12 @@ export function receiveNews(
   step: Step,
   news: { patientId: string; reading?: Observation; basalRanMs?: number },
 ): void {
-  const { patientId, reading, basalRanMs = -Infinity } = news;
+  const { patientId, basalRanMs = -Infinity } = news;
+  // A reading from the future shows that this phone's clock is behind, and proves nothing.
+  const ageMs = step.nowMs - (news.reading?.atMs ?? Infinity);
+  const reading = ageMs >= -CLOCK_ERROR_MS ? news.reading : undefined;
   if (reading) observe(step, patientId, reading);
-  const isFresh = reading?.source === 'sensor' && step.nowMs - reading.atMs <= READING_GAP_MS;
+  const isFresh = reading?.source === 'sensor' && ageMs <= READING_GAP_MS;
   const sensorHeardMs = isFresh ? reading.atMs : -Infinity;
   for (const group of openGroups(step.state.groups, patientId)) {
     const { code } = group.alarm;
@@ -71,7 +77,7 @@ export function receiveNews(
       : code === 'no_reading'
         ? sensorHeardMs
         : -Infinity;
-    if (overMs < group.endsFromMs) continue;
+    if (overMs < group.endsFromMs || overMs > step.nowMs + CLOCK_ERROR_MS) continue;
     end(step, group, { endedAt: toIso(step.wallMs + overMs - step.nowMs) });
   }
 }

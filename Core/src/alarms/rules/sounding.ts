@@ -32,8 +32,9 @@ function dueMs(state: AlarmState, group: AlertGroup, nowMs: number): number {
   if (status === 'calling' && isWarning(group)) return repeatMs;
   if (status === 'answered' && !callsBack) return Infinity;
   const atMs = status === 'calling' ? repeatMs : (quietOf(state, group)?.untilMs ?? nowMs);
-  const isUnknownBy = isGlucoseCode(alarm.code) && atMs > group.atMs + NO_READING_FOR_MS;
-  return isUnknownBy && status !== 'waiting' ? Infinity : atMs;
+  // The hour counts from its arrival too, since the patient's clock may make it look older.
+  const knownUntilMs = Math.max(group.atMs, group.endsFromMs) + NO_READING_FOR_MS;
+  return isGlucoseCode(alarm.code) && atMs > knownUntilMs ? Infinity : atMs;
 }
 
 /** For each danger that will sound, its most urgent alert and the earliest time of any. */

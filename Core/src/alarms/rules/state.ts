@@ -5,7 +5,6 @@ import {
   type AlarmCode,
   type AlarmData,
   type GlucoseReading,
-  type Trend,
 } from '../../model';
 
 // Every time that ends in `Ms` is on the steady clock, unless its name says otherwise.
@@ -26,6 +25,7 @@ export const groupSchema = z.object({
    * - `late`: it had ended when it came. It is `missed` once the summary has named it.
    */
   status: z.enum(['new', 'waiting', 'calling', 'answered', 'late', 'missed']),
+  /** Absent on one that is calling, it sounds at once. */
   soundedMs: z.number().optional(),
   /** When the newest alarm was raised, or the latest reading that belongs to it was taken. */
   atMs: z.number(),
@@ -78,7 +78,8 @@ export const readingsSchema = z.object({
 });
 
 /** A reading, at its steady time. */
-export type Observation = Omit<GlucoseReading, 'trend'> & { atMs: number; trend?: Trend };
+export type Observation = Pick<GlucoseReading, 'valueMgdl' | 'takenAt'> &
+  Partial<GlucoseReading> & { atMs: number };
 export type Reading = Observation & { id: string };
 
 export function toObservation(reading: GlucoseReading, atMs: number): Observation {

@@ -76,10 +76,10 @@ const SCENARIOS: Omit<Scenario, 'sounds'>[] = [
     caregiverSounds: '2000 occlusion',
   },
   {
-    title: 'A9: a low from hours ago that never ended sounds, and says that there is no reading',
+    title: 'A9: a low from hours ago that never ended sounds for an hour, and says that there is no reading',
     events: [[200, 'receive', { ...LOW, atMin: 0 }], [200, 'expect', 'caregiver', { active: [] }]],
     untilMin: 300,
-    caregiverSounds: '200 low',
+    caregiverSounds: '200 low, 215 low, 230 low, 245 low, 260 low',
   },
   {
     title: 'A9: "seen" on another phone of the same caregiver counts, and another person’s does not',
@@ -192,6 +192,23 @@ const SCENARIOS: Omit<Scenario, 'sounds'>[] = [
       [3, 'expect', 'caregiver', { alerts: [...Array.from({ length: 200 }, (_, i) => ({ alarm: { id: `n${219 - i}` } })), {}, {}], takeover: { alarm: { id: 'calls' } }, banner: { alarm: { id: 'holds' } } }],
     ],
     caregiverSounds: '0 very_low, 0 no_reading, 2 missed',
+  },
+  {
+    title: 'A4: warnings alone keep their caution current, so it sounds on the way back',
+    events: [
+      [0, 'receive', { ...LOW, valueMgdl: 65 }, run('a', 0)], [1, 'receive', { ...run('a', 0), seenBy: ['caregiver'] }],
+      [2, 'restart', 'caregiver', 70], [70, 'receive', run('b', 70)], [71, 'receive', { ...run('b', 70), ...ENDED }],
+    ],
+    caregiverSounds: '0 very_low, 70 very_low, 70 very_low, 71 low',
+  },
+  {
+    title: 'A9: news from the future of a slow clock ends nothing',
+    events: [
+      [0, 'receive', { valueMgdl: 45 }, { code: 'occlusion' }],
+      [1, 'event', 'caregiver', { ...shared(1.6, 100), basalRanMs: steadyAt(1.6) }], [1, 'expect', 'caregiver', { active: [{}, {}] }],
+      [1, 'event', 'caregiver', { ...shared(1.5, 100), basalRanMs: steadyAt(1.5) }], [1, 'expect', 'caregiver', { active: [] }],
+    ],
+    caregiverSounds: '0 very_low, 0 occlusion',
   },
 ];
 

@@ -193,4 +193,13 @@ export const CONDITIONS: Scenario[] = [
     sounds: '0 low, 0 test, 0 test, 5 test',
     caregiverSounds: '0 low',
   },
+  {
+    title: 'A2: the same cause on another patch is another alarm',
+    events: [
+      [0, 'conditions', 'patient', [{ code: 'reservoir_low' }, { code: 'occlusion' }]], [1, 'answer', 'both'],
+      [2, 'conditions', 'patient', [{ code: 'reservoir_low', subject: 'new patch' }]],
+      [2, 'expect', 'patient', { records: [{ endedAt: isoAt(2) }, {}, { code: 'reservoir_low' }] }],
+    ],
+    sounds: '0 reservoir_low, 0 occlusion, 2 reservoir_low',
+  },
 ];

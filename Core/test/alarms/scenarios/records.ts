@@ -175,4 +175,11 @@ export const RECORDS: Scenario[] = [
     ],
     sounds: '0 very_high, 5 very_high, 10 very_high, 15 very_high, 15 very_low, 16 very_high',
   },
+  {
+    title: 'A4: an unanswered warning goes on repeating when a burst adds to its run and ends it',
+    events: [[0, 'read', 39], [12, 'arrive', { valueMgdl: 48, ageMin: 7 }, { valueMgdl: 110 }]],
+    untilMin: 20,
+    sounds: '0 very_low, 5 very_low, 10 very_low, 12 very_low, 17 very_low',
+    caregiverSounds: '0 very_low, 5 very_low, 10 very_low, 15 very_low, 20 very_low',
+  },
 ];

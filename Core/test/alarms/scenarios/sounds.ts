@@ -225,4 +225,24 @@ export const SOUNDS: Scenario[] = [
     sounds: '0 very_low, 3 very_low',
     caregiverSounds: '0 very_low',
   },
+  {
+    title: 'A7: a restart does not sound what came in a quiet',
+    events: [[0, 'read', 50, 49], [1, 'answer', 'both'], [6, 'restart', 'patient']],
+    untilMin: 16,
+    sounds: '0 very_low, 5 (very_low), 16 very_low',
+  },
+  {
+    title: 'A4: answering a blocked patch does not answer the caution beneath a warning',
+    events: [
+      [0, 'read', 65, 50], [6, 'conditions', 'patient', [{ code: 'occlusion' }]], [7, 'answer', 'both', 'occlusion'],
+      [8, 'read', 60], [9, 'answer', 'both'],
+    ],
+    untilMin: 15,
+    sounds: '0 low, 5 very_low, 6 occlusion, 15 low',
+  },
+  {
+    title: 'A4: a low does not end the quiet of a high that a meter of unsure age showed',
+    events: [[0, 'read', 50], [1, 'arrive', { valueMgdl: 400, ageUnsure: true }], [2, 'answer', 'both', 'very_high'], [3, 'arrive', { valueMgdl: 320, ageUnsure: true }]],
+    sounds: '0 very_low, 1 very_high, 3 (very_high)',
+  },
 ];
