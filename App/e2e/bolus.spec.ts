@@ -26,6 +26,7 @@ import {
   text,
   type SeededUser,
 } from './support';
+import { mealBolus } from './support/alarms';
 
 async function boxOf(control: Locator) {
   await expect(control).toBeEnabled();
@@ -244,6 +245,14 @@ test('C7, C8: a low during the review sends nothing, fills in no dose and asks t
     await expect(dose).toHaveValue('2.00');
   });
 
+  await test.step('C6: a reading that was typed over stays on offer', async () => {
+    await field(page, 'Glucose (mg/dL)').fill('330');
+    await expect(dose).toHaveValue('4.50');
+    await screenshots(page, 'bolus-typed-over');
+    await button(page, /^Use the reading: 205/).click();
+    await expect(dose).toHaveValue('2.00');
+  });
+
   await button(page, 'Review bolus').click();
   await sendReading(page, 60);
   await button(page, 'Deliver 2.00 U').click();
@@ -320,9 +329,8 @@ test('C13: the same carbs after a cancelled bolus bring a question', async ({ pa
   await seedPatient(page, {
     devices: ['patch'],
     sinceMs: 5 * MINUTE_MS,
-    async prepare({ engine, time }) {
-      const review = engine.calculator.review({ carbs: '15' }, '1.5');
-      expect(review.ok && engine.calculator.send(review.value, 1).ok).toBe(true);
+    async prepare({ engine, world, time }) {
+      mealBolus('15', '1.5')({ engine, world, time });
       await time.advance(3000);
       engine.pump.cancelBolus();
     },

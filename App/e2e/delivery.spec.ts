@@ -21,6 +21,7 @@ import {
   text,
   useLargeText,
 } from './support';
+import { answerTakeover } from './support/alarms';
 import { changePatch } from './support/patch-change';
 
 const NOT_DELIVERED = 'Not delivered – check patch';
@@ -31,11 +32,6 @@ const progress = (page: Page) => page.getByTestId('bolus-progress').filter({ vis
 async function patientWithClock(page: Page) {
   await page.clock.install();
   await seedPatient(page, { devices: ['patch'] });
-}
-
-async function acknowledge(page: Page) {
-  await button(page.getByRole('alertdialog'), /^Acknowledge/).click();
-  await expect(page.getByRole('alertdialog')).toBeHidden();
 }
 
 test('Acceptance 5: an unacknowledged bolus fails after 10 s, and nothing is retried', async ({
@@ -100,7 +96,7 @@ test('D3, D4: a lost acknowledgement blocks a second bolus, and is then correcte
   await page.clock.runFor(15_000);
   await setFault(page, 'Drops its replies', false);
   await page.clock.runFor(25_000);
-  await acknowledge(page);
+  await answerTakeover(page);
   await expect(bolusState(page)).toHaveText('Delivered');
   await expect(progress(page)).toContainText('but the patch had started it');
   await expect(progress(page)).toContainText('Don’t give this dose again.');
@@ -192,7 +188,7 @@ test('D9, D10: an occlusion gives the partial amount, and blocks the next bolus'
   await sendBolus(page, { carbs: '70' });
   await page.clock.runFor(40_000);
   await causeOnPatch(page, 'Occlude');
-  await acknowledge(page);
+  await answerTakeover(page);
   await expect(bolusState(page)).toHaveText('Stopped early');
   const { bolusU } = await readLedger(page);
   await expect(progress(page)).toContainText(`${bolusU.toFixed(2)} of 7.00 U delivered`);

@@ -117,6 +117,21 @@ describe('the form', () => {
     expect(kinds(draft.view())).toEqual(['noCorrection']);
   });
 
+  test('C6: a reading that was typed over stays on offer', async () => {
+    const bench = await paired();
+    bench.rig.engine.glucose.enterManual('90');
+    const draft = fill(bench.calculator.openDraft(), { carbs: '10', glucose: '280' });
+    expect(draft.view()).toMatchObject({
+      texts: { dose: '3.00' },
+      reading: { text: '90', used: false },
+    });
+    draft.followReading();
+    expect(draft.view()).toMatchObject({
+      texts: { glucose: '90', dose: '1.00' },
+      reading: { used: true },
+    });
+  });
+
   test('C6, C9: a typed glucose lasts 15 minutes, and then goes with a notice', async () => {
     const bench = await paired();
     const [following, typed] = [{}, { dose: '6.5' }].map((dose) =>

@@ -1,6 +1,6 @@
 import { MINUTE_MS, type BolusDraft } from '@companion/core';
 import { describe, expect, test } from 'vitest';
-import { fill, kinds, paired, value } from './support';
+import { fill, kinds, outdated, paired, value } from './support';
 
 async function atTable() {
   const bench = await paired();
@@ -45,6 +45,17 @@ describe('Try again', () => {
     await deliver(draft);
     bench.rig.restart();
     expect(grams()).toEqual([30]);
+  });
+
+  test('C13, C7: a correction made during the review is not overwritten', async () => {
+    const { bench, open, grams, failedId, entryId } = await afterFailure();
+    const review = value(open({}, failedId).review());
+    const atMs = bench.rig.time.clock.wallMs();
+    value(bench.rig.engine.log.saveCarbs({ grams: '30', atMs }, entryId));
+    expect([bench.calculator.send(review, 2), grams()]).toEqual([
+      outdated('The carbs logged for this meal have changed.'),
+      [30],
+    ]);
   });
 
   test('C13: other carbs typed on the second try correct the entry', async () => {

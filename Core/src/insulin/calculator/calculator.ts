@@ -47,6 +47,8 @@ interface IssuedReview {
   form: BolusForm;
   basis: Basis;
   at: Moment;
+  /** What was logged for the meal that is tried again. */
+  loggedCarbsG?: number;
   /** Shows one prompt, however often it is called meanwhile. */
   askToUnlock: () => Promise<Outcome>;
   /** Once set, the review is spent. */
@@ -88,10 +90,11 @@ export function createCalculator(options: CalculatorOptions): Calculator {
     return pump.doseRefusal(checkedU) ?? dose;
   }
 
-  function recheck({ form, basis, at }: IssuedReview): OutdatedReason | undefined {
+  function recheck({ form, basis, at, loggedCarbsG }: IssuedReview): OutdatedReason | undefined {
     const { glucoseTyped } = basis.proposal.calculation;
     const now = calculate(form);
     if (!now.ok) return 'settingsChanged';
+    if (meals.carbsOf(form.retryOf) !== loggedCarbsG) return 'mealChanged';
     const isTooOld =
       glucoseTyped && elapsedSince(clock, form.glucoseTypedAt ?? at) > READING_FRESH_MS;
     return (
@@ -159,6 +162,7 @@ export function createCalculator(options: CalculatorOptions): Calculator {
         form: { ...form },
         basis: basis.value,
         at: momentNow(clock),
+        loggedCarbsG: meals.carbsOf(form.retryOf),
         askToUnlock: singleFlight(() => unlock.ask(`Deliver ${formatUnits(doseU)} U of insulin`)),
       });
       return { ok: true, value: Object.freeze(review) };

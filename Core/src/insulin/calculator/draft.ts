@@ -61,7 +61,7 @@ export function createDraft(options: DraftOptions): BolusDraft {
 
   function read(): { form: BolusForm; sameMeal: DraftView['sameMeal'] } {
     const typed = state.getState();
-    const retriedG = retry && meals.carbsOf(retry.bolusId);
+    const retriedG = meals.carbsOf(retry?.bolusId);
     const carbs = typed.carbs ?? (retriedG === undefined ? '' : formatAmount(retriedG));
     const glucose = whyCleared() ? undefined : typed.glucose;
     const form = { carbs, glucose: glucose?.text, glucoseTypedAt: glucose?.at };
@@ -84,6 +84,12 @@ export function createDraft(options: DraftOptions): BolusDraft {
   function doseText(proposal: Proposal | undefined): string {
     const filledU = proposal?.prefillU;
     return state.getState().dose ?? (filledU === undefined ? '' : formatUnits(filledU));
+  }
+
+  function usableReading({ glucose }: BolusForm): DraftView['reading'] {
+    const { glucoseMgdl, glucoseAgeMs: ageMs, glucoseTrend: trend } = propose({ carbs: '' }) ?? {};
+    if (glucoseMgdl === undefined || ageMs === undefined) return undefined;
+    return { text: formatGlucose(glucoseMgdl, unit()), ageMs, trend, used: glucose === undefined };
   }
 
   /** While a field cannot be read, a low and the other warnings must still show. */
@@ -118,6 +124,7 @@ export function createDraft(options: DraftOptions): BolusDraft {
     state,
     review,
     saveCarbs: () => (savedCarbs?.ok ? savedCarbs : (savedCarbs = saveCarbs())),
+    followReading: () => state.setState({ glucose: undefined }),
     followSuggestion: () => state.setState({ dose: undefined }),
 
     type(field, text) {
@@ -141,9 +148,7 @@ export function createDraft(options: DraftOptions): BolusDraft {
       const typed = state.getState();
       const { form, sameMeal } = read();
       const proposal = propose(form);
-      const filledIn =
-        form.glucose === undefined ? (proposal ?? propose({ carbs: '' })) : undefined;
-      const { glucoseMgdl, glucoseAgeMs: ageMs, glucoseTrend: trend } = filledIn ?? {};
+      const reading = usableReading(form);
       const cleared = whyCleared();
       const reviewed = review();
       const doseAgeQuestion = typed.doseAgeDenied ? undefined : pump.doseAgeQuestion();
@@ -151,12 +156,11 @@ export function createDraft(options: DraftOptions): BolusDraft {
       return {
         texts: {
           carbs: form.carbs,
-          glucose:
-            form.glucose ?? (glucoseMgdl === undefined ? '' : formatGlucose(glucoseMgdl, unit())),
+          glucose: form.glucose ?? reading?.text ?? '',
           dose: doseText(proposal),
         },
         proposal,
-        reading: ageMs === undefined ? undefined : { ageMs, trend },
+        reading,
         notices: [
           ...notices.filter(({ kind }) => !(doseAgeQuestion && kind === 'doseAgeUnsure')),
           ...(cleared ? [{ kind: 'typedGlucoseCleared' as const, message: cleared }] : []),

@@ -25,7 +25,7 @@ interface MealsOptions {
 export interface Meals {
   canRetry(bolusId: string): boolean;
   /** The carbs of that bolus's meal, with any correction made since. */
-  carbsOf(bolusId: string): number | undefined;
+  carbsOf(bolusId: string | undefined): number | undefined;
   /** A recent bolus for the same carbs that did not finish. */
   findUnfinished(carbsG: number): { bolusId: string; ageMs: number } | undefined;
   /** The entry that these carbs belong in. `changed` is absent when it already holds them. */

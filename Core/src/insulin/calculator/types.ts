@@ -66,8 +66,8 @@ export interface DraftView {
   texts: Record<BolusField, string>;
   /** Absent while carbs or glucose cannot be read. */
   proposal?: Proposal;
-  /** The age and arrow of the glucose in its field, unless the patient typed it. */
-  reading?: { ageMs: number; trend?: Trend };
+  /** The reading that can be dosed from. It is not `used` once the patient has typed over it. */
+  reading?: { text: string; ageMs: number; trend?: Trend; used: boolean };
   notices: BolusNotice[];
   /** Until it is answered: was this dose really that long ago (C4)? */
   doseAgeQuestion?: RecentDose;
@@ -88,6 +88,8 @@ export interface BolusDraft {
   type(field: BolusField, text: string): void;
   /** Drops a typed dose, so that the dose follows the suggestion again. */
   followSuggestion(): void;
+  /** Drops a typed glucose, so that the field follows the readings again. */
+  followReading(): void;
   /** Yes lets active insulin decay over that time. No leaves it counted as recent. */
   answerDoseAge(yes: boolean): void;
   answerSameMeal(same: boolean): void;

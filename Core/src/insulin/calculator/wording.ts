@@ -15,6 +15,7 @@ const OUTDATED = {
   reviewTooOld: 'The calculation is over 5 minutes old.',
   typedGlucoseTooOld: 'The glucose you typed is over 15 minutes old.',
   glucoseChanged: 'Your glucose has changed.',
+  mealChanged: 'The carbs logged for this meal have changed.',
   settingsChanged: 'Your settings have changed.',
   activeInsulinChanged: 'Your active insulin has changed.',
 };

@@ -39,17 +39,10 @@ function TodaysEntries(): ReactNode {
   );
 }
 
-interface LogSheetProps {
-  open: boolean;
-  onClose: () => void;
-  /** The kind of entry that it opens on: carbs unless given. */
-  type?: LogType;
-}
-
-export function LogSheet({ type, ...sheet }: LogSheetProps): ReactNode {
+export function LogSheet(props: { open: boolean; onClose: () => void }): ReactNode {
   return (
-    <Sheet title="Log" {...sheet}>
-      <EntryForm type={type} onSaved={sheet.onClose} />
+    <Sheet title="Log" {...props}>
+      <EntryForm onSaved={props.onClose} />
       <TodaysEntries />
     </Sheet>
   );

@@ -15,7 +15,9 @@ import { Explanations } from './ProposalNotices';
 function heading({ doseTyped, proposal }: DraftView): string {
   if (doseTyped) return 'Your dose';
   const isHeldBack = proposal && proposal.suggestedU > 0 && proposal.prefillU === undefined;
-  return isHeldBack ? 'Type a dose, if you want one' : 'Suggested dose';
+  return isHeldBack
+    ? `${formatUnits(proposal.suggestedU)} U calculated, not filled in`
+    : 'Suggested dose';
 }
 
 interface DoseFieldProps extends FieldBinding {

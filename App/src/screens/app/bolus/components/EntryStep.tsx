@@ -1,4 +1,4 @@
-import { isBlank, type BolusField, type Review } from '@companion/core';
+import { parseNumber, type BolusField, type Review } from '@companion/core';
 import { cn } from 'heroui-native/utils';
 import { useRef, type ReactNode } from 'react';
 import { Keyboard, View, type TextInput } from 'react-native';
@@ -30,7 +30,8 @@ export function EntryStep({ entry, onReview, onCarbsSaved }: EntryStepProps): Re
   const dose = useRef<TextInput>(null);
   const cramped = useCramped();
   const { carbsG = 0, suggestedU } = view.proposal ?? {};
-  const hasNoDose = isBlank(view.texts.dose) || Number(view.texts.dose.replace(',', '.')) === 0;
+  const typedDose = parseNumber(view.texts.dose);
+  const hasNoDose = !typedDose.ok || typedDose.value === 0;
   const offersSaving = carbsG > 0 && (hasNoDose || block !== undefined);
   const isLow = view.notices.some(({ kind }) => kind === 'lowGlucose');
   const savingLeads = offersSaving && !block && (isLow || suggestedU === 0);

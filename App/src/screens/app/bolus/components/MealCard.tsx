@@ -2,6 +2,7 @@ import type { DraftView, Trend } from '@companion/core';
 import { cn } from 'heroui-native/utils';
 import type { ReactNode, Ref } from 'react';
 import { View, type TextInput } from 'react-native';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { NumberField } from '@/components/fields/TextField';
 import { ARROWS } from '@/components/GlucoseDisplay';
@@ -13,7 +14,7 @@ import type { BolusEntry } from '../hooks/useBolusDraft';
 import { LastDose } from './LastDose';
 
 function glucoseHint({ reading, texts }: DraftView): string {
-  if (reading) return `Read ${formatAge(reading.ageMs).toLowerCase()}`;
+  if (reading?.used) return `Read ${formatAge(reading.ageMs).toLowerCase()}`;
   return texts.glucose === '' ? 'Optional' : 'Typed by you';
 }
 
@@ -37,7 +38,8 @@ export function MealCard({ entry, carbsRef, glucoseRef }: MealCardProps): ReactN
   const { view } = entry;
   const unit = useGlucoseUnit();
   const cramped = useCramped();
-  const trend = view.reading?.trend;
+  const { reading } = view;
+  const trend = reading?.used ? reading.trend : undefined;
   return (
     <Card>
       <View className={cn('gap-3', !cramped && 'flex-row')}>
@@ -56,13 +58,21 @@ export function MealCard({ entry, carbsRef, glucoseRef }: MealCardProps): ReactN
             ref={glucoseRef}
             label={`Glucose (${unit})`}
             large
-            selectTextOnFocus={view.reading !== undefined}
+            selectTextOnFocus={reading?.used}
             hint={glucoseHint(view)}
             trailing={trend && <TrendArrow trend={trend} />}
             {...entry.field('glucose')}
           />
         </View>
       </View>
+      {reading && !reading.used && (
+        <Button
+          label={`Use the reading: ${reading.text}, ${formatAge(reading.ageMs).toLowerCase()}`}
+          variant="secondary"
+          size="small"
+          onPress={() => entry.draft.followReading()}
+        />
+      )}
       <LastDose />
     </Card>
   );

@@ -88,16 +88,14 @@ function draftOf(entry: LogEntry): Draft {
 interface EntryFormProps {
   /** The entry to edit. Without one the form adds an entry. */
   entry?: LogEntry;
-  /** The kind that a new entry starts as. */
-  type?: LogType;
   /** The caller closes the form, which saves only once. */
   onSaved: () => void;
 }
 
-export function EntryForm({ entry, type = 'carb', onSaved }: EntryFormProps): ReactNode {
+export function EntryForm({ entry, onSaved }: EntryFormProps): ReactNode {
   const { log } = usePatient();
   const nowMs = useNow();
-  const [initial] = useState(() => (entry ? draftOf(entry) : { ...BLANK, type }));
+  const [initial] = useState(() => (entry ? draftOf(entry) : BLANK));
   const [draft, setDraft] = useState(initial);
   const [errors, setErrors] = useState<Partial<Record<keyof Draft | 'form', string>>>({});
   const [confirming, setConfirming] = useState<Injection>();
