@@ -39,8 +39,8 @@ export interface Stack extends Pick<Connector, 'connect'>, Pick<Scanner, 'scanFo
 export function startStack({ clock, watches, onState }: StackOptions): Stack {
   let power: RadioState = 'off';
   let isDestroyed = false;
-  /** Since Bluetooth last came on: true for a device that was heard, false if it was only tried. */
-  const isHeard = new Map<string, boolean>();
+  /** Devices whose last attempt failed, and that no scan has heard since. */
+  const unheard = new Set<string>();
 
   const manager = new BleManager({
     restoreStateIdentifier: RESTORE_ID,
@@ -55,7 +55,8 @@ export function startStack({ clock, watches, onState }: StackOptions): Stack {
     manager,
     watches,
     onAttempt(address, isFound) {
-      isHeard.set(address, isFound || isHeard.get(address) === true);
+      if (isFound) unheard.delete(address);
+      else unheard.add(address);
       searchForUnheard();
     },
   });
@@ -66,14 +67,12 @@ export function startStack({ clock, watches, onState }: StackOptions): Stack {
    */
   function searchForUnheard(): void {
     if (Platform.OS !== 'android') return;
-    const unheard = [...watches.values()].filter(({ address }) => isHeard.get(address) === false);
-    scanner.search(power === 'ready' ? unheard.flatMap(({ service }) => service ?? []) : []);
+    const sought = [...watches.values()].filter(({ address }) => unheard.has(address));
+    scanner.search(power === 'ready' ? sought.flatMap(({ service }) => service ?? []) : []);
   }
 
   function onHeard(address: string): void {
-    const wasSought = isHeard.get(address) === false;
-    isHeard.set(address, true);
-    const watch = wasSought && watches.get(address);
+    const watch = unheard.delete(address) && watches.get(address);
     if (!watch) return;
     searchForUnheard();
     connector.follow(address, true);
@@ -82,7 +81,6 @@ export function startStack({ clock, watches, onState }: StackOptions): Stack {
 
   function onPower(next: RadioState): void {
     power = next;
-    isHeard.clear();
     searchForUnheard();
     // Standing requests do not outlive a switch-off, and not every phone reports each link's end.
     if (power !== 'ready') connector.closeLinks();

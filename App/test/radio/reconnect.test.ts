@@ -27,6 +27,7 @@ import { createBleRadio } from '@/services/radio-ble';
 import { phone, type FakePhone } from './fake-ble';
 
 const WAKE_MS = 10_000;
+const BOTH = ['SIM-P1', 'SIM-S1'];
 
 /** A locked iPhone's timers run only for 10 s after a Bluetooth event. Overdue ones run then. */
 function suspendable(clock: Clock) {
@@ -108,8 +109,6 @@ async function paired(os: FakePhone['os'], serials: string[], setUp?: Partial<Fa
 }
 
 describe('a locked iPhone', () => {
-  const BOTH = ['SIM-P1', 'SIM-S1'];
-
   async function flap(rig: Awaited<ReturnType<typeof paired>>, drops: number, awayMs = 24_000) {
     for (let count = 0; count < drops; count += 1) {
       rig.setInRange(false, ...BOTH);
@@ -165,7 +164,7 @@ describe('Android', () => {
     'D12: finds an unbonded patch and sensor again after %s, and then stops scanning',
     async (cause) => {
       const unbonded = new Set(['id-SIM-P1', 'id-SIM-S1']);
-      const rig = await paired('android', ['SIM-P1', 'SIM-S1'], { unbonded });
+      const rig = await paired('android', BOTH, { unbonded });
       if (cause === 'a restart') await rig.relaunch();
       else {
         rig.nearby.setBluetooth('off');
@@ -217,3 +216,29 @@ describe('Android', () => {
     expect(rig.engine().glucose.latest()?.reading.valueMgdl).toBe(111);
   });
 });
+
+it.each(['android', 'ios'] as const)(
+  'D12: on %s both devices come back after drops and switch-offs at random moments',
+  async (os) => {
+    for (let seed = 15; seed <= 25; seed += 1) {
+      const dice = createDice(seed);
+      const unbonded = new Set(os === 'android' ? BOTH.map((serial) => `id-${serial}`) : []);
+      const rig = await paired(os, BOTH, { unbonded });
+      if (os === 'ios') rig.lock();
+      for (let step = 0; step < 30; step += 1) {
+        if (dice.chance(15)) rig.nearby.setBluetooth('off');
+        rig.setInRange(dice.chance(50), dice.pick(BOTH));
+        await rig.time.advance(dice.int(0, dice.pick([700, 15_000, 200_000])));
+        rig.nearby.setBluetooth('ready');
+      }
+      rig.setInRange(true, ...BOTH);
+      await rig.time.advance(MINUTE_MS);
+      const { sensor } = rig.engine().glucose.state.getState();
+      expect([rig.isPatchActive(), sensor?.link, phone.misuses], `seed ${seed}`).toEqual([
+        true,
+        'connected',
+        [],
+      ]);
+    }
+  },
+);

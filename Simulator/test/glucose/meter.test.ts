@@ -1,7 +1,7 @@
 import { formatReading, HOUR_MS, METER_CONTEXT, MINUTE_MS, RACP } from '@companion/core';
 import { describe, expect, it } from 'vitest';
 import { createSimulatedMeter, type Central } from '../../src';
-import { EXAMPLE_THERAPY } from '../../src/testing';
+import { createDice, EXAMPLE_THERAPY } from '../../src/testing';
 import { createWornRig, wearing } from './worn';
 
 const minutes = (ms: number) => Math.round(ms / MINUTE_MS);
@@ -220,6 +220,25 @@ describe('a meter', () => {
     });
     await time.advance(5 * MINUTE_MS);
     expect(values()).toEqual([]);
+  });
+
+  it('A1: stores each result once, and no ketones, through drops, repeats and restarts', async () => {
+    for (let seed = 1; seed <= 10; seed += 1) {
+      const { meter, radio, time, restart, bringBack, values } = await wearing('meter', seed);
+      const dice = createDice(seed);
+      const sent: number[] = [];
+      for (let step = 0; step < 30; step += 1) {
+        radio.setFaults('SIM-M1', { [dice.pick(['outOfRange', 'repeated'])]: dice.chance(40) });
+        meter.setHabits({ sendsOnlyWhenAsked: dice.chance(30) });
+        if (dice.chance(10)) restart();
+        if (dice.chance(30)) meter.sendKetones(3.2);
+        else meter.send((sent[sent.length] = 100 + step), { meal: dice.pick([1, undefined]) });
+        await time.advance(dice.pick([5, 15, 2000, MINUTE_MS]));
+      }
+      await bringBack('SIM-M1');
+      await time.advance(2 * MINUTE_MS);
+      expect(values().sort(), `seed ${seed}`).toEqual(sent);
+    }
   });
 
   it('is still heard after its count starts again', async () => {

@@ -40,8 +40,19 @@ function serve(link: Link, host: DriverHost, clock: Clock, results: MeterResults
   let lastAsked = momentNow(clock);
   const poll = createTimer(clock, () => (isBusy ? undefined : run(askForNew)));
 
-  const lacksContext = ({ sequence, contextFollows }: MeterRecord): boolean =>
-    contextFollows && !isKetone.has(sequence);
+  /** Skipped results, and those without the context that alone tells ketones from glucose (A1). */
+  function missing(): number[] {
+    const next = results.nextSequence(host.serial) ?? Infinity;
+    const records = [...arrived.values()];
+    const isSkipped = (sequence: number): boolean =>
+      sequence >= next && !arrived.has(sequence) && records.some((it) => it.sequence > sequence);
+    return [
+      ...[next, ...records.map(({ sequence }) => sequence + 1)].filter(isSkipped),
+      ...records
+        .filter(({ sequence, contextFollows }) => contextFollows && !isKetone.has(sequence))
+        .map(({ sequence }) => sequence),
+    ];
+  }
 
   /** Read anew each time, since its owner can set it while it is connected. */
   const readClock = (): Promise<number | undefined> =>
@@ -52,15 +63,17 @@ function serve(link: Link, host: DriverHost, clock: Clock, results: MeterResults
 
   async function takeArrived(isLive: boolean): Promise<void> {
     const nowMs = await readClock();
-    // Only its context tells ketones from glucose (A1), so a missing one is asked for once more.
-    const incomplete = [...arrived.values()].find(lacksContext);
-    if (incomplete) await requests.report(encodeReportFrom(incomplete.sequence));
+    // Each is asked for once. More can turn up meanwhile, so this looks again after every report.
+    const asked = new Set<number>();
+    for (let wanted = missing(); wanted.some((it) => !asked.has(it)); wanted = missing()) {
+      wanted.forEach((sequence) => asked.add(sequence));
+      await requests.report(encodeReportFrom(Math.min(...wanted)));
+    }
     const batch = [...arrived.values()].map((record) => ({
       ...record,
-      isKetone: isKetone.get(record.sequence) === true,
+      isKetone: record.contextFollows && isKetone.get(record.sequence) === true,
     }));
     arrived.clear();
-    isKetone.clear();
     results.take(host, { results: batch, isLive, nowMs });
   }
 

@@ -156,8 +156,11 @@ function serve(link: Link, host: DriverHost, options: SensorDriverOptions): void
    */
   async function collectBurst(first: CgmRecord): Promise<void> {
     const records = (burst = [first]);
+    const tag = progress.tag();
     const status = await readStatus().catch(() => undefined);
     burst = undefined;
+    // A new session has begun meanwhile, and its report brings whatever belongs to it.
+    if (progress.tag() !== tag) return;
     records.sort((a, b) => a.offsetMin - b.offsetMin);
     const newestMin = Math.max(...records.map(({ offsetMin }) => offsetMin));
     const nowMin = Math.max(newestMin, status?.offsetMin ?? 0);
