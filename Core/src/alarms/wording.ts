@@ -76,7 +76,7 @@ export function formatSpan(spanMs: number): string {
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 
-export function glucoseText(valueMgdl: number, unit: GlucoseUnit): string {
+function glucoseText(valueMgdl: number, unit: GlucoseUnit): string {
   const value = formatReading(valueMgdl, unit);
   return value === formatGlucose(valueMgdl, unit) ? `${value} ${unit}` : value;
 }

@@ -1,7 +1,7 @@
 import type { AlarmLevel } from '../model';
 
 export interface Notice {
-  /** Showing or booking the same key again replaces the earlier notice. */
+  /** Showing or booking the same key again replaces the earlier notification. */
   key: string;
   level: AlarmLevel;
   title: string;
@@ -33,17 +33,17 @@ export interface NotifierStatus {
 
 /** The operating system's notifications. Calls reject when the system refuses. */
 export interface Notifier {
-  show(notice: Notice): Promise<void>;
-  /** Has the system show the notice after `inMs`, even if the app is dead by then. */
-  book(notice: Notice, inMs: number): Promise<void>;
+  show(notification: Notice): Promise<void>;
+  /** Has the system show the notification after `inMs`, even if the app is dead by then. */
+  book(notification: Notice, inMs: number): Promise<void>;
   /**
    * As `book`, and again every `everyMs`. Only a system that can stop the app for good and drop
    * single bookings offers it, as Android does at a restart.
    */
-  bookRepeating?(notice: Notice, everyMs: number): Promise<void>;
+  bookRepeating?(notification: Notice, everyMs: number): Promise<void>;
   /** Withdraws the booking under this key. */
   unbook(key: string): Promise<void>;
-  /** Takes a shown notice away. */
+  /** Takes a shown notification away. */
   dismiss(key: string): Promise<void>;
   status(): Promise<NotifierStatus>;
   requestPermission(): Promise<void>;

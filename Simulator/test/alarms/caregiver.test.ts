@@ -380,12 +380,19 @@ describe('access', () => {
     },
   );
 
-  test('S9: a real account’s simulated alarms leave the list, and no longer sound', async () => {
+  test('S9: a real account’s simulated alarms leave the list, and raise and end nothing', async () => {
     const { patient, caregiver } = await createPair();
     await patient.readNow(50);
     caregiver.list({ ...SUMMARY, realAccount: true });
-    await patient.read([310], 6);
-    expect([caregiver.state().alerts, caregiver.sounds().length]).toEqual([[], 1]);
+    expect(caregiver.state().alerts).toEqual([]);
+    patient.engine.glucose.enterManual('310');
+    await patient.time.advance(SECOND_MS);
+    const real = patient.published.at(-1)!;
+    const data = { ...real.data, code: 'glucose_very_low', valueMgdl: 50, simulated: true };
+    const raisedAt = toIso(patient.time.clock.wallMs());
+    caregiver.relay({ ...real, id: 'simulated', data: { ...data, runId: 'simulated', raisedAt } });
+    expect(caregiver.state().alerts).toMatchObject([{ active: true, title: 'Very high glucose' }]);
+    expect(caregiver.sounds()).toHaveLength(2);
   });
 
   test.each(['a new invite', 'sign-out'])('S2: %s takes "access removed" away', async (cause) => {

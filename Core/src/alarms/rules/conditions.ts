@@ -7,8 +7,9 @@ import { isGlucoseCode } from './thresholds';
 
 /** How long the patch or the server gets to answer, before the clock is believed (A6). */
 export const ASK_MS = 30 * SECOND_MS;
-/** Expiry is worked out from the patch's clock, and a wobble in it must not end an alarm. */
-const WOBBLE_MS = 5 * MINUTE_MS;
+/** Deadlines are worked out afresh at each report, and a wobble in one must not end its alarm. */
+const WOBBLE_MS = SECOND_MS;
+const EXPIRY_WOBBLE_MS = 5 * MINUTE_MS;
 
 function isAlarmOf(
   condition: Condition,
@@ -93,7 +94,7 @@ export function followConditions(
 
   for (const group of ownGroups(step)) {
     const { code, message, bolusCutShort } = group.alarm;
-    const slackMs = code === 'patch_expired' || code === 'patch_expiring' ? WOBBLE_MS : 0;
+    const slackMs = code.startsWith('patch_expir') ? EXPIRY_WOBBLE_MS : WOBBLE_MS;
     const { details } =
       state.conditions.find((one) => isAlarmOf(one, group) && one.dueMs <= nowMs + slackMs) ?? {};
     if (!details) {

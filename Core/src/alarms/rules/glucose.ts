@@ -16,13 +16,12 @@ import {
   type GlucoseCode,
 } from './thresholds';
 
-/** The one rule by which glucose ends an alert, on either phone (A6, S9). */
+/** The one rule by which glucose ends an alert, on either phone (A6). */
 export function endsAlert(
-  { valueMgdl, ageUnsure, simulated }: Pick<Reading, 'valueMgdl' | 'ageUnsure' | 'simulated'>,
+  { valueMgdl, ageUnsure }: Pick<Reading, 'valueMgdl' | 'ageUnsure'>,
   { alarm }: AlertGroup,
 ): boolean {
-  if (ageUnsure || (simulated && !alarm.simulated)) return false;
-  return isGlucoseCode(alarm.code) && !isPast(alarm.code, valueMgdl);
+  return !ageUnsure && isGlucoseCode(alarm.code) && !isPast(alarm.code, valueMgdl);
 }
 
 /** A reading ends each of the patient's alerts that it contradicts, and keeps the others current. */

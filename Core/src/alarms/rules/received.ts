@@ -17,7 +17,7 @@ const CLOCK_ERROR_MS = 30 * SECOND_MS;
 function supersedes(alarm: Alarm, group: AlertGroup): boolean {
   const { code, raisedAt } = alarm;
   if (!isBefore(group.alarm.raisedAt, raisedAt)) return false;
-  if (code === group.alarm.code) return !alarm.simulated || group.alarm.simulated === true;
+  if (code === group.alarm.code) return true;
   if (!isGlucoseCode(code)) return false;
   return endsAlert({ valueMgdl: GLUCOSE_ALARMS[code].thresholdMgdl, ...alarm }, group);
 }

@@ -101,15 +101,13 @@ const SCENARIOS: Omit<Scenario, 'sounds'>[] = [
     caregiverSounds: '0 low, 0 reservoir_low, 1 very_low, 3 low, 4 patch_key_lost',
   },
   {
-    title: 'A9: an earlier, ended or simulated alarm ends nothing, nor does another patient’s',
+    title: 'A9: an earlier or ended alarm ends nothing, nor does another patient’s',
     events: [
       [5, 'receive', { valueMgdl: 45 }], [5, 'answer', 'caregiver'],
-      [6, 'receive', { code: 'glucose_high', level: 'caution', atMin: 4 }, { ...LOW, ...ENDED }, { simulated: true, ...ENDED }],
-      [7, 'receive', { simulated: true }], [8, 'receive', { ...LOW, userId: 'other' }],
-      [8, 'expect', 'caregiver', { active: [{ alarm: { simulated: true } }, { alarm: { valueMgdl: 45 } }, { alarm: { userId: 'other' } }, { title: 'High glucose' }] }],
-      [9, 'receive', { simulated: true }], [9, 'expect', 'caregiver', { active: { length: 4 } }],
+      [6, 'receive', { code: 'glucose_high', level: 'caution', atMin: 4 }, { ...LOW, ...ENDED }], [8, 'receive', { ...LOW, userId: 'other' }],
+      [8, 'expect', 'caregiver', { active: [{ alarm: { valueMgdl: 45 } }, { alarm: { userId: 'other' } }, { title: 'High glucose' }] }],
     ],
-    caregiverSounds: '5 very_low, 6 high, 6 missed, 7 very_low, 8 low, 9 very_low',
+    caregiverSounds: '5 very_low, 6 high, 6 missed, 8 low',
   },
   {
     title: 'A6: a caution that a clock set back dates before its warning sounds when that ends',

@@ -102,10 +102,10 @@ export const RECORDS: Scenario[] = [
     sounds: '20 very_low',
   },
   {
-    title: 'S9: a simulated reading ends no real alert',
+    title: 'S9: on an account that is not real, a simulated reading ends an alert like any other',
     events: [
       [0, 'read', 45], [1, 'arrive', { valueMgdl: 110, simulated: true }],
-      [2, 'expect', 'both', { takeover: { active: true } }],
+      [2, 'expect', 'both', { takeover: { active: false } }],
     ],
     sounds: '0 very_low',
   },
