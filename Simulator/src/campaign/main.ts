@@ -1,12 +1,13 @@
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 import * as z from 'zod';
+import { ALARM_FAULTS } from './alarms/planted-faults';
 import type { Counts } from './campaign';
 import { DOSE_FAULTS } from './dose/planted-faults';
 import { runCampaign, runPlanted, type RunOptions } from './runner';
 
 const USAGE =
-  'Usage: npm run -s campaign -- [--planted] [--runs N] [--seed 1] [--workers N] [--json]';
+  'Usage: npm run -s campaign -- [--alarms] [--planted] [--runs N] [--seed 1] [--workers N] [--json]';
 const DEFAULT_RUNS = 2000;
 /** A planted fault must be caught within this many runs. */
 const PLANTED_RUNS = 200;
@@ -15,6 +16,7 @@ const optionsSchema = z.object({
   runs: z.coerce.number().int().min(1).max(10_000_000).optional(),
   seed: z.coerce.number().int().min(0).max(2_000_000_000).default(1),
   workers: z.coerce.number().int().min(1).max(256).default(availableParallelism()),
+  alarms: z.boolean().default(false),
   planted: z.boolean().default(false),
   json: z.boolean().default(false),
 });
@@ -27,6 +29,7 @@ function readOptions(): z.infer<typeof optionsSchema> {
         runs: value,
         seed: value,
         workers: value,
+        alarms: flag,
         planted: flag,
         json: flag,
       },
@@ -39,9 +42,9 @@ function readOptions(): z.infer<typeof optionsSchema> {
   }
 }
 
-const { planted, json, seed, workers, ...given } = readOptions();
+const { alarms, planted, json, seed, workers, ...given } = readOptions();
 const runs = given.runs ?? (planted ? PLANTED_RUNS : DEFAULT_RUNS);
-const options: RunOptions = { name: 'dose', seed, runs, workers };
+const options: RunOptions = { name: alarms ? 'alarms' : 'dose', seed, runs, workers };
 
 function progress(of: string): RunOptions['onProgress'] {
   return json ? undefined : (done) => process.stderr.write(`${done} of ${of}\r`);
@@ -73,7 +76,7 @@ async function showCampaign(): Promise<boolean> {
 
 /** Resolves to whether every fault was caught. */
 async function showPlanted(): Promise<boolean> {
-  const faults = DOSE_FAULTS;
+  const faults = alarms ? ALARM_FAULTS : DOSE_FAULTS;
   const onProgress = progress(`${faults.length} faults`);
   const detections = await runPlanted({ ...options, onProgress }, faults);
   if (json) console.log(JSON.stringify(detections));

@@ -1,8 +1,9 @@
 import { parentPort } from 'node:worker_threads';
+import { alarmCampaign } from './alarms/run';
 import { explainFailure, runStories, type Campaign } from './campaign';
 import { doseCampaign } from './dose/run';
 
-const CAMPAIGNS = { dose: doseCampaign } satisfies Record<string, Campaign>;
+const CAMPAIGNS = { dose: doseCampaign, alarms: alarmCampaign } satisfies Record<string, Campaign>;
 export type CampaignName = keyof typeof CAMPAIGNS;
 
 /** Without `runs`, it asks for the explanation of that seed's failure. */

@@ -1,0 +1,249 @@
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@companion/core';
+import { Violation } from '../campaign';
+import {
+  answer,
+  begin,
+  end,
+  isCalling,
+  newExpectation,
+  nextSoundMs,
+  shortenQuiet,
+  silence,
+  type Expectation,
+} from './expectation';
+import { createGlucoseJudge } from './judge-glucose';
+import type { Condition, News } from './news';
+import { DANGERS, dangerOf, GRACE_MS, TABLE, type Danger } from './table';
+
+/** Repeats must sound from bookings for at least this long after the app has stopped (A7). */
+const BOOKED_MS = HOUR_MS;
+/** The app and the judge count a period from moments this far apart at most. */
+const EARLY_MS = 5 * SECOND_MS;
+
+/**
+ * Each danger is followed twice. `must` takes the narrowest reading of the rulings and finds
+ * missing sounds. `may` takes the widest, and finds sounds without cause.
+ */
+export interface Tracked extends Condition {
+  readonly danger: Danger;
+  readonly must: Expectation;
+  readonly may: Expectation;
+  /** Until then it may sound out of its rhythm, because it is new or the app has just started. */
+  freshUntilMs: number;
+  /** Until then it may still sound, because the news of its end is on its way. */
+  endingUntilMs: number;
+  /** It began by news, and has not sounded since. If it ends first, one late sound is enough. */
+  isUnheard: boolean;
+  /** The last time that it sounded, answered or not. */
+  soundedAtMs: number;
+}
+
+/** What the glucose judge uses to turn readings into dangers. */
+export interface Dangers {
+  readonly of: Record<Danger, Tracked>;
+  beginSurely(tracked: Tracked): void;
+  endSurely(tracked: Tracked): void;
+  beginPossibly(tracked: Tracked, isNew: boolean): void;
+  endPossibly(tracked: Tracked): void;
+}
+
+/** Judges the sounds of one phone. */
+export interface Judge {
+  learn(news: News): void;
+  /** The person answered every alert of this danger. */
+  answered(danger: Danger, quietMs?: number): void;
+  heard(code: string): Violation | undefined;
+  /** `keepsBookings` is false when the phone was switched off. */
+  stopped(keepsBookings: boolean): void;
+  resumed(how: { isStart: boolean; wasClockSetBack: boolean }): void;
+  clockSetForward(byMs: number): void;
+  /** The dangers that have sounded and still want an answer. */
+  calling(): Danger[];
+  /** What a sound of this danger would be now. */
+  kindOfSound(danger: Danger): 'repeat' | 'callBack' | 'other';
+  /** Finds an overdue sound, or gives the time at which there could next be one. */
+  check(): Violation | number;
+}
+
+export function createJudge(who: 'patient' | 'caregiver', now: () => number): Judge {
+  const all = DANGERS.map((danger): Tracked => ({
+    danger,
+    certainty: 'absent',
+    cause: '',
+    must: newExpectation(),
+    may: newExpectation(),
+    freshUntilMs: -Infinity,
+    endingUntilMs: -Infinity,
+    isUnheard: false,
+    soundedAtMs: -Infinity,
+  }));
+  const of = Object.fromEntries(all.map((tracked) => [tracked.danger, tracked])) as Dangers['of'];
+  /** The stretch in which this phone can sound. */
+  const audible = { fromMs: -Infinity, untilMs: Infinity };
+  let injectionsUntilMs = -Infinity;
+  /** When the phone last learned of a danger, even a quiet one. */
+  let learnedAtMs = -Infinity;
+
+  const dangers: Dangers = {
+    of,
+    beginSurely(tracked) {
+      const wasCalling = isCalling(tracked.must, now());
+      begin(tracked.must, now());
+      if (!wasCalling) tracked.isUnheard = isCalling(tracked.must, now());
+    },
+    endSurely(tracked) {
+      // A call-back that falls due in the same instant as the end need not sound.
+      if (tracked.must.lastSoundMs === -Infinity && !tracked.isUnheard) silence(tracked.must);
+      end(tracked.must, TABLE[tracked.danger], now());
+      tracked.isUnheard &&= isCalling(tracked.must, now());
+    },
+    beginPossibly(tracked, isNew) {
+      begin(tracked.may, now());
+      learnedAtMs = now();
+      if (isNew && isCalling(tracked.may, now())) tracked.freshUntilMs = now() + GRACE_MS;
+    },
+    endPossibly(tracked) {
+      if (isCalling(tracked.may, now())) tracked.endingUntilMs = now() + GRACE_MS;
+      end(tracked.may, TABLE[tracked.danger], now());
+    },
+  };
+  const glucose = createGlucoseJudge(dangers, now);
+
+  function learnCondition(tracked: Tracked, { certainty, cause }: Condition): void {
+    const isNew = cause !== tracked.cause;
+    Object.assign(tracked, { certainty, cause });
+    if (certainty !== 'sure') dangers.endSurely(tracked);
+    if (certainty === 'absent') dangers.endPossibly(tracked);
+    // An answer covers its own occurrence only. No insulin is one occurrence, whatever its causes.
+    if (certainty === 'absent') shortenQuiet(tracked.must, now());
+    if (certainty === 'absent' || (isNew && tracked.danger !== 'no_insulin'))
+      shortenQuiet(tracked.may, now());
+    if (certainty === 'absent' && tracked.danger === 'no_insulin') injectionsUntilMs = -Infinity;
+    if (certainty !== 'absent') dangers.beginPossibly(tracked, true);
+    if (certainty === 'sure') dangers.beginSurely(tracked);
+  }
+
+  function answered(danger: Danger, quietMs = TABLE[danger].backMs): void {
+    const tracked = of[danger];
+    tracked.isUnheard = false;
+    tracked.freshUntilMs = tracked.endingUntilMs = -Infinity;
+    if (glucose.answered(danger)) return;
+    const holds = tracked.certainty !== 'absent';
+    answer(tracked.must, holds ? now() + quietMs : -Infinity);
+    // What was answered may be an earlier alert, with this occurrence still to be raised.
+    if (tracked.certainty === 'possible') return;
+    const untilMs = now() + quietMs - EARLY_MS;
+    const wasQuiet = holds && !isCalling(tracked.may, now());
+    answer(
+      tracked.may,
+      holds ? Math.min(untilMs, wasQuiet ? tracked.may.quietUntilMs : Infinity) : -Infinity,
+    );
+  }
+
+  function maySound({ danger, may, freshUntilMs, endingUntilMs }: Tracked): boolean {
+    if (now() <= freshUntilMs) return true;
+    // A booking and the running app can both sound the same repeat.
+    const isDoubled = now() - may.lastSoundMs <= GRACE_MS;
+    const isDue =
+      nextSoundMs(may, TABLE[danger]) <= now() + (may.lastSoundMs === -Infinity ? 0 : GRACE_MS);
+    return isDue || now() <= endingUntilMs || (isDoubled && TABLE[danger].everyMs < Infinity);
+  }
+
+  function noteSound(tracked: Tracked): void {
+    const { must, may } = tracked;
+    tracked.soundedAtMs = must.lastSoundMs = now();
+    if (isCalling(may, now())) may.lastSoundMs = now();
+    if (tracked.isUnheard && !must.holds) silence(must);
+    tracked.isUnheard = false;
+  }
+
+  function heard(code: string): Violation | undefined {
+    if (code === 'missed') {
+      const isLate =
+        now() <= Math.max(learnedAtMs + GRACE_MS, ...all.map((one) => one.freshUntilMs));
+      for (const tracked of all) if (tracked.isUnheard && !tracked.must.holds) noteSound(tracked);
+      return isLate ? undefined : new Violation(`the ${who} heard of missed alarms without cause`);
+    }
+    const danger = dangerOf(code);
+    if (!danger || !maySound(of[danger])) {
+      return new Violation(`the ${who} heard ${danger ?? code} without cause`);
+    }
+    noteSound(of[danger]);
+    return undefined;
+  }
+
+  function dueMs({ danger, must }: Tracked): number {
+    if (glucose.isCoveredByWarning(danger)) return Infinity;
+    const floorMs = danger === 'no_insulin' ? injectionsUntilMs : -Infinity;
+    const soundMs = Math.max(nextSoundMs(must, TABLE[danger]), audible.fromMs, floorMs);
+    return soundMs + GRACE_MS <= audible.untilMs ? soundMs : Infinity;
+  }
+
+  return {
+    answered,
+    heard,
+    learn(news) {
+      if (news.about === 'condition') learnCondition(of[news.danger], news);
+      else if (news.about === 'reading') glucose.learn(news);
+      else if (news.about === 'readingAged') glucose.forget();
+      else injectionsUntilMs = news.untilMs;
+    },
+    stopped(keepsBookings) {
+      audible.untilMs = Math.min(audible.untilMs, now() + (keepsBookings ? BOOKED_MS : 0));
+    },
+    resumed({ isStart, wasClockSetBack }) {
+      if (audible.untilMs < now()) audible.fromMs = now();
+      audible.untilMs = Infinity;
+      for (const tracked of all) {
+        const { must, may, danger } = tracked;
+        // The app cannot tell how much time has passed, so a quiet period may end now or start over.
+        if (wasClockSetBack && TABLE[danger].backMs < Infinity) {
+          shortenQuiet(may, now());
+          if (must.quietUntilMs > -Infinity && !isCalling(must, must.lastSoundMs)) {
+            answer(must, Math.max(must.quietUntilMs, now() + TABLE[danger].backMs));
+          }
+        }
+        // At start-up an unanswered high sounds, also within its 30 minutes.
+        const mayCall =
+          isCalling(may, now()) || (danger === 'glucose_high' && may.callsFromMs < Infinity);
+        if (mayCall) tracked.freshUntilMs = now() + GRACE_MS;
+        if (isStart && must.holds && isCalling(must, now())) {
+          Object.assign(must, { callsFromMs: now(), lastSoundMs: -Infinity });
+        } else if (wasClockSetBack && must.lastSoundMs > -Infinity) must.lastSoundMs = now();
+      }
+    },
+    clockSetForward(byMs) {
+      for (const tracked of all) {
+        const { may } = tracked;
+        if (may.quietUntilMs < Infinity)
+          shortenQuiet(may, Math.max(now(), may.quietUntilMs - byMs));
+        may.lastSoundMs -= byMs;
+        tracked.soundedAtMs -= byMs;
+      }
+      glucose.forget();
+    },
+    calling: () =>
+      all.filter(({ must }) => isCalling(must, must.lastSoundMs)).map(({ danger }) => danger),
+    kindOfSound(danger) {
+      const { must } = of[danger];
+      if (must.lastSoundMs > -Infinity) return 'repeat';
+      return must.holds && must.callsFromMs === must.quietUntilMs ? 'callBack' : 'other';
+    },
+    check() {
+      let nextMs = glucose.check();
+      for (const tracked of all) {
+        const lateMs = dueMs(tracked) + GRACE_MS;
+        if (now() > lateMs) {
+          const minutes = ((now() - tracked.soundedAtMs) / MINUTE_MS).toFixed(1);
+          const details =
+            tracked.soundedAtMs > -Infinity
+              ? `It last sounded ${minutes} min before.`
+              : 'It never sounded.';
+          return new Violation(`the ${who} did not hear ${tracked.danger} in time`, details);
+        }
+        nextMs = Math.min(nextMs, lateMs + 1);
+      }
+      return nextMs;
+    },
+  };
+}

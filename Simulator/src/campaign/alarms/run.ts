@@ -1,0 +1,247 @@
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@companion/core';
+import { advertisementOf, createDice, EXAMPLE_THERAPY } from '../../testing';
+import { count, demand, type Campaign, type Tally } from '../campaign';
+import { createHousehold, type Household } from './household';
+import type { Person } from './person';
+import { SITUATIONS, type Situation } from './situations';
+import { devicesFor, makeStory, type Step, type Who } from './story';
+import { dangerOf, GRACE_MS } from './table';
+
+const READING_EVERY_MS = 5 * MINUTE_MS;
+const INJECTION_HOURS = 4;
+/** Longer than the longest pause between two attempts to connect. */
+const RECONNECT_MS = 100 * SECOND_MS;
+const FAULT_STEPS: Step['do'][] = [
+  'sensorStops',
+  'burst',
+  'outOfRange',
+  'expiry',
+  'unansweredBolus',
+  'kill',
+  'powerOff',
+  'sleep',
+  'offline',
+  'clockJump',
+  'serverDown',
+];
+
+interface Run extends Household {
+  readonly outOfRange: Set<string>;
+}
+
+async function advance(run: Run, ms: number): Promise<void> {
+  await run.rig.time.advance(ms);
+  if (run.violation) throw run.violation;
+}
+
+/** A sleeping phone loses its links, as one does whose system has suspended the app. */
+function setRanges({ rig, sensor, outOfRange }: Run): void {
+  for (const { serial } of [...rig.patches, ...(sensor ? [sensor.device] : [])]) {
+    rig.radio.setFaults(serial, { outOfRange: rig.isAsleep() || outOfRange.has(serial) });
+  }
+}
+
+function isConnecting({ rig, patient, sensor, patch, outOfRange }: Run): boolean {
+  if (!patient.isRunning()) return false;
+  const { glucose, pump } = rig.engine;
+  const wantsSensor = sensor && !outOfRange.has(sensor.device.serial);
+  return (
+    (wantsSensor === true && glucose.state.getState().sensor?.link !== 'connected') ||
+    (patch?.isInReach() === true && pump.state.getState().patch?.link !== 'connected')
+  );
+}
+
+/** Waits for the links, and then until all news is a minute old, so that no step races another. */
+async function letConsequencesShow(run: Run): Promise<void> {
+  const now = run.rig.time.clock.wallMs;
+  const startedAtMs = (run.changedAtMs = now());
+  await advance(run, SECOND_MS);
+  while (isConnecting(run)) {
+    demand(now() - startedAtMs < RECONNECT_MS, 'a device in range was not connected again');
+    await advance(run, 5 * SECOND_MS);
+  }
+  while (now() <= run.changedAtMs + GRACE_MS) {
+    await advance(run, run.changedAtMs + GRACE_MS + 2 * SECOND_MS - now());
+  }
+}
+
+function open(run: Run, person: Person): void {
+  if (!person.phone.isAlive() && person.judge.calling().length > 0)
+    run.tally.situations.add('startWithAlarmUnanswered');
+  person.open();
+  setRanges(run);
+  run.changedAtMs = run.rig.time.clock.wallMs();
+  run.update();
+}
+
+function killAtWrite(run: Run, person: Person, after: number): void {
+  const { hooks, time } = person.phone;
+  hooks.onWrite = () => {
+    if (after-- > 0) return;
+    hooks.onWrite = undefined;
+    count(run.tally.faults, 'killAtWrite');
+    person.stop('kill');
+    run.changedAtMs = time.clock.wallMs();
+    time.clock.after(0, () => open(run, person));
+  };
+}
+
+/** An action that the app died in would leave the judge unsure whether it was done. */
+async function withoutKills({ phone }: Person, act: () => Promise<void> | void): Promise<void> {
+  const { onWrite } = phone.hooks;
+  phone.hooks.onWrite = undefined;
+  await act();
+  phone.hooks.onWrite = onWrite;
+}
+
+/** The person answers what the app lists as unanswered, or only what is in front of them. */
+function answer(run: Run, who: Who, onlyFirst: boolean): void {
+  const { phone, judge } = run[who];
+  const { alerts } = phone.engine;
+  const state = alerts.state.getState();
+  const unanswered = state.alerts.filter(({ answered }) => !answered);
+  const listed = new Set(unanswered.flatMap(({ alarm }) => dangerOf(alarm.code) ?? []));
+  for (const danger of judge.calling())
+    demand(listed.has(danger), `the ${who} could not answer ${danger}`);
+  const first = dangerOf((state.takeover ?? state.banner)?.alarm.code ?? '');
+  for (const danger of listed) {
+    if (onlyFirst && danger !== first) continue;
+    for (const { id, alarm } of unanswered) if (dangerOf(alarm.code) === danger) alerts.answer(id);
+    judge.answered(danger);
+  }
+}
+
+function useInjections(run: Run): void {
+  const { alerts } = run.rig.engine;
+  if (
+    alerts.state.getState().noInsulin.length === 0 ||
+    run.patch?.conditions().no_insulin?.certainty !== 'sure'
+  )
+    return;
+  alerts.usingInjections(INJECTION_HOURS);
+  run.patient.judge.answered('no_insulin', INJECTION_HOURS * HOUR_MS);
+  run.tell([
+    { about: 'injections', untilMs: run.rig.time.clock.wallMs() + INJECTION_HOURS * HOUR_MS },
+  ]);
+}
+
+async function burst(run: Run, values: number[]): Promise<void> {
+  const { sensor } = run;
+  if (!sensor) return;
+  await advance(run, sensor.busyMs());
+  sensor.device.setHeld(true);
+  for (const [index, mgdl] of values.entries()) {
+    if (index > 0) await advance(run, READING_EVERY_MS - SECOND_MS);
+    sensor.setLevel(mgdl);
+  }
+  sensor.device.setHeld(false);
+}
+
+function jumpClock(run: Run, who: Who, ms: number): void {
+  if (
+    run[who].judge.calling().length > 0 ||
+    run[who].phone.engine.alerts.state.getState().active.length > 0
+  ) {
+    run.tally.situations.add('clockJumpWithAlarm');
+  }
+  run[who].jumpClock(ms);
+  if (who === 'patient' && ms > 0) run.tell([{ about: 'readingAged' }]);
+}
+
+function heal(run: Run): void {
+  run.outOfRange.clear();
+  run.patch?.device()?.setFaults({ silent: false, dropsReplies: false });
+  run.rig.server.setUp(true);
+  for (const person of [run.patient, run.caregiver]) {
+    person.phone.network.setOnline(true);
+    open(run, person);
+  }
+}
+
+/** What a person does in the app. Nothing happens if it is not running. */
+function act(run: Run, step: Step): Promise<void> | void {
+  const person = 'who' in step ? run[step.who] : run.patient;
+  if (!person.isRunning()) return;
+  return withoutKills(person, () => {
+    if (step.do === 'answer') return answer(run, step.who, step.onlyFirst);
+    if (step.do === 'useInjections') return useInjections(run);
+    if (step.do === 'unansweredBolus') return run.patch?.sendUnansweredBolus(step.isTaken);
+    if (step.do === 'removePatch') return run.patch?.remove();
+    return step.do === 'pairPatch' ? run.patch?.pair() : run.patch?.startBasal();
+  });
+}
+
+async function playStep(run: Run, step: Step): Promise<void> {
+  const { rig, sensor, patch } = run;
+  switch (step.do) {
+    case 'wait':
+      return advance(run, step.min * MINUTE_MS);
+    case 'glucose':
+      await advance(run, sensor?.busyMs() ?? 0);
+      return sensor?.setLevel(step.mgdl);
+    case 'sensorStops':
+      return sensor?.setLevel(undefined);
+    case 'burst':
+      return burst(run, step.mgdl);
+    case 'outOfRange':
+      run.outOfRange.add(
+        (step.device === 'sensor' ? sensor?.device : patch?.device())?.serial ?? '',
+      );
+      return setRanges(run);
+    case 'patchFault':
+      count(run.tally.faults, step.fault);
+      if (step.fault === 'occlusion') return patch?.device()?.occlude();
+      return patch?.device()?.drainTo(step.fault === 'empty' ? 0 : 9);
+    case 'expiry':
+      return patch?.expireIn(step.inMin * MINUTE_MS);
+    case 'kill':
+    case 'powerOff':
+    case 'sleep':
+      run[step.who].stop(step.do);
+      return setRanges(run);
+    case 'openApp':
+      return open(run, run[step.who]);
+    case 'offline':
+      return run[step.who].phone.network.setOnline(false);
+    case 'killAtWrite':
+      return killAtWrite(run, run[step.who], step.after);
+    case 'clockJump':
+      return jumpClock(run, step.who, step.ms);
+    case 'serverDown':
+      return rig.server.setUp(false);
+    case 'heal':
+      return heal(run);
+    default:
+      return act(run, step);
+  }
+}
+
+async function setUp(seed: number, tally: Tally<Situation>): Promise<Run> {
+  const household = createHousehold(seed, devicesFor(createDice(seed)), tally);
+  const { rig, sensor, patch } = household;
+  rig.engine.settings.saveTherapy(EXAMPLE_THERAPY);
+  await rig.radio.open();
+  await patch?.pair();
+  await patch?.startBasal();
+  if (sensor) {
+    rig.radio.add(sensor.device);
+    await rig.time.until(rig.engine.glucose.pair('sensor', advertisementOf(sensor.device)));
+    await rig.time.advance(SECOND_MS);
+    sensor.setLevel(120);
+  }
+  await rig.time.advance(SECOND_MS);
+  return Object.assign(household, { outOfRange: new Set<string>() });
+}
+
+async function play(seed: number, story: Step[], tally: Tally<Situation>): Promise<void> {
+  const run = await setUp(seed, tally);
+  for (const step of [...story, { do: 'heal' } as const]) {
+    if (FAULT_STEPS.includes(step.do)) count(tally.faults, step.do);
+    run.update();
+    await playStep(run, step);
+    run.update();
+    await letConsequencesShow(run);
+  }
+}
+
+export const alarmCampaign: Campaign<Step, Situation> = { situations: SITUATIONS, makeStory, play };
