@@ -40,6 +40,11 @@ function answers(dice: Dice): Step[] {
   return [...maybe(dice, 65, by('patient')), ...maybe(dice, 50, by('caregiver'))];
 }
 
+function clockJump(dice: Dice): Step {
+  const ms = dice.pick([-1, 1]) * dice.pick([10 * MINUTE_MS, HOUR_MS, 5 * HOUR_MS, 168 * HOUR_MS]);
+  return { do: 'clockJump', who: who(dice), ms };
+}
+
 const FAULTS: Choices<Step> = [
   [5, (dice) => ({ do: 'kill', who: who(dice) })],
   [5, (dice) => ({ do: 'powerOff', who: who(dice) })],
@@ -48,14 +53,7 @@ const FAULTS: Choices<Step> = [
   [2, () => ({ do: 'serverDown' })],
   [5, (dice) => ({ do: 'killAtWrite', who: who(dice), after: dice.int(0, 15) })],
   [3, (dice) => ({ do: 'outOfRange', device: dice.pick(['sensor', 'patch']) })],
-  [
-    6,
-    (dice) => ({
-      do: 'clockJump',
-      who: who(dice),
-      ms: dice.pick([-1, 1]) * dice.pick([10 * MINUTE_MS, HOUR_MS, 5 * HOUR_MS, 168 * HOUR_MS]),
-    }),
-  ],
+  [6, clockJump],
 ];
 
 const fault = (dice: Dice, percent: number): Step[] => maybe(dice, percent, choose(dice, FAULTS));
@@ -68,6 +66,7 @@ function danger(dice: Dice, start: Step[], changes: Step[][]): Step[] {
     ...maybe(dice, 30, wait(dice, 6, 16)),
     ...answers(dice),
     ...fault(dice, 45),
+    ...maybe(dice, 20, clockJump(dice)),
     ...dice.pick(changes),
     wait(dice, 0, 6, 16, 16, 31),
     ...maybe<Step>(dice, 60, { do: 'heal' }),
@@ -79,7 +78,7 @@ function low(dice: Dice): Step[] {
   const values = [39, 43, 50, 53, 54, 58, 66, 69, 70, 79, 80, 110];
   const path = (): Step[] =>
     Array.from({ length: dice.int(1, 3) }, () => glucose(dice.pick(values)));
-  return danger(dice, [glucose(dice.pick([50, 53, 53, 66, 69]))], [[], [], path(), path()]);
+  return danger(dice, [glucose(dice.pick([50, 53, 53, 54, 66, 69]))], [[], [], path(), path()]);
 }
 
 function high(dice: Dice): Step[] {
