@@ -45,13 +45,20 @@ export interface ServerProcess {
   close(): Promise<number | null>;
 }
 
+interface SpawnOptions extends StorageOptions, Pick<ServerOptions, 'port' | 'webDir'> {
+  /** Another installed checkout, whose server is started in place of this one's. */
+  checkout?: string;
+  heapMb?: number;
+}
+
 /** The real server in a process of its own. Rejects with its output if it does not start. */
 export async function spawnServer(
-  options: StorageOptions & Pick<ServerOptions, 'port' | 'webDir'>,
+  options: SpawnOptions,
 ): Promise<ServerProcess> {
   if (!options.dataDir && !options.databaseUrl) throw new Error('Give dataDir or databaseUrl.');
-  const child = spawn(process.execPath, ['--import', 'tsx', 'Server/src/main.ts'], {
-    cwd: ROOT,
+  const heap = options.heapMb ? [`--max-old-space-size=${options.heapMb}`] : [];
+  const child = spawn(process.execPath, [...heap, '--import', 'tsx', 'Server/src/main.ts'], {
+    cwd: options.checkout ?? ROOT,
     stdio: ['ignore', 'pipe', 'pipe'],
     env: {
       ...process.env,

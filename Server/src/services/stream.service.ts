@@ -93,9 +93,9 @@ export async function openStream(runtime: Runtime, signIns: SignIns): Promise<St
       depart(connection);
     });
     await check([connection]);
-    await connection.refreshAll();
     // It may have been polling, and must not count as reachable for that after this socket closes.
     await leave(runtime.db, caller.signInId);
+    await connection.refreshAll();
   }
 
   async function greet(socket: WebSocket, message: unknown): Promise<void> {

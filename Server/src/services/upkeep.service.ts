@@ -52,6 +52,7 @@ export function startUpkeep(runtime: Runtime, stream: Stream): () => Promise<voi
     }
     // While this server or its database was down no reading could arrive, so phones get time.
     if (Date.now() - answeringSinceMs >= timing.graceMs) await raiseSilences(runtime);
+    await continueRemovals(runtime.db);
   }
 
   async function repeat(
@@ -70,7 +71,6 @@ export function startUpkeep(runtime: Runtime, stream: Stream): () => Promise<voi
   const jobs = [
     repeat(() => stream.beat(), timing.heartbeatMs),
     repeat(sweep, timing.sweepMs),
-    repeat(() => continueRemovals(runtime.db), timing.sweepMs),
     repeat(() => tidy(runtime), HOUR_MS, timing.presenceMs),
   ];
   return async () => {
