@@ -5,6 +5,7 @@ import {
   STREAM_UNAUTHORIZED,
   toIso,
   type SignInReply,
+  type StreamMessage,
 } from '@companion/core';
 import { expect, it } from 'vitest';
 import {
@@ -15,11 +16,19 @@ import {
   register,
   registerPair,
   watch,
+  type Client,
 } from '../../tests/support/client';
 import { alarm, bolus, reading, revised, sensor } from '../../tests/support/records';
+import { useServerDatabase } from '../../tests/support/server-database';
 import { eventually, ids, useServer } from './harness';
 
+const database = useServerDatabase();
 const server = useServer({ timing: { heartbeatMs: 100, presenceMs: 2000, sweepMs: 100 } });
+
+async function polledIds(client: Client) {
+  const { body } = await client.send<{ messages: StreamMessage[] }>('GET', '/alerts/poll');
+  return body.messages.flatMap((m) => (m.kind === 'alarms' ? m.alarms.map((a) => a.record.id) : []));
+}
 
 it('A9: relays an alarm and each change to it, both ways, by either route', async () => {
   const { patient, caregiver } = await registerPair(server.url);
@@ -173,4 +182,29 @@ it('closes a socket whose token is wrong, or whose sign-in ends', async () => {
   await caregiver.logout();
   expect(await watching.closed).toBe(STREAM_UNAUTHORIZED);
   expect((await caregiver.send('GET', '/alerts/stream')).status).toBe(426);
+});
+
+it('A9: sends what holds ahead of a long backlog, and to a new sign-in whatever its age', async () => {
+  const { patient, caregiver } = await registerPair(server.url);
+  const thenMs = Date.now() - 40 * 24 * HOUR_MS;
+  const blocked = alarm(thenMs, { code: 'occlusion' });
+  const low = alarm(thenMs, { code: 'reservoir_low', level: 'caution' });
+  const ended = Array.from({ length: 450 }, () => alarm(thenMs, { endedAt: toIso(thenMs) }));
+  await patient.push([low, blocked, ...ended]);
+  const first = await watch(caregiver);
+  await eventually(() => expect(first.alarmIds()).toHaveLength(452));
+  expect(first.alarmIds().slice(0, 2)).toEqual([blocked.id, low.id]);
+  await eventually(async () => expect(await polledIds(caregiver)).toEqual([]));
+  await first.close();
+
+  // An empty poll starts past every alarm, and so reads none.
+  const positions = await database.run(`
+    select from relay_positions join shares on shares.id = source
+    join feeds on feeds.user_id = patient_id and feeds.seq = relay_positions.seq
+    where patient_id = '${patient.id}'`);
+  expect(positions).toHaveLength(1);
+
+  await database.run(`update records set changed_at = now() - interval '40 days'
+    where user_id = '${patient.id}'`);
+  expect(await polledIds(await loginAgain(caregiver))).toEqual([blocked.id, low.id]);
 });

@@ -1,10 +1,10 @@
-import { HOUR_MS, MINUTE_MS, noReadingAlarmId, toIso } from '@companion/core';
+import { HOUR_MS, MINUTE_MS, noReadingAlarmId, toIso, type AlarmData } from '@companion/core';
 import { beforeAll, expect, it } from 'vitest';
-import { registerPair, watch, type Client } from '../../tests/support/client';
-import { alarm, reading, revised, sensor } from '../../tests/support/records';
+import { loginAgain, registerPair, watch, type Client } from '../../tests/support/client';
+import { alarm, carb, patch, reading, revised, sensor } from '../../tests/support/records';
 import { eventually, ids, later, useServer } from './harness';
 
-const server = useServer({ accessTokenSeconds: 3600, timing: { graceMs: 0, sweepMs: 20 } });
+const server = useServer({ accessTokenSeconds: 7200, timing: { graceMs: 0, sweepMs: 20 } });
 const ago = (minutes: number) => Date.now() - minutes * MINUTE_MS;
 const alarmsOf = async (reader: Client, patient: Client) =>
   (await reader.history(patient.id, 'types=alarm')).records;
@@ -117,4 +117,62 @@ it('A8: stays quiet after a removed sensor or a sign-out, which caregivers are t
   await later(30 * MINUTE_MS, swept);
   expect(await alarmsOf(caregiver, patient)).toEqual([]);
   expect(await alarmsOf(leaving.caregiver, leaving.patient)).toEqual([]);
+});
+
+it('A8: reports a silent phone that has only a patch, once, with since when, until it is heard', async () => {
+  const { patient, caregiver } = await registerPair(server.url);
+  await patient.push([patch()]);
+  const portal = await loginAgain(patient);
+  const heardMs = Date.now() + 10 * MINUTE_MS;
+  await later(10 * MINUTE_MS, () => patient.send('GET', '/alerts/poll'));
+  await later(29 * MINUTE_MS, async () => {
+    await portal.send('GET', '/alerts/poll');
+    await portal.push([carb()]);
+    await swept();
+  });
+  expect(await alarmsOf(caregiver, patient)).toEqual([]);
+
+  for (const minutes of [31, 55]) await later(minutes * MINUTE_MS, swept);
+  const [silent, ...more] = await alarmsOf(caregiver, patient);
+  const { code, sinceAt, endedAt } = silent!.data as AlarmData;
+  expect([code, endedAt, more]).toEqual(['phone_silent', undefined, []]);
+  expect(Math.abs(Date.parse(sinceAt!) - heardMs)).toBeLessThan(MINUTE_MS);
+
+  await later(56 * MINUTE_MS, async () => {
+    await (await watch(patient)).close();
+    await swept();
+  });
+  expect(await alarmsOf(caregiver, patient)).toMatchObject([{ data: { endedAt: expect.any(String) } }]);
+  await later(80 * MINUTE_MS, swept);
+  expect(await alarmsOf(caregiver, patient)).toHaveLength(2);
+});
+
+it('A8: raises one alarm for a silent phone with both devices, and another if it dies after its sensor', async () => {
+  const [dead, living] = [await registerPair(server.url), await registerPair(server.url)];
+  const codes = async ({ caregiver, patient }: typeof dead) =>
+    (await alarmsOf(caregiver, patient)).map(({ data }) => (data as AlarmData).code);
+  for (const { patient } of [dead, living]) await patient.push([patch(), reading(ago(3))]);
+  await later(21 * MINUTE_MS, swept);
+  await later(25 * MINUTE_MS, async () => {
+    await living.patient.send('GET', '/alerts/poll');
+    await swept();
+  });
+  await later(50 * MINUTE_MS, swept);
+  expect([await codes(dead), await codes(living)]).toEqual([
+    ['no_reading'],
+    ['phone_silent', 'no_reading'],
+  ]);
+});
+
+it('S9: is neither held off nor set off by simulated devices, once one is real', async () => {
+  const [worn, bare] = [await registerPair(server.url), await registerPair(server.url)];
+  const simulated = { simulated: true };
+  await worn.patient.push([reading(ago(1), simulated), sensor(ago(21), { serial: 'S-1' })]);
+  await worn.patient.push([reading(Date.now(), simulated)]);
+  await bare.patient.push([patch(), reading(ago(1), simulated)]);
+  await bare.patient.push([sensor(ago(1), { kind: 'meter', serial: 'M-1' })]);
+  await swept();
+  expect(await alarmsOf(worn.caregiver, worn.patient)).toHaveLength(1);
+  await later(30 * MINUTE_MS, swept);
+  expect(await alarmsOf(bare.caregiver, bare.patient)).toEqual([]);
 });

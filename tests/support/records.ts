@@ -36,6 +36,15 @@ export const sensor = maker('device', (pairedAt) => ({
   pairedAt,
 }));
 
+export const patch = maker('device', (pairedAt) => ({
+  kind: 'patch',
+  serial: 'SIM-PATCH',
+  state: 'active',
+  pairedAt,
+}));
+
+export const injection = maker('injection', (takenAt) => ({ doseU: 4, takenAt }));
+
 export const alarm = maker('alarm', (raisedAt) => ({
   level: 'warning',
   code: 'glucose_very_low',
