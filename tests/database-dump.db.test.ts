@@ -1,13 +1,14 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { HOUR_MS, recordSchema, type SignInReply } from '@companion/core';
+import { HOUR_MS, recordMs, recordPageSchema, recordSchema, type SignInReply, type SyncRecord } from '@companion/core';
 import { startServer } from '@companion/server';
 import { PGlite } from '@electric-sql/pglite';
 import { expect, it, onTestFinished } from 'vitest';
+import journal from '../Server/migrations/meta/_journal.json';
 import { viewOf } from './fixtures/fixture-database';
-import { call, clientFor, PASSWORD } from './support/client';
+import { call, clientFor, PASSWORD, watch } from './support/client';
 import { query } from './support/postgres';
-import { reading } from './support/records';
+import { bolus, patch, reading } from './support/records';
 import { createTestStorage, type StorageOptions } from './support/server';
 
 const FIXTURES = new URL('fixtures/', import.meta.url);
@@ -26,21 +27,27 @@ async function restore({ databaseUrl, dataDir }: StorageOptions, sql: string) {
   await embedded.close();
 }
 
-it('has a dump with rows in every table that is used, and every type of record', () => {
-  const sql = read('database-1.sql');
+async function serverFrom(sql: string) {
+  const storage = await createTestStorage();
+  onTestFinished(storage.remove);
+  await restore(storage, sql);
+  const { url, close } = await startServer({ ...storage, timing: { graceMs: HOUR_MS } });
+  onTestFinished(close);
+  return url;
+}
+
+it('has a dump of the latest tables, with rows in each that lasts, and every type of record', () => {
+  const sql = read(`database-${journal.entries.length}.sql`);
   const tables = [...sql.matchAll(/^CREATE TABLE (\S+)/gm)].map(([, name]) => name);
   const empty = tables.filter((name) => !sql.includes(`INSERT INTO ${name} `));
-  expect(empty).toEqual(['public.verifications']);
-  for (const { shape } of recordSchema.options) expect(sql).toContain(`'${shape.type.value}'`);
+  expect(empty).toEqual(['public.removed_accounts', 'public.verifications']);
+  const types = recordSchema.options.map(({ shape }) => shape.type.value);
+  expect(types.filter((type) => !sql.includes(`'${type}'`))).toEqual([]);
 });
 
 it.each(dumps)('opens %s whole, and carries on from it', async (name) => {
   const { patientId, accounts } = JSON.parse(read(name.replace('.sql', '.json')));
-  const storage = await createTestStorage();
-  onTestFinished(storage.remove);
-  await restore(storage, read(name) + AS_IF_NEW);
-  const { url, close } = await startServer({ ...storage, timing: { graceMs: HOUR_MS } });
-  onTestFinished(close);
+  const url = await serverFrom(read(name) + AS_IF_NEW);
 
   const clients = [];
   for (const { refreshToken, view } of accounts) {
@@ -52,9 +59,38 @@ it.each(dumps)('opens %s whole, and carries on from it', async (name) => {
   }
 
   const [patient, caregiver, former] = clients;
+  // A phone that was up to date is not asked to upload everything again.
+  const { cursor, mark } = accounts[0].view.pull;
+  const pulled = await patient!.send('GET', `/sync/pull?since=${cursor}&mark=${mark}`);
+  expect(pulled.body).toEqual({ records: [], cursor, mark, more: false });
   const next = reading();
   await patient!.push([next]);
-  expect((await patient!.pull(accounts[0].view.pull.cursor)).records).toEqual([next]);
+  expect((await patient!.pull(cursor)).records).toEqual([next]);
   expect((await caregiver!.history(patientId)).records).toContainEqual(next);
   await expect(former!.history(patientId)).rejects.toThrow('access removed');
+});
+
+it('S9, S11, C2: applies today’s rules to what 0.1.0 let an account store', async () => {
+  const { patientId, accounts } = JSON.parse(read('database-1.json'));
+  const [real, ahead] = [patch(Date.UTC(2027, 0), { serial: 'P-1' }), bolus(Date.UTC(2098, 0))];
+  const [low, ancient] = [reading(Date.UTC(2027, 0), { valueMgdl: 45 }), reading(Date.parse('0000-01-01T00:00:00Z'))];
+  const rows = [real, ahead, low, ancient].map(
+    (record: SyncRecord, index) => `('${patientId}', '${record.id}', '${record.type}',
+      ${recordMs(record)}, ${31 + index}, ${31 + index}, now(), false, false, '${JSON.stringify(record)}')`,
+  );
+  const url = await serverFrom(`${read('database-1.sql')} ${AS_IF_NEW}
+    insert into public.records values ${rows.join()}; update public.feeds set seq = 34;`);
+  const [patient, caregiver] = await Promise.all(
+    accounts.map(async ({ refreshToken }: SignInReply) =>
+      clientFor(url, (await call<SignInReply>(`${url}/auth/refresh`, 'POST', { refreshToken })).body),
+    ),
+  );
+
+  const [summary] = (await watch(caregiver, { changes: true })).patients()!;
+  expect(summary).toMatchObject({ realAccount: true, latestGlucose: low.data, patch: { serial: 'P-1' } });
+  expect([summary!.lastBolus, summary!.recentBoluses?.length]).toEqual([undefined, 1]);
+  const stamped = { id: ahead.id, data: { ...ahead.data, receivedAt: expect.any(String) } };
+  expect(recordPageSchema.parse(await patient.pull('34')).records).toMatchObject([stamped]);
+  const { rejected } = await patient.push([reading(Date.now(), { simulated: true })]);
+  expect(rejected).toMatchObject([{ code: 'simulated' }]);
 });

@@ -1,3 +1,4 @@
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import {
   BackendError,
   createAccount,
@@ -305,6 +306,15 @@ describe('signing in', () => {
     await phone.sync();
     expect(phone.engine().sync.state.getState()).toMatchObject({ offline: false, unsynced: 0 });
     expect(phone.keychain.text).not.toBe(before);
+
+    // From then on it knows when a token runs out, and makes no request that would be refused.
+    const statuses: number[] = [];
+    const note = (event: unknown) => void statuses.push((event as { response: { statusCode: number } }).response.statusCode);
+    subscribe('http.server.response.finish', note);
+    vi.setSystemTime(Date.now() + 16 * MINUTE_MS);
+    await phone.sync();
+    unsubscribe('http.server.response.finish', note);
+    expect(new Set(statuses)).toEqual(new Set([200]));
   });
 
   it('S4, S5: keeps records through an ended sign-in, and gives them to no other account', async () => {

@@ -4,7 +4,6 @@ import {
   createSharing,
   createSync,
   openRecordStore,
-  RECORD_TYPES,
   type Backend,
   type SyncRecord,
 } from '@companion/core';
@@ -57,7 +56,7 @@ function phoneOf({ signIn }: Client, restore = false) {
     ...launch(),
     time,
     network,
-    held: () => phone.records.between(RECORD_TYPES, -Infinity, Infinity),
+    held: () => phone.records.between(['carb', 'glucose', 'bolus', 'alarm'], -Infinity, Infinity),
     restart() {
       phone.sync.stop();
       phone.sharing.stop();

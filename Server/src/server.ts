@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { MINUTE_MS, SECOND_MS } from '@companion/core';
+import { ACCESS_TOKEN_SECONDS, MINUTE_MS, SECOND_MS } from '@companion/core';
 import { createAdaptorServer } from '@hono/node-server';
 import type { DestinationStream } from 'pino';
 import { WebSocketServer } from 'ws';
@@ -58,7 +58,7 @@ async function drain(http: Server, sockets: WebSocketServer): Promise<void> {
 }
 
 async function serve(runtime: Runtime, options: ServerOptions): Promise<RunningServer> {
-  const { port = 0, host = '127.0.0.1', accessTokenSeconds = 15 * 60 } = options;
+  const { port = 0, host = '127.0.0.1', accessTokenSeconds = ACCESS_TOKEN_SECONDS } = options;
   await upgradeStatuses(runtime);
   const secret = await loadSecret(runtime.db);
   const signIns = createSignIns(runtime, secret, accessTokenSeconds);

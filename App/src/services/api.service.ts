@@ -1,10 +1,12 @@
 import {
+  ACCESS_TOKEN_SECONDS,
   BackendError,
   elapsedSince,
   momentNow,
   SECOND_MS,
   signInReplySchema,
   type Backend,
+  type Moment,
   type User,
 } from '@companion/core';
 import axios, { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse } from 'axios';
@@ -38,6 +40,8 @@ export function createApi({ baseUrl, vault }: { baseUrl: string; vault: Vault })
   }>();
   const refreshes = new Map<string, Promise<Tokens>>();
   let ownerId: string | undefined;
+  /** The access token that this run of the app last got by a refresh. */
+  let renewed: { accessToken: string; at: Moment } | undefined;
 
   anonymous.interceptors.response.use(undefined, (error) => Promise.reject(toBackendError(error)));
 
@@ -76,6 +80,7 @@ export function createApi({ baseUrl, vault }: { baseUrl: string; vault: Vault })
     const request = anonymous.post('/auth/refresh', { refreshToken: old.refreshToken });
     const reply = parseReply(signInReplySchema, await unlessRefused(old, request));
     const { accessToken, refreshToken } = reply;
+    renewed = { accessToken, at: momentNow(clock) };
     await replace(old, { userId: old.userId, accessToken, refreshToken });
     return tokensOf(old.userId);
   }
@@ -89,6 +94,13 @@ export function createApi({ baseUrl, vault }: { baseUrl: string; vault: Vault })
     return shared;
   }
 
+  /** Refreshes a token that has surely expired, which saves the request that would be refused. */
+  async function freshTokens(): Promise<Tokens> {
+    const tokens = await tokensOf(ownerId);
+    const ageMs = renewed?.accessToken === tokens.accessToken ? elapsedSince(clock, renewed.at) : 0;
+    return ageMs < ACCESS_TOKEN_SECONDS * SECOND_MS ? tokens : refresh(tokens);
+  }
+
   async function send(config: AxiosRequestConfig, tokens: Tokens): Promise<AxiosResponse> {
     const headers = { Authorization: `Bearer ${tokens.accessToken}` };
     const sentAt = momentNow(clock);
@@ -100,15 +112,15 @@ export function createApi({ baseUrl, vault }: { baseUrl: string; vault: Vault })
   }
 
   async function sendSignedIn(config: AxiosRequestConfig): Promise<AxiosResponse> {
-    const first = await tokensOf(ownerId);
+    const first = await freshTokens();
     try {
       return await send(config, first);
     } catch (error) {
       if (toBackendError(error).failure !== 'unauthorized') throw error;
     }
     const held = await tokensOf(first.userId);
-    const renewed = held.accessToken === first.accessToken ? await refresh(held) : held;
-    return unlessRefused(renewed, send(config, renewed));
+    const second = held.accessToken === first.accessToken ? await refresh(held) : held;
+    return unlessRefused(second, send(config, second));
   }
 
   async function reportSignOuts(): Promise<boolean> {

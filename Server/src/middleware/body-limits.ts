@@ -10,6 +10,8 @@ const LARGER_BODIES: Record<string, number> = {
   '/alerts/received': SERVER_LIMITS.receiptBytes,
 };
 
+const CUT_OFF = 'The request ended before its body did.';
+
 const limitOf = (c: Context): number => LARGER_BODIES[c.req.path] ?? SERVER_LIMITS.bodyBytes;
 
 const isChunked = (c: Context): boolean => c.req.header('transfer-encoding') !== undefined;
@@ -56,7 +58,7 @@ export function createBodyBudget(): HoldBody {
   return async (c, userId, next) => {
     const bytes = bodyBytes(c);
     const readThenGoOn = async (): Promise<void> => {
-      if (bytes > 0) await c.req.text();
+      if (bytes > 0) await c.req.text().catch(() => Promise.reject(refusal(400, CUT_OFF)));
       await next();
     };
     if (bytes <= SERVER_LIMITS.bodyBytes) return readThenGoOn();

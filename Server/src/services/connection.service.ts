@@ -166,7 +166,7 @@ export function createConnection(
       if (++unansweredBeats * timing.heartbeatMs >= timing.presenceMs) return socket.terminate();
       if (socket.bufferedAmount > UNREAD_BYTES) return socket.terminate();
       // A heartbeat promises that alarms would get through.
-      if (!failing) send({ kind: 'heartbeat' });
+      if (isGreeted && !failing) send({ kind: 'heartbeat' });
       beats++;
       const isOverdue = [...unconfirmed.values()].some(({ beat }) => beat < beats - 1);
       // Places are soon forgotten, since a database restored from a backup uses them again.

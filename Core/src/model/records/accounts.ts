@@ -12,6 +12,8 @@ export const NOT_AN_EMAIL = 'Enter an e-mail address, such as name@example.com.'
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email(NOT_AN_EMAIL));
 
+export const ACCESS_TOKEN_SECONDS = 15 * 60;
+
 export const userSchema = z.object({
   id: idSchema,
   email: z.string(),
