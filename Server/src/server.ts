@@ -1,4 +1,4 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { ACCESS_TOKEN_SECONDS, MINUTE_MS, SECOND_MS } from '@companion/core';
@@ -96,7 +96,7 @@ export async function startServer(options: ServerOptions = {}): Promise<RunningS
   const queues = createQueues({ embedded: !options.databaseUrl });
   const { accountBytes = SERVER_LIMITS.accountBytes } = options;
   try {
-    return await serve({ ...database, log, timing, queues, accountBytes }, options);
+    return await serve({ ...database, log, timing, queues, accountBytes, newAlarms: new EventEmitter() }, options);
   } catch (error) {
     await database.close();
     throw error;

@@ -1,7 +1,6 @@
 import {
   idSchema,
   isEditable,
-  isWithin,
   LIMITS,
   recordSchema,
   timeSchema,
@@ -20,7 +19,7 @@ export interface Rejection {
 
 /** One uploaded record after checking. A deletion may come without the data that it deletes. */
 export type Upload =
-  | { kind: 'record'; id: string; record: SyncRecord }
+  | { kind: 'record'; id: string; record: SyncRecord; json: string }
   | ({ kind: 'deletion' } & z.infer<typeof deletionSchema>)
   | ({ kind: 'invalid'; id: string } & Rejection);
 
@@ -49,53 +48,57 @@ function countValues(value: unknown, most: number): number {
   return count;
 }
 
+const [FIRST_YEAR, LAST_YEAR] = [LIMITS.timeMs.min, LIMITS.timeMs.max].map((atMs) => new Date(atMs).getUTCFullYear()) as [number, number];
+
 /** Rewrites each `…At` field in UTC. Gives the name of one that is out of range (S11). */
 function moveToUtc(fields: Record<string, unknown>): string | undefined {
   for (const name in fields) {
     const value = fields[name];
     if (typeof value !== 'string' || !name.endsWith('At')) continue;
-    const atMs = Date.parse(value);
-    if (!isWithin(atMs, LIMITS.timeMs)) return name;
-    if (!value.endsWith('Z') || value.length > LONGEST_TIME) fields[name] = toIso(atMs);
+    const isPlain = value.endsWith('Z') && value.length <= LONGEST_TIME;
+    const utc = isPlain ? value : (fields[name] = toIso(Date.parse(value)));
+    const year = parseInt(utc, 10);
+    if (year < FIRST_YEAR || year > LAST_YEAR) return name;
   }
   return undefined;
 }
 
-/** Control characters and halves of surrogate pairs, which JSON writes as escapes. */
-function mayBeUnstorable(value: unknown): boolean {
-  if (typeof value === 'string') return /[^ -~]/.test(value);
-  return typeof value === 'object' && value !== null && Object.values(value).some(mayBeUnstorable);
+export function sentId(sent: unknown): string {
+  const id = (sent as { id?: unknown } | null)?.id;
+  return typeof id === 'string' ? id.slice(0, 2 * LIMITS.idLength.max) : '';
+}
+
+function invalid(sent: unknown, reason: string, code: RejectionCode = 'invalid'): Upload {
+  return { kind: 'invalid', id: sentId(sent), code, reason };
+}
+
+/** As an outside client may write it: with `null` for an absent field, and without `deleted`. */
+function completed(sent: object | null): object {
+  const fields: Record<string, unknown> = { deleted: false, ...(withoutNulls(sent) as object) };
+  return { ...fields, data: withoutNulls(fields.data) };
 }
 
 export function readUpload(sent: unknown): Upload {
-  const sentId = (sent as { id?: unknown } | null)?.id;
-  const id = typeof sentId === 'string' ? sentId.slice(0, 2 * LIMITS.idLength.max) : '';
-  const invalid = (reason: string, code: RejectionCode = 'invalid'): Upload => ({
-    kind: 'invalid',
-    id,
-    code,
-    reason,
-  });
-  if (typeof sent !== 'object' || Array.isArray(sent)) return invalid('A record is a JSON object.');
+  if (typeof sent !== 'object' || Array.isArray(sent)) {
+    return invalid(sent, 'A record is a JSON object.');
+  }
   const { valuesPerRecord } = SERVER_LIMITS;
   if (countValues(sent, valuesPerRecord) > valuesPerRecord) {
-    return invalid(`A record can hold ${valuesPerRecord} fields and list items at most.`);
+    return invalid(sent, `A record can hold ${valuesPerRecord} fields and list items at most.`);
   }
 
-  const fields: Record<string, unknown> = { deleted: false, ...(withoutNulls(sent) as object) };
-  fields.data = withoutNulls(fields.data);
-  const parsed = recordSchema.safeParse(fields);
-  const checked = parsed.data ?? deletionSchema.safeParse(fields).data;
-  if (!checked) return invalid(parsed.error ? describeIssue(parsed.error) : 'Not a record.');
+  const asSent = recordSchema.safeParse(sent);
+  const parsed = asSent.success ? asSent : recordSchema.safeParse(completed(sent));
+  const checked = parsed.data ?? deletionSchema.safeParse(sent).data;
+  if (!checked) return invalid(sent, parsed.error ? describeIssue(parsed.error) : 'Not a record.');
   if (checked.deleted && !isEditable(checked.type)) {
-    return invalid('A record that comes from a device cannot be deleted.', 'notDeletable');
-  }
-  if (mayBeUnstorable(checked) && hasUnstorableText(JSON.stringify(checked))) {
-    return invalid(UNSTORABLE_TEXT);
+    return invalid(sent, 'A record that comes from a device cannot be deleted.', 'notDeletable');
   }
   const outOfRange = moveToUtc(checked) ?? moveToUtc(parsed.data?.data ?? {});
-  if (outOfRange) return invalid(`${outOfRange}: ${OUT_OF_RANGE}`, 'timeOutOfRange');
+  if (outOfRange) return invalid(sent, `${outOfRange}: ${OUT_OF_RANGE}`, 'timeOutOfRange');
+  const json = JSON.stringify(checked);
+  if (hasUnstorableText(json)) return invalid(sent, UNSTORABLE_TEXT);
   return 'data' in checked
-    ? { kind: 'record', id, record: checked }
+    ? { kind: 'record', id: checked.id, record: checked, json }
     : { kind: 'deletion', ...checked };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   ALARMS_PER_MESSAGE,
+  type AlarmDelivery,
   type AlarmReceipt,
   type Receipts,
   type StreamMessage,
@@ -24,6 +25,8 @@ export interface Connection extends Attendee {
   refresh(topic: Exclude<Topic, 'signIns'>): void;
   /** Looks at everything again, as after changes may have been missed. Never rejects. */
   refreshAll(): Promise<void>;
+  /** Sends an alarm that has just been stored, without searching for it first. */
+  offer(delivery: AlarmDelivery): void;
   receive(reply: StreamReply): void;
   /** Whether the app has said anything since the last heartbeat. */
   isAnswering(): boolean;
@@ -67,15 +70,19 @@ export function createConnection(
     isGreeted = true;
   }
 
+  function deliver(waiting: AlarmDelivery[]): void {
+    const alarms = waiting.filter(({ receipt }) => unconfirmed.get(keyOf(receipt))?.seq !== receipt.seq);
+    if (alarms.length > 0) send({ kind: 'alarms', alarms });
+    for (const { receipt } of alarms) unconfirmed.set(keyOf(receipt), { seq: receipt.seq, beat: beats });
+  }
+
   async function sendAlarms(): Promise<void> {
     const alarms = await waitingAlarms(db, caller, sent);
-    if (alarms.length === 0) return;
     // A client must know of a patient before it gets that patient's first alarm.
     if (!alarms.every(({ patientId }) => overview.knows(patientId))) await sendOverview();
-    send({ kind: 'alarms', alarms });
+    deliver(alarms);
     for (const { receipt } of alarms) {
       sent[receipt.source] = Math.max(receipt.seq, sent[receipt.source] ?? 0);
-      unconfirmed.set(keyOf(receipt), { seq: receipt.seq, beat: beats });
     }
     hasBacklog ||= alarms.length === ALARMS_PER_MESSAGE;
   }
@@ -151,6 +158,9 @@ export function createConnection(
     socket,
     refresh: (topic) => void run(topic),
     refreshAll,
+    offer(delivery) {
+      if (isGreeted && overview.knows(delivery.patientId)) deliver([delivery]);
+    },
     isAnswering: () => unansweredBeats === 0,
     receive(reply) {
       unansweredBeats = 0;

@@ -36,7 +36,8 @@ export interface Feed {
   load(ids: string[]): Promise<void>;
   get(id: string): Held | undefined;
   getAlarm(id: string): Held<RecordOf<'alarm'>> | undefined;
-  put(record: SyncRecord, byServer?: boolean): void;
+  /** `json` is the record's text, if the caller has it already. */
+  put(record: SyncRecord, options?: { byServer?: boolean; json?: string }): void;
 }
 
 type FeedRow = Pick<Feed, 'seq' | 'bytes' | 'isMarkLost' | 'status'> &
@@ -72,8 +73,14 @@ type SaveValues = Record<'userId' | 'status' | 'added' | 'replaced', string> &
   Record<'mark' | 'earlierMark', string | null> &
   Record<'caregiverTopics' | 'patientTopics', string>;
 
-/** No id or JSON holds these: PostgreSQL's own text has no use for them, and JSON escapes them. */
+/** JSON writes control characters as escapes, so no field holds either of these. */
 const [ROW_END, FIELD_END] = ['\x1e', '\x1f'];
+
+function encodeRow({ record, seq, byServer, json }: Held & { json: string }): string {
+  const flags = `${record.deleted}${FIELD_END}${byServer}`;
+  const place = `${recordMs(record)}${FIELD_END}${seq}`;
+  return `${JSON.stringify(record.id)}${FIELD_END}${record.type}${FIELD_END}${place}${FIELD_END}${flags}${FIELD_END}${json}`;
+}
 
 /** Splitting text costs the database far less than taking the same rows out of JSON. */
 function rowsOf(text: Placeholder): SQL {
@@ -81,12 +88,14 @@ function rowsOf(text: Placeholder): SQL {
     select field[1]::json #>> '{}' as id, field[2] as type, field[3]::bigint as at_ms,
       field[4]::bigint as seq, field[5]::boolean as deleted, field[6]::boolean as by_server,
       field[7]::json as body
-    from string_to_table(${text}::text, E'\\x1e') as line,
-      lateral (select string_to_array(line, E'\\x1f') as field offset 0) as fields)`;
+    from (
+      select string_to_array(line, E'\\x1f') as field
+      from string_to_table(${text}::text, E'\\x1e') as line offset 0
+    ) as fields)`;
 }
 
 /** One statement, so one round trip. It does nothing if the feed has changed since it was read. */
-const saveFeed = prepare<SaveValues, object>(
+const saveFeed = prepare<SaveValues, { shares: [shareId: string, caregiverId: string][] | null }>(
   (v) => sql`
     with feed as (
       update feeds
@@ -116,7 +125,10 @@ const saveFeed = prepare<SaveValues, object>(
         where patient_id = feed.user_id and state = 'active'
         union all select feed.user_id, string_to_table(${v.patientTopics}::text, ',')
       ) as audience(listener, topic)
-    ) from feed`,
+    ), (
+      select json_agg(array[id, caregiver_id]) from shares
+      where patient_id = feed.user_id and state = 'active'
+    ) as shares from feed`,
 );
 
 /** Above this, a plan that was made while the table was tiny would cost more than a new one. */
@@ -139,7 +151,7 @@ async function fetchFeed(db: Sql, userId: string, request: FeedRequest): Promise
 
 /** The feed, and the function that saves it and tells whether nobody else wrote in between. */
 async function openFeed(
-  db: Sql,
+  { db, newAlarms }: Runtime,
   patientId: string,
   request: FeedRequest,
 ): Promise<[Feed, () => Promise<boolean>]> {
@@ -168,8 +180,7 @@ async function openFeed(
       const held = known.get(id);
       return held?.record.type === 'alarm' ? { ...held, record: held.record } : undefined;
     },
-    put(record, byServer = false): void {
-      const json = JSON.stringify(record);
+    put(record, { byServer = false, json = JSON.stringify(record) } = {}): void {
       const held = { record, seq: ++feed.seq, byServer, json, bytes: Buffer.byteLength(json) };
       feed.bytes += held.bytes - (known.get(record.id)?.bytes ?? 0);
       if (changed.size === 0) feed.mark = randomBytes(9).toString('base64url');
@@ -189,15 +200,11 @@ async function openFeed(
     const encode = (isStored: boolean): string =>
       all
         .filter(({ record }) => stored.has(record.id) === isStored)
-        .map(({ record, seq, byServer, json }) => {
-          const { id, type, deleted } = record;
-          const fields = [JSON.stringify(id), type, recordMs(record), seq, deleted, byServer, json];
-          return fields.join(FIELD_END);
-        })
+        .map(encodeRow)
         .join(ROW_END);
     const alarms = all.some(({ record }) => record.type === 'alarm') ? ['alarms'] : [];
     const onlyAlarms = all.length > 0 && all.every(({ record }) => record.type === 'alarm');
-    const rows = await saveFeed(db, {
+    const [saved] = await saveFeed(db, {
       ...feed,
       userId: patientId,
       status,
@@ -208,7 +215,16 @@ async function openFeed(
       caregiverTopics: [...alarms, ...(onlyAlarms ? [] : ['overview'])].join(),
       patientTopics: [...alarms, ...(all.length > 0 ? ['account'] : [])].join(),
     });
-    return rows.length > 0;
+    // Several at once are a backlog, which the relay puts in order.
+    const [only] = all.length === 1 ? all : [];
+    if (only?.record.type === 'alarm' && !stored.has(only.record.id)) {
+      const { record, seq } = only;
+      for (const [source, caregiverId] of saved?.shares ?? []) {
+        const receipt = { source, alarmId: record.id, seq };
+        newAlarms.emit('stored', caregiverId, { patientId, record, receipt });
+      }
+    }
+    return saved !== undefined;
   }
 
   return [feed, save];
@@ -220,14 +236,14 @@ async function openFeed(
  * `change` runs again if another server wrote first, so it must write through `feed` alone.
  */
 export function changeFeed<T>(
-  { db, queues }: Runtime,
+  runtime: Runtime,
   patientId: string,
   change: (feed: Feed) => T | Promise<T>,
   request: FeedRequest = {},
 ): Promise<T> {
-  return queues.feed(patientId)(async () => {
+  return runtime.queues.feed(patientId)(async () => {
     for (;;) {
-      const [feed, save] = await openFeed(db, patientId, request);
+      const [feed, save] = await openFeed(runtime, patientId, request);
       const result = await change(feed);
       if (await save()) return result;
     }

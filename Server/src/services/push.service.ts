@@ -13,7 +13,7 @@ import {
   type SyncRecord,
 } from '@companion/core';
 import { changeTimeMs } from '../config/timing.config';
-import { readUpload, type Rejection, type Upload } from '../schemas/upload.schema';
+import { readUpload, sentId, type Rejection, type Upload } from '../schemas/upload.schema';
 import type { Caller, Runtime } from '../types/app.types';
 import { changeFeed, type Feed } from './feed.service';
 import { ACCOUNT_FULL, isOverQuota, makeRoomForAlarms } from './quota.service';
@@ -21,6 +21,8 @@ import { advanceStatus } from './status.service';
 import { followUpload } from './watchdog.service';
 
 const CHECK_SLICE_MS = 10;
+/** One that the database can be asked for before it has been checked. */
+const PLAIN_ID = /^[ -~]+$/;
 
 const SIMULATED: Rejection = {
   code: 'simulated',
@@ -126,10 +128,14 @@ export async function pushRecords(
     serverMs: arrivedMs,
     phoneMs: sentAt === undefined ? arrivedMs : Date.parse(sentAt),
   };
-  const uploads = await readUploads(records);
+  // The records are checked while the database looks for their ids.
+  const ids = records.map(sentId).filter((id) => PLAIN_ID.test(id));
+  const checking = (records.length > 1 ? nextTurn() : Promise.resolve()).then(() => readUploads(records));
   let bytes = 0;
 
   async function store(feed: Feed): Promise<PushReply> {
+    const uploads = await checking;
+    await feed.load(uploads.filter(({ kind }) => kind !== 'invalid').map(({ id }) => id));
     const accepted = new Set<string>();
     const rejected: PushReply['rejected'] = [];
     const stored: SyncRecord[] = [];
@@ -148,10 +154,11 @@ export async function pushRecords(
       }
       accepted.add(upload.id);
       if (!verdict) continue;
-      feed.put(verdict);
+      const isAsSent = upload.kind === 'record' && verdict === upload.record;
+      feed.put(verdict, isAsSent ? { json: upload.json } : {});
       stored.push(verdict);
       isReal ||= isRealDevice(verdict);
-      senderHasAll &&= upload.kind === 'record' && verdict === upload.record;
+      senderHasAll &&= isAsSent;
     }
 
     const before = feed.status;
@@ -166,7 +173,6 @@ export async function pushRecords(
     return { ...reply, cursor, mark: feed.mark, restarted: feed.isMarkLost || undefined };
   }
 
-  const ids = uploads.filter(({ kind }) => kind !== 'invalid').map(({ id }) => id);
   const reply = await changeFeed(runtime, caller.userId, store, { ids, mark });
   await makeRoomForAlarms(runtime, caller.userId, bytes, reply.accepted.length);
   return reply;

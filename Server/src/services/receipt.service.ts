@@ -25,7 +25,7 @@ function addToAudience(
   for (const list of lacking) {
     data[list] = [...(data[list] ?? []), caregiverId].slice(-SERVER_LIMITS.alarmAudience);
   }
-  feed.put({ ...held.record, data }, held.byServer);
+  feed.put({ ...held.record, data }, { byServer: held.byServer });
 }
 
 /** Only for versions that exist, so that a made-up receipt takes no room and hides no later alarm. */

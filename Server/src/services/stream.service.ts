@@ -114,6 +114,9 @@ export async function openStream(runtime: Runtime, signIns: SignIns): Promise<St
     });
   }
 
+  runtime.newAlarms.on('stored', (caregiverId, delivery) => {
+    for (const connection of byUser.get(caregiverId) ?? []) connection.offer(delivery);
+  });
   await runtime.listen(NOTIFY_CHANNEL, {
     onNotice(payload) {
       const { topic, userId } = readPayload(payload);

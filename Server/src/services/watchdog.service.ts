@@ -33,7 +33,7 @@ function putAlarm(feed: Feed, id: string, data: AlarmData): void {
     deleted: false,
     data,
   };
-  feed.put(record, true);
+  feed.put(record, { byServer: true });
   feed.status = advanceStatus(feed.status, [record], { phoneMs: nowMs, serverMs: nowMs });
 }
 

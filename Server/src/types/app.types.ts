@@ -1,4 +1,5 @@
-import type { Role } from '@companion/core';
+import type { EventEmitter } from 'node:events';
+import type { AlarmDelivery, Role } from '@companion/core';
 import type { Logger } from 'pino';
 import type { Timing } from '../config/timing.config';
 import type { HoldBody } from '../middleware/body-limits';
@@ -10,6 +11,11 @@ export interface Runtime extends Database {
   readonly log: Logger;
   readonly timing: Timing;
   readonly queues: Queues;
+  /**
+   * Hands a new alarm to this server's own sockets as soon as it is stored. It is only a short cut:
+   * they, and other servers' sockets, also hear of it from the database.
+   */
+  readonly newAlarms: EventEmitter<{ stored: [caregiverId: string, delivery: AlarmDelivery] }>;
   /** The most that one account's records may take, as JSON. */
   readonly accountBytes: number;
 }

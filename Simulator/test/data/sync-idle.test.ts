@@ -13,6 +13,7 @@ import {
 import { expect, it } from 'vitest';
 import { createSimulatedSensor } from '../../src';
 import { advertisementOf, createRig, offlineBackend, offlineChannel } from '../../src/testing';
+import { benchFor } from '../pump/bench';
 
 /** The whole engine, on a server that tells of its changes with each heartbeat. */
 function connectedRig() {
@@ -62,7 +63,10 @@ it('makes under 700 requests in an idle day with a patch, a program and a sensor
   rig.radio.add(sensor);
   await rig.radio.open();
   await rig.time.until(rig.engine.glucose.pair('sensor', advertisementOf(sensor)));
-  await wearPatch(rig);
+  const bench = benchFor(rig);
+  bench.settings({});
+  await bench.pair();
+  await bench.runProgram({ 0: '1' });
   await rig.time.advance(HOUR_MS);
 
   requests.length = 0;
