@@ -1,6 +1,13 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { HOUR_MS, recordMs, recordPageSchema, recordSchema, type SignInReply, type SyncRecord } from '@companion/core';
+import {
+  HOUR_MS,
+  recordMs,
+  recordPageSchema,
+  recordSchema,
+  type SignInReply,
+  type SyncRecord,
+} from '@companion/core';
 import { startServer } from '@companion/server';
 import { PGlite } from '@electric-sql/pglite';
 import { expect, it, onTestFinished } from 'vitest';
@@ -73,7 +80,10 @@ it.each(dumps)('opens %s whole, and carries on from it', async (name) => {
 it('S9, S11, C2: applies today’s rules to what 0.1.0 let an account store', async () => {
   const { patientId, accounts } = JSON.parse(read('database-1.json'));
   const [real, ahead] = [patch(Date.UTC(2027, 0), { serial: 'P-1' }), bolus(Date.UTC(2098, 0))];
-  const [low, ancient] = [reading(Date.UTC(2027, 0), { valueMgdl: 45 }), reading(Date.parse('0000-01-01T00:00:00Z'))];
+  const [low, ancient] = [
+    reading(Date.UTC(2027, 0), { valueMgdl: 45 }),
+    reading(Date.parse('0000-01-01T00:00:00Z')),
+  ];
   const rows = [real, ahead, low, ancient].map(
     (record: SyncRecord, index) => `('${patientId}', '${record.id}', '${record.type}',
       ${recordMs(record)}, ${31 + index}, ${31 + index}, now(), false, false, '${JSON.stringify(record)}')`,
@@ -82,12 +92,19 @@ it('S9, S11, C2: applies today’s rules to what 0.1.0 let an account store', as
     insert into public.records values ${rows.join()}; update public.feeds set seq = 34;`);
   const [patient, caregiver] = await Promise.all(
     accounts.map(async ({ refreshToken }: SignInReply) =>
-      clientFor(url, (await call<SignInReply>(`${url}/auth/refresh`, 'POST', { refreshToken })).body),
+      clientFor(
+        url,
+        (await call<SignInReply>(`${url}/auth/refresh`, 'POST', { refreshToken })).body,
+      ),
     ),
   );
 
   const [summary] = (await watch(caregiver, { changes: true })).patients()!;
-  expect(summary).toMatchObject({ realAccount: true, latestGlucose: low.data, patch: { serial: 'P-1' } });
+  expect(summary).toMatchObject({
+    realAccount: true,
+    latestGlucose: low.data,
+    patch: { serial: 'P-1' },
+  });
   expect([summary!.lastBolus, summary!.recentBoluses?.length]).toEqual([undefined, 1]);
   const stamped = { id: ahead.id, data: { ...ahead.data, receivedAt: expect.any(String) } };
   expect(recordPageSchema.parse(await patient.pull('34')).records).toMatchObject([stamped]);

@@ -309,7 +309,8 @@ describe('signing in', () => {
 
     // From then on it knows when a token runs out, and makes no request that would be refused.
     const statuses: number[] = [];
-    const note = (event: unknown) => void statuses.push((event as { response: { statusCode: number } }).response.statusCode);
+    const note = (event: unknown) =>
+      void statuses.push((event as { response: { statusCode: number } }).response.statusCode);
     subscribe('http.server.response.finish', note);
     vi.setSystemTime(Date.now() + 16 * MINUTE_MS);
     await phone.sync();

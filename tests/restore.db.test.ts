@@ -98,7 +98,10 @@ describe('a server restored from a backup', () => {
 
     await restore();
     await confirmAlarms(caregiver);
-    await caregiver.send('POST', `/alarms/${phone.records.newest(['alarm'], Infinity, 1)[0]!.id}/seen`);
+    await caregiver.send(
+      'POST',
+      `/alarms/${phone.records.newest(['alarm'], Infinity, 1)[0]!.id}/seen`,
+    );
     await phone.sync.now();
     expect(ids(await onServer(patient))).toEqual(expect.arrayContaining(ids(meals)));
     expect(phone.sync.state.getState()).toMatchObject({ offline: false, unsynced: 0 });
@@ -145,7 +148,9 @@ describe('a server restored from a backup', () => {
     const watching = await watch(caregiver);
     const restore = await database.backUp();
     await patient.push([alarm(), alarm(), alarm()]);
-    await eventually(async () => expect(await database.run('select from receipts')).not.toEqual([]));
+    await eventually(async () =>
+      expect(await database.run('select from receipts')).not.toEqual([]),
+    );
     await eventually(() => expect(watching.alarmIds()).toHaveLength(3));
 
     await restore();
@@ -281,8 +286,12 @@ describe('a connected phone', () => {
     await caregiver.send('POST', '/account/delete', { password: PASSWORD });
     const phone = phoneOf(patient);
     phone.connect();
-    const ended = [{ userId: caregiver.id, displayName: 'Test caregiver', reason: 'accountDeleted' }];
-    await eventually(() => expect(phone.sharing.state.getState()).toMatchObject({ ended, shares: [] }));
+    const ended = [
+      { userId: caregiver.id, displayName: 'Test caregiver', reason: 'accountDeleted' },
+    ];
+    await eventually(() =>
+      expect(phone.sharing.state.getState()).toMatchObject({ ended, shares: [] }),
+    );
     phone.restart();
     phone.sharing.dismissEnded(phone.sharing.state.getState().ended[0]!.shareId);
     expect(phone.sharing.state.getState().ended).toEqual([]);

@@ -96,7 +96,10 @@ export async function startServer(options: ServerOptions = {}): Promise<RunningS
   const queues = createQueues({ embedded: !options.databaseUrl });
   const { accountBytes = SERVER_LIMITS.accountBytes } = options;
   try {
-    return await serve({ ...database, log, timing, queues, accountBytes, newAlarms: new EventEmitter() }, options);
+    return await serve(
+      { ...database, log, timing, queues, accountBytes, newAlarms: new EventEmitter() },
+      options,
+    );
   } catch (error) {
     await database.close();
     throw error;

@@ -2,7 +2,14 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { DAY_MS, LIMITS } from '@companion/core';
 import { expect, it } from 'vitest';
-import { call, loginAgain, PASSWORD, register, registerPair, watch } from '../../tests/support/client';
+import {
+  call,
+  loginAgain,
+  PASSWORD,
+  register,
+  registerPair,
+  watch,
+} from '../../tests/support/client';
 import { alarm, bolus, carb, reading, revised } from '../../tests/support/records';
 import { useServerDatabase } from '../../tests/support/server-database';
 import { SERVER_LIMITS } from '../src/config/limits.config';
@@ -50,7 +57,9 @@ it('refuses a record with a huge list or depth, and takes the largest real one',
   expect((await patient.pull()).records[1]?.data).toEqual(carb(Date.UTC(2026, 0)).data);
   const receipts = times(100_000, () => 1);
   expect((await patient.send('POST', '/alerts/received', { receipts })).status).toBe(400);
-  const refresh = await call(`${server.url}/auth/refresh`, 'POST', { refreshToken: 'x'.repeat(20_000) });
+  const refresh = await call(`${server.url}/auth/refresh`, 'POST', {
+    refreshToken: 'x'.repeat(20_000),
+  });
   expect(refresh.status).toBe(413);
 });
 
@@ -92,14 +101,17 @@ it('limits open invites, invites in a day, and the ended ones that it keeps', as
   const invite = (n: number) => patient.invite(`${n}@example.com`);
   for (let n = 0; n < SERVER_LIMITS.sharesPerPatient; n++) await invite(n);
   await expect(invite(99)).rejects.toThrow('409: You can have 20');
-  for (let n = SERVER_LIMITS.sharesPerPatient; n < SERVER_LIMITS.invitesPerDay; n++) await invite(0);
+  for (let n = SERVER_LIMITS.sharesPerPatient; n < SERVER_LIMITS.invitesPerDay; n++)
+    await invite(0);
   await expect(invite(0)).rejects.toThrow('429: You can make 50 invites a day');
 
   await database.run(`insert into shares (id, patient_id, invite_email, code, expires_at, state)
     select 'old' || n, '${patient.id}', 'a@example.com', '0', now(), 'revoked'
     from generate_series(1, 300) as n`);
   await later(3 * DAY_MS, () => invite(0));
-  expect(await count(`shares where patient_id = '${patient.id}'`)).toBe(SERVER_LIMITS.endedSharesKept + 1);
+  expect(await count(`shares where patient_id = '${patient.id}'`)).toBe(
+    SERVER_LIMITS.endedSharesKept + 1,
+  );
 });
 
 it('keeps an account’s newest sockets, which still get alarms', async () => {
@@ -151,7 +163,11 @@ it('stores no receipt for an alarm or a version that does not exist', async () =
   const patient = await register(server.url, 'patient');
   const low = alarm();
   await patient.publish(low);
-  const receipts = [low.id, 'unknown'].map((alarmId) => ({ source: patient.id, alarmId, seq: 999 }));
+  const receipts = [low.id, 'unknown'].map((alarmId) => ({
+    source: patient.id,
+    alarmId,
+    seq: 999,
+  }));
   await patient.send('POST', '/alerts/received', { receipts });
   expect(await count(`receipts where source = '${patient.id}'`)).toBe(0);
 });
@@ -161,6 +177,8 @@ it('deletes a large account’s records a part at a time, until none is left', a
   await patient.push([reading()]);
   await multiply(patient.id, 11_000);
   await patient.send('POST', '/account/delete', { password: PASSWORD });
-  await eventually(async () => expect(await count(`records where user_id = '${patient.id}'`)).toBe(0));
+  await eventually(async () =>
+    expect(await count(`records where user_id = '${patient.id}'`)).toBe(0),
+  );
   await eventually(async () => expect(await count('removed_accounts')).toBe(0));
 });

@@ -27,7 +27,9 @@ const server = useServer({ timing: { heartbeatMs: 100, presenceMs: 2000, sweepMs
 
 async function polledIds(client: Client) {
   const { body } = await client.send<{ messages: StreamMessage[] }>('GET', '/alerts/poll');
-  return body.messages.flatMap((m) => (m.kind === 'alarms' ? m.alarms.map((a) => a.record.id) : []));
+  return body.messages.flatMap((m) =>
+    m.kind === 'alarms' ? m.alarms.map((a) => a.record.id) : [],
+  );
 }
 
 it('A9: relays an alarm and each change to it, both ways, by either route', async () => {

@@ -128,7 +128,9 @@ describe('a caregiver’s summary', () => {
     await eventually(() => expect(watching.patients()?.[0]?.latestGlucose).toEqual(next.data));
     expect(watching.bytes() - before).toBeLessThan(500);
     const polled = await poll(caregiver, quiet.cursor);
-    expect(polled.messages).toMatchObject([{ kind: 'patientChanges', changes: [{ id: patient.id }] }]);
+    expect(polled.messages).toMatchObject([
+      { kind: 'patientChanges', changes: [{ id: patient.id }] },
+    ]);
     const whole = await summaryFor(caregiver);
     expect(watching.patients()?.[0]).toEqual({ ...whole, phoneHeardAt: expect.any(String) });
     // The reply to that cursor may have been lost, so nothing counts as told.
@@ -223,6 +225,9 @@ it('B6: lets a new phone close the old one’s patch and alarm, for good', async
 
   await patient.push([worn, blocked].map((record) => ({ ...record, revision: 9 })));
   const held = new Map((await patient.pull()).records.map(({ id, data }) => [id, data]));
-  expect([held.get(worn.id), held.get(blocked.id)]).toMatchObject([{ state: 'removed' }, { endedAt }]);
+  expect([held.get(worn.id), held.get(blocked.id)]).toMatchObject([
+    { state: 'removed' },
+    { endedAt },
+  ]);
   expect((await summaryFor(caregiver)).patch).toEqual(next.data);
 });

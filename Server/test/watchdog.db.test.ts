@@ -142,7 +142,9 @@ it('A8: reports a silent phone that has only a patch, once, with since when, unt
     await (await watch(patient)).close();
     await swept();
   });
-  expect(await alarmsOf(caregiver, patient)).toMatchObject([{ data: { endedAt: expect.any(String) } }]);
+  expect(await alarmsOf(caregiver, patient)).toMatchObject([
+    { data: { endedAt: expect.any(String) } },
+  ]);
   await later(80 * MINUTE_MS, swept);
   expect(await alarmsOf(caregiver, patient)).toHaveLength(2);
 });

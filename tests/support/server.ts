@@ -52,9 +52,7 @@ interface SpawnOptions extends StorageOptions, Pick<ServerOptions, 'port' | 'web
 }
 
 /** The real server in a process of its own. Rejects with its output if it does not start. */
-export async function spawnServer(
-  options: SpawnOptions,
-): Promise<ServerProcess> {
+export async function spawnServer(options: SpawnOptions): Promise<ServerProcess> {
   if (!options.dataDir && !options.databaseUrl) throw new Error('Give dataDir or databaseUrl.');
   const heap = options.heapMb ? [`--max-old-space-size=${options.heapMb}`] : [];
   const child = spawn(process.execPath, [...heap, '--import', 'tsx', 'Server/src/main.ts'], {

@@ -48,7 +48,9 @@ function countValues(value: unknown, most: number): number {
   return count;
 }
 
-const [FIRST_YEAR, LAST_YEAR] = [LIMITS.timeMs.min, LIMITS.timeMs.max].map((atMs) => new Date(atMs).getUTCFullYear()) as [number, number];
+const [FIRST_YEAR, LAST_YEAR] = [LIMITS.timeMs.min, LIMITS.timeMs.max].map((atMs) =>
+  new Date(atMs).getUTCFullYear(),
+) as [number, number];
 
 /** Rewrites each `…At` field in UTC. Gives the name of one that is out of range (S11). */
 function moveToUtc(fields: Record<string, unknown>): string | undefined {

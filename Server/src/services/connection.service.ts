@@ -71,9 +71,12 @@ export function createConnection(
   }
 
   function deliver(waiting: AlarmDelivery[]): void {
-    const alarms = waiting.filter(({ receipt }) => unconfirmed.get(keyOf(receipt))?.seq !== receipt.seq);
+    const alarms = waiting.filter(
+      ({ receipt }) => unconfirmed.get(keyOf(receipt))?.seq !== receipt.seq,
+    );
     if (alarms.length > 0) send({ kind: 'alarms', alarms });
-    for (const { receipt } of alarms) unconfirmed.set(keyOf(receipt), { seq: receipt.seq, beat: beats });
+    for (const { receipt } of alarms)
+      unconfirmed.set(keyOf(receipt), { seq: receipt.seq, beat: beats });
   }
 
   async function sendAlarms(): Promise<void> {

@@ -130,7 +130,9 @@ export async function pushRecords(
   };
   // The records are checked while the database looks for their ids.
   const ids = records.map(sentId).filter((id) => PLAIN_ID.test(id));
-  const checking = (records.length > 1 ? nextTurn() : Promise.resolve()).then(() => readUploads(records));
+  const checking = (records.length > 1 ? nextTurn() : Promise.resolve()).then(() =>
+    readUploads(records),
+  );
   let bytes = 0;
 
   async function store(feed: Feed): Promise<PushReply> {

@@ -29,7 +29,8 @@ function connectedRig() {
     ...offlineBackend,
     getSettings: () => request('settings', () => rig.server.settingsOf(rig.server.patient)),
     putSettings: (body) => request('save', () => rig.server.saveSettings(rig.server.patient, body)),
-    pull: (since) => request('pull', () => ({ ...rig.server.pull(since), mark: rig.server.cursor() })),
+    pull: (since) =>
+      request('pull', () => ({ ...rig.server.pull(since), mark: rig.server.cursor() })),
     push: (records, from) =>
       request('push', () => {
         const code = 'accountFull' as const;
@@ -75,7 +76,6 @@ it('makes under 700 requests in an idle day with a patch, a program and a sensor
   expect(types.filter((type) => type === 'glucose').length).toBeGreaterThan(288);
   expect(types.filter((type) => type === 'basalSpan').length).toBeGreaterThan(47);
   const refreshes = DAY_MS / (ACCESS_TOKEN_SECONDS * SECOND_MS);
-  console.log(requests.length + refreshes);
   expect(requests.length + refreshes).toBeLessThan(700);
 });
 
