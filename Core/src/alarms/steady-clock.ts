@@ -77,8 +77,17 @@ export function createSteadyClock(clock: Clock, records: Pick<RecordStore, 'slot
     nowMs,
     jumps: () => jumps,
     compare,
-    compareServer: (serverMs, roundTripMs) =>
-      compare('server', '', clock.wallMs() - serverMs, SERVER_TOLERANCE_MS + roundTripMs),
+    compareServer(serverMs, roundTripMs) {
+      const before = marks.zeros.server?.steadyMs ?? Infinity;
+      compare('server', '', clock.wallMs() - serverMs, SERVER_TOLERANCE_MS + roundTripMs);
+      // The phone's clock was set ahead by this much, so what is pinned is not that old.
+      const aheadMs = (marks.zeros.server?.steadyMs ?? 0) - before;
+      if (aheadMs <= 0) return;
+      for (const pin of Object.values(marks.pins)) {
+        pin.steadyMs = Math.min(nowMs(), pin.steadyMs + aheadMs);
+      }
+      advance(0);
+    },
     serverMs: () => nowMs() - (marks.zeros.server?.steadyMs ?? offsetMs),
 
     pin(name, wallMs) {

@@ -299,6 +299,16 @@ describe("the phone's clock", () => {
     expect(patient.codes()).toEqual([]);
   });
 
+  test('A6: set a week ahead with the patch out of reach, the server’s clock keeps it from expiring', async () => {
+    const { patient, time } = await createFamily(PATCH_ONLY);
+    patient.reach('patch', false);
+    patient.time.phone.skewMs = 7 * DAY_MS;
+    await time.advance(minutes(18));
+    expect(patient.codes()).toEqual([]);
+    await time.advance(minutes(3));
+    expect(patient.codes()).toEqual(['patch_unreachable']);
+  });
+
   test.each([
     ['the sensor', { sensor: true }],
     ['the patch', PATCH_ONLY],

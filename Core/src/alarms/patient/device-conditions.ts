@@ -61,14 +61,11 @@ function patchConditions(patch: Patch | PatchElsewhere, facts: DeviceFacts): Con
   const own = 'link' in patch ? patch : undefined;
   const simulated = isSimulatedSerial(patch.serial) || undefined;
   const found: Condition[] = [];
-  function add(
-    code: AlarmCode & keyof typeof MESSAGES,
-    more?: Partial<Condition>,
-    extra?: Partial<Condition['details']>,
-  ): void {
-    const details = { message: MESSAGES[code], simulated, deviceId, ...extra };
-    if (more?.dueMs !== Infinity)
-      found.push({ code, subject: deviceId, dueMs: NOW, details, ...more });
+  function add(code: AlarmCode & keyof typeof MESSAGES, dueMs = NOW): Condition {
+    const details = { message: MESSAGES[code], simulated, deviceId };
+    const condition = { code, subject: deviceId, dueMs, details, askFirst: dueMs !== NOW };
+    if (dueMs !== Infinity) found.push(condition);
+    return condition;
   }
   // Another phone's times are read by the server's clock, since this one's may be wrong.
   const heardMs = own
@@ -78,31 +75,28 @@ function patchConditions(patch: Patch | PatchElsewhere, facts: DeviceFacts): Con
 
   const cause = own?.condition ?? pump.noInsulin?.cause;
   if (cause === 'occluded' || cause === 'empty' || cause === 'expired') {
+    const { details } = add(STOP_CODES[cause]);
     const cut = pump.boluses.find(
-      ({ id, bolus }) => id.startsWith(deviceId) && bolus.failure === cause,
-    );
-    const bolusCutShort = cut && {
-      deliveredU: cut.bolus.deliveredU,
-      requestedU: cut.bolus.requestedU,
-    };
-    const sinceAt = pump.noInsulin && toIso(pump.noInsulin.sinceMs);
-    add(STOP_CODES[cause], {}, { sinceAt, bolusCutShort });
+      (one) => one.id.startsWith(deviceId) && one.bolus.failure === cause,
+    )?.bolus;
+    details.bolusCutShort = cut && { deliveredU: cut.deliveredU, requestedU: cut.requestedU };
+    details.sinceAt = pump.noInsulin && toIso(pump.noInsulin.sinceMs);
   }
-  if (cause !== 'expired') add('patch_expired', { dueMs: expiresMs, askFirst: true });
-  if (
-    cause !== 'expired' &&
-    (expiresMs > nowMs || (isRaised('patch_expiring') && !isRaised('patch_expired')))
-  ) {
-    add('patch_expiring', { dueMs: expiresMs - EXPIRING_MS, askFirst: true });
+  if (cause !== 'expired') {
+    add('patch_expired', expiresMs);
+    // Past its expiry, the caution lasts only while the patch is being asked.
+    const isAsking = isRaised('patch_expiring') && !isRaised('patch_expired');
+    if (expiresMs > nowMs || isAsking) add('patch_expiring', expiresMs - EXPIRING_MS);
   }
   const leftU = own?.reservoirU;
   const isLow = leftU === undefined ? isRaised('reservoir_low') : leftU < LOW_RESERVOIR_U;
   if (isLow && cause !== 'empty') add('reservoir_low');
   if ('keyLost' in patch && patch.keyLost) add('patch_key_lost');
   if (own || facts.isOnline || isRaised('patch_unreachable')) {
-    const timing = { dueMs: heardMs + UNREACHABLE_MS, askFirst: true, neverBooked: !own };
-    const silence = { ...timing, cause: `${deviceId}@${lastHeardAtMs}` };
-    add('patch_unreachable', silence, own ? {} : { message: MESSAGES.heardByNoPhone });
+    const silence = add('patch_unreachable', heardMs + UNREACHABLE_MS);
+    silence.cause = `${deviceId}@${lastHeardAtMs}`;
+    silence.neverBooked = !own;
+    if (!own) silence.details.message = MESSAGES.heardByNoPhone;
   }
   return found;
 }

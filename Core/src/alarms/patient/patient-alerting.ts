@@ -66,8 +66,10 @@ export function createPatientAlerting(
 
   function perform(effects: readonly Effect[]): void {
     for (const effect of effects) {
-      if (effect.kind === 'ask' && pump.state.getState().patch) pump.refresh();
-      else if (effect.kind === 'ask') options.sync.wake();
+      if (effect.kind === 'ask') {
+        pump.refresh();
+        options.sync.wake();
+      }
       if (effect.kind !== 'publish') continue;
       const { alarm, ids, change } = effect;
       for (const id of ids) {
