@@ -68,6 +68,17 @@ describe('no insulin', () => {
     for (const phone of both) expect(phone.state()).toMatchObject({ noInsulin: [], active: [] });
   });
 
+  test('A12: a blocked patch’s expiry does not sound inside the quiet, from a booking either', async () => {
+    const phone = await createPatient(PATCH_ONLY);
+    phone.world.patch.expireIn(HOUR_MS);
+    phone.world.patch.occlude();
+    await phone.time.advance(minutes(1));
+    phone.engine.alerts.usingInjections(4);
+    phone.kill();
+    await phone.time.advance(2 * HOUR_MS);
+    expect(phone.sounds().filter(({ level }) => level === 'warning')).toHaveLength(1);
+  });
+
   test('A12: a 0% temp basal raises nothing', async () => {
     const phone = await createPatient(PATCH_ONLY);
     await phone.time.until(phone.engine.basal.startTemp({ percent: 0, durationMin: 60 }));
@@ -84,6 +95,8 @@ describe('no insulin', () => {
     expect(phone.state().takeover?.title).toBe('Patch blocked');
 
     await time.until(phone.engine.pump.removePatch());
+    await time.advance(SECOND_MS);
+    expect(caregiver.state().active[0]?.title).toBe('Patch blocked');
     phone.engine.pump.confirmOffBody();
     await time.advance(SECOND_MS);
     expect(caregiver.state().active.map(({ title }) => title)).toEqual(['No insulin']);

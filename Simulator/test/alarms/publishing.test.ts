@@ -174,6 +174,21 @@ describe('failing storage', () => {
     expect(phone.state()).toMatchObject({ unanswered: 2, takeover: { active: true } });
   });
 
+  test('A4: a low whose record was saved, but nothing else, keeps its episode and its quiet', async () => {
+    const phone = await createPatient();
+    await phone.read([100], 1);
+    const before = [...phone.stored].filter(([key]) => key.includes('alarms.'));
+    phone.online = false;
+    await phone.read([69], 1);
+    for (const key of phone.stored.keys()) if (key.includes('alarms.')) phone.stored.delete(key);
+    for (const [key, value] of before) phone.stored.set(key, value);
+    phone.restart();
+    phone.answer('glucose_low');
+    const heard = phone.sounds().length;
+    await phone.read([70, 69]);
+    expect([phone.codes(), phone.sounds().length]).toEqual([['glucose_low', 'glucose_low'], heard]);
+  });
+
   test('S6: an unanswered warning outlives damage to everything the alarms keep', async () => {
     const phone = await createPatient();
     await phone.readNow(50);

@@ -81,9 +81,9 @@ function patchConditions(patch: Patch | PatchElsewhere, facts: DeviceFacts): Con
     )?.bolus;
     details.bolusCutShort = cut && { deliveredU: cut.deliveredU, requestedU: cut.requestedU };
     details.sinceAt = pump.noInsulin && toIso(pump.noInsulin.sinceMs);
-  }
-  if (cause !== 'expired') {
-    add('patch_expired', expiresMs);
+  } else {
+    // With no insulin already, its expiry has no rhythm of its own to book (A12).
+    add('patch_expired', expiresMs).neverBooked = isRaised('no_basal');
     // Past its expiry, the caution lasts only while the patch is being asked.
     const isAsking = isRaised('patch_expiring') && !isRaised('patch_expired');
     if (expiresMs > nowMs || isAsking) add('patch_expiring', expiresMs - EXPIRING_MS);

@@ -1,12 +1,21 @@
 import { toIso, type Alarm } from '../../model';
-import { amend, dangerOf, drop, holds, isLocal, isOpen, isOwnRecord, update } from './groups';
+import {
+  amend,
+  dangerOf,
+  drop,
+  episodeOf,
+  holds,
+  isLocal,
+  isOpen,
+  isOwnRecord,
+  update,
+} from './groups';
 import { soundRuleOf } from './sounds';
 import type { AlarmState, AlertGroup, Quiet, Step } from './state';
 import { WARNING_OF } from './thresholds';
 
-/** An alarm from a client that names no episode is quiet for its own run alone. */
 export function quietKeyOf(alarm: Alarm): string {
-  return `${dangerOf(alarm)}:${alarm.episodeId ?? alarm.runId ?? alarm.id}`;
+  return `${dangerOf(alarm)}:${episodeOf(alarm)}`;
 }
 
 /** It may be over. One is kept for as long as its alert is open. */

@@ -1,6 +1,6 @@
 import { alarmId, alarmIdOfTurn, HOUR_MS, MINUTE_MS, SECOND_MS, toIso } from '../../model';
 import { answer } from './answers';
-import { amend, end, openGroups, raise, update } from './groups';
+import { amend, end, episodeOf, openGroups, raise, update } from './groups';
 import { isNoInsulin } from './sounds';
 import type { AlarmState, AlertGroup, Condition, Step } from './state';
 import { isGlucoseCode } from './thresholds';
@@ -56,7 +56,8 @@ function raiseCondition(step: Step, condition: Condition): AlertGroup | undefine
   if (!isNoInsulin(code)) return raise(step, alarm, { subject, atMs });
   // One episode lasts across every cause, and across removing the patch (A12).
   const earlier = ownGroups(step).find((group) => isNoInsulin(group.alarm.code));
-  const { episodeId = earlier?.alarm.id ?? id, sinceAt, injectionsEndAt } = earlier?.alarm ?? {};
+  const { sinceAt, injectionsEndAt } = earlier?.alarm ?? {};
+  const episodeId = earlier ? episodeOf(earlier.alarm) : id;
   const episode = { episodeId, sinceAt: sinceAt ?? details.sinceAt ?? alarm.raisedAt };
   return raise(step, { ...alarm, ...episode, injectionsEndAt }, { subject, atMs });
 }

@@ -2,7 +2,7 @@ import { READING_GAP_MS } from '../../devices/glucose';
 import { alarmId, toIso } from '../../model';
 import type { ExtremeSide } from '../types';
 import { glucoseMessage } from '../wording';
-import { amend, end, isBefore, openGroups, raise, update } from './groups';
+import { amend, end, episodeOf, isBefore, openGroups, raise, update } from './groups';
 import type { AlertGroup, Observation, Reading, Step } from './state';
 import {
   GLUCOSE_ALARMS,
@@ -71,17 +71,18 @@ function record(step: Step, code: GlucoseCode, reading: Reading, isBackfill: boo
   const { side } = GLUCOSE_ALARMS[code];
   const isWarning = isWarningValue(valueMgdl);
   let open = openGroups(step.state.groups, step.userId).find(({ alarm }) => alarm.code === code);
+  const id = alarmId(step.userId, code, reading.id);
+  if (step.wasEnded(id)) return;
+  // A crash can lose the episode and keep its alarm.
+  const { readings } = step.state;
+  const episodeId = readings.episodes[side] ?? (open ? episodeOf(open.alarm) : id);
+  step.state.readings = { ...readings, episodes: { ...readings.episodes, [side]: episodeId } };
   if (open && !isWarning) return;
   // Readers order a run by its times, so a clock that was set back starts a new one.
   if (open && !isBackfill && isBefore(takenAt, open.alarm.raisedAt)) {
     end(step, open);
     open = undefined;
   }
-  const id = alarmId(step.userId, code, reading.id);
-  if (step.wasEnded(id)) return;
-  const { readings } = step.state;
-  const episodeId = readings.episodes[side] ?? id;
-  step.state.readings = { ...readings, episodes: { ...readings.episodes, [side]: episodeId } };
   const stopUseAt = isWarning ? stopUseAfter(step, side, reading) : undefined;
   const runId = isWarning ? (open?.alarm.runId ?? id) : undefined;
   const message = glucoseMessage(code, reading, 'mg/dL');

@@ -27,6 +27,11 @@ export function dangerOf({ userId, code }: Pick<Alarm, 'userId' | 'code'>): stri
   return `alarm:${userId}:${isNoInsulin(code) ? 'no_insulin' : code}`;
 }
 
+/** An alarm from a client that names no episode is one of its own, with its run. */
+export function episodeOf({ episodeId, runId, id }: Alarm): string {
+  return episodeId ?? runId ?? id;
+}
+
 /** It has not ended, and no warning stands in its place (A1). */
 export function holds(group: AlertGroup, groups: readonly AlertGroup[]): boolean {
   if (!isOpen(group)) return false;

@@ -101,7 +101,7 @@ export interface Condition {
   details: Pick<AlarmData, 'message' | 'simulated' | 'deviceId' | 'sinceAt' | 'bolusCutShort'>;
   /** Only the clock says so, and the patch or server is asked before that is believed. */
   askFirst?: boolean;
-  /** A booked notification would be false if the app had merely been closed. */
+  /** It is not booked with the system, since it could then sound without cause. */
   neverBooked?: boolean;
 }
 
