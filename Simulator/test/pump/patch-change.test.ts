@@ -193,7 +193,9 @@ describe('replacing a patch from another phone', () => {
   test('B6: nothing is closed until the patient says that it is off the body', async () => {
     const { bench: old } = await running(true);
     const other = await secondPhone(old);
+    const elsewhere = other.state.patchElsewhere!;
     value(await other.pump.removePatch());
+    expect(other.state.awaitingOffBody).toEqual({ serial: elsewhere.serial, elsewhere });
     for (const bench of [other, old]) await bench.sync();
     expect([patchStates(old), other.state.noInsulin]).toEqual([['active'], undefined]);
     expect(old.stored('tempBasal')).toMatchObject([{ state: 'running' }]);

@@ -92,7 +92,11 @@ export interface PumpState {
   /** Another phone has replaced `patch`. It blocks nothing, and ends when `patch` is removed. */
   replacedElsewhere?: { serial: string };
   /** A removed patch that never answered its stop. No other pairs until it is off the body. */
-  awaitingOffBody?: { serial: string };
+  awaitingOffBody?: {
+    serial: string;
+    /** Another phone's patch counts as worn, and keeps its alarms, until then. */
+    elsewhere?: PatchElsewhere;
+  };
   noInsulin?: BasalStopped;
   /** This phone's boluses of the last day or so, newest first. */
   boluses: TrackedBolus[];

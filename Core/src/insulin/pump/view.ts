@@ -1,5 +1,6 @@
+import type { Stored } from '../../data/store';
 import { PULSE_INTERVAL_MS } from '../../devices/patch';
-import { isOpenBolus, isSimulatedSerial, recordMs, toPulses, toUnits } from '../../model';
+import { isClosed, isOpenBolus, isSimulatedSerial, recordMs, toPulses, toUnits } from '../../model';
 import { isReplacedElsewhere, patchElsewhere, patchRecords } from './from-records';
 import { basalFailureMessage } from './refusals';
 import {
@@ -10,7 +11,14 @@ import {
   type SavedState,
 } from './saved-state';
 import type { PumpData } from './store';
-import type { BasalCommand, BasalStopped, Patch, PumpState, TrackedBolus } from './types';
+import type {
+  BasalCommand,
+  BasalStopped,
+  Patch,
+  PatchElsewhere,
+  PumpState,
+  TrackedBolus,
+} from './types';
 
 // The saved state as screens and alarms see it.
 
@@ -31,8 +39,7 @@ export function viewPatch({ driver }: PumpData, patch: BoundPatch): Patch {
   };
 }
 
-function viewElsewhere(pump: PumpData): PumpState['patchElsewhere'] {
-  const record = pump.saved.patch ? undefined : patchElsewhere(pump);
+function viewElsewhere(pump: PumpData, record?: Stored<'device'>): PatchElsewhere | undefined {
   if (!record) return undefined;
   const { serial, expiresAt, lastHeardAt = record.updatedAt } = record.data;
   return {
@@ -43,6 +50,13 @@ function viewElsewhere(pump: PumpData): PumpState['patchElsewhere'] {
     expiresAtMs: expiresAt === undefined ? undefined : Date.parse(expiresAt),
     keyLost: pump.saved.keyLostFor === record.id,
   };
+}
+
+function viewAwaitingOffBody(pump: PumpData): PumpState['awaitingOffBody'] {
+  const serial = pump.saved.awaitingOffBody?.serial;
+  if (serial === undefined) return undefined;
+  const record = patchRecords(pump).find((one) => one.data.serial === serial && !isClosed(one));
+  return { serial, elsewhere: viewElsewhere(pump, record) };
 }
 
 function viewBolus(entry: OwnBolus): TrackedBolus {
@@ -85,13 +99,13 @@ export function viewNoInsulin(pump: PumpData): BasalStopped | undefined {
 
 export function viewPump(pump: PumpData): PumpState {
   const { saved, records, clock } = pump;
-  const { patch, awaitingOffBody, lastProgramId = '', tempBasalNotCarried: notCarried } = saved;
+  const { patch, lastProgramId = '', tempBasalNotCarried: notCarried } = saved;
   const lastProgram = patch?.program ? undefined : records.find('basalProgram', lastProgramId);
   return {
     patch: patch && viewPatch(pump, patch),
-    patchElsewhere: viewElsewhere(pump),
+    patchElsewhere: patch ? undefined : viewElsewhere(pump, patchElsewhere(pump)),
     replacedElsewhere: patch && isReplacedElsewhere(pump) ? { serial: patch.serial } : undefined,
-    awaitingOffBody,
+    awaitingOffBody: viewAwaitingOffBody(pump),
     noInsulin: viewNoInsulin(pump),
     boluses: saved.boluses.map(viewBolus).reverse(),
     program: patch?.program,
