@@ -259,7 +259,7 @@ test('C7, C8: a low during the review sends nothing, fills in no dose and asks t
   await expect(page.getByTestId('bolus-refusal')).toContainText(
     /glucose has changed. Nothing was sent/,
   );
-  await expect(text(page, 'Your glucose is low: 60')).toHaveCount(1);
+  await expect(text(page, 'Your glucose is low and falling fast: 60')).toHaveCount(1);
   await expectInView(page.getByTestId('bolus-refusal'), page.getByTestId('notice-lowGlucose'));
   await expect(page.getByTestId('bolus-calculation')).toContainText('Suggestion1.50 U');
   await expect(field(page, 'Carbs (g)')).toHaveValue('15');

@@ -163,7 +163,7 @@ test('D6, D7, D8: a bolus outlives a reload and a lost link, and can be cancelle
 
   await test.step('D6: a patch removed out of reach leaves its bolus unknown', async () => {
     await button(page, 'Done').click();
-    await sendBolus(page, { carbs: '70' });
+    await sendBolus(page, { carbs: '80' });
     await expect(bolusState(page)).toHaveText('Delivering');
     await setFault(page, 'Patch out of range');
     await button(page, 'Replace patch').click();
