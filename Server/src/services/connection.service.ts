@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   ALARMS_PER_MESSAGE,
   type AlarmDelivery,
@@ -145,8 +146,8 @@ export function createConnection(
 
   function run(...wanted: Job[]): Promise<void> {
     for (const job of wanted) due.add(job);
-    // The embedded database tells of a change in the middle of its commit, so work starts later.
-    return (working ??= Promise.resolve().then(work));
+    // The database tells of a change before it answers the writer, whose alarm should leave first.
+    return (working ??= nextTurn().then(work));
   }
 
   const refreshAll = (): Promise<void> =>
