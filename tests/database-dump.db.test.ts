@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import {
@@ -34,6 +35,10 @@ async function restore({ databaseUrl, dataDir }: StorageOptions, sql: string) {
   await embedded.close();
 }
 
+/** The mark that 0.1.0 gives a feed that ends with this record. */
+const hashOf = (record: object) =>
+  createHash('sha256').update(JSON.stringify(record)).digest('hex').slice(0, 16);
+
 async function serverFrom(sql: string) {
   const storage = await createTestStorage();
   onTestFinished(storage.remove);
@@ -67,7 +72,7 @@ it.each(dumps)('opens %s whole, and carries on from it', async (name) => {
 
   const [patient, caregiver, former] = clients;
   // A phone that was up to date is not asked to upload everything again.
-  const { cursor, mark } = accounts[0].view.pull;
+  const { cursor, records, mark = hashOf(records.at(-1)) } = accounts[0].view.pull;
   const pulled = await patient!.send('GET', `/sync/pull?since=${cursor}&mark=${mark}`);
   expect(pulled.body).toEqual({ records: [], cursor, mark, more: false });
   const next = reading();
@@ -81,7 +86,7 @@ it('S9, S11, C2: applies today’s rules to what 0.1.0 let an account store', as
   const { patientId, accounts } = JSON.parse(read('database-1.json'));
   const [real, ahead] = [patch(Date.UTC(2027, 0), { serial: 'P-1' }), bolus(Date.UTC(2098, 0))];
   const [low, ancient] = [
-    reading(Date.UTC(2027, 0), { valueMgdl: 45 }),
+    reading(Date.now(), { valueMgdl: 45 }),
     reading(Date.parse('0000-01-01T00:00:00Z')),
   ];
   const rows = [real, ahead, low, ancient].map(
