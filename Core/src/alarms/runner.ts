@@ -6,7 +6,14 @@ import { createTimer, MINUTE_MS, type Clock, type Random, type Service, type Use
 import type { AlertChannel, Backend, ChannelLink, Notice, Notifier } from '../ports';
 import { createBookings } from './bookings';
 import { ignoreRefusal, notificationOf, stopUseNotificationOf, summaryOf } from './notifications';
-import { shownKeys, stepAlarms, type AlarmEvent, type AlertGroup, type Effect } from './rules';
+import {
+  shownKeys,
+  stepAlarms,
+  type AlarmEvent,
+  type AlarmState,
+  type AlertGroup,
+  type Effect,
+} from './rules';
 import { openSavedState } from './saved-state';
 import { runSelfTest } from './self-test';
 import type { SteadyClock } from './steady-clock';
@@ -43,7 +50,7 @@ export interface Role extends Omit<Reader, 'unit'> {
 export interface Runner {
   readonly alerts: Alerts;
   readonly wasDamaged: boolean;
-  groups(): readonly AlertGroup[];
+  state(): AlarmState;
   isSaved(): boolean;
   /** `events` put back what was lost with the last run of the app. */
   start(events: AlarmEvent[]): void;
@@ -180,7 +187,7 @@ export function createRunner(options: AlertingOptions, steady: SteadyClock, role
 
   return {
     wasDamaged: saved.wasDamaged,
-    groups: () => state.groups,
+    state: () => state,
     isSaved: () => isSaved,
     dispatch,
     reword,

@@ -30,29 +30,32 @@ export interface DeviceFacts {
   pump: PumpState;
   sensor?: GlucoseDevice;
   lastSensorReading?: AgedReading;
+  /** The steady times that recent readings were judged at. */
+  judged: readonly { id: string; atMs: number }[];
   /** The server answers, so news from the account's other phones would have come. */
   isOnline: boolean;
   isRaised(code: AlarmCode): boolean;
   nowMs: number;
+  wallMs: number;
   steady: Pick<SteadyClock, 'pin' | 'serverMs'>;
 }
 
-function sensorConditions({
-  sensor,
-  lastSensorReading: last,
-  nowMs,
-  steady,
-}: DeviceFacts): Condition[] {
+function sensorConditions(facts: DeviceFacts): Condition[] {
+  const { sensor, lastSensorReading: last, nowMs, wallMs, steady } = facts;
   if (!sensor) return [];
-  const pairedMs = steady.pin('sensorPaired', sensor.pairedAtMs);
-  const hasRead = last !== undefined && nowMs - last.ageMs >= pairedMs;
   const takenMs = last ? Date.parse(last.reading.takenAt) : -Infinity;
-  const sinceMs = hasRead ? takenMs : Math.max(takenMs, sensor.pairedAtMs);
+  // A reading from the future has no known age until a device or the server has answered.
+  const askFirst = last?.ageUnproven && takenMs > wallMs;
+  const judged = askFirst ? undefined : facts.judged.find(({ id }) => id === last?.id);
+  const readMs = judged?.atMs ?? nowMs - (last?.ageMs ?? Infinity);
+  const pairedMs = steady.pin('sensorPaired', sensor.pairedAtMs);
+  const dueMs = Math.max(readMs, pairedMs) + READING_GAP_MS + READING_GRACE_MS;
+  // The server names the gap by the same time, so that the two make one alarm (A8).
+  const sinceMs = readMs >= pairedMs ? takenMs : Math.max(takenMs, sensor.pairedAtMs);
   const simulated = isSimulatedSerial(sensor.serial) || undefined;
   const details = { message: MESSAGES.no_reading, simulated, sinceAt: toIso(sinceMs) };
-  const dueMs = (hasRead ? nowMs - last.ageMs : pairedMs) + READING_GAP_MS + READING_GRACE_MS;
-  // The server names the gap by the same time, so that the two make one alarm (A8).
-  return [{ code: 'no_reading', subject: sensor.deviceId, cause: String(sinceMs), dueMs, details }];
+  const gap = { subject: sensor.deviceId, cause: String(sinceMs), dueMs, details, askFirst };
+  return [{ code: 'no_reading', ...gap }];
 }
 
 function patchConditions(patch: Patch | PatchElsewhere, facts: DeviceFacts): Condition[] {
@@ -124,9 +127,9 @@ function bolusConditions(
 
 /** Everything that is wrong with the devices, or will be unless they are heard from. */
 export function deviceConditions(facts: DeviceFacts): Condition[] {
-  const { patch, patchElsewhere, replacedElsewhere, boluses } = facts.pump;
+  const { patch, patchElsewhere, replacedElsewhere, awaitingOffBody, boluses } = facts.pump;
   if (replacedElsewhere) return sensorConditions(facts);
-  const worn = patch ?? patchElsewhere;
+  const worn = patch ?? patchElsewhere ?? awaitingOffBody?.elsewhere;
   return [
     ...sensorConditions(facts),
     ...(worn ? patchConditions(worn, facts) : []),

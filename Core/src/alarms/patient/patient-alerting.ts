@@ -46,11 +46,12 @@ export function createPatientAlerting(
 
   function conditions(nowMs: number): AlarmEvent {
     const state = pump.state.getState();
-    const open = runner.groups().filter(isOpen);
+    const open = runner.state().groups.filter(isOpen);
     const found = deviceConditions({
-      ...{ pump: state, nowMs, steady },
+      ...{ pump: state, nowMs, wallMs: clock.wallMs(), steady },
       sensor: glucose.state.getState().sensor,
       lastSensorReading: glucose.latest('sensor'),
+      judged: runner.state().readings.recent,
       isOnline: runner.alerts.state.getState().link !== 'down',
       isRaised: (code) => open.some(({ alarm }) => alarm.code === code),
     });
@@ -104,7 +105,7 @@ export function createPatientAlerting(
   /** Of the server's copy only its audience counts: an alarm from elsewhere never sounds here. */
   function takeAudience({ id, data: { seenBy, receivedBy } }: RecordOf<'alarm'>): void {
     const own = receivedBy?.length || seenBy.length ? publisher.find(id) : undefined;
-    if (!own || !runner.groups().some(({ alarmIds }) => alarmIds.includes(id))) return;
+    if (!own || !runner.state().groups.some(({ alarmIds }) => alarmIds.includes(id))) return;
     runner.dispatch({
       kind: 'alarms',
       alarms: [{ ...own, id, userId: user.id, seenBy, receivedBy }],
@@ -122,9 +123,9 @@ export function createPatientAlerting(
     registration.run();
   }
 
-  const closeOthers = (): void => closeReplaced(options, publisher, runner.groups());
+  const closeOthers = (): void => closeReplaced(options, publisher, runner.state().groups);
   const forgetSimulated = { kind: 'forget', patientId: user.id, onlySimulated: true } as const;
-  const hasSimulated = runner.groups().some(({ alarm }) => alarm.simulated);
+  const hasSimulated = runner.state().groups.some(({ alarm }) => alarm.simulated);
   runner.start([
     ...(hasSimulated && realAccount.state.getState() ? [forgetSimulated] : []),
     { kind: 'alarms', alarms: lostAlarms(options, publisher.backlog, runner) },
@@ -159,7 +160,7 @@ export function createPatientAlerting(
         if (origin !== 'server' || record.type !== 'alarm') continue;
         if (record.synced) publisher.markSynced(record.id);
         takeAudience(record);
-        const isListed = runner.groups().some(({ alarm }) => alarm.id === record.id);
+        const isListed = runner.state().groups.some(({ alarm }) => alarm.id === record.id);
         mayNeedClosing ||= !isListed && !record.data.endedAt && record.data.valueMgdl === undefined;
       }
       if (mayNeedClosing) closeOthers();

@@ -45,7 +45,7 @@ export function lostAlarms(
     .filter(
       ({ level, endedAt, acknowledgedAt }) => !endedAt || (level === 'warning' && !acknowledgedAt),
     )
-    .filter((alarm) => !findGroup(runner.groups(), alarm)?.alarmIds.includes(alarm.id));
+    .filter((alarm) => !findGroup(runner.state().groups, alarm)?.alarmIds.includes(alarm.id));
 }
 
 /** Ends what another phone, which may be gone, raised about a patch that has been replaced (B6). */

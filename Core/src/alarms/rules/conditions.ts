@@ -80,7 +80,9 @@ export function followConditions(
 ): void {
   const { state, nowMs } = step;
   // A suspended app's timers stood still, so the gap that this news ends may be unrecorded (A3).
-  const gap = unraised(step).find(({ code, dueMs }) => code === 'no_reading' && dueMs <= nowMs);
+  const gap = unraised(step).find(
+    (one) => one.code === 'no_reading' && !one.askFirst && one.dueMs <= nowMs,
+  );
   if (gap) raiseCondition(step, gap);
 
   const hasNoInsulin = ownGroups(step).some(({ alarm }) => isNoInsulin(alarm.code));

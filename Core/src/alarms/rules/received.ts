@@ -27,7 +27,8 @@ function receive(step: Step, alarm: Alarm): void {
   const isKnown = findGroup(step.state.groups, alarm)?.alarmIds.includes(alarm.id) === true;
   const atMs = Math.min(nowMs, toSteadyMs(step, alarm.raisedAt));
   // The patient's clock may be wrong, so only news from after an alarm's arrival can end it here.
-  const group = add(step, alarm, { atMs, endsFromMs: nowMs + CLOCK_ERROR_MS });
+  const endsFromMs = alarm.userId === userId ? atMs : nowMs + CLOCK_ERROR_MS;
+  const group = add(step, alarm, { atMs, endsFromMs });
 
   if (!isKnown && isOpen(group)) {
     for (const other of openGroups(step.state.groups, alarm.userId)) {

@@ -99,7 +99,7 @@ export interface Condition {
   cause?: string;
   dueMs: number;
   details: Pick<AlarmData, 'message' | 'simulated' | 'deviceId' | 'sinceAt' | 'bolusCutShort'>;
-  /** Only the clock says so, and the patch or server is asked before that is believed. */
+  /** Only the clock says so, and the device or server is asked before that is believed. */
   askFirst?: boolean;
   /** It is not booked with the system, since it could then sound without cause. */
   neverBooked?: boolean;
