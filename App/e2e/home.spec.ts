@@ -187,7 +187,7 @@ test('a fault in one tab takes neither Bolus, Cancel nor an alarm with it', asyn
   await breakClockTimes();
   await openTab(page, 'History');
   await expect(heading(page, 'This screen could not be shown')).toBeVisible();
-  await expect(text(page, /patch/i)).toHaveCount(0);
+  await expect(page.getByTestId('halted').filter({ hasText: /patch|deliver/i })).toHaveCount(0);
   await button(page, 'Cancel bolus').click();
 
   await button(page, 'Bolus').click();

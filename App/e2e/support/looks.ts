@@ -16,6 +16,8 @@ async function drawn(page: Page) {
 export async function screenshots(page: Page, name: string) {
   const folder = process.env.SCREENSHOT_DIR;
   if (!folder) return;
+  // Buttons that have just appeared are greyed for a moment.
+  await page.waitForTimeout(name.startsWith('takeover') ? 1000 : 500);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await drawn(page);

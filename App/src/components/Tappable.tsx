@@ -38,7 +38,7 @@ export function DoubleTapCover(): ReactNode {
   }, [at]);
   if (!at) return null;
   return (
-    <View aria-hidden pointerEvents="box-none" style={OVER_ALL}>
+    <View aria-hidden pointerEvents="box-none" style={OVER_SCREENS}>
       <View
         collapsable={false}
         onStartShouldSetResponder={() => true}
@@ -48,11 +48,12 @@ export function DoubleTapCover(): ReactNode {
   );
 }
 
-const OVER_ALL = {
+// An alarm lies above it, and holds stray taps back in its own way.
+const OVER_SCREENS = {
   position: 'absolute',
   inset: 0,
   overflow: 'hidden',
-  zIndex: LAYER_RANKS.alarm + 1,
+  zIndex: LAYER_RANKS.alarm - 1,
 } as const;
 
 const SPOT = { position: 'absolute', width: 2 * REACH_PT, height: 2 * REACH_PT } as const;

@@ -15,6 +15,7 @@ interface HaltedProps {
 export function Halted({ title, message, onRetry, children }: HaltedProps): ReactNode {
   return (
     <ScrollView
+      testID="halted"
       className="flex-1 bg-background"
       contentContainerClassName="w-full max-w-[560px] grow justify-center self-center p-safe-offset-4"
     >

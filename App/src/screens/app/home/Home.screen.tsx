@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
+import { mostUrgent } from '@/components/concerns/concern';
 import { Concerns } from '@/components/concerns/Concerns';
 import { PartBoundary } from '@/layouts/Boundaries';
 import { HomeLayout } from '@/layouts/Home.layout';
@@ -31,7 +32,7 @@ export function HomeScreen(): ReactNode {
       </PartBoundary>
       <Concerns concerns={concerns} />
       <ReadinessBanner />
-      <ActionTiles />
+      <ActionTiles calm={!mostUrgent(concerns)} />
       <PartBoundary name="The last dose">
         <LastDose />
       </PartBoundary>

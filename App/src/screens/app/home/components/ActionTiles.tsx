@@ -42,12 +42,13 @@ function Tile({ label, icon, main, onPress }: TileProps): ReactNode {
   );
 }
 
-export function ActionTiles(): ReactNode {
+/** `calm` is false while a card above holds the next step, which Bolus must not outshine. */
+export function ActionTiles({ calm }: { calm: boolean }): ReactNode {
   const navigation = useNavigation();
   const cramped = useCramped();
   return (
     <View className={cn('gap-3', !cramped && 'flex-row')}>
-      <Tile label="Bolus" icon={Syringe} main onPress={() => navigation.navigate('Bolus')} />
+      <Tile label="Bolus" icon={Syringe} main={calm} onPress={() => navigation.navigate('Bolus')} />
       <Tile label="Temp Basal" icon={Percent} onPress={() => navigation.navigate('TempBasal')} />
       <Tile label="Log" icon={Utensils} onPress={openLogSheet} />
     </View>

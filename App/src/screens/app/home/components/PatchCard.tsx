@@ -51,7 +51,7 @@ function TimeLeft({ patch, nowMs }: { patch: Patch; nowMs: number }): ReactNode 
   }
   const leftMs = expiresAtMs - nowMs;
   return (
-    <View className="grow gap-1.5">
+    <View className="max-w-full grow gap-1.5">
       <Strong tone={tone}>
         {leftMs > 0 ? `Expires in ${formatDuration(leftMs)}` : 'Due to have expired'}
       </Strong>

@@ -40,7 +40,7 @@ export function BasalStep({ patch }: { patch: Patch }): ReactNode {
       step="Basal"
       icon={Gauge}
       title="Start your basal"
-      message={`${patch.serial} is paired. Put it on, then start basal.`}
+      message={`${patch.serial} is paired. It gives no basal until you start it.`}
       footer={
         <>
           <BasalCommandNotice refusal={refusal} />
