@@ -19,7 +19,11 @@ import { GlucoseLine, type RecentReading } from './GlucoseLine';
 /** The page's and the card's padding, and the round button. */
 const BESIDE_NUMBER_PT = 116;
 
+/** The whole card, or one half of it: the number, or the line and figures beneath it. */
+export type HeroPart = 'whole' | 'reading' | 'details';
+
 interface GlucoseHeroProps {
+  part: HeroPart;
   latest?: LatestReading;
   recent: readonly RecentReading[];
   changeMgdl?: number;
@@ -32,35 +36,45 @@ interface GlucoseHeroProps {
   children: ReactNode;
 }
 
-/** The first card of Home, the same for a patient and a caregiver. */
-export function GlucoseHero(props: GlucoseHeroProps): ReactNode {
-  const { latest, recent, changeMgdl, target = {}, heading, action, children } = props;
+function Reading({ latest, target, action }: GlucoseHeroProps): ReactNode {
   const unit = useGlucoseUnit();
   const { width } = useWindowDimensions();
-  const { old, tone, trend, status } = describeReading(latest, target);
+  const { tone, trend, status } = describeReading(latest, target);
   return (
-    <Card testID="hero" className="gap-2 pt-3">
-      {heading}
-      <View className="flex-row items-start">
-        <View accessible testID="glucose" className="flex-1">
-          <GlucoseDisplay
-            testID="glucose-value"
-            value={latest ? formatReading(latest.reading.valueMgdl, unit) : '––'}
-            trend={trend}
-            tone={tone}
-            maxSize={76}
-            maxWidth={width - BESIDE_NUMBER_PT}
-            className="gap-1"
-          />
-          <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-            <Body tone="muted">
-              {latest ? `${unit} · ${formatAge(latest.ageMs)}` : 'No reading yet'}
-            </Body>
-            {status && <Badge {...status} className="self-center" />}
-          </View>
+    <View>
+      <View accessible testID="glucose">
+        <GlucoseDisplay
+          testID="glucose-value"
+          value={latest ? formatReading(latest.reading.valueMgdl, unit) : '––'}
+          trend={trend}
+          tone={tone}
+          maxSize={76}
+          maxWidth={width - BESIDE_NUMBER_PT}
+          className="gap-1"
+        />
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
+          <Body tone="muted" maxFontSizeMultiplier={1.5} className="web:text-[min(1rem,24px)]">
+            {latest ? `${unit} · ${formatAge(latest.ageMs)}` : 'No reading yet'}
+          </Body>
+          {status && <Badge {...status} className="self-center" />}
         </View>
-        {action && <View className="absolute top-1 right-0">{action}</View>}
       </View>
+      {action && <View className="absolute top-1 right-0">{action}</View>}
+    </View>
+  );
+}
+
+function Details({
+  latest,
+  recent,
+  changeMgdl,
+  target = {},
+  children,
+}: GlucoseHeroProps): ReactNode {
+  const unit = useGlucoseUnit();
+  const { old, tone } = describeReading(latest, target);
+  return (
+    <>
       {recent.length > 0 && (
         <View>
           <GlucoseLine readings={recent} target={target} unit={unit} tone={tone} />
@@ -74,9 +88,22 @@ export function GlucoseHero(props: GlucoseHeroProps): ReactNode {
           </View>
         </View>
       )}
-      <View className="mt-1 border-t border-border pt-3">
+      <View className="-mx-2 mt-1">
+        <View className="mx-2 mb-3 h-px bg-border" />
         <FigureRow>{children}</FigureRow>
       </View>
+    </>
+  );
+}
+
+/** The first card of Home, the same for a patient and a caregiver. */
+export function GlucoseHero(props: GlucoseHeroProps): ReactNode {
+  const { part, heading } = props;
+  return (
+    <Card testID={part === 'details' ? undefined : 'hero'} className="gap-2 pt-3">
+      {heading}
+      {part !== 'details' && <Reading {...props} />}
+      {part !== 'reading' && <Details {...props} />}
     </Card>
   );
 }

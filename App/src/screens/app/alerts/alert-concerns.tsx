@@ -12,7 +12,7 @@ import Hand from 'lucide-react-native/icons/hand';
 import Syringe from 'lucide-react-native/icons/syringe';
 import { Button } from '@/components/Button';
 import type { Concern } from '@/components/concerns/concern';
-import { formatDayAndClock, formatDuration, formatWhen } from '@/lib/time';
+import { formatAge, formatDayAndClock, formatWhen } from '@/lib/time';
 import { AlertProgress } from './components/AlertProgress';
 import { NextStepButton } from './components/NextStepButton';
 import { describeTime, LEVELS, titleOf } from './wording';
@@ -73,8 +73,8 @@ export function noInsulinConcern(
     const title = `Using injections until ${formatWhen(injectionsUntil, nowMs)}`;
     return { id, tone: 'caution', icon: Syringe, title, detail: `No patch insulin since ${from}` };
   }
-  const lasted = formatDuration(nowMs - Date.parse(since));
-  const detail = cause ? `${cause} · ${lasted}` : `For ${lasted}`;
+  const age = formatAge(nowMs - Date.parse(since));
+  const detail = cause ? `${cause} · ${age}` : age;
   return { id, tone: 'warning', icon: DropletOff, title: `No insulin since ${from}`, detail };
 }
 
@@ -82,13 +82,16 @@ export function noInsulinConcern(
 export function missedConcern(missed: Alert[], alerts: Alerts, nowMs: number): Concern | undefined {
   const [worst] = missed;
   if (!worst) return undefined;
-  const more = missed.length > 1 ? ` · ${missed.length - 1} more in Alerts` : '';
+  const more = missed.length > 1 && `${missed.length - 1} more in Alerts`;
   return {
     id: 'missed',
     tone: worst.alarm.level,
     icon: BellRing,
-    title: `Missed: ${titleOf(worst)}`,
-    detail: formatDayAndClock(worst.alarm.raisedAt, nowMs) + more,
+    title: `Missed: ${worst.title}`,
+    line: `Missed: ${titleOf(worst)}`,
+    detail: [worst.patientName, formatDayAndClock(worst.alarm.raisedAt, nowMs), more]
+      .filter(Boolean)
+      .join(' · '),
     message: `${worst.body} ${worst.ending ?? ''}`,
     actions: (
       <Button label="Got it" variant="secondary" size="small" onPress={alerts.answerMissed} />

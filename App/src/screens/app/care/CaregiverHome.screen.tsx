@@ -45,8 +45,8 @@ function Links(): ReactNode {
 }
 
 function named(concern: Concern, name: string): Concern {
-  const { title, line = title } = concern;
-  return { ...concern, title: `${name}: ${title}`, line: `${name}: ${line}` };
+  const { title, detail, line = title } = concern;
+  return { ...concern, detail: detail ? `${name} · ${detail}` : name, line: `${name}: ${line}` };
 }
 
 export function CaregiverHomeScreen(): ReactNode {
@@ -84,11 +84,11 @@ export function CaregiverHomeScreen(): ReactNode {
     ...theirs.filter(({ tone }) => tone !== 'warning'),
   ];
   return (
-    <HomeLayout concerns={concerns}>
-      <PatientPicker />
-      <PatientGlucose patient={patient} />
-      <Concerns concerns={concerns} />
-      <ReadinessBanner />
+    <HomeLayout
+      picker={<PatientPicker />}
+      hero={(part) => <PatientGlucose patient={patient} part={part} />}
+      concerns={concerns}
+    >
       <PatientFacts patient={patient} />
       <Links />
     </HomeLayout>

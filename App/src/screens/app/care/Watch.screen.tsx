@@ -1,8 +1,7 @@
-import { StatusBar } from 'expo-status-bar';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
-import { ScopedTheme } from 'uniwind';
+import { Uniwind } from 'uniwind';
 import { useStore } from 'zustand';
 import { IconButton } from '@/components/Button';
 import { Caption, Strong, Title } from '@/components/Text';
@@ -24,42 +23,44 @@ export function WatchScreen({ navigation }: RouteProps<'Watch'>): ReactNode {
   const awake = useScreenAwake();
   const covered = useCovered();
   const nowMs = useNow();
+  // For the whole app, so that what opens over this screen is dark too.
+  useEffect(() => {
+    Uniwind.setTheme('dark');
+    return () => Uniwind.setTheme('system');
+  }, []);
   const problems = [
-    ...useOwnConcerns().map(({ title }) => title),
+    ...useOwnConcerns().map(({ title, line = title }) => line),
     ...checks
       .filter(({ state, fix }) => state === 'problem' && fix !== 'watchScreen')
       .map(({ title }) => title),
     ...(awake ? [] : ['The screen may turn off. Switch off auto-lock.']),
   ];
   return (
-    <ScopedTheme theme="dark">
-      <View className="flex-1 bg-black p-safe-offset-4">
-        <StatusBar style="light" />
-        <View className="flex-row items-center gap-3">
-          <IconButton icon={ArrowLeft} label="Back" onPress={() => navigation.goBack()} />
-          <Title tone="muted" className="flex-1">
-            Watch
-          </Title>
-          <Strong tone="muted">{formatClock(nowMs)}</Strong>
-        </View>
-        <ScrollView
-          tabIndex={Platform.OS === 'web' ? 0 : undefined}
-          contentContainerClassName="grow gap-2 py-2"
-        >
-          {problems.map((problem) => (
-            <Strong key={problem} role="alert" tone="caution" className="text-center">
-              {problem}
-            </Strong>
-          ))}
-          <View className="grow justify-evenly gap-6">
-            {patients.map((patient) => (
-              <BedsideGlucose key={patient.summary.id} patient={patient} count={patients.length} />
-            ))}
-          </View>
-          <Caption className="text-center">Keep the phone plugged in, with the volume up.</Caption>
-        </ScrollView>
-        {!covered && <CautionBanner />}
+    <View className="flex-1 bg-black p-safe-offset-4">
+      <View className="flex-row items-center gap-3">
+        <IconButton icon={ArrowLeft} label="Back" onPress={() => navigation.goBack()} />
+        <Title tone="muted" className="flex-1">
+          Watch
+        </Title>
+        <Strong tone="muted">{formatClock(nowMs)}</Strong>
       </View>
-    </ScopedTheme>
+      <ScrollView
+        tabIndex={Platform.OS === 'web' ? 0 : undefined}
+        contentContainerClassName="grow gap-2 py-2"
+      >
+        {problems.map((problem) => (
+          <Caption key={problem} role="alert" tone="caution" className="text-center font-medium">
+            {problem}
+          </Caption>
+        ))}
+        <View className="grow justify-evenly gap-6">
+          {patients.map((patient) => (
+            <BedsideGlucose key={patient.summary.id} patient={patient} count={patients.length} />
+          ))}
+        </View>
+        <Caption className="text-center">Keep the phone plugged in, with the volume up.</Caption>
+      </ScrollView>
+      {!covered && <CautionBanner />}
+    </View>
   );
 }

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { mostUrgent } from '@/components/concerns/concern';
-import { Concerns } from '@/components/concerns/Concerns';
 import { PartBoundary } from '@/layouts/Boundaries';
 import { HomeLayout } from '@/layouts/Home.layout';
 import { usePatient } from '@/stores/engine';
-import { ReadinessBanner } from '../readiness/ReadinessBanner';
+import { CancelBolusButton } from '../bolus/components/PatchActions';
 import { ActionTiles } from './components/ActionTiles';
 import { GlucoseCard } from './components/GlucoseCard';
 import { LastDose } from './components/LastDose';
@@ -25,13 +25,14 @@ function useReturnToOpenBolus(): void {
 export function HomeScreen(): ReactNode {
   useReturnToOpenBolus();
   const concerns = useHomeConcerns();
+  // Cancel is pinned, so that no text size, banner or scrolling can put it out of view.
+  const open = useStore(usePatient().pump.state).boluses.find((tracked) => tracked.open);
   return (
-    <HomeLayout concerns={concerns}>
-      <PartBoundary name="Glucose">
-        <GlucoseCard />
-      </PartBoundary>
-      <Concerns concerns={concerns} />
-      <ReadinessBanner />
+    <HomeLayout
+      hero={(part) => <GlucoseCard part={part} />}
+      concerns={concerns}
+      footer={open && <CancelBolusButton cancel={open.cancel} size="small" />}
+    >
       <ActionTiles calm={!mostUrgent(concerns)} />
       <PartBoundary name="The last dose">
         <LastDose />

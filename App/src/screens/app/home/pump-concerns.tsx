@@ -9,7 +9,6 @@ import { formatDayAndClock, formatDuration, formatWhen } from '@/lib/time';
 import { navigationRef } from '@/navigation/routes';
 import { NextStepButton } from '../alerts/components/NextStepButton';
 import { BasalCommandAction, describeBasalCommand } from '../basal/components/BasalCommandNotice';
-import { CancelBolusButton } from '../bolus/components/PatchActions';
 import { describeProgress } from '../bolus/describe-progress';
 import { Bar } from './components/Bar';
 
@@ -21,7 +20,7 @@ export function bolusConcern(
   { patch, nowMs }: PumpNow,
   pump: Pump,
 ): Concern {
-  const { id, bolus, open, cancel } = tracked;
+  const { id, bolus, open } = tracked;
   const { title, tone: kind, lines, next, timeLeft } = describeProgress(tracked, patch);
   const tone = kind === 'info' || kind === 'good' ? 'accent' : kind;
   return {
@@ -34,12 +33,9 @@ export function bolusConcern(
     message: `${lines[0]} ${next ?? ''}`.trim(),
     open: () => navigationRef.navigate('BolusProgress', { id }),
     actions: open ? (
-      <>
-        {bolus.state === 'delivering' && (
-          <Bar share={bolus.deliveredU / bolus.requestedU} tone={tone} />
-        )}
-        <CancelBolusButton cancel={cancel} size="small" />
-      </>
+      bolus.state === 'delivering' && (
+        <Bar share={bolus.deliveredU / bolus.requestedU} tone={tone} />
+      )
     ) : (
       <Button
         label="Dismiss"

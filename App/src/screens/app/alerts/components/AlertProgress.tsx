@@ -6,7 +6,8 @@ import Eye from 'lucide-react-native/icons/eye';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { Badge } from '@/components/Badge';
-import { formatClock } from '@/lib/time';
+import { formatWhen } from '@/lib/time';
+import { useNow } from '@/lib/useNow';
 import { describeRelay } from '../wording';
 
 const STAGES = {
@@ -25,11 +26,12 @@ export function AlertProgress({
   className?: string;
 }): ReactNode {
   const { relay, patientName, alarm, acknowledgedAt } = alert;
+  const nowMs = useNow();
   if (relay)
     return <Badge label={describeRelay(relay)} {...STAGES[relay.stage]} className={className} />;
   if (patientName === undefined) return null;
   if (acknowledgedAt) {
-    const label = `${patientName} acknowledged at ${formatClock(acknowledgedAt)}`;
+    const label = `${patientName} acknowledged at ${formatWhen(acknowledgedAt, nowMs)}`;
     return <Badge label={label} icon={Check} tone="good" className={className} />;
   }
   return (

@@ -72,11 +72,15 @@ export function WarningPanel({ alert, compact }: { alert: Alert; compact: boolea
           value={formatReading(glucose.valueMgdl, unit)}
           trend={glucose.trend}
           tone="inverse"
-          maxSize={height * (compact || cramped ? 0.13 : 0.23)}
+          maxSize={height * (compact ? 0.13 : 0.23)}
           maxWidth={width - PADDING_PT}
         />
       )}
-      <Body tone="inverse" className="max-w-[528px] text-center font-medium text-lg">
+      <Body
+        tone="inverse"
+        maxFontSizeMultiplier={1.3}
+        className="max-w-[528px] text-center font-medium text-lg web:text-[min(1.125rem,24px)] web:leading-[1.4]"
+      >
         {[body, glucose?.trend && `${ARROWS[glucose.trend].label}.`, ending].join(' ').trim()}
       </Body>
       <Caption tone="inverse" className="text-center">

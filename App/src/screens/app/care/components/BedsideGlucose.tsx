@@ -28,21 +28,21 @@ export function BedsideGlucose({ patient, count }: BedsideGlucoseProps): ReactNo
   const { old, tone, trend, status } = describeReading(latest);
   return (
     <View testID="bedside" className="items-center gap-1">
-      <Title tone="muted" className="text-center">
+      <Body role="heading" tone="muted" className="text-center font-medium text-lg">
         {label}
         {latest?.reading.simulated && ' · Simulated'}
-      </Title>
+      </Body>
       <GlucoseDisplay
         value={latest ? formatReading(latest.reading.valueMgdl, unit) : '––'}
         trend={trend}
         tone={tone === 'default' ? 'muted' : tone}
-        maxSize={height / (2 + count * 1.5)}
+        maxSize={height / (2 + count * 1.5) / (old ? 2 : 1)}
         maxWidth={width - PADDING_PT}
-        className={old ? 'opacity-60' : 'opacity-70'}
+        className={tone === 'warning' || tone === 'caution' ? undefined : 'opacity-70'}
       />
       <Body tone="muted" className="text-center">
         {latest ? `${unit} · ${formatAge(latest.ageMs)}` : 'No reading yet'}
-        {insulin && ` · ${formatUnits(insulin.activeU)}\u00a0U active`}
+        {insulin && !old && ` · ${formatUnits(insulin.activeU)}\u00a0U active`}
       </Body>
       {old && status && (
         <Title role="alert" tone={status.tone}>

@@ -1,21 +1,34 @@
 import { isStale } from '@companion/core';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { Figure } from '@/components/Figure';
-import { GlucoseHero } from '@/components/glucose/GlucoseHero';
+import { GlucoseHero, type HeroPart } from '@/components/glucose/GlucoseHero';
 import { ActiveInsulinFigure, amount } from '@/components/InsulinFigures';
-import { Title } from '@/components/Text';
+import { Caption, Title } from '@/components/Text';
 import { formatDuration } from '@/lib/time';
 import type { LinkedPatient } from '../hooks/useOverviews';
 
 /** What the patient's own hero shows, under their name. */
-export function PatientGlucose({ patient }: { patient: LinkedPatient }): ReactNode {
+export function PatientGlucose({
+  patient,
+  part,
+}: {
+  patient: LinkedPatient;
+  part: HeroPart;
+}): ReactNode {
   const { summary, label, latest, recent, changeMgdl, insulin, basal, tempBasal, patch } = patient;
   // A phone that has gone quiet may have given more since.
   const quiet = patient.phoneAgeMs === undefined || isStale(patient.phoneAgeMs);
   const lastKnown = patch && (quiet || isStale(patch.ageMs)) ? 'last known' : undefined;
   return (
     <GlucoseHero
-      heading={<Title className="pt-1">{label}</Title>}
+      part={part}
+      heading={
+        <View className="pt-1">
+          <Title>{summary.displayName}</Title>
+          {label !== summary.displayName && <Caption>{summary.email ?? label}</Caption>}
+        </View>
+      }
       latest={latest}
       recent={recent}
       changeMgdl={changeMgdl}

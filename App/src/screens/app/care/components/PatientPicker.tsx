@@ -1,13 +1,14 @@
+import { formatReading } from '@companion/core';
 import { cn } from 'heroui-native/utils';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 import { mostUrgent } from '@/components/concerns/concern';
 import { choiceProps } from '@/components/fields/choice';
-import { Caption, Strong } from '@/components/Text';
-import { useCramped } from '@/lib/useCramped';
+import { describeReading } from '@/components/glucose/describe-reading';
+import { Body, Caption } from '@/components/Text';
 import { useNow } from '@/lib/useNow';
-import { useCaregiver } from '@/stores/engine';
+import { useCaregiver, useGlucoseUnit } from '@/stores/engine';
 import { patientConcerns } from '../hooks/useCareConcerns';
 import { useOverviews } from '../hooks/useOverviews';
 
@@ -18,26 +19,39 @@ export function PatientPicker(): ReactNode {
   const alertsState = useStore(alerts.state);
   const patients = useOverviews();
   const nowMs = useNow();
-  const cramped = useCramped();
+  const unit = useGlucoseUnit();
   if (patients.length < 2) return null;
   return (
     <View role="radiogroup" aria-label="Patient" className="flex-row flex-wrap gap-2">
-      {patients.map(({ summary, label }) => {
+      {patients.map(({ summary, label, latest }) => {
         const selected = summary.id === selectedId;
         const urgent = mostUrgent(patientConcerns(summary, alertsState, nowMs));
+        const glucose =
+          latest && !describeReading(latest).old
+            ? `${formatReading(latest.reading.valueMgdl, unit)} ${unit}`
+            : 'No recent reading';
         return (
           <Pressable
             key={summary.id}
             {...choiceProps('radio', selected, () => care.select(summary.id))}
             className={cn(
-              'min-h-11 grow justify-center rounded-3xl border-2 bg-surface px-4 py-2 active:opacity-70',
-              cramped ? 'basis-full' : 'basis-2/5',
+              'min-h-11 max-w-full grow justify-center rounded-3xl border-2 bg-surface px-4 py-1.5 active:opacity-70',
               selected ? 'border-accent' : 'border-transparent',
             )}
           >
-            <Strong tone={selected ? 'accent' : 'default'}>{label}</Strong>
-            <Caption tone={urgent?.tone ?? 'muted'} className={urgent && 'font-medium'}>
-              {urgent?.title ?? 'No alerts'}
+            <Body
+              tone={selected ? 'accent' : 'default'}
+              maxFontSizeMultiplier={1.3}
+              className="font-medium text-sm web:text-[min(0.875rem,18px)]"
+            >
+              {label}
+            </Body>
+            <Caption
+              tone={urgent?.tone ?? 'muted'}
+              maxFontSizeMultiplier={1.3}
+              className={cn('web:text-[min(0.875rem,18px)]', urgent && 'font-medium')}
+            >
+              {urgent?.title ?? glucose}
             </Caption>
           </Pressable>
         );

@@ -15,6 +15,7 @@ import {
   shownElsewhere,
   stopUseConcern,
 } from '../../alerts/alert-concerns';
+import { AlertProgress } from '../../alerts/components/AlertProgress';
 
 const SIGN_IN_ENDED = {
   passwordChange: 'Their password was changed. They need to sign in again.',
@@ -41,17 +42,24 @@ export function patientConcerns(
   const [stopUse, noInsulin] = [state.stopUse.find(theirs), state.noInsulin.find(theirs)];
   const active = state.active.filter(({ alarm }) => alarm.userId === patient.id);
   const cause = active.find(isAboutNoInsulin);
+  const severe = active.find((alert) => !isAboutNoInsulin(alert) && shownElsewhere(alert, state));
+  // The patient's acknowledgement stays in view on the card that stands for its alert (A9).
   const concerns = applying([
-    stopUse && stopUseConcern(stopUse, nowMs),
+    stopUse && {
+      ...stopUseConcern(stopUse, nowMs),
+      actions: severe && <AlertProgress alert={severe} />,
+    },
     ...active
       .filter((alert) => !shownElsewhere(alert, state))
       .map((alert) => alertConcern(alert, nowMs)),
-    noInsulin &&
-      noInsulinConcern(
+    noInsulin && {
+      ...noInsulinConcern(
         noInsulin,
         cause?.alarm.code === 'no_basal' ? undefined : cause?.title,
         nowMs,
       ),
+      actions: cause && <AlertProgress alert={cause} />,
+    },
     !active.some(({ alarm }) => alarm.code === 'alerts_ended') && unmonitoredConcern(patient),
   ]);
   const isWarning = ({ tone }: Concern): number => Number(tone === 'warning');

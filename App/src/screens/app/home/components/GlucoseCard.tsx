@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { IconButton } from '@/components/Button';
 import { Figure } from '@/components/Figure';
-import { GlucoseHero } from '@/components/glucose/GlucoseHero';
+import { GlucoseHero, type HeroPart } from '@/components/glucose/GlucoseHero';
 import { RECENT_SPAN_MS } from '@/components/glucose/GlucoseLine';
 import { ActiveInsulinFigure, amount } from '@/components/InsulinFigures';
 import { formatDuration } from '@/lib/time';
@@ -46,13 +46,14 @@ function ReservoirFigure(): ReactNode {
   );
 }
 
-export function GlucoseCard(): ReactNode {
+export function GlucoseCard({ part }: { part: HeroPart }): ReactNode {
   const { glucose, settings, pump } = usePatient();
   const [entering, setEntering] = useState(false);
   usePumpNow();
   return (
     <>
       <GlucoseHero
+        part={part}
         latest={glucose.latest()}
         recent={glucose.trace(RECENT_SPAN_MS)}
         changeMgdl={glucose.change()?.deltaMgdl}

@@ -101,12 +101,11 @@ export function useHomeConcerns(): Concern[] {
       .map((alert) => alertConcern(alert, nowMs));
 
   return applying([
-    // First, so that its Cancel is always in view.
-    open && bolusConcern(open, state, pump),
     stopUse && {
       ...stopUseConcern(stopUse, nowMs),
       actions: stopUse.side === 'low' && <StopBasal offered={stopUse.offers.stopBasal} />,
     },
+    open && bolusConcern(open, state, pump),
     ...active('warning'),
     oldPatch?.tone === 'warning' && oldPatch,
     noInsulin?.tone === 'warning' && noInsulin,
