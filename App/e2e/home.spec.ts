@@ -87,7 +87,11 @@ test('D3, D7: an unconfirmed bolus and the stop-use notice leave glucose and Can
   await expectInView(part(page, 'hero'), button(page, 'Cancel bolus'));
   await cautionBanner(page).getByRole('button').click();
   await expect(part(page, 'bolus-card')).toContainText('Not delivered – check patch');
+  await expectInView(part(page, 'bolus-card'), part(page, 'stop-use-high'));
   await inspect(page, 'home-unconfirmed');
+
+  await part(page, 'stop-use-high').click();
+  await expect(page.getByRole('dialog')).toContainText('Going without insulin is dangerous too');
 });
 
 test('D7: a running bolus keeps its Cancel in view, on a Home that was left scrolled', async ({

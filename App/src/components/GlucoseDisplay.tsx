@@ -12,6 +12,8 @@ import type { Tone } from '@/lib/tone';
 import { Icon } from './Icon';
 import { Display } from './Text';
 
+export const NO_VALUE = '– –';
+
 export const ARROWS: Record<Trend, { icon: LucideIcon; label: string }> = {
   up2: { icon: ChevronsUp, label: 'Rising fast' },
   up: { icon: ArrowUpRight, label: 'Rising' },
@@ -54,7 +56,12 @@ export function GlucoseDisplay(props: GlucoseDisplayProps): ReactNode {
         testID={testID}
         tone={tone}
         allowFontScaling={false}
-        style={{ fontSize: size, lineHeight: Math.round(size * 1.1), letterSpacing: -size * 0.03 }}
+        style={{
+          pointerEvents: 'none',
+          fontSize: size,
+          lineHeight: Math.round(size * 1.1),
+          letterSpacing: -size * 0.03,
+        }}
       >
         {value}
       </Display>

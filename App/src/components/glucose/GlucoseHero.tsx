@@ -6,7 +6,7 @@ import { useGlucoseUnit } from '@/stores/engine';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { FigureRow } from '../Figure';
-import { GlucoseDisplay } from '../GlucoseDisplay';
+import { GlucoseDisplay, NO_VALUE } from '../GlucoseDisplay';
 import { Body, Caption } from '../Text';
 import {
   describeChange,
@@ -45,7 +45,7 @@ function Reading({ latest, target, action }: GlucoseHeroProps): ReactNode {
       <View accessible testID="glucose">
         <GlucoseDisplay
           testID="glucose-value"
-          value={latest ? formatReading(latest.reading.valueMgdl, unit) : '––'}
+          value={latest ? formatReading(latest.reading.valueMgdl, unit) : NO_VALUE}
           trend={trend}
           tone={tone}
           maxSize={76}

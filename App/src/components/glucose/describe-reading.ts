@@ -48,6 +48,7 @@ const ALARM_WORDS = {
 };
 
 const STALE: Status = { label: 'Stale', tone: 'warning', icon: Clock };
+const FLAGGED: Status = { label: 'May be wrong', tone: 'caution', icon: TriangleAlert };
 const AGE_UNSURE: Status = { label: 'May be older', tone: 'caution', icon: Clock };
 
 function againstTarget(valueMgdl: number, { targetLow, targetHigh }: Target): Status | undefined {
@@ -66,7 +67,8 @@ export function describeReading(latest?: LatestReading, target: Target = {}): Re
   const trend = reading.trendUnknown ? undefined : reading.trend;
   const code = glucoseAlarmCode(reading.valueMgdl);
   if (!code) {
-    return { old: false, tone: 'default', trend, status: againstTarget(reading.valueMgdl, target) };
+    const status = reading.flag ? FLAGGED : againstTarget(reading.valueMgdl, target);
+    return { old: false, tone: 'default', trend, status };
   }
   const tone = ALARM_LEVELS[code];
   return {

@@ -24,11 +24,11 @@ export function AlertCard({ alert, nowMs }: { alert: Alert; nowMs: number }): Re
         icon={icon}
         tone={active ? alarm.level : 'muted'}
         title={title}
-        detail={`${label} · ${describeTime(alert, nowMs)}`}
+        detail={describeTime(alert, nowMs)}
       />
       {active ? <Body>{body}</Body> : <Caption>{`${body} ${ending ?? ''}`}</Caption>}
-      <View className="flex-row flex-wrap gap-2 web:empty:hidden">
-        {active && <Badge label="Active" tone={alarm.level} />}
+      <View className="flex-row flex-wrap gap-2">
+        <Badge label={active ? `${label} · Active` : label} tone={active ? alarm.level : 'muted'} />
         {answered && <Badge label={role === 'patient' ? 'Acknowledged' : 'Seen'} icon={Check} />}
         <AlertProgress alert={alert} />
         {role === 'caregiver' && alarm.simulated && <SimulatedMark />}

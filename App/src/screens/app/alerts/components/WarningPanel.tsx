@@ -50,6 +50,8 @@ export function WarningPanel({ alert, compact }: { alert: Alert; compact: boolea
   const nowMs = useNow();
   // A value that no longer holds must not fill the screen as if it did.
   const glucose = active ? alert.glucose : undefined;
+  const trend = glucose?.trend && `${ARROWS[glucose.trend].label}.`;
+  const sentences = [body.replaceAll('. ', '.\n'), trend, ending];
   return (
     <View className="grow items-center justify-center gap-1 rounded-b-4xl bg-danger px-4 pt-safe-offset-5 pb-4">
       {!glucose && !cramped && !compact && <Icon icon={OctagonAlert} tone="inverse" size={72} />}
@@ -72,7 +74,7 @@ export function WarningPanel({ alert, compact }: { alert: Alert; compact: boolea
           value={formatReading(glucose.valueMgdl, unit)}
           trend={glucose.trend}
           tone="inverse"
-          maxSize={height * (compact ? 0.13 : 0.23)}
+          maxSize={height * (compact ? 0.13 : cramped ? 0.18 : 0.23)}
           maxWidth={width - PADDING_PT}
         />
       )}
@@ -81,7 +83,7 @@ export function WarningPanel({ alert, compact }: { alert: Alert; compact: boolea
         maxFontSizeMultiplier={1.3}
         className="max-w-[528px] text-center font-medium text-lg web:text-[min(1.125rem,24px)] web:leading-[1.4]"
       >
-        {[body, glucose?.trend && `${ARROWS[glucose.trend].label}.`, ending].join(' ').trim()}
+        {sentences.filter(Boolean).join('\n')}
       </Body>
       <Caption tone="inverse" className="text-center">
         {describeTime(alert, nowMs)}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { describeReading } from '@/components/glucose/describe-reading';
-import { GlucoseDisplay } from '@/components/GlucoseDisplay';
+import { GlucoseDisplay, NO_VALUE } from '@/components/GlucoseDisplay';
 import { Body, Strong, Title } from '@/components/Text';
 import { formatAge } from '@/lib/time';
 import { useNow } from '@/lib/useNow';
@@ -33,7 +33,7 @@ export function BedsideGlucose({ patient, count }: BedsideGlucoseProps): ReactNo
         {latest?.reading.simulated && ' · Simulated'}
       </Body>
       <GlucoseDisplay
-        value={latest ? formatReading(latest.reading.valueMgdl, unit) : '––'}
+        value={latest ? formatReading(latest.reading.valueMgdl, unit) : NO_VALUE}
         trend={trend}
         tone={tone === 'default' ? 'muted' : tone}
         maxSize={height / (2 + count * 1.5) / (old ? 2 : 1)}

@@ -101,11 +101,12 @@ export function useHomeConcerns(): Concern[] {
       .map((alert) => alertConcern(alert, nowMs));
 
   return applying([
+    // First, so that it is plain what the pinned Cancel would stop.
+    open && bolusConcern(open, state, pump),
     stopUse && {
       ...stopUseConcern(stopUse, nowMs),
       actions: stopUse.side === 'low' && <StopBasal offered={stopUse.offers.stopBasal} />,
     },
-    open && bolusConcern(open, state, pump),
     ...active('warning'),
     oldPatch?.tone === 'warning' && oldPatch,
     noInsulin?.tone === 'warning' && noInsulin,
