@@ -7,7 +7,7 @@ import { plant, type PlantedFault } from './planted-fault';
 import type { CampaignName, Job } from './worker';
 
 const BATCH_RUNS = 50;
-const FAILURES_EXPLAINED = 8;
+const FAILURES_EXPLAINED = 5;
 /** A run makes much short-lived garbage, which costs less to collect in a large nursery. */
 const WORKER_LIMITS = { maxYoungGenerationSizeMb: 96 };
 

@@ -56,14 +56,21 @@ export function createGlucoseJudge(dangers: Dangers, now: () => number): Glucose
 
   const bothOf = (side: Side): Tracked[] => [of[side.warning], of[side.caution]];
 
+  /** Nothing is demanded of it for now. If it turns out to have lasted, it keeps its rhythm. */
+  function suspend(tracked: Tracked): void {
+    const { lastSoundMs } = tracked.must;
+    dangers.endSurely(tracked);
+    tracked.must.lastSoundMs = lastSoundMs;
+  }
+
   function endQuietEarly(side: Side, { mgdl, isSure }: Reading, isAfterGap: boolean): void {
     for (const tracked of bothOf(side)) {
-      const { mustMgdl = -Infinity, mayMgdl = -Infinity } = falls.get(tracked) ?? {};
+      const { mayMgdl = -Infinity } = falls.get(tracked) ?? {};
       const isWayBack = side.isPast(mgdl) && !isCalling(of[side.warning].may, now());
       const hasPassedBy = !isWayBack && quietOnWayBack.delete(tracked);
       if (side.isOver(mgdl) || mgdl <= mayMgdl || isAfterGap || hasPassedBy)
         shortenQuiet(tracked.may, now());
-      if (isSure && (side.isOver(mgdl) || mgdl <= mustMgdl)) shortenQuiet(tracked.must, now());
+      if (isSure && side.isOver(mgdl)) shortenQuiet(tracked.must, now());
     }
   }
 
@@ -89,7 +96,8 @@ export function createGlucoseJudge(dangers: Dangers, now: () => number): Glucose
     const current = side.isWarning(mgdl) ? of[side.warning] : side.isPast(mgdl) && of[side.caution];
     for (const tracked of bothOf(side)) {
       if (tracked === current) continue;
-      dangers.endSurely(tracked);
+      if (current === of[side.warning]) suspend(tracked);
+      else dangers.endSurely(tracked);
       if (isSure) dangers.endPossibly(tracked);
     }
     endQuietEarly(side, reading, isAfterGap);
@@ -136,12 +144,7 @@ export function createGlucoseJudge(dangers: Dangers, now: () => number): Glucose
   function forget(): void {
     sureUntilMs = Infinity;
     if (latest) latest = { ...latest, takenAtMs: -Infinity };
-    for (const tracked of SIDES.flatMap(bothOf)) {
-      // If it turns out to have lasted, it keeps its rhythm.
-      const { lastSoundMs } = tracked.must;
-      dangers.endSurely(tracked);
-      tracked.must.lastSoundMs = lastSoundMs;
-    }
+    SIDES.flatMap(bothOf).forEach(suspend);
   }
 
   return {
@@ -171,6 +174,10 @@ export function createGlucoseJudge(dangers: Dangers, now: () => number): Glucose
       ),
     check() {
       if (now() >= sureUntilMs) forget();
+      // A fall that was over before the phone learned of it need not end a quiet period.
+      for (const [{ must }, { mustMgdl }] of falls) {
+        if (must.holds && latest && latest.mgdl <= mustMgdl) shortenQuiet(must, now());
+      }
       return sureUntilMs;
     },
   };

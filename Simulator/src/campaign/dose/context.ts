@@ -90,6 +90,8 @@ export interface Context {
   /** The keys of stored values that were damaged on this phone. */
   readonly damagedKeys: string[];
   readonly clockHistory: ClockHistory;
+  /** When the phone last woke from sleep. */
+  wokeAtMs: number;
   /** The first broken rule that was seen inside a call from the app, where nothing may be thrown. */
   violation?: Violation;
 }

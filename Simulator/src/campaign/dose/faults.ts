@@ -96,6 +96,7 @@ export function createFaults(context: Context, dice: Dice): Faults {
     if (linkDrops) rig.radio.setFaults(patch.serial, { outOfRange: true });
     await rig.time.advance(ms);
     rig.radio.setFaults(patch.serial, { outOfRange: wasOutOfRange });
+    context.wokeAtMs = rig.time.clock.wallMs();
     rig.wake();
   }
 

@@ -114,8 +114,12 @@ function judgeSuggestion(context: Context): void {
     'a filled-in dose was too high',
     details,
   );
+  // A connected patch is about to prove the time that the phone slept.
+  const isBeingProved =
+    pumpState(context).patch?.link === 'connected' &&
+    context.rig.time.clock.wallMs() - context.wokeAtMs < REPORT_DELAY_MS;
   demand(
-    filledU + PULSE_U + FLOAT_SLACK_U > formulaU(carbsG, glucoseMgdl, mostU),
+    isBeingProved || filledU + PULSE_U + FLOAT_SLACK_U > formulaU(carbsG, glucoseMgdl, mostU),
     'a filled-in dose was too low',
     details,
   );

@@ -1,14 +1,18 @@
-import { toPulses, type Stored } from '@companion/core';
+import { openRecordStore, toPulses, type RecordStore, type Stored } from '@companion/core';
 import type { SimulatedPatch } from '../../patch';
+import { createMemoryStorage, PATIENT } from '../../testing';
 import { demand } from '../campaign';
 import type { Context } from './context';
 import { givenBoluses } from './judge-commands';
 
-function judgeBoluses(context: Context, deviceId: string, serial: string): void {
+function judgeBoluses(
+  context: Context,
+  store: RecordStore,
+  deviceId: string,
+  serial: string,
+): void {
   const given = givenBoluses(context).filter(({ patch }) => patch.serial === serial);
-  const records = context.rig.engine.records
-    .between(['bolus'], 0, Infinity)
-    .filter(({ id }) => id.startsWith(deviceId));
+  const records = store.between(['bolus'], 0, Infinity).filter(({ id }) => id.startsWith(deviceId));
   for (const { sent } of given) {
     demand(
       records.filter(({ id }) => id === sent.recordId).length === 1,
@@ -54,15 +58,18 @@ function judgeSpans(
 
 /** What must hold for this phone's patches once everything has healed and the last has stopped. */
 export function judgeRecords(context: Context, ownPatches: Map<SimulatedPatch, string>): void {
-  const { records, settings } = context.rig.engine;
+  const { stored, time, engine } = context.rig;
+  // What counts is what was stored, not what this run of the app remembers.
+  const storage = createMemoryStorage(stored);
+  const records = openRecordStore({ storage, clock: time.startPhoneClock(), userId: PATIENT.id });
   const spans = records.between(['basalSpan'], 0, Infinity);
-  const maxBasal = settings.state.getState().therapy?.maxBasal ?? 0;
+  const maxBasal = engine.settings.state.getState().therapy?.maxBasal ?? 0;
   demand(
     spans.every(({ data }) => data.rateUph <= maxBasal),
     'basal ran above its maximum',
   );
   for (const [patch, deviceId] of ownPatches) {
-    judgeBoluses(context, deviceId, patch.serial);
+    judgeBoluses(context, records, deviceId, patch.serial);
     const own = spans.filter(({ id }) => id.startsWith(deviceId));
     judgeSpans(context, patch, own, !context.removedUnanswered.has(deviceId));
   }

@@ -39,7 +39,6 @@ interface Run {
   context: Context;
   faults: Faults;
   patient: Patient;
-  wokeAtMs: number;
 }
 
 function restartIfDead({ context }: Run): void {
@@ -105,11 +104,11 @@ async function playStep(run: Run, step: Step): Promise<void> {
   const bound = pumpState(context).patch;
   await faults.cause(step);
   if (step.do === 'damagedSlot' && bound) judgeKeyKept(run, bound.deviceId);
-  if (step.do === 'sleep') run.wokeAtMs = time.clock.wallMs();
+
   const clearTo = faults.isLinkClear() && pumpState(context).patch?.active && boundPatch(context);
   await patient.act(step);
   if (clearTo) await judgeHalt(context, step, clearTo);
-  if (step.do === 'bolus' && time.clock.wallMs() - run.wokeAtMs <= JUST_AWAKE_MS)
+  if (step.do === 'bolus' && time.clock.wallMs() - context.wokeAtMs <= JUST_AWAKE_MS)
     await judgeDoseOnWaking(run);
   await time.advance(step.do === 'wait' ? step.ms : 0);
 }
@@ -145,12 +144,13 @@ async function recover({ context, faults, patient }: Run): Promise<void> {
   await time.until(patient.removePatch());
 }
 
-/** The server hears of the first patch, so that a later phone can know that there was one. */
-async function setUp(seed: number, tally: Tally<Situation>): Promise<Run> {
+async function setUp(seed: number, story: Step[], tally: Tally<Situation>): Promise<Run> {
+  // A later phone can know that there was a patch only if the server has heard of one.
+  const online = story.some((step) => step.do === 'switchPhone');
   const context: Context = {
     tally,
     rig: createRig(seed, {
-      online: true,
+      online,
       screenLock: { ask: (reason) => patient.screenLock.ask(reason) },
     }),
     confirmations: [],
@@ -160,6 +160,7 @@ async function setUp(seed: number, tally: Tally<Situation>): Promise<Run> {
     shownFinal: new Map(),
     removedUnanswered: new Set(),
     damagedKeys: [],
+    wokeAtMs: -Infinity,
     clockHistory: { interruptions: 0, setBackMs: 0, setForwardMs: 0 },
   };
   const faults = createFaults(context, createDice(seed));
@@ -172,11 +173,11 @@ async function setUp(seed: number, tally: Tally<Situation>): Promise<Run> {
   await patient.act({ do: 'program', ratesUph: [1.5, 0.8] });
   await time.advance(SECOND_MS);
   network.setOnline(false);
-  return { context, faults, patient, wokeAtMs: -Infinity };
+  return { context, faults, patient };
 }
 
 async function play(seed: number, story: Step[], tally: Tally<Situation>): Promise<void> {
-  const run = await setUp(seed, tally);
+  const run = await setUp(seed, story, tally);
   const { context, patient } = run;
   for (const step of story) {
     await playStep(run, step);
@@ -189,10 +190,7 @@ async function play(seed: number, story: Step[], tally: Tally<Situation>): Promi
 
   await recover(run);
   judge(run);
-  // What counts is what was stored, not what this run of the app remembers.
-  context.rig.kill();
-  restartIfDead(run);
-  judge(run);
+
   judgeRecords(context, patient.ownPatches);
 }
 
