@@ -39,7 +39,8 @@ export function createSteadyClock(clock: Clock, records: Pick<RecordStore, 'slot
   const offsetSlot = records.slot('alarms.clock', z.number());
   const marksSlot = records.slot('alarms.clockMarks', marksSchema);
   const marks = marksSlot.read() ?? { pins: {}, zeros: {} };
-  let offsetMs = offsetSlot.read() ?? 0;
+  const startOffsetMs = offsetSlot.read() ?? 0;
+  let offsetMs = startOffsetMs;
   let last = momentNow(clock);
   let latestMs = -Infinity;
   let jumps = 0;
@@ -93,7 +94,11 @@ export function createSteadyClock(clock: Clock, records: Pick<RecordStore, 'slot
     pin(name, wallMs) {
       const held = marks.pins[name];
       if (held?.wallMs === wallMs) return held.steadyMs;
-      const steadyMs = Math.min(nowMs(), wallMs + offsetMs);
+      // A time in the future was noted by an earlier run, before the clock was set back.
+      const steadyMs = Math.min(
+        nowMs(),
+        wallMs + (wallMs > last.wallMs ? startOffsetMs : offsetMs),
+      );
       marks.pins[name] = { wallMs, steadyMs };
       return steadyMs;
     },

@@ -49,9 +49,10 @@ function sensorConditions(facts: DeviceFacts): Condition[] {
   const judged = askFirst ? undefined : facts.judged.find(({ id }) => id === last?.id);
   const readMs = judged?.atMs ?? nowMs - (last?.ageMs ?? Infinity);
   const pairedMs = steady.pin('sensorPaired', sensor.pairedAtMs);
-  const dueMs = Math.max(readMs, pairedMs) + READING_GAP_MS + READING_GRACE_MS;
+  const hasRead = readMs >= pairedMs || takenMs >= sensor.pairedAtMs;
+  const dueMs = (hasRead ? readMs : pairedMs) + READING_GAP_MS + READING_GRACE_MS;
   // The server names the gap by the same time, so that the two make one alarm (A8).
-  const sinceMs = readMs >= pairedMs ? takenMs : Math.max(takenMs, sensor.pairedAtMs);
+  const sinceMs = hasRead ? takenMs : sensor.pairedAtMs;
   const simulated = isSimulatedSerial(sensor.serial) || undefined;
   const details = { message: MESSAGES.no_reading, simulated, sinceAt: toIso(sinceMs) };
   const gap = { subject: sensor.deviceId, cause: String(sinceMs), dueMs, details, askFirst };

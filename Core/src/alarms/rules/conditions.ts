@@ -18,6 +18,14 @@ function isAlarmOf(
   return alarm.code === condition.code && subject === condition.subject;
 }
 
+/** A silence ends with news, and never because its start is reckoned anew. */
+function sustains(condition: Condition, group: AlertGroup, nowMs: number): boolean {
+  const { code, cause, dueMs } = condition;
+  const wobbleMs = code.startsWith('patch_expir') ? EXPIRY_WOBBLE_MS : WOBBLE_MS;
+  const isSameCause = cause !== undefined && cause === group.cause;
+  return isAlarmOf(condition, group) && (isSameCause || dueMs <= nowMs + wobbleMs);
+}
+
 function ownGroups({ state, userId }: Step): AlertGroup[] {
   return openGroups(state.groups, userId).filter(
     ({ alarm: { code } }) => !isGlucoseCode(code) && code !== 'test',
@@ -48,18 +56,18 @@ function unusedId(step: Step, { code, subject, cause = subject }: Condition): st
 }
 
 function raiseCondition(step: Step, condition: Condition): AlertGroup | undefined {
-  const { code, subject, dueMs, details } = condition;
+  const { code, subject, cause, dueMs, details } = condition;
   const id = unusedId(step, condition);
   if (id === undefined) return undefined;
   const atMs = Number.isFinite(dueMs) ? Math.min(dueMs, step.nowMs) : step.nowMs;
   const alarm = { ...details, id, code, raisedAt: toIso(step.wallMs + atMs - step.nowMs) };
-  if (!isNoInsulin(code)) return raise(step, alarm, { subject, atMs });
+  if (!isNoInsulin(code)) return raise(step, alarm, { subject, cause, atMs });
   // One episode lasts across every cause, and across removing the patch (A12).
   const earlier = ownGroups(step).find((group) => isNoInsulin(group.alarm.code));
   const { sinceAt, injectionsEndAt } = earlier?.alarm ?? {};
   const episodeId = earlier ? episodeOf(earlier.alarm) : id;
   const episode = { episodeId, sinceAt: sinceAt ?? details.sinceAt ?? alarm.raisedAt };
-  return raise(step, { ...alarm, ...episode, injectionsEndAt }, { subject, atMs });
+  return raise(step, { ...alarm, ...episode, injectionsEndAt }, { subject, cause, atMs });
 }
 
 function askIfDue(step: Step, conditions: Condition[]): void {
@@ -96,10 +104,8 @@ export function followConditions(
   if (due.some(({ askFirst }) => askFirst)) state.askedMs = undefined;
 
   for (const group of ownGroups(step)) {
-    const { code, message, bolusCutShort } = group.alarm;
-    const slackMs = code.startsWith('patch_expir') ? EXPIRY_WOBBLE_MS : WOBBLE_MS;
-    const { details } =
-      state.conditions.find((one) => isAlarmOf(one, group) && one.dueMs <= nowMs + slackMs) ?? {};
+    const { message, bolusCutShort } = group.alarm;
+    const details = state.conditions.find((one) => sustains(one, group, nowMs))?.details;
     if (!details) {
       end(step, group, { endMessage: endings[group.subject ?? ''] });
       // The system sounded it from its booking, and it is over.

@@ -88,7 +88,7 @@ function mergeCopies(held: Alarm, copy: Alarm): Alarm {
   return { ...held, ...copy, endedAt: copy.endedAt ?? held.endedAt, seenBy, receivedBy };
 }
 
-type Arrival = Pick<AlertGroup, 'atMs' | 'endsFromMs' | 'subject'>;
+type Arrival = Pick<AlertGroup, 'atMs' | 'endsFromMs' | 'subject' | 'cause'>;
 
 /** What changes in a group that is given another copy of one of its alarms, or a new one. */
 function joining(group: AlertGroup, alarm: Alarm, arrival: Arrival): Partial<AlertGroup> {

@@ -36,6 +36,7 @@ export const groupSchema = z.object({
   injectionsEndMs: z.number().optional(),
   /** Of the condition that raised it. */
   subject: z.string().optional(),
+  cause: z.string().optional(),
   /** The latest acknowledgement, and everyone who marked it seen, in the whole run. */
   acknowledgedAt: z.string().optional(),
   seenBy: z.array(z.string()),
@@ -95,7 +96,7 @@ export interface Condition {
   code: AlarmCode | 'server_silent';
   /** The device or bolus that it is about. One alarm stays open for each code and subject. */
   subject: string;
-  /** With the code, it makes the alarm's id. The subject, unless given. */
+  /** The event that its time counts from. With the code, it or else the subject makes the alarm's id. */
   cause?: string;
   dueMs: number;
   details: Pick<AlarmData, 'message' | 'simulated' | 'deviceId' | 'sinceAt' | 'bolusCutShort'>;

@@ -202,4 +202,13 @@ export const CONDITIONS: Scenario[] = [
     ],
     sounds: '0 reservoir_low, 0 occlusion, 2 reservoir_low',
   },
+  {
+    title: 'A3: a gap ends with a new reading, and not because the last one is dated anew',
+    events: [
+      [0, 'conditions', 'patient', [{ code: 'no_reading', cause: '1', dueMin: 0 }]], [1, 'answer', 'both'],
+      [2, 'conditions', 'patient', [{ code: 'no_reading', cause: '1', dueMin: 10 }]], [11, 'expect', 'both', { active: [{}] }],
+      [12, 'conditions', 'patient', [{ code: 'no_reading', cause: '2', dueMin: 32 }]], [12, 'expect', 'both', { active: [] }],
+    ],
+    sounds: '0 no_reading',
+  },
 ];
