@@ -8,6 +8,7 @@ import {
   parseInsulin,
   parseNumber,
   parseSensitivity,
+  printSum,
   suggestBolus,
 } from '../src';
 
@@ -146,5 +147,17 @@ test.each([
   'C9: a value with more decimals than screens show is refused, not rounded',
   (parsed, message) => {
     expect(parsed).toEqual({ ok: false, message });
+  },
+);
+
+test.each([{ carbRatio: 0 }, { sensitivity: 0 }, { targetHigh: 1e30 }])(
+  'S11: a synced calculation with %j is printed as it was stored',
+  (odd) => {
+    const calculation = { carbsU: 5, correctionU: 1, activeU: 2, ...settings, ...odd };
+    expect(printSum({ carbsG: 60, calculation, suggestedU: 4 })).toMatchObject({
+      carbsU: 5,
+      bolusesU: 2,
+      totalU: 4,
+    });
   },
 );

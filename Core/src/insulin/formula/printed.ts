@@ -77,19 +77,32 @@ function nearestRounding(terms: Fraction[], fits: (total: Fraction) => boolean):
   return ranked.find((rounded) => fits(sum(rounded))) ?? ranked[0] ?? [];
 }
 
+/** The API takes any numbers here from other software, even a carb ratio of 0. */
+function canBeRedone({ carbRatio, sensitivity, ...others }: Calculation): boolean {
+  const figures = [carbRatio, sensitivity, ...Object.values(others)];
+  const isHuge = figures.some((figure) => Math.abs(Number(figure)) > Number.MAX_SAFE_INTEGER);
+  return !isHuge && Math.min(carbRatio, sensitivity) >= 1;
+}
+
 /**
  * Each term goes to the nearest hundredth, unless the printed terms would then give another dose:
  * 3.004 U active would print "6.00 − 3.00" beside 2.95, so it is printed as 3.01.
  */
 export function printSum(calculated: Calculated): PrintedSum {
   const { carbsG, calculation, suggestedU } = calculated;
-  const { activeU, injectedU = 0, unconfirmedU = 0 } = calculation;
+  const { carbsU, correctionU, activeU, injectedU = 0, unconfirmedU = 0 } = calculation;
+  const bolusesU = Math.max(0, activeU - injectedU - unconfirmedU);
+  if (!canBeRedone(calculation)) {
+    const totalU = carbsU + correctionU - activeU;
+    return { carbsU, correctionU, bolusesU, injectedU, unconfirmedU, totalU };
+  }
+
   const glucoseMgdl = calculation.glucoseMgdl ?? calculated.glucoseMgdl;
   const { carbs, correction } = insulinNeeded({ carbsG, glucoseMgdl }, calculation);
   const gives = (added: Fraction, subtracted: Fraction): boolean =>
     roundDose(added.sub(subtracted)) === suggestedU;
 
-  const parts = [Math.max(0, activeU - injectedU - unconfirmedU), injectedU, unconfirmedU];
+  const parts = [bolusesU, injectedU, unconfirmedU];
   const active = nearestRounding(parts.map(exact), (total) => gives(carbs.add(correction), total));
   const needed = nearestRounding([carbs, correction], (total) => gives(total, sum(active)));
   const at = (terms: Fraction[], index: number): number => terms[index]?.valueOf() ?? 0;
