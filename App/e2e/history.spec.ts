@@ -149,9 +149,9 @@ test('All folds sensor readings into rows that open, and a doubtful reading says
   await expect
     .poll(async () => (await topToBottom(page)).map(({ words }) => words))
     .toEqual([
-      '11 sensor readings13:05–13:55113–123',
+      '11 sensor readings13:05–13:55113–123mg/dL',
       'Injection13:024.00 U',
-      '13 sensor readings12:00–13:00100–112',
+      '13 sensor readings12:00–13:00100–112mg/dL',
       'Glucose11:55 · Meter · Too hot or cold · Time unsure480 mg/dL',
     ]);
   await rows(page, 'glucose').click();
