@@ -59,6 +59,7 @@ export function RunRow({ events, open, unit, onPress }: RunRowProps): ReactNode 
       tone="muted"
       title={title}
       detail={[note, events.some(isSimulated) && 'Simulated'].filter(Boolean).join(' · ')}
+      expanded={open}
       trailing={
         <View className="flex-row items-center gap-1">
           <View className="shrink items-end">

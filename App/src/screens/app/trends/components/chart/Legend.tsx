@@ -31,7 +31,7 @@ function Key({ label, shape, tone, opacity }: LegendKey): ReactNode {
 /** The heading of one plot, with what its marks mean. */
 export function Legend({ title, keys }: { title?: string; keys: LegendKey[] }): ReactNode {
   return (
-    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+    <View className="mt-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
       {title && (
         <Caption tone="default" className="shrink grow font-medium">
           {title}
