@@ -5,6 +5,7 @@ import {
   MINUTE_MS,
   recordTime,
   type BasalProgram,
+  type Device,
   type GlucoseReading,
   type GlucoseUnit,
   type SyncRecord,
@@ -26,6 +27,12 @@ function programFacts({ name, segments }: Omit<BasalProgram, 'active'>): Fact[] 
     return [`From ${formatMinuteOfDay(startMinute)}`, `${formatUnits(rateUph)} U/h`];
   });
   return [['Name', name], ...rates, ['Daily total', `${formatUnits(dailyTotalU(segments))} U`]];
+}
+
+const CONDITIONS = { occluded: 'Blocked', empty: 'Empty', expired: 'Expired', stopped: 'Stopped' };
+
+function deviceState({ state, condition }: Device): string {
+  return condition && state !== 'removed' ? CONDITIONS[condition] : capitalised(state);
 }
 
 /** What to know before relying on a reading, a sentence each. */
@@ -98,7 +105,7 @@ export function eventFacts(event: SyncRecord, unit: GlucoseUnit, nowMs: number):
       case 'device':
         return [
           ['Serial number', data.serial],
-          ['State', capitalised(data.state)],
+          ['State', deviceState(data)],
           ['Reservoir', units(data.reservoirUnits)],
           ['Expires', when(data.expiresAt)],
           ['Removed', when(data.removedAt)],
