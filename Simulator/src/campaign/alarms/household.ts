@@ -154,7 +154,10 @@ export function createHousehold(
       update();
       count(tally.totals, 'sounds');
       noteSound(household, who, notification);
-      const violation = judge.heard(notification.code ?? notification.title);
+      const violation = judge.heard(
+        notification.code ?? notification.title,
+        notification.level === 'warning',
+      );
       if (violation) fail(violation);
       update();
     };

@@ -1,14 +1,13 @@
-import { MINUTE_MS, SECOND_MS } from '@companion/core';
+import { MINUTE_MS } from '@companion/core';
 import { answer, isCalling, shortenQuiet } from './expectation';
 import type { Dangers, Tracked } from './judge';
 import type { Reading } from './news';
-import { TABLE, type Danger } from './table';
+import { EARLY_MS, HIGH_AGAIN_MS, TABLE, type Danger } from './table';
 
 /** A little under the gap that breaks a stretch (A2). After it, the phone cannot be sure of a low. */
 const SURE_FOR_MS = 19 * MINUTE_MS;
-const HIGH_AGAIN_MS = 30 * MINUTE_MS;
+
 const FURTHER_FALL_MGDL = 10;
-const EARLY_MS = 5 * SECOND_MS;
 
 const SIDES = [
   {

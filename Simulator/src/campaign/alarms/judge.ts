@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@companion/core';
+import { HOUR_MS, MINUTE_MS } from '@companion/core';
 import { Violation } from '../campaign';
 import {
   answer,
@@ -13,12 +13,10 @@ import {
 } from './expectation';
 import { createGlucoseJudge } from './judge-glucose';
 import type { Condition, News } from './news';
-import { DANGERS, dangerOf, GRACE_MS, TABLE, type Danger } from './table';
+import { DANGERS, dangerOf, EARLY_MS, GRACE_MS, HIGH_AGAIN_MS, TABLE, type Danger } from './table';
 
 /** Repeats must sound from bookings for at least this long after the app has stopped (A7). */
 const BOOKED_MS = HOUR_MS;
-/** The app and the judge count a period from moments this far apart at most. */
-const EARLY_MS = 5 * SECOND_MS;
 
 /**
  * Each danger is followed twice. `must` takes the narrowest reading of the rulings and finds
@@ -52,7 +50,7 @@ export interface Judge {
   learn(news: News): void;
   /** The person answered every alert of this danger. */
   answered(danger: Danger, quietMs?: number): void;
-  heard(code: string): Violation | undefined;
+  heard(code: string, isWarning: boolean): Violation | undefined;
   /** `keepsBookings` is false when the phone was switched off. */
   stopped(keepsBookings: boolean): void;
   resumed(how: { isStart: boolean; wasClockSetBack: boolean }): void;
@@ -83,6 +81,9 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
   let injectionsUntilMs = -Infinity;
   /** When the phone last learned of a danger, even a quiet one. */
   let learnedAtMs = -Infinity;
+  /** When a summary of missed warnings last sounded. It also covers those that follow at once. */
+  let summaryAtMs = -Infinity;
+  let startedAtMs = -Infinity;
 
   const dangers: Dangers = {
     of,
@@ -93,7 +94,8 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
     },
     endSurely(tracked) {
       // A call-back that falls due in the same instant as the end need not sound.
-      if (tracked.must.lastSoundMs === -Infinity && !tracked.isUnheard) silence(tracked.must);
+      const isOwed = tracked.isUnheard && now() > summaryAtMs + GRACE_MS;
+      if (tracked.must.lastSoundMs === -Infinity && !isOwed) silence(tracked.must);
       end(tracked.must, TABLE[tracked.danger], now());
       tracked.isUnheard &&= isCalling(tracked.must, now());
     },
@@ -157,11 +159,13 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
     tracked.isUnheard = false;
   }
 
-  function heard(code: string): Violation | undefined {
+  function heard(code: string, isWarning: boolean): Violation | undefined {
     if (code === 'missed') {
       const isLate =
         now() <= Math.max(learnedAtMs + GRACE_MS, ...all.map((one) => one.freshUntilMs));
-      for (const tracked of all) if (tracked.isUnheard && !tracked.must.holds) noteSound(tracked);
+      if (isWarning) summaryAtMs = now();
+      for (const tracked of all)
+        if (isWarning && tracked.isUnheard && !tracked.must.holds) noteSound(tracked);
       return isLate ? undefined : new Violation(`the ${who} heard of missed alarms without cause`);
     }
     const danger = dangerOf(code);
@@ -169,7 +173,13 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
       return new Violation(`the ${who} heard ${danger ?? code} without cause`);
     }
     noteSound(of[danger]);
-    return undefined;
+    // A high at start-up may be the one from before, with a newer stretch still to have its sound.
+    if (danger === 'glucose_high' && now() <= startedAtMs + GRACE_MS) {
+      answer(of[danger].may, now() + HIGH_AGAIN_MS - GRACE_MS);
+    }
+    return isWarning === TABLE[danger].isWarning
+      ? undefined
+      : new Violation(`the ${who} heard ${danger} at the wrong level`);
   }
 
   function dueMs({ danger, must }: Tracked): number {
@@ -194,6 +204,7 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
     resumed({ isStart, wasClockSetBack }) {
       if (audible.untilMs < now()) audible.fromMs = now();
       audible.untilMs = Infinity;
+      if (isStart) startedAtMs = now();
       for (const tracked of all) {
         const { must, may, danger } = tracked;
         // The app cannot tell how much time has passed, so a quiet period may end now or start over.

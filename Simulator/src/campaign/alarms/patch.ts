@@ -23,6 +23,8 @@ export interface WornPatch {
   expireIn(ms: number): void;
   /** A bolus that the patch takes or does not, and in either case does not answer. */
   sendUnansweredBolus(isTaken: boolean): Promise<void>;
+  /** A correction is news, and need not count as lasting once the patient has answered it. */
+  answerCorrection(): void;
   onReceived(): void;
   conditions(): Conditions;
 }
@@ -47,7 +49,8 @@ export function wearPatch(patient: Person<PatientEngine>, rig: Rig): WornPatch {
   /** An earlier patch had stopped delivering, and basal has not run since. */
   let stoppedBefore: Certainty = 'absent';
   let noBasalSince: Mark | undefined;
-  let bolus: { sent: Mark; isTaken: boolean; outcome?: 'heard' | 'removed' } | undefined;
+  let bolus:
+    { sent: Mark; isTaken: boolean; outcome?: 'heard' | 'removed'; isKnown?: true } | undefined;
 
   function isInReach(): boolean {
     const { silent, dropsReplies } = paired?.device.panel.getState().faults ?? {};
@@ -102,14 +105,15 @@ export function wearPatch(patient: Person<PatientEngine>, rig: Rig): WornPatch {
 
   function bolusConditions(): Conditions {
     if (!bolus) return {};
-    const { sent, outcome, isTaken } = bolus;
+    const { sent, outcome, isTaken, isKnown } = bolus;
+    const corrected = outcome === 'heard' && isTaken ? 'sure' : 'absent';
     // A restart makes it unconfirmed before its 10 s are over (D4).
     const waited = surest('possible', patient.hasPassed(sent, { ms: ANSWER_MS }));
     const overdue = outcome === 'heard' ? 'absent' : waited;
     return {
       bolus_unconfirmed: condition(outcome ? atMostPossible(overdue) : overdue, String(sent.atMs)),
       bolus_corrected: condition(
-        outcome === 'heard' && isTaken ? 'sure' : 'absent',
+        isKnown ? atMostPossible(corrected) : corrected,
         String(sent.atMs),
       ),
     };
@@ -171,6 +175,10 @@ export function wearPatch(patient: Person<PatientEngine>, rig: Rig): WornPatch {
       paired?.device.setFaults(isTaken ? { dropsReplies: true } : { silent: true });
       demand(calculator.send(review.value, 2).ok, 'a bolus could not be sent');
       bolus = { sent: patient.mark(), isTaken };
+    },
+
+    answerCorrection() {
+      if (bolus?.outcome) bolus.isKnown = true;
     },
 
     onReceived() {

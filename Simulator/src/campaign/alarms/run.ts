@@ -108,6 +108,7 @@ function answer(run: Run, who: Who, onlyFirst: boolean): void {
     if (onlyFirst && danger !== first) continue;
     for (const { id, alarm } of unanswered) if (dangerOf(alarm.code) === danger) alerts.answer(id);
     judge.answered(danger);
+    if (who === 'patient' && danger === 'bolus_corrected') run.patch?.answerCorrection();
   }
 }
 

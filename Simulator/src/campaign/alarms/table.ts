@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@companion/core';
+import { MINUTE_MS, SECOND_MS } from '@companion/core';
 
 // The table of sounds, written out again so that the judge shares nothing with the app's rules.
 
@@ -45,6 +45,12 @@ const NO_INSULIN_CODES = ['occlusion', 'reservoir_empty', 'patch_expired', 'no_b
 export function dangerOf(code: string): Danger | undefined {
   return NO_INSULIN_CODES.includes(code) ? 'no_insulin' : DANGERS.find((danger) => danger === code);
 }
+
+/** A high does not sound again within this time. */
+export const HIGH_AGAIN_MS = 30 * MINUTE_MS;
+
+/** The app and the judge count a period from moments this far apart at most. */
+export const EARLY_MS = 5 * SECOND_MS;
 
 /** How late a sound may be. */
 export const GRACE_MS = MINUTE_MS;

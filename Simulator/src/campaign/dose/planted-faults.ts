@@ -23,6 +23,20 @@ export const DOSE_FAULTS: PlantedFault[] = [
     ],
   },
   {
+    name: 'D1: another dose than the confirmed one is sent',
+    edits: [
+      [GATE, 'pulses: toPulses(order.requestedU)', 'pulses: toPulses(order.suggestedU) || 1'],
+    ],
+  },
+  {
+    name: 'D2: a bolus that was cut short is recorded in full',
+    edits: [[REPORTS, 'deliveredU: toUnits(event.pulses)', 'deliveredU: entry.details.requestedU']],
+  },
+  {
+    name: 'D3: unconfirmed insulin is not shown',
+    edits: [['insulin/pump/doses.ts', 'toUnits(unconfirmedPulses)', '0']],
+  },
+  {
     name: 'D3: a bolus with no answer is called not given',
     edits: [
       [
@@ -73,7 +87,7 @@ export const DOSE_FAULTS: PlantedFault[] = [
     edits: [[GATE, 'patchBlock(conditions())', 'bolusBlock(conditions())']],
   },
   {
-    name: 'D9: an event that is read twice counts twice',
+    name: 'D9: an event that is read twice is applied twice',
     edits: [[REPORTS, 'status.firstEvent + index !== patch.eventsRead', 'false']],
   },
   {
@@ -113,7 +127,7 @@ export const DOSE_FAULTS: PlantedFault[] = [
     edits: [[RECHECK, 'beforeU === nowU', 'true']],
   },
   {
-    name: 'C9: the gate does not check the maximum again',
+    name: 'C9: a dose over the maximum passes',
     edits: [[BLOCKS, 'doseU > maxU', 'false']],
   },
   {
