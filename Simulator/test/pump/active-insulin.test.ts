@@ -82,7 +82,8 @@ describe('time that no clock proves', () => {
     bench.pump.confirmDoseAge();
     expect(activeU(bench)).toBe(0);
     bench.outOfRange(false);
-    await bench.wait(2000);
+    await bench.wait(5000);
+    expect(bench.state.patch?.link).toBe('connected');
     expect([askedHours(bench), activeU(bench)]).toEqual([undefined, 4]);
     expect(bench.pump.lastDose()?.ageMs).toBeLessThan(MINUTE_MS);
   });
