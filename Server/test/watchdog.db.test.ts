@@ -178,3 +178,10 @@ it('S9: is neither held off nor set off by simulated devices, once one is real',
   await later(30 * MINUTE_MS, swept);
   expect(await alarmsOf(bare.caregiver, bare.patient)).toEqual([]);
 });
+
+it('S11: raises an alarm that a phone can read, whatever the sender’s clock showed', async () => {
+  const { patient, caregiver } = await registerPair(server.url);
+  const watching = await watch(caregiver);
+  await patient.push([reading()], '9999-12-31T00:00:00Z');
+  await eventually(() => expect(watching.alarms[0]?.record.data.code).toBe('no_reading'));
+});

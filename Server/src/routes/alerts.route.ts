@@ -7,7 +7,7 @@ import { requireSignIn } from '../middleware/require-sign-in';
 import { BEARER, jsonBody, jsonReply, REFUSAL } from '../schemas/http.schema';
 import { users } from '../schemas/tables.schema';
 import { createOverview, createPollMemory } from '../services/overview.service';
-import { attend, hearPhones } from '../services/presence.service';
+import { renewPresence, notePhonesHeard } from '../services/presence.service';
 import { confirm } from '../services/receipt.service';
 import { skipConfirmed, waitingAlarms } from '../services/relay.service';
 import { resumeWatch } from '../services/watchdog.service';
@@ -53,8 +53,8 @@ export function alertRoutes({ runtime, signIns, stream }: Services): Router {
     async (c) => {
       const { caller } = c.var;
       const { muted, changes, since } = c.req.valid('query');
-      await attend(runtime, [{ id: caller.signInId, caller, muted: muted === 'true' }]);
-      await hearPhones(runtime, [caller]);
+      await renewPresence(runtime, [{ id: caller.signInId, caller, muted: muted === 'true' }]);
+      await notePhonesHeard(runtime, [caller]);
       await skipConfirmed(db, caller);
       const alarms = await waitingAlarms(db, caller);
       const overview = polls.take(caller, since) ?? createOverview(caller, changes === 'true');

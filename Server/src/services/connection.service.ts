@@ -12,7 +12,7 @@ import type { WebSocket } from 'ws';
 import type { Caller, Runtime } from '../types/app.types';
 import type { Topic } from './notice.service';
 import { createOverview } from './overview.service';
-import type { Attendee } from './presence.service';
+import type { Presence } from './presence.service';
 import { confirm } from './receipt.service';
 import { skipConfirmed, waitingAlarms } from './relay.service';
 
@@ -20,7 +20,7 @@ const RETRY_MS = 500;
 const UNREAD_BYTES = 8 * 1024 * 1024;
 
 /** One signed-in socket. */
-export interface Connection extends Attendee {
+export interface Connection extends Presence {
   readonly socket: WebSocket;
   /** Sends what has changed, unless the client already has it. */
   refresh(topic: Exclude<Topic, 'signIns'>): void;
@@ -29,6 +29,8 @@ export interface Connection extends Attendee {
   /** Sends an alarm that has just been stored, without searching for it first. */
   offer(delivery: AlarmDelivery): void;
   receive(reply: StreamReply): void;
+  /** Resolves once no query of its own is under way. */
+  idle(): Promise<void>;
   /** Whether the app has said anything since the last heartbeat. */
   isAnswering(): boolean;
   /** Sends a heartbeat, and again whatever was not confirmed since the one before. */
@@ -165,6 +167,7 @@ export function createConnection(
     offer(delivery) {
       if (isGreeted && overview.knows(delivery.patientId)) deliver([delivery]);
     },
+    idle: async () => working,
     isAnswering: () => unansweredBeats === 0,
     receive(reply) {
       unansweredBeats = 0;

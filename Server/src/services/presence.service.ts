@@ -9,7 +9,7 @@ import { notify, notifying } from './notice.service';
 export const HEARD_TOLD_MS = 2 * MINUTE_MS;
 
 /** A socket, or a sign-in that polls. */
-export interface Attendee {
+export interface Presence {
   id: string;
   caller: Caller;
   /** Its presence lapses at once, and the next sweep tells the patients. */
@@ -17,7 +17,7 @@ export interface Attendee {
 }
 
 /** Tells patients that a caregiver may have become reachable, or ceased to be. */
-async function announce(db: Sql, rows: { signInId: string }[]): Promise<void> {
+async function notifyPatients(db: Sql, rows: { signInId: string }[]): Promise<void> {
   if (rows.length === 0) return;
   const signInIds = sql.param(rows.map((row) => row.signInId));
   await notify(
@@ -32,7 +32,7 @@ async function announce(db: Sql, rows: { signInId: string }[]): Promise<void> {
  * Notes that these patients' phones were heard, no more often than the watchdog's grace allows for.
  * A phone that the watchdog had reported as silent is looked at again at once.
  */
-export async function hearPhones({ db, timing }: Runtime, callers: Caller[]): Promise<void> {
+export async function notePhonesHeard({ db, timing }: Runtime, callers: Caller[]): Promise<void> {
   const phones = callers.filter(({ role }) => role === 'patient');
   if (phones.length === 0) return;
   const nowMs = sql`${Date.now()}::bigint`;
@@ -63,9 +63,12 @@ export async function hearPhones({ db, timing }: Runtime, callers: Caller[]): Pr
 }
 
 /** Marks them as reachable for a while. Resolves to the ids of those whose sign-in still stands. */
-export async function attend({ db, timing }: Runtime, attendees: Attendee[]): Promise<Set<string>> {
+export async function renewPresence(
+  { db, timing }: Runtime,
+  clients: Presence[],
+): Promise<Set<string>> {
   const given = JSON.stringify(
-    attendees.map(({ id, caller, muted }) => ({
+    clients.map(({ id, caller, muted }) => ({
       id,
       sign_in_id: caller.signInId,
       for_ms: muted ? 0 : timing.presenceMs,
@@ -83,7 +86,7 @@ export async function attend({ db, timing }: Runtime, attendees: Attendee[]): Pr
   const { rows } = await db.execute<Record<'id' | 'signInId', string> & { arrived: boolean }>(
     renewal,
   );
-  await announce(
+  await notifyPatients(
     db,
     rows.filter((row) => row.arrived),
   );
@@ -91,14 +94,14 @@ export async function attend({ db, timing }: Runtime, attendees: Attendee[]): Pr
 }
 
 async function remove(db: Sql, which: SQL): Promise<void> {
-  await announce(db, await db.delete(presence).where(which).returning());
+  await notifyPatients(db, await db.delete(presence).where(which).returning());
 }
 
-export function leave(db: Sql, attendeeId: string): Promise<void> {
-  return remove(db, eq(presence.id, attendeeId));
+export function endPresence(db: Sql, presenceId: string): Promise<void> {
+  return remove(db, eq(presence.id, presenceId));
 }
 
 /** Covers phones that stopped polling, and the sockets of a server that was killed. */
-export function dropAbsent(db: Sql): Promise<void> {
+export function dropLapsedPresence(db: Sql): Promise<void> {
   return remove(db, lte(presence.until, sql`now()`));
 }

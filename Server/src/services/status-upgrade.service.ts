@@ -5,7 +5,7 @@ import type { Sql } from '../types/database.types';
 import type { Moment, PatientStatus } from '../types/status.types';
 import { changeFeed, type Feed } from './feed.service';
 import { advanceStatus, hasSensor } from './status.service';
-import { setNextLook } from './watchdog.service';
+import { setNextCheck } from './watchdog.service';
 
 /** Migration 0001 marks each status that was written without the present fields. */
 const IS_OUTDATED = sql`status ? 'outdated'`;
@@ -64,7 +64,7 @@ async function rebuild({ db, timing }: Runtime, feed: Feed): Promise<void> {
     status.gapDueMs = Math.max(status.heard.serverMs + timing.gapMs, Date.now()) + timing.graceMs;
   }
   feed.status = status;
-  setNextLook(feed, timing);
+  setNextCheck(feed, timing);
 }
 
 /** Works out anew, from their records, the statuses that an earlier release left. */

@@ -29,7 +29,9 @@ const MOST_ALARM_CODES = 32;
 /** Places a record on the server's clock, by its age when the upload was sent. */
 function dateOf(record: SyncRecord, sent: Moment): Dated {
   const phoneMs = recordMs(record);
-  const serverMs = sent.serverMs - Math.max(0, sent.phoneMs - phoneMs);
+  const ageMs = Math.max(0, sent.phoneMs - phoneMs);
+  // A sender's clock can show any year, and a phone could not read every date that would follow.
+  const serverMs = Math.max(sent.serverMs - ageMs, LIMITS.timeMs.min);
   const dated: Dated = { id: record.id, phoneMs, serverMs };
   const isAhead = phoneMs > sent.phoneMs + LIMITS.clockToleranceMs;
   if (isAhead || (record.type === 'glucose' && record.data.ageUnsure)) dated.unsure = true;

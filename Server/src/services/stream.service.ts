@@ -12,7 +12,7 @@ import { SERVER_LIMITS } from '../config/limits.config';
 import type { Runtime } from '../types/app.types';
 import { createConnection, type Connection } from './connection.service';
 import { NOTIFY_CHANNEL, readPayload } from './notice.service';
-import { attend, hearPhones, leave } from './presence.service';
+import { renewPresence, notePhonesHeard, endPresence } from './presence.service';
 import { SIGN_IN_AGAIN, type SignIns } from './sign-in.service';
 
 const HELLO_WITHIN_MS = 10 * SECOND_MS;
@@ -24,7 +24,7 @@ const BETWEEN_BEATS_MS = 8;
 export interface Stream {
   accept(socket: WebSocket): void;
   beat(): Promise<void>;
-  /** Resolves once the sockets that have closed no longer count as reachable. */
+  /** Resolves once the sockets that have closed no longer count as reachable, and run no query. */
   departed(): Promise<void>;
 }
 
@@ -53,12 +53,12 @@ export async function openStream(runtime: Runtime, signIns: SignIns): Promise<St
   /** Renews their presence, and closes those whose sign-in has ended. Resolves to the rest. */
   async function check(connections: Connection[]): Promise<Connection[]> {
     if (connections.length === 0) return [];
-    const standing = await attend(runtime, connections);
+    const standing = await renewPresence(runtime, connections);
     for (const { id, socket } of connections) {
       if (!standing.has(id)) socket.close(STREAM_UNAUTHORIZED, SIGN_IN_AGAIN);
     }
     const answering = connections.filter((connection) => connection.isAnswering());
-    await hearPhones(
+    await notePhonesHeard(
       runtime,
       answering.map(({ caller }) => caller),
     );
@@ -68,8 +68,9 @@ export async function openStream(runtime: Runtime, signIns: SignIns): Promise<St
     return connections.filter(({ socket }) => socket.readyState === socket.OPEN);
   }
 
-  function depart({ id }: Connection): void {
-    const departure = leave(runtime.db, id)
+  function depart({ id, idle }: Connection): void {
+    const departure = endPresence(runtime.db, id)
+      .then(idle)
       .catch(report)
       .finally(() => departures.delete(departure));
     departures.add(departure);
@@ -94,7 +95,7 @@ export async function openStream(runtime: Runtime, signIns: SignIns): Promise<St
     });
     await check([connection]);
     // It may have been polling, and must not count as reachable for that after this socket closes.
-    await leave(runtime.db, caller.signInId);
+    await endPresence(runtime.db, caller.signInId);
     await connection.refreshAll();
   }
 

@@ -1,8 +1,6 @@
 import {
   HOUR_MS,
   isSimulated,
-  isWithin,
-  LIMITS,
   MINUTE_MS,
   toIso,
   type DataOf,
@@ -104,8 +102,7 @@ function glucoseFacts(
   });
   return {
     latestGlucose: glucose.unsure ? { ...latest, ageUnsure: true } : latest,
-    // A reading from before the year 2000 by the server's clock is merely very old.
-    glucoseObservedAt: toIso(Math.max(glucose.serverMs, LIMITS.timeMs.min)),
+    glucoseObservedAt: toIso(glucose.serverMs),
     recentGlucose,
   };
 }
@@ -119,8 +116,7 @@ export async function recordFacts(db: Sql, patientId: string): Promise<RecordFac
 
   function dataOf<T extends RecordType>(type: T, dated?: Dated): DataOf<T> | undefined {
     const record = dated && named.get(dated.id);
-    if (!dated || record?.type !== type || !isWithin(dated.serverMs, LIMITS.timeMs))
-      return undefined;
+    if (!dated || record?.type !== type) return undefined;
     return onServerClock(record.data, clockOffsetMs(dated)) as DataOf<T>;
   }
   const all = <T extends 'bolus' | 'injection'>(type: T): DataOf<T>[] =>

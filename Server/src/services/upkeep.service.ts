@@ -10,7 +10,7 @@ import {
   signIns,
 } from '../schemas/tables.schema';
 import type { Runtime } from '../types/app.types';
-import { dropAbsent } from './presence.service';
+import { dropLapsedPresence } from './presence.service';
 import { RELAY_WINDOW } from './relay.service';
 import { continueRemovals } from './removal.service';
 import { endSignIns, SIGN_IN_IDLE_MS } from './sign-in.service';
@@ -45,7 +45,7 @@ export function startUpkeep(runtime: Runtime, stream: Stream): () => Promise<voi
 
   async function sweep(): Promise<void> {
     try {
-      await dropAbsent(runtime.db);
+      await dropLapsedPresence(runtime.db);
     } catch (error) {
       answeringSinceMs = Date.now();
       throw error;

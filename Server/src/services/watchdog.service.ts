@@ -77,7 +77,7 @@ function silenceDueMs({ status, phoneHeardAtMs }: Feed, { gapMs, graceMs }: Timi
   return isWatched ? phoneHeardAtMs + gapMs + graceMs : Infinity;
 }
 
-export function setNextLook(feed: Feed, timing: Timing): void {
+export function setNextCheck(feed: Feed, timing: Timing): void {
   const dueMs = Math.min(feed.status.gapDueMs ?? Infinity, silenceDueMs(feed, timing));
   feed.silentAtMs = dueMs === Infinity ? null : dueMs;
 }
@@ -94,7 +94,7 @@ async function endSilence(feed: Feed): Promise<void> {
   await end(feed, 'silenceAlarmId');
 }
 
-async function hearPhone(feed: Feed): Promise<void> {
+async function notePhoneHeard(feed: Feed): Promise<void> {
   feed.phoneHeardAtMs = Date.now();
   await endSilence(feed);
 }
@@ -106,7 +106,7 @@ export async function followUpload(
   timing: Timing,
 ): Promise<void> {
   const { heard, phoneSignInId = signInId } = feed.status;
-  if (phoneSignInId === signInId && stored.length > 0) await hearPhone(feed);
+  if (phoneSignInId === signInId && stored.length > 0) await notePhoneHeard(feed);
   if (!hasPatch(feed.status)) await end(feed, 'silenceAlarmId');
 
   const heardAnew = heard !== undefined && heard !== before.heard;
@@ -130,7 +130,7 @@ export async function followUpload(
   if (heard !== before.heard || gapAlarmId !== before.gapAlarmId || sensor !== before.sensor) {
     setGapDue(feed, timing);
   }
-  setNextLook(feed, timing);
+  setNextCheck(feed, timing);
 }
 
 async function phoneIsSignedIn(db: Sql, { status }: Feed): Promise<boolean> {
@@ -142,14 +142,14 @@ export function resumeWatch(runtime: Runtime, caller: Caller): Promise<void> {
   return changeFeed(runtime, caller.userId, async (feed) => {
     if (await phoneIsSignedIn(runtime.db, feed)) return;
     feed.status.phoneSignInId = caller.signInId;
-    await hearPhone(feed);
+    await notePhoneHeard(feed);
     setGapDue(feed, runtime.timing);
-    setNextLook(feed, runtime.timing);
+    setNextCheck(feed, runtime.timing);
   });
 }
 
 /** Decides anew what is due: a reading, a heartbeat or another server may have come first. */
-async function look({ db, timing }: Runtime, feed: Feed): Promise<void> {
+async function checkSilence({ db, timing }: Runtime, feed: Feed): Promise<void> {
   if (!(await phoneIsSignedIn(db, feed))) {
     // Caregivers are told of that instead.
     feed.silentAtMs = null;
@@ -159,10 +159,9 @@ async function look({ db, timing }: Runtime, feed: Feed): Promise<void> {
   if ((heardMs ?? 0) > (feed.status.alertedAtMs ?? Infinity)) await endSilence(feed);
 
   const { heard, patch, gapDueMs = Infinity } = feed.status;
-  if (gapDueMs <= Date.now()) {
+  if (heard && gapDueMs <= Date.now()) {
     delete feed.status.gapDueMs;
-    const firstId = heard && noReadingAlarmId(patientId, heard.phoneMs);
-    const id = heard && firstId && (await raise(feed, 'no_reading', firstId, heard));
+    const id = await raise(feed, 'no_reading', noReadingAlarmId(patientId, heard.phoneMs), heard);
     feed.status.gapAlarmId = id;
   }
   if (heardMs !== null && silenceDueMs(feed, timing) <= Date.now()) {
@@ -171,7 +170,7 @@ async function look({ db, timing }: Runtime, feed: Feed): Promise<void> {
     const id = await raise(feed, 'phone_silent', firstId, since);
     feed.status = { ...feed.status, silenceAlarmId: id, alertedAtMs: Date.now() };
   }
-  setNextLook(feed, timing);
+  setNextCheck(feed, timing);
 }
 
 /** Alerts the caregivers of each patient whose sensor or phone has gone silent (A8). */
@@ -183,8 +182,10 @@ export async function raiseSilences(runtime: Runtime): Promise<void> {
     .orderBy(feeds.silentAtMs)
     .limit(PATIENTS_PER_SWEEP);
   for (const { userId } of due) {
-    await changeFeed(runtime, userId, (feed) => look(runtime, feed)).catch((err: unknown) => {
-      runtime.log.error({ err }, 'The watchdog failed for one patient');
-    });
+    await changeFeed(runtime, userId, (feed) => checkSilence(runtime, feed)).catch(
+      (err: unknown) => {
+        runtime.log.error({ err }, 'The watchdog failed for one patient');
+      },
+    );
   }
 }

@@ -158,9 +158,9 @@ export function createSync(options: SyncOptions): Sync & Service {
   /** Asks for everything, unless the server is telling of changes itself. */
   function catchUp(): void {
     if (watch.mustAsk() || hasFailed || needsRefetch()) return void run(EVERYTHING);
-    if (records.outboxSize() > 0) return void run(['upload']);
-    if (!running) position.update({ lastSyncAtMs: clock.wallMs() });
     timers.poll.start(POLL_MS);
+    if (records.outboxSize() > 0) void run(['upload']);
+    else if (!running) position.update({ lastSyncAtMs: clock.wallMs() });
   }
 
   const timers = {

@@ -48,7 +48,7 @@ export const patientSummarySchema = z.object({
   lastBasalSpan: readableOrAbsent(basalSpanSchema),
   /** The latest temp basal, if it was running when the phone last told of it. */
   tempBasal: readableOrAbsent(tempBasalSchema),
-  /** When the server last heard from the patient's phone, to within two minutes. */
+  /** When the server last heard from the patient's phone, to within a few minutes. */
   phoneHeardAt: readableOrAbsent(timeSchema),
   /** Anything but `on` means that no glucose alarm will come from this patient. */
   monitoring: z.enum(['on', 'signedOut', 'noSensor']),
