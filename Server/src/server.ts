@@ -21,6 +21,8 @@ import type { Runtime } from './types/app.types';
 import type { DatabaseOptions } from './types/database.types';
 
 const GOING_AWAY = 1001;
+/** Past Node's own 511, a phone's attempt to connect is dropped and repeated a second later. */
+const WAITING_CONNECTIONS = 4096;
 const DRAIN_MS = 3 * SECOND_MS;
 
 export interface ServerOptions extends DatabaseOptions, AppOptions {
@@ -73,7 +75,7 @@ async function serve(runtime: Runtime, options: ServerOptions): Promise<RunningS
   http.keepAliveTimeout = 2.5 * MINUTE_MS;
   // A body that has stopped arriving holds memory. Node's own limit is five minutes.
   http.requestTimeout = MINUTE_MS;
-  await once(http.listen(port, host), 'listening');
+  await once(http.listen({ port, host, backlog: WAITING_CONNECTIONS }), 'listening');
   const stopUpkeep = startUpkeep(runtime, stream);
 
   async function shutDown(): Promise<void> {

@@ -48,7 +48,7 @@ it('refuses a record with a huge list or depth, and takes the largest real one',
   const reply = await patient.push([crowded, deep, program]);
   expect(reply.accepted).toEqual([program.id]);
   expect(reply.rejected.map(({ reason }) => reason)).toEqual(
-    times(2, () => expect.stringContaining('300 fields and list items at most')),
+    times(2, () => expect.stringContaining('300 values, and lists of 50, at most')),
   );
   await expect(patient.publish(crowded)).rejects.toThrow('413: This request can hold 16 KB');
 

@@ -14,14 +14,14 @@ export const SERVER_LIMITS = {
   waitingSignIns: 500,
   /** Fields and list items in one record, at any depth. The largest basal program has 160. */
   valuesPerRecord: 300,
+  /** In any list of a record. The server keeps an alarm's `seenBy` and `receivedBy` to this too. */
+  itemsPerList: 50,
   /** One account's records, as JSON. Five-minute readings would fill it in over 30 years. */
   accountBytes: 1024 * MB,
   historyRecords: 10_000,
   historyBytes: 4 * MB,
   /** Of one patient's alarms, so many of the newest can wait for a phone that is away. */
   waitingAlarms: 10_000,
-  /** The length of an alarm's `seenBy` and `receivedBy`. */
-  alarmAudience: 50,
   signInsPerAccount: 100,
   socketsPerAccount: 20,
   socketsWithoutHello: 1000,

@@ -27,7 +27,7 @@ function tooLarge(c: Context): { error: string } {
 }
 
 /** Reads the body up to its limit. This goes through web streams, which is slow. */
-function readChunked(c: Context, next: Next): Promise<Response | void> {
+function readChunked(c: Context, next: Next): ReturnType<MiddlewareHandler> {
   // A body that was half read leaves its connection unfit for another request.
   const onError = (): Response => c.json(tooLarge(c), 413, { Connection: 'close' });
   return bodyLimit({ maxSize: limitOf(c), onError })(c, next);
@@ -40,7 +40,7 @@ export const limitBody: MiddlewareHandler = async (c, next) => {
 };
 
 /** Reads a signed-in caller's whole body, then runs `next`. */
-export type HoldBody = (c: Context, userId: string, next: Next) => Promise<Response | void>;
+export type HoldBody = (c: Context, userId: string, next: Next) => ReturnType<MiddlewareHandler>;
 
 /** Bounds the memory that large bodies take while they arrive and wait for their turn. */
 export function createBodyBudget(): HoldBody {

@@ -6,7 +6,10 @@ import type { AppEnv } from '../types/app.types';
 import { bodyBytes } from './body-limits';
 import { refusal } from './errors';
 
-const ALARM_ROUTES = /^\/(alarms|alerts)\b/;
+function queueKindOf(path: string): 'polls' | 'alarms' | 'requests' {
+  if (path === '/alerts/poll') return 'polls';
+  return /^\/(alarms|alerts)\b/.test(path) ? 'alarms' : 'requests';
+}
 
 /** Lets a request through once its token is good and it is its account's turn. */
 export function requireSignIn(signIns: SignIns, role?: Role): MiddlewareHandler<AppEnv> {
@@ -16,10 +19,7 @@ export function requireSignIn(signIns: SignIns, role?: Role): MiddlewareHandler<
     const claims = token === undefined ? undefined : await signIns.readToken(token);
     if (!claims) throw refusal(401, SIGN_IN_AGAIN);
     const { queues, holdBody } = c.var.admission;
-    const inTurn = queues.account(
-      claims.sub,
-      ALARM_ROUTES.test(c.req.path) ? 'alarms' : 'requests',
-    );
+    const inTurn = queues.account(claims.sub, queueKindOf(c.req.path));
 
     // The body comes first, since one that stalls on its way must not keep others waiting.
     return holdBody(c, claims.sub, () =>

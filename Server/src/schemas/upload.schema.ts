@@ -37,9 +37,10 @@ const LONGEST_TIME = 35;
 
 export const OUT_OF_RANGE = 'This time is out of range. Use the years 2000 to 2099.';
 
-/** Stops counting at `most`, so that a huge record costs no more than an ordinary one. */
+/** A list that is too long counts as endless. It stops at `most`, so that a huge record costs no more than an ordinary one. */
 function countValues(value: unknown, most: number): number {
   if (typeof value !== 'object' || value === null) return 1;
+  if (Array.isArray(value) && value.length > SERVER_LIMITS.itemsPerList) return Infinity;
   let count = 1;
   for (const inner of Array.isArray(value) ? value : Object.values(value)) {
     if (count > most) break;
@@ -84,9 +85,12 @@ export function readUpload(sent: unknown): Upload {
   if (typeof sent !== 'object' || Array.isArray(sent)) {
     return invalid(sent, 'A record is a JSON object.');
   }
-  const { valuesPerRecord } = SERVER_LIMITS;
+  const { valuesPerRecord, itemsPerList } = SERVER_LIMITS;
   if (countValues(sent, valuesPerRecord) > valuesPerRecord) {
-    return invalid(sent, `A record can hold ${valuesPerRecord} fields and list items at most.`);
+    return invalid(
+      sent,
+      `A record can hold ${valuesPerRecord} values, and lists of ${itemsPerList}, at most.`,
+    );
   }
 
   const asSent = recordSchema.safeParse(sent);

@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import {
   isEditable,
   isRealDevice,
@@ -20,7 +20,7 @@ import { ACCOUNT_FULL, isOverQuota, makeRoomForAlarms } from './quota.service';
 import { advanceStatus } from './status.service';
 import { followUpload } from './watchdog.service';
 
-const CHECK_SLICE_MS = 10;
+const CHECK_SLICE_MS = 30;
 /** One that the database can be asked for before it has been checked. */
 const PLAIN_ID = /^[ -~]+$/;
 
@@ -103,7 +103,7 @@ async function readUploads(records: unknown[]): Promise<Upload[]> {
   for (const record of records) {
     uploads.push(readUpload(record));
     if (performance.now() < pauseAtMs) continue;
-    await nextTurn();
+    await sleep(CHECK_SLICE_MS);
     pauseAtMs = performance.now() + CHECK_SLICE_MS;
   }
   return uploads;

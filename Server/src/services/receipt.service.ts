@@ -23,7 +23,7 @@ function addToAudience(
   if (!held || lacking.length === 0) return;
   const data = { ...held.record.data };
   for (const list of lacking) {
-    data[list] = [...(data[list] ?? []), caregiverId].slice(-SERVER_LIMITS.alarmAudience);
+    data[list] = [...(data[list] ?? []), caregiverId].slice(-SERVER_LIMITS.itemsPerList);
   }
   feed.put({ ...held.record, data }, { byServer: held.byServer });
 }

@@ -164,7 +164,7 @@ function withoutSimulated(status: PatientStatus): PatientStatus {
   const isReal = (part?: { simulated?: true }): boolean => part?.simulated !== true;
   const next: PatientStatus = { ...status, real: true, alarms: status.alarms?.filter(isReal) };
   for (const part of ['glucose', 'patch', 'sensor', 'heard'] as const) {
-    if (!isReal(status[part])) delete next[part];
+    if (!isReal(status[part])) next[part] = undefined;
   }
   const lists = Object.entries(status.recent ?? {});
   next.recent = Object.fromEntries(lists.map(([type, list]) => [type, list.filter(isReal)]));

@@ -41,7 +41,7 @@ function putAlarm(feed: Feed, id: string, data: AlarmData): void {
 async function end(feed: Feed, open: 'gapAlarmId' | 'silenceAlarmId'): Promise<void> {
   const id = feed.status[open];
   if (id === undefined) return;
-  delete feed.status[open];
+  feed.status[open] = undefined;
   await feed.load([id]);
   const held = feed.getAlarm(id);
   if (held?.byServer) putAlarm(feed, id, { ...held.record.data, endedAt: toIso(Date.now()) });
