@@ -1,4 +1,5 @@
-import type { Row } from './table';
+import type { Condition } from './news';
+import type { Danger, Row } from './table';
 
 /** When one danger sounds on one phone, by its row of the table. */
 export interface Expectation {
@@ -8,6 +9,33 @@ export interface Expectation {
   quietUntilMs: number;
   /** Since it was last answered, or a caution ended. */
   lastSoundMs: number;
+}
+
+/**
+ * Each danger is followed twice. `must` takes the narrowest reading of the rulings and finds
+ * missing sounds. `may` takes the widest, and finds sounds without cause.
+ */
+export interface Tracked extends Condition {
+  readonly danger: Danger;
+  readonly must: Expectation;
+  readonly may: Expectation;
+  /** Until then it may sound out of its rhythm, because it is new or the app has just started. */
+  freshUntilMs: number;
+  /** Until then it may still sound, because the news of its end is on its way. */
+  endingUntilMs: number;
+  /** It began by news, and has not sounded since. If it ends first, one late sound is enough. */
+  isUnheard: boolean;
+  /** The last time that it sounded, answered or not. */
+  soundedAtMs: number;
+}
+
+/** What the glucose judge uses to turn readings into dangers. */
+export interface Dangers {
+  readonly of: Record<Danger, Tracked>;
+  beginSurely(tracked: Tracked): void;
+  endSurely(tracked: Tracked): void;
+  beginPossibly(tracked: Tracked, isNew: boolean): void;
+  endPossibly(tracked: Tracked): void;
 }
 
 export function newExpectation(): Expectation {

@@ -67,7 +67,7 @@ export function createHousehold(
   function teach(who: Who, all: News[]): void {
     for (const news of all) {
       household[who].judge.learn(news);
-      noteNews(household, who, news);
+      noteNews(tally.situations, rig, who, news);
       household.changedAtMs = now();
     }
   }
@@ -153,7 +153,7 @@ export function createHousehold(
       if (notification.silent) return;
       update();
       count(tally.totals, 'sounds');
-      noteSound(household, who, notification);
+      noteSound(tally.situations, judge, notification);
       const violation = judge.heard(
         notification.code ?? notification.title,
         notification.level === 'warning',

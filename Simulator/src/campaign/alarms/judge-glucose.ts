@@ -1,6 +1,5 @@
 import { MINUTE_MS } from '@companion/core';
-import { answer, isCalling, shortenQuiet } from './expectation';
-import type { Dangers, Tracked } from './judge';
+import { answer, isCalling, shortenQuiet, type Dangers, type Tracked } from './expectation';
 import type { Reading } from './news';
 import { EARLY_MS, HIGH_AGAIN_MS, TABLE, type Danger } from './table';
 

@@ -9,7 +9,8 @@ import {
   nextSoundMs,
   shortenQuiet,
   silence,
-  type Expectation,
+  type Dangers,
+  type Tracked,
 } from './expectation';
 import { createGlucoseJudge } from './judge-glucose';
 import type { Condition, News } from './news';
@@ -17,33 +18,6 @@ import { DANGERS, dangerOf, EARLY_MS, GRACE_MS, HIGH_AGAIN_MS, TABLE, type Dange
 
 /** Repeats must sound from bookings for at least this long after the app has stopped (A7). */
 const BOOKED_MS = HOUR_MS;
-
-/**
- * Each danger is followed twice. `must` takes the narrowest reading of the rulings and finds
- * missing sounds. `may` takes the widest, and finds sounds without cause.
- */
-export interface Tracked extends Condition {
-  readonly danger: Danger;
-  readonly must: Expectation;
-  readonly may: Expectation;
-  /** Until then it may sound out of its rhythm, because it is new or the app has just started. */
-  freshUntilMs: number;
-  /** Until then it may still sound, because the news of its end is on its way. */
-  endingUntilMs: number;
-  /** It began by news, and has not sounded since. If it ends first, one late sound is enough. */
-  isUnheard: boolean;
-  /** The last time that it sounded, answered or not. */
-  soundedAtMs: number;
-}
-
-/** What the glucose judge uses to turn readings into dangers. */
-export interface Dangers {
-  readonly of: Record<Danger, Tracked>;
-  beginSurely(tracked: Tracked): void;
-  endSurely(tracked: Tracked): void;
-  beginPossibly(tracked: Tracked, isNew: boolean): void;
-  endPossibly(tracked: Tracked): void;
-}
 
 /** Judges the sounds of one phone. */
 export interface Judge {

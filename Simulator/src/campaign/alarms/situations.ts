@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@companion/core';
-import type { PostedNotification } from '../../testing';
-import type { Household } from './household';
+import type { PostedNotification, Rig } from '../../testing';
+import type { Judge } from './judge';
 import type { News } from './news';
 import type { Who } from './story';
 import { dangerOf } from './table';
@@ -31,8 +31,7 @@ const OF_CONDITION: Record<string, Situation> = {
   server_silent: 'serverSilent',
 };
 
-export function noteNews({ tally, rig }: Household, who: Who, news: News): void {
-  const { situations } = tally;
+export function noteNews(situations: Set<Situation>, rig: Rig, who: Who, news: News): void {
   const { no_reading: gapId, phone_silent: silenceId } = rig.server.watchdog.open;
   if (gapId ?? silenceId) situations.add('serverRaisesAlarm');
   if (news.about === 'condition' && news.certainty === 'sure' && news.danger !== 'phone_silent') {
@@ -48,13 +47,12 @@ export function noteNews({ tally, rig }: Household, who: Who, news: News): void 
 }
 
 export function noteSound(
-  household: Household,
-  who: Who,
+  situations: Set<Situation>,
+  judge: Judge,
   { code, booked }: PostedNotification,
 ): void {
-  const { situations } = household.tally;
   const danger = dangerOf(code ?? '');
-  const kind = danger && household[who].judge.kindOfSound(danger);
+  const kind = danger && judge.kindOfSound(danger);
   if (kind === 'repeat') situations.add('repeatUnanswered');
   if (kind === 'callBack') situations.add('callBackAfterAnswer');
   if (booked && danger !== 'not_watching') situations.add('soundFromBooking');

@@ -1,4 +1,4 @@
-import type { Fault } from './story';
+import type { Fault } from './steps';
 
 type Damage = Extract<Fault, { do: 'damagedSlot' }>;
 

@@ -7,7 +7,7 @@ import { boundPatch, type Context } from './context';
 import { damageSlot } from './damage';
 import { watchRadio } from './observer';
 import { addWatchedPatch, type FrameHold } from './patch-link';
-import { PATCH_FAULTS, type Step } from './story';
+import { PATCH_FAULTS, type Step } from './steps';
 
 /** Faults that can stand between a cancel and the patch. Failing storage must not. */
 const LINK_FAULTS: Step['do'][] = [

@@ -2,7 +2,7 @@ import { PULSE_INTERVAL_MS, SECOND_MS } from '@companion/core';
 import type { LedgerBolus, SimulatedPatch } from '../../patch';
 import { demand } from '../campaign';
 import { awakeMs, pumpState, type Context, type Transmission } from './context';
-import type { Step } from './story';
+import type { Step } from './steps';
 
 // What went to the patch and what it did, judged from its own ledger.
 

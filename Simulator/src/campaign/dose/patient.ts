@@ -18,8 +18,9 @@ import {
   type Context,
   type Injection,
 } from './context';
+import { demand } from '../campaign';
 import { isOverFormula } from './judge-insulin';
-import type { Action, BolusEntry, Step, Taps } from './story';
+import type { Action, BolusEntry, Step, Taps } from './steps';
 
 const REVIEW_LASTS_MS = 5 * MINUTE_MS;
 
@@ -30,7 +31,7 @@ export interface Patient {
   /** The device id of each patch that the present phone has paired. */
   readonly ownPatches: Map<SimulatedPatch, string>;
   /** Resolves when the next step may follow, which can be before the patch has answered. */
-  act(step: Step): Promise<unknown> | void;
+  act(step: Step): Promise<void>;
   enterSettings(): Promise<unknown>;
   /** Removes the patch, if there is one. Never resolves if the app dies meanwhile. */
   removePatch(): Promise<void>;
@@ -95,7 +96,8 @@ export function createPatient(context: Context, addPatch: () => SimulatedPatch):
       (needsSecond && confirmations < 2 && 'a bolus was sent without its second confirmation');
     if (outdated) situations.add('doseFromOutdatedReview');
     if (unconfirmed) situations.add('doseNotFullyConfirmed');
-    return outdated || unconfirmed || undefined;
+    const blocked = hasOpenBolus(context) && 'a bolus was sent while another was open';
+    return blocked || outdated || unconfirmed || undefined;
   }
 
   async function send(open: OpenReview | undefined, how: Taps): Promise<void> {
@@ -123,6 +125,8 @@ export function createPatient(context: Context, addPatch: () => SimulatedPatch):
     );
     willUnlock = true;
     confirmation.outcome ??= { recordId: outcome?.ok ? outcome.value : undefined };
+    // Taking the bolus breaks the rule, even if its command never goes out.
+    demand(!outcome?.ok || !confirmation.objection, confirmation.objection ?? '');
   }
 
   async function program(ratesUph: number[]): Promise<void> {
@@ -192,7 +196,7 @@ export function createPatient(context: Context, addPatch: () => SimulatedPatch):
     unsubscribe();
   }
 
-  function act(step: Step): Promise<unknown> | void {
+  async function act(step: Step): Promise<void> {
     const { engine } = context.rig;
     const { pump, basal, settings } = engine;
     switch (step.do) {
@@ -214,10 +218,11 @@ export function createPatient(context: Context, addPatch: () => SimulatedPatch):
       case 'program':
         return void program(step.ratesUph);
       case 'setting':
-        return settings.unlockAndSaveTherapy({
+        await settings.unlockAndSaveTherapy({
           ...settings.therapyForm(),
           [step.field]: String(step.value),
         });
+        return;
       case 'injection':
         return inject(step);
       case 'answerDoseAge':

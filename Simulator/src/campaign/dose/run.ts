@@ -15,7 +15,8 @@ import { judgeInsulin } from './judge-insulin';
 import { judgeRecords } from './judge-records';
 import { watchScreen } from './observer';
 import { createPatient, type Patient } from './patient';
-import { makeStory, plainBolus, type Step } from './story';
+import { plainBolus, type Step } from './steps';
+import { makeStory } from './story';
 
 /** Longer than any timeout and than the longest pause between connections. */
 const RECOVERY_MS = 100 * SECOND_MS;
