@@ -25,6 +25,8 @@ export interface Tracked extends Condition {
   endingUntilMs: number;
   /** It began by news, and has not sounded since. If it ends first, one late sound is enough. */
   isUnheard: boolean;
+  /** The app will catch up with time that a set-back hid from it, which brings one sound forward. */
+  mayComeEarly: boolean;
   /** The last time that it sounded, answered or not. */
   soundedAtMs: number;
 }
@@ -44,6 +46,10 @@ export function newExpectation(): Expectation {
 
 export const isCalling = ({ callsFromMs }: Expectation, nowMs: number): boolean =>
   callsFromMs <= nowMs;
+
+/** It has sounded since it began to call, and has not been answered. */
+export const awaitsAnswer = (expected: Expectation): boolean =>
+  isCalling(expected, expected.lastSoundMs);
 
 export function nextSoundMs({ callsFromMs, lastSoundMs }: Expectation, { everyMs }: Row): number {
   return lastSoundMs === -Infinity ? callsFromMs : Math.max(callsFromMs, lastSoundMs + everyMs);

@@ -2,6 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@companion/core';
 import { Violation } from '../campaign';
 import {
   answer,
+  awaitsAnswer,
   begin,
   end,
   isCalling,
@@ -47,6 +48,7 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
     freshUntilMs: -Infinity,
     endingUntilMs: -Infinity,
     isUnheard: false,
+    mayComeEarly: false,
     soundedAtMs: -Infinity,
   }));
   const of = Object.fromEntries(all.map((tracked) => [tracked.danger, tracked])) as Dangers['of'];
@@ -67,7 +69,7 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
       if (!wasCalling) tracked.isUnheard = isCalling(tracked.must, now());
     },
     endSurely(tracked) {
-      // A call-back that falls due in the same instant as the end need not sound.
+      // A warning that ends unheard is owed one sound, unless it was a call-back or a summary covers it.
       const isOwed = tracked.isUnheard && now() > summaryAtMs + GRACE_MS;
       if (tracked.must.lastSoundMs === -Infinity && !isOwed) silence(tracked.must);
       end(tracked.must, TABLE[tracked.danger], now());
@@ -125,6 +127,13 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
     return isDue || now() <= endingUntilMs || (isDoubled && TABLE[danger].everyMs < Infinity);
   }
 
+  function comesEarly(tracked: Tracked): boolean {
+    const isAllowed = tracked.mayComeEarly && tracked.may.callsFromMs < Infinity;
+    tracked.mayComeEarly = false;
+    if (isAllowed) shortenQuiet(tracked.may, now());
+    return isAllowed;
+  }
+
   function noteSound(tracked: Tracked): void {
     const { must, may } = tracked;
     tracked.soundedAtMs = must.lastSoundMs = now();
@@ -143,7 +152,7 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
       return isLate ? undefined : new Violation(`the ${who} heard of missed alarms without cause`);
     }
     const danger = dangerOf(code);
-    if (!danger || !maySound(of[danger])) {
+    if (!danger || !(maySound(of[danger]) || comesEarly(of[danger]))) {
       return new Violation(`the ${who} heard ${danger ?? code} without cause`);
     }
     noteSound(of[danger]);
@@ -154,6 +163,17 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
     return isWarning === TABLE[danger].isWarning
       ? undefined
       : new Violation(`the ${who} heard ${danger} at the wrong level`);
+  }
+
+  /** The app cannot tell how long it was stopped, so each period may end now or start over. */
+  function allowForSetBack(tracked: Tracked): void {
+    const { must, may, danger } = tracked;
+    const { backMs } = TABLE[danger];
+    tracked.mayComeEarly = true;
+    if (backMs < Infinity) shortenQuiet(may, now());
+    if (backMs < Infinity && must.quietUntilMs > -Infinity && !awaitsAnswer(must)) {
+      answer(must, Math.max(must.quietUntilMs, now() + backMs));
+    } else if (must.lastSoundMs > -Infinity) must.lastSoundMs = now();
   }
 
   function dueMs({ danger, must }: Tracked): number {
@@ -181,20 +201,14 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
       if (isStart) startedAtMs = now();
       for (const tracked of all) {
         const { must, may, danger } = tracked;
-        // The app cannot tell how much time has passed, so a quiet period may end now or start over.
-        if (wasClockSetBack && TABLE[danger].backMs < Infinity) {
-          shortenQuiet(may, now());
-          if (must.quietUntilMs > -Infinity && !isCalling(must, must.lastSoundMs)) {
-            answer(must, Math.max(must.quietUntilMs, now() + TABLE[danger].backMs));
-          }
-        }
+        if (wasClockSetBack) allowForSetBack(tracked);
         // At start-up an unanswered high sounds, also within its 30 minutes.
         const mayCall =
           isCalling(may, now()) || (danger === 'glucose_high' && may.callsFromMs < Infinity);
         if (mayCall) tracked.freshUntilMs = now() + GRACE_MS;
         if (isStart && must.holds && isCalling(must, now())) {
           Object.assign(must, { callsFromMs: now(), lastSoundMs: -Infinity });
-        } else if (wasClockSetBack && must.lastSoundMs > -Infinity) must.lastSoundMs = now();
+        }
       }
     },
     clockSetForward(byMs) {
@@ -207,8 +221,7 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
       }
       glucose.forget();
     },
-    calling: () =>
-      all.filter(({ must }) => isCalling(must, must.lastSoundMs)).map(({ danger }) => danger),
+    calling: () => all.filter(({ must }) => awaitsAnswer(must)).map(({ danger }) => danger),
     kindOfSound(danger) {
       const { must } = of[danger];
       if (must.lastSoundMs > -Infinity) return 'repeat';
