@@ -3,6 +3,7 @@ import '../../Core/test/suggest.test';
 import '../../Core/test/patch-protocol.test';
 import '../../Simulator/test/pump/driver.test';
 import '../../Simulator/test/pump/gate.test';
+import '../../Simulator/test/pump/bookkeeping.test';
 import '../../Simulator/test/calculator/dose.test';
 import '../../Simulator/test/calculator/glucose.test';
 import '../../Simulator/test/calculator/send.test';
