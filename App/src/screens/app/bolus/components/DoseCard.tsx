@@ -12,8 +12,9 @@ import { TONES } from '@/lib/tone';
 import type { BolusEntry, FieldBinding } from '../hooks/useBolusDraft';
 import { Explanations } from './ProposalNotices';
 
-function heading({ doseTyped, proposal }: DraftView): string {
+function heading({ doseTyped, proposal, doseAgeQuestion }: DraftView): string {
   if (doseTyped) return 'Your dose';
+  if (doseAgeQuestion) return 'Answer the question above';
   const isHeldBack = proposal && proposal.suggestedU > 0 && proposal.prefillU === undefined;
   return isHeldBack
     ? `${formatUnits(proposal.suggestedU)} U calculated, not filled in`
@@ -81,6 +82,7 @@ export function DoseCard({ entry, ref }: { entry: BolusEntry; ref: Ref<TextInput
   const { draft, view } = entry;
   const { proposal, doseTyped, texts } = view;
   const suggestion = proposal?.prefillU === undefined ? undefined : formatUnits(proposal.prefillU);
+  const suggestsNothing = proposal?.suggestedU === 0 && !doseTyped && !view.doseAgeQuestion;
 
   function takeSuggestion(): void {
     draft.followSuggestion();
@@ -93,7 +95,7 @@ export function DoseCard({ entry, ref }: { entry: BolusEntry; ref: Ref<TextInput
       <DoseField
         ref={ref}
         isFilledIn={!doseTyped}
-        placeholder={proposal?.suggestedU === 0 && !doseTyped ? formatUnits(0) : '– –'}
+        placeholder={suggestsNothing ? formatUnits(0) : '– –'}
         {...entry.field('dose')}
       />
       <Explanations notices={view.notices} />

@@ -34,7 +34,8 @@ export function EntryStep({ entry, onReview, onCarbsSaved }: EntryStepProps): Re
   const hasNoDose = !typedDose.ok || typedDose.value === 0;
   const offersSaving = carbsG > 0 && (hasNoDose || block !== undefined);
   const isLow = view.notices.some(({ kind }) => kind === 'lowGlucose');
-  const savingLeads = offersSaving && !block && (isLow || suggestedU === 0);
+  const savingLeads =
+    offersSaving && !block && (isLow || (suggestedU === 0 && !view.doseAgeQuestion));
   const size = offersSaving ? 'medium' : 'large';
   const half = offersSaving && !cramped ? 'min-h-16 flex-1 px-2' : undefined;
 
