@@ -36,6 +36,8 @@ export interface Dangers {
   readonly of: Record<Danger, Tracked>;
   beginSurely(tracked: Tracked): void;
   endSurely(tracked: Tracked): void;
+  /** Nothing is demanded of it for now. If it turns out to have lasted, it keeps its rhythm. */
+  suspend(tracked: Tracked): void;
   beginPossibly(tracked: Tracked, isNew: boolean): void;
   endPossibly(tracked: Tracked): void;
 }

@@ -54,13 +54,6 @@ export function createGlucoseJudge(dangers: Dangers, now: () => number): Glucose
 
   const bothOf = (side: Side): Tracked[] => [of[side.warning], of[side.caution]];
 
-  /** Nothing is demanded of it for now. If it turns out to have lasted, it keeps its rhythm. */
-  function suspend(tracked: Tracked): void {
-    const { lastSoundMs } = tracked.must;
-    dangers.endSurely(tracked);
-    tracked.must.lastSoundMs = lastSoundMs;
-  }
-
   function endQuietEarly(side: Side, { mgdl, isSure }: Reading, isAfterGap: boolean): void {
     for (const tracked of bothOf(side)) {
       const { mayMgdl = -Infinity } = falls.get(tracked) ?? {};
@@ -94,7 +87,7 @@ export function createGlucoseJudge(dangers: Dangers, now: () => number): Glucose
     const current = side.isWarning(mgdl) ? of[side.warning] : side.isPast(mgdl) && of[side.caution];
     for (const tracked of bothOf(side)) {
       if (tracked === current) continue;
-      if (current === of[side.warning]) suspend(tracked);
+      if (current === of[side.warning]) dangers.suspend(tracked);
       else dangers.endSurely(tracked);
       if (isSure) dangers.endPossibly(tracked);
     }
@@ -142,7 +135,7 @@ export function createGlucoseJudge(dangers: Dangers, now: () => number): Glucose
   function forget(): void {
     sureUntilMs = Infinity;
     if (latest) latest = { ...latest, takenAtMs: -Infinity };
-    SIDES.flatMap(bothOf).forEach(suspend);
+    SIDES.flatMap(bothOf).forEach(dangers.suspend);
   }
 
   return {

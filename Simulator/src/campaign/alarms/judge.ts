@@ -55,7 +55,7 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
   /** The stretch in which this phone can sound. */
   const audible = { fromMs: -Infinity, untilMs: Infinity };
   let injectionsUntilMs = -Infinity;
-  /** When the phone last learned of a danger, even a quiet one. */
+  /** When the phone last learned of a danger or of its end, even a quiet one. */
   let learnedAtMs = -Infinity;
   /** When a summary of missed warnings last sounded. It also covers those that follow at once. */
   let summaryAtMs = -Infinity;
@@ -75,12 +75,18 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
       end(tracked.must, TABLE[tracked.danger], now());
       tracked.isUnheard &&= isCalling(tracked.must, now());
     },
+    suspend(tracked) {
+      const { lastSoundMs } = tracked.must;
+      dangers.endSurely(tracked);
+      tracked.must.lastSoundMs = lastSoundMs;
+    },
     beginPossibly(tracked, isNew) {
       begin(tracked.may, now());
       learnedAtMs = now();
       if (isNew && isCalling(tracked.may, now())) tracked.freshUntilMs = now() + GRACE_MS;
     },
     endPossibly(tracked) {
+      if (tracked.may.holds) learnedAtMs = now();
       if (isCalling(tracked.may, now())) tracked.endingUntilMs = now() + GRACE_MS;
       end(tracked.may, TABLE[tracked.danger], now());
     },
@@ -90,7 +96,8 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
   function learnCondition(tracked: Tracked, { certainty, cause }: Condition): void {
     const isNew = cause !== tracked.cause;
     Object.assign(tracked, { certainty, cause });
-    if (certainty !== 'sure') dangers.endSurely(tracked);
+    if (certainty === 'possible' && !isNew) dangers.suspend(tracked);
+    else if (certainty !== 'sure') dangers.endSurely(tracked);
     if (certainty === 'absent') dangers.endPossibly(tracked);
     // An answer covers its own occurrence only. No insulin is one occurrence, whatever its causes.
     if (certainty === 'absent') shortenQuiet(tracked.must, now());
