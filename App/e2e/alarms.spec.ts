@@ -183,6 +183,9 @@ test('A5: only the side of the latest warning shows, and only a low offers to st
   await expect(notice.getByRole('button')).toHaveCount(0);
   await expect(page.getByTestId('stop-use-low')).toHaveCount(0);
 
+  // Even a low caution takes the card from the notice for highs.
+  await sendReading(page, 62);
+  await expectInView(button(page.getByTestId('alert-glucose_low'), 'Log carbs'));
   await sendReading(page, 50);
   await answerTakeover(page);
   await expect(notice).toHaveCount(0);

@@ -112,4 +112,11 @@ test('D11: a phone whose patch was replaced from another says so', async ({ page
   await page.reload();
   await expect(part(page, 'old-patch')).toContainText('Patch replaced from another phone');
   await expectInView(part(page, 'glucose'), button(page, 'Remove old patch'));
+
+  // It ends there, and does not go on to the other phone's working patch.
+  await button(page, 'Remove old patch').click();
+  await button(page, 'Stop and remove').click();
+  await button(page, 'Stop patch').click();
+  await expect(part(page, 'old-patch')).toContainText('Patch on another phone');
+  await expect(heading(page, 'Home')).toBeVisible();
 });

@@ -49,7 +49,7 @@ test('D9: a blockage in mid-bolus says how much was given, and offers a new patc
   await expect(bolusState(page)).toHaveText('Delivering');
   await expect(page.getByTestId('bolus-progress')).toContainText(/0\.[01]5|0\.[12]0/);
   await causeOnPatch(page, 'Occlude');
-  await expect(takeover(page)).toContainText(/Patch blocked.*0\.\d\d of 6\.00\sU/);
+  await expect(takeover(page)).toContainText(/Patch blocked.*0\.\d\d of 6\.00\sU/s);
   await expect(button(takeover(page), 'Replace patch')).toBeEnabled();
   await expectInView(button(takeover(page), 'Replace patch'));
   await inspect(page, 'takeover-blocked');

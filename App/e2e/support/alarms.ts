@@ -1,17 +1,7 @@
 import { MINUTE_MS } from '@companion/core';
 import { expect, type Page } from '@playwright/test';
 import type { PatientSeed } from './seed';
-import { pairDevices, setFault } from './simulator';
-import {
-  button,
-  field,
-  goHome,
-  heading,
-  newUser,
-  openSettings,
-  register,
-  type TestUser,
-} from './steps';
+import { button, field, heading, openSettings } from './steps';
 
 declare const window: Window & { notifications: Notification[]; sirens: Set<HTMLMediaElement> };
 
@@ -103,15 +93,6 @@ export async function listenForAlarms(page: Page) {
     tapLast: () =>
       page.evaluate(() => window.notifications.at(-1)!.dispatchEvent(new Event('click'))),
   };
-}
-
-/** Ends on Home, with a sensor that takes only the readings that the test sends. */
-export async function registerWithSensor(page: Page, changes?: Partial<TestUser>) {
-  const user = await register(page, newUser('patient', changes));
-  await setFault(page, 'Pause the sensor');
-  await pairDevices(page, ['sensor']);
-  await goHome(page);
-  return user;
 }
 
 /** Leaves the patient on Sharing, and gives the code. */

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { coveredProps } from '@/components/overlays/modal';
 import { ToastHost } from '@/components/overlays/Toast';
-import { ScreenBoundary } from '@/layouts/Boundaries';
+import { PartBoundary, ScreenBoundary } from '@/layouts/Boundaries';
 import { AlarmTakeover } from '@/screens/app/alerts/AlarmTakeover';
 import { LogSheet } from '@/screens/app/log/Log.sheet';
 import { SignInAgain } from '@/screens/onboarding/SignInAgain';
@@ -50,7 +50,11 @@ export function Root(): ReactNode {
         <Screens>
           <ScreenBoundary>{engine ? <SignedInNavigator /> : <SignedOutNavigator />}</ScreenBoundary>
         </Screens>
-        {engine?.role === 'patient' && <Log />}
+        {engine?.role === 'patient' && (
+          <PartBoundary name="The log">
+            <Log />
+          </PartBoundary>
+        )}
         {engine && <SignInAgain />}
         {engine && <AlarmTakeover />}
         <PortalHost />

@@ -2,7 +2,6 @@ import {
   NO_INSULIN_CODES,
   type Alert,
   type Alerts,
-  type AlertsState,
   type NoInsulin,
   type StopUseNotice,
 } from '@companion/core';
@@ -17,16 +16,21 @@ import { AlertProgress } from './components/AlertProgress';
 import { NextStepButton } from './components/NextStepButton';
 import { describeTime, LEVELS, titleOf } from './wording';
 
-export function isAboutNoInsulin({ alarm }: Pick<Alert, 'alarm'>): boolean {
+export function isAboutNoInsulin({ alarm }: Alert): boolean {
   return NO_INSULIN_CODES.some((code) => code === alarm.code);
 }
 
-/** Whether that patient's stop-use notice or "No insulin" already says what this alert would. */
-export function shownElsewhere({ alarm }: Alert, { stopUse, noInsulin }: AlertsState): boolean {
-  const theirs = ({ patientId }: { patientId: string }): boolean => patientId === alarm.userId;
-  if (isAboutNoInsulin({ alarm })) return noInsulin.some(theirs);
-  const notice = stopUse.find(theirs);
+/** Whether this stop-use notice, shown in full, already says what the alert would. */
+export function isPartOf({ alarm }: Alert, notice: StopUseNotice | undefined): boolean {
   return notice?.brief === false && alarm.code === `glucose_very_${notice.side}`;
+}
+
+const LOW_IDS = ['stop-use-low', 'alert-glucose_very_low', 'alert-glucose_low'];
+
+/** A low can harm within minutes, so even its caution goes ahead of every other warning. */
+export function lowsFirst(concerns: Concern[]): Concern[] {
+  const isLow = ({ id, minor }: Concern): number => Number(LOW_IDS.includes(id) && !minor);
+  return [...concerns].sort((a, b) => isLow(b) - isLow(a));
 }
 
 /** An alert that still holds. */

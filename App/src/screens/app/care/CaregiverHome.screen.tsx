@@ -14,6 +14,7 @@ import { HomeLayout } from '@/layouts/Home.layout';
 import { Screen } from '@/layouts/Screen.layout';
 import { useNow } from '@/lib/useNow';
 import { useCaregiver } from '@/stores/engine';
+import { lowsFirst } from '../alerts/alert-concerns';
 import { ReadinessBanner } from '../readiness/ReadinessBanner';
 import { PatientFacts } from './components/PatientFacts';
 import { PatientGlucose } from './components/PatientGlucose';
@@ -78,11 +79,11 @@ export function CaregiverHomeScreen(): ReactNode {
   const theirs = patientConcerns(patient.summary, alertsState, nowMs).map((concern) =>
     patients.length > 1 ? named(concern, patient.label) : concern,
   );
-  const concerns = [
+  const concerns = lowsFirst([
     ...theirs.filter(({ tone }) => tone === 'warning'),
     ...own,
     ...theirs.filter(({ tone }) => tone !== 'warning'),
-  ];
+  ]);
   return (
     <HomeLayout
       picker={<PatientPicker />}

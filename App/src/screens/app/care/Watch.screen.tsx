@@ -46,7 +46,8 @@ export function WatchScreen({ navigation }: RouteProps<'Watch'>): ReactNode {
       </View>
       <ScrollView
         tabIndex={Platform.OS === 'web' ? 0 : undefined}
-        contentContainerClassName="grow gap-2 py-2"
+        className="-mx-4"
+        contentContainerClassName="grow gap-2 px-4 py-2"
       >
         {problems.map((problem) => (
           <Caption key={problem} role="alert" tone="caution" className="text-center font-medium">

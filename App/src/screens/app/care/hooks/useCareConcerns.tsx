@@ -10,9 +10,10 @@ import { useCaregiver } from '@/stores/engine';
 import {
   alertConcern,
   isAboutNoInsulin,
+  isPartOf,
+  lowsFirst,
   missedConcern,
   noInsulinConcern,
-  shownElsewhere,
   stopUseConcern,
 } from '../../alerts/alert-concerns';
 import { AlertProgress } from '../../alerts/components/AlertProgress';
@@ -42,7 +43,7 @@ export function patientConcerns(
   const [stopUse, noInsulin] = [state.stopUse.find(theirs), state.noInsulin.find(theirs)];
   const active = state.active.filter(({ alarm }) => alarm.userId === patient.id);
   const cause = active.find(isAboutNoInsulin);
-  const severe = active.find((alert) => !isAboutNoInsulin(alert) && shownElsewhere(alert, state));
+  const severe = active.find((alert) => isPartOf(alert, stopUse));
   // The patient's acknowledgement stays in view on the card that stands for its alert (A9).
   const concerns = applying([
     stopUse && {
@@ -50,7 +51,7 @@ export function patientConcerns(
       actions: severe && <AlertProgress alert={severe} />,
     },
     ...active
-      .filter((alert) => !shownElsewhere(alert, state))
+      .filter((alert) => alert !== severe && !(isAboutNoInsulin(alert) && noInsulin))
       .map((alert) => alertConcern(alert, nowMs)),
     noInsulin && {
       ...noInsulinConcern(
@@ -63,7 +64,7 @@ export function patientConcerns(
     !active.some(({ alarm }) => alarm.code === 'alerts_ended') && unmonitoredConcern(patient),
   ]);
   const isWarning = ({ tone }: Concern): number => Number(tone === 'warning');
-  return concerns.sort((a, b) => isWarning(b) - isWarning(a));
+  return lowsFirst(concerns.sort((a, b) => isWarning(b) - isWarning(a)));
 }
 
 /** What is wrong on the caregiver's own side, or concerns more than one patient. */

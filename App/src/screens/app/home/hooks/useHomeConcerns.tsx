@@ -10,9 +10,11 @@ import { usePatient } from '@/stores/engine';
 import { usePumpNow } from '@/stores/pump';
 import {
   alertConcern,
+  isAboutNoInsulin,
+  isPartOf,
+  lowsFirst,
   missedConcern,
   noInsulinConcern,
-  shownElsewhere,
   stopUseConcern,
 } from '../../alerts/alert-concerns';
 import { NextStepButton, type NextStep } from '../../alerts/components/NextStepButton';
@@ -95,14 +97,13 @@ export function useHomeConcerns(): Concern[] {
   const oldPatch = oldPatchConcern(state);
   const active = (level: Alert['alarm']['level']): Concern[] =>
     alertsState.active
-      .filter((alert) => alert.alarm.level === level && !shownElsewhere(alert, alertsState))
+      .filter((alert) => alert.alarm.level === level && !isPartOf(alert, stopUse))
+      .filter((alert) => !(isAboutNoInsulin(alert) && noInsulin))
       .filter(({ alarm }) => !(alarm.code.startsWith('bolus_') && (open ?? ended)))
       .filter(({ alarm }) => !(alarm.code === 'patch_key_lost' && oldPatch))
       .map((alert) => alertConcern(alert, nowMs));
 
-  return applying([
-    // First, so that it is plain what the pinned Cancel would stop.
-    open && bolusConcern(open, state, pump),
+  const concerns = applying([
     stopUse && {
       ...stopUseConcern(stopUse, nowMs),
       actions: stopUse.side === 'low' && <StopBasal offered={stopUse.offers.stopBasal} />,
@@ -122,4 +123,6 @@ export function useHomeConcerns(): Concern[] {
     ...sensors,
     ...app.filter(({ minor }) => minor),
   ]);
+  // An open bolus leads, so that it is plain what the pinned Cancel would stop.
+  return applying([open && bolusConcern(open, state, pump), ...lowsFirst(concerns)]);
 }

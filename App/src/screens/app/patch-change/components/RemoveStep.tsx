@@ -32,7 +32,7 @@ function whatIsLost({ reservoirU }: Patch, bolusOpen: boolean): string {
 }
 
 export function RemoveStep({ removing, refusal, onRemove, onOffBody }: RemoveStepProps): ReactNode {
-  const { patch, program, patchElsewhere, awaitingOffBody, boluses } = useStore(
+  const { patch, program, patchElsewhere, replacedElsewhere, awaitingOffBody, boluses } = useStore(
     usePatient().pump.state,
   );
   const [asking, setAsking] = useState(false);
@@ -78,7 +78,7 @@ export function RemoveStep({ removing, refusal, onRemove, onOffBody }: RemoveSte
       title="Remove the old patch"
       message={
         patch
-          ? 'Have a new patch ready. Stop this one, then take it off.'
+          ? `${replacedElsewhere ? 'Another phone has your new patch.' : 'Have a new patch ready.'} Stop this one, then take it off.`
           : `This phone cannot control ${patchElsewhere?.serial}. It keeps delivering until you take it off.`
       }
       footer={footer(
