@@ -10,6 +10,7 @@ import {
   inspect,
   openSettings,
   seedCaregiver,
+  part,
   seedPatient,
   sendReading,
   test,
@@ -26,8 +27,6 @@ import {
   takeover,
   withReadings,
 } from './support/alarms';
-
-const part = (page: Page, id: string) => page.getByTestId(id).filter({ visible: true });
 
 /** Makes any use of Bluetooth an error of the page, which fails the test. */
 function forbidBluetooth(page: Page) {

@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import {
   bolusState,
   button,
@@ -11,6 +10,7 @@ import {
   heading,
   inspect,
   openTab,
+  part,
   seedPatient,
   sendBolus,
   sendReading,
@@ -26,8 +26,6 @@ import {
   takeover,
   withReadings,
 } from './support/alarms';
-
-const part = (page: Page, id: string) => page.getByTestId(id).filter({ visible: true });
 
 test('calm: glucose with its line and change, the last dose and the patch, all in view', async ({
   page,

@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import {
   button,
   causeOnPatch,
@@ -9,6 +8,7 @@ import {
   heading,
   inspect,
   offers,
+  part,
   seedPatient,
   setFault,
   signIn,
@@ -17,8 +17,6 @@ import {
 } from './support';
 import { answerTakeover, takeover, withReadings } from './support/alarms';
 import { changePatch } from './support/patch-change';
-
-const part = (page: Page, id: string) => page.getByTestId(id).filter({ visible: true });
 
 test('B6: a patch change takes five taps, resumes basal, and says that a temp basal ended', async ({
   page,

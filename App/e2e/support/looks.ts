@@ -42,6 +42,9 @@ export async function expectAccessible(page: Page, name = 'the screen', onlyRule
   expect.soft(faults, `axe on ${name}`).toEqual([]);
 }
 
+/** A part of the screen in front, by its test id. */
+export const part = (page: Page, id: string) => page.getByTestId(id).filter({ visible: true });
+
 /** Each is wholly on screen as the page stands: not scrolled away, cut off or covered. */
 export async function expectInView(...targets: Locator[]) {
   for (const target of targets) {

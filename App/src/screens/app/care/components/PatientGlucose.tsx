@@ -20,6 +20,9 @@ export function PatientGlucose({
   // A phone that has gone quiet may have given more since.
   const quiet = patient.phoneAgeMs === undefined || isStale(patient.phoneAgeMs);
   const lastKnown = patch && (quiet || isStale(patch.ageMs)) ? 'last known' : undefined;
+  // A rate is reported only once a stretch of basal is over, so a new patch has none at first.
+  const noRate = patch?.condition === 'ok' ? 'not reported' : 'not running';
+  const basalNote = basal ? 'last reported' : patch && noRate;
   return (
     <GlucoseHero
       part={part}
@@ -39,7 +42,7 @@ export function PatientGlucose({
         testID="basal-rate"
         label={tempBasal ? 'Temp basal' : 'Basal'}
         {...(tempBasal ? { value: `${tempBasal.percent}%` } : amount(basal?.rateUph, 'U/h'))}
-        note={tempBasal ? `${formatDuration(tempBasal.leftMs)} left` : basal && 'last reported'}
+        note={tempBasal ? `${formatDuration(tempBasal.leftMs)} left` : basalNote}
       />
       <Figure
         testID="reservoir"
