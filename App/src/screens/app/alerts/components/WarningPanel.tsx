@@ -83,7 +83,7 @@ export function WarningPanel({ alert, compact }: { alert: Alert; compact: boolea
         maxFontSizeMultiplier={1.3}
         className="max-w-[528px] text-center font-medium text-lg web:text-[min(1.125rem,24px)] web:leading-[1.4]"
       >
-        {sentences.filter(Boolean).join('\n')}
+        {sentences.filter(Boolean).join(compact ? ' ' : '\n')}
       </Body>
       <Caption tone="inverse" className="text-center">
         {describeTime(alert, nowMs)}
