@@ -82,7 +82,7 @@ export async function runCampaign(
   return { ...total, failures };
 }
 
-export interface Detection {
+interface Detection {
   fault: string;
   /** Both are absent if no run noticed it. */
   runs?: number;

@@ -18,7 +18,7 @@ export interface AppProcess {
 }
 
 /** The promise's result, as an event for the app. */
-export function deliverResult<T>(app: AppProcess, promise: Promise<T>): Promise<T> {
+function deliverResult<T>(app: AppProcess, promise: Promise<T>): Promise<T> {
   return new Promise((resolve, reject) => {
     promise.then(
       (value) => app.deliver(() => resolve(value)),

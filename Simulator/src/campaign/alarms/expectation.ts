@@ -2,7 +2,7 @@ import type { Condition } from './news';
 import type { Danger, Row } from './table';
 
 /** When one danger sounds on one phone, by its row of the table. */
-export interface Expectation {
+interface Expectation {
   holds: boolean;
   /** From when it calls for an answer. Infinity while it does not. */
   callsFromMs: number;

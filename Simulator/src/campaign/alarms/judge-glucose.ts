@@ -27,7 +27,7 @@ const SIDES = [
 type Side = (typeof SIDES)[number];
 
 /** Turns readings and answers into what must and may sound (A1, A2, A4). */
-export interface GlucoseJudge {
+interface GlucoseJudge {
   learn(reading: Reading): void;
   /** False if the danger is not one of glucose. */
   answered(danger: Danger): boolean;

@@ -200,8 +200,7 @@ async function playStep(run: Run, step: Step): Promise<void> {
     case 'sleep':
       run[step.who].stop(step.do);
       return setRanges(run);
-    case 'openApp':
-      return open(run, run[step.who]);
+
     case 'offline':
       return run[step.who].phone.network.setOnline(false);
     case 'killAtWrite':

@@ -18,7 +18,7 @@ export type Step =
   | { do: 'unansweredBolus'; isTaken: boolean }
   | { do: 'removePatch' | 'pairPatch' | 'startBasal' | 'useInjections' }
   | { do: 'answer'; who: Who; onlyFirst: boolean }
-  | { do: 'kill' | 'powerOff' | 'sleep' | 'openApp' | 'offline'; who: Who }
+  | { do: 'kill' | 'powerOff' | 'sleep' | 'offline'; who: Who }
   /** The app dies at a later write, and is started again at once. */
   | { do: 'killAtWrite'; who: Who; after: number }
   | { do: 'clockJump'; who: Who; ms: number }

@@ -29,7 +29,7 @@ export const SITUATIONS = [
 export type Situation = (typeof SITUATIONS)[number];
 
 /** How much had happened to the phone's sense of time by some moment. */
-export interface ClockHistory {
+interface ClockHistory {
   /** Kills and sleeps. */
   interruptions: number;
   setBackMs: number;
