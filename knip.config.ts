@@ -13,8 +13,14 @@ export default {
         'tests/mutation/*',
       ],
       vitest: { config: ['vitest.config.ts', 'tests/**/*.config.ts'] },
-      // Scripts run the app's own Expo.
-      ignoreDependencies: ['expo'],
+      ignoreDependencies: [
+        // Scripts and tests use the copies that the workspaces install.
+        ...['expo', 'hermes-compiler', 'patch-package', 'drizzle-orm'],
+        // Started by scripts/check.ts.
+        'dependency-cruiser',
+        // This is tests/mutation/runner.js.
+        '@stryker-mutator/in-process-runner',
+      ],
       ignoreBinaries: ['pg_dump'],
     },
     Server: { entry: ['src/main.ts', 'test/**/*.test.ts'] },
@@ -22,6 +28,7 @@ export default {
     Simulator: { entry: ['src/*/{main,worker}.ts', 'test/**/*.test.ts'] },
     App: {
       entry: ['src/**/*.web.{ts,tsx}', 'plugins/*.ts', 'test/**/*.test.ts', 'e2e/*.spec.ts'],
+      ignoreDependencies: ['patch-package'],
     },
   },
 } satisfies KnipConfig;

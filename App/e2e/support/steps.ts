@@ -68,10 +68,6 @@ export async function registerPatient(page: Page, changes?: Partial<TestUser>) {
   return user;
 }
 
-export function registerCaregiver(page: Page, changes?: Partial<TestUser>) {
-  return register(page, newUser('caregiver', changes));
-}
-
 /** From Welcome. */
 export async function signIn(
   page: Page,

@@ -35,7 +35,7 @@ export function pauseAllPlayers({ audio }: Phone) {
   for (const player of audio.players) player.playing = false;
 }
 
-export const playing = ({ audio }: Phone) =>
+const playing = ({ audio }: Phone) =>
   [...audio.players].filter((player) => player.playing).map(({ sound }) => sound);
 
 /** The app's own sounds that can be heard now. */

@@ -25,7 +25,7 @@ export interface MeterOptions {
   isAllSaved: () => boolean;
 }
 
-export interface MeterBatch {
+interface MeterBatch {
   results: (MeterRecord & { isKetone: boolean })[];
   /** The newest result was not in the meter a moment ago. */
   isLive: boolean;

@@ -1,5 +1,5 @@
 /** One of the five standard ranges of glucose reports, whatever the patient's own target is. */
-export interface GlucoseRange {
+interface GlucoseRange {
   name: 'veryLow' | 'low' | 'inRange' | 'high' | 'veryHigh';
   /** Both bounds are included. */
   minMgdl: number;
