@@ -1,6 +1,7 @@
 import type { RecordType } from '../../model';
 import type { RecordIndex } from './record-index';
 import { byTime, dayAt, isWaiting } from './page';
+import { RECORD_TYPES } from './layouts';
 import type { Row } from './row';
 import type { PageCache } from './page-cache';
 import type { RecordStore, Stored } from './types';
@@ -55,7 +56,13 @@ export function createQueries(cache: PageCache, recordIndex: RecordIndex): Queri
     },
     outbox(limit) {
       const turn = (type: RecordType): number => (type === 'alarm' ? 0 : 1);
-      const pages = cache.waiting().sort((a, b) => turn(a.type) - turn(b.type) || a.day - b.day);
+      // The type breaks ties, so that the order is the same after a restart.
+      const rank = (type: RecordType): number => RECORD_TYPES.indexOf(type);
+      const pages = cache
+        .waiting()
+        .sort(
+          (a, b) => turn(a.type) - turn(b.type) || a.day - b.day || rank(a.type) - rank(b.type),
+        );
       const rows: Row[] = [];
       for (const [index, { type, day }] of pages.entries()) {
         // A day is taken whole, so that its types can be put in order among themselves.
