@@ -104,7 +104,7 @@ it('S9, S11, C2: applies today’s rules to what 0.1.0 let an account store', as
     ),
   );
 
-  const [summary] = (await watch(caregiver, { changes: true })).patients()!;
+  const [summary] = (await watch(caregiver, { changes: true, confirms: false })).patients()!;
   expect(summary).toMatchObject({
     realAccount: true,
     latestGlucose: low.data,

@@ -50,6 +50,7 @@ it('refuses a record with a huge list or depth, and takes the largest real one',
   expect(reply.rejected.map(({ reason }) => reason)).toEqual(
     times(2, () => expect.stringContaining('300 values, and lists of 50, at most')),
   );
+  await expect(patient.push([times(70_000, () => ({}))])).rejects.toThrow('413');
   await expect(patient.publish(crowded)).rejects.toThrow('413: This request can hold 16 KB');
 
   const long = carb(Date.UTC(2026, 0), { takenAt: `2026-01-01T00:00:00.${'0'.repeat(9999)}Z` });

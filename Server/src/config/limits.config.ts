@@ -7,6 +7,8 @@ export const SERVER_LIMITS = {
   bodyBytes: 16 * KB,
   /** A list of receipts, and any message on a socket. */
   receiptBytes: 256 * KB,
+  /** Opening brackets, so objects and lists. A thousand of the largest records have 51,000. */
+  bracketsPerBody: 60_000,
   /** Bodies that have begun to arrive and are not answered yet. */
   pendingBytesPerAccount: 16 * MB,
   pendingBytes: 48 * MB,

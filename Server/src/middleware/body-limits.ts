@@ -39,6 +39,23 @@ export const limitBody: MiddlewareHandler = async (c, next) => {
   return isChunked(c) && !(c.req.path in LARGER_BODIES) ? readChunked(c, next) : next();
 };
 
+/** Parsing 2 MB of empty objects would hold the thread ten times as long as a real upload does. */
+function hasTooManyBrackets(body: string): boolean {
+  let count = 0;
+  for (const bracket of '{[') {
+    for (let at = body.indexOf(bracket); at >= 0; at = body.indexOf(bracket, at + 1)) {
+      if (++count > SERVER_LIMITS.bracketsPerBody) return true;
+    }
+  }
+  return false;
+}
+
+async function readBody(c: Context): Promise<void> {
+  const body = await c.req.text().catch(() => Promise.reject(refusal(400, CUT_OFF)));
+  if (hasTooManyBrackets(body))
+    throw refusal(413, 'This request holds too many objects and lists.');
+}
+
 /** Reads a signed-in caller's whole body, then runs `next`. */
 export type HoldBody = (c: Context, userId: string, next: Next) => ReturnType<MiddlewareHandler>;
 
@@ -58,7 +75,7 @@ export function createBodyBudget(): HoldBody {
   return async (c, userId, next) => {
     const bytes = bodyBytes(c);
     const readThenGoOn = async (): Promise<void> => {
-      if (bytes > 0) await c.req.text().catch(() => Promise.reject(refusal(400, CUT_OFF)));
+      if (bytes > 0) await readBody(c);
       await next();
     };
     if (bytes <= SERVER_LIMITS.bodyBytes) return readThenGoOn();

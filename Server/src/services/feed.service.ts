@@ -8,7 +8,7 @@ import type { Sql } from '../types/database.types';
 import type { PatientStatus } from '../types/status.types';
 import { NOTIFY_CHANNEL } from './notice.service';
 
-export interface Held<T extends SyncRecord = SyncRecord> {
+interface Held<T extends SyncRecord = SyncRecord> {
   record: T;
   seq: number;
   /** Raised by the watchdog, and not yet by the patient's phone. */

@@ -7,7 +7,7 @@ import { refusal } from '../middleware/errors';
 export const TOO_BUSY = 'Too many requests at once. Try again shortly.';
 
 /** Runs the job when it is its turn. Rejects with a 429 if too many are waiting. */
-export type Queue = <T>(job: () => Promise<T>) => Promise<T>;
+type Queue = <T>(job: () => Promise<T>) => Promise<T>;
 
 /** Where work waits, so that no account's load holds up another family's alarm. */
 export interface Queues {
@@ -23,6 +23,8 @@ export interface Queues {
 }
 
 const LONGEST_REST_MS = 500;
+/** A job that kept the thread busy for longer is followed by a rest even if nothing was waiting. */
+const HEAVY_MS = 50;
 
 interface QueueRules {
   atOnce: number;
@@ -31,30 +33,56 @@ interface QueueRules {
   urgent?: boolean;
 }
 
+interface OpenQueue {
+  limit: LimitFunction;
+  jobs: number;
+  restUntilMs: number;
+}
+
 /**
  * One queue for each key, kept only while it has work. Parsing, and the embedded database, work on
- * the one thread that also relays alarms. So a job that had to wait first leaves that thread free
- * for as long as it was busy during the job before.
+ * the one thread that also relays alarms. So under load each job is followed by a rest, as long as
+ * the time for which that thread was busy during it.
  */
-function queuesOf({ atOnce, maxWaiting = Infinity, urgent }: QueueRules): (key: string) => Queue {
-  const open = new Map<string, { limit: LimitFunction; jobs: number; busyMs: number }>();
+function queuesOf(
+  { atOnce, maxWaiting = Infinity, urgent }: QueueRules,
+  embedded: boolean,
+): (key: string) => Queue {
+  const open = new Map<string, OpenQueue>();
+
+  async function run<T>(queue: OpenQueue, job: () => Promise<T>): Promise<T> {
+    // Without a pause a job can end before the next request is even read, so that a burst would
+    // never be seen to wait, and would hold the thread from its first request to its last.
+    if (urgent) return embedded ? nextTurn().then(job) : job();
+    const restMs = queue.restUntilMs - performance.now();
+    await (restMs > 0 ? sleep(restMs) : nextTurn());
+    const start = performance.eventLoopUtilization();
+    try {
+      return await job();
+    } finally {
+      const busyMs = Math.min(performance.eventLoopUtilization(start).active, LONGEST_REST_MS);
+      if (queue.jobs > atOnce || busyMs > HEAVY_MS) queue.restUntilMs = performance.now() + busyMs;
+    }
+  }
+
+  function closeIfIdle(key: string): void {
+    const queue = open.get(key);
+    if (!queue || queue.jobs > 0) return;
+    const restMs = queue.restUntilMs - performance.now();
+    if (restMs > 0) setTimeout(closeIfIdle, restMs, key).unref();
+    else open.delete(key);
+  }
+
   return (key) => async (job) => {
-    const queue = open.get(key) ?? { limit: pLimit(atOnce), jobs: 0, busyMs: 0 };
+    const queue = open.get(key) ?? { limit: pLimit(atOnce), jobs: 0, restUntilMs: 0 };
     if (queue.jobs >= atOnce + maxWaiting) throw refusal(429, TOO_BUSY);
-    const waits = queue.jobs++ >= atOnce;
+    queue.jobs++;
     open.set(key, queue);
     try {
-      return await queue.limit(async () => {
-        if (waits) await (urgent ? nextTurn() : sleep(Math.min(queue.busyMs, LONGEST_REST_MS)));
-        const start = performance.eventLoopUtilization();
-        try {
-          return await job();
-        } finally {
-          queue.busyMs = performance.eventLoopUtilization(start).active;
-        }
-      });
+      return await queue.limit(() => run(queue, job));
     } finally {
-      if (--queue.jobs === 0) open.delete(key);
+      queue.jobs--;
+      closeIfIdle(key);
     }
   };
 }
@@ -65,20 +93,21 @@ export function createQueues({ embedded }: { embedded: boolean }): Queues {
     waitingSignIns,
     socketsPerAccount,
   } = SERVER_LIMITS;
+  const queues = (rules: QueueRules): ((key: string) => Queue) => queuesOf(rules, embedded);
   const byAccount = {
-    alarms: queuesOf({ atOnce: 2, maxWaiting, urgent: true }),
-    sockets: queuesOf({ atOnce: 2, urgent: true }),
-    polls: queuesOf({ atOnce: 1, maxWaiting }),
-    requests: queuesOf({ atOnce: embedded ? 1 : 2, maxWaiting }),
-    greetings: queuesOf({ atOnce: 1, maxWaiting: socketsPerAccount }),
+    alarms: queues({ atOnce: 2, maxWaiting, urgent: true }),
+    sockets: queues({ atOnce: 2, urgent: true }),
+    polls: queues({ atOnce: 1, maxWaiting }),
+    requests: queues({ atOnce: embedded ? 1 : 2, maxWaiting }),
+    greetings: queues({ atOnce: 1, maxWaiting: socketsPerAccount }),
   };
   return {
     account: (userId, kind) => byAccount[kind](userId),
-    feed: queuesOf({ atOnce: 1, urgent: true }),
-    bulk: queuesOf({ atOnce: embedded ? 1 : 2 })('all'),
-    passwords: queuesOf({ atOnce: 2, maxWaiting: waitingSignIns })('all'),
+    feed: queues({ atOnce: 1, urgent: true }),
+    bulk: queues({ atOnce: embedded ? 1 : 2 })('all'),
+    passwords: queues({ atOnce: 2, maxWaiting: waitingSignIns })('all'),
     // After a restart every phone may need one at the same moment, before it can send an alarm.
-    refreshes: queuesOf({
+    refreshes: queues({
       atOnce: embedded ? 1 : 4,
       maxWaiting: 10 * waitingSignIns,
       urgent: true,

@@ -25,7 +25,7 @@ export const SIGN_IN_IDLE_MS = 90 * DAY_MS;
 const REMEMBERED_TOKENS = 20_000;
 
 /** What an access token says. `sub` is the user, and `exp` is in seconds. */
-export type Claims = { sub: string; proof: string; exp: number };
+type Claims = { sub: string; proof: string; exp: number };
 
 export interface SignIns {
   /** Takes over a sign-in that better-auth has just opened, and gives it its tokens. */
