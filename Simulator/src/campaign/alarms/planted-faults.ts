@@ -26,7 +26,11 @@ export const ALARM_FAULTS: PlantedFault[] = [
   },
   {
     name: 'A6: a clock that is set back delays every alarm',
-    edits: [['alarms/steady-clock.ts', 'lostMs >= NOISE_MS', 'false']],
+    // The devices' and the server's clocks make up for it too, so both ways are taken out.
+    edits: [
+      ['alarms/steady-clock.ts', 'lostMs >= NOISE_MS', 'false'],
+      ['alarms/steady-clock.ts', 'held.steadyMs - steadyMs > toleranceMs', 'false'],
+    ],
   },
   {
     name: 'A7: repeats are not booked with the system',
