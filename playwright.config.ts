@@ -5,7 +5,7 @@ export default defineConfig({
   globalSetup: './App/e2e/support/server.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: '100%',
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',

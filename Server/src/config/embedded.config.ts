@@ -120,7 +120,7 @@ export async function openEmbedded(
     db,
     transaction: (work) => db.transaction(work),
     async listen(channel, listener) {
-      await client.listen(channel, (payload) => listener.onNotice(payload));
+      await client.listen(channel, (payload) => listener.onPayload(payload));
       listener.onListening();
     },
   };

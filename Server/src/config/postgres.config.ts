@@ -37,7 +37,7 @@ async function listenOnce(
   const end = (): void => ended.abort();
   const client = new pg.Client({ ...config, query_timeout: PROBE_MS })
     .on('error', end)
-    .on('notification', ({ payload }) => listener.onNotice(payload ?? ''));
+    .on('notification', ({ payload }) => listener.onPayload(payload ?? ''));
   stop.addEventListener('abort', end);
   try {
     await client.connect();
@@ -108,7 +108,7 @@ export async function openPostgres(
       new Promise((resolve) => {
         let listening = false;
         void keepListening(channel, {
-          onNotice: (payload) => listener.onNotice(payload),
+          onPayload: (payload) => listener.onPayload(payload),
           onListening() {
             listening = true;
             listener.onListening();

@@ -10,7 +10,7 @@ import {
 } from '@companion/core';
 import type { WebSocket } from 'ws';
 import type { Caller, Runtime } from '../types/app.types';
-import type { Topic } from './notice.service';
+import type { Topic } from './notify.service';
 import { createOverview } from './overview.service';
 import type { Presence } from './presence.service';
 import { confirm } from './receipt.service';

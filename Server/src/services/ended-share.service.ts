@@ -2,7 +2,7 @@ import { ALARMS_PER_MESSAGE, toIso, type EndedShare } from '@companion/core';
 import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { endedShares } from '../schemas/tables.schema';
 import type { Sql } from '../types/database.types';
-import { notifying } from './notice.service';
+import { notifying } from './notify.service';
 
 /**
  * Leaves word for the other person in each of these active shares, which `userId` is ending. It

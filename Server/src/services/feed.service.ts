@@ -6,7 +6,7 @@ import { feeds } from '../schemas/tables.schema';
 import type { Runtime } from '../types/app.types';
 import type { Sql } from '../types/database.types';
 import type { PatientStatus } from '../types/status.types';
-import { NOTIFY_CHANNEL } from './notice.service';
+import { NOTIFY_CHANNEL } from './notify.service';
 
 interface Held<T extends SyncRecord = SyncRecord> {
   record: T;

@@ -4,7 +4,7 @@ import { refusal } from '../middleware/errors';
 import { users } from '../schemas/tables.schema';
 import type { Database } from '../types/database.types';
 import { lockFeed } from './feed.service';
-import { caregiversOf, notify, patientsOf, user } from './notice.service';
+import { caregiversOf, notify, patientsOf, user } from './notify.service';
 import { removeAccountData } from './removal.service';
 import { SIGN_IN_AGAIN, toUser } from './sign-in.service';
 import { hasPatch } from './status.service';

@@ -3,7 +3,7 @@ import { eq, lte, sql, type SQL } from 'drizzle-orm';
 import { presence } from '../schemas/tables.schema';
 import type { Caller, Runtime } from '../types/app.types';
 import type { Sql } from '../types/database.types';
-import { notify, notifying } from './notice.service';
+import { notify, notifying } from './notify.service';
 
 /** How often caregivers are told that a patient's phone is still being heard. */
 export const HEARD_TOLD_MS = 2 * MINUTE_MS;

@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import { removedAccounts, signIns, users } from '../schemas/tables.schema';
 import type { Sql } from '../types/database.types';
 import { tellOfEnding } from './ended-share.service';
-import { notify, user } from './notice.service';
+import { notify, user } from './notify.service';
 import { forgetFailedLogins } from './throttle.service';
 
 /** Years of records in one statement would stop the embedded database, and alarms, for seconds. */

@@ -14,7 +14,7 @@ import { describeIssue } from '../schemas/http.schema';
 import { users } from '../schemas/tables.schema';
 import type { Caller } from '../types/app.types';
 import type { Database, Sql } from '../types/database.types';
-import { caregiversOf, notify, user } from './notice.service';
+import { caregiversOf, notify, user } from './notify.service';
 import { SIGN_IN_AGAIN } from './sign-in.service';
 
 function toBody([row]: (typeof users.$inferSelect)[]): SettingsBody {

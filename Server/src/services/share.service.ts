@@ -9,7 +9,7 @@ import type { Caller } from '../types/app.types';
 import type { Database, Sql } from '../types/database.types';
 import { tellOfEnding, withdrawEnding } from './ended-share.service';
 import { lockFeed } from './feed.service';
-import { notify, user } from './notice.service';
+import { notify, user } from './notify.service';
 import { holdingAlarmIds } from './status.service';
 
 const CODE_DIGITS = 6;

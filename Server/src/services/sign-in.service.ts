@@ -15,7 +15,7 @@ import { refusal } from '../middleware/errors';
 import { feeds, secrets, signIns, users } from '../schemas/tables.schema';
 import type { Caller } from '../types/app.types';
 import type { Database, Sql } from '../types/database.types';
-import { caregiversOf, notify, patientsOf, user } from './notice.service';
+import { caregiversOf, notify, patientsOf, user } from './notify.service';
 
 export const SIGN_IN_AGAIN = 'Sign in again.';
 

@@ -11,7 +11,7 @@ import type { RawData, WebSocket } from 'ws';
 import { SERVER_LIMITS } from '../config/limits.config';
 import type { Runtime } from '../types/app.types';
 import { createConnection, type Connection } from './connection.service';
-import { NOTIFY_CHANNEL, readPayload } from './notice.service';
+import { NOTIFY_CHANNEL, readPayload } from './notify.service';
 import { renewPresence, notePhonesHeard, endPresence } from './presence.service';
 import { SIGN_IN_AGAIN, type SignIns } from './sign-in.service';
 
@@ -119,7 +119,7 @@ export async function openStream(runtime: Runtime, signIns: SignIns): Promise<St
     for (const connection of byUser.get(caregiverId) ?? []) connection.offer(delivery);
   });
   await runtime.listen(NOTIFY_CHANNEL, {
-    onNotice(payload) {
+    onPayload(payload) {
       const { topic, userId } = readPayload(payload);
       const connections = [...(byUser.get(userId) ?? [])];
       // The embedded database calls this in the middle of a commit.

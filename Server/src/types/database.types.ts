@@ -8,7 +8,7 @@ interface RowsResult extends PgQueryResultHKT {
 export type Sql = Omit<PgDatabase<RowsResult>, 'transaction'>;
 
 export interface Listener {
-  onNotice(payload: string): void;
+  onPayload(payload: string): void;
   /** Listening has begun, or begun again. Notices from before this were missed. */
   onListening(): void;
   onLost(): void;

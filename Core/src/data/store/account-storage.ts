@@ -29,11 +29,10 @@ function keysOf(storage: Storage, userId: string): Storage {
     get: (key) => storage.get(prefix + key),
     set: (key, value) => storage.set(prefix + key, value),
     remove: (key) => storage.remove(prefix + key),
-    keys: () =>
-      storage
-        .keys()
-        .filter((key) => key.startsWith(prefix))
-        .map((key) => key.slice(prefix.length)),
+    keys() {
+      const all = storage.keys();
+      return all.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+    },
   };
 }
 
