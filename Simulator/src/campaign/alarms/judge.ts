@@ -60,6 +60,7 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
   /** When a summary of missed warnings last sounded. It also covers those that follow at once. */
   let summaryAtMs = -Infinity;
   let startedAtMs = -Infinity;
+  let stoppedAtMs = Infinity;
 
   const dangers: Dangers = {
     of,
@@ -154,8 +155,11 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
       const isLate =
         now() <= Math.max(learnedAtMs + GRACE_MS, ...all.map((one) => one.freshUntilMs));
       if (isWarning) summaryAtMs = now();
-      for (const tracked of all)
-        if (isWarning && tracked.isUnheard && !tracked.must.holds) noteSound(tracked);
+      for (const tracked of all) {
+        if (!isWarning || !tracked.isUnheard || tracked.must.holds) continue;
+        silence(tracked.must);
+        tracked.isUnheard = false;
+      }
       return isLate ? undefined : new Violation(`the ${who} heard of missed alarms without cause`);
     }
     const danger = dangerOf(code);
@@ -200,6 +204,7 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
       else injectionsUntilMs = news.untilMs;
     },
     stopped(keepsBookings) {
+      stoppedAtMs = Math.min(stoppedAtMs, now());
       audible.untilMs = Math.min(audible.untilMs, now() + (keepsBookings ? BOOKED_MS : 0));
     },
     resumed({ isStart, wasClockSetBack }) {
@@ -208,6 +213,14 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
       if (isStart) startedAtMs = now();
       for (const tracked of all) {
         const { must, may, danger } = tracked;
+        // The app cannot tell whether a booked call-back sounded, so it need not outlast its danger.
+        if (
+          must.callsFromMs === must.quietUntilMs &&
+          must.callsFromMs >= stoppedAtMs &&
+          awaitsAnswer(must)
+        ) {
+          Object.assign(must, { callsFromMs: now(), lastSoundMs: -Infinity });
+        }
         if (wasClockSetBack) allowForSetBack(tracked);
         // At start-up an unanswered high sounds, also within its 30 minutes.
         const mayCall =
@@ -217,6 +230,7 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
           Object.assign(must, { callsFromMs: now(), lastSoundMs: -Infinity });
         }
       }
+      stoppedAtMs = Infinity;
     },
     clockSetForward(byMs) {
       for (const tracked of all) {

@@ -57,7 +57,10 @@ async function letConsequencesShow(run: Run): Promise<void> {
   const startedAtMs = (run.changedAtMs = now());
   await advance(run, SECOND_MS);
   while (isConnecting(run)) {
-    demand(now() - startedAtMs < RECONNECT_MS, 'a device in range was not connected again');
+    demand(
+      now() - Math.max(startedAtMs, run.patient.resumedAtMs()) < RECONNECT_MS,
+      'a device in range was not connected again',
+    );
     await advance(run, 5 * SECOND_MS);
   }
   while (now() <= run.changedAtMs + GRACE_MS) {
