@@ -45,6 +45,16 @@ test('the alarm campaign meets every fault and situation, and shows no violation
   );
 });
 
+test.each([
+  ['C4: a report held during sleep does not erase confirmed time', ['--seed', '823']],
+  [
+    'A4: a caregiver whose clock jumped offline hears a lasting low',
+    ['--alarms', '--seed', '13084'],
+  ],
+])('%s', (_, args) => {
+  expect(cleanResult(1, ...args).violations).toBe(0);
+});
+
 test('a wrong option is refused with the usage', () => {
   const { stderr, status } = campaign('--runs', 'many');
   expect([status, stderr]).toEqual([2, expect.stringContaining('Usage:')]);

@@ -164,6 +164,8 @@ export function createCaregiving(
     if (Math.abs(behindMs - knownMs) > roundTripMs + MINUTE_MS / 2) {
       roster.change({ clockBehindMs: behindMs });
     }
+    // A reading that came before the server's time was aged by this phone's clock, which may be wrong.
+    roster.state.getState().patients.forEach(takeNews);
   }
 
   runner.start([]);

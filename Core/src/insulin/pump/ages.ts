@@ -48,8 +48,13 @@ export function proveAges(saved: SavedState, nowMs: number, reading: ClockReadin
   for (const age of allAges(saved)) {
     const originMs = age.origins[clock];
     if (originMs === undefined && delayMs === undefined) continue;
-    if (originMs !== undefined) age.ms = Math.max(age.ms, readingMs - originMs);
     const mostMs = originMs === undefined ? Infinity : (age.uncoveredMs[clock] ?? 0);
+    if (originMs !== undefined) {
+      // What this clock proves never uses up the stretch from before it was first read.
+      const keptMs = Math.min(unprovenMs(age, nowMs), mostMs);
+      age.ms = Math.max(age.ms, readingMs - originMs);
+      age.wallAtMs = Math.min(age.wallAtMs, nowMs - age.ms - keptMs);
+    }
     age.uncoveredMs[clock] = limitUnproven(age, nowMs, mostMs);
     age.origins[clock] = Math.min(originMs ?? Infinity, readingMs + (delayMs ?? Infinity) - age.ms);
   }
