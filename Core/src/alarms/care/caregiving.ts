@@ -78,7 +78,11 @@ export function createCaregiving(
   function remove(id: string, displayName: string, reason?: EndedShare['reason']): boolean {
     const text = describeRemoval(displayName, reason);
     const about = { key: `removed:${id}`, code: 'access_removed', level: 'caution' } as const;
-    ignoreRefusal(notifier.show({ ...about, ...text, silent: roster.isRemoved(id) }));
+    // The server's list and its word of the ending both lead here. Only a deletion changes the text.
+    const silent = roster.isRemoved(id);
+    if (!silent || reason === 'accountDeleted') {
+      ignoreRefusal(notifier.show({ ...about, ...text, silent }));
+    }
     runner.dispatch({ kind: 'forget', patientId: id });
     seen.forget(id);
     // The roster goes last: if the app dies before then, the server's next list brings this round again.

@@ -36,7 +36,7 @@ export function AlertProgress({
   }
   return (
     alarm.level === 'warning' && (
-      <Badge label={`${patientName} has not acknowledged`} className={className} />
+      <Badge label="They have not acknowledged it" className={className} />
     )
   );
 }

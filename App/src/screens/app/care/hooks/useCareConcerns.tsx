@@ -1,4 +1,4 @@
-import { ACCESS_REMOVED, type AlertsState, type PatientSummary } from '@companion/core';
+import { describeRemoval, type AlertsState, type PatientSummary } from '@companion/core';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useStore } from 'zustand';
@@ -83,11 +83,8 @@ export function useOwnConcerns(): Concern[] {
       id: `removed-${id}`,
       tone: 'caution',
       icon: UserRoundX,
-      title:
-        reason === 'accountDeleted'
-          ? `${displayName}: account deleted`
-          : `${displayName}: ${ACCESS_REMOVED}`,
-      message: 'You no longer get their alarms or see their data.',
+      title: describeRemoval(displayName, reason).title,
+      message: describeRemoval(displayName, reason).body,
       actions: (
         <Button
           label="Dismiss"
