@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config';
-import base from '../vitest.config.ts';
+import { base } from '../vitest.config.ts';
 
 /** The database tests again, on a throw-away PostgreSQL, and the tests that need one. */
 export default defineConfig({
@@ -7,8 +7,6 @@ export default defineConfig({
   test: {
     ...base.test,
     include: ['{Server/test,tests}/**/*.db.test.ts', 'tests/**/*.postgres.ts'],
-    // These mostly wait, so they can take every core.
-    maxWorkers: '100%',
     globalSetup: 'tests/support/postgres-setup.ts',
   },
 });

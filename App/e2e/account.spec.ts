@@ -147,7 +147,7 @@ test('the account’s name and password can be changed, and the account deleted'
   await button(page, 'Delete account').click();
   await field(page, 'Password').fill('a new password');
   await button(page, 'Delete for good').click();
-  await expect(text(caregiver, /deleted their account/).first()).toBeVisible();
+  await expect(text(caregiver, 'Renamed patient: account deleted').first()).toBeVisible();
   await signIn(page, { ...user, password: 'a new password' });
   await expect(page.getByRole('alert')).toContainText(/password is wrong/);
   expect(await page.evaluate(() => Object.keys(localStorage).join())).not.toContain(user.id);

@@ -62,6 +62,8 @@ test('S5: a running bolus holds back sign-out and sign-in, and dosing and alarms
   await expect(page.getByRole('alertdialog')).toBeVisible();
   await button(page, /^Acknowledge/).click();
 
+  // The low has Home's one card, so this is a line that opens.
+  await button(page, 'You are not signed in').click();
   await button(page, 'Sign in').click();
   await expect(field(signIn, 'E-mail')).toHaveValue(user.email);
   await field(signIn, 'Password').fill(user.password);
@@ -128,7 +130,7 @@ test('D7: a screen that breaks during a bolus still offers Cancel', async ({
   await screenshots(page, 'broken');
   await button(page, 'Cancel bolus').click();
   await expect(button(page, 'Cancel bolus')).toBeHidden();
-  await button(page, 'Try again').click();
+  await button(page, 'Back').click();
   await expect(text(page, /Cancelled/).first()).toBeVisible();
   expect(pageErrors.splice(0).filter((error) => !error.includes('on purpose'))).toEqual([]);
 });

@@ -25,6 +25,8 @@ const PLACES = {
 const TYPED = ['1', '2', '30', '45', '50', '120', '0,5', '310', '', 'x', 'someone@example.com'];
 /** Answering these would end the walk. */
 const ENDS_THE_WALK = 'Sign out?';
+/** The walk takes one of these when it has stayed long in one place. */
+const WAYS_OUT = /^(Back|Close|Home|Trends|History)$/;
 const CRASHED = /could not be shown/;
 
 interface Control {
@@ -78,12 +80,18 @@ async function look() {
   };
 }
 
-/** Runs in the page. */
-function centreOf(index: number) {
+/** Runs in the page. A spot that was just tapped takes no second tap for a moment, so it waits. */
+async function centreOf(index: number) {
   const element = window.controls[index]!;
   element.scrollIntoView({ block: 'center' });
   const { x, y, width, height } = element.getBoundingClientRect();
-  return { x: x + width / 2, y: y + height / 2 };
+  const centre = { x: x + width / 2, y: y + height / 2 };
+  for (let waits = 0; waits < 12; waits += 1) {
+    if (!element.isConnected || element.contains(document.elementFromPoint(centre.x, centre.y)))
+      break;
+    await new Promise((resolve) => setTimeout(resolve, 50));
+  }
+  return centre;
 }
 
 async function walk(page: Page, role: keyof typeof PLACES, errors: string[]) {
@@ -91,6 +99,7 @@ async function walk(page: Page, role: keyof typeof PLACES, errors: string[]) {
   const uses = new Map<string, number>();
   const places = new Set<string>();
   const trail: string[] = [];
+  let stay = 0;
   page.on('console', (message) => {
     // A refused request is an answer, and the browser logs it all the same.
     const isRefusal = /responded with a status of 4\d\d/.test(message.text());
@@ -108,7 +117,10 @@ async function walk(page: Page, role: keyof typeof PLACES, errors: string[]) {
     const keyOf = ({ name }: Control) => `${place}: ${name.replace(/[\d\s]+/g, ' ').slice(0, 24)}`;
     const allowed = controls.filter(({ name }) => place !== ENDS_THE_WALK || name !== 'Sign out');
     expect(allowed, where).not.toEqual([]);
-    const keys = [...new Set(allowed.map(keyOf))];
+    stay = place === trail.at(-1)?.split(': ')[0] ? stay + 1 : 0;
+    const exits = allowed.filter(({ name }) => WAYS_OUT.test(name));
+    const choices = stay > dice.int(3, 12) && exits.length > 0 ? exits : allowed;
+    const keys = [...new Set(choices.map(keyOf))];
     const drawn = [dice.pick(keys), dice.pick(keys), dice.pick(keys)];
     const [key] = drawn.sort((a, b) => (uses.get(a) ?? 0) - (uses.get(b) ?? 0));
     const control = dice.pick(allowed.filter((one) => keyOf(one) === key));

@@ -25,7 +25,7 @@ type EngineOf<R extends Role> = R extends 'patient' ? PatientEngine : CaregiverE
 export type Phone<R extends Role> = Awaited<ReturnType<typeof signUp<R>>>;
 
 /** Once the app is dead, a call to this port does nothing and never answers. */
-function mortal<T extends object>(port: T, isAlive: () => boolean): T {
+function whileAlive<T extends object>(port: T, isAlive: () => boolean): T {
   return new Proxy(port, {
     get: (target, name) => (isAlive() ? Reflect.get(target, name) : () => new Promise(() => {})),
   });
@@ -96,8 +96,8 @@ export async function signUp<R extends Role>(baseUrl: string, role: R) {
         set: (key, value) => void (alive && stored.set(key, value)),
         remove: (key) => void (alive && stored.remove(key)),
       },
-      backend: mortal<Backend>(createBackend(api), isAlive),
-      channel: mortal(channel, isAlive),
+      backend: whileAlive<Backend>(createBackend(api), isAlive),
+      channel: whileAlive(channel, isAlive),
       notifier: {
         show: async (notice) => void (alive && !isStarting && notices.push(notice)),
         status: async () => ({ permission: 'granted' }),
