@@ -107,7 +107,12 @@ async function walk(page: Page, role: keyof typeof PLACES, errors: string[]) {
   });
 
   for (let step = 0; step < STEPS; step += 1) {
-    const { place, text, controls } = await page.evaluate(look);
+    let seen = await page.evaluate(look);
+    // A warning's buttons wake only after a moment, so that a stray tap cannot answer it.
+    for (let waits = 0; seen.controls.length === 0 && waits < 50; waits += 1) {
+      seen = await page.evaluate(look);
+    }
+    const { place, text, controls } = seen;
     const where = `Seed ${SEED}, step ${step}, after ${trail.slice(-12).join(' > ')}`;
     expect(text, where).not.toMatch(CRASHED);
     expect(errors, where).toEqual([]);

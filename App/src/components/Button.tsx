@@ -12,7 +12,8 @@ import { Strong } from './Text';
 const VARIANTS = {
   primary: { hero: 'primary', tone: 'inverse' },
   secondary: { hero: 'tertiary', tone: 'default' },
-  quiet: { hero: 'ghost', tone: 'accent' },
+  // HeroUI's own ghost variant cannot read the theme's colours in a browser, and logs an error.
+  quiet: { hero: 'tertiary', tone: 'accent' },
   danger: { hero: 'danger', tone: 'inverse' },
   dangerSoft: { hero: 'danger-soft', tone: 'warning' },
 } as const;
@@ -73,6 +74,7 @@ export function Button(props: ButtonProps): ReactNode {
         'h-auto max-w-full rounded-4xl',
         SIZES[size],
         onTint && variant === 'secondary' && 'bg-surface',
+        variant === 'quiet' && 'bg-transparent',
         props.className,
       )}
       onPress={press}
