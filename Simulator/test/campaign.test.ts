@@ -51,6 +51,18 @@ test.each([
     'A4: a caregiver whose clock jumped offline hears a lasting low',
     ['--alarms', '--seed', '13084'],
   ],
+  [
+    'A3: after a change of clock, a gap still counts from the last reading',
+    ['--alarms', '--seed', '1519'],
+  ],
+  [
+    'A6: a patch is asked when the clock catches up during another wait',
+    ['--alarms', '--seed', '2858'],
+  ],
+  [
+    "A9: a caregiver's clock set forward does not let old news end an alert",
+    ['--alarms', '--seed', '4105'],
+  ],
 ])('%s', (_, args) => {
   expect(cleanResult(1, ...args).violations).toBe(0);
 });

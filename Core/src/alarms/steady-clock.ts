@@ -6,6 +6,9 @@ import { momentNow, SECOND_MS, type Clock } from '../model';
 const NOISE_MS = SECOND_MS;
 const SERVER_TOLERANCE_MS = 30 * SECOND_MS;
 
+/** This pin is compared with the times of readings, which no correction moves. So none moves it. */
+export const SENSOR_PAIRED = 'sensorPaired';
+
 const marksSchema = z.object({
   pins: z.record(z.string(), z.object({ wallMs: z.number(), steadyMs: z.number() })),
   /** The steady time at which each other clock showed zero. */
@@ -84,8 +87,8 @@ export function createSteadyClock(clock: Clock, records: Pick<RecordStore, 'slot
       // The phone's clock was set ahead by this much, so what is pinned is not that old.
       const aheadMs = (marks.zeros.server?.steadyMs ?? 0) - before;
       if (aheadMs <= 0) return;
-      for (const pin of Object.values(marks.pins)) {
-        pin.steadyMs = Math.min(nowMs(), pin.steadyMs + aheadMs);
+      for (const [name, pin] of Object.entries(marks.pins)) {
+        if (name !== SENSOR_PAIRED) pin.steadyMs = Math.min(nowMs(), pin.steadyMs + aheadMs);
       }
       advance(0);
     },

@@ -10,7 +10,7 @@ import {
   type AlarmCode,
 } from '../../model';
 import type { Condition } from '../rules';
-import type { SteadyClock } from '../steady-clock';
+import { SENSOR_PAIRED, type SteadyClock } from '../steady-clock';
 import { MESSAGES, partOf } from '../wording';
 
 const LOW_RESERVOIR_U = 10;
@@ -48,7 +48,7 @@ function sensorConditions(facts: DeviceFacts): Condition[] {
   const askFirst = last?.ageUnproven && takenMs > wallMs;
   const judged = askFirst ? undefined : facts.judged.find(({ id }) => id === last?.id);
   const readMs = judged?.atMs ?? nowMs - (last?.ageMs ?? Infinity);
-  const pairedMs = steady.pin('sensorPaired', sensor.pairedAtMs);
+  const pairedMs = steady.pin(SENSOR_PAIRED, sensor.pairedAtMs);
   const hasRead = readMs >= pairedMs || takenMs >= sensor.pairedAtMs;
   const dueMs = (hasRead ? readMs : pairedMs) + READING_GAP_MS + READING_GRACE_MS;
   // The server names the gap by the same time, so that the two make one alarm (A8).

@@ -72,9 +72,13 @@ function raiseCondition(step: Step, condition: Condition): AlertGroup | undefine
 
 function askIfDue(step: Step, conditions: Condition[]): void {
   const { state, nowMs } = step;
-  if (!conditions.some(({ askFirst, dueMs }) => askFirst && dueMs <= nowMs + ASK_MS)) {
+  const near = conditions.filter(({ askFirst, dueMs }) => askFirst && dueMs <= nowMs + ASK_MS);
+  // A jump of the clock can end the wait, and pass a deadline that nobody was asked about.
+  const coveredMs = (state.askedMs ?? Infinity) + ASK_MS;
+  const isUnasked = near.some(({ dueMs }) => dueMs > coveredMs && dueMs <= nowMs);
+  if (near.length === 0) {
     state.askedMs = undefined;
-  } else if (state.askedMs === undefined) {
+  } else if (state.askedMs === undefined || isUnasked) {
     state.askedMs = nowMs;
     step.effects.push({ kind: 'ask' });
   }

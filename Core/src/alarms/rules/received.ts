@@ -22,6 +22,20 @@ function supersedes(alarm: Alarm, group: AlertGroup): boolean {
   return endsAlert({ valueMgdl: GLUCOSE_ALARMS[code].thresholdMgdl, ...alarm }, group);
 }
 
+/**
+ * A caregiver's clock that is set forward moves steady time on, and not the server's. Old news would
+ * then seem to be from after an alarm's arrival, and end it. So each arrival moves on too.
+ */
+function followServerClock(step: Step): void {
+  const serverZeroMs = step.nowMs - step.wallMs;
+  for (const group of step.state.groups.filter(isOpen)) {
+    const aheadMs = serverZeroMs - (group.serverZeroMs ?? serverZeroMs);
+    if (Math.abs(aheadMs) < SECOND_MS) continue;
+    const movedMs = Math.min(group.endsFromMs + aheadMs, step.nowMs + CLOCK_ERROR_MS);
+    update(step, group, { serverZeroMs, endsFromMs: Math.max(group.endsFromMs, movedMs) });
+  }
+}
+
 function receive(step: Step, alarm: Alarm): void {
   const { userId, nowMs } = step;
   const isKnown = findGroup(step.state.groups, alarm)?.alarmIds.includes(alarm.id) === true;
@@ -29,6 +43,9 @@ function receive(step: Step, alarm: Alarm): void {
   // The patient's clock may be wrong, so only news from after an alarm's arrival can end it here.
   const endsFromMs = alarm.userId === userId ? atMs : nowMs + CLOCK_ERROR_MS;
   const group = add(step, alarm, { atMs, endsFromMs });
+  if (alarm.userId !== userId && isOpen(group) && group.serverZeroMs === undefined) {
+    update(step, group, { serverZeroMs: nowMs - step.wallMs });
+  }
 
   if (!isKnown && isOpen(group)) {
     for (const other of openGroups(step.state.groups, alarm.userId)) {
@@ -56,6 +73,7 @@ function receive(step: Step, alarm: Alarm): void {
 }
 
 export function receiveAlarms(step: Step, alarms: readonly Alarm[]): void {
+  followServerClock(step);
   for (const alarm of alarms) receive(step, alarm);
 }
 
@@ -65,6 +83,7 @@ export function receiveNews(
   news: { patientId: string; reading?: Observation; basalRanMs?: number },
 ): void {
   const { patientId, basalRanMs = -Infinity } = news;
+  followServerClock(step);
   // A reading from the future shows that this phone's clock is behind, and proves nothing.
   const ageMs = step.nowMs - (news.reading?.atMs ?? Infinity);
   const reading = ageMs >= -CLOCK_ERROR_MS ? news.reading : undefined;

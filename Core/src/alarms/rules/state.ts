@@ -33,6 +33,8 @@ export const groupSchema = z.object({
   trend: alarmSchema.shape.trend,
   /** Only news from after this time can end it. */
   endsFromMs: z.number(),
+  /** On a caregiver's phone, the steady time of the server's zero when `endsFromMs` was set. */
+  serverZeroMs: z.number().optional(),
   injectionsEndMs: z.number().optional(),
   /** Of the condition that raised it. */
   subject: z.string().optional(),
