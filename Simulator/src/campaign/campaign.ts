@@ -47,8 +47,8 @@ export interface CampaignResult {
   faults: Counts;
   /** How many runs reached each. */
   situations: Counts;
-  /** For each broken rule, the lowest seed that breaks it. */
-  firstSeeds: Record<string, number>;
+  /** Each run that broke a rule. */
+  failed: { seed: number; rule: string }[];
 }
 
 export interface Failure {
@@ -62,7 +62,7 @@ export interface Failure {
 const newTally = (): Tally => ({ totals: {}, faults: {}, situations: new Set() });
 
 export function emptyResult(): CampaignResult {
-  return { runs: 0, violations: 0, totals: {}, faults: {}, situations: {}, firstSeeds: {} };
+  return { runs: 0, violations: 0, totals: {}, faults: {}, situations: {}, failed: [] };
 }
 
 export function addResult(total: CampaignResult, part: CampaignResult): void {
@@ -71,9 +71,7 @@ export function addResult(total: CampaignResult, part: CampaignResult): void {
   for (const group of ['totals', 'faults', 'situations'] as const) {
     for (const [name, by] of Object.entries(part[group])) count(total[group], name, by);
   }
-  for (const [rule, seed] of Object.entries(part.firstSeeds)) {
-    total.firstSeeds[rule] = Math.min(seed, total.firstSeeds[rule] ?? Infinity);
-  }
+  total.failed.push(...part.failed);
 }
 
 /** A rejection that the engine leaves unhandled is a crash too. */
@@ -106,7 +104,7 @@ export async function runStories(
       runs: 1,
       violations: violation ? 1 : 0,
       situations: Object.fromEntries([...tally.situations].map((name) => [name, 1])),
-      firstSeeds: violation ? { [violation.message]: runSeed } : {},
+      failed: violation ? [{ seed: runSeed, rule: violation.message }] : [],
     });
   }
   return total;

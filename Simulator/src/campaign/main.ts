@@ -57,7 +57,11 @@ function printCounts(heading: string, counts: Counts): void {
 
 /** Resolves to whether every run was clean. */
 async function showCampaign(): Promise<boolean> {
-  const result = await runCampaign({ ...options, onProgress: progress(`${runs} runs`) });
+  const result = await runCampaign({
+    ...options,
+    onProgress: progress(`${runs} runs`),
+    onFailed: (failed, rule) => console.error(`Failed at seed ${failed}: ${rule}`),
+  });
   for (const failure of result.failures) {
     const lines = [failure.details, ...failure.story].filter(Boolean);
     console.error(`\nSeed ${failure.seed}: ${failure.violation}\n  ${lines.join('\n  ')}`);

@@ -17,6 +17,8 @@ export interface RunOptions {
   runs: number;
   workers: number;
   onProgress?(done: number): void;
+  /** Told of each run that breaks a rule, as soon as its batch is over. */
+  onFailed?(seed: number, rule: string): void;
 }
 
 /** Bundled, the engine loads at once in each worker and pays nothing for calls between modules. */
@@ -66,7 +68,9 @@ export async function runCampaign(
     while (handedOut < runs) {
       const job = { name, seed: seed + handedOut, runs: Math.min(BATCH_RUNS, runs - handedOut) };
       handedOut += job.runs;
-      addResult(total, await ask(job));
+      const part = await ask<CampaignResult>(job);
+      addResult(total, part);
+      for (const one of part.failed) options.onFailed?.(one.seed, one.rule);
       options.onProgress?.(total.runs);
     }
   }
@@ -75,8 +79,11 @@ export async function runCampaign(
   await Promise.all(Array.from({ length }, () => withWorker(code, takeBatches)));
 
   const failures: Failure[] = [];
-  const seeds = Object.values(total.firstSeeds).sort((a, b) => a - b);
-  for (const failed of seeds.slice(0, FAILURES_EXPLAINED)) {
+  const firstSeeds = new Map<string, number>();
+  for (const one of total.failed.sort((a, b) => a.seed - b.seed)) {
+    if (!firstSeeds.has(one.rule)) firstSeeds.set(one.rule, one.seed);
+  }
+  for (const failed of [...firstSeeds.values()].slice(0, FAILURES_EXPLAINED)) {
     failures.push(await withWorker(code, (ask) => ask({ name, seed: failed })));
   }
   return { ...total, failures };
@@ -101,8 +108,8 @@ export async function runPlanted(
 
   async function detect(ask: Ask): Promise<Omit<Detection, 'fault'>> {
     for (let runs = 1; runs <= options.runs; runs++) {
-      const { firstSeeds } = await ask<CampaignResult>({ name, seed: seed + runs - 1, runs: 1 });
-      const [violation] = Object.keys(firstSeeds);
+      const { failed } = await ask<CampaignResult>({ name, seed: seed + runs - 1, runs: 1 });
+      const violation = failed[0]?.rule;
       if (violation) return { runs, violation };
     }
     return {};

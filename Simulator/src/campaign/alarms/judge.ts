@@ -61,6 +61,8 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
   let summaryAtMs = -Infinity;
   let startedAtMs = -Infinity;
   let stoppedAtMs = Infinity;
+  /** When a high last ended that nobody had answered. */
+  let highEndedAtMs = -Infinity;
 
   const dangers: Dangers = {
     of,
@@ -88,6 +90,7 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
     },
     endPossibly(tracked) {
       if (tracked.may.holds) learnedAtMs = now();
+      if (tracked === of.glucose_high && tracked.may.callsFromMs < Infinity) highEndedAtMs = now();
       if (isCalling(tracked.may, now())) tracked.endingUntilMs = now() + GRACE_MS;
       end(tracked.may, TABLE[tracked.danger], now());
     },
@@ -168,7 +171,8 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
     }
     noteSound(of[danger]);
     // A high at start-up may be the one from before, with a newer stretch still to have its sound.
-    if (danger === 'glucose_high' && now() <= startedAtMs + GRACE_MS) {
+    // One that has ended meanwhile starts no such quiet: the readings decide when the next may sound.
+    if (danger === 'glucose_high' && of[danger].may.holds && now() <= startedAtMs + GRACE_MS) {
       answer(of[danger].may, now() + HIGH_AGAIN_MS - GRACE_MS);
     }
     return isWarning === TABLE[danger].isWarning
@@ -211,6 +215,8 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
       if (audible.untilMs < now()) audible.fromMs = now();
       audible.untilMs = Infinity;
       if (isStart) startedAtMs = now();
+      // The app may have died before it stored the reading that ended a high.
+      const mayMissEnd = isStart && stoppedAtMs - highEndedAtMs <= EARLY_MS;
       for (const tracked of all) {
         const { must, may, danger } = tracked;
         // The app cannot tell whether a booked call-back sounded, so it need not outlast its danger.
@@ -224,7 +230,8 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
         if (wasClockSetBack) allowForSetBack(tracked);
         // At start-up an unanswered high sounds, also within its 30 minutes.
         const mayCall =
-          isCalling(may, now()) || (danger === 'glucose_high' && may.callsFromMs < Infinity);
+          isCalling(may, now()) ||
+          (danger === 'glucose_high' && (may.callsFromMs < Infinity || mayMissEnd));
         if (mayCall) tracked.freshUntilMs = now() + GRACE_MS;
         if (isStart && must.holds && isCalling(must, now())) {
           Object.assign(must, { callsFromMs: now(), lastSoundMs: -Infinity });
