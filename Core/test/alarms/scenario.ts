@@ -34,6 +34,8 @@ type Line =
   | [number, 'event', Who, AlarmEvent]
   /** The app is closed until the given minute. */
   | [number, 'restart', Who, number?, 'clock set back'?]
+  /** Its steady clock gains this many minutes on the server's, as when it is set forward. */
+  | [number, 'caregiverAhead', number]
   /** Matched against what the screens get, with `records`, `tray`, `booked`, `seen` and `asks`. */
   | [number, 'expect', Who | 'both', object];
 
@@ -69,6 +71,7 @@ function createPhone(userId: Who) {
     conditions: [] as Condition[],
     bookings: [] as Booking[],
     nextMs: Infinity,
+    aheadMs: 0,
     sounds: [] as string[],
     tray: new Set<string>(),
     seen: [] as string[],
@@ -118,7 +121,7 @@ export function play({ events, untilMin, sounds, caregiverSounds = sounds }: Sce
 
   function step(phone: Phone, event: AlarmEvent): Effect[] {
     const wasEnded = (id: string) => phone.userId === 'patient' && !!records.get(id)?.endedAt;
-    const wallMs = nowMs - START_MS + WALL_START_MS;
+    const wallMs = nowMs - START_MS + WALL_START_MS - phone.aheadMs;
     const context = { userId: phone.userId, nowMs, wallMs, wasEnded };
     const { effects, ...result } = stepAlarms(deepFreeze(phone.state), deepFreeze(event), context);
     Object.assign(phone, result);
@@ -223,6 +226,7 @@ export function play({ events, untilMin, sounds, caregiverSounds = sounds }: Sce
       );
       step(phones.caregiver, { kind: 'alarms', alarms });
     } else if (line[1] === 'event') step(phones[line[2]], line[3]);
+    else if (line[1] === 'caregiverAhead') phones.caregiver.aheadMs += line[2] * MINUTE_MS;
     else if (line[1] === 'restart') {
       const phone = phones[line[2]];
       const stored = JSON.parse(JSON.stringify(phone.state));

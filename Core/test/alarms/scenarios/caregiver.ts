@@ -42,6 +42,18 @@ const SCENARIOS: Omit<Scenario, 'sounds'>[] = [
     caregiverSounds: '0 very_low, 5 very_low, 7 missed',
   },
   {
+    title: 'A9: after a clock is set forward, old news ends nothing, and new news does',
+    events: [
+      [0, 'receive', LOW, SILENCE, { code: 'occlusion' }],
+      [0.1, 'caregiverAhead', 3], [0.1, 'restart', 'caregiver', 4],
+      [4, 'event', 'caregiver', { ...shared(2, 120), basalRanMs: steadyAt(2) }],
+      [4, 'expect', 'caregiver', { active: { length: 3 } }],
+      [4.5, 'event', 'caregiver', { ...shared(4.5, 120), basalRanMs: steadyAt(4.5) }],
+      [4.5, 'expect', 'caregiver', { active: [] }],
+    ],
+    caregiverSounds: '0 low, 0 no_reading, 0 occlusion, 4 low, 4 no_reading, 4 occlusion',
+  },
+  {
     title: 'A6: late alarms are one summary, which a straggler updates unless it is graver',
     events: [
       [10, 'receive', { ...LOW, ...ENDED }], [10.2, 'receive', { ...SILENCE, ...ENDED }],
