@@ -63,6 +63,10 @@ test.each([
     "A9: a caregiver's clock set forward does not let old news end an alert",
     ['--alarms', '--seed', '4105'],
   ],
+  [
+    'A12: an ended warning and a new expiry are booked in one rhythm',
+    ['--alarms', '--seed', '8754'],
+  ],
 ])('%s', (_, args) => {
   expect(cleanResult(1, ...args).violations).toBe(0);
 });

@@ -65,8 +65,9 @@ export function createBookings(notifier: Notifier, reader: Reader): Bookings {
   function sync(wanted: readonly Booking[], nowMs: number): void {
     let spare = Math.max(0, KEYS.length - wanted.length);
     const plans = wanted.slice(0, KEYS.length).map((booking) => {
-      const { source, dueMs, everyMs = Infinity } = booking;
-      const repeats = Math.min(spare, Math.floor(REPEATS_FOR_MS / everyMs));
+      const { source, dueMs, everyMs = Infinity, untilMs } = booking;
+      const fitting = untilMs === undefined ? Infinity : Math.floor((untilMs - dueMs) / everyMs);
+      const repeats = Math.min(spare, fitting, Math.floor(REPEATS_FOR_MS / everyMs));
       spare -= repeats;
       const slackMs = 'code' in source && SLACK_CODES.includes(source.code) ? SLACK_MS : 0;
       const held = booked.find(

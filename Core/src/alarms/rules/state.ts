@@ -155,6 +155,8 @@ export interface Booking {
   source: AlertGroup | Condition;
   dueMs: number;
   everyMs?: number;
+  /** Its repeats stop before then, because another booking takes over. */
+  untilMs?: number;
 }
 
 export interface Context {

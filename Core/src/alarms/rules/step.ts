@@ -8,7 +8,17 @@ import {
   unraised,
 } from './conditions';
 import { judgeReadings } from './glucose';
-import { dangerOf, drop, dropSurplus, end, holds, levelOf, openGroups, update } from './groups';
+import {
+  dangerOf,
+  drop,
+  dropSurplus,
+  end,
+  holds,
+  isOpen,
+  levelOf,
+  openGroups,
+  update,
+} from './groups';
 import { receiveAlarms, receiveNews } from './received';
 import { comingSounds, endQuiet, shownKeys, sound } from './sounding';
 import { soundRuleOf } from './sounds';
@@ -83,6 +93,20 @@ function apply(step: Step, event: AlarmEvent): void {
   }
 }
 
+/** One danger has one rhythm, so an ended warning repeats only until its next alarm is due (A12). */
+function handOver(bookings: readonly Booking[], userId: string): Booking[] {
+  return bookings.flatMap((booking) => {
+    const { source, dueMs } = booking;
+    if (!('alarm' in source) || isOpen(source)) return booking;
+    const next = bookings.find(
+      ({ source: other }) =>
+        'code' in other && dangerOf({ userId, code: other.code }) === dangerOf(source.alarm),
+    );
+    if (!next) return booking;
+    return dueMs < next.dueMs ? { ...booking, untilMs: next.dueMs } : [];
+  });
+}
+
 /** The alarm rules of both roles. It reads no clock, and changes nothing that it is given. */
 export function stepAlarms(before: AlarmState, event: AlarmEvent, context: Context): StepResult {
   const step: Step = { ...context, state: { ...before }, effects: [] };
@@ -109,5 +133,5 @@ export function stepAlarms(before: AlarmState, event: AlarmEvent, context: Conte
     if (!neverBooked && dueMs > nowMs) bookings.push({ source, dueMs, everyMs });
   }
   bookings.sort((a, b) => a.dueMs - b.dueMs);
-  return { state, effects, bookings, nextMs: Math.min(...times) };
+  return { state, effects, bookings: handOver(bookings, step.userId), nextMs: Math.min(...times) };
 }
