@@ -87,7 +87,8 @@ export function createGlucoseJudge(dangers: Dangers, now: () => number): Glucose
     const current = side.isWarning(mgdl) ? of[side.warning] : side.isPast(mgdl) && of[side.caution];
     for (const tracked of bothOf(side)) {
       if (tracked === current) continue;
-      if (current === of[side.warning]) dangers.suspend(tracked);
+      // Backfill that may be too old to alarm need not break a stretch (A2, A6).
+      if (current === of[side.warning] || !isSure) dangers.suspend(tracked);
       else dangers.endSurely(tracked);
       if (isSure) dangers.endPossibly(tracked);
     }
