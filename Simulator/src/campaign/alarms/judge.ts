@@ -150,6 +150,8 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
     tracked.soundedAtMs = must.lastSoundMs = now();
     if (isCalling(may, now())) may.lastSoundMs = now();
     if (tracked.isUnheard && !must.holds) silence(must);
+    // A condition that was only in doubt has had its sound, and goes on in that rhythm.
+    if (tracked.certainty === 'possible') must.lastSoundMs = now();
     tracked.isUnheard = false;
   }
 
