@@ -67,6 +67,10 @@ test.each([
     'A12: an ended warning and a new expiry are booked in one rhythm',
     ['--alarms', '--seed', '8754'],
   ],
+  [
+    'A6: catching up with the server leaves the sensor time to answer',
+    ['--alarms', '--seed', '19118'],
+  ],
 ])('%s', (_, args) => {
   expect(cleanResult(1, ...args).violations).toBe(0);
 });

@@ -180,7 +180,11 @@ export function createRunner(options: AlertingOptions, steady: SteadyClock, role
   const subscriptions = [
     settings.state.subscribe((now, before) => now.glucoseUnit !== before.glucoseUnit && rebook()),
     options.backend.onServerTime((serverMs, roundTripMs) => {
+      const beforeMs = steady.nowMs();
       steady.compareServer(serverMs, roundTripMs);
+      // Catching up takes no real time, so it uses none of the wait for a device's answer (A6).
+      const caughtUpMs = steady.nowMs() - beforeMs;
+      if (state.askedMs !== undefined) state = { ...state, askedMs: state.askedMs + caughtUpMs };
       if (jumps !== steady.jumps()) dispatch();
     }),
   ];
