@@ -10,7 +10,7 @@ import {
   test,
 } from './support';
 
-// `WALK_STEPS=2000 WALK_SEED=7 npm run test:browser -- random-walk` takes a long walk.
+// `WALK_STEPS=1000 WALK_SEED=7 npm run test:browser -- random-walk` takes a long walk in each role.
 const STEPS = Number(process.env.WALK_STEPS ?? 50);
 const SEED = Number(process.env.WALK_SEED ?? 1);
 /** A walk this long must come to every screen and sheet. */
@@ -26,7 +26,7 @@ const TYPED = ['1', '2', '30', '45', '50', '120', '0,5', '310', '', 'x', 'someon
 /** Answering these would end the walk. */
 const ENDS_THE_WALK = 'Sign out?';
 /** The walk takes one of these when it has stayed long in one place. */
-const WAYS_OUT = /^(Back|Close|Home|Trends|History)$/;
+const WAYS_OUT = /^(Back|Close|Discard|Home|Trends|History)$/;
 const CRASHED = /could not be shown/;
 
 interface Control {
@@ -65,10 +65,10 @@ async function look() {
   const nameOf = (element?: HTMLElement) => element?.ariaLabel ?? element?.innerText ?? '';
   const layer = usable('[role=dialog], [role=alertdialog]').at(-1);
   const roles = ['button', 'tab', 'radio', 'switch', 'checkbox'].map((role) => `[role=${role}]`);
-  window.controls = usable(`button, input, ${roles.join()}`, layer).filter(
-    (element) => element.ariaDisabled !== 'true',
-  );
+  const all = usable(`button, input, ${roles.join()}`, layer);
+  window.controls = all.filter((element) => element.ariaDisabled !== 'true');
   return {
+    hasDisabled: all.length > window.controls.length,
     place: nameOf(layer ?? usable('[role=heading]')[0]),
     text: document.body.innerText,
     controls: window.controls.map((element) => ({
@@ -108,10 +108,10 @@ async function walk(page: Page, role: keyof typeof PLACES, errors: string[]) {
 
   for (let step = 0; step < STEPS; step += 1) {
     let seen = await page.evaluate(look);
-    // A warning's buttons wake only after a moment, so that a stray tap cannot answer it.
-    for (let waits = 0; seen.controls.length === 0 && waits < 50; waits += 1) {
-      seen = await page.evaluate(look);
-    }
+    // A button that confirms or answers wakes only after a moment, so that a stray tap misses it.
+    const isNewPlace = seen.place !== trail.at(-1)?.split(': ')[0];
+    const wakesByMs = Date.now() + (seen.controls.length === 0 ? 5000 : isNewPlace ? 700 : 0);
+    while (seen.hasDisabled && Date.now() < wakesByMs) seen = await page.evaluate(look);
     const { place, text, controls } = seen;
     const where = `Seed ${SEED}, step ${step}, after ${trail.slice(-12).join(' > ')}`;
     expect(text, where).not.toMatch(CRASHED);
@@ -120,7 +120,10 @@ async function walk(page: Page, role: keyof typeof PLACES, errors: string[]) {
 
     // Rows that differ only in their figures count as one, and the less used one is likelier.
     const keyOf = ({ name }: Control) => `${place}: ${name.replace(/[\d\s]+/g, ' ').slice(0, 24)}`;
-    const allowed = controls.filter(({ name }) => place !== ENDS_THE_WALK || name !== 'Sign out');
+    // The simulator's faults come in the second half, so that the first can dose.
+    const barred =
+      place === ENDS_THE_WALK ? 'Sign out' : step < STEPS / 2 ? 'Simulator' : undefined;
+    const allowed = controls.filter(({ name }) => name !== barred);
     expect(allowed, where).not.toEqual([]);
     stay = place === trail.at(-1)?.split(': ')[0] ? stay + 1 : 0;
     const exits = allowed.filter(({ name }) => WAYS_OUT.test(name));
