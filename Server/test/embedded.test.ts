@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import fs from 'node:fs';
 import { hostname, tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { call, registerPair } from '../../tests/support/client';
 import { alarm } from '../../tests/support/records';
@@ -36,15 +36,16 @@ it('keeps its log and a much rewritten table in step with the data', async () =>
   const tableBytes = () => one(`select pg_relation_size('secrets')::float8 as n`);
   const oldestLogFile = () => one('select min(name) as n from pg_ls_waldir()');
   const firstLogFile = await oldestLogFile();
-  await db.execute(sql`
-    insert into secrets select n::text, repeat('x', 1000) from generate_series(1, 10000) as n`);
-  const firstBytes = await tableBytes();
-
-  for (let round = 0; round < 3; round += 1) {
+  async function writeAndWait(statement: SQL) {
     const before = await checkpoints();
-    await db.execute(sql`update secrets set value = repeat(${String(round)}, 1000)`);
+    await db.execute(statement);
     await eventually(async () => expect(await checkpoints()).not.toBe(before));
   }
+  await writeAndWait(sql`
+    insert into secrets select n::text, repeat('x', 1000) from generate_series(1, 10000) as n`);
+  const firstBytes = await tableBytes();
+  for (const letter of 'abc')
+    await writeAndWait(sql`update secrets set value = repeat(${letter}, 1000)`);
   // Without maintenance the table would be four times its first size, and every log file kept.
   expect(await tableBytes()).toBeLessThan(2.5 * firstBytes);
   expect(await oldestLogFile()).not.toBe(firstLogFile);
