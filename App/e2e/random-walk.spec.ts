@@ -129,7 +129,7 @@ async function walk(page: Page, role: keyof typeof PLACES, errors: string[]) {
     const exits = allowed.filter(({ name }) => WAYS_OUT.test(name));
     const choices = stay > dice.int(3, 12) && exits.length > 0 ? exits : allowed;
     const keys = [...new Set(choices.map(keyOf))];
-    const drawn = [dice.pick(keys), dice.pick(keys), dice.pick(keys)];
+    const drawn = keys.map(() => dice.pick(keys));
     const [key] = drawn.sort((a, b) => (uses.get(a) ?? 0) - (uses.get(b) ?? 0));
     const control = dice.pick(allowed.filter((one) => keyOf(one) === key));
     uses.set(key!, (uses.get(key!) ?? 0) + 1);
