@@ -43,6 +43,7 @@ export function createFeed(clock: Clock, source: Source, pageEvents = PAGE_EVENT
   /** The newer pages that were let go, without their records. The nearest is last. */
   let newerSpans: Span[] = [];
   const oldestMs = (): number => pages.at(-1)?.fromMs ?? -Infinity;
+  const holdsMost = (): boolean => pages.length * pageEvents >= HELD_EVENTS;
 
   const view = createView(clock, source, {
     adjust() {
@@ -78,7 +79,7 @@ export function createFeed(clock: Clock, source: Source, pageEvents = PAGE_EVENT
             !(isLogged(event, held) || isLogged(event, source.therapyChanges())),
         );
       const hasOlder = oldestMs() > -Infinity;
-      const full = hasOlder && !loading && pages.length * pageEvents >= HELD_EVENTS;
+      const full = hasOlder && !loading && holdsMost();
       return { events, hasOlder, full, part: newerSpans.length };
     },
   });
@@ -102,7 +103,9 @@ export function createFeed(clock: Clock, source: Source, pageEvents = PAGE_EVENT
     newerPart(keepFromMs = Infinity) {
       const span = view.state.getState().loading ? undefined : newerSpans.pop();
       if (!span) return;
-      pages = [openSlice(span), ...pages.filter(({ toMs }) => toMs > keepFromMs)];
+      // Pages go many at a time. A list keeps the reader's place only if its length changes.
+      const kept = holdsMost() ? pages.filter(({ toMs }) => toMs > keepFromMs) : pages;
+      pages = [openSlice(span), ...kept];
       view.update();
     },
   };

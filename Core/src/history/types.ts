@@ -50,7 +50,7 @@ export interface Feed extends HistoryView<FeedState> {
   more(): void;
   /** When full: adds a page of older events, and lets go of the pages after `keepToMs`. */
   olderPart(keepToMs?: number): void;
-  /** Takes back one newer page, and lets go of the pages before `keepFromMs`. */
+  /** Takes back one newer page and, if it holds its most, lets go of those before `keepFromMs`. */
   newerPart(keepFromMs?: number): void;
 }
 
