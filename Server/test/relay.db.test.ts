@@ -199,7 +199,8 @@ it('A9: sends what holds ahead of a long backlog, and to a new sign-in whatever 
   await eventually(async () => expect(await polledIds(caregiver)).toEqual([]));
   await first.close();
 
-  // An empty poll starts past every alarm, and so reads none.
+  // With every receipt stored, an empty poll starts past every alarm, and so reads none.
+  expect(await polledIds(caregiver)).toEqual([]);
   const positions = await database.run(`
     select from relay_positions join shares on shares.id = source
     join feeds on feeds.user_id = patient_id and feeds.seq = relay_positions.seq
