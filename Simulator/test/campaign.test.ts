@@ -46,6 +46,7 @@ test('the alarm campaign meets every fault and situation, and shows no violation
 });
 
 test.each([
+  ['D7: a waiting temp basal does not undo a later 0%', ['--seed', '52998']],
   ['C4: a report held during sleep does not erase confirmed time', ['--seed', '823']],
   [
     'A4: a caregiver whose clock jumped offline hears a lasting low',

@@ -64,6 +64,7 @@ interface Target {
 
 export function openGate(pump: PumpStore, conditions: () => Conditions): Gate {
   const { saved, clock, records } = pump;
+  let stopsAsked = 0;
 
   function target(): Target | undefined {
     const { driver } = pump;
@@ -132,6 +133,7 @@ export function openGate(pump: PumpStore, conditions: () => Conditions): Gate {
   async function suspend(request: TempBasalRequest): Promise<PumpOutcome> {
     const block = patchBlock(conditions());
     if (block) return refusal(block.code);
+    stopsAsked += 1;
     if (!target()) {
       pump.driver?.check();
       await pump.until(() => target() !== undefined);
@@ -142,8 +144,11 @@ export function openGate(pump: PumpStore, conditions: () => Conditions): Gate {
 
   /** Basal limits depend on the patch's time of day, so they are checked once its clock is known. */
   function changeBasal(send: (to: Target) => Promise<PumpOutcome>): Promise<PumpOutcome> {
+    const stopsBefore = stopsAsked;
     return new Promise((resolve) =>
       withPatchClock((isCurrent) => {
+        // A change that was still waiting must not undo a stop that was asked for after it (D7).
+        if (stopsAsked !== stopsBefore) return resolve(refusal('stoppedMeanwhile'));
         const block = commandBlock(conditions());
         const to = isCurrent ? target() : undefined;
         if (block) resolve(refusal(block.code));

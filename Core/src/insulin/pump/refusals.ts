@@ -29,6 +29,7 @@ const MESSAGES = {
   bluetoothOff: 'Bluetooth is off. Turn it on to reach the patch.',
   bluetoothDenied: 'This app may not use Bluetooth. Allow it in the phone’s settings.',
   notConnected: 'The patch is not connected. Keep the phone close to it.',
+  stoppedMeanwhile: 'This change was not sent, because you stopped basal meanwhile.',
   notReached: 'The patch could not be reached, so nothing was sent. Basal is unchanged.',
   bolusPending: 'A bolus is being sent.',
   bolusRunning: 'A bolus is being delivered.',
