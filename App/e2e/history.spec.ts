@@ -130,6 +130,16 @@ test('History scrolls on by itself past what it holds and back, and skips no eve
   await openTab(page, 'Home');
   await openTab(page, 'History');
   await expect(inView('53.5 g')).toBeInViewport();
+
+  // A fling reaches the top of what is held before the newer page has been added.
+  await expect(async () => {
+    await inView('53.5 g').evaluate((row) => {
+      for (let outer = row.parentElement; outer; outer = outer.parentElement) outer.scrollTop = 0;
+    });
+    await expect(inView('51 g')).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+  await expect(inView('50.99 g')).toBeAttached();
+  await expect(inView('51 g')).toBeInViewport();
   await openTab(page, 'History');
   await expect(inView('0 g')).toBeInViewport();
 });

@@ -86,7 +86,12 @@ export function EventList({ listing, events, footer, onOpen }: EventListProps): 
   const unit = useGlucoseUnit();
   const list = useRef<FlashListRef<HistoryRow>>(null);
   const openRuns = useStore(place, (state) => state.openRuns);
-  const rows = useMemo(() => toHistoryRows(events, clock, openRuns), [events, openRuns]);
+  const hasNewer = useStore(feed.state, (state) => state.part > 0);
+  // The list keeps its place by its top row. A heading would stay on top of the day's newer events.
+  const rows = useMemo(
+    () => toHistoryRows(events, clock, openRuns).slice(hasNewer ? 1 : 0),
+    [events, openRuns, hasNewer],
+  );
   const [firstIndex] = useState(() =>
     rows.findIndex(({ key }) => key === place.getState().topRowKey),
   );
@@ -108,7 +113,9 @@ export function EventList({ listing, events, footer, onOpen }: EventListProps): 
   }
 
   function rememberPlace(): void {
-    const index = list.current?.getFirstVisibleIndex() ?? 0;
+    // A browser reports the end of a scroll a moment later, when the list may be gone.
+    if (!list.current) return;
+    const index = list.current.getFirstVisibleIndex();
     place.setState({ topRowKey: index > 0 ? rows[index]?.key : undefined });
   }
 
@@ -146,7 +153,7 @@ export function EventList({ listing, events, footer, onOpen }: EventListProps): 
       }
       drawDistance={DRAW_AHEAD_PX}
       contentContainerStyle={PADDING}
-      maintainVisibleContentPosition={KEEP_PLACE}
+      maintainVisibleContentPosition={hasNewer ? undefined : KEEP_PLACE}
       ListFooterComponent={footer}
       onScroll={rememberPlace}
       onStartReached={() => load('newer')}
