@@ -214,6 +214,26 @@ it('C2: tells phones when it first held a dose that is dated in the future', asy
   expect(await stamps()).toEqual([undefined, first, undefined]);
 });
 
+it('C4: tells phones how far the clock was behind that dated an injection', async () => {
+  const patient = await register(server.url, 'patient');
+  const [byThatClock, beforeIt] = [injection(ago(310)), injection(ago(10))];
+  await patient.push([byThatClock, beforeIt], toIso(ago(300)));
+  await patient.push([injection(ago(310))], toIso(ago(4)));
+  const minutesBehind = async () =>
+    (await patient.pull()).records.map(({ data }) =>
+      'clockBehindMs' in data ? Math.round(data.clockBehindMs! / MINUTE_MS) : undefined,
+    );
+  expect(await minutesBehind()).toEqual([300, undefined, undefined]);
+
+  const edit = (change: object, minutes: number) => [
+    { ...byThatClock, updatedAt: toIso(ago(minutes)), data: { ...byThatClock.data, ...change } },
+  ];
+  await patient.push(edit({ doseU: 1 }, -1));
+  expect((await minutesBehind()).at(-1)).toBe(300);
+  await patient.push(edit({ takenAt: toIso(ago(10)) }, -2));
+  expect((await minutesBehind()).at(-1)).toBeUndefined();
+});
+
 it('B6: lets a new phone close the old one’s patch and alarm, for good', async () => {
   const { patient, caregiver } = await registerPair(server.url);
   const [worn, blocked] = [patch(ago(60)), alarm(ago(5), { code: 'occlusion' })];

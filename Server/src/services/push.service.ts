@@ -15,6 +15,7 @@ import {
 import { changeTimeMs } from '../config/timing.config';
 import { readUpload, sentId, type Rejection, type Upload } from '../schemas/upload.schema';
 import type { Caller, Runtime } from '../types/app.types';
+import type { Moment } from '../types/status.types';
 import { changeFeed, type Feed } from './feed.service';
 import { ACCOUNT_FULL, isOverQuota, makeRoomForAlarms } from './quota.service';
 import { advanceStatus } from './status.service';
@@ -66,6 +67,23 @@ function withReceivedAt<T extends Dose>(sent: T, held: SyncRecord | undefined): 
     : { ...sent, data: { ...sent.data, receivedAt } };
 }
 
+/** On the patch's phone, an injection from a clock that is behind would look older than it is (C4). */
+function withClockBehind(sent: SyncRecord, held: SyncRecord | undefined, at: Moment): SyncRecord {
+  if (sent.type !== 'injection') return sent;
+  const { takenAt } = sent.data;
+  const behindMs = at.serverMs - at.phoneMs;
+  const isByThatClock = Date.parse(takenAt) <= at.phoneMs + LIMITS.clockToleranceMs;
+  const measuredMs = isByThatClock && behindMs > LIMITS.clockToleranceMs ? behindMs : undefined;
+  // One that is sent again after a restore keeps what was measured the first time.
+  const earlier = held?.type === 'injection' && held.data.takenAt === takenAt ? held : undefined;
+  const clockBehindMs = earlier
+    ? earlier.data.clockBehindMs
+    : (sent.data.clockBehindMs ?? measuredMs);
+  return clockBehindMs === sent.data.clockBehindMs
+    ? sent
+    : { ...sent, data: { ...sent.data, clockBehindMs } };
+}
+
 /** As `judge`, for what a person wrote. */
 function judgeEdit(sent: SyncRecord, held?: SyncRecord): Verdict {
   const heldMs = held ? versionRank(held) : -Infinity;
@@ -77,7 +95,7 @@ function judgeEdit(sent: SyncRecord, held?: SyncRecord): Verdict {
   return differsAtSameTime ? CONFLICT : undefined;
 }
 
-function judge(feed: Feed, upload: Upload): Verdict {
+function judge(feed: Feed, upload: Upload, at: Moment): Verdict {
   if (upload.kind === 'invalid') return { code: upload.code, reason: upload.reason };
   const { record: held, byServer } = feed.get(upload.id) ?? {};
   const { type } = upload.kind === 'record' ? upload.record : upload;
@@ -91,7 +109,7 @@ function judge(feed: Feed, upload: Upload): Verdict {
       : held && { ...held, deleted: true, updatedAt: upload.updatedAt };
   if (!asSent) return undefined;
   const sent = isDose(asSent) ? withReceivedAt(asSent, held) : asSent;
-  if (isEditable(sent.type)) return judgeEdit(sent, held);
+  if (isEditable(sent.type)) return judgeEdit(withClockBehind(sent, held, at), held);
   if (held && !byServer && !supersedes(sent, held)) return undefined;
   return sent.type === 'alarm' ? withAudience(sent, feed.getAlarm(sent.id)?.record) : sent;
 }
@@ -145,7 +163,7 @@ export async function pushRecords(
     let senderHasAll = Number(since) === feed.seq && !feed.isMarkLost;
 
     for (const upload of uploads) {
-      let verdict = judge(feed, upload);
+      let verdict = judge(feed, upload, sent);
       if (verdict && 'type' in verdict) {
         if (isReal && isSimulated(verdict) && !verdict.deleted) verdict = SIMULATED;
         else if (isOverQuota(runtime, feed, verdict)) verdict = ACCOUNT_FULL;

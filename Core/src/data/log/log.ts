@@ -85,6 +85,7 @@ export function createLog({ clock, random, records, settings }: LogOptions): Log
       takenAt,
       actionHours,
       receivedAt: keepsItsTime ? saved.receivedAt : undefined,
+      clockBehindMs: keepsItsTime ? saved.clockBehindMs : undefined,
     }));
   };
 

@@ -74,7 +74,8 @@ export function noteDose(
   const known = saved.otherDoses.find(({ id }) => id === record.id);
   saved.otherDoses = saved.otherDoses.filter((other) => other !== known);
   if (record.deleted) return;
-  const dose = recordDose(record, nowMs, trueNowMs);
+  const behindMs = record.type === 'injection' ? (record.data.clockBehindMs ?? 0) : 0;
+  const dose = recordDose(record, nowMs, trueNowMs - behindMs);
   // The clock may have been set since, so a new time proves no more than the step to it.
   const mostMs = known ? known.age.ms + known.endedAtMs - dose.endedAtMs : provenMs;
   // A bolus was counted from the latest that it could end, so later news never makes it younger.

@@ -23,6 +23,8 @@ export const injectionSchema = z.object({
   takenAt: timeSchema,
   /** Set by the server if it was dated in the future on arrival: it was given no later (C2). */
   receivedAt: timeSchema.optional(),
+  /** Set by the server if the sender's clock was behind: it was given that much later (C4). */
+  clockBehindMs: z.int().min(0).optional(),
   /** The insulin action time that was set when it was logged. */
   actionHours: numberWithin(LIMITS.actionHours).optional(),
   simulated: simulatedSchema,
