@@ -48,6 +48,9 @@ test('the alarm campaign meets every fault and situation, and shows no violation
 test.each([
   ['D7: a waiting temp basal does not undo a later 0%', ['--seed', '52998']],
   ['C4: a report held during sleep does not erase confirmed time', ['--seed', '823']],
+  ['C4: a report held during sleep disproves no time', ['--seed', '16205']],
+  ['B4: damage under a changed clock stores no basal twice', ['--seed', '60768']],
+  ['D10: a patch that expired unheard is replaced', ['--seed', '5185']],
   [
     'A4: a caregiver whose clock jumped offline hears a lasting low',
     ['--alarms', '--seed', '13084'],

@@ -183,6 +183,7 @@ export function createSimulatedPatch(options: SimulatedPatchOptions): SimulatedP
         state.expiresAtMs = Math.min(state.expiresAtMs, state.clockMs + inMs);
         if (state.clockMs >= state.expiresAtMs) halt(state, 'expired');
       }),
+    lifeLeftMs: () => state.expiresAtMs - (clock.monotonicMs() - zeroMs),
     stop: nextStep.cancel,
   };
 }

@@ -26,6 +26,8 @@ export interface SimulatedPatch extends Peripheral {
   drainTo(reservoirU: number): void;
   /** Brings its expiry forward to `inMs` from now. */
   expireIn(inMs: number): void;
+  /** Negative once it has expired. */
+  lifeLeftMs(): number;
   /** Drops its timers. Its saved state goes on when it is created again. */
   stop(): void;
 }

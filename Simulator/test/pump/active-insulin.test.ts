@@ -211,6 +211,35 @@ describe('injections', () => {
     expect(activeU(second)).toBe(0);
   });
 
+  test('C4, C14: one from a phone whose clock is behind is as old as the server says', () => {
+    const bench = unpaired();
+    const takenAt = toIso(bench.nowMs() - 6 * HOUR_MS);
+    const data = { doseU: 6, takenAt, clockBehindMs: 5 * HOUR_MS };
+    bench.rig.engine.records.merge([
+      { type: 'injection', id: 'pen', updatedAt: takenAt, deleted: false, data },
+    ]);
+    expect(activeU(bench)).toBe(4.5);
+    inject(bench, '4', 6 * HOUR_MS, 'pen');
+    expect(activeU(bench)).toBe(3);
+  });
+
+  test('C4: a report that waited out a sleep neither stops the clock nor dates anything late', async () => {
+    const bench = await paired();
+    bench.send('1');
+    await bench.wait(39_000);
+    bench.rig.sleep();
+    await bench.wait(HOUR_MS);
+    const shownMinutes = new Set<number>();
+    bench.pump.state.subscribe(() => {
+      if (!bench.last.open) shownMinutes.add(Math.round(bench.pump.lastDose()!.ageMs / MINUTE_MS));
+    });
+    bench.rig.wake();
+    await bench.wait(1000);
+    const { createdAt, finishedAt } = bench.last.bolus;
+    expect(Date.parse(finishedAt!) - Date.parse(createdAt)).toBeLessThan(41_000);
+    expect([[...shownMinutes], activeU(bench)]).toEqual([[60], 0.75]);
+  });
+
   test('S6, C14: a change that the pump could not save is found at the next start', async () => {
     const bench = unpaired();
     const [edited, deleted] = [inject(bench, '1'), inject(bench, '20')];

@@ -77,6 +77,17 @@ describe('a damaged value', () => {
     expect(bench.state.boluses).toMatchObject([{ id, needsAttention: false }]);
   });
 
+  test('B4, D13: reading the history again under another date stores no basal twice', async () => {
+    const bench = await paired();
+    await bench.runProgram({ 0: '1' });
+    await bench.wait(HOUR_MS + MINUTE_MS);
+    const spans = bench.stored('basalSpan');
+    bench.rig.time.phone.skewMs = 3 * DAY_MS;
+    bench.damage({ pump: '' });
+    await bench.wait(30 * MINUTE_MS);
+    expect([spans.length, bench.stored('basalSpan')]).toEqual([2, [...spans, expect.anything()]]);
+  });
+
   test('D5, D13: the id of a bolus that never reached the patch is not used again', async () => {
     const bench = await paired();
     bench.rig.time.phone.skewMs = HOUR_MS;

@@ -75,6 +75,8 @@ interface Session {
   firstNonce: number;
   nonce: number;
   askedAt: Moment;
+  /** Answers up to this one may have waited out a sleep. */
+  sleptAfterNonce: number;
   /** Unset until the patch has answered on this link, which a replayed report cannot do. */
   counter?: number;
   misses: number;
@@ -88,7 +90,7 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
   const seal = createSeal(options.key);
   let session: Session | undefined;
   let heard: { clockMs: number; at: Moment } | undefined;
-  /** When the last answered request went out. An unasked report may have waited out a sleep. */
+  /** Since when the phone must have been awake for the last answer to be current. */
   let clockReadAt: Moment | undefined;
   const nextRead = createTimer(clock, () => session && (session.waiting ? missed : read)(session));
 
@@ -104,7 +106,16 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
     return Math.floor(heard.clockMs + sinceMs * (1 - CLOCK_DRIFT));
   }
 
+  /** The phone's two clocks have run together, so it has not slept. */
+  function isAwakeSince(since: Moment): boolean {
+    const { wallMs, monotonicMs } = momentNow(clock);
+    return Math.abs(wallMs - since.wallMs - (monotonicMs - since.monotonicMs)) < SECOND_MS;
+  }
+
+  const isClockCurrent = (): boolean => !!clockReadAt && isAwakeSince(clockReadAt);
+
   function request(open: Session, action: PatchAction): void {
+    if (!isAwakeSince(open.askedAt)) open.sleptAfterNonce = open.nonce;
     open.nonce += 1;
     open.askedAt = momentNow(clock);
     const body = encodeRequest({ nonce: open.nonce, historyFrom: options.historyFrom(), action });
@@ -143,16 +154,14 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
     open.counter = counter;
     heard = { clockMs: Math.max(clockMs, patchClockMs()), at: momentNow(clock) };
     if (answersThisLink) open.misses = 0;
-    if (answersLatest) {
-      open.waiting = false;
-      clockReadAt = open.askedAt;
-    }
+    if (answersLatest) open.waiting = false;
+    if (answersThisLink && echo > open.sleptAfterNonce) clockReadAt = open.askedAt;
     options.onReport(report, answersLatest ? elapsedSince(clock, open.askedAt) : undefined);
     if (session !== open) return;
 
     const hasHistory = options.historyFrom() >= eventCount;
     open.current = hasHistory && open.misses < MISSES_TOLERATED;
-    if (!hasHistory && !open.waiting) read(open);
+    if (!open.waiting && !(hasHistory && isClockCurrent())) read(open);
     if (!open.waiting) readAgainIn((bolusId ? PULSE_INTERVAL_MS : HEARTBEAT_MS) + REPORT_GRACE_MS);
     onChange();
   }
@@ -165,6 +174,7 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
       write: openFrameLink(link, (frame) => receive(open, frame)),
       firstNonce,
       nonce: firstNonce,
+      sleptAfterNonce: firstNonce,
       askedAt: momentNow(clock),
       misses: 0,
       waiting: false,
@@ -194,12 +204,7 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
     },
     patchClockMs,
     canSend: () => !!session && !!heard && !options.halts().some(({ kind }) => kind === 'stop'),
-    isClockCurrent() {
-      if (!clockReadAt) return false;
-      const { wallMs, monotonicMs } = momentNow(clock);
-      const gapMs = wallMs - clockReadAt.wallMs - (monotonicMs - clockReadAt.monotonicMs);
-      return Math.abs(gapMs) < SECOND_MS;
-    },
+    isClockCurrent,
     poll: () => session && read(session),
     send: (command) => session && request(session, command),
     check() {

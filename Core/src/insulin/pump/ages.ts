@@ -40,11 +40,13 @@ export interface ClockReading {
   readingMs: number;
   /** How long ago it can have been read, where that is known. */
   delayMs?: number;
+  /** It may have waited out a sleep, so it disproves nothing. */
+  mayBeOld?: boolean;
 }
 
 /** A patch's or the server's clock proves the time since it was first read, and disproves any more. */
 export function proveAges(saved: SavedState, nowMs: number, reading: ClockReading): void {
-  const { clock, readingMs, delayMs } = reading;
+  const { clock, readingMs, delayMs, mayBeOld } = reading;
   for (const age of allAges(saved)) {
     const originMs = age.origins[clock];
     if (originMs === undefined && delayMs === undefined) continue;
@@ -55,7 +57,8 @@ export function proveAges(saved: SavedState, nowMs: number, reading: ClockReadin
       age.ms = Math.max(age.ms, readingMs - originMs);
       age.wallAtMs = Math.min(age.wallAtMs, nowMs - age.ms - keptMs);
     }
-    age.uncoveredMs[clock] = limitUnproven(age, nowMs, mostMs);
+    const leftMs = limitUnproven(age, nowMs, mayBeOld ? Infinity : mostMs);
+    age.uncoveredMs[clock] = Math.min(mostMs, leftMs);
     age.origins[clock] = Math.min(originMs ?? Infinity, readingMs + (delayMs ?? Infinity) - age.ms);
   }
 }

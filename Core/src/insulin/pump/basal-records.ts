@@ -110,7 +110,8 @@ export function logSpan({ saved }: PumpData, patch: BoundPatch, event: EventOf<'
   const rateUph = scaledUph(event.pulsesPerHour, percent ?? 100);
   const times = spanTimes(patch, event.startedMs, event.atMs);
   const data = { ...times, rateUph, deliveredU: toUnits(event.pulses), percent };
-  queueRecord(saved, { type: 'basalSpan', id: `${patch.deviceId}:s${patch.eventsRead}`, data });
+  const id = `${patch.deviceId}:s${patch.eventsRead}`;
+  if (!patch.storedSpanIds?.includes(id)) queueRecord(saved, { type: 'basalSpan', id, data });
   patch.spansUntilMs = event.atMs;
 }
 

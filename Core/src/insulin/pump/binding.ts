@@ -107,14 +107,15 @@ export function bindPatch(
       historyFrom: () => patch.eventsRead,
       barThrough: () => highestUnconfirmedId(patch),
       halts: () => halts(patch),
-      onReport(report, roundTripMs) {
+      onReport(report, delayMs) {
+        const [clockMs, mayBeOld] = [driver.patchClockMs(), !driver.isClockCurrent()];
         pump.update((nowMs) => {
-          applyReport(pump, patch, report, { nowMs, clockMs: driver.patchClockMs(), roundTripMs });
+          applyReport(pump, patch, report, { nowMs, clockMs, delayMs, mayBeOld });
           // This also finishes a removal that the app died in.
           if (patch.condition === 'stopped') release(patch, nowMs);
           else recordDevice(patch);
         });
-        onTime(patch.deviceId, driver.patchClockMs());
+        if (!mayBeOld) onTime(patch.deviceId, clockMs);
       },
       onChange() {
         const isNews = pump.state.getState().patch?.link !== driver.linkState();

@@ -101,7 +101,12 @@ export function loadState(records: RecordStore, random: Random, nowMs: number): 
   const program = programSchema.safeParse((Object(stored.patch) as Fields).program).data;
   saved.patch ??= binding && { ...newPatch(binding, nowMs), program };
   // The patch's history, read again from its start, gives back everything but the program's rates.
-  if (saved.patch) saved.patch.eventsRead = 0;
+  if (saved.patch) {
+    const { deviceId } = saved.patch;
+    const spanIds = records.all('basalSpan').map(({ id }) => id);
+    saved.patch.storedSpanIds = spanIds.filter((id) => id.startsWith(deviceId));
+    saved.patch.eventsRead = 0;
+  }
   // Under a new tag, a patch whose key is lost counts as another phone's, and is replaced as one.
   saved.phoneTag = saved.patch?.deviceId.split('-')[0] ?? newId(random).slice(0, 8);
   const mayHavePatch = stored.patch !== undefined || stored.boluses === undefined;

@@ -1,6 +1,6 @@
 import type { PatchEvent, PatchReport, PatchStatus } from '../../devices/patch';
 import { DAY_MS, isOpenBolus, SECOND_MS, toIso, toUnits, type BolusFailure } from '../../model';
-import { proveAges, startAge } from './ages';
+import { proveAges, startAge, type ClockReading } from './ages';
 import { endTemp, logSpan, setProgram, simulatedMark, startTemp } from './basal-records';
 import { addBolus, endBasalCommand, endBolus, failBolus, setBolusStatus } from './commands';
 import { markHistoryIncomplete } from './from-records';
@@ -133,15 +133,23 @@ function applyStatus(pump: PumpData, patch: BoundPatch, status: PatchStatus): vo
   }
 }
 
+interface Arrival extends Pick<ClockReading, 'delayMs' | 'mayBeOld'> {
+  nowMs: number;
+  /** The least that the patch's clock shows now. */
+  clockMs: number;
+}
+
 export function applyReport(
   pump: PumpData,
   patch: BoundPatch,
   { status, events }: PatchReport,
-  { nowMs, clockMs, roundTripMs }: { nowMs: number; clockMs: number; roundTripMs?: number },
+  { nowMs, clockMs, ...timing }: Arrival,
 ): void {
   patch.lastHeardAtMs = Math.floor(nowMs);
-  const zeroAtMs = patch.lastHeardAtMs - clockMs;
-  if (Math.abs(zeroAtMs - patch.zeroAtMs) > CLOCK_TOLERANCE_MS) patch.zeroAtMs = zeroAtMs;
+  const shiftMs = patch.lastHeardAtMs - clockMs - patch.zeroAtMs;
+  // An old report would date everything in it later than it happened.
+  const isOnlyLate = timing.mayBeOld && shiftMs > 0;
+  if (Math.abs(shiftMs) > CLOCK_TOLERANCE_MS && !isOnlyLate) patch.zeroAtMs += shiftMs;
   patch.reservoirPulses = status.reservoirPulses;
   patch.expiryMs = status.expiresAtMs;
   patch.lastCommandId = Math.max(patch.lastCommandId, status.highestId);
@@ -153,6 +161,5 @@ export function applyReport(
     patch.eventsRead += 1;
   });
   if (patch.eventsRead === status.eventCount) applyStatus(pump, patch, status);
-  const reading = { clock: patch.deviceId, readingMs: status.clockMs, delayMs: roundTripMs };
-  proveAges(pump.saved, nowMs, reading);
+  proveAges(pump.saved, nowMs, { clock: patch.deviceId, readingMs: status.clockMs, ...timing });
 }

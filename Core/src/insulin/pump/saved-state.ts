@@ -76,6 +76,8 @@ const patchSchema = bindingSchema.extend({
   program: programSchema.optional(),
   /** Basal up to here has its records. */
   spansUntilMs: z.number().optional(),
+  /** After damage the history is read again. These spans were stored before, and keep their dates. */
+  storedSpanIds: z.array(z.string()).optional(),
   temp: z
     .object({
       commandId: z.number(),

@@ -121,9 +121,9 @@ async function recover({ context, faults, patient }: Run): Promise<void> {
   faults.heal();
   await time.advance(RECOVERY_MS);
   if (!settings.state.getState().therapy) await patient.enterSettings();
-  const { condition, reservoirU = 0, expiresAtMs = 0 } = pumpState(context).patch ?? {};
-  const isSpent =
-    reservoirU < 1 || expiresAtMs - time.phone.skewMs < time.clock.wallMs() + RECOVERY_MS;
+  const { condition, reservoirU = 0 } = pumpState(context).patch ?? {};
+  // A patch can expire between two reports, so this goes by the patch and not by the phone.
+  const isSpent = reservoirU < 1 || (boundPatch(context)?.lifeLeftMs() ?? 0) < RECOVERY_MS;
   if (condition !== 'ok' || isSpent) await time.until(patient.replacePatch());
   demand(
     !calculator.block(),
