@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, toWire } from '@companion/core';
+import { DAY_MS, HOUR_MS, toIso, toWire } from '@companion/core';
 import { describe, expect, it } from 'vitest';
 import { bolus, carb, createPhone, idsOf, NOW, reading, readingsFor } from './kit';
 
@@ -61,6 +61,37 @@ describe('damage', () => {
     const store = phone.open();
     expect(store.between(['glucose'], 0, Infinity)).toHaveLength(287);
     expect(store.health.getState()).toEqual({ setAside: 1, failing: false });
+  });
+
+  it.each<[string, (cells: string[]) => unknown]>([
+    ['a rate', (cells) => (cells[6] = '-1')],
+    ['an end', (cells) => (cells[5] = 'zzzzzzzzzz')],
+    ['an id', (cells) => (cells[0] = 's'.repeat(200))],
+  ])('S6: sets aside a basal span with %s out of bounds, among others like it', (_, harm) => {
+    const phone = createPhone();
+    const times = { startedAt: toIso(NOW), endedAt: toIso(NOW + 1000) };
+    for (const id of ['s1', 's2'])
+      phone.open().put('basalSpan', id, { ...times, rateUph: 1, deliveredU: 0.5 });
+    phone.damage('basalSpan/', (text) => {
+      const [header, first, second = ''] = text.split('\n');
+      const cells = second.split(',');
+      harm(cells);
+      return [header, first, cells.join(), ''].join('\n');
+    });
+    const store = phone.open();
+    expect(idsOf(store.between(['basalSpan'], 0, Infinity))).toEqual(['s1']);
+    expect(store.health.getState().setAside).toBe(1);
+  });
+
+  it('finds a recent record without reading older days, and an old one too', () => {
+    const phone = createPhone();
+    phone.open().put('bolus', 'old', bolus(NOW - 9 * DAY_MS));
+    phone.open().put('bolus', 'damaged', bolus(NOW - 5 * DAY_MS));
+    phone.open().put('bolus', 'new', bolus(NOW));
+    phone.damage(`bolus/${Math.floor(NOW / DAY_MS) - 5}`, () => '');
+    const store = phone.open();
+    expect([store.find('bolus', 'new')?.id, store.health.getState().setAside]).toEqual(['new', 0]);
+    expect([store.find('bolus', 'old')?.id, store.health.getState().setAside]).toEqual(['old', 1]);
   });
 
   it('S6: reports a damaged slot at each start until it is written anew', () => {

@@ -7,7 +7,11 @@ const MINUTES = Array.from(
   (_, minute) => `T${padded(Math.floor(minute / 60), 2)}:${padded(minute % 60, 2)}:`,
 );
 
-let lastDay = NaN;
+const SECONDS = Array.from({ length: 60 }, (_, second) => `${padded(second, 2)}.`);
+const MILLISECONDS = Array.from({ length: 1000 }, (_, ms) => `${padded(ms, 3)}Z`);
+
+let dayStartMs = NaN;
+let dayEndMs = NaN;
 let lastDate = '';
 
 /**
@@ -15,13 +19,12 @@ let lastDate = '';
  * took a third of the time to read a page.
  */
 export function pageTimeToIso(atMs: number): string {
-  const day = Math.floor(atMs / DAY_MS);
-  if (day !== lastDay) {
+  if (!(atMs >= dayStartMs && atMs < dayEndMs)) {
     lastDate = toIso(atMs).slice(0, -'T00:00:00.000Z'.length);
-    lastDay = day;
+    dayStartMs = Math.floor(atMs / DAY_MS) * DAY_MS;
+    dayEndMs = dayStartMs + DAY_MS;
   }
-  const dayMs = atMs - day * DAY_MS;
-  const minuteMs = dayMs % MINUTE_MS;
-  const seconds = `${padded(Math.floor(minuteMs / 1000), 2)}.${padded(minuteMs % 1000, 3)}`;
-  return `${lastDate}${MINUTES[Math.floor(dayMs / MINUTE_MS)]}${seconds}Z`;
+  const ms = atMs - dayStartMs;
+  const seconds = Math.floor(ms / 1000);
+  return `${lastDate}${MINUTES[Math.floor(seconds / 60)]}${SECONDS[seconds % 60]}${MILLISECONDS[ms % 1000]}`;
 }

@@ -34,7 +34,8 @@ const moveSchema = z.object({
 type Move = z.infer<typeof moveSchema>;
 
 export function openRecordIndex(storage: Storage, cache: PageCache, write: Write): RecordIndex {
-  const indexes = new Map<RecordType, Map<string, number>>();
+  /** The day of each record seen so far, and the days not yet looked at, oldest first. */
+  const indexes = new Map<RecordType, { dayById: Map<string, number>; unread: number[] }>();
   const idsByPage = new WeakMap<Page, Map<string, Stored>>();
   /** A record that reached its new page while its old copy is still stored. */
   let unfinished: Move | undefined;
@@ -52,15 +53,17 @@ export function openRecordIndex(storage: Storage, cache: PageCache, write: Write
     return ids.get(id);
   }
 
-  function indexOf(type: RecordType): Map<string, number> {
-    let index = indexes.get(type);
-    if (index) return index;
-    index = new Map();
-    for (const day of cache.days(type)) {
-      for (const { record } of page(type, day).rows) index.set(record.id, day);
-    }
+  /** Reads pages from the newest back, so that finding a recent record decodes no old ones. */
+  function filedDayOf(type: RecordType, id: string): number | undefined {
+    const index = indexes.get(type) ?? { dayById: new Map(), unread: [...cache.days(type)] };
     indexes.set(type, index);
-    return index;
+    while (!index.dayById.has(id)) {
+      const day = index.unread.at(-1);
+      if (day === undefined) return undefined;
+      for (const { record } of page(type, day).rows) index.dayById.set(record.id, day);
+      index.unread.pop();
+    }
+    return index.dayById.get(id);
   }
 
   function locate(type: RecordType, id: string, atMs?: number): Stored | undefined {
@@ -72,13 +75,13 @@ export function openRecordIndex(storage: Storage, cache: PageCache, write: Write
       if (day === undefined) return undefined;
       return recordOn(type, day - 1, id) ?? recordOn(type, day + 1, id);
     }
-    const filedDay = indexOf(type).get(id);
+    const filedDay = filedDayOf(type, id);
     return filedDay === undefined ? undefined : recordOn(type, filedDay, id);
   }
 
   function saveOnPage(type: RecordType, day: number, records: readonly Stored[]): void {
     cache.save(withRecords(page(type, day), records), write);
-    for (const record of records) indexes.get(type)?.set(record.id, day);
+    for (const record of records) indexes.get(type)?.dayById.set(record.id, day);
   }
 
   function finishMove(): void {

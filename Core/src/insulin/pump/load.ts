@@ -103,7 +103,7 @@ export function loadState(records: RecordStore, random: Random, nowMs: number): 
   // The patch's history, read again from its start, gives back everything but the program's rates.
   if (saved.patch) {
     const { deviceId } = saved.patch;
-    const spanIds = records.all('basalSpan').map(({ id }) => id);
+    const spanIds = records.between(['basalSpan'], 0, Infinity).map(({ id }) => id);
     saved.patch.storedSpanIds = spanIds.filter((id) => id.startsWith(deviceId));
     saved.patch.eventsRead = 0;
   }
