@@ -12,6 +12,7 @@ import { KeyboardRoot } from '@/components/Keyboard';
 import { DoubleTapCover } from '@/components/Tappable';
 import { ScreenBoundary } from '@/layouts/Boundaries';
 import { Halted } from '@/layouts/Halted.layout';
+import { ToneColors, useThemeTones } from '@/lib/tone';
 import { Root } from '@/navigation/Root';
 import { startEngine } from '@/services/engine.service';
 import { AccountContext } from '@/stores/engine';
@@ -48,15 +49,18 @@ function Started(): ReactNode {
 }
 
 export function App(): ReactNode {
+  const tones = useThemeTones();
   return (
     <SafeAreaProvider>
       <KeyboardRoot>
         <HeroUINativeProviderRaw config={HERO_CONFIG}>
           <View className="flex-1 bg-background">
             <StatusBar style="auto" />
-            <ScreenBoundary>
-              <Started />
-            </ScreenBoundary>
+            <ToneColors value={tones}>
+              <ScreenBoundary>
+                <Started />
+              </ScreenBoundary>
+            </ToneColors>
             <DoubleTapCover />
           </View>
         </HeroUINativeProviderRaw>

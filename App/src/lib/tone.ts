@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { useCSSVariable } from 'uniwind';
 
 /** In the product's words: a caution is amber and a warning red. HeroUI calls amber "warning". */
@@ -25,7 +26,16 @@ export const TONES: Record<Tone, ToneStyle> = {
   },
 };
 
+const VARIABLES = Object.values(TONES).map(({ variable }) => variable);
+
+/** Holds `useThemeTones`, since looking a colour up for every icon slows each screen. */
+export const ToneColors = createContext<readonly unknown[]>([]);
+
+export function useThemeTones(): readonly unknown[] {
+  return useCSSVariable(VARIABLES);
+}
+
 /** For what takes no class: icons, drawings and charts. */
 export function useToneColor(tone: Tone): string {
-  return String(useCSSVariable(TONES[tone].variable));
+  return String(use(ToneColors)[VARIABLES.indexOf(TONES[tone].variable)]);
 }

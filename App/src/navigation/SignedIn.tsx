@@ -51,9 +51,12 @@ function Tabs(): ReactNode {
       screenLayout={withBoundary}
       screenOptions={{ headerShown: false }}
     >
-      <Tab.Screen name="Home" component={role === 'patient' ? HomeScreen : CaregiverHomeScreen} />
-      <Tab.Screen name="Trends" component={TrendsScreen} />
-      <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen
+        name="Home"
+        getComponent={() => (role === 'patient' ? HomeScreen : CaregiverHomeScreen)}
+      />
+      <Tab.Screen name="Trends" getComponent={() => TrendsScreen} />
+      <Tab.Screen name="History" getComponent={() => HistoryScreen} />
     </Tab.Navigator>
   );
 }
@@ -64,26 +67,26 @@ export function SignedInNavigator(): ReactNode {
   return (
     <Stack.Navigator screenLayout={withBoundary} screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={Tabs} />
-      <Stack.Screen name="AlarmPermission" component={AlarmPermissionScreen} />
-      <Stack.Screen name="Alerts" component={AlertsScreen} />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="Account" component={AccountScreen} />
-      <Stack.Screen name="Notice" component={NoticeScreen} />
-      <Stack.Screen name="Readiness" component={ReadinessScreen} />
+      <Stack.Screen name="AlarmPermission" getComponent={() => AlarmPermissionScreen} />
+      <Stack.Screen name="Alerts" getComponent={() => AlertsScreen} />
+      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Stack.Screen name="Account" getComponent={() => AccountScreen} />
+      <Stack.Screen name="Notice" getComponent={() => NoticeScreen} />
+      <Stack.Screen name="Readiness" getComponent={() => ReadinessScreen} />
       {role === 'patient' ? (
         <>
-          <Stack.Screen name="Pairing" component={PairingScreen} />
-          <Stack.Screen name="PatchChange" component={PatchChangeScreen} />
-          <Stack.Screen name="Therapy" component={TherapyScreen} />
-          <Stack.Screen name="Bolus" component={BolusScreen} />
-          <Stack.Screen name="BolusProgress" component={BolusProgressScreen} />
-          <Stack.Screen name="BasalPrograms" component={BasalProgramsScreen} />
-          <Stack.Screen name="BasalProgram" component={BasalProgramScreen} />
-          <Stack.Screen name="TempBasal" component={TempBasalScreen} />
-          <Stack.Screen name="Sharing" component={SharingScreen} />
+          <Stack.Screen name="Pairing" getComponent={() => PairingScreen} />
+          <Stack.Screen name="PatchChange" getComponent={() => PatchChangeScreen} />
+          <Stack.Screen name="Therapy" getComponent={() => TherapyScreen} />
+          <Stack.Screen name="Bolus" getComponent={() => BolusScreen} />
+          <Stack.Screen name="BolusProgress" getComponent={() => BolusProgressScreen} />
+          <Stack.Screen name="BasalPrograms" getComponent={() => BasalProgramsScreen} />
+          <Stack.Screen name="BasalProgram" getComponent={() => BasalProgramScreen} />
+          <Stack.Screen name="TempBasal" getComponent={() => TempBasalScreen} />
+          <Stack.Screen name="Sharing" getComponent={() => SharingScreen} />
         </>
       ) : (
-        <Stack.Screen name="Watch" component={WatchScreen} />
+        <Stack.Screen name="Watch" getComponent={() => WatchScreen} />
       )}
     </Stack.Navigator>
   );
