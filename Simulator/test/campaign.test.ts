@@ -1,8 +1,10 @@
 import { spawnSync } from 'node:child_process';
 import { expect, test } from 'vitest';
 import { ALARM_FAULTS } from '../src/campaign/alarms/planted-faults';
-import { explainFailure, Violation, type Campaign } from '../src/campaign/campaign';
+import { alarmCampaign } from '../src/campaign/alarms/run';
+import { explainFailure, runStories, Violation, type Campaign } from '../src/campaign/campaign';
 import { DOSE_FAULTS } from '../src/campaign/dose/planted-faults';
+import { doseCampaign } from '../src/campaign/dose/run';
 import { plant } from '../src/campaign/planted-fault';
 import { runPlanted } from '../src/campaign/runner';
 
@@ -46,37 +48,20 @@ test('the alarm campaign meets every fault and situation, and shows no violation
 });
 
 test.each([
-  ['D7: a waiting temp basal does not undo a later 0%', ['--seed', '52998']],
-  ['C4: a report held during sleep does not erase confirmed time', ['--seed', '823']],
-  ['C4: a report held during sleep disproves no time', ['--seed', '16205']],
-  ['B4: damage under a changed clock stores no basal twice', ['--seed', '60768']],
-  ['D10: a patch that expired unheard is replaced', ['--seed', '5185']],
-  [
-    'A4: a caregiver whose clock jumped offline hears a lasting low',
-    ['--alarms', '--seed', '13084'],
-  ],
-  [
-    'A3: after a change of clock, a gap still counts from the last reading',
-    ['--alarms', '--seed', '1519'],
-  ],
-  [
-    'A6: a patch is asked when the clock catches up during another wait',
-    ['--alarms', '--seed', '2858'],
-  ],
-  [
-    "A9: a caregiver's clock set forward does not let old news end an alert",
-    ['--alarms', '--seed', '4105'],
-  ],
-  [
-    'A12: an ended warning and a new expiry are booked in one rhythm',
-    ['--alarms', '--seed', '8754'],
-  ],
-  [
-    'A6: catching up with the server leaves the sensor time to answer',
-    ['--alarms', '--seed', '19118'],
-  ],
-])('%s', (_, args) => {
-  expect(cleanResult(1, ...args).violations).toBe(0);
+  ['D7: a waiting temp basal does not undo a later 0%', doseCampaign, 52998],
+  ['C4: a report held during sleep does not erase confirmed time', doseCampaign, 823],
+  ['C4: a report held during sleep disproves no time', doseCampaign, 16205],
+  ['B4: damage under a changed clock stores no basal twice', doseCampaign, 60768],
+  ['S6: damage to a span that waits to be stored loses no basal', doseCampaign, 42702],
+  ['D10: a patch that expired unheard is replaced', doseCampaign, 5185],
+  ['A4: a caregiver whose clock jumped offline hears a lasting low', alarmCampaign, 13084],
+  ['A3: after a change of clock, a gap still counts from the last reading', alarmCampaign, 1519],
+  ['A6: a patch is asked when the clock catches up during another wait', alarmCampaign, 2858],
+  ["A9: a caregiver's clock set forward does not let old news end an alert", alarmCampaign, 4105],
+  ['A12: an ended warning and a new expiry are booked in one rhythm', alarmCampaign, 8754],
+  ['A6: catching up with the server leaves the sensor time to answer', alarmCampaign, 19118],
+])('%s', async (_, kind, seed) => {
+  expect(await runStories(kind, seed, 1)).toMatchObject({ runs: 1, failed: [] });
 });
 
 test('a wrong option is refused with the usage', () => {

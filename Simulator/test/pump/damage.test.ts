@@ -36,6 +36,7 @@ describe('a damaged value', () => {
     ['the key', (stored) => (stored.patch.key = `${stored.patch.key}x`)],
     ['the tag', (stored) => (stored.phoneTag = '')],
     ['the other patches', (stored) => (stored.otherPatches = null)],
+    ['a record that waits to be stored', (stored) => stored.unsavedRecords.push({ type: 7 })],
     ['the version', (stored) => (stored.version = 0)],
     ['the text', '{"version":2,"pat'],
   ])('D13: with %s damaged, Cancel works and an occlusion still warns', async (what, pump) => {

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { RecordStore } from '../../data/store';
-import { bolusSchema, bolusStatus, newId, type Random } from '../../model';
+import { bolusSchema, bolusStatus, newId, recordSchema, toIso, type Random } from '../../model';
 import { startAge } from './ages';
 import { bolusDose } from './doses';
 import {
@@ -87,7 +87,10 @@ export function loadState(records: RecordStore, random: Random, nowMs: number): 
     parse(value) {
       stored = Object(value) as Fields;
       if (stored.version === 1) stored = fromVersion1(stored, nowMs);
-      return savedStateSchema.parse(stored);
+      const saved = savedStateSchema.parse(stored);
+      const envelope = { updatedAt: toIso(nowMs), deleted: false };
+      for (const record of saved.unsavedRecords) recordSchema.parse({ ...record, ...envelope });
+      return saved;
     },
   });
   const whole = slot.read();
