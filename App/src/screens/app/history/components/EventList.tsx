@@ -116,7 +116,7 @@ export function EventList({ listing, events, footer, onOpen }: EventListProps): 
     // A browser reports the end of a scroll a moment later, when the list may be gone.
     if (!list.current) return;
     const index = list.current.getFirstVisibleIndex();
-    place.setState({ topRowKey: index > 0 ? rows[index]?.key : undefined });
+    place.setState({ topRowKey: index > 0 || hasNewer ? rows[index]?.key : undefined });
   }
 
   const press = useCallback(
