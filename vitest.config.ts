@@ -3,7 +3,13 @@ import { defineConfig } from 'vitest/config';
 
 export const base = defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('App/src', import.meta.url)) } },
-  test: { testTimeout: 120_000, hookTimeout: 120_000, maxWorkers: '100%' },
+  test: {
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    maxWorkers: '100%',
+    // Only the adapters' tests mock modules, so for the rest a worker loads Core and the server once.
+    isolate: false,
+  },
 });
 
 export default defineConfig({
@@ -11,14 +17,16 @@ export default defineConfig({
   test: {
     ...base.test,
     projects: [
-      // These mock no module, so a worker loads Core once for all of them.
       {
         extends: true,
-        test: { name: 'engine', include: ['{Core,Simulator}/test/**/*.test.ts'], isolate: false },
+        test: {
+          name: 'engine and server',
+          include: ['{Core/test,Simulator/test,Server/test,tests}/**/*.test.ts'],
+        },
       },
       {
         extends: true,
-        test: { name: 'adapters', include: ['{Server/test,App/test,tests}/**/*.test.ts'] },
+        test: { name: 'adapters', include: ['App/test/**/*.test.ts'], isolate: true },
       },
     ],
   },

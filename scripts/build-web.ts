@@ -13,6 +13,7 @@ const SOURCES = [
   'App/assets',
   'App/global.css',
   'App/index.ts',
+  'App/metro-minifier.js',
   'App/metro.config.js',
   'App/public',
   'App/src',
