@@ -207,6 +207,35 @@ describe('pull', () => {
 });
 
 describe('history', () => {
+  it('S2: gives a large page as it stands now, and only to someone who still has access', async () => {
+    const { patient, caregiver } = await registerPair(server.url);
+    const [older, newer] = [readings(5), readings(1005).slice(5)];
+    await patient.push(older);
+    await patient.push(newer);
+    async function secondPage(meanwhile: () => Promise<unknown>) {
+      const { cursor } = await caregiver.history(patient.id, 'limit=1000');
+      await patient.pull('1005');
+      await meanwhile();
+      return ids((await caregiver.history(patient.id, `limit=1000&cursor=${cursor}`)).records);
+    }
+    expect(await secondPage(async () => undefined)).toEqual(ids(older).reverse());
+    const meal = carb(NOON_MS - DAY_MS);
+    expect(await secondPage(() => patient.push([meal]))).toEqual(ids([meal, ...older]).reverse());
+    const [share] = (await patient.send<{ id: string }[]>('GET', '/shares')).body;
+    const revoke = () => patient.send('DELETE', `/shares/${share!.id}`);
+    await expect(secondPage(revoke)).rejects.toThrow('403');
+  });
+
+  it('gives nothing to a sign-in that has ended', async () => {
+    const patient = await newPatient();
+    await patient.push(readings(1));
+    await patient.logout();
+    for (const path of [`/patients/${patient.id}/history`, '/sync/pull', '/sync/cursor']) {
+      const refused = { status: 401, body: { error: 'Sign in again.' } };
+      expect(await patient.send('GET', path)).toEqual(refused);
+    }
+  });
+
   it('pages newest first through equal times, and filters by range and type', async () => {
     const { patient, caregiver } = await registerPair(server.url);
     const [oldest, middle, newest] = readings(3);

@@ -9,7 +9,7 @@ import type { Context, TypedResponse } from 'hono';
 import * as z from 'zod';
 import { SERVER_LIMITS } from '../config/limits.config';
 import { refusal } from '../middleware/errors';
-import { requireSignIn } from '../middleware/require-sign-in';
+import { requireSignIn, requireSignInToRead } from '../middleware/require-sign-in';
 import {
   BEARER,
   idParams,
@@ -19,7 +19,8 @@ import {
   withoutNulls,
 } from '../schemas/http.schema';
 import { recordTypeSchema } from '../schemas/upload.schema';
-import { historyPage, latestSeq, pullPage } from '../services/page.service';
+import { createHistory } from '../services/history.service';
+import { latestSeq, pullPage } from '../services/page.service';
 import { pushRecords } from '../services/push.service';
 import { createRouter, type Router, type Services } from './router';
 
@@ -75,13 +76,17 @@ const historyQuerySchema = z.object({
 
 const PAGE = { 200: jsonReply(recordPageSchema, 'One page of records'), ...REFUSAL };
 
-function sendPage(c: Context, json: string): Response & TypedResponse<never, 200, 'json'> {
+function sendPage(
+  c: Context,
+  json: string | Buffer<ArrayBuffer>,
+): Response & TypedResponse<never, 200, 'json'> {
   return c.body(json, 200, { 'Content-Type': 'application/json' }) as never;
 }
 
 export function recordRoutes({ runtime, signIns }: Services): Router {
   const router = createRouter();
-  const signedIn = { security: BEARER, middleware: requireSignIn(signIns) };
+  const historyPage = createHistory(runtime);
+  const reading = { security: BEARER, middleware: requireSignInToRead(signIns) };
 
   router.openapi(
     {
@@ -104,7 +109,7 @@ export function recordRoutes({ runtime, signIns }: Services): Router {
 
   router.openapi(
     {
-      ...signedIn,
+      ...reading,
       method: 'get',
       path: '/sync/pull',
       summary: 'Fetch the caller’s records that changed after a cursor',
@@ -113,24 +118,24 @@ export function recordRoutes({ runtime, signIns }: Services): Router {
     },
     async (c) => {
       const { since, mark } = c.req.valid('query');
-      return sendPage(c, await pullPage(runtime, c.var.caller.userId, Number(since ?? 0), mark));
+      return sendPage(c, await pullPage(runtime, c.var.readerId, Number(since ?? 0), mark));
     },
   );
 
   router.openapi(
     {
-      ...signedIn,
+      ...reading,
       method: 'get',
       path: '/sync/cursor',
       summary: 'Get the pull cursor for this moment',
       responses: { 200: jsonReply(syncCursorSchema, 'The cursor'), ...REFUSAL },
     },
-    async (c) => c.json({ cursor: String(await latestSeq(runtime.db, c.var.caller.userId)) }, 200),
+    async (c) => c.json({ cursor: String(await latestSeq(runtime.db, c.var.readerId)) }, 200),
   );
 
   router.openapi(
     {
-      ...signedIn,
+      ...reading,
       method: 'get',
       path: '/patients/{id}/history',
       summary: 'Read a patient’s records, newest first',
@@ -139,13 +144,12 @@ export function recordRoutes({ runtime, signIns }: Services): Router {
     },
     async (c) => {
       const { id } = c.req.valid('param');
-      const { userId } = c.var.caller;
       const query = c.req.valid('query');
       if (Date.parse(query.from ?? '') > Date.parse(query.to ?? '')) {
         throw refusal(400, 'to: This is earlier than from.');
       }
       const limit = Math.min(query.limit ?? Infinity, SERVER_LIMITS.historyRecords);
-      return sendPage(c, await historyPage(runtime, id, userId, { ...query, limit }));
+      return sendPage(c, await historyPage(id, c.var.readerId, { ...query, limit }));
     },
   );
 

@@ -29,6 +29,8 @@ export interface Caller {
 export interface AppEnv {
   Variables: {
     caller: Caller;
+    /** Whose token it is. Only `requireSignInToRead` lets a route use it in place of `caller`. */
+    readerId: string;
     /** When the request came, before it waited for its turn. */
     arrivedMs: number;
     clientAddress: string | undefined;
