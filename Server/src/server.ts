@@ -14,7 +14,7 @@ import { createAccounts, replacePassword } from './services/account.service';
 import { createQueues } from './services/queue.service';
 import { createSignIns, loadSecret } from './services/sign-in.service';
 import { upgradeStatuses } from './services/status-upgrade.service';
-import { openStream } from './services/stream.service';
+import { openStream, STREAM_PATH } from './services/stream.service';
 import { createThrottle } from './services/throttle.service';
 import { startUpkeep } from './services/upkeep.service';
 import type { Runtime } from './types/app.types';
@@ -67,10 +67,16 @@ async function serve(runtime: Runtime, options: ServerOptions): Promise<RunningS
   const stream = await openStream(runtime, signIns);
   const throttle = createThrottle(runtime.db);
   const accounts = createAccounts(runtime, secret, throttle);
-  const app = createApp({ runtime, accounts, signIns, throttle, stream }, options);
+  const app = createApp({ runtime, accounts, signIns, throttle }, options);
 
-  const sockets = new WebSocketServer({ noServer: true, maxPayload: SERVER_LIMITS.receiptBytes });
-  const http = createAdaptorServer({ fetch: app.fetch, websocket: { server: sockets } }) as Server;
+  const http = createAdaptorServer({ fetch: app.fetch }) as Server;
+  // Sockets bypass the router. A new connection waits behind all that came before it, so each must
+  // cost little.
+  const maxPayload = SERVER_LIMITS.receiptBytes;
+  const sockets = new WebSocketServer({ noServer: true, path: STREAM_PATH, maxPayload });
+  http.on('upgrade', (request, socket, head) =>
+    sockets.handleUpgrade(request, socket, head, stream.accept),
+  );
   // Longer than a proxy keeps an idle connection, so that none is reused just as it closes.
   http.keepAliveTimeout = 2.5 * MINUTE_MS;
   // A body that has stopped arriving holds memory. Node's own limit is five minutes.

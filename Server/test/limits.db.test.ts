@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { request } from 'node:http';
 import { DAY_MS, LIMITS } from '@companion/core';
 import { expect, it } from 'vitest';
+import { WebSocket } from 'ws';
 import {
   call,
   loginAgain,
@@ -125,6 +126,15 @@ it('keeps an account’s newest sockets, which still get alarms', async () => {
   await patient.publish(alarm());
   for (const socket of sockets) await eventually(() => expect(socket.alarms).not.toEqual([]));
   await Promise.all(sockets.map((socket) => socket.close()));
+});
+
+it('closes a socket whose message is too large, and goes on serving', async () => {
+  const socket = new WebSocket(`${server.url.replace('http', 'ws')}/alerts/stream`);
+  await once(socket, 'open');
+  socket.send('x'.repeat(SERVER_LIMITS.receiptBytes + 1));
+  expect((await once(socket, 'close'))[0]).toBe(1009);
+  const elsewhere = new WebSocket(`${server.url.replace('http', 'ws')}/health`);
+  await expect(once(elsewhere, 'open')).rejects.toThrow('400');
 });
 
 it('ends the least used of too many sign-ins, but none that is connected', async () => {

@@ -19,8 +19,10 @@ import {
   revised,
   sensor,
 } from '../../tests/support/records';
+import { useServerDatabase } from '../../tests/support/server-database';
 import { eventually, ids, useServer } from './harness';
 
+const database = useServerDatabase();
 const server = useServer();
 const ago = (minutes: number) => Date.now() - minutes * MINUTE_MS;
 const minutesOld = (time?: string) => Math.round((Date.now() - Date.parse(time!)) / MINUTE_MS);
@@ -111,10 +113,15 @@ describe('a caregiver’s summary', () => {
     }
   });
 
-  it('sends a caregiver of many only what changed, over a socket or a poll', async () => {
+  it('sends a caregiver of 30 only what changed, over a socket or a poll', async () => {
     const { patient, caregiver } = await registerPair(server.url);
-    const others = await Promise.all([1, 2].map(() => register(server.url, 'patient')));
-    for (const other of others) await link(other, caregiver);
+    const others = await Promise.all(
+      Array.from({ length: 29 }, () => register(server.url, 'patient')),
+    );
+    for (const other of others) {
+      await database.run('delete from attempts');
+      await link(other, caregiver);
+    }
     const line = Array.from({ length: 40 }, (_, n) => reading(ago(200 - 5 * n)));
     for (const one of [patient, ...others]) await one.push([...line, bolus(), patch(), carb()]);
     const watching = await watch(caregiver, { changes: true });

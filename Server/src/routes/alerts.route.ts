@@ -1,7 +1,5 @@
 import { pollReplySchema, receiptsSchema, type StreamMessage } from '@companion/core';
-import { upgradeWebSocket } from '@hono/node-server';
 import { eq } from 'drizzle-orm';
-import type { WebSocket } from 'ws';
 import * as z from 'zod';
 import { requireSignIn } from '../middleware/require-sign-in';
 import { BEARER, jsonBody, jsonReply, REFUSAL } from '../schemas/http.schema';
@@ -10,6 +8,7 @@ import { createOverview, createPollMemory } from '../services/overview.service';
 import { renewPresence, notePhonesHeard } from '../services/presence.service';
 import { confirm } from '../services/receipt.service';
 import { skipConfirmed, waitingAlarms } from '../services/relay.service';
+import { STREAM_PATH } from '../services/stream.service';
 import { resumeWatch } from '../services/watchdog.service';
 import { createRouter, type Router, type Services } from './router';
 
@@ -23,7 +22,7 @@ const pollQuerySchema = z.object({
   since: z.string().optional().describe('With changes: the cursor of the last poll'),
 });
 
-export function alertRoutes({ runtime, signIns, stream }: Services): Router {
+export function alertRoutes({ runtime, signIns }: Services): Router {
   const router = createRouter();
   const { db } = runtime;
   const polls = createPollMemory();
@@ -31,15 +30,11 @@ export function alertRoutes({ runtime, signIns, stream }: Services): Router {
 
   router.openAPIRegistry.registerPath({
     method: 'get',
-    path: '/alerts/stream',
+    path: STREAM_PATH,
     summary: 'Open the WebSocket. Its first message is {"token": accessToken}',
     responses: { 101: { description: 'It carries the same messages as a poll' }, ...REFUSAL },
   });
-  router.get(
-    '/alerts/stream',
-    upgradeWebSocket(() => ({ onOpen: (_, socket) => stream.accept(socket.raw as WebSocket) })),
-    (c) => c.json({ error: 'Open this address as a WebSocket.' }, 426),
-  );
+  router.get(STREAM_PATH, (c) => c.json({ error: 'Open this address as a WebSocket.' }, 426));
 
   router.openapi(
     {

@@ -3,7 +3,6 @@ import { refusal } from '../middleware/errors';
 import { describeIssue } from '../schemas/http.schema';
 import type { Accounts } from '../services/account.service';
 import type { SignIns } from '../services/sign-in.service';
-import type { Stream } from '../services/stream.service';
 import type { Throttle } from '../services/throttle.service';
 import type { AppEnv, Runtime } from '../types/app.types';
 
@@ -12,7 +11,6 @@ export interface Services {
   accounts: Accounts;
   signIns: SignIns;
   throttle: Throttle;
-  stream: Stream;
 }
 
 export type Router = OpenAPIHono<AppEnv>;

@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   isEditable,
   isRealDevice,
@@ -21,7 +21,8 @@ import { ACCOUNT_FULL, isOverQuota, makeRoomForAlarms } from './quota.service';
 import { advanceStatus } from './status.service';
 import { followUpload } from './watchdog.service';
 
-const CHECK_SLICE_MS = 30;
+/** An alarm needs about ten turns of the event loop, and may wait this long for each. */
+const CHECK_SLICE_MS = 5;
 /** One that the database can be asked for before it has been checked. */
 const PLAIN_ID = /^[ -~]+$/;
 
@@ -121,7 +122,7 @@ async function readUploads(records: unknown[]): Promise<Upload[]> {
   for (const record of records) {
     uploads.push(readUpload(record));
     if (performance.now() < pauseAtMs) continue;
-    await sleep(CHECK_SLICE_MS);
+    await nextTurn();
     pauseAtMs = performance.now() + CHECK_SLICE_MS;
   }
   return uploads;

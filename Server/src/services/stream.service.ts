@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import {
   SECOND_MS,
@@ -14,6 +13,8 @@ import { createConnection, type Connection } from './connection.service';
 import { NOTIFY_CHANNEL, readPayload } from './notify.service';
 import { renewPresence, notePhonesHeard, endPresence } from './presence.service';
 import { SIGN_IN_AGAIN, type SignIns } from './sign-in.service';
+
+export const STREAM_PATH = '/alerts/stream';
 
 const HELLO_WITHIN_MS = 10 * SECOND_MS;
 const TRY_AGAIN_LATER = 1013;
@@ -140,21 +141,25 @@ export async function openStream(runtime: Runtime, signIns: SignIns): Promise<St
 
   return {
     accept(socket) {
+      const deadline = setTimeout(() => socket.terminate(), HELLO_WITHIN_MS);
+      function stopWaiting(): void {
+        clearTimeout(deadline);
+        withoutHello.delete(socket);
+      }
       withoutHello.add(socket);
-      socket.once('close', () => withoutHello.delete(socket));
       if (withoutHello.size > SERVER_LIMITS.socketsWithoutHello) {
         dropOldest([...withoutHello], SERVER_LIMITS.socketsWithoutHello);
       }
-      once(socket, 'message', { signal: AbortSignal.timeout(HELLO_WITHIN_MS) }).then(
-        ([data]) => {
-          withoutHello.delete(socket);
-          greet(socket, parseJson(data as RawData)).catch((error: unknown) => {
-            if (!(error instanceof HTTPException)) report(error);
-            socket.close(TRY_AGAIN_LATER);
-          });
-        },
-        () => socket.terminate(),
-      );
+      // A faulty frame closes its socket. Without a listener it would end the process too.
+      socket.on('error', () => undefined);
+      socket.once('close', stopWaiting);
+      socket.once('message', (data) => {
+        stopWaiting();
+        greet(socket, parseJson(data)).catch((error: unknown) => {
+          if (!(error instanceof HTTPException)) report(error);
+          socket.close(TRY_AGAIN_LATER);
+        });
+      });
     },
     async beat() {
       // With no heartbeat, phones turn to polling, and tell their owners if that fails too.
