@@ -13,10 +13,10 @@ import {
   pairDevices,
   register,
   screenshots,
+  secondPhoneAfterPatch,
   seedPatient,
   sendReading,
   setFault,
-  signIn,
   test,
   text,
   useLargeText,
@@ -77,15 +77,7 @@ test('D6: no patch is offered while the old one may still be on the body', async
 });
 
 test('D11: on a new phone the patch is bound elsewhere', async ({ page, newPhone }) => {
-  const pushed = page.waitForResponse(
-    (response) => response.request().postData()?.includes('"kind":"patch"') ?? false,
-  );
-  const user = await seedPatient(page, { devices: ['patch'] });
-  await pushed;
-
-  const other = await newPhone();
-  await other.goto('/');
-  await signIn(other, user);
+  const other = await secondPhoneAfterPatch(page, newPhone);
   await button(other, 'Find devices').click();
   await expect(text(other, 'Not paired with this phone')).toBeVisible();
   await expect(offers(other, 'patch')).toHaveCount(0);

@@ -9,9 +9,9 @@ import {
   inspect,
   offers,
   part,
+  secondPhoneAfterPatch,
   seedPatient,
   setFault,
-  signIn,
   test,
   text,
 } from './support';
@@ -96,14 +96,7 @@ test('D6, A12: left part-way, Home says where the change stands and leads back t
 });
 
 test('D11: a phone whose patch was replaced from another says so', async ({ page, newPhone }) => {
-  const pushed = page.waitForResponse(
-    (response) => response.request().postData()?.includes('"kind":"patch"') ?? false,
-  );
-  const user = await seedPatient(page, { devices: ['patch'] });
-  await pushed;
-  const other = await newPhone();
-  await other.goto('/');
-  await signIn(other, user);
+  const other = await secondPhoneAfterPatch(page, newPhone);
   await button(other, 'Change patch').click();
   await changePatch(other);
 

@@ -28,10 +28,7 @@ import {
 } from '@companion/simulator/testing';
 import { expect, type Page } from '@playwright/test';
 import * as z from 'zod';
-import { heading, newUser, type TestUser } from './steps';
-
-/** How MMKV names this app's keys in a browser. */
-const KEY_PREFIX = 'companion\\';
+import { heading, KEY_PREFIX, newUser, signIn, type TestUser } from './steps';
 
 export interface SeededUser extends TestUser {
   id: string;
@@ -159,6 +156,19 @@ export async function seedPatient(page: Page, seed: PatientSeed = {}): Promise<S
   world.stop();
   await openSignedIn(page, account.reply, stored);
   return account;
+}
+
+/** A patient with a patch on `page`, and another phone that has just signed in to that account. */
+export async function secondPhoneAfterPatch(page: Page, newPhone: () => Promise<Page>) {
+  const pushed = page.waitForResponse(
+    (response) => response.request().postData()?.includes('"kind":"patch"') ?? false,
+  );
+  const user = await seedPatient(page, { devices: ['patch'] });
+  await pushed;
+  const other = await newPhone();
+  await other.goto('/');
+  await signIn(other, user);
+  return other;
 }
 
 /** Invites the caregiver and redeems the code, both through the API. */

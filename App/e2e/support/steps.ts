@@ -1,6 +1,9 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
+/** How MMKV names this app's keys in a browser. */
+export const KEY_PREFIX = 'companion\\';
+
 export interface TestUser {
   role: 'patient' | 'caregiver';
   name: string;

@@ -1,7 +1,7 @@
 export { createPatientAlerting } from './patient/patient-alerting';
 export { glucoseAlarmCode, NO_INSULIN_CODES } from './rules';
 export * from './types';
-export { describeAlarm, describeRemoval } from './wording';
+export { describeAlarm, describeRemoval, describeUnmonitored } from './wording';
 export * from './care';
 export * from './readiness';
 export * from './sharing';

@@ -7,6 +7,7 @@ import {
   MINUTE_MS,
   type AlarmCode,
   type AlarmData,
+  type PatientSummary,
   type GlucoseUnit,
 } from '../model';
 import type { LocalCode } from './rules/state';
@@ -60,6 +61,14 @@ export const MESSAGES = {
   disuse: 'Their sign-in has run out. You get no alarms until they sign in again.',
   noSensor: 'They have no sensor paired, so you will get no alarms from one.',
 };
+
+/** Why a caregiver will miss some or all of a patient's alarms, if they will. */
+export function describeUnmonitored({
+  monitoring,
+  signInEndedBy,
+}: PatientSummary): string | undefined {
+  return monitoring === 'on' ? undefined : MESSAGES[signInEndedBy ?? monitoring];
+}
 
 export interface AlarmText {
   title: string;

@@ -13,7 +13,7 @@ import { toObservation, type AlarmEvent } from '../rules';
 import { createRunner, type AlertingOptions } from '../runner';
 import { createSteadyClock } from '../steady-clock';
 import type { Alerts } from '../types';
-import { describeRemoval, MESSAGES } from '../wording';
+import { describeUnmonitored, describeRemoval, MESSAGES } from '../wording';
 import { labelOf } from './overview';
 import { redeemCode } from './redeem';
 import { openRoster } from './roster';
@@ -113,8 +113,7 @@ export function createCaregiving(
     if (patient.realAccount) runner.dispatch({ kind: 'forget', patientId, onlySimulated: true });
     takeNews(patient);
     if (monitoring === 'on' || (before && before.monitoring !== monitoring)) {
-      const message =
-        monitoring === 'on' ? undefined : MESSAGES[patient.signInEndedBy ?? monitoring];
+      const message = describeUnmonitored(patient);
       runner.dispatch({ kind: 'local', patientId, code: 'alerts_ended', message });
     }
   }

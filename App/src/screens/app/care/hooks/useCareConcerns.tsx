@@ -1,4 +1,9 @@
-import { describeRemoval, type AlertsState, type PatientSummary } from '@companion/core';
+import {
+  describeRemoval,
+  describeUnmonitored,
+  type AlertsState,
+  type PatientSummary,
+} from '@companion/core';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useStore } from 'zustand';
@@ -18,19 +23,11 @@ import {
 } from '../../alerts/alert-concerns';
 import { AlertProgress } from '../../alerts/components/AlertProgress';
 
-const SIGN_IN_ENDED = {
-  passwordChange: 'Their password was changed. They need to sign in again.',
-  disuse: 'Their sign-in has expired. They need to sign in again.',
-};
-
-function unmonitoredConcern({ monitoring, signInEndedBy }: PatientSummary): Concern | undefined {
-  const shared = { id: 'unmonitored', tone: 'caution', icon: BellOff } as const;
-  if (monitoring === 'noSensor') {
-    return { ...shared, title: 'No sensor alarms will come', message: 'No sensor is paired.' };
-  }
-  if (monitoring === 'on') return undefined;
-  const message = signInEndedBy ? SIGN_IN_ENDED[signInEndedBy] : 'They have signed out.';
-  return { ...shared, title: 'No alarms will come', message };
+function unmonitoredConcern(patient: PatientSummary): Concern | undefined {
+  const message = describeUnmonitored(patient);
+  if (!message) return undefined;
+  const title = `No ${patient.monitoring === 'noSensor' ? 'sensor ' : ''}alarms will come`;
+  return { id: 'unmonitored', tone: 'caution', icon: BellOff, title, message };
 }
 
 /** All that is wrong with one patient, the most urgent first. */
