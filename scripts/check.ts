@@ -1,4 +1,5 @@
-// Format, lint and types, side by side, since each of them uses one core.
+// Format, lint and types, side by side, since each of them uses one core. Types are checked by
+// TypeScript 7, installed as `typescript-native`, because ESLint's parser still needs version 6.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
