@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 
 /** Chromium takes one such list, so this replaces Playwright's own. */
@@ -17,7 +18,7 @@ export default defineConfig({
   globalSetup: './App/e2e/support/server.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '100%',
+  workers: availableParallelism(),
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',

@@ -27,7 +27,7 @@ import { createApi } from '@/services/api.service';
 import { createBackend } from '@/services/backend.service';
 import { clientFor, PASSWORD, register, type Client } from './support/client';
 import { alarm, bolus, carb, reading, sensor } from './support/records';
-import { startTestServer } from './support/server';
+import { onThisDatabase, startTestServer } from './support/server';
 
 let server: Awaited<ReturnType<typeof startTestServer>>;
 beforeAll(async () => void (server = await startTestServer()));
@@ -121,12 +121,14 @@ async function signedInPhone(client: Client) {
 }
 
 describe('two phones on one account', () => {
-  it.each([
-    [1, 4],
-    [2, 4],
-    [3, 4],
-    [4, 20],
-  ])(
+  it.each(
+    onThisDatabase([
+      [1, 4],
+      [2, 4],
+      [3, 4],
+      [4, 20],
+    ]),
+  )(
     'S3: end equal to the server after lost replies, restarts and concurrent pushes (seed %i, clocks up to %i min ahead)',
     async (seed, aheadMin) => {
       const dice = createDice(seed);

@@ -22,6 +22,7 @@ import { createBackend } from '@/services/backend.service';
 import { eventually, ids, useServer } from '../Server/test/harness';
 import { link, loginAgain, PASSWORD, registerPair, watch, type Client } from './support/client';
 import { alarm, bolus, carb, reading } from './support/records';
+import { onThisDatabase } from './support/server';
 import { useServerDatabase } from './support/server-database';
 
 const database = useServerDatabase();
@@ -160,7 +161,7 @@ describe('a server restored from a backup', () => {
     await watching.close();
   });
 
-  it.each([1, 2, 3])(
+  it.each(onThisDatabase([1, 2, 3]))(
     'S3: loses nothing that a phone holds, at any moment and in any order (seed %i)',
     async (seed) => {
       const dice = createDice(seed);

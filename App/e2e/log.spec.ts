@@ -29,13 +29,8 @@ test('Acceptance 6: carbs logged offline are marked unsynced, and sync on reconn
   page,
   context,
 }) => {
-  const firstPull = page.waitForEvent('requestfinished', {
-    predicate: (request) => request.url().includes('/sync/pull'),
-    timeout: 60_000,
-  });
   const patient = await seedPatient(page, { devices: [], therapy: false });
-  await firstPull;
-  await page.waitForLoadState('networkidle');
+  await page.waitForFunction(() => Object.values(localStorage).join().includes('lastSyncAtMs'));
   await context.setOffline(true);
   await button(page, 'Log').click();
   await logCarbs(page, '45');

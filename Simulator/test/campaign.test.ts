@@ -9,7 +9,7 @@ import { plant } from '../src/campaign/planted-fault';
 import { runPlanted } from '../src/campaign/runner';
 
 function campaign(...args: string[]) {
-  const command = ['--import', 'tsx', 'Simulator/src/campaign/main.ts', '--workers', '2', ...args];
+  const command = ['--import', 'tsx', 'Simulator/src/campaign/main.ts', '--workers', '1', ...args];
   return spawnSync(process.execPath, command, { encoding: 'utf8' });
 }
 

@@ -24,6 +24,11 @@ export async function createTestStorage(): Promise<StorageOptions & { remove(): 
   return { dataDir, remove: async () => rmSync(dataDir, { recursive: true, force: true }) };
 }
 
+/** A long test's cases are shared between the two databases, so that each runs once. */
+export function onThisDatabase<Case>(cases: Case[]): Case[] {
+  return cases.filter((_, index) => index % 2 === (process.env.TEST_DATABASE_URL ? 1 : 0));
+}
+
 /** The real server in this process: in memory, or on a new database on TEST_DATABASE_URL. */
 export async function startTestServer(options: ServerOptions = {}): Promise<RunningServer> {
   if (!process.env.TEST_DATABASE_URL)

@@ -1,6 +1,10 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import axe from 'axe-core';
+import type axe from 'axe-core';
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { join } from 'node:path';
+
+const AXE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 
 declare const window: Window & { axe?: typeof axe };
 
@@ -26,7 +30,7 @@ export async function screenshots(page: Page, name: string) {
 }
 
 export async function expectAccessible(page: Page, name = 'the screen', onlyRule?: string) {
-  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(AXE);
   await drawn(page);
   const faults = await page.evaluate(async (rule) => {
     const { violations } = await window.axe!.run({
