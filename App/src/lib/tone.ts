@@ -26,7 +26,8 @@ export const TONES: Record<Tone, ToneStyle> = {
   },
 };
 
-const VARIABLES = Object.values(TONES).map(({ variable }) => variable);
+const SURFACE = '--color-surface';
+const VARIABLES = [...Object.values(TONES).map(({ variable }) => variable), SURFACE];
 
 /** Holds `useThemeTones`, since looking a colour up for every icon slows each screen. */
 export const ToneColors = createContext<readonly unknown[]>([]);
@@ -36,6 +37,7 @@ export function useThemeTones(): readonly unknown[] {
 }
 
 /** For what takes no class: icons, drawings and charts. */
-export function useToneColor(tone: Tone): string {
-  return String(use(ToneColors)[VARIABLES.indexOf(TONES[tone].variable)]);
+export function useToneColor(tone: Tone | 'surface'): string {
+  const variable = tone === 'surface' ? SURFACE : TONES[tone].variable;
+  return String(use(ToneColors)[VARIABLES.indexOf(variable)]);
 }

@@ -1,7 +1,7 @@
 import type { RecordType } from '../../model';
 import type { RecordIndex } from './record-index';
 import { byTime, dayAt, isWaiting } from './page';
-import { RECORD_TYPES } from './layouts';
+import { isUndated, RECORD_TYPES } from './layouts';
 import type { Row } from './row';
 import type { PageCache } from './page-cache';
 import type { RecordStore, Stored } from './types';
@@ -34,13 +34,16 @@ export function createQueries(cache: PageCache, recordIndex: RecordIndex): Queri
     return recordsOf(types.length > 1 ? rows.sort(byTime) : rows);
   }
 
-  /** The newest `count` of one type, and the rest of the last day that it took to find them. */
-  function newestOf(type: RecordType, beforeMs: number, count: number): Row[] {
+  /** The newest `count` of these types together, and the rest of the last day that it took to find them. */
+  function newestDated(types: RecordType[], beforeMs: number, count: number): Row[] {
+    const pages = types
+      .flatMap((type) => cache.days(type).map((day) => ({ type, day })))
+      .filter(({ type, day }) => day <= dayAt(type, beforeMs))
+      .sort((a, b) => b.day - a.day);
     const rows: Row[] = [];
-    const days = cache.days(type).filter((day) => day <= dayAt(type, beforeMs));
-    for (const day of days.reverse()) {
+    for (const [index, { type, day }] of pages.entries()) {
+      if (rows.length > count && day !== pages[index - 1]?.day) break;
       collect(rows, type, day, -Infinity, beforeMs);
-      if (rows.length > count) return rows;
     }
     return rows;
   }
@@ -49,7 +52,13 @@ export function createQueries(cache: PageCache, recordIndex: RecordIndex): Queri
     between,
     all: (type) => between([type], -Infinity, Infinity),
     newest(types, beforeMs, count) {
-      const rows = [...new Set(types)].flatMap((type) => newestOf(type, beforeMs, count));
+      const wanted = [...new Set(types)];
+      const rows = newestDated(
+        wanted.filter((type) => !isUndated(type)),
+        beforeMs,
+        count,
+      );
+      for (const type of wanted.filter(isUndated)) collect(rows, type, 0, -Infinity, beforeMs);
       rows.sort(byTime).reverse();
       const lastMs = rows[count - 1]?.atMs ?? -Infinity;
       return recordsOf(rows.filter((row) => row.atMs >= lastMs));

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
-import { useThemeColor } from 'heroui-native/hooks';
 import { useToneColor } from '@/lib/tone';
 import { AxisLabel, xOf, type Frame } from './Plot';
 
@@ -47,7 +46,7 @@ interface AmountLabelsProps extends ReturnType<typeof placeLabels> {
 
 /** The amounts above a plot's marks, each joined to its own by a line. */
 export function AmountLabels({ labels, heightPx, marksY }: AmountLabelsProps): ReactNode {
-  const [line, surface] = [useToneColor('muted'), useThemeColor('surface')];
+  const [line, surface] = [useToneColor('muted'), useToneColor('surface')];
   const bottomOf = ({ row }: Label): number => heightPx - row * ROW_PX - 2;
   const lines = labels.map((label) => `M${label.x} ${bottomOf(label)}V${marksY}`);
   return (
