@@ -7,7 +7,7 @@ import {
   type SyncRecord,
 } from '@companion/core';
 import { describe, expect, it } from 'vitest';
-import { register, registerPair } from '../../tests/support/client';
+import { loginAgain, register, registerPair } from '../../tests/support/client';
 import { alarm, bolus, carb, reading, revised } from '../../tests/support/records';
 import { ids, useServer } from './harness';
 
@@ -226,7 +226,7 @@ describe('history', () => {
     await expect(secondPage(revoke)).rejects.toThrow('403');
   });
 
-  it('gives nothing to a sign-in that has ended', async () => {
+  it('gives nothing to a sign-in that has ended, and takes no alarm from it', async () => {
     const patient = await newPatient();
     await patient.push(readings(1));
     await patient.logout();
@@ -234,6 +234,8 @@ describe('history', () => {
       const refused = { status: 401, body: { error: 'Sign in again.' } };
       expect(await patient.send('GET', path)).toEqual(refused);
     }
+    await expect(patient.publish(alarm())).rejects.toThrow('401');
+    expect((await (await loginAgain(patient)).pull()).records).toHaveLength(1);
   });
 
   it('pages newest first through equal times, and filters by range and type', async () => {
