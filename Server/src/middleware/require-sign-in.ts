@@ -6,7 +6,7 @@ import type { AppEnv, Caller } from '../types/app.types';
 import { bodyBytes } from './body-limits';
 import { refusal } from './errors';
 
-type Serve = (c: Context<AppEnv>, caller: Promise<Caller>, next: Next) => Promise<unknown>;
+type Serve = (c: Context<AppEnv>, caller: Promise<Caller>, next: Next) => Promise<void>;
 
 function queueKindOf(path: string): 'polls' | 'alarms' | 'requests' {
   if (path === '/alerts/poll') return 'polls';
@@ -28,11 +28,7 @@ function admit(signIns: SignIns, serve: Serve): MiddlewareHandler<AppEnv> {
     const identify = async (): Promise<Caller> => (await signIns.identify(claims)) ?? signInAgain();
 
     // The body comes first, since one that stalls on its way must not keep others waiting.
-    return holdBody(
-      c,
-      claims.sub,
-      async () => void (await inTurn(() => serve(c, identify(), next))),
-    );
+    return holdBody(c, claims.sub, () => inTurn(() => serve(c, identify(), next)));
   };
 }
 

@@ -86,11 +86,13 @@ describe('damage', () => {
   it('finds a recent record without reading older days, and an old one too', () => {
     const phone = createPhone();
     phone.open().put('bolus', 'old', bolus(NOW - 9 * DAY_MS));
+    phone.open().put('bolus', 'between', bolus(NOW - 7 * DAY_MS));
     phone.open().put('bolus', 'damaged', bolus(NOW - 5 * DAY_MS));
     phone.open().put('bolus', 'new', bolus(NOW));
     phone.damage(`bolus/${Math.floor(NOW / DAY_MS) - 5}`, () => '');
     const store = phone.open();
     expect([store.find('bolus', 'new')?.id, store.health.getState().setAside]).toEqual(['new', 0]);
+    const stop = store.health.subscribe(() => (stop(), store.find('bolus', 'between')));
     expect([store.find('bolus', 'old')?.id, store.health.getState().setAside]).toEqual(['old', 1]);
   });
 

@@ -13,7 +13,7 @@ import { toObservation, type AlarmEvent } from '../rules';
 import { createRunner, type AlertingOptions } from '../runner';
 import { createSteadyClock } from '../steady-clock';
 import type { Alerts } from '../types';
-import { describeUnmonitored, describeRemoval, MESSAGES } from '../wording';
+import { describeRemoval, describeUnmonitored, MESSAGES } from '../wording';
 import { labelOf } from './overview';
 import { redeemCode } from './redeem';
 import { openRoster } from './roster';

@@ -61,7 +61,8 @@ export function openRecordIndex(storage: Storage, cache: PageCache, write: Write
       const day = index.unread.at(-1);
       if (day === undefined) return undefined;
       for (const { record } of page(type, day).rows) index.dayById.set(record.id, day);
-      index.unread.pop();
+      // Reading a damaged page tells listeners, whose own search may have got further meanwhile.
+      if (index.unread.at(-1) === day) index.unread.pop();
     }
     return index.dayById.get(id);
   }
