@@ -4,6 +4,7 @@ import {
   expect,
   field,
   fillRegistration,
+  firstSync,
   goHome,
   heading,
   inspect,
@@ -95,9 +96,8 @@ test('S4: sign-out warns first, and sign-in says why it is refused', async ({ pa
 test('a signed-in app starts without the server, and says when it last synced', async ({
   page,
 }) => {
-  const synced = page.waitForResponse(/\/sync\/pull/);
   await seedPatient(page, { devices: [], therapy: false });
-  await synced;
+  await firstSync(page);
   await page.route(API, (route) => route.abort());
   await page.reload();
   await expect(heading(page, 'Home')).toBeVisible();

@@ -5,6 +5,7 @@ import {
   enterBolus,
   expect,
   field,
+  firstSync,
   goHome,
   heading,
   inspect,
@@ -30,7 +31,7 @@ test('Acceptance 6: carbs logged offline are marked unsynced, and sync on reconn
   context,
 }) => {
   const patient = await seedPatient(page, { devices: [], therapy: false });
-  await page.waitForFunction(() => Object.values(localStorage).join().includes('lastSyncAtMs'));
+  await firstSync(page);
   await context.setOffline(true);
   await button(page, 'Log').click();
   await logCarbs(page, '45');

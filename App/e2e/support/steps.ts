@@ -94,6 +94,10 @@ export async function openTab(page: Page, name: 'Home' | 'Trends' | 'History') {
   await tab.click();
 }
 
+/** Home shows before the first sync has ended, and its last request is not its end. */
+export const firstSync = (page: Page) =>
+  page.waitForFunction(() => Object.values(localStorage).join().includes('lastSyncAtMs'));
+
 export const goHome = (page: Page) => openTab(page, 'Home');
 
 /** Opens Settings and, if named, one of its rows. */
