@@ -28,8 +28,10 @@ export function useServerDatabase() {
       const names = await tables();
       const copies = names.map((name) => `(select json_agg(t)::text from ${name} t) as ${name}`);
       const [backup] = await run<Record<string, string | null>>(`select ${copies.join()}`);
-      return () =>
+      const restore = () =>
         database.transaction(async (tx) => {
+          // A real restore is whole. Without the lock, a query could find its row deleted half-way.
+          await tx.execute(sql.raw(`lock table ${names.join()}`));
           for (const name of names.toReversed()) await tx.execute(sql.raw(`delete from ${name}`));
           for (const name of names) {
             const table = sql.raw(name);
@@ -37,6 +39,8 @@ export function useServerDatabase() {
               select * from json_populate_recordset(null::${table}, ${backup![name]}::text::json)`);
           }
         });
+      // The lock can meet one of the server's, and PostgreSQL then ends either transaction.
+      return () => vi.waitFor(restore, { timeout: 30_000 });
     },
   };
 }
