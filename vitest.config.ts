@@ -1,8 +1,12 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
+const pathOf = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
+
 export const base = defineConfig({
-  resolve: { alias: { '@': fileURLToPath(new URL('App/src', import.meta.url)) } },
+  resolve: {
+    alias: { '@': pathOf('App/src'), './boot-clock': pathOf('tests/support/boot-clock.ts') },
+  },
   test: {
     testTimeout: 120_000,
     hookTimeout: 120_000,

@@ -26,7 +26,13 @@ async function twoPhones() {
   function phone() {
     const skew = { ms: 0 };
     const wallMs = () => (nowMs += 1000) + skew.ms;
-    const clock = { wallMs, monotonicMs: () => 0, utcOffsetMin: () => 0, after: () => () => {} };
+    const clock = {
+      wallMs,
+      bootMs: () => 0,
+      monotonicMs: () => 0,
+      utcOffsetMin: () => 0,
+      after: () => () => {},
+    };
     const records = openRecordStore({ storage: createMemoryStorage(), clock, userId: client.id });
     const settings = createSettings({ user: client.signIn.user, clock, records });
     return {

@@ -23,6 +23,7 @@ import {
   offlineBackend,
   offlineChannel,
   pooledKeyPair,
+  unheardSound,
   unwatchedNotifier,
   type VirtualTime,
 } from '@companion/simulator/testing';
@@ -125,7 +126,15 @@ export async function seedPatient(page: Page, seed: PatientSeed = {}): Promise<S
   const shared = { random: createDice(randomInt(2 ** 31)), storage, makeKeyPair: pooledKeyPair };
   const world = createWorld({ ...shared, clock: time.clock });
   const offline = { backend: offlineBackend, channel: offlineChannel, notifier: unwatchedNotifier };
-  const ports = { ...shared, ...offline, clock: time.startPhoneClock(), radio: world.radio };
+  // A browser's boot clock starts from the date.
+  time.phone.bootedMs = 0;
+  const ports = {
+    ...shared,
+    ...offline,
+    sound: unheardSound,
+    clock: time.startPhoneClock(),
+    radio: world.radio,
+  };
   const engine = createPatientEngine(ports, account.reply.user);
   const done = { ok: true };
 

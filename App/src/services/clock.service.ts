@@ -1,4 +1,5 @@
 import { DAY_MS, SECOND_MS, type Clock } from '@companion/core';
+import { bootMs } from './boot-clock';
 
 /** A longer delay overflows the timer, which then fires at once. */
 const LONGEST_TIMER_MS = 2 ** 31 - 1;
@@ -22,6 +23,7 @@ export function refreshZone(): void {
 
 export const clock: Clock = {
   wallMs: () => Date.now(),
+  bootMs,
   monotonicMs: () => performance.now(),
   utcOffsetMin(atMs) {
     if (Math.abs(Date.now() - zoneCheckedMs) >= ZONE_CHECK_MS) refreshZone();

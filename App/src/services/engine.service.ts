@@ -13,6 +13,7 @@ import { createRadio } from './radio.service';
 import { random } from './random.service';
 import { screenLock } from './screen-lock.service';
 import { serverUrl } from './server-url';
+import { sound } from './sound.service';
 import { createStorage } from './storage.service';
 import { createVault } from './vault.service';
 
@@ -26,7 +27,18 @@ async function openPorts(): Promise<Ports> {
   const channel = createAlertChannel({ api, isMuted });
   const backend = createBackend(api);
   const simulator = IS_SIMULATOR_BUILD;
-  return { clock, random, storage, radio, notifier, backend, channel, screenLock, simulator };
+  return {
+    clock,
+    random,
+    storage,
+    radio,
+    notifier,
+    sound,
+    backend,
+    channel,
+    screenLock,
+    simulator,
+  };
 }
 
 function run(ports: Ports): Account {

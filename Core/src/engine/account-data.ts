@@ -1,4 +1,4 @@
-import type { Service, User } from '../model';
+import { bootLogSchema, openAges, type Service, type User } from '../model';
 import {
   createSettings,
   createSync,
@@ -13,16 +13,17 @@ export function openAccountData(
   { storage, clock, backend, channel, screenLock }: Omit<Ports, 'radio'>,
   user: User,
   options: StartOptions & { highestRateInForceUph?: () => number },
-): Pick<Engine, 'user' | 'records' | 'realAccount' | 'unlock' | 'settings'> & {
+): Pick<Engine, 'user' | 'records' | 'ages' | 'realAccount' | 'unlock' | 'settings'> & {
   sync: Engine['sync'] & Service;
 } {
   const { restore, highestRateInForceUph } = options;
   const records = openRecordStore({ storage, clock, userId: user.id });
+  const ages = openAges(clock, records.slot('boots', bootLogSchema));
   const realAccount = watchRealAccount(records);
   const unlock = createUnlock(records, screenLock);
   const settings = createSettings({ user, clock, records, unlock, highestRateInForceUph });
   const sync = createSync({ user, clock, records, settings, backend, channel, restore });
-  return { user, records, realAccount, unlock, settings, sync };
+  return { user, records, ages, realAccount, unlock, settings, sync };
 }
 
 export function joinServices(services: Service[]): Service {

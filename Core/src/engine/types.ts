@@ -4,11 +4,11 @@ import type { Care } from '../alarms/care';
 import type { Calculator } from '../insulin/calculator';
 import type { Glucose } from '../devices/glucose';
 import type { History } from '../history';
-import type { Clock, Random, Service, User } from '../model';
+import type { Ages, Clock, Random, Service, User } from '../model';
 import type { Log } from '../data/log';
 import type { Pairing } from '../insulin/pairing';
 import type { MakeKeyPair } from '../devices/patch';
-import type { AlertChannel, Backend, Notifier, Radio, ScreenLock, Storage } from '../ports';
+import type { AlertChannel, Backend, Notifier, Radio, ScreenLock, Sound, Storage } from '../ports';
 import type { Pump } from '../insulin/pump';
 import type { Settings } from '../data/settings';
 import type { Sharing } from '../alarms/sharing';
@@ -22,6 +22,7 @@ export interface Ports {
   storage: Storage;
   radio: Radio;
   notifier: Notifier;
+  sound: Sound;
   backend: Backend;
   channel: AlertChannel;
   /** The radio reaches only simulated devices. */
@@ -40,6 +41,7 @@ export interface StartOptions {
 export interface Engine extends Service {
   readonly user: User;
   readonly records: RecordStore;
+  readonly ages: Ages;
   readonly realAccount: RealAccount;
   readonly unlock: Unlock;
   readonly settings: Settings;

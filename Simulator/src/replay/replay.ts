@@ -22,6 +22,7 @@ import {
   unwatchedNotifier,
 } from '../testing';
 import { createWorld } from '../world';
+import { unheardSound } from '../testing/speaker';
 import type { TraceRow } from './trace';
 import { createWearer } from './wearer';
 
@@ -85,6 +86,7 @@ export async function replay(
   const engine = createPatientEngine(
     {
       clock: time.startPhoneClock(),
+      sound: unheardSound,
       random,
       storage: createMemoryStorage(),
       radio: world.radio,

@@ -6,6 +6,7 @@ export type * from './notifications';
 export * from './offline-server';
 export type * from './phone';
 export * from './rig';
+export * from './speaker';
 export * from './stand-in-server';
 export * from './users';
 export * from './virtual-time';

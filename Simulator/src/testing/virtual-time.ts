@@ -1,4 +1,4 @@
-import type { Clock, Unsubscribe } from '@companion/core';
+import { HOUR_MS, type Clock, type Unsubscribe } from '@companion/core';
 
 interface Timer {
   dueMs: number;
@@ -21,6 +21,8 @@ export interface VirtualTime {
   readonly phone: {
     skewMs: number;
     utcOffsetMin: number;
+    /** When it was last switched on, in true time. */
+    bootedMs: number;
     /** Time that its monotonic clock has missed. Add no more than has passed unobserved. */
     sleptMs: number;
   };
@@ -40,7 +42,7 @@ function flushPromises(): Promise<void> {
 }
 
 function startPhoneClock(clock: Clock, phone: VirtualTime['phone']): PhoneClock {
-  const bootMs = clock.wallMs() - phone.sleptMs;
+  const startMs = clock.wallMs() - phone.sleptMs;
   const waiting = new Set<Timer & { cancel?: Unsubscribe }>();
   let pausedAtMs: number | undefined;
   let halted = false;
@@ -54,7 +56,8 @@ function startPhoneClock(clock: Clock, phone: VirtualTime['phone']): PhoneClock 
 
   return {
     wallMs: () => clock.wallMs() + phone.skewMs,
-    monotonicMs: () => (pausedAtMs ?? clock.wallMs()) - phone.sleptMs - bootMs,
+    monotonicMs: () => (pausedAtMs ?? clock.wallMs()) - phone.sleptMs - startMs,
+    bootMs: () => clock.wallMs() - phone.bootedMs,
     utcOffsetMin: () => phone.utcOffsetMin,
     after(delayMs, task) {
       const timer: Timer & { cancel?: Unsubscribe } = {
@@ -123,10 +126,16 @@ export function createVirtualTime(startMs = Date.UTC(2027, 0, 6, 12)): VirtualTi
     return promise;
   }
 
-  const clock = { wallMs: () => nowMs, monotonicMs: () => nowMs, utcOffsetMin: () => 0, after };
+  const clock = {
+    wallMs: () => nowMs,
+    bootMs: () => nowMs,
+    monotonicMs: () => nowMs,
+    utcOffsetMin: () => 0,
+    after,
+  };
 
   function forAnotherPhone(): VirtualTime {
-    const phone = { skewMs: 0, utcOffsetMin: 0, sleptMs: 0 };
+    const phone = { skewMs: 0, utcOffsetMin: 0, sleptMs: 0, bootedMs: nowMs - HOUR_MS };
     return {
       clock,
       phone,

@@ -3,6 +3,8 @@ import type { Unsubscribe } from '../live';
 export interface Clock {
   /** The phone's date and time, which its owner can set to anything. */
   wallMs(): number;
+  /** Whole milliseconds since the phone started. It counts through sleep, and nobody can set it. */
+  bootMs(): number;
   /** Never runs fast or backwards. May pause in sleep, and starts anew with each run of the app. */
   monotonicMs(): number;
   /** Minutes east of UTC in the phone's zone at that time. */

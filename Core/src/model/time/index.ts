@@ -1,4 +1,6 @@
+export * from './ages';
 export type * from './clock';
+export * from './dates';
 export * from './durations';
 export * from './stopwatch';
 export * from './timer';
