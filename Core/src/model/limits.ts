@@ -20,10 +20,10 @@ export const LIMITS = {
   tempBasalPercent: { min: 0, max: 200, step: 10 },
   tempBasalMin: { min: 30, max: 720, step: 30 },
   /**
-   * The years 2000 to 2099, for what is typed or uploaded (S11). Stored records are read whatever
+   * The years 1969 to 2199, for what is typed or uploaded (S11). Stored records are read whatever
    * their date, so that a wrong clock can stop neither a dose nor an alarm.
    */
-  timeMs: { min: Date.UTC(2000, 0), max: Date.UTC(2100, 0) - 1 },
+  timeMs: { min: Date.UTC(1969, 0), max: Date.UTC(2200, 0) - 1 },
   /** A clock that is no further off than this is taken as right. */
   clockToleranceMs: 5 * 60 * 1000,
   nameLength: { min: 1, max: 60 },
