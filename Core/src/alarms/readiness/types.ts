@@ -11,6 +11,8 @@ export interface PhoneStatus extends NotifierStatus {
   volume?: number;
   /** An iPhone's sound is going somewhere other than its own speaker. */
   headphones?: boolean;
+  /** The system would not play the app's latest siren or chime. */
+  soundRefused?: boolean;
   /** Android's "Alarms & reminders". */
   exactAlarms?: boolean;
 }
