@@ -4,6 +4,7 @@ import type {
   PatientSummary,
   RecordOf,
   Share,
+  Status,
   Unsubscribe,
 } from '../model';
 
@@ -19,6 +20,8 @@ export type AlertEvent =
   | { kind: 'patients'; patients: PatientSummary[] }
   /** For a patient: their shares, with who is reachable now. */
   | { kind: 'shares'; shares: Share[] }
+  /** For a patient's other phones: what the dosing phone last published, aged to now. May repeat. */
+  | { kind: 'status'; status: Status }
   /**
    * The other person revoked a share or deleted their account, perhaps while this user was signed
    * out. It comes before the list that lacks them, and again if the handler throws. May repeat.

@@ -3,6 +3,7 @@ import type {
   Credentials,
   HistoryQuery,
   PasswordChange,
+  PhoneReport,
   PullPosition,
   PushReply,
   RecordPage,
@@ -42,11 +43,16 @@ export interface Backend {
   changePassword(change: PasswordChange): Promise<void>;
   /** A wrong password is `forbidden`, and a paired patch is `refused`. */
   deleteAccount(password: string): Promise<void>;
+  /** Whether that account has been deleted. It needs no sign-in (S12). */
+  isDeleted(userId: string): Promise<boolean>;
   getSettings(): Promise<SettingsBody>;
   /** Resolves to the settings that stand afterwards: each field's later change wins. */
   putSettings(settings: SettingsBody): Promise<SettingsBody>;
-  /** With `from`, the reply also says whether a pull is needed. */
-  push(records: SyncRecord[], from?: PullPosition): Promise<PushReply>;
+  /**
+   * With `from`, the reply also says whether a pull is needed. `phone` repeats the claim and
+   * publishes the status, for which `records` may be empty.
+   */
+  push(records: SyncRecord[], from?: PullPosition, phone?: PhoneReport): Promise<PushReply>;
   pull(since: string, mark?: string): Promise<RecordPage>;
   /** The cursor from which a pull gives only what changes after now. */
   cursor(): Promise<string>;
@@ -55,7 +61,10 @@ export interface Backend {
   invite(inviteEmail: string): Promise<Share>;
   revoke(shareId: string): Promise<void>;
   redeem(code: string): Promise<Share>;
-  markSeen(alarmId: string, patientId: string): Promise<Alarm>;
+  /** `agoMs` is how long ago the caregiver answered. */
+  markSeen(alarmId: string, patientId: string, agoMs?: number): Promise<Alarm>;
+  /** Tells the others how long this caregiver's pause has left. 0 ends it (A14). */
+  pause(patientId: string, leftMs: number): Promise<void>;
   /** The server no longer accepts this phone's sign-in. */
   onSignInEnded(listener: () => void): Unsubscribe;
   /** The server's clock, as read at some moment during a request that took `roundTripMs`. */

@@ -42,21 +42,3 @@ export const therapySettingsSchema = z
     message: 'The high target must be above the low target.',
   });
 export type TherapySettings = z.infer<typeof therapySettingsSchema>;
-
-export const shareSchema = z.object({
-  id: idSchema,
-  patientId: idSchema,
-  caregiverId: idSchema.optional(),
-  inviteEmail: z.string(),
-  code: z.string(),
-  createdAt: timeSchema.optional(),
-  expiresAt: timeSchema,
-  /** When it was accepted or revoked, whichever came last. */
-  changedAt: timeSchema.optional(),
-  state: z.enum(['invited', 'active', 'revoked', 'expired']),
-  patientName: z.string().optional(),
-  caregiverName: z.string().optional(),
-  /** The caregiver's app is connected now, so an alarm would reach it. */
-  reachable: z.boolean().optional(),
-});
-export type Share = z.infer<typeof shareSchema>;

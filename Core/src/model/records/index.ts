@@ -8,4 +8,5 @@ export * from './fields';
 export * from './glucose';
 export * from './log-entries';
 export * from './record';
+export * from './share';
 export * from './therapy-change';

@@ -13,6 +13,8 @@ const envelope = z.object({
   updatedAt: timeSchema,
   deleted: z.boolean(),
   revision: z.int32().min(0).optional(),
+  /** On the wire only: the age of a dose or an alarm at this sending (T3). No phone stores it. */
+  ageMs: z.number().optional(),
 });
 
 export const alarmRecordSchema = envelope.extend({ type: z.literal('alarm'), data: alarmSchema });

@@ -11,6 +11,7 @@ import {
   timeSchema,
 } from '../records';
 import { readableItems, readableOrAbsent } from './readable';
+import { statusSchema } from './status';
 
 export const ACCESS_REMOVED = 'access removed';
 
@@ -54,6 +55,14 @@ export const patientSummarySchema = z.object({
   monitoring: z.enum(['on', 'signedOut', 'noSensor']),
   /** With `signedOut`: the patient did not sign out, and their phone has to sign in again. */
   signInEndedBy: readableOrAbsent(z.enum(['passwordChange', 'disuse'])),
+  /** With `signedOut`: since that sign-in ended. */
+  signedOutAgeMs: z.number().optional(),
+  /** The newest that the dosing phone published, aged to this sending (A10). */
+  status: readableOrAbsent(statusSchema),
+  /** This patient's caregivers who have paused their alarms, the reader included (A14). */
+  pauses: readableItems(
+    z.object({ userId: idSchema, displayName: z.string(), leftMs: z.number() }),
+  ).optional(),
 });
 export type PatientSummary = z.infer<typeof patientSummarySchema>;
 

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { alarmSchema, idSchema, recordSchema, type RecordType } from '../records';
+import { claimSchema } from './dosing-phone';
 import { readableItems, readableOrAbsent } from './readable';
 
 export const seenReplySchema = alarmSchema.extend({ id: idSchema, userId: idSchema });
@@ -32,6 +33,8 @@ const restoreCheckSchema = z.object({
 export const pushReplySchema = restoreCheckSchema.extend({
   /** Given if a pull up to here would bring back nothing but what was just sent. */
   cursor: z.string().optional(),
+  /** The one that stands, if the upload had a phone's report. */
+  claim: claimSchema.optional(),
   /** Includes records of which the server already holds this version or a later one. */
   accepted: z.array(z.string()),
   rejected: z.array(

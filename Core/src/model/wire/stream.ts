@@ -1,7 +1,9 @@
 import * as z from 'zod';
 import { alarmRecordSchema, idSchema, shareSchema } from '../records';
 import { endedShareSchema, patientSummarySchema } from './care';
+import { claimSchema } from './dosing-phone';
 import { readableItems } from './readable';
+import { statusSchema } from './status';
 import { summaryChangeSchema } from './summary-change';
 
 /** The close code of a socket whose token was refused or whose sign-in has ended. */
@@ -62,6 +64,8 @@ const accountVersionSchema = z.object({
   /** The same as a pull's. */
   mark: z.string().optional(),
   settings: z.string(),
+  displayName: z.string().optional(),
+  claim: claimSchema.optional(),
 });
 export type AccountVersion = z.infer<typeof accountVersionSchema>;
 
@@ -70,6 +74,7 @@ export const streamMessageSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('shares'), shares: readableItems(shareSchema) }),
   z.object({ kind: z.literal('alarms'), alarms: readableItems(deliverySchema) }),
   z.object({ kind: z.literal('heartbeat') }),
+  z.object({ kind: z.literal('status'), status: statusSchema }),
   // Only for a client that asked for `changes`.
   z.object({ kind: z.literal('patientChanges'), changes: readableItems(summaryChangeSchema) }),
   z.object({ kind: z.literal('endedShares'), ended: readableItems(endedShareSchema) }),

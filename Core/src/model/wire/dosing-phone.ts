@@ -1,0 +1,26 @@
+import * as z from 'zod';
+import { idSchema } from '../records';
+import { readableOrAbsent } from './readable';
+import { statusSchema } from './status';
+
+/** One installation's claim to be the dosing phone, numbered above every claim that it knew of (D15). */
+export const claimSchema = z.object({ installationId: idSchema, number: z.int().min(0) });
+export type Claim = z.infer<typeof claimSchema>;
+
+/** Phones and server all decide it here. The ids settle two claims that did not know of each other. */
+export function isNewerClaim(candidate: Claim, held: Claim | undefined): boolean {
+  if (!held) return true;
+  return candidate.number === held.number
+    ? candidate.installationId > held.installationId
+    : candidate.number > held.number;
+}
+
+/** What a patient's phone says of itself with each upload. */
+export const phoneReportSchema = z.object({
+  installationId: idSchema,
+  /** The newest that it knows of, whichever phone made it. */
+  claim: claimSchema.optional(),
+  /** As of this sending. It is ignored unless the sender's claim stands. */
+  status: readableOrAbsent(statusSchema),
+});
+export type PhoneReport = z.infer<typeof phoneReportSchema>;
