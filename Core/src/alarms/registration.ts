@@ -1,7 +1,6 @@
-import * as z from 'zod';
-import { newId, type Clock, type Random } from '../model';
+import { installationIdOf, type RecordStore } from '../data';
+import type { Clock, Random } from '../model';
 import type { AlertChannel, Backend } from '../ports';
-import type { RecordStore } from '../data/store';
 import { createRetrier, type Retrier } from './retrier';
 
 interface RegistrationOptions {
@@ -14,10 +13,7 @@ interface RegistrationOptions {
 
 /** Registers this installation's token once in each run and sign-in, trying until the server has it. */
 export function registerInstallation(options: RegistrationOptions): Retrier {
-  const slot = options.records.slot('alarms.installation', z.string());
-  const stored = slot.read();
-  const token = stored ?? newId(options.random);
-  if (stored === undefined) slot.tryWrite(token);
+  const token = installationIdOf(options.records, options.random);
   let isRegistered = false;
   const retrier = createRetrier(options.clock, async () => {
     if (!isRegistered) await options.channel.register(token);

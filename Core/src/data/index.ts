@@ -1,4 +1,4 @@
-export * from './clock-correction';
+export * from './dosing-phone';
 export * from './log';
 export * from './real-account';
 export * from './settings';

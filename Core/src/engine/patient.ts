@@ -1,10 +1,11 @@
 import { createPatientAlerting } from '../alarms';
-import { createLog, startClockCorrection } from '../data';
+import { createLog, openDosingPhone } from '../data';
 import { createGlucose } from '../devices';
 import { createHistory } from '../history';
 import { createBasal, createCalculator, createPairing, createPump } from '../insulin';
 import type { Service, User } from '../model';
 import { joinServices, openAccountData } from './account-data';
+import { followDevices } from './follow-devices';
 import type { PatientEngine, Ports, StartOptions } from './types';
 
 export function createPatientEngine(
@@ -16,14 +17,15 @@ export function createPatientEngine(
     ...options,
     highestRateInForceUph: (): number => pump.highestRateUph(),
   });
-  const shared = { ...ports, ...data };
-  const clockCorrection = startClockCorrection(shared);
+  const dosingPhone = openDosingPhone({ ...ports, ...data });
+  const shared = { ...ports, ...data, dosingPhone };
   const pump = createPump({
     ...shared,
     therapy: () => data.settings.state.getState().therapy,
     isRestoring: () => data.sync.state.getState().restoring !== undefined,
   });
   const glucose = createGlucose({ ...shared, onPatchTime: pump.onPatchTime });
+  followDevices(dosingPhone, pump, glucose);
   const parts = { ...shared, pump, glucose };
   const alerting = createPatientAlerting(parts);
   const pairing = createPairing(parts);
@@ -32,8 +34,9 @@ export function createPatientEngine(
 
   return {
     ...data,
-    ...joinServices([clockCorrection, pump, glucose, pairing, alerting, data.sync, history, radio]),
+    ...joinServices([pump, glucose, pairing, alerting, data.sync, history, radio]),
     role: 'patient',
+    dosingPhone,
     pump,
     glucose,
     history,

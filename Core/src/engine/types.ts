@@ -12,7 +12,7 @@ import type { AlertChannel, Backend, Notifier, Radio, ScreenLock, Sound, Storage
 import type { Pump } from '../insulin/pump';
 import type { Settings } from '../data/settings';
 import type { Sharing } from '../alarms/sharing';
-import type { RealAccount, Unlock } from '../data';
+import type { DosingPhone, RealAccount, Unlock } from '../data';
 import type { RecordStore } from '../data/store';
 import type { Sync } from '../data/sync';
 
@@ -52,6 +52,7 @@ export interface Engine extends Service {
 
 export interface PatientEngine extends Engine {
   readonly role: 'patient';
+  readonly dosingPhone: DosingPhone;
   readonly glucose: Glucose;
   readonly pump: Pump;
   readonly calculator: Calculator;

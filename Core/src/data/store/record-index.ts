@@ -18,8 +18,6 @@ export interface RecordIndex {
   page(type: RecordType, day: number): Page;
   /** Finds deleted records too. */
   locate(type: RecordType, id: string, atMs?: number): Stored | undefined;
-  /** Looks only on the pages after `day`. */
-  locateAfter(type: RecordType, id: string, day: number): Stored | undefined;
   /** One write for each page. `onSaved` hears of each, since a later one may throw. */
   save(versions: readonly NewVersion[], onSaved: (records: readonly Stored[]) => void): void;
 }
@@ -114,12 +112,6 @@ export function openRecordIndex(storage: Storage, cache: PageCache, write: Write
   return {
     page,
     locate,
-    locateAfter: (type, id, day) =>
-      cache
-        .days(type)
-        .filter((later) => later > day)
-        .map((later) => recordOn(type, later, id))
-        .find(Boolean),
     save(versions, onSaved) {
       const groups = new Map<string, { type: RecordType; day: number; records: Stored[] }>();
       for (const { record, held } of versions) {

@@ -3,6 +3,7 @@ import {
   recordMs,
   recordSchema,
   toIso,
+  versionRank,
   type Clock,
   type RecordType,
   type SyncRecord,
@@ -12,7 +13,7 @@ import { openAccountStorage } from './account-storage';
 import { openRecordIndex, type NewVersion } from './record-index';
 import { openHealthLog } from './health';
 import { isSeries, RECORD_TYPES } from './layouts';
-import { dayAt, dayOf } from './page';
+import { dayOf } from './page';
 import { createQueries } from './queries';
 import { openEviction } from './eviction';
 import { openPageCache } from './page-cache';
@@ -26,6 +27,8 @@ interface StoreOptions {
   userId: string;
 }
 
+type AgedVersion = NewVersion & Pick<RecordChange, 'ageMs'>;
+
 /** Throws `NewerStoreError` if a later release wrote this account's data. */
 export function openRecordStore({ storage: shared, clock, userId }: StoreOptions): RecordStore {
   const storage = openAccountStorage(shared, userId);
@@ -37,39 +40,35 @@ export function openRecordStore({ storage: shared, clock, userId }: StoreOptions
   const queries = createQueries(cache, recordIndex);
   const emitter = createNanoEvents<{ changed: (changes: RecordChange[]) => void }>();
 
-  function save(versions: readonly NewVersion[], origin: RecordChange['origin']): void {
+  function save(versions: readonly AgedVersion[], origin: RecordChange['origin']): void {
+    const ages = new Map(versions.map(({ record, ageMs }) => [record, ageMs]));
     const changes: RecordChange[] = [];
     try {
       recordIndex.save(versions, (saved) => {
-        for (const record of saved) changes.push({ record, origin });
+        for (const record of saved) changes.push({ record, origin, ageMs: ages.get(record) });
       });
     } finally {
       if (changes.length > 0) emitter.emit('changed', changes);
     }
   }
 
-  function heldVersionOf(record: SyncRecord): Stored | undefined {
-    const { type, id, revision = 1 } = record;
-    const held = recordIndex.locate(type, id, recordMs(record));
-    // A reading is looked up by its time, but one that was re-dated left its first version ahead.
-    const mayBeAhead = !held && revision > 1 && isSeries(type);
-    return mayBeAhead ? recordIndex.locateAfter(type, id, dayAt(type, clock.wallMs())) : held;
-  }
-
   /** Saves what `decide` makes of each incoming record, given the version held by then. */
   function apply(
-    incoming: readonly SyncRecord[],
+    incoming: readonly (SyncRecord & { ageMs?: number })[],
     origin: RecordChange['origin'],
     decide: (record: SyncRecord, held: Stored | undefined) => Stored | undefined,
   ): (Stored | undefined)[] {
-    const changed = new Map<string, NewVersion>();
+    const changed = new Map<string, AgedVersion>();
     const standing = incoming.map((record) => {
       const key = `${record.type}/${record.id}`;
       const earlier = changed.get(key);
-      const held = earlier ? earlier.held : heldVersionOf(record);
+      const held = earlier
+        ? earlier.held
+        : recordIndex.locate(record.type, record.id, recordMs(record));
       const current = earlier?.record ?? held;
       const next = decide(record, current);
-      if (next && next !== current) changed.set(key, { record: next, held });
+      const ageMs = next && versionRank(next) === versionRank(record) ? record.ageMs : undefined;
+      if (next && next !== current) changed.set(key, { record: next, held, ageMs });
       return next;
     });
     save([...changed.values()], origin);
@@ -119,13 +118,6 @@ export function openRecordStore({ storage: shared, clock, userId }: StoreOptions
       apply(copies, 'server', (copy, held) =>
         !held && eviction.hasDropped(copy.type, dayOf(copy)) ? undefined : reconcile(held, copy),
       );
-    },
-    redate(changes) {
-      const versions = changes.map(({ held, times }) => {
-        const draft = recordSchema.parse({ ...held, data: { ...held.data, ...times } });
-        return { record: revise(draft, held, clock.wallMs()), held };
-      });
-      save(versions, 'redated');
     },
     subscribe: (listener) =>
       emitter.on('changed', (changes) => {

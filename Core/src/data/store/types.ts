@@ -16,11 +16,10 @@ export type Stored<T extends RecordType = RecordType> = RecordOf<T> & {
 
 export interface RecordChange {
   record: Stored;
-  /**
-   * `local` is this phone's own write, `server` a pull or a changed sync mark, and `redated` a record
-   * that got its true times after the phone's clock was put right.
-   */
-  origin: 'local' | 'server' | 'redated';
+  /** `local` is this phone's own write, and `server` a pull or a changed sync mark. */
+  origin: 'local' | 'server';
+  /** The age that the server gave with this version (T4). It is not stored. */
+  ageMs?: number;
 }
 
 export interface StoreHealth {
@@ -90,8 +89,6 @@ export interface RecordStore {
    * higher. An alarm's `seenBy` and `receivedBy` are taken whatever its rank. May throw.
    */
   merge(records: readonly SyncRecord[]): void;
-  /** Gives records other times, as new versions. May throw. */
-  redate(changes: readonly { held: Stored; times: Record<string, string> }[]): void;
   /** Listeners run after the write. */
   subscribe(listener: (changes: RecordChange[]) => void): Unsubscribe;
   slot<T>(name: string, schema: { parse(value: unknown): T }): Slot<T>;
