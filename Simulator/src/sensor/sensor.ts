@@ -95,16 +95,16 @@ export function createSimulatedSensor(options: {
   const state: SensorState = saved.value ?? { paused: false, paired: false };
   const panel = createStore<SensorPanel>(() => ({ paused: state.paused, paired: state.paired }));
   const awayMs = Math.max(0, clock.wallMs() - (state.session?.atWallMs ?? 0));
-  let zeroMs = clock.monotonicMs() - (state.session?.ageMs ?? 0) - awayMs;
+  let zeroMs = clock.bootMs() - (state.session?.ageMs ?? 0) - awayMs;
   let central: Central | undefined;
   let heldFrames: Uint8Array[] | undefined;
   const nextReading = createTimer(clock, () => act());
 
-  const ageMs = (): number => clock.monotonicMs() - zeroMs;
+  const ageMs = (): number => clock.bootMs() - zeroMs;
   const minuteAt = (atMs: number): number => Math.floor(atMs / MINUTE_MS);
 
   function begin(): Session {
-    zeroMs = clock.monotonicMs();
+    zeroMs = clock.bootMs();
     state.session = { ageMs: 0, atWallMs: 0, dueMs: 0, start: UNKNOWN_START, records: [] };
     return state.session;
   }

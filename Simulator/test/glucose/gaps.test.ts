@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@companion/core';
+import { DAY_MS, HOUR_MS, MINUTE_MS, trustOf } from '@companion/core';
 import { describe, expect, it } from 'vitest';
 import { createSimulatedSensor } from '../../src';
 import { createDice, EXAMPLE_THERAPY } from '../../src/testing';
@@ -28,19 +28,20 @@ describe('backfill', () => {
   );
 
   it.each([
-    ['awake', 0],
-    ['asleep', HOUR_MS],
+    ['awake', false],
+    ['asleep', true],
   ])(
     'A6: an hour in one burst, on a phone that was %s, is history but for the newest',
-    async (_, sleptMs) => {
-      const { send, sensor, time, heard, latest, alarmCodes } = await wearing('sensor');
+    async (_, sleeps) => {
+      const { send, sensor, rig, time, heard, latest, alarmCodes } = await wearing('sensor');
       await send(100);
       sensor.setHeld(true);
+      if (sleeps) rig.sleep();
       for (const mgdl of [60, 52, 48, 50, 75, 90, 95, 100, 104, 108, 110, 112]) {
         await time.advance(5 * MINUTE_MS);
         sensor.send(mgdl);
       }
-      time.phone.sleptMs += sleptMs;
+      rig.wake();
       sensor.setHeld(false);
       await time.advance(1000);
       expect(heard.slice(1).map(({ ageMs }) => minutes(ageMs))).toEqual([
@@ -142,16 +143,16 @@ describe('backfill', () => {
 });
 
 describe('the age of a reading', () => {
-  it.each([
-    [5 * HOUR_MS, 310],
-    [-5 * HOUR_MS, 10],
-  ])('C4: follows whichever clock shows more after a jump of %d ms', async (skewMs, ageMin) => {
-    const { send, time, latest } = await wearing('sensor');
-    await send(100);
-    await time.advance(10 * MINUTE_MS);
-    time.phone.skewMs = skewMs;
-    expect(minutes(latest().ageMs)).toBe(ageMin);
-  });
+  it.each([5 * HOUR_MS, -5 * HOUR_MS])(
+    'T1: is unmoved when the date moves by %d ms',
+    async (skewMs) => {
+      const { send, time, latest } = await wearing('sensor');
+      await send(100);
+      await time.advance(10 * MINUTE_MS);
+      time.phone.skewMs = skewMs;
+      expect(minutes(latest().ageMs)).toBe(10);
+    },
+  );
 
   it('A6: runs from receipt, so a reading after a jump is the latest and is fresh', async () => {
     const { send, time, latest, rig } = await wearing('sensor');
@@ -163,25 +164,25 @@ describe('the age of a reading', () => {
     expect(latest().reading.valueMgdl).toBe(50);
   });
 
-  it('C4: is not made fresh by a clock set back while the app was closed', async () => {
-    const { send, time, latest, rig, radio, restart, bringBack } = await wearing('sensor');
-    await send(250);
-    rig.kill();
-    radio.setFaults('SIM-S1', { outOfRange: true });
-    await time.advance(3 * HOUR_MS);
-    time.phone.skewMs = -3 * HOUR_MS + 2 * MINUTE_MS;
-    restart();
-    rig.engine.settings.saveTherapy(EXAMPLE_THERAPY);
-    expect(latest().ageUnproven).toBe(true);
-    expect(rig.engine.calculator.propose({ carbs: '10' })).toMatchObject({
-      value: { suggestedU: 1 },
-    });
-    await bringBack('SIM-S1');
-    expect(latest().ageUnproven).toBe(false);
-    expect(latest().ageMs).toBeGreaterThanOrEqual(3 * HOUR_MS);
-  });
+  it.each(['kill', 'powerOff'] as const)(
+    'T2: is not made fresh by a date set back after a %s',
+    async (end) => {
+      const { send, time, latest, rig, radio, restart } = await wearing('sensor');
+      await send(250);
+      rig[end]();
+      radio.setFaults('SIM-S1', { outOfRange: true });
+      await time.advance(3 * HOUR_MS);
+      time.phone.skewMs = -3 * HOUR_MS + 2 * MINUTE_MS;
+      restart();
+      rig.engine.settings.saveTherapy(EXAMPLE_THERAPY);
+      expect(trustOf(latest()).isCurrent).toBe(false);
+      expect(rig.engine.calculator.propose({ carbs: '10' })).toMatchObject({
+        value: { suggestedU: 1 },
+      });
+    },
+  );
 
-  it('is confirmed by the sensor after an ordinary restart', async () => {
+  it('T1: stays sure when the app restarts', async () => {
     const { send, time, latest, restart, heard } = await wearing('sensor');
     await send(120);
     await time.advance(4 * MINUTE_MS);

@@ -31,6 +31,7 @@ describe('a meter', () => {
     [50, 0, 50, 'glucose_very_low'],
     [-Infinity, 0, 19, 'glucose_very_low'],
     [NaN, 1 << 6, 19, 'glucose_very_low'],
+    [-Infinity, 1 << 1, 19, 'glucose_very_low'],
     [NaN, 1 << 5, 601, 'glucose_very_high'],
   ])('A1: %d with status %d is stored as %d and alarms', async (mgdl, status, valueMgdl, code) => {
     const { send, values, alarmCodes } = await wearing('meter');
@@ -116,18 +117,20 @@ describe('a meter', () => {
   );
 
   it.each([
-    ['is lost once', 1, 6, []],
-    ['never comes', Infinity, 1, [32]],
-  ])('A1: asks again for a context that %s', async (_, losses, meal, expected) => {
-    const { meter, pair, time, values } = createWornRig();
+    ['is lost once', 1, 6, [], undefined],
+    ['comes a minute late', 4, 1, [32], undefined],
+    ['never comes', Infinity, 1, [], expect.stringMatching(/glucose or ketones/)],
+  ])('asks again for a context that %s', async (_, losses, meal, expected, fault) => {
+    const { meter, pair, time, values, rig } = createWornRig();
     const lossy = (central: Central): Central => ({
       ...central,
       notify: (to, bytes) => (to === METER_CONTEXT && losses-- > 0) || central.notify(to, bytes),
     });
     await pair('meter', { ...meter, connect: (central) => meter.connect(lossy(central)) });
     meter.send(32, { meal });
-    await time.advance(1000);
+    await time.advance(2 * MINUTE_MS);
     expect(values()).toEqual(expected);
+    expect(rig.engine.glucose.state.getState().meter?.fault).toEqual(fault);
   });
 
   it.each(['currentTime', 'none'] as const)(

@@ -1,4 +1,13 @@
-import { CGM_MEASUREMENT, DAY_MS, formatReading, MINUTE_MS } from '@companion/core';
+import {
+  appendCrc,
+  CGM_MEASUREMENT,
+  CGM_SESSION_START,
+  CGM_STATUS,
+  DAY_MS,
+  encodeCgmSessionStart,
+  formatReading,
+  MINUTE_MS,
+} from '@companion/core';
 import { describe, expect, it } from 'vitest';
 import type { Central } from '../../src';
 import { createWornRig, wearing } from './worn';
@@ -76,21 +85,25 @@ describe('a live sensor', () => {
     [700, 0, 700, 'HIGH', 'glucose_very_high'],
     [-Infinity, 0, 19, 'LOW', 'glucose_very_low'],
     [Infinity, 0, 601, 'HIGH', 'glucose_very_high'],
+    [-Infinity, 0x400a08, 19, 'LOW', 'glucose_very_low'],
+    [Infinity, 0x800208, 601, 'HIGH', 'glucose_very_high'],
     [NaN, 1 << 22, 19, 'LOW', 'glucose_very_low'],
     [400, 1 << 23, 601, 'HIGH', 'glucose_very_high'],
   ])('A1: %d with status %d is stored as %d, shown as %s, and alarms', async (...row) => {
     const [mgdl, status, valueMgdl, shown, code] = row;
-    const { send, values, alarmCodes } = await wearing('sensor');
+    const { send, values, alarmCodes, rig } = await wearing('sensor');
     await send(mgdl, { status });
     expect(values()).toEqual([valueMgdl]);
     expect(formatReading(valueMgdl, 'mg/dL')).toBe(shown);
     expect(alarmCodes()).toEqual([code]);
+    expect(rig.engine.glucose.state.getState().sensor?.fault).toBeUndefined();
   });
 
   it('A1: error codes are not glucose, and a fault is shown until it ends', async () => {
     const { send, values, rig } = await wearing('sensor');
     const fault = () => rig.engine.glucose.state.getState().sensor?.fault;
     await send(NaN);
+    await send(NaN, { status: 0x208 });
     await send(-5);
     await send(45, { status: 1 << 3 });
     expect([values(), fault()]).toEqual([[], 'The sensor reports a malfunction.']);
@@ -119,6 +132,84 @@ describe('a live sensor', () => {
     phone!.notify(CGM_MEASUREMENT, Uint8Array.of(6, 0, 120, 0, 1, 0));
     await time.advance(MINUTE_MS);
     expect(values()).toEqual([]);
+  });
+
+  it.each([
+    [110, 0, []],
+    [110, 2, []],
+    [47, 2, ['glucose_very_low']],
+  ])(
+    'of 45, 44, 46 and a %d from %d minutes before pairing, only that can alarm',
+    async (mgdl, ageMin, codes) => {
+      const { sensor, pair, time, values, alarmCodes, rig } = createWornRig();
+      for (const value of [45, 44, 46, mgdl]) {
+        await time.advance(4 * MINUTE_MS);
+        sensor.send(value);
+      }
+      await time.advance(ageMin * MINUTE_MS);
+      await pair('sensor');
+      await time.advance(5000);
+      rig.restart();
+      await time.advance(5000);
+      expect([values(), alarmCodes()]).toEqual([[45, 44, 46, mgdl], codes]);
+      expect(rig.engine.alerts.state.getState().stopUse).toEqual([]);
+      expect(rig.notifications.log.length > 0).toBe(codes.length > 0);
+    },
+  );
+
+  it.each(['wake', 'restart', 'reboot'] as const)(
+    'stores no reading twice when its start time is rewritten (%s)',
+    async (step) => {
+      const { send, sensor, radio, time, values, bringBack, rig } = await wearing('sensor');
+      for (let count = 0; count < 36; count += 1) {
+        await send(100);
+        await time.advance(5 * MINUTE_MS);
+      }
+      radio.setFaults('SIM-S1', { outOfRange: true });
+      sensor.write(CGM_SESSION_START, encodeCgmSessionStart(Date.UTC(2027, 0, 6, 7), true));
+      rig[step]();
+      await bringBack('SIM-S1');
+      await send(101);
+      expect(values()).toHaveLength(37);
+    },
+  );
+
+  it.each(['status', 'reading'])(
+    'is given the time once when its %s asks for it',
+    async (asker) => {
+      const { sensor, pair, time, values } = createWornRig();
+      sensor.write(CGM_SESSION_START, encodeCgmSessionStart(Date.UTC(2020, 0), true));
+      sensor.send(100);
+      await time.advance(5 * MINUTE_MS);
+      let writes = 0;
+      await pair('sensor', {
+        ...sensor,
+        read: (from) =>
+          from === CGM_STATUS && asker === 'status'
+            ? appendCrc([...sensor.read(from).subarray(0, 2), 0, 1, 0])
+            : sensor.read(from),
+        write(to, bytes) {
+          if (to === CGM_SESSION_START) writes += 1;
+          sensor.write(to, bytes);
+        },
+      });
+      sensor.send(101, { status: asker === 'reading' ? 1 << 8 : 0 });
+      await time.advance(4 * MINUTE_MS);
+      expect([writes, values()]).toEqual([1, [100, 101]]);
+    },
+  );
+
+  it('tells a new session that has outlasted the old one from a rewritten start', async () => {
+    const { send, sensor, radio, time, values, bringBack } = await wearing('sensor');
+    const sendEach = async (list) => {
+      for (const mgdl of list) await send(mgdl).then(() => time.advance(5 * MINUTE_MS));
+    };
+    await sendEach([100, 101]);
+    radio.setFaults('SIM-S1', { outOfRange: true });
+    sensor.restartSession();
+    await sendEach([102, 103, 104]);
+    await bringBack('SIM-S1');
+    expect(values()).toEqual([100, 101, 102, 103, 104]);
   });
 
   it('follows a new session on the same link under new ids', async () => {

@@ -10,10 +10,11 @@ export type ReadingAge = Pick<AgedReading, 'ageMs' | 'historyOnly'>;
 
 /** What a driver tells its paired device. */
 export interface DriverHost {
+  /** New with each pairing. */
+  deviceId: string;
   serial: string;
   onValue(id: string, value: GlucoseValue, age: ReadingAge): void;
   onFault(text: string | undefined): void;
-  onClockZero(wallMs: number): void;
   /** The device has answered over the path that readings take. */
   onReady(): void;
 }

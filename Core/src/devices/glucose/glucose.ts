@@ -6,12 +6,12 @@ import {
   newId,
   parseGlucose,
   refuse,
+  type Ages,
   type Clock,
   type Random,
   type Service,
-  type Unsubscribe,
 } from '../../model';
-import type { Backend, Radio } from '../../ports';
+import type { Radio } from '../../ports';
 import type { RealAccount } from '../../data';
 import type { Settings } from '../../data/settings';
 import { NOT_SAVED, type RecordStore } from '../../data/store';
@@ -33,18 +33,16 @@ export interface GlucoseOptions {
   clock: Clock;
   random: Random;
   radio: Radio;
-  backend: Pick<Backend, 'onServerTime'>;
+  ages: Ages;
   records: RecordStore;
   realAccount: RealAccount;
   settings: Pick<Settings, 'state'>;
-  /** Tells each time that a patch gives on its own clock, with a name for that clock. */
-  onPatchTime?: (listener: (name: string, nowMs: number) => void) => Unsubscribe;
 }
 
 export function createGlucose(options: GlucoseOptions): Glucose & Service {
-  const { clock, random, radio, backend, records, realAccount, settings } = options;
-  const recent = trackRecent(clock, records);
-  const queries = createQueries({ clock, records, realAccount, recent });
+  const { clock, random, radio, ages, records, realAccount, settings } = options;
+  const recent = trackRecent(ages, records);
+  const queries = createQueries({ records, realAccount, recent });
   const state = createStore<GlucoseState>(() => ({ latestId: queries.latest()?.id }));
   const publish = (): void => state.setState({ latestId: queries.latest()?.id });
 
@@ -55,16 +53,11 @@ export function createGlucose(options: GlucoseOptions): Glucose & Service {
     publish();
   });
 
-  function onClock(name: string, nowMs: number): void {
-    const wasUnproven = queries.recent().some(({ ageUnproven }) => ageUnproven);
-    recent.onClock(name, nowMs);
-    if (wasUnproven) publish();
-  }
-
   function open(kind: GlucoseDeviceKind, driver: Driver): PairedDevice {
     return createPairedDevice({
       kind,
       clock,
+      ages,
       random,
       radio,
       records,
@@ -79,10 +72,10 @@ export function createGlucose(options: GlucoseOptions): Glucose & Service {
     });
   }
 
-  const progress = trackSensorProgress(records, intake.flush);
+  const progress = trackSensorProgress(ages, records, intake.flush);
   const devices = {
-    sensor: open('sensor', createSensorDriver({ clock, progress, onClock })),
-    meter: open('meter', createMeterDriver({ clock, records, onClock, isAllSaved: intake.flush })),
+    sensor: open('sensor', createSensorDriver({ clock, progress })),
+    meter: open('meter', createMeterDriver({ clock, ages, records, isAllSaved: intake.flush })),
   };
 
   /** S9: left paired, a simulated sensor would raise "no reading" on a real account. */
@@ -97,11 +90,7 @@ export function createGlucose(options: GlucoseOptions): Glucose & Service {
   // The account turns real in the middle of a write, so the removal waits for that to end.
   const removal = createTimer(clock, removeSimulated);
   removeSimulated();
-  const subscriptions = [
-    realAccount.state.subscribe(() => removal.start(0)),
-    backend.onServerTime((serverMs) => onClock('server', serverMs)),
-    options.onPatchTime?.(onClock),
-  ];
+  const unsubscribe = realAccount.state.subscribe(() => removal.start(0));
 
   return {
     ...queries,
@@ -111,18 +100,18 @@ export function createGlucose(options: GlucoseOptions): Glucose & Service {
     remove: (kind) => devices[kind].remove(),
     refresh: () => KINDS.forEach((kind) => devices[kind].tryNow()),
 
-    enterManual(text) {
+    enterManual(text, { ageMs = 0, answered } = {}) {
       const parsed = parseGlucose(text, settings.state.getState().glucoseUnit);
       if (!parsed.ok) return parsed;
       const reading = { valueMgdl: parsed.value, ...NO_TREND, source: 'manual' } as const;
-      const isSaved = intake.take({ id: readingId(newId(random), 0), reading, ageMs: 0 });
+      const isSaved = intake.take({ id: readingId(newId(random), 0), reading, ageMs, answered });
       return isSaved ? DONE : refuse(NOT_SAVED);
     },
 
     wake: () => void intake.flush(),
     stop() {
       removal.stop();
-      subscriptions.forEach((unsubscribe) => unsubscribe?.());
+      unsubscribe();
       KINDS.forEach((kind) => devices[kind].stop());
     },
   };

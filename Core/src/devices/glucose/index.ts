@@ -1,4 +1,4 @@
-export * from './gap';
+export * from './trust';
 export * from './glucose';
 export * from './sig';
 export type * from './types';

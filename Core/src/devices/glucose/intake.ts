@@ -1,12 +1,11 @@
 import { createNanoEvents } from 'nanoevents';
-import { toIso, type Clock, type GlucoseReading, type Unsubscribe } from '../../model';
+import { dateMs, toIso, type Clock, type GlucoseReading, type Unsubscribe } from '../../model';
 import { attempt, type RecordStore } from '../../data/store';
 import type { ReadingAge } from './driver';
-import { READING_GAP_MS } from './gap';
+import { READING_GAP_MS } from './trust';
 import type { AgedReading } from './types';
 
-interface Arrival extends ReadingAge {
-  id: string;
+interface Arrival extends ReadingAge, Pick<AgedReading, 'id' | 'answered'> {
   reading: Omit<GlucoseReading, 'takenAt'>;
 }
 
@@ -36,13 +35,13 @@ export function createIntake(clock: Clock, records: RecordStore): Intake {
   }
 
   return {
-    take({ id, ageMs, ...arrival }) {
-      const atMs = Math.round(clock.wallMs() - ageMs);
+    take({ id, ageMs, answered, ...arrival }) {
+      const atMs = dateMs(clock, ageMs);
       // The app can die between saving a reading and noting that it has it.
       const stored = records.find('glucose', id, atMs);
       const reading = stored?.data ?? { ...arrival.reading, takenAt: toIso(atMs) };
       const historyOnly = arrival.historyOnly === true || ageMs > READING_GAP_MS;
-      const aged = { id, reading, ageMs, ageUnproven: reading.ageUnsure === true, historyOnly };
+      const aged = { id, reading, ageMs, historyOnly, answered };
       flush();
       const isSaved = stored !== undefined || save(aged);
       // A person is told of the failure and enters the value again.

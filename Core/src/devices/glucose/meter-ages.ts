@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '../../model';
 import type { ReadingAge } from './driver';
-import { READING_GAP_MS } from './gap';
+import { READING_GAP_MS } from './trust';
 import { hasBit, type MeterRecord } from './sig';
 
 const TIME_FAULT_BIT = 11;

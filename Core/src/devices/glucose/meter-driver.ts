@@ -1,4 +1,4 @@
-import { createTimer, elapsedSince, momentNow, SECOND_MS, type Clock } from '../../model';
+import { createTimer, SECOND_MS, type Clock } from '../../model';
 import type { Link } from '../../ports';
 import type { Driver, DriverHost } from './driver';
 import { trackMeterResults, type MeterOptions, type MeterResults } from './meter-results';
@@ -37,7 +37,7 @@ function serve(link: Link, host: DriverHost, clock: Clock, results: MeterResults
   const arrived = new Map<number, MeterRecord>();
   const isKetone = new Map<number, boolean>();
   let isBusy = false;
-  let lastAsked = momentNow(clock);
+  let lastAskedMs = clock.bootMs();
   const poll = createTimer(clock, () => (isBusy ? undefined : run(askForNew)));
 
   /** Skipped results, and those without the context that alone tells ketones from glucose (A1). */
@@ -71,7 +71,7 @@ function serve(link: Link, host: DriverHost, clock: Clock, results: MeterResults
     }
     const batch = [...arrived.values()].map((record) => ({
       ...record,
-      isKetone: record.contextFollows && isKetone.get(record.sequence) === true,
+      isKetone: record.contextFollows && isKetone.get(record.sequence),
     }));
     arrived.clear();
     results.take(host, { results: batch, isLive, nowMs });
@@ -92,11 +92,11 @@ function serve(link: Link, host: DriverHost, clock: Clock, results: MeterResults
   }
 
   async function askForNew(): Promise<void> {
-    const previous = lastAsked;
-    lastAsked = momentNow(clock);
+    const previousMs = lastAskedMs;
+    lastAskedMs = clock.bootMs();
     await requests.report(encodeReportFrom(results.nextSequence(host.serial) ?? 0));
     // What was not there at the last poll is no older than that poll, unless the phone slept.
-    if (arrived.size > 0) await takeArrived(elapsedSince(clock, previous) <= 2 * POLL_MS);
+    if (arrived.size > 0) await takeArrived(clock.bootMs() - previousMs <= 2 * POLL_MS);
   }
 
   /** The control point serves one request at a time. After a failure the next link asks again. */

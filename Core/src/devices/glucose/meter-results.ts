@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { elapsedSince, momentNow, type Clock, type Moment } from '../../model';
+import { stampSchema, type Ages, type Clock } from '../../model';
 import type { RecordStore } from '../../data/store';
 import { BEFORE_PAIRING_MS, type DriverHost } from './driver';
 import { readingId, sessionTag } from './ids';
@@ -8,25 +8,34 @@ import type { MeterRecord } from './sig';
 import { meterFault, meterValue } from './values';
 
 const KEPT_IDS = 20;
+const NO_CONTEXT = 'No result: the meter has not said whether it measured glucose or ketones.';
 
 const progressSchema = z.object({
   serial: z.string(),
   nextSequence: z.number(),
   recentIds: z.array(z.string()),
-  /** The meter's clock and the phone's when it was last read. `name` changes when it is set. */
-  lastClock: z.object({ name: z.string(), meterMs: z.number(), wallMs: z.number() }).optional(),
+  /** The result whose promised context has not come. It is asked for until a newer one follows. */
+  awaitedId: z.string().optional(),
+  /** What the meter's clock showed when it was last read. Release 0.2.0 noted the date of that. */
+  lastClock: z
+    .union([
+      z.object({ meterMs: z.number(), read: stampSchema }),
+      z.object({ meterMs: z.number(), wallMs: z.number() }),
+    ])
+    .optional(),
 });
 
 export interface MeterOptions {
   clock: Clock;
   records: Pick<RecordStore, 'slot'>;
-  onClock: (name: string, nowMs: number) => void;
+  ages: Ages;
   /** Progress is not saved while a reading is unsaved, so that a restart fetches that one again. */
   isAllSaved: () => boolean;
 }
 
 interface MeterBatch {
-  results: (MeterRecord & { isKetone: boolean })[];
+  /** `isKetone` is undefined when a promised context has not come. */
+  results: (MeterRecord & { isKetone?: boolean })[];
   /** The newest result was not in the meter a moment ago. */
   isLive: boolean;
   /** What the meter's clock shows, if it has one. */
@@ -41,24 +50,16 @@ export interface MeterResults {
 }
 
 export function trackMeterResults(options: MeterOptions): MeterResults {
-  const { clock, records, onClock, isAllSaved } = options;
+  const { ages, records, isAllSaved } = options;
   const slot = records.slot('glucose.meterProgress', progressSchema);
   let progress = slot.read() ?? { serial: '', nextSequence: 0, recentIds: [] };
-  let lastRead: Moment | undefined;
 
   function followClock(nowMs: number | undefined): MeterTime {
-    const { serial, lastClock } = progress;
-    const sinceMs = lastRead
-      ? elapsedSince(clock, lastRead)
-      : clock.wallMs() - (lastClock?.wallMs ?? 0);
-    const time = { nowMs, expectedMs: lastClock && lastClock.meterMs + sinceMs };
-    if (nowMs === undefined) return time;
-    const name =
-      lastClock && isClockSteady(time) ? lastClock.name : sessionTag(serial, 'clock', nowMs);
-    lastRead = momentNow(clock);
-    progress.lastClock = { name, meterMs: nowMs, wallMs: lastRead.wallMs };
-    onClock(name, nowMs);
-    return time;
+    const last = progress.lastClock;
+    if (nowMs !== undefined) progress.lastClock = { meterMs: nowMs, read: ages.stamp() };
+    if (!last) return { nowMs };
+    const read = 'read' in last ? last.read : ages.stampByDate(last.wallMs);
+    return { nowMs, expectedMs: last.meterMs + ages.of(read).mostMs };
   }
 
   return {
@@ -79,20 +80,25 @@ export function trackMeterResults(options: MeterOptions): MeterResults {
         .map((record) => ({
           record,
           id: readingId(sessionTag(serial, record.baseLocalMs), record.sequence),
-          value: record.isKetone ? undefined : meterValue(record),
+          value: record.isKetone === false ? meterValue(record) : undefined,
         }))
         .filter(({ id }) => !known.has(id));
       // A ketone test or a spoilt strip that follows a low must not keep the low from alarming.
       const newest = unseen.filter(({ value }) => value).pop()?.record;
 
       for (const { record, id, value } of unseen) {
-        known.add(id);
-        progress.nextSequence = record.sequence + 1;
-        if (isNewMeter && (ageAt(record, nowMs) ?? Infinity) > BEFORE_PAIRING_MS) continue;
-        host.onFault(meterFault(record.status));
+        const isTooOld = isNewMeter && (ageAt(record, nowMs) ?? Infinity) > BEFORE_PAIRING_MS;
+        const isAwaited = record.isKetone === undefined && !isTooOld;
+        if (isAwaited) progress.awaitedId = id;
+        else known.add(id);
+        progress.nextSequence = isAwaited ? record.sequence : record.sequence + 1;
+        if (isTooOld) continue;
+        host.onFault(isAwaited ? NO_CONTEXT : meterFault(record));
         if (!value || !newest) continue;
-        const { isSure, ...age } =
-          isLive && record === newest ? ageOfLive(record, time) : ageOfStored(record, newest, time);
+        const isNew = isLive && record === newest && id !== progress.awaitedId;
+        const { isSure, ...age } = isNew
+          ? ageOfLive(record, time)
+          : ageOfStored(record, newest, time);
         host.onValue(id, isSure ? value : { ...value, ageUnsure: true }, age);
       }
       progress.recentIds = [...known].slice(-KEPT_IDS);

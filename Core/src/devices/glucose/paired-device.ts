@@ -1,13 +1,16 @@
 import * as z from 'zod';
 import { keepConnected, type Connection, type LinkState } from '../link';
 import {
+  dateIso,
+  dateMs,
   DONE,
   isSimulatedSerial,
-  MINUTE_MS,
   newId,
   refuse,
   SECOND_MS,
+  stampSchema,
   toIso,
+  type Ages,
   type Clock,
   type Outcome,
   type Random,
@@ -27,12 +30,15 @@ const bindingSchema = z.object({
   serial: z.string(),
   address: z.string(),
   pairedAtMs: z.number(),
+  /** Releases up to 0.2.0 stored none. */
+  paired: stampSchema.optional(),
 });
 type Binding = z.infer<typeof bindingSchema>;
 
 interface PairedDeviceOptions {
   kind: GlucoseDeviceKind;
   clock: Clock;
+  ages: Ages;
   random: Random;
   radio: Radio;
   records: RecordStore;
@@ -50,38 +56,38 @@ export interface PairedDevice {
 
 /** The one sensor, or the one meter, of this phone. While there is none the radio is left alone. */
 export function createPairedDevice(options: PairedDeviceOptions): PairedDevice {
-  const { kind, clock, random, radio, records, driver, onValue, onChange } = options;
+  const { kind, clock, ages, random, radio, records, driver, onValue, onChange } = options;
   const slot = records.slot(`glucose.${kind}`, bindingSchema.nullable());
   let connection: Connection | undefined;
   let stopped = false;
 
-  /** Leaves `kept` as the account's only device of this kind that is not removed. */
-  function record(kept: Binding | null): void {
-    // Giving up a simulated device must not end the real one on another phone (S9).
-    const sparesReal = isSimulatedSerial((kept ?? slot.read())?.serial ?? '');
+  /** A new device replaces the account's others of its kind, but a simulated one no real one (S9). */
+  function record(kept: Binding | null | undefined, givenUp: Binding | null | undefined): void {
     if (kept) {
-      const { deviceId, serial, pairedAtMs } = kept;
-      records.put('device', deviceId, {
+      const pairedAt = toIso(kept.pairedAtMs);
+      records.put('device', kept.deviceId, {
         kind,
-        serial,
-        pairedAt: toIso(pairedAtMs),
+        serial: kept.serial,
+        pairedAt,
         state: 'active',
       });
     }
     for (const { id, data } of records.all('device')) {
       if (data.kind !== kind || data.state === 'removed' || id === kept?.deviceId) continue;
-      if (sparesReal && !isSimulatedSerial(data.serial)) continue;
-      records.put('device', id, { ...data, state: 'removed', removedAt: toIso(clock.wallMs()) });
+      const isReplaced =
+        kept && (!isSimulatedSerial(kept.serial) || isSimulatedSerial(data.serial));
+      if (!isReplaced && id !== givenUp?.deviceId) continue;
+      records.put('device', id, { ...data, state: 'removed', removedAt: dateIso(clock) });
     }
   }
 
   /** Says whether it is saved. If not, the records go back to the device that stays paired. */
   function bind(binding: Binding | null): boolean {
     const isSaved = attempt(() => {
-      record(binding);
+      record(binding, slot.read());
       slot.write(binding);
     });
-    if (!isSaved) attempt(() => record(slot.read() ?? null));
+    if (!isSaved) attempt(() => record(slot.read(), binding));
     return isSaved;
   }
 
@@ -93,29 +99,24 @@ export function createPairedDevice(options: PairedDeviceOptions): PairedDevice {
 
   function connect(binding: Binding, first?: { link: Link; onReady: () => void }): void {
     const { deviceId, serial, address, pairedAtMs } = binding;
+    const paired = binding.paired ?? ages.stampByDate(pairedAtMs);
     let unused = first?.link;
     let linked: LinkState = 'disconnected';
     let fault: string | undefined;
-    let clockZeroMs: number | undefined;
 
     function show(): void {
       if (connection !== mine) return;
       const link = mine.isConnecting() ? 'connecting' : linked;
-      onChange({ deviceId, serial, pairedAtMs, link, fault, clockZeroMs });
+      onChange({ deviceId, serial, pairedAtMs, paired, link, fault });
     }
 
     const host: DriverHost = {
+      deviceId,
       serial,
       onValue: (...value) => connection === mine && onValue(serial, ...value),
       onFault(text) {
         if (text === fault) return;
         fault = text;
-        show();
-      },
-      onClockZero(wallMs) {
-        // The sensor counts whole minutes, so a smaller difference is no change.
-        if (Math.abs(wallMs - (clockZeroMs ?? Infinity)) <= MINUTE_MS) return;
-        clockZeroMs = wallMs;
         show();
       },
       onReady() {
@@ -174,7 +175,13 @@ export function createPairedDevice(options: PairedDeviceOptions): PairedDevice {
     async pair({ serial, address }) {
       const link = await bond(address);
       if (!link) return refuse(`The ${kind} did not answer. Hold it near the phone and try again.`);
-      const binding = { deviceId: newId(random), serial, address, pairedAtMs: clock.wallMs() };
+      const binding = {
+        deviceId: newId(random),
+        serial,
+        address,
+        pairedAtMs: dateMs(clock),
+        paired: ages.stamp(),
+      };
       if (stopped || !bind(binding)) {
         link.close();
         return refuse(NOT_SAVED);

@@ -1,26 +1,21 @@
-import { isWithin, LIMITS, type Clock } from '../../model';
 import type { RealAccount } from '../../data';
 import type { RecordStore } from '../../data/store';
-import { READING_FRESH_MS, READING_GAP_MS } from './gap';
 import type { RecentReadings } from './recent';
+import { READING_FRESH_MS, READING_GAP_MS, trustOf } from './trust';
 import type { AgedReading, Glucose } from './types';
 
 interface QueryOptions {
-  clock: Clock;
   records: Pick<RecordStore, 'between'>;
   realAccount: RealAccount;
   recent: RecentReadings;
 }
 
-const isFresh = ({ ageMs }: AgedReading): boolean => ageMs <= READING_FRESH_MS;
-
-/** A difference means nothing if either value is flagged, off the scale or of unsure age. */
+/** A difference means something only between values that could be dosed from when they were new. */
 const isExact = ({ reading }: AgedReading): boolean =>
-  !reading.flag && !reading.ageUnsure && isWithin(reading.valueMgdl, LIMITS.glucoseMgdl);
+  !trustOf({ reading, ageMs: 0 }).notDosedBecause;
 
 /** What screens, the calculator and the alarms ask about the readings. */
 export function createQueries({
-  clock,
   records,
   realAccount,
   recent,
@@ -30,30 +25,34 @@ export function createQueries({
 
   const latest: Glucose['latest'] = (source) => {
     const readings = counted().filter(({ reading }) => !source || reading.source === source);
-    const newestSure = readings.find(({ reading }) => !reading.ageUnsure);
-    return newestSure && isFresh(newestSure) ? newestSure : readings[0];
+    return readings.find((aged) => trustOf(aged).isCurrent) ?? readings[0];
   };
 
   return {
     latest,
-    recent: () => counted().filter(isFresh),
+
+    recent: (spanMs = READING_FRESH_MS) =>
+      counted().filter((aged) => aged.ageMs <= spanMs && trustOf(aged).raisesAlarm),
 
     change() {
       const source = latest()?.reading.source;
       const [newest, before] = counted().filter(({ reading }) => reading.source === source);
       if (!newest || !before || !isExact(newest) || !isExact(before)) return undefined;
       const overMs = before.ageMs - newest.ageMs;
-      if (overMs > READING_GAP_MS) return undefined;
+      if (overMs > READING_GAP_MS || before.ageUnproven) return undefined;
       return { deltaMgdl: newest.reading.valueMgdl - before.reading.valueMgdl, overMs };
     },
 
     trace(spanMs) {
-      const nowMs = clock.wallMs();
+      const last = latest();
+      if (!last) return [];
+      const lastMs = Date.parse(last.reading.takenAt);
+      const endMs = lastMs + last.ageMs;
       return records
-        .between(['glucose'], nowMs - spanMs, nowMs + 1)
+        .between(['glucose'], endMs - spanMs, lastMs + 1)
         .filter((record) => realAccount.counts(record) && !record.data.ageUnsure)
         .map(({ data }) => ({
-          ageMs: nowMs - Date.parse(data.takenAt),
+          ageMs: endMs - Date.parse(data.takenAt),
           valueMgdl: data.valueMgdl,
         }));
     },

@@ -1,15 +1,6 @@
-import {
-  createTimer,
-  elapsedSince,
-  MINUTE_MS,
-  momentNow,
-  SECOND_MS,
-  toLocalMs,
-  type Clock,
-  type Moment,
-} from '../../model';
+import { createTimer, dateMs, MINUTE_MS, SECOND_MS, toLocalMs, type Clock } from '../../model';
 import type { Link } from '../../ports';
-import type { Driver, DriverHost } from './driver';
+import type { Driver, DriverHost, ReadingAge } from './driver';
 import { readingId } from './ids';
 import { openRequests } from './requests';
 import type { SensorProgress } from './sensor-progress';
@@ -29,7 +20,7 @@ import {
   type CgmRecord,
   type CgmStatus,
 } from './sig';
-import { sensorFault, sensorValue } from './values';
+import { asksForTime, sensorFault, sensorValue } from './values';
 
 /** The pause before each catch-up in a row that met a bad frame. The last one repeats. */
 const CATCH_UP_DELAYS_MS = [0, 1, 2, 5, 15, 30].map((seconds) => seconds * SECOND_MS);
@@ -45,7 +36,6 @@ const LIVE_MIN = 5;
 interface SensorDriverOptions {
   clock: Clock;
   progress: SensorProgress;
-  onClock: (name: string, nowMs: number) => void;
 }
 
 /** Speaks the Continuous Glucose Monitoring profile. */
@@ -54,13 +44,16 @@ export function createSensorDriver(options: SensorDriverOptions): Driver {
 }
 
 function serve(link: Link, host: DriverHost, options: SensorDriverOptions): void {
-  const { clock, progress, onClock } = options;
+  const { clock, progress } = options;
   const requests = openRequests(clock, link, CGM_RECORDS);
   let crcRequired = true;
   /** The sensor's own time, as last heard. Neither its date nor the phone's is ever used. */
-  let present: { offsetMin: number; heard: Moment } | undefined;
+  let present: { offsetMin: number; heardMs: number } | undefined;
   /** Records that came off schedule, held until the sensor has said what time it is. */
   let burst: CgmRecord[] | undefined;
+  /** Records of the report under way, held until it is known which is the newest. */
+  const beforePairing = new Map<number, CgmRecord>();
+  let needsTime = false;
   let phase: 'idle' | 'waiting' | 'asking' | 'reporting' = 'asking';
   let mayHaveMissed = false;
   let catchUpsInARow = 0;
@@ -71,15 +64,13 @@ function serve(link: Link, host: DriverHost, options: SensorDriverOptions): void
   const nextCatchUp = createTimer(clock, () => catchUp().catch(() => link.close()));
 
   const isReportOver = (): boolean =>
-    phase === 'idle' && clock.monotonicMs() - reportEndedMs > LATE_FRAME_MS;
+    phase === 'idle' && clock.bootMs() - reportEndedMs > LATE_FRAME_MS;
 
   const readStatus = (): Promise<CgmStatus> =>
     requests.read(CGM_STATUS, (bytes) => decodeCgmStatus(bytes, crcRequired));
 
   function setPresent(offsetMin: number): void {
-    present = { offsetMin, heard: momentNow(clock) };
-    onClock(progress.tag(), offsetMin * MINUTE_MS);
-    host.onClockZero(clock.wallMs() - offsetMin * MINUTE_MS);
+    present = { offsetMin, heardMs: clock.bootMs() };
   }
 
   async function readSessionStart(): Promise<number | undefined> {
@@ -87,9 +78,10 @@ function serve(link: Link, host: DriverHost, options: SensorDriverOptions): void
       (await requests.read(CGM_SESSION_START, (bytes) => decodeCgmSessionStart(bytes, crcRequired)))
         .localMs;
     const startMs = await read();
-    if (startMs !== undefined) return startMs;
+    if (startMs !== undefined && !needsTime) return startMs;
+    needsTime = false;
     // The start time tells one session from the next, and a new sensor learns it from the phone.
-    const localMs = toLocalMs(clock, clock.wallMs());
+    const localMs = toLocalMs(clock, dateMs(clock));
     await requests.write(CGM_SESSION_START, encodeCgmSessionStart(localMs, crcRequired));
     return read();
   }
@@ -99,10 +91,12 @@ function serve(link: Link, host: DriverHost, options: SensorDriverOptions): void
     const newestMin = progress.listedMin().pop() ?? 0;
     const startMs = await readSessionStart();
     const { offsetMin, status } = await readStatus();
+    // Once for each link, since a sensor may go on asking.
+    needsTime ||= !present && asksForTime(status);
     const hasRewound = offsetMin < newestMin;
-    const isNew = progress.enter({ serial: host.serial, startMs, nowMin: offsetMin, hasRewound });
+    const isNew = progress.enter({ ...host, startMs, nowMin: offsetMin, hasRewound });
     if (isNew || !present || offsetMin > present.offsetMin) setPresent(offsetMin);
-    host.onFault(sensorFault(status));
+    host.onFault(sensorFault({ status }));
 
     phase = 'reporting';
     mayHaveMissed = false;
@@ -110,13 +104,15 @@ function serve(link: Link, host: DriverHost, options: SensorDriverOptions): void
     mustRepeatMin = progress.listedMin()[0] ?? (offsetMin > progress.fromMin() ? NaN : undefined);
     const code = await requests.report(encodeReportFrom(progress.fromMin()));
     phase = 'idle';
-    reportEndedMs = clock.monotonicMs();
+    reportEndedMs = clock.bootMs();
+    acceptBeforePairing();
     progress.save();
     host.onReady();
     incompleteReports = mustRepeatMin === undefined ? 0 : incompleteReports + 1;
     const isAnswered = code === RACP.code.success || code === RACP.code.noRecords;
     if (
       mayHaveMissed ||
+      needsTime ||
       !isAnswered ||
       (incompleteReports > 0 && incompleteReports <= MAX_INCOMPLETE_REPORTS)
     )
@@ -133,21 +129,38 @@ function serve(link: Link, host: DriverHost, options: SensorDriverOptions): void
     nextCatchUp.start(delayMs ?? 0);
   }
 
-  function accept(record: CgmRecord, ageMs: number): void {
+  function accept(record: CgmRecord, age: ReadingAge): void {
     progress.add(record.offsetMin);
     const value = sensorValue(record);
-    if (value) host.onValue(readingId(progress.tag(), record.offsetMin), value, { ageMs });
+    if (value) host.onValue(readingId(progress.tag(), record.offsetMin), value, age);
+  }
+
+  function backfillAgeMs({ offsetMin }: CgmRecord): number {
+    return present
+      ? (present.offsetMin - offsetMin) * MINUTE_MS + clock.bootMs() - present.heardMs
+      : 0;
+  }
+
+  /** A sensor's first minutes often read low, so of these only the newest can alarm. */
+  function acceptBeforePairing(): void {
+    const newestMin = Math.max(...beforePairing.keys(), progress.listedMin().pop() ?? 0);
+    for (const [offsetMin, record] of [...beforePairing].sort(([a], [b]) => a - b)) {
+      accept(record, { ageMs: backfillAgeMs(record), historyOnly: offsetMin < newestMin });
+    }
+    beforePairing.clear();
   }
 
   /** Takes records that came unasked, oldest first, when the sensor's count is at `nowMin`. */
   function acceptLive(records: CgmRecord[], nowMin: number): void {
     for (const record of records) {
       if (progress.has(record.offsetMin)) continue;
-      host.onFault(sensorFault(record.status));
-      accept(record, (nowMin - record.offsetMin) * MINUTE_MS);
+      host.onFault(sensorFault(record));
+      needsTime ||= asksForTime(record.status);
+      accept(record, { ageMs: (nowMin - record.offsetMin) * MINUTE_MS });
     }
     if (isReportOver()) progress.forgetOlder();
     progress.save();
+    if (needsTime) askAgain();
   }
 
   /**
@@ -174,9 +187,10 @@ function serve(link: Link, host: DriverHost, options: SensorDriverOptions): void
     const { offsetMin } = record;
     if (offsetMin === mustRepeatMin) mustRepeatMin = undefined;
     const behindMin = present.offsetMin - offsetMin;
+    const unheardMs = clock.bootMs() - present.heardMs;
     const isKnown = progress.has(offsetMin);
     if (!isKnown && behindMin <= 0) {
-      const driftMin = behindMin + elapsedSince(clock, present.heard) / MINUTE_MS;
+      const driftMin = behindMin + unheardMs / MINUTE_MS;
       if (burst) burst.push(record);
       else if (Math.abs(driftMin) >= OFF_SCHEDULE_MIN) void collectBurst(record);
       else {
@@ -185,7 +199,8 @@ function serve(link: Link, host: DriverHost, options: SensorDriverOptions): void
       }
     } else if (phase === 'reporting') {
       if (isKnown) return;
-      accept(record, behindMin * MINUTE_MS + clock.monotonicMs() - present.heard.monotonicMs);
+      if (progress.isBeforePairing(offsetMin)) beforePairing.set(offsetMin, record);
+      else accept(record, { ageMs: backfillAgeMs(record) });
     } else if (!isKnown || isReportOver()) {
       // An old offset that nobody asked for is a late frame, or the start of a new session.
       askAgain();

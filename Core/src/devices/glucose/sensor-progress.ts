@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { RecordStore } from '../../data/store';
-import { MINUTE_MS } from '../../model';
+import { MINUTE_MS, stampSchema, type Ages } from '../../model';
 import { BEFORE_PAIRING_MS } from './driver';
 import { sessionTag } from './ids';
 
@@ -11,6 +11,10 @@ const progressSchema = z.object({
   serial: z.string(),
   startMs: z.number().optional(),
   tag: z.string(),
+  /** When the sensor was last known to be in this session. */
+  heard: stampSchema.optional(),
+  /** The latest pairing, and the sensor's count of minutes at it. */
+  pairing: z.object({ deviceId: z.string(), atMin: z.number() }).optional(),
   /** Every record before this offset is dealt with. */
   fromMin: z.number(),
   /** Those dealt with from there on. */
@@ -21,6 +25,7 @@ const progressSchema = z.object({
 export interface SensorProgress {
   /** Takes up the session that the sensor reports, and says whether it is another one. */
   enter(session: {
+    deviceId: string;
     serial: string;
     startMs?: number;
     nowMin: number;
@@ -31,6 +36,7 @@ export interface SensorProgress {
   fromMin(): number;
   /** The offsets held from `fromMin` on, ascending. */
   listedMin(): number[];
+  isBeforePairing(offsetMin: number): boolean;
   has(offsetMin: number): boolean;
   add(offsetMin: number): void;
   /** Nothing older is missing, so it need not be asked for again. */
@@ -40,6 +46,7 @@ export interface SensorProgress {
 }
 
 export function trackSensorProgress(
+  ages: Ages,
   records: Pick<RecordStore, 'slot'>,
   isAllSaved: () => boolean,
 ): SensorProgress {
@@ -50,15 +57,22 @@ export function trackSensorProgress(
   const ascending = (): number[] => [...offsetsMin].sort((a, b) => a - b);
 
   return {
-    enter({ serial, startMs, nowMin, hasRewound }) {
+    enter({ deviceId, serial, startMs, nowMin, hasRewound }) {
       const isSameSensor = serial === session.serial;
       // A start time that was unknown until now is no sign of a new session.
       if (isSameSensor) session.startMs ??= startMs;
       const isSameStart = isSameSensor && startMs === session.startMs;
-      if (isSameStart && !hasRewound) return false;
+      // A start time can be rewritten. A count that began before the sensor was last heard cannot
+      // belong to a new session.
+      const unheardMs = isSameSensor && session.heard ? ages.of(session.heard).mostMs : Infinity;
+      const isSameSession = !hasRewound && (isSameStart || nowMin * MINUTE_MS > unheardMs);
+      const { pairing: before = { deviceId, atMin: 0 } } = session;
+      const isNewPairing = !isSameSensor || before.deviceId !== deviceId;
+      const pairing = { deviceId, atMin: isNewPairing ? nowMin : isSameSession ? before.atMin : 0 };
+      session = { ...session, serial, startMs, pairing, heard: ages.stamp() };
+      if (isSameSession) return false;
       session = {
-        serial,
-        startMs,
+        ...session,
         // A sensor that starts anew under its old start time must not reuse its old ids.
         tag: isSameStart ? sessionTag(session.tag) : sessionTag(serial, startMs),
         fromMin: isSameSensor ? 0 : Math.max(0, nowMin - BEFORE_PAIRING_MS / MINUTE_MS),
@@ -71,7 +85,12 @@ export function trackSensorProgress(
     fromMin: () => session.fromMin,
     listedMin: ascending,
     has: (offsetMin) => offsetMin < session.fromMin || offsetsMin.has(offsetMin),
-    add: (offsetMin) => void offsetsMin.add(offsetMin),
+    isBeforePairing: (offsetMin) => offsetMin < (session.pairing?.atMin ?? 0),
+
+    add(offsetMin) {
+      offsetsMin.add(offsetMin);
+      session.heard = ages.stamp();
+    },
     forgetOlder() {
       const all = ascending();
       const newestDropped = all[all.length - KEPT_OFFSETS - 1];

@@ -1,5 +1,5 @@
 import type { LinkState } from '../link';
-import type { GlucoseReading, Live, Outcome, Unsubscribe } from '../../model';
+import type { GlucoseReading, Live, Outcome, Stamp, Unsubscribe } from '../../model';
 import type { Advertisement } from '../../ports';
 
 export type GlucoseDeviceKind = 'sensor' | 'meter';
@@ -8,28 +8,27 @@ export interface GlucoseDevice {
   deviceId: string;
   serial: string;
   pairedAtMs: number;
+  paired: Stamp;
   link: LinkState;
   /** What the device reports as wrong with itself, fit to show. */
   fault?: string;
-  /** The phone's time when the sensor's count of minutes was 0, by what it has said in this run. */
-  clockZeroMs?: number;
 }
 
+/** `trustOf` says what it is good for. */
 export interface AgedReading {
   id: string;
   reading: GlucoseReading;
   /** From its receipt, or by the device's own offsets for backfill. Never from `takenAt`. */
   ageMs: number;
-  /**
-   * `ageMs` may be too small, so it is never dosed from or shown as fresh. Either the reading has
-   * `ageUnsure`, or the app has restarted since and no device or server has confirmed the time yet.
-   */
+  /** `ageMs` may be too small: it has `ageUnsure`, or the phone may have restarted since (T2). */
   ageUnproven?: boolean;
   /**
-   * It raises no alarm and ends none (A6): backfill over 20 minutes old, or a meter's result of
-   * unsure age other than its newest.
+   * It was over 20 minutes old on arrival. Or it is not the newest, and is either a sensor's from
+   * before its pairing or a meter's of unsure age.
    */
   historyOnly?: boolean;
+  /** It was typed in the bolus form, so its alarm starts answered on this phone (C6). */
+  answered?: boolean;
 }
 
 export interface GlucoseChange {
@@ -52,11 +51,11 @@ export interface Glucose {
    * unsure age never takes the place of a fresh one.
    */
   latest(source?: GlucoseReading['source']): AgedReading | undefined;
-  /** Every source's readings of the last 15 minutes, flagged and unsure ones too, newest first. */
-  recent(): AgedReading[];
+  /** Every source's readings, newest first, but for those that are history only. 15 minutes by default. */
+  recent(spanMs?: number): AgedReading[];
   /** From the reading before the latest, if both are exact, of one source, and have no gap between. */
   change(): GlucoseChange | undefined;
-  /** The stored readings of sure age from the last `spanMs`, oldest first, for a small chart. */
+  /** The stored readings of sure age from the last `spanMs`, oldest first, spaced by their dates. */
   trace(spanMs: number): { ageMs: number; valueMgdl: number }[];
   /** Each new reading once, backfill included and oldest first, and also when saving it failed. */
   onReading(listener: (reading: AgedReading) => void): Unsubscribe;
@@ -66,5 +65,5 @@ export interface Glucose {
   /** Tries the sensor and the meter at once, because the user is waiting. */
   refresh(): void;
   /** Text as typed, in the user's unit. */
-  enterManual(text: string): Outcome;
+  enterManual(text: string, typed?: { ageMs?: number; answered?: boolean }): Outcome;
 }

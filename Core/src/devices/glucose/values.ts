@@ -43,28 +43,60 @@ const ARROW_MGDL_PER_MIN = { single: 1, double: 2 };
 
 export const NO_TREND = { trend: 'flat', trendUnknown: true } as const;
 
-function findFault(faults: StatusBit[], status = 0): StatusBit | undefined {
-  return faults.find(({ bit }) => hasBit(status, bit));
-}
+const TIME_SYNC_BIT = 8;
 
-export function sensorFault(status: number): string | undefined {
-  return findFault(SENSOR_FAULTS, status)?.text;
+/** What a device's status bits mean. */
+interface StatusLayout {
+  faults: StatusBit[];
+  underScaleBit: number;
+  overScaleBit: number;
 }
-
-export function meterFault(status?: number): string | undefined {
-  return findFault(METER_FAULTS, status)?.text;
-}
+const SENSOR: StatusLayout = { faults: SENSOR_FAULTS, underScaleBit: 22, overScaleBit: 23 };
+const METER: StatusLayout = { faults: METER_FAULTS, underScaleBit: 6, overScaleBit: 5 };
 
 /**
- * A result that the device calls off its scale is kept just outside ours, so that it shows as LOW
- * or HIGH, alarms, and is never dosed from. What no blood could hold is an error code.
+ * A result off the device's scale is kept just outside ours, so that it shows as LOW or HIGH. Some
+ * devices set fault bits with it, which then count for nothing.
  */
-function toWholeMgdl(mgdl: number, flagged: { low: boolean; high: boolean }): number | undefined {
+function interpret(
+  { faults, underScaleBit, overScaleBit }: StatusLayout,
+  mgdl = NaN,
+  status = 0,
+): { value?: Measured; fault?: string } {
   const { min, max } = LIMITS.glucoseMgdl;
+  // What no blood could hold is an error code.
   const sent = glucoseSchema.shape.valueMgdl.safeParse(Math.round(mgdl)).data;
-  if (flagged.low || mgdl === -Infinity) return Math.min(sent ?? min, min - 1);
-  if (flagged.high || mgdl === Infinity) return Math.max(sent ?? max, max + 1);
-  return sent;
+  if (mgdl === -Infinity || hasBit(status, underScaleBit)) {
+    return { value: { valueMgdl: Math.min(sent ?? min, min - 1) } };
+  }
+  if (mgdl === Infinity || hasBit(status, overScaleBit)) {
+    return { value: { valueMgdl: Math.max(sent ?? max, max + 1) } };
+  }
+  const { text: fault, voids, flag } = faults.find(({ bit }) => hasBit(status, bit)) ?? {};
+  if (sent === undefined || voids) return { fault };
+  return { fault, value: { valueMgdl: sent, ...(flag && { flag }) } };
+}
+
+function interpretMeter({ sample, status }: MeterRecord): ReturnType<typeof interpret> {
+  return interpret(METER, sample && sample.value * MGDL_PER[sample.unit], status);
+}
+
+export function sensorFault({
+  mgdl,
+  status,
+}: {
+  mgdl?: number;
+  status: number;
+}): string | undefined {
+  return interpret(SENSOR, mgdl, status).fault;
+}
+
+export function meterFault(record: MeterRecord): string | undefined {
+  return interpretMeter(record).fault;
+}
+
+export function asksForTime(sensorStatus: number): boolean {
+  return hasBit(sensorStatus, TIME_SYNC_BIT);
 }
 
 export function toArrow(rateMgdlPerMin: number): Trend {
@@ -74,28 +106,20 @@ export function toArrow(rateMgdlPerMin: number): Trend {
   return speed < ARROW_MGDL_PER_MIN.double ? direction : `${direction}2`;
 }
 
-/** Undefined when there is no number, or the device's status says that it is no measurement. */
-function toValue(valueMgdl: number | undefined, fault?: StatusBit): Measured | undefined {
-  if (valueMgdl === undefined || fault?.voids) return undefined;
-  return { valueMgdl, ...(fault?.flag && { flag: fault.flag }) };
-}
-
 /** Undefined when the record holds no glucose. */
 export function sensorValue(record: CgmRecord): GlucoseValue | undefined {
   const { mgdl, status, trendMgdlPerMin = NaN } = record;
-  const valueMgdl = toWholeMgdl(mgdl, { low: hasBit(status, 22), high: hasBit(status, 23) });
-  const value = toValue(valueMgdl, findFault(SENSOR_FAULTS, status));
+  const { value } = interpret(SENSOR, mgdl, status);
   const trend = Number.isNaN(trendMgdlPerMin) ? NO_TREND : { trend: toArrow(trendMgdlPerMin) };
   return value && { ...value, ...trend };
 }
 
 /** Undefined when the record holds no glucose of the patient's. */
-export function meterValue({ sample, status = 0 }: MeterRecord): GlucoseValue | undefined {
+export function meterValue(record: MeterRecord): GlucoseValue | undefined {
+  const { sample } = record;
   if (sample?.type === CONTROL_SOLUTION.type || sample?.location === CONTROL_SOLUTION.location) {
     return undefined;
   }
-  const mgdl = sample ? sample.value * MGDL_PER[sample.unit] : NaN;
-  const valueMgdl = toWholeMgdl(mgdl, { low: hasBit(status, 6), high: hasBit(status, 5) });
-  const value = toValue(valueMgdl, findFault(METER_FAULTS, status));
+  const { value } = interpretMeter(record);
   return value && { ...value, ...NO_TREND };
 }
