@@ -12,7 +12,7 @@ import {
   type Service,
 } from '../../model';
 import type { Radio } from '../../ports';
-import type { RealAccount } from '../../data';
+import type { DosingPhone, RealAccount } from '../../data';
 import type { Settings } from '../../data/settings';
 import { NOT_SAVED, type RecordStore } from '../../data/store';
 import type { Driver } from './driver';
@@ -28,6 +28,7 @@ import type { Glucose, GlucoseDeviceKind, GlucoseState } from './types';
 import { NO_TREND } from './values';
 
 const KINDS = ['sensor', 'meter'] as const;
+const ON_DOSING_PHONE = 'Enter glucose on your dosing phone, so that its doses and alarms use it.';
 
 export interface GlucoseOptions {
   clock: Clock;
@@ -36,6 +37,7 @@ export interface GlucoseOptions {
   ages: Ages;
   records: RecordStore;
   realAccount: RealAccount;
+  dosingPhone: DosingPhone;
   settings: Pick<Settings, 'state'>;
 }
 
@@ -101,6 +103,7 @@ export function createGlucose(options: GlucoseOptions): Glucose & Service {
     refresh: () => KINDS.forEach((kind) => devices[kind].tryNow()),
 
     enterManual(text, { ageMs = 0, answered } = {}) {
+      if (options.dosingPhone.state.getState().role === 'viewer') return refuse(ON_DOSING_PHONE);
       const parsed = parseGlucose(text, settings.state.getState().glucoseUnit);
       if (!parsed.ok) return parsed;
       const reading = { valueMgdl: parsed.value, ...NO_TREND, source: 'manual' } as const;
