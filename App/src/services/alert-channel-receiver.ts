@@ -1,12 +1,10 @@
-import {
-  applySummaryChange,
-  type AccountVersion,
-  type AlarmDelivery,
-  type AlarmReceipt,
-  type AlertEvent,
-  type PatientSummary,
-  type Receipts,
-  type StreamMessage,
+import type {
+  AccountVersion,
+  AlarmDelivery,
+  AlarmReceipt,
+  AlertEvent,
+  Receipts,
+  StreamMessage,
 } from '@companion/core';
 
 /** Turns the server's messages into the port's events, whether a socket or a poll brought them. */
@@ -20,13 +18,7 @@ export interface Receiver {
 
 /** `handled` tells whether the handler took the event without throwing. */
 export function createReceiver(handled: (event: AlertEvent) => boolean): Receiver {
-  let patients: PatientSummary[] = [];
   let accountVersion: AccountVersion | undefined;
-
-  function takePatients(next: PatientSummary[]): undefined {
-    patients = next;
-    handled({ kind: 'patients', patients });
-  }
 
   function takeAlarms(alarms: AlarmDelivery[]): AlarmReceipt[] {
     const taken = alarms.map(({ patientId, record }, index) =>
@@ -44,15 +36,7 @@ export function createReceiver(handled: (event: AlertEvent) => boolean): Receive
   function take(message: StreamMessage): Receipts | undefined {
     switch (message.kind) {
       case 'patients':
-        return takePatients(message.patients);
-      case 'patientChanges':
-        return takePatients(
-          patients.map((patient) =>
-            message.changes
-              .filter(({ id }) => id === patient.id)
-              .reduce(applySummaryChange, patient),
-          ),
-        );
+      case 'status':
       case 'shares':
         return void handled(message);
       case 'alarms': {
@@ -65,7 +49,7 @@ export function createReceiver(handled: (event: AlertEvent) => boolean): Receive
         return told.length > 0 ? { receipts: [], endedShareIds } : undefined;
       }
       case 'account':
-        accountVersion = { mark: message.mark, settings: message.settings };
+        accountVersion = message;
         return undefined;
       case 'heartbeat':
         return undefined;

@@ -89,8 +89,7 @@ export function keepSocketOpen(options: SocketOptions): Unsubscribe {
     function open(token: string): void {
       if (current !== attempt) return;
       const socket = (attempt.socket = new Socket(url));
-      socket.onopen = () =>
-        socket.send(JSON.stringify({ token, muted: options.isMuted(), changes: true }));
+      socket.onopen = () => socket.send(JSON.stringify({ token, muted: options.isMuted() }));
       socket.onerror = lose;
       socket.onclose = lose;
       socket.onmessage = ({ data }) => {

@@ -39,7 +39,7 @@ export function createAlertChannel(options: ChannelOptions): AlertChannel {
     let stopped = false;
     let isSocketLive = false;
     /** The present stretch of polling. An answer to an earlier one may be out of date. */
-    let polling: { cursor?: string } | undefined;
+    let polling: object | undefined;
     const receiver = createReceiver(handled);
     const pollTimer = createTimer(clock, poll);
 
@@ -69,13 +69,12 @@ export function createAlertChannel(options: ChannelOptions): AlertChannel {
     /** A poll also renews an expired token, which the socket's next attempt then uses. */
     async function poll(): Promise<void> {
       const stretch = (polling ??= {});
-      const params = { muted: isMuted(), changes: true, since: stretch.cursor };
+      const params = { muted: isMuted() };
       const reply = await http
         .get('/alerts/poll', { ...quickly, params })
         .then((response) => parseReply(pollReplySchema, response))
         .catch(() => undefined);
       if (polling !== stretch) return;
-      stretch.cursor = reply?.cursor;
       const answers = reply?.messages.flatMap((message) => receiver.take(message) ?? []) ?? [];
       report(reply ? 'polling' : 'down');
 

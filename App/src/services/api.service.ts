@@ -1,12 +1,11 @@
 import {
   ACCESS_TOKEN_SECONDS,
   BackendError,
-  elapsedSince,
-  momentNow,
+  deletedReplySchema,
   SECOND_MS,
+  SERVER_TIME_HEADER,
   signInReplySchema,
   type Backend,
-  type Moment,
   type User,
 } from '@companion/core';
 import axios, { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse } from 'axios';
@@ -15,7 +14,8 @@ import { expectNoContent, parseReply, toBackendError } from './api-errors';
 import { createTokenStore, type Tokens, type Vault } from './api-tokens';
 import { clock } from './clock.service';
 
-type SignInCalls = 'logout' | 'actFor' | 'reportSignOuts' | 'onSignInEnded' | 'onServerTime';
+type SignInCalls =
+  'logout' | 'isDeleted' | 'actFor' | 'reportSignOuts' | 'onSignInEnded' | 'onServerTime';
 
 /** Everything here rejects with a `BackendError`. */
 export interface Api extends Pick<Backend, SignInCalls> {
@@ -41,7 +41,7 @@ export function createApi({ baseUrl, vault }: { baseUrl: string; vault: Vault })
   const refreshes = new Map<string, Promise<Tokens>>();
   let ownerId: string | undefined;
   /** The access token that this run of the app last got by a refresh. */
-  let renewed: { accessToken: string; at: Moment } | undefined;
+  let renewed: { accessToken: string; bootMs: number } | undefined;
 
   anonymous.interceptors.response.use(undefined, (error) => Promise.reject(toBackendError(error)));
 
@@ -80,7 +80,7 @@ export function createApi({ baseUrl, vault }: { baseUrl: string; vault: Vault })
     const request = anonymous.post('/auth/refresh', { refreshToken: old.refreshToken });
     const reply = parseReply(signInReplySchema, await unlessRefused(old, request));
     const { accessToken, refreshToken } = reply;
-    renewed = { accessToken, at: momentNow(clock) };
+    renewed = { accessToken, bootMs: clock.bootMs() };
     await replace(old, { userId: old.userId, accessToken, refreshToken });
     return tokensOf(old.userId);
   }
@@ -97,16 +97,16 @@ export function createApi({ baseUrl, vault }: { baseUrl: string; vault: Vault })
   /** Refreshes a token that has surely expired, which saves the request that would be refused. */
   async function freshTokens(): Promise<Tokens> {
     const tokens = await tokensOf(ownerId);
-    const ageMs = renewed?.accessToken === tokens.accessToken ? elapsedSince(clock, renewed.at) : 0;
+    const ageMs = renewed?.accessToken === tokens.accessToken ? clock.bootMs() - renewed.bootMs : 0;
     return ageMs < ACCESS_TOKEN_SECONDS * SECOND_MS ? tokens : refresh(tokens);
   }
 
   async function send(config: AxiosRequestConfig, tokens: Tokens): Promise<AxiosResponse> {
     const headers = { Authorization: `Bearer ${tokens.accessToken}` };
-    const sentAt = momentNow(clock);
+    const sentBootMs = clock.bootMs();
     const response = await anonymous.request({ ...config, headers });
-    const serverMs = Date.parse(String(response.headers.date));
-    const roundTripMs = elapsedSince(clock, sentAt);
+    const serverMs = Number(response.headers[SERVER_TIME_HEADER]);
+    const roundTripMs = clock.bootMs() - sentBootMs;
     if (!Number.isNaN(serverMs)) events.emit('serverTime', serverMs, roundTripMs);
     return response;
   }
@@ -168,6 +168,8 @@ export function createApi({ baseUrl, vault }: { baseUrl: string; vault: Vault })
       );
       await reportSignOuts();
     },
+    isDeleted: async (userId) =>
+      parseReply(deletedReplySchema, await anonymous.post('/auth/deleted', { userId })).deleted,
     actFor(userId) {
       ownerId = userId;
     },

@@ -27,6 +27,7 @@ export function createBackend(api: Api): Backend {
     register: (registration) => api.signIn('/auth/register', registration),
     login: (credentials) => api.signIn('/auth/login', credentials),
     logout: api.logout,
+    isDeleted: api.isDeleted,
     actFor: api.actFor,
     reportSignOuts: api.reportSignOuts,
     onSignInEnded: api.onSignInEnded,
@@ -38,11 +39,10 @@ export function createBackend(api: Api): Backend {
       api.http.post('/account/delete', { password }).then(expectNoContent),
     getSettings: () => get(settingsBodySchema, '/settings'),
     putSettings: (data) => call(settingsBodySchema, { method: 'PUT', url: '/settings', data }),
-    // `sentAt` lets the server tell a wrong clock from a backlog.
-    push: (records, from) =>
+    push: (records, from, phone) =>
       post(pushReplySchema, '/sync/push', {
         records,
-        sentAt: new Date().toISOString(),
+        phone,
         since: from?.cursor,
         mark: from?.mark,
       }),
@@ -58,7 +58,11 @@ export function createBackend(api: Api): Backend {
     revoke: (shareId) =>
       api.http.delete(`/shares/${encodeURIComponent(shareId)}`).then(expectNoContent),
     redeem: (code) => post(shareSchema, '/shares/redeem', { code }),
-    markSeen: (alarmId, patientId) =>
-      post(seenReplySchema, `/alarms/${encodeURIComponent(alarmId)}/seen`, { patientId }),
+    markSeen: (alarmId, patientId, agoMs) =>
+      post(seenReplySchema, `/alarms/${encodeURIComponent(alarmId)}/seen`, { patientId, agoMs }),
+    pause: (patientId, leftMs) =>
+      api.http
+        .put(`/patients/${encodeURIComponent(patientId)}/pause`, { leftMs })
+        .then(expectNoContent),
   };
 }

@@ -1,18 +1,25 @@
 import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { newId, recordMs, type DeviceKind, type Live, type Random } from '../model';
+import {
+  claimSchema,
+  isNewerClaim,
+  newId,
+  recordMs,
+  type Claim,
+  type PhoneReport,
+  type DeviceKind,
+  type Live,
+  type Random,
+} from '../model';
 import type { RealAccount } from './real-account';
 import { isSame, type RecordStore, type Stored } from './store';
-
-const claimSchema = z.object({ installationId: z.string(), number: z.int() });
-type Claim = z.infer<typeof claimSchema>;
 
 /** Once another phone doses, this one is `former` while it has a device, and else a `viewer`. */
 export type PhoneRole = 'unclaimed' | 'dosing' | 'former' | 'viewer';
 
 /** The one place that says which of an account's phones doses (D15, D16). */
 export interface DosingPhone {
-  readonly state: Live<{ role: PhoneRole; claim?: Claim }>;
+  readonly state: Live<{ role: PhoneRole }>;
 }
 
 /** The record id of each device that is paired with this phone. */
@@ -24,8 +31,10 @@ export interface DosingPhoneCore extends DosingPhone {
   noteDevices(devices: OwnDevices): void;
   /** Claims the role if no phone has it. */
   noteReading(): void;
-  /** The claim that stands on the server, which also decides between two of one number. */
-  take(standing: Claim | undefined): void;
+  /** The claim that the server holds. An older one than this phone knows of is ignored. */
+  take(claim: Claim | undefined): void;
+  /** Who this phone is, and the newest claim that it knows of. */
+  report(): PhoneReport;
 }
 
 const savedSchema = z.object({
@@ -66,27 +75,26 @@ export function openDosingPhone(options: DosingPhoneOptions): DosingPhoneCore {
   const slot = records.slot('dosingPhone', savedSchema);
   let saved: Saved = slot.read() ?? { installationId: installationIdOf(records, random) };
   let isStored = true;
-  const state = createStore(() => ({ role: roleOf(saved), claim: saved.claim }));
+  const state = createStore(() => ({ role: roleOf(saved) }));
 
   /** It holds from now on, even if storage refuses it. */
   function update(changes: Partial<Saved>): void {
     const next = { ...saved, ...changes };
     if (!isStored || !isSame(next, saved)) isStored = slot.tryWrite(next);
     saved = next;
-    const shown = { role: roleOf(saved), claim: saved.claim };
-    if (!isSame(shown, state.getState())) state.setState(shown);
+    const role = roleOf(saved);
+    if (role !== state.getState().role) state.setState({ role });
   }
 
   const pairings = (): Stored<'device'>[] =>
     records.all('device').filter(({ data }) => data.kind !== 'meter');
 
-  function nextClaim(): Claim {
+  function nextClaim(atLeast: number): Claim {
     const { installationId, claim } = saved;
     const known = claim?.number ?? BY_READING;
     // The holder keeps its number, so that a spare phone which was long offline can still pass it.
     if (claim?.installationId === installationId && known > BY_READING) return claim;
-    // Of two phones that upgrade without hearing of each other, the one that knows more wins.
-    return { installationId, number: Math.max(known + 1, pairings().length) };
+    return { installationId, number: Math.max(known + 1, atLeast) };
   }
 
   function holdsNewestDevice(devices: OwnDevices): boolean {
@@ -97,21 +105,27 @@ export function openDosingPhone(options: DosingPhoneOptions): DosingPhoneCore {
     return newest !== undefined && newest.id === devices[newest.data.kind];
   }
 
+  /**
+   * Phones that have just upgraded may know of no claim at all. Their claims count the account's
+   * pairings, so that the phone which knows of the later pairing wins.
+   */
+  function claimWith(devices: OwnDevices): Claim | undefined {
+    const { devices: before, claim } = saved;
+    if (!before) return holdsNewestDevice(devices) ? nextClaim(pairings().length) : claim;
+    const isNew = CLAIMING_KINDS.some((kind) => devices[kind] && devices[kind] !== before[kind]);
+    return isNew ? nextClaim(pairings().length + 1) : claim;
+  }
+
   return {
     state,
-    noteDevices(devices) {
-      const before = saved.devices;
-      const claims = before
-        ? CLAIMING_KINDS.some((kind) => devices[kind] && devices[kind] !== before[kind])
-        : holdsNewestDevice(devices);
-      update({ devices, ...(claims && { claim: nextClaim() }) });
-    },
+    noteDevices: (devices) => update({ devices, claim: claimWith(devices) }),
     noteReading() {
       const { installationId, claim = { installationId, number: BY_READING } } = saved;
       update({ claim });
     },
-    take(standing) {
-      if (standing && standing.number >= (saved.claim?.number ?? 0)) update({ claim: standing });
+    take(claim) {
+      if (claim && isNewerClaim(claim, saved.claim)) update({ claim });
     },
+    report: () => ({ installationId: saved.installationId, claim: saved.claim }),
   };
 }

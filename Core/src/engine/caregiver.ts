@@ -1,4 +1,5 @@
 import { createCaregiving } from '../alarms/care';
+import { createSync } from '../data';
 import { createHistory } from '../history';
 import type { User } from '../model';
 import { joinServices, openAccountData } from './account-data';
@@ -9,7 +10,8 @@ export function createCaregiverEngine(
   user: User,
   options: StartOptions = {},
 ): CaregiverEngine {
-  const data = openAccountData(ports, user, options);
+  const stored = openAccountData(ports, user);
+  const data = { ...stored, sync: createSync({ ...ports, ...stored, ...options }) };
   const caregiving = createCaregiving({ ...ports, ...data });
   const { alerts, care } = caregiving;
   const history = createHistory({ ...ports, ...data, care });

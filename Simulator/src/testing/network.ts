@@ -49,17 +49,16 @@ function requestsFor(
   /** An outage that starts after the server has acted loses only the reply. */
   function request<T>(act: () => T): Promise<T> {
     if (!isConnected() || !app.isAlive()) return Promise.reject(UNREACHABLE);
-    const sentAtMs = phoneClock.monotonicMs();
+    const sentAtMs = phoneClock.bootMs();
     return new Promise((resolve, reject) => {
       const fail = (): void => app.deliver(() => reject(UNREACHABLE));
       const travel = (arrive: () => void): unknown =>
         clock.after(TRAVEL_MS, isConnected() ? arrive : fail);
       travel(() => {
-        server.hear(user);
-        const [reply, serverMs] = [act(), clock.wallMs()];
+        const [reply, serverMs] = [act(), clock.wallMs() + server.skewMs];
         travel(() =>
           app.deliver(() => {
-            events.emit('time', serverMs, phoneClock.monotonicMs() - sentAtMs);
+            events.emit('time', serverMs, phoneClock.bootMs() - sentAtMs);
             resolve(reply);
           }),
         );
@@ -67,14 +66,12 @@ function requestsFor(
     });
   }
 
-  const push: Backend['push'] = (records, from) => {
-    const phoneMs = phoneClock.wallMs();
-    return request(() => {
+  const push: Backend['push'] = (records, from, phone) =>
+    request(() => {
       const isUpToDate = from?.cursor === server.cursor();
-      const reply = server.push(records, phoneMs);
+      const reply = server.push(records, phone);
       return { ...reply, mark: server.cursor(), cursor: isUpToDate ? server.cursor() : undefined };
     });
-  };
 
   return {
     ...offlineBackend,
@@ -86,7 +83,9 @@ function requestsFor(
     cursor: () => request(() => server.cursor()),
     history: (_, query) => request(() => server.history(query)),
     shares: () => request(() => server.shares()),
-    markSeen: (alarmId) => request(() => server.markSeen(alarmId, user)),
+    markSeen: (alarmId, _, agoMs) => request(() => server.markSeen(alarmId, user, agoMs)),
+    pause: (_, leftMs) => request(() => server.pause(leftMs)),
+    isDeleted: () => request(() => false),
     onServerTime: (listener) => events.on('time', listener),
   };
 }
@@ -98,7 +97,7 @@ function streamFor(
   const { server, user, received } = way;
   const events = createNanoEvents<{ version: (version: AccountVersion | undefined) => void }>();
   let handler: ((event: AlertEvent) => void) | undefined;
-  let told: { isConnected?: boolean; overview?: AlertEvent; version?: AccountVersion } = {};
+  let told: { isConnected?: boolean; overview?: number; version?: AccountVersion } = {};
 
   /** An event that the app throws on, or dies in, is not confirmed. */
   function takes(event: AlertEvent): boolean {
@@ -114,7 +113,12 @@ function streamFor(
     const patientId = server.patient.id;
     const waiting = server.alarmsFor(user).filter((record) => received.get(record.id) !== record);
     const taken = waiting.filter((record) =>
-      takes({ kind: 'alarm', patientId, record, ...(record !== waiting.at(-1) && { more: true }) }),
+      takes({
+        kind: 'alarm',
+        patientId,
+        record: server.withAge(record),
+        ...(record !== waiting.at(-1) && { more: true }),
+      }),
     );
     if (taken.at(-1) !== waiting.at(-1)) return;
     for (const record of taken) received.set(record.id, server.markReceived(record, user));
@@ -125,16 +129,15 @@ function streamFor(
     const before = told;
     const isConnected = way.isConnected();
     told = isConnected
-      ? { isConnected, overview: server.overviewFor(user), version: server.versionFor(user) }
+      ? { isConnected, overview: server.overviewVersion(), version: server.versionFor(user) }
       : { isConnected };
-    if (told.overview && told.overview !== before.overview) takes(told.overview);
+    if (isConnected && told.overview !== before.overview) server.overviewFor(user).forEach(takes);
     if (isConnected) sendAlarms();
     const isLinkNews = isHeartbeat || isConnected !== before.isConnected;
     if (isLinkNews || told.version !== before.version) events.emit('version', told.version);
     if (!isLinkNews) return;
     takes({ kind: 'link', link: isConnected ? 'socket' : 'down' });
     if (!isConnected) return heartbeat.cancel();
-    server.hear(user);
     heartbeat.restart(server.heartbeatMs);
   }
 

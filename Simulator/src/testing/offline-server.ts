@@ -23,6 +23,8 @@ export const offlineBackend: Backend = {
   revoke: fail,
   redeem: fail,
   markSeen: fail,
+  pause: fail,
+  isDeleted: fail,
   rename: fail,
   changePassword: fail,
   deleteAccount: fail,

@@ -1,4 +1,7 @@
 import {
+  ageStatus,
+  createTimer,
+  isNewerClaim,
   mergeSettings,
   recordMs,
   SECOND_MS,
@@ -7,26 +10,32 @@ import {
   type AccountVersion,
   type Alarm,
   type AlertEvent,
+  type Claim,
   type Clock,
   type HistoryQuery,
   type PatientSummary,
+  type PhoneReport,
   type PushReply,
   type RecordOf,
   type RecordPage,
   type Role,
   type SettingsBody,
   type Share,
+  type Status,
   type SyncRecord,
   type User,
 } from '@companion/core';
 import { CAREGIVER, PATIENT } from './users';
-import { createWatchdog, isServersOwn, type Watchdog } from './watchdog';
+import { createWatchdog, type Watchdog } from './watchdog';
 
 type AlarmRecord = RecordOf<'alarm'>;
 
 /** The server in memory, for one patient who shares with one caregiver. Nobody signs in to it. */
 export interface StandInServer {
+  /** True time. */
   readonly clock: Clock;
+  /** How far the server's own date is off. */
+  skewMs: number;
   readonly patient: User;
   /** The version of each record that stands, in the order of their changes. */
   readonly records: ReadonlyMap<string, SyncRecord>;
@@ -36,23 +45,26 @@ export interface StandInServer {
   setUp(up: boolean): void;
   /** Called when anything that it holds changes, and when the server goes down or comes back. */
   subscribe(listener: () => void): void;
-  /** `phoneMs` is the sender's clock. Without it, that clock is taken to be right. */
-  push(records: SyncRecord[], phoneMs?: number): PushReply;
+  push(records: SyncRecord[], phone?: PhoneReport): PushReply;
   pull(since: string): RecordPage;
   cursor(): string;
   history(query: HistoryQuery): RecordPage;
   settingsOf(user: User): SettingsBody;
   saveSettings(user: User, settings: SettingsBody): SettingsBody;
   shares(): Share[];
-  /** The same object for as long as nothing in it changes. */
-  overviewFor(user: User): AlertEvent;
+  /** A dose or an alarm with its age as of now (T4). */
+  withAge<R extends SyncRecord>(record: R): R;
+  /** The shares or the summary, and the status, aged to now. */
+  overviewFor(user: User): AlertEvent[];
+  /** Rises when the overview has to be sent again. */
+  overviewVersion(): number;
   /** The same object for as long as nothing in it changes. */
   versionFor(user: User): AccountVersion;
-  /** That user's phone has been in contact. */
-  hear(user: User): void;
   alarmsFor(user: User): AlarmRecord[];
   markReceived(alarm: AlarmRecord, user: User): AlarmRecord;
-  markSeen(alarmId: string, user: User): Alarm;
+  markSeen(alarmId: string, user: User, agoMs?: number): Alarm;
+  /** The caregiver's pause (A14). */
+  pause(leftMs: number): void;
 }
 
 const SHARE: Share = {
@@ -64,7 +76,12 @@ const SHARE: Share = {
   expiresAt: '2027-01-03T00:00:00.000Z',
   state: 'active',
 };
-const SHARES: AlertEvent = { kind: 'shares', shares: [SHARE] };
+
+/** The date that a dose's or an alarm's age is counted from, if it came without one. */
+function agedFromMs(record: SyncRecord): number | undefined {
+  if (record.type === 'bolus') return Date.parse(record.data.finishedAt ?? record.data.createdAt);
+  return record.type === 'injection' || record.type === 'alarm' ? recordMs(record) : undefined;
+}
 
 export function createStandInServer(clock: Clock): StandInServer {
   const records = new Map<string, SyncRecord>();
@@ -73,12 +90,12 @@ export function createStandInServer(clock: Clock): StandInServer {
   const changes: SyncRecord[] = [];
   const settings = new Map<string, SettingsBody>();
   const listeners: (() => void)[] = [];
-  let summary: PatientSummary = {
-    id: PATIENT.id,
-    displayName: PATIENT.displayName,
-    monitoring: 'on',
-  };
-  let patients: AlertEvent = { kind: 'patients', patients: [summary] };
+  /** The age that each record had on arrival, and the server's date then. */
+  const arrivals = new Map<string, { ageMs: number; atMs: number }>();
+  let published: { status: Status; atMs: number } | undefined;
+  let claim: Claim | undefined;
+  let pauseEndsMs = 0;
+  let overviewVersion = 0;
   let isUp = true;
   const versions: Record<Role, AccountVersion> = {
     patient: { mark: '0', settings: '' },
@@ -88,7 +105,18 @@ export function createStandInServer(clock: Clock): StandInServer {
   const announce = (): void => listeners.forEach((listener) => listener());
   const cursor = (): string => String(changes.length);
 
-  function store(record: SyncRecord): void {
+  const dateMs = (): number => clock.wallMs() + server.skewMs;
+  const heldMs = ({ atMs }: { atMs: number }): number => Math.max(0, dateMs() - atMs);
+  const pauseLeftMs = (): number | undefined =>
+    Math.max(0, pauseEndsMs - clock.wallMs()) || undefined;
+
+  function changeOverview(): void {
+    overviewVersion += 1;
+    announce();
+  }
+
+  function store(record: SyncRecord, ageMs?: number): void {
+    if (ageMs !== undefined) arrivals.set(record.id, { ageMs, atMs: dateMs() });
     records.delete(record.id);
     records.set(record.id, record);
     changes.push(record);
@@ -97,41 +125,77 @@ export function createStandInServer(clock: Clock): StandInServer {
     announce();
   }
 
-  const watchdog = createWatchdog({ clock, alarms, store });
-
-  function updateSummary(record: SyncRecord, observedMs: number): void {
-    if (record.type === 'bolus') summary = { ...summary, lastBolus: record.data };
-    else if (record.type !== 'glucose') return;
-    else if (observedMs < Date.parse(summary.glucoseObservedAt ?? '')) return;
-    else summary = { ...summary, latestGlucose: record.data, glucoseObservedAt: toIso(observedMs) };
-    patients = { kind: 'patients', patients: [summary] };
+  function withAge<R extends SyncRecord>(record: R): R {
+    const arrival = arrivals.get(record.id);
+    return arrival ? { ...record, ageMs: arrival.ageMs + heldMs(arrival) } : record;
   }
 
-  function accept(sent: SyncRecord, skewMs: number): void {
+  const isWatched = (): boolean => Boolean(published?.status.hasSensor || published?.status.patch);
+  const watchdog = createWatchdog({ clock, dateMs, alarms, isWatched, store });
+  const pauseEnd = createTimer(clock, changeOverview);
+
+  function accept({ ageMs, ...sent }: SyncRecord): void {
     const held = records.get(sent.id);
-    if (held && !isServersOwn(held) && !supersedes(sent, held)) return;
-    const { seenBy = [], receivedBy } = alarms.get(sent.id)?.data ?? {};
-    store(sent.type === 'alarm' ? { ...sent, data: { ...sent.data, seenBy, receivedBy } } : sent);
-    const observedMs = Math.min(recordMs(sent) - skewMs, clock.wallMs());
-    updateSummary(sent, observedMs);
-    watchdog.follow(sent, observedMs);
+    if (held && !supersedes(sent, held)) return;
+    const { seenBy = [], receivedBy, answers } = alarms.get(sent.id)?.data ?? {};
+    const fromMs = agedFromMs(sent);
+    store(
+      sent.type === 'alarm'
+        ? { ...sent, data: { ...sent.data, seenBy, receivedBy, answers } }
+        : sent,
+      fromMs === undefined ? undefined : (ageMs ?? Math.max(0, dateMs() - fromMs)),
+    );
   }
 
-  function addTo(list: 'seenBy' | 'receivedBy', alarmId: string, user: User): AlarmRecord {
-    const held = alarms.get(alarmId);
-    if (!held) throw new Error(`The server holds no alarm ${alarmId}`);
-    if (user.role === 'patient' || held.data[list]?.includes(user.id)) return held;
-    const next = { ...held, data: { ...held.data, [list]: [...(held.data[list] ?? []), user.id] } };
+  function takeReport(phone: PhoneReport): void {
+    if (phone.claim && isNewerClaim(phone.claim, claim)) {
+      claim = phone.claim;
+      versions.patient = { ...versions.patient, claim };
+      announce();
+    }
+    if (phone.installationId !== claim?.installationId) return;
+    watchdog.hear();
+    if (!phone.status) return;
+    published = { status: phone.status, atMs: dateMs() };
+    changeOverview();
+  }
+
+  function heldAlarm(id: string): AlarmRecord {
+    const held = alarms.get(id);
+    if (!held) throw new Error(`The server holds no alarm ${id}`);
+    return held;
+  }
+
+  function amend(held: AlarmRecord, audience: Partial<Alarm>): AlarmRecord {
+    const next = { ...held, data: { ...held.data, ...audience } };
     store(next);
     return next;
+  }
+
+  function overviewFor({ role }: User): AlertEvent[] {
+    const status = published && ageStatus(published.status, heldMs(published));
+    if (role === 'patient') {
+      const shares: AlertEvent = { kind: 'shares', shares: server.shares() };
+      return status ? [shares, { kind: 'status', status }] : [shares];
+    }
+    const leftMs = pauseLeftMs();
+    const summary: PatientSummary = {
+      id: PATIENT.id,
+      displayName: PATIENT.displayName,
+      monitoring: status && !status.hasSensor ? 'noSensor' : 'on',
+      status,
+      pauses: leftMs ? [{ userId: CAREGIVER.id, displayName: CAREGIVER.displayName, leftMs }] : [],
+    };
+    return [{ kind: 'patients', patients: [summary] }];
   }
 
   function settingsOf({ id, glucoseUnit }: User): SettingsBody {
     return settings.get(id) ?? { glucoseUnit, updatedAt: '2027-01-01T00:00:00.000Z' };
   }
 
-  return {
+  const server: StandInServer = {
     clock,
+    skewMs: 0,
     patient: PATIENT,
     records,
     watchdog,
@@ -142,12 +206,16 @@ export function createStandInServer(clock: Clock): StandInServer {
       announce();
     },
     subscribe: (listener) => void listeners.push(listener),
-    push(sent, phoneMs = clock.wallMs()) {
-      for (const record of sent) accept(record, phoneMs - clock.wallMs());
-      return { accepted: sent.map(({ id }) => id), rejected: [] };
+    push(sent, phone) {
+      sent.forEach(accept);
+      if (phone) takeReport(phone);
+      return { accepted: sent.map(({ id }) => id), rejected: [], claim };
     },
     pull: (since) => ({
-      records: changes.slice(Number(since)).filter((record) => records.get(record.id) === record),
+      records: changes
+        .slice(Number(since))
+        .filter((record) => records.get(record.id) === record)
+        .map(withAge),
       cursor: cursor(),
       mark: cursor(),
       more: false,
@@ -162,7 +230,7 @@ export function createStandInServer(clock: Clock): StandInServer {
       const start = Number(skipped ?? 0);
       const page = matching.slice(start, start + limit);
       const end = start + page.length;
-      return { records: page, cursor: String(end), more: end < matching.length };
+      return { records: page.map(withAge), cursor: String(end), more: end < matching.length };
     },
     settingsOf,
     saveSettings(user, sent) {
@@ -171,13 +239,31 @@ export function createStandInServer(clock: Clock): StandInServer {
       announce();
       return settingsOf(user);
     },
-    shares: () => [SHARE],
-    overviewFor: ({ role }) => (role === 'patient' ? SHARES : patients),
+    shares: () => [{ ...SHARE, pauseLeftMs: pauseLeftMs() }],
+    withAge,
+    overviewFor,
+    overviewVersion: () => overviewVersion,
     versionFor: ({ role }) => versions[role],
-    hear: ({ role }) => void (role === 'patient' && watchdog.hear()),
     alarmsFor: ({ role }) =>
-      [...alarms.values()].filter((alarm) => role === 'caregiver' || !isServersOwn(alarm)),
-    markReceived: ({ id }, user) => addTo('receivedBy', id, user),
-    markSeen: (id, user) => ({ ...addTo('seenBy', id, user).data, id, userId: PATIENT.id }),
+      [...alarms.values()].filter(
+        ({ data }) => role === 'caregiver' || data.code !== 'phone_silent',
+      ),
+    markReceived({ id }, user) {
+      const held = heldAlarm(id);
+      const isNews = user.role === 'caregiver' && !held.data.receivedBy;
+      return isNews ? amend(held, { receivedBy: [user.id] }) : held;
+    },
+    markSeen(id, { id: userId, displayName }, agoMs = 0) {
+      const held = heldAlarm(id);
+      const afterMs = Math.max(0, (withAge(held).ageMs ?? 0) - agoMs);
+      const answers = [{ userId, displayName, answeredAt: toIso(dateMs() - agoMs), afterMs }];
+      return { ...amend(held, { seenBy: [userId], answers }).data, id, userId: PATIENT.id };
+    },
+    pause(leftMs) {
+      pauseEndsMs = clock.wallMs() + leftMs;
+      pauseEnd.restart(leftMs);
+      changeOverview();
+    },
   };
+  return server;
 }

@@ -12,22 +12,20 @@ import type { Storage } from '../../ports';
 import { openAccountStorage } from './account-storage';
 import { openRecordIndex, type NewVersion } from './record-index';
 import { openHealthLog } from './health';
-import { isSeries, RECORD_TYPES } from './layouts';
+import { RECORD_TYPES } from './layouts';
 import { dayOf } from './page';
 import { createQueries } from './queries';
 import { openEviction } from './eviction';
 import { openPageCache } from './page-cache';
 import { openSlot } from './slot';
 import type { RecordChange, RecordStore, Stored } from './types';
-import { marked, reconcile, revise } from './versions';
+import { marked, reconcile, revise, toWire } from './versions';
 
 interface StoreOptions {
   storage: Storage;
   clock: Clock;
   userId: string;
 }
-
-type AgedVersion = NewVersion & Pick<RecordChange, 'ageMs'>;
 
 /** Throws `NewerStoreError` if a later release wrote this account's data. */
 export function openRecordStore({ storage: shared, clock, userId }: StoreOptions): RecordStore {
@@ -40,25 +38,15 @@ export function openRecordStore({ storage: shared, clock, userId }: StoreOptions
   const queries = createQueries(cache, recordIndex);
   const emitter = createNanoEvents<{ changed: (changes: RecordChange[]) => void }>();
 
-  function save(versions: readonly AgedVersion[], origin: RecordChange['origin']): void {
-    const ages = new Map(versions.map(({ record, ageMs }) => [record, ageMs]));
-    const changes: RecordChange[] = [];
-    try {
-      recordIndex.save(versions, (saved) => {
-        for (const record of saved) changes.push({ record, origin, ageMs: ages.get(record) });
-      });
-    } finally {
-      if (changes.length > 0) emitter.emit('changed', changes);
-    }
-  }
-
   /** Saves what `decide` makes of each incoming record, given the version held by then. */
   function apply(
-    incoming: readonly (SyncRecord & { ageMs?: number })[],
+    incoming: readonly SyncRecord[],
     origin: RecordChange['origin'],
     decide: (record: SyncRecord, held: Stored | undefined) => Stored | undefined,
   ): (Stored | undefined)[] {
-    const changed = new Map<string, AgedVersion>();
+    const changed = new Map<string, NewVersion>();
+    const ages = new Map<Stored, number>();
+    const told: Stored[] = [];
     const standing = incoming.map((record) => {
       const key = `${record.type}/${record.id}`;
       const earlier = changed.get(key);
@@ -67,18 +55,29 @@ export function openRecordStore({ storage: shared, clock, userId }: StoreOptions
         : recordIndex.locate(record.type, record.id, recordMs(record));
       const current = earlier?.record ?? held;
       const next = decide(record, current);
-      const ageMs = next && versionRank(next) === versionRank(record) ? record.ageMs : undefined;
-      if (next && next !== current) changed.set(key, { record: next, held, ageMs });
+      if (next && next !== current) changed.set(key, { record: next, held });
+      if (next && record.ageMs !== undefined && versionRank(next) === versionRank(record)) {
+        ages.set(next, record.ageMs);
+        // The app may have died between storing this version and taking its age.
+        if (next === held) told.push(next);
+      }
       return next;
     });
-    save([...changed.values()], origin);
+    try {
+      recordIndex.save([...changed.values()], (saved) => told.push(...saved));
+    } finally {
+      const changes = told.map((record) => ({ record, origin, ageMs: ages.get(record) }));
+      if (changes.length > 0) emitter.emit('changed', changes);
+    }
     return standing;
   }
 
   function write(entries: readonly object[], deleted: boolean): (Stored | undefined)[] {
     const nowMs = clock.wallMs();
     const updatedAt = toIso(nowMs);
-    const drafts = entries.map((entry) => recordSchema.parse({ ...entry, updatedAt, deleted }));
+    const drafts = entries
+      .map((entry) => recordSchema.parse({ ...entry, updatedAt, deleted }))
+      .map(toWire);
     return apply(drafts, 'local', (draft, held) => revise(draft, held, nowMs));
   }
 

@@ -86,7 +86,7 @@ export interface RecordStore {
   markAllUnsynced(): void;
   /**
    * Takes the server's copies, unless this phone's version is unsynced or a device's, and ranks
-   * higher. An alarm's `seenBy` and `receivedBy` are taken whatever its rank. May throw.
+   * higher. An alarm's `seenBy`, `receivedBy` and `answers` are taken whatever its rank. May throw.
    */
   merge(records: readonly SyncRecord[]): void;
   /** Listeners run after the write. */

@@ -42,14 +42,9 @@ export function marked(
 
 /** What only the server writes is carried over from `source`. */
 function withServerFields<R extends SyncRecord>(record: R, source: SyncRecord): R {
-  if (record.type === 'alarm' && source.type === 'alarm') {
-    const { seenBy, receivedBy } = source.data;
-    return { ...record, data: { ...record.data, seenBy, receivedBy } };
-  }
-  // The time at which the server received a dose says nothing about a version with another time.
-  return 'receivedAt' in source.data && recordTime(record) === recordTime(source)
-    ? { ...record, data: { ...record.data, receivedAt: source.data.receivedAt } }
-    : record;
+  if (record.type !== 'alarm' || source.type !== 'alarm') return record;
+  const { seenBy, receivedBy, answers } = source.data;
+  return { ...record, data: { ...record.data, seenBy, receivedBy, answers } };
 }
 
 /** This phone's next version of a record, or `held` itself if nothing changes. */

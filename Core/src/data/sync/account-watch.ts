@@ -1,12 +1,9 @@
 import {
-  elapsedSince,
   HOUR_MS,
-  MINUTE_MS,
-  momentNow,
   SECOND_MS,
   type AccountVersion,
+  type Claim,
   type Clock,
-  type Moment,
   type Unsubscribe,
 } from '../../model';
 import type { AlertChannel } from '../../ports';
@@ -31,22 +28,17 @@ interface WatchOptions {
   clock: Clock;
   channel?: Pick<AlertChannel, 'onAccountVersion'>;
   onChange(changed: 'records' | 'settings' | 'connection'): void;
+  onClaim?(claim: Claim | undefined): void;
 }
 
-export function watchAccount({ clock, channel, onChange }: WatchOptions): AccountWatch {
-  let told: { version: AccountVersion; at: Moment } | undefined;
-  let askedAt = momentNow(clock);
-
-  /** Other parts of the app correct for a wrong clock by the server's time, which a request brings. */
-  function wasClockSet(): boolean {
-    const now = momentNow(clock);
-    const driftMs = now.wallMs - askedAt.wallMs - (now.monotonicMs - askedAt.monotonicMs);
-    return driftMs < -MINUTE_MS;
-  }
+export function watchAccount({ clock, channel, onChange, onClaim }: WatchOptions): AccountWatch {
+  let told: { version: AccountVersion; bootMs: number } | undefined;
+  let askedBootMs = clock.bootMs();
 
   const stop = channel?.onAccountVersion?.((version) => {
     const before = told?.version;
-    told = version && { version, at: momentNow(clock) };
+    told = version && { version, bootMs: clock.bootMs() };
+    onClaim?.(version?.claim);
     if (!version !== !before) onChange('connection');
     if (!version || !before) return;
     if (version.mark !== before.mark) onChange('records');
@@ -56,11 +48,10 @@ export function watchAccount({ clock, channel, onChange }: WatchOptions): Accoun
   return {
     mustAsk: () =>
       !told ||
-      elapsedSince(clock, told.at) > HEARD_WITHIN_MS ||
-      elapsedSince(clock, askedAt) >= CHECK_EVERY_MS ||
-      wasClockSet(),
+      clock.bootMs() - told.bootMs > HEARD_WITHIN_MS ||
+      clock.bootMs() - askedBootMs >= CHECK_EVERY_MS,
     asked() {
-      askedAt = momentNow(clock);
+      askedBootMs = clock.bootMs();
     },
     toldMark: () => told?.version.mark,
     stop: () => stop?.(),

@@ -1,19 +1,22 @@
 import { createStore } from 'zustand/vanilla';
 import {
   createTimer,
+  dateMs,
   MINUTE_MS,
   SECOND_MS,
   type Clock,
   type Service,
+  type SyncRecord,
   type User,
 } from '../../model';
 import { BackendError, type AlertChannel, type Backend } from '../../ports';
+import { checkClocks } from '../clock-check';
 import type { Settings } from '../settings';
 import type { RecordStore } from '../store';
 import { watchAccount } from './account-watch';
 import { downloadPage } from './download';
 import { openPosition } from './position';
-import type { Sync, SyncState } from './types';
+import type { Sender, Sync, SyncState } from './types';
 import { isProgress, nextBatch, receiptsFor } from './upload';
 
 interface SyncOptions {
@@ -26,12 +29,14 @@ interface SyncOptions {
   channel?: Pick<AlertChannel, 'onAccountVersion'>;
   /** This phone has not held the account before. */
   restore?: boolean;
+  /** Absent for a caregiver. */
+  sender?: Sender;
 }
 
 /** In order of urgency. After each request the most urgent job that is due goes next. */
-const JOBS = ['upload', 'settings', 'download', 'downloadIfBehind'] as const;
+const JOBS = ['upload', 'report', 'settings', 'download', 'downloadIfBehind'] as const;
 type Job = (typeof JOBS)[number];
-const EVERYTHING: Job[] = ['upload', 'settings', 'download'];
+const EVERYTHING: Job[] = ['upload', 'report', 'settings', 'download'];
 
 const EDIT_MS = 250;
 const PROGRESS_MS = 10 * SECOND_MS;
@@ -40,14 +45,16 @@ const RETRY_MS = 12 * SECOND_MS;
 const POLL_MS = MINUTE_MS;
 
 export function createSync(options: SyncOptions): Sync & Service {
-  const { user, clock, records, settings, backend, channel } = options;
+  const { user, clock, records, settings, backend, channel, sender } = options;
   const isPatient = user.role === 'patient';
   const position = openPosition(records, { isPatient, isNewPhone: options.restore === true });
+  const clocks = checkClocks(clock, backend);
 
   function snapshot(offline: boolean, failed: boolean): SyncState {
     const { lastSyncAtMs, restore } = position.get();
     const restoring = restore && { records: restore.records, ...(failed && { failed }) };
-    return { offline, lastSyncAtMs, unsynced: records.outboxSize(), restoring };
+    const clockIsWrong = clocks.isWrong() || undefined;
+    return { offline, lastSyncAtMs, unsynced: records.outboxSize(), restoring, clockIsWrong };
   }
   const state = createStore(() => snapshot(false, false));
   const due = new Set<Job>();
@@ -71,22 +78,30 @@ export function createSync(options: SyncOptions): Sync & Service {
   const needsRefetch = (): boolean =>
     records.health.getState().setAside > refetchedAfter && !position.get().restore;
 
+  async function push(batch: SyncRecord[]): Promise<void> {
+    due.delete('report');
+    const hasBacklog = records.outboxSize() > batch.length;
+    const { cursor, mark, restore } = position.get();
+    const aged = batch.map((record) => ({ ...record, ageMs: sender?.ageOf(record) }));
+    const report = sender && { ...sender.dosingPhone.report(), status: sender.status() };
+    const reply = await unlessStopped(backend.push(aged, { cursor, mark }, report));
+    sender?.dosingPhone.take(reply.claim);
+    position.takeMark(reply);
+    const receipts = receiptsFor(batch, reply);
+    records.markSent(receipts);
+    if (reply.restarted) add(EVERYTHING);
+    if (hasBacklog && receipts.length > 0) due.add('upload');
+    if (reply.cursor !== undefined && !restore) position.update({ cursor: reply.cursor });
+    else if (reply.mark !== undefined) due.add('download');
+  }
+
   /** Each makes one request, and adds whatever job its reply calls for. */
   const jobs: Record<Job, () => Promise<void> | void> = {
     async upload() {
       const batch = nextBatch(records);
-      if (batch.length === 0) return;
-      const hasBacklog = records.outboxSize() > batch.length;
-      const { cursor, mark, restore } = position.get();
-      const reply = await unlessStopped(backend.push(batch, { cursor, mark }));
-      position.takeMark(reply);
-      const receipts = receiptsFor(batch, reply);
-      records.markSent(receipts);
-      if (reply.restarted) add(EVERYTHING);
-      if (hasBacklog && receipts.length > 0) due.add('upload');
-      if (reply.cursor !== undefined && !restore) position.update({ cursor: reply.cursor });
-      else if (reply.mark !== undefined) due.add('download');
+      if (batch.length > 0) await push(batch);
     },
+    report: () => sender && push(nextBatch(records)),
     async settings() {
       settings.merge(await unlessStopped(backend.getSettings()));
       const edit = settings.unsent();
@@ -138,7 +153,7 @@ export function createSync(options: SyncOptions): Sync & Service {
     const hadFailed = hasFailed;
     hasFailed = failed.size > 0;
     if (hasFailed) timers.retry.start(RETRY_MS);
-    else position.update({ lastSyncAtMs: clock.wallMs() });
+    else position.update({ lastSyncAtMs: dateMs(clock) });
     if (!offline || !state.getState().offline || !hadFailed) publish(offline);
     if (!offline) timers.poll.start(POLL_MS);
   }
@@ -157,10 +172,17 @@ export function createSync(options: SyncOptions): Sync & Service {
 
   /** Asks for everything, unless the server is telling of changes itself. */
   function catchUp(): void {
+    if (clocks.isWrong() !== !!state.getState().clockIsWrong) publish();
     if (watch.mustAsk() || hasFailed || needsRefetch()) return void run(EVERYTHING);
     timers.poll.start(POLL_MS);
     if (records.outboxSize() > 0) void run(['upload']);
-    else if (!running) position.update({ lastSyncAtMs: clock.wallMs() });
+    else if (!running) position.update({ lastSyncAtMs: dateMs(clock) });
+  }
+
+  function publishStatus(): void {
+    due.add('report');
+    // While requests fail, the next retry takes it.
+    if (!hasFailed) timers.edit.start(EDIT_MS);
   }
 
   const timers = {
@@ -172,6 +194,7 @@ export function createSync(options: SyncOptions): Sync & Service {
   const watch = watchAccount({
     clock,
     channel,
+    onClaim: sender?.dosingPhone.take,
     onChange(changed) {
       if (changed === 'connection') void run(EVERYTHING);
       else void run([changed === 'records' ? 'downloadIfBehind' : 'settings']);
@@ -179,6 +202,8 @@ export function createSync(options: SyncOptions): Sync & Service {
   });
   const subscriptions = [
     watch.stop,
+    clocks.stop,
+    sender?.dosingPhone.state.subscribe(publishStatus),
     records.subscribe((changes) => {
       publish();
       const own = changes.filter((change) => change.origin !== 'server');
@@ -195,10 +220,11 @@ export function createSync(options: SyncOptions): Sync & Service {
   return {
     state,
     now: () => run(EVERYTHING),
+    publishStatus,
     wake: catchUp,
     stop() {
       stopped = true;
-      for (const unsubscribe of subscriptions) unsubscribe();
+      for (const unsubscribe of subscriptions) unsubscribe?.();
       for (const timer of Object.values(timers)) timer.stop();
     },
   };
