@@ -1,13 +1,13 @@
 import * as z from 'zod';
 import { deviceSchema, glucoseSchema } from '../records';
-import { HOUR_MS, MINUTE_MS } from '../time';
+import { HOUR_MS, MINUTE_MS, type Age } from '../time';
 
 const STALE_AFTER_MS = 15 * MINUTE_MS;
 
 /** How far back a status's `trace` goes, and how many points it may have. */
 export const STATUS_TRACE = { spanMs: 3 * HOUR_MS, points: 240 } as const;
 
-const ageMs = z.number().min(0);
+const ageMs = z.number();
 /** Negative once the time has run out. */
 const leftMs = z.number();
 const amount = z.number().min(0);
@@ -19,7 +19,7 @@ const { valueMgdl, trend, source, flag } = glucoseSchema.shape;
  */
 export const statusSchema = z.object({
   /** Since the dosing phone made it. Every other age includes this one. */
-  ageMs,
+  ageMs: ageMs.min(0),
   /** The phone that holds it has restarted since, so every age may be too small (T2). */
   ageUnsure: z.boolean().optional(),
   simulated: z.boolean().optional(),
@@ -43,6 +43,8 @@ export const statusSchema = z.object({
   activeU: amount.optional(),
   /** The most that boluses of unknown outcome could add to `activeU`. */
   unconfirmedU: amount.optional(),
+  /** Recent boluses may be missing from `activeU` and `lastDose` (D11). */
+  historyIncomplete: z.boolean().optional(),
   /** The rate in force, temp basal included. */
   basalUph: amount.optional(),
   /** The highest rate that the running program and temp basal will reach (B3). */
@@ -59,9 +61,8 @@ export const statusSchema = z.object({
       connected: z.boolean(),
       /** Since it was last heard. */
       ageMs,
-      /** Until it expires, out of a life of `lifeMs`. */
+      /** Until it expires. */
       leftMs: leftMs.optional(),
-      lifeMs: z.number().optional(),
       /** Each is true while its caution holds. */
       expiring: z.boolean().optional(),
       reservoirLow: z.boolean().optional(),
@@ -85,8 +86,8 @@ export const statusSchema = z.object({
       units: amount,
       /** How much more may have been given. */
       unconfirmedU: amount,
-      /** Of a bolus that was cut short: what had been asked for. */
-      requestedU: amount.optional(),
+      /** Of a bolus that was cut short. */
+      notGivenU: amount.optional(),
       running: z.boolean().optional(),
       carbsG: amount.optional(),
       ageMs,
@@ -121,6 +122,11 @@ export function ageStatus(status: Status, heldMs: number): Status {
     lastDose: lastDose && older(lastDose),
     lastCarbs: lastCarbs && older(lastCarbs),
   };
+}
+
+/** A status that this phone received `held` ago, as of now. */
+export function ageHeldStatus(status: Status, held: Age): Status {
+  return ageStatus(held.isSure ? status : { ...status, ageUnsure: true }, held.mostMs);
 }
 
 /** Whether a reading, a status or a patch's last report is too old to stand for the present. */

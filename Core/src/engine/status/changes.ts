@@ -1,0 +1,27 @@
+import { MINUTE_MS, type Status } from '../../model';
+
+/** These move all the time, so a smaller step waits for the next status. */
+const LEAST_STEPS: Record<string, number | undefined> = {
+  activeU: 0.1,
+  reservoirU: 0.5,
+  ageMs: MINUTE_MS,
+  leftMs: MINUTE_MS,
+  injectionsLeftMs: MINUTE_MS,
+};
+
+const isObject = (value: unknown): value is Record<string, unknown> => typeof value === 'object';
+
+function differs(before: unknown, after: unknown, leastStep = 0): boolean {
+  if (typeof before === 'number' && typeof after === 'number') {
+    return Math.abs(after - before) > leastStep;
+  }
+  if (!isObject(before) || !isObject(after)) return before !== after;
+  return Object.keys({ ...before, ...after }).some(
+    (name) => name !== 'trace' && differs(before[name], after[name], LEAST_STEPS[name]),
+  );
+}
+
+/** Whether followers, who show `published`, must be told. The trace goes with the next reading. */
+export function hasChanged(published: Status, own: Status): boolean {
+  return differs(published, { ...own, ageMs: published.ageMs });
+}

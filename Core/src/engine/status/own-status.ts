@@ -1,0 +1,101 @@
+import type { Alerts } from '../../alarms';
+import type { Settings } from '../../data';
+import { trustOf, type Glucose } from '../../devices';
+import type { Basal, Calculator, PumpCore } from '../../insulin';
+import {
+  isSimulatedSerial,
+  STATUS_TRACE,
+  timeLeftMs,
+  type Ages,
+  type AlarmCode,
+  type Status,
+} from '../../model';
+
+export interface StatusSources {
+  ages: Ages;
+  settings: Pick<Settings, 'state'>;
+  glucose: Glucose;
+  pump: PumpCore;
+  basal: Pick<Basal, 'rateNowUph'>;
+  calculator: Pick<Calculator, 'lastMeal'>;
+  alerts: Alerts;
+}
+
+function glucoseStatus(glucose: Glucose): Status['glucose'] {
+  const latest = glucose.latest();
+  if (!latest) return undefined;
+  const { valueMgdl, source, flag, trend, trendUnknown } = latest.reading;
+  const { isCurrent, isFlagged } = trustOf(latest);
+  return {
+    valueMgdl,
+    source,
+    isCurrent,
+    ageMs: latest.ageMs,
+    flag: isFlagged ? flag : undefined,
+    trend: isCurrent && !trendUnknown ? trend : undefined,
+    changeMgdl: isCurrent ? glucose.change()?.deltaMgdl : undefined,
+  };
+}
+
+function patchStatus({ ages, pump, alerts }: StatusSources): Status['patch'] {
+  const { patch } = pump.state.getState();
+  if (!patch) return undefined;
+  const holds = (code: AlarmCode): boolean =>
+    alerts.state.getState().active.some(({ alarm }) => alarm.code === code);
+  return {
+    serial: patch.serial,
+    fault: patch.condition === 'ok' ? undefined : patch.condition,
+    connected: patch.link === 'connected',
+    ageMs: ages.of(patch.heard).mostMs,
+    leftMs: patch.expiry && timeLeftMs(ages, patch.expiry),
+    expiring: holds('patch_expiring'),
+    reservoirLow: holds('reservoir_low'),
+  };
+}
+
+function doseStatus(pump: PumpCore): Status['lastDose'] {
+  const last = pump.lastDose();
+  if (!last) return undefined;
+  const { id, ...dose } = last;
+  const tracked = pump.state.getState().boluses.find((bolus) => bolus.id === id);
+  return { ...dose, running: tracked?.status.kind === 'delivering' };
+}
+
+/** How the patient is now, by this phone's own devices and doses (A10). */
+export function ownStatus(sources: StatusSources): Status {
+  const { ages, settings, glucose, pump, basal, calculator, alerts } = sources;
+  const { patch, patchElsewhere, awaitingOffBody, noInsulin, tempBasal, basalCommand } =
+    pump.state.getState();
+  const { therapy } = settings.state.getState();
+  const { sensor } = glucose.state.getState();
+  return {
+    ageMs: 0,
+    simulated:
+      glucose.latest()?.reading.simulated ||
+      [patch, sensor].some((device) => device && isSimulatedSerial(device.serial)),
+    hasSensor: sensor !== undefined,
+    target: therapy && { targetLow: therapy.targetLow, targetHigh: therapy.targetHigh },
+    glucose: glucoseStatus(glucose),
+    trace: glucose.trace(STATUS_TRACE.spanMs).slice(-STATUS_TRACE.points),
+    // With no action time, nobody knows how much of a dose is left.
+    ...(therapy && pump.insulinOnBoard()),
+    historyIncomplete: pump.isHistoryIncomplete(),
+    basalUph: basal.rateNowUph(),
+    highestBasalUph: pump.highestRateUph(),
+    basalUnconfirmed: basalCommand?.state === 'unconfirmed' || tempBasal?.cancel === 'unanswered',
+    tempBasal: tempBasal && { percent: tempBasal.percent, leftMs: timeLeftMs(ages, tempBasal.end) },
+    reservoirU: patch?.reservoirU,
+    patch: patchStatus(sources),
+    oldPatchMayDeliver: Boolean(awaitingOffBody ?? patchElsewhere),
+    noInsulin:
+      noInsulin && !noInsulin.unconfirmed
+        ? {
+            cause: noInsulin.cause,
+            ageMs: ages.of(noInsulin.since).mostMs,
+            injectionsLeftMs: alerts.injectionsLeftMs(),
+          }
+        : undefined,
+    lastDose: doseStatus(pump),
+    lastCarbs: calculator.lastMeal(),
+  };
+}
