@@ -30,6 +30,18 @@ export type AlarmCode = keyof typeof ALARM_LEVELS;
 const messageSchema = z.string().max(500);
 const caregiverIdsSchema = z.array(idSchema).max(1000);
 
+/** A caregiver's latest answer. `afterMs` counts from when the alarm was raised. */
+const answerSchema = z.object({
+  userId: idSchema,
+  displayName: z.string(),
+  answeredAt: timeSchema,
+  afterMs: z.number(),
+});
+
+/**
+ * One unbroken stretch of one danger (A2). Each of its other times is `raisedAt` plus the time that
+ * really passed, whatever a clock did meanwhile. So the age in its envelope gives the age of each.
+ */
 export const alarmSchema = z.object({
   level: alarmLevelSchema,
   /** Open-ended, so that an older app still sounds an alarm that a newer one raised. */
@@ -41,12 +53,20 @@ export const alarmSchema = z.object({
   seenBy: caregiverIdsSchema.default([]),
   /** Caregivers whose phones have it. Only the server changes this. */
   receivedBy: caregiverIdsSchema.optional(),
-  /** Lets each reader see the value in their own unit. */
+  /** Only the server changes this. */
+  answers: z.array(answerSchema).max(1000).optional(),
+  /** How many readings a glucose alarm has had, and the worst of them. */
+  count: z.int().min(1).optional(),
+  worstMgdl: z.int().optional(),
+  /** Its latest reading, and when that was taken. */
   valueMgdl: z.number().int().optional(),
+  latestAt: timeSchema.optional(),
   /** Absent when the reading had no arrow. */
   trend: glucoseSchema.shape.trend.optional(),
-  /** The reading is a meter's, and may be much older than `raisedAt`. */
+  /** The reading is a meter's, and may be much older than `latestAt`. */
   ageUnsure: z.boolean().optional(),
+  /** Each of its readings was flagged by its device. */
+  flagged: z.boolean().optional(),
   /** The patch that it is about. Removing that patch, from any phone, ends it. */
   deviceId: idSchema.optional(),
   /** The id of the first alarm in an unbroken run of glucose warnings. */
@@ -58,10 +78,12 @@ export const alarmSchema = z.object({
   episodeId: idSchema.optional(),
   /** On a glucose caution: the reading that raised it also ended its warning. */
   onWayBack: z.boolean().optional(),
-  /** On a glucose warning: when the stop-use notice that stands for its side was raised. */
+  /** When the stop-use notice that stands for it was raised. Alarms of one notice share this. */
   stopUseAt: timeSchema.optional(),
   /** When delivery stopped, or when the silence began. */
   sinceAt: timeSchema.optional(),
+  /** On `no_basal`: the patch has not said that it stopped (D6). */
+  mayBeDelivering: z.boolean().optional(),
   /** The end of the patient's "I'm using injections". */
   injectionsEndAt: timeSchema.optional(),
   /** The bolus that a blockage, an empty reservoir or expiry stopped. */
