@@ -1,3 +1,4 @@
+import { phoneKindOf } from '@companion/core';
 import { useCallback, useSyncExternalStore, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
@@ -7,6 +8,13 @@ import { Page } from '@/layouts/Page.layout';
 import { useAccount, useEngine } from '@/stores/engine';
 import { useSignInWanted } from '@/stores/sign-in';
 import { SignInForm } from './components/SignInForm';
+
+const CONSEQUENCES = {
+  patient:
+    'You can still dose, and this phone still alarms. Caregivers get no alarms until you sign in.',
+  viewer: 'This phone shows nothing new, and what you log here is not sent, until you sign in.',
+  caregiver: 'No alarm can reach this phone until you sign in.',
+};
 
 /** A bolus is pending, running or unconfirmed. */
 function useBolusOpen(): boolean {
@@ -24,8 +32,9 @@ function useBolusOpen(): boolean {
  */
 export function SignInAgain(): ReactNode {
   const account = useAccount();
-  const { role, user } = useEngine();
+  const engine = useEngine();
   const ended = useStore(account.state, (state) => state.signIn === 'ended');
+  const problem = useStore(account.state, (state) => state.problem);
   const bolusOpen = useBolusOpen();
   const { wanted } = useSignInWanted();
   if (!ended || (bolusOpen && !wanted)) return null;
@@ -36,15 +45,11 @@ export function SignInAgain(): ReactNode {
         <Notice
           tone="caution"
           title="Your sign-in has ended"
-          message={
-            role === 'patient'
-              ? 'You can still dose, and this phone still alarms. Caregivers get no alarms until you sign in.'
-              : 'No alarm can reach this phone until you sign in.'
-          }
+          message={problem ?? CONSEQUENCES[phoneKindOf(engine)]}
         >
           <Button label="Continue offline" variant="secondary" onPress={continueOffline} />
         </Notice>
-        <SignInForm email={user.email} />
+        <SignInForm email={engine.user.email} />
       </Page>
     </Layer>
   );

@@ -52,7 +52,7 @@ interface SharingOptions {
 }
 
 const withoutReach = (shares: Share[]): Share[] =>
-  shares.map((share) => ({ ...share, reachable: undefined }));
+  shares.map((share) => ({ ...share, reachable: undefined, pauseLeftMs: undefined }));
 
 export function createSharing({
   records,
@@ -72,6 +72,7 @@ export function createSharing({
     ended: endedSlot.read() ?? [],
     current: false,
   }));
+  let takenBootMs = 0;
   const held = (): Share[] => state.getState().shares;
 
   function show(shares: Share[], current = state.getState().current): void {
@@ -85,6 +86,7 @@ export function createSharing({
   }
 
   function take(shares: Share[]): void {
+    takenBootMs = clock.bootMs();
     unconfirmed.clear();
     keep(shares, true);
     revocations.repeat(shares);
@@ -108,6 +110,7 @@ export function createSharing({
     lose,
     refresh,
     stop: revocations.stop,
+    pauseLeftMs: ({ pauseLeftMs = 0 }) => Math.max(0, pauseLeftMs + takenBootMs - clock.bootMs()),
 
     async invite(email) {
       const parsed = emailSchema.safeParse(email);
@@ -151,7 +154,7 @@ export function createSharing({
       state.setState({ ended });
       const title = `${news.displayName} deleted their account`;
       const body = 'They no longer get your alarms.';
-      // The line on the Sharing screen says the same, so a refused notification loses nothing.
+      // The line on Home says the same, so a refused notification loses nothing.
       notifier
         .show({ key: `ended:${news.shareId}`, level: 'caution', title, body })
         .catch(() => undefined);

@@ -18,6 +18,8 @@ export interface SharingState {
 
 export interface Sharing {
   readonly state: Live<SharingState>;
+  /** What is left of that caregiver's pause as of now, or 0 (A14). */
+  pauseLeftMs(share: Share): number;
   refresh(): Promise<Outcome>;
   invite(email: string): Promise<Outcome<Share>>;
   revoke(shareId: string): Promise<Outcome>;

@@ -1,7 +1,7 @@
 import type { Storage } from '../../ports';
 
-/** Format 1 has the same pages. Each service reads its own slots of that format. */
-const FORMAT = 2;
+/** Formats 1 and 2 have the same pages. Each service reads its own slots of those formats. */
+const FORMAT = 3;
 
 export const NOT_SAVED =
   'Not saved: this phone’s storage refused it. Free some space and try again.';
@@ -45,8 +45,10 @@ export function openAccountStorage(storage: Storage, userId: string): Storage {
   return own;
 }
 
-export function holdsAccount(storage: Storage, userId: string): boolean {
-  return keysOf(storage, userId).keys().length > 0;
+/** The id of each account that has data on this phone. */
+export function heldAccounts(storage: Storage): string[] {
+  const ids = storage.keys().flatMap((key) => /^user\/([^/]+)\//.exec(key)?.[1] ?? []);
+  return [...new Set(ids)].map(decodeURIComponent);
 }
 
 export function eraseAccount(storage: Storage, userId: string): void {

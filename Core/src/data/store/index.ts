@@ -1,4 +1,4 @@
-export { attempt, eraseAccount, holdsAccount, NewerStoreError, NOT_SAVED } from './account-storage';
+export { attempt, eraseAccount, heldAccounts, NewerStoreError, NOT_SAVED } from './account-storage';
 export { RECORD_TYPES } from './layouts';
 export { openRecordStore } from './record-store';
 export type * from './types';

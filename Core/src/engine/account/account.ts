@@ -5,18 +5,27 @@ import {
   passwordChangeSchema,
   PATCH_STILL_PAIRED,
   renameSchema,
+  createTimer,
   DONE,
+  HOUR_MS,
   refuse,
   SECOND_MS,
   type Clock,
   type FormOutcome,
-  type Unsubscribe,
   type User,
 } from '../../model';
-import { BackendError, type Backend, type Storage } from '../../ports';
-import { attempt, eraseAccount, holdsAccount, NewerStoreError, NOT_SAVED } from '../../data/store';
+import {
+  BackendError,
+  type AlertChannel,
+  type Backend,
+  type Notifier,
+  type Storage,
+} from '../../ports';
+import { attempt, eraseAccount, heldAccounts, NewerStoreError, NOT_SAVED } from '../../data/store';
 import { outcomeOf, parseRegistration, parseSignIn } from './forms';
+import { createPasswordChanger } from './password';
 import { recall, remember, type Remembered } from './remembered';
+import { holdsPatch, isDelivering, reasonToStay } from './staying';
 import type { Account, AccountState } from './types';
 
 type Engine = PatientEngine | CaregiverEngine;
@@ -26,37 +35,21 @@ interface AccountOptions {
   storage: Storage;
   clock: Clock;
   backend: Backend;
+  channel?: Pick<AlertChannel, 'onAccountVersion'>;
+  notifier?: Pick<Notifier, 'show'>;
   startEngine(user: User, options: { restore: boolean }): Engine;
 }
 
-const SIGN_OUT_RETRY_MS = 30 * SECOND_MS;
-const OTHER_ACCOUNT_BUSY =
-  'A bolus is running or unconfirmed on this phone. Change accounts once it has ended.';
+const RETRY_MS = 30 * SECOND_MS;
+const ERASED =
+  'Your account was deleted, so this phone has erased its data. It raises no more alarms.';
+const ERASED_AFTER_PATCH =
+  'Your account was deleted, but your patch is still paired. Continue offline and remove it, and this phone will erase its data.';
+const DELETION_UNCONFIRMED =
+  'Not confirmed: the server cannot be reached. If the account was deleted, this phone erases it once it is online.';
 
 const ACCEPTED: Accepted = { ok: true, value: undefined };
 const refused = (form: string): Accepted => ({ ok: false, errors: { form } });
-
-/** An unconfirmed bolus counts, since the patch may be delivering it. */
-function isDelivering(engine: Engine | undefined): boolean {
-  return (
-    engine?.role === 'patient' && engine.pump.state.getState().boluses.some(({ open }) => open)
-  );
-}
-
-const OTHER_ACCOUNT_PAIRED =
-  'This account has a patch or sensor paired. To change accounts, continue offline and sign out in Settings.';
-
-/** Why another account cannot take this one's place. Sign-out warns of what that would end (S4). */
-function reasonToStay(engine: Engine | undefined): string | undefined {
-  if (engine?.role !== 'patient') return undefined;
-  if (isDelivering(engine)) return OTHER_ACCOUNT_BUSY;
-  const isPaired =
-    engine.pump.state.getState().patch !== undefined ||
-    engine.records
-      .all('device')
-      .some(({ data }) => data.kind !== 'meter' && data.state !== 'removed');
-  return isPaired ? OTHER_ACCOUNT_PAIRED : undefined;
-}
 
 /** Sends a form that has passed its checks, and shows the server's refusal as the form's error. */
 async function submit<T, Field extends string>(
@@ -73,18 +66,28 @@ async function submit<T, Field extends string>(
   }
 }
 
-export function createAccount({ storage, clock, backend, startEngine }: AccountOptions): Account {
+export function createAccount(options: AccountOptions): Account {
+  const { storage, clock, backend, channel, notifier, startEngine } = options;
   const state = createStore<AccountState>(() => ({ signIn: 'none' }));
   const currentUser = createStore<User | undefined>(() => undefined);
   const engine = (): Engine | undefined => state.getState().engine;
+  const changePassword = createPasswordChanger(backend);
+  const settleTimer = createTimer(clock, settleSignOuts);
   let isEntering = false;
-  let cancelReport: Unsubscribe | undefined;
+  let toldName: string | undefined;
 
   function setSignIn(signIn: Remembered['signIn']): void {
     const user = currentUser.getState();
     if (!user) return;
     attempt(() => remember(storage, { user, signIn, restore: false }));
     state.setState({ signIn });
+  }
+
+  function setName(displayName: string): void {
+    const [user, { signIn }] = [currentUser.getState(), state.getState()];
+    if (!user || signIn === 'none' || user.displayName === displayName) return;
+    currentUser.setState({ ...user, displayName }, true);
+    setSignIn(signIn);
   }
 
   /** Gives the reason if the account cannot be opened. */
@@ -113,16 +116,67 @@ export function createAccount({ storage, clock, backend, startEngine }: AccountO
     if (closing.role === 'caregiver') attempt(() => eraseAccount(storage, closing.user.id));
   }
 
-  /** Caregivers are told of a sign-out, so one made offline is reported when a network returns. */
-  async function reportSignOuts(): Promise<void> {
-    const anyLeft = await backend.reportSignOuts();
-    cancelReport?.();
-    if (anyLeft) cancelReport = clock.after(SIGN_OUT_RETRY_MS, () => void reportSignOuts());
+  function erase(userId: string): boolean {
+    if (userId === engine()?.user.id) {
+      attempt(() => remember(storage, undefined));
+      close();
+    }
+    return attempt(() => eraseAccount(storage, userId));
+  }
+
+  /** Tells whether that is settled. A patch's key is never erased, since nothing else can stop it. */
+  async function eraseIfDeleted(userId: string): Promise<boolean> {
+    if (!(await backend.isDeleted(userId))) return true;
+    const isOpen = userId === engine()?.user.id;
+    if (isOpen && holdsPatch(engine())) {
+      if (!state.getState().problem)
+        state.setState({ signIn: 'ended', problem: ERASED_AFTER_PATCH });
+      return false;
+    }
+    const isErased = erase(userId);
+    if (!engine()) state.setState({ problem: ERASED });
+    if (isOpen) {
+      await notifier?.show({
+        key: 'deleted',
+        level: 'caution',
+        title: 'Account deleted',
+        body: ERASED,
+      });
+    }
+    return isErased;
+  }
+
+  /**
+   * Tells the server of sign-outs made offline, so that caregivers learn of them (A8), and asks it
+   * about each account that is held here without a sign-in (S12).
+   */
+  async function settleSignOuts(): Promise<void> {
+    const signedIn = state.getState().signIn === 'valid' ? engine()?.user.id : undefined;
+    const others = heldAccounts(storage).filter((userId) => userId !== signedIn);
+    const settled = await Promise.all([
+      backend.reportSignOuts().then((anyLeft) => !anyLeft),
+      ...others.map((userId) => eraseIfDeleted(userId).catch(() => false)),
+    ]);
+    if (settled.includes(false)) settleTimer.restart(RETRY_MS);
+    else if (others.length > 0) settleTimer.start(HOUR_MS);
   }
 
   async function logOut(): Promise<void> {
     await backend.logout();
-    void reportSignOuts();
+    void settleSignOuts();
+  }
+
+  async function deleteOnServer(userId: string, password: string): Promise<void> {
+    try {
+      await backend.deleteAccount(password);
+    } catch (error) {
+      // Only the reply may have been lost.
+      if (!(error instanceof BackendError) || error.failure !== 'unreachable') throw error;
+      const isDeleted = await backend.isDeleted(userId).catch(() => {
+        throw new BackendError('unreachable', DELETION_UNCONFIRMED);
+      });
+      if (!isDeleted) throw error;
+    }
   }
 
   function admit(user: User, isNewAccount: boolean): Accepted {
@@ -132,7 +186,7 @@ export function createAccount({ storage, clock, backend, startEngine }: AccountO
       engine()?.wake();
       return ACCEPTED;
     }
-    const restore = !isNewAccount && !holdsAccount(storage, user.id);
+    const restore = !isNewAccount && !heldAccounts(storage).includes(user.id);
     const next: Remembered = { user, signIn: 'valid', restore };
     const reason = reasonToStay(engine());
     if (reason || !attempt(() => remember(storage, next))) {
@@ -160,12 +214,19 @@ export function createAccount({ storage, clock, backend, startEngine }: AccountO
   }
 
   backend.onSignInEnded(() => {
-    if (state.getState().signIn === 'valid') setSignIn('ended');
+    if (state.getState().signIn !== 'valid') return;
+    setSignIn('ended');
+    void settleSignOuts();
+  });
+  channel?.onAccountVersion?.((version) => {
+    // A repeat may be from before a change that was made here.
+    if (version?.displayName && version.displayName !== toldName) setName(version.displayName);
+    toldName = version?.displayName;
   });
   const remembered = recall(storage);
   if (remembered) open(remembered);
   // Tokens without an account are left by a sign-out that was cut short, or by an earlier install.
-  void (remembered ? reportSignOuts() : logOut());
+  void (remembered ? settleSignOuts() : logOut());
 
   return {
     state,
@@ -200,26 +261,19 @@ export function createAccount({ storage, clock, backend, startEngine }: AccountO
     rename: (displayName) =>
       submit(outcomeOf(renameSchema.safeParse({ displayName })), async (checked) => {
         const user = await backend.rename(checked.displayName);
-        if (user.id !== engine()?.user.id) return;
-        currentUser.setState(user, true);
-        setSignIn('valid');
+        if (user.id === engine()?.user.id) setName(user.displayName);
       }),
     changePassword: (form) =>
-      submit(outcomeOf(passwordChangeSchema.safeParse(form)), (change) =>
-        backend.changePassword(change),
-      ),
+      submit(outcomeOf(passwordChangeSchema.safeParse(form)), changePassword),
     async deleteAccount(password) {
       const deleting = engine();
-      if (deleting?.role === 'patient' && deleting.pump.state.getState().patch) {
-        return refused(PATCH_STILL_PAIRED);
-      }
+      if (!deleting) return refused('Sign in first.');
+      if (holdsPatch(deleting)) return refused(PATCH_STILL_PAIRED);
       return submit(outcomeOf(accountDeletionSchema.safeParse({ password })), async () => {
         // The server must first hear of a patch that was just removed.
-        await deleting?.sync.now();
-        await backend.deleteAccount(password);
-        attempt(() => remember(storage, undefined));
-        close();
-        if (deleting) attempt(() => eraseAccount(storage, deleting.user.id));
+        await deleting.sync.now();
+        await deleteOnServer(deleting.user.id, password);
+        erase(deleting.user.id);
         await logOut();
       });
     },

@@ -1,2 +1,3 @@
 export { createAccount } from './account';
+export { phoneKindOf } from './staying';
 export type * from './types';

@@ -26,13 +26,13 @@ export interface AccountState {
   engine?: PatientEngine | CaregiverEngine;
   /** `ended` shows sign-in over the running engine; `offline` is after "Continue offline". */
   signIn: 'none' | 'valid' | 'ended' | 'offline';
-  /** Why the signed-in account could not be opened at start-up, to show on the sign-in screen. */
+  /** Why the account could not be opened, or that it was deleted, to show on the sign-in screen. */
   problem?: string;
 }
 
 export interface Account {
   readonly state: Live<AccountState>;
-  /** The engine's user, with any change of name made since it started. */
+  /** The engine's user, with any change of name made since it started, on any phone. */
   readonly user: Live<User | undefined>;
   register(form: RegistrationForm): Promise<FormOutcome<undefined, keyof RegistrationForm>>;
   signIn(form: SignInForm): Promise<FormOutcome<undefined, keyof SignInForm>>;

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { CGM_SERVICE, METER_SERVICE, type Glucose } from '../../devices/glucose';
-import type { RealAccount } from '../../data';
+import type { DosingPhone, RealAccount } from '../../data';
 import type { Sync } from '../../data/sync';
 import {
   DONE,
@@ -29,13 +29,14 @@ const SIGNAL_NOISE_DB = 4;
 export interface PairingOptions {
   radio: Radio;
   realAccount: RealAccount;
+  dosingPhone: DosingPhone;
   sync: Pick<Sync, 'state'>;
   pump: Pick<Pump, 'pair'>;
   glucose: Pick<Glucose, 'pair'>;
 }
 
 export function createPairing(options: PairingOptions): Pairing & Service {
-  const { radio, realAccount, sync, pump, glucose } = options;
+  const { radio, realAccount, dosingPhone, sync, pump, glucose } = options;
   const state = createStore<PairingState>(() => ({
     radio: radio.state.getState(),
     scanning: false,
@@ -102,6 +103,9 @@ export function createPairing(options: PairingOptions): Pairing & Service {
         follow();
       };
     },
+
+    takesRole: ({ kind }) =>
+      kind !== 'meter' && ['viewer', 'former'].includes(dosingPhone.state.getState().role),
 
     async pair(device) {
       if (state.getState().pairing) return refuse('Another device is being paired. Wait for it.');

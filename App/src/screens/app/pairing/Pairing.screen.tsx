@@ -7,6 +7,7 @@ import type { RouteProps } from '@/navigation/routes';
 import { usePatient } from '@/stores/engine';
 import { BluetoothIntro } from './components/BluetoothIntro';
 import { GlucoseDeviceSection } from './components/GlucoseDeviceSection';
+import { OtherPhoneNotice } from './components/OtherPhoneNotice';
 import { PatchSection } from './components/PatchSection';
 import { RadioProblem } from './components/RadioProblem';
 import { useBasalSetUp } from './hooks/useBasalSetUp';
@@ -20,6 +21,7 @@ export function PairingScreen({ navigation }: RouteProps<'Pairing'>): ReactNode 
   const hasGlucoseDevice = useStore(glucose.state, (state) => Boolean(state.sensor ?? state.meter));
   const hasDevice = hasPatch || hasGlucoseDevice;
   const [isExplained, setExplained] = useState(hasDevice || radio !== 'closed');
+  const isFromSettings = navigation.getState().routes.some(({ name }) => name === 'Settings');
   const setUpBasal = useBasalSetUp();
   useScan(isExplained);
 
@@ -37,7 +39,7 @@ export function PairingScreen({ navigation }: RouteProps<'Pairing'>): ReactNode 
 
   return (
     <Screen
-      title="Pairing"
+      title={isFromSettings ? 'Devices' : 'Pairing'}
       footer={
         <>
           {!isExplained && <Button label="Find devices" onPress={() => setExplained(true)} />}
@@ -50,6 +52,7 @@ export function PairingScreen({ navigation }: RouteProps<'Pairing'>): ReactNode 
         </>
       }
     >
+      <OtherPhoneNotice />
       {!isExplained && <BluetoothIntro />}
       <RadioProblem />
       <PatchSection />

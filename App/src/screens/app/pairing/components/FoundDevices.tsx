@@ -4,6 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { useStore } from 'zustand';
 import { TintedIcon } from '@/components/Icon';
 import { ListRow, ListSection } from '@/components/List';
+import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
 import { Refusal } from '@/components/Refusal';
 import { Tappable } from '@/components/Tappable';
 import { Caption, Strong } from '@/components/Text';
@@ -59,11 +60,13 @@ export function FoundDevices({ kind, title = KINDS[kind].title }: FoundDevicesPr
   const { pairing } = usePatient();
   const state = useStore(pairing.state);
   const [failure, setFailure] = useState<string>();
+  const [asking, setAsking] = useState<FoundDevice>();
   const accent = useToneColor('accent');
   const devices = state.found.filter((device) => device.kind === kind);
   if (!state.scanning) return null;
 
   const pair = async (device: FoundDevice): Promise<void> => {
+    setAsking(undefined);
     setFailure(undefined);
     const outcome = await pairing.pair(device);
     if (!outcome.ok) setFailure(outcome.message);
@@ -84,7 +87,7 @@ export function FoundDevices({ kind, title = KINDS[kind].title }: FoundDevicesPr
             key={device.address}
             device={device}
             pairing={state.pairing}
-            onPress={() => void pair(device)}
+            onPress={() => (pairing.takesRole(device) ? setAsking(device) : void pair(device))}
           />
         ))}
         {devices.length === 0 && (
@@ -96,6 +99,15 @@ export function FoundDevices({ kind, title = KINDS[kind].title }: FoundDevicesPr
         )}
       </ListSection>
       <Refusal message={failure && `Not paired. ${failure}`} />
+      <ConfirmDialog
+        open={asking !== undefined}
+        title="Make this your dosing phone?"
+        message="Another phone is your dosing phone now. After pairing, caregivers see only this phone’s patch and sensor, so pair both here."
+        confirmLabel="Pair with this phone"
+        cancelLabel="Keep the other phone"
+        onConfirm={() => asking && void pair(asking)}
+        onCancel={() => setAsking(undefined)}
+      />
     </>
   );
 }

@@ -12,13 +12,13 @@ import { PairedDevice } from './PairedDevice';
 /** A meter is off between tests, which is no cause for concern. */
 const METER_OFF = { label: 'Paired', tone: 'muted' } as const;
 
-const AFTER_REMOVAL: Record<GlucoseDeviceKind, string> = {
-  sensor: 'Its readings and alarms stop, for you and your caregivers. Past readings are kept.',
-  meter: 'Its results no longer reach the app. Past readings are kept.',
-};
+const ALARMS_STOP =
+  'Its readings and alarms stop, for you and your caregivers. Past readings are kept.';
+const RESULTS_STOP = 'Its results no longer reach the app. Past readings are kept.';
 
 export function GlucoseDeviceSection({ kind }: { kind: GlucoseDeviceKind }): ReactNode {
-  const { glucose } = usePatient();
+  const { glucose, dosingPhone } = usePatient();
+  const isFormer = useStore(dosingPhone.state, ({ role }) => role === 'former');
   const device = useStore(glucose.state, (state) => state[kind]);
   // The old device stays paired, and alarming, until the new one has answered.
   const [replacedId, setReplacedId] = useState<string>();
@@ -73,7 +73,7 @@ export function GlucoseDeviceSection({ kind }: { kind: GlucoseDeviceKind }): Rea
         destructive
         open={asking}
         title={`Remove the ${kind}?`}
-        message={AFTER_REMOVAL[kind]}
+        message={kind === 'sensor' && !isFormer ? ALARMS_STOP : RESULTS_STOP}
         confirmLabel={`Remove ${kind}`}
         cancelLabel={`Keep ${kind}`}
         onConfirm={remove}

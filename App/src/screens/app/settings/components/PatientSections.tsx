@@ -36,9 +36,10 @@ function ScreenLockSwitch(): ReactNode {
 
 export function PatientSections(): ReactNode {
   const navigation = useNavigation();
-  const { settings, pump, glucose } = usePatient();
+  const { settings, pump, glucose, dosingPhone } = usePatient();
   const { therapy, glucoseUnit } = useStore(settings.state);
   const hasNoProgram = useStore(pump.state, (state) => !state.program && !state.patchElsewhere);
+  const isViewer = useStore(dosingPhone.state, ({ role }) => role === 'viewer');
   const patch = useStore(pump.state, (state) => state.patch !== undefined);
   const { sensor, meter } = useStore(glucose.state);
 
@@ -62,7 +63,7 @@ export function PatientSections(): ReactNode {
         <ListRow
           icon={CalendarClock}
           title="Basal programs"
-          detail={hasNoProgram ? 'None is running' : undefined}
+          detail={hasNoProgram && !isViewer ? 'None is running' : undefined}
           onPress={() => navigation.navigate('BasalPrograms')}
         />
         <ScreenLockSwitch />

@@ -1,3 +1,4 @@
+import { phoneKindOf } from '@companion/core';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
@@ -10,12 +11,14 @@ import { useAccount, useEngine } from '@/stores/engine';
 const CONSEQUENCES = {
   patient:
     'Your patch keeps delivering insulin, and this phone cannot stop it until you sign in again. Alarms stop, for your caregivers too.',
+  viewer: 'Your dosing phone carries on, and so do its alarms.',
   caregiver: 'This phone will get no more alarms, and forgets what was shared with it.',
 };
 
 export function SignOut(): ReactNode {
   const account = useAccount();
-  const { role, sync } = useEngine();
+  const engine = useEngine();
+  const { role, sync } = engine;
   const unsynced = useStore(sync.state, (state) => state.unsynced);
   const [asking, setAsking] = useState<{ refusal?: string }>();
 
@@ -30,7 +33,7 @@ export function SignOut(): ReactNode {
       <ConfirmDialog
         open={asking !== undefined}
         title="Sign out?"
-        message={CONSEQUENCES[role]}
+        message={CONSEQUENCES[phoneKindOf(engine)]}
         confirmLabel="Sign out"
         cancelLabel="Stay signed in"
         destructive
