@@ -10,6 +10,7 @@ export const LIMITS = {
   glucoseMgdl: { min: 20, max: 600 },
   targetMgdl: { min: 54, max: 250 },
   carbRatio: { min: 2, max: 150 },
+  ratioStretches: 4,
   sensitivity: { min: 10, max: 500 },
   actionHours: { min: 2, max: 8 },
   bolusU: { min: 0.05, max: 25 },

@@ -1,7 +1,7 @@
 import { toIso } from './time';
 import { settingsFieldSchema, type SettingsBody, type SettingsField } from './wire';
 
-export const SETTINGS_FIELDS = settingsFieldSchema.options;
+const SETTINGS_FIELDS = settingsFieldSchema.options;
 
 export function fieldChangedMs(settings: SettingsBody, field: SettingsField): number {
   return Date.parse(settings.fieldsUpdatedAt?.[field] ?? settings.updatedAt);

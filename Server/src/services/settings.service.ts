@@ -7,6 +7,7 @@ import {
   toIso,
   type SettingsBody,
 } from '@companion/core';
+import { isDeepStrictEqual } from 'node:util';
 import { eq } from 'drizzle-orm';
 import { changeTimeMs } from '../config/timing.config';
 import { refusal } from '../middleware/errors';
@@ -27,16 +28,18 @@ function toBody([row]: (typeof users.$inferSelect)[]): SettingsBody {
   };
 }
 
-function checkFields(caller: Caller, sent: Partial<SettingsBody>): void {
+function checkFields(caller: Caller, sent: Partial<SettingsBody>, held: SettingsBody): void {
   const names = Object.keys(therapyFields);
   if (!names.some((name) => name in sent)) {
     if (!sent.glucoseUnit) throw refusal(400, 'Send the therapy fields, glucoseUnit or both.');
     return;
   }
   if (caller.role !== 'patient') throw refusal(403, 'Only a patient has therapy settings.');
-  const missing = names.find((name) => !(name in sent));
+  const seven = names.filter((name) => name !== 'carbRatioByTime');
+  const therapy = seven.some((name) => name in sent) ? sent : held;
+  const missing = seven.find((name) => !(name in therapy));
   if (missing) throw refusal(400, `${missing}: Send all seven therapy fields, or none.`);
-  const { error } = therapySettingsSchema.safeParse(sent);
+  const { error } = therapySettingsSchema.safeParse(therapy);
   if (error) throw refusal(400, describeIssue(error));
 }
 
@@ -51,7 +54,7 @@ function withChangeTimes(sent: Partial<SettingsBody>, held: SettingsBody): Setti
     if (own && Date.parse(own) !== heldMs) return [sent[field], changeTimeMs(own, heldMs)];
     return [
       sent[field],
-      sent[field] === held[field] ? heldMs : changeTimeMs(sent.updatedAt, heldMs),
+      isDeepStrictEqual(sent[field], held[field]) ? heldMs : changeTimeMs(sent.updatedAt, heldMs),
     ];
   });
 }
@@ -66,10 +69,10 @@ export function saveSettings(
   caller: Caller,
   sent: Partial<SettingsBody>,
 ): Promise<SettingsBody> {
-  checkFields(caller, sent);
   const own = eq(users.id, caller.userId);
   return database.transaction(async (tx) => {
     const held = toBody(await tx.select().from(users).where(own).for('no key update'));
+    checkFields(caller, sent, held);
     const next = mergeSettings(withChangeTimes(sent, held), held);
     // A client that knows only `updatedAt` must never see it go back, or fall short of its own.
     const heldMs = Date.parse(held.updatedAt);

@@ -1,5 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import {
+  dateIso,
+  dateMs,
   DONE,
   fieldChangedMs,
   formatUnits,
@@ -17,20 +19,28 @@ import { attempt, isSame, NOT_SAVED, type RecordStore } from '../store';
 import type { Unlock } from '../unlock';
 import { storedSettingsSchema, type StoredSettings } from './stored-settings';
 import { describeChanges, parseTherapy, showTherapy } from './therapy-form';
-import type { Settings, SettingsState, TherapyField, TherapyForm, TherapyOutcome } from './types';
+import type { Settings, SettingsState, TherapyForm, TherapyOutcome } from './types';
 
 interface SettingsOptions {
   user: User;
   clock: Clock;
   records: RecordStore;
   unlock?: Unlock;
-  /** The highest rate that the active program or a running temp basal delivers. */
+  /** The highest rate that the active program or a running temp basal delivers, on whichever phone. */
   highestRateInForceUph?: () => number;
 }
 
 const KEPT_ANNOUNCEMENTS = 20;
 
 const notSaved = (form: string): TherapyOutcome => ({ ok: false, errors: { form } });
+
+function changedFields<T extends object>(was: T | undefined, now: T): (keyof T)[] {
+  return (Object.keys(now) as (keyof T)[]).filter((field) => !isSame(was?.[field], now[field]));
+}
+
+function only<T>(fields: (keyof T)[], values: T | undefined): Partial<T> {
+  return Object.fromEntries(fields.map((field) => [field, values?.[field]])) as Partial<T>;
+}
 
 function stateOf({ settings, changedElsewhere }: StoredSettings): SettingsState {
   const therapy = therapySettingsSchema.safeParse(settings).data;
@@ -42,7 +52,7 @@ function edited(settings: SettingsBody, edit: Partial<SettingsBody>, nowMs: numb
   return settingsFrom((field) => {
     const value = edit[field] ?? settings[field];
     const heldMs = fieldChangedMs(settings, field);
-    return [value, value === settings[field] ? heldMs : Math.max(nowMs, heldMs + 1)];
+    return [value, isSame(value, settings[field]) ? heldMs : Math.max(nowMs, heldMs + 1)];
   });
 }
 
@@ -76,7 +86,7 @@ export function createSettings(options: SettingsOptions): Settings {
 
   function save(edit: Partial<SettingsBody>): boolean {
     if (isSame({ ...stored.settings, ...edit }, stored.settings)) return true;
-    const settings = edited(stored.settings, edit, clock.wallMs());
+    const settings = edited(stored.settings, edit, dateMs(clock));
     const next = { ...stored, settings, known: true, unsent: true };
     if (!slot.tryWrite(next)) return false;
     publish(next);
@@ -92,24 +102,29 @@ export function createSettings(options: SettingsOptions): Settings {
 
   function checkTherapy(form: TherapyForm, opened: TherapyForm | undefined): TherapyOutcome {
     const { therapy, glucoseUnit } = state.getState();
-    const current = showTherapy(therapy, glucoseUnit);
-    for (const field of Object.keys(form) as TherapyField[]) {
-      if (form[field] !== opened?.[field]) current[field] = form[field];
-    }
+    const current = {
+      ...showTherapy(therapy, glucoseUnit),
+      ...only(changedFields(opened, form), form),
+    };
     const parsed = parseTherapy(current, therapy, glucoseUnit);
     const maxBasal = parsed.ok && maxBasalProblem(parsed.value.maxBasal);
     return maxBasal ? { ok: false, errors: { maxBasal } } : parsed;
   }
 
   /** For History. The settings stand even if this record cannot be saved. */
-  function recordChange(was: TherapySettings | undefined, now: TherapySettings): void {
-    const changed = (Object.keys(now) as TherapyField[]).filter((key) => was?.[key] !== now[key]);
-    const only = (therapy: Partial<TherapySettings> = {}): Partial<TherapySettings> =>
-      Object.fromEntries(changed.map((field) => [field, therapy[field]]));
+  function recordChange(
+    was: Partial<TherapySettings> | undefined,
+    now: Partial<TherapySettings>,
+  ): void {
+    const changed = changedFields(was, now);
     if (changed.length === 0) return;
     const savedMs = Math.max(...changed.map((field) => fieldChangedMs(stored.settings, field)));
     const id = `settings:${savedMs}:${changed[0]}`;
-    const data = { changedAt: toIso(clock.wallMs()), before: only(was), after: only(now) };
+    const data = {
+      changedAt: dateIso(clock),
+      before: only(changed, was),
+      after: only(changed, now),
+    };
     attempt(() => records.put('therapyChange', id, { kind: 'settings', ...data }));
   }
 
@@ -139,6 +154,8 @@ export function createSettings(options: SettingsOptions): Settings {
     if (isSame(next, stored)) return;
     slot.write(next);
     publish(next);
+    // History must not end on a maximum that never held.
+    if (tooLow) recordChange({ maxBasal: standing.maxBasal }, { maxBasal: settings.maxBasal });
   }
 
   return {

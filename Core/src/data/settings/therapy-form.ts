@@ -1,7 +1,7 @@
 import {
-  accept,
   formatAmount,
   formatGlucose,
+  formatHours,
   formatSensitivity,
   formatUnits,
   LIMITS,
@@ -11,13 +11,14 @@ import {
   parseSensitivity,
   parseWithin,
   therapySettingsSchema,
-  type FormOutcome,
   type GlucoseUnit,
   type Outcome,
   type Range,
+  type RatioStretch,
   type TherapySettings,
 } from '../../model';
-import type { TherapyField, TherapyForm } from './types';
+import { isSame } from '../store';
+import type { TherapyField, TherapyForm, TherapyOutcome } from './types';
 
 interface Field {
   label: string;
@@ -74,59 +75,89 @@ export function therapyLabel(
 
 export function showTherapy(therapy: TherapySettings | undefined, unit: GlucoseUnit): TherapyForm {
   const texts = NAMES.map((name) => [name, therapy ? FIELDS[name].show(therapy[name], unit) : '']);
-  return Object.fromEntries(texts) as TherapyForm;
+  const carbRatioByTime = (therapy?.carbRatioByTime ?? []).map((stretch) => ({
+    ...stretch,
+    carbRatio: formatAmount(stretch.carbRatio),
+  }));
+  return { ...Object.fromEntries(texts), carbRatioByTime } as TherapyForm;
 }
 
-/** A field that still shows the stored value keeps it, since showing it may have rounded it. */
 export function parseTherapy(
   form: TherapyForm,
   stored: TherapySettings | undefined,
   unit: GlucoseUnit,
-): FormOutcome<TherapySettings, TherapyField> {
-  const values: Partial<TherapySettings> = {};
-  const errors: Partial<TherapyForm> = {};
-  for (const name of NAMES) {
-    const typed = parseNumber(form[name]);
-    const isUntouched =
-      stored && typed.ok && typed.value === Number(FIELDS[name].show(stored[name], unit));
-    const parsed = isUntouched ? accept(stored[name]) : FIELDS[name].parse(form[name], unit);
-    if (parsed.ok) values[name] = parsed.value;
-    else errors[name] = parsed.message;
+): TherapyOutcome {
+  const errors: Record<string, string> = {};
+
+  /** A field that still shows the stored value keeps it, since showing it may have rounded it. */
+  function read(name: string, field: Field, text: string, held?: number): number | undefined {
+    const typed = parseNumber(text);
+    if (held !== undefined && typed.ok && typed.value === Number(field.show(held, unit)))
+      return held;
+    const parsed = field.parse(text, unit);
+    if (!parsed.ok) errors[name] = parsed.message;
+    return parsed.ok ? parsed.value : undefined;
   }
-  const whole = therapySettingsSchema.safeParse(values);
+
+  const values = NAMES.map((name) => [name, read(name, FIELDS[name], form[name], stored?.[name])]);
+  const held = stored?.carbRatioByTime;
+  const stretches = form.carbRatioByTime?.map((stretch, index) => {
+    const was = held?.find(({ startMinute }) => startMinute === stretch.startMinute)?.carbRatio;
+    return {
+      ...stretch,
+      carbRatio: read(`stretch${index}`, FIELDS.carbRatio, stretch.carbRatio, was),
+    };
+  });
+  const whole = therapySettingsSchema.safeParse({
+    ...Object.fromEntries(values),
+    // A list that was never set stays unset, or it would undo stretches that are yet to sync here.
+    ...((held || stretches?.length) && { carbRatioByTime: stretches ?? held }),
+  });
   if (whole.success) return { ok: true, value: whole.data };
-  for (const issue of whole.error.issues) errors[issue.path[0] as TherapyField] ??= issue.message;
+  for (const { path, message } of whole.error.issues) {
+    const [name, index] = path.map(String);
+    const inList = index === undefined ? 'form' : `stretch${index}`;
+    errors[NAMES.find((one) => one === name) ?? inList] ??= message;
+  }
   return { ok: false, errors };
 }
 
-/** One setting's change, as text. `from` is absent when it was first entered. */
+/** One setting's change, as text. `from` is absent when it was first entered, and `to` has the unit. */
 export interface TherapyFieldChange {
-  name: TherapyField;
   label: string;
   from?: string;
   to: string;
-  unit: string;
 }
 
-/** The fields of `after` that differ from `before`, in the form's order. */
+function showStretches(stretches: RatioStretch[]): string {
+  const shown = stretches.map((one) => `${formatAmount(one.carbRatio)} g/U at ${formatHours(one)}`);
+  return shown.join(', ') || 'none';
+}
+
+/** The fields of `after` that differ from `before`. */
 export function listChanges(
   before: Partial<TherapySettings>,
   after: Partial<TherapySettings>,
   unit: GlucoseUnit,
 ): TherapyFieldChange[] {
-  return NAMES.flatMap((name) => {
+  const changes = NAMES.flatMap((name) => {
     const [from, to] = [before[name], after[name]];
     if (to === undefined || to === from) return [];
-    const { show } = FIELDS[name];
+    const { show, label } = FIELDS[name];
     // 75 and 76 mg/dL are both 4.2 mmol/L, so such a change is given in mg/dL.
     const shownIn = from !== undefined && show(from, unit) === show(to, unit) ? 'mg/dL' : unit;
     return {
-      name,
-      ...therapyLabel(name, shownIn),
+      label,
       from: from === undefined ? undefined : show(from, shownIn),
-      to: show(to, shownIn),
+      to: `${show(to, shownIn)} ${therapyLabel(name, shownIn).unit}`,
     };
   });
+  const [from = [], to = from] = [before.carbRatioByTime, after.carbRatioByTime];
+  if (isSame(from, to)) return changes;
+  return [
+    ...changes,
+    { label: 'Carb ratio by time of day', from: showStretches(from), to: showStretches(to) },
+  ];
 }
 
 export function describeChanges(
@@ -135,6 +166,6 @@ export function describeChanges(
   unit: GlucoseUnit,
 ): string[] {
   return listChanges(before, after, unit).map(
-    (change) => `${change.label} changed from ${change.from} to ${change.to} ${change.unit}.`,
+    ({ label, from, to }) => `${label} changed from ${from} to ${to}.`,
   );
 }

@@ -1,6 +1,7 @@
 import type {
   FormOutcome,
   GlucoseUnit,
+  Hours,
   Live,
   Outcome,
   SettingsBody,
@@ -15,12 +16,20 @@ export interface SettingsState {
   changedElsewhere: string[];
 }
 
-export type TherapyField = keyof TherapySettings;
+/** The settings that are one number each. */
+export type TherapyField = Exclude<keyof TherapySettings, 'carbRatioByTime'>;
+
+export interface StretchForm extends Hours {
+  carbRatio: string;
+}
 
 /** The text of each field, with glucose values in the user's unit. */
-export type TherapyForm = Record<TherapyField, string>;
+export interface TherapyForm extends Record<TherapyField, string> {
+  /** If absent, the stored stretches stay. */
+  carbRatioByTime?: StretchForm[];
+}
 
-export type TherapyOutcome = FormOutcome<TherapySettings, TherapyField>;
+export type TherapyOutcome = FormOutcome<TherapySettings, TherapyField | `stretch${number}`>;
 
 export interface Settings {
   readonly state: Live<SettingsState>;

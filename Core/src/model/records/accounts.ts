@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
+import { carbRatioByTimeSchema } from './carb-ratio';
 import { idSchema, nameSchema, numberWithin, timeSchema } from './fields';
 
 export const roleSchema = z.enum(['patient', 'caregiver']);
@@ -29,6 +30,7 @@ export const therapyFields = {
   targetLow: numberWithin(LIMITS.targetMgdl).int(),
   targetHigh: numberWithin(LIMITS.targetMgdl).int(),
   carbRatio: numberWithin(LIMITS.carbRatio),
+  carbRatioByTime: carbRatioByTimeSchema.optional(),
   sensitivity: numberWithin(LIMITS.sensitivity),
   actionHours: numberWithin(LIMITS.actionHours),
   maxBolus: numberWithin(LIMITS.bolusU),

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { glucoseUnitSchema } from './accounts';
+import { hoursSchema } from './carb-ratio';
 
 /**
  * The terms of a suggestion, and the figures that it was worked out from. Those are the figures
@@ -15,6 +16,8 @@ export const calculationSchema = z.object({
   /** The part of `activeU` that a removed patch may or may not have given. */
   unconfirmedU: z.number().optional(),
   carbRatio: z.number(),
+  /** The hours of the patch's day for which that ratio held. Absent if it held all day. */
+  carbRatioHours: hoursSchema.optional(),
   sensitivity: z.number(),
   targetHigh: z.number(),
   /** The bolus's own `glucoseMgdl` where absent. */

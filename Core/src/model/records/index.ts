@@ -3,6 +3,7 @@ export * from './alarm';
 export * from './basal';
 export * from './bolus';
 export * from './calculation';
+export * from './carb-ratio';
 export * from './device';
 export * from './fields';
 export * from './glucose';
