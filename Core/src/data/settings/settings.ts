@@ -26,8 +26,10 @@ interface SettingsOptions {
   clock: Clock;
   records: RecordStore;
   unlock?: Unlock;
-  /** The highest rate that the active program or a running temp basal delivers, on whichever phone. */
+  /** The highest rate that this phone's patch delivers, by its program or a temp basal. */
   highestRateInForceUph?: () => number;
+  /** The same by the dosing phone's status. It may be out of date, so it undoes nobody's change. */
+  publishedRateUph?: () => number;
 }
 
 const KEPT_ANNOUNCEMENTS = 20;
@@ -69,7 +71,7 @@ function describeArrival(before: StoredSettings, after: StoredSettings): string[
 }
 
 export function createSettings(options: SettingsOptions): Settings {
-  const { user, clock, records, unlock, highestRateInForceUph } = options;
+  const { user, clock, records, unlock, highestRateInForceUph, publishedRateUph } = options;
   const slot = records.slot('settings', storedSettingsSchema);
   let stored = slot.read() ?? {
     settings: { glucoseUnit: user.glucoseUnit, updatedAt: toIso(0) },
@@ -93,9 +95,9 @@ export function createSettings(options: SettingsOptions): Settings {
     return true;
   }
 
-  function maxBasalProblem(maxBasal: number | undefined): string | undefined {
+  function maxBasalProblem(maxBasal: number | undefined, elsewhereUph = 0): string | undefined {
     if (maxBasal === undefined || maxBasal === stored.settings.maxBasal) return undefined;
-    const inForceUph = highestRateInForceUph?.() ?? 0;
+    const inForceUph = Math.max(highestRateInForceUph?.() ?? 0, elsewhereUph);
     if (maxBasal >= inForceUph) return undefined;
     return `A basal rate of ${formatUnits(inForceUph)} U/h is in force. Lower that first.`;
   }
@@ -107,7 +109,7 @@ export function createSettings(options: SettingsOptions): Settings {
       ...only(changedFields(opened, form), form),
     };
     const parsed = parseTherapy(current, therapy, glucoseUnit);
-    const maxBasal = parsed.ok && maxBasalProblem(parsed.value.maxBasal);
+    const maxBasal = parsed.ok && maxBasalProblem(parsed.value.maxBasal, publishedRateUph?.());
     return maxBasal ? { ok: false, errors: { maxBasal } } : parsed;
   }
 

@@ -122,11 +122,13 @@ export function parseTherapy(
   return { ok: false, errors };
 }
 
-/** One setting's change, as text. `from` is absent when it was first entered, and `to` has the unit. */
+/** One setting's change, as text. `from` is absent when it was first entered. */
 export interface TherapyFieldChange {
   label: string;
   from?: string;
   to: string;
+  /** Empty where `to` names its own. */
+  unit: string;
 }
 
 function showStretches(stretches: RatioStretch[]): string {
@@ -143,20 +145,25 @@ export function listChanges(
   const changes = NAMES.flatMap((name) => {
     const [from, to] = [before[name], after[name]];
     if (to === undefined || to === from) return [];
-    const { show, label } = FIELDS[name];
+    const { show } = FIELDS[name];
     // 75 and 76 mg/dL are both 4.2 mmol/L, so such a change is given in mg/dL.
     const shownIn = from !== undefined && show(from, unit) === show(to, unit) ? 'mg/dL' : unit;
     return {
-      label,
+      ...therapyLabel(name, shownIn),
       from: from === undefined ? undefined : show(from, shownIn),
-      to: `${show(to, shownIn)} ${therapyLabel(name, shownIn).unit}`,
+      to: show(to, shownIn),
     };
   });
   const [from = [], to = from] = [before.carbRatioByTime, after.carbRatioByTime];
   if (isSame(from, to)) return changes;
   return [
     ...changes,
-    { label: 'Carb ratio by time of day', from: showStretches(from), to: showStretches(to) },
+    {
+      label: 'Carb ratio by time of day',
+      from: showStretches(from),
+      to: showStretches(to),
+      unit: '',
+    },
   ];
 }
 
@@ -166,6 +173,7 @@ export function describeChanges(
   unit: GlucoseUnit,
 ): string[] {
   return listChanges(before, after, unit).map(
-    ({ label, from, to }) => `${label} changed from ${from} to ${to}.`,
+    (change) =>
+      `${change.label} changed from ${change.from} to ${change.to} ${change.unit}`.trim() + '.',
   );
 }

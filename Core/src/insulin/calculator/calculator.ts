@@ -1,54 +1,42 @@
 import type { Unlock } from '../../data';
 import type { Settings } from '../../data/settings';
-import type { RecordStore } from '../../data/store';
 import { READING_FRESH_MS, type Glucose } from '../../devices/glucose';
 import {
-  elapsedSince,
-  formatGlucose,
   formatUnits,
   isBlank,
   LIMITS,
-  momentNow,
+  MINUTE_MS,
   parseInsulin,
   parseNumber,
   PULSES_PER_U,
   refuse,
   singleFlight,
   toUnits,
-  type Clock,
   type FormOutcome,
   type GlucoseUnit,
-  type Moment,
   type Outcome,
-  type Random,
   type Refusal,
 } from '../../model';
-import { refusal, type PumpCore } from '../pump';
-import { createDraft, type TypedGlucose } from './draft';
+import { refusal } from '../pump';
+import { createDraft } from './draft';
 import { chooseGlucose } from './glucose-choice';
-import { createMeals } from './meal';
+import { createMeals, type MealsOptions } from './meal';
 import { makeProposal, secondConfirmation } from './proposal';
 import { whyOutdated, type Basis } from './recheck';
 import type { BolusForm, Calculator, Review } from './types';
 import { describeOutdated, REFUSALS, type OutdatedReason } from './wording';
 
-export interface CalculatorOptions {
-  clock: Clock;
-  random: Random;
-  records: RecordStore;
+export interface CalculatorOptions extends MealsOptions {
   settings: Pick<Settings, 'state'>;
   unlock: Pick<Unlock, 'state' | 'ask'>;
-  glucose: Pick<Glucose, 'recent'>;
-  pump: PumpCore;
+  glucose: Pick<Glucose, 'recent' | 'enterManual'>;
 }
 
 /** What the calculator remembers of a review that it gave out. */
 interface IssuedReview {
   form: BolusForm;
   basis: Basis;
-  at: Moment;
-  /** What was logged for the meal that is tried again. */
-  loggedCarbsG?: number;
+  bootMs: number;
   /** Shows one prompt, however often it is called meanwhile. */
   askToUnlock: () => Promise<Outcome>;
   /** Once set, the review is spent. */
@@ -59,8 +47,6 @@ export function createCalculator(options: CalculatorOptions): Calculator {
   const { clock, settings, unlock, glucose, pump } = options;
   const meals = createMeals(options);
   const issued = new WeakMap<Review, IssuedReview>();
-  /** When the glucose of the last bolus was typed, for "Try again". */
-  let lastTyped: { bolusId: string; at: Moment } | undefined;
 
   const unit = (): GlucoseUnit => settings.state.getState().glucoseUnit;
 
@@ -70,7 +56,9 @@ export function createCalculator(options: CalculatorOptions): Calculator {
     const inputs = {
       therapy,
       unit: unit(),
-      glucose: chooseGlucose(glucose.recent()),
+      minuteOfDay: Math.floor(pump.timeOfDayMs() / MINUTE_MS),
+      meal: meals.find(form.mealId),
+      glucose: chooseGlucose(glucose.recent(), form.glucoseFrom),
       doses: pump.doses(),
       historyIncomplete: pump.isHistoryIncomplete(),
       doseAgeUnsure: pump.doseAgeQuestion() !== undefined,
@@ -90,15 +78,22 @@ export function createCalculator(options: CalculatorOptions): Calculator {
     return pump.doseRefusal(checkedU) ?? dose;
   }
 
-  function recheck({ form, basis, at, loggedCarbsG }: IssuedReview): OutdatedReason | undefined {
-    const { glucoseTyped } = basis.proposal.calculation;
+  function typedAgeMs({ glucoseTypedBootMs = clock.bootMs() }: BolusForm): number {
+    return clock.bootMs() - glucoseTypedBootMs;
+  }
+
+  /** It becomes a reading. The patient has seen it, so its alarm starts answered here (C6). */
+  function keepTypedGlucose(form: BolusForm): void {
+    const text = form.glucose ?? '';
+    if (!isBlank(text)) glucose.enterManual(text, { ageMs: typedAgeMs(form), answered: true });
+  }
+
+  function recheck({ form, basis, bootMs }: IssuedReview): OutdatedReason | undefined {
     const now = calculate(form);
     if (!now.ok) return 'settingsChanged';
-    if (meals.carbsOf(form.retryOf) !== loggedCarbsG) return 'mealChanged';
-    const isTooOld =
-      glucoseTyped && elapsedSince(clock, form.glucoseTypedAt ?? at) > READING_FRESH_MS;
+    const isTooOld = basis.proposal.calculation.glucoseTyped && typedAgeMs(form) > READING_FRESH_MS;
     return (
-      whyOutdated(basis, now.value, elapsedSince(clock, at)) ??
+      whyOutdated(basis, now.value, clock.bootMs() - bootMs) ??
       (isTooOld ? 'typedGlucoseTooOld' : undefined)
     );
   }
@@ -107,12 +102,12 @@ export function createCalculator(options: CalculatorOptions): Calculator {
     const outdated = recheck(known);
     if (outdated) return refuse(describeOutdated(outdated));
     const { carbsG, glucoseMgdl, suggestedU, calculation } = proposal;
-    const meal = carbsG ? meals.entryFor(carbsG, known.form.retryOf) : undefined;
+    const meal = carbsG ? meals.entryFor(carbsG, known.form.mealId) : undefined;
     const sent = pump.gate.bolus(
       { carbsG, glucoseMgdl, suggestedU, calculation, requestedU: doseU, carbEntryId: meal?.id },
       meal?.changed,
     );
-    if (sent.ok) lastTyped = { bolusId: sent.value, at: known.form.glucoseTypedAt ?? known.at };
+    if (sent.ok) keepTypedGlucose(known.form);
     return sent;
   }
 
@@ -123,23 +118,14 @@ export function createCalculator(options: CalculatorOptions): Calculator {
     return isConfirmed ? known : refuse(REFUSALS.notConfirmedTwice);
   }
 
-  function glucoseTypedFor(bolusId: string): TypedGlucose | undefined {
-    const { bolus } = pump.state.getState().boluses.find(({ id }) => id === bolusId) ?? {};
-    if (!bolus?.calculation?.glucoseTyped || bolus.glucoseMgdl === undefined) return undefined;
-    const at = lastTyped?.bolusId === bolusId ? lastTyped.at : undefined;
-    return { text: formatGlucose(bolus.glucoseMgdl, unit()), unit: unit(), at };
-  }
-
   const calculator: Calculator = {
-    canRetry: meals.canRetry,
+    canRetry: (bolusId) => meals.toRetry(bolusId) !== undefined,
+    lastMeal: meals.last,
     block: () => pump.block(),
 
-    openDraft(bolusId) {
-      const retry =
-        bolusId !== undefined && meals.canRetry(bolusId)
-          ? { bolusId, glucose: glucoseTypedFor(bolusId) }
-          : undefined;
-      return createDraft({ clock, calculator, meals, pump, unit, retry });
+    openDraft(retryOf) {
+      const takenMealId = meals.toRetry(retryOf)?.carbEntryId;
+      return createDraft({ clock, calculator, meals, pump, unit, keepTypedGlucose, takenMealId });
     },
 
     propose(form) {
@@ -159,10 +145,9 @@ export function createCalculator(options: CalculatorOptions): Calculator {
       const doseU = dose.value;
       const review = { proposal, doseU, secondConfirmation: secondConfirmation(proposal, doseU) };
       issued.set(review, {
-        form: { ...form },
+        form: { ...form, glucoseTypedBootMs: form.glucoseTypedBootMs ?? clock.bootMs() },
         basis: basis.value,
-        at: momentNow(clock),
-        loggedCarbsG: meals.carbsOf(form.retryOf),
+        bootMs: clock.bootMs(),
         askToUnlock: singleFlight(() => unlock.ask(`Deliver ${formatUnits(doseU)} U of insulin`)),
       });
       return { ok: true, value: Object.freeze(review) };

@@ -1,79 +1,107 @@
 import { createStore } from 'zustand/vanilla';
 import { READING_FRESH_MS } from '../../devices/glucose';
 import {
-  elapsedSince,
+  accept,
+  createTimer,
   formatAmount,
-  formatGlucose,
   formatUnits,
   isBlank,
-  momentNow,
   parseCarbs,
+  refuse,
   type Clock,
   type FormOutcome,
   type GlucoseUnit,
-  type Moment,
 } from '../../model';
-import type { PumpCore } from '../pump';
 import type { Meals } from './meal';
-import type { BolusDraft, BolusForm, BolusNotice, Calculator, DraftView, Proposal } from './types';
+import { parseFields } from './proposal';
+import type {
+  BolusDraft,
+  BolusForm,
+  BolusNotice,
+  Calculator,
+  DraftView,
+  GlucoseOrigin,
+  Proposal,
+} from './types';
+import type { PumpCore } from '../pump';
 import { NOTICES, REFUSALS } from './wording';
 
-export interface TypedGlucose {
+/** Typing 230 passes through 23. The notices wait for this pause, so that no low flashes up. */
+const TYPING_PAUSE_MS = 500;
+
+interface TypedGlucose {
   text: string;
   unit: GlucoseUnit;
-  /** Absent when it was typed before the app last started, which makes it too old to use. */
-  at?: Moment;
+  bootMs: number;
 }
 
 /** What the patient has done in the form. A field that is absent is filled in for them. */
-interface Typed {
+interface Typed extends Pick<DraftView, 'confirming'> {
   carbs?: string;
   glucose?: TypedGlucose;
+  /** `glucose` as it was at the last pause in typing. */
+  settledGlucose?: TypedGlucose;
+  glucoseFrom?: GlucoseOrigin;
   dose?: string;
   doseAgeDenied?: boolean;
-  /** The answer holds for that bolus only. */
-  sameMeal?: { bolusId: string; answer: boolean };
+  takenMealId?: string;
+  /** The answer holds for that meal only. */
+  sameMeal?: { mealId: string; answer: boolean };
 }
 
 interface DraftOptions {
   clock: Clock;
-  calculator: Pick<Calculator, 'propose' | 'review'>;
+  calculator: Pick<Calculator, 'propose' | 'review' | 'unlockAndSend'>;
   meals: Meals;
   pump: Pick<PumpCore, 'doseAgeQuestion' | 'confirmDoseAge'>;
   unit: () => GlucoseUnit;
-  /** The failed bolus that is tried again, and the glucose that was typed for it. */
-  retry?: { bolusId: string; glucose?: TypedGlucose };
+  keepTypedGlucose: (form: BolusForm) => void;
+  takenMealId?: string;
 }
 
 export function createDraft(options: DraftOptions): BolusDraft {
-  const { clock, calculator, meals, pump, unit, retry } = options;
-  const state = createStore<Typed>(() => ({ glucose: retry?.glucose }));
-  let savedCarbs: FormOutcome<string, 'carbs'> | undefined;
+  const { clock, calculator, meals, pump, unit, keepTypedGlucose, takenMealId } = options;
+  const state = createStore<Typed>(() => ({ takenMealId }));
+  const pause = createTimer(clock, () =>
+    state.setState({ settledGlucose: state.getState().glucose }),
+  );
+  let savedCarbs: FormOutcome<string, 'carbs' | 'glucose'> | undefined;
 
-  /** Why the typed glucose no longer counts. A field that was emptied stays empty. */
-  function whyCleared(): string | undefined {
-    const { glucose } = state.getState();
+  /** Why a typed glucose no longer counts. A field that was emptied stays empty. */
+  function whyCleared(glucose: TypedGlucose | undefined): string | undefined {
     if (!glucose || isBlank(glucose.text)) return undefined;
     if (glucose.unit !== unit()) return NOTICES.typedGlucoseInOtherUnit;
-    const isFresh = glucose.at && elapsedSince(clock, glucose.at) <= READING_FRESH_MS;
-    return isFresh ? undefined : NOTICES.typedGlucoseTooOld;
+    return clock.bootMs() - glucose.bootMs > READING_FRESH_MS
+      ? NOTICES.typedGlucoseTooOld
+      : undefined;
   }
 
-  function read(): { form: BolusForm; sameMeal: DraftView['sameMeal'] } {
-    const typed = state.getState();
-    const retriedG = meals.carbsOf(retry?.bolusId);
-    const carbs = typed.carbs ?? (retriedG === undefined ? '' : formatAmount(retriedG));
-    const glucose = whyCleared() ? undefined : typed.glucose;
-    const form = { carbs, glucose: glucose?.text, glucoseTypedAt: glucose?.at };
+  const textOf = (glucose: TypedGlucose | undefined): string | undefined =>
+    whyCleared(glucose) ? undefined : glucose?.text;
 
+  /** An answer outlasts the 30 minutes in which its meal is asked about. */
+  function askSameMeal(carbs: string): DraftView['sameMeal'] {
+    const { mealId, answer } = state.getState().sameMeal ?? {};
     const grams = parseCarbs(carbs);
-    const earlier = !retry && grams.ok && meals.findUnfinished(grams.value);
-    if (!earlier) return { form: { ...form, retryOf: retry?.bolusId }, sameMeal: undefined };
-    const answer = typed.sameMeal?.bolusId === earlier.bolusId ? typed.sameMeal.answer : undefined;
-    return {
-      form: { ...form, retryOf: answer ? earlier.bolusId : undefined },
-      sameMeal: { carbsG: grams.value, ageMs: earlier.ageMs, answer },
+    if (!grams.ok) return undefined;
+    const meal = [...meals.recent(), meals.find(mealId)].find((one) => one?.grams === grams.value);
+    return meal && { meal, answer: meal.id === mealId ? answer : undefined };
+  }
+
+  function read(): { form: BolusForm } & Pick<DraftView, 'takenMeal' | 'sameMeal'> {
+    const typed = state.getState();
+    const takenMeal = meals.find(typed.takenMealId);
+    const carbs = typed.carbs ?? (takenMeal ? formatAmount(takenMeal.grams) : '');
+    const sameMeal = takenMeal ? undefined : askSameMeal(carbs);
+    const form = {
+      carbs,
+      glucose: textOf(typed.glucose),
+      glucoseTypedBootMs: typed.glucose?.bootMs,
+      glucoseFrom: typed.glucoseFrom,
+      // Until the patient says that it is more food, no second dose is filled in for one meal.
+      mealId: takenMeal?.id ?? (sameMeal?.answer === false ? undefined : sameMeal?.meal.id),
     };
+    return { form, takenMeal, sameMeal };
   }
 
   function propose(form: BolusForm): Proposal | undefined {
@@ -86,51 +114,57 @@ export function createDraft(options: DraftOptions): BolusDraft {
     return state.getState().dose ?? (filledU === undefined ? '' : formatUnits(filledU));
   }
 
-  function usableReading({ glucose }: BolusForm): DraftView['reading'] {
-    const { glucoseMgdl, glucoseAgeMs: ageMs, glucoseTrend: trend } = propose({ carbs: '' }) ?? {};
-    if (glucoseMgdl === undefined || ageMs === undefined) return undefined;
-    return { text: formatGlucose(glucoseMgdl, unit()), ageMs, trend, used: glucose === undefined };
-  }
-
   /** While a field cannot be read, a low and the other warnings must still show. */
-  function noticesWithout({ glucose }: BolusForm): BolusNotice[] {
-    const proposal = propose({ carbs: '', glucose }) ?? propose({ carbs: '', glucose: '' });
+  function noticesFor(form: BolusForm): BolusNotice[] {
+    const settled = { ...form, glucose: textOf(state.getState().settledGlucose) };
+    const whole = propose(settled);
+    if (whole) return whole.notices;
+    const partial = propose({ ...settled, carbs: '' }) ?? propose({ carbs: '', glucose: '' });
     const aboutResult = ['noCorrection', 'overMaximum', 'offsetByActiveInsulin'];
-    return proposal?.notices.filter(({ kind }) => !aboutResult.includes(kind)) ?? [];
+    return partial?.notices.filter(({ kind }) => !aboutResult.includes(kind)) ?? [];
   }
 
   const isUnanswered = (sameMeal: DraftView['sameMeal']): boolean =>
     sameMeal !== undefined && sameMeal.answer === undefined;
 
-  const review: BolusDraft['review'] = () => {
+  const check: BolusDraft['review'] = () => {
     const { form, sameMeal } = read();
-    const reviewed = calculator.review(form, doseText(propose(form)));
-    return reviewed.ok && isUnanswered(sameMeal)
-      ? { ok: false, errors: { form: REFUSALS.sameMealUnanswered } }
-      : reviewed;
+    if (isUnanswered(sameMeal)) return { ok: false, errors: { form: REFUSALS.sameMealUnanswered } };
+    return calculator.review(form, doseText(propose(form)));
   };
 
-  function saveCarbs(): FormOutcome<string, 'carbs'> {
+  const followReading: BolusDraft['followReading'] = (glucoseFrom) =>
+    state.setState({ glucose: undefined, settledGlucose: undefined, glucoseFrom });
+
+  const saveCarbs: BolusDraft['saveCarbs'] = () => {
     const { form, sameMeal } = read();
-    if (isBlank(form.carbs)) return { ok: false, errors: { carbs: REFUSALS.noCarbs } };
-    const grams = parseCarbs(form.carbs);
-    if (!grams.ok) return { ok: false, errors: { carbs: grams.message } };
+    const parsed = parseFields(form, unit());
+    if (!parsed.ok) return parsed;
+    const { carbsG } = parsed.value;
+    if (!carbsG) return { ok: false, errors: { carbs: REFUSALS.noCarbs } };
     if (isUnanswered(sameMeal)) return { ok: false, errors: { form: REFUSALS.sameMealUnanswered } };
-    const saved = meals.save(grams.value, form.retryOf);
+    // A low must reach the caregivers even if the carbs cannot be saved.
+    keepTypedGlucose(form);
+    if (parsed.value.glucoseMgdl !== undefined) followReading('fingerTest');
+    const saved = meals.save(carbsG, form.mealId);
     return saved.ok ? saved : { ok: false, errors: { form: saved.message } };
-  }
+  };
+
+  const edit = (): void => state.setState({ confirming: undefined });
 
   return {
     state,
-    review,
+    edit,
+    followReading,
     saveCarbs: () => (savedCarbs?.ok ? savedCarbs : (savedCarbs = saveCarbs())),
-    followReading: () => state.setState({ glucose: undefined }),
     followSuggestion: () => state.setState({ dose: undefined }),
+    takeMeal: (id) => state.setState({ takenMealId: id, carbs: undefined }),
 
     type(field, text) {
-      const value = field === 'glucose' ? { text, unit: unit(), at: momentNow(clock) } : text;
       if (field === 'carbs') savedCarbs = undefined;
-      state.setState({ [field]: value });
+      if (field !== 'glucose') return state.setState({ [field]: text });
+      state.setState({ glucose: { text, unit: unit(), bootMs: clock.bootMs() } });
+      pause.restart(TYPING_PAUSE_MS);
     },
 
     answerDoseAge(yes) {
@@ -139,20 +173,41 @@ export function createDraft(options: DraftOptions): BolusDraft {
     },
 
     answerSameMeal(answer) {
-      const grams = parseCarbs(read().form.carbs);
-      const earlier = grams.ok && meals.findUnfinished(grams.value);
-      if (earlier) state.setState({ sameMeal: { bolusId: earlier.bolusId, answer } });
+      const { form, takenMeal, sameMeal } = read();
+      const mealId = (takenMeal ?? sameMeal?.meal)?.id;
+      if (mealId === undefined || (takenMeal && answer)) return;
+      state.setState({ sameMeal: { mealId, answer }, takenMealId: undefined, carbs: form.carbs });
+    },
+
+    review() {
+      const reviewed = check();
+      if (reviewed.ok) state.setState({ confirming: { review: reviewed.value, confirmation: 1 } });
+      return reviewed;
+    },
+
+    async confirm(confirmation) {
+      const { confirming } = state.getState();
+      if (!confirming || confirmation > confirming.confirmation)
+        return refuse(REFUSALS.notReviewed);
+      const { review } = confirming;
+      if (confirmation === 1 && review.secondConfirmation.length > 0) {
+        state.setState({ confirming: { review, confirmation: 2 } });
+        return accept(undefined);
+      }
+      const sent = await calculator.unlockAndSend(review, confirmation);
+      if (!sent.ok) edit();
+      return sent;
     },
 
     view() {
       const typed = state.getState();
-      const { form, sameMeal } = read();
+      const { form, takenMeal, sameMeal } = read();
       const proposal = propose(form);
-      const reading = usableReading(form);
-      const cleared = whyCleared();
-      const reviewed = review();
+      const { reading, otherReading } = propose({ carbs: '', glucoseFrom: form.glucoseFrom }) ?? {};
+      const isTypedOver = form.glucose !== undefined;
+      const cleared = whyCleared(typed.glucose);
+      const checked = calculator.review(form, doseText(proposal));
       const doseAgeQuestion = typed.doseAgeDenied ? undefined : pump.doseAgeQuestion();
-      const notices = proposal?.notices ?? noticesWithout(form);
       return {
         texts: {
           carbs: form.carbs,
@@ -160,14 +215,20 @@ export function createDraft(options: DraftOptions): BolusDraft {
           dose: doseText(proposal),
         },
         proposal,
-        reading,
+        reading: reading && { ...reading, used: !isTypedOver },
+        offeredReadings: [isTypedOver ? reading : undefined, otherReading].flatMap(
+          (one) => one ?? [],
+        ),
         notices: [
-          ...notices.filter(({ kind }) => !(doseAgeQuestion && kind === 'doseAgeUnsure')),
+          ...noticesFor(form).filter(({ kind }) => !(doseAgeQuestion && kind === 'doseAgeUnsure')),
           ...(cleared ? [{ kind: 'typedGlucoseCleared' as const, message: cleared }] : []),
         ],
         doseAgeQuestion,
+        offeredMeals: takenMeal || sameMeal ? [] : meals.recent(),
+        takenMeal,
         sameMeal,
-        errors: reviewed.ok ? {} : reviewed.errors,
+        confirming: typed.confirming,
+        errors: checked.ok ? {} : checked.errors,
         doseTyped: typed.dose !== undefined,
         edited: [typed.carbs, form.glucose, typed.dose].some((text) => !isBlank(text ?? '')),
       };

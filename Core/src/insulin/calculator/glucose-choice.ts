@@ -1,45 +1,69 @@
-import type { AgedReading } from '../../devices/glucose';
-import { isWithin, LIMITS, type GlucoseReading } from '../../model';
+import { trustOf, type AgedReading, type NotDosedReason } from '../../devices/glucose';
+import type { GlucoseReading } from '../../model';
+import type { GlucoseOrigin } from './types';
 
-export type UnusedReason = NonNullable<GlucoseReading['flag']> | 'offScale' | 'ageUnsure';
+const AGREE_WITHIN = { mgdl: 20, percent: 20 };
 
 /** What the fresh readings mean for a dose (C6, C8). */
 export interface GlucoseChoice {
   /** The reading that fills in the glucose field. */
   used?: AgedReading;
-  /** A newer reading than that, which cannot be dosed from. */
-  unused?: { reading: GlucoseReading; reason: UnusedReason };
-  /** The lowest of the readings that still describe the present: `used` and each source's newest. */
+  /** The finger test or sensor reading that disagrees with `used`. */
+  other?: AgedReading;
+  /** A reading that cannot be dosed from, and that nothing of its source has replaced. */
+  unused?: { reading: GlucoseReading; reason: NotDosedReason };
+  /** The lowest of the readings that still describe the present. */
   lowestMgdl?: number;
   fallingFast: boolean;
 }
 
-function whyUnusable({ reading, ageUnproven }: AgedReading): UnusedReason | undefined {
-  if (ageUnproven) return 'ageUnsure';
-  if (!isWithin(reading.valueMgdl, LIMITS.glucoseMgdl)) return 'offScale';
-  return reading.flag;
+const valueOf = ({ reading }: AgedReading): number => reading.valueMgdl;
+const canDose = (aged: AgedReading): boolean => !trustOf(aged).notDosedBecause;
+
+export function originOf({ reading }: AgedReading): GlucoseOrigin {
+  return reading.source === 'sensor' ? 'sensor' : 'fingerTest';
+}
+
+export function disagree(oneMgdl: number, otherMgdl: number): boolean {
+  const gapMgdl = Math.abs(oneMgdl - otherMgdl);
+  const lowerMgdl = Math.min(oneMgdl, otherMgdl);
+  return gapMgdl > AGREE_WITHIN.mgdl && 100 * gapMgdl > AGREE_WITHIN.percent * lowerMgdl;
+}
+
+function newestOfEach(
+  readings: AgedReading[],
+  kindOf: (aged: AgedReading) => string,
+): AgedReading[] {
+  return readings.filter((aged) => aged === readings.find((one) => kindOf(one) === kindOf(aged)));
 }
 
 /** `fresh` is newest first. A reading that cannot be dosed from still warns of a low or a fall. */
-export function chooseGlucose(fresh: AgedReading[]): GlucoseChoice {
-  const usable = fresh.find((aged) => !whyUnusable(aged));
-  const newer = usable ? fresh.slice(0, fresh.indexOf(usable)) : fresh;
-  const lower = usable && newer.find(({ reading }) => reading.valueMgdl < usable.reading.valueMgdl);
-  const used = lower ? undefined : usable;
-  const unused = lower ?? newer[0];
-  const reason = unused && whyUnusable(unused);
+export function chooseGlucose(fresh: AgedReading[], preferred?: GlucoseOrigin): GlucoseChoice {
+  const usable = newestOfEach(fresh.filter(canDose), originOf);
+  const [newest, earlier] = usable;
+  const isDisputed = newest && earlier && disagree(valueOf(newest), valueOf(earlier));
+  const [first, second] = isDisputed
+    ? [...usable].sort((a, b) => valueOf(a) - valueOf(b))
+    : [newest];
 
-  const current = fresh.filter(
-    (aged) =>
-      aged === usable ||
-      aged === fresh.find(({ reading }) => reading.source === aged.reading.source),
-  );
-  const values = current.map(({ reading }) => reading.valueMgdl);
-  const newestWithArrow = fresh.find(({ reading }) => !reading.trendUnknown);
+  const newerAndLower = (than: AgedReading | undefined): AgedReading | undefined =>
+    than &&
+    fresh
+      .slice(0, fresh.indexOf(than))
+      .find((aged) => !canDose(aged) && valueOf(aged) < valueOf(than));
+  const lower = newerAndLower(first);
+  const isSwapped = second && originOf(second) === preferred;
+  const [used, other] = lower ? [] : isSwapped ? [second, first] : [first, second];
+
+  const latest = newestOfEach(fresh, ({ reading }) => reading.source);
+  const unused = lower ?? newerAndLower(used) ?? latest.find((aged) => !canDose(aged));
+  const reason = unused && trustOf(unused).notDosedBecause;
+  const values = [...usable, ...latest].map(valueOf);
   return {
     used,
+    other,
     unused: unused && reason && { reading: unused.reading, reason },
     lowestMgdl: values.length > 0 ? Math.min(...values) : undefined,
-    fallingFast: newestWithArrow?.reading.trend === 'down2',
+    fallingFast: fresh.find(({ reading }) => !reading.trendUnknown)?.reading.trend === 'down2',
   };
 }

@@ -1,84 +1,154 @@
-import { attempt, NOT_SAVED, type RecordStore } from '../../data/store';
+import * as z from 'zod';
+import type { RealAccount } from '../../data';
+import { attempt, NOT_SAVED, type RecordStore, type Stored } from '../../data/store';
 import {
   accept,
+  ageOnArrival,
+  dateIso,
+  dateMs,
+  DAY_MS,
+  HOUR_MS,
+  LIMITS,
   MINUTE_MS,
   newId,
+  recordMs,
   refuse,
-  toIso,
+  stampSchema,
+  toPulses,
+  toUnits,
+  type Ages,
+  type Bolus,
   type CarbEntry,
   type Clock,
   type Outcome,
   type Random,
 } from '../../model';
-import type { Pump, TrackedBolus } from '../pump';
+import type { PumpCore, TrackedBolus } from '../pump';
+import type { LoggedMeal } from './types';
 
 const SAME_MEAL_MS = 30 * MINUTE_MS;
 
-interface MealsOptions {
+/** A carb entry of the last day, with a stamp for the date that it has. */
+const stampedSchema = z.object({ id: z.string(), takenMs: z.number(), taken: stampSchema });
+type Stamped = z.infer<typeof stampedSchema>;
+
+export interface MealsOptions {
   clock: Clock;
+  ages: Ages;
   random: Random;
   records: RecordStore;
-  pump: Pick<Pump, 'state'>;
+  realAccount: RealAccount;
+  pump: PumpCore;
 }
 
-/** Keeps one carb entry for one meal, however many tries its bolus takes (C13). */
+/** Keeps one carb entry for one meal, however it is dosed (C13). */
 export interface Meals {
-  canRetry(bolusId: string): boolean;
-  /** The carbs of that bolus's meal, with any correction made since. */
-  carbsOf(bolusId: string | undefined): number | undefined;
-  /** A recent bolus for the same carbs that did not finish. */
-  findUnfinished(carbsG: number): { bolusId: string; ageMs: number } | undefined;
+  /** As it now stands. A meal that was deleted is not found. */
+  find(id: string | undefined): LoggedMeal | undefined;
+  /** Those eaten or bolused for in the last 30 minutes, newest first. */
+  recent(): LoggedMeal[];
+  last(): LoggedMeal | undefined;
+  /** The bolus, if it may be tried again. */
+  toRetry(bolusId: string | undefined): Bolus | undefined;
   /** The entry that these carbs belong in. `changed` is absent when it already holds them. */
-  entryFor(carbsG: number, retryOf?: string): { id: string; changed?: CarbEntry };
+  entryFor(carbsG: number, mealId?: string): { id: string; changed?: CarbEntry };
   /** Saves the carbs with no bolus, and gives the entry's id. */
-  save(carbsG: number, retryOf?: string): Outcome<string>;
+  save(carbsG: number, mealId?: string): Outcome<string>;
 }
 
-export function createMeals({ clock, random, records, pump }: MealsOptions): Meals {
-  const boluses = (): TrackedBolus[] => pump.state.getState().boluses;
-  const ageOf = ({ bolus }: TrackedBolus): number =>
-    Math.abs(clock.wallMs() - Date.parse(bolus.createdAt));
+export function createMeals(options: MealsOptions): Meals {
+  const { clock, ages, random, records, realAccount, pump } = options;
+  const slot = records.slot('meals', z.array(stampedSchema));
+  const stored = slot.read();
+  let stamped = stored ?? [];
 
-  /** The bolus's meal, unless the patient deleted it or a bolus for it has been completed. */
-  function unfinishedMeal(bolusId: string | undefined): { id: string; grams?: number } | undefined {
-    const { carbEntryId: id, carbsG } =
-      boluses().find((tracked) => tracked.id === bolusId)?.bolus ?? {};
-    if (id === undefined || records.isDeleted('carb', id)) return undefined;
-    const isCovered = boluses().some(
-      ({ bolus }) => bolus.carbEntryId === id && bolus.state === 'completed',
-    );
-    return isCovered ? undefined : { id, grams: records.find('carb', id)?.data.grams ?? carbsG };
+  const boluses = (): TrackedBolus[] => pump.state.getState().boluses;
+  const ageOf = ({ taken }: Stamped): number => ages.of(taken).mostMs;
+  const sinceBolusMs = ({ bolus }: TrackedBolus): number =>
+    ageOnArrival(clock, Date.parse(bolus.createdAt));
+
+  /** An entry is aged by its date once, so that a later change of the clock revives no meal. */
+  function stampAnew(record: Stored): Stamped[] {
+    if (record.type !== 'carb') return [];
+    const [id, takenMs] = [record.id, recordMs(record)];
+    if (stamped.some((known) => known.id === id && known.takenMs === takenMs)) return [];
+    // A meal may be logged a few minutes ahead. Of one dated later still, the age is unknown.
+    const aheadMs = LIMITS.clockToleranceMs;
+    const ageMs = ageOnArrival(clock, takenMs - aheadMs, Infinity) - aheadMs;
+    return ageMs < DAY_MS ? [{ id, takenMs, taken: ages.stamp(Math.max(0, ageMs)) }] : [];
   }
 
-  const entryFor: Meals['entryFor'] = (grams, retryOf) => {
-    const id = unfinishedMeal(retryOf)?.id ?? newId(random);
-    const saved = records.find('carb', id)?.data;
+  function note(changed: Stored[]): void {
+    const added = changed.flatMap(stampAnew);
+    if (added.length === 0) return;
+    const kept = stamped.filter(
+      (one) => ageOf(one) < DAY_MS && !added.some(({ id }) => id === one.id),
+    );
+    stamped = [...added, ...kept].sort((a, b) => ageOf(a) - ageOf(b));
+    slot.tryWrite(stamped);
+  }
+
+  if (!stored) note(records.between(['carb'], dateMs(clock, DAY_MS), dateMs(clock, -HOUR_MS)));
+  records.subscribe((changes) => note(changes.map(({ record }) => record)));
+
+  const find: Meals['find'] = (id) => {
+    if (id === undefined || records.isDeleted('carb', id)) return undefined;
+    const known = stamped.find((one) => one.id === id);
+    const entry = records.find('carb', id, known?.takenMs);
+    const own = boluses().filter(({ bolus }) => bolus.carbEntryId === id);
+    // The entry of a bolus may still be waiting for storage.
+    const grams = entry?.data.grams ?? own[0]?.bolus.carbsG;
+    const ageMs = known ? ageOf(known) : own[0] && sinceBolusMs(own[0]);
+    if (!grams || ageMs === undefined || (entry && !realAccount.counts(entry))) return undefined;
+
+    const near = known
+      ? records.between(['bolus'], known.takenMs - HOUR_MS, known.takenMs + HOUR_MS)
+      : [];
+    const elsewhere = near.filter(
+      (one) => one.data.carbEntryId === id && !own.some((mine) => mine.id === one.id),
+    );
+    const given = [...own.map(({ bolus }) => bolus), ...elsewhere.map(({ data }) => data)];
+    const pulses = given.map((bolus) =>
+      toPulses(bolus.unconfirmed ? bolus.requestedU : bolus.deliveredU),
+    );
+    return {
+      id,
+      grams,
+      ageMs,
+      bolusU: toUnits(pulses.reduce((sum, count) => sum + count, 0)),
+      unconfirmed: given.some(({ unconfirmed }) => unconfirmed),
+      bolusCompleted: given.some(({ state }) => state === 'completed'),
+    };
+  };
+
+  const entryFor: Meals['entryFor'] = (grams, mealId) => {
+    const id = find(mealId)?.id ?? newId(random);
+    const saved = id === mealId ? records.find('carb', id)?.data : undefined;
     if (saved?.grams === grams) return { id };
-    return { id, changed: { takenAt: toIso(clock.wallMs()), ...saved, grams } };
+    return { id, changed: { takenAt: dateIso(clock), ...saved, grams } };
   };
 
   return {
+    find,
     entryFor,
-    carbsOf: (bolusId) => unfinishedMeal(bolusId)?.grams,
+    last: () => find(stamped.find((one) => ageOf(one) < DAY_MS && find(one.id))?.id),
+
+    recent() {
+      const eaten = stamped.filter((one) => ageOf(one) <= SAME_MEAL_MS).map(({ id }) => id);
+      const dosed = boluses().filter((tracked) => sinceBolusMs(tracked) <= SAME_MEAL_MS);
+      const ids = new Set([...eaten, ...dosed.map(({ bolus }) => bolus.carbEntryId)]);
+      return [...ids].flatMap((id) => find(id) ?? []);
+    },
 
     // Only when it is known what the patch gave, and nothing has been sent since.
-    canRetry(bolusId) {
+    toRetry(bolusId) {
       const [last] = boluses();
-      if (last?.id !== bolusId || last.open) return false;
-      return (
-        last.bolus.state === 'failed' && !last.bolus.unconfirmed && ageOf(last) <= SAME_MEAL_MS
-      );
+      if (!last || last.id !== bolusId || last.status.kind !== 'failed') return undefined;
+      return sinceBolusMs(last) <= SAME_MEAL_MS ? last.bolus : undefined;
     },
 
-    findUnfinished(carbsG) {
-      const earlier = boluses().find(
-        (tracked) => ageOf(tracked) <= SAME_MEAL_MS && unfinishedMeal(tracked.id)?.grams === carbsG,
-      );
-      return earlier && { bolusId: earlier.id, ageMs: ageOf(earlier) };
-    },
-
-    save(carbsG, retryOf) {
-      const { id, changed } = entryFor(carbsG, retryOf);
+    save(carbsG, mealId) {
+      const { id, changed } = entryFor(carbsG, mealId);
       const isSaved = !changed || attempt(() => records.put('carb', id, changed));
       return isSaved ? accept(id) : refuse(NOT_SAVED);
     },

@@ -1,5 +1,8 @@
+import type { AgedReading } from '../../devices/glucose';
 import {
   accept,
+  carbRatioAt,
+  formatGlucose,
   isBlank,
   LIMITS,
   parseCarbs,
@@ -10,13 +13,22 @@ import {
   type TherapySettings,
 } from '../../model';
 import { suggestAsPrinted } from '../formula/printed';
-import { actionTimeMs, type Suggestion } from '../formula/suggest';
+import { actionTimeMs, type Meal, type Suggestion } from '../formula/suggest';
 import type { InsulinDose } from '../pump';
-import type { GlucoseChoice } from './glucose-choice';
-import type { BolusForm, BolusNotice, BolusNoticeKind, Proposal } from './types';
+import { disagree, originOf, type GlucoseChoice } from './glucose-choice';
+import type {
+  BolusForm,
+  BolusNotice,
+  BolusNoticeKind,
+  LoggedMeal,
+  Proposal,
+  UsableReading,
+} from './types';
 import {
+  describeDisagreement,
   describeFarAbove,
   describeLow,
+  describeMealBolus,
   describeOverMaximum,
   describeUnconfirmed,
   describeUnused,
@@ -28,10 +40,21 @@ const LOW_MGDL = 70;
 /** With any of these the patient types the dose, and confirms it twice (C8, D6, D11). */
 const ASK_TWICE: BolusNoticeKind[] = ['lowGlucose', 'unconfirmedInsulin', 'historyIncomplete'];
 
+const NOT_FILLED_IN: BolusNoticeKind[] = [
+  ...ASK_TWICE,
+  'doseAgeUnsure',
+  'mealHadBolus',
+  'overMaximum',
+];
+
 /** Everything beside the form that a proposal depends on, at one moment. */
 export interface DosingInputs {
   therapy: TherapySettings;
   unit: GlucoseUnit;
+  /** Of the patch's day. */
+  minuteOfDay: number;
+  /** The entry that the form's carbs belong in, if there is one yet. */
+  meal?: LoggedMeal;
   glucose: GlucoseChoice;
   doses: InsulinDose[];
   historyIncomplete: boolean;
@@ -56,12 +79,28 @@ function unconfirmedNotice({ doses, therapy }: DosingInputs): string | undefined
   return units > 0 ? describeUnconfirmed(units) : undefined;
 }
 
+/** A typed value wins, but a reading that contradicts it stays in view. */
+function disagreementNotice(
+  { glucose, unit }: DosingInputs,
+  enteredMgdl: number | undefined,
+  isTyped: boolean,
+): string | undefined {
+  if (enteredMgdl === undefined) return undefined;
+  const { used, other } = glucose;
+  const against = [used, other].find(
+    (aged) => aged && disagree(aged.reading.valueMgdl, enteredMgdl),
+  );
+  const entered = { valueMgdl: enteredMgdl, source: isTyped ? undefined : used?.reading.source };
+  return against && describeDisagreement(entered, against.reading, unit);
+}
+
 function noticesFor(
   inputs: DosingInputs,
   suggestion: Suggestion,
-  glucoseMgdl: number | undefined,
+  { carbsG, glucoseMgdl }: Meal,
+  isTyped: boolean,
 ): BolusNotice[] {
-  const { therapy, unit, glucose, historyIncomplete, doseAgeUnsure } = inputs;
+  const { therapy, unit, meal, glucose, historyIncomplete, doseAgeUnsure } = inputs;
   const { suggestedU, carbsU, correctionU } = suggestion;
   const isOffset = suggestedU === 0 && carbsU + correctionU >= LIMITS.bolusU.min;
   const low = lowNotice(inputs, glucoseMgdl);
@@ -71,7 +110,9 @@ function noticesFor(
     ['unconfirmedInsulin', unconfirmedNotice(inputs)],
     ['historyIncomplete', historyIncomplete && NOTICES.historyIncomplete],
     ['doseAgeUnsure', doseAgeUnsure && NOTICES.doseAgeUnsure],
+    ['readingsDisagree', disagreementNotice(inputs, glucoseMgdl, isTyped)],
     ['readingNotUsed', glucose.unused && describeUnused(glucose.unused, unit)],
+    ['mealHadBolus', Boolean(carbsG) && meal?.bolusCompleted && describeMealBolus(meal.bolusU)],
     ['overMaximum', suggestedU > therapy.maxBolus && describeOverMaximum(therapy.maxBolus)],
     ['offsetByActiveInsulin', isOffset && !doseAgeUnsure && NOTICES.offsetByActiveInsulin],
     ['noCorrection', glucoseMgdl === undefined && NOTICES.noCorrection],
@@ -83,41 +124,59 @@ function reasonsToAskTwice(notices: BolusNotice[]): string[] {
   return notices.filter(({ kind }) => ASK_TWICE.includes(kind)).map(({ message }) => message);
 }
 
+/** The carbs and glucose that were typed. A blank field gives none. */
+export function parseFields(
+  { carbs: carbsText, glucose: glucoseText = '' }: BolusForm,
+  unit: GlucoseUnit,
+): FormOutcome<Meal, 'carbs' | 'glucose'> {
+  const carbs = isBlank(carbsText) ? accept(undefined) : parseCarbs(carbsText);
+  const glucose = isBlank(glucoseText) ? accept(undefined) : parseGlucose(glucoseText, unit);
+  if (carbs.ok && glucose.ok) {
+    return { ok: true, value: { carbsG: carbs.value, glucoseMgdl: glucose.value } };
+  }
+  return {
+    ok: false,
+    errors: {
+      carbs: carbs.ok ? undefined : carbs.message,
+      glucose: glucose.ok ? undefined : glucose.message,
+    },
+  };
+}
+
+function asUsable(aged: AgedReading, unit: GlucoseUnit): UsableReading {
+  const { valueMgdl, source, trend, trendUnknown } = aged.reading;
+  return {
+    text: formatGlucose(valueMgdl, unit),
+    source,
+    origin: originOf(aged),
+    ageMs: aged.ageMs,
+    trend: trendUnknown ? undefined : trend,
+  };
+}
+
 export function makeProposal(
   form: BolusForm,
   inputs: DosingInputs,
 ): FormOutcome<Proposal, 'carbs' | 'glucose'> {
-  const { therapy, unit, doses, doseAgeUnsure } = inputs;
-  const used = form.glucose === undefined ? inputs.glucose.used : undefined;
-  const typed = form.glucose ?? '';
-  const carbs = isBlank(form.carbs) ? accept(undefined) : parseCarbs(form.carbs);
-  const glucose = isBlank(typed) ? accept(used?.reading.valueMgdl) : parseGlucose(typed, unit);
-  if (!carbs.ok || !glucose.ok) {
-    return {
-      ok: false,
-      errors: {
-        carbs: carbs.ok ? undefined : carbs.message,
-        glucose: glucose.ok ? undefined : glucose.message,
-      },
-    };
-  }
+  const { therapy, unit, doses } = inputs;
+  const typed = parseFields(form, unit);
+  if (!typed.ok) return typed;
+  const isTyped = typed.value.glucoseMgdl !== undefined;
+  const { used, other }: Partial<GlucoseChoice> = form.glucose === undefined ? inputs.glucose : {};
+  const meal = { ...typed.value, ...(used && { glucoseMgdl: used.reading.valueMgdl }) };
 
-  const meal = { carbsG: carbs.value, glucoseMgdl: glucose.value };
-  const suggestion = suggestAsPrinted(meal, therapy, doses, unit);
+  const { carbRatio, hours } = carbRatioAt(therapy, inputs.minuteOfDay);
+  const suggestion = suggestAsPrinted(meal, { ...therapy, carbRatio }, doses, unit);
   const { suggestedU, ...terms } = suggestion;
-  const notices = noticesFor(inputs, suggestion, meal.glucoseMgdl);
-  const fillsIn =
-    suggestedU > 0 &&
-    suggestedU <= therapy.maxBolus &&
-    !doseAgeUnsure &&
-    reasonsToAskTwice(notices).length === 0;
+  const notices = noticesFor(inputs, suggestion, meal, isTyped);
+  const fillsIn = suggestedU > 0 && !notices.some(({ kind }) => NOT_FILLED_IN.includes(kind));
   return {
     ok: true,
     value: {
       ...meal,
-      glucoseAgeMs: used?.ageMs,
-      glucoseTrend: used?.reading.trendUnknown ? undefined : used?.reading.trend,
-      calculation: isBlank(typed) ? terms : { ...terms, glucoseTyped: true },
+      reading: used && asUsable(used, unit),
+      otherReading: other && asUsable(other, unit),
+      calculation: { ...terms, carbRatioHours: hours, glucoseTyped: isTyped || undefined },
       suggestedU,
       prefillU: fillsIn ? suggestedU : undefined,
       notices,

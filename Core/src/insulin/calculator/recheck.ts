@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../../model';
+import { coversMinute, MINUTE_MS } from '../../model';
 import { actionTimeMs } from '../formula/suggest';
 import type { InsulinDose } from '../pump';
 import type { DosingInputs } from './proposal';
@@ -18,8 +18,13 @@ const noticeOf = ({ proposal }: Basis, kind: BolusNoticeKind): string | undefine
 
 /** What the patient was told about glucose (C6, C8). A low that has moved is news too. */
 function glucoseWarnings(basis: Basis): string {
-  const kinds = ['fallingFast', 'readingNotUsed', 'noCorrection'] as const;
-  return [noticeOf(basis, 'lowGlucose'), ...kinds.map((kind) => !noticeOf(basis, kind))].join();
+  const kinds = ['fallingFast', 'readingsDisagree', 'readingNotUsed', 'noCorrection'] as const;
+  const passedOver = basis.proposal.otherReading?.origin;
+  return [
+    noticeOf(basis, 'lowGlucose'),
+    passedOver,
+    ...kinds.map((kind) => !noticeOf(basis, kind)),
+  ].join();
 }
 
 /** What the patient was told about active insulin (C4, D6, D11). */
@@ -28,9 +33,13 @@ function insulinWarnings(basis: Basis): string {
   return [noticeOf(basis, 'unconfirmedInsulin'), historyIncomplete, doseAgeUnsure].join();
 }
 
-function formulaSettings({ inputs: { therapy } }: Basis): string {
-  const { carbRatio, sensitivity, targetHigh, actionHours } = therapy;
-  return [carbRatio, sensitivity, targetHigh, actionHours].join();
+function mealFacts({ inputs: { meal } }: Basis): string {
+  return [meal?.grams, meal?.bolusCompleted].join();
+}
+
+function formulaSettings({ inputs, proposal }: Basis): string {
+  const { sensitivity, targetHigh, actionHours } = inputs.therapy;
+  return [proposal.calculation.carbRatio, sensitivity, targetHigh, actionHours].join();
 }
 
 /** A dose was added, corrected or deleted. One that has only grown older has not changed. */
@@ -53,8 +62,11 @@ export function whyOutdated(
   reviewAgeMs: number,
 ): OutdatedReason | undefined {
   const [beforeU, nowU] = [reviewed.proposal.suggestedU, now.proposal.suggestedU];
+  const hours = reviewed.proposal.calculation.carbRatioHours;
   if (reviewAgeMs > REVIEW_LIFE_MS) return 'reviewTooOld';
   if (reviewed.inputs.unit !== now.inputs.unit) return 'settingsChanged';
+  if (hours && !coversMinute(hours, now.inputs.minuteOfDay)) return 'ratioHoursEnded';
+  if (mealFacts(reviewed) !== mealFacts(now)) return 'mealChanged';
   if (glucoseWarnings(reviewed) !== glucoseWarnings(now)) return 'glucoseChanged';
   if (insulinWarnings(reviewed) !== insulinWarnings(now)) return 'activeInsulinChanged';
   if (beforeU === nowU) return undefined;

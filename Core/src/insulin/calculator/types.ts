@@ -1,5 +1,8 @@
-import type { Calculation, FormOutcome, Live, Moment, Outcome, Trend } from '../../model';
+import type { Calculation, FormOutcome, GlucoseReading, Live, Outcome, Trend } from '../../model';
 import type { BolusBlock, RecentDose } from '../pump';
+
+/** A finger test is a meter's result, or a value that was typed. */
+export type GlucoseOrigin = 'sensor' | 'fingerTest';
 
 /** The calculator's fields, as typed. */
 export interface BolusForm {
@@ -7,9 +10,11 @@ export interface BolusForm {
   /** Undefined while untouched: a fresh reading is then used. */
   glucose?: string;
   /** When `glucose` was typed, if that was before the review. */
-  glucoseTypedAt?: Moment;
-  /** The unfinished bolus whose meal this is, so that its carbs are not logged twice. */
-  retryOf?: string;
+  glucoseTypedBootMs?: number;
+  /** Which to use where sensor and finger test disagree. The lower, if absent. */
+  glucoseFrom?: GlucoseOrigin;
+  /** The carb entry that already holds this meal. Without one, the carbs make a new entry. */
+  mealId?: string;
 }
 
 export type BolusField = 'carbs' | 'glucose' | 'dose';
@@ -20,8 +25,10 @@ export type BolusNoticeKind =
   | 'unconfirmedInsulin'
   | 'historyIncomplete'
   | 'doseAgeUnsure'
+  | 'readingsDisagree'
   | 'readingNotUsed'
   | 'typedGlucoseCleared'
+  | 'mealHadBolus'
   | 'overMaximum'
   | 'offsetByActiveInsulin'
   | 'noCorrection';
@@ -31,13 +38,34 @@ export interface BolusNotice {
   message: string;
 }
 
+/** A reading that may be dosed from. */
+export interface UsableReading {
+  /** Its value in the patient's unit. */
+  text: string;
+  source: GlucoseReading['source'];
+  origin: GlucoseOrigin;
+  ageMs: number;
+  trend?: Trend;
+}
+
+/** A carb entry, with the insulin that it has had (C13). */
+export interface LoggedMeal {
+  id: string;
+  grams: number;
+  ageMs: number;
+  /** From all its boluses. If `unconfirmed`, the most that they may have given. */
+  bolusU: number;
+  unconfirmed: boolean;
+  bolusCompleted: boolean;
+}
+
 export interface Proposal {
   carbsG?: number;
   glucoseMgdl?: number;
   /** Set when the glucose came from a reading and was not typed. */
-  glucoseAgeMs?: number;
-  /** That reading's arrow, if it has one. */
-  glucoseTrend?: Trend;
+  reading?: UsableReading;
+  /** The finger test or sensor reading that disagrees with `reading`. */
+  otherReading?: UsableReading;
   calculation: Calculation;
   suggestedU: number;
   /** What the dose field starts with. Absent when the patient must type the dose. */
@@ -54,25 +82,27 @@ export interface Review {
   readonly secondConfirmation: string[];
 }
 
-/** The same carbs were typed for a bolus that did not finish, a short while ago (C13). */
-export interface SameMealQuestion {
-  carbsG: number;
-  ageMs: number;
-  answer?: boolean;
-}
-
 /** What the bolus form shows at one moment. */
 export interface DraftView {
   texts: Record<BolusField, string>;
   /** Absent while carbs or glucose cannot be read. */
   proposal?: Proposal;
   /** The reading that can be dosed from. It is not `used` once the patient has typed over it. */
-  reading?: { text: string; ageMs: number; trend?: Trend; used: boolean };
+  reading?: UsableReading & { used: boolean };
+  /** What `followReading` can put in the glucose field in place of what is there. */
+  offeredReadings: UsableReading[];
   notices: BolusNotice[];
   /** Until it is answered: was this dose really that long ago (C4)? */
   doseAgeQuestion?: RecentDose;
-  sameMeal?: SameMealQuestion;
-  /** What `review` would refuse now. */
+  /** Meals of the last 30 minutes, for `takeMeal`. */
+  offeredMeals: LoggedMeal[];
+  /** The form is for this meal, so other carbs correct its entry. */
+  takenMeal?: LoggedMeal;
+  /** The typed carbs equal this meal's. Nothing is saved until the patient says if it is the same. */
+  sameMeal?: { meal: LoggedMeal; answer?: boolean };
+  /** The form has given way to this confirmation. */
+  confirming?: { review: Review; confirmation: 1 | 2 };
+  /** What is wrong with the fields, or why no bolus can be sent. */
   errors: Partial<Record<BolusField | 'form', string>>;
   /** The dose was typed, so it no longer follows the suggestion. */
   doseTyped: boolean;
@@ -89,22 +119,35 @@ export interface BolusDraft {
   /** Drops a typed dose, so that the dose follows the suggestion again. */
   followSuggestion(): void;
   /** Drops a typed glucose, so that the field follows the readings again. */
-  followReading(): void;
+  followReading(preferred?: GlucoseOrigin): void;
+  /** Fills in all the carbs of that meal, and keeps them in its entry. */
+  takeMeal(id: string): void;
   /** Yes lets active insulin decay over that time. No leaves it counted as recent. */
   answerDoseAge(yes: boolean): void;
+  /** No also lets go of a meal that was taken, and leaves the carbs as more food. */
   answerSameMeal(same: boolean): void;
+  /** Goes on to the first confirmation. */
   review(): FormOutcome<Review, BolusField>;
-  /** Saves the carbs and gives no insulin. Gives the entry's id, also to a second call. */
-  saveCarbs(): FormOutcome<string, 'carbs'>;
+  /**
+   * The tap on that confirmation. Gives the bolus's id, or nothing if the second confirmation comes
+   * next, however often the first is repeated. If the bolus is refused, the form comes back.
+   */
+  confirm(confirmation: 1 | 2): Promise<Outcome<string | undefined>>;
+  /** Goes back from a confirmation to the form. */
+  edit(): void;
+  /** Saves the carbs and any typed glucose, with no insulin. Gives the entry's id, also to a second call. */
+  saveCarbs(): FormOutcome<string, 'carbs' | 'glucose'>;
 }
 
 export interface Calculator {
   /** Why no bolus can be sent now, whatever its size. */
   block(): BolusBlock | undefined;
-  /** An empty form, or one filled in from the failed bolus `retryOf`. */
+  /** An empty form, or one for the meal of the failed bolus `retryOf`. */
   openDraft(retryOf?: string): BolusDraft;
   /** Whether "Try again" is offered for this bolus. */
   canRetry(bolusId: string): boolean;
+  /** The newest meal of the last day. */
+  lastMeal(): LoggedMeal | undefined;
   propose(form: BolusForm): FormOutcome<Proposal, 'carbs' | 'glucose'>;
   review(form: BolusForm, dose: string): FormOutcome<Review, BolusField>;
   /**

@@ -1,12 +1,14 @@
+import type { NotDosedReason } from '../../devices/glucose';
 import {
   formatGlucose,
   formatReading,
   formatUnits,
   isWithin,
   LIMITS,
+  type GlucoseReading,
   type GlucoseUnit,
 } from '../../model';
-import type { GlucoseChoice, UnusedReason } from './glucose-choice';
+import type { GlucoseChoice } from './glucose-choice';
 
 // Every sentence of the calculator. They state facts, and give no treatment advice.
 
@@ -15,7 +17,8 @@ const OUTDATED = {
   reviewTooOld: 'The calculation is over 5 minutes old.',
   typedGlucoseTooOld: 'The glucose you typed is over 15 minutes old.',
   glucoseChanged: 'Your glucose has changed.',
-  mealChanged: 'The carbs logged for this meal have changed.',
+  mealChanged: 'What is logged for this meal has changed.',
+  ratioHoursEnded: 'The hours of that carb ratio have ended.',
   settingsChanged: 'Your settings have changed.',
   activeInsulinChanged: 'Your active insulin has changed.',
 };
@@ -48,11 +51,18 @@ export const NOTICES = {
   noCorrection: 'No glucose value, so no correction is included.',
 };
 
-const UNUSED_BECAUSE: Record<UnusedReason, string> = {
+const UNUSED_BECAUSE: Record<NotDosedReason, string> = {
   calibration: 'it needs calibration',
   temperature: 'it is too hot or too cold',
   offScale: 'it is off the scale',
   ageUnsure: 'its time is not certain',
+  old: 'it is too old',
+};
+
+const SOURCES: Record<GlucoseReading['source'], string> = {
+  sensor: 'The sensor reads',
+  meter: 'The meter reads',
+  manual: 'You entered',
 };
 
 function withUnit(valueMgdl: number, unit: GlucoseUnit): string {
@@ -64,10 +74,20 @@ export function describeUnused(
   { reading, reason }: NonNullable<GlucoseChoice['unused']>,
   unit: GlucoseUnit,
 ): string {
-  const value = withUnit(reading.valueMgdl, unit);
-  const fact =
-    reading.source === 'manual' ? `You entered ${value}` : `The ${reading.source} reads ${value}`;
+  const fact = `${SOURCES[reading.source]} ${withUnit(reading.valueMgdl, unit)}`;
   return `${fact}. That is not used, because ${UNUSED_BECAUSE[reason]}.`;
+}
+
+/** `used` has no source if it was typed in the form. */
+export function describeDisagreement(
+  used: { valueMgdl: number; source?: GlucoseReading['source'] },
+  other: GlucoseReading,
+  unit: GlucoseUnit,
+): string {
+  const first = `${SOURCES[other.source]} ${formatGlucose(other.valueMgdl, unit)}`;
+  const second = used.source ? SOURCES[used.source].toLowerCase() : 'you typed';
+  const which = used.valueMgdl < other.valueMgdl ? 'lower' : 'higher';
+  return `${first}, but ${second} ${withUnit(used.valueMgdl, unit)}. The ${which} is used.`;
 }
 
 /** `isEntered` is false when the low is a reading other than the value in the glucose field. */
@@ -86,6 +106,10 @@ export function describeLow(
 
 export function describeUnconfirmed(units: number): string {
   return `Up to ${formatUnits(units)} U from an earlier bolus is unconfirmed. It is counted as if it was given.`;
+}
+
+export function describeMealBolus(units: number): string {
+  return `This meal has had ${formatUnits(units)} U, so no dose is filled in.`;
 }
 
 export function describeOverMaximum(maxBolusU: number): string {
