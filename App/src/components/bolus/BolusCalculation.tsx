@@ -1,6 +1,7 @@
 import {
   formatAmount,
   formatGlucose,
+  formatHours,
   formatSensitivity,
   formatUnits,
   printSum,
@@ -9,6 +10,7 @@ import {
 import { cn } from 'heroui-native/utils';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { formatMinuteOfDay } from '@/lib/time';
 import { useCramped } from '@/lib/useCramped';
 import { Caption, Overline, Strong } from '../Text';
 import { ValueLine } from '../ValueLine';
@@ -24,6 +26,12 @@ function correctionWorking({ glucoseMgdl, calculation }: Calculated): string {
   const target = formatGlucose(targetHigh, unit);
   if (usedMgdl <= targetHigh) return `Not over ${target}`;
   return `(${formatGlucose(usedMgdl, unit)} − ${target}) ÷ ${formatSensitivity(sensitivity, unit)}`;
+}
+
+/** "7.5 g/U, 06:00–10:00", if carbs were divided by a ratio that does not hold all day (C15). */
+export function describeRatioHours({ carbsG, calculation }: Calculated): string | undefined {
+  const { carbRatio, carbRatioHours: hours } = calculation;
+  return carbsG && hours ? `${carbRatio} g/U, ${formatHours(hours, formatMinuteOfDay)}` : undefined;
 }
 
 function roundingNote(totalU: number, suggestedU: number): string | undefined {
@@ -54,6 +62,7 @@ function Term({ label, value, working, stacked }: TermProps): ReactNode {
 export function BolusCalculation(props: Calculated): ReactNode {
   const { carbsG, calculation, suggestedU } = props;
   const sum = printSum(props);
+  const ratio = describeRatioHours(props);
   const { width, fontScale } = useWindowDimensions();
   const stacked = useCramped() || width / fontScale < NARROWEST_PT;
   const divider = !stacked && <View className="w-px bg-border" />;
@@ -78,6 +87,7 @@ export function BolusCalculation(props: Calculated): ReactNode {
         <Term stacked={stacked} label="Active" value={less(sum.bolusesU)} working="From boluses" />
       </View>
       <View className="gap-1.5 border-t border-border pt-3">
+        {ratio && <ValueLine label="Carb ratio" value={ratio} />}
         {calculation.injectedU !== undefined && (
           <ValueLine label="Active from injections" value={less(sum.injectedU)} />
         )}

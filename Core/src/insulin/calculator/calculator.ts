@@ -56,9 +56,9 @@ export function createCalculator(options: CalculatorOptions): Calculator {
     const inputs = {
       therapy,
       unit: unit(),
-      minuteOfDay: Math.floor(pump.timeOfDayMs() / MINUTE_MS),
+      minuteOfDay: Math.floor(pump.patchTimeOfDayMs() / MINUTE_MS),
       meal: meals.find(form.mealId),
-      glucose: chooseGlucose(glucose.recent(), form.glucoseFrom),
+      glucose: chooseGlucose(glucose.recent(), form.readingKey),
       doses: pump.doses(),
       historyIncomplete: pump.isHistoryIncomplete(),
       doseAgeUnsure: pump.doseAgeQuestion() !== undefined,

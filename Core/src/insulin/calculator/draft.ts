@@ -14,15 +14,7 @@ import {
 } from '../../model';
 import type { Meals } from './meal';
 import { parseFields } from './proposal';
-import type {
-  BolusDraft,
-  BolusForm,
-  BolusNotice,
-  Calculator,
-  DraftView,
-  GlucoseOrigin,
-  Proposal,
-} from './types';
+import type { BolusDraft, BolusForm, BolusNotice, Calculator, DraftView, Proposal } from './types';
 import type { PumpCore } from '../pump';
 import { NOTICES, REFUSALS } from './wording';
 
@@ -41,7 +33,7 @@ interface Typed extends Pick<DraftView, 'confirming'> {
   glucose?: TypedGlucose;
   /** `glucose` as it was at the last pause in typing. */
   settledGlucose?: TypedGlucose;
-  glucoseFrom?: GlucoseOrigin;
+  readingKey?: string;
   dose?: string;
   doseAgeDenied?: boolean;
   takenMealId?: string;
@@ -97,7 +89,7 @@ export function createDraft(options: DraftOptions): BolusDraft {
       carbs,
       glucose: textOf(typed.glucose),
       glucoseTypedBootMs: typed.glucose?.bootMs,
-      glucoseFrom: typed.glucoseFrom,
+      readingKey: typed.readingKey,
       // Until the patient says that it is more food, no second dose is filled in for one meal.
       mealId: takenMeal?.id ?? (sameMeal?.answer === false ? undefined : sameMeal?.meal.id),
     };
@@ -133,8 +125,8 @@ export function createDraft(options: DraftOptions): BolusDraft {
     return calculator.review(form, doseText(propose(form)));
   };
 
-  const followReading: BolusDraft['followReading'] = (glucoseFrom) =>
-    state.setState({ glucose: undefined, settledGlucose: undefined, glucoseFrom });
+  const followReading: BolusDraft['followReading'] = (readingKey) =>
+    state.setState({ glucose: undefined, settledGlucose: undefined, readingKey });
 
   const saveCarbs: BolusDraft['saveCarbs'] = () => {
     const { form, sameMeal } = read();
@@ -145,7 +137,7 @@ export function createDraft(options: DraftOptions): BolusDraft {
     if (isUnanswered(sameMeal)) return { ok: false, errors: { form: REFUSALS.sameMealUnanswered } };
     // A low must reach the caregivers even if the carbs cannot be saved.
     keepTypedGlucose(form);
-    if (parsed.value.glucoseMgdl !== undefined) followReading('fingerTest');
+    if (parsed.value.glucoseMgdl !== undefined) followReading();
     const saved = meals.save(carbsG, form.mealId);
     return saved.ok ? saved : { ok: false, errors: { form: saved.message } };
   };
@@ -203,7 +195,7 @@ export function createDraft(options: DraftOptions): BolusDraft {
       const typed = state.getState();
       const { form, takenMeal, sameMeal } = read();
       const proposal = propose(form);
-      const { reading, otherReading } = propose({ carbs: '', glucoseFrom: form.glucoseFrom }) ?? {};
+      const { reading, otherReading } = propose({ carbs: '', readingKey: form.readingKey }) ?? {};
       const isTypedOver = form.glucose !== undefined;
       const cleared = whyCleared(typed.glucose);
       const checked = calculator.review(form, doseText(proposal));

@@ -1,15 +1,18 @@
 import { trustOf, type AgedReading, type NotDosedReason } from '../../devices/glucose';
 import type { GlucoseReading } from '../../model';
-import type { GlucoseOrigin } from './types';
 
 const AGREE_WITHIN = { mgdl: 20, percent: 20 };
+
+export interface KeyedReading extends AgedReading {
+  key: string;
+}
 
 /** What the fresh readings mean for a dose (C6, C8). */
 export interface GlucoseChoice {
   /** The reading that fills in the glucose field. */
-  used?: AgedReading;
+  used?: KeyedReading;
   /** The finger test or sensor reading that disagrees with `used`. */
-  other?: AgedReading;
+  other?: KeyedReading;
   /** A reading that cannot be dosed from, and that nothing of its source has replaced. */
   unused?: { reading: GlucoseReading; reason: NotDosedReason };
   /** The lowest of the readings that still describe the present. */
@@ -20,7 +23,8 @@ export interface GlucoseChoice {
 const valueOf = ({ reading }: AgedReading): number => reading.valueMgdl;
 const canDose = (aged: AgedReading): boolean => !trustOf(aged).notDosedBecause;
 
-export function originOf({ reading }: AgedReading): GlucoseOrigin {
+/** A finger test is a meter's result, or a value that was typed. */
+function originOf({ reading }: AgedReading): 'sensor' | 'fingerTest' {
   return reading.source === 'sensor' ? 'sensor' : 'fingerTest';
 }
 
@@ -38,8 +42,10 @@ function newestOfEach(
 }
 
 /** `fresh` is newest first. A reading that cannot be dosed from still warns of a low or a fall. */
-export function chooseGlucose(fresh: AgedReading[], preferred?: GlucoseOrigin): GlucoseChoice {
-  const usable = newestOfEach(fresh.filter(canDose), originOf);
+export function chooseGlucose(fresh: AgedReading[], chosenKey?: string): GlucoseChoice {
+  const both = newestOfEach(fresh.filter(canDose), originOf);
+  const testId = both.find((aged) => originOf(aged) === 'fingerTest')?.id;
+  const usable = both.map((aged) => ({ ...aged, key: [originOf(aged), testId].join() }));
   const [newest, earlier] = usable;
   const isDisputed = newest && earlier && disagree(valueOf(newest), valueOf(earlier));
   const [first, second] = isDisputed
@@ -49,10 +55,13 @@ export function chooseGlucose(fresh: AgedReading[], preferred?: GlucoseOrigin): 
   const newerAndLower = (than: AgedReading | undefined): AgedReading | undefined =>
     than &&
     fresh
-      .slice(0, fresh.indexOf(than))
+      .slice(
+        0,
+        fresh.findIndex(({ id }) => id === than.id),
+      )
       .find((aged) => !canDose(aged) && valueOf(aged) < valueOf(than));
   const lower = newerAndLower(first);
-  const isSwapped = second && originOf(second) === preferred;
+  const isSwapped = second && second.key === chosenKey;
   const [used, other] = lower ? [] : isSwapped ? [second, first] : [first, second];
 
   const latest = newestOfEach(fresh, ({ reading }) => reading.source);

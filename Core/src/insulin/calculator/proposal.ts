@@ -1,4 +1,3 @@
-import type { AgedReading } from '../../devices/glucose';
 import {
   accept,
   carbRatioAt,
@@ -15,7 +14,7 @@ import {
 import { suggestAsPrinted } from '../formula/printed';
 import { actionTimeMs, type Meal, type Suggestion } from '../formula/suggest';
 import type { InsulinDose } from '../pump';
-import { disagree, originOf, type GlucoseChoice } from './glucose-choice';
+import { disagree, type GlucoseChoice, type KeyedReading } from './glucose-choice';
 import type {
   BolusForm,
   BolusNotice,
@@ -143,12 +142,12 @@ export function parseFields(
   };
 }
 
-function asUsable(aged: AgedReading, unit: GlucoseUnit): UsableReading {
+function asUsable(aged: KeyedReading, unit: GlucoseUnit): UsableReading {
   const { valueMgdl, source, trend, trendUnknown } = aged.reading;
   return {
     text: formatGlucose(valueMgdl, unit),
     source,
-    origin: originOf(aged),
+    key: aged.key,
     ageMs: aged.ageMs,
     trend: trendUnknown ? undefined : trend,
   };

@@ -19,7 +19,7 @@ const noticeOf = ({ proposal }: Basis, kind: BolusNoticeKind): string | undefine
 /** What the patient was told about glucose (C6, C8). A low that has moved is news too. */
 function glucoseWarnings(basis: Basis): string {
   const kinds = ['fallingFast', 'readingsDisagree', 'readingNotUsed', 'noCorrection'] as const;
-  const passedOver = basis.proposal.otherReading?.origin;
+  const passedOver = basis.proposal.otherReading?.key;
   return [
     noticeOf(basis, 'lowGlucose'),
     passedOver,

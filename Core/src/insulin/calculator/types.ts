@@ -1,9 +1,6 @@
 import type { Calculation, FormOutcome, GlucoseReading, Live, Outcome, Trend } from '../../model';
 import type { BolusBlock, RecentDose } from '../pump';
 
-/** A finger test is a meter's result, or a value that was typed. */
-export type GlucoseOrigin = 'sensor' | 'fingerTest';
-
 /** The calculator's fields, as typed. */
 export interface BolusForm {
   carbs: string;
@@ -11,8 +8,8 @@ export interface BolusForm {
   glucose?: string;
   /** When `glucose` was typed, if that was before the review. */
   glucoseTypedBootMs?: number;
-  /** Which to use where sensor and finger test disagree. The lower, if absent. */
-  glucoseFrom?: GlucoseOrigin;
+  /** Of the reading to use where sensor and finger test disagree. The lower, if absent. */
+  readingKey?: string;
   /** The carb entry that already holds this meal. Without one, the carbs make a new entry. */
   mealId?: string;
 }
@@ -43,7 +40,8 @@ export interface UsableReading {
   /** Its value in the patient's unit. */
   text: string;
   source: GlucoseReading['source'];
-  origin: GlucoseOrigin;
+  /** A choice by this key holds across the sensor's readings, until the next finger test. */
+  key: string;
   ageMs: number;
   trend?: Trend;
 }
@@ -119,7 +117,7 @@ export interface BolusDraft {
   /** Drops a typed dose, so that the dose follows the suggestion again. */
   followSuggestion(): void;
   /** Drops a typed glucose, so that the field follows the readings again. */
-  followReading(preferred?: GlucoseOrigin): void;
+  followReading(key?: string): void;
   /** Fills in all the carbs of that meal, and keeps them in its entry. */
   takeMeal(id: string): void;
   /** Yes lets active insulin decay over that time. No leaves it counted as recent. */

@@ -1,5 +1,5 @@
-import { formatAmount, type Review } from '@companion/core';
-import { useEffect, useState, type ReactNode } from 'react';
+import { formatAmount } from '@companion/core';
+import { useEffect, type ReactNode } from 'react';
 import { useLeaveGuard } from '@/components/overlays/LeaveGuard';
 import { showToast } from '@/components/overlays/Toast';
 import type { RouteProps } from '@/navigation/routes';
@@ -9,36 +9,25 @@ import { EntryStep } from './components/EntryStep';
 import { useBolusDraft } from './hooks/useBolusDraft';
 import { useTherapyFirst } from './hooks/useTherapyFirst';
 
-interface Confirming {
-  review: Review;
-  confirmation: 1 | 2;
-}
-
 export function BolusScreen({ navigation, route }: RouteProps<'Bolus'>): ReactNode {
   const { pump, glucose, calculator } = usePatient();
   const therapy = useTherapyFirst({ then: 'Bolus' });
   const entry = useBolusDraft(route.params?.retryOf);
   const guard = useLeaveGuard(entry.view.edited);
-  const [confirming, setConfirming] = useState<Confirming>();
+  const { confirming } = entry.view;
 
   useEffect(() => {
     pump.refresh();
     glucose.refresh();
   }, [pump, glucose]);
 
-  async function confirm({ review, confirmation }: Confirming): Promise<void> {
-    if (confirmation === 1 && review.secondConfirmation.length > 0) {
-      return setConfirming({ review, confirmation: 2 });
-    }
-    const sent = await calculator.unlockAndSend(review, confirmation);
-    if (sent.ok) {
-      guard.release();
-      navigation.replace('BolusProgress', { id: sent.value });
-    } else {
-      // The form shows a block by itself, and only for as long as it lasts.
-      entry.refuse(calculator.block() ? 'Nothing was sent.' : sent.message);
-      setConfirming(undefined);
-    }
+  async function confirm(confirmation: 1 | 2): Promise<void> {
+    const sent = await entry.draft.confirm(confirmation);
+    // The form shows a block by itself, and only for as long as it lasts.
+    if (!sent.ok) return entry.refuse(calculator.block() ? 'Nothing was sent.' : sent.message);
+    if (sent.value === undefined) return;
+    guard.release();
+    navigation.replace('BolusProgress', { id: sent.value });
   }
 
   function leaveWithCarbsSaved(carbsG: number): void {
@@ -54,15 +43,11 @@ export function BolusScreen({ navigation, route }: RouteProps<'Bolus'>): ReactNo
         <ConfirmStep
           key={confirming.confirmation}
           {...confirming}
-          onConfirm={() => confirm(confirming)}
-          onChange={() => setConfirming(undefined)}
+          onConfirm={() => confirm(confirming.confirmation)}
+          onChange={() => entry.draft.edit()}
         />
       ) : (
-        <EntryStep
-          entry={entry}
-          onReview={(review) => setConfirming({ review, confirmation: 1 })}
-          onCarbsSaved={leaveWithCarbsSaved}
-        />
+        <EntryStep entry={entry} onCarbsSaved={leaveWithCarbsSaved} />
       )}
       {guard.dialog}
     </>

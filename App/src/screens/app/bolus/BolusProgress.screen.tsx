@@ -17,7 +17,12 @@ import { usePatient } from '@/stores/engine';
 import { usePumpNow } from '@/stores/pump';
 import { SpeedSwitch } from '@/screens/app/simulator/SpeedSwitch';
 import { DoseRing } from './components/DoseRing';
-import { CancelBolusButton, ChangePatchButton, CheckPatchButton } from './components/PatchActions';
+import {
+  CancelBolusButton,
+  ChangePatchButton,
+  CheckPatchButton,
+  TryAgainButton,
+} from './components/PatchActions';
 import { describeProgress } from './describe-progress';
 
 function StateHeadline({ title, tone }: { title: string; tone: Tone }): ReactNode {
@@ -61,8 +66,6 @@ interface NextStepProps {
 }
 
 function NextStep({ tracked: { id, bolus, open }, patch, unheard }: NextStepProps): ReactNode {
-  const navigation = useNavigation();
-  const { calculator } = usePatient();
   if (open) {
     return (
       unheard && (
@@ -75,8 +78,7 @@ function NextStep({ tracked: { id, bolus, open }, patch, unheard }: NextStepProp
   }
   if (bolus.state !== 'failed') return null;
   if (patch?.condition !== 'ok') return <ChangePatchButton variant="primary" />;
-  const tryAgain = (): void => navigation.dispatch(StackActions.replace('Bolus', { retryOf: id }));
-  return calculator.canRetry(id) && <Button label="Try again" onPress={tryAgain} />;
+  return <TryAgainButton id={id} />;
 }
 
 /** It takes the place of Cancel, so a second tap on Cancel must not close the outcome unread. */

@@ -23,6 +23,7 @@ import type { RouteProps } from '@/navigation/routes';
 import { useGlucoseUnit, usePatient } from '@/stores/engine';
 import { ChangedElsewhere } from '../bolus/components/ChangedElsewhere';
 import { TherapyFields } from './components/TherapyFields';
+import { TherapyStretches } from './components/TherapyStretches';
 
 /** For trying the simulator. They are nobody's prescription, and never a default. */
 const EXAMPLE: TherapySettings = {
@@ -39,15 +40,18 @@ function TherapyEditor({ onSaved }: { onSaved: () => void }): ReactNode {
   const { settings } = usePatient();
   const { therapy, glucoseUnit } = useStore(settings.state);
   const stored = settings.therapyForm();
-  const form = useForm(stored);
+  const form = useForm<TherapyField>(stored);
   // A field that the patient has not typed in follows changes from another phone (S10).
   const [typed, setTyped] = useState<Partial<TherapyForm>>({});
   const texts = { ...stored, ...typed };
   const guard = useLeaveGuard(JSON.stringify(texts) !== JSON.stringify(stored));
   const [confirming, setConfirming] = useState(false);
+  const [wasRefused, setWasRefused] = useState(false);
   // A slip from 15 to 5 is within bounds and triples each meal's dose, so changes are read back.
   const parsed = parseTherapy(texts, therapy, glucoseUnit);
   const changes = parsed.ok && therapy ? describeChanges(therapy, parsed.value, glucoseUnit) : [];
+  const errors = wasRefused && !parsed.ok ? parsed.errors : {};
+  const stretchError = Object.entries(errors).find(([name]) => name.startsWith('stretch'))?.[1];
 
   const field: Form<TherapyField>['field'] = (name) => ({
     ...form.field(name),
@@ -67,6 +71,7 @@ function TherapyEditor({ onSaved }: { onSaved: () => void }): ReactNode {
   async function save(): Promise<void> {
     const outcome = await settings.unlockAndSaveTherapy(texts, stored);
     setConfirming(false);
+    setWasRefused(!outcome.ok);
     form.report(outcome);
     if (!outcome.ok) return;
     guard.release();
@@ -78,7 +83,11 @@ function TherapyEditor({ onSaved }: { onSaved: () => void }): ReactNode {
       title="Therapy settings"
       footer={
         <>
-          <Refusal message={form.errors.form} />
+          <Refusal
+            message={
+              form.errors.form ?? (stretchError && `Carb ratio by time of day: ${stretchError}`)
+            }
+          />
           <Button
             label="Save settings"
             onPress={() => (changes.length > 0 ? setConfirming(true) : save())}
@@ -98,7 +107,18 @@ function TherapyEditor({ onSaved }: { onSaved: () => void }): ReactNode {
           />
         )}
       </Notice>
-      <TherapyFields form={{ field }} unit={glucoseUnit} />
+      <TherapyFields form={{ field }} unit={glucoseUnit}>
+        {therapy && (
+          <TherapyStretches
+            stretches={texts.carbRatioByTime ?? []}
+            errors={errors}
+            onChange={(carbRatioByTime) => {
+              setWasRefused(false);
+              setTyped((before) => ({ ...before, carbRatioByTime }));
+            }}
+          />
+        )}
+      </TherapyFields>
       <ConfirmDialog
         open={confirming}
         title="Save these changes?"

@@ -11,6 +11,7 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { describeRatioHours } from '@/components/bolus/BolusCalculation';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Figure, FigureRow } from '@/components/Figure';
@@ -21,6 +22,8 @@ import { Screen } from '@/layouts/Screen.layout';
 import { formatAge } from '@/lib/time';
 import { useArmed } from '@/lib/useArmed';
 import { useNow } from '@/lib/useNow';
+import { usePatient } from '@/stores/engine';
+import { describeSource } from '../describe-inputs';
 import { LastDose } from './LastDose';
 import { Explanations, Warnings } from './ProposalNotices';
 
@@ -33,21 +36,27 @@ interface ConfirmStepProps {
 
 /** What the suggestion was worked out from. */
 function Inputs({ proposal }: { proposal: Proposal }): ReactNode {
-  const { carbsG, glucoseMgdl, glucoseAgeMs, glucoseTrend, calculation, notices } = proposal;
+  const { carbsG, glucoseMgdl, reading, calculation, notices } = proposal;
   const { bolusesU, injectedU, unconfirmedU } = printSum(proposal);
   const unit = calculation.glucoseUnit ?? 'mg/dL';
-  const nowMs = useNow();
-  const [openedMs] = useState(nowMs);
-  const arrow = glucoseTrend && ARROWS[glucoseTrend];
-  const age =
-    glucoseAgeMs === undefined
-      ? 'Typed by you'
-      : formatAge(glucoseAgeMs + Math.abs(nowMs - openedMs));
+  const { ages } = usePatient();
+  const [opened] = useState(() => ages.stamp());
+  useNow();
+  const arrow = reading?.trend && ARROWS[reading.trend];
+  const source = reading
+    ? describeSource({ ...reading, ageMs: reading.ageMs + ages.of(opened).mostMs })
+    : 'Typed by you';
   const isAlarming = notices.some(({ kind }) => kind === 'lowGlucose' || kind === 'fallingFast');
   return (
     <View testID="bolus-inputs">
       <FigureRow>
-        <Figure icon={Utensils} label="Carbs" value={formatAmount(carbsG ?? 0)} unit="g" />
+        <Figure
+          icon={Utensils}
+          label="Carbs"
+          value={formatAmount(carbsG ?? 0)}
+          unit="g"
+          note={describeRatioHours(proposal)}
+        />
         {glucoseMgdl === undefined ? (
           <Figure icon={Droplet} label="Glucose" value="None" />
         ) : (
@@ -57,7 +66,7 @@ function Inputs({ proposal }: { proposal: Proposal }): ReactNode {
             label={arrow?.label ?? 'Glucose'}
             value={formatGlucose(glucoseMgdl, unit)}
             unit={unit}
-            note={age}
+            note={source}
           />
         )}
         <Figure

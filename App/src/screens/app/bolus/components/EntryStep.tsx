@@ -1,4 +1,4 @@
-import { parseNumber, type BolusField, type Review } from '@companion/core';
+import { parseNumber, type BolusField } from '@companion/core';
 import { cn } from 'heroui-native/utils';
 import { useRef, type ReactNode } from 'react';
 import { Keyboard, View, type TextInput } from 'react-native';
@@ -17,11 +17,10 @@ import { UnblockButton } from './UnblockButton';
 
 interface EntryStepProps {
   entry: BolusEntry;
-  onReview: (review: Review) => void;
   onCarbsSaved: (carbsG: number) => void;
 }
 
-export function EntryStep({ entry, onReview, onCarbsSaved }: EntryStepProps): ReactNode {
+export function EntryStep({ entry, onCarbsSaved }: EntryStepProps): ReactNode {
   const { draft, view } = entry;
   const { calculator } = usePatient();
   const block = calculator.block();
@@ -32,7 +31,10 @@ export function EntryStep({ entry, onReview, onCarbsSaved }: EntryStepProps): Re
   const { carbsG = 0, suggestedU } = view.proposal ?? {};
   const typedDose = parseNumber(view.texts.dose);
   const hasNoDose = !typedDose.ok || typedDose.value === 0;
-  const offersSaving = carbsG > 0 && (hasNoDose || block !== undefined);
+  const isLogged = carbsG === view.takenMeal?.grams || view.sameMeal?.answer === true;
+  const isGlucoseTyped = view.proposal?.calculation.glucoseTyped === true;
+  const offersSaving =
+    carbsG > 0 && (!isLogged || isGlucoseTyped) && (hasNoDose || block !== undefined);
   const isLow = view.notices.some(({ kind }) => kind === 'lowGlucose');
   const savingLeads =
     offersSaving && !block && (isLow || (suggestedU === 0 && !view.doseAgeQuestion));
@@ -52,7 +54,6 @@ export function EntryStep({ entry, onReview, onCarbsSaved }: EntryStepProps): Re
     const reviewed = draft.review();
     if (!reviewed.ok) return showErrors(calculator.block() ? {} : reviewed.errors);
     entry.refuse(undefined);
-    onReview(reviewed.value);
   }
 
   function saveCarbs(): void {

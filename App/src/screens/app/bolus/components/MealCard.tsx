@@ -1,20 +1,21 @@
-import type { DraftView, Trend } from '@companion/core';
+import { formatAmount, type DraftView, type Trend } from '@companion/core';
 import { cn } from 'heroui-native/utils';
 import type { ReactNode, Ref } from 'react';
-import { View, type TextInput } from 'react-native';
+import { Keyboard, View, type TextInput } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { NumberField } from '@/components/fields/TextField';
 import { ARROWS } from '@/components/GlucoseDisplay';
 import { Icon } from '@/components/Icon';
-import { formatAge } from '@/lib/time';
+import { Caption, Strong } from '@/components/Text';
 import { useCramped } from '@/lib/useCramped';
 import { useGlucoseUnit } from '@/stores/engine';
+import { describeMeal, describeMealInsulin, describeSource } from '../describe-inputs';
 import type { BolusEntry } from '../hooks/useBolusDraft';
 import { LastDose } from './LastDose';
 
 function glucoseHint({ reading, texts }: DraftView): string {
-  if (reading?.used) return `Read ${formatAge(reading.ageMs).toLowerCase()}`;
+  if (reading?.used) return describeSource(reading);
   return texts.glucose === '' ? 'Optional' : 'Typed by you';
 }
 
@@ -28,6 +29,22 @@ function TrendArrow({ trend }: { trend: Trend }): ReactNode {
   );
 }
 
+function MealRow(props: { title: string; note: string; children: ReactNode }): ReactNode {
+  const cramped = useCramped();
+  return (
+    <View
+      testID="logged-meal"
+      className={cn('gap-2 border-t border-border pt-3', !cramped && 'flex-row items-center')}
+    >
+      <View accessible className={cn(!cramped && 'flex-1')}>
+        <Strong className="text-sm">{props.title}</Strong>
+        <Caption>{props.note}</Caption>
+      </View>
+      {props.children}
+    </View>
+  );
+}
+
 interface MealCardProps {
   entry: BolusEntry;
   carbsRef: Ref<TextInput>;
@@ -35,10 +52,11 @@ interface MealCardProps {
 }
 
 export function MealCard({ entry, carbsRef, glucoseRef }: MealCardProps): ReactNode {
-  const { view } = entry;
+  const { draft, view } = entry;
   const unit = useGlucoseUnit();
   const cramped = useCramped();
-  const { reading } = view;
+  const { reading, takenMeal } = view;
+  const carbsG = view.proposal?.carbsG;
   const trend = reading?.used ? reading.trend : undefined;
   return (
     <Card>
@@ -65,13 +83,48 @@ export function MealCard({ entry, carbsRef, glucoseRef }: MealCardProps): ReactN
           />
         </View>
       </View>
-      {reading && !reading.used && (
+      {view.offeredReadings.map((offered) => (
         <Button
-          label={`Use the reading: ${reading.text}, ${formatAge(reading.ageMs).toLowerCase()}`}
+          key={offered.key}
+          label={`Use ${offered.text} (${describeSource(offered).toLowerCase()})`}
           variant="secondary"
           size="small"
-          onPress={() => entry.draft.followReading()}
+          onPress={() => draft.followReading(offered.key)}
         />
+      ))}
+      {view.offeredMeals.map((meal) => (
+        <MealRow
+          key={meal.id}
+          title={`Logged: ${describeMeal(meal)}`}
+          note={describeMealInsulin(meal)}
+        >
+          <Button
+            label={`Use ${formatAmount(meal.grams)} g`}
+            variant="secondary"
+            size="small"
+            onPress={() => {
+              draft.takeMeal(meal.id);
+              Keyboard.dismiss();
+            }}
+          />
+        </MealRow>
+      ))}
+      {takenMeal && (
+        <MealRow
+          title={`For the ${describeMeal(takenMeal)}`}
+          note={
+            carbsG && carbsG !== takenMeal.grams
+              ? `That entry will become ${formatAmount(carbsG)} g`
+              : describeMealInsulin(takenMeal)
+          }
+        >
+          <Button
+            label="Other meal"
+            variant="quiet"
+            size="small"
+            onPress={() => draft.answerSameMeal(false)}
+          />
+        </MealRow>
       )}
       <LastDose />
     </Card>

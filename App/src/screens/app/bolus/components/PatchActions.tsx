@@ -1,10 +1,11 @@
 import { SECOND_MS, type TrackedBolus } from '@companion/core';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ComponentProps, ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
+import { navigationRef } from '@/navigation/routes';
 import { usePatient } from '@/stores/engine';
 
 export type ButtonLook = Pick<ComponentProps<typeof Button>, 'size' | 'variant' | 'className'>;
@@ -40,6 +41,16 @@ export function ChangePatchButton(look: ButtonLook): ReactNode {
       onPress={() => navigation.navigate('PatchChange')}
     />
   );
+}
+
+/** Opens the form for the meal of a failed bolus, for as long as that is offered. */
+export function TryAgainButton({ id, ...look }: ButtonLook & Pick<TrackedBolus, 'id'>): ReactNode {
+  const { calculator } = usePatient();
+  function tryAgain(): void {
+    navigationRef.dispatch(StackActions.popTo('Tabs'));
+    navigationRef.navigate('Bolus', { retryOf: id });
+  }
+  return calculator.canRetry(id) && <Button label="Try again" {...look} onPress={tryAgain} />;
 }
 
 /** Never busy and never disabled, since a cancel is safe to repeat. */

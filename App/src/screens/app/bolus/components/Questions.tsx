@@ -1,4 +1,3 @@
-import { formatAmount } from '@companion/core';
 import { cn } from 'heroui-native/utils';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -9,6 +8,7 @@ import { Segmented } from '@/components/fields/Segmented';
 import { Caption, Strong } from '@/components/Text';
 import { formatAge } from '@/lib/time';
 import { useCramped } from '@/lib/useCramped';
+import { describeMeal, describeMealInsulin } from '../describe-inputs';
 import type { BolusEntry } from '../hooks/useBolusDraft';
 
 const MEALS = [
@@ -51,20 +51,20 @@ export function DoseAgeQuestion({ entry: { draft, view } }: { entry: BolusEntry 
 export function SameMealQuestion({ entry }: { entry: BolusEntry }): ReactNode {
   const { sameMeal } = entry.view;
   if (!sameMeal) return null;
-  const { carbsG, ageMs, answer } = sameMeal;
+  const { meal, answer } = sameMeal;
   return (
     <Card testID="same-meal-question" outline={answer === undefined ? 'caution' : undefined}>
-      <Strong role="alert">
-        The bolus for {formatAmount(carbsG)} g, {formatAge(ageMs).toLowerCase()}, is unfinished. Is
-        this the same meal?
-      </Strong>
+      <View role="alert" className="gap-1">
+        <Strong>You logged {describeMeal(meal)}. Is this the same meal?</Strong>
+        <Caption tone="default">{describeMealInsulin(meal)}.</Caption>
+      </View>
       <Segmented
         hideLabel
         label="Is this the same meal?"
         options={MEALS}
         value={answer === undefined ? undefined : answer ? 'same' : 'more'}
-        onChange={(meal) => {
-          entry.draft.answerSameMeal(meal === 'same');
+        onChange={(chosen) => {
+          entry.draft.answerSameMeal(chosen === 'same');
           entry.refuse(undefined);
         }}
       />

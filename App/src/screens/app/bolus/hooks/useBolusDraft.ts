@@ -1,13 +1,6 @@
-import {
-  isBlank,
-  type BolusDraft,
-  type BolusField,
-  type BolusNotice,
-  type DraftView,
-} from '@companion/core';
+import { isBlank, type BolusDraft, type BolusField, type DraftView } from '@companion/core';
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import { useArmed } from '@/lib/useArmed';
 import { usePatient, useRecordChanges } from '@/stores/engine';
 import { usePumpNow } from '@/stores/pump';
 
@@ -40,14 +33,10 @@ export function useBolusDraft(retryOf?: string): BolusEntry {
   const [focused, setFocused] = useState<BolusField>();
   const [refusal, setRefusal] = useState<string>();
   const [showsAllErrors, setShowsAllErrors] = useState(false);
-  const [glucoseKey, setGlucoseKey] = useState({ count: 0, noticesBefore: [] as BolusNotice[] });
   useStore(draft.state);
   useRecordChanges('carb', 'glucose');
   usePumpNow();
-  const current = draft.view();
-  // Typing 230 passes through 23. The notices wait for a pause, so that no low flashes up.
-  const hasPaused = useArmed(glucoseKey.count) || glucoseKey.count === 0;
-  const view = hasPaused ? current : { ...current, notices: glucoseKey.noticesBefore };
+  const view = draft.view();
 
   function shownError(name: BolusField): string | undefined {
     const text = view.texts[name];
@@ -69,8 +58,6 @@ export function useBolusDraft(retryOf?: string): BolusEntry {
         draft.type(name, text);
         setRefusal(undefined);
         setShowsAllErrors(false);
-        if (name !== 'glucose') return;
-        setGlucoseKey({ count: glucoseKey.count + 1, noticesBefore: view.notices });
       },
       onFocus: () => setFocused(name),
       onBlur: () => setFocused(undefined),

@@ -21,9 +21,11 @@ function Pair({ left, right }: { left: ReactNode; right: ReactNode }): ReactNode
 interface TherapyFieldsProps {
   form: Pick<Form<TherapyField>, 'field'>;
   unit: GlucoseUnit;
+  /** Goes under the carb ratio. */
+  children: ReactNode;
 }
 
-export function TherapyFields({ form, unit }: TherapyFieldsProps): ReactNode {
+export function TherapyFields({ form, unit, children }: TherapyFieldsProps): ReactNode {
   const field = (name: TherapyField, hint?: string): ReactNode => (
     <NumberField {...therapyLabel(name, unit)} hint={hint} {...form.field(name)} />
   );
@@ -39,6 +41,7 @@ export function TherapyFields({ form, unit }: TherapyFieldsProps): ReactNode {
       <Card>
         <Title>Bolus calculation</Title>
         {field('carbRatio', 'Grams of carbs that 1 U covers.')}
+        {children}
         {field('sensitivity', 'How far 1 U lowers your glucose.')}
         {field('actionHours', 'How long a dose counts as active insulin.')}
       </Card>

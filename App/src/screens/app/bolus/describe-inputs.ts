@@ -1,0 +1,19 @@
+import { formatAmount, formatUnits, type LoggedMeal, type UsableReading } from '@companion/core';
+import { formatAge } from '@/lib/time';
+
+const SOURCES = { sensor: 'Sensor', meter: 'Meter', manual: 'Typed' };
+
+/** "Sensor, 2 min ago" */
+export function describeSource({ source, ageMs }: Pick<UsableReading, 'source' | 'ageMs'>): string {
+  return `${SOURCES[source]}, ${formatAge(ageMs).toLowerCase()}`;
+}
+
+/** "45 g, 5 min ago" */
+export function describeMeal({ grams, ageMs }: LoggedMeal): string {
+  return `${formatAmount(grams)} g, ${formatAge(ageMs).toLowerCase()}`;
+}
+
+export function describeMealInsulin({ bolusU, unconfirmed }: LoggedMeal): string {
+  if (bolusU === 0) return 'No bolus for it yet';
+  return `It has had ${unconfirmed ? 'up to ' : ''}${formatUnits(bolusU)} U`;
+}
