@@ -17,6 +17,7 @@ import {
   type Outcome,
   type Refusal,
 } from '../../model';
+import { phoneTimeOfDayMs } from '../formula/basal-schedule';
 import { refusal } from '../pump';
 import { createDraft } from './draft';
 import { chooseGlucose } from './glucose-choice';
@@ -56,7 +57,7 @@ export function createCalculator(options: CalculatorOptions): Calculator {
     const inputs = {
       therapy,
       unit: unit(),
-      minuteOfDay: Math.floor(pump.patchTimeOfDayMs() / MINUTE_MS),
+      minuteOfDay: Math.floor(phoneTimeOfDayMs(clock) / MINUTE_MS),
       meal: meals.find(form.mealId),
       glucose: chooseGlucose(glucose.recent(), form.readingKey),
       doses: pump.doses(),
