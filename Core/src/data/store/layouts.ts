@@ -56,11 +56,6 @@ export const LAYOUTS: Record<RecordType, Layout> = {
 
 export const RECORD_TYPES = Object.keys(LAYOUTS) as RecordType[];
 
-/** Few enough to share one page. Every other type has a page for each UTC day. */
-export function isUndated(type: RecordType): boolean {
-  return type === 'device' || type === 'basalProgram';
-}
-
 /** Too many to index by id, so they are looked up by time. */
 export function isSeries(type: RecordType): boolean {
   return type === 'glucose' || type === 'basalSpan';

@@ -3,11 +3,19 @@ import type { RecordType } from '../../model';
 import { attempt } from './account-storage';
 import type { HealthLog } from './health';
 import { RECORD_TYPES } from './layouts';
-import { decodePage, emptyPage, encodePage, isWaiting, waitingCountIn, type Page } from './page';
+import {
+  decodePage,
+  emptyPage,
+  encodePage,
+  isWaiting,
+  UNDATED,
+  waitingCountIn,
+  type Page,
+} from './page';
 
-interface WaitingPage {
-  type: RecordType;
-  day: number;
+export type PageName = Pick<Page, 'type' | 'day'>;
+
+interface WaitingPage extends PageName {
   count: number;
 }
 
@@ -26,6 +34,8 @@ export interface PageCache {
 /** Room for a quarter of a year, the longest period that is commonly viewed. */
 const CACHED_ROWS = 40_000;
 const PAGE_KEY = /^(\w+)\/(-?\d+)$/;
+/** No dated page before this day has a row to upload, so a start need not look at them. */
+const SYNCED_BEFORE_KEY = 'synced-before';
 
 const keyOf = (type: RecordType, day: number): string => `${type}/${day}`;
 
@@ -45,6 +55,15 @@ export function openPageCache(
   const decoded = new Map<string, Page>();
   let cachedRows = 0;
   let waiting: Map<string, WaitingPage> | undefined;
+  let syncedBefore = Number(storage.get(SYNCED_BEFORE_KEY)) || -Infinity;
+
+  function advanceSyncedBefore(day: number): void {
+    if (!waiting) return;
+    const unsent = [...waiting.values()].filter((page) => page.day !== UNDATED);
+    const next = unsent.reduce((first, page) => Math.min(first, page.day), day);
+    if (next <= syncedBefore) return;
+    if (attempt(() => storage.set(SYNCED_BEFORE_KEY, String(next)))) syncedBefore = next;
+  }
 
   function remember(key: string, page: Page): void {
     cachedRows += page.rows.length - (decoded.get(key)?.rows.length ?? 0);
@@ -64,14 +83,20 @@ export function openPageCache(
     const { type, day } = page;
     const key = keyOf(type, day);
     const isEmpty = page.rows.length + page.damaged.length === 0;
+    if (day < syncedBefore && day !== UNDATED && page.rows.some(isWaiting)) {
+      write(SYNCED_BEFORE_KEY, String(day));
+      syncedBefore = day;
+    }
+    const isNew = days(type).lastIndexOf(day) < 0;
     if (isEmpty) storage.remove(key);
     else write(key, encodePage(page));
     // The list is replaced rather than changed, since a caller may be walking it.
-    if (isEmpty || days(type).lastIndexOf(day) < 0) {
+    if (isEmpty || isNew) {
       const others = days(type).filter((other) => other !== day);
       daysByType.set(type, isEmpty ? others : [...others, day].sort((a, b) => a - b));
     }
     remember(key, page);
+    if (isNew) advanceSyncedBefore(day);
   }
 
   function read(type: RecordType, day: number): Page {
@@ -92,6 +117,7 @@ export function openPageCache(
     const found = new Map<string, WaitingPage>();
     for (const type of RECORD_TYPES) {
       for (const day of days(type)) {
+        if (day < syncedBefore && day !== UNDATED) continue;
         const count =
           waitingCountIn(storage.get(keyOf(type, day)) ?? '') ??
           read(type, day).rows.filter(isWaiting).length;

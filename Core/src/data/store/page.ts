@@ -1,5 +1,4 @@
 import { DAY_MS, recordMs, type RecordType, type SyncRecord } from '../../model';
-import { isUndated } from './layouts';
 import { decodeRow, encodeRow, type Row, type RowContext } from './row';
 import type { Stored } from './types';
 
@@ -13,8 +12,11 @@ export interface Page extends RowContext {
 /** Rows waiting for upload, rows in all, and the id stems. */
 const HEADER = /^(\d+) (\d+)((?: [\w:.-]+)*)$/;
 
+/** This page holds records of any time: programs, and the devices that 0.2.0 and before stored. */
+export const UNDATED = 0;
+
 export function dayAt(type: RecordType, atMs: number): number {
-  return isUndated(type) ? 0 : Math.floor(atMs / DAY_MS);
+  return type === 'basalProgram' ? UNDATED : Math.floor(atMs / DAY_MS);
 }
 
 export function dayOf(record: SyncRecord): number {
@@ -70,7 +72,7 @@ export function decodePage(type: RecordType, day: number, text: string): Page {
   for (const line of lines) {
     try {
       const row = decodeRow(line, context);
-      if (dayAt(type, row.atMs) === day) rows.push(row);
+      if (day === UNDATED || dayAt(type, row.atMs) === day) rows.push(row);
       else damaged.push(line);
     } catch {
       damaged.push(line);

@@ -1,9 +1,9 @@
 import type { RecordType } from '../../model';
 import type { RecordIndex } from './record-index';
-import { byTime, dayAt, isWaiting } from './page';
-import { isUndated, RECORD_TYPES } from './layouts';
+import { byTime, dayAt, isWaiting, UNDATED } from './page';
+import { RECORD_TYPES } from './layouts';
 import type { Row } from './row';
-import type { PageCache } from './page-cache';
+import type { PageCache, PageName } from './page-cache';
 import type { RecordStore, Stored } from './types';
 
 type Queries = Pick<RecordStore, 'between' | 'all' | 'newest' | 'outbox' | 'outboxSize'>;
@@ -12,53 +12,45 @@ function recordsOf<T extends RecordType>(rows: readonly Row[]): Stored<T>[] {
   return rows.map((row) => row.record as Stored<T>);
 }
 
+function isListedIn(fromMs: number, toMs: number): (row: Row) => boolean {
+  return ({ atMs, record }) => atMs >= fromMs && atMs < toMs && !record.deleted;
+}
+
 export function createQueries(cache: PageCache, recordIndex: RecordIndex): Queries {
-  function collect(into: Row[], type: RecordType, day: number, fromMs: number, toMs: number): void {
-    for (const row of recordIndex.page(type, day).rows) {
-      if (row.atMs >= fromMs && row.atMs < toMs && !row.record.deleted) into.push(row);
-    }
-  }
-
-  function between<T extends RecordType>(
-    types: readonly T[],
-    fromMs: number,
-    toMs: number,
-  ): Stored<T>[] {
-    const rows: Row[] = [];
-    for (const type of new Set(types)) {
+  function pagesOf(types: readonly RecordType[], fromMs: number, toMs: number): PageName[] {
+    return [...new Set(types)].flatMap((type) => {
       const [firstDay, lastDay] = [dayAt(type, fromMs), dayAt(type, toMs)];
-      for (const day of cache.days(type)) {
-        if (day >= firstDay && day <= lastDay) collect(rows, type, day, fromMs, toMs);
-      }
-    }
-    return recordsOf(types.length > 1 ? rows.sort(byTime) : rows);
+      const mayHold = (day: number): boolean =>
+        day === UNDATED || (day >= firstDay && day <= lastDay);
+      return cache
+        .days(type)
+        .filter(mayHold)
+        .map((day) => ({ type, day }));
+    });
   }
 
-  /** The newest `count` of these types together, and the rest of the last day that it took to find them. */
-  function newestDated(types: RecordType[], beforeMs: number, count: number): Row[] {
-    const pages = types
-      .flatMap((type) => cache.days(type).map((day) => ({ type, day })))
-      .filter(({ type, day }) => day <= dayAt(type, beforeMs))
-      .sort((a, b) => b.day - a.day);
+  /** Stops at `enough` rows, but takes a day whole, so that its types can be put in order. */
+  function collect(pages: PageName[], isWanted: (row: Row) => boolean, enough = Infinity): Row[] {
     const rows: Row[] = [];
     for (const [index, { type, day }] of pages.entries()) {
-      if (rows.length > count && day !== pages[index - 1]?.day) break;
-      collect(rows, type, day, -Infinity, beforeMs);
+      if (rows.length >= enough && day !== pages[index - 1]?.day) break;
+      for (const row of recordIndex.page(type, day).rows) if (isWanted(row)) rows.push(row);
     }
     return rows;
   }
+
+  const between: Queries['between'] = (types, fromMs, toMs) =>
+    recordsOf(collect(pagesOf(types, fromMs, toMs), isListedIn(fromMs, toMs)).sort(byTime));
 
   return {
     between,
     all: (type) => between([type], -Infinity, Infinity),
     newest(types, beforeMs, count) {
-      const wanted = [...new Set(types)];
-      const rows = newestDated(
-        wanted.filter((type) => !isUndated(type)),
-        beforeMs,
-        count,
-      );
-      for (const type of wanted.filter(isUndated)) collect(rows, type, 0, -Infinity, beforeMs);
+      const pages = pagesOf(types, -Infinity, beforeMs).sort((a, b) => b.day - a.day);
+      const undated = pages.filter(({ day }) => day === UNDATED);
+      const dated = pages.filter(({ day }) => day !== UNDATED);
+      const isWanted = isListedIn(-Infinity, beforeMs);
+      const rows = [...collect(dated, isWanted, count), ...collect(undated, isWanted)];
       rows.sort(byTime).reverse();
       const lastMs = rows[count - 1]?.atMs ?? -Infinity;
       return recordsOf(rows.filter((row) => row.atMs >= lastMs));
@@ -72,12 +64,7 @@ export function createQueries(cache: PageCache, recordIndex: RecordIndex): Queri
         .sort(
           (a, b) => turn(a.type) - turn(b.type) || a.day - b.day || rank(a.type) - rank(b.type),
         );
-      const rows: Row[] = [];
-      for (const [index, { type, day }] of pages.entries()) {
-        // A day is taken whole, so that its types can be put in order among themselves.
-        if (rows.length >= limit && day !== pages[index - 1]?.day) break;
-        for (const row of recordIndex.page(type, day).rows) if (isWaiting(row)) rows.push(row);
-      }
+      const rows = collect(pages, isWaiting, limit);
       rows.sort((a, b) => turn(a.record.type) - turn(b.record.type) || byTime(a, b));
       return recordsOf(rows.slice(0, limit));
     },

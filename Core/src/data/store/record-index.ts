@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type { Storage } from '../../ports';
 import type { RecordType } from '../../model';
 import { attempt } from './account-storage';
-import { isSeries, isUndated, RECORD_TYPES } from './layouts';
+import { isSeries, RECORD_TYPES } from './layouts';
 import { dayAt, dayOf, without, withRecords, type Page } from './page';
 import type { PageCache, Write } from './page-cache';
 import type { Stored } from './types';
@@ -66,7 +66,6 @@ export function openRecordIndex(storage: Storage, cache: PageCache, write: Write
   }
 
   function locate(type: RecordType, id: string, atMs?: number): Stored | undefined {
-    if (isUndated(type)) return recordOn(type, 0, id);
     const day = atMs === undefined ? undefined : dayAt(type, atMs);
     const onThatDay = day === undefined ? undefined : recordOn(type, day, id);
     if (onThatDay) return onThatDay;
@@ -117,8 +116,9 @@ export function openRecordIndex(storage: Storage, cache: PageCache, write: Write
       for (const { record, held } of versions) {
         const { type } = record;
         const day = dayOf(record);
-        if (held && dayOf(held) !== day) {
-          move(record, dayOf(held));
+        const heldDay = held ? (indexes.get(type)?.dayById.get(held.id) ?? dayOf(held)) : day;
+        if (heldDay !== day) {
+          move(record, heldDay);
           onSaved([record]);
           continue;
         }

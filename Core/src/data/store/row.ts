@@ -136,23 +136,6 @@ function decodePlainReading(text: string, { day, stems }: RowContext): Row | und
   return { record, atMs, text };
 }
 
-/**
- * Rows without JSON that differ only in id and times pass or fail the schema together. Basal has
- * a few such forms in thousands of rows, so the schema runs once for each.
- */
-const validForms = new Set<string>();
-const KEPT_FORMS = 1000;
-
-function checked(fields: { id: unknown }, form: string | undefined): Stored {
-  const { length } = String(fields.id);
-  const isIdValid = length >= LIMITS.idLength.min && length <= LIMITS.idLength.max;
-  if (form !== undefined && isIdValid && validForms.has(form)) return fields as Stored;
-  const record = recordSchema.parse(fields) as Stored;
-  if (validForms.size >= KEPT_FORMS) validForms.clear();
-  if (form !== undefined) validForms.add(form);
-  return record;
-}
-
 /** Throws if the row is damaged or its record fails the schema. */
 export function decodeRow(text: string, context: RowContext): Row {
   const { type, day, stems } = context;
@@ -170,17 +153,13 @@ export function decodeRow(text: string, context: RowContext): Row {
     if (value !== undefined) data[field] = value;
   });
   let previousMs = day * DAY_MS;
-  let isOrdinary = isSeries(type) && tab < 0 && !!updatedAt;
   function timeOf(cell: string): string {
     previousMs += parseInt(cell, RADIX);
-    isOrdinary &&= previousMs >= LIMITS.timeMs.min && previousMs <= LIMITS.timeMs.max;
     return pageTimeToIso(previousMs);
   }
-  let form = `${type},${symbols},${revision}`;
   layout.cells.forEach((field, index) => {
     const cell = cells[index + 4];
     if (cell) data[field] = isTime(field) ? timeOf(cell) : Number(cell);
-    form += `,${cell && isTime(field) ? 'time' : cell}`;
   });
 
   const marks = Number(symbols[0]);
@@ -192,7 +171,7 @@ export function decodeRow(text: string, context: RowContext): Row {
     ...(revision && { revision: Number(revision) }),
     data,
   };
-  const record = checked(fields, isOrdinary ? form : undefined);
+  const record = recordSchema.parse(fields) as Stored;
   record.synced = (marks & SYNCED) !== 0;
   if (typeof data.$rejected === 'string') record.rejected = data.$rejected;
   return { record, atMs: recordMs(record), text };
