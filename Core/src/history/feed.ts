@@ -1,7 +1,7 @@
 import { MINUTE_MS, recordMs, type Clock, type SyncRecord } from '../model';
 import { fillSlice, missingSpan, openSlice, sliceEvents, type Slice } from './slice';
 import type { Source } from './source';
-import type { Span } from './trends';
+import { isInSpan, type Span } from './trends';
 import type { Feed, HistoryEvent } from './types';
 import { createView } from './view';
 
@@ -30,6 +30,12 @@ function isLogged(program: SyncRecord, events: readonly SyncRecord[]): boolean {
     const atOneTime = Math.abs(recordMs(event) - recordMs(program)) < MINUTE_MS;
     return event.data.programId === program.id || atOneTime;
   });
+}
+
+function removalOf(event: HistoryEvent): HistoryEvent[] {
+  if (event.type !== 'device' || !event.data.removedAt) return [];
+  const data = { ...event.data, pairedAt: event.data.removedAt };
+  return [{ ...event, id: `${event.id} removed`, data, removal: true }];
 }
 
 /** Pages are spans of time and not counts, so new, edited and deleted records shift none of them. */
@@ -68,7 +74,10 @@ export function createFeed(clock: Clock, source: Source, pageEvents = PAGE_EVENT
       if (page) await fillSlice(source, page, page === pages.at(-1) ? pageEvents : overfullEvents);
     },
     compute({ loading }) {
-      const held = newestFirst(pages.flatMap((page) => sliceEvents(source, page)));
+      const removals = (source.types.includes('device') ? source.allOf('device') : [])
+        .flatMap(removalOf)
+        .filter((event) => pages.some((page) => isInSpan(recordMs(event), page)));
+      const held = newestFirst(pages.flatMap((page) => sliceEvents(source, page)).concat(removals));
       // An entry whose time was edited between two fetches would otherwise be listed twice.
       const ids = new Set<string>();
       const events = held
@@ -76,7 +85,7 @@ export function createFeed(clock: Clock, source: Source, pageEvents = PAGE_EVENT
         .filter(
           (event) =>
             event.type !== 'basalProgram' ||
-            !(isLogged(event, held) || isLogged(event, source.therapyChanges())),
+            !(isLogged(event, held) || isLogged(event, source.allOf('therapyChange'))),
         );
       const hasOlder = oldestMs() > -Infinity;
       const full = hasOlder && !loading && holdsMost();

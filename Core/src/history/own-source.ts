@@ -35,7 +35,7 @@ export function createOwnSource(options: OwnSourceOptions, types: readonly Recor
       const reached = records.newest(types, toMs, count)[count - 1];
       return reached ? recordMs(reached) : -Infinity;
     },
-    therapyChanges: () => records.between(['therapyChange'], -Infinity, Infinity),
+    allOf: (type) => records.between([type], -Infinity, Infinity),
     knownSince() {
       const data = pump?.openBasalSpan();
       if (!data) return [];

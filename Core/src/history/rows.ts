@@ -29,18 +29,22 @@ function runRows(key: string, events: RoutineEvent[], open: boolean): HistoryRow
 }
 
 /**
- * Events, newest first, under a heading for each local day. With `openRuns`, sensor readings fold
- * into runs, and so do basal spans, which would otherwise end a run every half hour.
+ * Events, newest first, under a heading for each local day. With `openIds`, sensor readings fold
+ * into runs, and so do basal spans, which would otherwise end a run every half hour. A run is
+ * open if it holds one of those ids.
  */
 export function toHistoryRows(
   events: readonly HistoryEvent[],
   zone: Zone,
-  openRuns?: ReadonlySet<string>,
+  openIds?: ReadonlySet<string>,
 ): HistoryRow[] {
   const rows: HistoryRow[] = [];
   const runs = new Map<string, RoutineEvent[]>();
   function endRuns(): void {
-    for (const [key, run] of runs) rows.push(...runRows(key, run, openRuns?.has(key) === true));
+    for (const [key, run] of runs) {
+      const isOpen = run.some(({ id }) => openIds?.has(id));
+      rows.push(...runRows(key, run, isOpen));
+    }
     runs.clear();
   }
 
@@ -53,7 +57,7 @@ export function toHistoryRows(
       rows.push({ kind: 'day', key: `day ${day}`, atMs });
       lastDay = day;
     }
-    if (openRuns && isRoutine(event)) {
+    if (openIds && isRoutine(event)) {
       // A run is named after the row above it, since either of its own ends can still move.
       const key = `${event.type} ${isSimulated(event)} under ${rows.at(-1)?.key}`;
       const run = runs.get(key) ?? [];

@@ -1,11 +1,4 @@
-import type {
-  HistoryQuery,
-  RecordOf,
-  RecordPage,
-  RecordType,
-  SyncRecord,
-  Unsubscribe,
-} from '../model';
+import type { HistoryQuery, RecordPage, RecordType, SyncRecord, Unsubscribe } from '../model';
 import type { Span, TargetRange } from './trends';
 import type { Availability, HistoryEvent } from './types';
 
@@ -18,8 +11,8 @@ export interface Source {
   between(span: Span): HistoryEvent[];
   /** The time of the `count`th held record back from `toMs`. -Infinity if there are fewer. */
   nthNewestMs(toMs: number, count: number): number;
-  /** Every held change of a setting or a program, whatever `types` says. */
-  therapyChanges(): RecordOf<'therapyChange'>[];
+  /** Every held record of this type, whatever `types` says. */
+  allOf(type: 'therapyChange' | 'device'): HistoryEvent[];
   /** What the phone knows to have happened after these records, though it has no record of it yet. */
   knownSince(records: readonly SyncRecord[]): SyncRecord[];
   /** False for a simulated record on a real account (S9). */
@@ -28,7 +21,7 @@ export interface Source {
   overrides(record: SyncRecord): boolean;
   request(query: HistoryQuery): Promise<RecordPage>;
   target(): TargetRange | undefined;
-  status(): Pick<Availability, 'fetchedAtMs' | 'missingAfterMs' | 'accessRemoved'>;
+  status(): Pick<Availability, 'fetchedAtMs' | 'fetched' | 'missingAfterMs' | 'accessRemoved'>;
   subscribe(listener: () => void): Unsubscribe;
   /** Brings the held part up to date, where nothing else does. */
   refresh(): void;

@@ -8,7 +8,7 @@ import {
   toSeries,
   type Period,
 } from './trends';
-import { fetchSpan, fillSlice, missingSpan, openSlice, sliceEvents, type Slice } from './slice';
+import { fillSlice, missingSpan, openSlice, sliceEvents, type Slice } from './slice';
 import type { Source } from './source';
 import type { HistoryView, TrendsState } from './types';
 import { createView } from './view';
@@ -22,15 +22,8 @@ export function createTrendsView(
   let span = periodSpan(clock, period);
   const open = (): Slice => openSlice({ ...span, fromMs: span.fromMs - LOOKBACK_MS });
   let slice = open();
-  /** The server's newest records from before the period, once they have been fetched. */
-  let fetchedEarlier: SyncRecord[] = [];
 
   const counts = (record: SyncRecord): boolean => source.counts(record);
-
-  function holdsEarlier(): boolean {
-    const fromMs = source.nthNewestMs(span.fromMs, 1);
-    return fromMs > -Infinity && source.between({ fromMs, toMs: span.fromMs }).some(counts);
-  }
 
   return createView(clock, source, {
     adjust() {
@@ -42,11 +35,7 @@ export function createTrendsView(
       slice.toMs = span.toMs;
     },
     missingBeforeMs: () => missingSpan(source, slice) && source.completeFromMs(),
-    async fetchMissing() {
-      const before = { fromMs: -Infinity, toMs: span.fromMs };
-      const [earlier] = await Promise.all([fetchSpan(source, before, 1), fillSlice(source, slice)]);
-      fetchedEarlier = earlier.records;
-    },
+    fetchMissing: () => fillSlice(source, slice),
     compute({ accessRemoved, fetchedAtMs }) {
       const own = source.target();
       const target = own ?? STANDARD_RANGE;
@@ -55,11 +44,8 @@ export function createTrendsView(
       const records = sliceEvents(source, slice).filter(counts);
       const series = toSeries(records.concat(source.knownSince(records).filter(counts)), span);
       if (series.firstMs === Infinity) return range;
-      // Days that are missing must not dilute the averages any more than days before the first.
-      const hasEarlier =
-        !missingSpan(source, slice) && (fetchedEarlier.some(counts) || holdsEarlier());
       const asOfMs = Math.max(fetchedAtMs ?? nowMs, series.readings.at(-1)?.atMs ?? 0);
-      const summary = summarise({ series, span, asOfMs, hasEarlier, target, zone: clock });
+      const summary = summarise({ series, span, asOfMs, target, zone: clock });
       const chart = toChart(series, span, clock);
       return { ...range, trends: { summary, chart, simulated: series.simulated } };
     },

@@ -1,8 +1,13 @@
-import type { Live, RecordType, SyncRecord, Unsubscribe } from '../model';
+import type { Live, RecordType, Stamp, SyncRecord, Unsubscribe } from '../model';
 import type { Chart, Period, Summary, TargetRange } from './trends';
 
 /** A record as listed. One that came straight from the server has no sync mark. */
-export type HistoryEvent = SyncRecord & { synced?: boolean; rejected?: string };
+export type HistoryEvent = SyncRecord & {
+  synced?: boolean;
+  rejected?: string;
+  /** A device's removal. It is listed by `pairedAt`, which then holds the time of removal. */
+  removal?: true;
+};
 
 /** How whole and how fresh a view is. */
 export interface Availability {
@@ -12,6 +17,7 @@ export interface Availability {
   missingBeforeMs?: number;
   /** For a caregiver: when the server last gave this patient's newest records. */
   fetchedAtMs?: number;
+  fetched?: Stamp;
   /** For a caregiver: asking again has failed, so records after this time may be missing. */
   missingAfterMs?: number;
   /** For a caregiver: the share has ended, and the view is empty. */

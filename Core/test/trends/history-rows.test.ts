@@ -33,9 +33,10 @@ it('folds sensor readings and basal between other events, within a day', () => {
   expect(toHistoryRows(listed, UTC)).toHaveLength(listed.length + 2);
 });
 
-it('keeps a run open while readings are added at either end', () => {
-  const open = new Set([toHistoryRows(events('rr', 2), UTC, new Set())[1]!.key]);
+it('keeps a run open while readings are added at either end, and an entry above it', () => {
+  const open = new Set(['r2', 'r3']);
   expect(shown(toHistoryRows(events('rrrr', 1), UTC, open))).toBe('| 4r r r r r');
+  expect(shown(toHistoryRows(events('Brrrr'), UTC, open))).toBe('| B 4r r r r r');
 });
 
 it('lists every event exactly once when all runs are open, each under its own key', () => {
@@ -43,8 +44,7 @@ it('lists every event exactly once when all runs are open, each under its own ke
   fc.assert(
     fc.property(letters, (text) => {
       const listed = events(text);
-      const keys = toHistoryRows(listed, UTC, new Set()).map(({ key }) => key);
-      const rows = toHistoryRows(listed, UTC, new Set(keys));
+      const rows = toHistoryRows(listed, UTC, new Set(listed.map(({ id }) => id)));
       const ids = rows.flatMap((row) => (row.kind === 'event' ? row.event.id : []));
       expect(ids.sort()).toEqual(listed.map(({ id }) => id).sort());
       expect(new Set(rows.map(({ key }) => key)).size).toBe(rows.length);

@@ -60,7 +60,7 @@ function basal(fromMs: number, toMs: number) {
 const days = (count: number): Span => ({ fromMs: START_MS, toMs: START_MS + count * DAY_MS });
 
 function summary(records: SyncRecord[], span: Span, rest: Partial<SummaryInput> = {}) {
-  const usual = { asOfMs: Infinity, hasEarlier: false, target: STANDARD_RANGE, zone: UTC };
+  const usual = { asOfMs: Infinity, target: STANDARD_RANGE, zone: UTC };
   return summarise({ series: toSeries(records, span), span, ...usual, ...rest });
 }
 
@@ -105,10 +105,13 @@ describe('the summary', () => {
     expect(summary(records, days(1)).carbsGPerDay).toBe(40);
   });
 
-  it('leaves out days before the first record, but not empty days after it', () => {
+  it('averages carbs and exercise over the days with records', () => {
     const records = [carbs(START_MS + 12 * DAY_MS, 140), exercise(START_MS + 13 * DAY_MS, 70)];
     expect(summary(records, days(14))).toMatchObject({ carbsGPerDay: 70, exerciseMinPerDay: 35 });
-    expect(summary(records, days(14), { hasEarlier: true }).carbsGPerDay).toBe(10);
+    expect(summary([carbs(START_MS, 40), ...records], days(14))).toMatchObject({
+      carbsGPerDay: 60,
+      days: 3,
+    });
   });
 
   it('does not stretch a first few minutes into a day, across midnight either', () => {
@@ -167,10 +170,10 @@ describe('insulin per day', () => {
 
   it('B4: 24 U a day on three days of seven is 24 U, over 3 days', () => {
     const records = [...basal(day(0.5), day(2.5)), ...basal(day(5), day(6))];
-    expect(summary(records, days(7), { hasEarlier: true })).toMatchObject({
+    expect(summary(records, days(7))).toMatchObject({
       totalUPerDay: 24,
       insulinDays: 3,
-      days: 7,
+      days: 3.5,
     });
   });
 

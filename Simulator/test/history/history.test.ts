@@ -191,6 +191,44 @@ describe("a patient's history", () => {
   });
 });
 
+describe.each(['patient', 'caregiver'] as const)('for the %s', (role) => {
+  function holding(make: (rig: ReturnType<typeof createRig>) => SyncRecord[]) {
+    const rig = createRig();
+    const { history, records } = rig.start(role);
+    rig.server.records = make(rig);
+    if (role === 'patient') records.merge(rig.server.records);
+    return { ...rig, history };
+  }
+
+  it('an entry from a year ago does not thin out two weeks of meals', async () => {
+    const rig = holding(({ nowMs, time }) => {
+      const span = { fromMs: nowMs - 14 * DAY_MS, toMs: nowMs };
+      const sample = sampleHistory({ seed: 1, span, nowMs, zone: time.clock });
+      return [carbs('old', nowMs - 365 * DAY_MS, 20), ...[...sample].flat()];
+    });
+    const period = { kind: 'days', firstMs: rig.nowMs - 89 * DAY_MS, lastMs: rig.nowMs } as const;
+    const view = rig.history.trends(PATIENT.id, period);
+    view.watch();
+    await rig.settle();
+    const { days, carbsGPerDay } = view.state.getState().trends!.summary;
+    expect(days).toBe(14);
+    expect(Math.abs(carbsGPerDay - 180)).toBeLessThan(15);
+  });
+
+  it('a removal is listed at its own time, days after the pairing', async () => {
+    const rig = holding(({ nowMs }) => {
+      const [pairedAt, removedAt] = [toIso(nowMs - 3 * DAY_MS), toIso(nowMs - 7 * MINUTE_MS)];
+      const data = { kind: 'patch', serial: 'SIM-P1', state: 'removed', pairedAt, removedAt };
+      const patch = { type: 'device', id: 'p', updatedAt: removedAt, deleted: false, data };
+      return [...readings(nowMs, 1000), patch as SyncRecord];
+    });
+    const feed = rig.history.feed(PATIENT.id);
+    feed.watch();
+    await rig.settle();
+    expect(feed.state.getState().events[2]).toMatchObject({ type: 'device', removal: true });
+  });
+});
+
 it.each(['patient', 'caregiver'] as const)(
   'S9: once an account is real, simulated records are in no total or chart of the %s',
   async (role) => {

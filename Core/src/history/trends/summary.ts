@@ -1,9 +1,8 @@
 import { READING_GAP_MS } from '../../devices/glucose';
 import { DAY_MS, formatUnits, MINUTE_MS, type Zone } from '../../model';
-import { insulinDays } from './insulin-days';
-import { localDaysBetween } from './local-days';
 import { isInSpan, type Span } from './period';
 import { rangeShares, type RangeShare } from './ranges';
+import { insulinDays, recordedDays } from './recorded-days';
 import { shareWithin, type Series, type TimedReading } from './series';
 
 export interface TargetRange {
@@ -33,7 +32,7 @@ export interface Summary {
   /** How much of the period, as far as it has passed, has readings. */
   coveragePct: number;
   ranges: RangeShare[];
-  /** What carbs and exercise are divided by. Never under 1, so nothing is extrapolated. */
+  /** The days with records, which carbs and exercise are divided by. Never under 1. */
   days: number;
   /** The time with insulin records. Insulin is divided by it, or by 1 if it is less (B4). */
   insulinDays: number;
@@ -95,35 +94,33 @@ export interface SummaryInput {
   span: Span;
   /** Now, or when the records were fetched. Later time counts neither as days nor as a gap. */
   asOfMs: number;
-  /** The account has a record from before the span, so its first days count even if empty. */
-  hasEarlier: boolean;
   target: TargetRange;
   zone: Zone;
 }
 
 export function summarise(input: SummaryInput): Summary {
   const { series, span } = input;
-  const startMs = input.hasEarlier ? span.fromMs : series.firstMs;
   const endMs = Math.min(span.toMs, input.asOfMs);
+  const passed = { ...span, toMs: endMs };
   const days =
-    endMs - startMs > DAY_MS ? Math.max(1, localDaysBetween(input.zone, startMs, endMs)) : 1;
+    endMs - span.fromMs > DAY_MS ? Math.max(1, recordedDays(series, passed, input.zone)) : 1;
   const basalU = sum(series.basal, (basal) => shareWithin(basal.deliveredU, basal, span));
   const bolusU = sum(series.boluses, (bolus) => bolus.deliveredU);
   const begun = series.exercise.filter((exercise) => isInSpan(exercise.fromMs, span));
   const injections = series.boluses.filter(({ injected }) => injected);
-  const recordedDays = insulinDays(series, { ...span, toMs: endMs }, input.zone);
+  const withInsulin = insulinDays(series, passed, input.zone);
   // A clock change makes the last 24 hours a little more or less than one local day.
-  const perDay = (units: number): number => units / (days > 1 ? Math.max(1, recordedDays) : 1);
+  const perDay = (units: number): number => units / (days > 1 ? Math.max(1, withInsulin) : 1);
   const basalEndMs = series.basal.reduce((latestMs, { toMs }) => Math.max(latestMs, toMs), 0);
   const basalIsBehind = span.toMs > input.asOfMs && basalEndMs < input.asOfMs - CURRENT_BASAL_MS;
   // The total adds the two figures as they are shown, or it could miss their sum by 0.01.
   const shown = (units: number): number => Number(formatUnits(perDay(units)));
   return {
     glucose: glucoseFigures(series.readings, input.target),
-    coveragePct: coveragePct(series.readings, { fromMs: span.fromMs, toMs: endMs }),
+    coveragePct: coveragePct(series.readings, passed),
     ranges: rangeShares(series.readings),
     days,
-    insulinDays: recordedDays,
+    insulinDays: withInsulin,
     basalUntilMs: basalEndMs > 0 && basalIsBehind ? basalEndMs : undefined,
     totalUPerDay: shown(basalU) + shown(bolusU),
     basalUPerDay: perDay(basalU),

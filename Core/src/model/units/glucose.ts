@@ -1,4 +1,4 @@
-import { LIMITS } from '../limits';
+import { isWithin, LIMITS } from '../limits';
 import type { GlucoseUnit } from '../records';
 import { formatAmount } from './amount';
 
@@ -19,4 +19,10 @@ export function formatReading(valueMgdl: number, unit: GlucoseUnit): string {
   if (valueMgdl < LIMITS.glucoseMgdl.min) return 'LOW';
   if (valueMgdl > LIMITS.glucoseMgdl.max) return 'HIGH';
   return formatGlucose(valueMgdl, unit);
+}
+
+/** "110 mg/dL". LOW and HIGH have no unit. */
+export function formatReadingWithUnit(valueMgdl: number, unit: GlucoseUnit): string {
+  const reading = formatReading(valueMgdl, unit);
+  return isWithin(valueMgdl, LIMITS.glucoseMgdl) ? `${reading} ${unit}` : reading;
 }

@@ -62,6 +62,9 @@ function Detail({ event, onClose }: EventDetailProps): ReactNode {
   const isEntry = event.type === 'carb' || event.type === 'exercise' || event.type === 'injection';
   if (role !== 'patient' || !isEntry) return <Facts event={event} />;
   if (editing) return <EntryForm entry={event} onSaved={onClose} />;
+  if (records.isDeleted(event.type, event.id)) {
+    return <Notice tone="caution" message="This entry was deleted on another device." />;
+  }
   return (
     <>
       <Facts event={event} />

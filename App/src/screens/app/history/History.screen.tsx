@@ -22,10 +22,11 @@ import { useWatched } from './hooks/useWatched';
 function LogButton(): ReactNode {
   const [open, setOpen] = useState(false);
   return (
-    <View className="absolute right-4 bottom-4">
+    <View className="pr-4">
       <Button
         icon={Plus}
         label="Log"
+        size="small"
         accessibleName="Log carbs or exercise"
         onPress={() => setOpen(true)}
       />
@@ -51,7 +52,7 @@ function History({ patientId }: { patientId: string }): ReactNode {
   useScrollToTop(useRef({ scrollToTop: () => list() }));
 
   const footer = (
-    <View className={role === 'patient' ? 'pb-20' : undefined}>
+    <View>
       {loading && <LoadingRecords />}
       {events.length === 0 && isComplete(state) && (
         <EmptyState
@@ -70,7 +71,10 @@ function History({ patientId }: { patientId: string }): ReactNode {
           <WatchedPatient fetchedAtMs={state.fetchedAtMs} />
           <MissingRecords {...state} onRetry={feed.refresh} />
         </View>
-        <TypeFilter value={filter} onChange={list} />
+        <View className="flex-row items-center gap-2">
+          <TypeFilter value={filter} onChange={list} />
+          {role === 'patient' && <LogButton />}
+        </View>
       </View>
       <WhileFocused>
         <EventList
@@ -81,7 +85,6 @@ function History({ patientId }: { patientId: string }): ReactNode {
           footer={footer}
         />
       </WhileFocused>
-      {role === 'patient' && <LogButton />}
       {opened && (
         <EventDetailSheet
           event={events.find(({ id }) => id === opened.id) ?? opened}

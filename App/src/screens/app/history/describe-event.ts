@@ -1,6 +1,8 @@
 import {
+  DAY_MS,
   describeAlarm,
   formatReading,
+  formatReadingWithUnit,
   formatUnits,
   formatAmount,
   listChanges,
@@ -10,7 +12,7 @@ import {
   MINUTE_MS,
   type DataOf,
   type GlucoseUnit,
-  type SyncRecord,
+  type HistoryEvent,
 } from '@companion/core';
 import type { LucideIcon } from 'lucide-react-native';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
@@ -100,7 +102,10 @@ export function describeRun(events: RoutineEvent[], unit: GlucoseUnit): EventDes
   const times = events.flatMap((event) =>
     event.type === 'basalSpan' ? [event.data.endedAt, event.data.startedAt] : recordTime(event),
   );
-  const note = [times.at(-1), times[0]].map((at) => at && formatClock(at)).join('–');
+  const [from = '', to = ''] = [times.at(-1), times[0]];
+  const clocks = [...new Set([from, to].map(formatClock))];
+  const isAllDay = clocks.length === 1 && Date.parse(to) - Date.parse(from) > DAY_MS / 2;
+  const note = isAllDay ? 'All day' : clocks.join('–');
   const valuesMgdl = events.flatMap(({ type, data }) => (type === 'glucose' ? data.valueMgdl : []));
   if (valuesMgdl.length > 0) {
     const extremes = [Math.min(...valuesMgdl), Math.max(...valuesMgdl)];
@@ -128,11 +133,13 @@ function describeBolusEvent(bolus: DataOf<'bolus'>): EventDescription {
   };
 }
 
-export function describeEvent({ type, data }: SyncRecord, unit: GlucoseUnit): EventDescription {
+export function describeEvent(
+  { type, data, removal }: HistoryEvent,
+  unit: GlucoseUnit,
+): EventDescription {
   switch (type) {
     case 'glucose': {
-      const reading = formatReading(data.valueMgdl, unit);
-      const value = Number.isNaN(Number(reading)) ? reading : `${reading} ${unit}`;
+      const value = formatReadingWithUnit(data.valueMgdl, unit);
       const notes = [
         SOURCES[data.source],
         data.flag && FLAGS[data.flag],
@@ -180,7 +187,7 @@ export function describeEvent({ type, data }: SyncRecord, unit: GlucoseUnit): Ev
         note: capitalised(data.level),
       };
     case 'device': {
-      const title = `${capitalised(data.kind)} paired`;
+      const title = `${capitalised(data.kind)} ${removal ? 'removed' : 'paired'}`;
       return { icon: Bluetooth, tone: 'muted', title, note: data.serial };
     }
   }

@@ -85,12 +85,12 @@ export function EventList({ listing, events, footer, onOpen }: EventListProps): 
   const { feed, place } = listing;
   const unit = useGlucoseUnit();
   const list = useRef<FlashListRef<HistoryRow>>(null);
-  const openRuns = useStore(place, (state) => state.openRuns);
+  const openIds = useStore(place, (state) => state.openIds);
   const hasNewer = useStore(feed.state, (state) => state.part > 0);
   // The list keeps its place by its top row. A heading would stay on top of the day's newer events.
   const rows = useMemo(
-    () => toHistoryRows(events, clock, openRuns).slice(hasNewer ? 1 : 0),
-    [events, openRuns, hasNewer],
+    () => toHistoryRows(events, clock, openIds).slice(hasNewer ? 1 : 0),
+    [events, openIds, hasNewer],
   );
   const [firstIndex] = useState(() =>
     rows.findIndex(({ key }) => key === place.getState().topRowKey),
@@ -122,9 +122,9 @@ export function EventList({ listing, events, footer, onOpen }: EventListProps): 
   const press = useCallback(
     (row: PressableRow): void => {
       if (row.kind === 'event') return onOpen(row.event);
-      const open = new Set(place.getState().openRuns);
-      if (!open.delete(row.key)) open.add(row.key);
-      place.setState({ openRuns: open });
+      const open = new Set(place.getState().openIds);
+      for (const { id } of row.events) open[row.open ? 'delete' : 'add'](id);
+      place.setState({ openIds: open });
     },
     [onOpen, place],
   );

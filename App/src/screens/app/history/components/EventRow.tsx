@@ -64,7 +64,7 @@ export function RunRow({ events, open, unit, onPress }: RunRowProps): ReactNode 
         <View className="flex-row items-center gap-1">
           <View className="shrink items-end">
             <Body tone="muted">{value}</Body>
-            {events[0]?.type === 'glucose' && <Caption className="text-xs">{unit}</Caption>}
+            {/\d$/.test(value ?? '') && <Caption className="text-xs">{unit}</Caption>}
           </View>
           <Icon icon={open ? ChevronUp : ChevronDown} tone="muted" size={16} />
         </View>

@@ -12,8 +12,8 @@ export interface Listing {
   key: number;
   filter: Filter;
   feed: Feed;
-  /** `openRuns` is absent where nothing is folded. */
-  place: StoreApi<{ topRowKey?: string; openRuns?: ReadonlySet<string> }>;
+  /** `openIds` is absent where nothing is folded. */
+  place: StoreApi<{ topRowKey?: string; openIds?: ReadonlySet<string> }>;
 }
 
 /** The listing, and a way to start again from the newest event, with another filter or the same. */
@@ -25,7 +25,7 @@ export function useListing(patientId: string): [Listing, (filter?: Filter) => vo
       key,
       filter,
       feed: history.feed(patientId, filter.types, folded ? FOLDED_PAGE_EVENTS : undefined),
-      place: createStore(() => ({ openRuns: folded ? new Set<string>() : undefined })),
+      place: createStore(() => ({ openIds: folded ? new Set<string>() : undefined })),
     };
   }
   const [listing, setListing] = useState(() => start(EVERYTHING, 0));

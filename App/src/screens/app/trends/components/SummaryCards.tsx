@@ -110,7 +110,7 @@ export function SummaryCards(props: SummaryCardsProps): ReactNode {
   const { summary, target, standardTarget, unit } = props;
   const { glucose, ranges, days } = summary;
   const range = `${formatGlucose(target.targetLow, unit)}–${formatGlucose(target.targetHigh, unit)}`;
-  const basis = days > 1 ? `Over ${formatDays(days)}` : undefined;
+  const basis = days > 1 ? `Over ${formatDays(days)} with records` : undefined;
   return (
     <>
       <TwoUp>

@@ -1,5 +1,5 @@
 import {
-  formatReading,
+  formatReadingWithUnit,
   type Chart,
   type GlucoseFigures,
   type GlucoseUnit,
@@ -21,7 +21,7 @@ import { GUTTER_PX } from './Plot';
 
 const GLUCOSE_KEYS: LegendKey[] = [
   { label: 'Average', shape: 'line', tone: 'default' },
-  { label: 'Spread', shape: 'area', tone: 'muted', opacity: SPREAD_OPACITY },
+  { label: 'Spread', shape: 'area', tone: 'accent', opacity: SPREAD_OPACITY },
   { label: 'Target', shape: 'area', tone: 'good', opacity: 2 * BAND_OPACITY },
   { label: 'Low', shape: 'dot', tone: 'warning' },
 ];
@@ -65,7 +65,7 @@ export function ChartCard({ chart, glucose, simulated, target, unit }: ChartCard
   const frame = { chart, widthPx: measuredPx - GUTTER_PX };
   const boluses = chart.entries?.boluses ?? [];
   const extremes = glucose
-    ? `Lowest ${formatReading(glucose.lowestMgdl, unit)}, highest ${formatReading(glucose.highestMgdl, unit)} ${unit}`
+    ? `Lowest ${formatReadingWithUnit(glucose.lowestMgdl, unit)}, highest ${formatReadingWithUnit(glucose.highestMgdl, unit)}`
     : 'No readings';
   return (
     <Card testID="trend-chart" className="gap-2">

@@ -30,7 +30,7 @@ export function GlucosePlot({ frame, target, unit }: GlucosePlotProps): ReactNod
     useToneColor('good'),
     useToneColor('warning'),
   ];
-  const spread = useToneColor('muted');
+  const spread = useToneColor('accent');
   const buckets = frame.chart.glucose;
   const stepPx = frame.widthPx / buckets.length;
   const ruleStepMgdl = unit === 'mg/dL' ? 100 : 5 * MGDL_PER_MMOL;
