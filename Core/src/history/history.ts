@@ -1,5 +1,5 @@
 import type { Care } from '../alarms/care';
-import type { Clock, RecordType, Service } from '../model';
+import type { Ages, Clock, RecordType, Service } from '../model';
 import { RECORD_TYPES } from '../data/store';
 import { TREND_TYPES } from './trends';
 import { createFeed } from './feed';
@@ -11,8 +11,9 @@ import type { History } from './types';
 
 interface HistoryOptions extends OwnSourceOptions {
   clock: Clock;
+  ages: Ages;
   /** A caregiver's, who then reads only those who share with them. */
-  care?: Pick<Care, 'state' | 'accessRemoved'>;
+  care?: Pick<Care, 'state' | 'statusOf' | 'accessRemoved'>;
 }
 
 export function createHistory(options: HistoryOptions): History & Service {

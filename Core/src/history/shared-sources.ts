@@ -2,13 +2,19 @@ import { createNanoEvents } from 'nanoevents';
 import * as z from 'zod';
 import type { Care } from '../alarms/care';
 import {
+  dateMs,
   isEditable,
   isSimulated,
+  MINUTE_MS,
   recordMs,
   recordSchema,
+  stampSchema,
+  toIso,
+  type Ages,
   type Clock,
   type PatientSummary,
   type RecordType,
+  type Status,
   type SyncRecord,
   type Unsubscribe,
 } from '../model';
@@ -20,6 +26,8 @@ import type { Source } from './source';
 
 /** Enough for the 24-hour view of a five-minute sensor with its basal, and its look back. */
 const CACHED_RECORDS = 600;
+/** About a year's. A removal is listed long after its record, so these are fetched apart. */
+const FETCHED_DEVICES = 150;
 
 const cacheSchema = z.object({
   version: z.literal(1),
@@ -27,6 +35,7 @@ const cacheSchema = z.object({
     z.object({
       id: z.string(),
       fetchedAtMs: z.number(),
+      fetched: stampSchema.optional(),
       /** Absent when these are all the patient's records. */
       fromMs: z.number().optional(),
       /** Newest first. */
@@ -38,43 +47,48 @@ type Cached = z.infer<typeof cacheSchema>['patients'][number];
 
 interface Options {
   clock: Clock;
+  ages: Ages;
   records: RecordStore;
   backend: Backend;
-  care: Pick<Care, 'state' | 'accessRemoved'>;
+  care: Pick<Care, 'state' | 'statusOf' | 'accessRemoved'>;
 }
 
-/** The readings on the caregiver's Home that are newer than any of these records. */
-function summaryReadingsAfter(
+/** The readings on the caregiver's Home that are newer than these records, and than their fetch. */
+function statusReadingsAfter(
+  clock: Clock,
   known: readonly SyncRecord[],
-  { latestGlucose, glucoseObservedAt, recentGlucose }: Partial<PatientSummary> = {},
+  knownAgeMs: number,
+  { glucose, trace = [], simulated }: Partial<Status> = {},
 ): SyncRecord[] {
-  if (!latestGlucose) return [];
-  const { takenAt, valueMgdl } = latestGlucose;
-  const latestAt = glucoseObservedAt ?? takenAt;
-  // Records are timed by the patient's phone, and the summary by the server.
-  const phoneAheadMs = Date.parse(takenAt) - Date.parse(latestAt);
+  if (!glucose) return [];
   const knownToMs = known.reduce(
     (toMs, record) => (record.type === 'glucose' ? Math.max(toMs, recordMs(record)) : toMs),
-    -Infinity,
+    dateMs(clock, knownAgeMs + MINUTE_MS),
   );
-  return (recentGlucose ?? [{ at: latestAt, valueMgdl }])
-    .filter(({ at }) => Date.parse(at) + phoneAheadMs > knownToMs)
-    .map((reading) => ({
-      type: 'glucose',
-      id: reading.at,
-      updatedAt: reading.at,
-      deleted: false,
-      data: { ...latestGlucose, takenAt: reading.at, valueMgdl: reading.valueMgdl },
-    }));
+  return trace
+    .filter(({ ageMs }) => dateMs(clock, ageMs) > knownToMs + MINUTE_MS / 2)
+    .map(({ ageMs, valueMgdl }) => {
+      const takenAt = toIso(dateMs(clock, ageMs));
+      const data = {
+        valueMgdl,
+        takenAt,
+        simulated,
+        source: glucose.source,
+        trend: 'flat',
+      } as const;
+      return { type: 'glucose', id: takenAt, updatedAt: takenAt, deleted: false, data };
+    });
 }
 
 /** A caregiver's sources. Each patient's newest records are kept for as long as they share. */
-export function createSharedSources({ clock, records, backend, care }: Options): {
+export function createSharedSources({ clock, ages, records, backend, care }: Options): {
   sourceOf(types: readonly RecordType[], patientId: string): Source;
   stop: Unsubscribe;
 } {
   const slot = records.slot('shared-history', cacheSchema);
   let cache = slot.read()?.patients ?? [];
+  for (const one of cache) one.fetched ??= ages.stampByDate(one.fetchedAtMs);
+  const devices = new Map<string, SyncRecord[]>();
   /** Its events are named by patient id. */
   const changes = createNanoEvents<Record<string, () => void>>();
   /** Patients whose last fetch failed. */
@@ -93,6 +107,7 @@ export function createSharedSources({ clock, records, backend, care }: Options):
   }
 
   function wipeRevoked(): void {
+    for (const id of devices.keys()) if (!summaryOf(id)) devices.delete(id);
     const shared = cache.filter(({ id }) => summaryOf(id));
     if (shared.length < cache.length) saveCache(shared);
   }
@@ -114,15 +129,20 @@ export function createSharedSources({ clock, records, backend, care }: Options):
     fetching.set(id, run);
     const everything = { fromMs: -Infinity, toMs: Infinity };
     const server = { request: requestFor(id), types: RECORD_TYPES };
-    const newest = await fetchSpan(server, everything, CACHED_RECORDS).catch(() => undefined);
+    const [newest, paired] = await Promise.all([
+      fetchSpan(server, everything, CACHED_RECORDS),
+      server.request({ types: ['device'], limit: FETCHED_DEVICES }),
+    ]).catch(() => []);
     fetching.delete(id);
     // An answer that arrives after a revocation must not bring the records back.
     if (stopped || !summaryOf(id)) return;
-    if (newest) {
+    if (newest && paired) {
+      devices.set(id, paired.records);
       unanswered.delete(id);
       const fromMs = Number.isFinite(newest.fromMs) ? newest.fromMs : undefined;
       const others = cache.filter((cached) => cached.id !== id);
-      saveCache([...others, { id, fetchedAtMs: clock.wallMs(), fromMs, records: newest.records }]);
+      const when = { fetchedAtMs: dateMs(clock), fetched: ages.stamp() };
+      saveCache([...others, { id, ...when, fromMs, records: newest.records }]);
     } else {
       unanswered.add(id);
     }
@@ -154,17 +174,21 @@ export function createSharedSources({ clock, records, backend, care }: Options):
         const reached = held().filter((each) => recordMs(each) < toMs)[count - 1];
         return reached ? recordMs(reached) : -Infinity;
       },
-      therapyChanges: () => cached()?.records.filter((each) => each.type === 'therapyChange') ?? [],
-      knownSince: (known) => summaryReadingsAfter(known, summaryOf(patientId)),
+      allOf: (type) =>
+        (type === 'device' && devices.get(patientId)) ||
+        (cached()?.records.filter((each) => each.type === type) ?? []),
+      knownSince(known) {
+        const fetched = cached()?.fetched;
+        const ageMs = fetched ? ages.of(fetched).mostMs : Infinity;
+        return statusReadingsAfter(clock, known, ageMs, care.statusOf(patientId));
+      },
       counts: (record) => !(summaryOf(patientId)?.realAccount && isSimulated(record)),
       overrides: ({ type, id }) => isEditable(type) && held().some((each) => each.id === id),
       request: requestFor(patientId),
-      target() {
-        const { targetLow, targetHigh } = summaryOf(patientId) ?? {};
-        return targetLow && targetHigh ? { targetLow, targetHigh } : undefined;
-      },
+      target: () => care.statusOf(patientId)?.target,
       status: () => ({
         fetchedAtMs: cached()?.fetchedAtMs,
+        fetched: cached()?.fetched,
         missingAfterMs: unanswered.has(patientId) ? cached()?.fetchedAtMs : undefined,
         accessRemoved: !summaryOf(patientId),
       }),

@@ -4,7 +4,6 @@ import {
   MINUTE_MS,
   recordMs,
   toIso,
-  type GlucoseReading,
   type Storage,
   type SyncRecord,
 } from '@companion/core';
@@ -278,7 +277,9 @@ describe("a caregiver's history", () => {
 
   it("uses the patient's target range, and reaches past the cache", async () => {
     const rig = await watching();
-    rig.care.state.setState({ patients: [{ ...PATIENT, targetLow: 80, targetHigh: 140 }] });
+    rig.care.state.setState({
+      patients: [{ ...PATIENT, status: { ageMs: 0, target: { targetLow: 80, targetHigh: 140 } } }],
+    });
     const firstMs = rig.nowMs - 6 * DAY_MS;
     const view = rig.history.trends(PATIENT.id, { kind: 'days', firstMs, lastMs: rig.nowMs });
     view.watch();
@@ -319,11 +320,12 @@ describe("a caregiver's history", () => {
     if (cached !== undefined) history.trends(PATIENT.id, LAST_DAY).watch()();
     await rig.time.advance(HOUR_MS);
     const onHome = readings(rig.nowMs + HOUR_MS, 37, 50).toReversed();
-    const summary = {
-      ...PATIENT,
-      latestGlucose: onHome.at(-1)!.data as GlucoseReading,
-      recentGlucose: onHome.map((each) => ({ at: toIso(recordMs(each)), valueMgdl: 50 })),
-    };
+    const trace = onHome.map((each) => ({
+      ageMs: rig.nowMs + HOUR_MS - recordMs(each),
+      valueMgdl: 50,
+    }));
+    const glucose = { ...trace.at(-1)!, source: 'sensor', isCurrent: true } as const;
+    const summary = { ...PATIENT, status: { ageMs: 0, glucose, trace } };
     rig.care.state.setState({ patients: [summary] });
     rig.server.failure = 'unreachable';
     const view = history.trends(PATIENT.id, LAST_DAY);

@@ -1,6 +1,8 @@
 import {
   BackendError,
+  bootLogSchema,
   createHistory,
+  openAges,
   openRecordStore,
   recordMs,
   toIso,
@@ -66,13 +68,24 @@ export function createRig(storage: Storage = createMemoryStorage()) {
   const careState = createStore<CareState>(() => ({ patients: [PATIENT], removed: [] }));
   const care = {
     state: careState,
+    statusOf: () => careState.getState().patients[0]?.status,
     accessRemoved: () => careState.setState({ patients: [], removed: [PATIENT] }),
   };
 
   function start(role: 'patient' | 'caregiver') {
     const records = openRecordStore({ storage, clock, userId: role });
     const realAccount = watchRealAccount(records);
-    const parts = { user: { id: role }, clock, records, realAccount, settings, sync, backend };
+    const ages = openAges(clock, records.slot('boots', bootLogSchema));
+    const parts = {
+      user: { id: role },
+      clock,
+      ages,
+      records,
+      realAccount,
+      settings,
+      sync,
+      backend,
+    };
     return { records, history: createHistory(role === 'patient' ? parts : { ...parts, care }) };
   }
 

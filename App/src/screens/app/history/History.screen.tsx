@@ -68,7 +68,7 @@ function History({ patientId }: { patientId: string }): ReactNode {
     <>
       <View className="gap-2 pt-3 pb-1">
         <View className="gap-2 px-4">
-          <WatchedPatient fetchedAtMs={state.fetchedAtMs} />
+          <WatchedPatient fetched={state.fetched} />
           <MissingRecords {...state} onRetry={feed.refresh} />
         </View>
         <View className="flex-row items-center gap-2">

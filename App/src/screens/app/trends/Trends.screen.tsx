@@ -60,7 +60,7 @@ const Figures = memo(function Figures({ patientId, firstMs, lastMs, summaryFirst
   );
   return (
     <>
-      <WatchedPatient fetchedAtMs={state.fetchedAtMs} />
+      <WatchedPatient fetched={state.fetched} />
       {state.loading && <LoadingRecords />}
       <MissingRecords {...state} onRetry={view.refresh} />
       {summaryFirst && summary}

@@ -1,4 +1,4 @@
-import { isStale, sharedReadingAgeMs, type Care } from '@companion/core';
+import { isOld, isStatusStale, type Care, type Stamp } from '@companion/core';
 import Clock from 'lucide-react-native/icons/clock';
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
@@ -7,21 +7,22 @@ import { useStore } from 'zustand';
 import { Badge } from '@/components/Badge';
 import { Caption, Strong } from '@/components/Text';
 import { formatAge } from '@/lib/time';
-import { useNow } from '@/lib/useNow';
 import { useEngine } from '@/stores/engine';
+import { useStatus } from '@/stores/status';
 
 interface WatchedPatientProps {
-  fetchedAtMs?: number;
+  fetched?: Stamp;
 }
 
-function PatientAndAges({ care, fetchedAtMs }: WatchedPatientProps & { care: Care }): ReactNode {
-  const nowMs = useNow();
-  const state = useStore(care.state);
-  const { patients, selectedId, removed } = state;
-  const patient = patients.find(({ id }) => id === selectedId);
+function PatientAndAges({ care, fetched }: WatchedPatientProps & { care: Care }): ReactNode {
+  const { selectedId = '', removed } = useStore(care.state);
+  const status = useStatus(selectedId);
+  const engine = useEngine();
+  const copy = fetched && { ageMs: engine.ages.of(fetched).mostMs };
+  const isStale = (copy && isOld(copy)) || (status && isStatusStale(status));
   const ages = [
-    { label: 'Updated', ageMs: fetchedAtMs && nowMs - fetchedAtMs },
-    { label: 'Last reading', ageMs: patient && sharedReadingAgeMs(patient, state, nowMs) },
+    { label: 'Updated', ageMs: copy?.ageMs },
+    { label: 'Last reading', ageMs: status?.glucose?.ageMs },
   ].flatMap(({ label, ageMs }) => (ageMs === undefined ? [] : [{ label, ageMs }]));
   return (
     <View testID="watched-patient" className="gap-1 px-1">
@@ -31,11 +32,9 @@ function PatientAndAges({ care, fetchedAtMs }: WatchedPatientProps & { care: Car
         </Caption>
       ))}
       <View className="flex-row flex-wrap items-center gap-2">
-        <Strong className="shrink">{patient?.displayName}</Strong>
+        <Strong className="shrink">{care.labelOf(selectedId)}</Strong>
         <Badge label="Read-only" icon={Eye} />
-        {ages.some(({ ageMs }) => isStale(ageMs)) && (
-          <Badge label="Stale" tone="warning" icon={Clock} />
-        )}
+        {isStale && <Badge label="Stale" tone="warning" icon={Clock} />}
       </View>
       <Caption>
         {ages.map(({ label, ageMs }) => `${label} ${formatAge(ageMs).toLowerCase()}`).join(' · ')}
