@@ -53,7 +53,7 @@ interface Options {
   care: Pick<Care, 'state' | 'statusOf' | 'accessRemoved'>;
 }
 
-/** The readings on the caregiver's Home that are newer than these records, and than their fetch. */
+/** The readings on the caregiver's Home that are newer than these records. */
 function statusReadingsAfter(
   clock: Clock,
   known: readonly SyncRecord[],
@@ -61,9 +61,12 @@ function statusReadingsAfter(
   { glucose, trace = [], simulated }: Partial<Status> = {},
 ): SyncRecord[] {
   if (!glucose) return [];
-  const knownToMs = known.reduce(
-    (toMs, record) => (record.type === 'glucose' ? Math.max(toMs, recordMs(record)) : toMs),
-    dateMs(clock, knownAgeMs + MINUTE_MS),
+  const readings = known.filter(({ type }) => type === 'glucose');
+  // Dates from a clock that is behind would otherwise let a reading in twice.
+  const fetchedMs = dateMs(clock, knownAgeMs + MINUTE_MS);
+  const knownToMs = readings.reduce(
+    (toMs, one) => Math.max(toMs, recordMs(one), fetchedMs),
+    -Infinity,
   );
   return trace
     .filter(({ ageMs }) => dateMs(clock, ageMs) > knownToMs + MINUTE_MS / 2)

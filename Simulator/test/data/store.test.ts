@@ -106,10 +106,25 @@ describe('saving', () => {
     expect(phone.open('a').slot('slot/x', anything).read()).toBeUndefined();
   });
 
+  it('starts without reading uploaded days, and still finds an entry that was dated back', () => {
+    const phone = createPhone();
+    const store = phone.open();
+    for (let day = 30; day >= 0; day -= 1) {
+      store.put('carb', `c${day}`, carb(NOW - day * DAY_MS, 10));
+      store.markSent(store.outbox(10).map((record) => ({ record })));
+    }
+    const reads = vi.spyOn(phone.values, 'get');
+    expect(phone.open().outboxSize()).toBe(0);
+    expect(reads.mock.calls.filter(([key]) => key.includes('carb'))).toHaveLength(1);
+    store.put('carb', 'late', carb(NOW - 20 * DAY_MS, 10));
+    store.put('carb', 'next', carb(NOW + DAY_MS, 10));
+    expect(idsOf(phone.open().outbox(10))).toEqual(['late', 'next']);
+  });
+
   it('never writes over a newer format', () => {
     const phone = createPhone();
     phone.open().put('carb', 'c', carb(NOW));
-    phone.damage('format', () => '3');
+    phone.damage('format', () => '4');
     const before = new Map(phone.values);
     expect(() => phone.open()).toThrow(NewerStoreError);
     expect(phone.values).toEqual(before);

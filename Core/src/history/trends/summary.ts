@@ -102,15 +102,15 @@ export function summarise(input: SummaryInput): Summary {
   const { series, span } = input;
   const endMs = Math.min(span.toMs, input.asOfMs);
   const passed = { ...span, toMs: endMs };
-  const days =
-    endMs - span.fromMs > DAY_MS ? Math.max(1, recordedDays(series, passed, input.zone)) : 1;
+  const isOverADay = endMs - span.fromMs > DAY_MS;
+  const days = isOverADay ? Math.max(1, recordedDays(series, passed, input.zone)) : 1;
   const basalU = sum(series.basal, (basal) => shareWithin(basal.deliveredU, basal, span));
   const bolusU = sum(series.boluses, (bolus) => bolus.deliveredU);
   const begun = series.exercise.filter((exercise) => isInSpan(exercise.fromMs, span));
   const injections = series.boluses.filter(({ injected }) => injected);
   const withInsulin = insulinDays(series, passed, input.zone);
   // A clock change makes the last 24 hours a little more or less than one local day.
-  const perDay = (units: number): number => units / (days > 1 ? Math.max(1, withInsulin) : 1);
+  const perDay = (units: number): number => units / (isOverADay ? Math.max(1, withInsulin) : 1);
   const basalEndMs = series.basal.reduce((latestMs, { toMs }) => Math.max(latestMs, toMs), 0);
   const basalIsBehind = span.toMs > input.asOfMs && basalEndMs < input.asOfMs - CURRENT_BASAL_MS;
   // The total adds the two figures as they are shown, or it could miss their sum by 0.01.
