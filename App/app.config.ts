@@ -5,7 +5,6 @@ const appId = process.env.APP_ID ?? 'com.example.insulinpatchcompanion';
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
 const development = process.env.DEVELOPMENT_BUILD === '1';
 const criticalAlerts = process.env.EXPO_PUBLIC_CRITICAL_ALERTS === '1';
-const keepAlive = process.env.EXPO_PUBLIC_IOS_KEEP_ALIVE !== '0';
 
 if (serverUrl && !development && !/^https:\/\//i.test(serverUrl)) {
   throw new Error('EXPO_PUBLIC_SERVER_URL must begin with https://, unless DEVELOPMENT_BUILD=1.');
@@ -34,9 +33,18 @@ const config: ExpoConfig = {
       'com.apple.developer.usernotifications.time-sensitive': true,
       ...(criticalAlerts && { 'com.apple.developer.usernotifications.critical-alerts': true }),
     },
+    privacyManifests: {
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategorySystemBootTime',
+          // To measure the time between the app's own events. Only such ages leave the phone.
+          NSPrivacyAccessedAPITypeReasons: ['35F9.1'],
+        },
+      ],
+    },
     infoPlist: {
-      // Looping silence keeps a caregiver's app running. The Bluetooth plugin adds its own mode.
-      UIBackgroundModes: keepAlive ? ['audio'] : [],
+      // Alarms play while the phone is locked. The Bluetooth plugin adds its own mode.
+      UIBackgroundModes: ['audio'],
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,
         NSAllowsLocalNetworking: development,

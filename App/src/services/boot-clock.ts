@@ -1,6 +1,3 @@
-import { requireNativeModule } from 'expo';
+import { alarmSupport } from './alarm-support';
 
-/** From App/modules/alarm-support. */
-export function bootMs(): number {
-  return requireNativeModule<{ bootMs(): number }>('AlarmSupport').bootMs();
-}
+export const bootMs = (): number => alarmSupport.bootMs();

@@ -24,7 +24,8 @@ async function introspect(settings: Record<string, string>) {
       },
     },
   );
-  return JSON.parse(stdout)._internal.modResults;
+  const config = JSON.parse(stdout);
+  return { ...config._internal.modResults, privacy: config.ios.privacyManifests };
 }
 
 const names = (elements: Element[]) =>
@@ -128,6 +129,13 @@ describe('a release build', () => {
     ]);
   });
 
+  it('gives Apple its reason for reading the boot clock', () => {
+    expect(native.privacy.NSPrivacyAccessedAPITypes).toContainEqual({
+      NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategorySystemBootTime',
+      NSPrivacyAccessedAPITypeReasons: ['35F9.1'],
+    });
+  });
+
   it('refuses a plain HTTP server address', async () => {
     await expect(introspect({ EXPO_PUBLIC_SERVER_URL: 'http://localhost:3000' })).rejects.toThrow(
       'must begin with https://',
@@ -135,7 +143,7 @@ describe('a release build', () => {
   });
 });
 
-it('adds critical alerts and local HTTP, and drops background audio, behind their flags', async () => {
+it('adds critical alerts and local HTTP, behind their flags, and always keeps background audio', async () => {
   const { ios } = await introspect({
     EXPO_PUBLIC_CRITICAL_ALERTS: '1',
     EXPO_PUBLIC_IOS_KEEP_ALIVE: '0',
@@ -144,5 +152,5 @@ it('adds critical alerts and local HTTP, and drops background audio, behind thei
   });
   expect(ios.entitlements['com.apple.developer.usernotifications.critical-alerts']).toBe(true);
   expect(ios.infoPlist.NSAppTransportSecurity.NSAllowsLocalNetworking).toBe(true);
-  expect(ios.infoPlist.UIBackgroundModes).toEqual(['bluetooth-central']);
+  expect(ios.infoPlist.UIBackgroundModes).toEqual(['audio', 'bluetooth-central']);
 });

@@ -196,9 +196,9 @@ export class BleManager {
     // Android settles the kind of address when the request is made.
     const canFind = !phone.unbonded.has(id) || this.heard.has(id);
     const isDirect = phone.os === 'android' && !options?.autoConnect;
-    const endMs = phone.clock.monotonicMs() + (options?.timeout ?? (isDirect ? 30_000 : Infinity));
+    const endMs = phone.clock.bootMs() + (options?.timeout ?? (isDirect ? 30_000 : Infinity));
     const listen = async () => {
-      while (isWanted() && phone.clock.monotonicMs() < endMs) {
+      while (isWanted() && phone.clock.bootMs() < endMs) {
         if (canFind && isAdvertising(serialOf(id))) {
           const link = await phone.nearby.connect(serialOf(id)).catch(() => undefined);
           if (link) return link;
