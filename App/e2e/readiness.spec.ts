@@ -31,7 +31,7 @@ test('A11: Home says when alarms cannot reach you, and a failed test goes once t
   await context.grantPermissions([]);
   await page.clock.install();
   await seedPatient(page);
-  await button(page, /^Alarms cannot reach you outside the app/).click();
+  await button(page, /^Alarms cannot show outside the app/).click();
   await button(page, 'Send a test notification').click();
   await answerTakeover(page);
   await expect(text(page, 'The test failed')).toBeVisible();

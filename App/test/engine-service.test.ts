@@ -10,6 +10,7 @@ const phone = vi.hoisted(() => ({
 vi.mock('@companion/core', () => ({
   SECOND_MS: 1000,
   DAY_MS: 86_400_000,
+  createTimer: vi.fn(),
   startApp: phone.startApp,
 }));
 vi.mock('react-native', () => ({
@@ -22,7 +23,8 @@ vi.mock('@/services/alert-channel.service', () => ({ createAlertChannel: vi.fn()
 vi.mock('@/services/api.service', () => ({ createApi: vi.fn() }));
 vi.mock('@/services/backend.service', () => ({ createBackend: vi.fn() }));
 vi.mock('@/services/screen-lock.service', () => ({ screenLock: undefined }));
-vi.mock('@/services/notifier.service', () => ({ notifier: {} }));
+vi.mock('@/services/notifier.service', () => ({ notifier: {}, onNoticeAnswer: vi.fn() }));
+vi.mock('@/services/sound.service', () => ({ sound: {} }));
 vi.mock('@/services/radio.service', () => ({ createRadio: vi.fn() }));
 vi.mock('@/services/random.service', () => ({ random: {} }));
 vi.mock('@/services/server-url', () => ({ serverUrl: vi.fn() }));

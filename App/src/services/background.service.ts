@@ -2,7 +2,7 @@ import type { Live, Role, Unsubscribe } from '@companion/core';
 import { Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import silence from '../../assets/sounds/silence.wav';
-import { playLooped, prepareAudio } from './audio';
+import { prepareAudio, startPlayback } from './audio';
 import { createAndroidService, type StandingText } from './background-android';
 
 interface BackgroundState {
@@ -10,10 +10,9 @@ interface BackgroundState {
   running?: boolean;
 }
 
-export interface BackgroundUser {
+interface BackgroundUser {
   role: Role;
-  /** A caregiver has a patient, or a patient has a caregiver. */
-  isLinked: boolean;
+  hasPatients: boolean;
 }
 
 /** Some stores refuse an app that plays silence, so a build can leave it out. */
@@ -29,16 +28,17 @@ const android = Platform.OS === 'android' ? createAndroidService(report) : undef
 let stopSilence: Unsubscribe | undefined;
 
 /** Bluetooth wakes a patient's iPhone. Only audio keeps a caregiver's running without a push vendor. */
-function runOnIphone(user: BackgroundUser | undefined): Promise<void> {
-  if (MAY_PLAY_SILENCE && user?.role === 'caregiver' && user.isLinked) {
-    stopSilence ??= playLooped(silence, report);
+function runOnIphone(user: BackgroundUser | undefined): void {
+  if (MAY_PLAY_SILENCE && user?.hasPatients) {
+    stopSilence ??= startPlayback(silence, {
+      loop: true,
+      onCheck: (isPlaying) => report(isPlaying ?? true),
+    });
   } else {
     stopSilence?.();
     stopSilence = undefined;
     report(undefined);
   }
-  // The volume can be read only once the audio mode is set.
-  return prepareAudio();
 }
 
 /** Keeps the app running while it is not in front. */
@@ -46,8 +46,12 @@ export const background = {
   state: state as Live<BackgroundState>,
 
   /** Runs for this user, or ends. Calling again retries a refused start. */
-  runFor: (user: BackgroundUser | undefined): Promise<void> =>
-    android ? android.runFor(user?.role) : runOnIphone(user),
+  async runFor(user: BackgroundUser | undefined): Promise<void> {
+    if (android) await android.runFor(user?.role);
+    else runOnIphone(user);
+    // An iPhone's volume can be read only once the audio mode is set.
+    await prepareAudio();
+  },
 
   /** Sets the words of Android's standing notification. */
   describe: (text: StandingText): void => android?.describe(text),

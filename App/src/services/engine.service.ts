@@ -1,4 +1,4 @@
-import { SECOND_MS, startApp, type Account, type Ports } from '@companion/core';
+import { SECOND_MS, startApp, type Account, type AlertChannel, type Ports } from '@companion/core';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState, Platform } from 'react-native';
 import { IS_SIMULATOR_BUILD } from '@/lib/build';
@@ -6,9 +6,10 @@ import { isMuted, watchReadiness } from '@/stores/readiness.store';
 import { createAlertChannel } from './alert-channel.service';
 import { createApi } from './api.service';
 import { createBackend } from './backend.service';
-import { clock, refreshZone } from './clock.service';
+import { holdAwake } from './background-task';
+import { clock, wakeClock } from './clock.service';
 import { claimInstance } from './instance-lock';
-import { notifier } from './notifier.service';
+import { notifier, onNoticeAnswer } from './notifier.service';
 import { createRadio } from './radio.service';
 import { random } from './random.service';
 import { screenLock } from './screen-lock.service';
@@ -19,12 +20,24 @@ import { createVault } from './vault.service';
 
 const RETRY_MS = 15 * SECOND_MS;
 
+/** A request can outlast an iPhone's wake. After a failure the hold stays, for the next attempt. */
+function awakeUntilSent(channel: AlertChannel): AlertChannel {
+  return {
+    ...channel,
+    async publish(alarm) {
+      const release = holdAwake(alarm.id);
+      await channel.publish(alarm);
+      release();
+    },
+  };
+}
+
 async function openPorts(): Promise<Ports> {
   await claimInstance();
   const api = createApi({ baseUrl: serverUrl(), vault: createVault() });
   const storage = createStorage();
   const radio = createRadio(storage);
-  const channel = createAlertChannel({ api, isMuted });
+  const channel = awakeUntilSent(createAlertChannel({ api, isMuted }));
   const backend = createBackend(api);
   const simulator = IS_SIMULATOR_BUILD;
   return {
@@ -46,7 +59,7 @@ function run(ports: Ports): Account {
   const wake = (): void => account.state.getState().engine?.wake();
   AppState.addEventListener('change', (state) => {
     if (state !== 'active') return;
-    refreshZone();
+    wakeClock();
     wake();
   });
   let network: string | undefined;
@@ -59,6 +72,7 @@ function run(ports: Ports): Account {
     // Fails at once without a network, which is how the offline banner comes up.
     if (!isConnected) void account.state.getState().engine?.sync.now();
   });
+  onNoticeAnswer((alarmId) => account.state.getState().engine?.alerts.answer(alarmId));
   watchReadiness(account);
   return account;
 }

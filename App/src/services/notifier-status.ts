@@ -3,9 +3,10 @@ import { isBatteryOptimizationEnabledAsync } from 'expo-battery';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { createMMKV, type MMKV } from 'react-native-mmkv';
-import { readAlarmSettings } from './alarm-settings';
+import { alarmSupport } from './alarm-support';
 import { background } from './background.service';
 import { readChannels } from './notifier-channels';
+import { soundState } from './sound-state';
 
 type Permissions = Notifications.NotificationPermissionsStatus;
 
@@ -63,7 +64,9 @@ export async function readPhoneStatus(): Promise<PhoneStatus> {
   const permissions = await Notifications.getPermissionsAsync();
   return {
     ...(Platform.OS === 'ios' ? iosStatus(permissions) : await androidStatus(permissions)),
-    ...readAlarmSettings(),
+    // Readiness asks the user to check whatever is missing.
+    ...(await alarmSupport.readSettings().catch(() => undefined)),
+    ...soundState.getState(),
     backgroundRunning: background.state.getState().running,
   };
 }

@@ -10,6 +10,9 @@ import { Platform } from 'react-native';
 import { CHANNELS, createChannels } from './notifier-channels';
 import { askForPermission, readPhoneStatus } from './notifier-status';
 
+/** The name of the button that answers an alarm, and of the category that has it. */
+const ANSWER = 'answer';
+
 let criticalAllowed = false;
 let preparing: Promise<void> | undefined;
 
@@ -19,12 +22,19 @@ async function status(): Promise<PhoneStatus> {
   return found;
 }
 
+/** It does not open the app, so it works without unlocking the phone (D14). */
+function createAnswerButton(): Promise<unknown> {
+  return Notifications.setNotificationCategoryAsync(ANSWER, [
+    { identifier: ANSWER, buttonTitle: 'Acknowledge', options: { opensAppToForeground: false } },
+  ]);
+}
+
 /**
  * Every call waits on this one promise, so calls reach the system in the order they were made.
  * A failure holds no alarm back: Android then uses its fallback channel, and the next call retries.
  */
 function prepared(): Promise<void> {
-  preparing ??= createChannels()
+  preparing ??= Promise.all([createChannels(), createAnswerButton()])
     .then(status)
     .then(
       () => undefined,
@@ -80,9 +90,12 @@ async function schedule(notice: Notice, inMs: number, repeats: boolean): Promise
 export const notifier = {
   async show(notice: Notice): Promise<void> {
     await prepared();
+    // A summary stands for several alarms. A booking has no button either: only a running app
+    // could take the answer.
+    const canAnswer = notice.alarmId !== undefined && notice.code !== 'missed';
     await Notifications.scheduleNotificationAsync({
       identifier: notice.key,
-      content: contentOf(notice),
+      content: { ...contentOf(notice), ...(canAnswer && { categoryIdentifier: ANSWER }) },
       trigger: Platform.OS === 'android' ? { channelId: CHANNELS[notice.level].id } : null,
     });
     // The library also resolves for a notification that the system then throws away.
@@ -124,12 +137,21 @@ export const notifier = {
   },
 } satisfies Notifier;
 
+/** Reports each press of the button. One from before this run is dropped, and its alarm sounds. */
+export function onNoticeAnswer(listener: (alarmId: string) => void): Unsubscribe {
+  const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
+    const alarmId = response.notification.request.content.data?.alarmId;
+    if (response.actionIdentifier === ANSWER && typeof alarmId === 'string') listener(alarmId);
+  });
+  return () => subscription.remove();
+}
+
 let lastTap: string | undefined;
 
 /** Reports each tap on a notification once, the one that started the app included. */
 export function onNoticeTap(listener: (alarmId: string | undefined) => void): Unsubscribe {
   function report(response: Notifications.NotificationResponse | null): void {
-    if (!response) return;
+    if (!response || response.actionIdentifier === ANSWER) return;
     Notifications.clearLastNotificationResponse();
     const { date, request } = response.notification;
     const tap = `${request.identifier}@${date}`;

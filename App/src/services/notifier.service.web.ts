@@ -6,6 +6,7 @@ import type {
   Unsubscribe,
 } from '@companion/core';
 import { createNanoEvents } from 'nanoevents';
+import { soundState } from './sound-state';
 
 type TapListener = (alarmId: string | undefined) => void;
 
@@ -77,13 +78,18 @@ export const notifier = {
   },
 
   async status(): Promise<PhoneStatus> {
-    return { permission: permission() };
+    return { permission: permission(), ...soundState.getState() };
   },
 
   async requestPermission(): Promise<void> {
     if (permission() === 'notAsked') await Notification.requestPermission();
   },
 } satisfies Notifier;
+
+/** A page's notifications cannot have buttons. */
+export function onNoticeAnswer(): Unsubscribe {
+  return () => undefined;
+}
 
 export function onNoticeTap(listener: TapListener): Unsubscribe {
   return events.on('tap', listener);

@@ -1,20 +1,18 @@
 import {
-  assessReadiness,
-  createTimer,
-  SECOND_MS,
+  monitorReadiness,
   type Account,
   type AccountState,
   type PhonePlatform,
   type PhoneStatus,
   type Readiness,
-  type ReadinessInput,
-  type Unsubscribe,
+  type ReadinessMonitor,
 } from '@companion/core';
 import { AppState, Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { background } from '@/services/background.service';
 import { clock } from '@/services/clock.service';
 import { notifier } from '@/services/notifier.service';
+import { soundState } from '@/services/sound-state';
 import { keepStandingNotification } from '@/services/standing-notification';
 
 type Engine = NonNullable<AccountState['engine']>;
@@ -25,113 +23,51 @@ interface ReadinessState {
   status?: PhoneStatus;
 }
 
-/** Volume, Do Not Disturb and a browser's site settings can change while the app stays in front. */
-const RECHECK_MS = 15 * SECOND_MS;
-/** Every start and change of network drops the link for a moment, which is no cause for a banner. */
-const LINK_GRACE_MS = 5 * SECOND_MS;
-
 export const readinessStore = createStore<ReadinessState>(() => ({}));
 
-let watcher: { refresh(): Promise<void>; stop: Unsubscribe } | undefined;
+let watcher: ReadinessMonitor | undefined;
 
-function factsOf(engine: Engine): Pick<ReadinessInput, 'sharing' | 'nobodyReachable' | 'devices'> {
-  if (engine.role === 'caregiver') {
-    return { sharing: engine.care.state.getState().patients.length > 0 };
-  }
-  const { shares, current } = engine.sharing.state.getState();
-  return {
-    // While the server is silent, an invite may have been redeemed.
-    sharing: shares.some(({ state }) => state === 'active' || (state === 'invited' && !current)),
-    nobodyReachable: current && !shares.some(({ reachable }) => reachable),
-    devices: {
-      radio: engine.pairing.state.getState().radio,
-      sensor: engine.glucose.state.getState().sensor,
-    },
-  };
-}
-
-function watchEngine(engine: Engine): NonNullable<typeof watcher> {
-  const { role, alerts } = engine;
-  let stopped = false;
-  let found: { status?: PhoneStatus } | undefined;
-  let isLinkLost = false;
-  let isLinked = factsOf(engine).sharing;
-
-  const linkGrace = createTimer(clock, () => {
-    isLinkLost = true;
-    assess();
+function watchEngine(engine: Engine): ReadinessMonitor {
+  const care = engine.role === 'caregiver' ? engine.care.state : undefined;
+  const monitor = monitorReadiness(engine, {
+    clock,
+    notifier,
+    platform: Platform.OS as PhonePlatform,
+    isInFront: () => AppState.currentState === 'active',
+    onAssessed: (readiness, status) => readinessStore.setState({ readiness, status }),
   });
-  const nextCheck = createTimer(clock, () => {
-    nextCheck.start(RECHECK_MS);
-    // A patient relies on what a caregiver's phone reports, most of all while it is put away.
-    if (AppState.currentState === 'active' || role === 'caregiver') void recheck();
-  });
-
-  function assess(): void {
-    if (stopped) return;
-    const facts = factsOf(engine);
-    if (facts.sharing !== isLinked) {
-      isLinked = facts.sharing;
-      void background.runFor({ role, isLinked });
-    }
-    const { link } = alerts.state.getState();
-    isLinkLost &&= link === 'down';
-    if (link !== 'down') linkGrace.cancel();
-    else if (!isLinkLost) linkGrace.start(LINK_GRACE_MS);
-    if (!found) return;
-    const readiness = assessReadiness({
-      ...facts,
-      status: found.status,
-      role,
-      platform: Platform.OS as PhonePlatform,
-      link: link === 'down' && !isLinkLost ? 'connecting' : link,
+  const keepRunning = (): Promise<void> =>
+    background.runFor({
+      role: engine.role,
+      hasPatients: Boolean(care?.getState().patients.length),
     });
-    readinessStore.setState({ readiness, status: found.status });
-  }
 
   async function recheck(): Promise<void> {
-    const status = await notifier.status().catch(() => undefined);
-    const isNewlyAllowed =
-      found && found.status?.permission !== 'granted' && status?.permission === 'granted';
-    found = { status };
-    if (isNewlyAllowed && !stopped) alerts.rebook();
-    assess();
-  }
-
-  async function refresh(): Promise<void> {
-    await background.runFor({ role, isLinked });
-    await recheck();
     // Bookings made before exact alarms were allowed stay inexact.
-    if (!stopped) alerts.rebook();
+    engine.alerts.rebook();
+    await keepRunning();
+    await monitor.recheck();
   }
 
   const foreground = AppState.addEventListener('change', (now) => {
-    if (now === 'active') void refresh();
+    if (now === 'active') void recheck();
   });
-  const sources =
-    engine.role === 'patient' ? [engine.sharing, engine.pairing, engine.glucose] : [engine.care];
-  const subscriptions = [
+  const stops = [
+    monitor.stop,
+    () => foreground.remove(),
     keepStandingNotification(engine),
-    background.state.subscribe(() => void recheck()),
-    ...[alerts, ...sources].map(({ state }) => state.subscribe(assess)),
+    background.state.subscribe(() => void monitor.recheck()),
+    soundState.subscribe(() => void monitor.recheck()),
+    care?.subscribe((now, before) => {
+      if (now.patients.length !== before.patients.length) void keepRunning();
+    }),
+    () => readinessStore.setState({}, true),
   ];
-  nextCheck.start(RECHECK_MS);
-  void refresh();
-
-  return {
-    refresh,
-    stop() {
-      stopped = true;
-      foreground.remove();
-      nextCheck.stop();
-      linkGrace.stop();
-      subscriptions.forEach((unsubscribe) => unsubscribe());
-      readinessStore.setState({}, true);
-    },
-  };
+  void keepRunning().then(monitor.recheck);
+  return { ...monitor, recheck, stop: () => stops.forEach((stop) => stop?.()) };
 }
 
-/** While an engine runs, keeps the app alive for it and checks that its alarms would be noticed. */
+/** While an engine runs, keeps the app alive for it and mirrors its readiness. */
 export function watchReadiness(account: Pick<Account, 'state'>): void {
   function follow(engine: Engine | undefined): void {
     watcher?.stop();
@@ -145,11 +81,7 @@ export function watchReadiness(account: Pick<Account, 'state'>): void {
 
 /** Checks again now, and retries a background service that was refused. */
 export async function refreshReadiness(): Promise<void> {
-  await watcher?.refresh();
+  await watcher?.recheck();
 }
 
-/** In front, the app sounds a warning itself. Behind, it has only notifications. */
-export function isMuted(): boolean {
-  const { readiness } = readinessStore.getState();
-  return AppState.currentState !== 'active' && readiness?.soundsInBackground !== true;
-}
+export const isMuted = (): boolean => !watcher?.isReachable();

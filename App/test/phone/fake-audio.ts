@@ -1,36 +1,79 @@
+/** A stand-in for expo-audio, after its AudioModule and AudioPlayer in Kotlin and Swift. */
+import config from '../../app.config';
 import type { Phone } from './fake-phone';
 import { androidBuild } from './native-build';
+
+const CHIME_MS = 1350;
+const ANDROID_PLAYERS = 40;
 
 export interface FakePlayer {
   sound: string;
   loop: boolean;
   playing: boolean;
+  /** It takes `play` without a word, and stays silent. */
+  isBroken: boolean;
 }
 
-/** expo-audio. An iPhone pauses its players for a call, and when headphones are taken out. */
-export function fakeAudio({ audio }: Phone) {
-  return {
-    setAudioModeAsync: async (mode: typeof audio.mode) => void (audio.mode = mode),
-    createAudioPlayer(sound: string) {
-      if (audio.fails) throw new Error('No audio');
-      const player = {
-        sound,
-        loop: false,
-        playing: false,
-        play() {
-          if (audio.isInCall) throw new Error('The session cannot be activated');
-          player.playing = true;
-        },
-        pause: () => void (player.playing = false),
-        remove: () => audio.players.delete(player),
-        addListener: () => undefined,
-      };
-      audio.players.add(player);
-      return player;
+function createPlayer(phone: Phone, sound: string) {
+  const { audio, os } = phone;
+  if (audio.fails || (os === 'android' && audio.players.size >= ANDROID_PLAYERS)) {
+    throw new Error('No audio');
+  }
+  let onStatus: ((status: { didJustFinish: boolean }) => void) | undefined;
+  const player = {
+    sound,
+    loop: false,
+    playing: false,
+    isBroken: false,
+    play() {
+      if (os === 'ios') activateSession(phone);
+      player.playing = !player.isBroken;
+      if (!player.loop) setTimeout(finish, CHIME_MS);
     },
+    pause() {
+      player.playing = false;
+      setTimeout(() => (audio.isSessionActive &&= playing(phone).length > 0), 100);
+    },
+    // This only takes it off the library's list.
+    remove: () => undefined,
+    release: () => audio.players.delete(player),
+    addListener: (_: string, listener: typeof onStatus) => (onStatus = listener),
+  };
+  function finish() {
+    if (!player.playing) return;
+    player.pause();
+    onStatus?.({ didJustFinish: true });
+  }
+  audio.players.add(player);
+  audio.mostPlayers = Math.max(audio.mostPlayers, audio.players.size);
+  return player;
+}
+
+function activateSession({ audio, appState }: Phone) {
+  const mayStartBehind =
+    config.ios?.infoPlist?.UIBackgroundModes.includes('audio') &&
+    ['mixWithOthers', 'duckOthers'].includes(audio.mode.interruptionMode ?? '');
+  if (audio.isInCall || (appState === 'background' && !mayStartBehind)) {
+    throw new Error('The session cannot be activated');
+  }
+  audio.isSessionActive = true;
+}
+
+export function fakeAudio(phone: Phone) {
+  const { audio } = phone;
+  phone.appStateListeners.add((state) => {
+    if (state === 'background' && !audio.mode.shouldPlayInBackground) pauseAllPlayers(phone);
+  });
+  return {
+    async setAudioModeAsync(mode: typeof audio.mode) {
+      if (audio.fails) throw new Error('No audio');
+      audio.mode = mode;
+    },
+    createAudioPlayer: (sound: string) => createPlayer(phone, sound),
   };
 }
 
+/** An iPhone does this for a call, and when headphones are taken out. */
 export function pauseAllPlayers({ audio }: Phone) {
   for (const player of audio.players) player.playing = false;
 }
@@ -46,6 +89,7 @@ export function audible(phone: Phone) {
   return volume > 0 && !isMuted ? playing(phone).filter((sound) => sound !== 'silence') : [];
 }
 
-/** iOS lets an app in the background run on only while it plays audio. */
+/** iOS lets an app in the background run on while it plays audio or holds a background task. */
 export const staysAwake = (phone: Phone) =>
-  phone.audio.mode.shouldPlayInBackground === true && playing(phone).length > 0;
+  phone.holdsTask ||
+  (phone.audio.mode.shouldPlayInBackground === true && playing(phone).length > 0);

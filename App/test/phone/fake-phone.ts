@@ -2,6 +2,7 @@
  * A stand-in for the phone under expo-notifications and the background service. It follows those
  * libraries' native source, quirks included, and has never been compared with a real phone.
  */
+import * as core from '@companion/core';
 import { vi } from 'vitest';
 import { fakeAudio, type FakePlayer } from './fake-audio';
 import { androidBuild } from './native-build';
@@ -13,6 +14,7 @@ interface Request {
     sound?: string | boolean;
     vibrate?: number[];
     interruptionLevel?: string;
+    categoryIdentifier?: string;
     data: object;
   };
   trigger: { channelId?: string; seconds?: number } | null;
@@ -24,7 +26,12 @@ interface Channel {
   audioAttributes?: { usage: number };
 }
 type Behavior = { shouldShowBanner: boolean; shouldPlaySound: boolean };
-type Tap = { notification: { date: number; request: Request } };
+type Action = {
+  identifier: string;
+  buttonTitle: string;
+  options?: { opensAppToForeground?: boolean };
+};
+type Tap = { actionIdentifier?: string; notification: { date: number; request: Request } };
 
 export const IMPORTANCE = { NONE: 2, LOW: 4, DEFAULT: 5, HIGH: 6 };
 export const IOS = { NOT_DETERMINED: 0, DENIED: 1, AUTHORIZED: 2, PROVISIONAL: 3 };
@@ -45,6 +52,7 @@ function createPhone(os: 'android' | 'ios', version: number) {
     android: { granted: false, refusals: 0, appSwitch: true, interruptionFilter: 1 },
     batteryOptimised: false,
     exactAlarms: true,
+    delivery: { timeSensitive: true, scheduledSummary: false },
     volumes: { ringer: 1, alarm: 1, media: 1 },
     audio: {
       mode: {} as {
@@ -53,12 +61,16 @@ function createPhone(os: 'android' | 'ios', version: number) {
         interruptionMode?: string;
       },
       players: new Set<FakePlayer>(),
+      mostPlayers: 0,
+      isSessionActive: false,
       headphones: false,
       isInCall: false,
       fails: false,
     },
     /** The title and text of Android's standing notification. */
     standing: [] as string[],
+    categories: new Map<string, Action[]>(),
+    lastSoundMs: -Infinity,
     channelsFail: false,
     channels: new Map<string, Channel>(),
     tray: new Map<string, Request & { sounded: boolean }>(),
@@ -71,7 +83,9 @@ function createPhone(os: 'android' | 'ios', version: number) {
     service: { refuses: '' as '' | 'quietly' | 'loudly', types: [] as string[], tasksRunning: 0 },
     intents: [] as unknown[][],
     intentsFail: false,
-    vibrating: false,
+    vibrations: 0,
+    /** An iPhone's background task. */
+    holdsTask: false,
     stored: new Map<string, boolean>(),
   };
 }
@@ -92,22 +106,52 @@ function permissions({ os, version, ios, android }: Phone) {
   };
 }
 
+/** Android gives an app one sound a second, and from 16 silences what it has to group itself. */
+function isMutedByAndroid({ os, version, tray, lastSoundMs }: Phone, { identifier }: Request) {
+  const hasOthers = [...tray.keys()].some((key) => key !== identifier);
+  const isAutoGrouped = version >= 36 && hasOthers && !androidBuild.setsGroup;
+  return os === 'android' && (isAutoGrouped || Date.now() - lastSoundMs < 1000);
+}
+
+function hasRoom({ os, tray }: Phone, { identifier }: Request) {
+  if (os !== 'android') return true;
+  const bookings = [...tray.keys()].filter((key) => key.startsWith('booked:'));
+  if (androidBuild.clearsOldBookings) bookings.slice(0, -10).forEach((key) => tray.delete(key));
+  return tray.size < 50 || tray.has(identifier);
+}
+
 /** Drops a notification without a word, as the systems do. */
 export async function present(phone: Phone, request: Request) {
   const channel = phone.channels.get(request.trigger?.channelId ?? '');
   if (permissions(phone).status !== 'granted' || channel?.importance === IMPORTANCE.NONE) return;
   const behavior =
     phone.appState === 'active' ? await phone.handler?.({ request }) : { shouldPlaySound: true };
-  if (!behavior) return;
+  if (!behavior || !hasRoom(phone, request)) return;
   // From Android 15, a channel's alarm usage holds only for a notification of the alarm category.
   const isAlarm =
     channel?.audioAttributes?.usage === 4 && (phone.version < 35 || androidBuild.marksAlarms);
   const volume = isAlarm ? phone.volumes.alarm : phone.volumes.ringer;
   const sounded =
     volume > 0 &&
+    !isMutedByAndroid(phone, request) &&
     behavior.shouldPlaySound &&
     Boolean(request.content.sound || request.content.vibrate);
+  if (sounded) phone.lastSoundMs = Date.now();
   phone.tray.set(request.identifier, { ...request, sounded });
+}
+
+/** On the lock screen, where only a button that leaves the app closed works. */
+export function pressButton(phone: Phone, title: string) {
+  const request = [...phone.tray.values()].find(({ content }) => content.categoryIdentifier)!;
+  const action = phone.categories
+    .get(request.content.categoryIdentifier!)!
+    .find(
+      ({ buttonTitle, options }) =>
+        buttonTitle === title && options?.opensAppToForeground === false,
+    )!;
+  const tap = { actionIdentifier: action.identifier, notification: { date: Date.now(), request } };
+  phone.lastTap = tap;
+  phone.tapListeners.forEach((listener) => listener(tap));
 }
 
 export function runTask(phone: Phone, name: string) {
@@ -143,6 +187,8 @@ function fakeNotifications(phone: Phone) {
       if (phone.channelsFail) throw new Error('refused');
       if (!phone.channels.has(id)) phone.channels.set(id, { ...channel });
     },
+    setNotificationCategoryAsync: async (id: string, actions: Action[]) =>
+      phone.categories.set(id, actions),
     getNotificationChannelAsync: async (id: string) => phone.channels.get(id) ?? null,
     setNotificationHandler: (handler: { handleNotification: Phone['handler'] }) =>
       (phone.handler = handler.handleNotification),
@@ -173,18 +219,18 @@ function fakeReactNative(phone: Phone) {
         subscribe(phone.appStateListeners, listener),
     },
     AppRegistry: { registerHeadlessTask: phone.tasks.set.bind(phone.tasks) },
-    Vibration: { vibrate: () => (phone.vibrating = true), cancel: () => (phone.vibrating = false) },
     Linking: { openSettings: async () => phone.intents.push(['app settings']) },
     PermissionsAndroid: { PERMISSIONS: {}, check: async () => false },
     NativeModules: {
       RNBackgroundActions: {
         async start(options: { taskName: string; foregroundServiceType: string[] }) {
+          if (phone.os === 'ios') return void (phone.holdsTask = true);
           if (phone.service.refuses === 'loudly') throw new Error('refused');
           if (phone.service.refuses === 'quietly') return;
           phone.service.types.push(...options.foregroundServiceType);
           runTask(phone, options.taskName);
         },
-        stop: async () => void (phone.standing = []),
+        stop: async () => void Object.assign(phone, { standing: [], holdsTask: false }),
         async updateNotification({ taskTitle, taskDesc }: Record<string, string>) {
           phone.standing = [taskTitle!, taskDesc!];
         },
@@ -197,6 +243,8 @@ function fakeReactNative(phone: Phone) {
 export function installPhone(os: 'android' | 'ios', version = 35) {
   const phone = createPhone(os, version);
   vi.resetModules();
+  // Core holds no state, and is slow to load again.
+  vi.doMock('@companion/core', () => core);
   vi.doMock('expo-notifications', () => fakeNotifications(phone));
   vi.doMock('react-native', () => fakeReactNative(phone));
   vi.doMock('react-native-mmkv', () => ({
@@ -211,9 +259,10 @@ export function installPhone(os: 'android' | 'ios', version = 35) {
   }
   vi.doMock('expo', () => ({
     requireNativeModule: () => ({
-      readSettings: () =>
+      vibrate: () => phone.vibrations++,
+      readSettings: async () =>
         os === 'ios'
-          ? { volume: phone.volumes.media, headphones: phone.audio.headphones }
+          ? { volume: phone.volumes.media, headphones: phone.audio.headphones, ...phone.delivery }
           : { volume: phone.volumes.alarm, exactAlarms: phone.exactAlarms },
     }),
   }));

@@ -10,12 +10,13 @@ function buildHolds(library: string, file: string, code: string) {
   return fromSource?.includes(library) === true && source.includes(code);
 }
 
+const BUILDER = 'notifications/notifications/presentation/builders/ExpoNotificationBuilder.kt';
+const builderHolds = (code: string) => buildHolds('expo-notifications', BUILDER, code);
+
 /** What an Android build made from this checkout would do. */
 export const androidBuild = {
-  marksAlarms: buildHolds(
-    'expo-notifications',
-    'notifications/notifications/presentation/builders/ExpoNotificationBuilder.kt',
-    'setCategory(NotificationCompat.CATEGORY_ALARM)',
-  ),
+  marksAlarms: builderHolds('setCategory(NotificationCompat.CATEGORY_ALARM)'),
+  setsGroup: builderHolds('builder.setGroup('),
+  clearsOldBookings: builderHolds('startsWith("booked:")') && builderHolds('dropLast(10)'),
   playsAsAlarm: buildHolds('expo-audio', 'audio/AudioPlayer.kt', 'setUsage(C.USAGE_ALARM)'),
 };

@@ -1,9 +1,10 @@
 import { execFile } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 import { describe, expect, it } from 'vitest';
+import { Language, Parser } from 'web-tree-sitter';
 import { listPatches } from '../../../scripts/patches.js';
 import { installPhone } from './fake-phone';
 
@@ -21,11 +22,59 @@ async function autolink(platform: 'android' | 'apple') {
   return { configuration, find };
 }
 
+const languages = new Map<string, Language>();
+
+async function parse(path: string, source = read(path)) {
+  await Parser.init();
+  const grammar = `tree-sitter-wasms/out/tree-sitter-${path.endsWith('.kt') ? 'kotlin' : 'swift'}.wasm`;
+  if (!languages.has(grammar))
+    languages.set(grammar, await Language.load(require.resolve(grammar)));
+  return new Parser().setLanguage(languages.get(grammar)!).parse(source)!.rootNode;
+}
+
+const OWN_FILES = readdirSync(`${APP}/modules`, { recursive: true, encoding: 'utf8' })
+  .filter((name) => /\.(kt|swift)$/.test(name) && !/\bbuild\b/.test(name))
+  .map((name) => `modules/${name}`);
+const PATCHED_FILES = new Set(listPatches().map(({ file }) => `../${file}`));
+const ownFile = (name: string) => OWN_FILES.find((path) => path.endsWith(name))!;
+
+describe('the Kotlin and Swift', () => {
+  it.each([...OWN_FILES, ...PATCHED_FILES])(
+    '%s parses, and would not with a bracket gone',
+    async (path) => {
+      expect((await parse(path)).hasError).toBe(false);
+      expect((await parse(path, read(path).replace(') {', ' {'))).hasError).toBe(true);
+    },
+  );
+
+  it.each(['kt', 'swift'])(
+    'AlarmSupportModule.%s has the functions that TypeScript declares',
+    async (ending) => {
+      const declared = [
+        ...read('src/services/alarm-support.ts').matchAll(/^ {2}(\w+)\(.*\): (Promise)?/gm),
+      ].map(([, name, isAsync]) => `${isAsync ? 'Async' : ''}Function("${name}")`);
+      const defined = (await parse(ownFile(`AlarmSupportModule.${ending}`)))
+        .descendantsOfType('call_expression')
+        .flatMap((call) => /^(Name|Function|AsyncFunction)\("\w+"\)/.exec(call!.text)?.[0] ?? []);
+      expect(new Set(defined)).toEqual(new Set(['Name("AlarmSupport")', ...declared]));
+    },
+  );
+
+  it('the restart receiver returns at once in a development build', async () => {
+    const [body] = (await parse(ownFile('RestartReceiver.kt'))).descendantsOfType('statements');
+    expect(body!.firstNamedChild!.text).toMatch(/^if .*FLAG_DEBUGGABLE\) != 0\) return\b/);
+  });
+});
+
 describe('the Android build', () => {
   it('compiles every patched library from its patched source, and links our module', async () => {
     const { configuration, find } = await autolink('android');
     const patches = listPatches();
-    expect(patches.map(({ library }) => library)).toEqual(['expo-audio', 'expo-notifications']);
+    expect(patches.map(({ library }) => library)).toEqual([
+      'expo-audio',
+      'expo-notifications',
+      'expo-notifications',
+    ]);
     for (const { library, version, file, isApplied } of patches) {
       expect(isApplied, `${library} is not patched: run npm install`).toBe(true);
       const { packageVersion, projects } = find(library);

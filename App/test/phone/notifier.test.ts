@@ -1,6 +1,6 @@
 import type { Notice } from '@companion/core';
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { IMPORTANCE, installPhone, IOS, present } from './fake-phone';
+import { IMPORTANCE, installPhone, IOS, present, pressButton } from './fake-phone';
 
 const WARNING: Notice = {
   key: 'low',
@@ -115,7 +115,12 @@ describe('permission on iOS', () => {
   ])('reads %o', async (ios, status) => {
     const { phone, notifier } = await start('ios');
     Object.assign(phone.ios, ios);
-    expect(await notifier.status()).toEqual({ ...status, volume: 1, headphones: false });
+    expect(await notifier.status()).toEqual({
+      ...status,
+      ...phone.delivery,
+      volume: 1,
+      headphones: false,
+    });
   });
 
   it('asks for sound, never provisionally, and shows warnings as time-sensitive', async () => {
@@ -202,6 +207,18 @@ describe.each(['android', 'ios'] as const)('delivery on %s', (os) => {
     expect(phone.tray.size).toBe(1);
     await notifier.dismiss('low');
     expect(phone.tray.size).toBe(0);
+  });
+
+  it('takes the button as an answer and not as a tap, and only while the app runs', async () => {
+    const { phone, notifier, onNoticeAnswer, onNoticeTap } = await startAllowed(os);
+    await notifier.show({ ...WARNING, key: 'summary', code: 'missed', alarmId: 'a0' });
+    await notifier.show(WARNING);
+    const [answered, opened] = [vi.fn(), vi.fn()];
+    pressButton(phone, 'Acknowledge');
+    onNoticeAnswer(answered);
+    onNoticeTap(opened);
+    pressButton(phone, 'Acknowledge');
+    expect([answered.mock.calls, opened.mock.calls]).toEqual([[['a1']], []]);
   });
 
   it('reports each tap once, from a cold start too', async () => {

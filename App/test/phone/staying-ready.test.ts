@@ -184,10 +184,15 @@ describe('a caregiver’s iPhone', () => {
 
 describe('the standing check', () => {
   it.each<[Phone['os'], string, (phone: Phone) => void]>([
-    ['android', 'Alarm volume is too low', (phone) => (phone.volumes.alarm = 1 / 7)],
+    ['android', 'Volume is too low to wake you', (phone) => (phone.volumes.alarm = 1 / 7)],
     ['android', 'Repeat alarms may come late', (phone) => (phone.exactAlarms = false)],
-    ['ios', 'Alarms in the app are too quiet', (phone) => (phone.volumes.media = 0)],
+    ['ios', 'Volume is too low to wake you', (phone) => (phone.volumes.media = 0)],
     ['ios', 'Alarms are going to your headphones', (phone) => (phone.audio.headphones = true)],
+    [
+      'ios',
+      'Time Sensitive notifications are off',
+      (phone) => (phone.delivery.timeSensitive = false),
+    ],
   ])('A11: on %s says “%s”', async (os, title, change) => {
     const { phone, signIn, problems } = await launch('caregiver', undefined, os);
     await signIn();
@@ -207,6 +212,26 @@ describe('the standing check', () => {
     expect(problems()).toEqual(['The sensor is not connected']);
     world.radio.setBluetooth('off');
     expect(problems()).toEqual(['Bluetooth is off']);
+  });
+
+  it('A11: names a sensor and a patch that have been silent for 25 minutes', async () => {
+    const { world, patient, signIn, pairSensor, problems } = await launch('patient');
+    await signIn();
+    await pairSensor();
+    void patient.pump.pair(advertisementOf(world.patch));
+    await pass(5000);
+    world.sensor.send(120);
+    await pass(1000);
+    expect(problems()).toEqual([]);
+    world.radio.setFaults(world.patch.serial, { outOfRange: true });
+    await pass(25 * 60_000 + 15_000);
+    expect(problems()).toEqual([
+      'The sensor has been silent for 25 min',
+      'The patch has been silent for 25 min',
+    ]);
+    world.sensor.send(120);
+    await pass(1000);
+    expect(problems()).toEqual(['The patch has been silent for 25 min']);
   });
 
   it('A11: looks again, and books afresh, at every foreground', async () => {

@@ -9,6 +9,8 @@ const HEALTHY: PhoneStatus = {
   backgroundRunning: true,
 };
 
+const heard = (minutes: number) => ({ link: 'connected', silentMs: minutes * 60_000 }) as const;
+
 const assess = (input: Partial<ReadinessInput>) =>
   assessReadiness({
     status: HEALTHY,
@@ -30,13 +32,9 @@ describe('readiness', () => {
   });
 
   it.each<[Partial<PhoneStatus>, string, string]>([
-    [{ permission: 'notAsked' }, 'Alarms cannot reach you outside the app', 'ask'],
-    [{ permission: 'denied' }, 'Alarms cannot reach you outside the app', 'ask'],
-    [
-      { permission: 'deniedForGood' },
-      'Alarms cannot reach you outside the app',
-      'notificationSettings',
-    ],
+    [{ permission: 'notAsked' }, 'Alarms cannot show outside the app', 'ask'],
+    [{ permission: 'denied' }, 'Alarms cannot show outside the app', 'ask'],
+    [{ permission: 'deniedForGood' }, 'Alarms cannot show outside the app', 'notificationSettings'],
     [{ permission: 'provisional' }, 'Notifications arrive silently', 'notificationSettings'],
     [{ soundAllowed: false }, 'Alarm sounds are off', 'notificationSettings'],
     [
@@ -56,7 +54,8 @@ describe('readiness', () => {
     ],
     [{ doNotDisturb: true }, 'Do Not Disturb may silence alarms', 'warningSettings'],
     [{ batteryRestricted: true }, 'Battery saving may delay alarms', 'batterySettings'],
-    [{ volume: 0 }, 'Alarm volume is too low', 'soundSettings'],
+    [{ volume: 0 }, 'Volume is too low to wake you', 'soundSettings'],
+    [{ timeSensitive: false }, 'Time Sensitive notifications are off', 'notificationSettings'],
     [{ backgroundRunning: false }, 'Alarms stop when you leave the app', 'restartBackground'],
   ])('A11: %o names its cause and fix', (change, title, fix) => {
     for (const role of ['patient', 'caregiver'] as const) {
@@ -68,10 +67,15 @@ describe('readiness', () => {
   });
 
   it.each([
-    [{ radio: 'off', sensor: { link: 'disconnected' } }, ['Bluetooth is off']],
+    [{ radio: 'off', sensor: { link: 'disconnected', silentMs: 0 } }, ['Bluetooth is off']],
     [{ radio: 'denied' }, ['Bluetooth permission is needed', 'No sensor is paired']],
     [{ radio: 'closed' }, ['No sensor is paired']],
-    [{ radio: 'ready', sensor: { link: 'connected' } }, []],
+    [{ radio: 'ready', sensor: heard(20), patch: heard(20) }, []],
+    [
+      { radio: 'ready', sensor: heard(0), patch: heard(25) },
+      ['The patch has been silent for 25 min'],
+    ],
+    ['elsewhere', []],
   ] as const)('A11: with %j the problems are %j, which Home says elsewhere', (devices, titles) => {
     const { checks, banner } = assess({ devices });
     expect(checks.filter(({ state }) => state === 'problem').map(({ title }) => title)).toEqual(
@@ -79,6 +83,37 @@ describe('readiness', () => {
     );
     expect(banner).toBeUndefined();
   });
+
+  it('A11: the Scheduled Summary is a problem unless Time Sensitive notifications pass it', () => {
+    const summary = (timeSensitive: boolean) =>
+      assess({ status: { ...HEALTHY, scheduledSummary: true, timeSensitive } }).checks.find(
+        ({ id }) => id === 'summary',
+      );
+    expect([summary(false), summary(true)]).toMatchObject([
+      { state: 'problem', fix: 'notificationSettings' },
+      { state: 'note', fix: 'notificationSettings' },
+    ]);
+  });
+
+  it.each<[Partial<PhoneStatus>, boolean, boolean]>([
+    [{ volume: 0.25 }, true, true],
+    [{ permission: 'denied' }, true, false],
+    [{ backgroundRunning: false }, true, false],
+    [{ volume: 0.2 }, false, false],
+    [{ volume: 1, headphones: true }, false, false],
+    [{ soundRefused: 'inFront' }, false, false],
+  ])(
+    'A11: with %o a caregiver is reachable in front: %s, and put away: %s',
+    (change, inFront, inBackground) => {
+      for (const platform of ['android', 'ios'] as const) {
+        const status = { ...HEALTHY, ...change };
+        expect(assess({ role: 'caregiver', platform, status }).isHeard).toEqual({
+          inFront,
+          inBackground,
+        });
+      }
+    },
+  );
 
   it('A11: a status that could not be read is a problem', () => {
     expect(assess({ status: undefined }).banner?.title).toBe('Notifications could not be checked');
@@ -93,7 +128,7 @@ describe('readiness', () => {
     expect(assess({ ...iphone, role: 'patient' }).banner).toBeUndefined();
   });
 
-  it('A11: an iPhone without critical alerts says that Silent mode wins', () => {
+  it('A11: an iPhone without critical alerts says what Silent mode can still silence', () => {
     const mute = (criticalAllowed?: boolean) =>
       assess({ platform: 'ios', status: { permission: 'granted', criticalAllowed } }).checks.find(
         ({ id }) => id === 'mute',

@@ -1,8 +1,9 @@
-import type { Role } from '@companion/core';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import Moon from 'lucide-react-native/icons/moon';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -10,43 +11,32 @@ import { ListRow, ListSection } from '@/components/List';
 import { Screen } from '@/layouts/Screen.layout';
 import { leaveAlarmStep } from '@/navigation/firstSteps';
 import { applyFix } from '@/screens/app/readiness/fixes';
+import { NotificationTest } from '@/screens/app/readiness/NotificationTest';
 import { useEngine } from '@/stores/engine';
 import { readinessStore } from '@/stores/readiness.store';
 
-const REASONS: Record<Role, string> = {
-  patient: 'Without notifications, you get an alarm only while you are looking at the app.',
-  caregiver: 'Without notifications, their alarms reach you only while you are looking at the app.',
-};
+interface StepProps {
+  onDone: () => void;
+}
 
 /** Explains before the system asks, since iOS asks only once. No answer blocks anything. */
-export function AlarmPermissionScreen(): ReactNode {
-  const engine = useEngine();
-  const checked = useStore(readinessStore, (state) => state.readiness !== undefined);
-  const permission = useStore(readinessStore, (state) => state.status?.permission);
-  const canAsk = permission === 'notAsked' || permission === 'denied';
-
-  // With nothing to ask, Home's banner names whatever is wrong.
-  useEffect(() => {
-    if (checked && !canAsk) leaveAlarmStep(engine);
-  }, [checked, canAsk, engine]);
-
-  const ask = async (): Promise<void> => {
-    await applyFix('ask');
-    leaveAlarmStep(engine);
-  };
-
+function PermissionStep({ onDone }: StepProps): ReactNode {
   return (
     <Screen
       title="Alarms"
       onBack={null}
       footer={
         <>
-          <Button label="Allow notifications" onPress={ask} />
-          <Button label="Not now" variant="secondary" onPress={() => leaveAlarmStep(engine)} />
+          <Button label="Allow notifications" onPress={() => applyFix('ask').then(onDone)} />
+          <Button label="Not now" variant="secondary" onPress={onDone} />
         </>
       }
     >
-      <EmptyState icon={BellRing} title="Let alarms reach you" message={REASONS[engine.role]} />
+      <EmptyState
+        icon={BellRing}
+        title="Let alarms reach you"
+        message="Without notifications, no alarm shows on a locked phone, and none comes if the app stops."
+      />
       <ListSection footnote="You can change this later, and send a test, in Settings.">
         <ListRow
           icon={OctagonAlert}
@@ -58,9 +48,53 @@ export function AlarmPermissionScreen(): ReactNode {
           icon={TriangleAlert}
           tone="caution"
           title="Cautions are gentler"
-          detail="Low or high glucose, missing readings, or a patch to change soon. Lows and missing readings repeat."
+          detail="Low or high glucose, missing readings, or a patch to change soon. An unanswered low turns into the siren."
         />
       </ListSection>
     </Screen>
+  );
+}
+
+function TestStep({ onDone }: StepProps): ReactNode {
+  return (
+    <Screen
+      title="Alarms"
+      onBack={null}
+      footer={
+        <>
+          <NotificationTest onlyDelayed />
+          <Button label="Continue" variant="secondary" onPress={onDone} />
+        </>
+      }
+    >
+      <EmptyState
+        icon={Moon}
+        title="Would it wake you?"
+        message="Start a test, lock the phone, and hear a warning as it would come at night. Nobody else is told."
+      />
+    </Screen>
+  );
+}
+
+export function AlarmPermissionScreen(): ReactNode {
+  const engine = useEngine();
+  const checked = useStore(readinessStore, (state) => state.readiness !== undefined);
+  const permission = useStore(readinessStore, (state) => state.status?.permission);
+  const canAsk = permission === 'notAsked' || permission === 'denied';
+  const [question, setQuestion] = useState<'open' | 'answered'>();
+  if (canAsk && !question) setQuestion('open');
+  const isAsking = !checked || (canAsk && question !== 'answered');
+  // A browser has no lock screen, so there the test only follows a permission just given.
+  const offersTest = Platform.OS !== 'web' || (question !== undefined && permission === 'granted');
+
+  // With nothing to ask or offer, Home's banner names whatever is wrong.
+  useEffect(() => {
+    if (!isAsking && !offersTest) leaveAlarmStep(engine);
+  }, [isAsking, offersTest, engine]);
+
+  return !isAsking && offersTest ? (
+    <TestStep onDone={() => leaveAlarmStep(engine)} />
+  ) : (
+    <PermissionStep onDone={() => setQuestion('answered')} />
   );
 }

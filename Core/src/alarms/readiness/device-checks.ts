@@ -1,6 +1,8 @@
+import { READING_GAP_MS } from '../../devices/glucose';
 import type { RadioState } from '../../ports';
+import { formatSpan } from '../wording';
 import { note, ok, problem, type Checks } from './check';
-import type { ReadinessCheck, ReadinessInput } from './types';
+import type { DeviceContact, ReadinessCheck, ReadinessInput } from './types';
 
 const NO_DEVICES = 'No readings or alarms come in, and no bolus can be sent.';
 
@@ -36,23 +38,47 @@ export function bluetoothProblem(radio: RadioState): ReadinessCheck | undefined 
   }
 }
 
-function sensorCheck(sensor: NonNullable<ReadinessInput['devices']>['sensor']): ReadinessCheck {
-  const id = 'sensor';
-  if (!sensor) {
-    const detail = 'Glucose alarms cannot come unless you test or type a value.';
-    return problem(id, 'No sensor is paired', detail, 'pairSensor');
+const ALARMS_OF = {
+  sensor: { missed: 'Glucose alarms', raised: 'A low or high reading raises an alarm.' },
+  patch: {
+    missed: 'Alarms for a blocked or empty patch',
+    raised: 'A blocked or empty patch raises an alarm.',
+  },
+};
+
+const NO_SENSOR = problem(
+  'sensor',
+  'No sensor is paired',
+  'Glucose alarms cannot come unless you test or type a value.',
+  'pairSensor',
+);
+
+const ELSEWHERE = note(
+  'sensor',
+  'Your devices are paired with another phone',
+  'Alarms sound on that phone. Keep it near you.',
+);
+
+function contactCheck(kind: 'sensor' | 'patch', device: DeviceContact): ReadinessCheck {
+  const { missed, raised } = ALARMS_OF[kind];
+  const detail = `${missed} cannot come until it is back. Keep the phone near you.`;
+  if (device.silentMs > READING_GAP_MS) {
+    return problem(kind, `The ${kind} has been silent for ${formatSpan(device.silentMs)}`, detail);
   }
-  if (sensor.link !== 'connected') {
-    const detail = 'Glucose alarms cannot come until it is back. Keep the phone near you.';
-    return problem(id, 'The sensor is not connected', detail);
-  }
-  if (sensor.fault) return note(id, 'Check the sensor', `${sensor.fault} Alarms could be missed.`);
-  return ok(id, 'The sensor is connected', 'A low or high reading raises an alarm.');
+  if (device.link !== 'connected') return problem(kind, `The ${kind} is not connected`, detail);
+  if (device.fault)
+    return note(kind, `Check the ${kind}`, `${device.fault} Alarms could be missed.`);
+  return ok(kind, `The ${kind} is connected`, raised);
 }
 
-/** Whether readings reach a patient's phone, since without them there is nothing to alarm on. */
+/** Whether a patient's devices are heard, since without them there is nothing to alarm on. */
 export function deviceChecks({ devices }: ReadinessInput): Checks {
-  if (!devices) return [];
-  const bluetooth = bluetoothProblem(devices.radio);
-  return [bluetooth, !(bluetooth && devices.sensor) && sensorCheck(devices.sensor)];
+  if (typeof devices !== 'object') return [devices && ELSEWHERE];
+  const { radio, sensor, patch } = devices;
+  const bluetooth = bluetoothProblem(radio);
+  return [
+    bluetooth,
+    sensor ? !bluetooth && contactCheck('sensor', sensor) : NO_SENSOR,
+    patch && !bluetooth && contactCheck('patch', patch),
+  ];
 }

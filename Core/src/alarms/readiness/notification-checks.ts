@@ -1,11 +1,9 @@
 import type { ChannelState, NotificationPermission } from '../../ports';
 import type { AlarmLevel } from '../../model';
 import { note, ok, problem, type Checks } from './check';
-import type { PhonePlatform, PhoneStatus, ReadinessCheck, ReadinessInput } from './types';
+import type { PhonePlatform, PhoneStatus, ReadinessCheck } from './types';
 
-const IN_APP_ONLY = 'Alarms cannot reach you outside the app';
-/** Under this share of full volume, an alarm would not wake anyone. */
-const QUIET_VOLUME = 0.25;
+const IN_APP_ONLY = 'Alarms cannot show outside the app';
 
 export function permissionCheck(
   permission: NotificationPermission | undefined,
@@ -92,15 +90,30 @@ function muteSwitchCheck(criticalAllowed: boolean | undefined): ReadinessCheck {
     ? problem(
         id,
         'Critical alerts are off',
-        'Silent mode or a Focus can silence warnings.',
+        'If the app is not awake, Silent mode or a Focus can silence warnings.',
         'notificationSettings',
       )
     : note(
         id,
-        'Silent mode silences alarms',
-        'Keep the ringer on and loud. Allow Time Sensitive notifications in every Focus.',
-        'notificationSettings',
+        'Some alarms need the ringer',
+        'The siren plays in Silent mode. If the app is stopped or hears no device, only a notification can sound.',
       );
+}
+
+function deliveryChecks({ timeSensitive, scheduledSummary }: PhoneStatus): Checks {
+  const fix = 'notificationSettings';
+  const id = 'timeSensitive';
+  const name = 'Time Sensitive notifications';
+  const immediate = 'Choose Immediate Delivery for this app.';
+  return [
+    timeSensitive === true && ok(id, `${name} are on`, 'Allow them in every Focus too.'),
+    timeSensitive === false &&
+      problem(id, `${name} are off`, 'A Focus can hold an alarm back. Turn them on.', fix),
+    scheduledSummary &&
+      (timeSensitive
+        ? note('summary', 'This app is in the Scheduled Summary', immediate, fix)
+        : problem('summary', 'The Scheduled Summary holds alarms back', immediate, fix)),
+  ];
 }
 
 /** Whether a notification that is allowed would also be seen and heard. */
@@ -116,35 +129,8 @@ export function notificationChecks(status: PhoneStatus, platform: PhonePlatform)
       ),
     channels && channelCheck('warning', channels.warning),
     doNotDisturb !== undefined && doNotDisturbCheck(doNotDisturb),
+    ...deliveryChecks(status),
     platform === 'ios' && muteSwitchCheck(criticalAllowed),
     channels && channelCheck('caution', channels.caution),
-  ];
-}
-
-/** Android plays every alarm on its alarm volume. An iPhone plays those in the app as media. */
-export function volumeChecks({ status, platform }: ReadinessInput): Checks {
-  const { volume, headphones } = status ?? {};
-  if (volume === undefined) {
-    return [note('volume', 'Check the volume yourself', 'Send a test and listen.')];
-  }
-  const isQuiet = volume < QUIET_VOLUME;
-  if (platform === 'android') {
-    const id = 'alarmVolume';
-    return [
-      isQuiet
-        ? problem(id, 'Alarm volume is too low', 'Turn up the alarm volume.', 'soundSettings')
-        : ok(id, 'Alarm volume is up', 'Alarms use it even with the ringer off.'),
-    ];
-  }
-  const id = 'mediaVolume';
-  if (headphones) {
-    const detail =
-      'You could miss one if you are not wearing them. This goes for a speaker or car too.';
-    return [problem(id, 'Alarms are going to your headphones', detail)];
-  }
-  return [
-    isQuiet
-      ? problem(id, 'Alarms in the app are too quiet', 'Press the volume up button now.')
-      : ok(id, 'Volume is up', 'Alarms in the app use it, even in Silent mode.'),
   ];
 }

@@ -1,8 +1,10 @@
-import type { GlucoseDevice } from '../../devices/glucose';
+import type { LinkState } from '../../devices/link';
 import type { ChannelLink, NotifierStatus, RadioState } from '../../ports';
 import type { Role } from '../../model';
 
 export type PhonePlatform = 'android' | 'ios' | 'web';
+
+type AppPlace = 'inFront' | 'inBackground';
 
 export interface PhoneStatus extends NotifierStatus {
   /** Whether iOS lets warnings pass the mute switch. Absent unless the build may ask for that. */
@@ -11,10 +13,21 @@ export interface PhoneStatus extends NotifierStatus {
   volume?: number;
   /** An iPhone's sound is going somewhere other than its own speaker. */
   headphones?: boolean;
-  /** The system would not play the app's latest siren or chime. */
-  soundRefused?: boolean;
+  /** The system would not play a siren or a chime, and this is where the app was. */
+  soundRefused?: AppPlace;
+  /** iOS lets the app's notifications pass a Focus and the Scheduled Summary. */
+  timeSensitive?: boolean;
+  /** The app is in an iPhone's Scheduled Summary. */
+  scheduledSummary?: boolean;
   /** Android's "Alarms & reminders". */
   exactAlarms?: boolean;
+}
+
+export interface DeviceContact {
+  link: LinkState;
+  /** Since a sensor's last reading, or a patch's last report. */
+  silentMs: number;
+  fault?: string;
 }
 
 export interface ReadinessInput {
@@ -28,8 +41,8 @@ export interface ReadinessInput {
   sharing: boolean;
   /** The server says that none of a patient's caregivers would be alerted now. */
   nobodyReachable?: boolean;
-  /** Absent for a caregiver. */
-  devices?: { radio: RadioState; sensor?: Pick<GlucoseDevice, 'link' | 'fault'> };
+  /** Absent for a caregiver, and `elsewhere` for a viewer. */
+  devices?: { radio: RadioState; sensor?: DeviceContact; patch?: DeviceContact } | 'elsewhere';
 }
 
 export type ReadinessFix =
@@ -60,8 +73,8 @@ export interface ReadinessCheck {
 export interface Readiness {
   /** Problems first, the gravest leading. */
   checks: ReadinessCheck[];
-  /** What the standing banner names. Bluetooth and the sensor have their own places on Home. */
+  /** What the standing banner names. Bluetooth and the devices have their own places on Home. */
   banner?: ReadinessCheck;
-  /** A warning that came while the app is put away would be heard, as far as the app can tell. */
-  soundsInBackground: boolean;
+  /** Whether a warning would be heard, as far as the app can tell. */
+  isHeard: Record<AppPlace, boolean>;
 }

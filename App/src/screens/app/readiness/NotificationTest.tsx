@@ -1,44 +1,80 @@
-import type { Outcome } from '@companion/core';
+import { SECOND_MS, type Outcome } from '@companion/core';
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
+import { holdAwake } from '@/services/background-task';
+import { clock } from '@/services/clock.service';
 import { useEngine } from '@/stores/engine';
 import { readinessStore } from '@/stores/readiness.store';
 
-function TestButton(): ReactNode {
+const DELAY_S = 15;
+const MEANWHILE =
+  Platform.OS === 'web'
+    ? 'Switch to another tab now, and listen.'
+    : 'Set the phone as you do at night, lock it, and listen.';
+
+function TestButtons({ onlyDelayed }: { onlyDelayed?: boolean }): ReactNode {
   const { alerts } = useEngine();
   const [outcome, setOutcome] = useState<Outcome>();
+  const [waiting, setWaiting] = useState(false);
+
   const send = async (): Promise<void> => {
     setOutcome(undefined);
     setOutcome(await alerts.test());
   };
+  const sendLater = (): void => {
+    setWaiting(true);
+    holdAwake('test');
+    clock.after(DELAY_S * SECOND_MS, () => {
+      setWaiting(false);
+      void send();
+    });
+  };
+
+  if (waiting) return <Notice title="A loud test alarm is coming" message={MEANWHILE} />;
   return (
     <>
       {outcome?.ok === true && (
         <Notice
           title="The test was sent"
-          message="Did you see and hear a notification? If not, you could miss a real alarm."
+          message="Did you hear the siren and see a notification? If not, you could miss a real alarm."
         />
       )}
       {outcome?.ok === false && (
         <Notice tone="warning" title="The test failed" message={outcome.message} />
       )}
-      <Button label="Send a test notification" icon={BellRing} variant="secondary" onPress={send} />
+      {!onlyDelayed && (
+        <Button
+          label="Send a test notification"
+          icon={BellRing}
+          variant="secondary"
+          onPress={send}
+        />
+      )}
+      <Button
+        label={`Test in ${DELAY_S} seconds`}
+        icon={Timer}
+        variant={onlyDelayed ? 'primary' : 'secondary'}
+        onPress={sendLater}
+      />
     </>
   );
 }
 
 /** A result is about the settings that it was made under, so it goes when they change. */
-export function NotificationTest(): ReactNode {
+export function NotificationTest(props: { onlyDelayed?: boolean }): ReactNode {
   const settings = useStore(readinessStore, ({ status }) =>
     JSON.stringify([
       status?.permission,
       status?.soundAllowed,
       status?.channels,
       status?.doNotDisturb,
+      status?.timeSensitive,
     ]),
   );
-  return <TestButton key={settings} />;
+  return <TestButtons key={settings} {...props} />;
 }
