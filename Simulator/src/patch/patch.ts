@@ -55,7 +55,7 @@ export function createSimulatedPatch(options: SimulatedPatchOptions): SimulatedP
   const state = saved?.state ?? newPatchState();
   const awayMs = saved ? Math.max(0, clock.wallMs() - saved.savedAtMs) : 0;
   // While it runs it follows the monotonic clock, so setting the phone's date does not move it.
-  let zeroMs = clock.monotonicMs() - state.clockMs - awayMs;
+  let zeroMs = clock.bootMs() - state.clockMs - awayMs;
   let seal = state.key ? createSeal(hexToBytes(state.key)) : undefined;
   let central: Central | undefined;
   let historyFrom = 0;
@@ -96,7 +96,7 @@ export function createSimulatedPatch(options: SimulatedPatchOptions): SimulatedP
 
   /** Catches up with the clock, makes a change, and tells the phone of anything new. */
   function update(change?: () => void): void {
-    if (seal) runUntil(state, Math.floor(clock.monotonicMs() - zeroMs));
+    if (seal) runUntil(state, Math.floor(clock.bootMs() - zeroMs));
     change?.();
     nextStep.cancel();
     if (seal) {
@@ -122,7 +122,7 @@ export function createSimulatedPatch(options: SimulatedPatchOptions): SimulatedP
     if (!state.key) return undefined;
     state.offeredKeys = [];
     state.ledger.activatedAtMs = clock.wallMs();
-    zeroMs = clock.monotonicMs();
+    zeroMs = clock.bootMs();
     return createSeal(hexToBytes(state.key));
   }
 
@@ -183,7 +183,7 @@ export function createSimulatedPatch(options: SimulatedPatchOptions): SimulatedP
         state.expiresAtMs = Math.min(state.expiresAtMs, state.clockMs + inMs);
         if (state.clockMs >= state.expiresAtMs) halt(state, 'expired');
       }),
-    lifeLeftMs: () => state.expiresAtMs - (clock.monotonicMs() - zeroMs),
+    lifeLeftMs: () => state.expiresAtMs - (clock.bootMs() - zeroMs),
     stop: nextStep.cancel,
   };
 }

@@ -1,5 +1,6 @@
 import {
   accept,
+  dateMs,
   DONE,
   HOUR_MS,
   isOnStep,
@@ -52,7 +53,7 @@ export function createLog({ clock, random, records, settings }: LogOptions): Log
   function parseTime(atMs: number): Outcome<string> {
     // A year that is still being typed would put the entry centuries back.
     if (!(atMs >= LIMITS.timeMs.min)) return refuse('Choose a date and time.');
-    if (atMs > clock.wallMs() + AHEAD_MS) return refuse('Choose a time that is not in the future.');
+    if (atMs > dateMs(clock, -AHEAD_MS)) return refuse('Choose a time that is not in the future.');
     return accept(toIso(atMs));
   }
 
@@ -76,7 +77,7 @@ export function createLog({ clock, random, records, settings }: LogOptions): Log
     // The amount of an older injection can still be corrected.
     const keepsItsTime = saved !== undefined && Date.parse(saved.takenAt) === atMs;
     const time =
-      !keepsItsTime && atMs < clock.wallMs() - LIMITS.injectionAgeHours * HOUR_MS
+      !keepsItsTime && atMs < dateMs(clock, LIMITS.injectionAgeHours * HOUR_MS)
         ? refuse(`Choose a time in the last ${LIMITS.injectionAgeHours} hours.`)
         : parseTime(atMs);
     const actionHours = saved?.actionHours ?? settings.state.getState().therapy?.actionHours;
@@ -84,8 +85,6 @@ export function createLog({ clock, random, records, settings }: LogOptions): Log
       doseU,
       takenAt,
       actionHours,
-      receivedAt: keepsItsTime ? saved.receivedAt : undefined,
-      clockBehindMs: keepsItsTime ? saved.clockBehindMs : undefined,
     }));
   };
 

@@ -1,12 +1,5 @@
 import * as z from 'zod';
-import {
-  createTimer,
-  elapsedSince,
-  momentNow,
-  SECOND_MS,
-  type Clock,
-  type Moment,
-} from '../../model';
+import { createTimer, SECOND_MS, type Clock } from '../../model';
 import type { Link, Radio } from '../../ports';
 import type { RecordStore } from '../../data/store';
 
@@ -54,8 +47,8 @@ export function keepConnected(options: ConnectionOptions): Connection {
   const slot = options.records.slot(`attempts.${options.name}`, z.number());
   let attempts = slot.read() ?? 0;
   let link: Link | undefined;
-  let pending: Moment | undefined;
-  let lastAttempt = momentNow(clock);
+  let pending: { startedMs: number } | undefined;
+  let lastAttemptMs = clock.bootMs();
   let stopped = false;
   let hurryUntilMs = 0;
 
@@ -74,13 +67,13 @@ export function keepConnected(options: ConnectionOptions): Connection {
   }
 
   function pauseMs(): number {
-    const step = clock.monotonicMs() < hurryUntilMs ? 0 : attempts;
+    const step = clock.bootMs() < hurryUntilMs ? 0 : attempts;
     return RETRY_DELAYS_MS[Math.min(step, RETRY_DELAYS_MS.length - 1)] ?? 0;
   }
 
   function retryLater(): void {
     // An attempt that took longer than the pause, as in a suspended app, counts as the pause.
-    const hasPaused = pending !== undefined && elapsedSince(clock, pending) >= pauseMs();
+    const hasPaused = pending !== undefined && clock.bootMs() - pending.startedMs >= pauseMs();
     pending = undefined;
     link = undefined;
     if (stopped) return;
@@ -108,8 +101,9 @@ export function keepConnected(options: ConnectionOptions): Connection {
 
   function tryNow(): void {
     if (stopped || link || pending) return;
-    const mine = momentNow(clock);
-    pending = lastAttempt = mine;
+    lastAttemptMs = clock.bootMs();
+    const mine = { startedMs: lastAttemptMs };
+    pending = mine;
     count(attempts + 1);
     retry.cancel();
     timeout.start(CONNECT_TIMEOUT_MS);
@@ -124,7 +118,7 @@ export function keepConnected(options: ConnectionOptions): Connection {
     // The radio's first opening says nothing new, and must not cut a crash loop's pause short.
     radio.state.subscribe((now, before) => now === 'ready' && before !== 'closed' && tryNow()),
     radio.watch?.({ address, service, urgent }, () =>
-      whenReachable.start(Math.max(0, REACHABLE_PAUSE_MS - elapsedSince(clock, lastAttempt))),
+      whenReachable.start(Math.max(0, lastAttemptMs + REACHABLE_PAUSE_MS - clock.bootMs())),
     ),
   ];
   retry.start(attempts < FREE_STARTS ? 0 : pauseMs());
@@ -132,7 +126,7 @@ export function keepConnected(options: ConnectionOptions): Connection {
   return {
     isConnecting: () => pending !== undefined,
     tryNow(hurryMs = 0) {
-      hurryUntilMs = Math.max(hurryUntilMs, clock.monotonicMs() + hurryMs);
+      hurryUntilMs = Math.max(hurryUntilMs, clock.bootMs() + hurryMs);
       tryNow();
     },
     stop() {

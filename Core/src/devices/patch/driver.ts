@@ -1,17 +1,10 @@
 import { keepConnected, type ConnectionOptions, type LinkState } from '../link';
-import {
-  createTimer,
-  elapsedSince,
-  MINUTE_MS,
-  momentNow,
-  SECOND_MS,
-  type Moment,
-  type Random,
-} from '../../model';
+import { createTimer, MINUTE_MS, SECOND_MS, type Random } from '../../model';
 import type { Link } from '../../ports';
 import { createSeal, openFrameLink } from './frames';
 import { PATCH_SERVICE } from './gatt';
 import {
+  ANSWER_TIMEOUT_MS,
   decodeReport,
   encodeRequest,
   HEARTBEAT_MS,
@@ -46,20 +39,26 @@ export interface PatchDriverOptions extends Pick<
   barThrough: () => number;
   /** Cancels and stops still wanted. They go ahead of each read. */
   halts: () => PatchHalt[];
-  /** Authentic and newer than any before it. `roundTripMs` is set when it answers a request. */
-  onReport: (report: PatchReport, roundTripMs?: number) => void;
+  /** Authentic and newer than any before it. */
+  onReport: (report: PatchReport) => void;
+}
+
+/** The patch's clock shows `clockMs`, or up to `marginMs` more. */
+export interface PatchClock {
+  clockMs: number;
+  marginMs: number;
+  /** It is known to within a second, or has just been read. Only then is a deadline set from it. */
+  isCurrent: boolean;
 }
 
 /** All that the pump knows of a patch's protocol. Another maker's driver would implement this. */
 export interface PatchDriver {
   /** `connected` only while the patch answers and the phone has its whole history. */
   linkState(): LinkState;
-  /** Never later than the patch's own clock. Meaningful once a report has arrived. */
-  patchClockMs(): number;
+  /** Meaningful once a report has arrived. */
+  patchClock(): PatchClock;
   /** A link is up, the patch has reported in this run of the app, and it is not being stopped. */
   canSend(): boolean;
-  /** False if the phone may have slept since the patch last answered, so that a deadline could be past. */
-  isClockCurrent(): boolean;
   /** One transmission, never repeated or queued. */
   send(command: PatchCommand): void;
   /** Sends the halts and reads the status, connecting first if need be. */
@@ -73,10 +72,8 @@ interface Session {
   link: Link;
   write: (frame: Uint8Array) => void;
   firstNonce: number;
-  nonce: number;
-  askedAt: Moment;
-  /** Answers up to this one may have waited out a sleep. */
-  sleptAfterNonce: number;
+  /** When each request on this link was sent, on the boot clock. */
+  askedMs: number[];
   /** Unset until the patch has answered on this link, which a replayed report cannot do. */
   counter?: number;
   misses: number;
@@ -89,9 +86,11 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
   const { clock, random, onChange } = options;
   const seal = createSeal(options.key);
   let session: Session | undefined;
-  let heard: { clockMs: number; at: Moment } | undefined;
-  /** Since when the phone must have been awake for the last answer to be current. */
-  let clockReadAt: Moment | undefined;
+  let heard: { clockMs: number; bootMs: number } | undefined;
+  /** On the boot clock: the earliest that the patch's clock can have shown zero. */
+  let zeroMs = -Infinity;
+  /** On the boot clock: when the last request that has been answered was sent. */
+  let readMs = -Infinity;
   const nextRead = createTimer(clock, () => session && (session.waiting ? missed : read)(session));
 
   const isHalting = (): boolean => options.halts().length > 0;
@@ -100,25 +99,19 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
     nextRead.restart(isHalting() ? Math.min(delayMs, HALT_REPEAT_MS) : delayMs);
   }
 
-  function patchClockMs(): number {
-    if (!heard) return 0;
-    const sinceMs = clock.monotonicMs() - heard.at.monotonicMs;
-    return Math.floor(heard.clockMs + sinceMs * (1 - CLOCK_DRIFT));
+  function patchClock(): PatchClock {
+    const nowMs = clock.bootMs();
+    const clockMs = heard
+      ? heard.clockMs + Math.floor((nowMs - heard.bootMs) * (1 - CLOCK_DRIFT))
+      : 0;
+    const marginMs = Math.max(0, nowMs - zeroMs - clockMs);
+    const isCurrent = marginMs < SECOND_MS || nowMs - readMs < ANSWER_TIMEOUT_MS;
+    return { clockMs, marginMs, isCurrent };
   }
-
-  /** The phone's two clocks have run together, so it has not slept. */
-  function isAwakeSince(since: Moment): boolean {
-    const { wallMs, monotonicMs } = momentNow(clock);
-    return Math.abs(wallMs - since.wallMs - (monotonicMs - since.monotonicMs)) < SECOND_MS;
-  }
-
-  const isClockCurrent = (): boolean => !!clockReadAt && isAwakeSince(clockReadAt);
 
   function request(open: Session, action: PatchAction): void {
-    if (!isAwakeSince(open.askedAt)) open.sleptAfterNonce = open.nonce;
-    open.nonce += 1;
-    open.askedAt = momentNow(clock);
-    const body = encodeRequest({ nonce: open.nonce, historyFrom: options.historyFrom(), action });
+    const nonce = open.firstNonce + open.askedMs.push(clock.bootMs());
+    const body = encodeRequest({ nonce, historyFrom: options.historyFrom(), action });
     // Asking again must not restart the wait, or a silent patch would never count as lost.
     if (!open.waiting) readAgainIn(ANSWER_WAITS_MS[open.misses] ?? 0);
     open.waiting = true;
@@ -145,23 +138,26 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
     const report = body && decodeReport(body);
     if (!report || session !== open) return;
     const { echo, counter, clockMs, eventCount, bolusId } = report.status;
-    const answersThisLink = echo > open.firstNonce && echo <= open.nonce;
+    const askedMs = open.askedMs[echo - open.firstNonce - 1];
+    const answersThisLink = askedMs !== undefined;
     // A patch that counted as lost has sent a report, so it is read again at once.
     if (echo === 0 && open.misses >= MISSES_TOLERATED) read(open);
     if (open.counter === undefined ? !answersThisLink : counter <= open.counter) return;
 
-    const answersLatest = echo === open.nonce;
     open.counter = counter;
-    heard = { clockMs: Math.max(clockMs, patchClockMs()), at: momentNow(clock) };
-    if (answersThisLink) open.misses = 0;
-    if (answersLatest) open.waiting = false;
-    if (answersThisLink && echo > open.sleptAfterNonce) clockReadAt = open.askedAt;
-    options.onReport(report, answersLatest ? elapsedSince(clock, open.askedAt) : undefined);
+    heard = { clockMs: Math.max(clockMs, patchClock().clockMs), bootMs: clock.bootMs() };
+    if (answersThisLink) {
+      open.misses = 0;
+      readMs = Math.max(readMs, askedMs);
+      zeroMs = Math.max(zeroMs, askedMs - clockMs);
+    }
+    if (echo === open.firstNonce + open.askedMs.length) open.waiting = false;
+    options.onReport(report);
     if (session !== open) return;
 
     const hasHistory = options.historyFrom() >= eventCount;
     open.current = hasHistory && open.misses < MISSES_TOLERATED;
-    if (!open.waiting && !(hasHistory && isClockCurrent())) read(open);
+    if (!open.waiting && !(hasHistory && patchClock().isCurrent)) read(open);
     if (!open.waiting) readAgainIn((bolusId ? PULSE_INTERVAL_MS : HEARTBEAT_MS) + REPORT_GRACE_MS);
     onChange();
   }
@@ -173,9 +169,7 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
       link,
       write: openFrameLink(link, (frame) => receive(open, frame)),
       firstNonce,
-      nonce: firstNonce,
-      sleptAfterNonce: firstNonce,
-      askedAt: momentNow(clock),
+      askedMs: [],
       misses: 0,
       waiting: false,
       current: false,
@@ -202,9 +196,8 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
       const trying = session ? session.misses < MISSES_TOLERATED : connection.isConnecting();
       return trying ? 'connecting' : 'disconnected';
     },
-    patchClockMs,
+    patchClock,
     canSend: () => !!session && !!heard && !options.halts().some(({ kind }) => kind === 'stop'),
-    isClockCurrent,
     poll: () => session && read(session),
     send: (command) => session && request(session, command),
     check() {

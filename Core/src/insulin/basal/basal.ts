@@ -1,7 +1,7 @@
 import type { Unlock } from '../../data/unlock';
-import { DAY_MS, DONE, MINUTE_MS, refuse } from '../../model';
+import { DAY_MS, DONE, MINUTE_MS, refuse, type Ages } from '../../model';
 import { phoneTimeOfDayMs, timeOfDayMs } from '../formula/basal-schedule';
-import type { RunningProgram } from '../pump';
+import { timeLeftMs, type RunningProgram } from '../pump';
 import { checkTemp, patchTimeOfDayMs, rateNowUph } from '../pump/basal-checks';
 import { createPrograms, type ProgramsOptions } from './programs';
 import {
@@ -18,11 +18,12 @@ const TIME_TOLERANCE_MS = 10 * MINUTE_MS;
 const NO_PROGRAM = refuse('No basal program is running.');
 
 export interface BasalOptions extends ProgramsOptions {
+  ages: Ages;
   unlock: Unlock;
 }
 
 export function createBasal(options: BasalOptions): Basal {
-  const { clock, settings, pump, unlock } = options;
+  const { clock, ages, settings, pump, unlock } = options;
 
   /** A change that needs no screen lock is sent before this function returns. */
   async function send(
@@ -69,7 +70,7 @@ export function createBasal(options: BasalOptions): Basal {
       const { tempBasal } = pump.state.getState();
       const running = tempBasal && {
         percent: tempBasal.percent,
-        leftMs: tempBasal.endsAtMs - clock.wallMs(),
+        leftMs: timeLeftMs(ages, tempBasal.end),
       };
       return send(tempRaisesBasal(request, running), () => pump.gate.tempBasal(request));
     },

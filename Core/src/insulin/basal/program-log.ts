@@ -2,9 +2,9 @@ import * as z from 'zod';
 import { attempt, type RecordStore } from '../../data/store';
 import {
   basalProgramSchema,
+  dateIso,
   isSimulatedSerial,
   newId,
-  toIso,
   type BasalProgram,
   type Clock,
   type Random,
@@ -51,7 +51,7 @@ export function openProgramLog({ clock, random, records, pump }: Options): LogCh
   function add(kind: Kind, programId: string, program: Contents, simulated?: true): boolean {
     const change = {
       kind,
-      changedAt: toIso(clock.wallMs()),
+      changedAt: dateIso(clock),
       programId,
       program: { name: program.name, segments: program.segments },
       simulated,

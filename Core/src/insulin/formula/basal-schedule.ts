@@ -1,5 +1,6 @@
 import {
   accept,
+  dateMs,
   DAY_MS,
   formatUnits,
   isOnStep,
@@ -30,7 +31,7 @@ export function timeOfDayMs(ms: number): number {
 }
 
 export function phoneTimeOfDayMs(clock: Clock): number {
-  return timeOfDayMs(toLocalMs(clock, Math.floor(clock.wallMs())));
+  return timeOfDayMs(toLocalMs(clock, dateMs(clock)));
 }
 
 /** Pulses an hour, for each half hour of the day. */

@@ -12,11 +12,17 @@ import {
 import { accept, MINUTE_MS, refuse, type Clock, type Outcome } from '../../model';
 import { ANSWER_TIMEOUT_MS } from '../../devices/patch';
 import type { BoundPatch, Program } from './saved-state';
+import type { PumpData } from './store';
 
 /** The bound patch, and the time on its clock. */
 export interface PatchNow {
   patch: BoundPatch;
   clockMs: number;
+}
+
+/** What the patch's clock shows by now, counted on from its last report. */
+export function patchClockMs({ ages }: PumpData, patch: BoundPatch): number {
+  return patch.heardMs + ages.of(patch.heard).mostMs;
 }
 
 export function patchTimeOfDayMs(program: Program, clockMs: number): number {

@@ -1,5 +1,6 @@
 import { BASAL_SLOT_MS, NO_TEMP_BASAL, type PatchEvent } from '../../devices/patch';
 import {
+  dateMs,
   HOUR_MS,
   isSimulatedSerial,
   MINUTE_MS,
@@ -10,7 +11,7 @@ import {
   type TempBasal,
 } from '../../model';
 import { scaledUph } from '../formula/basal-schedule';
-import { rateNowUph, type PatchNow } from './basal-checks';
+import { patchClockMs, rateNowUph, type PatchNow } from './basal-checks';
 import { queueRecord, recordIdOf, type BoundPatch, type Program } from './saved-state';
 import type { PumpData } from './store';
 
@@ -25,6 +26,14 @@ const DRIFT_MS = 3 * MINUTE_MS;
 
 export function simulatedMark({ serial }: { serial: string }): true | undefined {
   return isSimulatedSerial(serial) || undefined;
+}
+
+/** No basal has run since `atMs` on the patch's clock, or since an earlier stop (A12). */
+export function markBasalStopped(pump: PumpData, patch: BoundPatch, atMs: number): void {
+  const agoMs = patchClockMs(pump, patch) - atMs;
+  const { saved, ages, clock } = pump;
+  if (saved.basalStopped?.assumed) saved.basalStopped = undefined;
+  saved.basalStopped ??= { since: ages.stamp(agoMs), sinceMs: dateMs(clock, agoMs) };
 }
 
 /** Marks the program that the patch runs as the one active program, or none. */
@@ -42,25 +51,25 @@ export function setProgram({ saved, records }: PumpData, program?: Program): voi
   queueRecord(saved, { type: 'basalProgram', id, data: { name, segments, active: true } });
 }
 
-export function tempRecordId(patch: BoundPatch, commandId: number): string {
+function tempRecordId(patch: BoundPatch, commandId: number): string {
   return `${recordIdOf(patch, commandId)}t`;
 }
 
-/** Closes a temp basal `ranMs` after its start. One cut short with its patch is not carried over. */
+/** Closes a temp basal `ranMs` after its start. `lostMs` of it would remain, had its patch lasted. */
 export function closeTemp(
-  { saved, clock }: PumpData,
+  { saved, ages, clock }: PumpData,
   { id, data }: { id: string; data: TempBasal },
   ranMs: number,
-  withPatch: boolean,
+  lostMs: number,
 ): void {
   const durationMs = data.durationMin * MINUTE_MS;
   const startedAtMs = Date.parse(data.startedAt);
   const endedAt = toIso(startedAtMs + Math.max(0, Math.min(ranMs, durationMs)));
   const state = ranMs >= durationMs ? 'completed' : 'cancelled';
   queueRecord(saved, { type: 'tempBasal', id, data: { ...data, state, endedAt } });
-  const endsAtMs = startedAtMs + durationMs;
-  if (withPatch && state === 'cancelled' && endsAtMs > clock.wallMs()) {
-    saved.tempBasalNotCarried = { percent: data.percent, endsAtMs };
+  if (state === 'cancelled' && lostMs > 0) {
+    const end = { from: ages.stamp(), lengthMs: lostMs };
+    saved.tempBasalNotCarried = { percent: data.percent, endsAtMs: dateMs(clock, -lostMs), end };
   }
 }
 
@@ -83,7 +92,8 @@ export function endTemp(pump: PumpData, patch: BoundPatch, atMs: number, withPat
   const { temp } = patch;
   if (!temp) return;
   const record = { id: tempRecordId(patch, temp.commandId), data: runningTemp(patch, temp) };
-  closeTemp(pump, record, atMs - temp.endsMs + temp.durationMin * MINUTE_MS, withPatch);
+  const lostMs = withPatch ? temp.endsMs - patchClockMs(pump, patch) : 0;
+  closeTemp(pump, record, atMs - temp.endsMs + temp.durationMin * MINUTE_MS, lostMs);
   patch.temp = undefined;
 }
 

@@ -8,6 +8,8 @@ import {
   type PatchHalt,
 } from '../../devices/patch';
 import {
+  dateIso,
+  dateMs,
   DONE,
   isSimulatedSerial,
   MINUTE_MS,
@@ -17,8 +19,10 @@ import {
   type Random,
 } from '../../model';
 import type { Advertisement, Radio } from '../../ports';
-import { endTemp, setProgram } from './basal-records';
-import { endBasalCommand, endBolus } from './commands';
+import { patchClockMs } from './basal-checks';
+import { endTemp, markBasalStopped, setProgram } from './basal-records';
+import { endBasalCommand, endUnanswered } from './commands';
+import { allAges } from './dose-age';
 import {
   isReplacedElsewhere,
   markHistoryIncomplete,
@@ -28,15 +32,20 @@ import {
 } from './from-records';
 import { refusal, type PumpRefusal } from './refusals';
 import { applyReport } from './reports';
-import { commandIdOf, newPatch, openBolus, queueRecord, type BoundPatch } from './saved-state';
+import {
+  bolusRecord,
+  commandIdOf,
+  newPatch,
+  openBolus,
+  queueRecord,
+  type BoundPatch,
+} from './saved-state';
 import type { PumpStore } from './store';
 import type { Pump } from './types';
-import { viewNoInsulin, viewPatch } from './view';
+import { viewPatch } from './view';
 
 /** While a patch is heard its record says so at least this often, for other phones (A8). */
 const HEARD_STEP_MS = 10 * MINUTE_MS;
-
-export type PatchTimeListener = (deviceId: string, clockMs: number) => void;
 
 export interface BindingOptions extends Pick<PumpStore, 'clock' | 'records'> {
   random: Random;
@@ -50,9 +59,8 @@ export interface BindingOptions extends Pick<PumpStore, 'clock' | 'records'> {
 export function bindPatch(
   pump: PumpStore,
   options: BindingOptions,
-  onTime: PatchTimeListener,
 ): Pick<Pump, 'pair' | 'removePatch' | 'confirmOffBody'> {
-  const { saved, clock, realAccount } = pump;
+  const { saved, ages, clock, realAccount } = pump;
   const { random, makeKeyPair = makeX25519Pair } = options;
   let removing: BoundPatch | undefined;
   let recorded = '';
@@ -78,7 +86,7 @@ export function bindPatch(
   function recordDevice(patch: BoundPatch): void {
     if (recorded && pump.driver?.linkState() === 'connecting') return;
     const data = deviceRecord(patch);
-    const heard = Math.floor(patch.lastHeardAtMs / HEARD_STEP_MS);
+    const heard = Math.floor(patch.heardMs / HEARD_STEP_MS);
     const { state, condition, expiresAt, reservoirUnits = 0 } = data;
     const summary = [state, condition, expiresAt, Math.floor(reservoirUnits), heard].join();
     if (summary !== recorded) queueRecord(saved, { type: 'device', id: patch.deviceId, data });
@@ -107,15 +115,13 @@ export function bindPatch(
       historyFrom: () => patch.eventsRead,
       barThrough: () => highestUnconfirmedId(patch),
       halts: () => halts(patch),
-      onReport(report, delayMs) {
-        const [clockMs, mayBeOld] = [driver.patchClockMs(), !driver.isClockCurrent()];
-        pump.update((nowMs) => {
-          applyReport(pump, patch, report, { nowMs, clockMs, delayMs, mayBeOld });
+      onReport(report) {
+        pump.update(() => {
+          applyReport(pump, patch, report, driver.patchClock());
           // This also finishes a removal that the app died in.
-          if (patch.condition === 'stopped') release(patch, nowMs);
+          if (patch.condition === 'stopped') release(patch);
           else recordDevice(patch);
         });
-        if (!mayBeOld) onTime(patch.deviceId, clockMs);
       },
       onChange() {
         const isNews = pump.state.getState().patch?.link !== driver.linkState();
@@ -127,21 +133,22 @@ export function bindPatch(
     pump.update(() => recordDevice(patch));
   }
 
-  /** An open bolus stays marked, at its latest possible finish (D6). */
-  function release(patch: BoundPatch, nowMs: number): void {
+  function release(patch: BoundPatch): void {
     const { driver } = pump;
     const bolus = openBolus(saved);
-    const clockMs = Math.min(nowMs - patch.zeroAtMs, patch.expiryMs ?? Infinity);
+    const clockMs = Math.min(patchClockMs(pump, patch), patch.expiryMs ?? Infinity);
     if (patch.condition !== 'stopped') saved.awaitingOffBody = { serial: patch.serial };
-    if (bolus) endBolus(saved, bolus, { kind: 'outcomeUnknown' });
+    if (bolus) endUnanswered(saved, bolus);
     for (const command of patch.commands) endBasalCommand(saved, patch, command, 'patchRemoved');
+    for (const age of allAges(saved)) age.onPatch = undefined;
+    markBasalStopped(pump, patch, clockMs);
     // The phone that replaced it has closed its records, and may run a program of its own.
-    if (isReplacedElsewhere(pump)) saved.basalStoppedAtMs = undefined;
-    else {
-      saved.basalStoppedAtMs ??= patch.zeroAtMs + clockMs;
+    if (isReplacedElsewhere(pump)) {
+      if (patchElsewhere(pump)) saved.basalStopped = undefined;
+    } else {
       endTemp(pump, patch, clockMs, true);
       setProgram(pump);
-      const data: Device = { ...deviceRecord(patch), state: 'removed', removedAt: toIso(nowMs) };
+      const data: Device = { ...deviceRecord(patch), state: 'removed', removedAt: dateIso(clock) };
       queueRecord(saved, { type: 'device', id: patch.deviceId, data });
     }
     saved.patch = undefined;
@@ -170,15 +177,16 @@ export function bindPatch(
 
       const { serial, address } = found;
       const deviceId = `${saved.phoneTag}-${newId(random).slice(0, 8)}`;
-      const pairedAtMs = clock.wallMs();
+      const pairedAtMs = dateMs(clock);
       const binding = { deviceId, serial, address, pairedAtMs, key: bytesToHex(key.value) };
-      const patch = newPatch(binding, pairedAtMs);
-      const isSaved = pump.update((nowMs) => {
-        saved.basalStoppedAtMs = viewNoInsulin(pump)?.sinceMs ?? nowMs;
+      const patch = newPatch(binding, ages.stamp(), pairedAtMs);
+      const isSaved = pump.update(() => {
+        markBasalStopped(pump, patch, 0);
         markOtherPatchesReplaced(pump);
-        closeOtherPatches(pump, nowMs);
+        closeOtherPatches(pump);
         saved.patch = patch;
-        for (const old of saved.boluses) old.dismissed ||= old.status.kind !== 'outcomeUnknown';
+        // Insulin that was not given is still missing, whichever patch is worn.
+        for (const old of saved.boluses) old.dismissed ||= bolusRecord(old).state !== 'failed';
       });
       // The first use of the key binds the patch for good, so the key must be safe before that.
       if (!isSaved) {
@@ -197,7 +205,7 @@ export function bindPatch(
         removing = patch;
         pump.driver?.check();
         await pump.until(() => saved.patch !== patch);
-        if (saved.patch === patch) pump.update((nowMs) => release(patch, nowMs));
+        if (saved.patch === patch) pump.update(() => release(patch));
         return { ok: true, value: patch.condition === 'stopped' ? 'stopped' : 'unanswered' };
       }
       const serial = patchElsewhere(pump)?.data.serial;
@@ -212,8 +220,8 @@ export function bindPatch(
     },
 
     confirmOffBody() {
-      pump.update((nowMs) => {
-        if (saved.awaitingOffBody) closeOtherPatches(pump, nowMs, saved.awaitingOffBody.serial);
+      pump.update(() => {
+        if (saved.awaitingOffBody) closeOtherPatches(pump, saved.awaitingOffBody.serial);
         saved.awaitingOffBody = undefined;
       });
       return DONE;

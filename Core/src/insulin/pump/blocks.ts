@@ -10,6 +10,8 @@ export interface Conditions extends PumpState {
   radio: RadioState;
   /** The patch is simulated and the account is real (S9). */
   simulatorBarred: boolean;
+  /** This phone has no device, and another is the dosing phone (D16). */
+  isViewer: boolean;
 }
 
 function block(reason: BolusBlock['reason'], code: RefusalCode): BolusBlock {
@@ -19,9 +21,9 @@ function block(reason: BolusBlock['reason'], code: RefusalCode): BolusBlock {
 /** Why the patch can take no command, even if it were in reach. */
 export function patchBlock(now: Conditions): BolusBlock | undefined {
   const { patch, patchElsewhere } = now;
-  if (patchElsewhere)
-    return block('noPatch', patchElsewhere.keyLost ? 'keyLost' : 'patchElsewhere');
-  if (!patch) return block('noPatch', 'noPatch');
+  if (patchElsewhere?.keyLost) return block('noPatch', 'keyLost');
+  if (!patch && now.isViewer) return block('noPatch', 'viewer');
+  if (!patch) return block('noPatch', patchElsewhere ? 'patchElsewhere' : 'noPatch');
   if (now.simulatorBarred) return block('noPatch', 'simulatedPatch');
   return patch.condition === 'ok' ? undefined : block('patchNotActive', failureOf(patch.condition));
 }

@@ -1,6 +1,6 @@
-import { toIso, type BolusFailure, type BolusStatus } from '../../model';
-import { startAge } from './ages';
-import { longestBolusMs } from './doses';
+import { dateMs, toIso, type BolusFailure, type BolusStatus } from '../../model';
+import { startAge } from './dose-age';
+import { bolusDose, longestBolusMs } from './doses';
 import { basalFailureMessage } from './refusals';
 import {
   bolusRecord,
@@ -10,15 +10,15 @@ import {
   type SavedState,
   type SentBasal,
 } from './saved-state';
+import type { PumpData } from './store';
 
 // Every change of a command's status. A bolus's record is rewritten from it each time.
 
 export function addBolus(
-  saved: SavedState,
-  nowMs: number,
+  { saved, ages }: PumpData,
   { id, status, details }: Pick<OwnBolus, 'id' | 'status' | 'details'>,
 ): OwnBolus {
-  const age = startAge(nowMs, -longestBolusMs(details.requestedU));
+  const age = startAge(ages, -longestBolusMs(details.requestedU));
   const entry = { id, status, details, age, dismissed: false };
   for (const earlier of saved.boluses) earlier.dismissed = true;
   saved.boluses.push(entry);
@@ -43,7 +43,7 @@ export function endBolus(
   saved: SavedState,
   entry: OwnBolus,
   status: BolusStatus,
-  atMs = entry.age.wallAtMs,
+  atMs: number,
 ): void {
   const finishedAtMs = Math.max(atMs, Date.parse(entry.details.createdAt));
   // After a completed bolus the Cancel stays, so that the patient is told that it came too late.
@@ -51,16 +51,25 @@ export function endBolus(
   setBolusStatus(saved, entry, status, { finishedAt: toIso(finishedAtMs) });
 }
 
+/** Its patch can no longer be asked, so it stays marked, at its latest possible finish (D6). */
+export function endUnanswered(saved: SavedState, entry: OwnBolus): void {
+  endBolus(saved, entry, { kind: 'outcomeUnknown' }, bolusDose(bolusRecord(entry)).endedAtMs);
+}
+
 /** Final: nothing was delivered, and nothing can be. */
 export function failBolus(
-  saved: SavedState,
-  nowMs: number,
+  { saved, ages, clock }: PumpData,
   entry: OwnBolus,
   failure: BolusFailure,
 ): void {
   const cancelled = entry.cancel && entry.status.kind === 'pending' && failure === 'neverReceived';
-  entry.age = startAge(nowMs);
-  endBolus(saved, entry, cancelled ? { kind: 'cancelled' } : { kind: 'failed', failure });
+  entry.age = startAge(ages);
+  endBolus(
+    saved,
+    entry,
+    cancelled ? { kind: 'cancelled' } : { kind: 'failed', failure },
+    dateMs(clock),
+  );
 }
 
 export function endBasalCommand(

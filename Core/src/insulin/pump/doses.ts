@@ -1,9 +1,11 @@
 import { ANSWER_TIMEOUT_MS, PULSE_INTERVAL_MS } from '../../devices/patch';
 import {
+  ageOnArrival,
   bolusStatus,
   DAY_MS,
   isOpenBolus,
   MINUTE_MS,
+  recordMs,
   toPulses,
   toUnits,
   type Bolus,
@@ -11,16 +13,18 @@ import {
   type SyncRecord,
 } from '../../model';
 import { actionTimeMs, activeInsulin } from '../formula/suggest';
-import { ageMs, allAges, startAge, unprovenMs } from './ages';
-import { bolusRecord, type AgedDose, type SavedState } from './saved-state';
+import { readAge, startAge } from './dose-age';
+import { bolusRecord, type OwnBolus, type SavedDose } from './saved-state';
+import type { PumpData } from './store';
 import type { InsulinDose, InsulinOnBoard, RecentDose } from './types';
 
 // Active insulin: this phone's boluses, other phones' boluses, and injections.
 
-/** An unproven stretch longer than this is put to the patient (C4). */
-const UNPROVEN_LIMIT_MS = 15 * MINUTE_MS;
+/** An age that is unsure by more than this is put to the patient (T2). */
+const UNSURE_LIMIT_MS = 15 * MINUTE_MS;
 
-type DoseRecord = RecordOf<'bolus' | 'injection'>;
+export type DoseRecord = RecordOf<'bolus' | 'injection'>;
+export type AgedDose = SavedDose & ReturnType<typeof readAge>;
 
 export function isDoseRecord(record: SyncRecord): record is DoseRecord {
   return record.type === 'bolus' || record.type === 'injection';
@@ -32,13 +36,17 @@ export function longestBolusMs(requestedU: number): number {
 }
 
 /** A running bolus counts in full, and one that has not ended ends as late as it can. */
-export function bolusDose(bolus: Bolus): Omit<AgedDose, 'id' | 'age'> {
+export function bolusDose(bolus: Bolus): Omit<SavedDose, 'id' | 'age'> {
   const { requestedU, deliveredU, carbsG, actionHours, simulated, createdAt, finishedAt } = bolus;
   const isUnknown = bolus.state === 'pending' || bolus.unconfirmed;
+  const running = bolus.state === 'delivering';
+  const restU = running ? 0 : toUnits(toPulses(requestedU) - toPulses(deliveredU));
   return {
     kind: 'bolus',
-    units: bolus.state === 'delivering' ? requestedU : deliveredU,
-    unconfirmedU: isUnknown ? toUnits(toPulses(requestedU) - toPulses(deliveredU)) : 0,
+    units: running ? requestedU : deliveredU,
+    unconfirmedU: isUnknown ? restU : 0,
+    notGivenU: !isUnknown && restU > 0 ? restU : undefined,
+    running: running || undefined,
     endedAtMs: finishedAt
       ? Date.parse(finishedAt)
       : Date.parse(createdAt) + longestBolusMs(requestedU),
@@ -48,81 +56,94 @@ export function bolusDose(bolus: Bolus): Omit<AgedDose, 'id' | 'age'> {
   };
 }
 
-/** `trueNowMs` is the best time known. No dose is younger than the server's copy, or ours (C2). */
-function recordDose(record: DoseRecord, nowMs: number, trueNowMs = nowMs): AgedDose {
-  const { id, type, data } = record;
-  const { actionHours, simulated, receivedAt } = data;
-  const dose =
-    type === 'bolus'
-      ? bolusDose(data)
-      : { kind: type, units: data.doseU, unconfirmedU: 0, endedAtMs: Date.parse(data.takenAt) };
-  const mayRun = type === 'bolus' && (isOpenBolus(bolusStatus(data)) || data.unconfirmed);
-  const heldAtMs = Math.min(trueNowMs, receivedAt ? Date.parse(receivedAt) : Infinity);
-  const latestMs = heldAtMs + (mayRun ? longestBolusMs(data.requestedU) : 0);
-  const age = startAge(nowMs, trueNowMs - Math.min(dose.endedAtMs, latestMs));
-  return { ...dose, id, actionHours, simulated, age };
+export function recordDose({ id, type, data }: DoseRecord): Omit<SavedDose, 'age'> {
+  if (type === 'bolus') return { ...bolusDose(data), id };
+  const { doseU: units, takenAt, actionHours, simulated } = data;
+  const endedAtMs = Date.parse(takenAt);
+  return { id, kind: type, units, unconfirmedU: 0, endedAtMs, actionHours, simulated };
 }
 
-/** Takes in an injection or another phone's bolus, or a change to one. */
-export function noteDose(
-  saved: SavedState,
-  record: DoseRecord,
-  nowMs: number,
-  trueNowMs: number,
-  provenMs = Infinity,
-): void {
+/** A bolus whose end the patch has not reported travels with the age of its confirmation. */
+export function mayRunMs({ type, data }: DoseRecord): number {
+  const mayRun = type === 'bolus' && (isOpenBolus(bolusStatus(data)) || data.unconfirmed);
+  return mayRun ? longestBolusMs(data.requestedU) : 0;
+}
+
+function sentDateMs(record: DoseRecord): number {
+  return mayRunMs(record) > 0 ? recordMs(record) : recordDose(record).endedAtMs;
+}
+
+/** The age that a dose is sent with (T4). After a day only its date is left to tell it. */
+export function sentAgeMs({ saved, ages, clock }: PumpData, record: DoseRecord): number {
+  const held = [...saved.boluses, ...saved.otherDoses].find(({ id }) => id === record.id);
+  if (!held) return ageOnArrival(clock, sentDateMs(record));
+  return readAge(ages, held.age).ageMs + mayRunMs(record);
+}
+
+/** Takes in an injection or another phone's bolus, or a change to one (T4). */
+export function noteDose(pump: PumpData, record: DoseRecord, serverAgeMs?: number): void {
+  const { saved, ages, clock } = pump;
   const known = saved.otherDoses.find(({ id }) => id === record.id);
   saved.otherDoses = saved.otherDoses.filter((other) => other !== known);
   if (record.deleted) return;
-  const behindMs = record.type === 'injection' ? (record.data.clockBehindMs ?? 0) : 0;
-  const dose = recordDose(record, nowMs, trueNowMs - behindMs);
-  // The clock may have been set since, so a new time proves no more than the step to it.
-  const mostMs = known ? known.age.ms + known.endedAtMs - dose.endedAtMs : provenMs;
+  const dose = recordDose(record);
+  const knownMs = known ? readAge(ages, known.age).ageMs : -Infinity;
+  // The date may have been set since, so an edit here ages it by no more than the time was moved.
+  const editedMs =
+    known?.kind === 'injection'
+      ? Math.max(0, knownMs + known.endedAtMs - dose.endedAtMs)
+      : undefined;
+  const arrivalMs = ageOnArrival(clock, sentDateMs(record), serverAgeMs ?? editedMs);
   // A bolus was counted from the latest that it could end, so later news never makes it younger.
-  const leastMs = known?.kind === 'bolus' ? known.age.ms : -Infinity;
-  dose.age.ms = Math.max(leastMs, Math.min(dose.age.ms, Math.max(0, mostMs)));
-  saved.otherDoses.push(known?.endedAtMs === dose.endedAtMs ? { ...dose, age: known.age } : dose);
+  const ageMs = Math.max(arrivalMs - mayRunMs(record), dose.kind === 'bolus' ? knownMs : 0);
+  const age = known?.endedAtMs === dose.endedAtMs ? known.age : startAge(ages, ageMs);
+  saved.otherDoses.push({ ...dose, age });
 }
 
-/** After a day a dose is dropped, unless its date is so late that a restart would find it anew. */
-export function forgetOldDoses(saved: SavedState, nowMs: number): void {
-  saved.boluses = saved.boluses.filter(
-    ({ dismissed, status, age }) => !dismissed || isOpenBolus(status) || ageMs(age) < DAY_MS,
+function ownDose(entry: OwnBolus): SavedDose {
+  return { ...bolusDose(bolusRecord(entry)), id: entry.id, age: entry.age };
+}
+
+/** After a day a dose is dropped. One that is dated ahead stays, or a restart would find it anew. */
+export function forgetOldDoses({ saved, ages, clock }: PumpData): void {
+  const isOld = ({ age }: Pick<SavedDose, 'age'>): boolean => readAge(ages, age).ageMs > DAY_MS;
+  const own = saved.boluses.filter(
+    (one) => one.dismissed && !isOpenBolus(one.status) && isOld(one),
   );
-  if (saved.historyIncomplete && ageMs(saved.historyIncomplete.age) > DAY_MS) {
+  const past = [...own.map(ownDose), ...saved.otherDoses.filter(isOld)].filter(
+    ({ endedAtMs }) => ageOnArrival(clock, endedAtMs) > 0,
+  );
+  for (const { endedAtMs } of past) {
+    saved.forgottenUntilMs = Math.max(saved.forgottenUntilMs ?? endedAtMs, endedAtMs);
+  }
+  saved.boluses = saved.boluses.filter((entry) => !own.includes(entry));
+  saved.otherDoses = saved.otherDoses.filter((dose) => !past.includes(dose));
+  if (saved.historyIncomplete && isOld(saved.historyIncomplete)) {
     saved.historyIncomplete = undefined;
   }
-  const old = saved.otherDoses.filter((dose) => ageMs(dose.age) > DAY_MS && dose.endedAtMs < nowMs);
-  if (old.length === 0) return;
-  saved.forgottenAtMs = Math.max(...old.map(({ endedAtMs }) => endedAtMs));
-  saved.otherDoses = saved.otherDoses.filter((dose) => !old.includes(dose));
-}
-
-function newestFirst(doses: AgedDose[]): AgedDose[] {
-  return doses
-    .filter((dose) => dose.units + dose.unconfirmedU > 0)
-    .sort((a, b) => b.age.wallAtMs - a.age.wallAtMs);
 }
 
 /** Newest first. An open bolus of this phone does not age: the patch will say when it ended. */
-export function savedDoses(saved: SavedState, nowMs: number): AgedDose[] {
-  const own = saved.boluses.map((entry) => ({
-    ...bolusDose(bolusRecord(entry)),
-    id: entry.id,
-    age: isOpenBolus(entry.status) ? startAge(nowMs) : entry.age,
-  }));
-  return newestFirst([...own, ...saved.otherDoses]);
+export function agedDoses({ saved, ages, realAccount }: PumpData): AgedDose[] {
+  const aged = (dose: SavedDose): AgedDose => ({ ...dose, ...readAge(ages, dose.age) });
+  const own = saved.boluses.map((entry) =>
+    isOpenBolus(entry.status) ? { ...ownDose(entry), ageMs: 0, unsureMs: 0 } : aged(ownDose(entry)),
+  );
+  const isReal = realAccount.state.getState();
+  return [...own, ...saved.otherDoses.map(aged)]
+    .filter((dose) => dose.units + dose.unconfirmedU > 0 && !(isReal && dose.simulated))
+    .sort((a, b) => a.ageMs + a.unsureMs - (b.ageMs + b.unsureMs));
 }
 
 function isActive(dose: AgedDose, actionHours: number): boolean {
-  return ageMs(dose.age) < actionTimeMs(dose, actionHours);
+  return dose.ageMs < actionTimeMs(dose, actionHours);
 }
 
 export function insulinDoses(doses: AgedDose[]): InsulinDose[] {
   return doses
-    .flatMap(({ id, kind, units, unconfirmedU, age, actionHours }): InsulinDose[] => [
-      { id, kind, units, ageMs: ageMs(age), actionHours },
-      { id, kind: 'unconfirmed', units: unconfirmedU, ageMs: ageMs(age), actionHours },
+    .flatMap(({ id, kind, units, unconfirmedU, ageMs, actionHours }): InsulinDose[] => [
+      { id, kind, units, ageMs, actionHours },
+      { id, kind: 'unconfirmed', units: unconfirmedU, ageMs, actionHours },
     ])
     .filter(({ units }) => units > 0);
 }
@@ -138,34 +159,17 @@ export function insulinOnBoard(doses: AgedDose[], actionHours: number): InsulinO
   };
 }
 
-export function asRecent(dose: AgedDose | undefined, nowMs: number): RecentDose | undefined {
+export function asRecent(dose: AgedDose | undefined): RecentDose | undefined {
   if (!dose) return undefined;
-  const { id, kind, units, unconfirmedU, carbsG, age } = dose;
-  return { id, kind, units, unconfirmedU, carbsG, ageMs: Math.max(0, nowMs - age.wallAtMs) };
+  const { id, kind, units, unconfirmedU, notGivenU, carbsG } = dose;
+  const ageMs = Math.max(0, dose.ageMs + dose.unsureMs);
+  const running = ageMs === 0 ? dose.running : undefined;
+  return { id, kind, units, unconfirmedU, notGivenU, running, carbsG, ageMs };
 }
 
-/**
- * The first active dose with a long unproven stretch. Time that a connected patch is about to prove or
- * disprove is left to it.
- */
-export function doseToAskAbout(
-  doses: AgedDose[],
-  { nowMs, actionHours, patchId = '' }: { nowMs: number; actionHours: number; patchId?: string },
-): AgedDose | undefined {
-  return doses.find((dose) => {
-    const { age } = dose;
-    const uncoveredMs = patchId in age.origins ? (age.uncoveredMs[patchId] ?? 0) : Infinity;
-    const openMs = Math.min(unprovenMs(age, nowMs), uncoveredMs) - age.confirmedMs;
-    return openMs > UNPROVEN_LIMIT_MS && isActive(dose, actionHours);
-  });
-}
-
-/** The patient's Yes proves the stretch that was asked about, and none before it. */
-export function confirmAge(saved: SavedState, nowMs: number, asked: AgedDose): void {
-  const stretchMs = unprovenMs(asked.age, nowMs) - asked.age.confirmedMs;
-  for (const age of allAges(saved)) {
-    age.confirmedMs = Math.min(unprovenMs(age, nowMs), age.confirmedMs + stretchMs);
-  }
+/** The newest dose whose unsure age changes active insulin (T2). */
+export function doseToAskAbout(doses: AgedDose[], actionHours: number): AgedDose | undefined {
+  return doses.find((dose) => dose.unsureMs > UNSURE_LIMIT_MS && isActive(dose, actionHours));
 }
 
 /** For a caregiver, who has only the records and doses nothing. */
@@ -174,7 +178,11 @@ export function insulinFromRecords(
   nowMs: number,
   actionHours: number,
 ): InsulinOnBoard & { lastDose?: RecentDose } {
-  const given = records.filter(isDoseRecord).filter(({ deleted }) => !deleted);
-  const doses = newestFirst(given.map((record) => recordDose(record, nowMs)));
-  return { ...insulinOnBoard(doses, actionHours), lastDose: asRecent(doses[0], nowMs) };
+  const doses = records
+    .filter(isDoseRecord)
+    .filter(({ deleted }) => !deleted)
+    .map(recordDose)
+    .map((dose) => ({ ...dose, ageMs: nowMs - dose.endedAtMs, unsureMs: 0 }) as AgedDose)
+    .sort((a, b) => a.ageMs - b.ageMs);
+  return { ...insulinOnBoard(doses, actionHours), lastDose: asRecent(doses[0]) };
 }

@@ -4,15 +4,7 @@ import {
   type PatchCommand,
   type PatchDriver,
 } from '../../devices/patch';
-import {
-  elapsedSince,
-  momentNow,
-  SECOND_MS,
-  toIso,
-  toPulses,
-  type Bolus,
-  type CarbEntry,
-} from '../../model';
+import { dateIso, SECOND_MS, toPulses, type Bolus, type CarbEntry } from '../../model';
 import { slotRates, type TempBasalRequest } from '../formula/basal-schedule';
 import { checkTemp, phoneDayOffsetMs, programRefusal } from './basal-checks';
 import { simulatedMark } from './basal-records';
@@ -70,14 +62,14 @@ export function openGate(pump: PumpStore, conditions: () => Conditions): Gate {
     const { driver } = pump;
     const { patch } = saved;
     if (!patch || !driver?.canSend()) return undefined;
-    return { patch, driver, id: patch.lastCommandId + 1, clockMs: driver.patchClockMs() };
+    return { patch, driver, id: patch.lastCommandId + 1, clockMs: driver.patchClock().clockMs };
   }
 
   const notReached = (): PumpRefusal => refusal(linkRefusal(conditions().radio, 'notReached'));
 
-  /** After a sleep the patch's clock must be read again, or a deadline would already be past. */
+  /** A clock that is only roughly known is read again, or a deadline could already be past. */
   function withPatchClock(then: (isCurrent: boolean) => void): void {
-    const isCurrent = (): boolean => pump.driver?.isClockCurrent() === true;
+    const isCurrent = (): boolean => pump.driver?.patchClock().isCurrent === true;
     if (!isCurrent()) pump.driver?.poll();
     pump.waitFor(
       () => isCurrent() || !target(),
@@ -166,20 +158,20 @@ export function openGate(pump: PumpStore, conditions: () => Conditions): Gate {
       const to = target();
       if (!to) return refusal('patchRemoved');
       const { patch, driver } = to;
-      const confirmedAt = momentNow(clock);
+      const confirmedMs = clock.bootMs();
       const { data: details } = bolusDetailsSchema.safeParse({
         ...order,
         deliveredU: 0,
         actionHours: now.therapy?.actionHours,
-        createdAt: toIso(confirmedAt.wallMs),
+        createdAt: dateIso(clock),
         simulated: simulatedMark(patch),
       });
       if (!details) return refusal('notSaved');
 
       const id = recordIdOf(patch, to.id);
-      const isSaved = pump.update((nowMs) => {
+      const isSaved = pump.update(() => {
         patch.lastCommandId = to.id;
-        addBolus(saved, nowMs, { id, status: { kind: 'pending' }, details });
+        addBolus(pump, { id, status: { kind: 'pending' }, details });
         if (meal && order.carbEntryId) {
           queueRecord(saved, { type: 'carb', id: order.carbEntryId, data: meal });
         }
@@ -188,18 +180,18 @@ export function openGate(pump: PumpStore, conditions: () => Conditions): Gate {
       if (!entry) return refusal('notSaved');
       const isPending = (): boolean => entry.status.kind === 'pending';
       if (!isSaved || !records.find('bolus', id)) {
-        pump.update((nowMs) => failBolus(saved, nowMs, entry, 'notSaved'));
+        pump.update(() => failBolus(pump, entry, 'notSaved'));
         return refusal('notSaved');
       }
 
       withPatchClock((isCurrent) => {
         if (!isPending()) return;
-        const lifeMs = COMMAND_LIFE_MS - Math.ceil(elapsedSince(clock, confirmedAt));
+        const lifeMs = COMMAND_LIFE_MS - (clock.bootMs() - confirmedMs);
         if (!isCurrent || lifeMs <= 0 || entry.cancel) {
-          pump.update((nowMs) => failBolus(saved, nowMs, entry, 'neverReceived'));
+          pump.update(() => failBolus(pump, entry, 'neverReceived'));
           return;
         }
-        const deadlineMs = driver.patchClockMs() + lifeMs;
+        const deadlineMs = driver.patchClock().clockMs + lifeMs;
         driver.send({ kind: 'bolus', id: to.id, deadlineMs, pulses: toPulses(order.requestedU) });
       });
       pump.waitFor(

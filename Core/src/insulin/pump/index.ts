@@ -1,4 +1,5 @@
-export { insulinFromRecords } from './doses';
+export { timeLeftMs, type Countdown } from './countdown';
 export * from './pump';
 export * from './refusals';
 export type * from './types';
+export { insulinFromRecords } from './doses';

@@ -1,26 +1,20 @@
-import { createNanoEvents } from 'nanoevents';
-import {
-  isSimulatedSerial,
-  MINUTE_MS,
-  SECOND_MS,
-  type DataOf,
-  type Service,
-  type Unsubscribe,
-} from '../../model';
-import type { Backend } from '../../ports';
-import { allAges, proveAges, unprovenMs } from './ages';
-import { highestRateUph, type PatchNow } from './basal-checks';
+import type { DosingPhone } from '../../data';
+import { isSimulatedSerial, type DataOf, type Service, type SyncRecord } from '../../model';
+import { phoneTimeOfDayMs, timeOfDayMs } from '../formula/basal-schedule';
+import { highestRateUph, patchClockMs, type PatchNow } from './basal-checks';
 import { openSpan } from './basal-records';
-import { bindPatch, type BindingOptions, type PatchTimeListener } from './binding';
+import { bindPatch, type BindingOptions } from './binding';
 import { bolusBlock, doseRefusal, type Conditions } from './blocks';
-import { endBolus, setBolusStatus } from './commands';
+import { endUnanswered, setBolusStatus } from './commands';
+import { settleByPatient } from './dose-age';
 import {
+  agedDoses,
   asRecent,
-  confirmAge,
   doseToAskAbout,
   insulinDoses,
   insulinOnBoard,
-  savedDoses,
+  isDoseRecord,
+  sentAgeMs,
 } from './doses';
 import { openGate, type Gate } from './gate';
 import {
@@ -28,19 +22,19 @@ import {
   isHistoryIncomplete,
   markHistoryIncomplete,
   noteRecord,
-  noteStoredRecords,
+  noteStoredPatches,
   patchElsewhere,
 } from './from-records';
 import type { PumpRefusal } from './refusals';
-import { openBolus, type AgedDose } from './saved-state';
+import { openBolus } from './saved-state';
 import { openPumpStore, type PumpData } from './store';
+import { noteStoredDoses } from './stored-doses';
 import type { BolusBlock, CancelState, InsulinDose, Pump, RecentDose } from './types';
 import { viewPump } from './view';
 
-const SAME_SKEW_MS = 2 * MINUTE_MS;
-
-export interface PumpOptions extends BindingOptions, Pick<PumpData, 'realAccount' | 'therapy'> {
-  backend: Pick<Backend, 'onServerTime'>;
+export interface PumpOptions
+  extends BindingOptions, Pick<PumpData, 'ages' | 'realAccount' | 'therapy'> {
+  dosingPhone: Pick<DosingPhone, 'state'>;
   /** A new phone is still fetching the account's history. */
   isRestoring: () => boolean;
 }
@@ -51,7 +45,7 @@ export interface PumpCore extends Pump, Service {
   block(): BolusBlock | undefined;
   doseRefusal(doseU: number): PumpRefusal | undefined;
   doses(): InsulinDose[];
-  /** The dose about which to ask whether it really was `ageMs` ago (C4). */
+  /** The dose about which to ask whether it really was `ageMs` ago (T2). */
   doseAgeQuestion(): RecentDose | undefined;
   confirmDoseAge(): void;
   /** Recent boluses may be missing from this phone. */
@@ -59,20 +53,20 @@ export interface PumpCore extends Pump, Service {
   now(): PatchNow | undefined;
   /** Basal that has no record yet: up to now or, out of reach, up to the patch's last report. */
   openBasalSpan(): DataOf<'basalSpan'> | undefined;
-  /** The patch's clock at each report, which can prove the age of a reading too (C6). */
-  onPatchTime(listener: PatchTimeListener): Unsubscribe;
+  /** The time of day that basal runs on. It is the phone's only while there is no patch (C15). */
+  patchTimeOfDayMs(): number;
+  /** The age to send with a dose, or with the bound patch's record: since it was heard (T4). */
+  ageOf(record: SyncRecord): number | undefined;
   highestRateUph(): number;
   cancelTemp(): void;
   dismissBasalOutcome(): void;
 }
 
 export function createPump(options: PumpOptions): PumpCore {
-  const { clock, records, realAccount, therapy, radio } = options;
+  const { clock, ages, records, realAccount, therapy, radio } = options;
   const pump = openPumpStore(options, viewPump);
   const { saved, state, found } = pump;
-  const events = createNanoEvents<{ time: PatchTimeListener }>();
   const latestCancel = new WeakMap<object, object>();
-  let serverAheadMs: number | undefined;
 
   const actionHours = (): number => therapy()?.actionHours ?? 0;
   const isConnected = (): boolean => pump.driver?.linkState() === 'connected';
@@ -85,23 +79,24 @@ export function createPump(options: PumpOptions): PumpCore {
       therapy: therapy(),
       radio: radio.state.getState(),
       simulatorBarred,
+      isViewer: options.dosingPhone.state.getState().role === 'viewer',
     };
   }
 
   function now(): PatchNow | undefined {
     const { patch } = saved;
-    const clockMs = isConnected() ? pump.driver?.patchClockMs() : undefined;
-    return patch && { patch, clockMs: clockMs ?? clock.wallMs() - patch.zeroAtMs };
+    return patch && { patch, clockMs: patchClockMs(pump, patch) };
   }
 
-  function doses(): AgedDose[] {
-    const isReal = realAccount.state.getState();
-    return savedDoses(saved, pump.tick()).filter(({ simulated }) => !(isReal && simulated));
-  }
-
-  function askedDose(): AgedDose | undefined {
-    const patchId = isConnected() ? saved.patch?.deviceId : undefined;
-    return doseToAskAbout(doses(), { nowMs: pump.tick(), actionHours: actionHours(), patchId });
+  function ageOf(record: SyncRecord): number | undefined {
+    if (isDoseRecord(record)) return sentAgeMs(pump, record);
+    const { patch } = saved;
+    if (record.type !== 'device' || record.id !== patch?.deviceId) return undefined;
+    const { expiresAt, lastHeardAt, removedAt } = record.data;
+    if (!expiresAt || !lastHeardAt || !patch.expiryMs || removedAt) return undefined;
+    // The life that the record says was left places it on the patch's clock, whatever the date was.
+    const heardMs = patch.expiryMs - (Date.parse(expiresAt) - Date.parse(lastHeardAt));
+    return Math.max(0, patchClockMs(pump, patch) - heardMs);
   }
 
   /** The driver repeats it until it takes effect, whether or not it could be saved (D7). */
@@ -118,87 +113,73 @@ export function createPump(options: PumpOptions): PumpCore {
     );
   }
 
-  pump.update((nowMs) => {
+  pump.update(() => {
     if (found === 'keyLost') saved.keyLostFor = patchElsewhere(pump)?.id;
     if (found === 'damaged' || found === 'keyLost') markHistoryIncomplete(pump);
     if (found === 'absent' && options.isRestoring()) markHistoryIncomplete(pump, true);
-    noteStoredRecords(pump, nowMs, found === 'whole');
+    noteStoredPatches(pump);
+    noteStoredDoses(pump, found === 'whole');
     // Nobody knows how long the last run of the app had been waiting (D4).
     const bolus = openBolus(saved);
-    if (bolus && !saved.patch) endBolus(saved, bolus, { kind: 'outcomeUnknown' });
+    if (bolus && !saved.patch) endUnanswered(saved, bolus);
     if (bolus?.status.kind === 'pending') setBolusStatus(saved, bolus, { kind: 'unconfirmed' });
     for (const command of saved.patch?.commands ?? []) command.status = 'unconfirmed';
     for (const running of [bolus, saved.patch?.temp]) if (running) running.cancel &&= 'unanswered';
   });
-  const binding = bindPatch(pump, options, (...reading) => events.emit('time', ...reading));
+  const binding = bindPatch(pump, options);
   if (openBolus(saved)?.cancel ?? saved.patch?.temp?.cancel) pump.driver?.check();
 
-  const subscriptions = [
-    options.backend.onServerTime((serverMs, roundTripMs) => {
-      serverAheadMs = serverMs - clock.monotonicMs();
-      // The server's clock can be set wrongly too. It counts as one clock only while its difference
-      // from the phone's stays the same. Its time comes in whole seconds.
-      const name = `server ${Math.round((serverMs - clock.wallMs()) / SAME_SKEW_MS)}`;
-      const delayMs = roundTripMs + SECOND_MS;
-      const nowMs = pump.tick();
-      const isNews = allAges(saved).some(
-        (age) => !(name in age.origins) || unprovenMs(age, nowMs) > SECOND_MS,
-      );
-      const reading = { clock: name, readingMs: serverMs, delayMs };
-      if (isNews) pump.update(() => proveAges(saved, nowMs, reading));
-    }),
-    records.subscribe((changes) => {
-      const relevant = changes.filter((change) => concernsPump(pump, change));
-      if (relevant.length === 0) return;
-      pump.update((nowMs) => {
-        const serverNowMs =
-          serverAheadMs === undefined ? nowMs : clock.monotonicMs() + serverAheadMs;
-        for (const { record, origin } of relevant) {
-          noteRecord(pump, record, nowMs, origin === 'server' ? serverNowMs : nowMs);
-        }
-      });
-      // The patch's clock can prove the age of a new dose only from its next answer on.
-      const patchId = saved.patch?.deviceId ?? '';
-      if (saved.otherDoses.some(({ age }) => !(patchId in age.origins))) pump.driver?.poll();
-    }),
-  ];
+  const unsubscribe = records.subscribe((changes) => {
+    const relevant = changes.filter((change) => concernsPump(pump, change));
+    if (relevant.length === 0) return;
+    pump.update(() => relevant.forEach(({ record, ageMs }) => noteRecord(pump, record, ageMs)));
+    // The patch counts the age of a new dose only from its next report on.
+    if (saved.otherDoses.some(({ age }) => !age.onPatch)) pump.driver?.poll();
+  });
 
   return {
     ...binding,
     state,
     now,
+    ageOf,
     gate: openGate(pump, conditions),
     block: () => bolusBlock(conditions()),
     doseRefusal: (doseU) => doseRefusal(conditions(), doseU),
-    doses: () => insulinDoses(doses()),
-    insulinOnBoard: () => insulinOnBoard(doses(), actionHours()),
-    lastDose: () => asRecent(doses()[0], clock.wallMs()),
-    onPatchTime: (listener) => events.on('time', listener),
+    doses: () => insulinDoses(agedDoses(pump)),
+    insulinOnBoard: () => insulinOnBoard(agedDoses(pump), actionHours()),
+    lastDose: () => asRecent(agedDoses(pump)[0]),
     refresh: () => pump.driver?.check(),
     cancelBolus: () => cancel(openBolus(saved)),
     cancelTemp: () => cancel(saved.patch?.temp),
-    doseAgeQuestion: () => asRecent(askedDose(), clock.wallMs()),
+    doseAgeQuestion: () => asRecent(doseToAskAbout(agedDoses(pump), actionHours())),
 
     confirmDoseAge() {
-      const asked = askedDose();
-      if (asked) pump.update((nowMs) => confirmAge(saved, nowMs, asked));
+      const asked = doseToAskAbout(agedDoses(pump), actionHours());
+      if (asked) pump.update(() => settleByPatient(ages, saved, asked.unsureMs));
     },
 
-    isHistoryIncomplete() {
-      pump.tick();
-      return options.isRestoring() || isHistoryIncomplete(pump, actionHours());
+    isHistoryIncomplete: () => options.isRestoring() || isHistoryIncomplete(pump, actionHours()),
+
+    patchTimeOfDayMs() {
+      const { patch } = saved;
+      const offsetMs = patch?.program?.dayOffsetMs ?? patch?.dayOffsetMs;
+      if (!patch || offsetMs === undefined) return phoneTimeOfDayMs(clock);
+      return timeOfDayMs(patchClockMs(pump, patch) + offsetMs);
     },
 
     highestRateUph() {
-      const patchNow = now();
-      return patchNow ? highestRateUph(patchNow) : 0;
+      const { patch } = saved;
+      // A temp basal counts for as long as it may still be running.
+      return patch
+        ? highestRateUph({ patch, clockMs: patch.heardMs + ages.of(patch.heard).leastMs })
+        : 0;
     },
 
     openBasalSpan() {
       const patchNow = now();
       if (!patchNow || isConnected()) return patchNow && openSpan(patchNow);
       const { patch } = patchNow;
-      return openSpan({ patch, clockMs: patch.lastHeardAtMs - patch.zeroAtMs });
+      return openSpan({ patch, clockMs: patch.heardMs });
     },
 
     dismissBolus(id) {
@@ -215,7 +196,7 @@ export function createPump(options: PumpOptions): PumpCore {
     },
 
     stop() {
-      for (const unsubscribe of subscriptions) unsubscribe();
+      unsubscribe();
       pump.stop();
     },
   };

@@ -24,6 +24,7 @@ const MESSAGES = {
   noSettings: 'Enter your therapy settings first.',
   noPatch: 'No patch is paired.',
   patchElsewhere: 'Your patch is paired with another phone. Replace it to use this one.',
+  viewer: 'Use your dosing phone for boluses and basal.',
   keyLost: 'This phone can no longer control your patch, which is still delivering. Replace it.',
   simulatedPatch: 'This account uses real devices, so the simulator cannot be used with it.',
   bluetoothOff: 'Bluetooth is off. Turn it on to reach the patch.',

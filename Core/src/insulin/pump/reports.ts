@@ -1,8 +1,24 @@
-import type { PatchEvent, PatchReport, PatchStatus } from '../../devices/patch';
-import { DAY_MS, isOpenBolus, SECOND_MS, toIso, toUnits, type BolusFailure } from '../../model';
-import { proveAges, startAge, type ClockReading } from './ages';
-import { endTemp, logSpan, setProgram, simulatedMark, startTemp } from './basal-records';
+import type { PatchClock, PatchEvent, PatchReport, PatchStatus } from '../../devices/patch';
+import {
+  dateMs,
+  DAY_MS,
+  isOpenBolus,
+  SECOND_MS,
+  toIso,
+  toUnits,
+  type BolusFailure,
+} from '../../model';
+import { phoneDayOffsetMs } from './basal-checks';
+import {
+  endTemp,
+  logSpan,
+  markBasalStopped,
+  setProgram,
+  simulatedMark,
+  startTemp,
+} from './basal-records';
 import { addBolus, endBasalCommand, endBolus, failBolus, setBolusStatus } from './commands';
+import { settleByPatch, startAge } from './dose-age';
 import { markHistoryIncomplete } from './from-records';
 import { failureOf } from './refusals';
 import {
@@ -20,7 +36,7 @@ import type { PumpData } from './store';
 type EventOf<K> = Extract<PatchEvent, { kind: K }>;
 
 /** Small differences are left alone, so that one basal span starts where the last one ended. */
-const CLOCK_TOLERANCE_MS = 5 * SECOND_MS;
+const DATE_TOLERANCE_MS = 5 * SECOND_MS;
 
 function findBolus({ saved }: PumpData, patch: BoundPatch, id: number): OwnBolus | undefined {
   return saved.boluses.find((entry) => entry.id === recordIdOf(patch, id));
@@ -39,14 +55,14 @@ function bolusStarted(pump: PumpData, patch: BoundPatch, event: EventOf<'bolusSt
   const id = recordIdOf(patch, event.id);
   const startedAtMs = patch.zeroAtMs + event.atMs;
   const known = records.find('bolus', id)?.data;
-  if (known && patch.lastHeardAtMs - startedAtMs > DAY_MS) return;
+  if (known && patch.heardMs - event.atMs > DAY_MS) return;
   const details = {
     ...(known ?? { suggestedU: 0, createdAt: toIso(startedAtMs) }),
     requestedU: toUnits(event.pulses),
     deliveredU: 0,
     simulated: simulatedMark(patch),
   };
-  addBolus(saved, patch.lastHeardAtMs, { id, status: { kind: 'delivering' }, details });
+  addBolus(pump, { id, status: { kind: 'delivering' }, details });
   markHistoryIncomplete(pump);
 }
 
@@ -54,13 +70,15 @@ function bolusEnded(pump: PumpData, patch: BoundPatch, event: EventOf<'bolusEnde
   const entry = findBolus(pump, patch, event.id);
   if (!entry) return;
   const { ending, atMs } = event;
-  entry.age = { ...startAge(patch.zeroAtMs + atMs), origins: { [patch.deviceId]: atMs } };
+  const onPatch = { latestMs: atMs, unsureMs: 0 };
+  entry.age = { ...startAge(pump.ages, patch.heardMs - atMs), onPatch };
   entry.details = { ...entry.details, deliveredU: toUnits(event.pulses) };
   const isFault = ending !== 'completed' && ending !== 'cancelled';
   endBolus(
     pump.saved,
     entry,
     isFault ? { kind: 'failed', failure: failureOf(ending) } : { kind: ending },
+    patch.zeroAtMs + atMs,
   );
 }
 
@@ -76,17 +94,18 @@ function accepts(event: PatchEvent, command: SentBasal): boolean {
 
 /** Ends each command that still waits for the patch, if `applies` says that it never will start. */
 function failCommands(
-  { saved }: PumpData,
+  pump: PumpData,
   patch: BoundPatch,
   failure: BolusFailure,
   applies: (commandId: number) => boolean,
 ): void {
+  const { saved } = pump;
   for (const command of patch.commands) {
     if (applies(command.id)) endBasalCommand(saved, patch, command, failure);
   }
   const bolus = openBolus(saved);
   if (bolus && bolus.status.kind !== 'delivering' && applies(commandIdOf(bolus))) {
-    failBolus(saved, patch.lastHeardAtMs, bolus, failure);
+    failBolus(pump, bolus, failure);
   }
 }
 
@@ -109,7 +128,7 @@ function applyEvent(pump: PumpData, patch: BoundPatch, event: PatchEvent): void 
     case 'basalSpan':
       return logSpan(pump, patch, event);
     case 'programSet':
-      pump.saved.basalStoppedAtMs = undefined;
+      if (accepted) pump.saved.basalStopped = undefined;
       patch.spansUntilMs = event.atMs;
       if (accepted?.kind === 'program') return setProgram(pump, accepted.program);
       // A program that the phone does not know must not be shown as the one before it.
@@ -121,10 +140,10 @@ function applyEvent(pump: PumpData, patch: BoundPatch, event: PatchEvent): void 
 function applyStatus(pump: PumpData, patch: BoundPatch, status: PatchStatus): void {
   const { condition, highestId } = status;
   patch.condition = condition;
+  const hasProgram = patch.program !== undefined || patch.spansUntilMs !== undefined;
+  if (condition === 'ok' && hasProgram) pump.saved.basalStopped = undefined;
   // A patch that halts ends its basal span at that moment.
-  if (condition !== 'ok') {
-    pump.saved.basalStoppedAtMs ??= patch.zeroAtMs + (patch.spansUntilMs ?? status.clockMs);
-  }
+  else markBasalStopped(pump, patch, patch.spansUntilMs ?? 0);
   failCommands(pump, patch, 'neverReceived', (id) => id <= highestId || condition === 'stopped');
   const running = findBolus(pump, patch, status.bolusId);
   const deliveredU = toUnits(status.bolusPulses);
@@ -133,23 +152,21 @@ function applyStatus(pump: PumpData, patch: BoundPatch, status: PatchStatus): vo
   }
 }
 
-interface Arrival extends Pick<ClockReading, 'delayMs' | 'mayBeOld'> {
-  nowMs: number;
-  /** The least that the patch's clock shows now. */
-  clockMs: number;
-}
-
 export function applyReport(
   pump: PumpData,
   patch: BoundPatch,
   { status, events }: PatchReport,
-  { nowMs, clockMs, ...timing }: Arrival,
+  { clockMs, marginMs, isCurrent }: PatchClock,
 ): void {
-  patch.lastHeardAtMs = Math.floor(nowMs);
+  const { ages, clock } = pump;
+  patch.heard = ages.stamp();
+  patch.heardMs = clockMs;
+  patch.lastHeardAtMs = dateMs(clock);
   const shiftMs = patch.lastHeardAtMs - clockMs - patch.zeroAtMs;
-  // An old report would date everything in it later than it happened.
-  const isOnlyLate = timing.mayBeOld && shiftMs > 0;
-  if (Math.abs(shiftMs) > CLOCK_TOLERANCE_MS && !isOnlyLate) patch.zeroAtMs += shiftMs;
+  // A report that was long on its way would date everything in it later than it happened.
+  if (shiftMs < -DATE_TOLERANCE_MS || shiftMs > DATE_TOLERANCE_MS + marginMs) {
+    patch.zeroAtMs += shiftMs;
+  }
   patch.reservoirPulses = status.reservoirPulses;
   patch.expiryMs = status.expiresAtMs;
   patch.lastCommandId = Math.max(patch.lastCommandId, status.highestId);
@@ -161,5 +178,7 @@ export function applyReport(
     patch.eventsRead += 1;
   });
   if (patch.eventsRead === status.eventCount) applyStatus(pump, patch, status);
-  proveAges(pump.saved, nowMs, { clock: patch.deviceId, readingMs: status.clockMs, ...timing });
+  if (!isCurrent) return;
+  patch.dayOffsetMs ??= phoneDayOffsetMs(clock, clockMs);
+  settleByPatch(pump, clockMs, marginMs);
 }

@@ -8,25 +8,25 @@ import {
   bolusSchema,
   bolusStatusSchema,
   isOpenBolus,
+  stampSchema,
   type Bolus,
+  type Stamp,
 } from '../../model';
+import { countdownSchema } from './countdown';
 
 // The pump's whole state is one stored value, so that no crash can leave half of a change behind.
-// Fields named `...AtMs` are on the phone's clock; other times are on the patch's.
+// Fields named `...AtMs` are dates, which only label. Other times are on the patch's clock.
 
 const ageSchema = z.object({
-  /** Time that a clock has proved. Negative while the moment may still lie ahead. */
-  ms: z.number(),
-  /** The moment by the phone's date. What that shows beyond `ms` is unproven. */
-  wallAtMs: z.number(),
-  /** Unproven time that the patient has confirmed. */
+  stamp: stampSchema,
+  /** How long after the stamp it may have gone on. */
+  runsMs: z.number(),
+  /** Time beyond the least age that the patient has confirmed. */
   confirmedMs: z.number(),
-  /** For a patch's or the server's clock: the latest that it can have shown at that moment. */
-  origins: z.record(z.string(), z.number()),
-  /** For the same clocks: unproven time from before they were first read. */
-  uncoveredMs: z.record(z.string(), z.number()),
+  /** The stamp's moment on the bound patch's clock: at the latest, and how much earlier at most. */
+  onPatch: z.object({ latestMs: z.number(), unsureMs: z.number() }).optional(),
 });
-export type Age = z.infer<typeof ageSchema>;
+export type DoseAge = z.infer<typeof ageSchema>;
 
 const cancelSchema = z.enum(['asked', 'unanswered']).optional();
 
@@ -63,9 +63,13 @@ export const spareKeySchema = bindingSchema.nullable();
 export type Binding = z.infer<typeof bindingSchema>;
 
 const patchSchema = bindingSchema.extend({
+  heard: stampSchema,
+  heardMs: z.number(),
   lastHeardAtMs: z.number(),
   /** When the patch's clock showed zero. */
   zeroAtMs: z.number(),
+  /** The phone's time of day then, which stands for the patch's until it has a program (C15). */
+  dayOffsetMs: z.number().optional(),
   condition: z.enum(PATCH_CONDITIONS),
   reservoirPulses: z.number().optional(),
   expiryMs: z.number().optional(),
@@ -112,6 +116,8 @@ const doseSchema = z.object({
   kind: z.enum(['bolus', 'injection']),
   units: z.number(),
   unconfirmedU: z.number(),
+  notGivenU: z.number().optional(),
+  running: z.boolean().optional(),
   carbsG: z.number().optional(),
   actionHours: z.number().optional(),
   simulated: z.boolean().optional(),
@@ -119,10 +125,10 @@ const doseSchema = z.object({
   endedAtMs: z.number(),
   age: ageSchema,
 });
-export type AgedDose = z.infer<typeof doseSchema>;
+export type SavedDose = z.infer<typeof doseSchema>;
 
 export const savedStateSchema = z.object({
-  version: z.literal(2),
+  version: z.literal(3),
   /** Starts the id of every patch and bolus of this phone. */
   phoneTag: z.string().min(1),
   patch: patchSchema.optional(),
@@ -133,10 +139,12 @@ export const savedStateSchema = z.object({
   boluses: z.array(ownBolusSchema),
   /** Injections, and boluses from other phones. */
   otherDoses: z.array(doseSchema),
-  /** Doses up to this date have run their course, even if the phone's date is set back to it. */
-  forgottenAtMs: z.number().optional(),
+  /** Every dose with a later date is listed here, so start-up need look no further back. */
+  forgottenUntilMs: z.number().optional(),
   /** Other phones' patches, and whether each has been replaced from here. */
   otherPatches: z.record(z.string(), z.boolean()),
+  /** The account's last patch, if another phone had it, and when that phone last heard it. */
+  heardElsewhere: z.object({ deviceId: z.string(), heard: stampSchema }).optional(),
   /** Since when this phone may not know of every bolus. */
   historyIncomplete: z
     .object({ age: ageSchema, actionHours: z.number(), unlessNeverPaired: z.boolean() })
@@ -148,17 +156,26 @@ export const savedStateSchema = z.object({
       message: z.string(),
     })
     .optional(),
-  basalStoppedAtMs: z.number().optional(),
+  /** `assumed` after damage, until the patch has been read again (D13). */
+  basalStopped: z
+    .object({ since: stampSchema, sinceMs: z.number(), assumed: z.boolean().optional() })
+    .optional(),
   lastProgramId: z.string().optional(),
-  tempBasalNotCarried: z.object({ percent: z.number(), endsAtMs: z.number() }).optional(),
+  tempBasalNotCarried: z
+    .object({ percent: z.number(), endsAtMs: z.number(), end: countdownSchema })
+    .optional(),
   /** Written to the record store, which checks them, after this state has been saved. */
   unsavedRecords: z.array(z.custom<Entry>((value) => value instanceof Object)),
 });
 export type SavedState = z.infer<typeof savedStateSchema>;
 
-export function newPatch(binding: Binding, nowMs: number): BoundPatch {
-  const unread = { lastCommandId: 0, eventsRead: 0, commands: [] };
-  return { ...binding, ...unread, lastHeardAtMs: nowMs, zeroAtMs: nowMs, condition: 'ok' };
+export function newPatch(binding: Binding, heard: Stamp, atMs: number): BoundPatch {
+  const unread = { lastCommandId: 0, eventsRead: 0, heardMs: 0, commands: [] };
+  return { ...binding, ...unread, heard, lastHeardAtMs: atMs, zeroAtMs: atMs, condition: 'ok' };
+}
+
+export function isOwn(saved: SavedState, recordId: string): boolean {
+  return recordId.startsWith(saved.phoneTag);
 }
 
 export function recordIdOf(patch: BoundPatch, commandId: number): string {

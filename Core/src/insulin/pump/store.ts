@@ -5,30 +5,29 @@ import type { Entry, RecordStore } from '../../data/store';
 import { ANSWER_TIMEOUT_MS, type PatchDriver } from '../../devices/patch';
 import {
   createTimer,
-  elapsedSince,
   MINUTE_MS,
-  momentNow,
   SECOND_MS,
+  type Ages,
   type Clock,
   type Live,
-  type Moment,
   type Random,
   type Service,
   type TherapySettings,
 } from '../../model';
-import { advanceAges, allAges } from './ages';
+import { allAges } from './dose-age';
 import { forgetOldDoses } from './doses';
 import { KEY_SLOT, loadState, STATE_SLOT, type Loaded } from './load';
 import { savedStateSchema, spareKeySchema, type SavedState } from './saved-state';
 import type { PumpState } from './types';
 
 const RETRY_MS = 5 * SECOND_MS;
-/** Ages are saved this often, so that a restart loses too little proven time to ask about. */
-const SAVE_AGES_MS = 10 * MINUTE_MS;
+/** Ages are read this often, so that a restart of the phone leaves too little to ask about. */
+const READ_AGES_MS = 10 * MINUTE_MS;
 
 /** What the pump's rules read. They change `saved` only inside `update`. */
 export interface PumpData {
   readonly clock: Clock;
+  readonly ages: Ages;
   readonly records: RecordStore;
   readonly realAccount: RealAccount;
   readonly saved: SavedState;
@@ -43,16 +42,14 @@ export interface PumpStore extends PumpData, Service {
    * The one way to change the pump: applies the change, saves, and then publishes. If saving fails
    * it returns false, and the pump goes on from memory and tries again.
    */
-  update(change: (nowMs: number) => void): boolean;
-  /** Brings every age up to now, and gives the phone's time. */
-  tick(): number;
+  update(change: () => void): boolean;
   /** Calls `then` once an update makes `test` pass, or the patch has had its time to answer. */
   waitFor(test: () => boolean, then: (passed: boolean) => void): void;
   until(test: () => boolean): Promise<boolean>;
 }
 
 interface Wait {
-  since: Moment;
+  sinceMs: number;
   test: () => boolean;
   end: () => void;
 }
@@ -61,24 +58,16 @@ export function openPumpStore(
   options: Omit<PumpData, 'saved'> & { random: Random },
   view: (data: PumpData) => PumpState,
 ): PumpStore {
-  const { clock, records, realAccount, therapy } = options;
-  const { saved, found, spareKey } = loadState(records, options.random, clock.wallMs());
+  const { clock, ages, records, realAccount, therapy } = options;
+  const { saved, found, spareKey } = loadState(options);
   const stateSlot = records.slot(STATE_SLOT, savedStateSchema);
   const keySlot = records.slot(KEY_SLOT, spareKeySchema);
-  const data: PumpData = { clock, records, realAccount, therapy, saved };
+  const data: PumpData = { clock, ages, records, realAccount, therapy, saved };
   const state = createStore(() => view(data));
   const saveTimer = createTimer(clock, () => update(() => undefined));
   const waits = new Set<Wait>();
   let keySaved = spareKey && spareKey.key;
-  let tickedAtMs = clock.monotonicMs();
   let stopped = false;
-
-  function tick(): number {
-    const { wallMs, monotonicMs } = momentNow(clock);
-    advanceAges(saved, wallMs, monotonicMs - tickedAtMs);
-    tickedAtMs = monotonicMs;
-    return wallMs;
-  }
 
   /** A record that fails its schema can never be stored, so it is not kept waiting. */
   function writeRecord(record: Entry): void {
@@ -102,23 +91,20 @@ export function openPumpStore(
     return true;
   }
 
-  function tidy(nowMs: number): void {
-    forgetOldDoses(saved, nowMs);
-    // A date from a clock that was ahead would put off the alarm for no insulin.
-    saved.basalStoppedAtMs &&= Math.min(saved.basalStoppedAtMs, nowMs);
+  function tidy(): void {
+    forgetOldDoses(data);
     // Like a bolus, missing history counts for the longest action time that is set meanwhile (C3).
     const since = saved.historyIncomplete;
     if (since) since.actionHours = Math.max(since.actionHours, therapy()?.actionHours ?? 0);
   }
 
-  function update(change: (nowMs: number) => void): boolean {
+  function update(change: () => void): boolean {
     if (stopped) return false;
-    const nowMs = tick();
-    change(nowMs);
-    tidy(nowMs);
+    change();
+    tidy();
     const isSaved = save();
     if (!isSaved || saved.unsavedRecords.length > 0) saveTimer.restart(RETRY_MS);
-    else if (allAges(saved).length > 0) saveTimer.restart(SAVE_AGES_MS);
+    else if (allAges(saved).length > 0) saveTimer.restart(READ_AGES_MS);
     try {
       state.setState(view(store), true);
     } catch (error) {
@@ -135,7 +121,7 @@ export function openPumpStore(
       cancelTimeout();
       if (waits.delete(wait)) then(test());
     };
-    const wait = { since: momentNow(clock), test, end };
+    const wait = { sinceMs: clock.bootMs(), test, end };
     const cancelTimeout = clock.after(ANSWER_TIMEOUT_MS, end);
     waits.add(wait);
   }
@@ -145,12 +131,11 @@ export function openPumpStore(
     found,
     state,
     update,
-    tick,
     waitFor,
     until: (test) => new Promise((resolve) => waitFor(test, resolve)),
     wake() {
-      for (const { since, end } of waits)
-        if (elapsedSince(clock, since) >= ANSWER_TIMEOUT_MS) end();
+      for (const { sinceMs, end } of waits)
+        if (clock.bootMs() - sinceMs >= ANSWER_TIMEOUT_MS) end();
     },
     stop() {
       stopped = true;

@@ -1,8 +1,11 @@
 import type { LinkState } from '../../devices/link';
 import type { PatchCondition } from '../../devices/patch';
-import type { BasalSegment, Bolus, BolusStatus, Live, Outcome } from '../../model';
+import type { BasalSegment, Bolus, BolusStatus, Live, Outcome, Stamp } from '../../model';
 import type { Advertisement } from '../../ports';
+import type { Countdown } from './countdown';
 import type { PumpOutcome, RefusalCode } from './refusals';
+
+// Stamps and countdowns say how long. Dates, named `...AtMs`, are only labels (T3).
 
 /** Why no bolus can be sent. `reason` groups the codes by what the patient can do about them. */
 export interface BolusBlock {
@@ -17,20 +20,23 @@ export interface Patch {
   serial: string;
   pairedAtMs: number;
   link: LinkState;
+  heard: Stamp;
   lastHeardAtMs: number;
   condition: PatchCondition;
   /** Connected, and in condition `ok`. Only an active patch takes a bolus. */
   active: boolean;
   reservoirU?: number;
-  /** When the patch's clock showed zero. This and the expiry are dated as of `lastHeardAtMs`. */
+  /** From pairing to expiry. */
+  lifeMs?: number;
   clockZeroMs: number;
+  expiry?: Countdown;
   expiresAtMs?: number;
 }
 
 /** A patch that this phone cannot reach, as its synced record describes it. */
 export interface PatchElsewhere extends Pick<
   Patch,
-  'deviceId' | 'serial' | 'pairedAtMs' | 'lastHeardAtMs' | 'expiresAtMs'
+  'deviceId' | 'serial' | 'pairedAtMs' | 'heard' | 'lastHeardAtMs' | 'expiry' | 'expiresAtMs'
 > {
   /** It was this phone's patch, and its key could not be read back (D13). */
   keyLost: boolean;
@@ -49,7 +55,12 @@ export interface TrackedBolus {
   /** While it is delivering, as of the patch's last report. */
   timeLeftMs?: number;
   cancel?: CancelState;
-  /** Closed by the patient, or overtaken by a later bolus or a new patch. */
+  /** Its end or, if the patch has not reported one, its confirmation. */
+  at: Stamp;
+  /** The part that is known not to have been given. */
+  notGivenU: number;
+  patchRemoved: boolean;
+  /** Closed by the patient, or overtaken by a later bolus or, unless it failed, a new patch. */
   dismissed: boolean;
   /** Open, or ended in any way but a plain delivery and not yet dismissed. */
   needsAttention: boolean;
@@ -64,6 +75,7 @@ export interface RunningProgram {
 export interface RunningTempBasal {
   id: string;
   percent: number;
+  end: Countdown;
   endsAtMs: number;
   cancel?: CancelState;
 }
@@ -80,7 +92,11 @@ export interface BasalCommand {
 export interface BasalStopped {
   /** The present patch, or the last one. */
   deviceId: string;
+  since: Stamp;
+  /** The date of `since`, which stays the same while it lasts. */
   sinceMs: number;
+  /** The patch has not said so, and may still be delivering (D6, D13). */
+  unconfirmed: boolean;
   cause: 'occluded' | 'empty' | 'expired' | 'noProgram' | 'noPatch';
   simulated: boolean;
 }
@@ -117,7 +133,7 @@ export interface InsulinDose {
   /** `unconfirmed` is the part of a bolus that the patch never reported on (D3, D6). */
   kind: 'bolus' | 'injection' | 'unconfirmed';
   units: number;
-  /** Only time that has been proved (C4). */
+  /** The least that it can be, unless the patient has confirmed more (T2). */
   ageMs: number;
   actionHours?: number;
 }
@@ -129,8 +145,11 @@ export interface RecentDose {
   units: number;
   /** How much more may have been given. */
   unconfirmedU: number;
+  /** How much of a bolus that ended early is known not to have been given. */
+  notGivenU?: number;
+  running?: boolean;
   carbsG?: number;
-  /** Since it ended, with time that only the phone's date shows. Not for dosing. */
+  /** Since it ended, at the most. Not for dosing. */
   ageMs: number;
 }
 

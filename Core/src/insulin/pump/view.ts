@@ -1,7 +1,9 @@
 import type { Stored } from '../../data/store';
 import { PULSE_INTERVAL_MS } from '../../devices/patch';
 import { isClosed, isOpenBolus, isSimulatedSerial, recordMs, toPulses, toUnits } from '../../model';
-import { isReplacedElsewhere, patchElsewhere, patchRecords } from './from-records';
+import { timeLeftMs } from './countdown';
+import { bolusDose } from './doses';
+import { isReplacedElsewhere, lastPatch, patchElsewhere, patchRecords } from './from-records';
 import { basalFailureMessage } from './refusals';
 import {
   bolusRecord,
@@ -23,7 +25,8 @@ import type {
 // The saved state as screens and alarms see it.
 
 export function viewPatch({ driver }: PumpData, patch: BoundPatch): Patch {
-  const { deviceId, serial, pairedAtMs, lastHeardAtMs, condition, reservoirPulses } = patch;
+  const { deviceId, serial, pairedAtMs, lastHeardAtMs, condition } = patch;
+  const { heard, reservoirPulses, expiryMs } = patch;
   const link = driver?.linkState() ?? 'connecting';
   return {
     deviceId,
@@ -33,21 +36,32 @@ export function viewPatch({ driver }: PumpData, patch: BoundPatch): Patch {
     condition,
     link,
     clockZeroMs: patch.zeroAtMs,
+    heard,
     active: link === 'connected' && condition === 'ok',
     reservoirU: reservoirPulses === undefined ? undefined : toUnits(reservoirPulses),
-    expiresAtMs: patch.expiryMs === undefined ? undefined : patch.zeroAtMs + patch.expiryMs,
+    lifeMs: expiryMs,
+    expiry:
+      expiryMs === undefined ? undefined : { from: heard, lengthMs: expiryMs - patch.heardMs },
+    expiresAtMs: expiryMs === undefined ? undefined : patch.zeroAtMs + expiryMs,
   };
 }
 
 function viewElsewhere(pump: PumpData, record?: Stored<'device'>): PatchElsewhere | undefined {
   if (!record) return undefined;
   const { serial, expiresAt, lastHeardAt = record.updatedAt } = record.data;
+  const lastHeardAtMs = Date.parse(lastHeardAt);
+  const noted = pump.saved.heardElsewhere;
+  const heard = noted?.deviceId === record.id ? noted.heard : pump.ages.stampByDate(lastHeardAtMs);
   return {
     deviceId: record.id,
     serial,
     pairedAtMs: recordMs(record),
-    lastHeardAtMs: Date.parse(lastHeardAt),
-    expiresAtMs: expiresAt === undefined ? undefined : Date.parse(expiresAt),
+    heard,
+    lastHeardAtMs,
+    expiry: expiresAt
+      ? { from: heard, lengthMs: Date.parse(expiresAt) - lastHeardAtMs }
+      : undefined,
+    expiresAtMs: expiresAt ? Date.parse(expiresAt) : undefined,
     keyLost: pump.saved.keyLostFor === record.id,
   };
 }
@@ -59,8 +73,9 @@ function viewAwaitingOffBody(pump: PumpData): PumpState['awaitingOffBody'] {
   return { serial, elsewhere: viewElsewhere(pump, record) };
 }
 
-function viewBolus(entry: OwnBolus): TrackedBolus {
+function viewBolus(entry: OwnBolus, patch?: BoundPatch): TrackedBolus {
   const { id, status, details, cancel, dismissed } = entry;
+  const bolus = bolusRecord(entry);
   const open = isOpenBolus(status);
   const isPlain = status.kind === 'completed' && !cancel && !details.corrected;
   const pulsesLeft = toPulses(details.requestedU) - toPulses(details.deliveredU);
@@ -69,7 +84,10 @@ function viewBolus(entry: OwnBolus): TrackedBolus {
     status,
     open,
     dismissed,
-    bolus: bolusRecord(entry),
+    bolus,
+    at: entry.age.stamp,
+    notGivenU: bolusDose(bolus).notGivenU ?? 0,
+    patchRemoved: !patch || !id.startsWith(patch.deviceId),
     cancel: open ? cancel : undefined,
     timeLeftMs: status.kind === 'delivering' ? pulsesLeft * PULSE_INTERVAL_MS : undefined,
     needsAttention: open || !(dismissed || isPlain),
@@ -85,20 +103,22 @@ function viewBasalCommand({ patch, basalOutcome }: SavedState): BasalCommand | u
 }
 
 /** Without a patch of its own, a phone goes by the account's last patch, whichever phone had it. */
-export function viewNoInsulin(pump: PumpData): BasalStopped | undefined {
-  const { patch, basalStoppedAtMs } = pump.saved;
-  const last = patch ? undefined : (patchElsewhere(pump) ?? patchRecords(pump).at(-1));
-  const { removedAt, condition: lastCondition } = last?.data ?? {};
-  const sinceMs = basalStoppedAtMs ?? (removedAt ? Date.parse(removedAt) : undefined);
+function viewNoInsulin(pump: PumpData): BasalStopped | undefined {
+  const { patch, basalStopped, awaitingOffBody } = pump.saved;
+  const last = patch ? undefined : lastPatch(pump);
   const { deviceId, serial } = patch ?? { deviceId: last?.id, serial: last?.data.serial };
-  if (sinceMs === undefined || !deviceId || !serial || isReplacedElsewhere(pump)) return undefined;
+  if (!basalStopped || !deviceId || !serial) return undefined;
+  const { since, sinceMs, assumed = false } = basalStopped;
+  const { removedAt, condition: lastCondition } = last?.data ?? {};
   const condition = patch?.condition ?? (removedAt ? undefined : lastCondition) ?? 'stopped';
   const cause = condition === 'ok' ? 'noProgram' : condition === 'stopped' ? 'noPatch' : condition;
-  return { deviceId, sinceMs, cause, simulated: isSimulatedSerial(serial) };
+  // A patch that had already halted delivers nothing, whether or not it answered its stop.
+  const unconfirmed = assumed || (awaitingOffBody !== undefined && !lastCondition);
+  return { deviceId, since, sinceMs, cause, unconfirmed, simulated: isSimulatedSerial(serial) };
 }
 
 export function viewPump(pump: PumpData): PumpState {
-  const { saved, records, clock } = pump;
+  const { saved, records, ages } = pump;
   const { patch, lastProgramId = '', tempBasalNotCarried: notCarried } = saved;
   const lastProgram = patch?.program ? undefined : records.find('basalProgram', lastProgramId);
   return {
@@ -107,17 +127,18 @@ export function viewPump(pump: PumpData): PumpState {
     replacedElsewhere: patch && isReplacedElsewhere(pump) ? { serial: patch.serial } : undefined,
     awaitingOffBody: viewAwaitingOffBody(pump),
     noInsulin: viewNoInsulin(pump),
-    boluses: saved.boluses.map(viewBolus).reverse(),
+    boluses: saved.boluses.map((entry) => viewBolus(entry, patch)).reverse(),
     program: patch?.program,
     tempBasal: patch?.temp && {
       id: recordIdOf(patch, patch.temp.commandId),
       percent: patch.temp.percent,
+      end: { from: patch.heard, lengthMs: patch.temp.endsMs - patch.heardMs },
       endsAtMs: patch.zeroAtMs + patch.temp.endsMs,
       cancel: patch.temp.cancel,
     },
     basalCommand: viewBasalCommand(saved),
     lastProgram: lastProgram && { id: lastProgram.id, name: lastProgram.data.name },
     tempBasalNotCarried:
-      notCarried && notCarried.endsAtMs > clock.wallMs() ? notCarried : undefined,
+      notCarried && timeLeftMs(ages, notCarried.end) > 0 ? notCarried : undefined,
   };
 }

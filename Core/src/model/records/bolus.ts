@@ -36,8 +36,6 @@ export const bolusSchema = z.object({
   unconfirmed: z.boolean().optional(),
   /** It was shown as not delivered, and the patch later reported that it had taken it. */
   corrected: z.boolean().optional(),
-  /** Set by the server on a bolus dated ahead of its clock: when it first held that date (C2). */
-  receivedAt: timeSchema.optional(),
   simulated: simulatedSchema,
 });
 export type Bolus = z.infer<typeof bolusSchema>;

@@ -21,10 +21,6 @@ export type ExerciseEntry = z.infer<typeof exerciseSchema>;
 export const injectionSchema = z.object({
   doseU: numberWithin(LIMITS.injectionU),
   takenAt: timeSchema,
-  /** Set by the server if it was dated in the future on arrival: it was given no later (C2). */
-  receivedAt: timeSchema.optional(),
-  /** Set by the server if the sender's clock was behind: it was given that much later (C4). */
-  clockBehindMs: z.int().min(0).optional(),
   /** The insulin action time that was set when it was logged. */
   actionHours: numberWithin(LIMITS.actionHours).optional(),
   simulated: simulatedSchema,

@@ -13,6 +13,7 @@ export const START_MINUTES = Array.from(
 
 interface StartTimeSheetProps {
   open: boolean;
+  title?: string;
   /** The starts of the other segments. */
   taken: number[];
   onPick: (startMinute: number) => void;
