@@ -1,11 +1,10 @@
 import type { Alerts } from '../../alarms';
 import type { Settings } from '../../data';
 import { trustOf, type Glucose } from '../../devices';
-import type { Basal, Calculator, PumpCore } from '../../insulin';
+import { timeLeftMs, type Basal, type Calculator, type PumpCore } from '../../insulin';
 import {
   isSimulatedSerial,
   STATUS_TRACE,
-  timeLeftMs,
   type Ages,
   type AlarmCode,
   type Status,
@@ -53,21 +52,25 @@ function patchStatus({ ages, pump, alerts }: StatusSources): Status['patch'] {
   };
 }
 
-function doseStatus(pump: PumpCore): Status['lastDose'] {
-  const last = pump.lastDose();
-  if (!last) return undefined;
-  const { id, ...dose } = last;
-  const tracked = pump.state.getState().boluses.find((bolus) => bolus.id === id);
-  return { ...dose, running: tracked?.status.kind === 'delivering' };
+/** Claimed only once the patch is known to have stopped (D6). */
+function noInsulinStatus({ ages, pump, alerts }: StatusSources): Status['noInsulin'] {
+  const { noInsulin } = pump.state.getState();
+  if (!noInsulin || noInsulin.unconfirmed) return undefined;
+  const endBootMs = alerts.state.getState().noInsulin[0]?.injectionsEndBootMs;
+  return {
+    cause: noInsulin.cause,
+    ageMs: ages.of(noInsulin.since).mostMs,
+    injectionsLeftMs: endBootMs === undefined ? undefined : -alerts.agoMs(endBootMs),
+  };
 }
 
 /** How the patient is now, by this phone's own devices and doses (A10). */
 export function ownStatus(sources: StatusSources): Status {
-  const { ages, settings, glucose, pump, basal, calculator, alerts } = sources;
-  const { patch, patchElsewhere, awaitingOffBody, noInsulin, tempBasal, basalCommand } =
-    pump.state.getState();
+  const { ages, settings, glucose, pump, basal, calculator } = sources;
+  const { patch, patchElsewhere, awaitingOffBody, tempBasal, basalCommand } = pump.state.getState();
   const { therapy } = settings.state.getState();
   const { sensor } = glucose.state.getState();
+  const temp = tempBasal && { percent: tempBasal.percent, leftMs: timeLeftMs(ages, tempBasal.end) };
   return {
     ageMs: 0,
     simulated:
@@ -83,19 +86,12 @@ export function ownStatus(sources: StatusSources): Status {
     basalUph: basal.rateNowUph(),
     highestBasalUph: pump.highestRateUph(),
     basalUnconfirmed: basalCommand?.state === 'unconfirmed' || tempBasal?.cancel === 'unanswered',
-    tempBasal: tempBasal && { percent: tempBasal.percent, leftMs: timeLeftMs(ages, tempBasal.end) },
+    tempBasal: temp && temp.leftMs > 0 ? temp : undefined,
     reservoirU: patch?.reservoirU,
     patch: patchStatus(sources),
     oldPatchMayDeliver: Boolean(awaitingOffBody ?? patchElsewhere),
-    noInsulin:
-      noInsulin && !noInsulin.unconfirmed
-        ? {
-            cause: noInsulin.cause,
-            ageMs: ages.of(noInsulin.since).mostMs,
-            injectionsLeftMs: alerts.injectionsLeftMs(),
-          }
-        : undefined,
-    lastDose: doseStatus(pump),
+    noInsulin: noInsulinStatus(sources),
+    lastDose: pump.lastDose(),
     lastCarbs: calculator.lastMeal(),
   };
 }

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { deviceSchema, glucoseSchema } from '../records';
+import { deviceSchema, glucoseSchema, idSchema } from '../records';
 import { HOUR_MS, MINUTE_MS, type Age } from '../time';
 
 const STALE_AFTER_MS = 15 * MINUTE_MS;
@@ -81,6 +81,7 @@ export const statusSchema = z.object({
     .optional(),
   lastDose: z
     .object({
+      id: idSchema,
       kind: z.enum(['bolus', 'injection']),
       /** A running bolus has its full amount. */
       units: amount,
@@ -137,4 +138,9 @@ export function isOld(fact: { ageMs: number }): boolean {
 /** The red badge: 15 minutes after the reading, or after the status if there is no sensor (A10). */
 export function isStatusStale(status: Status): boolean {
   return isOld((status.hasSensor && status.glucose) || status);
+}
+
+/** The dosing phone has been quiet for so long, or may have been, that any figure could have changed. */
+export function isLastKnown(status: Status): boolean {
+  return isOld(status) || status.ageUnsure === true;
 }
