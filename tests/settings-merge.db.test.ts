@@ -57,8 +57,68 @@ async function twoPhones() {
   };
   a.settings.saveTherapy(EXAMPLE_THERAPY);
   await syncAll(a, b);
-  return { a, b, request, syncAll, nextTime: () => new Date((nowMs += 1000)).toISOString() };
+  return {
+    a,
+    b,
+    client,
+    request,
+    syncAll,
+    nextTime: () => new Date((nowMs += 1000)).toISOString(),
+  };
 }
+
+describe('C15: carb ratios by time of day', () => {
+  const breakfast = { startMinute: 360, endMinute: 600, carbRatio: 7.5 };
+
+  it('S10: they reach a phone that has meanwhile saved another field, and are announced', async () => {
+    const { a, b, syncAll } = await twoPhones();
+    a.settings.saveTherapy({
+      ...EXAMPLE_THERAPY,
+      carbRatioByTime: [{ ...breakfast, carbRatio: '7.5' }],
+    });
+    b.save('carbRatio', '12');
+    await syncAll(a, b, a);
+    for (const phone of [a, b]) {
+      expect(phone.values()).toMatchObject({ carbRatio: 12, carbRatioByTime: [breakfast] });
+      expect(phone.settings.unsent()).toBeUndefined();
+    }
+    expect(b.settings.state.getState().changedElsewhere).toEqual([
+      'Carb ratio by time of day changed from none to 7.5 g/U at 06:00–10:00.',
+    ]);
+  });
+
+  it('a body without them, or with the same, leaves them, and an empty list clears them', async () => {
+    const { request } = await twoPhones();
+    const seven = { ...(await request('GET')), updatedAt: undefined, fieldsUpdatedAt: undefined };
+    const { fieldsUpdatedAt } = await request('PUT', { carbRatioByTime: [breakfast] });
+    for (const carbRatioByTime of [undefined, null, [breakfast]]) {
+      await request('PUT', { ...seven, carbRatioByTime });
+      expect(await request('GET')).toMatchObject({ carbRatioByTime: [breakfast], fieldsUpdatedAt });
+    }
+    await request('PUT', { carbRatioByTime: [] });
+    expect(await request('GET')).toMatchObject({ carbRatio: 10, carbRatioByTime: [] });
+  });
+
+  it('refuses an overlap by name, and stretches that have no other settings', async () => {
+    const { client } = await twoPhones();
+    const night = { startMinute: 1320, endMinute: 390, carbRatio: 15 };
+    expect(
+      await client.send('PUT', '/settings', { carbRatioByTime: [breakfast, night] }),
+    ).toMatchObject({
+      status: 400,
+      body: { error: expect.stringContaining('22:00–06:30 overlaps 06:00–10:00.') },
+    });
+    for (const [role, status] of [
+      ['patient', 400],
+      ['caregiver', 403],
+    ] as const) {
+      const other = await register(server.url, role);
+      expect(await other.send('PUT', '/settings', { carbRatioByTime: [breakfast] })).toMatchObject({
+        status,
+      });
+    }
+  });
+});
 
 describe('S10: settings on two phones', () => {
   it('keeps a new carb ratio when a phone that has not synced saves its low target', async () => {

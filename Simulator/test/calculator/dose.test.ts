@@ -88,6 +88,38 @@ describe('the dose', () => {
   });
 });
 
+describe('the confirmations', () => {
+  test('C5: the first, however often it is tapped, leads only to the second', async () => {
+    const bench = await paired();
+    const draft = fill(bench.calculator.openDraft(), { carbs: '3', dose: '0.5' });
+    expect(await draft.confirm(1)).toEqual(refusal('Review the dose first.'));
+    value(draft.review());
+    expect(await draft.confirm(2)).toEqual(refusal('Review the dose first.'));
+    const taps = await Promise.all([draft.confirm(1), draft.confirm(1)]);
+    expect([taps.map(value), bench.stored('bolus')]).toEqual([[undefined, undefined], []]);
+    expect(draft.view().confirming).toMatchObject({ confirmation: 2, review: { doseU: 0.5 } });
+    const sent = await Promise.all([draft.confirm(2), draft.confirm(2)]);
+    await bench.wait(MINUTE_MS);
+    expect([sent.map(value), bench.givenU]).toEqual([[bench.last.id, bench.last.id], 0.5]);
+  });
+
+  test('C5, C7: changing the dose starts again, and a refusal brings the form back', async () => {
+    const bench = await paired();
+    const draft = fill(bench.calculator.openDraft(), { carbs: '10', dose: '2' });
+    value(draft.review());
+    await draft.confirm(1);
+    draft.edit();
+    expect((await draft.confirm(2)).ok).toBe(false);
+    value(fill(draft, { dose: '1' }).review());
+    expect(draft.view().confirming?.confirmation).toBe(1);
+    await bench.wait(6 * MINUTE_MS);
+    expect(await draft.confirm(1)).toEqual(outdated('The calculation is over 5 minutes old.'));
+    expect([draft.view().confirming, bench.count('bolus')]).toEqual([undefined, 0]);
+    value(draft.review());
+    expect(value(await draft.confirm(1))).toBe(bench.last.id);
+  });
+});
+
 describe('the form', () => {
   test('C9: a filled-in dose follows the suggestion until a key is pressed in it', async () => {
     const bench = await paired();
@@ -144,7 +176,9 @@ describe('the form', () => {
     expect(following!.view().texts).toEqual({ carbs: '60', glucose: '', dose: '6.00' });
     expect(typed!.view().texts.dose).toBe('6.5');
     expect(kinds(typed!.view())).toEqual(['noCorrection', 'typedGlucoseCleared']);
-    expect(kinds(fill(typed!, { glucose: '200' }).view())).toEqual([]);
+    typed!.type('glucose', '200');
+    await bench.wait(500);
+    expect(kinds(typed!.view())).toEqual([]);
   });
 
   test('C7: a typed glucose that expires during the review sends nothing', async () => {

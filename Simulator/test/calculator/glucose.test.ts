@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@companion/core';
 import { describe, expect, test } from 'vitest';
-import { fill, kinds, paired, said, wearing } from './support';
+import { fill, kinds, outdated, paired, said, value, wearing } from './support';
 
 describe('the reading that is used', () => {
   test('C6: glucose is prefilled from a reading of at most 15 minutes', async () => {
@@ -12,7 +12,7 @@ describe('the reading that is used', () => {
     await bench.wait(15 * MINUTE_MS);
     expect(bench.propose()).toMatchObject({
       glucoseMgdl: 230,
-      glucoseAgeMs: 15 * MINUTE_MS,
+      reading: { ageMs: 15 * MINUTE_MS, source: 'manual' },
       prefillU: 1,
     });
     expect(bench.propose({ glucose: ' ' })).toMatchObject({
@@ -20,7 +20,7 @@ describe('the reading that is used', () => {
       prefillU: undefined,
     });
     expect(bench.propose({ glucose: '280' })).toMatchObject({
-      glucoseAgeMs: undefined,
+      reading: undefined,
       suggestedU: 2,
     });
     await bench.wait(1);
@@ -47,7 +47,7 @@ describe('the reading that is used', () => {
     await sense(480, { flag: 'calibration' });
     expect(bench.propose()).toMatchObject({
       glucoseMgdl: 230,
-      glucoseAgeMs: expect.closeTo(62_000, -4),
+      reading: { ageMs: expect.closeTo(62_000, -4) },
     });
     expect(kinds(bench.propose())).toEqual(['readingNotUsed']);
     await sense(150, { flag: 'calibration' });
@@ -68,13 +68,13 @@ describe('the reading that is used', () => {
   test('C6: the arrow comes with the reading, and a fast fall is said in words', async () => {
     const { bench, sense } = await wearing('sensor');
     await sense(90, { rateMgdlPerMin: -1.5 });
-    expect(bench.propose()).toMatchObject({ glucoseTrend: 'down', notices: [] });
+    expect(bench.propose()).toMatchObject({ reading: { trend: 'down' }, notices: [] });
     await sense(78, { rateMgdlPerMin: -3 });
     expect(bench.calculator.openDraft().view().reading?.trend).toBe('down2');
     const fall = 'Your glucose is falling fast. The suggestion is not lowered for that.';
     expect(said(bench.review('3', { carbs: '30' }).proposal)).toEqual([fall]);
     bench.rig.engine.glucose.enterManual('80');
-    expect(bench.propose()).toMatchObject({ glucoseMgdl: 80, glucoseTrend: undefined });
+    expect(bench.propose()).toMatchObject({ glucoseMgdl: 80, reading: { trend: undefined } });
     expect(said(bench.propose({ glucose: '100' }))).toEqual([fall]);
   });
 
@@ -114,6 +114,156 @@ describe('the reading that is used', () => {
     meter.send(230);
     await bench.wait(MINUTE_MS);
     expect(bench.propose()).toMatchObject({ glucoseMgdl: 230, prefillU: 1 });
+  });
+});
+
+describe('sensor and finger test', () => {
+  /** Sensor 280, finger 130, sensor 280, two minutes apart. */
+  async function inDispute() {
+    const worn = await wearing('sensor', 'meter');
+    await worn.sense(280);
+    await worn.bench.wait(2 * MINUTE_MS);
+    worn.meter.send(130);
+    await worn.bench.wait(MINUTE_MS);
+    await worn.sense(280);
+    return { ...worn, draft: worn.bench.calculator.openDraft() };
+  }
+
+  test('C6: the lower is used, both are shown, and one tap takes the other', async () => {
+    const { draft } = await inDispute();
+    const view = draft.view();
+    expect(view).toMatchObject({
+      texts: { glucose: '130', dose: '' },
+      reading: { source: 'meter', used: true },
+      offeredReadings: [{ text: '280', source: 'sensor' }],
+    });
+    expect(said(view)).toEqual([
+      'The sensor reads 280, but the meter reads 130 mg/dL. The lower is used.',
+    ]);
+    draft.followReading(view.offeredReadings[0]!.key);
+    expect(draft.view()).toMatchObject({
+      texts: { glucose: '280', dose: '2.00' },
+      offeredReadings: [{ text: '130' }],
+    });
+    expect(said(value(draft.review()).proposal)[0]).toMatch(/130.*280.*The higher is used/);
+  });
+
+  test('C6, C7: that choice follows the sensor, and ends with the next finger test', async () => {
+    const { bench, draft, sense, meter } = await inDispute();
+    draft.followReading(draft.view().offeredReadings[0]!.key);
+    await sense(281);
+    expect(value(draft.review()).proposal.glucoseMgdl).toBe(281);
+    meter.send(125);
+    await bench.wait(5000);
+    expect(await draft.confirm(1)).toEqual(outdated('Your glucose has changed.'));
+    expect(draft.view().texts).toMatchObject({ glucose: '125', dose: '' });
+  });
+
+  test.each([
+    [110, '410', 110],
+    [80, '100', 100],
+    [80, '101', 80],
+    [200, '240', 240],
+    [200, '241', 200],
+    [280, '130', 130],
+  ])('C6: sensor %d, and then %s typed on Home: %d is used', async (sensed, typed, used) => {
+    const { bench, sense } = await wearing('sensor');
+    await sense(sensed);
+    value(bench.rig.engine.glucose.enterManual(typed));
+    expect(bench.propose().glucoseMgdl).toBe(used);
+  });
+
+  test('C6, C7: a review falls when the lower reading grows too old', async () => {
+    const { bench, draft } = await inDispute();
+    await bench.wait(12 * MINUTE_MS);
+    value(fill(draft, { carbs: '10' }).review());
+    await bench.wait(2 * MINUTE_MS);
+    expect(await draft.confirm(1)).toEqual(outdated('Your glucose has changed.'));
+    expect(draft.view()).toMatchObject({ texts: { glucose: '280' }, offeredReadings: [] });
+  });
+
+  test('C6: a flagged reading disputes nothing, and is shown with its reason', async () => {
+    const { bench, sense } = await wearing('sensor');
+    await sense(110, { flag: 'calibration' });
+    value(bench.rig.engine.glucose.enterManual('230'));
+    expect([bench.propose().prefillU, kinds(bench.propose())]).toEqual([1, ['readingNotUsed']]);
+  });
+});
+
+describe('a glucose typed in the form', () => {
+  const typedReadings = ({ rig }: Awaited<ReturnType<typeof paired>>) =>
+    rig.engine.glucose.recent().filter(({ reading }) => reading.source === 'manual');
+
+  test('C6: it wins, with the reading that contradicts it in view', async () => {
+    const { bench, sense } = await wearing('sensor');
+    await sense(110);
+    const proposal = bench.propose({ glucose: '410' });
+    expect([proposal.prefillU, said(proposal)]).toEqual([
+      4.6,
+      ['The sensor reads 110, but you typed 410 mg/dL. The higher is used.'],
+    ]);
+  });
+
+  test.each(['saved', 'sent'])(
+    'C6: once %s, a 45 is a reading that sounds for the caregiver only',
+    async (how) => {
+      const { bench, sense } = await wearing('sensor');
+      bench.rig.network.setOnline(true);
+      const caregiver = bench.rig.addCaregiver();
+      await sense(110);
+      const draft = fill(bench.calculator.openDraft(), { carbs: '15', glucose: '45', dose: '0.1' });
+      // The sensor may well read again before the patient has finished.
+      await sense(110);
+      value(draft.review());
+      expect(typedReadings(bench)).toEqual([]);
+      for (const step of [1, 2, 2] as const)
+        value(how === 'saved' ? draft.saveCarbs() : await draft.confirm(step));
+      await bench.wait(10_000);
+      expect(typedReadings(bench)).toMatchObject([{ reading: { valueMgdl: 45 } }]);
+      expect(bench.rig.engine.glucose.latest()?.reading.valueMgdl).toBe(45);
+      expect([bench.rig.speaker.isSirenOn(), caregiver.speaker.isSirenOn()]).toEqual([false, true]);
+    },
+  );
+
+  test('C6: one that cannot be read stops the save, and a refused bolus keeps none', async () => {
+    const bench = await paired();
+    const draft = fill(bench.calculator.openDraft(), { carbs: '15', glucose: '4' });
+    expect(draft.saveCarbs()).toEqual({ ok: false, errors: { glucose: 'Enter 20 to 600 mg/dL.' } });
+    value(fill(draft, { glucose: '140' }).review());
+    bench.outOfRange(true);
+    await bench.wait(100);
+    expect((await draft.confirm(1)).ok).toBe(false);
+    expect([typedReadings(bench), bench.stored('carb'), draft.view().texts.glucose]).toEqual([
+      [],
+      [],
+      '140',
+    ]);
+  });
+
+  test('C8: typing 230 shows no low on the way, and fills in no dose at 23', async () => {
+    const bench = await paired();
+    const draft = fill(bench.calculator.openDraft(), { carbs: '10' });
+    const seen = [];
+    for (const text of ['2', '23', '230']) {
+      draft.type('glucose', text);
+      await bench.wait(400);
+      seen.push([kinds(draft.view()).includes('lowGlucose'), draft.view().texts.dose]);
+    }
+    expect(seen).toEqual([
+      [false, ''],
+      [false, ''],
+      [false, '2.00'],
+    ]);
+    draft.type('glucose', '23');
+    await bench.wait(500);
+    expect(kinds(draft.view())).toEqual(['lowGlucose']);
+  });
+
+  test('C8: a low reading does not wait for a pause in typing', async () => {
+    const bench = await paired();
+    const draft = fill(bench.calculator.openDraft(), { glucose: '15' });
+    bench.rig.engine.glucose.enterManual('50');
+    expect(kinds(draft.view())).toEqual(['lowGlucose']);
   });
 });
 
@@ -163,6 +313,8 @@ describe('a low', () => {
     const draft = fill(bench.calculator.openDraft(), { carbs: '999' });
     expect(draft.view()).toMatchObject({ proposal: undefined, texts: { glucose: '55', dose: '' } });
     expect(kinds(draft.view())).toEqual(['lowGlucose']);
-    expect(kinds(fill(draft, { glucose: '1' }).view())).toEqual(['lowGlucose']);
+    draft.type('glucose', '1');
+    await bench.wait(500);
+    expect(kinds(draft.view())).toEqual(['lowGlucose']);
   });
 });

@@ -4,21 +4,23 @@ import { advertisementOf, createRig, EXAMPLE_THERAPY } from '../../src/testing';
 import { outdated, paired, refusal, value, wearing } from './support';
 
 describe('at send', () => {
-  test('C7: a review lasts 5 minutes, on whichever clock shows more', async () => {
-    const bench = await paired();
-    const [first, second] = [
-      bench.review('1', { carbs: '10' }),
-      bench.review('1', { carbs: '10' }),
-    ];
-    await bench.wait(5 * MINUTE_MS);
-    bench.rig.time.phone.skewMs = 1;
-    expect(bench.calculator.send(first, 1)).toEqual(
-      outdated('The calculation is over 5 minutes old.'),
-    );
-    bench.rig.time.phone.skewMs = -HOUR_MS;
-    expect(bench.calculator.send(first, 1).ok).toBe(false);
-    expect(bench.calculator.send(second, 1).ok).toBe(true);
-  });
+  test.each([HOUR_MS, -HOUR_MS])(
+    'C7, T1: a review lasts 5 minutes, with the clock set by %d ms',
+    async (skewMs) => {
+      const bench = await paired();
+      const first = bench.review('1', { carbs: '10' });
+      await bench.wait(1);
+      const second = bench.review('1', { carbs: '10' });
+      await bench.wait(5 * MINUTE_MS);
+      bench.rig.time.phone.skewMs = skewMs;
+      expect(bench.calculator.send(first, 1)).toEqual(
+        outdated('The calculation is over 5 minutes old.'),
+      );
+      value(bench.calculator.send(second, 1));
+      await bench.wait(MINUTE_MS);
+      expect(bench.givenU).toBe(1);
+    },
+  );
 
   test('C7: decay alone does not send the patient back', async () => {
     const bench = await paired();

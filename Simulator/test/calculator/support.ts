@@ -13,6 +13,12 @@ export const said = ({ notices }: { notices: BolusNotice[] }) =>
 export const outdated = (reason: string) =>
   refusal(`${reason} Nothing was sent, so check the dose again.`);
 
+export const stretch = (fromHour: number, toHour: number, carbRatio = '7.5') => ({
+  startMinute: fromHour * 60,
+  endMinute: toHour * 60,
+  carbRatio,
+});
+
 export function fill(draft: BolusDraft, texts: Partial<Record<BolusField, string>>) {
   for (const [field, text] of Object.entries(texts)) draft.type(field as BolusField, text);
   return draft;

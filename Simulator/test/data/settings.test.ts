@@ -4,11 +4,13 @@ import {
   createUnlock,
   DAY_MS,
   HOUR_MS,
+  listChanges,
   mergeSettings,
   toIso,
 } from '@companion/core';
 import { createDice, EXAMPLE_THERAPY, PATIENT } from '@companion/simulator/testing';
 import { describe, expect, it, vi } from 'vitest';
+import { stretch } from '../calculator/support';
 import { carb, createPhone, NOW } from './kit';
 
 const THERAPY = {
@@ -20,6 +22,8 @@ const THERAPY = {
   maxBolus: 10,
   maxBasal: 3,
 };
+
+const BREAKFAST = stretch(6, 10);
 
 function setUp(rateUph = 0) {
   const phone = createPhone();
@@ -113,6 +117,17 @@ describe('settings', () => {
     expect(settings.saveTherapy({ ...EXAMPLE_THERAPY, maxBasal: '1.5' }).ok).toBe(true);
   });
 
+  it('B3: puts back a lower one from elsewhere, and History ends on the maximum that holds', () => {
+    const { phone, settings } = setUpSynced(2.5);
+    const lower = { ...THERAPY, maxBasal: 1, glucoseUnit: 'mg/dL', updatedAt: toIso(NOW) } as const;
+    settings.merge(lower);
+    settings.merge(lower);
+    expect(settings.unsent()).toMatchObject({ maxBasal: 3 });
+    expect(phone.open().between(['therapyChange'], 0, Infinity)).toMatchObject([
+      { data: { before: { maxBasal: 1 }, after: { maxBasal: 3 } } },
+    ]);
+  });
+
   it('shows a failed save, and keeps dosing by what is stored', () => {
     const { phone, settings } = setUpSynced();
     phone.disk.writesLeft = 0;
@@ -194,6 +209,52 @@ describe('settings', () => {
   });
 });
 
+describe('C15: carb ratios by time of day', () => {
+  it.each([
+    [[BREAKFAST, stretch(9.5, 12)], { stretch1: '09:30–12:00 overlaps 06:00–10:00.' }],
+    [[BREAKFAST, stretch(22, 6.5)], { stretch1: '22:00–06:30 overlaps 06:00–10:00.' }],
+    [[BREAKFAST, stretch(5, 11)], { stretch1: '05:00–11:00 overlaps 06:00–10:00.' }],
+    [[stretch(6, 6)], { stretch0: 'Choose an end that differs from the start.' }],
+    [[stretch(6.25, 7)], { stretch0: 'Use whole half hours.' }],
+    [
+      [stretch(6, 7, '1'), stretch(7, 8, '')],
+      { stretch0: 'Enter 2 to 150 g/U.', stretch1: 'Enter a number.' },
+    ],
+    [
+      [1, 2, 3, 4, 5].map((hour) => stretch(hour, hour + 1)),
+      { form: 'Set at most 4 times of day.' },
+    ],
+  ])('refuses %j', (carbRatioByTime, errors) => {
+    const form = { ...EXAMPLE_THERAPY, carbRatioByTime };
+    expect(setUp().settings.saveTherapy(form)).toEqual({ ok: false, errors });
+  });
+
+  it('keeps them across other edits, and describes setting and clearing them for History', async () => {
+    const { phone, settings, open } = setUpSynced();
+    const edits = [
+      { carbRatioByTime: [BREAKFAST, stretch(22, 6, '15')] },
+      {},
+      { carbRatioByTime: [] },
+    ];
+    const counts = [];
+    for (const edit of edits) {
+      settings.saveTherapy({ ...EXAMPLE_THERAPY, ...edit });
+      counts.push(open().state.getState().therapy?.carbRatioByTime?.length);
+      await phone.time.advance(1000);
+    }
+    expect(counts).toEqual([2, 2, 0]);
+    const both = '7.5 g/U at 06:00–10:00, 15 g/U at 22:00–06:00';
+    const changes = phone.open().between(['therapyChange'], 0, Infinity);
+    expect(
+      changes.flatMap(({ data }) => listChanges(data.before!, data.after!, 'mg/dL')),
+    ).toMatchObject([
+      { label: 'Carb ratio by time of day', from: 'none', to: both },
+      { from: both, to: 'none' },
+    ]);
+    expect(changes[0]?.data.before).toEqual({ carbRatioByTime: [] });
+  });
+});
+
 describe('D14: the screen lock', () => {
   function setUpLocked(answer: 'unlocked' | 'refused' | 'unavailable') {
     const phone = createPhone();
@@ -217,12 +278,14 @@ describe('D14: the screen lock', () => {
     expect(settings.state.getState().therapy).toEqual(therapy);
   });
 
-  it('is not asked for a form that is wrong or unchanged', async () => {
+  it('is asked only for a form that is right and changes something', async () => {
     const { ask, settings } = setUpLocked('unlocked');
     await settings.unlockAndSaveTherapy({ ...EXAMPLE_THERAPY, carbRatio: '1' });
     await settings.unlockAndSaveTherapy(EXAMPLE_THERAPY);
     await settings.unlockAndSaveTherapy(EXAMPLE_THERAPY);
     expect(ask).toHaveBeenCalledOnce();
+    await settings.unlockAndSaveTherapy({ ...EXAMPLE_THERAPY, carbRatioByTime: [BREAKFAST] });
+    expect(ask).toHaveBeenCalledTimes(2);
   });
 });
 

@@ -134,7 +134,7 @@ export function createSettings(options: SettingsOptions): Settings {
     if (!checked.ok) return checked;
     const was = state.getState().therapy;
     if (!save(checked.value)) return notSaved(NOT_SAVED);
-    recordChange(was, checked.value);
+    recordChange(was && { carbRatioByTime: [], ...was }, checked.value);
     return checked;
   }
 

@@ -139,7 +139,9 @@ export function createDraft(options: DraftOptions): BolusDraft {
     keepTypedGlucose(form);
     if (parsed.value.glucoseMgdl !== undefined) followReading();
     const saved = meals.save(carbsG, form.mealId);
-    return saved.ok ? saved : { ok: false, errors: { form: saved.message } };
+    if (!saved.ok) return { ok: false, errors: { form: saved.message } };
+    state.setState({ takenMealId: saved.value });
+    return saved;
   };
 
   const edit = (): void => state.setState({ confirming: undefined });

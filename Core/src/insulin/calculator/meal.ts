@@ -71,11 +71,13 @@ export function createMeals(options: MealsOptions): Meals {
   function stampAnew(record: Stored): Stamped[] {
     if (record.type !== 'carb') return [];
     const [id, takenMs] = [record.id, recordMs(record)];
-    if (stamped.some((known) => known.id === id && known.takenMs === takenMs)) return [];
+    const known = stamped.find((one) => one.id === id);
+    if (known?.takenMs === takenMs) return [];
     // A meal may be logged a few minutes ahead. Of one dated later still, the age is unknown.
     const aheadMs = LIMITS.clockToleranceMs;
     const ageMs = ageOnArrival(clock, takenMs - aheadMs, Infinity) - aheadMs;
-    return ageMs < DAY_MS ? [{ id, takenMs, taken: ages.stamp(Math.max(0, ageMs)) }] : [];
+    if (ageMs >= DAY_MS && !known) return [];
+    return [{ id, takenMs, taken: ages.stamp(Math.min(Math.max(0, ageMs), DAY_MS)) }];
   }
 
   function note(changed: Stored[]): void {
