@@ -49,7 +49,7 @@ test('calm: the dose is the largest thing, with its sum in view, through to Canc
 
   await button(page, 'Review bolus').click();
   await expect(button(page, /^Deliver /)).toBeEnabled();
-  await expect(byId(page, 'bolus-inputs')).toContainText(/195 mg.dLRising\d min ago/);
+  await expect(byId(page, 'bolus-inputs')).toContainText(/195 mg.dLRisingSensor, \d min ago/);
   await inspect(page, 'calm-2-confirm');
 
   await button(page, /^Deliver /).click();

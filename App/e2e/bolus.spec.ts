@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@companion/core';
+import { HOUR_MS, MINUTE_MS, toIso, type SyncRecord } from '@companion/core';
 import type { Locator, Page } from '@playwright/test';
 import {
   activateProgram,
@@ -87,7 +87,7 @@ test('a newcomer goes from registration to a delivered bolus', async ({ page }) 
 
   await enterBolus(page, { carbs: '10' });
   await expect(field(page, 'Glucose (mg/dL)')).toHaveValue('120');
-  await expect(text(page, 'Read just now')).toBeVisible();
+  await expect(text(page, 'Sensor, just now')).toBeVisible();
   await expect(field(page, 'Dose')).toHaveValue('1.00');
   await expectAccessible(page, 'Bolus');
   await button(page, 'Review bolus').click();
@@ -249,7 +249,7 @@ test('C7, C8: a low during the review sends nothing, fills in no dose and asks t
     await field(page, 'Glucose (mg/dL)').fill('330');
     await expect(dose).toHaveValue('4.50');
     await screenshots(page, 'bolus-typed-over');
-    await button(page, /^Use the reading: 205/).click();
+    await button(page, /^Use 205 .sensor/).click();
     await expect(dose).toHaveValue('2.00');
   });
 
@@ -273,12 +273,48 @@ test('C7, C8: a low during the review sends nothing, fills in no dose and asks t
   expect(await readLedger(page)).toEqual({ bolusU: 0, commands: 0 });
 });
 
-test('on a 90-day account, a meal after an injection is suggested, delivered and on the ledger', async ({
+test('C6, C13, C15: on a 90-day account, breakfast goes from the log to the ledger, with the clock set in between', async ({
   page,
 }) => {
-  await seedPatient(page, { days: 90, pauseSensor: true, fast: true });
+  const patient = await seedPatient(page, {
+    days: 90,
+    devices: ['patch', 'sensor', 'meter'],
+    pauseSensor: true,
+    fast: true,
+  });
   for (const tab of ['Trends', 'History', 'Home'] as const) await openTab(page, tab);
-  await sendReading(page, 230);
+  // The seeded patch keeps UTC, and breakfast is whenever this runs.
+  const [from, until] = [-1, 2].map(
+    (hours) => `${toIso(Date.now() + hours * HOUR_MS).slice(11, 13)}:00`,
+  );
+
+  await test.step('the ratio is set, and an overlap is refused by name', async () => {
+    await openSettings(page, 'Therapy');
+    for (const ratio of ['7,5', '12']) {
+      await button(page, 'Add a ratio for a time of day').click();
+      await button(page, from!).click();
+      await button(page, until!).click();
+      await field(page, `Carb ratio for ${from}–${until}`).last().fill(ratio);
+    }
+    await button(page, 'Save settings').click();
+    await expectInView(text(page, `${from}–${until} overlaps ${from}–${until}.`).last());
+    await inspect(page, 'breakfast-1-settings');
+    await button(page, /^Remove the ratio/)
+      .last()
+      .click();
+    await button(page, 'Save settings').click();
+    await expect(text(page, `from none to 7.5 g/U at ${from}–${until}.`)).toBeVisible();
+    await button(page, 'Save changes').click();
+    await openTab(page, 'History');
+    await expect(text(page, /Carb ratio by time of day.*7\.5 g.U/)).toBeVisible();
+    await openTab(page, 'Home');
+  });
+
+  await sendReading(page, 190, 'meter');
+  await sendReading(page, 245);
+  await button(page, 'Log').click();
+  await field(page, 'Carbs').fill('73,5');
+  await button(page, 'Save carbs').click();
   const injectedMs = Date.now() - HOUR_MS;
   await button(page, 'Log').click();
   await page.getByRole('radio', { name: 'Injection' }).click();
@@ -287,18 +323,44 @@ test('on a 90-day account, a meal after an injection is suggested, delivered and
   await button(page, 'Review injection').click();
   await button(page, 'Save 4.00 U').click();
 
-  await enterBolus(page, { carbs: '90' });
+  await enterBolus(page);
+  await expectInView(button(page, 'Use 73.5 g'), button(page, /^Use 245 .sensor/));
+  await inspect(page, 'breakfast-2-offered');
+  await button(page, 'Use 73.5 g').click();
+  await expect(page.getByTestId('notice-readingsDisagree')).toHaveText(
+    'The sensor reads 245, but the meter reads 190 mg/dL. The lower is used.',
+  );
+  await expect(page.getByTestId('bolus-calculation')).toContainText(`7.5 g/U, ${from}–${until}`);
+  await expectInView(field(page, 'Dose'));
+  await screenshots(page, 'breakfast-3-taken');
   await expect(page.getByTestId('last-dose').last()).toContainText(/U.*ago/);
   const printed = await page.getByTestId('bolus-calculation').innerText();
   const [carbsU, correctionU, bolusesU, injectedU] = printed.match(/\d+\.\d\d(?= U)/g)!.map(Number);
-  expect([carbsU, correctionU, injectedU]).toEqual([9, 1, expect.closeTo(3, 1)]);
+  expect([carbsU, correctionU, injectedU]).toEqual([9.8, 0.2, expect.closeTo(3, 1)]);
   const sumU = carbsU! + correctionU! - bolusesU! - injectedU!;
   await button(page, 'Review bolus').click();
   const doseU = Number(await page.getByTestId('final-dose').innerText());
   expect(Math.abs(doseU - sumU)).toBeLessThan(0.06);
+  await screenshots(page, 'breakfast-4-confirm');
+  await page.clock.setSystemTime(Date.now() - 5 * HOUR_MS);
   await button(page, `Deliver ${doseU.toFixed(2)} U`).click();
   await expect(bolusState(page)).toHaveText('Delivered', { timeout: 40_000 });
   expect(await readLedger(page)).toEqual({ bolusU: doseU, commands: 1 });
+
+  const onServer = async () => {
+    const path = `/patients/${patient.id}/history?from=${toIso(Date.now() - 6 * HOUR_MS)}`;
+    const { records } = await patient.send<{ records: SyncRecord[] }>('GET', path);
+    return records.filter(
+      ({ data }) =>
+        ('grams' in data && data.grams === 73.5) || ('carbsG' in data && data.carbsG === 73.5),
+    );
+  };
+  await expect
+    .poll(onServer)
+    .toMatchObject([
+      { type: 'carb' },
+      { data: { deliveredU: doseU, glucoseMgdl: 190, calculation: { carbRatio: 7.5 } } },
+    ]);
 });
 
 test('a meal bolus takes three taps from Home, and a second helping is saved alone', async ({

@@ -27,11 +27,22 @@ const TYPED = ['1', '2', '30', '45', '50', '120', '0,5', '310', '', 'x', 'someon
 const ENDS_THE_WALK = 'Sign out?';
 /** The walk takes one of these when it has stayed long in one place. */
 const WAYS_OUT = /^(Back|Close|Discard|Home|Trends|History)$/;
+/** Left to chance, a walk confirms no bolus. While it heads for one it takes the first that shows. */
+const TO_A_BOLUS = [
+  /^(Yes, deliver|Deliver|Review bolus|Done|Acknowledge|Dismiss)/,
+  /^(Pair a patch|Replace patch|Find devices)$|patch SIM-.*Pair$/is,
+  /^(Discard|Keep editing|Close|Back)$/,
+  /^Bolus$/,
+  /^Home$/,
+];
+const STEPS_PER_BOLUS = 50;
 const CRASHED = /could not be shown/;
 
 interface Control {
   name: string;
   isField: boolean;
+  /** A field that is empty or wrong, or a choice that has not been made. */
+  needsInput: boolean;
 }
 
 declare const window: Window & {
@@ -71,8 +82,13 @@ async function look() {
     hasDisabled: all.length > window.controls.length,
     place: nameOf(layer ?? usable('[role=heading]')[0]),
     text: document.body.innerText,
+    showsProgress: usable('[data-testid=bolus-progress]').length > 0,
     controls: window.controls.map((element) => ({
       name: nameOf(element),
+      needsInput:
+        element instanceof HTMLInputElement
+          ? element.value === '' || element.ariaInvalid === 'true'
+          : element.matches('[role=radiogroup]:not(:has([aria-checked=true])) *'),
       isField: element.matches(
         'input:is([type=text], [type=email], [type=password], :not([type]))',
       ),
@@ -94,12 +110,26 @@ async function centreOf(index: number) {
   return centre;
 }
 
+function nextToABolus(place: string, controls: Control[]) {
+  const unfilled = controls.find(({ needsInput }) => place === 'Bolus' && needsInput);
+  const named = TO_A_BOLUS.flatMap((way) => controls.filter(({ name }) => way.test(name)));
+  // History has a filter of that name too.
+  return unfilled ?? named.find(({ name }) => name !== 'Bolus' || place === 'Home');
+}
+
+/** What the bolus form accepts in that field. */
+function sensibleText({ name }: Control, step: number) {
+  if (name.startsWith('Glucose')) return name.includes('mmol') ? '6,1' : '110';
+  return name === 'Dose' ? '.1' : `${1 + (step % 9)}`;
+}
+
 async function walk(page: Page, role: keyof typeof PLACES, errors: string[]) {
   const dice = createDice(SEED);
   const uses = new Map<string, number>();
   const places = new Set<string>();
   const trail: string[] = [];
   let stay = 0;
+  let boluses = 0;
   page.on('console', (message) => {
     // A refused request is an answer, and the browser logs it all the same.
     const isRefusal = /responded with a status of 4\d\d/.test(message.text());
@@ -117,6 +147,7 @@ async function walk(page: Page, role: keyof typeof PLACES, errors: string[]) {
     expect(text, where).not.toMatch(CRASHED);
     expect(errors, where).toEqual([]);
     places.add(place);
+    if (seen.showsProgress && /deliver U$/i.test(trail.at(-1) ?? '')) boluses += 1;
 
     // Rows that differ only in their figures count as one, and the less used one is likelier.
     const keyOf = ({ name }: Control) => `${place}: ${name.replace(/[\d\s]+/g, ' ').slice(0, 24)}`;
@@ -127,7 +158,11 @@ async function walk(page: Page, role: keyof typeof PLACES, errors: string[]) {
     expect(allowed, where).not.toEqual([]);
     stay = place === trail.at(-1)?.split(': ')[0] ? stay + 1 : 0;
     const exits = allowed.filter(({ name }) => WAYS_OUT.test(name));
-    const choices = stay > dice.int(3, 12) && exits.length > 0 ? exits : allowed;
+    const wantsBolus =
+      step < STEPS / 2 ? boluses <= (2.2 * step) / STEPS_PER_BOLUS : step % STEPS_PER_BOLUS < 10;
+    const aim = role === 'patient' && wantsBolus && dice.chance(90) && nextToABolus(place, allowed);
+    const free = stay > dice.int(3, 12) && exits.length > 0 ? exits : allowed;
+    const choices = aim ? [aim] : free;
     const keys = [...new Set(choices.map(keyOf))];
     const drawn = keys.map(() => dice.pick(keys));
     const [key] = drawn.sort((a, b) => (uses.get(a) ?? 0) - (uses.get(b) ?? 0));
@@ -139,11 +174,12 @@ async function walk(page: Page, role: keyof typeof PLACES, errors: string[]) {
     await page.mouse.click(x, y);
     if (!control.isField) continue;
     await page.keyboard.press('ControlOrMeta+A');
-    await page.keyboard.insertText(dice.pick(TYPED));
+    await page.keyboard.insertText(aim ? sensibleText(control, step) : dice.pick(TYPED));
   }
   if (STEPS >= LONG_WALK) console.log(role, [...places].sort().join(', '));
   expect([...places]).toEqual(expect.arrayContaining(STEPS >= LONG_WALK ? PLACES[role] : ['Home']));
   expect(places.size).toBeGreaterThan(3);
+  return boluses;
 }
 
 test.setTimeout(60_000 + STEPS * 1000);
@@ -155,7 +191,9 @@ test('a patient with 90 days of history meets no fault on a random walk', async 
   await page.addInitScript(countCommits);
   const patient = await seedPatient(page, { days: 90, fast: true });
   await seedShare(patient, await seedAccount(newUser('caregiver')));
-  await walk(page, 'patient', pageErrors);
+  const boluses = await walk(page, 'patient', pageErrors);
+  console.log(`Boluses confirmed in ${STEPS} steps: ${boluses}`);
+  expect(boluses).toBeGreaterThanOrEqual(Math.floor(STEPS / STEPS_PER_BOLUS));
 });
 
 test('their caregiver meets none either', async ({ page, newPhone, pageErrors }) => {
