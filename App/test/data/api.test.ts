@@ -2,12 +2,13 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 import { inspect } from 'node:util';
+import { SERVER_TIME_HEADER } from '@companion/core';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { createApi } from '@/services/api.service';
 import { createBackend } from '@/services/backend.service';
 
 /** Replies that the real server never gives, or not on demand. The rest is tested against it. */
-type Reply = [status: number, body: unknown] | 'drop';
+type Reply = [status: number, body: unknown, headers?: Record<string, string>] | 'drop';
 interface Call {
   path: string;
   bearer?: string;
@@ -35,7 +36,7 @@ const server = createServer(async (request, response) => {
   const body = (await json(request).catch(() => ({}))) as Call['body'];
   const reply = await handle({ path: request.url!, bearer: request.headers.authorization, body });
   if (reply === 'drop') return void response.destroy();
-  response.writeHead(reply[0]);
+  response.writeHead(reply[0], reply[2]);
   response.end(typeof reply[1] === 'string' ? reply[1] : JSON.stringify(reply[1]));
 });
 beforeAll(() => new Promise<void>((resolve) => server.listen(0, '127.0.0.1', resolve)));
@@ -170,12 +171,18 @@ it('S8: keeps tokens and passwords out of its errors', async () => {
   expect(outcomes).not.toMatch(/secret-password|a-old/);
 });
 
-it('C4: passes on the server’s time', async () => {
-  const { backend } = await setUp();
+it('T3: takes the server’s time from its own header, and never from a Date', async () => {
+  const { backend, script } = await setUp();
   const heard = vi.fn();
   backend.onServerTime(heard);
-  const beforeMs = Date.now();
   await backend.getSettings();
-  expect(heard.mock.calls[0]![0]).toBeGreaterThanOrEqual(beforeMs - 60_000);
-  expect(heard.mock.calls[0]![0]).toBeLessThanOrEqual(Date.now());
+  script['/settings'] = () => [200, SETTINGS, { [SERVER_TIME_HEADER]: '1234' }];
+  await backend.getSettings();
+  expect(heard.mock.calls).toEqual([[1234, expect.any(Number)]]);
+});
+
+it('S12: does not take a captive portal’s answer for a deleted account', async () => {
+  const { backend, script } = await setUp();
+  script['/auth/deleted'] = () => [200, '<h1>Welcome</h1>'];
+  expect(await failureOf(backend.isDeleted('a'))).toBe('unreachable');
 });

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import {
   claimSchema,
   isNewerClaim,
+  isSimulatedSerial,
   newId,
   recordMs,
   type Claim,
@@ -24,11 +25,11 @@ export interface DosingPhone {
 
 /** The record id of each device that is paired with this phone. */
 const ownDevicesSchema = z.partialRecord(z.enum(['patch', 'sensor', 'meter']), z.string());
-type OwnDevices = Partial<Record<DeviceKind, string>>;
+type OwnDevices = z.infer<typeof ownDevicesSchema>;
 
 export interface DosingPhoneCore extends DosingPhone {
   /** Claims the role if the patch or the sensor is new. */
-  noteDevices(devices: OwnDevices): void;
+  noteDevices(devices: Partial<Record<DeviceKind, { deviceId: string; serial: string }>>): void;
   /** Claims the role if no phone has it. */
   noteReading(): void;
   /** The claim that the server holds. An older one than this phone knows of is ignored. */
@@ -89,12 +90,12 @@ export function openDosingPhone(options: DosingPhoneOptions): DosingPhoneCore {
   const pairings = (): Stored<'device'>[] =>
     records.all('device').filter(({ data }) => data.kind !== 'meter');
 
-  function nextClaim(atLeast: number): Claim {
+  function nextNumber(atLeast: number): number {
     const { installationId, claim } = saved;
     const known = claim?.number ?? BY_READING;
     // The holder keeps its number, so that a spare phone which was long offline can still pass it.
-    if (claim?.installationId === installationId && known > BY_READING) return claim;
-    return { installationId, number: Math.max(known + 1, atLeast) };
+    if (claim?.installationId === installationId && known > BY_READING) return known;
+    return Math.max(known + 1, atLeast);
   }
 
   function holdsNewestDevice(devices: OwnDevices): boolean {
@@ -109,19 +110,31 @@ export function openDosingPhone(options: DosingPhoneOptions): DosingPhoneCore {
    * Phones that have just upgraded may know of no claim at all. Their claims count the account's
    * pairings, so that the phone which knows of the later pairing wins.
    */
-  function claimWith(devices: OwnDevices): Claim | undefined {
-    const { devices: before, claim } = saved;
-    if (!before) return holdsNewestDevice(devices) ? nextClaim(pairings().length) : claim;
+  function numberClaimedBy(devices: OwnDevices): number | undefined {
+    const before = saved.devices;
+    if (!before) return holdsNewestDevice(devices) ? nextNumber(pairings().length) : undefined;
     const isNew = CLAIMING_KINDS.some((kind) => devices[kind] && devices[kind] !== before[kind]);
-    return isNew ? nextClaim(pairings().length + 1) : claim;
+    return isNew ? nextNumber(pairings().length + 1) : undefined;
+  }
+
+  function ownClaim(number: number, hasRealDevice = false): Claim {
+    const real = hasRealDevice || realAccount.state.getState();
+    return { installationId: saved.installationId, number, real };
   }
 
   return {
     state,
-    noteDevices: (devices) => update({ devices, claim: claimWith(devices) }),
+    noteDevices({ patch, sensor, meter }) {
+      const devices = { patch: patch?.deviceId, sensor: sensor?.deviceId, meter: meter?.deviceId };
+      const number = numberClaimedBy(devices);
+      // A new patch's record, which makes the account real, is not written yet.
+      const isReal = patch && !isSimulatedSerial(patch.serial);
+      update({ devices, claim: number === undefined ? saved.claim : ownClaim(number, isReal) });
+    },
     noteReading() {
-      const { installationId, claim = { installationId, number: BY_READING } } = saved;
-      update({ claim });
+      const claim = ownClaim(BY_READING);
+      // The simulator's claim counts for nothing on a real account (S9).
+      if (!saved.claim || (claim.real && !saved.claim.real)) update({ claim });
     },
     take(claim) {
       if (claim && isNewerClaim(claim, saved.claim)) update({ claim });

@@ -7,11 +7,7 @@ export function followDevices(dosingPhone: DosingPhoneCore, pump: Pump, glucose:
   function noteDevices(): void {
     const { patch } = pump.state.getState();
     const { sensor, meter } = glucose.state.getState();
-    dosingPhone.noteDevices({
-      patch: patch?.deviceId,
-      sensor: sensor?.deviceId,
-      meter: meter?.deviceId,
-    });
+    dosingPhone.noteDevices({ patch, sensor, meter });
   }
 
   noteDevices();

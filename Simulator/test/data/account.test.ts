@@ -124,7 +124,7 @@ describe('entering', () => {
   it('says so instead of starting on data of a newer release', async () => {
     const { phone, signIn, start } = setUp();
     await signIn(PATIENT);
-    phone.damage('format', () => '3');
+    phone.damage('format', () => '4');
     expect(start().state()).toEqual({ signIn: 'none', problem: expect.stringMatching(/newer/) });
   });
 });
