@@ -6,13 +6,13 @@ import type { Engine, Ports } from './types';
 export function openAccountData(
   { storage, clock, screenLock }: Omit<Ports, 'radio'>,
   user: User,
-  highestRateInForceUph?: () => number,
+  rates?: Record<'highestRateInForceUph' | 'publishedRateUph', () => number>,
 ): Pick<Engine, 'user' | 'records' | 'ages' | 'realAccount' | 'unlock' | 'settings'> {
   const records = openRecordStore({ storage, clock, userId: user.id });
   const ages = openAges(clock, records.slot('boots', bootLogSchema));
   const realAccount = watchRealAccount(records);
   const unlock = createUnlock(records, screenLock);
-  const settings = createSettings({ user, clock, records, unlock, highestRateInForceUph });
+  const settings = createSettings({ user, clock, records, unlock, ...rates });
   return { user, records, ages, realAccount, unlock, settings };
 }
 

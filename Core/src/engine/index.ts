@@ -2,4 +2,5 @@ export * from './account';
 export * from './app';
 export * from './caregiver';
 export * from './patient';
+export type { PatientStatus } from './status';
 export type * from './types';

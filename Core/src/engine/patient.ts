@@ -7,6 +7,7 @@ import type { Service, User } from '../model';
 import { joinServices, openAccountData } from './account-data';
 import { followDevices } from './follow-devices';
 import { shareChannel } from './shared-channel';
+import { createStatus } from './status';
 import type { PatientEngine, Ports, StartOptions } from './types';
 
 export function createPatientEngine(
@@ -14,10 +15,17 @@ export function createPatientEngine(
   user: User,
   options: StartOptions = {},
 ): PatientEngine {
-  const stored = openAccountData(ports, user, (): number => pump.highestRateUph());
+  const stored = openAccountData(ports, user, {
+    highestRateInForceUph: (): number => pump.highestRateUph(),
+    publishedRateUph: (): number => status.published()?.highestBasalUph ?? 0,
+  });
   const dosingPhone = openDosingPhone({ ...ports, ...stored });
   // Sync makes its first request only once the engine is whole.
-  const sender: Sender = { dosingPhone, status: () => undefined, ageOf: () => undefined };
+  const sender: Sender = {
+    dosingPhone,
+    status: () => status.toSend(),
+    ageOf: (record) => pump.ageOf(record),
+  };
   const data = { ...stored, sync: createSync({ ...ports, ...stored, ...options, sender }) };
   const shared = { ...ports, ...data, dosingPhone, channel: shareChannel(ports.channel) };
   const pump = createPump({
@@ -29,13 +37,16 @@ export function createPatientEngine(
   followDevices(dosingPhone, pump, glucose);
   const parts = { ...shared, pump, glucose };
   const alerting = createPatientAlerting(parts);
+  const calculator = createCalculator(parts);
+  const basal = createBasal(parts);
+  const status = createStatus({ ...parts, calculator, basal, alerts: alerting.alerts });
   const pairing = createPairing(parts);
   const history = createHistory(parts);
   const radio: Service = { wake: () => undefined, stop: () => ports.radio.close() };
 
   return {
     ...data,
-    ...joinServices([pump, glucose, pairing, alerting, data.sync, history, radio]),
+    ...joinServices([pump, glucose, pairing, alerting, status, data.sync, history, radio]),
     role: 'patient',
     dosingPhone,
     pump,
@@ -43,8 +54,9 @@ export function createPatientEngine(
     history,
     alerts: alerting.alerts,
     sharing: alerting.sharing,
-    calculator: createCalculator(parts),
-    basal: createBasal(parts),
+    status,
+    calculator,
+    basal,
     pairing,
     log: createLog(shared),
   };

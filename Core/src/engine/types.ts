@@ -15,6 +15,7 @@ import type { Sharing } from '../alarms/sharing';
 import type { DosingPhone, RealAccount, Unlock } from '../data';
 import type { RecordStore } from '../data/store';
 import type { Sync } from '../data/sync';
+import type { PatientStatus } from './status';
 
 export interface Ports {
   clock: Clock;
@@ -53,6 +54,7 @@ export interface Engine extends Service {
 export interface PatientEngine extends Engine {
   readonly role: 'patient';
   readonly dosingPhone: DosingPhone;
+  readonly status: PatientStatus;
   readonly glucose: Glucose;
   readonly pump: Pump;
   readonly calculator: Calculator;

@@ -1,4 +1,4 @@
-import type { Share } from '../../model';
+import type { Share, Stamp } from '../../model';
 import type { SharedPerson } from './types';
 
 const ROW_ORDER: Record<Share['state'], number> = { invited: 0, active: 1, revoked: 2, expired: 2 };
@@ -7,7 +7,12 @@ const ROW_ORDER: Record<Share['state'], number> = { invited: 0, active: 1, revok
 const newestFirst = (a: Share, b: Share): number =>
   Date.parse(b.expiresAt) - Date.parse(a.expiresAt);
 
-export function onePerPerson(shares: Share[], unconfirmed: ReadonlySet<string>): SharedPerson[] {
+/** `taken` is when the server sent these shares. */
+export function onePerPerson(
+  shares: Share[],
+  unconfirmed: ReadonlySet<string>,
+  taken: Stamp,
+): SharedPerson[] {
   const people = new Map<string, SharedPerson>();
   const sorted = [...shares].sort(
     (a, b) => ROW_ORDER[a.state] - ROW_ORDER[b.state] || newestFirst(a, b),
@@ -16,7 +21,8 @@ export function onePerPerson(shares: Share[], unconfirmed: ReadonlySet<string>):
     // Whatever else is listed for an address, access that stands is never hidden.
     if (people.has(share.inviteEmail) && share.state !== 'active') continue;
     const row = unconfirmed.has(share.id) ? { ...share, revokeUnconfirmed: true } : share;
-    people.set(share.inviteEmail, row);
+    const pause = share.pauseLeftMs ? { from: taken, lengthMs: share.pauseLeftMs } : undefined;
+    people.set(share.inviteEmail, { ...row, pause });
   }
   return [...people.values()];
 }

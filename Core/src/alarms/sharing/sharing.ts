@@ -10,6 +10,7 @@ import {
   readableItems,
   refuse,
   shareSchema,
+  type Ages,
   type Clock,
   type EndedShare,
   type Outcome,
@@ -48,35 +49,32 @@ interface SharingOptions {
   records: Pick<RecordStore, 'slot'>;
   backend: Backend;
   clock: Clock;
+  ages: Ages;
   notifier: Pick<Notifier, 'show'>;
 }
 
 const withoutReach = (shares: Share[]): Share[] =>
   shares.map((share) => ({ ...share, reachable: undefined, pauseLeftMs: undefined }));
 
-export function createSharing({
-  records,
-  backend,
-  clock,
-  notifier,
-}: SharingOptions): SharingService {
+export function createSharing(options: SharingOptions): SharingService {
+  const { records, backend, clock, ages, notifier } = options;
   const sharesSlot = records.slot('sharing.shares', readableItems(shareSchema));
   const endedSlot = records.slot('sharing.ended', z.array(endedShareSchema));
   const revocations = openRevocations(records, backend, clock);
   const unconfirmed = new Set<string>();
+  let taken = ages.stamp();
   const stored = withoutReach(sharesSlot.read() ?? []);
   revocations.remember(stored);
   const state = createStore<SharingState>(() => ({
     shares: stored,
-    people: onePerPerson(stored, unconfirmed),
+    people: onePerPerson(stored, unconfirmed, taken),
     ended: endedSlot.read() ?? [],
     current: false,
   }));
-  let takenBootMs = 0;
   const held = (): Share[] => state.getState().shares;
 
   function show(shares: Share[], current = state.getState().current): void {
-    state.setState({ shares, people: onePerPerson(shares, unconfirmed), current });
+    state.setState({ shares, people: onePerPerson(shares, unconfirmed, taken), current });
   }
 
   function keep(shares: Share[], current?: boolean): void {
@@ -86,7 +84,7 @@ export function createSharing({
   }
 
   function take(shares: Share[]): void {
-    takenBootMs = clock.bootMs();
+    taken = ages.stamp();
     unconfirmed.clear();
     keep(shares, true);
     revocations.repeat(shares);
@@ -110,7 +108,6 @@ export function createSharing({
     lose,
     refresh,
     stop: revocations.stop,
-    pauseLeftMs: ({ pauseLeftMs = 0 }) => Math.max(0, pauseLeftMs + takenBootMs - clock.bootMs()),
 
     async invite(email) {
       const parsed = emailSchema.safeParse(email);

@@ -1,9 +1,12 @@
+import type { Countdown } from '../../insulin/pump';
 import type { EndedShare, Live, Outcome, Share } from '../../model';
 
 /** One invited address, with the share that says most about it now. */
 export interface SharedPerson extends Share {
   /** A revocation was sent and not answered, so they may or may not still have access. */
   revokeUnconfirmed?: boolean;
+  /** They have paused their alarms (A14). */
+  pause?: Countdown;
 }
 
 export interface SharingState {
@@ -18,8 +21,6 @@ export interface SharingState {
 
 export interface Sharing {
   readonly state: Live<SharingState>;
-  /** What is left of that caregiver's pause as of now, or 0 (A14). */
-  pauseLeftMs(share: Share): number;
   refresh(): Promise<Outcome>;
   invite(email: string): Promise<Outcome<Share>>;
   revoke(shareId: string): Promise<Outcome>;
