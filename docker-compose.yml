@@ -54,6 +54,8 @@ services:
 
 networks:
   front:
+    # Without it, Docker relays IPv6 clients from one address, and they share its login limits.
+    enable_ipv6: true
   storage:
     internal: true
 

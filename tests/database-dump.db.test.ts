@@ -3,9 +3,10 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import {
   HOUR_MS,
+  MINUTE_MS,
   recordMs,
-  recordPageSchema,
   recordSchema,
+  toIso,
   type SignInReply,
   type SyncRecord,
 } from '@companion/core';
@@ -16,7 +17,7 @@ import journal from '../Server/migrations/meta/_journal.json';
 import { viewOf } from './fixtures/fixture-database';
 import { call, clientFor, PASSWORD, watch } from './support/client';
 import { query } from './support/postgres';
-import { bolus, patch, reading } from './support/records';
+import { alarm, bolus, injection, patch, reading } from './support/records';
 import { createTestStorage, type StorageOptions } from './support/server';
 
 const FIXTURES = new URL('fixtures/', import.meta.url);
@@ -27,6 +28,14 @@ const read = (name: string) => readFileSync(new URL(name, FIXTURES), 'utf8');
 const AS_IF_NEW = `
   update public.sign_ins set expires_at = now() + interval '1 day';
   update public.records set changed_at = now();`;
+
+/** What grows with time, and what summaries held until the status replaced it. */
+const NOT_COMPARED = ['ageMs', 'isCurrent', 'latestGlucose', 'glucoseObservedAt', 'lastBolus'];
+
+const readAnswers = (dump: string) =>
+  JSON.parse(read(dump.replace('.sql', '.json')), (key, value) =>
+    NOT_COMPARED.includes(key) ? undefined : value,
+  );
 
 async function restore({ databaseUrl, dataDir }: StorageOptions, sql: string) {
   if (databaseUrl) return void (await query(databaseUrl, sql));
@@ -58,7 +67,7 @@ it('has a dump of the latest tables, with rows in each that lasts, and every typ
 });
 
 it.each(dumps)('opens %s whole, and carries on from it', async (name) => {
-  const { patientId, accounts } = JSON.parse(read(name.replace('.sql', '.json')));
+  const { patientId, accounts } = readAnswers(name);
   const url = await serverFrom(read(name) + AS_IF_NEW);
 
   const clients = [];
@@ -82,37 +91,70 @@ it.each(dumps)('opens %s whole, and carries on from it', async (name) => {
   await expect(former!.history(patientId)).rejects.toThrow('access removed');
 });
 
-it('S9, S11, C2: applies today’s rules to what 0.1.0 let an account store', async () => {
-  const { patientId, accounts } = JSON.parse(read('database-1.json'));
-  const [real, ahead] = [patch(Date.UTC(2027, 0), { serial: 'P-1' }), bolus(Date.UTC(2098, 0))];
-  const [low, ancient] = [
-    reading(Date.now(), { valueMgdl: 45 }),
-    reading(Date.parse('0000-01-01T00:00:00Z')),
-  ];
-  const rows = [real, ahead, low, ancient].map(
-    (record: SyncRecord, index) => `('${patientId}', '${record.id}', '${record.type}',
-      ${recordMs(record)}, ${31 + index}, ${31 + index}, now(), false, false, '${JSON.stringify(record)}')`,
-  );
-  const url = await serverFrom(`${read('database-1.sql')} ${AS_IF_NEW}
-    insert into public.records values ${rows.join()}; update public.feeds set seq = 34;`);
-  const [patient, caregiver] = await Promise.all(
-    accounts.map(async ({ refreshToken }: SignInReply) =>
-      clientFor(
-        url,
-        (await call<SignInReply>(`${url}/auth/refresh`, 'POST', { refreshToken })).body,
-      ),
-    ),
-  );
-
-  const [summary] = (await watch(caregiver, { changes: true, confirms: false })).patients()!;
-  expect(summary).toMatchObject({
-    realAccount: true,
-    latestGlucose: low.data,
-    patch: { serial: 'P-1' },
+/** Opens a dump to which its release had added these records. */
+async function upgradeWith(dump: string, records: SyncRecord[]) {
+  const { patientId, accounts } = readAnswers(dump);
+  const { cursor } = accounts[0].view.pull;
+  const rows = records.map((record, index) => {
+    const seq = Number(cursor) + 1 + index;
+    return `('${patientId}', '${record.id}', '${record.type}', ${recordMs(record)}, ${seq}, ${seq},
+      now(), false, false, '${JSON.stringify(record)}')`;
   });
-  expect([summary!.lastBolus, summary!.recentBoluses?.length]).toEqual([undefined, 1]);
-  const stamped = { id: ahead.id, data: { ...ahead.data, receivedAt: expect.any(String) } };
-  expect(recordPageSchema.parse(await patient.pull('34')).records).toMatchObject([stamped]);
+  const url = await serverFrom(`${read(dump)} ${AS_IF_NEW}
+    insert into public.records values ${rows.join()};
+    update public.feeds set seq = seq + ${records.length};`);
+  async function resume({ refreshToken }: SignInReply) {
+    const reply = await call<SignInReply>(`${url}/auth/refresh`, 'POST', { refreshToken });
+    return clientFor(url, reply.body);
+  }
+  const [patient, caregiver] = [await resume(accounts[0]), await resume(accounts[1])];
+  const pulled = (await patient.pull(cursor)).records;
+  const minutesOld = pulled.map(({ ageMs }) => ageMs && Math.floor(ageMs / MINUTE_MS));
+  return { patient, caregiver, pulled, minutesOld };
+}
+
+it('S9, S11, C2: applies today’s rules to what 0.1.0 let an account store', async () => {
+  const ancient = '0000-01-01T00:00:00Z';
+  const { patient, caregiver, minutesOld } = await upgradeWith('database-1.sql', [
+    patch(Date.UTC(2027, 0), { serial: 'P-1' }),
+    bolus(Date.parse(ancient), { finishedAt: ancient }),
+    bolus(Date.UTC(2098, 0)),
+  ]);
+  expect(minutesOld).toEqual([undefined, expect.any(Number), 0]);
+  const watching = await watch(caregiver, { confirms: false });
+  expect(watching.patients()).toMatchObject([{ realAccount: true }]);
   const { rejected } = await patient.push([reading(Date.now(), { simulated: true })]);
   expect(rejected).toMatchObject([{ code: 'simulated' }]);
+});
+
+it('C4: gives each dose of 0.2.0 the age that it had, and takes it again without a conflict', async () => {
+  const ago = (minutes: number) => Date.now() - minutes * MINUTE_MS;
+  const doses = [
+    injection(ago(190)),
+    injection(ago(-600)),
+    bolus(ago(40), { finishedAt: toIso(ago(30)) }),
+  ];
+  const noted = [{ clockBehindMs: 3 * HOUR_MS }, { receivedAt: toIso(ago(20)) }];
+  const stored = doses.map(
+    (dose, at) => ({ ...dose, data: { ...dose.data, ...noted[at] } }) as SyncRecord,
+  );
+  const { patient, pulled, minutesOld } = await upgradeWith('database-2.sql', stored);
+  expect(minutesOld).toEqual([10, 20, 30]);
+  expect(pulled.map(({ data }) => data)).toEqual(doses.map(({ data }) => data));
+  expect((await patient.push(doses)).rejected).toEqual([]);
+});
+
+it('relays the alarms of a 0.2.0 phone, which has no status, and ends the silence that it breaks', async () => {
+  const { patient, caregiver } = await upgradeWith('database-2.sql', [reading()]);
+  const low = alarm();
+  await patient.publish(low);
+  const messages = await caregiver.poll();
+  const [summary] = messages.find((message) => message.kind === 'patients')!.patients;
+  expect([summary?.monitoring, summary?.status]).toEqual(['on', undefined]);
+  const { alarms } = messages.find((message) => message.kind === 'alarms')!;
+  expect(alarms.map(({ record }) => record.id)).toContain(low.id);
+  const silences = alarms
+    .map(({ record }) => record.data)
+    .filter(({ code }) => /^(phone_silent|no_reading)$/.test(code));
+  expect(silences.map(({ endedAt }) => endedAt !== undefined)).toEqual([true, true, true]);
 });

@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { setTimeout as pause } from 'node:timers/promises';
 import { promisify } from 'node:util';
-import { LIMITS, MINUTE_MS, noReadingAlarmId, STREAM_UNAUTHORIZED } from '@companion/core';
+import { LIMITS, STREAM_UNAUTHORIZED } from '@companion/core';
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import journal from '../Server/migrations/meta/_journal.json';
 import {
@@ -15,7 +15,7 @@ import {
   type Client,
 } from './support/client';
 import { query, startPostgres, type Postgres } from './support/postgres';
-import { alarm, reading } from './support/records';
+import { alarm, reading, sensorStatus } from './support/records';
 import { spawnServer, type ServerProcess } from './support/server';
 
 // One story in order, because the watchdog's real half minute of grace runs beside the other tests.
@@ -23,7 +23,6 @@ let postgres: Postgres;
 let first: ServerProcess;
 let second: ServerProcess;
 let silent: Awaited<ReturnType<typeof registerPair>>;
-const lastReadingMs = Date.now() - 21 * MINUTE_MS;
 
 const start = () => spawnServer({ databaseUrl: postgres.url });
 const on = (server: ServerProcess, client: Client) => clientFor(server.url, client.signIn);
@@ -33,7 +32,8 @@ beforeAll(async () => {
   postgres = await startPostgres();
   [first, second] = await Promise.all([start(), start()]);
   silent = await registerPair(first.url);
-  await silent.patient.push([reading(lastReadingMs)]);
+  await silent.patient.report(sensorStatus(95));
+  await query(postgres.url, 'update feeds set silent_at_ms = $1', [Date.now()]);
 });
 
 afterAll(async () => {
@@ -170,11 +170,11 @@ it('loses no acknowledged record or alarm when one server is killed in mid-run',
   first = await start();
 });
 
-it('A8: raises one alarm for a phone that was last heard by the killed server', async () => {
+it('A8, A10: keeps the status of a phone that the killed server last heard, and raises one alarm', async () => {
   const caregiver = on(first, silent.caregiver);
   const watching = await watch(caregiver);
-  const id = noReadingAlarmId(silent.patient.id, lastReadingMs);
-  await eventually(() => expect(watching.alarmIds()).toEqual([id]));
+  expect(watching.patients()?.[0]?.status?.glucose?.valueMgdl).toBe(95);
+  await eventually(() => expect(watching.alarms[0]?.record.data.code).toBe('phone_silent'));
   expect((await caregiver.history(silent.patient.id, 'types=alarm')).records).toHaveLength(1);
 });
 

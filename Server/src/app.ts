@@ -1,3 +1,4 @@
+import { SERVER_TIME_HEADER } from '@companion/core';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
 import { secureHeaders } from 'hono/secure-headers';
@@ -41,7 +42,7 @@ export function createApp(
     }),
   );
   // There are no cookies, so another origin, such as the portal, gains nothing without a token.
-  const allowOrigin = cors({ exposeHeaders: ['Date'], maxAge: 7200 });
+  const allowOrigin = cors({ exposeHeaders: [SERVER_TIME_HEADER], maxAge: 7200 });
   // CORS turns bodies into web streams, which is slow, so requests from phones skip it.
   app.use((c, next) => (c.req.header('origin') === undefined ? next() : allowOrigin(c, next)));
   const admission = { queues: services.runtime.queues, holdBody: createBodyBudget() };

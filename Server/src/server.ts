@@ -13,7 +13,6 @@ import { DEFAULT_TIMING, type Timing } from './config/timing.config';
 import { createAccounts, replacePassword } from './services/account.service';
 import { createQueues } from './services/queue.service';
 import { createSignIns, loadSecret } from './services/sign-in.service';
-import { upgradeStatuses } from './services/status-upgrade.service';
 import { openStream, STREAM_PATH } from './services/stream.service';
 import { createThrottle } from './services/throttle.service';
 import { startUpkeep } from './services/upkeep.service';
@@ -61,7 +60,6 @@ async function drain(http: Server, sockets: WebSocketServer): Promise<void> {
 
 async function serve(runtime: Runtime, options: ServerOptions): Promise<RunningServer> {
   const { port = 0, host = '127.0.0.1', accessTokenSeconds = ACCESS_TOKEN_SECONDS } = options;
-  await upgradeStatuses(runtime);
   const secret = await loadSecret(runtime.db);
   const signIns = createSignIns(runtime, secret, accessTokenSeconds);
   const stream = await openStream(runtime, signIns);

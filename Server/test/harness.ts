@@ -29,6 +29,8 @@ export async function later<T>(byMs: number, during: () => Promise<T>) {
   }
 }
 
+export const minutes = (ms?: number) => (ms === undefined ? ms : Math.round(ms / 60_000));
+
 export const ids = (records: { id: string }[]) => records.map((record) => record.id);
 
 export const statuses = (replies: { status: number }[]) => replies.map((r) => r.status).sort();

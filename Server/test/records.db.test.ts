@@ -14,6 +14,7 @@ import { ids, useServer } from './harness';
 const server = useServer();
 const newPatient = () => register(server.url, 'patient');
 const NOON_MS = Date.UTC(2026, 5, 1, 12);
+const AGED = { ageMs: expect.any(Number) };
 const readings = (count: number) =>
   Array.from({ length: count }, (_, index) => reading(NOON_MS + index * MINUTE_MS));
 
@@ -24,7 +25,9 @@ describe('push', () => {
     const { data, ...envelope } = { ...bolus(NOON_MS), id: 'é "quoted" \\u0000 😀' };
     const sentData = { ...data, createdAt: local, carbsG: null, finishedAt: null, userId: 'other' };
     await patient.push([{ ...envelope, updatedAt: local, revision: null, data: sentData }]);
-    expect(recordPageSchema.parse(await patient.pull()).records).toEqual([{ ...envelope, data }]);
+    expect(recordPageSchema.parse(await patient.pull()).records).toEqual([
+      { ...envelope, data, ...AGED },
+    ]);
     expect((await patient.pull()).records[0]?.data).toEqual(data);
   });
 
@@ -62,7 +65,7 @@ describe('push', () => {
     };
     expect((await patient.push([failed, corrected, failed])).accepted).toEqual([failed.id]);
     const { cursor, mark, records } = await patient.pull();
-    expect(records).toEqual([corrected]);
+    expect(records).toEqual([{ ...corrected, ...AGED }]);
 
     const late = { ...failed, updatedAt: toIso(NOON_MS + DAY_MS) };
     const again = [corrected, late, { ...late, revision: 2 }, { ...late, revision: undefined }];
@@ -78,7 +81,7 @@ describe('push', () => {
       id: first[index]!.id,
     }));
     for (const batch of [first, second, first]) await patient.push(batch);
-    expect((await patient.pull()).records).toEqual(second);
+    expect((await patient.pull()).records).toEqual([second[0], { ...second[1], ...AGED }]);
   });
 
   it('deletes an entry, with or without its data, and an older edit cannot bring it back', async () => {

@@ -101,9 +101,8 @@ it('S2: ends reads, "seen" and alarms at once, for that caregiver only', async (
   await eventually(() => expect(kept.alarmIds()).toContain(after.id));
   await eventually(() => expect(revoked.patients()).toEqual([]));
   expect(revoked.alarmIds()).toEqual([before.id]);
-  expect((await caregiver.send('GET', '/alerts/poll')).body).toEqual({
-    messages: [{ kind: 'patients', patients: [] }],
-  });
+  const told = [{ kind: 'endedShares' }, { kind: 'patients', patients: [] }, { kind: 'account' }];
+  expect(await caregiver.poll()).toMatchObject(told);
   expect((await redeem(caregiver, share.code)).status).toBe(400);
 });
 

@@ -3,15 +3,17 @@ import { once } from 'node:events';
 import { Agent, request } from 'node:http';
 import { text } from 'node:stream/consumers';
 import {
-  applySummaryChange,
+  pollReplySchema,
   streamMessageSchema,
   type AlarmDelivery,
   type PatientSummary,
+  type PhoneReport,
   type PushReply,
   type RecordPage,
   type Role,
   type Share,
   type SignInReply,
+  type Status,
   type StreamMessage,
 } from '@companion/core';
 import { WebSocket } from 'ws';
@@ -63,6 +65,18 @@ export function clientFor(url: string, signIn: SignInReply) {
     send,
     push: async (records: unknown[], sentAt?: string) =>
       bodyOf(await send<PushReply>('POST', '/sync/push', { records, sentAt })),
+    /** Uploads as the dosing phone, unless `phone` says otherwise. */
+    async report(
+      status: Partial<Status>,
+      records: unknown[] = [],
+      phone: Partial<PhoneReport> = {},
+    ) {
+      const { installationId = 'phone' } = phone;
+      const usual = { installationId, claim: { installationId, number: 1 } };
+      const body = { records, phone: { ...usual, status: { ageMs: 0, ...status }, ...phone } };
+      return bodyOf(await send<PushReply>('POST', '/sync/push', body));
+    },
+    poll: async () => pollReplySchema.parse(bodyOf(await send('GET', '/alerts/poll'))).messages,
     pull: async (since = '') => bodyOf(await send<RecordPage>('GET', `/sync/pull?since=${since}`)),
     history: async (patientId: string, search = '') =>
       bodyOf(await send<RecordPage>('GET', `/patients/${patientId}/history?${search}`)),
@@ -108,8 +122,6 @@ export async function registerPair(url: string) {
 }
 
 interface WatchOptions {
-  /** Asks for what the app does: whole summaries, and then their changes. */
-  changes?: boolean;
   confirms?: boolean;
   answersHeartbeats?: boolean;
   onAlarm?(delivery: AlarmDelivery): void;
@@ -117,24 +129,17 @@ interface WatchOptions {
 
 /** Opens the alert stream, and resolves once its first message has come. */
 export async function watch(client: Client, options: WatchOptions = {}) {
-  const { changes, confirms = true, answersHeartbeats = true, onAlarm } = options;
+  const { confirms = true, answersHeartbeats = true, onAlarm } = options;
   const socket = new WebSocket(`${client.url.replace('http', 'ws')}/alerts/stream`);
   const messages: StreamMessage[] = [];
   const alarms: AlarmDelivery[] = [];
   let patients: PatientSummary[] | undefined;
-  let bytes = 0;
   const closed = new Promise<number>((resolve) => socket.once('close', resolve));
   socket.on('error', () => undefined);
   socket.on('message', (data) => {
     const message = streamMessageSchema.parse(JSON.parse(String(data)));
     messages.push(message);
-    bytes += String(data).length;
     if (message.kind === 'patients') patients = message.patients;
-    for (const change of message.kind === 'patientChanges' ? message.changes : []) {
-      patients = patients?.map((one) =>
-        one.id === change.id ? applySummaryChange(one, change) : one,
-      );
-    }
     if (message.kind === 'heartbeat' && answersHeartbeats) socket.send('{"kind":"alive"}');
     if (message.kind !== 'alarms') return;
     alarms.push(...message.alarms);
@@ -143,7 +148,7 @@ export async function watch(client: Client, options: WatchOptions = {}) {
     if (confirms) socket.send(JSON.stringify({ kind: 'received', receipts }));
   });
   await once(socket, 'open');
-  socket.send(JSON.stringify({ token: client.signIn.accessToken, changes }));
+  socket.send(JSON.stringify({ token: client.signIn.accessToken }));
   await Promise.race([once(socket, 'message'), closed]);
 
   return {
@@ -154,7 +159,6 @@ export async function watch(client: Client, options: WatchOptions = {}) {
     alarmIds: () => [...new Set(alarms.map(({ record }) => record.id))],
     latest: (id: string) => alarms.findLast(({ record }) => record.id === id)?.record.data,
     patients: () => patients,
-    bytes: () => bytes,
     shares: () => messages.findLast((message) => message.kind === 'shares')?.shares,
     async close() {
       socket.close();

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { toIso, type DataOf, type RecordOf, type RecordType } from '@companion/core';
+import { toIso, type DataOf, type RecordOf, type RecordType, type Status } from '@companion/core';
 
 function maker<T extends RecordType>(type: T, usual: (at: string) => DataOf<T>) {
   return (atMs = Date.now(), data: Partial<DataOf<T>> = {}) =>
@@ -52,6 +52,15 @@ export const alarm = maker('alarm', (raisedAt) => ({
   raisedAt,
   seenBy: [],
 }));
+
+export function sensorStatus(valueMgdl = 112, ageMs = 0): Status {
+  const glucose = { valueMgdl, ageMs, source: 'sensor', isCurrent: true } as const;
+  return { ageMs: 0, hasSensor: true, glucose };
+}
+
+export function patchStatus(leftMs?: number): Status {
+  return { ageMs: 0, patch: { serial: 'SIM-PATCH', connected: true, ageMs: 0, leftMs } };
+}
 
 /** The next revision of a device's record. */
 export function revised<R extends { revision?: number; data: object }>(

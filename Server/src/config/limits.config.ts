@@ -18,6 +18,8 @@ export const SERVER_LIMITS = {
   valuesPerRecord: 300,
   /** In any list of a record. The server keeps an alarm's `seenBy` and `receivedBy` to this too. */
   itemsPerList: 50,
+  /** With a point of its trace for each minute, a status takes about a third of this. */
+  statusBytes: 32 * KB,
   /** One account's records, as JSON. Five-minute readings would fill it in over 30 years. */
   accountBytes: 1024 * MB,
   historyRecords: 10_000,

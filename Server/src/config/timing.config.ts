@@ -6,7 +6,7 @@ export interface Timing {
   presenceMs: number;
   /** The silence after which the watchdog alerts caregivers. */
   gapMs: number;
-  /** Time for a reading or a backlog to travel, and for phones to return after an outage. */
+  /** Time for an upload to travel, and for phones to return after an outage. */
   graceMs: number;
   /** How often deadlines in the database are checked. */
   sweepMs: number;

@@ -1,3 +1,4 @@
+import { ACCESS_REMOVED } from '@companion/core';
 import { DrizzleQueryError } from 'drizzle-orm';
 import type { ErrorHandler } from 'hono';
 import { HTTPException } from 'hono/http-exception';
@@ -9,6 +10,8 @@ import { UNSTORABLE_TEXT } from '../schemas/http.schema';
 /** PostgreSQL's codes for text that it cannot hold. */
 const BAD_TEXT_CODES: unknown[] = ['22021', '22P05'];
 
+const FOREIGN_KEY_CODE = '23503';
+
 const NOT_JSON = 'Send the body as JSON, with the header Content-Type: application/json.';
 
 /** Thrown to refuse a request. The message is fit to show to a person. */
@@ -16,13 +19,23 @@ export function refusal(status: ContentfulStatusCode, message: string): HTTPExce
   return new HTTPException(status, { message });
 }
 
+function databaseCode(error: unknown): string | undefined {
+  return error instanceof DrizzleQueryError ? (error.cause as { code?: string }).code : undefined;
+}
+
+/** The account or the sign-in that a row belongs to was deleted while the row was on its way. */
+export function isOwnerGone(error: unknown): boolean {
+  return databaseCode(error) === FOREIGN_KEY_CODE;
+}
+
 export function answerErrors(log: Logger): ErrorHandler {
   return (error, c) => {
     if (error instanceof HTTPException) {
       return c.json({ error: error.status === 415 ? NOT_JSON : error.message }, error.status);
     }
-    const code = error instanceof DrizzleQueryError && (error.cause as { code?: string }).code;
-    if (BAD_TEXT_CODES.includes(code)) return c.json({ error: UNSTORABLE_TEXT }, 400);
+    if (isOwnerGone(error)) return c.json({ error: ACCESS_REMOVED }, 403);
+    if (BAD_TEXT_CODES.includes(databaseCode(error)))
+      return c.json({ error: UNSTORABLE_TEXT }, 400);
     // The route's pattern, since a path holds ids and an alarm's id names its condition.
     log.error({ err: error, method: c.req.method, route: routePath(c, -1) }, 'Request failed');
     return c.json({ error: 'The server cannot answer now. Try again shortly.' }, 503);

@@ -1,4 +1,4 @@
-import type { Role } from '@companion/core';
+import { SERVER_TIME_HEADER, type Role } from '@companion/core';
 import type { Context, MiddlewareHandler, Next } from 'hono';
 import { SERVER_LIMITS } from '../config/limits.config';
 import { SIGN_IN_AGAIN, type SignIns } from '../services/sign-in.service';
@@ -23,12 +23,19 @@ function admit(signIns: SignIns, serve: Serve): MiddlewareHandler<AppEnv> {
     const claims = token === undefined ? undefined : await signIns.readToken(token);
     if (!claims) return signInAgain();
     c.set('readerId', claims.sub);
+    c.header(SERVER_TIME_HEADER, String(c.var.arrivedMs));
     const { queues, holdBody } = c.var.admission;
     const inTurn = queues.account(claims.sub, queueKindOf(c.req.path));
     const identify = async (): Promise<Caller> => (await signIns.identify(claims)) ?? signInAgain();
 
     // The body comes first, since one that stalls on its way must not keep others waiting.
-    return holdBody(c, claims.sub, () => inTurn(() => serve(c, identify(), next)));
+    return holdBody(c, claims.sub, () =>
+      inTurn(async () => {
+        await serve(c, identify(), next);
+        // Access may have been lost because this sign-in ended meanwhile, which is a 401.
+        if (c.error && c.res.status === 403) await identify();
+      }),
+    );
   };
 }
 

@@ -8,7 +8,9 @@ import { pushRecords } from '../services/push.service';
 import { markSeen } from '../services/receipt.service';
 import { createRouter, type Router, type Services } from './router';
 
-const seenBody = jsonBody(z.object({ patientId: idSchema.nullish() })).body;
+const seenBody = jsonBody(
+  z.object({ patientId: idSchema.nullish(), agoMs: z.number().min(0).nullish() }),
+).body;
 
 /** Many clients name a content type even when they send no body. */
 const allowEmptyBody: MiddlewareHandler = async (c, next) => {
@@ -30,9 +32,9 @@ export function alarmRoutes({ runtime, signIns }: Services): Router {
       responses: { 204: { description: 'Stored' }, ...REFUSAL },
     },
     async (c) => {
-      const [rejected] = (
-        await pushRecords(runtime, c.var.caller, { records: [c.req.valid('json')] })
-      ).rejected;
+      const { caller, arrivedMs } = c.var;
+      const records = [c.req.valid('json')];
+      const [rejected] = (await pushRecords(runtime, caller, { records }, arrivedMs)).rejected;
       if (rejected) throw refusal(400, rejected.reason);
       return c.body(null, 204);
     },
@@ -53,8 +55,7 @@ export function alarmRoutes({ runtime, signIns }: Services): Router {
     },
     async (c) => {
       const { id } = c.req.valid('param');
-      const patientId = c.req.valid('json').patientId ?? undefined;
-      return c.json(await markSeen(runtime, c.var.caller.userId, id, patientId), 200);
+      return c.json(await markSeen(runtime, c.var.caller.userId, id, c.req.valid('json')), 200);
     },
   );
 

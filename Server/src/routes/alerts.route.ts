@@ -1,31 +1,23 @@
-import { pollReplySchema, receiptsSchema, type StreamMessage } from '@companion/core';
+import { pollReplySchema, receiptsSchema } from '@companion/core';
 import { eq } from 'drizzle-orm';
 import * as z from 'zod';
 import { requireSignIn } from '../middleware/require-sign-in';
 import { BEARER, jsonBody, jsonReply, REFUSAL } from '../schemas/http.schema';
 import { users } from '../schemas/tables.schema';
-import { createOverview, createPollMemory } from '../services/overview.service';
-import { renewPresence, notePhonesHeard } from '../services/presence.service';
+import { accountMessages, peopleMessages } from '../services/overview.service';
+import { renewPresence } from '../services/presence.service';
 import { confirm } from '../services/receipt.service';
 import { skipConfirmed, waitingAlarms } from '../services/relay.service';
 import { STREAM_PATH } from '../services/stream.service';
-import { resumeWatch } from '../services/watchdog.service';
 import { createRouter, type Router, type Services } from './router';
 
 const STORED = { 204: { description: 'Stored' }, ...REFUSAL };
 
-const flag = z.enum(['true', 'false']).optional();
-
-const pollQuerySchema = z.object({
-  muted: flag,
-  changes: flag.describe('As in the socket’s first message'),
-  since: z.string().optional().describe('With changes: the cursor of the last poll'),
-});
+const pollQuerySchema = z.object({ muted: z.enum(['true', 'false']).optional() });
 
 export function alertRoutes({ runtime, signIns }: Services): Router {
   const router = createRouter();
   const { db } = runtime;
-  const polls = createPollMemory();
   const signedIn = { security: BEARER, middleware: requireSignIn(signIns) };
 
   router.openAPIRegistry.registerPath({
@@ -47,17 +39,14 @@ export function alertRoutes({ runtime, signIns }: Services): Router {
     },
     async (c) => {
       const { caller } = c.var;
-      const { muted, changes, since } = c.req.valid('query');
+      const { muted } = c.req.valid('query');
       await renewPresence(runtime, [{ id: caller.signInId, caller, muted: muted === 'true' }]);
-      await notePhonesHeard(runtime, [caller]);
       await skipConfirmed(db, caller);
       const alarms = await waitingAlarms(db, caller);
-      const overview = polls.take(caller, since) ?? createOverview(caller, changes === 'true');
-      const messages: StreamMessage[] = await overview.people(db);
+      const messages = await peopleMessages(db, caller);
       if (alarms.length > 0) messages.push({ kind: 'alarms', alarms });
-      messages.push(...(await overview.account(db)));
-      const cursor = changes === 'true' ? polls.keep(caller, overview) : undefined;
-      return c.json({ messages, cursor }, 200);
+      messages.push(...(await accountMessages(db, caller)));
+      return c.json({ messages }, 200);
     },
   );
 
@@ -86,10 +75,8 @@ export function alertRoutes({ runtime, signIns }: Services): Router {
       responses: STORED,
     },
     async (c) => {
-      const { caller } = c.var;
       const pushToken = c.req.valid('json').token;
-      await db.update(users).set({ pushToken }).where(eq(users.id, caller.userId));
-      if (caller.role === 'patient') await resumeWatch(runtime, caller);
+      await db.update(users).set({ pushToken }).where(eq(users.id, c.var.caller.userId));
       return c.body(null, 204);
     },
   );

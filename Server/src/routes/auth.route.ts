@@ -1,5 +1,7 @@
 import {
   credentialsSchema,
+  deletedReplySchema,
+  idSchema,
   isWithin,
   LIMITS,
   registrationSchema,
@@ -15,6 +17,7 @@ import {
   withoutNulls,
 } from '../schemas/http.schema';
 import { OUT_OF_RANGE } from '../schemas/upload.schema';
+import { isDeleted } from '../services/removal.service';
 import { createRouter, type Router, type Services } from './router';
 
 const SIGNED_IN = { 200: jsonReply(signInReplySchema, 'The tokens and the user'), ...REFUSAL };
@@ -87,6 +90,21 @@ export function authRoutes({ runtime, accounts, signIns }: Services): Router {
     async (c) => {
       await runtime.queues.refreshes(() => signIns.end(c.req.valid('json').refreshToken));
       return c.body(null, 204);
+    },
+  );
+
+  router.openapi(
+    {
+      method: 'post',
+      path: '/auth/deleted',
+      summary: 'Ask whether an account was deleted',
+      request: jsonBody(z.object({ userId: idSchema })),
+      responses: { 200: jsonReply(deletedReplySchema, 'The answer'), ...REFUSAL },
+    },
+    async (c) => {
+      const { userId } = c.req.valid('json');
+      const deleted = await runtime.queues.refreshes(() => isDeleted(runtime.db, userId));
+      return c.json({ deleted }, 200);
     },
   );
 

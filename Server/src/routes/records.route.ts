@@ -18,7 +18,7 @@ import {
   REFUSAL,
   withoutNulls,
 } from '../schemas/http.schema';
-import { recordTypeSchema } from '../schemas/upload.schema';
+import { boundedReportSchema, recordTypeSchema } from '../schemas/upload.schema';
 import { createHistory } from '../services/history.service';
 import { latestSeq, pullPage } from '../services/page.service';
 import { pushRecords } from '../services/push.service';
@@ -41,6 +41,7 @@ const pushBodySchema = z.object({
     items: {},
     description: 'Each is checked alone, against the record schema',
   }),
+  phone: boundedReportSchema.optional(),
   sentAt: timeSchema.optional().describe('The sender’s clock now'),
   since: sinceSchema.optional().describe('The sender’s pull cursor'),
   mark: markSchema.optional(),

@@ -1,7 +1,8 @@
-import { emailSchema, shareSchema } from '@companion/core';
+import { emailSchema, HOUR_MS, shareSchema } from '@companion/core';
 import * as z from 'zod';
 import { requireSignIn } from '../middleware/require-sign-in';
 import { BEARER, idParams, jsonBody, jsonReply, REFUSAL } from '../schemas/http.schema';
+import { pause } from '../services/pause.service';
 import { invite, listShares, redeem, revoke } from '../services/share.service';
 import { createRouter, type Router, type Services } from './router';
 
@@ -17,6 +18,13 @@ const typedCodeSchema = z.preprocess(
     .overwrite((typed) => typed.normalize('NFKC').replace(/[\s-]/g, ''))
     .regex(/^\d{6}$/, SIX_DIGITS),
 );
+
+const pauseSchema = z.object({
+  leftMs: z
+    .number()
+    .min(0)
+    .max(12 * HOUR_MS),
+});
 
 export function shareRoutes({ runtime, signIns, throttle }: Services): Router {
   const router = createRouter();
@@ -76,6 +84,23 @@ export function shareRoutes({ runtime, signIns, throttle }: Services): Router {
       const { userId } = c.var.caller;
       await throttle.redeem(userId);
       return c.json(await redeem(runtime, userId, c.req.valid('json').code), 200);
+    },
+  );
+
+  router.openapi(
+    {
+      method: 'put',
+      path: '/patients/{id}/pause',
+      summary: 'Say how long the caller’s alarms for a patient stay paused',
+      security: BEARER,
+      middleware: requireSignIn(signIns, 'caregiver'),
+      request: { params: idParams, ...jsonBody(pauseSchema) },
+      responses: { 204: { description: 'The others have been told' }, ...REFUSAL },
+    },
+    async (c) => {
+      const pair = { patientId: c.req.valid('param').id, caregiverId: c.var.caller.userId };
+      await pause(runtime.db, pair, c.req.valid('json').leftMs);
+      return c.body(null, 204);
     },
   );
 

@@ -23,7 +23,7 @@ import {
   timestamp,
   uniqueIndex,
 } from 'drizzle-orm/pg-core';
-import type { PatientStatus } from '../types/status.types';
+import type { FeedState, Published } from '../types/feed.types';
 
 /** Compared byte by byte, which is quicker and the same in every locale. */
 const key = customType<{ data: string }>({ dataType: () => 'text COLLATE "C"' });
@@ -115,8 +115,9 @@ export const feeds = pgTable(
   {
     userId: key().primaryKey().references(owner, CASCADE),
     seq: bigint(WHOLE).notNull().default(0),
-    status: jsonb().$type<PatientStatus>().notNull().default({}),
-    /** When the watchdog next looks at it. */
+    state: jsonb().$type<FeedState>().notNull().default({}),
+    published: json().$type<Published>(),
+    /** When the dosing phone will have been silent for too long. */
     silentAtMs: bigint(WHOLE),
     /** Rises with each write, so that a writer can tell that another came first. */
     version: bigint(WHOLE).notNull().default(0),
@@ -124,8 +125,8 @@ export const feeds = pgTable(
     mark: key(),
     /** The size of the records, as JSON. */
     bytes: bigint(WHOLE).notNull().default(0),
-    phoneHeardAtMs: bigint(WHOLE),
-    /** Why the phone's last sign-in ended, unless the patient signed out. */
+    /** When the dosing phone's last sign-in ended and, unless the patient signed out, why. */
+    signInEndedAtMs: bigint(WHOLE),
     signInEndedBy: text().$type<NonNullable<PatientSummary['signInEndedBy']>>(),
   },
   (table) => [index().on(table.silentAtMs)],
@@ -141,6 +142,9 @@ export const earlierMarks = pgTable(
   },
   (table) => [primaryKey({ columns: [table.userId, table.mark] }), index().on(table.replacedAt)],
 );
+
+/** Only their ids are kept, so that a phone can learn that its account was deleted (S12). */
+export const deletedAccounts = pgTable('deleted_accounts', { userId: key().primaryKey() });
 
 /** Deleted accounts whose records are still being deleted. */
 export const removedAccounts = pgTable('removed_accounts', { userId: key().primaryKey() });
@@ -162,6 +166,8 @@ export const records = pgTable(
     byServer: boolean().notNull(),
     /** The whole record as it is sent, so that reads pass it on unparsed. */
     body: json().notNull(),
+    /** From when its age counts, on the server's clock, if it has one. */
+    sinceMs: bigint(WHOLE),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),
@@ -199,11 +205,13 @@ export const shares = pgTable(
     createdAt: stamps.createdAt,
     /** When it was accepted or revoked. */
     changedAt: timestamp(UTC),
+    pausedUntilMs: bigint(WHOLE),
   },
   (table) => [
     index().on(table.patientId),
     index().on(table.caregiverId),
     index().on(table.inviteEmail),
+    index().on(table.pausedUntilMs),
     uniqueIndex('one_invite_per_code')
       .on(table.inviteEmail, table.code)
       .where(sql`state = 'invited'`),

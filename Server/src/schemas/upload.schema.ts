@@ -2,6 +2,7 @@ import {
   idSchema,
   isEditable,
   LIMITS,
+  phoneReportSchema,
   recordSchema,
   timeSchema,
   toIso,
@@ -19,7 +20,7 @@ export interface Rejection {
 
 /** One uploaded record after checking. A deletion may come without the data that it deletes. */
 export type Upload =
-  | { kind: 'record'; id: string; record: SyncRecord; json: string }
+  | { kind: 'record'; id: string; record: SyncRecord; json: string; ageMs?: number }
   | ({ kind: 'deletion' } & z.infer<typeof deletionSchema>)
   | ({ kind: 'invalid'; id: string } & Rejection);
 
@@ -35,8 +36,6 @@ const deletionSchema = z.object({
 /** With nanoseconds and an offset. ISO 8601 itself allows any number of decimals. */
 const LONGEST_TIME = 35;
 
-export const OUT_OF_RANGE = 'This time is out of range. Use the years 2000 to 2099.';
-
 /** A list that is too long counts as endless. It stops at `most`, so that a huge record costs no more than an ordinary one. */
 function countValues(value: unknown, most: number): number {
   if (typeof value !== 'object' || value === null) return 1;
@@ -49,9 +48,22 @@ function countValues(value: unknown, most: number): number {
   return count;
 }
 
+/** A status that is too large counts as absent, as does one that fails its schema. */
+export const boundedReportSchema = phoneReportSchema.extend({
+  status: z
+    .preprocess(
+      (sent) =>
+        JSON.stringify(sent ?? null).length > SERVER_LIMITS.statusBytes ? undefined : sent,
+      phoneReportSchema.shape.status,
+    )
+    .optional(),
+});
+
 const [FIRST_YEAR, LAST_YEAR] = [LIMITS.timeMs.min, LIMITS.timeMs.max].map((atMs) =>
   new Date(atMs).getUTCFullYear(),
 ) as [number, number];
+
+export const OUT_OF_RANGE = `This time is out of range. Use the years ${FIRST_YEAR} to ${LAST_YEAR}.`;
 
 /** Rewrites each `…At` field in UTC. Gives the name of one that is out of range (S11). */
 function moveToUtc(fields: Record<string, unknown>): string | undefined {
@@ -102,9 +114,11 @@ export function readUpload(sent: unknown): Upload {
   }
   const outOfRange = moveToUtc(checked) ?? moveToUtc(parsed.data?.data ?? {});
   if (outOfRange) return invalid(sent, `${outOfRange}: ${OUT_OF_RANGE}`, 'timeOutOfRange');
+  const ageMs = parsed.data?.ageMs;
+  if (ageMs !== undefined) delete parsed.data?.ageMs;
   const json = JSON.stringify(checked);
   if (hasUnstorableText(json)) return invalid(sent, UNSTORABLE_TEXT);
   return 'data' in checked
-    ? { kind: 'record', id: checked.id, record: checked, json }
+    ? { kind: 'record', id: checked.id, record: checked, json, ageMs }
     : { kind: 'deletion', ...checked };
 }

@@ -10,12 +10,12 @@ import { isAPIError } from 'better-auth/api';
 import { hashPassword, verifyPassword } from 'better-auth/crypto';
 import { betterAuth } from 'better-auth/minimal';
 import { eq, ne, sql } from 'drizzle-orm';
-import { refusal } from '../middleware/errors';
+import { isOwnerGone, refusal } from '../middleware/errors';
 import { describeIssue } from '../schemas/http.schema';
 import { credentials, signIns, users, verifications } from '../schemas/tables.schema';
 import type { Caller, Runtime } from '../types/app.types';
 import type { Database, Sql } from '../types/database.types';
-import { endSignIns } from './sign-in.service';
+import { endSignIns, SIGN_IN_AGAIN } from './sign-in.service';
 import { forgetFailedLogins, type Throttle } from './throttle.service';
 
 const WRONG_LOGIN = 'The e-mail address or the password is wrong.';
@@ -103,7 +103,7 @@ export function createAccounts(runtime: Runtime, secret: string, throttle: Throt
     const checked = await storedPassword(db, body.email);
     const { token } = await api.signInEmail({ body }).catch((error: unknown) => {
       const wrong = isAPIError(error) && error.body?.code === 'INVALID_EMAIL_OR_PASSWORD';
-      throw wrong ? refusal(401, WRONG_LOGIN) : error;
+      throw wrong || isOwnerGone(error) ? refusal(401, WRONG_LOGIN) : error;
     });
     // A reset while the old password was being checked came too early to end this sign-in.
     if ((await storedPassword(db, body.email)) !== checked) {
@@ -130,7 +130,12 @@ export function createAccounts(runtime: Runtime, secret: string, throttle: Throt
     checkPassword: (...given) => queues.passwords(() => checkPassword(...given)),
     async setPassword({ userId, signInId }, newPassword) {
       const hash = await queues.passwords(() => hashPassword(newPassword));
-      await runtime.transaction((tx) => storePassword(tx, userId, hash, signInId));
+      await runtime.transaction(async (tx) => {
+        await storePassword(tx, userId, hash, signInId);
+        // Another change may have ended this sign-in since it was checked. That one stands.
+        if (!(await tx.$count(signIns, eq(signIns.id, signInId))))
+          throw refusal(401, SIGN_IN_AGAIN);
+      });
     },
   };
 }

@@ -9,9 +9,10 @@ import {
   type StreamReply,
 } from '@companion/core';
 import type { WebSocket } from 'ws';
+import { isOwnerGone } from '../middleware/errors';
 import type { Caller, Runtime } from '../types/app.types';
 import type { Topic } from './notify.service';
-import { createOverview } from './overview.service';
+import { accountMessages, peopleMessages } from './overview.service';
 import type { Presence } from './presence.service';
 import { confirm } from './receipt.service';
 import { skipConfirmed, waitingAlarms } from './relay.service';
@@ -22,7 +23,7 @@ const UNREAD_BYTES = 8 * 1024 * 1024;
 /** One signed-in socket. */
 export interface Connection extends Presence {
   readonly socket: WebSocket;
-  /** Sends what has changed, unless the client already has it. */
+  /** Sends what has changed. */
   refresh(topic: Exclude<Topic, 'signIns'>): void;
   /** Looks at everything again, as after changes may have been missed. Never rejects. */
   refreshAll(): Promise<void>;
@@ -31,8 +32,6 @@ export interface Connection extends Presence {
   receive(reply: StreamReply): void;
   /** Resolves once no query of its own is under way. */
   idle(): Promise<void>;
-  /** Whether the app has said anything since the last heartbeat. */
-  isAnswering(): boolean;
   /** Sends a heartbeat, and again whatever was not confirmed since the one before. */
   beat(): void;
 }
@@ -45,11 +44,10 @@ export function createConnection(
   runtime: Runtime,
   socket: WebSocket,
   caller: Caller,
-  hello: { muted?: boolean; changes?: boolean },
+  hello: { muted?: boolean },
 ): Connection {
   const { db, log, timing, queues } = runtime;
   const inTurn = queues.account(caller.userId, 'sockets');
-  const overview = createOverview(caller, hello.changes === true);
   const due = new Set<Job>();
   const confirmations: Receipts[] = [];
   /** For each alarm that was sent and not confirmed: its place, and the heartbeat it went in. */
@@ -61,6 +59,8 @@ export function createConnection(
   let hasBacklog = false;
   let working: Promise<void> | undefined;
   let isGreeted = false;
+  /** Those whose alarms the client can place. */
+  let knownIds = [caller.userId];
   let failing = false;
   let muted = hello.muted === true;
   let beats = 0;
@@ -69,7 +69,10 @@ export function createConnection(
   const send = (message: StreamMessage): void => socket.send(JSON.stringify(message));
 
   async function sendOverview(): Promise<void> {
-    (await overview.people(db)).forEach(send);
+    for (const message of await peopleMessages(db, caller)) {
+      send(message);
+      if (message.kind === 'patients') knownIds = message.patients.map(({ id }) => id);
+    }
     isGreeted = true;
   }
 
@@ -85,7 +88,7 @@ export function createConnection(
   async function sendAlarms(): Promise<void> {
     const alarms = await waitingAlarms(db, caller, sent);
     // A client must know of a patient before it gets that patient's first alarm.
-    if (!alarms.every(({ patientId }) => overview.knows(patientId))) await sendOverview();
+    if (!alarms.every(({ patientId }) => knownIds.includes(patientId))) await sendOverview();
     deliver(alarms);
     for (const { receipt } of alarms) {
       sent[receipt.source] = Math.max(receipt.seq, sent[receipt.source] ?? 0);
@@ -120,7 +123,7 @@ export function createConnection(
     },
     alarms: sendAlarms,
     overview: sendOverview,
-    account: async () => (await overview.account(db)).forEach(send),
+    account: async () => (await accountMessages(db, caller)).forEach(send),
   };
 
   /** A receipt that has arrived is stored even if the socket has closed since. */
@@ -138,7 +141,7 @@ export function createConnection(
       }
       failing = false;
     } catch (err) {
-      if (!failing) log.error({ err }, 'Relaying failed; retrying');
+      if (!failing && !isOwnerGone(err)) log.error({ err }, 'Relaying failed; retrying');
       failing = true;
       setTimeout(() => void refreshAll(), RETRY_MS).unref();
     } finally {
@@ -165,10 +168,9 @@ export function createConnection(
     refresh: (topic) => void run(topic),
     refreshAll,
     offer(delivery) {
-      if (isGreeted && overview.knows(delivery.patientId)) deliver([delivery]);
+      if (isGreeted && knownIds.includes(delivery.patientId)) deliver([delivery]);
     },
     idle: async () => working,
-    isAnswering: () => unansweredBeats === 0,
     receive(reply) {
       unansweredBeats = 0;
       if (reply.kind === 'alive') muted = reply.muted === true;

@@ -1,23 +1,29 @@
 import { randomBytes } from 'node:crypto';
-import { recordMs, type RecordOf, type SyncRecord } from '@companion/core';
+import { ACCESS_REMOVED, recordMs, type RecordOf, type SyncRecord } from '@companion/core';
 import { eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { prepare } from '../config/prepared.config';
+import { refusal } from '../middleware/errors';
 import { feeds } from '../schemas/tables.schema';
 import type { Runtime } from '../types/app.types';
 import type { Sql } from '../types/database.types';
-import type { PatientStatus } from '../types/status.types';
+import type { FeedState, Published } from '../types/feed.types';
+import { withAge } from './age.service';
 import { NOTIFY_CHANNEL } from './notify.service';
 
 interface Held<T extends SyncRecord = SyncRecord> {
   record: T;
   seq: number;
-  /** Raised by the watchdog, and not yet by the patient's phone. */
+  /** Raised by the watchdog. */
   byServer: boolean;
+  /** From when its age counts. */
+  sinceMs?: number | null;
 }
 
+export type HeldAlarm = Held<RecordOf<'alarm'>>;
+
 /**
- * A feed is one patient's records, numbered in the order of their changes, with the status that
- * they add up to. What is changed here is saved together or not at all.
+ * A feed is one patient's records, numbered in the order of their changes, with what the server
+ * notes of them. What is changed here is saved together or not at all.
  */
 export interface Feed {
   readonly patientId: string;
@@ -28,24 +34,27 @@ export interface Feed {
   readonly isMarkLost: boolean;
   /** The size of all its records, as JSON. */
   readonly bytes: number;
-  status: PatientStatus;
+  readonly state: FeedState;
+  /** Set to store a new status. */
+  published?: Published;
   /** When the watchdog next looks at it. */
   silentAtMs: number | null;
-  phoneHeardAtMs: number | null;
   /** Fetches these records, so that `get` knows them. */
   load(ids: string[]): Promise<void>;
   get(id: string): Held | undefined;
-  getAlarm(id: string): Held<RecordOf<'alarm'>> | undefined;
+  getAlarm(id: string): HeldAlarm | undefined;
   /** `json` is the record's text, if the caller has it already. */
-  put(record: SyncRecord, options?: { byServer?: boolean; json?: string }): void;
+  put(
+    record: SyncRecord,
+    options?: Partial<Pick<Held, 'byServer' | 'sinceMs'> & { json: string }>,
+  ): void;
 }
 
-type FeedRow = Pick<Feed, 'seq' | 'bytes' | 'isMarkLost' | 'status'> &
-  Record<'silentAtMs' | 'phoneHeardAtMs', number | null> & {
-    version: number;
-    mark: string | null;
-    held: (Held & { bytes: number })[] | null;
-  };
+type FeedRow = Pick<Feed, 'seq' | 'bytes' | 'isMarkLost' | 'state' | 'silentAtMs'> & {
+  version: number;
+  mark: string | null;
+  held: (Held & { bytes: number })[] | null;
+};
 
 /** For a query on `feeds`. A database that was restored from a backup lacks all later marks (S3). */
 export function markIsLost(mark: Placeholder): SQL {
@@ -56,30 +65,40 @@ export function markIsLost(mark: Placeholder): SQL {
 /** `limit 1` makes it one index probe for each id, however stale the planner's statistics are. */
 const readFeed = prepare<{ userId: string; ids: string; mark: string | null }, FeedRow>(
   ({ userId, ids, mark }) => sql`
-    select version::float8, seq::float8, bytes::float8, mark, status,
-      silent_at_ms::float8 as "silentAtMs", phone_heard_at_ms::float8 as "phoneHeardAtMs",
+    select version::float8, seq::float8, bytes::float8, mark, state,
+      silent_at_ms::float8 as "silentAtMs",
       ${markIsLost(mark)} as "isMarkLost",
       (select json_agg(held) from json_array_elements_text(${ids}::text::json) as wanted(id),
         lateral (
-          select body as record, seq, by_server as "byServer", octet_length(body::text) as bytes
+          select body as record, seq, by_server as "byServer", since_ms as "sinceMs",
+            octet_length(body::text) as bytes
           from records where user_id = feeds.user_id and id = wanted.id limit 1
         ) as held) as held
     from feeds where user_id = ${userId}`,
 );
 
-type SaveValues = Record<'userId' | 'status' | 'added' | 'replaced', string> &
+type SaveValues = Record<'userId' | 'state' | 'added' | 'replaced', string> &
   Record<'version' | 'seq' | 'bytes', number> &
-  Record<'silentAtMs' | 'phoneHeardAtMs', number | null> &
-  Record<'mark' | 'earlierMark', string | null> &
+  Record<'silentAtMs', number | null> &
+  Record<'mark' | 'earlierMark' | 'published', string | null> &
   Record<'caregiverTopics' | 'patientTopics', string>;
 
 /** JSON writes control characters as escapes, so no field holds either of these. */
 const [ROW_END, FIELD_END] = ['\x1e', '\x1f'];
 
-function encodeRow({ record, seq, byServer, json }: Held & { json: string }): string {
-  const flags = `${record.deleted}${FIELD_END}${byServer}`;
-  const place = `${recordMs(record)}${FIELD_END}${seq}`;
-  return `${JSON.stringify(record.id)}${FIELD_END}${record.type}${FIELD_END}${place}${FIELD_END}${flags}${FIELD_END}${json}`;
+function encodeRow({ record, seq, byServer, sinceMs, json }: Held & { json: string }): string {
+  const { id, type, deleted } = record;
+  const fields = [
+    JSON.stringify(id),
+    type,
+    recordMs(record),
+    seq,
+    deleted,
+    byServer,
+    json,
+    sinceMs,
+  ];
+  return fields.join(FIELD_END);
 }
 
 /** Splitting text costs the database far less than taking the same rows out of JSON. */
@@ -87,7 +106,7 @@ function rowsOf(text: Placeholder): SQL {
   return sql`(
     select field[1]::json #>> '{}' as id, field[2] as type, field[3]::bigint as at_ms,
       field[4]::bigint as seq, field[5]::boolean as deleted, field[6]::boolean as by_server,
-      field[7]::json as body
+      field[7]::json as body, nullif(field[8], '')::bigint as since_ms
     from (
       select string_to_array(line, E'\\x1f') as field
       from string_to_table(${text}::text, E'\\x1e') as line offset 0
@@ -100,24 +119,25 @@ const saveFeed = prepare<SaveValues, { shares: [shareId: string, caregiverId: st
     with feed as (
       update feeds
       set version = version + 1, seq = ${v.seq}, bytes = ${v.bytes}, mark = ${v.mark},
-        status = ${v.status}::text::jsonb, silent_at_ms = ${v.silentAtMs},
-        phone_heard_at_ms = greatest(phone_heard_at_ms, ${v.phoneHeardAtMs})
+        state = ${v.state}::text::jsonb, silent_at_ms = ${v.silentAtMs},
+        published = coalesce(${v.published}::text::json, published)
       where user_id = ${v.userId} and version = ${v.version}
       returning user_id
     ), marked as (
       insert into earlier_marks (user_id, mark)
       select user_id, ${v.earlierMark}::text from feed where ${v.earlierMark}::text is not null
     ), added as (
-      insert into records (user_id, id, type, at_ms, seq, first_seq, deleted, by_server, body)
-      select user_id, id, type, at_ms, seq, seq, deleted, by_server, body
+      insert into records (user_id, id, type, at_ms, seq, first_seq, deleted, by_server, body, since_ms)
+      select user_id, id, type, at_ms, seq, seq, deleted, by_server, body, since_ms
       from feed, ${rowsOf(v.added)} as sent
     ), replaced as (
-      insert into records (user_id, id, type, at_ms, seq, first_seq, deleted, by_server, body)
-      select user_id, id, type, at_ms, seq, seq, deleted, by_server, body
+      insert into records (user_id, id, type, at_ms, seq, first_seq, deleted, by_server, body, since_ms)
+      select user_id, id, type, at_ms, seq, seq, deleted, by_server, body, since_ms
       from feed, ${rowsOf(v.replaced)} as sent
       on conflict (user_id, id) do update set
         at_ms = excluded.at_ms, seq = excluded.seq, deleted = excluded.deleted,
-        by_server = excluded.by_server, body = excluded.body, changed_at = now()
+        by_server = excluded.by_server, body = excluded.body, since_ms = excluded.since_ms,
+        changed_at = now()
     )
     select (
       select count(pg_notify(${NOTIFY_CHANNEL}, topic || ':' || listener)) from (
@@ -149,6 +169,19 @@ async function fetchFeed(db: Sql, userId: string, request: FeedRequest): Promise
   return fetchFeed(db, userId, request);
 }
 
+const MOST_HOLDING = 64;
+
+/** An alarm holds if it is the newest of its code and patch, and has not ended (A9). */
+function noteHolding(state: FeedState, { id, data }: RecordOf<'alarm'>, sinceMs: number): void {
+  const { holding = [] } = state;
+  const { code, deviceId } = data;
+  const held = holding.find((other) => other.code === code && other.deviceId === deviceId);
+  if (held && held.id !== id && held.sinceMs > sinceMs) return;
+  const next = holding.filter((other) => other !== held && other.id !== id);
+  if (data.endedAt === undefined) next.push({ id, code, deviceId, sinceMs });
+  state.holding = next.slice(-MOST_HOLDING);
+}
+
 /** The feed, and the function that saves it and tells whether nobody else wrote in between. */
 async function openFeed(
   { db, newAlarms }: Runtime,
@@ -156,7 +189,8 @@ async function openFeed(
   request: FeedRequest,
 ): Promise<[Feed, () => Promise<boolean>]> {
   const { held: fetched, ...before } = await fetchFeed(db, patientId, request);
-  const statusBefore = JSON.stringify(before.status);
+  const stateBefore = JSON.stringify(before.state);
+  const { real, claim, dosingSignInId } = before.state;
   const known = new Map(fetched?.map((held) => [held.record.id, held]));
   const stored = new Set(known.keys());
   const asked = new Set(request.ids);
@@ -166,6 +200,7 @@ async function openFeed(
     ...before,
     patientId,
     mark: before.mark ?? undefined,
+    published: undefined as Published | undefined,
     async load(ids) {
       const missing = ids.filter((id) => !asked.has(id));
       if (missing.length === 0) return;
@@ -180,9 +215,11 @@ async function openFeed(
       const held = known.get(id);
       return held?.record.type === 'alarm' ? { ...held, record: held.record } : undefined;
     },
-    put(record, { byServer = false, json = JSON.stringify(record) } = {}): void {
-      const held = { record, seq: ++feed.seq, byServer, json, bytes: Buffer.byteLength(json) };
-      feed.bytes += held.bytes - (known.get(record.id)?.bytes ?? 0);
+    put(record, { byServer = false, sinceMs, json = JSON.stringify(record) } = {}): void {
+      const bytes = Buffer.byteLength(json);
+      const held = { record, seq: ++feed.seq, byServer, sinceMs, json, bytes };
+      if (record.type === 'alarm') noteHolding(feed.state, record, sinceMs ?? recordMs(record));
+      feed.bytes += bytes - (known.get(record.id)?.bytes ?? 0);
       if (changed.size === 0) feed.mark = randomBytes(9).toString('base64url');
       known.set(record.id, held);
       changed.set(record.id, held);
@@ -190,11 +227,9 @@ async function openFeed(
   } satisfies Feed;
 
   async function save(): Promise<boolean> {
-    const status = JSON.stringify(feed.status);
-    const isStatusNew = status !== statusBefore;
-    const isWatchNew =
-      feed.silentAtMs !== before.silentAtMs || feed.phoneHeardAtMs !== before.phoneHeardAtMs;
-    if (changed.size === 0 && !isStatusNew && !isWatchNew) return true;
+    const state = JSON.stringify(feed.state);
+    const isSame = state === stateBefore && feed.silentAtMs === before.silentAtMs;
+    if (changed.size === 0 && !feed.published && isSame) return true;
 
     const all = [...changed.values()];
     const encode = (isStored: boolean): string =>
@@ -203,24 +238,29 @@ async function openFeed(
         .map(encodeRow)
         .join(ROW_END);
     const alarms = all.some(({ record }) => record.type === 'alarm') ? ['alarms'] : [];
-    const onlyAlarms = all.length > 0 && all.every(({ record }) => record.type === 'alarm');
+    const isSummaryNew =
+      feed.published !== undefined ||
+      feed.state.real !== real ||
+      feed.state.claim !== claim ||
+      feed.state.dosingSignInId !== dosingSignInId;
     const [saved] = await saveFeed(db, {
       ...feed,
       userId: patientId,
-      status,
+      state,
+      published: feed.published ? JSON.stringify(feed.published) : null,
       mark: feed.mark ?? null,
       earlierMark: all.length > 0 ? before.mark : null,
       added: encode(false),
       replaced: encode(true),
-      caregiverTopics: [...alarms, ...(onlyAlarms ? [] : ['overview'])].join(),
-      patientTopics: [...alarms, ...(all.length > 0 ? ['account'] : [])].join(),
+      caregiverTopics: [...alarms, ...(isSummaryNew ? ['overview'] : [])].join(),
+      patientTopics: [...alarms, ...(isSummaryNew || all.length > 0 ? ['account'] : [])].join(),
     });
     // Several at once are a backlog, which the relay puts in order.
     const [only] = all.length === 1 ? all : [];
     if (only?.record.type === 'alarm' && !stored.has(only.record.id)) {
-      const { record, seq } = only;
+      const record = withAge(only.record, only.sinceMs);
       for (const [source, caregiverId] of saved?.shares ?? []) {
-        const receipt = { source, alarmId: record.id, seq };
+        const receipt = { source, alarmId: record.id, seq: only.seq };
         newAlarms.emit('stored', caregiverId, { patientId, record, receipt });
       }
     }
@@ -254,13 +294,13 @@ export function changeFeed<T>(
  * Keeps the feed as it is until the transaction ends. A change that began before then starts again,
  * and so sees what the transaction did to the patient's shares.
  */
-export async function lockFeed(tx: Sql, userId: string): Promise<Pick<Feed, 'seq' | 'status'>> {
+export async function lockFeed(tx: Sql, userId: string): Promise<Pick<Feed, 'seq' | 'state'>> {
   await tx.insert(feeds).values({ userId }).onConflictDoNothing();
   const [locked] = await tx
     .update(feeds)
     .set({ version: sql`version + 1` })
     .where(eq(feeds.userId, userId))
-    .returning({ seq: feeds.seq, status: feeds.status });
-  if (!locked) throw new Error('The account has been deleted.');
+    .returning({ seq: feeds.seq, state: feeds.state });
+  if (!locked) throw refusal(403, ACCESS_REMOVED);
   return locked;
 }

@@ -12,6 +12,7 @@ import { SERVER_LIMITS } from '../config/limits.config';
 import { prepare } from '../config/prepared.config';
 import { refusal } from '../middleware/errors';
 import type { Runtime } from '../types/app.types';
+import { bodyWithAge } from './age.service';
 import { feedEnd, PAGE_START, pageEnd, SEPARATOR, unknown } from './page.service';
 
 /** Whoever asks for so many will want the next page too, so that is read while they take this one. */
@@ -49,9 +50,10 @@ function readHistoryCursor(cursor: string): HistoryPosition {
 
 type HistoryValues = Record<'patientId' | 'readerId' | 'beforeId' | 'types', string> &
   Record<'fromMs' | 'beforeMs' | 'limit', number>;
+type TimedValues = HistoryValues & { nowMs: number };
 
 /** What the watchdog raised is for caregivers, so the patient's own read omits it. */
-function historyQuery(v: Record<keyof HistoryValues, Placeholder>, ofTypes: SQL): SQL {
+function historyQuery(v: Record<keyof TimedValues, Placeholder>, ofTypes: SQL): SQL {
   const { historyBytes } = SERVER_LIMITS;
   return sql`
     select count, octet_length(bodies) > ${historyBytes} as "isCut",
@@ -59,8 +61,8 @@ function historyQuery(v: Record<keyof HistoryValues, Placeholder>, ofTypes: SQL)
         else bodies end as bodies,
       (select mark from feeds where user_id = ${v.patientId}) as mark
     from (
-      select string_agg(body::text, ${SEPARATOR}) as bodies, count(*)::int from (
-        select body from records
+      select string_agg(${bodyWithAge(v.nowMs)}, ${SEPARATOR}) as bodies, count(*)::int from (
+        select body, since_ms from records
         where user_id = ${unknown(v.patientId, 'text')} and not deleted ${ofTypes}
           and (not by_server or ${v.readerId}::text <> ${v.patientId}::text)
           and at_ms >= ${unknown(v.fromMs, 'bigint')}
@@ -83,10 +85,10 @@ type HistoryRow = {
 const ofTypes = (types: Placeholder): SQL =>
   sql`and type = any((select string_to_array(${types}::text, ','))::text[])`;
 
-const readAllTypes = prepare<HistoryValues, HistoryRow>((v) => historyQuery(v, sql``));
-const readSeries = prepare<HistoryValues, HistoryRow>((v) => historyQuery(v, ofTypes(v.types)));
+const readAllTypes = prepare<TimedValues, HistoryRow>((v) => historyQuery(v, sql``));
+const readSeries = prepare<TimedValues, HistoryRow>((v) => historyQuery(v, ofTypes(v.types)));
 /** These have an index of their own, which steps over the readings between them. */
-const readEvents = prepare<HistoryValues, HistoryRow>((v) =>
+const readEvents = prepare<TimedValues, HistoryRow>((v) =>
   historyQuery(v, sql`${ofTypes(v.types)} and type not in ('glucose', 'basalSpan')`),
 );
 
@@ -122,7 +124,7 @@ export function createHistory({ db, queues }: Runtime): History {
     const page = await readAhead.get(key);
     if (!page) return undefined;
     readAhead.delete(key);
-    const [now] = await readAllTypes(db, { ...values, limit: 0 });
+    const [now] = await readAllTypes(db, { ...values, limit: 0, nowMs: 0 });
     return now?.mark === page.mark ? page : undefined;
   }
 
@@ -138,7 +140,7 @@ export function createHistory({ db, queues }: Runtime): History {
     const hasSeries = types?.some((type) => type === 'glucose' || type === 'basalSpan');
     const statement = types ? (hasSeries ? readSeries : readEvents) : readAllTypes;
     async function read(values: HistoryValues): Promise<Page> {
-      const [row] = await queues.bulk(() => statement(db, values));
+      const [row] = await queues.bulk(() => statement(db, { ...values, nowMs: Date.now() }));
       if (!row) throw refusal(403, ACCESS_REMOVED);
       return toPage(row, limit);
     }

@@ -1,130 +1,99 @@
-import { randomBytes } from 'node:crypto';
-import { MINUTE_MS, summaryChange, type PatientSummary, type StreamMessage } from '@companion/core';
+import type { Claim, PatientSummary, StreamMessage, TherapySettings } from '@companion/core';
 import { sql } from 'drizzle-orm';
-import { LRUCache } from 'lru-cache';
 import { prepare } from '../config/prepared.config';
 import type { Caller } from '../types/app.types';
 import type { Sql } from '../types/database.types';
+import type { Published } from '../types/feed.types';
+import { heldMs } from './age.service';
+import { PUBLISHED, statusNow } from './dosing-phone.service';
 import { listEndedShares } from './ended-share.service';
-import { HEARD_TOLD_MS } from './presence.service';
 import { listShares } from './share.service';
-import {
-  briefSummary,
-  listPatients,
-  recordFacts,
-  toSummary,
-  type RecordFacts,
-} from './summary.service';
 
-/** What one client has been told of everything but alarms. Each call gives what it still lacks. */
-export interface Overview {
-  /** A caregiver's patients, or a patient's shares, and the shares that have ended. */
-  people(db: Sql): Promise<StreamMessage[]>;
-  account(db: Sql): Promise<StreamMessage[]>;
-  knows(patientId: string): boolean;
-  patientCount(): number;
-}
+// What a socket or a poll tells of everything but alarms.
 
-const readAccount = prepare<{ userId: string }, { mark: string | null; settings: string }>(
-  ({ userId }) => sql`
-    select (select mark from feeds where user_id = users.id),
-      left(md5(row(glucose_unit, therapy, settings_at_ms, settings_fields_at)::text), 12) as settings
-    from users where id = ${userId}`,
+type PatientRow = Pick<
+  PatientSummary,
+  'id' | 'displayName' | 'email' | 'realAccount' | 'pauses'
+> & {
+  therapy: TherapySettings | null;
+  published: Published | null;
+  /** Null while the dosing phone is signed in or, if there is none, any phone is. */
+  signOut: { by?: PatientSummary['signInEndedBy']; atMs?: number } | null;
+};
+
+const readPatients = prepare<{ caregiverId: string; nowMs: number }, PatientRow>(
+  ({ caregiverId, nowMs }) => sql`
+    select users.id, name as "displayName", email, therapy, ${PUBLISHED} as published,
+      feeds.state ? 'real' as "realAccount",
+      case when not exists (
+        select from sign_ins where user_id = users.id
+        and id = coalesce(feeds.state->>'dosingSignInId', id)
+      ) then json_strip_nulls(json_build_object('by', sign_in_ended_by, 'atMs', sign_in_ended_at_ms))
+      end as "signOut",
+      (select coalesce(json_agg(pause), '[]') from (
+        select caregiver_id as "userId", paused_until_ms - ${nowMs}::bigint as "leftMs",
+          (select name from users where id = paused.caregiver_id) as "displayName"
+        from shares as paused where paused.patient_id = shares.patient_id
+          and paused.state = 'active' and paused_until_ms > ${nowMs}::bigint
+      ) as pause) as pauses
+    from shares join users on users.id = patient_id join feeds on feeds.user_id = patient_id
+    where caregiver_id = ${caregiverId} and shares.state = 'active'
+    order by shares.created_at`,
 );
 
-interface ToldPatient {
-  version: number;
-  facts: RecordFacts;
-  summary: PatientSummary;
-}
-
-/** A phone that stays connected is heard all the time, which is no news worth a message each time. */
-function steadied(next: PatientSummary, told: PatientSummary | undefined): PatientSummary {
-  const sinceMs = Date.parse(next.phoneHeardAt ?? '') - Date.parse(told?.phoneHeardAt ?? '');
-  return sinceMs > 0 && sinceMs < HEARD_TOLD_MS / 2
-    ? { ...next, phoneHeardAt: told?.phoneHeardAt }
-    : next;
-}
-
-/** With `wantsChanges`, the client takes the kinds of message that only tell what has changed. */
-export function createOverview(caller: Caller, wantsChanges: boolean): Overview {
-  const lastSent = new Map<StreamMessage['kind'], string>();
-  let patients: Map<string, ToldPatient> | undefined;
-
-  function ifNew(message: StreamMessage): StreamMessage[] {
-    const json = JSON.stringify(message);
-    if (lastSent.get(message.kind) === json) return [];
-    lastSent.set(message.kind, json);
-    return [message];
-  }
-
-  async function patientMessages(db: Sql): Promise<StreamMessage[]> {
-    const now = new Map<string, ToldPatient>();
-    for (const row of await listPatients(db, caller.userId)) {
-      const told = patients?.get(row.id);
-      const facts = told?.version === row.version ? told.facts : await recordFacts(db, row.id);
-      const summary = steadied(toSummary(row, facts), told?.summary);
-      now.set(row.id, { version: row.version, facts, summary });
-    }
-    const before = patients;
-    patients = now;
-    const summaries = [...now.values()].map(({ summary }) => summary);
-    if (!wantsChanges) return ifNew({ kind: 'patients', patients: summaries.map(briefSummary) });
-    if (before?.size !== now.size || summaries.some(({ id }) => !before.has(id))) {
-      return [{ kind: 'patients', patients: summaries }];
-    }
-    const changes = summaries.flatMap(
-      (summary) => summaryChange(before.get(summary.id)?.summary ?? summary, summary) ?? [],
-    );
-    return changes.length > 0 ? [{ kind: 'patientChanges', changes }] : [];
-  }
-
+function toSummary({ therapy, published, signOut, ...person }: PatientRow): PatientSummary {
+  const status = statusNow(published);
+  const whileSignedIn = status && !status.hasSensor ? 'noSensor' : 'on';
   return {
-    async people(db) {
-      // Read first, and sent first, so that the client knows why someone is missing from its list.
-      const ended = wantsChanges ? await listEndedShares(db, caller.userId) : [];
-      const list =
-        caller.role === 'patient'
-          ? ifNew({ kind: 'shares', shares: await listShares(db, caller) })
-          : await patientMessages(db);
-      return ended.length > 0 ? [{ kind: 'endedShares', ended }, ...list] : list;
-    },
-    async account(db) {
-      const [row] = wantsChanges ? await readAccount(db, { userId: caller.userId }) : [];
-      return row
-        ? ifNew({ kind: 'account', mark: row.mark ?? undefined, settings: row.settings })
-        : [];
-    },
-    knows: (patientId) => caller.role === 'patient' || patients?.has(patientId) === true,
-    patientCount: () => patients?.size ?? 0,
+    ...person,
+    targetLow: therapy?.targetLow,
+    targetHigh: therapy?.targetHigh,
+    monitoring: signOut ? 'signedOut' : whileSignedIn,
+    signInEndedBy: signOut?.by,
+    signedOutAgeMs: signOut?.atMs && heldMs(signOut.atMs),
+    status,
   };
 }
 
-/** Remembers what each polling client was last told, so that its next poll brings only changes. */
-export interface PollMemory {
-  /** Each is given out once: a reply that was lost must not count as told. */
-  take(caller: Caller, cursor: string | undefined): Overview | undefined;
-  keep(caller: Caller, overview: Overview): string;
+async function listOfPeople(db: Sql, caller: Caller): Promise<StreamMessage> {
+  if (caller.role === 'patient') return { kind: 'shares', shares: await listShares(db, caller) };
+  const rows = await readPatients(db, { caregiverId: caller.userId, nowMs: Date.now() });
+  return { kind: 'patients', patients: rows.map(toSummary) };
 }
 
-const REMEMBERED_PATIENTS = 2000;
+/** A caregiver's patients, or a patient's shares, and the shares that have ended. */
+export async function peopleMessages(db: Sql, caller: Caller): Promise<StreamMessage[]> {
+  // Read first, and sent first, so that the client knows why someone is missing from its list.
+  const ended = await listEndedShares(db, caller.userId);
+  const list = await listOfPeople(db, caller);
+  return ended.length > 0 ? [{ kind: 'endedShares', ended }, list] : [list];
+}
 
-export function createPollMemory(): PollMemory {
-  const bySignIn = new LRUCache<string, { cursor: string; overview: Overview }>({
-    maxSize: REMEMBERED_PATIENTS,
-    sizeCalculation: ({ overview }) => overview.patientCount() + 1,
-    ttl: MINUTE_MS,
-  });
-  return {
-    take({ signInId }, cursor) {
-      const kept = bySignIn.get(signInId);
-      bySignIn.delete(signInId);
-      return kept?.cursor === cursor ? kept?.overview : undefined;
-    },
-    keep({ signInId }, overview) {
-      const cursor = randomBytes(9).toString('base64url');
-      bySignIn.set(signInId, { cursor, overview });
-      return cursor;
-    },
-  };
+type AccountRow = Record<'settings' | 'displayName', string> & {
+  mark: string | null;
+  claim: Claim | null;
+  published: Published | null;
+};
+
+const readAccount = prepare<{ userId: string; signInId: string }, AccountRow>(
+  ({ userId, signInId }) => sql`
+    select mark, name as "displayName", state->'claim' as claim,
+      left(md5(row(glucose_unit, therapy, settings_at_ms, settings_fields_at)::text), 12) as settings,
+      case when state->>'dosingSignInId' is distinct from ${signInId} then ${PUBLISHED} end as published
+    from users left join feeds on user_id = id where id = ${userId}`,
+);
+
+/** The account's version and, for any phone but the dosing one, the status. */
+export async function accountMessages(
+  db: Sql,
+  { userId, signInId }: Caller,
+): Promise<StreamMessage[]> {
+  const [row] = await readAccount(db, { userId, signInId });
+  if (!row) return [];
+  const { mark, claim, published, ...rest } = row;
+  const messages: StreamMessage[] = [
+    { kind: 'account', ...rest, mark: mark ?? undefined, claim: claim ?? undefined },
+  ];
+  const status = statusNow(published);
+  return status ? [...messages, { kind: 'status', status }] : messages;
 }

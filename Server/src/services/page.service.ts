@@ -4,6 +4,7 @@ import { prepare } from '../config/prepared.config';
 import { feeds } from '../schemas/tables.schema';
 import type { Runtime } from '../types/app.types';
 import type { Sql } from '../types/database.types';
+import { bodyWithAge } from './age.service';
 import { markIsLost } from './feed.service';
 
 /** A pull of no more changes than this does not wait among other accounts' large requests. */
@@ -51,13 +52,14 @@ export async function feedEnd(
 }
 
 const readChanges = prepare<
-  { userId: string; after: number; upTo: number; limit: number },
+  { userId: string; after: number; upTo: number; limit: number; nowMs: number },
   { bodies: string | null; count: number; last: string | null }
 >(
   (v) => sql`
-    select string_agg(body::text, ${SEPARATOR}) as bodies, count(*)::int, max(seq)::text as last
+    select string_agg(${bodyWithAge(v.nowMs)}, ${SEPARATOR}) as bodies, count(*)::int,
+      max(seq)::text as last
     from (
-      select body, seq from records
+      select body, since_ms, seq from records
       where user_id = ${unknown(v.userId, 'text')} and seq > 0 and not by_server
         and seq > ${unknown(v.after, 'bigint')} and seq <= ${unknown(v.upTo, 'bigint')}
       order by seq limit ${unknown(v.limit, 'bigint')}
@@ -76,7 +78,7 @@ export async function pullPage(
   const after = restarted ? 0 : since;
   const limit = LIMITS.pushRecords;
   const read = (): ReturnType<typeof readChanges> =>
-    readChanges(db, { userId, after, upTo, limit });
+    readChanges(db, { userId, after, upTo, limit, nowMs: Date.now() });
   const [page] =
     after === upTo ? [] : await (upTo - after > FEW_CHANGES ? queues.bulk(read) : read());
   const cursor = page?.count === limit ? (page.last ?? '') : String(upTo);

@@ -1,12 +1,8 @@
-import { MINUTE_MS } from '@companion/core';
 import { eq, lte, sql, type SQL } from 'drizzle-orm';
 import { presence } from '../schemas/tables.schema';
 import type { Caller, Runtime } from '../types/app.types';
 import type { Sql } from '../types/database.types';
-import { notify, notifying } from './notify.service';
-
-/** How often caregivers are told that a patient's phone is still being heard. */
-export const HEARD_TOLD_MS = 2 * MINUTE_MS;
+import { notify } from './notify.service';
 
 /** A socket, or a sign-in that polls. */
 export interface Presence {
@@ -26,40 +22,6 @@ async function notifyPatients(db: Sql, rows: { signInId: string }[]): Promise<vo
     sql`select patient_id from shares join sign_ins on user_id = caregiver_id
         where sign_ins.id = any(${signInIds}::text[]) and state = 'active'`,
   );
-}
-
-/**
- * Notes that these patients' phones were heard, no more often than the watchdog's grace allows for.
- * A phone that the watchdog had reported as silent is looked at again at once.
- */
-export async function notePhonesHeard({ db, timing }: Runtime, callers: Caller[]): Promise<void> {
-  const phones = callers.filter(({ role }) => role === 'patient');
-  if (phones.length === 0) return;
-  const nowMs = sql`${Date.now()}::bigint`;
-  // Each patient's intervals begin at a moment of their own, so that not all are told at once.
-  const interval = (atMs: SQL): SQL =>
-    sql`(${atMs} + hashtext(feeds.user_id)) / ${HEARD_TOLD_MS}::bigint`;
-  await db.execute(sql`
-    with due as (
-      select feed.* from json_to_recordset(${JSON.stringify(phones)}::text::json)
-        as phone("userId" text, "signInId" text),
-      lateral (
-        select user_id, coalesce(phone_heard_at_ms, 0) as before_ms from feeds
-        where user_id = "userId" and status->>'phoneSignInId' = "signInId"
-          and (coalesce(phone_heard_at_ms, 0) <= ${nowMs} - ${timing.graceMs}::bigint
-            or status ? 'alertedAtMs')
-        for no key update skip locked
-      ) as feed
-    ), heard as (
-      update feeds set phone_heard_at_ms = ${nowMs},
-        silent_at_ms = case when status ? 'alertedAtMs' then ${nowMs} else silent_at_ms end
-      from due where feeds.user_id = due.user_id
-      returning feeds.user_id, ${interval(sql`before_ms`)} <> ${interval(nowMs)} as is_news
-    ) ${notifying(
-      'overview',
-      sql`select caregiver_id from heard join shares on patient_id = heard.user_id
-          where is_news and state = 'active'`,
-    )}`);
 }
 
 /** Marks them as reachable for a while. Resolves to the ids of those whose sign-in still stands. */

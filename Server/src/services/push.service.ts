@@ -4,10 +4,10 @@ import {
   isRealDevice,
   isSame,
   isSimulated,
-  LIMITS,
   supersedes,
   toIso,
   versionRank,
+  type PhoneReport,
   type PushReply,
   type RecordOf,
   type SyncRecord,
@@ -15,11 +15,10 @@ import {
 import { changeTimeMs } from '../config/timing.config';
 import { readUpload, sentId, type Rejection, type Upload } from '../schemas/upload.schema';
 import type { Caller, Runtime } from '../types/app.types';
-import type { Moment } from '../types/status.types';
+import { sinceMsOf } from './age.service';
+import { takeReport } from './dosing-phone.service';
 import { changeFeed, type Feed } from './feed.service';
 import { ACCOUNT_FULL, isOverQuota, makeRoomForAlarms } from './quota.service';
-import { advanceStatus } from './status.service';
-import { followUpload } from './watchdog.service';
 
 /** An alarm needs about ten turns of the event loop, and may wait this long for each. */
 const CHECK_SLICE_MS = 5;
@@ -40,49 +39,10 @@ type Verdict = SyncRecord | Rejection | undefined;
 
 /** Who has an alarm and who has seen it is the server's to say, whatever the phone sent. */
 function withAudience(sent: RecordOf<'alarm'>, held?: RecordOf<'alarm'>): RecordOf<'alarm'> {
-  const { seenBy = [], receivedBy, endedAt } = held?.data ?? {};
-  // The watchdog or a new phone may have ended it, which the sender need not know yet (B6).
-  return {
-    ...sent,
-    data: { ...sent.data, seenBy, receivedBy, endedAt: sent.data.endedAt ?? endedAt },
-  };
-}
-
-type Dose = RecordOf<'bolus' | 'injection'>;
-
-const isDose = (record?: SyncRecord): record is Dose =>
-  record?.type === 'bolus' || record?.type === 'injection';
-
-const doseTime = ({ type, data }: Dose): string =>
-  type === 'bolus' ? (data.finishedAt ?? data.createdAt) : data.takenAt;
-
-/** A dose that is dated in the future was given no later than when the server first held it (C2). */
-function withReceivedAt<T extends Dose>(sent: T, held: SyncRecord | undefined): T {
-  const nowMs = Date.now();
-  const isAhead = Date.parse(doseTime(sent)) > nowMs + LIMITS.clockToleranceMs;
-  const earlier =
-    isDose(held) && doseTime(held) === doseTime(sent) ? held.data.receivedAt : undefined;
-  const receivedAt = earlier ?? (isAhead ? toIso(nowMs) : undefined);
-  return receivedAt === sent.data.receivedAt
-    ? sent
-    : { ...sent, data: { ...sent.data, receivedAt } };
-}
-
-/** On the patch's phone, an injection from a clock that is behind would look older than it is (C4). */
-function withClockBehind(sent: SyncRecord, held: SyncRecord | undefined, at: Moment): SyncRecord {
-  if (sent.type !== 'injection') return sent;
-  const { takenAt } = sent.data;
-  const behindMs = at.serverMs - at.phoneMs;
-  const isByThatClock = Date.parse(takenAt) <= at.phoneMs + LIMITS.clockToleranceMs;
-  const measuredMs = isByThatClock && behindMs > LIMITS.clockToleranceMs ? behindMs : undefined;
-  // One that is sent again after a restore keeps what was measured the first time.
-  const earlier = held?.type === 'injection' && held.data.takenAt === takenAt ? held : undefined;
-  const clockBehindMs = earlier
-    ? earlier.data.clockBehindMs
-    : (sent.data.clockBehindMs ?? measuredMs);
-  return clockBehindMs === sent.data.clockBehindMs
-    ? sent
-    : { ...sent, data: { ...sent.data, clockBehindMs } };
+  const { seenBy = [], receivedBy, answers, endedAt } = held?.data ?? {};
+  // A new phone may have ended it, which the sender need not know yet (B6).
+  const kept = { seenBy, receivedBy, answers, endedAt: sent.data.endedAt ?? endedAt };
+  return { ...sent, data: { ...sent.data, ...kept } };
 }
 
 /** As `judge`, for what a person wrote. */
@@ -96,7 +56,7 @@ function judgeEdit(sent: SyncRecord, held?: SyncRecord): Verdict {
   return differsAtSameTime ? CONFLICT : undefined;
 }
 
-function judge(feed: Feed, upload: Upload, at: Moment): Verdict {
+function judge(feed: Feed, upload: Upload): Verdict {
   if (upload.kind === 'invalid') return { code: upload.code, reason: upload.reason };
   const { record: held, byServer } = feed.get(upload.id) ?? {};
   const { type } = upload.kind === 'record' ? upload.record : upload;
@@ -104,13 +64,12 @@ function judge(feed: Feed, upload: Upload, at: Moment): Verdict {
     return { code: 'idTaken', reason: `This id belongs to a ${held.type} record.` };
   }
 
-  const asSent =
+  const sent =
     upload.kind === 'record'
       ? upload.record
       : held && { ...held, deleted: true, updatedAt: upload.updatedAt };
-  if (!asSent) return undefined;
-  const sent = isDose(asSent) ? withReceivedAt(asSent, held) : asSent;
-  if (isEditable(sent.type)) return judgeEdit(withClockBehind(sent, held, at), held);
+  if (!sent) return undefined;
+  if (isEditable(sent.type)) return judgeEdit(sent, held);
   if (held && !byServer && !supersedes(sent, held)) return undefined;
   return sent.type === 'alarm' ? withAudience(sent, feed.getAlarm(sent.id)?.record) : sent;
 }
@@ -130,7 +89,8 @@ async function readUploads(records: unknown[]): Promise<Upload[]> {
 
 export interface PushRequest {
   records: unknown[];
-  /** The phone's clock at sending. Without it, that clock is taken to be right. */
+  phone?: PhoneReport;
+  /** The sender's clock, by which a record that has no age is aged. It is right, unless given. */
   sentAt?: string;
   /** The sender's pull cursor and mark. */
   since?: string;
@@ -140,12 +100,12 @@ export interface PushRequest {
 export async function pushRecords(
   runtime: Runtime,
   caller: Caller,
-  { records, sentAt, since, mark }: PushRequest,
+  { records, phone, sentAt, since, mark }: PushRequest,
   arrivedMs = Date.now(),
 ): Promise<PushReply> {
-  const sent = {
+  const sending = {
     serverMs: arrivedMs,
-    phoneMs: sentAt === undefined ? arrivedMs : Date.parse(sentAt),
+    senderMs: sentAt === undefined ? arrivedMs : Date.parse(sentAt),
   };
   // The records are checked while the database looks for their ids.
   const ids = records.map(sentId).filter((id) => PLAIN_ID.test(id));
@@ -159,14 +119,12 @@ export async function pushRecords(
     await feed.load(uploads.filter(({ kind }) => kind !== 'invalid').map(({ id }) => id));
     const accepted = new Set<string>();
     const rejected: PushReply['rejected'] = [];
-    const stored: SyncRecord[] = [];
-    let isReal = feed.status.real === true;
     let senderHasAll = Number(since) === feed.seq && !feed.isMarkLost;
 
     for (const upload of uploads) {
-      let verdict = judge(feed, upload, sent);
+      let verdict = judge(feed, upload);
       if (verdict && 'type' in verdict) {
-        if (isReal && isSimulated(verdict) && !verdict.deleted) verdict = SIMULATED;
+        if (feed.state.real && isSimulated(verdict) && !verdict.deleted) verdict = SIMULATED;
         else if (isOverQuota(runtime, feed, verdict)) verdict = ACCOUNT_FULL;
       }
       if (verdict && 'code' in verdict) {
@@ -176,19 +134,18 @@ export async function pushRecords(
       accepted.add(upload.id);
       if (!verdict) continue;
       const isAsSent = upload.kind === 'record' && verdict === upload.record;
-      feed.put(verdict, isAsSent ? { json: upload.json } : {});
-      stored.push(verdict);
-      isReal ||= isRealDevice(verdict);
+      const ageMs = upload.kind === 'record' ? upload.ageMs : undefined;
+      const sinceMs = sinceMsOf({ record: verdict, ageMs }, feed.get(upload.id), sending);
+      feed.put(verdict, { sinceMs, json: isAsSent ? upload.json : undefined });
+      if (isRealDevice(verdict)) feed.state.real = true;
       senderHasAll &&= isAsSent;
     }
 
-    const before = feed.status;
     const seqOfUpload = feed.seq;
-    feed.status = advanceStatus(before, stored, sent, caller.signInId);
-    await followUpload(feed, { before, stored, signInId: caller.signInId }, runtime.timing);
+    await takeReport(feed, phone, { signInId: caller.signInId, arrivedMs, timing: runtime.timing });
     bytes = feed.bytes;
 
-    const reply = { accepted: [...accepted], rejected };
+    const reply = { accepted: [...accepted], rejected, claim: phone && feed.state.claim };
     if (since === undefined) return reply;
     const cursor = senderHasAll ? String(seqOfUpload) : undefined;
     return { ...reply, cursor, mark: feed.mark, restarted: feed.isMarkLost || undefined };

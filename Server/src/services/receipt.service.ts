@@ -1,31 +1,33 @@
-import { ACCESS_REMOVED, type Alarm, type AlarmReceipt, type Receipts } from '@companion/core';
+import {
+  ACCESS_REMOVED,
+  isSame,
+  toIso,
+  type Alarm,
+  type AlarmData,
+  type AlarmReceipt,
+  type Receipts,
+} from '@companion/core';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { SERVER_LIMITS } from '../config/limits.config';
 import { refusal } from '../middleware/errors';
-import { shares } from '../schemas/tables.schema';
+import { shares, users } from '../schemas/tables.schema';
 import type { Caller, Runtime } from '../types/app.types';
 import type { Sql } from '../types/database.types';
 import { confirmEndedShares } from './ended-share.service';
-import { changeFeed, type Feed } from './feed.service';
+import { changeFeed, type Feed, type HeldAlarm } from './feed.service';
 import { requireActiveShare } from './share.service';
 
 const NO_SUCH_ALARM = 'There is no such alarm.';
 
-/** Adds the caregiver to those lists of an alarm that lack them. */
-function addToAudience(
-  feed: Feed,
-  alarmId: string,
-  caregiverId: string,
-  lists: ('receivedBy' | 'seenBy')[],
-): void {
-  const held = feed.getAlarm(alarmId);
-  const lacking = lists.filter((list) => !held?.record.data[list]?.includes(caregiverId));
-  if (!held || lacking.length === 0) return;
-  const data = { ...held.record.data };
-  for (const list of lacking) {
-    data[list] = [...(data[list] ?? []), caregiverId].slice(-SERVER_LIMITS.itemsPerList);
-  }
-  feed.put({ ...held.record, data }, { byServer: held.byServer });
+function including(ids: string[] = [], id: string): string[] {
+  return ids.includes(id) ? ids : [...ids, id].slice(-SERVER_LIMITS.itemsPerList);
+}
+
+function amend(feed: Feed, held: HeldAlarm, change: Partial<AlarmData>): AlarmData {
+  const { record, byServer, sinceMs } = held;
+  const data = { ...record.data, ...change };
+  if (!isSame(data, record.data)) feed.put({ ...record, data }, { byServer, sinceMs });
+  return data;
 }
 
 /** Only for versions that exist, so that a made-up receipt takes no room and hides no later alarm. */
@@ -55,7 +57,7 @@ function markReceived(feed: Feed, caregiverId: string, receipts: AlarmReceipt[])
   return receipts.flatMap((receipt) => {
     const held = feed.getAlarm(receipt.alarmId);
     if (!held || receipt.seq > held.seq) return [];
-    addToAudience(feed, receipt.alarmId, caregiverId, ['receivedBy']);
+    amend(feed, held, { receivedBy: including(held.record.data.receivedBy, caregiverId) });
     // The version that adds only their own receipt is no news to them.
     const seq = receipt.seq === held.seq ? feed.get(receipt.alarmId)?.seq : undefined;
     return [{ ...receipt, seq: seq ?? receipt.seq }];
@@ -106,22 +108,34 @@ async function findOwner(db: Sql, caregiverId: string, alarmId: string): Promise
   throw allActive ? refusal(404, NO_SUCH_ALARM) : refusal(403, ACCESS_REMOVED);
 }
 
+/** Notes the caregiver's answer, given `agoMs` ago, in place of any earlier one of theirs (A9). */
 export async function markSeen(
   runtime: Runtime,
   caregiverId: string,
   alarmId: string,
-  patientId?: string,
+  { patientId, agoMs }: { patientId?: string | null; agoMs?: number | null },
 ): Promise<Alarm> {
   const { db } = runtime;
   const userId = patientId ?? (await findOwner(db, caregiverId, alarmId));
   // Before the change, so that a stranger starts none; and within it, so that a revocation is final.
   await requireActiveShare(db, userId, caregiverId);
+  const [caregiver] = await db.select().from(users).where(eq(users.id, caregiverId));
   async function mark(feed: Feed): Promise<Alarm> {
     await requireActiveShare(db, userId, caregiverId);
-    addToAudience(feed, alarmId, caregiverId, ['receivedBy', 'seenBy']);
     const held = feed.getAlarm(alarmId);
-    if (!held) throw refusal(404, NO_SUCH_ALARM);
-    return { id: alarmId, userId, ...held.record.data };
+    if (!held || !caregiver) throw refusal(404, NO_SUCH_ALARM);
+    const { seenBy, receivedBy, answers = [] } = held.record.data;
+    const raisedMs = held.sinceMs ?? Date.now();
+    const atMs = Math.max(raisedMs, Math.round(Date.now() - (agoMs ?? 0)));
+    const who = { userId: caregiverId, displayName: caregiver.name };
+    const answer = { ...who, answeredAt: toIso(atMs), afterMs: atMs - raisedMs };
+    const others = answers.filter((other) => other.userId !== caregiverId);
+    const data = amend(feed, held, {
+      seenBy: including(seenBy, caregiverId),
+      receivedBy: including(receivedBy, caregiverId),
+      answers: [...others, answer].slice(-SERVER_LIMITS.sharesPerPatient),
+    });
+    return { id: alarmId, userId, ...data };
   }
   return changeFeed(runtime, userId, mark, { ids: [alarmId] });
 }

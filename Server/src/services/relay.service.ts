@@ -4,6 +4,7 @@ import { SERVER_LIMITS } from '../config/limits.config';
 import { prepare, type Statement } from '../config/prepared.config';
 import type { Caller } from '../types/app.types';
 import type { Sql } from '../types/database.types';
+import { withAge } from './age.service';
 
 /** An alarm that no longer holds waits this long for a caregiver. Then it is only in the history. */
 export const RELAY_WINDOW = sql`interval '30 days'`;
@@ -22,7 +23,7 @@ function sources(role: Role, { userId, signInId }: WhoValues): SQL {
       : sql`select id, patient_id, start_seq, carried_alarm_ids from shares
             where caregiver_id = ${userId} and state = 'active'`;
   return sql`(
-    select link.*, (select status from feeds where user_id = patient_id) as status, coalesce((
+    select link.*, (select state from feeds where user_id = patient_id) as state, coalesce((
       select seq from relay_positions where sign_in_id = ${signInId} and source = link.id
     ), 0) as position
     from (${links}) as link(id, patient_id, start_seq, carried_ids) offset 0
@@ -39,7 +40,7 @@ function unconfirmed(role: Role, { signInId }: WhoValues): SQL {
     ) as confirmed on true
     where user_id = patient_id and records.seq > coalesce(confirmed.seq, 0)
       and (first_seq > start_seq or records.id = any(carried_ids))
-      and (status->'real' is null or body->'data'->>'simulated' is distinct from 'true')
+      and (state->'real' is null or body->'data'->>'simulated' is distinct from 'true')
       ${role === 'patient' ? sql`and not by_server` : sql``}`;
 }
 
@@ -62,7 +63,7 @@ function byRole<Values extends Who, Row>(
 
 type WaitingRow = Record<'source' | 'patientId', string> & {
   seq: number;
-  holds: boolean;
+  sinceMs: number | null;
   record: RecordOf<'alarm'>;
 };
 
@@ -73,22 +74,20 @@ const PAGE_SIZE = sql.raw(String(ALARMS_PER_MESSAGE));
 const readWaiting = byRole<Who & { sent: string }, WaitingRow>((role, values) => {
   const sent = sql`coalesce((${values.sent}::text::json->>source.id)::bigint, 0)`;
   return sql`
-    select source.id as source, patient_id as "patientId", alarm.seq::float8, holds, body as record
+    select source.id as source, patient_id as "patientId", alarm.seq::float8, holds, body as record,
+      since_ms::float8 as "sinceMs"
     from ${sources(role, values)},
     lateral (
-      select array(
-        select newest->>'id' from jsonb_array_elements(status->'alarms') as newest
-        where newest->'ended' is null
-      ) as ids offset 0
+      select array(select jsonb_array_elements(state->'holding')->>'id') as ids offset 0
     ) as holding,
     lateral (
       select one.*, true as holds from unnest(holding.ids) as wanted(id),
       lateral (
-        select records.seq, changed_at, body ${unconfirmed(role, values)}
+        select records.seq, changed_at, since_ms, body ${unconfirmed(role, values)}
           and records.id = wanted.id limit 1
       ) as one where one.seq > ${sent}
       union all (
-        select records.seq, changed_at, body, false ${unconfirmed(role, values)}
+        select records.seq, changed_at, since_ms, body, false ${unconfirmed(role, values)}
           and ${isOwed(role, values)} and records.seq > greatest(position, ${sent})
           and records.id <> all(holding.ids)
         order by records.seq desc limit ${PAGE_SIZE})
@@ -114,9 +113,9 @@ export async function waitingAlarms(
   const rows = await readWaiting[role](db, { userId, signInId, sent: JSON.stringify(sent) });
   return rows
     .sort((a, b) => urgency(a) - urgency(b) || a.seq - b.seq)
-    .map(({ source, patientId, seq, record }) => ({
+    .map(({ source, patientId, seq, record, sinceMs }) => ({
       patientId,
-      record,
+      record: withAge(record, sinceMs),
       receipt: { source, alarmId: record.id, seq },
     }));
 }

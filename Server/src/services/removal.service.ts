@@ -1,5 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
-import { removedAccounts, signIns, users } from '../schemas/tables.schema';
+import { deletedAccounts, removedAccounts, signIns, users } from '../schemas/tables.schema';
 import type { Sql } from '../types/database.types';
 import { tellOfEnding } from './ended-share.service';
 import { notify, user } from './notify.service';
@@ -26,8 +26,13 @@ export async function removeAccountData(tx: Sql, userId: string): Promise<void> 
   await notify(tx, 'signIns', user(userId));
   // Every other table but `records` follows by its foreign key.
   const [removed] = await tx.delete(users).where(eq(users.id, userId)).returning();
+  await tx.insert(deletedAccounts).values({ userId }).onConflictDoNothing();
   if (removed) await forgetFailedLogins(tx, removed.email);
   if (await deleteSomeRecords(tx, userId)) await tx.insert(removedAccounts).values({ userId });
+}
+
+export async function isDeleted(db: Sql, userId: string): Promise<boolean> {
+  return (await db.$count(deletedAccounts, eq(deletedAccounts.userId, userId))) > 0;
 }
 
 /** Deletes some more records of a removed account. Nobody can read them meanwhile. */

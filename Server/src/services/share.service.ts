@@ -10,7 +10,6 @@ import type { Database, Sql } from '../types/database.types';
 import { tellOfEnding, withdrawEnding } from './ended-share.service';
 import { lockFeed } from './feed.service';
 import { notify, user } from './notify.service';
-import { holdingAlarmIds } from './status.service';
 
 const CODE_DIGITS = 6;
 const SHARES_LISTED = 500;
@@ -50,6 +49,7 @@ async function findShares(db: Sql, which: SQL): Promise<Share[]> {
     patientName,
     caregiverName: caregiverName ?? undefined,
     reachable: share.state === 'active' ? reachable : undefined,
+    pauseLeftMs: Math.max(0, (share.pausedUntilMs ?? 0) - Date.now()) || undefined,
   }));
 }
 
@@ -148,7 +148,7 @@ export async function redeem(
 
   // Under the patient's lock, every alarm is either before the share or relayed through it.
   return database.transaction(async (tx) => {
-    const { seq, status } = await lockFeed(tx, found.patientId);
+    const { seq, state } = await lockFeed(tx, found.patientId);
     const [share] = await findShares(tx, eq(shares.id, found.id));
     if (share?.caregiverId) throw refusal(400, 'This code has already been used.');
     if (share?.state !== 'invited') throw refusal(400, 'This code has expired. Ask for a new one.');
@@ -164,7 +164,7 @@ export async function redeem(
         state: 'active',
         caregiverId,
         startSeq: seq,
-        carriedAlarmIds: holdingAlarmIds(status),
+        carriedAlarmIds: state.holding?.map(({ id }) => id),
         changedAt: new Date(),
       })
       .where(eq(shares.id, found.id));
@@ -181,7 +181,7 @@ export function revoke(database: Database, patientId: string, shareId: string): 
     await tellOfEnding(tx, patientId, own, 'revoked');
     await tx
       .update(shares)
-      .set({ state: 'revoked', changedAt: new Date() })
+      .set({ state: 'revoked', changedAt: new Date(), pausedUntilMs: null })
       .where(and(own, ne(shares.state, 'revoked')));
     await announce(tx, shareId);
   });

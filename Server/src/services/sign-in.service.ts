@@ -81,10 +81,10 @@ export async function endSignIns(
     .returning({ id: signIns.id, userId: signIns.userId });
   for (const userId of new Set(ended.map((row) => row.userId))) {
     const ids = sql.param(ended.filter((row) => row.userId === userId).map((row) => row.id));
-    const wasThePhone = sql`(status->>'phoneSignInId' = any(${ids}::text[])) is not false`;
+    const wasThePhone = sql`(state->>'dosingSignInId' = any(${ids}::text[])) is not false`;
     await tx
       .update(feeds)
-      .set({ signInEndedBy: reason ?? null })
+      .set({ signInEndedBy: reason ?? null, signInEndedAtMs: Date.now() })
       .where(and(eq(feeds.userId, userId), wasThePhone));
     await notify(tx, 'signIns', user(userId));
     await notify(tx, 'overview', caregiversOf(userId), patientsOf(userId));
@@ -97,7 +97,7 @@ function surplusOf(userId: string): SQL {
     select id from sign_ins where user_id = ${userId}
       and not exists (select from presence where sign_in_id = sign_ins.id)
       and not exists (
-        select from feeds where user_id = ${userId} and status->>'phoneSignInId' = sign_ins.id)
+        select from feeds where user_id = ${userId} and state->>'dosingSignInId' = sign_ins.id)
     order by expires_at desc offset ${SERVER_LIMITS.signInsPerAccount})`;
 }
 

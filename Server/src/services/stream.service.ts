@@ -11,7 +11,7 @@ import { SERVER_LIMITS } from '../config/limits.config';
 import type { Runtime } from '../types/app.types';
 import { createConnection, type Connection } from './connection.service';
 import { NOTIFY_CHANNEL, readPayload } from './notify.service';
-import { renewPresence, notePhonesHeard, endPresence } from './presence.service';
+import { renewPresence, endPresence } from './presence.service';
 import { SIGN_IN_AGAIN, type SignIns } from './sign-in.service';
 
 export const STREAM_PATH = '/alerts/stream';
@@ -58,11 +58,6 @@ export async function openStream(runtime: Runtime, signIns: SignIns): Promise<St
     for (const { id, socket } of connections) {
       if (!standing.has(id)) socket.close(STREAM_UNAUTHORIZED, SIGN_IN_AGAIN);
     }
-    const answering = connections.filter((connection) => connection.isAnswering());
-    await notePhonesHeard(
-      runtime,
-      answering.map(({ caller }) => caller),
-    );
     // One that closed meanwhile has just been renewed after it left.
     const gone = connections.filter(({ socket }) => socket.readyState === socket.CLOSED);
     for (const connection of gone) depart(connection);

@@ -10,6 +10,7 @@ import {
   signIns,
 } from '../schemas/tables.schema';
 import type { Runtime } from '../types/app.types';
+import { endLapsedPauses } from './pause.service';
 import { dropLapsedPresence } from './presence.service';
 import { RELAY_WINDOW } from './relay.service';
 import { continueRemovals } from './removal.service';
@@ -50,8 +51,9 @@ export function startUpkeep(runtime: Runtime, stream: Stream): () => Promise<voi
       answeringSinceMs = Date.now();
       throw error;
     }
-    // While this server or its database was down no reading could arrive, so phones get time.
+    // While this server or its database was down no phone could be heard, so phones get time.
     if (Date.now() - answeringSinceMs >= timing.graceMs) await raiseSilences(runtime);
+    await endLapsedPauses(runtime.db);
     await continueRemovals(runtime.db);
   }
 

@@ -4,12 +4,18 @@ import { readableOrAbsent } from './readable';
 import { statusSchema } from './status';
 
 /** One installation's claim to be the dosing phone, numbered above every claim that it knew of (D15). */
-export const claimSchema = z.object({ installationId: idSchema, number: z.int().min(0) });
+export const claimSchema = z.object({
+  installationId: idSchema,
+  number: z.int().min(0),
+  /** Made on a real account, so no claim for a simulated device outranks it (S9). */
+  real: z.boolean().optional(),
+});
 export type Claim = z.infer<typeof claimSchema>;
 
 /** Phones and server all decide it here. The ids settle two claims that did not know of each other. */
 export function isNewerClaim(candidate: Claim, held: Claim | undefined): boolean {
   if (!held) return true;
+  if (!candidate.real !== !held.real) return !held.real;
   return candidate.number === held.number
     ? candidate.installationId > held.installationId
     : candidate.number > held.number;

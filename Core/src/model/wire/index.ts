@@ -7,4 +7,3 @@ export * from './records';
 export * from './server-time';
 export * from './status';
 export * from './stream';
-export * from './summary-change';

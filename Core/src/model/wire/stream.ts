@@ -4,7 +4,6 @@ import { endedShareSchema, patientSummarySchema } from './care';
 import { claimSchema } from './dosing-phone';
 import { readableItems } from './readable';
 import { statusSchema } from './status';
-import { summaryChangeSchema } from './summary-change';
 
 /** The close code of a socket whose token was refused or whose sign-in has ended. */
 export const STREAM_UNAUTHORIZED = 4401;
@@ -45,12 +44,7 @@ export type AlarmDelivery = z.infer<typeof deliverySchema>;
 /** The phone would get an alarm but might make no sound, so it must not count as reachable. */
 const muted = z.boolean().optional();
 
-export const streamHelloSchema = z.object({
-  token: z.string(),
-  muted,
-  /** Asks for whole summaries once and their changes afterwards, and for the other messages below. */
-  changes: z.boolean().optional(),
-});
+export const streamHelloSchema = z.object({ token: z.string(), muted });
 
 /** What a client sends after its hello. */
 export const streamReplySchema = z.discriminatedUnion('kind', [
@@ -75,16 +69,10 @@ export const streamMessageSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('alarms'), alarms: readableItems(deliverySchema) }),
   z.object({ kind: z.literal('heartbeat') }),
   z.object({ kind: z.literal('status'), status: statusSchema }),
-  // Only for a client that asked for `changes`.
-  z.object({ kind: z.literal('patientChanges'), changes: readableItems(summaryChangeSchema) }),
   z.object({ kind: z.literal('endedShares'), ended: readableItems(endedShareSchema) }),
   accountVersionSchema.extend({ kind: z.literal('account') }),
 ]);
 export type StreamMessage = z.infer<typeof streamMessageSchema>;
 
 /** A poll brings the messages that a socket would. */
-export const pollReplySchema = z.object({
-  messages: readableItems(streamMessageSchema),
-  /** With `changes`: sent back as `since`, it leaves out what this reply already told. */
-  cursor: z.string().optional(),
-});
+export const pollReplySchema = z.object({ messages: readableItems(streamMessageSchema) });
