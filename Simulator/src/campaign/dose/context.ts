@@ -1,4 +1,4 @@
-import type { PumpState } from '@companion/core';
+import type { GlucoseReading, PumpState, TherapySettings } from '@companion/core';
 import type { SimulatedPatch } from '../../patch';
 import type { Rig } from '../../testing';
 import type { Tally, Violation } from '../campaign';
@@ -25,15 +25,40 @@ export const SITUATIONS = [
   'injection',
   'secondPhone',
   'damagedSlot',
+  'phoneRestartWithInsulinActive',
+  'low',
+  'readingsDisagree',
+  'newestReadingUnusable',
+  'loggedMeal',
+  'ratioStretch',
+  'stopWhileChangeWaits',
 ] as const;
 export type Situation = (typeof SITUATIONS)[number];
 
 /** How much had happened to the phone's sense of time by some moment. */
 interface ClockHistory {
-  /** Kills and sleeps. */
-  interruptions: number;
-  setBackMs: number;
+  /** Of the phone, and not only of the app. */
+  restarts: number;
+  /** How far the date was set back while the phone was off. */
+  setBackWhileOffMs: number;
+  /** On any of the patient's phones. */
+  dateChanges: number;
   setForwardMs: number;
+  serverSetBackMs: number;
+  serverSetForwardMs: number;
+}
+
+interface Entered {
+  atMs: number;
+  /** The app surely has it, and surely knows its age. */
+  isHeld: boolean;
+}
+
+export interface Reading extends Entered {
+  source: GlucoseReading['source'];
+  /** Infinite when off the scale. */
+  mgdl: number;
+  canDose: boolean;
 }
 
 /** Insulin that the patient asked for or logged. */
@@ -81,6 +106,12 @@ export interface Context {
   readonly confirmations: Confirmation[];
   readonly transmissions: Transmission[];
   readonly injections: Injection[];
+  /** Newest first. */
+  readonly readings: Reading[];
+  readonly meals: (Entered & { id: string; grams: number })[];
+  /** The last thing that the patient asked of basal was 0%. */
+  isStopWanted: boolean;
+  sleptMs: number;
   /** By a patch's own clock, for each event in its history that it has reported. */
   readonly eventTimesMs: Map<SimulatedPatch, number[]>;
   /** Pulses by record id, for each bolus whose outcome the app has shown as final. */
@@ -98,8 +129,17 @@ export interface Context {
 
 export const pumpState = ({ rig }: Context): PumpState => rig.engine.pump.state.getState();
 
-export const awakeMs = ({ rig }: Context): number =>
-  rig.time.clock.wallMs() - rig.time.phone.sleptMs;
+export const therapyOf = ({ rig }: Context): TherapySettings | undefined =>
+  rig.engine.settings.state.getState().therapy;
+
+export const phoneMs = ({ time }: Rig): number => time.clock.wallMs() + time.phone.skewMs;
+
+export const awakeMs = ({ rig, sleptMs }: Context): number => rig.time.clock.wallMs() - sleptMs;
+
+/** The app may have lost what was entered so far, or the age of it. */
+export function mayHaveLostEntries({ readings, meals }: Context): void {
+  for (const entered of [...readings, ...meals]) entered.isHeld = false;
+}
 
 export const hasOpenBolus = (context: Context): boolean =>
   pumpState(context).boluses.some(({ open }) => open);
@@ -109,7 +149,8 @@ export function boundPatch(context: Context): SimulatedPatch | undefined {
   return context.rig.patches.find((patch) => patch.serial === serial);
 }
 
-export function doseNow({ rig, clockHistory }: Context): Dose {
-  const actionHours = rig.engine.settings.state.getState().therapy?.actionHours ?? 0;
+export function doseNow(context: Context): Dose {
+  const { rig, clockHistory } = context;
+  const actionHours = therapyOf(context)?.actionHours ?? 0;
   return { phone: rig, actionHours, clockHistory: { ...clockHistory } };
 }

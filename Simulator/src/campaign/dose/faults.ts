@@ -1,9 +1,9 @@
-import { PATCH_REQUESTS, toUnits } from '@companion/core';
+import { MINUTE_MS, PATCH_REQUESTS, toUnits } from '@companion/core';
 import type { SimulatedPatch } from '../../patch';
 import { CLEAR_AIR } from '../../radio';
 import { bindElsewhere, type Dice } from '../../testing';
 import { count } from '../campaign';
-import { boundPatch, type Context } from './context';
+import { boundPatch, mayHaveLostEntries, type Context } from './context';
 import { damageSlot } from './damage';
 import { watchRadio } from './observer';
 import { addWatchedPatch, type FrameHold } from './patch-link';
@@ -44,6 +44,9 @@ export function createFaults(context: Context, dice: Dice): Faults {
   let otherPatch: SimulatedPatch | undefined;
   let isLinkClear = true;
   let wasLinkAlwaysClear = true;
+
+  const hasLostWrites = (): boolean =>
+    'storageFails' in tally.faults || 'killAtWrite' in tally.faults;
 
   /** The patient has confirmed a bolus in this instant, and it has not gone out. */
   function isAboutToSend(): boolean {
@@ -91,7 +94,7 @@ export function createFaults(context: Context, dice: Dice): Faults {
   async function sleep(patch: SimulatedPatch, ms: number, linkDrops: boolean): Promise<void> {
     const { rig } = context;
     const wasOutOfRange = rig.radio.panel.getState().faults[patch.serial]?.outOfRange === true;
-    clockHistory.interruptions += 1;
+    context.sleptMs += ms;
     rig.sleep();
     if (linkDrops) rig.radio.setFaults(patch.serial, { outOfRange: true });
     await rig.time.advance(ms);
@@ -104,9 +107,29 @@ export function createFaults(context: Context, dice: Dice): Faults {
     const { rig } = context;
     if (rig.engine.pump.insulinOnBoard().activeU > 0)
       tally.situations.add('clockJumpWithInsulinActive');
-    clockHistory[ms < 0 ? 'setBackMs' : 'setForwardMs'] += Math.abs(ms);
+    clockHistory.dateChanges += 1;
+    clockHistory.setForwardMs += Math.max(0, ms);
     rig.time.phone.skewMs += ms;
     rig.time.phone.utcOffsetMin = utcOffsetMin;
+  }
+
+  /** The app starts `upMs` after the phone does, so the uptime need not have fallen by then. */
+  async function restartPhone(offMs: number, upMs: number, setMs: number): Promise<void> {
+    const { rig, readings } = context;
+    if (rig.engine.pump.insulinOnBoard().activeU > 0)
+      tally.situations.add('phoneRestartWithInsulinActive');
+    clockHistory.restarts += 1;
+    clockHistory.setBackWhileOffMs += Math.max(0, -setMs);
+    const uptimeMs = rig.time.clock.wallMs() - rig.time.phone.bootedMs;
+    // T2: earlier readings are not filled in. One that was lost is fetched again, as a new one.
+    if (upMs < uptimeMs - MINUTE_MS && !hasLostWrites()) {
+      for (const reading of readings) reading.canDose &&= !reading.isHeld;
+    }
+    mayHaveLostEntries(context);
+    rig.kill();
+    if (setMs !== 0) jumpClock(setMs, rig.time.phone.utcOffsetMin);
+    rig.time.phone.bootedMs = rig.time.clock.wallMs() + offMs;
+    await rig.time.advance(offMs + upMs);
   }
 
   /** Faults that wait for a frame or a write are counted when they strike. */
@@ -169,6 +192,13 @@ export function createFaults(context: Context, dice: Dice): Faults {
         context.damagedKeys.push(damageSlot(rig.stored, step));
         tally.situations.add('damagedSlot');
         break;
+      case 'restartPhone':
+        lasting = restartPhone(step.offMs, step.upMs, step.setMs);
+        break;
+      case 'serverClock':
+        clockHistory[step.ms < 0 ? 'serverSetBackMs' : 'serverSetForwardMs'] += Math.abs(step.ms);
+        rig.server.skewMs += step.ms;
+        break;
       case 'clockJump':
         jumpClock(step.ms, step.utcOffsetMin);
         break;
@@ -184,7 +214,7 @@ export function createFaults(context: Context, dice: Dice): Faults {
     addPatch: () => addWatchedPatch(context, () => hold),
     cause,
     heal,
-    hasLostWrites: () => 'storageFails' in tally.faults || 'killAtWrite' in tally.faults,
+    hasLostWrites,
     isLinkClear: () => isLinkClear,
     wasLinkAlwaysClear: () => wasLinkAlwaysClear,
   };

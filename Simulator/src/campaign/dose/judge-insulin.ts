@@ -1,21 +1,19 @@
 import { HOUR_MS, MINUTE_MS, PULSE_INTERVAL_MS, toUnits } from '@companion/core';
 import { demand } from '../campaign';
-import { doseNow, pumpState, type Context, type Dose } from './context';
+import { doseNow, hasOpenBolus, pumpState, therapyOf, type Context, type Dose } from './context';
 import { ANSWER_WITHIN_MS, givenBoluses, type Given } from './judge-commands';
+import { carbRatio, dosingGlucose } from './judge-inputs';
 
-// Active insulin and the suggestion, worked out anew from the ledgers and the example settings.
+// Active insulin and the suggestion, worked out anew from the ledgers and the settings.
 
-const CARB_RATIO = 10;
-const SENSITIVITY = 50;
-const TARGET_HIGH = 180;
 /** The meal that the judge types into the calculator. */
-const PROBE = { carbsG: 80, glucoseMgdl: 230 };
+const PROBE = { carbsG: 70, glucoseMgdl: 230 };
 const PULSE_U = 0.05;
 const FLOAT_SLACK_U = 1e-9;
 /** A bolus is aged from when the phone learns of its end, and a report can be this late. */
 const REPORT_DELAY_MS = MINUTE_MS;
-/** C4 lets this much time go unproved before the calculator must ask. */
-const UNPROVED_MS = 15 * MINUTE_MS;
+/** After a restart, T2 lets least and most age differ by this much before the calculator must ask. */
+const UNASKED_MS = 15 * MINUTE_MS;
 
 const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
 
@@ -25,20 +23,24 @@ function shareLeft(ageMs: number, actionHours: number): number {
 
 /** C3 holds for this phone's doses. It may never have heard of another phone's setting. */
 function leastShareLeft(context: Context, dose: Dose, atMs: number): number {
-  const { rig } = context;
+  const { rig, clockHistory: now } = context;
   const hours = Math.max(doseNow(context).actionHours, dose.phone === rig ? dose.actionHours : 0);
-  return shareLeft(rig.time.clock.wallMs() - atMs, hours);
+  // T4 gives the lesser of two ages. Both are too great only if a date and the server's were set.
+  const isMisled = dose.phone !== rig && now.dateChanges > 0;
+  const aheadMs = isMisled ? now.serverSetForwardMs - dose.clockHistory.serverSetForwardMs : 0;
+  return shareLeft(rig.time.clock.wallMs() - atMs + aheadMs, hours);
 }
 
 function mostShareLeft(context: Context, dose: Dose, atMs: number): number {
   const { rig, clockHistory: now } = context;
   const { clockHistory: then } = dose;
-  const isOwn = dose.phone === rig;
-  if (!isOwn && now.setBackMs + now.setForwardMs > 0) return 1;
-  // A clock that is set back hides as much of the time that the app did not see.
-  const unseenMs = UNPROVED_MS + now.setBackMs - then.setBackMs;
-  const slackMs =
-    REPORT_DELAY_MS + (isOwn && now.interruptions === then.interruptions ? 0 : unseenMs);
+  const hasRestarted = now.restarts > then.restarts;
+  // T4 gives the lesser of two ages, so one wrong clock can make a dose from elsewhere younger.
+  const mayLookNew = now.dateChanges > 0 || now.serverSetBackMs > then.serverSetBackMs;
+  if (dose.phone !== rig && (mayLookNew || hasRestarted)) return 1;
+  // A date that is set back hides as much of the time for which the phone was off (T2).
+  const hiddenMs = UNASKED_MS + now.setBackWhileOffMs - then.setBackWhileOffMs;
+  const slackMs = REPORT_DELAY_MS + (hasRestarted ? hiddenMs : 0);
   const hours = Math.max(doseNow(context).actionHours, dose.actionHours);
   return shareLeft(rig.time.clock.wallMs() - atMs - slackMs, hours);
 }
@@ -84,49 +86,36 @@ function mostActiveU(context: Context): number {
   );
 }
 
-function formulaU(carbsG: number, glucoseMgdl: number, activeU: number): number {
-  return carbsG / CARB_RATIO + Math.max(0, glucoseMgdl - TARGET_HIGH) / SENSITIVITY - activeU;
+/** The least and the most that the formula can give. Without `typedMgdl` it goes by the readings. */
+export function formulaU(context: Context, carbsG: number, typedMgdl?: number): [number, number] {
+  const { sensitivity = NaN, targetHigh = NaN } = therapyOf(context) ?? {};
+  const [glucose, ratio] = [dosingGlucose(context), carbRatio(context)];
+  const correctionU = (mgdl: number): number =>
+    Math.max(0, (typedMgdl ?? mgdl) - targetHigh) / sensitivity;
+  return [
+    carbsG / ratio.most + correctionU(glucose.least) - mostActiveU(context) - FLOAT_SLACK_U,
+    carbsG / ratio.least + correctionU(glucose.most) - leastActiveU(context) + FLOAT_SLACK_U,
+  ];
 }
 
-export function isOverFormula(
-  context: Context,
-  doseU: number,
-  carbsG: number,
-  glucoseMgdl = 0,
-): boolean {
-  return doseU > formulaU(carbsG, glucoseMgdl, leastActiveU(context)) + FLOAT_SLACK_U;
-}
-
-function judgeSuggestion(context: Context): void {
-  const { carbsG, glucoseMgdl } = PROBE;
-  const form = { carbs: String(carbsG), glucose: String(glucoseMgdl) };
-  const proposal = context.rig.engine.calculator.propose(form);
-  const filledU = proposal.ok ? proposal.value.prefillU : undefined;
+function judgeSuggestion(context: Context, carbsG: number, typedMgdl?: number): void {
+  const { calculator, pump } = context.rig.engine;
   // An open bolus blocks the form, whatever it shows.
-  if (filledU === undefined || pumpState(context).boluses.some(({ open }) => open)) return;
+  if (hasOpenBolus(context)) return;
+  const { isLow } = dosingGlucose(context);
+  const proposal = calculator.propose({ carbs: String(carbsG), glucose: typedMgdl?.toString() });
+  const filledU = proposal.ok ? proposal.value.prefillU : undefined;
+  if (filledU === undefined) return;
 
-  const [leastU, mostU] = [leastActiveU(context), mostActiveU(context)];
-  if (leastU > PULSE_U) context.tally.situations.add('filledInDoseWithInsulinActive');
+  const [leastU, mostU] = formulaU(context, carbsG, typedMgdl);
+  const { activeU, unconfirmedU } = pump.insulinOnBoard();
+  if (activeU > PULSE_U) context.tally.situations.add('filledInDoseWithInsulinActive');
   const details = (): string =>
-    `${filledU} U of 9 U was filled in, with ${leastU} to ${mostU} U active`;
-  demand(
-    filledU <= formulaU(carbsG, glucoseMgdl, leastU) + FLOAT_SLACK_U,
-    'a filled-in dose was too high',
-    details,
-  );
-  // A connected patch is about to prove the time that the phone slept.
-  const isBeingProved =
-    pumpState(context).patch?.link === 'connected' &&
-    context.rig.time.clock.wallMs() - context.wokeAtMs < REPORT_DELAY_MS;
-  demand(
-    isBeingProved || filledU + PULSE_U + FLOAT_SLACK_U > formulaU(carbsG, glucoseMgdl, mostU),
-    'a filled-in dose was too low',
-    details,
-  );
-  demand(
-    context.rig.engine.pump.insulinOnBoard().unconfirmedU === 0,
-    'a dose was filled in while insulin was unconfirmed',
-  );
+    `${filledU} U was filled in, where ${leastU} to ${mostU} U is right`;
+  demand(!isLow, 'a dose was filled in during a low');
+  demand(filledU <= mostU, 'a filled-in dose was too high', details);
+  demand(filledU + PULSE_U > leastU, 'a filled-in dose was too low', details);
+  demand(unconfirmedU === 0, 'a dose was filled in while insulin was unconfirmed');
 }
 
 function judgeActiveInsulin(context: Context): void {
@@ -158,7 +147,8 @@ function judgeActiveInsulin(context: Context): void {
 }
 
 export function judgeInsulin(context: Context): void {
-  judgeSuggestion(context);
+  judgeSuggestion(context, PROBE.carbsG, PROBE.glucoseMgdl);
+  if (context.readings.length > 0) judgeSuggestion(context, PROBE.carbsG);
   // Damage may lower active insulin, but not silently (S6): the suggestion is still judged.
   if (context.damagedKeys.length === 0) judgeActiveInsulin(context);
 }

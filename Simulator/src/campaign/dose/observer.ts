@@ -47,6 +47,8 @@ export function watchRadio(context: Context): (serial: string, fragment: Uint8Ar
   function onFrame(serial: string, frame: Uint8Array): void {
     const action = decodeRequest(frame.subarray(0, -TAG_BYTES))?.action;
     if (action?.kind === 'bolus') noteBolus(context, serial, action);
+    const undoesStop = action?.kind === 'tempBasal' && action.percent > 0 && context.isStopWanted;
+    report(context, undoesStop && 'an earlier basal change undid a stop');
   }
 
   return (serial, fragment) => {

@@ -4,22 +4,29 @@ import {
   SECOND_MS,
   toPulses,
   toUnits,
+  type BolusDraft,
+  type Outcome,
   type Review,
   type ScreenLock,
 } from '@companion/core';
 import type { SimulatedPatch } from '../../patch';
-import { advertisementOf, EXAMPLE_THERAPY, type Rig } from '../../testing';
+import { advertisementOf, EXAMPLE_THERAPY } from '../../testing';
 import {
   awakeMs,
   doseNow,
   hasOpenBolus,
+  phoneMs,
   pumpState,
+  therapyOf,
   type Confirmation,
   type Context,
   type Injection,
 } from './context';
 import { demand } from '../campaign';
-import { isOverFormula } from './judge-insulin';
+import { dosingGlucose } from './judge-inputs';
+import { formulaU } from './judge-insulin';
+import { draftForMeal, logMeal } from './meals';
+import { measure } from './readings';
 import type { Action, BolusEntry, Step, Taps } from './steps';
 
 const REVIEW_LASTS_MS = 5 * MINUTE_MS;
@@ -40,11 +47,10 @@ export interface Patient {
 
 interface OpenReview {
   review: Review;
-  carbsG: number;
   isFilledIn: boolean;
-  /** By the phone's clock. */
-  wallMs: number;
-  awakeMs: number;
+  atMs: number;
+  /** The form that it is confirmed on. Without one, it goes straight to the calculator. */
+  draft?: BolusDraft;
   confirmation?: Confirmation;
 }
 
@@ -53,8 +59,7 @@ export function createPatient(context: Context, addPatch: () => SimulatedPatch):
   const ownPatches = new Map<SimulatedPatch, string>();
   let kept: OpenReview | undefined;
   let willUnlock = true;
-
-  const phoneMs = ({ time }: Rig): number => time.clock.wallMs() + time.phone.skewMs;
+  let unlockMs = 0;
 
   function noteAttempt(): void {
     const { boluses, patch } = pumpState(context);
@@ -67,29 +72,45 @@ export function createPatient(context: Context, addPatch: () => SimulatedPatch):
 
   function review(
     { pulses, carbsG, useFilled }: BolusEntry,
-    retryOf?: string,
+    mealId?: string,
   ): OpenReview | undefined {
     const { calculator } = context.rig.engine;
-    const form = { carbs: String(carbsG), retryOf };
+    const form = { carbs: String(carbsG), mealId };
     const proposal = useFilled ? calculator.propose(form) : undefined;
     const filledU = proposal?.ok ? proposal.value.prefillU : undefined;
     const outcome = calculator.review(form, formatUnits(filledU ?? toUnits(pulses)));
     if (!outcome.ok) return undefined;
-    const times = { wallMs: phoneMs(context.rig), awakeMs: awakeMs(context) };
-    return { review: outcome.value, carbsG, isFilledIn: filledU !== undefined, ...times };
+    const atMs = context.rig.time.clock.wallMs();
+    return { review: outcome.value, isFilledIn: filledU !== undefined, atMs };
+  }
+
+  function reviewMeal(types: boolean, pulses: number): OpenReview | undefined {
+    const draft = draftForMeal(context, types);
+    const isFilledIn = draft?.view().texts.dose !== '';
+    if (!isFilledIn) draft?.type('dose', formatUnits(toUnits(pulses)));
+    const outcome = draft?.review();
+    const atMs = context.rig.time.clock.wallMs();
+    return outcome?.ok ? { review: outcome.value, isFilledIn, atMs, draft } : undefined;
+  }
+
+  async function tap(open: OpenReview, confirmations: 1 | 2): Promise<Outcome<string | undefined>> {
+    if (!open.draft) return context.rig.engine.calculator.unlockAndSend(open.review, confirmations);
+    const first = await open.draft.confirm(1);
+    return first.ok && !first.value && confirmations === 2 ? open.draft.confirm(2) : first;
   }
 
   /** Why the rulings forbid sending this review now. */
   function objection(open: OpenReview, { confirmations, unlocks }: Taps): string | undefined {
     const { doseU, proposal } = open.review;
-    const { maxBolus = 0 } = context.rig.engine.settings.state.getState().therapy ?? {};
-    const ageMs = Math.max(phoneMs(context.rig) - open.wallMs, awakeMs(context) - open.awakeMs);
-    const needsSecond = 2 * toPulses(doseU) > 3 * toPulses(proposal.suggestedU);
+    const { maxBolus = 0 } = therapyOf(context) ?? {};
+    const ageMs = context.rig.time.clock.wallMs() - open.atMs;
+    const { isLow } = dosingGlucose(context);
+    const needsSecond = isLow || 2 * toPulses(doseU) > 3 * toPulses(proposal.suggestedU);
     const outdated =
       (ageMs > REVIEW_LASTS_MS && 'a review over 5 minutes old was sent') ||
       (doseU > maxBolus && 'a dose over the maximum was sent') ||
       (open.isFilledIn &&
-        isOverFormula(context, doseU, open.carbsG) &&
+        (isLow || doseU > formulaU(context, proposal.carbsG ?? 0)[1]) &&
         'a filled-in dose was sent when it had become too high');
     const unconfirmed =
       (!unlocks && 'a bolus was sent though the phone was not unlocked') ||
@@ -119,14 +140,12 @@ export function createPatient(context: Context, addPatch: () => SimulatedPatch):
     if (how.taps > 1) situations.add('doubleTap');
     willUnlock = how.unlocks;
     const [outcome] = await Promise.all(
-      Array.from({ length: how.taps }, () =>
-        rig.engine.calculator.unlockAndSend(open.review, how.confirmations),
-      ),
+      Array.from({ length: how.taps }, () => tap(open, how.confirmations)),
     );
     willUnlock = true;
     confirmation.outcome ??= { recordId: outcome?.ok ? outcome.value : undefined };
     // Taking the bolus breaks the rule, even if its command never goes out.
-    demand(!outcome?.ok || !confirmation.objection, confirmation.objection ?? '');
+    demand(!outcome?.ok || !outcome.value || !confirmation.objection, confirmation.objection ?? '');
   }
 
   async function program(ratesUph: number[]): Promise<void> {
@@ -145,9 +164,14 @@ export function createPatient(context: Context, addPatch: () => SimulatedPatch):
     doseU,
     agoMin,
     onOtherPhone,
+    otherSkewMs = 0,
   }: Extract<Action, { do: 'injection' }>): Promise<void> {
     const { rig } = context;
     const phone = onOtherPhone ? rig.addPhone({ restore: false }) : rig;
+    if (onOtherPhone && otherSkewMs !== 0) {
+      phone.time.phone.skewMs = otherSkewMs;
+      context.clockHistory.dateChanges += 1;
+    }
     const agoMs = agoMin * MINUTE_MS;
     const injection: Injection = {
       ...doseNow(context),
@@ -199,10 +223,20 @@ export function createPatient(context: Context, addPatch: () => SimulatedPatch):
   async function act(step: Step): Promise<void> {
     const { engine } = context.rig;
     const { pump, basal, settings } = engine;
+    if (step.do !== 'tempBasal') unlockMs = 0;
     switch (step.do) {
       case 'bolus':
         noteAttempt();
-        return send(review(step, step.retry ? pumpState(context).boluses[0]?.id : undefined), step);
+        return send(
+          review(step, step.retry ? pumpState(context).boluses[0]?.bolus.carbEntryId : undefined),
+          step,
+        );
+      case 'meal':
+        return logMeal(context, step.carbsOnly);
+      case 'mealBolus':
+        return send(reviewMeal(step.types, step.pulses), step);
+      case 'reading':
+        return measure(context, step);
       case 'review':
         return void (kept = review(step));
       case 'sendReviewed':
@@ -212,6 +246,9 @@ export function createPatient(context: Context, addPatch: () => SimulatedPatch):
         if (hasOpenBolus(context)) situations.add('cancelWithBolusOpen');
         return pump.cancelBolus();
       case 'tempBasal':
+        if (step.percent === 0 && unlockMs > 0) situations.add('stopWhileChangeWaits');
+        context.isStopWanted = step.percent === 0;
+        unlockMs = step.unlockMs ?? 0;
         return void basal.startTemp(step);
       case 'cancelTemp':
         return void basal.cancelTemp();
@@ -221,6 +258,12 @@ export function createPatient(context: Context, addPatch: () => SimulatedPatch):
         await settings.unlockAndSaveTherapy({
           ...settings.therapyForm(),
           [step.field]: String(step.value),
+        });
+        return;
+      case 'ratioStretch':
+        await settings.unlockAndSaveTherapy({
+          ...settings.therapyForm(),
+          carbRatioByTime: [{ ...step, carbRatio: String(step.carbRatio) }],
         });
         return;
       case 'injection':
@@ -239,7 +282,13 @@ export function createPatient(context: Context, addPatch: () => SimulatedPatch):
   }
 
   return {
-    screenLock: { ask: () => Promise.resolve(willUnlock ? 'unlocked' : 'refused') },
+    screenLock: {
+      async ask() {
+        if (unlockMs > 0)
+          await new Promise<void>((done) => context.rig.time.clock.after(unlockMs, done));
+        return willUnlock ? 'unlocked' : 'refused';
+      },
+    },
     ownPatches,
     act,
     enterSettings: () => context.rig.engine.settings.unlockAndSaveTherapy(EXAMPLE_THERAPY),

@@ -4,6 +4,7 @@ import { count, demand, type Campaign, type Tally } from '../campaign';
 import {
   boundPatch,
   hasOpenBolus,
+  mayHaveLostEntries,
   pumpState,
   SITUATIONS,
   type Context,
@@ -13,6 +14,7 @@ import { createFaults, type Faults } from './faults';
 import { judgeCommands, judgeHalt } from './judge-commands';
 import { judgeInsulin } from './judge-insulin';
 import { judgeRecords } from './judge-records';
+import { judgeMeals } from './meals';
 import { watchScreen } from './observer';
 import { createPatient, type Patient } from './patient';
 import { plainBolus, type Step } from './steps';
@@ -32,6 +34,7 @@ const PREPARATIONS: Step['do'][] = [
   'storageFails',
   'smallFrames',
   'secondPatch',
+  'serverClock',
   'heal',
   'review',
 ];
@@ -42,10 +45,11 @@ interface Run {
   patient: Patient;
 }
 
-function restartIfDead({ context }: Run): void {
+function restartIfDead({ context, faults }: Run): void {
   const { rig } = context;
   while (!rig.isAlive()) {
-    context.clockHistory.interruptions += 1;
+    const isTroubled = context.clockHistory.dateChanges + context.damagedKeys.length > 0;
+    if (isTroubled || faults.hasLostWrites()) mayHaveLostEntries(context);
     rig.restart();
     watchScreen(context);
     if (hasOpenBolus(context)) context.tally.situations.add('restartWithBolusOpen');
@@ -71,6 +75,8 @@ async function switchPhone(run: Run): Promise<void> {
   context.rig.powerOff();
   context.rig = context.rig.addPhone({ screenLock: patient.screenLock });
   context.damagedKeys.length = 0;
+  mayHaveLostEntries(context);
+  context.readings.length = 0;
   context.tally.situations.add('secondPhone');
   patient.ownPatches.clear();
   faults.attach();
@@ -162,7 +168,18 @@ async function setUp(seed: number, story: Step[], tally: Tally<Situation>): Prom
     removedUnanswered: new Set(),
     damagedKeys: [],
     wokeAtMs: -Infinity,
-    clockHistory: { interruptions: 0, setBackMs: 0, setForwardMs: 0 },
+    readings: [],
+    meals: [],
+    isStopWanted: false,
+    sleptMs: 0,
+    clockHistory: {
+      restarts: 0,
+      setBackWhileOffMs: 0,
+      dateChanges: 0,
+      setForwardMs: 0,
+      serverSetBackMs: 0,
+      serverSetForwardMs: 0,
+    },
   };
   const faults = createFaults(context, createDice(seed));
   const patient: Patient = createPatient(context, faults.addPatch);
@@ -192,6 +209,7 @@ async function play(seed: number, story: Step[], tally: Tally<Situation>): Promi
   await recover(run);
   judge(run);
 
+  judgeMeals(context);
   judgeRecords(context, patient.ownPatches);
 }
 

@@ -1,4 +1,10 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@companion/core';
+import {
+  HOUR_MS,
+  MINUTE_MS,
+  SECOND_MS,
+  type GlucoseReading,
+  type TherapyField,
+} from '@companion/core';
 import type { Dice } from '../../testing';
 import type { Choices } from '../choices';
 
@@ -8,6 +14,7 @@ export const PATCH_FAULTS = [
   'dropsReplies',
   'ignoresCancel',
 ] as const;
+const SOURCES = ['sensor', 'meter', 'manual'] as const;
 const FRAME_FAULTS = ['late', 'repeated', 'reordered', 'damaged', 'outOfRange'] as const;
 
 /** What the patient types. With `useFilled` they keep the dose that is filled in, if one is. */
@@ -29,10 +36,16 @@ export type Action =
   | ({ do: 'review' } & BolusEntry)
   | ({ do: 'sendReviewed' } & Taps)
   | { do: 'cancel' | 'cancelTemp' | 'openApp' | 'replacePatch' | 'answerDoseAge' | 'switchPhone' }
-  | { do: 'tempBasal'; percent: number; durationMin: number }
+  | { do: 'meal'; carbsOnly: boolean }
+  /** For the last meal. `pulses` is typed if no dose is filled in. */
+  | ({ do: 'mealBolus'; types: boolean; pulses: number } & Taps)
+  | { do: 'reading'; source: GlucoseReading['source']; mgdl: number; flagged: boolean }
+  /** The patient takes `unlockMs` to pass the screen lock. */
+  | { do: 'tempBasal'; percent: number; durationMin: number; unlockMs?: number }
+  | { do: 'ratioStretch'; startMinute: number; endMinute: number; carbRatio: number }
   | { do: 'program'; ratesUph: number[] }
-  | { do: 'setting'; field: 'actionHours' | 'maxBolus'; value: number }
-  | { do: 'injection'; doseU: number; agoMin: number; onOtherPhone: boolean };
+  | { do: 'setting'; field: TherapyField; value: number }
+  | { do: 'injection'; doseU: number; agoMin: number; onOtherPhone: boolean; otherSkewMs?: number };
 
 export type Fault =
   | { do: 'patchFault'; fault: (typeof PATCH_FAULTS)[number] }
@@ -49,6 +62,9 @@ export type Fault =
   /** `slot` and `place` choose among what is stored at that moment. */
   | { do: 'damagedSlot'; ofPump: boolean; slot: number; place: number; cutShort: boolean }
   | { do: 'clockJump'; ms: number; utcOffsetMin: number }
+  /** The date is moved by `setMs` while the phone is off. */
+  | { do: 'restartPhone'; offMs: number; upMs: number; setMs: number }
+  | { do: 'serverClock'; ms: number }
   | { do: 'network'; online: boolean };
 
 export type Step = Action | Fault | { do: 'wait'; ms: number };
@@ -109,12 +125,57 @@ export const HEAL: Step[] = [{ do: 'heal' }, { do: 'openApp' }];
 
 export function injection(dice: Dice): Step {
   const agoMin = dice.pick([0, 0, 30, 150]);
-  return { do: 'injection', doseU: dice.int(1, 12) / 2, agoMin, onOtherPhone: dice.chance(25) };
+  const other = { onOtherPhone: dice.chance(30), otherSkewMs: dice.chance(40) ? skewMs(dice) : 0 };
+  return { do: 'injection', doseU: dice.int(1, 12) / 2, agoMin, ...other };
+}
+
+function skewMs(dice: Dice): number {
+  return dice.pick([-1, 1]) * dice.pick([20 * SECOND_MS, HOUR_MS, 5 * HOUR_MS, 72 * HOUR_MS]);
 }
 
 export function clockJump(dice: Dice): Step {
-  const ms = dice.pick([-1, 1]) * dice.pick([20 * SECOND_MS, HOUR_MS, 5 * HOUR_MS, 72 * HOUR_MS]);
-  return { do: 'clockJump', ms, utcOffsetMin: dice.pick([0, 0, 60, -300]) };
+  return { do: 'clockJump', ms: skewMs(dice), utcOffsetMin: dice.pick([0, 0, 60, -300]) };
+}
+
+export const serverClock = (dice: Dice): Step => ({ do: 'serverClock', ms: skewMs(dice) });
+
+export function restartPhone(dice: Dice): Step {
+  const offMs = dice.int(SECOND_MS, dice.pick([MINUTE_MS, 3 * HOUR_MS]));
+  const upMs = dice.pick([SECOND_MS, SECOND_MS, MINUTE_MS, 90 * MINUTE_MS]);
+  return { do: 'restartPhone', offMs, upMs, setMs: dice.pick([0, 0, -offMs, skewMs(dice)]) };
+}
+
+export function reading(dice: Dice, source = dice.pick(SOURCES)): Step {
+  const usual = dice.int(100, 260);
+  const mgdl = dice.pick([
+    -Infinity,
+    Infinity,
+    dice.int(40, 95),
+    dice.int(40, 95),
+    ...Array<number>(6).fill(usual),
+  ]);
+  return { do: 'reading', source, mgdl, flagged: dice.chance(20) };
+}
+
+/** Stories start at noon, so most of these stretches begin or end within one. */
+export function ratioStretch(dice: Dice): Step {
+  const [startMinute, endMinute] = dice.pick([
+    [360, 750],
+    [720, 840],
+    [750, 900],
+    [1320, 780],
+  ] as const);
+  return { do: 'ratioStretch', startMinute, endMinute, carbRatio: dice.pick([8, 20]) };
+}
+
+export function formulaSetting(dice: Dice): Step {
+  return dice.pick<Step>([
+    { do: 'setting', field: 'carbRatio', value: dice.pick([8, 15, 40]) },
+    { do: 'setting', field: 'sensitivity', value: dice.pick([40, 100]) },
+    { do: 'setting', field: 'targetLow', value: dice.pick([60, 90]) },
+    { do: 'setting', field: 'targetHigh', value: dice.pick([160, 220]) },
+    ratioStretch(dice),
+  ]);
 }
 
 export function sleep(dice: Dice): Step {
@@ -143,6 +204,8 @@ export const ACTIONS: Choices<Step> = [
   [3, (dice) => ({ do: 'program', ratesUph: [dice.int(0, 70) / 20, dice.int(0, 40) / 20] })],
   [2, (dice) => ({ do: 'setting', field: 'actionHours', value: dice.int(2, 8) })],
   [2, injection],
+  [2, formulaSetting],
+  [3, reading],
 ];
 
 /** What a patient does when something seems wrong. */
@@ -170,5 +233,7 @@ export const FAULTS: Choices<Step> = [
   [5, (dice) => ({ do: 'storageFails', after: dice.int(0, 10), writes: dice.pick([2, 6, 1000]) })],
   [1, damagedSlot],
   [4, clockJump],
+  [3, restartPhone],
+  [2, serverClock],
   [2, (dice) => ({ do: 'network', online: dice.chance(70) })],
 ];

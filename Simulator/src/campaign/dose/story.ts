@@ -7,11 +7,16 @@ import {
   clockJump,
   damagedSlot,
   FAULTS,
+  formulaSetting,
   HEAL,
   injection,
   OUT_OF_RANGE,
   plainBolus,
+  ratioStretch,
   REACTIONS,
+  reading,
+  restartPhone,
+  serverClock,
   sleep,
   SUSPEND,
   taps,
@@ -127,10 +132,13 @@ function activeInsulinOverTime(dice: Dice): Step[] {
   const awayMs = dice.int(5 * MINUTE_MS, 3 * HOUR_MS);
   const away = dice.pick<Step>([
     { do: 'kill', downMs: awayMs },
+    restartPhone(dice),
+    restartPhone(dice),
     { do: 'sleep', ms: awayMs, linkDrops: true },
     { do: 'setting', field: 'actionHours', value: 2 },
   ]);
   return [
+    ...maybe(dice, 30, serverClock(dice)),
     ...(dice.chance(65)
       ? [injection(dice)]
       : [plainBolus(dice.int(2, 6)), waitFor(13 * SECOND_MS)]),
@@ -146,7 +154,10 @@ function outdatedReview(dice: Dice): Step[] {
   const change = choose<Step>(dice, [
     [3, () => waitFor(dice.int(4.5 * MINUTE_MS, 7 * MINUTE_MS))],
     [1, sleep],
-    [5, injection],
+    [4, injection],
+    [2, reading],
+    [1, formulaSetting],
+    [4, () => ({ do: 'setting', field: 'carbRatio', value: 20 })],
     [3, () => ({ do: 'setting', field: 'maxBolus', value: 0.1 })],
   ]);
   return [
@@ -164,6 +175,7 @@ function newPhone(dice: Dice): Step[] {
     ...maybe(dice, 30, clockJump(dice)),
     dice.chance(50) ? injection(dice) : plainBolus(dice.int(2, 6)),
     wait(dice),
+    ...maybe(dice, 30, serverClock(dice)),
     { do: 'switchPhone' },
     bolus(dice),
   ];
@@ -177,6 +189,48 @@ function damageDuringBolus(dice: Dice): Step[] {
   return [...started, damagedSlot(dice), waitFor(SECOND_MS), choose(dice, REACTIONS)];
 }
 
+function readingsBeforeDose(dice: Dice): Step[] {
+  const later = dice.pick([
+    waitFor(dice.int(0, 17 * MINUTE_MS)),
+    choose(dice, FAULTS),
+    restartPhone(dice),
+  ]);
+  return [
+    reading(dice, 'sensor'),
+    reading(dice, dice.pick(['meter', 'manual'])),
+    ...maybe(dice, 60, wait(dice), reading(dice)),
+    ...maybe(dice, 50, later),
+    ...maybe(dice, 50, bolus(dice)),
+  ];
+}
+
+function loggedMeal(dice: Dice): Step[] {
+  const dose = (): Step => ({
+    do: 'mealBolus',
+    types: dice.chance(50),
+    pulses: dice.int(1, 3),
+    ...taps(dice),
+  });
+  return [
+    ...maybe(dice, 70, ratioStretch(dice)),
+    ...maybe(dice, 40, clockJump(dice)),
+    { do: 'meal', carbsOnly: dice.chance(40) },
+    ...maybe(dice, 30, choose(dice, FAULTS)),
+    dose(),
+    ...maybe(dice, 70, waitFor(15 * SECOND_MS), dose()),
+  ];
+}
+
+/** A raise is still at the screen lock when the patient stops basal. */
+function stopWhileChangeWaits(dice: Dice): Step[] {
+  return [
+    ...maybe(dice, 30, sleep(dice)),
+    { do: 'tempBasal', percent: 150, durationMin: 30, unlockMs: dice.int(1, 2 * SECOND_MS) },
+    SUSPEND,
+    waitFor(3 * SECOND_MS),
+  ];
+}
+
 const SCENES: Choices<Step[]> = [
   [26, faultsAroundCommand],
   [7, secondDoseWhileUnconfirmed],
@@ -187,14 +241,17 @@ const SCENES: Choices<Step[]> = [
   [10, troubleAtSending],
   [5, removalWithBolusOpen],
   [8, doseOnWaking],
-  [8, activeInsulinOverTime],
-  [8, outdatedReview],
+  [12, activeInsulinOverTime],
+  [12, outdatedReview],
   [6, newPhone],
-  [4, damageDuringBolus],
+  [5, damageDuringBolus],
+  [16, readingsBeforeDose],
+  [10, loggedMeal],
+  [6, stopWhileChangeWaits],
 ];
 
 export function makeStory(dice: Dice): Step[] {
-  return Array.from({ length: dice.pick([1, 2, 2, 3]) }).flatMap(() => [
+  return Array.from({ length: dice.pick([1, 2, 3, 3, 4]) }).flatMap(() => [
     ...maybe(dice, 15, choose(dice, FAULTS)),
     ...choose(dice, SCENES),
     ...maybe(dice, 70, ...HEAL, waitFor(dice.pick([SECOND_MS, 13 * SECOND_MS]))),
