@@ -314,7 +314,7 @@ test('C6, C13, C15: on a 90-day account, breakfast goes from the log to the ledg
   await sendReading(page, 245);
   await button(page, 'Log').click();
   await field(page, 'Carbs').fill('73,5');
-  await button(page, 'Save carbs').click();
+  await button(page, 'Save').click();
   const injectedMs = Date.now() - HOUR_MS;
   await button(page, 'Log').click();
   await page.getByRole('radio', { name: 'Injection' }).click();

@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS, printSum, type PumpCore } from '@companion/core';
 import { describe, expect, test } from 'vitest';
 import { advertisementOf, createRig, EXAMPLE_THERAPY } from '../../src/testing';
+import { secondPhone } from '../pump/bench';
 import { fill, kinds, paired, refusal, said, value } from './support';
 
 describe('the suggestion', () => {
@@ -256,6 +257,27 @@ describe('other phones', () => {
     ]);
     settings.dismissChange();
     expect(settings.state.getState().changedElsewhere).toEqual([]);
+  });
+
+  test('D16, B3: a viewer gives no bolus, and sets no maximum basal under the running rate', async () => {
+    const bench = await paired({ online: true });
+    await bench.runProgram({ 0: '2.5' });
+    const viewer = await secondPhone(bench);
+    await bench.wait(MINUTE_MS);
+    expect(viewer.calculator.block()?.message).toMatch(/dosing phone/);
+    expect(viewer.settings({ maxBasal: '1' })).toEqual({
+      ok: false,
+      errors: { maxBasal: 'A basal rate of 2.50 U/h is in force. Lower that first.' },
+    });
+    // Its status is out of date by the time that this change arrives, and must not undo it.
+    viewer.rig.network.setOnline(false);
+    await bench.runProgram({ 0: '0.5' }, 'Lower');
+    value(bench.settings({ maxBasal: '1.5' }));
+    viewer.rig.engine.settings.merge(bench.rig.engine.settings.unsent()!);
+    viewer.rig.network.setOnline(true);
+    await bench.wait(2 * MINUTE_MS);
+    const changes = viewer.rig.engine.records.between(['therapyChange'], 0, Infinity);
+    expect(changes.flatMap(({ data }) => data.after?.maxBasal ?? [])).toEqual([3, 1.5]);
   });
 
   test('S9: once a real patch is paired, the simulator neither doses nor counts', async () => {

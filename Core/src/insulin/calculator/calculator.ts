@@ -17,7 +17,6 @@ import {
   type Outcome,
   type Refusal,
 } from '../../model';
-import { phoneTimeOfDayMs } from '../formula/basal-schedule';
 import { refusal } from '../pump';
 import { createDraft } from './draft';
 import { chooseGlucose } from './glucose-choice';
@@ -57,7 +56,7 @@ export function createCalculator(options: CalculatorOptions): Calculator {
     const inputs = {
       therapy,
       unit: unit(),
-      minuteOfDay: Math.floor(phoneTimeOfDayMs(clock) / MINUTE_MS),
+      minuteOfDay: Math.floor(pump.patchTimeOfDayMs() / MINUTE_MS),
       meal: meals.find(form.mealId),
       glucose: chooseGlucose(glucose.recent(), form.readingKey),
       doses: pump.doses(),

@@ -64,8 +64,7 @@ export function createMeals(options: MealsOptions): Meals {
 
   const boluses = (): TrackedBolus[] => pump.state.getState().boluses;
   const ageOf = ({ taken }: Stamped): number => ages.of(taken).mostMs;
-  const sinceBolusMs = ({ bolus }: TrackedBolus): number =>
-    ageOnArrival(clock, Date.parse(bolus.createdAt));
+  const sinceBolusMs = ({ at }: TrackedBolus): number => ages.of(at).mostMs;
 
   /** An entry is aged by its date once, so that a later change of the clock revives no meal. */
   function stampAnew(record: Stored): Stamped[] {

@@ -1,10 +1,8 @@
 import type { NotDosedReason } from '../../devices/glucose';
 import {
   formatGlucose,
-  formatReading,
+  formatReadingWithUnit,
   formatUnits,
-  isWithin,
-  LIMITS,
   type GlucoseReading,
   type GlucoseUnit,
 } from '../../model';
@@ -65,16 +63,11 @@ const SOURCES: Record<GlucoseReading['source'], string> = {
   manual: 'You entered',
 };
 
-function withUnit(valueMgdl: number, unit: GlucoseUnit): string {
-  const value = formatReading(valueMgdl, unit);
-  return isWithin(valueMgdl, LIMITS.glucoseMgdl) ? `${value} ${unit}` : value;
-}
-
 export function describeUnused(
   { reading, reason }: NonNullable<GlucoseChoice['unused']>,
   unit: GlucoseUnit,
 ): string {
-  const fact = `${SOURCES[reading.source]} ${withUnit(reading.valueMgdl, unit)}`;
+  const fact = `${SOURCES[reading.source]} ${formatReadingWithUnit(reading.valueMgdl, unit)}`;
   return `${fact}. That is not used, because ${UNUSED_BECAUSE[reason]}.`;
 }
 
@@ -87,7 +80,7 @@ export function describeDisagreement(
   const first = `${SOURCES[other.source]} ${formatGlucose(other.valueMgdl, unit)}`;
   const second = used.source ? SOURCES[used.source].toLowerCase() : 'you typed';
   const which = used.valueMgdl < other.valueMgdl ? 'lower' : 'higher';
-  return `${first}, but ${second} ${withUnit(used.valueMgdl, unit)}. The ${which} is used.`;
+  return `${first}, but ${second} ${formatReadingWithUnit(used.valueMgdl, unit)}. The ${which} is used.`;
 }
 
 /** `isEntered` is false when the low is a reading other than the value in the glucose field. */
@@ -101,7 +94,7 @@ export function describeLow(
   const what = isEntered ? 'Your glucose' : 'A recent reading';
   const standing = printsAsBound ? 'at your low target' : 'low';
   const fall = fallingFast ? ' and falling fast' : '';
-  return `${what} is ${standing}${fall}: ${withUnit(valueMgdl, unit)}. ${NOT_LOWERED}`;
+  return `${what} is ${standing}${fall}: ${formatReadingWithUnit(valueMgdl, unit)}. ${NOT_LOWERED}`;
 }
 
 export function describeUnconfirmed(units: number): string {
