@@ -35,6 +35,7 @@ function setUp() {
     rename: vi.fn(async (displayName: string) => ({ ...PATIENT, displayName })),
     changePassword: vi.fn(async () => {}),
     deleteAccount: vi.fn(async () => {}),
+    isDeleted: async () => false,
     actFor: vi.fn(),
     reportSignOuts: vi.fn(async () => false),
     onSignInEnded: (listener) => ((server.endSignIn = listener), () => {}),
