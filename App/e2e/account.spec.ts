@@ -130,11 +130,16 @@ test('the account’s name and password can be changed, and the account deleted'
   const user = await seedPatient(page, { devices: ['sensor'], days: 2 });
   const caregiver = await newPhone();
   await seedCaregiver(caregiver, [user]);
+  const second = await newPhone();
+  await signIn(second, user);
+  await passAlarmStep(second);
+  await openSettings(second);
   await openSettings(page, 'Account');
   await inspect(page, 'account');
   await field(page, 'Name').fill('Renamed patient');
   await button(page, 'Save name').click();
   await expect(text(caregiver, /Renamed patient/).first()).toBeVisible();
+  await expect(text(second, 'Renamed patient')).toBeVisible();
 
   await field(page, 'Current password').fill('not the password');
   await field(page, 'New password').fill('a new password');
@@ -150,5 +155,10 @@ test('the account’s name and password can be changed, and the account deleted'
   await expect(text(caregiver, 'Renamed patient: account deleted').first()).toBeVisible();
   await signIn(page, { ...user, password: 'a new password' });
   await expect(page.getByRole('alert')).toContainText(/password is wrong/);
-  expect(await page.evaluate(() => Object.keys(localStorage).join())).not.toContain(user.id);
+  await second.reload();
+  await expect(text(second, 'Your account was deleted')).toBeVisible();
+  await inspect(second, 'account-deleted');
+  for (const phone of [page, second]) {
+    expect(await phone.evaluate(() => Object.keys(localStorage).join())).not.toContain(user.id);
+  }
 });

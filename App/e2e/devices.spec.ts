@@ -76,14 +76,28 @@ test('D6: no patch is offered while the old one may still be on the body', async
   await expect(offers(page, 'patch')).toHaveCount(1);
 });
 
-test('D11: on a new phone the patch is bound elsewhere', async ({ page, newPhone }) => {
+test('D11, D15: on a new phone the patch is bound elsewhere, and pairing asks first', async ({
+  page,
+  newPhone,
+}) => {
   const other = await secondPhoneAfterPatch(page, newPhone);
   await button(other, 'Find devices').click();
   await expect(text(other, 'Not paired with this phone')).toBeVisible();
   await expect(offers(other, 'patch')).toHaveCount(0);
+  await expect(text(other, 'Pair here only to dose from here')).toBeVisible();
+  await inspect(other, 'pairing-viewer');
   await button(other, 'Change patch').click();
   await removeOldPatch(other);
-  await expect(offers(other, 'patch')).toHaveCount(1);
+  await offers(other, 'patch').click();
+  await expect(other.getByRole('dialog')).toContainText('Make this your dosing phone?');
+  await inspect(other, 'pairing-asks');
+  await button(other, 'Keep the other phone').click();
+  await offers(other, 'patch').click();
+  await button(other, 'Pair with this phone').click();
+  await openSettings(page, 'Devices');
+  await expect(heading(page, 'Devices')).toBeVisible();
+  await expect(text(page, 'Pair a patch or sensor to dose from here')).toBeVisible();
+  await inspect(page, 'devices-former');
 });
 
 test('a sensor is replaced, is found again after a reload, and is removed', async ({ page }) => {

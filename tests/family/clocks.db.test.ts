@@ -25,7 +25,7 @@ it('C4: an injection keeps its age and its date when a fast phone is put right b
   a.time.phone.skewMs = 0;
   await a.bench.sync();
   await advance(2 * MINUTE_MS);
-  expect(a.bench.propose({ carbs: '60' }).suggestion.suggestedU).toBe(0.3);
+  expect(a.bench.propose({ carbs: '60' }).suggestedU).toBe(0.3);
   expect(a.engine.records.find('injection', id)?.data.takenAt).toBe(toIso(atMs));
   expect(a.engine.sync.state.getState().clockIsWrong).toBe(true);
 });
