@@ -18,8 +18,11 @@ import type { BolusDraft, BolusForm, BolusNotice, Calculator, DraftView, Proposa
 import type { PumpCore } from '../pump';
 import { NOTICES, REFUSALS } from './wording';
 
-/** Typing 230 passes through 23. The notices wait for this pause, so that no low flashes up. */
+/** Typing 230 passes through 23. The warnings wait for this pause, so that no low flashes up. */
 const TYPING_PAUSE_MS = 500;
+
+const explainsResult = ({ kind }: BolusNotice): boolean =>
+  ['noCorrection', 'overMaximum', 'offsetByActiveInsulin'].includes(kind);
 
 interface TypedGlucose {
   text: string;
@@ -107,13 +110,11 @@ export function createDraft(options: DraftOptions): BolusDraft {
   }
 
   /** While a field cannot be read, a low and the other warnings must still show. */
-  function noticesFor(form: BolusForm): BolusNotice[] {
+  function warningsFor(form: BolusForm): BolusNotice[] {
     const settled = { ...form, glucose: textOf(state.getState().settledGlucose) };
-    const whole = propose(settled);
-    if (whole) return whole.notices;
-    const partial = propose({ ...settled, carbs: '' }) ?? propose({ carbs: '', glucose: '' });
-    const aboutResult = ['noCorrection', 'overMaximum', 'offsetByActiveInsulin'];
-    return partial?.notices.filter(({ kind }) => !aboutResult.includes(kind)) ?? [];
+    const proposal =
+      propose(settled) ?? propose({ ...settled, carbs: '' }) ?? propose({ carbs: '', glucose: '' });
+    return proposal?.notices.filter((notice) => !explainsResult(notice)) ?? [];
   }
 
   const isUnanswered = (sameMeal: DraftView['sameMeal']): boolean =>
@@ -214,7 +215,8 @@ export function createDraft(options: DraftOptions): BolusDraft {
           (one) => one ?? [],
         ),
         notices: [
-          ...noticesFor(form).filter(({ kind }) => !(doseAgeQuestion && kind === 'doseAgeUnsure')),
+          ...warningsFor(form).filter(({ kind }) => !(doseAgeQuestion && kind === 'doseAgeUnsure')),
+          ...(proposal?.notices.filter(explainsResult) ?? []),
           ...(cleared ? [{ kind: 'typedGlucoseCleared' as const, message: cleared }] : []),
         ],
         doseAgeQuestion,
