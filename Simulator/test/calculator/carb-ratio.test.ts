@@ -9,7 +9,9 @@ async function withStretches({ program } = { program: true }) {
   if (program) await bench.runProgram({ 0: '0.1' });
   value(bench.settings({ carbRatioByTime: [stretch(6, 10, '7,5'), stretch(22, 2, '15')] }));
   const waitUntil = (hour: number) =>
-    bench.wait((hour * HOUR_MS - bench.pump.patchTimeOfDayMs() + 24 * HOUR_MS) % (24 * HOUR_MS));
+    bench.wait(
+      ((hour * HOUR_MS - bench.pump.patchTimeOfDayMs() + 24 * HOUR_MS) % (24 * HOUR_MS)) + 1000,
+    );
   return { bench, waitUntil };
 }
 
