@@ -97,3 +97,16 @@ test('D14: moving the patch’s time, and resuming on a new patch, ask for the l
   await pair();
   expect(await asks(() => basal.resumeLastProgram())).toBe(true);
 });
+
+test.each(['raise', 'cancel'])(
+  'D7: a %s that waits at the lock does not undo a later stop',
+  async (what) => {
+    const { rig, basal, lock } = await locked([50, 60]);
+    lock.answer = 'unlocked';
+    const waiting =
+      what === 'raise' ? basal.startTemp({ percent: 150, durationMin: 30 }) : basal.cancelTemp();
+    value(await rig.time.until(basal.startTemp({ percent: 0, durationMin: 30 })));
+    expect(await rig.time.until(waiting)).toMatchObject({ code: 'stoppedMeanwhile' });
+    expect(rig.patches[0]!.panel.getState().basalUph).toBe(0);
+  },
+);

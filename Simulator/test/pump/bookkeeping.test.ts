@@ -110,20 +110,20 @@ test('B1: a basal command that the patch refuses, or that is removed with it, gi
   expect(removed.state.basalCommand).toBeUndefined();
 });
 
-test('D5: after the clock is set, a bolus reads the patch’s clock first, and otherwise does not', async () => {
+test('D5, T1: setting the date neither holds up a bolus nor moves its deadline', async () => {
   const bench = await paired();
-  const kindsOfNextBolus = async () => {
-    const before = bench.sent.length;
-    await bench.give('0.05');
-    await bench.wait(1000);
-    return bench.sent.slice(before, before + 2).map(({ kind }) => kind);
-  };
-  expect(await kindsOfNextBolus()).toEqual(['bolus']);
-  bench.rig.time.phone.skewMs = -MINUTE_MS;
+  const clockMs = bench.nowMs() - bench.patch.ledger.activatedAtMs;
+  bench.rig.time.phone.skewMs = DAY_MS;
   bench.send('0.05');
-  expect(bench.sent.at(-1)?.kind).toBe('read');
-  await bench.wait(3000);
-  expect(bench.givenU).toBe(0.1);
+  const deadlineMs = expect.closeTo(clockMs + 8950, -2);
+  expect(bench.sent.at(-1)).toMatchObject({ kind: 'bolus', deadlineMs });
+});
+
+test('C15: the patch keeps its time of day from pairing on, whatever the date does', async () => {
+  const bench = await paired();
+  bench.rig.time.phone.skewMs = 300 * MINUTE_MS;
+  await bench.switchOff(30 * MINUTE_MS);
+  expect(Math.round(bench.pump.patchTimeOfDayMs() / MINUTE_MS)).toBe(12 * 60 + 30);
 });
 
 test('D11: the patch elsewhere is the newest one that has not been replaced, and no sensor', async () => {
@@ -156,12 +156,12 @@ test('B6: the record of its own patch, closed elsewhere, is shown at once', asyn
 
 test('B4: the patch’s clock is dated anew only when the phone’s has moved by over 5 s', async () => {
   const bench = await paired();
-  const zeroMs = bench.state.patch!.clockZeroMs;
+  const expiresAtMs = bench.state.patch!.expiresAtMs!;
   const movedBy = async (skewMs: number) => {
     bench.rig.time.phone.skewMs = skewMs;
     bench.pump.refresh();
     await bench.wait(100);
-    return Math.round((bench.state.patch!.clockZeroMs - zeroMs) / 1000);
+    return Math.round((bench.state.patch!.expiresAtMs! - expiresAtMs) / 1000);
   };
   expect([await movedBy(4000), await movedBy(6000)]).toEqual([0, 6]);
 });

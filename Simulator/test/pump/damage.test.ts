@@ -1,7 +1,8 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, toIso } from '@companion/core';
+import { DAY_MS, HOUR_MS, MINUTE_MS, timeLeftMs, toIso } from '@companion/core';
 import { describe, expect, test } from 'vitest';
 import { paired, unpaired, value, type Bench } from './bench';
 import version1 from './saved-state-1.json';
+import version2 from './saved-state-2.json';
 
 interface Stored {
   version: unknown;
@@ -57,6 +58,46 @@ describe('a damaged value', () => {
     bench.patch.occlude();
     await bench.wait(1000);
     expect(bench.stored('alarm').map(({ code }) => code)).toContain('occlusion');
+  });
+
+  test('D13: a patch with no program still gives "No insulin", since its pairing', async () => {
+    const bench = await paired();
+    const sinceMs = expect.closeTo(bench.nowMs(), -3);
+    await bench.wait(20 * MINUTE_MS);
+    bench.damage({ pump: '' });
+    await bench.wait(11 * MINUTE_MS);
+    expect(bench.state.noInsulin).toMatchObject({
+      cause: 'noProgram',
+      sinceMs,
+      unconfirmed: false,
+    });
+    expect(bench.stored('alarm').map(({ code }) => code)).toEqual(['no_basal']);
+  });
+
+  test('D13: basal is taken as not running until the patch shows that it is', async () => {
+    const bench = await paired();
+    await bench.runProgram({ 0: '1' });
+    bench.outOfRange(true);
+    bench.damage({ pump: '' });
+    await bench.switchOff(0);
+    expect(bench.state.noInsulin?.unconfirmed).toBe(true);
+    bench.outOfRange(false);
+    await bench.wait(MINUTE_MS);
+    expect(bench.state.noInsulin).toBeUndefined();
+  });
+
+  test('D6, D13: a bolus whose end was lost with the state is not left open', async () => {
+    const bench = await paired();
+    bench.patch.setFaults({ silent: true });
+    bench.send('2');
+    const pending = [...bench.rig.stored].filter(([key]) => !key.includes('slot/'));
+    await bench.remove();
+    await bench.pair();
+    bench.rig.kill();
+    for (const [key, text] of pending) bench.rig.stored.set(key, text);
+    bench.rig.time.phone.skewMs = 3 * DAY_MS;
+    bench.damage({ pump: '' });
+    expect(bench.stored('bolus')).toMatchObject([{ failure: 'patchRemoved', unconfirmed: true }]);
   });
 
   test('D13: a Cancel of the temp basal that was asked for is still wanted', async () => {
@@ -251,5 +292,47 @@ describe('what release 0.1.0 stored', () => {
   ])('A12: a patch with %j has given no insulin since then', (change, cause, sinceMs) => {
     const bench = upgraded((stored) => Object.assign(stored.patch, change));
     expect(bench.state.noInsulin).toMatchObject({ cause, sinceMs });
+  });
+});
+
+// A bolus, an injection, and one from a phone whose clock was 5 h behind. In `fast` the patch was
+// then removed and the clock set 5 h ahead.
+describe('what release 0.2.0 stored', () => {
+  function upgraded({ stored, savedAtMs }: typeof version2.right, laterMs: number) {
+    const bench = unpaired();
+    bench.rig.kill();
+    bench.rig.stored.clear();
+    for (const [key, text] of Object.entries(stored)) bench.rig.stored.set(key, text);
+    bench.rig.time.phone.skewMs = savedAtMs + laterMs - bench.nowMs();
+    bench.rig.restart();
+    return bench;
+  }
+
+  test.each([
+    ['right', 0, false],
+    ['right', 3, true],
+    ['right', -72, false],
+    ['fast', 0, true],
+    ['fast', -5, false],
+  ] as const)(
+    'T2: with a %s clock, opened %d h on by the date, no insulin is lost; asks: %s',
+    (clock, hours, asks) => {
+      const bench = upgraded(version2[clock], hours * HOUR_MS);
+      for (let start = 0; start < 2; start++) {
+        expect(bench.pump.insulinOnBoard().activeU).toBe(version2[clock].activeU);
+        expect([bench.pump.doseAgeQuestion() !== undefined, setAside(bench)]).toEqual([asks, 0]);
+        bench.rig.restart();
+      }
+    },
+  );
+
+  test('opens with its patch and temp basal, or with its time without insulin', () => {
+    const { state, rig } = upgraded(version2.right, 0);
+    expect(state).toMatchObject({ patch: { serial: 'SIM-P1' }, noInsulin: undefined });
+    expect(Math.round(timeLeftMs(rig.engine.ages, state.tempBasal!.end) / MINUTE_MS)).toBe(97);
+    expect(upgraded(version2.fast, -5 * HOUR_MS).state).toMatchObject({
+      noInsulin: { cause: 'noPatch' },
+      tempBasalNotCarried: { percent: 50 },
+    });
   });
 });

@@ -178,15 +178,17 @@ describe('no acknowledgement', () => {
     expect(bench.last.bolus).toMatchObject({ state: 'delivering', corrected: undefined });
   });
 
-  test('C4: the 10 s also pass on the wall clock, as when the app was suspended', async () => {
+  test('T1: the 10 s also pass while the phone sleeps', async () => {
     const bench = await paired();
     bench.patch.setFaults({ silent: true });
     bench.send('1');
-    bench.rig.time.phone.skewMs = 9999;
-    bench.rig.engine.wake();
+    bench.rig.sleep();
+    await bench.wait(9999);
+    bench.rig.wake();
     expect(bench.last.bolus.state).toBe('pending');
-    bench.rig.time.phone.skewMs = 10_000;
-    bench.rig.engine.wake();
+    bench.rig.sleep();
+    await bench.wait(1);
+    bench.rig.wake();
     expect(bench.last.bolus).toMatchObject({ state: 'failed', unconfirmed: true });
   });
 
@@ -417,10 +419,10 @@ describe('the phone’s clock', () => {
     expect(bench.pump.insulinOnBoard().activeU).toBeCloseTo(4, 2);
   });
 
-  test('C4: time with the app closed counts once the patch has proved it', async () => {
+  test('T2: time with the phone off counts once the patch has counted it', async () => {
     const bench = await paired();
     await bench.give('4');
-    bench.rig.kill();
+    bench.rig.powerOff();
     await bench.wait(HOUR_MS);
     bench.rig.restart();
     expect(bench.pump.insulinOnBoard().activeU).toBeCloseTo(4, 2);
@@ -434,7 +436,7 @@ describe('the phone’s clock', () => {
     await bench.wait(HOUR_MS);
     await bench.until(bench.pump.removePatch());
     await bench.pair();
-    bench.rig.kill();
+    bench.rig.powerOff();
     await bench.wait(HOUR_MS);
     bench.rig.restart();
     await bench.wait(1000);

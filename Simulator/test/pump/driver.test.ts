@@ -15,7 +15,7 @@ async function scripted() {
   const key = new Uint8Array(32).fill(7);
   const seal = createSeal(key);
   const nonces: number[] = [];
-  const heard: { counter: number; roundTripMs?: number }[] = [];
+  const heard: number[] = [];
   const phone = { eventsRead: 0 };
   let notify: Parameters<Link['subscribe']>[1];
   const link: Link = {
@@ -39,7 +39,7 @@ async function scripted() {
     historyFrom: () => phone.eventsRead,
     barThrough: () => 0,
     halts: () => [],
-    onReport: ({ status }, roundTripMs) => heard.push({ counter: status.counter, roundTripMs }),
+    onReport: ({ status }) => heard.push(status.counter),
     onChange: () => undefined,
   });
   await time.advance(0);
@@ -80,7 +80,7 @@ test('D11: a report counts only if it is authentic, answers this link, and is th
   await time.advance(40);
   for (const counter of [5, 5, 4]) report({ echo: nonce, counter });
   report({ counter: 6 });
-  expect(heard).toEqual([{ counter: 5, roundTripMs: 40 }, { counter: 6 }]);
+  expect(heard).toEqual([5, 6]);
   expect(driver.linkState()).toBe('connected');
   driver.stop();
   report({ counter: 7 });
@@ -93,7 +93,17 @@ test('D5: the estimate of the patch’s clock errs early, and a late report does
   report({ echo: nonces[0], clockMs: 100_000 });
   await time.advance(20_000);
   report({ counter: 2, clockMs: 101_000 });
-  expect(driver.patchClockMs()).toBe(119_990);
+  expect(driver.patchClock()).toEqual({ clockMs: 119_990, marginMs: 510, isCurrent: true });
+});
+
+test('D5: an answer that was long on its way does not tell the clock, which is read again', async () => {
+  const { time, driver, nonces, report } = await scripted();
+  await time.advance(20_000);
+  report({ echo: nonces[0], clockMs: 100_000 });
+  expect(driver.patchClock()).toEqual({ clockMs: 100_000, marginMs: 20_000, isCurrent: false });
+  await time.advance(1000);
+  report({ echo: nonces.at(-1), counter: 2, clockMs: 121_000 });
+  expect(driver.patchClock()).toEqual({ clockMs: 121_000, marginMs: 0, isCurrent: true });
 });
 
 test('D4: the patch is not connected until its whole history is in, which is asked for one read at a time', async () => {

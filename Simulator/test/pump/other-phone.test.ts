@@ -2,7 +2,6 @@ import {
   HOUR_MS,
   MINUTE_MS,
   toIso,
-  type Backend,
   type Bolus,
   type Device,
   type SettingsBody,
@@ -47,21 +46,6 @@ const otherPatch = (data: Partial<Device> = {}, id = 'other'): SyncRecord => ({
 
 const isGuarded = (bench: ReturnType<typeof unpaired>) =>
   bench.propose(MEAL).notices.some(({ kind }) => kind === 'historyIncomplete');
-
-function withServerClock() {
-  const listeners = new Set<Parameters<Backend['onServerTime']>[0]>();
-  const backend = {
-    ...offlineBackend,
-    onServerTime(listener: Parameters<Backend['onServerTime']>[0]) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
-  };
-  return {
-    backend,
-    tell: (serverMs: number) => listeners.forEach((listener) => listener(serverMs, 0)),
-  };
-}
 
 test('D11: another phone’s patch is replaced under D6, and dosing is guarded for one action time', async () => {
   const bench = unpaired();
@@ -178,24 +162,15 @@ test('C2: a bolus dated in the future counts in full', () => {
   expect(bench.pump.insulinOnBoard().activeU).toBe(4);
 });
 
-test('C4: the server’s clock ages another phone’s bolus, and proves time without a patch', async () => {
-  const server = withServerClock();
-  const bench = unpaired({ backend: server.backend });
-  const { time } = bench.rig;
-  time.phone.skewMs = 12 * HOUR_MS;
-  await bench.wait(MINUTE_MS);
-  server.tell(time.clock.wallMs());
-  await bench.wait(MINUTE_MS);
-  bench.rig.engine.records.merge([otherBolus({ finishedAt: ago(58 * MINUTE_MS) })]);
+test('T4: another phone’s bolus is as old as it was sent, if this phone’s date says more', async () => {
+  const bench = unpaired();
+  bench.rig.time.phone.skewMs = 12 * HOUR_MS;
+  bench.rig.engine.records.merge([{ ...otherBolus({ finishedAt: ago(HOUR_MS) }), ageMs: HOUR_MS }]);
   expect(bench.pump.insulinOnBoard().activeU).toBe(3);
-  server.tell(time.clock.wallMs());
-  bench.pump.confirmOffBody();
   bench.rig.kill();
   await bench.wait(HOUR_MS);
   bench.rig.restart();
-  expect(bench.pump.insulinOnBoard().activeU).toBe(3);
-  server.tell(time.clock.wallMs());
-  expect(bench.pump.insulinOnBoard().activeU).toBeCloseTo(2 + 1 / 3600, 9);
+  expect(bench.pump.insulinOnBoard().activeU).toBe(2);
 });
 
 test('S6: a damaged state never silently lowers active insulin', async () => {
@@ -238,13 +213,14 @@ test('C3, D11: shortening the action time does not end the guard', async () => {
   expect(isGuarded(bench)).toBe(true);
 });
 
-test('C4: a server whose clock jumps proves nothing', async () => {
-  const server = withServerClock();
-  const bench = await paired({ backend: server.backend });
+test('C4: a server whose clock jumps ages no dose that this phone has', async () => {
+  const bench = await paired({ online: true });
   await bench.give('4');
-  server.tell(bench.rig.time.clock.wallMs());
-  server.tell(bench.rig.time.clock.wallMs() + 5 * HOUR_MS);
-  expect(bench.pump.insulinOnBoard().activeU).toBeCloseTo(4, 2);
+  bench.rig.engine.log.saveInjection({ dose: '2', atMs: bench.nowMs() });
+  await bench.sync();
+  bench.rig.server.skewMs = 5 * HOUR_MS;
+  await bench.sync();
+  expect(bench.pump.insulinOnBoard().activeU).toBeCloseTo(6, 2);
 });
 
 test('C2: each of another phone’s boluses counts once, and one never answered stops counting', async () => {

@@ -47,13 +47,13 @@ export interface PatchDriverOptions extends Pick<
 export interface PatchClock {
   clockMs: number;
   marginMs: number;
-  /** It is known to within a second, or has just been read. Only then is a deadline set from it. */
+  /** False while the margin is wider than a command lives, as after an answer that was held up. */
   isCurrent: boolean;
 }
 
 /** All that the pump knows of a patch's protocol. Another maker's driver would implement this. */
 export interface PatchDriver {
-  /** `connected` only while the patch answers and the phone has its whole history. */
+  /** `connected` only while the patch answers and the phone has its clock and whole history. */
   linkState(): LinkState;
   /** Meaningful once a report has arrived. */
   patchClock(): PatchClock;
@@ -78,7 +78,7 @@ interface Session {
   counter?: number;
   misses: number;
   waiting: boolean;
-  /** The patch answers, and the phone has its whole history. */
+  /** The patch answers, and the phone has its clock and whole history. */
   current: boolean;
 }
 
@@ -89,8 +89,6 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
   let heard: { clockMs: number; bootMs: number } | undefined;
   /** On the boot clock: the earliest that the patch's clock can have shown zero. */
   let zeroMs = -Infinity;
-  /** On the boot clock: when the last request that has been answered was sent. */
-  let readMs = -Infinity;
   const nextRead = createTimer(clock, () => session && (session.waiting ? missed : read)(session));
 
   const isHalting = (): boolean => options.halts().length > 0;
@@ -105,8 +103,7 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
       ? heard.clockMs + Math.floor((nowMs - heard.bootMs) * (1 - CLOCK_DRIFT))
       : 0;
     const marginMs = Math.max(0, nowMs - zeroMs - clockMs);
-    const isCurrent = marginMs < SECOND_MS || nowMs - readMs < ANSWER_TIMEOUT_MS;
-    return { clockMs, marginMs, isCurrent };
+    return { clockMs, marginMs, isCurrent: marginMs < ANSWER_TIMEOUT_MS };
   }
 
   function request(open: Session, action: PatchAction): void {
@@ -148,16 +145,15 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
     heard = { clockMs: Math.max(clockMs, patchClock().clockMs), bootMs: clock.bootMs() };
     if (answersThisLink) {
       open.misses = 0;
-      readMs = Math.max(readMs, askedMs);
       zeroMs = Math.max(zeroMs, askedMs - clockMs);
     }
     if (echo === open.firstNonce + open.askedMs.length) open.waiting = false;
     options.onReport(report);
     if (session !== open) return;
 
-    const hasHistory = options.historyFrom() >= eventCount;
-    open.current = hasHistory && open.misses < MISSES_TOLERATED;
-    if (!open.waiting && !(hasHistory && patchClock().isCurrent)) read(open);
+    const isKnown = options.historyFrom() >= eventCount && patchClock().isCurrent;
+    open.current = isKnown && open.misses < MISSES_TOLERATED;
+    if (!open.waiting && !isKnown) read(open);
     if (!open.waiting) readAgainIn((bolusId ? PULSE_INTERVAL_MS : HEARTBEAT_MS) + REPORT_GRACE_MS);
     onChange();
   }

@@ -1,7 +1,7 @@
 import type { Unlock } from '../../data/unlock';
 import { DAY_MS, DONE, MINUTE_MS, refuse, type Ages } from '../../model';
 import { phoneTimeOfDayMs, timeOfDayMs } from '../formula/basal-schedule';
-import { timeLeftMs, type RunningProgram } from '../pump';
+import { refusal, timeLeftMs, type RunningProgram } from '../pump';
 import { checkTemp, patchTimeOfDayMs, rateNowUph } from '../pump/basal-checks';
 import { createPrograms, type ProgramsOptions } from './programs';
 import {
@@ -24,6 +24,7 @@ export interface BasalOptions extends ProgramsOptions {
 
 export function createBasal(options: BasalOptions): Basal {
   const { clock, ages, settings, pump, unlock } = options;
+  let stopsAsked = 0;
 
   /** A change that needs no screen lock is sent before this function returns. */
   async function send(
@@ -31,8 +32,11 @@ export function createBasal(options: BasalOptions): Basal {
     command: () => Promise<BasalOutcome>,
   ): Promise<BasalOutcome> {
     if (raisesBasal && pump.state.getState().patch && unlock.state.getState().enabled) {
+      const stopsBefore = stopsAsked;
       const unlocked = await unlock.ask('Raise basal insulin');
       if (!unlocked.ok) return unlocked;
+      // A change that was still waiting must not undo a stop that was asked for after it (D7).
+      if (stopsAsked !== stopsBefore) return refusal('stoppedMeanwhile');
     }
     return command();
   }
@@ -67,6 +71,7 @@ export function createBasal(options: BasalOptions): Basal {
     },
 
     startTemp(request) {
+      if (request.percent === 0) stopsAsked += 1;
       const { tempBasal } = pump.state.getState();
       const running = tempBasal && {
         percent: tempBasal.percent,

@@ -56,7 +56,6 @@ interface Target {
 
 export function openGate(pump: PumpStore, conditions: () => Conditions): Gate {
   const { saved, clock, records } = pump;
-  let stopsAsked = 0;
 
   function target(): Target | undefined {
     const { driver } = pump;
@@ -66,16 +65,6 @@ export function openGate(pump: PumpStore, conditions: () => Conditions): Gate {
   }
 
   const notReached = (): PumpRefusal => refusal(linkRefusal(conditions().radio, 'notReached'));
-
-  /** A clock that is only roughly known is read again, or a deadline could already be past. */
-  function withPatchClock(then: (isCurrent: boolean) => void): void {
-    const isCurrent = (): boolean => pump.driver?.patchClock().isCurrent === true;
-    if (!isCurrent()) pump.driver?.poll();
-    pump.waitFor(
-      () => isCurrent() || !target(),
-      () => then(isCurrent() && target() !== undefined),
-    );
-  }
 
   /** The read that follows bars the command's id, and asks what became of it (D3, D5). */
   function giveUp(markUnconfirmed: () => void): void {
@@ -125,7 +114,6 @@ export function openGate(pump: PumpStore, conditions: () => Conditions): Gate {
   async function suspend(request: TempBasalRequest): Promise<PumpOutcome> {
     const block = patchBlock(conditions());
     if (block) return refusal(block.code);
-    stopsAsked += 1;
     if (!target()) {
       pump.driver?.check();
       await pump.until(() => target() !== undefined);
@@ -134,19 +122,11 @@ export function openGate(pump: PumpStore, conditions: () => Conditions): Gate {
     return to ? sendTemp(to, request, NO_DEADLINE) : notReached();
   }
 
-  /** Basal limits depend on the patch's time of day, so they are checked once its clock is known. */
-  function changeBasal(send: (to: Target) => Promise<PumpOutcome>): Promise<PumpOutcome> {
-    const stopsBefore = stopsAsked;
-    return new Promise((resolve) =>
-      withPatchClock((isCurrent) => {
-        // A change that was still waiting must not undo a stop that was asked for after it (D7).
-        if (stopsAsked !== stopsBefore) return resolve(refusal('stoppedMeanwhile'));
-        const block = commandBlock(conditions());
-        const to = isCurrent ? target() : undefined;
-        if (block) resolve(refusal(block.code));
-        else resolve(to ? send(to) : notReached());
-      }),
-    );
+  async function changeBasal(send: (to: Target) => Promise<PumpOutcome>): Promise<PumpOutcome> {
+    const block = commandBlock(conditions());
+    if (block) return refusal(block.code);
+    const to = target();
+    return to ? send(to) : notReached();
   }
 
   return {
@@ -158,7 +138,6 @@ export function openGate(pump: PumpStore, conditions: () => Conditions): Gate {
       const to = target();
       if (!to) return refusal('patchRemoved');
       const { patch, driver } = to;
-      const confirmedMs = clock.bootMs();
       const { data: details } = bolusDetailsSchema.safeParse({
         ...order,
         deliveredU: 0,
@@ -178,24 +157,15 @@ export function openGate(pump: PumpStore, conditions: () => Conditions): Gate {
       });
       const entry = openBolus(saved);
       if (!entry) return refusal('notSaved');
-      const isPending = (): boolean => entry.status.kind === 'pending';
       if (!isSaved || !records.find('bolus', id)) {
         pump.update(() => failBolus(pump, entry, 'notSaved'));
         return refusal('notSaved');
       }
 
-      withPatchClock((isCurrent) => {
-        if (!isPending()) return;
-        const lifeMs = COMMAND_LIFE_MS - (clock.bootMs() - confirmedMs);
-        if (!isCurrent || lifeMs <= 0 || entry.cancel) {
-          pump.update(() => failBolus(pump, entry, 'neverReceived'));
-          return;
-        }
-        const deadlineMs = driver.patchClock().clockMs + lifeMs;
-        driver.send({ kind: 'bolus', id: to.id, deadlineMs, pulses: toPulses(order.requestedU) });
-      });
+      const deadlineMs = to.clockMs + COMMAND_LIFE_MS;
+      driver.send({ kind: 'bolus', id: to.id, deadlineMs, pulses: toPulses(order.requestedU) });
       pump.waitFor(
-        () => !isPending(),
+        () => entry.status.kind !== 'pending',
         (answered) =>
           answered || giveUp(() => setBolusStatus(saved, entry, { kind: 'unconfirmed' })),
       );

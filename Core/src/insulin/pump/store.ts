@@ -92,6 +92,8 @@ export function openPumpStore(
   }
 
   function tidy(): void {
+    // After a restart, only the time up to the last use of `ages` is sure.
+    ages.stamp();
     forgetOldDoses(data);
     // Like a bolus, missing history counts for the longest action time that is set meanwhile (C3).
     const since = saved.historyIncomplete;
