@@ -143,15 +143,35 @@ test('basal programs and temp basals run only once the patch has taken them', as
     await expect(rate).toContainText('2.00 U/hBasal');
   });
 
+  await test.step('B1: an edit that started after all leaves nothing to discard', async () => {
+    await setFault(page, 'Drops its replies');
+    await openSettings(page, 'Basal programs');
+    await button(page, 'Edit Sick day').click();
+    await field(page, 'Rate from 00:00').fill('1');
+    await button(page, 'Save program').click();
+    await button(page, 'Send to patch').click();
+    await page.clock.runFor(10_000);
+    await expect(command).toContainText('not confirmed');
+    await setFault(page, 'Drops its replies', false);
+    await page.clock.runFor(20_000);
+    await expect(command).toContainText('started after all');
+    await button(command, 'Dismiss').click();
+    await button(page, 'Back').click();
+    await expect(heading(page, 'Basal programs')).toBeVisible();
+    await expect(program('Sick day')).toContainText('40.00 U');
+    await goHome(page);
+  });
+
   await test.step('B5: the patch keeps its time zone until the patient agrees', async () => {
     const devtools = await page.context().newCDPSession(page);
     await devtools.send('Emulation.setTimezoneOverride', { timezoneId: 'Pacific/Marquesas' });
     await page.clock.runFor(5000);
-    const card = page.getByTestId('patch-card');
-    await button(card, 'Use the phone’s time').click();
+    const line = page.getByTestId('patch-time');
+    await line.click();
+    await button(page, 'Use the phone’s time').click();
     await screenshots(page, 'home-time');
     await button(page, 'Set the time').click();
-    await expect(card).not.toContainText('different time');
+    await expect(line).toHaveCount(0);
   });
 });
 

@@ -210,6 +210,14 @@ test('D9, D10: an occlusion gives the partial amount, and blocks the next bolus'
     await expect(field(page, 'Glucose (mg/dL)')).toHaveValue('240');
     await expect(button(page, 'Review bolus')).toBeEnabled();
   });
+
+  await test.step('C13: Home still says what was not given, and offers Try again', async () => {
+    await page.reload();
+    await expect(text(page, `${(7 - bolusU).toFixed(2)} U was not given`).first()).toBeVisible();
+    await screenshots(page, 'home-not-given');
+    await button(page, 'Try again').click();
+    await expect(field(page, 'Carbs (g)')).toHaveValue('70');
+  });
 });
 
 test('at 320 px and 200% text no digit is clipped, and Cancel stays in view', async ({ page }) => {

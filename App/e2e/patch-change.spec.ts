@@ -1,16 +1,20 @@
 import {
+  bolusState,
   button,
   causeOnPatch,
   enterBolus,
   expect,
   expectInView,
   field,
+  goHome,
   heading,
   inspect,
   offers,
   part,
+  screenshots,
   secondPhoneAfterPatch,
   seedPatient,
+  sendBolus,
   setFault,
   test,
   text,
@@ -25,7 +29,7 @@ test('B6: a patch change takes five taps, resumes basal, and says that a temp ba
     prepare: ({ engine, time }) =>
       time.until(engine.basal.startTemp({ percent: 50, durationMin: 120 })),
   });
-  const oldSerial = /SIM-\w+?(?=Change)/.exec((await part(page, 'patch-card').textContent())!)![0];
+  const oldSerial = /SIM-\w+?(?=Expires)/.exec((await part(page, 'patch-card').textContent())!)![0];
   await button(page, 'Change patch').click();
   await inspect(page, 'patch-remove');
   await button(page, 'Stop and remove').click();
@@ -67,9 +71,16 @@ test('D6, A12: left part-way, Home says where the change stands and leads back t
 }) => {
   await page.clock.install();
   await seedPatient(page, { devices: ['patch'] });
+  await sendBolus(page, { dose: '5' });
+  await expect(bolusState(page)).toHaveText(/Delivering/);
+  await goHome(page);
   await setFault(page, 'Patch out of range');
   await button(page, 'Change patch').click();
   await button(page, 'Stop and remove').click();
+  await expect(page.getByRole('dialog')).toContainText(
+    'Your bolus may go on until you take it off.',
+  );
+  await screenshots(page, 'patch-remove-unheard');
   await button(page, 'Stop patch').click();
   await expect(heading(page, 'Stopping the patch…')).toBeVisible();
   await page.clock.fastForward(11_000);

@@ -54,6 +54,49 @@ describe('the list of programs', () => {
     expect(second.engine.records.find('basalProgram', id)?.data.active).toBe(true);
   });
 
+  test.each(['before', 'after'])(
+    'B3: an offline edit made %s the program was started elsewhere is told, and never runs',
+    async (when) => {
+      const { bench, second } = await withSecondPhone();
+      const id = value(await bench.basal.saveProgram(programForm({ 0: '0.5' }, 'Sport')));
+      await bench.wait(6 * MINUTE_MS);
+      second.network.setOnline(false);
+      const steps = [
+        () => second.engine.basal.saveProgram(programForm({ 0: '2' }, 'Sport'), id),
+        () => bench.basal.activate(id),
+      ];
+      for (const step of when === 'before' ? steps : steps.reverse()) {
+        expect((await bench.until<{ ok: boolean }>(step())).ok).toBe(true);
+        await bench.wait(MINUTE_MS);
+      }
+      second.network.setOnline(true);
+      await bench.wait(20 * MINUTE_MS);
+      second.restart();
+      const sport = () => second.engine.basal.programs().find((program) => program.id === id);
+      expect(sport()).toMatchObject({
+        active: true,
+        segments: [{ rateUph: 0.5 }],
+        lostEdit: { segments: [{ rateUph: 2 }] },
+      });
+      expect(bench.patch.panel.getState().basalUph).toBe(0.5);
+      second.engine.basal.dismissLostEdit(id);
+      expect(sport()?.lostEdit).toBeUndefined();
+    },
+  );
+
+  test('B3: an edit that the patch has run is not called lost when it is changed later', async () => {
+    const { bench, second } = await withSecondPhone();
+    const { basal } = second.engine;
+    const id = value(await basal.saveProgram(programForm({ 0: '0.5' }, 'Sport')));
+    value(await basal.saveProgram(programForm({ 0: '2' }, 'Sport'), id));
+    await bench.wait(6 * MINUTE_MS);
+    value(await bench.until(bench.basal.activate(id)));
+    await bench.wait(6 * MINUTE_MS);
+    value(await bench.until(bench.basal.saveProgram(programForm({ 0: '1' }, 'Sport'), id)));
+    await bench.wait(6 * MINUTE_MS);
+    expect(basal.programs()[1]).toMatchObject({ segments: [{ rateUph: 1 }], lostEdit: undefined });
+  });
+
   test.each(['Sport day', ' sport  DAY '])('a second program named %j is refused', async (name) => {
     const { basal } = unpaired();
     const id = value(await basal.saveProgram(programForm({ 0: '1' }, 'Sport day')));
@@ -183,7 +226,9 @@ describe('a patch change', () => {
     await bench.wait(5 * MINUTE_MS);
     await replaceFrom(bench.rig);
     value(await bench.until(bench.basal.resumeLastProgram()));
-    expect(bench.state.tempBasalNotCarried).toEqual(told ? { percent: 50, endsAtMs } : undefined);
+    expect(bench.state.tempBasalNotCarried).toEqual(
+      told ? { end: expect.anything(), percent: 50, endsAtMs } : undefined,
+    );
     await bench.wait(2 * HOUR_MS);
     expect(bench.state.tempBasalNotCarried).toBeUndefined();
   });

@@ -1,6 +1,6 @@
-import { nameSchema, parseInsulin, type BasalProgram, type FormOutcome } from '../../model';
+import { nameSchema, parseInsulin, type FormOutcome } from '../../model';
 import { programProblem, segmentProblem } from '../formula/basal-schedule';
-import type { ProgramField, ProgramForm } from './types';
+import type { ProgramContents, ProgramField, ProgramForm } from './types';
 
 const comparable = (name: string): string => name.normalize().toLowerCase().replace(/\s+/g, ' ');
 
@@ -8,7 +8,7 @@ export function readProgramForm(
   form: ProgramForm,
   maxBasalUph: number,
   takenNames: readonly string[] = [],
-): FormOutcome<Omit<BasalProgram, 'active'>, ProgramField> {
+): FormOutcome<ProgramContents, ProgramField> {
   const errors: Partial<Record<ProgramField | 'form', string>> = {};
   const name = nameSchema.safeParse(form.name);
   if (!name.success) errors.name = name.error.issues[0]?.message;

@@ -5,14 +5,13 @@ import {
   dateIso,
   isSimulatedSerial,
   newId,
-  type BasalProgram,
   type Clock,
   type Random,
   type TherapyChange,
 } from '../../model';
 import type { PumpCore } from '../pump';
+import type { ProgramContents } from './types';
 
-type Contents = Omit<BasalProgram, 'active'>;
 type Kind = Exclude<TherapyChange['kind'], 'settings'>;
 
 /** The program that a patch of this phone was last seen to run. */
@@ -21,7 +20,7 @@ const lastRunSchema = basalProgramSchema
   .extend({ programId: z.string(), deviceId: z.string() });
 type LastRun = z.infer<typeof lastRunSchema>;
 
-export function isSameProgram(one: Contents, other: Contents): boolean {
+export function isSameProgram(one: ProgramContents, other: ProgramContents): boolean {
   return (
     one.name === other.name &&
     one.segments.length === other.segments.length &&
@@ -32,7 +31,7 @@ export function isSameProgram(one: Contents, other: Contents): boolean {
   );
 }
 
-type LogChange = (kind: Kind, programId: string, program: Contents) => void;
+type LogChange = (kind: Kind, programId: string, program: ProgramContents) => void;
 
 interface Options {
   clock: Clock;
@@ -48,7 +47,7 @@ interface Options {
 export function openProgramLog({ clock, random, records, pump }: Options): LogChange {
   const slot = records.slot('basal.lastRun', lastRunSchema);
 
-  function add(kind: Kind, programId: string, program: Contents, simulated?: true): boolean {
+  function add(kind: Kind, programId: string, program: ProgramContents, simulated?: true): boolean {
     const change = {
       kind,
       changedAt: dateIso(clock),

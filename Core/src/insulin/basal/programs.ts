@@ -3,6 +3,7 @@ import { attempt, NOT_SAVED, type RecordStore } from '../../data/store';
 import type { Sync } from '../../data/sync';
 import { DONE, newId, refuse, type Clock, type Random } from '../../model';
 import { refusal, type PumpCore, type RunningProgram } from '../pump';
+import { openOwnEdits } from './own-edits';
 import { readProgramForm } from './program-form';
 import { isSameProgram, openProgramLog } from './program-log';
 import type { Basal, BasalOutcome, ListedProgram } from './types';
@@ -18,7 +19,13 @@ export interface ProgramsOptions {
 
 type Programs = Pick<
   Basal,
-  'programs' | 'checkProgram' | 'saveProgram' | 'deleteProgram' | 'activate' | 'resumeLastProgram'
+  | 'programs'
+  | 'checkProgram'
+  | 'saveProgram'
+  | 'deleteProgram'
+  | 'dismissLostEdit'
+  | 'activate'
+  | 'resumeLastProgram'
 >;
 
 const RUNS_ELSEWHERE = 'This program is running. Edit it on the phone that controls the patch.';
@@ -30,6 +37,7 @@ export function createPrograms(
 ): Programs {
   const { random, records, settings, sync, pump } = options;
   const logChange = openProgramLog(options);
+  const ownEdits = openOwnEdits(records);
 
   /** The patch's own copy stands for the running program, whatever a sync did to its record. */
   function programs(): ListedProgram[] {
@@ -49,6 +57,7 @@ export function createPrograms(
       const { programId: id, name, segments } = running;
       listed.push({ id, name, segments, active: true });
     }
+    for (const program of listed) program.lostEdit = ownEdits.lost(program.id, program);
     return listed.sort((a, b) => a.name.localeCompare(b.name) || (a.id < b.id ? -1 : 1));
   }
 
@@ -85,6 +94,7 @@ export function createPrograms(
     if (existing && isSameProgram(existing, program)) return DONE;
     const data = { ...program, active: false };
     if (!attempt(() => records.put('basalProgram', programId, data))) return refuse(NOT_SAVED);
+    if (existing) ownEdits.note(programId, program);
     logChange(existing ? 'programEdited' : 'programCreated', programId, program);
     return DONE;
   }
@@ -97,6 +107,7 @@ export function createPrograms(
   return {
     programs,
     checkProgram,
+    dismissLostEdit: (id) => ownEdits.note(id),
     activate: (id) => activate(find(id)),
     resumeLastProgram: () => activate(find(pump.state.getState().lastProgram?.id)),
 

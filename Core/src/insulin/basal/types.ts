@@ -1,6 +1,8 @@
 import type { BasalProgram, FormOutcome, Outcome } from '../../model';
 import type { TempBasalRequest } from '../formula/basal-schedule';
 
+export type ProgramContents = Omit<BasalProgram, 'active'>;
+
 export interface ProgramForm {
   name: string;
   segments: { startMinute: number; rate: string }[];
@@ -20,6 +22,8 @@ export interface ListedProgram extends BasalProgram {
   id: string;
   /** It runs on a patch that another phone controls, so this phone cannot edit it (B3). */
   elsewhere?: true;
+  /** What was saved on this phone, and then overtaken by another phone's version. */
+  lostEdit?: ProgramContents;
 }
 
 /**
@@ -33,13 +37,11 @@ export interface Basal {
   /** The rate in force, temp basal included. Undefined when no basal is running. */
   rateNowUph(): number | undefined;
   /** The program that the form describes, or what is wrong with it. Saves nothing. */
-  checkProgram(
-    form: ProgramForm,
-    id?: string,
-  ): FormOutcome<Omit<BasalProgram, 'active'>, ProgramField>;
+  checkProgram(form: ProgramForm, id?: string): FormOutcome<ProgramContents, ProgramField>;
   /** Gives the program's id. An edit of the running program stands only once the patch takes it. */
   saveProgram(form: ProgramForm, id?: string): Promise<FormOutcome<string, ProgramField> & Sent>;
   deleteProgram(id: string): Outcome;
+  dismissLostEdit(id: string): void;
   activate(id: string): Promise<BasalOutcome>;
   /** Activates the pump state's `lastProgram`, for a new patch (B6). */
   resumeLastProgram(): Promise<BasalOutcome>;

@@ -1,6 +1,7 @@
 import {
   DONE,
   formatUnits,
+  isSameProgram,
   readProgramForm,
   type BasalOutcome,
   type BasalProgram,
@@ -56,18 +57,19 @@ export function BasalProgramScreen({ navigation, route }: RouteProps<'BasalProgr
   const id = route.params?.id;
   const { basal, pump } = usePatient();
   const maxBasalUph = useTherapyFirst({ then: 'BasalPrograms' })?.maxBasal ?? 0;
-  const running = useStore(
-    pump.state,
-    ({ program }) => id !== undefined && program?.programId === id,
-  );
-  const [stored] = useState(() => toForm(basal.programs().find((program) => program.id === id)));
+  const { program: onPatch } = useStore(pump.state);
+  const running = id !== undefined && onPatch?.programId === id;
+  const standing = basal.programs().find((program) => program.id === id);
+  const [stored] = useState(() => toForm(standing));
   const [form, setForm] = useState(stored);
   const [refused, setRefused] = useState(false);
   const [asking, setAsking] = useState(false);
   const { refusal, sending, send } = useBasalCommand();
-  const guard = useLeaveGuard(form !== stored);
 
   const read = basal.checkProgram(form, id);
+  // The patch may have taken the edit after it was shown as not confirmed.
+  const isSaved = read.ok && standing !== undefined && isSameProgram(read.value, standing);
+  const guard = useLeaveGuard(form !== stored && !isSaved);
   const errors = refused && !read.ok ? read.errors : {};
   const rates = readProgramForm({ ...form, name: EXAMPLE.name }, maxBasalUph);
 

@@ -15,6 +15,7 @@ import { Refusal } from '@/components/Refusal';
 import { Caption, Title } from '@/components/Text';
 import { formatMinuteOfDay } from '@/lib/time';
 import { usePatient } from '@/stores/engine';
+import { LostEdit } from './LostEdit';
 import { SegmentTable } from './SegmentTable';
 
 interface ProgramCardProps {
@@ -67,6 +68,7 @@ export function ProgramCard({ program, onActivate, children }: ProgramCardProps)
       {elsewhere && (
         <Caption>Running on your patch. Change it on the phone that controls the patch.</Caption>
       )}
+      <LostEdit program={program} />
       {problem && <Notice tone="caution" message={`${problem} Edit it to use this program.`} />}
       <Refusal message={deleteRefusal} />
       {children}

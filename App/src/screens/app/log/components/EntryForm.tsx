@@ -46,7 +46,7 @@ const KINDS = {
     field: {
       label: 'Carbs',
       unit: 'g',
-      hint: 'This gives no insulin. A bolus logs its own carbs.',
+      hint: 'This gives no insulin. Bolus will offer this meal.',
     },
   },
   exercise: {
@@ -123,8 +123,10 @@ export function EntryForm({ entry, onSaved }: EntryFormProps): ReactNode {
     onSaved();
   }
 
+  const timedDraft = (): Required<Draft> => ({ ...draft, atMs: draft.atMs ?? clock.wallMs() });
+
   function submit(): void {
-    const form = { ...draft, atMs: draft.atMs ?? clock.wallMs() };
+    const form = timedDraft();
     Keyboard.dismiss();
     if (draft.type === 'carb') return saveOnce(() => log.saveCarbs(form, entry?.id));
     if (draft.type === 'exercise') return saveOnce(() => log.saveExercise(form, entry?.id));
@@ -133,8 +135,8 @@ export function EntryForm({ entry, onSaved }: EntryFormProps): ReactNode {
     else setErrors(reviewed.errors);
   }
 
-  function saveInjection({ takenAt }: Injection): void {
-    saveOnce(() => log.saveInjection({ dose: draft.dose, atMs: Date.parse(takenAt) }, entry?.id));
+  function saveInjection(): void {
+    saveOnce(() => log.saveInjection(timedDraft(), entry?.id));
   }
 
   return (
@@ -178,7 +180,7 @@ export function EntryForm({ entry, onSaved }: EntryFormProps): ReactNode {
         <ConfirmInjection
           injection={confirming}
           before={entry?.type === 'injection' ? entry.data : undefined}
-          onConfirm={() => saveInjection(confirming)}
+          onConfirm={saveInjection}
           onCancel={() => setConfirming(undefined)}
         />
       )}

@@ -25,8 +25,11 @@ function OffBodyButton({ onPress }: { onPress: () => void }): ReactNode {
   return <Button label="It is off my body" disabled={!useArmed()} onPress={onPress} />;
 }
 
-function whatIsLost({ reservoirU }: Patch, bolusOpen: boolean): string {
-  if (bolusOpen) return 'Your bolus stops too. The patch cannot be restarted.';
+function whatIsLost({ reservoirU, link }: Patch, bolusOpen: boolean): string {
+  if (bolusOpen && link !== 'connected') {
+    return 'The patch is not connected. Your bolus may go on until you take it off.';
+  }
+  if (bolusOpen) return 'Your bolus stops when the patch does. The patch cannot be restarted.';
   const left = reservoirU === undefined ? '' : `It still has ${formatUnits(reservoirU)} U. `;
   return `${left}It cannot be restarted.`;
 }
@@ -78,7 +81,7 @@ export function RemoveStep({ removing, refusal, onRemove, onOffBody }: RemoveSte
       title="Remove the old patch"
       message={
         patch
-          ? `${replacedElsewhere ? 'Another phone has your new patch.' : 'Have a new patch ready.'} Stop this one, then take it off.`
+          ? `${replacedElsewhere ? 'It was removed on another phone.' : 'Have a new patch ready.'} Stop this one, then take it off.`
           : `This phone cannot control ${patchElsewhere?.serial}. It keeps delivering until you take it off.`
       }
       footer={footer(
