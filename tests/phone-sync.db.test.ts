@@ -108,7 +108,7 @@ function sorted(records: SyncRecord[]) {
 async function serverRecords(client: Client) {
   const records: SyncRecord[] = [];
   for (let page = await client.pull(); ; page = await client.pull(page.cursor)) {
-    records.push(...page.records);
+    records.push(...page.records.map(toWire));
     if (!page.more) return sorted(records);
   }
 }
@@ -303,7 +303,7 @@ describe('signing in', () => {
   it('S5: carries on when the access token has expired', async () => {
     const phone = await signedInPhone(await register(server.url, 'patient'));
     const before = phone.keychain.text;
-    vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + 16 * MINUTE_MS });
+    vi.useFakeTimers({ toFake: ['Date', 'performance'], now: Date.now() + 16 * MINUTE_MS });
     phone.engine().records.put('carb', 'c', carb().data);
     await phone.sync();
     expect(phone.engine().sync.state.getState()).toMatchObject({ offline: false, unsynced: 0 });
@@ -314,7 +314,7 @@ describe('signing in', () => {
     const note = (event: unknown) =>
       void statuses.push((event as { response: { statusCode: number } }).response.statusCode);
     subscribe('http.server.response.finish', note);
-    vi.setSystemTime(Date.now() + 16 * MINUTE_MS);
+    vi.advanceTimersByTime(16 * MINUTE_MS);
     await phone.sync();
     unsubscribe('http.server.response.finish', note);
     expect(new Set(statuses)).toEqual(new Set([200]));

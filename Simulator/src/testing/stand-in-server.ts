@@ -139,11 +139,12 @@ export function createStandInServer(clock: Clock): StandInServer {
     if (held && !supersedes(sent, held)) return;
     const { seenBy = [], receivedBy, answers } = alarms.get(sent.id)?.data ?? {};
     const fromMs = agedFromMs(sent);
+    arrivals.delete(sent.id);
     store(
       sent.type === 'alarm'
         ? { ...sent, data: { ...sent.data, seenBy, receivedBy, answers } }
         : sent,
-      fromMs === undefined ? undefined : (ageMs ?? Math.max(0, dateMs() - fromMs)),
+      ageMs ?? (fromMs === undefined ? undefined : Math.max(0, dateMs() - fromMs)),
     );
   }
 
