@@ -1,10 +1,19 @@
 import { MINUTE_MS, type Alarm } from '../model';
 import type { Notice } from '../ports';
-import { dangerOf, levelOf, SUMMARY_KEY, type AlertGroup, type Condition } from './rules';
+import {
+  dangerOf,
+  gravestFirst,
+  latestMs,
+  levelOf,
+  type AlarmState,
+  type Condition,
+  type TrackedAlarm,
+} from './rules';
 import type { StopUseNotice } from './types';
-import type { Reader } from './view';
-import { describeAlarm, formatSpan, type AlarmText, type Wordable } from './wording';
+import { standingOf, type Reader } from './view';
+import { describeAlarm, describeOpen, formatSpan, type AlarmText } from './wording';
 
+export const SUMMARY_KEY = 'alarm:late';
 /** A reading older than this is given with its age. */
 const JUST_NOW_MS = 2 * MINUTE_MS;
 const NAMED_IN_SUMMARY = 3;
@@ -30,8 +39,7 @@ export function ignoreRefusal(call: Promise<void>): void {
 }
 
 /** A notification has no badge or heading, so its title says whose it is and if it is simulated. */
-function textOf(alarm: Wordable & Partial<Alarm>, reader: Reader, when?: string): AlarmText {
-  const { title, body } = describeAlarm(alarm, reader.unit(), when);
+function named({ title, body }: AlarmText, alarm: Partial<Alarm>, reader: Reader): AlarmText {
   const name = alarm.userId && reader.nameOf?.(alarm.userId);
   return {
     title: `${name ? `${name}: ` : ''}${title}${alarm.simulated ? ' (simulated)' : ''}`,
@@ -39,48 +47,50 @@ function textOf(alarm: Wordable & Partial<Alarm>, reader: Reader, when?: string)
   };
 }
 
-/** As it should read when it is shown at `atMs`. */
-export function notificationOf(
-  source: AlertGroup | Condition,
-  reader: Reader,
-  atMs: number,
-): Notice {
-  if (!('alarm' in source)) {
-    const { code, details } = source;
-    const level = levelOf(code);
-    const text =
-      code === 'server_silent' ? NOT_WATCHING : textOf({ ...details, code, level }, reader);
-    return { key: code, code, level, ...text };
-  }
-  const { alarm, valueMgdl } = source;
-  const { id: alarmId, code, level, raisedAt, endedAt, sinceAt, bolusCutShort } = alarm;
-  const ageMs = atMs - source.atMs;
-  const when = ageMs >= JUST_NOW_MS ? ` ${formatSpan(ageMs)} ago` : endedAt && '';
-  const { title, body } = textOf({ ...alarm, valueMgdl }, reader, when);
-  const lastedMs = sinceAt && !bolusCutShort && ageMs + Date.parse(raisedAt) - Date.parse(sinceAt);
-  const lasting = when && lastedMs ? ` It has been ${formatSpan(lastedMs)}.` : '';
-  const more = endedAt ? ' It has since ended.' : lasting;
-  return { key: dangerOf(alarm), code, level, alarmId, title, body: body + more };
+function conditionNotification(condition: Condition, reader: Reader, atMs: number): Notice {
+  const { code, details, sinceMs = atMs } = condition;
+  const about = { key: code, code, level: levelOf(code) };
+  if (code === 'server_silent') return { ...about, ...NOT_WATCHING };
+  const text = describeOpen({ ...details, ...about }, reader.unit(), { lastedMs: atMs - sinceMs });
+  return { ...about, ...named(text, details, reader) };
 }
 
-/** `groups` come gravest first. */
-export function summaryOf(groups: AlertGroup[], reader: Reader, nowMs: number): Notice {
-  const count = groups.reduce((sum, one) => sum + one.alarmIds.length - one.answeredCount, 0);
-  const lines = groups.slice(0, NAMED_IN_SUMMARY).map(({ alarm, valueMgdl, atMs }) => {
-    const { title, body } = textOf({ ...alarm, valueMgdl }, reader, '');
-    return `${title}, ${formatSpan(nowMs - atMs)} ago.${valueMgdl === undefined ? '' : ` ${body}`}`;
+/** As it should read when it is shown at `atMs`. Nobody updates a booked one, so it never says "is". */
+export function notificationOf(
+  source: TrackedAlarm | Condition,
+  { state, reader, isBooked }: { state: AlarmState; reader: Reader; isBooked?: boolean },
+  atMs: number,
+): Notice {
+  if (!('alarm' in source)) return conditionNotification(source, reader, atMs);
+  const { id: alarmId, alarm } = source;
+  const standing = standingOf(state, source, atMs);
+  const ageMs = atMs - latestMs(source);
+  if (isBooked || ageMs >= JUST_NOW_MS) standing.readingAgeMs = ageMs;
+  const text = named(describeOpen(alarm, reader.unit(), standing), alarm, reader);
+  return { key: dangerOf(source), code: alarm.code, level: alarm.level, alarmId, ...text };
+}
+
+export function summaryOf(missed: TrackedAlarm[], reader: Reader, nowMs: number): Notice {
+  const gravest = [...missed].sort(gravestFirst).slice(0, NAMED_IN_SUMMARY);
+  const lines = gravest.map(({ alarm, raisedMs }) => {
+    const { title, body } = named(describeAlarm(alarm, reader.unit()), alarm, reader);
+    const value = alarm.valueMgdl === undefined ? '' : ` ${body}`;
+    return `${title}, ${formatSpan(nowMs - raisedMs)} ago.${value}`;
   });
-  if (groups.length > NAMED_IN_SUMMARY) lines.push('More are in Alerts.');
-  const { level = 'caution', id: alarmId } = groups[0]?.alarm ?? {};
-  const title = count > 1 ? `${count} earlier alarms` : 'An earlier alarm';
-  return { key: SUMMARY_KEY, code: 'missed', level, alarmId, title, body: lines.join('\n') };
+  if (missed.length > NAMED_IN_SUMMARY) lines.push('More are in Alerts.');
+  return {
+    key: SUMMARY_KEY,
+    code: 'missed',
+    level: gravest[0]?.alarm.level ?? 'caution',
+    alarmId: gravest[0]?.id,
+    title: missed.length > 1 ? `${missed.length} earlier alarms` : 'An earlier alarm',
+    body: lines.join('\n'),
+  };
 }
 
 /** It is silent: the warning that brought it makes the sound, or is in its quiet. */
 export function stopUseNotificationOf(notice: StopUseNotice, reader: Reader): Notice {
-  const { patientId, side, body } = notice;
-  const name = reader.nameOf?.(patientId);
-  const key = `stop-use:${patientId}:${side}`;
-  const title = name ? `${name}: ${notice.title}` : notice.title;
-  return { key, code: 'stop_use', level: 'warning', title, body, silent: true };
+  const { patientId: userId, side } = notice;
+  const text = named(notice, { userId }, reader);
+  return { key: `stop-use:${userId}:${side}`, code: 'stop_use', level: 'warning', ...text };
 }

@@ -2,22 +2,29 @@ import { createStore } from 'zustand/vanilla';
 import type { RealAccount } from '../data';
 import type { Settings } from '../data/settings';
 import type { RecordStore } from '../data/store';
-import { createTimer, MINUTE_MS, type Clock, type Random, type Service, type User } from '../model';
-import type { AlertChannel, Backend, ChannelLink, Notice, Notifier } from '../ports';
-import { createBookings } from './bookings';
-import { ignoreRefusal, notificationOf, stopUseNotificationOf, summaryOf } from './notifications';
 import {
-  shownKeys,
+  createTimer,
+  dateIso,
+  HOUR_MS,
+  MINUTE_MS,
+  type Ages,
+  type Clock,
+  type Random,
+  type User,
+} from '../model';
+import type { AlertChannel, Backend, ChannelLink, Notifier, Sound } from '../ports';
+import { createAnnouncer } from './announcer';
+import { createBookings } from './bookings';
+import {
   stepAlarms,
   type AlarmEvent,
   type AlarmState,
-  type AlertGroup,
   type Effect,
+  type TrackedAlarm,
 } from './rules';
 import { openSavedState } from './saved-state';
 import { runSelfTest } from './self-test';
-import type { SteadyClock } from './steady-clock';
-import type { Alerts, AlertsState, StopUseNotice } from './types';
+import type { Alert, Alerts, AlertsState } from './types';
 import { viewAlerts, type Reader } from './view';
 
 /** Timers overflow after about 24 days. */
@@ -27,19 +34,19 @@ const LONGEST_WAIT_MS = 2 ** 30;
 export interface AlertingOptions {
   user: Pick<User, 'id'>;
   clock: Clock;
+  ages: Ages;
   random: Random;
   records: RecordStore;
   realAccount: RealAccount;
   settings: Pick<Settings, 'state'>;
-  sync: Pick<Service, 'wake'>;
   notifier: Notifier;
+  sound: Sound;
   channel: AlertChannel;
   backend: Backend;
 }
 
 /** What differs between a patient's phone and a caregiver's. */
-export interface Role extends Omit<Reader, 'unit'> {
-  wallMs(): number;
+export interface Role extends Omit<Reader, 'userId' | 'unit'> {
   conditions(nowMs: number): AlarmEvent;
   wasEnded(alarmId: string): boolean;
   /** Publishes, marks as seen and asks. It comes after the sounds, and before the state is saved. */
@@ -50,6 +57,8 @@ export interface Role extends Omit<Reader, 'unit'> {
 export interface Runner {
   readonly alerts: Alerts;
   readonly wasDamaged: boolean;
+  /** False if the phone may have restarted since the app last ran (T2). */
+  readonly isSure: boolean;
   state(): AlarmState;
   isSaved(): boolean;
   /** `events` put back what was lost with the last run of the app. */
@@ -58,93 +67,55 @@ export interface Runner {
   dispatch(event?: AlarmEvent): void;
   /** Something that the reader supplies has changed. */
   reword(): void;
+  /** A timer may have stood still in sleep, so it is set again. */
+  wake(): void;
   /** Tells whether it has changed. */
   setLink(link: ChannelLink): boolean;
-  /** Withdraws every notification. The list stays for the next sign-in. */
+  /** Withdraws every sound and notification. The list stays for the next sign-in. */
   stop(): void;
 }
 
-export function createRunner(options: AlertingOptions, steady: SteadyClock, role: Role): Runner {
-  const { user, clock, records, settings, notifier } = options;
-  const reader: Reader = { ...role, unit: () => settings.state.getState().glucoseUnit };
-  const toSteadyMs = (at: string): number => steady.nowMs() + Date.parse(at) - role.wallMs();
-  const saved = openSavedState(records, notifier, toSteadyMs);
-  const clockWasSetBack = steady.reach(saved.savedMs);
-  const bookings = createBookings(notifier, reader);
-  const live = createStore<AlertsState>(() => ({
-    ...viewAlerts([], reader, 0).view,
-    link: 'down',
-  }));
-  const queue: (AlarmEvent | undefined)[] = [];
-  const timer = createTimer(clock, () => {
-    timerMs = Infinity;
-    dispatch();
-  });
+export function createRunner(options: AlertingOptions, role: Role): Runner {
+  const { clock, settings, notifier } = options;
+  const userId = options.user.id;
+  const reader: Reader = { ...role, userId, unit: () => settings.state.getState().glucoseUnit };
+  const saved = openSavedState(options);
   let { state } = saved;
+  const startMs = clock.bootMs();
+  const { view } = viewAlerts(state, reader, startMs);
+  const live = createStore<AlertsState>(() => ({ ...view, link: 'down' }));
+  const announcer = createAnnouncer(options, reader, { state, nowMs: startMs });
+  const bookings = createBookings(notifier, reader);
+  const queue: (AlarmEvent | undefined)[] = [];
+  const timer = createTimer(clock, wake);
   let phase: 'starting' | 'idle' | 'busy' | 'stopped' = 'starting';
-  let viewed: { groups?: AlertGroup[]; staleMs: number } = { staleMs: 0 };
-  let stopUseShown: StopUseNotice[] | undefined;
-  let lastShown = Promise.resolve();
+  let endedAlerts = new WeakMap<TrackedAlarm, Alert>();
+  /** When the screens or the tray next go out of date by themselves. */
+  let staleMs = -Infinity;
   let timerMs = Infinity;
-  let jumps = steady.jumps();
   let isSaved = true;
 
-  /** Gives the level of what it sounded. */
-  function notify(effect: Effect, nowMs: number): Notice['level'] | undefined {
-    let notification: Notice;
-    if ('group' in effect) {
-      const silent = effect.kind === 'showSilently';
-      notification = { ...notificationOf(effect.group, reader, nowMs), ...(silent && { silent }) };
-    } else if (effect.kind === 'showMissed') {
-      notification = { ...summaryOf(effect.groups, reader, nowMs), silent: effect.silent };
-    } else {
-      if (effect.kind === 'dismiss') ignoreRefusal(notifier.dismiss(effect.key));
-      return undefined;
-    }
-    ignoreRefusal((lastShown = notifier.show(notification)));
-    return notification.silent ? undefined : notification.level;
-  }
-
-  function showStopUse(standing: StopUseNotice[]): void {
-    // Those that stand at the start were shown by an earlier run.
-    const before = stopUseShown ?? standing;
-    stopUseShown = standing;
-    const lacks = (list: StopUseNotice[], { patientId, side }: StopUseNotice): boolean =>
-      !list.some((other) => other.patientId === patientId && other.side === side);
-    for (const one of before.filter((other) => lacks(standing, other))) {
-      ignoreRefusal(notifier.dismiss(stopUseNotificationOf(one, reader).key));
-    }
-    for (const one of standing.filter((other) => lacks(before, other))) {
-      ignoreRefusal(notifier.show(stopUseNotificationOf(one, reader)));
-    }
-  }
-
-  function run(given: AlarmEvent | undefined): void {
-    const nowMs = steady.nowMs();
-    const event = given ?? role.conditions(nowMs);
-    const context = { userId: user.id, nowMs, wallMs: role.wallMs(), wasEnded: role.wasEnded };
-    const result = stepAlarms(state, event, context);
+  function run(event: AlarmEvent | undefined): void {
+    const nowMs = clock.bootMs();
+    const before = state;
+    const dateOf = (atMs: number): string => dateIso(clock, nowMs - atMs);
+    const context = { userId, nowMs, dateOf, wasEnded: role.wasEnded };
+    const result = stepAlarms(before, event ?? role.conditions(nowMs), context);
     state = result.state;
-    const level = result.effects.flatMap((effect) => notify(effect, nowMs) ?? []).at(-1);
-    if (jumps !== steady.jumps()) {
-      // Android counts a booking by the phone's clock, and iOS and timers by the time that passes.
-      jumps = steady.jumps();
-      timerMs = Infinity;
-      bookings.distrust();
-    }
-    const bookingsMs = bookings.keep(result.bookings, nowMs);
-    const isStale = viewed.groups !== state.groups || nowMs >= viewed.staleMs;
-    const next = isStale ? viewAlerts(state.groups, reader, nowMs) : undefined;
-    if (next) viewed = { groups: state.groups, staleMs: next.staleMs };
+    const isStale =
+      nowMs >= staleMs || state.alarms !== before.alarms || state.followed !== before.followed;
+    const trayMs = isStale ? announcer.announce({ state, nowMs }, result.sounds) : Infinity;
+    const bookingsMs = bookings.keep(result.bookings, state, nowMs);
+    role.perform(result.effects);
+    isSaved = saved.save(state);
+    // The view comes last, since it says whether an alarm has been sent.
+    const next = isStale ? viewAlerts(state, reader, nowMs, endedAlerts) : undefined;
+    if (next) staleMs = Math.min(next.staleMs, trayMs);
     // A deadline that moves later, as most do with every report, costs no new timer.
-    const nextMs = Math.min(result.nextMs, bookingsMs, viewed.staleMs);
+    const nextMs = Math.min(result.nextMs, bookingsMs, staleMs);
     if (nextMs < timerMs) timer.restart(Math.min(Math.max(0, nextMs - nowMs), LONGEST_WAIT_MS));
     timerMs = Math.min(timerMs, nextMs);
-    role.perform(result.effects);
-    isSaved = saved.save(state, nowMs);
-    if (!next) return;
-    showStopUse(next.view.stopUse);
-    live.setState({ ...next.view, ...(level && { lastSound: { level } }) });
+    if (next) live.setState(next.view);
   }
 
   /** Saving a record or setting the state calls listeners, and what they dispatch waits its turn. */
@@ -159,15 +130,23 @@ export function createRunner(options: AlertingOptions, steady: SteadyClock, role
       } catch (error) {
         // One event that fails must not keep the next, or a repeat, from sounding.
         failures.push(error);
-        timer.start(MINUTE_MS);
+        staleMs = -Infinity;
+        timerMs = Infinity;
+        timer.restart(MINUTE_MS);
       }
     }
     if (phase === 'busy') phase = 'idle';
     if (failures.length > 0) throw failures[0];
   }
 
+  function wake(): void {
+    timerMs = Infinity;
+    dispatch();
+  }
+
   function reword(): void {
-    viewed = { staleMs: 0 };
+    staleMs = -Infinity;
+    endedAlerts = new WeakMap();
     dispatch();
   }
 
@@ -176,41 +155,44 @@ export function createRunner(options: AlertingOptions, steady: SteadyClock, role
     reword();
   }
 
+  const agoMs = (bootMs: number): number => clock.bootMs() - bootMs;
   const answer = (alertIds: string[]): void => dispatch({ kind: 'answer', alertIds });
-  const subscriptions = [
-    settings.state.subscribe((now, before) => now.glucoseUnit !== before.glucoseUnit && rebook()),
-    options.backend.onServerTime((serverMs, roundTripMs) => {
-      const beforeMs = steady.nowMs();
-      steady.compareServer(serverMs, roundTripMs);
-      // Catching up takes no real time, so it uses none of the wait for a device's answer (A6).
-      const caughtUpMs = steady.nowMs() - beforeMs;
-      if (state.askedMs !== undefined) state = { ...state, askedMs: state.askedMs + caughtUpMs };
-      if (jumps !== steady.jumps()) dispatch();
-    }),
-  ];
+  const unsubscribe = settings.state.subscribe(
+    (now, before) => now.glucoseUnit !== before.glucoseUnit && rebook(),
+  );
 
   return {
     wasDamaged: saved.wasDamaged,
+    isSure: saved.isSure,
     state: () => state,
     isSaved: () => isSaved,
     dispatch,
     reword,
+    wake,
 
     alerts: {
       state: live,
+      agoMs,
       answer: (alertId) => answer([alertId]),
       answerMissed: () => answer(live.getState().missed.map(({ id }) => id)),
-      usingInjections: (hours) => dispatch({ kind: 'usingInjections', hours }),
+      dismissStopUse: (notice) => dispatch({ kind: 'dismissStopUse', notice }),
+      usingInjections: (hours) => dispatch({ kind: 'usingInjections', forMs: hours * HOUR_MS }),
+      injectionsLeftMs() {
+        const endMs = live.getState().noInsulin[0]?.injectionsEndBootMs;
+        return endMs === undefined ? undefined : -agoMs(endMs);
+      },
+      pause: (patientId, hours) => dispatch({ kind: 'pause', patientId, forMs: hours * HOUR_MS }),
+      resume: (patientId) => dispatch({ kind: 'pause', patientId, forMs: 0 }),
       test: () =>
         runSelfTest(notifier, (message) => {
-          dispatch({ kind: 'local', patientId: user.id, code: 'test', message });
-          return lastShown;
+          dispatch({ kind: 'test', message });
+          return announcer.lastShown();
         }),
       rebook,
     },
 
     start(events) {
-      queue.unshift({ kind: 'started', clockWasSetBack }, ...events);
+      queue.unshift({ kind: 'started', isSure: saved.isSure }, ...events);
       phase = 'idle';
       dispatch();
     },
@@ -224,10 +206,9 @@ export function createRunner(options: AlertingOptions, steady: SteadyClock, role
     stop() {
       phase = 'stopped';
       timer.stop();
-      for (const unsubscribe of subscriptions) unsubscribe();
-      bookings.withdrawAll(steady.nowMs());
-      showStopUse([]);
-      for (const key of shownKeys(state.groups)) ignoreRefusal(notifier.dismiss(key));
+      unsubscribe();
+      bookings.withdrawAll(clock.bootMs());
+      announcer.stop();
     },
   };
 }

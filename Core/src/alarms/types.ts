@@ -1,28 +1,41 @@
-import type { Alarm, AlarmLevel, Live, Outcome, Trend } from '../model';
+import type { Alarm, Live, Outcome, Trend } from '../model';
 import type { ChannelLink } from '../ports';
 
-/** One row of the Alerts list: an alarm, or a run of glucose warnings. */
+// A name that ends in `BootMs` is a moment on this phone's boot clock, good for this run of the app.
+
+/** A person's latest answer to an alert. */
+export interface AlertAnswer {
+  /** Absent for the reader's own. */
+  name?: string;
+  byPatient: boolean;
+  atBootMs: number;
+}
+
+/** One alarm, as this reader is shown it. It is published again whenever its words would change. */
 export interface Alert {
+  /** Unique among all of a caregiver's patients. */
   id: string;
-  /** The newest alarm of the run. Its `userId` is the patient's. */
+  /** Its `userId` is the patient's. */
   alarm: Alarm;
-  alarmIds: string[];
-  firstRaisedAt: string;
   /** In the reader's own unit, and with no clock time. */
   title: string;
   body: string;
-  /** Its condition still holds, as far as this phone knows. */
+  /** Its condition is known to hold, and no warning stands in its place. */
   active: boolean;
   /** Why it is not active: "Ended. 0 of 2.00 U was given.", or "No reading for over an hour." */
   ending?: string;
-  /** This reader has acknowledged it or marked it seen, and it has not called back since. */
+  /** This reader has answered it, and it has not called back since. */
   answered: boolean;
-  /** The latest reading that belongs to a glucose alert. `trend` is absent when there is no arrow. */
-  glucose?: { valueMgdl: number; trend?: Trend };
+  raisedBootMs: number;
+  /** When delivery stopped, or when the silence began. */
+  sinceBootMs?: number;
+  endedBootMs?: number;
+  /** The latest reading of a glucose alert that has not ended. Only a current one has an arrow. */
+  glucose?: { valueMgdl: number; trend?: Trend; isCurrent: boolean; atBootMs: number };
+  /** The patient's first. */
+  answers: AlertAnswer[];
   /** The patient's one next step, while it is active. */
   nextStep?: 'logCarbs' | 'replacePatch' | 'pairPatch' | 'startBasal';
-  /** The patient's latest acknowledgement in the run. */
-  acknowledgedAt?: string;
   /** For a caregiver: whose alarm it is. */
   patientName?: string;
   /** For a patient with a caregiver: how far it has travelled, and who has or has seen it. */
@@ -34,11 +47,13 @@ export type ExtremeSide = 'low' | 'high';
 export interface StopUseNotice {
   patientId: string;
   side: ExtremeSide;
+  /** With the side, it tells one notice from the next. */
   raisedAt: string;
+  raisedBootMs: number;
   title: string;
   body: string;
-  /** Glucose is back within 70–250, so the title alone is shown, as one line. */
-  brief: boolean;
+  /** Glucose is back, or not known. It then leaves Home, offers nothing, and can be dismissed. */
+  isPast: boolean;
   /** What the patient may be offered: Cancel for the open bolus, and a 0% temp basal. */
   offers: { cancelBolus: boolean; stopBasal: boolean };
 }
@@ -46,13 +61,18 @@ export interface StopUseNotice {
 /** A patient whose patch is blocked, empty, expired, missing or without a program (A12). */
 export interface NoInsulin {
   patientId: string;
-  since: string;
+  sinceBootMs: number;
   /** Set while the patient's "I'm using injections" lasts. */
-  injectionsUntil?: string;
+  injectionsEndBootMs?: number;
+  /** The patch has not said that it stopped, so "no insulin" must not be claimed (D6). */
+  mayBeDelivering: boolean;
 }
 
 export const INJECTION_HOURS = [4, 12, 24] as const;
 export type InjectionHours = (typeof INJECTION_HOURS)[number];
+
+export const PAUSE_HOURS = [1, 4, 12] as const;
+export type PauseHours = (typeof PAUSE_HOURS)[number];
 
 export interface AlertsState {
   /** Newest first. */
@@ -60,29 +80,37 @@ export interface AlertsState {
   /** Those that still hold, answered or not, the most urgent first. */
   active: Alert[];
   unanswered: number;
-  /** The warning that takes over the screen, with sound, until it is answered. */
+  /** The warning that takes over the screen, with the siren, until it is answered or ends. */
   takeover?: Alert;
   /** The caution that shows on every screen until one tap answers it (A13). */
   banner?: Alert;
-  /** Unanswered alerts that had ended before they reached this phone, the most urgent first. */
+  /** Alerts that ended unanswered, the most urgent first. */
   missed: Alert[];
-  /** A new object each time anything sounds, so that the app can sound it without a notification. */
-  lastSound?: { level: AlarmLevel };
-  /** At most one for each patient. */
+  /** At most one for each patient and side, those that are not past first. */
   stopUse: StopUseNotice[];
   /** At most one for each patient. */
   noInsulin: NoInsulin[];
+  /** This caregiver's own pauses that are running (A14). */
+  pauses: { patientId: string; endBootMs: number }[];
   link: ChannelLink;
 }
 
 export interface Alerts {
   readonly state: Live<AlertsState>;
+  /** How long ago one of the state's moments is now. Negative for one that is still to come. */
+  agoMs(bootMs: number): number;
   /** A patient's acknowledgement or a caregiver's "seen". It silences this phone, offline too. */
   answer(alertId: string): void;
   /** Answers everything in `missed`. */
   answerMissed(): void;
+  /** Takes a notice that is past off this phone. */
+  dismissStopUse(notice: Pick<StopUseNotice, 'patientId' | 'raisedAt'>): void;
   /** The patient's "I'm using injections". It answers the no-insulin warning for that long. */
   usingInjections(hours: InjectionHours): void;
+  injectionsLeftMs(): number | undefined;
+  /** A caregiver's pause of one patient's alarms. A very low still sounds. */
+  pause(patientId: string, hours: PauseHours): void;
+  resume(patientId: string): void;
   /** Sends a test warning down the path that a real one takes. */
   test(): Promise<Outcome>;
   /** Books every notification afresh, as is needed after a permission changes. */

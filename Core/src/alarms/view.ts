@@ -1,103 +1,226 @@
-import type { GlucoseUnit } from '../model';
+import { READING_FRESH_MS, trustOf } from '../devices/glucose';
+import { MINUTE_MS, type GlucoseUnit } from '../model';
 import {
+  followedOf,
   gravestFirst,
   holds,
+  injectionsEndMs,
   isCalling,
   isGlucoseCode,
+  isLocal,
   isMissed,
   isNoInsulin,
   isOpen,
   isWarning,
-  NO_READING_FOR_MS,
-  openGroups,
+  knownUntilMs,
+  latestMs,
+  momentOf,
+  onePerDanger,
   sideOf,
-  STOP_USE,
-  type AlertGroup,
+  sinceMs,
+  type AlarmState,
+  type TrackedAlarm,
 } from './rules';
-import type { Alert, AlertsState, NoInsulin, StopUseNotice } from './types';
-import { describeAlarm, describeEnding, describeStopUse } from './wording';
+import type { Alert, AlertAnswer, AlertsState, NoInsulin, StopUseNotice } from './types';
+import {
+  describeAlarm,
+  describeEnding,
+  describeOpen,
+  describeStopUse,
+  type Standing,
+} from './wording';
 
 /** What depends on who reads the list. */
 export interface Reader {
+  userId: string;
   unit(): GlucoseUnit;
   /** On a caregiver's phone. */
   nameOf?(patientId: string): string | undefined;
   /** On a patient's phone. */
-  relayOf?(group: AlertGroup): Alert['relay'];
+  relayOf?(tracked: TrackedAlarm): Alert['relay'];
   nextStepOf?(code: string): Alert['nextStep'];
   stoppable?(): StopUseNotice['offers'];
 }
 
+export type AlertsView = Omit<AlertsState, 'link'>;
+
 const NO_OFFERS = { cancelBolus: false, stopBasal: false };
 
-function toAlert(group: AlertGroup, active: boolean, reader: Reader): Alert {
-  const { id, alarm, alarmIds, firstRaisedAt, acknowledgedAt, valueMgdl, trend } = group;
-  const unit = reader.unit();
+function isCurrent(tracked: TrackedAlarm, nowMs: number): boolean {
+  const { valueMgdl = 0, ageUnsure } = tracked.alarm;
+  const ageUnproven = tracked.unsureMs !== undefined;
+  const ageMs = nowMs - latestMs(tracked);
+  return trustOf({ reading: { valueMgdl, ageUnsure }, ageMs, ageUnproven }).isCurrent;
+}
+
+/** Whether its ending could not reach this phone now. */
+function isUnheard(state: AlarmState, { alarm: { code, userId } }: TrackedAlarm): boolean {
+  if (isLocal(code)) return false;
+  const cutsOff = ({ alarm }: TrackedAlarm): boolean =>
+    alarm.code === 'server_silent' ||
+    (alarm.code === 'phone_silent' && alarm.code !== code && alarm.userId === userId);
+  const isSignedOut = followedOf(state, userId).signedOutMs !== undefined;
+  return isSignedOut || state.alarms.some((one) => isOpen(one) && cutsOff(one));
+}
+
+export function standingOf(state: AlarmState, tracked: TrackedAlarm, atMs: number): Standing {
   return {
-    ...{ id, alarm, alarmIds, firstRaisedAt, acknowledgedAt, active },
-    ...describeAlarm({ ...alarm, valueMgdl }, unit, active ? undefined : ''),
-    ending: active ? undefined : describeEnding(alarm, unit),
-    answered: group.status === 'answered',
-    glucose: valueMgdl === undefined ? undefined : { valueMgdl, trend: active ? trend : undefined },
-    nextStep: active ? reader.nextStepOf?.(alarm.code) : undefined,
-    patientName: reader.nameOf?.(alarm.userId),
-    relay: reader.relayOf?.(group),
+    readingAgeMs: isCurrent(tracked, atMs) ? undefined : atMs - latestMs(tracked),
+    isAgeUnsure: tracked.unsureMs !== undefined,
+    lastedMs: tracked.alarm.sinceAt ? atMs - sinceMs(tracked) : undefined,
+    isUnheard: isUnheard(state, tracked),
   };
 }
 
-/** Only the side of the latest warning is shown (A5). `groups` are one patient's, gravest first. */
-function stopUseOf(groups: AlertGroup[], reader: Reader, nowMs: number): StopUseNotice[] {
-  const [latest] = groups
-    .filter((group) => isWarning(group) && isGlucoseCode(group.alarm.code))
-    .filter(({ atMs }) => nowMs - atMs <= STOP_USE.withinMs)
-    .sort((a, b) => (isOpen(a) || isOpen(b) ? gravestFirst(a, b) : b.atMs - a.atMs));
-  const side = latest && sideOf(latest.alarm.code);
-  if (!side || !latest.alarm.stopUseAt) return [];
-  const { userId: patientId, stopUseAt: raisedAt } = latest.alarm;
-  const sides = openGroups(groups, patientId).flatMap(({ alarm }) => sideOf(alarm.code) ?? []);
-  const offers = (side === 'low' && sides.includes('low') && reader.stoppable?.()) || NO_OFFERS;
-  return [{ ...describeStopUse(side), patientId, side, raisedAt, brief: !sides.length, offers }];
+function answersOf(tracked: TrackedAlarm, reader: Reader, nowMs: number): AlertAnswer[] {
+  const { alarm, answeredMs, raisedMs } = tracked;
+  const isPatient = alarm.userId === reader.userId && !isLocal(alarm.code);
+  const answers: AlertAnswer[] = [];
+  const add = (atMs: number, byPatient: boolean, name?: string): void =>
+    void answers.push({ name, byPatient, atBootMs: Math.min(atMs, nowMs) });
+  if (alarm.acknowledgedAt && !isPatient) {
+    const name = reader.nameOf?.(alarm.userId) ?? 'The patient';
+    add(momentOf(tracked, alarm.acknowledgedAt), true, name);
+  }
+  if (answeredMs !== undefined) add(answeredMs, isPatient);
+  for (const { userId, displayName, afterMs } of alarm.answers ?? []) {
+    if (userId !== reader.userId) add(raisedMs + afterMs, false, displayName);
+  }
+  return answers;
 }
 
-function noInsulinOf(groups: AlertGroup[], nowMs: number): NoInsulin[] {
-  const group = groups.find((one) => isOpen(one) && isNoInsulin(one.alarm.code));
-  if (!group) return [];
-  const { userId: patientId, sinceAt, raisedAt, injectionsEndAt } = group.alarm;
-  const injectionsUntil = nowMs < (group.injectionsEndMs ?? 0) ? injectionsEndAt : undefined;
-  return [{ patientId, since: sinceAt ?? raisedAt, injectionsUntil }];
+/** Undefined while it is active. */
+function endingOf(
+  state: AlarmState,
+  tracked: TrackedAlarm,
+  unit: GlucoseUnit,
+  nowMs: number,
+): string | undefined {
+  if (!isOpen(tracked)) return describeEnding(tracked.alarm, unit);
+  if (!holds(state, tracked)) return 'It became a warning.';
+  if (nowMs <= knownUntilMs(state, tracked)) return undefined;
+  return isGlucoseCode(tracked.alarm.code)
+    ? 'No reading for over an hour.'
+    : 'No news since their sign-in ended.';
 }
 
-/** What the screens show, and the time at which that next changes by itself. */
+function toAlert(state: AlarmState, tracked: TrackedAlarm, reader: Reader, nowMs: number): Alert {
+  const { id, alarm, raisedMs, status } = tracked;
+  const { userId, code, valueMgdl, trend, sinceAt, endedAt } = alarm;
+  const unit = reader.unit();
+  const ending = endingOf(state, tracked, unit, nowMs);
+  const alert: Alert = {
+    id,
+    alarm,
+    ...(holds(state, tracked)
+      ? describeOpen(alarm, unit, standingOf(state, tracked, nowMs))
+      : describeAlarm(alarm, unit)),
+    active: !ending,
+    ending,
+    answered: status === 'answered' || status === 'continued',
+    answers: answersOf(tracked, reader, nowMs),
+    raisedBootMs: raisedMs,
+    sinceBootMs: sinceAt ? sinceMs(tracked) : undefined,
+    endedBootMs: endedAt ? momentOf(tracked, endedAt) : undefined,
+    nextStep: ending ? undefined : reader.nextStepOf?.(code),
+    patientName: reader.nameOf?.(userId),
+    relay: reader.relayOf?.(tracked),
+  };
+  if (isOpen(tracked) && valueMgdl !== undefined) {
+    const latest = { valueMgdl, isCurrent: isCurrent(tracked, nowMs), atBootMs: latestMs(tracked) };
+    alert.glucose = { ...latest, trend: latest.isCurrent ? trend : undefined };
+  }
+  return alert;
+}
+
+/** Each patient's latest notice of each side, from the alarms that carry it (A5). */
+export function stopUseOf(state: AlarmState, reader: Reader, nowMs: number): StopUseNotice[] {
+  const carriers = state.alarms
+    .filter(({ alarm }) => alarm.stopUseAt)
+    .sort((a, b) => a.raisedMs - b.raisedMs);
+  const warnings = carriers.filter(isWarning);
+  const notices = onePerDanger(warnings).flatMap((latest) => {
+    const { userId: patientId, stopUseAt: raisedAt, code } = latest.alarm;
+    const side = sideOf(code);
+    const own = carriers.filter(
+      ({ alarm }) => alarm.userId === patientId && alarm.stopUseAt === raisedAt,
+    );
+    const open = own.filter((one) => isOpen(one) && nowMs <= knownUntilMs(state, one));
+    const isPast = open.length === 0;
+    if (!side || !raisedAt || (isPast && latest.noticeDismissed)) return [];
+    const persists = open.some((one) => isCurrent(one, nowMs));
+    const raisedBootMs = momentOf(own.find(isWarning) ?? latest, raisedAt);
+    const offers = (side === 'low' && !isPast && reader.stoppable?.()) || NO_OFFERS;
+    const text = describeStopUse(side, persists, isPast);
+    return { ...text, patientId, side, raisedAt, raisedBootMs, isPast, offers };
+  });
+  return notices.sort((a, b) => Number(a.isPast) - Number(b.isPast));
+}
+
+function noInsulinOf(state: AlarmState, nowMs: number): NoInsulin[] {
+  const known = state.alarms.filter(
+    (one) => isOpen(one) && isNoInsulin(one.alarm.code) && nowMs <= knownUntilMs(state, one),
+  );
+  return onePerDanger(known).map((tracked) => {
+    const { userId: patientId, mayBeDelivering = false } = tracked.alarm;
+    const endMs = injectionsEndMs(state, patientId);
+    const injectionsEndBootMs = nowMs < endMs ? endMs : undefined;
+    return { patientId, sinceBootMs: sinceMs(tracked), injectionsEndBootMs, mayBeDelivering };
+  });
+}
+
+/** When the words of an open alarm may next change by themselves. Ages are given in whole minutes. */
+function changesMs(state: AlarmState, tracked: TrackedAlarm, nowMs: number): number[] {
+  const { sinceAt, code, userId } = tracked.alarm;
+  const nextMinute = (fromMs: number): number => nowMs + MINUTE_MS - ((nowMs - fromMs) % MINUTE_MS);
+  const times = [knownUntilMs(state, tracked) + 1, injectionsEndMs(state, userId)];
+  if (sinceAt) times.push(nextMinute(sinceMs(tracked)));
+  if (isGlucoseCode(code)) {
+    const readMs = latestMs(tracked);
+    times.push(isCurrent(tracked, nowMs) ? readMs + READING_FRESH_MS + 1 : nextMinute(readMs));
+  }
+  return times;
+}
+
+/**
+ * What the screens show, and the time at which that next changes by itself. `ended` keeps the alerts
+ * that are over from one call to the next, since time does not change them.
+ */
 export function viewAlerts(
-  groups: readonly AlertGroup[],
+  state: AlarmState,
   reader: Reader,
   nowMs: number,
-): { view: Omit<AlertsState, 'link'>; staleMs: number } {
-  const unknownMs = ({ alarm, atMs }: AlertGroup): number =>
-    isGlucoseCode(alarm.code) ? atMs + NO_READING_FOR_MS + 1 : Infinity;
-  const byUrgency = [...groups].reverse().sort(gravestFirst);
-  const rows = byUrgency.map((group) => {
-    const alert = toAlert(group, holds(group, groups) && nowMs < unknownMs(group), reader);
-    if (isOpen(group) && !holds(group, groups)) alert.ending = 'It became a warning.';
-    return { group, alert, raisedMs: Date.parse(group.alarm.raisedAt) };
+  ended = new WeakMap<TrackedAlarm, Alert>(),
+): { view: AlertsView; staleMs: number } {
+  const rows = [...state.alarms].reverse().map((tracked) => {
+    const alert = ended.get(tracked) ?? toAlert(state, tracked, reader, nowMs);
+    if (!isOpen(tracked)) ended.set(tracked, alert);
+    return { tracked, alert };
   });
-  const those = (matches: (group: AlertGroup, alert: Alert) => boolean): Alert[] =>
-    rows.filter(({ group, alert }) => matches(group, alert)).map(({ alert }) => alert);
-  const patients = [...new Set(groups.map(({ alarm }) => alarm.userId))].map((id) =>
-    byUrgency.filter(({ alarm }) => alarm.userId === id),
+  const those = (matches: (tracked: TrackedAlarm, alert: Alert) => boolean): Alert[] =>
+    rows
+      .filter(({ tracked, alert }) => matches(tracked, alert))
+      .sort((a, b) => gravestFirst(a.tracked, b.tracked))
+      .map(({ alert }) => alert);
+  const pauses = state.followed.flatMap(({ id: patientId, pauseEndMs: endBootMs = nowMs }) =>
+    endBootMs > nowMs ? { patientId, endBootMs } : [],
   );
-  const times = groups.flatMap((group) => [unknownMs(group), group.injectionsEndMs ?? Infinity]);
   const view = {
-    alerts: [...rows].sort((a, b) => b.raisedMs - a.raisedMs).map(({ alert }) => alert),
+    alerts: rows.map(({ alert }) => alert).sort((a, b) => b.raisedBootMs - a.raisedBootMs),
     active: those((_, { active }) => active),
-    // A caution that has passed asks for nothing, so it is not counted.
-    unanswered: those((group, { active, answered }) => !answered && (active || isWarning(group)))
+    // A caution that has passed is not worth a count on the bell.
+    unanswered: those((one, { answered }) => !answered && (isWarning(one) || holds(state, one)))
       .length,
-    takeover: those((group) => isWarning(group) && isCalling(group, groups))[0],
-    banner: those((group) => !isWarning(group) && isCalling(group, groups))[0],
+    takeover: those((one) => isWarning(one) && isCalling(state, one))[0],
+    banner: those((one) => !isWarning(one) && isCalling(state, one))[0],
     missed: those(isMissed),
-    stopUse: patients.flatMap((own) => stopUseOf(own, reader, nowMs)),
-    noInsulin: patients.flatMap((own) => noInsulinOf(own, nowMs)),
+    stopUse: stopUseOf(state, reader, nowMs),
+    noInsulin: noInsulinOf(state, nowMs),
+    pauses,
   };
+  const times = [
+    ...state.alarms.filter(isOpen).flatMap((one) => changesMs(state, one, nowMs)),
+    ...pauses.map(({ endBootMs }) => endBootMs),
+  ];
   return { view, staleMs: Math.min(...times.filter((atMs) => atMs > nowMs)) };
 }

@@ -47,6 +47,7 @@ export const MESSAGES = {
   patch_expired: 'The patch has expired and delivers no insulin.',
   noPatch: 'No patch is paired, so no insulin is being delivered.',
   noProgram: 'The patch has no basal program, so no basal insulin is running.',
+  mayBeDelivering: 'The patch has not answered. It may still be delivering insulin.',
   patch_key_lost: 'The patch is still delivering insulin. This phone can no longer control it.',
   bolus_corrected: 'was shown as not delivered, but the patch did start it.',
   bolus_unconfirmed: 'is unconfirmed. Some or all of it may have been given.',
@@ -61,6 +62,34 @@ export const MESSAGES = {
   disuse: 'Their sign-in has run out. You get no alarms until they sign in again.',
   noSensor: 'They have no sensor paired, so you will get no alarms from one.',
 };
+
+/** What an alarm says once it is over. Any other code keeps its message. */
+const PAST = new Map<string, string>(
+  Object.entries({
+    occlusion: 'The patch was blocked and delivered no insulin.',
+    reservoir_empty: 'The patch was empty and delivered no insulin.',
+    patch_expired: 'The patch had expired and delivered no insulin.',
+    no_basal: 'No basal insulin was running.',
+    patch_key_lost: 'The phone could no longer control the patch.',
+    bolus_unconfirmed: 'A bolus was unconfirmed.',
+    reservoir_low: 'Under 10 U was left in the patch.',
+    patch_expiring: 'The patch had under 8 hours left.',
+    no_reading: 'No reading came from the sensor.',
+    patch_unreachable: 'The patch was not heard.',
+    phone_silent: 'The patient’s phone was not heard.',
+    server_silent: 'No alarms could reach this phone.',
+    alerts_ended: 'Some of their alarms could not reach you.',
+  } satisfies Partial<Record<AlarmCode | LocalCode, string>>),
+);
+
+const SILENCES = new Map<string, (span: string) => string>([
+  ['no_reading', (span) => `No reading has come from the sensor for ${span}.`],
+  ['patch_unreachable', (span) => `The patch has not been heard for ${span}.`],
+  [
+    'phone_silent',
+    (span) => `Their phone has not been heard for ${span}, so its alarms cannot reach you.`,
+  ],
+]);
 
 /** Why a caregiver will miss some or all of a patient's alarms, if they will. */
 export function describeUnmonitored({
@@ -90,7 +119,7 @@ function glucoseText(valueMgdl: number, unit: GlucoseUnit): string {
   return value === formatGlucose(valueMgdl, unit) ? `${value} ${unit}` : value;
 }
 
-/** `when` puts it in the past: empty, or as in " 12 min ago". */
+/** `when` puts it in the past: empty, or as in ", 12 min ago". */
 export function glucoseMessage(
   code: GlucoseCode,
   { valueMgdl, ageUnsure }: { valueMgdl: number; ageUnsure?: boolean },
@@ -105,15 +134,59 @@ export function glucoseMessage(
   return `Glucose ${verb} ${value}${when ?? ''}${value.endsWith(unit) ? '' : far}.`;
 }
 
-/** An alarm in the reader's own unit. */
-export function describeAlarm(alarm: Wordable, unit: GlucoseUnit, when?: string): AlarmText {
-  const { code, level, message, valueMgdl, bolusCutShort: cut } = alarm;
+function textOf(alarm: Wordable, body: string): AlarmText {
+  const { code, level, mayBeDelivering, bolusCutShort: cut } = alarm;
   const title = TITLES.get(code) ?? (level === 'warning' ? 'Warning' : 'Caution');
-  if (isGlucoseCode(code) && valueMgdl !== undefined) {
-    return { title, body: glucoseMessage(code, { ...alarm, valueMgdl }, unit, when) };
+  return {
+    title: mayBeDelivering ? 'Patch may still be delivering' : title,
+    body: cut ? `${body} A bolus stopped at ${partOf(cut)}.` : body,
+  };
+}
+
+/** An alarm in the past tense, which is true whenever it is read. */
+export function describeAlarm(alarm: Wordable, unit: GlucoseUnit): AlarmText {
+  const { code, message, count = 1, valueMgdl, worstMgdl = valueMgdl, sinceAt, endedAt } = alarm;
+  if (alarm.mayBeDelivering) {
+    return { title: 'Patch did not answer', body: 'It may have gone on delivering insulin.' };
   }
-  const stopped = cut && ` A bolus stopped at ${partOf(cut)}.`;
-  return { title, body: message + (stopped ?? '') };
+  if (!isGlucoseCode(code) || worstMgdl === undefined) {
+    const lastedMs = sinceAt && endedAt ? Date.parse(endedAt) - Date.parse(sinceAt) : 0;
+    const lasted = SILENCES.has(code) && lastedMs > 0 ? ` It lasted ${formatSpan(lastedMs)}.` : '';
+    return textOf(alarm, (PAST.get(code) ?? message) + lasted);
+  }
+  if (count === 1) {
+    return textOf(alarm, glucoseMessage(code, { ...alarm, valueMgdl: worstMgdl }, unit, ''));
+  }
+  const worst = GLUCOSE_ALARMS[code].side === 'low' ? 'Lowest' : 'Highest';
+  return textOf(alarm, `${worst} ${glucoseText(worstMgdl, unit)}, in ${count} readings.`);
+}
+
+/** How an open alarm stands at the moment when it is read. */
+export interface Standing {
+  /** Of its latest reading, unless that may be given as the present value. */
+  readingAgeMs?: number;
+  isAgeUnsure?: boolean;
+  /** Since delivery stopped, or the silence began. */
+  lastedMs?: number;
+  /** The patient's phone is not being heard, so it may have ended. */
+  isUnheard?: boolean;
+}
+
+export function describeOpen(alarm: Wordable, unit: GlucoseUnit, standing: Standing): AlarmText {
+  const { code, message, valueMgdl } = alarm;
+  const { readingAgeMs, isAgeUnsure, lastedMs = 0, isUnheard } = standing;
+  if (isGlucoseCode(code) && valueMgdl !== undefined) {
+    const when =
+      readingAgeMs === undefined
+        ? undefined
+        : `, ${isAgeUnsure ? 'perhaps ' : ''}${formatSpan(readingAgeMs)} ago`;
+    const doubt = alarm.flagged ? ' Its device says that it may be wrong.' : '';
+    return textOf(alarm, glucoseMessage(code, { ...alarm, valueMgdl }, unit, when) + doubt);
+  }
+  if (isUnheard) return textOf(alarm, `Last reported: ${PAST.get(code) ?? message}`);
+  if (lastedMs < MINUTE_MS) return textOf(alarm, message);
+  const span = formatSpan(lastedMs);
+  return textOf(alarm, SILENCES.get(code)?.(span) ?? `${message} It has been ${span}.`);
 }
 
 export function partOf(bolus: { deliveredU: number; requestedU: number }): string {
@@ -123,21 +196,25 @@ export function partOf(bolus: { deliveredU: number; requestedU: number }): strin
 
 export function describeEnding(alarm: Wordable, unit: GlucoseUnit): string {
   const { endedAt, endMgdl, endMessage } = alarm;
-  if (endedAt === undefined) return 'No reading for over an hour.';
+  if (endedAt === undefined) return 'Newer data shows that it is over.';
   if (endMgdl !== undefined) return `Ended at ${glucoseText(endMgdl, unit)}.`;
   return endMessage === undefined ? 'Ended.' : `Ended. ${endMessage}`;
 }
 
 /** It leads with the professional, and gives the stop rule (A5). */
-export function describeStopUse(side: ExtremeSide): AlarmText {
+export function describeStopUse(side: ExtremeSide, isCurrent: boolean, isPast: boolean): AlarmText {
+  const title = `Severe ${side} glucose ${isCurrent ? 'persists' : 'persisted'}`;
+  if (isPast) {
+    return {
+      title,
+      body: `Three readings within an hour were very ${side}. Tell a health professional.`,
+    };
+  }
   const rule =
     'Contact a health professional now. ' +
     'Stop using insulin delivery at once if severe low or high glucose persists.';
   const meanwhile = '\n\nGoing without insulin is dangerous too. Ask how to take it meanwhile.';
-  return {
-    title: `Severe ${side} glucose persists`,
-    body: side === 'low' ? rule : rule + meanwhile,
-  };
+  return { title, body: side === 'low' ? rule : rule + meanwhile };
 }
 
 export function describeRemoval(patientName: string, reason?: string): AlarmText {

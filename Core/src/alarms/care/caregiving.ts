@@ -1,66 +1,73 @@
+import { READING_FRESH_MS, trustOf } from '../../devices/glucose';
 import {
   accept,
+  ageOnArrival,
   MINUTE_MS,
-  type Alarm,
+  recordMs,
   type EndedShare,
   type PatientSummary,
+  type RecordOf,
   type Service,
 } from '../../model';
 import type { AlertEvent } from '../../ports';
 import { ignoreRefusal } from '../notifications';
 import { registerInstallation } from '../registration';
-import { toObservation, type AlarmEvent } from '../rules';
+import type { AlarmEvent, Copy, PatientNews } from '../rules';
 import { createRunner, type AlertingOptions } from '../runner';
-import { createSteadyClock } from '../steady-clock';
 import type { Alerts } from '../types';
 import { describeRemoval, describeUnmonitored, MESSAGES } from '../wording';
-import { labelOf } from './overview';
+import { createAnswerQueue } from './answer-queue';
 import { redeemCode } from './redeem';
 import { openRoster } from './roster';
-import { createSeenQueue } from './seen-queue';
 import type { Care } from './types';
 
 /** Long enough for a server's restart or a change of network to pass unremarked. */
 const SERVER_SILENT_MS = 2 * MINUTE_MS;
+
+/** What a summary that has just come says of the patient's alarms. */
+function newsOf(patient: PatientSummary, nowMs: number): PatientNews {
+  const { id, status, monitoring, signedOutAgeMs = 0 } = patient;
+  const { glucose, patch, basalUph, noInsulin } = status ?? {};
+  // The status does not say why a reading is not current, so only a current one ends anything.
+  const reading = glucose && {
+    valueMgdl: glucose.valueMgdl,
+    atMs: nowMs - glucose.ageMs,
+    trust: trustOf({ reading: glucose, ageMs: glucose.ageMs, ageUnproven: !glucose.isCurrent }),
+  };
+  const isBasalRunning = patch && basalUph !== undefined && !noInsulin;
+  return {
+    id,
+    unmonitored: describeUnmonitored(patient) ?? '',
+    signedOutMs: monitoring === 'signedOut' ? nowMs - signedOutAgeMs : undefined,
+    reading,
+    sensorReadMs: glucose?.source === 'sensor' && glucose.isCurrent ? reading?.atMs : undefined,
+    basalRanMs: isBasalRunning ? nowMs - patch.ageMs : undefined,
+  };
+}
 
 /** Connects the alarm rules to what the server tells a caregiver. */
 export function createCaregiving(
   options: AlertingOptions,
 ): { alerts: Alerts; care: Care } & Service {
   const { clock, records, notifier, channel, backend } = options;
-  const steady = createSteadyClock(clock, records);
-  const roster = openRoster(records);
-  const runner = createRunner(options, steady, {
-    wallMs: steady.serverMs,
+  const roster = openRoster(options);
+  const runner = createRunner(options, {
     wasEnded: () => false,
     conditions,
     perform(effects) {
       for (const effect of effects) {
-        if (effect.kind === 'markSeen') seen.add(effect.patientId, effect.alarmIds);
+        if (effect.kind === 'seen' || effect.kind === 'paused') answers.add(effect);
       }
     },
-    nameOf(patientId) {
-      const patient = roster.find(patientId);
-      return patient && labelOf(patient, roster.state.getState());
-    },
+    nameOf: roster.labelOf,
   });
-  const seen = createSeenQueue({
-    ...options,
-    onSeen: (alarm) =>
-      roster.find(alarm.userId) && runner.dispatch({ kind: 'alarms', alarms: [alarm] }),
-    onForbidden: accessRemoved,
-  });
-  let heardMs = steady.nowMs();
-  let jumps = steady.jumps();
+  const answers = createAnswerQueue({ ...options, onForbidden: accessRemoved });
+  let heardMs = clock.bootMs();
+  let news: PatientNews[] = [];
   /** The alarms of one message take effect, and are stored, together. */
-  let arriving: Alarm[] = [];
+  let arriving: Copy[] = [];
 
   function conditions(nowMs: number): AlarmEvent {
-    if (jumps !== steady.jumps()) {
-      // Ages are counted on the server's clock, which any request brings.
-      jumps = steady.jumps();
-      options.sync.wake();
-    }
     if (roster.state.getState().patients.length === 0) {
       heardMs = nowMs;
       return { kind: 'conditions', conditions: [] };
@@ -83,8 +90,9 @@ export function createCaregiving(
     if (!silent || reason === 'accountDeleted') {
       ignoreRefusal(notifier.show({ ...about, ...text, silent }));
     }
+    news = news.filter((one) => one.id !== id);
     runner.dispatch({ kind: 'forget', patientId: id });
-    seen.forget(id);
+    answers.forget(id);
     // The roster goes last: if the app dies before then, the server's next list brings this round again.
     const isSaved = roster.remove({ id, displayName, reason });
     runner.dispatch();
@@ -96,32 +104,24 @@ export function createCaregiving(
     if (patient) remove(patient.id, patient.displayName);
   }
 
-  function takeNews({ id, latestGlucose, glucoseObservedAt, lastBasalSpan }: PatientSummary): void {
-    const steadyMs = (at: string): number => steady.nowMs() + Date.parse(at) - steady.serverMs();
-    const atMs = latestGlucose ? steadyMs(glucoseObservedAt ?? latestGlucose.takenAt) : 0;
-    runner.dispatch({
-      kind: 'patientNews',
-      patientId: id,
-      reading: latestGlucose && toObservation(latestGlucose, atMs),
-      basalRanMs: lastBasalSpan?.deliveredU ? steadyMs(lastBasalSpan.startedAt) : undefined,
-    });
-  }
-
-  function takePatient(patient: PatientSummary, before?: PatientSummary): void {
-    const { id: patientId, monitoring } = patient;
-    if (!before) dismissRemoval(patientId);
-    if (patient.realAccount) runner.dispatch({ kind: 'forget', patientId, onlySimulated: true });
-    takeNews(patient);
-    if (monitoring === 'on' || (before && before.monitoring !== monitoring)) {
-      const message = describeUnmonitored(patient);
-      runner.dispatch({ kind: 'local', patientId, code: 'alerts_ended', message });
-    }
+  function copyOf(record: RecordOf<'alarm'>, patientId: string): Copy {
+    const { id, data, revision, ageMs = ageOnArrival(clock, recordMs(record)) } = record;
+    // An older app sends no age, and the server goes by a date that may be slow.
+    const isByDate = data.count === undefined && ageMs > READING_FRESH_MS;
+    const alarm = { ...data, id, userId: patientId };
+    const unsureMs = isByDate ? ageMs : undefined;
+    return { alarm, revision, raisedMs: clock.bootMs() - ageMs, unsureMs };
   }
 
   function takePatients(patients: PatientSummary[]): void {
-    const before = patients.map(({ id }) => (roster.isListed(id) ? roster.find(id) : undefined));
+    const before = patients.map(({ id }) => roster.find(id));
     const gone = roster.replace(patients);
-    patients.forEach((patient, index) => takePatient(patient, before[index]));
+    for (const { id, realAccount } of patients) {
+      if (!news.some((one) => one.id === id)) dismissRemoval(id);
+      if (realAccount) runner.dispatch({ kind: 'forget', patientId: id, onlySimulated: true });
+    }
+    news = patients.map((patient) => newsOf(patient, clock.bootMs()));
+    runner.dispatch({ kind: 'received', copies: [], news });
     for (const { id } of gone) accessRemoved(id);
     if (patients.some(({ displayName }, index) => displayName !== before[index]?.displayName)) {
       runner.alerts.rebook();
@@ -131,26 +131,21 @@ export function createCaregiving(
   /** Throwing has the server keep what it sent and send it again, for as long as access stands. */
   function onEvent(event: AlertEvent): void {
     if (event.kind === 'link' && runner.setLink(event.link) && event.link !== 'down') {
-      seen.retry();
+      answers.retry();
       registration.run();
     }
     if (event.kind === 'link' && event.link === 'down') return;
     if (event.kind === 'alarm') {
-      const { id, data } = event.record;
-      const isSimulatedOnReal = data.simulated && roster.find(event.patientId)?.realAccount;
-      if (!isSimulatedOnReal) arriving.push({ ...data, id, userId: event.patientId });
+      const { record, patientId } = event;
+      const isSimulatedOnReal = record.data.simulated && roster.find(patientId)?.realAccount;
+      if (!isSimulatedOnReal) arriving.push(copyOf(record, patientId));
       if (event.more) return;
     }
-    heardMs = steady.nowMs();
-    roster.heard(clock.wallMs());
-    const alarms = arriving.filter(({ userId }) => !roster.isRemoved(userId));
-    let isStored = alarms.length === arriving.length;
+    heardMs = clock.bootMs();
+    const copies = arriving.filter(({ alarm }) => !roster.isRemoved(alarm.userId));
+    let isStored = copies.length === arriving.length;
     arriving = [];
-    if (alarms.length > 0) runner.dispatch({ kind: 'alarms', alarms });
-    // A shared reading that came first gives the true age of an alarm dated by a wrong clock.
-    for (const patient of roster.state.getState().patients) {
-      if (alarms.some(({ userId }) => userId === patient.id)) takeNews(patient);
-    }
+    if (copies.length > 0) runner.dispatch({ kind: 'received', copies, news });
     if (event.kind === 'patients') takePatients(event.patients);
     if (event.kind === 'shareEnded') {
       isStored = remove(event.ended.userId, event.ended.displayName, event.ended.reason);
@@ -161,24 +156,16 @@ export function createCaregiving(
     }
   }
 
-  function takeServerTime(serverMs: number, roundTripMs: number): void {
-    const behindMs = Math.max(0, serverMs - clock.wallMs());
-    const knownMs = roster.state.getState().clockBehindMs ?? 0;
-    if (Math.abs(behindMs - knownMs) > roundTripMs + MINUTE_MS / 2) {
-      roster.change({ clockBehindMs: behindMs });
-    }
-    // A reading that came before the server's time was aged by this phone's clock, which may be wrong.
-    roster.state.getState().patients.forEach(takeNews);
-  }
-
   runner.start([]);
   const registration = registerInstallation(options);
-  const subscriptions = [backend.onServerTime(takeServerTime), channel.subscribe(onEvent)];
+  const unsubscribe = channel.subscribe(onEvent);
 
   return {
     alerts: runner.alerts,
     care: {
       state: roster.state,
+      statusOf: roster.statusOf,
+      labelOf: roster.labelOf,
       accessRemoved,
       select: (selectedId) => roster.find(selectedId) && roster.change({ selectedId }),
       dismissRemoved(patientId) {
@@ -197,11 +184,11 @@ export function createCaregiving(
     },
     wake() {
       runner.dispatch();
-      seen.retry();
+      answers.retry();
     },
     stop() {
-      for (const unsubscribe of subscriptions) unsubscribe();
-      for (const part of [runner, registration, seen]) part.stop();
+      unsubscribe();
+      for (const part of [runner, registration, answers]) part.stop();
       for (const { id } of roster.state.getState().removed) dismissRemoval(id);
     },
   };

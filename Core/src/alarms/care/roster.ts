@@ -1,19 +1,18 @@
 import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 import {
+  ageHeldStatus,
   endedShareSchema,
-  MINUTE_MS,
   patientSummarySchema,
-  type Live,
+  stampSchema,
+  type Ages,
   type PatientSummary,
 } from '../../model';
 import type { RecordStore } from '../../data/store';
-import type { CareState } from './types';
-
-const HEARD_SAVED_EVERY_MS = 5 * MINUTE_MS;
+import type { Care, CareState, LinkedPatient } from './types';
 
 const storedSchema = z.object({
-  patients: z.array(patientSummarySchema),
+  patients: z.array(patientSummarySchema.extend({ received: stampSchema.optional() })),
   selectedId: z.string().optional(),
   removed: z.array(
     z.object({
@@ -22,14 +21,11 @@ const storedSchema = z.object({
       reason: endedShareSchema.shape.reason.optional(),
     }),
   ),
-  heardAtMs: z.number().optional(),
-  clockBehindMs: z.number().optional(),
 });
 
 /** Who shares with this caregiver, as last heard. It is stored, so it shows without a network. */
-export interface Roster {
-  readonly state: Live<CareState>;
-  find(patientId: string): PatientSummary | undefined;
+export interface Roster extends Pick<Care, 'state' | 'statusOf' | 'labelOf'> {
+  find(patientId: string): LinkedPatient | undefined;
   isRemoved(patientId: string): boolean;
   /** Takes the server's list, and gives those who are no longer on it. */
   replace(patients: PatientSummary[]): PatientSummary[];
@@ -39,29 +35,31 @@ export interface Roster {
   isListed(patientId: string): boolean;
   /** Tells whether storage took it. */
   remove(patient: CareState['removed'][number]): boolean;
-  heard(atMs: number): void;
   change(changes: Partial<CareState>): void;
 }
 
-export function openRoster(records: Pick<RecordStore, 'slot'>): Roster {
+interface RosterOptions {
+  records: Pick<RecordStore, 'slot'>;
+  ages: Ages;
+}
+
+export function openRoster({ records, ages }: RosterOptions): Roster {
   const slot = records.slot('care.roster', storedSchema);
   const state = createStore<CareState>(() => slot.read() ?? { patients: [], removed: [] });
   /** Each may be missed by one list that was on its way when their code was accepted. */
   const expected = new Map<string, { wasMissed: boolean }>();
-  let savedHeardAtMs = 0;
 
   function change(changes: Partial<CareState>): boolean {
     const next = { ...state.getState(), ...changes };
     const isSelected = next.patients.some(({ id }) => id === next.selectedId);
     next.selectedId = isSelected ? next.selectedId : next.patients[0]?.id;
     next.removed = next.removed.filter((gone) => !next.patients.some(({ id }) => id === gone.id));
-    savedHeardAtMs = next.heardAtMs ?? 0;
     const isSaved = slot.tryWrite(next);
     state.setState(next);
     return isSaved;
   }
 
-  const find = (patientId: string): PatientSummary | undefined =>
+  const find = (patientId: string): LinkedPatient | undefined =>
     state.getState().patients.find(({ id }) => id === patientId);
 
   return {
@@ -71,6 +69,21 @@ export function openRoster(records: Pick<RecordStore, 'slot'>): Roster {
     isRemoved: (patientId) => state.getState().removed.some(({ id }) => id === patientId),
     isListed: (patientId) => find(patientId) !== undefined && !expected.has(patientId),
 
+    statusOf(patientId) {
+      const { status, received } = find(patientId) ?? {};
+      return status && received && ageHeldStatus(status, ages.of(received));
+    },
+
+    labelOf(patientId) {
+      const patient = find(patientId);
+      if (!patient) return undefined;
+      const { displayName, email = patientId.slice(0, 4) } = patient;
+      const namesakes = state
+        .getState()
+        .patients.filter((other) => other.displayName.toLowerCase() === displayName.toLowerCase());
+      return namesakes.length > 1 ? `${displayName} (${email})` : displayName;
+    },
+
     replace(patients) {
       for (const { id } of patients) expected.delete(id);
       const missing = state
@@ -78,7 +91,8 @@ export function openRoster(records: Pick<RecordStore, 'slot'>): Roster {
         .patients.filter((p) => !patients.some(({ id }) => id === p.id));
       const gone = missing.filter(({ id }) => expected.get(id)?.wasMissed !== false);
       for (const entry of expected.values()) entry.wasMissed = true;
-      change({ patients: [...patients, ...missing] });
+      const received = ages.stamp();
+      change({ patients: [...patients.map((patient) => ({ ...patient, received })), ...missing] });
       return gone;
     },
 
@@ -97,11 +111,6 @@ export function openRoster(records: Pick<RecordStore, 'slot'>): Roster {
         patients: patients.filter((patient) => patient.id !== id),
         removed: [...removed.filter((other) => other.id !== id), gone],
       });
-    },
-
-    heard(heardAtMs) {
-      if (Math.abs(heardAtMs - savedHeardAtMs) >= HEARD_SAVED_EVERY_MS) change({ heardAtMs });
-      else state.setState({ heardAtMs });
     },
   };
 }

@@ -6,11 +6,10 @@ import {
   isSimulatedSerial,
   MINUTE_MS,
   SECOND_MS,
-  toIso,
   type AlarmCode,
+  type Stamp,
 } from '../../model';
 import type { Condition } from '../rules';
-import { SENSOR_PAIRED, type SteadyClock } from '../steady-clock';
 import { MESSAGES, partOf } from '../wording';
 
 const LOW_RESERVOIR_U = 10;
@@ -30,88 +29,101 @@ export interface DeviceFacts {
   pump: PumpState;
   sensor?: GlucoseDevice;
   lastSensorReading?: AgedReading;
-  /** The steady times that recent readings were judged at. */
-  judged: readonly { id: string; atMs: number }[];
+  /** No other phone is the dosing phone (D15). */
+  isDosing: boolean;
+  /** Goes into the id of an alarm that two phones could each raise, so each ends only its own. */
+  installationId: string;
   /** The server answers, so news from the account's other phones would have come. */
   isOnline: boolean;
   isRaised(code: AlarmCode): boolean;
   nowMs: number;
-  wallMs: number;
-  steady: Pick<SteadyClock, 'pin' | 'serverMs'>;
+  /** A deadline before this one passed while the app was closed, by a date that may be wrong (T2). */
+  sureFromMs: number;
+  /** The earliest that a stamp can stand for. */
+  momentOf(stamp: Stamp): number;
 }
 
 function sensorConditions(facts: DeviceFacts): Condition[] {
-  const { sensor, lastSensorReading: last, nowMs, wallMs, steady } = facts;
-  if (!sensor) return [];
-  const takenMs = last ? Date.parse(last.reading.takenAt) : -Infinity;
-  // A reading from the future has no known age until a device or the server has answered.
-  const askFirst = last?.ageUnproven && takenMs > wallMs;
-  const judged = askFirst ? undefined : facts.judged.find(({ id }) => id === last?.id);
-  const readMs = judged?.atMs ?? nowMs - (last?.ageMs ?? Infinity);
-  const pairedMs = steady.pin(SENSOR_PAIRED, sensor.pairedAtMs);
-  const hasRead = readMs >= pairedMs || takenMs >= sensor.pairedAtMs;
-  const dueMs = (hasRead ? readMs : pairedMs) + READING_GAP_MS + READING_GRACE_MS;
-  // The server names the gap by the same time, so that the two make one alarm (A8).
-  const sinceMs = hasRead ? takenMs : sensor.pairedAtMs;
+  const { sensor, lastSensorReading: last, nowMs } = facts;
+  if (!sensor || !facts.isDosing) return [];
+  const readMs = nowMs - (last?.ageMs ?? Infinity);
+  const sinceMs = Math.max(readMs, facts.momentOf(sensor.paired));
+  const cause = sinceMs === readMs ? last?.id : sensor.deviceId;
+  const dueMs = sinceMs + READING_GAP_MS + READING_GRACE_MS;
   const simulated = isSimulatedSerial(sensor.serial) || undefined;
-  const details = { message: MESSAGES.no_reading, simulated, sinceAt: toIso(sinceMs) };
-  const gap = { subject: sensor.deviceId, cause: String(sinceMs), dueMs, details, askFirst };
-  return [{ code: 'no_reading', ...gap }];
+  const details = { message: MESSAGES.no_reading, simulated };
+  const askFirst = dueMs < facts.sureFromMs;
+  return [
+    { code: 'no_reading', subject: sensor.deviceId, cause, sinceMs, dueMs, details, askFirst },
+  ];
 }
 
 function patchConditions(patch: Patch | PatchElsewhere, facts: DeviceFacts): Condition[] {
-  const { pump, nowMs, steady, isRaised } = facts;
-  const { deviceId, lastHeardAtMs, expiresAtMs = Infinity } = patch;
+  const { pump, nowMs, momentOf, isRaised } = facts;
+  const { deviceId, expiry } = patch;
   const own = 'link' in patch ? patch : undefined;
   const simulated = isSimulatedSerial(patch.serial) || undefined;
-  const found: Condition[] = [];
-  function add(code: AlarmCode & keyof typeof MESSAGES, dueMs = NOW): Condition {
+  const source = own ? deviceId : `${deviceId}@${facts.installationId}`;
+  function condition(code: AlarmCode & keyof typeof MESSAGES, dueMs = NOW): Condition {
     const details = { message: MESSAGES[code], simulated, deviceId };
-    const condition = { code, subject: deviceId, dueMs, details, askFirst: dueMs !== NOW };
-    if (dueMs !== Infinity) found.push(condition);
-    return condition;
+    return { code, subject: source, dueMs, details, askFirst: dueMs !== NOW };
   }
-  // Another phone's times are read by the server's clock, since this one's may be wrong.
-  const heardMs = own
-    ? steady.pin('patchHeard', lastHeardAtMs)
-    : nowMs + lastHeardAtMs - steady.serverMs();
-  const expiresMs = heardMs + expiresAtMs - lastHeardAtMs;
+  const heardMs = momentOf(patch.heard);
+  const silence = condition('patch_unreachable', heardMs + UNREACHABLE_MS);
+  silence.cause = `${source}@${patch.lastHeardAtMs}`;
+  silence.sinceMs = heardMs;
+  // Another phone has replaced it, and it has nothing more to report (B6).
+  const isReplaced = own && pump.replacedElsewhere && !facts.isDosing;
+  if (isReplaced && silence.dueMs <= nowMs) return [];
 
+  const found: Condition[] = [];
   const cause = own?.condition ?? pump.noInsulin?.cause;
   if (cause === 'occluded' || cause === 'empty' || cause === 'expired') {
-    const { details } = add(STOP_CODES[cause]);
+    const stop = condition(STOP_CODES[cause]);
     const cut = pump.boluses.find(
       (one) => one.id.startsWith(deviceId) && one.bolus.failure === cause,
     )?.bolus;
-    details.bolusCutShort = cut && { deliveredU: cut.deliveredU, requestedU: cut.requestedU };
-    details.sinceAt = pump.noInsulin && toIso(pump.noInsulin.sinceMs);
-  } else {
+    stop.details.bolusCutShort = cut && { deliveredU: cut.deliveredU, requestedU: cut.requestedU };
+    found.push({ ...stop, sinceMs: pump.noInsulin && momentOf(pump.noInsulin.since) });
+  } else if (expiry) {
+    const expiresMs = momentOf(expiry.from) + expiry.lengthMs;
     // With no insulin already, its expiry has no rhythm of its own to book (A12).
-    add('patch_expired', expiresMs).neverBooked = isRaised('no_basal');
+    const neverBooked = isRaised('no_basal');
+    found.push({ ...condition('patch_expired', expiresMs), sinceMs: expiresMs, neverBooked });
     // Past its expiry, the caution lasts only while the patch is being asked.
     const isAsking = isRaised('patch_expiring') && !isRaised('patch_expired');
-    if (expiresMs > nowMs || isAsking) add('patch_expiring', expiresMs - EXPIRING_MS);
+    if (expiresMs > nowMs || isAsking)
+      found.push(condition('patch_expiring', expiresMs - EXPIRING_MS));
   }
   const leftU = own?.reservoirU;
   const isLow = leftU === undefined ? isRaised('reservoir_low') : leftU < LOW_RESERVOIR_U;
-  if (isLow && cause !== 'empty') add('reservoir_low');
-  if ('keyLost' in patch && patch.keyLost) add('patch_key_lost');
-  if (own || facts.isOnline || isRaised('patch_unreachable')) {
-    const silence = add('patch_unreachable', heardMs + UNREACHABLE_MS);
-    silence.cause = `${deviceId}@${lastHeardAtMs}`;
-    silence.neverBooked = !own;
-    if (!own) silence.details.message = MESSAGES.heardByNoPhone;
+  if (isLow && cause !== 'empty') found.push(condition('reservoir_low'));
+  if (own) {
+    return [...found, silence].map((one) => (isReplaced ? { ...one, neverBooked: true } : one));
   }
-  return found;
+
+  silence.details.message = MESSAGES.heardByNoPhone;
+  const unheard =
+    facts.isOnline || isRaised('patch_unreachable') ? [{ ...silence, neverBooked: true }] : [];
+  if ('keyLost' in patch && patch.keyLost)
+    return [...found, ...unheard, condition('patch_key_lost')];
+  // Another phone's patch is that phone's to alarm for, until no phone hears it (A8).
+  return isRaised('patch_unreachable') ? [...found, ...unheard] : unheard;
 }
 
-function noBasalConditions({ pump: { noInsulin }, steady }: DeviceFacts): Condition[] {
+function noBasalConditions(facts: DeviceFacts): Condition[] {
+  const { noInsulin } = facts.pump;
   if (noInsulin?.cause !== 'noPatch' && noInsulin?.cause !== 'noProgram') return [];
-  const { sinceMs, cause } = noInsulin;
-  const simulated = noInsulin.simulated || undefined;
-  const details = { message: MESSAGES[cause], simulated, sinceAt: toIso(sinceMs) };
-  const dueMs = steady.pin('noInsulin', sinceMs) + NO_BASAL_MS;
-  return [{ code: 'no_basal', subject: 'basal', cause: String(sinceMs), dueMs, details }];
+  if (!facts.isDosing) return [];
+  const sinceMs = facts.momentOf(noInsulin.since);
+  const details = {
+    message: noInsulin.unconfirmed ? MESSAGES.mayBeDelivering : MESSAGES[noInsulin.cause],
+    mayBeDelivering: noInsulin.unconfirmed || undefined,
+    simulated: noInsulin.simulated || undefined,
+  };
+  const cause = `${noInsulin.sinceMs}@${facts.installationId}`;
+  const dueMs = sinceMs + NO_BASAL_MS;
+  return [{ code: 'no_basal', subject: 'basal', cause, sinceMs, dueMs, details }];
 }
 
 function bolusConditions(
@@ -128,8 +140,7 @@ function bolusConditions(
 
 /** Everything that is wrong with the devices, or will be unless they are heard from. */
 export function deviceConditions(facts: DeviceFacts): Condition[] {
-  const { patch, patchElsewhere, replacedElsewhere, awaitingOffBody, boluses } = facts.pump;
-  if (replacedElsewhere) return sensorConditions(facts);
+  const { patch, patchElsewhere, awaitingOffBody, boluses } = facts.pump;
   const worn = patch ?? patchElsewhere ?? awaitingOffBody?.elsewhere;
   return [
     ...sensorConditions(facts),

@@ -1,91 +1,130 @@
-import type { AgedReading, Glucose } from '../../devices/glucose';
+import { installationIdOf, type DosingPhone, type Sync } from '../../data';
+import { isSame, type RecordChange } from '../../data/store';
+import { READING_GAP_MS, trustOf, type AgedReading, type Glucose } from '../../devices/glucose';
 import type { Pump } from '../../insulin/pump';
-import { createTimer, MINUTE_MS, SECOND_MS, type RecordOf, type Service } from '../../model';
+import {
+  createTimer,
+  MINUTE_MS,
+  SECOND_MS,
+  type RecordOf,
+  type Service,
+  type SyncRecord,
+} from '../../model';
 import type { AlertEvent } from '../../ports';
 import { registerInstallation } from '../registration';
-import { isOpen, toObservation, type AlarmEvent, type Effect, type Reading } from '../rules';
+import {
+  isNoInsulin,
+  isOpen,
+  latestMs,
+  type AlarmEvent,
+  type Effect,
+  type Reading,
+  type TrackedAlarm,
+} from '../rules';
 import { createRunner, type AlertingOptions } from '../runner';
 import { createSharing, type Sharing } from '../sharing';
-import { createSteadyClock } from '../steady-clock';
 import type { Alerts } from '../types';
 import { bolusEnding, deviceConditions } from './device-conditions';
+import { trackOtherPhones } from './other-phones';
 import { createPublisher } from './publisher';
 import { nextStepOf, relayOf, stoppable } from './reader';
-import { closeReplaced, lostAlarms, unjudgedReadings } from './recovery';
+import { lostAlarms } from './recovery';
 
 /** A reading this old is backfill, and newer ones are likely to be right behind it. */
 const BACKFILL_AGE_MS = 2 * MINUTE_MS;
 const BACKFILL_WAIT_MS = 2 * SECOND_MS;
-/** The sensor counts whole minutes. */
-const DEVICE_CLOCK_TOLERANCE_MS = 2.5 * MINUTE_MS;
 
 export interface PatientAlertingOptions extends AlertingOptions {
-  glucose: Pick<Glucose, 'state' | 'latest' | 'onReading'>;
+  glucose: Pick<Glucose, 'state' | 'latest' | 'recent' | 'onReading'>;
   pump: Pick<Pump, 'state' | 'refresh'>;
+  dosingPhone: DosingPhone;
+  sync: Pick<Sync, 'state'> & Pick<Service, 'wake'>;
+}
+
+export interface PatientAlerting extends Service {
+  alerts: Alerts;
+  sharing: Sharing;
+  /** How long ago an alarm was raised, for the sync to send with it (T3). */
+  ageOf(record: SyncRecord): number | undefined;
 }
 
 /** Connects the alarm rules to the patient's devices, records and server. */
-export function createPatientAlerting(
-  options: PatientAlertingOptions,
-): { alerts: Alerts; sharing: Sharing } & Service {
-  const { user, clock, records, realAccount, glucose, pump, channel } = options;
-  const steady = createSteadyClock(clock, records);
+export function createPatientAlerting(options: PatientAlertingOptions): PatientAlerting {
+  const { user, clock, ages, records, realAccount, glucose, pump, dosingPhone, sync } = options;
+  const installationId = installationIdOf(records, options.random);
   const sharing = createSharing(options);
-  const publisher = createPublisher(options, () => runner.reword());
-  const runner = createRunner(options, steady, {
-    wallMs: () => clock.wallMs(),
+  const publisher = createPublisher({ ...options, ageOf, onChange: () => runner.reword() });
+  const otherPhones = trackOtherPhones(options, publisher, (id) => find(id) !== undefined);
+  const runner = createRunner(options, {
     wasEnded: (id) => publisher.find(id)?.endedAt !== undefined,
     conditions,
     perform,
-    relayOf: (group) => relayOf(group, publisher.isSent(group.alarm.id), sharing.state.getState()),
+    relayOf: (one) => relayOf(one, publisher.isSent(one.alarm.id), sharing.state.getState()),
     nextStepOf: (code) => nextStepOf(code, pump.state.getState()),
     stoppable: () => stoppable(pump.state.getState()),
   });
+  const sureFromMs = runner.isSure ? -Infinity : clock.bootMs();
   const backfillTimer = createTimer(clock, judgeReadings);
   let readings: Reading[] = [];
+  /** The conditions were just followed as the dosing phone's, so it has taken over the others' alarms. */
+  let hasTakenOver = false;
+
+  function find(id: string): TrackedAlarm | undefined {
+    return runner.state().alarms.find(({ alarm }) => alarm.id === id);
+  }
+
+  function ageOf(id: string): number | undefined {
+    const own = find(id);
+    return own ? Math.max(0, Math.round(clock.bootMs() - own.raisedMs)) : otherPhones.ageOf(id);
+  }
 
   function conditions(nowMs: number): AlarmEvent {
     const state = pump.state.getState();
-    const open = runner.state().groups.filter(isOpen);
+    const open = runner.state().alarms.filter(isOpen);
+    const { role } = dosingPhone.state.getState();
+    const counts = ({ simulated }: { simulated?: boolean }): boolean =>
+      !simulated || !realAccount.state.getState();
     const found = deviceConditions({
-      ...{ pump: state, nowMs, wallMs: clock.wallMs(), steady },
+      pump: state,
       sensor: glucose.state.getState().sensor,
       lastSensorReading: glucose.latest('sensor'),
-      judged: runner.state().readings.recent,
+      isDosing: role === 'dosing' || (role === 'unclaimed' && !sync.state.getState().restoring),
       isOnline: runner.alerts.state.getState().link !== 'down',
       isRaised: (code) => open.some(({ alarm }) => alarm.code === code),
+      momentOf: (stamp) => Math.round(nowMs - ages.of(stamp).mostMs),
+      installationId,
+      nowMs,
+      sureFromMs,
     });
     const boluses = state.boluses.filter(({ id }) => open.some(({ subject }) => subject === id));
+    hasTakenOver = role === 'dosing';
     return {
       kind: 'conditions',
-      conditions: found.filter(
-        ({ details }) => !details.simulated || !realAccount.state.getState(),
-      ),
+      conditions: found.filter(({ details }) => counts(details)),
       endings: Object.fromEntries(boluses.map((tracked) => [tracked.id, bolusEnding(tracked)])),
+      elsewhere: otherPhones.open().find(({ alarm }) => isNoInsulin(alarm.code) && counts(alarm)),
     };
   }
 
   function perform(effects: readonly Effect[]): void {
     for (const effect of effects) {
-      if (effect.kind === 'ask') {
-        pump.refresh();
-        options.sync.wake();
-      }
-      if (effect.kind !== 'publish') continue;
-      const { alarm, ids, change } = effect;
-      for (const id of ids) {
-        const held = publisher.find(id);
-        // The list's copy stands in for a record that storage never took.
-        const data = held ?? (id === alarm.id ? alarm : undefined);
-        // Readers take the state of a whole run from its newest alarm.
-        if (data && (change || !held)) publisher.put(id, { ...data, ...change }, id !== alarm.id);
-      }
+      if (effect.kind === 'publish') publisher.put(effect.alarm.id, effect.alarm);
+      if (effect.kind !== 'ask') continue;
+      pump.refresh();
+      sync.wake();
     }
+    if (hasTakenOver) otherPhones.close(pump.state.getState().patch);
+    hasTakenOver = false;
     publisher.flush();
+    // Some conditions depend on which alarms are open.
+    if (effects.some((one) => one.kind === 'publish' && one.alarm.deviceId)) runner.dispatch();
   }
 
-  function toReading({ id, reading, ageMs }: AgedReading): Reading {
-    return { id, ...toObservation(reading, steady.nowMs() - ageMs) };
+  function toReading(aged: AgedReading): Reading {
+    const { id, reading, ageMs, answered } = aged;
+    const trend = reading.trendUnknown ? undefined : reading.trend;
+    const atMs = Math.round(clock.bootMs() - ageMs);
+    return { ...reading, id, atMs, trend, answered, trust: trustOf(aged) };
   }
 
   function judgeReadings(): void {
@@ -96,20 +135,27 @@ export function createPatientAlerting(
   }
 
   function onReading(aged: AgedReading): void {
-    if (aged.historyOnly) return;
     readings.push(toReading(aged));
-    if (aged.ageMs < BACKFILL_AGE_MS) judgeReadings();
+    if (aged.ageMs < BACKFILL_AGE_MS || aged.answered) judgeReadings();
     else backfillTimer.start(BACKFILL_WAIT_MS);
   }
 
   /** Of the server's copy only its audience counts: an alarm from elsewhere never sounds here. */
-  function takeAudience({ id, data: { seenBy, receivedBy } }: RecordOf<'alarm'>): void {
-    const own = receivedBy?.length || seenBy.length ? publisher.find(id) : undefined;
-    if (!own || !runner.state().groups.some(({ alarmIds }) => alarmIds.includes(id))) return;
-    runner.dispatch({
-      kind: 'alarms',
-      alarms: [{ ...own, id, userId: user.id, seenBy, receivedBy }],
-    });
+  function takeAudience({ id, data }: RecordOf<'alarm'>): void {
+    const own = find(id);
+    if (!own || !(data.receivedBy?.length || data.seenBy.length)) return;
+    runner.dispatch({ kind: 'received', copies: [{ ...own, alarm: { ...own.alarm, ...data } }] });
+  }
+
+  function onPulled(change: RecordChange): void {
+    const { record } = change;
+    if (record.type !== 'alarm') return;
+    if (record.synced) publisher.markSynced(record.id);
+    const own = find(record.id);
+    if (!own) return otherPhones.note(change);
+    takeAudience(record);
+    // The server's version can outrank the ending, if storage refused what was published before.
+    if (own.alarm.endedAt && !record.data.endedAt) publisher.put(record.id, own.alarm);
   }
 
   function onEvent(event: AlertEvent): void {
@@ -123,57 +169,58 @@ export function createPatientAlerting(
     registration.run();
   }
 
-  const closeOthers = (): void => closeReplaced(options, publisher, runner.state().groups);
+  /** The app may have died between saving a reading, recording its alarm and listing that. */
+  function recover(): AlarmEvent[] {
+    const copies = lostAlarms(options, publisher.backlog, runner);
+    const countedMs = Math.max(...copies.filter(({ alarm }) => alarm.count).map(latestMs));
+    const recent = glucose.recent(READING_GAP_MS).map(toReading).reverse();
+    for (const reading of recent) reading.isCounted = reading.atMs <= countedMs + SECOND_MS / 2;
+    return [
+      { kind: 'received', copies },
+      { kind: 'readings', readings: recent },
+    ];
+  }
+
   const forgetSimulated = { kind: 'forget', patientId: user.id, onlySimulated: true } as const;
-  const hasSimulated = runner.state().groups.some(({ alarm }) => alarm.simulated);
+  const hasSimulated = runner.state().alarms.some(({ alarm }) => alarm.simulated);
   runner.start([
     ...(hasSimulated && realAccount.state.getState() ? [forgetSimulated] : []),
-    { kind: 'alarms', alarms: lostAlarms(options, publisher.backlog, runner) },
-    { kind: 'readings', readings: unjudgedReadings(options).map(toReading) },
+    ...recover(),
   ]);
+  if (publisher.backlog.length > 0) publisher.retry();
   const registration = registerInstallation(options);
   const subscriptions = [
     glucose.onReading(onReading),
-    glucose.state.subscribe(({ sensor }, before) => {
-      if (sensor?.clockZeroMs !== undefined && sensor.clockZeroMs !== before.sensor?.clockZeroMs) {
-        steady.compare('sensor', sensor.deviceId, sensor.clockZeroMs, DEVICE_CLOCK_TOLERANCE_MS);
-      }
-      runner.dispatch();
-    }),
-    pump.state.subscribe(({ patch, noInsulin }, before) => {
-      if (patch && patch.lastHeardAtMs !== before.patch?.lastHeardAtMs) {
-        steady.compare('patch', patch.deviceId, patch.clockZeroMs, DEVICE_CLOCK_TOLERANCE_MS);
-      }
-      if (before.noInsulin && !noInsulin) closeOthers();
-      // What the stop-use notice offers follows the pump.
-      if (runner.alerts.state.getState().stopUse.length > 0) runner.reword();
-      else runner.dispatch();
+    glucose.state.subscribe(() => runner.dispatch()),
+    dosingPhone.state.subscribe(() => runner.dispatch()),
+    sync.state.subscribe((now, before) => before.restoring && !now.restoring && runner.dispatch()),
+    pump.state.subscribe((now, before) => {
+      // The next step, and what the stop-use notice offers, follow the pump.
+      const isAlike = !now.patch === !before.patch && isSame(stoppable(now), stoppable(before));
+      if (isAlike) runner.dispatch();
+      else runner.reword();
     }),
     realAccount.state.subscribe(
       (isReal, was) => isReal && !was && runner.dispatch(forgetSimulated),
     ),
     sharing.state.subscribe(runner.reword),
     records.subscribe((changes) => {
-      let mayNeedClosing = false;
-      for (const { record, origin } of changes) {
-        mayNeedClosing ||= record.type === 'device' && record.data.state === 'removed';
-        if (origin !== 'server' || record.type !== 'alarm') continue;
-        if (record.synced) publisher.markSynced(record.id);
-        takeAudience(record);
-        const isListed = runner.state().groups.some(({ alarm }) => alarm.id === record.id);
-        mayNeedClosing ||= !isListed && !record.data.endedAt && record.data.valueMgdl === undefined;
-      }
-      if (mayNeedClosing) closeOthers();
+      const pulled = changes.filter(
+        ({ record, origin }) => origin === 'server' && record.type === 'alarm',
+      );
+      pulled.forEach(onPulled);
+      if (pulled.length > 0) runner.dispatch();
     }),
-    channel.subscribe(onEvent),
+    options.channel.subscribe(onEvent),
   ];
 
   return {
     sharing,
     alerts: runner.alerts,
+    ageOf: ({ type, id }) => (type === 'alarm' ? ageOf(id) : undefined),
     wake() {
       if (readings.length > 0) judgeReadings();
-      runner.dispatch();
+      runner.wake();
       publisher.retry();
     },
     stop() {

@@ -1,5 +1,12 @@
 import { attempt, timeAfter, toWire, type RecordStore } from '../../data/store';
-import { LIMITS, type AlarmData, type Clock, type RecordOf } from '../../model';
+import {
+  alarmSchema,
+  dateMs,
+  LIMITS,
+  type AlarmData,
+  type Clock,
+  type RecordOf,
+} from '../../model';
 import { BackendError, type AlertChannel } from '../../ports';
 import { createRetrier } from '../retrier';
 
@@ -13,9 +20,8 @@ export interface Publisher {
   /** The alarms that the server did not have when the app started. */
   readonly backlog: readonly AlarmRecord[];
   find(id: string): AlarmData | undefined;
-  /** A minor change to an alarm that the server has is left to the sync, which sends in batches. */
-  put(id: string, data: AlarmData, isMinor?: boolean): void;
-  /** Whether the server holds some version of it. */
+  put(id: string, data: AlarmData): void;
+  /** False until the server has it, and again once a later version has failed to go. */
   isSent(id: string): boolean;
   /** The sync has sent it. */
   markSynced(id: string): void;
@@ -35,16 +41,20 @@ function turnOf({ level, endedAt, raisedAt }: AlarmData): number {
   return (level === 'warning' ? 0 : 1) - Date.parse(raisedAt) / Number.MAX_SAFE_INTEGER;
 }
 
-/** `onSent` is called when the server has stored an alarm for the first time. */
-export function createPublisher(
-  { clock, records, channel }: { clock: Clock; records: RecordStore; channel: AlertChannel },
-  onSent: () => void,
-): Publisher {
+interface PublisherOptions {
+  clock: Clock;
+  records: RecordStore;
+  channel: AlertChannel;
+  ageOf: (id: string) => number | undefined;
+  /** `isSent` has changed for some alarm. */
+  onChange: () => void;
+}
+
+export function createPublisher(options: PublisherOptions): Publisher {
+  const { clock, records, channel, ageOf, onChange } = options;
   const backlog = records.outbox(LIMITS.pushRecords).filter((record) => record.type === 'alarm');
   const queue = new Map(backlog.map(({ id, data }) => [id, turnOf(data)]));
-  const neverSent = new Set(
-    backlog.filter(({ data }) => !data.receivedBy?.length).map(({ id }) => id),
-  );
+  const unsent = new Set(queue.keys());
   /** Each version in turn, so that the store's revision catches up with what was published. */
   const unsaved = new Map<string, AlarmRecord[]>();
   const inFlight = new Set<string>();
@@ -56,16 +66,30 @@ export function createPublisher(
     return unsaved.get(id)?.at(-1) ?? records.find('alarm', id);
   }
 
+  function setSent(id: string, isSent: boolean): void {
+    if (isSent !== unsent.has(id)) return;
+    if (isSent) unsent.delete(id);
+    else unsent.add(id);
+    onChange();
+  }
+
   async function publish(id: string): Promise<void> {
     const record = current(id);
     if (!record) return void queue.delete(id);
     inFlight.add(id);
-    await channel.publish(toWire(record)).finally(() => inFlight.delete(id));
+    try {
+      await channel.publish({ ...toWire(record), ageMs: ageOf(id) });
+    } catch (error) {
+      if (queue.has(id)) setSent(id, false);
+      throw error;
+    } finally {
+      inFlight.delete(id);
+    }
     if (isStopped) return;
     if (current(id)?.revision === record.revision) queue.delete(id);
     else retrier.run();
     attempt(() => records.markSent([{ record }]));
-    if (neverSent.delete(id)) onSent();
+    setSent(id, true);
   }
 
   function nextInTurn(refused: Set<string>): string | undefined {
@@ -102,30 +126,30 @@ export function createPublisher(
     }
   }
 
-  if (backlog.length > 0) retrier.run();
-
   return {
     backlog,
     find: (id) => current(id)?.data,
-    isSent: (id) => !neverSent.has(id),
+    isSent: (id) => !unsent.has(id),
 
-    put(id, data, isMinor) {
+    put(id, version) {
       const held = current(id);
-      if (!held) neverSent.add(id);
+      // Another phone may have closed it (B6).
+      const endedAt = version.endedAt ?? held?.data.endedAt;
+      const data = alarmSchema.parse({ ...version, endedAt });
+      if (!held) unsent.add(id);
       if (unsaved.has(id) || !attempt(() => records.put('alarm', id, data))) {
-        const updatedAt = timeAfter(held?.updatedAt, clock.wallMs());
+        const updatedAt = timeAfter(held?.updatedAt, dateMs(clock));
         const revision = (held?.revision ?? 0) + 1;
-        const version = { type: 'alarm' as const, id, updatedAt, deleted: false, revision, data };
-        unsaved.set(id, [...(unsaved.get(id) ?? []), version]);
+        const record = { type: 'alarm' as const, id, updatedAt, deleted: false, revision, data };
+        unsaved.set(id, [...(unsaved.get(id) ?? []), record]);
       }
-      if (isMinor && !neverSent.has(id) && !unsaved.has(id)) return;
       queue.set(id, turnOf(data));
       changed.add(id);
     },
 
     markSynced(id) {
       if (!unsaved.has(id) && records.find('alarm', id)?.synced) queue.delete(id);
-      if (neverSent.delete(id)) onSent();
+      setSent(id, true);
     },
 
     flush() {

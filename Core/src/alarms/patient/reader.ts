@@ -1,11 +1,11 @@
 import type { PumpState } from '../../insulin/pump';
-import { isLocal, isNoInsulin, sideOf, type AlertGroup } from '../rules';
+import { isLocal, isNoInsulin, sideOf, type TrackedAlarm } from '../rules';
 import type { SharingState } from '../sharing';
 import type { Alert, StopUseNotice } from '../types';
 
 /** How far an alert has travelled. "Reached" and "seen" rest on the server's word alone (A11). */
 export function relayOf(
-  { alarm, seenBy }: AlertGroup,
+  { alarm }: TrackedAlarm,
   isSent: boolean,
   { shares }: SharingState,
 ): Alert['relay'] {
@@ -14,9 +14,12 @@ export function relayOf(
       const share = shares.find((candidate) => candidate.caregiverId === id);
       return share?.caregiverName ?? share?.inviteEmail ?? 'A caregiver';
     });
-  // An earlier "seen" in the run stays in view, unless the newest alarm is stuck on this phone.
-  if (seenBy.length > 0 && isSent) return { stage: 'seen', names: names(seenBy) };
-  if (alarm.receivedBy?.length) return { stage: 'reached', names: names(alarm.receivedBy) };
+  const { seenBy, receivedBy = [], endedAt } = alarm;
+  // While it lasts, what a caregiver had of it says nothing about a version stuck on this phone.
+  if (isSent || endedAt) {
+    if (seenBy.length > 0) return { stage: 'seen', names: names(seenBy) };
+    if (receivedBy.length > 0) return { stage: 'reached', names: names(receivedBy) };
+  }
   if (isLocal(alarm.code) || !shares.some(({ state }) => state === 'active')) return undefined;
   return { stage: isSent ? 'sent' : 'waiting', names: [] };
 }

@@ -1,84 +1,127 @@
-import { toIso, type Alarm } from '../../model';
+import { isNoInsulin, isNotHeard, soundRuleOf } from './sounds';
+import type { AlarmState, Step, TrackedAlarm } from './state';
+import { FURTHER_FALL_MGDL, sideOf, WARNING_OF } from './thresholds';
 import {
   amend,
   dangerOf,
   drop,
-  episodeOf,
-  holds,
   isLocal,
   isOpen,
   isOwnRecord,
+  momentOf,
+  openAlarms,
+  sinceMs,
+  timeOf,
   update,
-} from './groups';
-import { soundRuleOf } from './sounds';
-import type { AlarmState, AlertGroup, Quiet, Step } from './state';
-import { WARNING_OF } from './thresholds';
+  updateFollowed,
+  warningOver,
+} from './tracked';
 
-export function quietKeyOf(alarm: Alarm): string {
-  return `${dangerOf(alarm)}:${episodeOf(alarm)}`;
+/** An alarm from a client that names no episode is one of its own. */
+export const episodeOf = ({ alarm }: Pick<TrackedAlarm, 'alarm'>): string =>
+  alarm.episodeId ?? alarm.id;
+
+export function injectionsEndMs(state: AlarmState, patientId: string): number {
+  const told = openAlarms(state, patientId).filter(({ alarm }) => alarm.injectionsEndAt);
+  const newest = told.sort((a, b) => a.raisedMs - b.raisedMs).at(-1);
+  return newest ? momentOf(newest, newest.alarm.injectionsEndAt) : -Infinity;
 }
 
-/** It may be over. One is kept for as long as its alert is open. */
-export function quietOf({ quiet }: AlarmState, { alarm }: AlertGroup): Quiet | undefined {
-  const key = quietKeyOf(alarm);
-  return quiet.find((one) => one.key === key);
-}
-
-export function startQuiet(
-  step: Step,
-  { alarm, valueMgdl, injectionsEndMs = -Infinity }: AlertGroup,
-  start: Pick<Quiet, 'fromMs' | 'answered' | 'fromMgdl'>,
-): void {
-  const { quietMs } = soundRuleOf(alarm);
-  if (quietMs === undefined) return;
-  const key = quietKeyOf(alarm);
-  const untilMs = Math.max(start.fromMs + quietMs, injectionsEndMs);
-  const others = step.state.quiet.filter((one) => one.key !== key);
-  step.state.quiet = [...others, { key, untilMs, fromMgdl: valueMgdl, ...start }];
-}
-
-export function markAnswered(step: Step, group: AlertGroup): void {
-  update(step, group, { status: 'answered', answeredCount: group.alarmIds.length });
+export function quietEndMs(state: AlarmState, { alarm, answeredMs, quiet }: TrackedAlarm): number {
+  if (!quiet || answeredMs === undefined) return -Infinity;
+  const endMs = answeredMs + (soundRuleOf(alarm).quietMs ?? Infinity);
+  return isNoInsulin(alarm.code) ? Math.max(endMs, injectionsEndMs(state, alarm.userId)) : endMs;
 }
 
 /** Writes the patient's acknowledgement, or sends the caregiver's "seen". */
-function tell(step: Step, group: AlertGroup): void {
-  const { alarm, alarmIds, answeredCount } = group;
-  const now = toIso(step.wallMs);
+function markAnswered(
+  step: Step,
+  tracked: TrackedAlarm,
+  { answeredMs = step.nowMs, quiet }: Partial<TrackedAlarm>,
+): void {
+  const { alarm } = tracked;
+  const silenced = { status: 'answered', calledMs: undefined, soundedMs: undefined } as const;
+  update(step, tracked, { ...silenced, answeredMs, quiet });
   if (isOwnRecord(step, alarm)) {
-    // An answer to a call-back covers no new alarm, and is written on the newest.
-    const ids = [...new Set([...alarmIds.slice(answeredCount), alarm.id])];
+    const acknowledgedAt = timeOf(tracked, answeredMs);
     // A correction is news, so it is over once the patient knows.
-    const ending = alarm.code === 'bolus_corrected' ? { endedAt: now } : {};
-    amend(step, group, { acknowledgedAt: now, ...ending }, ids);
-  } else if (!isLocal(alarm.code) && answeredCount < alarmIds.length) {
-    const unseen = alarmIds.slice(answeredCount);
-    step.effects.push({ kind: 'markSeen', patientId: alarm.userId, alarmIds: unseen });
+    const ending = alarm.code === 'bolus_corrected' && { endedAt: acknowledgedAt };
+    amend(step, tracked, { acknowledgedAt, ...ending });
+  } else if (!isLocal(alarm.code)) {
+    const agoMs = step.nowMs - answeredMs;
+    step.effects.push({ kind: 'seen', patientId: alarm.userId, alarmId: alarm.id, agoMs });
   }
 }
 
-/** Silences this phone alone, for this alert and for what came before it of the same danger (A9). */
-export function answer(step: Step, group: AlertGroup): void {
-  const { groups } = step.state;
-  const { userId, code } = group.alarm;
-  if (code === 'test') return drop(step, ({ alarm }) => alarm.code === 'test');
-  const isLasting = soundRuleOf(group.alarm).quietMs !== undefined;
-  const kin = groups.filter((one) => isLasting && dangerOf(one.alarm) === dangerOf(group.alarm));
-  // The caution that a warning stands in place of starts quiet on the way back (A4).
-  const replaced = groups.filter(
-    (one) =>
-      isOpen(one) &&
-      !holds(one, groups) &&
-      one.alarm.userId === userId &&
-      WARNING_OF.get(one.alarm.code) === code,
-  );
-  const covered = isOpen(group) ? [...kin, ...replaced] : kin.filter((one) => !isOpen(one));
-  for (const one of new Set([group, ...covered])) {
-    if (one.status !== 'answered') tell(step, one);
-    markAnswered(step, one);
+/**
+ * Silences this phone alone (A9). An answer to an open alarm covers its whole danger, and the
+ * caution that it stands in place of. One to an alarm that is over starts no quiet.
+ */
+export function answer(step: Step, tracked: TrackedAlarm): void {
+  const { state } = step;
+  const { alarm } = tracked;
+  if (alarm.code === 'test') return drop(step, (one) => one.alarm.code === 'test');
+  if (!isOpen(tracked)) return markAnswered(step, tracked, {});
+  const isLasting = soundRuleOf(alarm).quietMs !== undefined;
+  for (const one of state.alarms) {
+    const isSame = one.id === tracked.id || (isLasting && dangerOf(one) === dangerOf(tracked));
+    if (isOpen(one) && (isSame || warningOver(state, one)?.id === tracked.id)) {
+      markAnswered(step, one, { quiet: { fromMgdl: alarm.valueMgdl } });
+    } else if (isSame && one.status === 'unanswered' && episodeOf(one) === episodeOf(tracked)) {
+      markAnswered(step, one, {});
+    }
   }
-  // An answer to an old run does not quieten the one that followed it.
-  if (!isOpen(group) && kin.some(isOpen)) return;
-  const start = { fromMs: step.nowMs, fromMgdl: group.valueMgdl, answered: true };
-  for (const one of [group, ...covered.filter(isOpen)]) startQuiet(step, one, start);
+}
+
+/** Whether the server's word of a silent phone has already told of this gap (A8). */
+function isWithinSilence(tracked: TrackedAlarm, silence: TrackedAlarm): boolean {
+  const { code, endedAt } = silence.alarm;
+  if (code !== 'phone_silent' || tracked.alarm.code === code) return false;
+  const endMs = endedAt ? momentOf(silence, endedAt) : Infinity;
+  const { alarm, raisedMs } = tracked;
+  return isNotHeard(alarm.code) && raisedMs >= sinceMs(silence) && raisedMs <= endMs;
+}
+
+/** The latest alarm that a new one goes on from: of its danger and episode, or its warning. */
+export function predecessorOf(state: AlarmState, tracked: TrackedAlarm): TrackedAlarm | undefined {
+  const { userId, code, onWayBack } = tracked.alarm;
+  const earlier = state.alarms.filter((one) => {
+    if (one.status === 'new' || one.status === 'late' || one.alarm.userId !== userId) return false;
+    if (episodeOf(one) !== episodeOf(tracked)) return isWithinSilence(tracked, one);
+    if (dangerOf(one) === dangerOf(tracked)) return one.status !== 'continued';
+    return onWayBack && one.status === 'answered' && one.alarm.code === WARNING_OF.get(code);
+  });
+  return earlier.sort((a, b) => a.raisedMs - b.raisedMs).at(-1);
+}
+
+/** A new record is not a new danger: it keeps the answer, or else the rhythm, that came before (A4). */
+export function carryOn(step: Step, tracked: TrackedAlarm, before: TrackedAlarm): void {
+  const { status, answeredMs, quiet, calledMs, soundedMs } = before;
+  if (status === 'answered') {
+    const isQuiet = step.nowMs < quietEndMs(step.state, { ...tracked, answeredMs, quiet });
+    if (isQuiet && !hasFallen({ ...tracked, quiet })) markAnswered(step, tracked, before);
+    return;
+  }
+  const isUnbroken = before.alarm.endMgdl === undefined;
+  if (isUnbroken && !isOpen(before)) update(step, before, { status: 'continued' });
+  if (isUnbroken || tracked.alarm.code === 'glucose_high') {
+    update(step, tracked, { calledMs, soundedMs });
+  }
+}
+
+/** A low that has fallen further since its answer is no longer quiet (A4). */
+export function hasFallen({ alarm, quiet }: TrackedAlarm): boolean {
+  const fallMgdl = (quiet?.fromMgdl ?? -Infinity) - (alarm.valueMgdl ?? Infinity);
+  return sideOf(alarm.code) === 'low' && fallMgdl >= FURTHER_FALL_MGDL;
+}
+
+export const canBePaused = ({ alarm }: TrackedAlarm): boolean => alarm.code !== 'glucose_very_low';
+
+/** What was calling stops, and so is due again when the pause ends (A14). */
+export function pause(step: Step, patientId: string, forMs: number): void {
+  updateFollowed(step, { id: patientId, pauseEndMs: step.nowMs + forMs });
+  step.effects.push({ kind: 'paused', patientId, forMs });
+  step.state.alarms = step.state.alarms.map((one) =>
+    one.alarm.userId === patientId && canBePaused(one) ? { ...one, soundedMs: undefined } : one,
+  );
 }

@@ -1,11 +1,11 @@
-import { alarmId, alarmIdOfTurn, HOUR_MS, MINUTE_MS, SECOND_MS, toIso } from '../../model';
-import { answer } from './answers';
-import { amend, end, episodeOf, openGroups, raise, update } from './groups';
+import { alarmId, alarmIdOfTurn, MINUTE_MS, SECOND_MS } from '../../model';
+import { answer, episodeOf } from './answers';
 import { isNoInsulin } from './sounds';
-import type { AlarmState, AlertGroup, Condition, Step } from './state';
+import type { AlarmEvent, AlarmState, Condition, Copy, Step, TrackedAlarm } from './state';
 import { isGlucoseCode } from './thresholds';
+import { amend, end, momentOf, openAlarms, raise, sinceMs, timeOf, update } from './tracked';
 
-/** How long the patch or the server gets to answer, before the clock is believed (A6). */
+/** How long a device or the server gets to answer, before a deadline is believed. */
 export const ASK_MS = 30 * SECOND_MS;
 /** Deadlines are worked out afresh at each report, and a wobble in one must not end its alarm. */
 const WOBBLE_MS = SECOND_MS;
@@ -13,68 +13,80 @@ const EXPIRY_WOBBLE_MS = 5 * MINUTE_MS;
 
 function isAlarmOf(
   condition: Condition,
-  { alarm, subject = condition.subject }: AlertGroup,
+  { alarm, subject = condition.subject }: TrackedAlarm,
 ): boolean {
   return alarm.code === condition.code && subject === condition.subject;
 }
 
 /** A silence ends with news, and never because its start is reckoned anew. */
-function sustains(condition: Condition, group: AlertGroup, nowMs: number): boolean {
+function sustains(condition: Condition, tracked: TrackedAlarm, nowMs: number): boolean {
   const { code, cause, dueMs } = condition;
   const wobbleMs = code.startsWith('patch_expir') ? EXPIRY_WOBBLE_MS : WOBBLE_MS;
-  const isSameCause = cause !== undefined && cause === group.cause;
-  return isAlarmOf(condition, group) && (isSameCause || dueMs <= nowMs + wobbleMs);
+  const isSameCause = cause !== undefined && cause === tracked.cause;
+  return isAlarmOf(condition, tracked) && (isSameCause || dueMs <= nowMs + wobbleMs);
 }
 
-function ownGroups({ state, userId }: Step): AlertGroup[] {
-  return openGroups(state.groups, userId).filter(
+function ownAlarms({ state, userId }: Step): TrackedAlarm[] {
+  return openAlarms(state, userId).filter(
     ({ alarm: { code } }) => !isGlucoseCode(code) && code !== 'test',
   );
 }
 
+const ownNoInsulin = (step: Step): TrackedAlarm[] =>
+  ownAlarms(step).filter(({ alarm }) => isNoInsulin(alarm.code));
+
 /** The conditions that have no alarm yet. */
 export function unraised(step: Step): Condition[] {
-  const open = ownGroups(step);
-  return step.state.conditions.filter((one) => !open.some((group) => isAlarmOf(one, group)));
+  const open = ownAlarms(step);
+  return step.state.conditions.filter((one) => !open.some((tracked) => isAlarmOf(one, tracked)));
 }
 
 export function raiseTimeMs({ askedMs }: AlarmState, { dueMs, askFirst }: Condition): number {
   return askFirst && askedMs !== undefined ? Math.max(dueMs, askedMs + ASK_MS) : dueMs;
 }
 
-/** An alarm that ended too early, through a wrong clock, must not silence the true one. */
+/** An alarm that ended too early must not silence the true one. */
 function unusedId(step: Step, { code, subject, cause = subject }: Condition): string | undefined {
-  if (code === 'server_silent') return `${code}:${step.nowMs}`;
+  if (code === 'server_silent') return `${code}:${step.dateOf(step.nowMs)}`;
   const firstId = alarmId(step.userId, code, cause);
   for (let turn = 1; ; turn += 1) {
     const id = alarmIdOfTurn(firstId, turn);
-    const isEnded = step.state.groups.some(({ alarm }) => alarm.id === id && alarm.endedAt);
-    if (!isEnded && !step.wasEnded(id)) return id;
+    const isUsed = step.state.alarms.some(({ alarm }) => alarm.id === id);
+    if (!isUsed && !step.wasEnded(id)) return id;
     // A correction is news, and is told once.
     if (code === 'bolus_corrected') return undefined;
   }
 }
 
-function raiseCondition(step: Step, condition: Condition): AlertGroup | undefined {
-  const { code, subject, cause, dueMs, details } = condition;
+/** No insulin is one episode across every cause, patch and phone, and so is "using injections" (A12). */
+function joinEpisode(step: Step, tracked: TrackedAlarm, earlier: Copy): TrackedAlarm {
+  const { injectionsEndAt } = earlier.alarm;
+  const endMs = injectionsEndAt ? momentOf(earlier, injectionsEndAt) : -Infinity;
+  return amend(step, tracked, {
+    episodeId: episodeOf(earlier),
+    sinceAt: timeOf(tracked, sinceMs(earlier)),
+    injectionsEndAt: endMs > step.nowMs ? timeOf(tracked, endMs) : undefined,
+  });
+}
+
+function raiseCondition(step: Step, condition: Condition, elsewhere?: Copy): void {
+  const { code, subject, cause, dueMs, sinceMs: fromMs, details } = condition;
   const id = unusedId(step, condition);
-  if (id === undefined) return undefined;
-  const atMs = Number.isFinite(dueMs) ? Math.min(dueMs, step.nowMs) : step.nowMs;
-  const alarm = { ...details, id, code, raisedAt: toIso(step.wallMs + atMs - step.nowMs) };
-  if (!isNoInsulin(code)) return raise(step, alarm, { subject, cause, atMs });
-  // One episode lasts across every cause, and across removing the patch (A12).
-  const earlier = ownGroups(step).find((group) => isNoInsulin(group.alarm.code));
-  const { sinceAt, injectionsEndAt } = earlier?.alarm ?? {};
-  const episodeId = earlier ? episodeOf(earlier.alarm) : id;
-  const episode = { episodeId, sinceAt: sinceAt ?? details.sinceAt ?? alarm.raisedAt };
-  return raise(step, { ...alarm, ...episode, injectionsEndAt }, { subject, cause, atMs });
+  if (id === undefined) return;
+  const [own] = ownNoInsulin(step);
+  const raisedMs = Number.isFinite(dueMs) ? Math.min(dueMs, step.nowMs) : step.nowMs;
+  let tracked = raise(step, { ...details, id, code }, { subject, cause, raisedMs });
+  if (fromMs !== undefined) tracked = amend(step, tracked, { sinceAt: timeOf(tracked, fromMs) });
+  if (!isNoInsulin(code)) return;
+  tracked = joinEpisode(step, tracked, own ?? elsewhere ?? tracked);
+  if (!own && tracked.alarm.injectionsEndAt) answer(step, tracked);
 }
 
 function askIfDue(step: Step, conditions: Condition[]): void {
   const { state, nowMs } = step;
   const near = conditions.filter(({ askFirst, dueMs }) => askFirst && dueMs <= nowMs + ASK_MS);
-  // A jump of the clock can end the wait, and pass a deadline that nobody was asked about.
-  const coveredMs = (state.askedMs ?? Infinity) + ASK_MS;
+  // A sleep can outlast the wait, and pass a deadline that nobody was asked about.
+  const coveredMs = (state.askedMs ?? Infinity) + ASK_MS + WOBBLE_MS;
   const isUnasked = near.some(({ dueMs }) => dueMs > coveredMs && dueMs <= nowMs);
   if (near.length === 0) {
     state.askedMs = undefined;
@@ -87,8 +99,7 @@ function askIfDue(step: Step, conditions: Condition[]): void {
 /** Keeps one open alarm for each condition that holds. */
 export function followConditions(
   step: Step,
-  conditions: Condition[],
-  endings: Record<string, string> = {},
+  { conditions, endings = {}, elsewhere }: Extract<AlarmEvent, { kind: 'conditions' }>,
 ): void {
   const { state, nowMs } = step;
   // A suspended app's timers stood still, so the gap that this news ends may be unrecorded (A3).
@@ -97,44 +108,34 @@ export function followConditions(
   );
   if (gap) raiseCondition(step, gap);
 
-  const hasNoInsulin = ownGroups(step).some(({ alarm }) => isNoInsulin(alarm.code));
+  const hasNoInsulin = ownNoInsulin(step).length > 0 || elsewhere !== undefined;
   state.conditions = conditions.map((condition) =>
     condition.code === 'no_basal' && hasNoInsulin ? { ...condition, dueMs: -Infinity } : condition,
   );
   const pending = unraised(step);
   askIfDue(step, pending);
   const due = pending.filter((condition) => raiseTimeMs(state, condition) <= nowMs);
-  for (const condition of due) raiseCondition(step, condition);
+  for (const condition of due) raiseCondition(step, condition, elsewhere);
   if (due.some(({ askFirst }) => askFirst)) state.askedMs = undefined;
 
-  for (const group of ownGroups(step)) {
-    const { message, bolusCutShort } = group.alarm;
-    const details = state.conditions.find((one) => sustains(one, group, nowMs))?.details;
+  for (const tracked of ownAlarms(step)) {
+    const { message, bolusCutShort } = tracked.alarm;
+    const details = state.conditions.find((one) => sustains(one, tracked, nowMs))?.details;
     if (!details) {
-      end(step, group, { endMessage: endings[group.subject ?? ''] });
-      // The system sounded it from its booking, and it is over.
-      if (group.status === 'new') update(step, group, { status: 'waiting' });
+      end(step, tracked, nowMs, { endMessage: endings[tracked.subject ?? ''] });
+      // The system sounded it from its booking, so it needs no summary.
+      if (tracked.status === 'new') update(step, tracked, { status: 'unanswered' });
     } else if (details.message !== message || (details.bolusCutShort && !bolusCutShort)) {
-      amend(step, group, { message: details.message, bolusCutShort: details.bolusCutShort });
+      amend(step, tracked, details);
     }
   }
 }
 
 /** "I'm using injections" answers no insulin for that long, also before its warning is due (A12). */
-export function startInjections(step: Step, hours: number): void {
+export function startInjections(step: Step, forMs: number): void {
   const early = unraised(step).find(({ code }) => code === 'no_basal');
   if (early) raiseCondition(step, early);
-  const injectionsEndAt = toIso(step.wallMs + hours * HOUR_MS);
-  const groups = ownGroups(step).filter(({ alarm }) => isNoInsulin(alarm.code));
-  const [first] = groups.map((group) => amend(step, group, { injectionsEndAt }));
-  if (first) answer(step, first);
-}
-
-/** Raises or ends an alarm for this phone's reader alone. */
-export function setLocal(step: Step, patientId: string, code: string, message?: string): void {
-  for (const group of openGroups(step.state.groups, patientId)) {
-    if (group.alarm.code === code) end(step, group);
+  for (const one of ownNoInsulin(step)) {
+    answer(step, amend(step, one, { injectionsEndAt: timeOf(one, step.nowMs + forMs) }));
   }
-  const id = `${code}:${step.nowMs}:${step.state.groups.length}`;
-  if (message !== undefined) raise(step, { id, userId: patientId, code, message });
 }

@@ -1,135 +1,173 @@
 import { READING_GAP_MS } from '../../devices/glucose';
-import { alarmId, toIso } from '../../model';
-import type { ExtremeSide } from '../types';
+import { alarmId } from '../../model';
 import { glucoseMessage } from '../wording';
-import { amend, end, episodeOf, isBefore, openGroups, raise, update } from './groups';
-import type { AlertGroup, Observation, Reading, Step } from './state';
+import { answer } from './answers';
+import type { Reading, Sample, Step, TrackedAlarm } from './state';
 import {
   GLUCOSE_ALARMS,
+  GLUCOSE_CODES,
   glucoseAlarmCode,
   isGlucoseCode,
   isPast,
-  isWarningValue,
   RECOVERED_MGDL,
+  sideOf,
   STOP_USE,
   WARNING_OF,
   type GlucoseCode,
 } from './thresholds';
+import { amend, end, isOpen, latestMs, raise, timeOf, update } from './tracked';
 
-/** The one rule by which glucose ends an alert, on either phone (A6). */
-export function endsAlert(
-  { valueMgdl, ageUnsure }: Pick<Reading, 'valueMgdl' | 'ageUnsure'>,
-  { alarm }: AlertGroup,
+/** The one rule by which a newer reading ends an alarm, on either phone. */
+export function endsAlarm(
+  { valueMgdl, trust }: Pick<Reading, 'valueMgdl' | 'trust'>,
+  { alarm: { code, flagged } }: TrackedAlarm,
 ): boolean {
-  return !ageUnsure && isGlucoseCode(alarm.code) && !isPast(alarm.code, valueMgdl);
+  if (!isGlucoseCode(code) || isPast(code, valueMgdl)) return false;
+  return trust.endsAlarm({ side: GLUCOSE_ALARMS[code].side, flagged });
 }
 
-/** A reading ends each of the patient's alerts that it contradicts, and keeps the others current. */
-export function observe(step: Step, patientId: string, reading: Observation): void {
-  const { atMs, valueMgdl, trend, takenAt } = reading;
-  for (const group of openGroups(step.state.groups, patientId)) {
-    const { code } = group.alarm;
-    if (endsAlert(reading, group)) {
-      if (atMs >= group.endsFromMs) end(step, group, { endedAt: takenAt, endMgdl: valueMgdl });
-    } else if (isGlucoseCode(code) && !reading.ageUnsure && atMs >= group.atMs) {
-      const isItsValue = glucoseAlarmCode(valueMgdl) === code;
-      update(step, group, isItsValue ? { atMs, valueMgdl, trend } : { atMs });
-    }
+function alarmsOf({ state }: Step, code: string | undefined): TrackedAlarm[] {
+  return state.alarms.filter(({ alarm }) => alarm.code === code);
+}
+
+/** Counts a reading into the record of its stretch (A2). */
+function extend(
+  step: Step,
+  code: GlucoseCode,
+  tracked: TrackedAlarm,
+  reading: Sample & Partial<Reading>,
+): TrackedAlarm {
+  const { atMs, valueMgdl, trend, ageUnsure } = reading;
+  const { count = 1, valueMgdl: lastMgdl = valueMgdl, worstMgdl = lastMgdl } = tracked.alarm;
+  const worse = GLUCOSE_ALARMS[code].side === 'low' ? Math.min : Math.max;
+  const counted = amend(step, tracked, {
+    count: count + 1,
+    worstMgdl: worse(worstMgdl, valueMgdl),
+    flagged: (tracked.alarm.flagged && reading.trust?.isFlagged) || undefined,
+  });
+  // A result of unsure age may be the older one, so it never makes things look better.
+  if (atMs < latestMs(tracked) || (ageUnsure && worse(lastMgdl, valueMgdl) !== valueMgdl)) {
+    return counted;
   }
-}
-
-function observeOwn(step: Step, reading: Observation): void {
-  observe(step, step.userId, reading);
-  if (reading.ageUnsure) return;
-  const { readings } = step.state;
-  const episodes = {
-    low: reading.valueMgdl < RECOVERED_MGDL.low ? readings.episodes.low : undefined,
-    high: reading.valueMgdl > RECOVERED_MGDL.high ? readings.episodes.high : undefined,
-  };
-  step.state.readings = { ...readings, episodes };
-}
-
-/** Counts a warning towards its side's stop-use notice, and gives the time of one that stands (A5). */
-function stopUseAfter(step: Step, side: ExtremeSide, reading: Reading): string | undefined {
-  const { readings } = step.state;
-  const isNear = (atMs: number): boolean => reading.atMs - atMs <= STOP_USE.withinMs;
-  const standing = readings.stops.find((stop) => stop.side === side && isNear(stop.lastWarningMs));
-  const warnings = readings.recent.filter(
-    (one) => isWarningValue(one.valueMgdl) && isNear(one.atMs),
-  );
-  if (!standing && warnings.length < STOP_USE.warnings) return undefined;
-  const raisedAt = standing?.raisedAt ?? reading.takenAt;
-  const lastWarningMs = Math.max(reading.atMs, standing?.lastWarningMs ?? -Infinity);
-  const others = readings.stops.filter((stop) => stop.side !== side);
-  step.state.readings = { ...readings, stops: [...others, { side, raisedAt, lastWarningMs }] };
-  return raisedAt;
-}
-
-/** Every warning is a record, and a caution is one for each unbroken stretch (A2). */
-function record(step: Step, code: GlucoseCode, reading: Reading, isBackfill: boolean): void {
-  const { atMs, valueMgdl, trend, takenAt, simulated, ageUnsure } = reading;
-  const { side } = GLUCOSE_ALARMS[code];
-  const isWarning = isWarningValue(valueMgdl);
-  let open = openGroups(step.state.groups, step.userId).find(({ alarm }) => alarm.code === code);
-  const id = alarmId(step.userId, code, reading.id);
-  if (step.wasEnded(id)) return;
-  // A crash can lose the episode and keep its alarm.
-  const { readings } = step.state;
-  const episodeId = readings.episodes[side] ?? (open ? episodeOf(open.alarm) : id);
-  step.state.readings = { ...readings, episodes: { ...readings.episodes, [side]: episodeId } };
-  if (open && !isWarning) return;
-  // Readers order a run by its times, so a clock that was set back starts a new one.
-  if (open && !isBackfill && isBefore(takenAt, open.alarm.raisedAt)) {
-    end(step, open);
-    open = undefined;
-  }
-  const stopUseAt = isWarning ? stopUseAfter(step, side, reading) : undefined;
-  const runId = isWarning ? (open?.alarm.runId ?? id) : undefined;
+  update(step, tracked, { unsureMs: undefined });
   const message = glucoseMessage(code, reading, 'mg/dL');
-  const value = { valueMgdl, trend, simulated, ageUnsure, raisedAt: takenAt };
-  const endedWarning = ({ alarm }: AlertGroup): boolean =>
-    alarm.code === WARNING_OF.get(code) && alarm.endedAt === takenAt;
-  const onWayBack = step.state.groups.some(endedWarning) || undefined;
-  const alarm = { ...value, id, code, message, runId, episodeId, stopUseAt, onWayBack };
-  const group = raise(step, alarm, { atMs, endsFromMs: atMs });
-  // The notice is read from the newest alarm of the run, which backfill is not.
-  if (stopUseAt && !group.alarm.stopUseAt) amend(step, group, { stopUseAt }, [group.alarm.id]);
+  const latestAt = timeOf(tracked, atMs);
+  return amend(step, tracked, { valueMgdl, trend, ageUnsure, message, latestAt });
+}
+
+/** Starts a record, which has yet to count its first reading. */
+function begin(step: Step, code: GlucoseCode, reading: Reading): TrackedAlarm | undefined {
+  const { atMs, takenAt: raisedAt, simulated, trust } = reading;
+  const id = alarmId(step.userId, code, reading.id);
+  if (step.wasEnded(id) || alarmsOf(step, code).some(({ alarm }) => alarm.id === id)) {
+    return undefined;
+  }
+  const episodeId = step.state.episodes[GLUCOSE_ALARMS[code].side] ?? id;
+  const details = { id, code, message: '', raisedAt, count: 0, episodeId, simulated };
+  return raise(step, { ...details, flagged: trust.isFlagged }, { raisedMs: atMs });
+}
+
+/** Gives a warning the stop-use notice that stands for its side, or that this reading brings (A5). */
+function noteStopUse(step: Step, code: GlucoseCode, tracked: TrackedAlarm, atMs: number): void {
+  if (WARNING_OF.has(code) || tracked.alarm.stopUseAt) return;
+  const standing = alarmsOf(step, code).find(
+    (one) => one.alarm.stopUseAt && atMs - latestMs(one) <= STOP_USE.withinMs,
+  );
+  const extremes = step.state.judged.filter(({ valueMgdl }) => isPast(code, valueMgdl));
+  const isDue = extremes.some((first, index) => {
+    const last = extremes[index + STOP_USE.readings - 1];
+    return last && last.atMs - first.atMs <= STOP_USE.withinMs;
+  });
+  if (!standing && !isDue) return;
+  amend(step, tracked, { stopUseAt: standing?.alarm.stopUseAt ?? timeOf(tracked, atMs) });
+}
+
+/** A recovery ends its side's episode, and with it any quiet (A4). */
+function endEpisodes({ state }: Step, { valueMgdl, trust }: Reading): void {
+  for (const side of ['low', 'high'] as const) {
+    const isBack =
+      side === 'low' ? valueMgdl >= RECOVERED_MGDL.low : valueMgdl <= RECOVERED_MGDL.high;
+    if (!isBack || !state.episodes[side] || !trust.endsAlarm({ side, flagged: true })) continue;
+    const stands = state.alarms.some((one) => isOpen(one) && sideOf(one.alarm.code) === side);
+    if (!stands) state.episodes = { ...state.episodes, [side]: undefined };
+  }
+}
+
+/** The newest reading ends each alarm that it contradicts, and extends or starts the others. */
+function judgeNewest(step: Step, reading: Reading): void {
+  const { atMs, valueMgdl } = reading;
+  const { state } = step;
+  const wasOpen = state.alarms.filter(isOpen);
+  const ended = wasOpen.filter((one) => atMs >= latestMs(one) && endsAlarm(reading, one));
+  for (const one of ended) end(step, one, atMs, { endMgdl: valueMgdl });
+  endEpisodes(step, reading);
+
+  for (const code of GLUCOSE_CODES.filter((one) => isPast(one, valueMgdl))) {
+    const open = wasOpen.find(({ alarm }) => alarm.code === code);
+    const isBroken = open && atMs - latestMs(open) > READING_GAP_MS;
+    if (isBroken) end(step, open, atMs);
+    const isItsCode = code === glucoseAlarmCode(valueMgdl);
+    const stretch = open && !isBroken ? open : isItsCode && begin(step, code, reading);
+    if (!stretch) continue;
+    const tracked = extend(step, code, stretch, reading);
+    state.episodes = { ...state.episodes, [GLUCOSE_ALARMS[code].side]: tracked.alarm.episodeId };
+    // A gap must not hand a finger test's alarm to the flagged readings that could not end it.
+    if (isBroken && !open.alarm.flagged) amend(step, tracked, { flagged: undefined });
+    const warning = ended.find(({ alarm }) => alarm.code === WARNING_OF.get(code));
+    if (warning) {
+      const stopUseAt = warning.alarm.stopUseAt ?? tracked.alarm.stopUseAt;
+      amend(step, tracked, { onWayBack: true, stopUseAt });
+    }
+    noteStopUse(step, code, tracked, atMs);
+    if (isItsCode && reading.answered) answer(step, tracked);
+  }
+}
+
+/** The samples that go on from a reading, in one direction, with no gap and no recovery. */
+function unbroken(code: GlucoseCode, from: Sample, samples: Sample[]): Sample[] {
+  const length = samples.findIndex(
+    (one, index) =>
+      !isPast(code, one.valueMgdl) ||
+      Math.abs(one.atMs - (samples[index - 1] ?? from).atMs) > READING_GAP_MS,
+  );
+  return length < 0 ? samples : samples.slice(0, length);
+}
+
+/** A reading from before the newest ends nothing. It joins its stretch, or makes one that is over. */
+function judgeEarlier(step: Step, reading: Reading, before: Sample[], after: Sample[]): void {
+  const { atMs, valueMgdl } = reading;
+  for (const code of GLUCOSE_CODES.filter((one) => isPast(one, valueMgdl))) {
+    const later = unbroken(code, reading, after);
+    const fromMs = unbroken(code, reading, [...before].reverse()).at(-1)?.atMs ?? atMs;
+    const toMs = later.at(-1)?.atMs ?? atMs;
+    const joined = alarmsOf(step, code).find(
+      (one) => one.raisedMs <= toMs && latestMs(one) >= fromMs,
+    );
+    const stretch = joined ?? (code === glucoseAlarmCode(valueMgdl) && begin(step, code, reading));
+    if (!stretch) continue;
+    let tracked = extend(step, code, stretch, reading);
+    noteStopUse(step, code, tracked, atMs);
+    if (joined) continue;
+    for (const sample of later) tracked = extend(step, code, tracked, sample);
+    if (reading.answered) answer(step, tracked);
+    const next = after[later.length];
+    if (next) end(step, tracked, next.atMs, { endMgdl: next.valueMgdl });
+  }
 }
 
 function judge(step: Step, reading: Reading): void {
-  const { id, atMs, valueMgdl, ageUnsure } = reading;
-  const { recent } = step.state.readings;
-  if (recent.some((sample) => sample.id === id)) return;
-  const before = recent.filter((one) => one.atMs <= atMs && atMs - one.atMs <= STOP_USE.withinMs);
-  const after = recent.filter((one) => one.atMs > atMs);
-  const sample = { id, atMs, valueMgdl, ageUnsure };
-  step.state.readings = { ...step.state.readings, recent: [...before, sample, ...after] };
-  const code = glucoseAlarmCode(valueMgdl);
-  const newer = after.filter((one) => !one.ageUnsure).at(-1);
-
-  if (!newer) {
-    // A gap breaks a stretch that this reading would otherwise continue.
-    for (const group of openGroups(step.state.groups, step.userId)) {
-      const continues = isGlucoseCode(group.alarm.code) && isPast(group.alarm.code, valueMgdl);
-      if (continues && atMs - group.atMs > READING_GAP_MS) end(step, group);
-    }
-    observeOwn(step, reading);
-    if (code) record(step, code, reading, false);
-    return;
-  }
-
-  // Backfill from before a reading that is already judged. A caution of its stretch may have ended.
-  const previous = before.at(-1);
-  const isSameCaution =
-    previous &&
-    atMs - previous.atMs <= READING_GAP_MS &&
-    !isWarningValue(valueMgdl) &&
-    glucoseAlarmCode(previous.valueMgdl) === code;
-  if (!code || isSameCaution) return;
-  record(step, code, reading, true);
-  const takenAt = toIso(Date.parse(reading.takenAt) + newer.atMs - atMs);
-  const held = openGroups(step.state.groups, step.userId).find((one) => one.atMs === newer.atMs);
-  observeOwn(step, { ...reading, ...newer, takenAt, trend: held?.trend });
+  const { id, atMs, valueMgdl, trust } = reading;
+  const { judged } = step.state;
+  if (!trust.raisesAlarm || judged.some((sample) => sample.id === id)) return;
+  const before = judged.filter((one) => one.atMs <= atMs && atMs - one.atMs <= STOP_USE.withinMs);
+  const after = judged.filter((one) => one.atMs > atMs);
+  const endsNothing = !trust.endsAlarm({ side: 'low' }) && !trust.endsAlarm({ side: 'high' });
+  const sample = { id, atMs, valueMgdl, ...(endsNothing && { endsNothing }) };
+  step.state.judged = [...before, sample, ...after];
+  if (reading.isCounted) return;
+  const newer = after.filter((one) => !one.endsNothing);
+  if (newer.length > 0) judgeEarlier(step, reading, before, newer);
+  else judgeNewest(step, reading);
 }
 
 /** Raises and ends the patient's glucose alarms. Each reading is judged once. */

@@ -1,7 +1,7 @@
-export { quietKeyOf } from './answers';
-export * from './groups';
-export { isCalling, shownKeys, SUMMARY_KEY } from './sounding';
-export { isNoInsulin, NO_INSULIN_CODES, soundRuleOf } from './sounds';
+export { injectionsEndMs } from './answers';
+export { isCalling, isSirenOn, knownUntilMs, onePerDanger, type Sounds } from './sounding';
+export { gravityOf, isNoInsulin, NO_INSULIN_CODES } from './sounds';
 export * from './state';
 export * from './step';
 export * from './thresholds';
+export * from './tracked';

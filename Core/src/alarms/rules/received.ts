@@ -1,103 +1,133 @@
-import { READING_GAP_MS } from '../../devices/glucose';
-import { SECOND_MS, toIso, type Alarm } from '../../model';
-import { markAnswered, startQuiet } from './answers';
-import { endsAlert, observe } from './glucose';
-import { add, end, findGroup, isBefore, isOpen, openGroups, toSteadyMs, update } from './groups';
-import { isNoInsulin, isNotHeard } from './sounds';
-import type { AlertGroup, Observation, Step } from './state';
-import { GLUCOSE_ALARMS, isGlucoseCode } from './thresholds';
+import { DAY_MS, SECOND_MS, type Alarm } from '../../model';
+import { endsAlarm } from './glucose';
+import { isNoInsulin } from './sounds';
+import type { Copy, PatientNews, Step, TrackedAlarm } from './state';
+import { GLUCOSE_ALARMS, isGlucoseCode, isPast } from './thresholds';
+import {
+  followedOf,
+  isOpen,
+  latestMs,
+  momentOf,
+  openAlarms,
+  setLocal,
+  timeOf,
+  track,
+  trackedIdOf,
+  update,
+  updateFollowed,
+} from './tracked';
 
-/** How far a time on the server's clock may be from this phone's reckoning of it. */
-const CLOCK_ERROR_MS = 30 * SECOND_MS;
+/** An age leaves out the time on the wire, so news must be this much newer to count as newer. */
+const TRAVEL_MS = 30 * SECOND_MS;
+
+const union = (a: string[] = [], b: string[] = []): string[] => [...new Set([...a, ...b])];
+
+/** What only the server writes. Nothing that one copy has said of it is taken back. */
+function audienceOf(held: Alarm, copy: Alarm): Pick<Alarm, 'seenBy' | 'receivedBy' | 'answers'> {
+  const all = [...(held.answers ?? []), ...(copy.answers ?? [])];
+  const latest = new Map(all.sort((a, b) => a.afterMs - b.afterMs).map((one) => [one.userId, one]));
+  return {
+    seenBy: union(held.seenBy, copy.seenBy),
+    receivedBy: union(held.receivedBy, copy.receivedBy),
+    answers: [...latest.values()],
+  };
+}
+
+function merge(step: Step, held: TrackedAlarm, copy: Copy): TrackedAlarm {
+  const audience = audienceOf(held.alarm, copy.alarm);
+  if (held.alarm.userId === step.userId || (copy.revision ?? 0) < (held.revision ?? 0)) {
+    return update(step, held, { alarm: { ...held.alarm, ...audience } });
+  }
+  const alarm = { ...copy.alarm, ...audience, endedAt: copy.alarm.endedAt ?? held.alarm.endedAt };
+  const hasNewReading = alarm.latestAt !== held.alarm.latestAt;
+  // A sender that has restarted gives the most age, which must not age a reading known to be fresh.
+  const keepsAge = isGlucoseCode(alarm.code) && !hasNewReading && held.unsureMs === undefined;
+  const { raisedMs, unsureMs } = keepsAge && !alarm.endedAt ? held : copy;
+  const contradicted = held.contradicted && !hasNewReading;
+  return update(step, held, { alarm, revision: copy.revision, raisedMs, unsureMs, contradicted });
+}
 
 /**
  * An ending travels behind newer alarms, can be lost with the patient's old phone, and is never sent
- * by some clients. So a newer alarm ends an older one of its own code, and any that it contradicts.
+ * by some clients. So a glucose alarm ends an older one of its own code, and any that it contradicts.
  */
-function supersedes(alarm: Alarm, group: AlertGroup): boolean {
-  const { code, raisedAt } = alarm;
-  if (!isBefore(group.alarm.raisedAt, raisedAt)) return false;
-  if (code === group.alarm.code) return true;
-  if (!isGlucoseCode(code)) return false;
-  return endsAlert({ valueMgdl: GLUCOSE_ALARMS[code].thresholdMgdl, ...alarm }, group);
+function replaces({ alarm, raisedMs }: TrackedAlarm, older: TrackedAlarm): boolean {
+  const { code } = older.alarm;
+  if (!isGlucoseCode(alarm.code) || !isGlucoseCode(code) || raisedMs <= latestMs(older))
+    return false;
+  const { valueMgdl = GLUCOSE_ALARMS[alarm.code].thresholdMgdl, flagged, ageUnsure } = alarm;
+  return alarm.code === code || (!flagged && !ageUnsure && !isPast(code, valueMgdl));
 }
 
-/**
- * A caregiver's clock that is set forward moves steady time on, and not the server's. Old news would
- * then seem to be from after an alarm's arrival, and end it. So each arrival moves on too.
- */
-function followServerClock(step: Step): void {
-  const serverZeroMs = step.nowMs - step.wallMs;
-  for (const group of step.state.groups.filter(isOpen)) {
-    const aheadMs = serverZeroMs - (group.serverZeroMs ?? serverZeroMs);
-    if (Math.abs(aheadMs) < SECOND_MS) continue;
-    const movedMs = Math.min(group.endsFromMs + aheadMs, step.nowMs + CLOCK_ERROR_MS);
-    update(step, group, { serverZeroMs, endsFromMs: Math.max(group.endsFromMs, movedMs) });
-  }
+/** Takes an answer that this reader gave before a new sign-in, or on another phone. */
+function takeOwnAnswer(step: Step, tracked: TrackedAlarm): void {
+  const { userId, acknowledgedAt, seenBy, answers, valueMgdl } = tracked.alarm;
+  const isPatient = userId === step.userId;
+  const isAnswered = isPatient ? acknowledgedAt : seenBy.includes(step.userId);
+  if (!isAnswered || tracked.answeredMs !== undefined) return;
+  const afterMs = answers?.find((one) => one.userId === step.userId)?.afterMs ?? 0;
+  const atMs = isPatient ? momentOf(tracked, acknowledgedAt) : tracked.raisedMs + afterMs;
+  update(step, tracked, {
+    status: 'answered',
+    answeredMs: Math.min(atMs, step.nowMs),
+    quiet: isOpen(tracked) ? { fromMgdl: valueMgdl } : undefined,
+    calledMs: undefined,
+    soundedMs: undefined,
+  });
 }
 
-function receive(step: Step, alarm: Alarm): void {
-  const { userId, nowMs } = step;
-  const isKnown = findGroup(step.state.groups, alarm)?.alarmIds.includes(alarm.id) === true;
-  const atMs = Math.min(nowMs, toSteadyMs(step, alarm.raisedAt));
-  // The patient's clock may be wrong, so only news from after an alarm's arrival can end it here.
-  const endsFromMs = alarm.userId === userId ? atMs : nowMs + CLOCK_ERROR_MS;
-  const group = add(step, alarm, { atMs, endsFromMs });
-  if (alarm.userId !== userId && isOpen(group) && group.serverZeroMs === undefined) {
-    update(step, group, { serverZeroMs: nowMs - step.wallMs });
-  }
+/** An older app's wrong clock must not stretch "using injections" past its longest. */
+function bounded(copy: Copy, nowMs: number): Copy {
+  if (momentOf(copy, copy.alarm.injectionsEndAt) <= nowMs + DAY_MS) return copy;
+  return { ...copy, alarm: { ...copy.alarm, injectionsEndAt: timeOf(copy, nowMs + DAY_MS) } };
+}
 
-  if (!isKnown && isOpen(group)) {
-    for (const other of openGroups(step.state.groups, alarm.userId)) {
-      if (other.id === group.id || !supersedes(alarm, other)) continue;
-      end(step, other, { endedAt: alarm.raisedAt });
-      // The server and the patient's phone can each tell of one silence, which sounds once (A8).
-      const { status, soundedMs, answeredCount } = other;
-      const isSameSilence = isNotHeard(alarm.code) && Math.abs(atMs - other.atMs) < READING_GAP_MS;
-      if (isSameSilence) update(step, group, { status, soundedMs, answeredCount });
+export function receive(step: Step, sent: Copy): void {
+  const copy = bounded(sent, step.nowMs);
+  const id = trackedIdOf(copy.alarm);
+  const held = step.state.alarms.find((one) => one.id === id);
+  const tracked = held ? merge(step, held, copy) : track(step, copy);
+  if (!held && isOpen(tracked)) {
+    for (const other of openAlarms(step.state, copy.alarm.userId)) {
+      if (replaces(tracked, other)) update(step, other, { contradicted: true });
     }
-    const { valueMgdl, raisedAt: takenAt } = alarm;
-    if (valueMgdl !== undefined)
-      observe(step, alarm.userId, { ...alarm, valueMgdl, takenAt, atMs });
+  } else if (!held && copy.alarm.receivedBy?.includes(step.userId)) {
+    // After a new sign-in the server sends again what this reader has had. It needs no summary.
+    update(step, tracked, { status: 'unanswered' });
   }
-
-  // After a new sign-in the server sends again what this reader has had, or has answered elsewhere.
-  if (!isKnown && !isOpen(group) && group.status === 'new' && alarm.receivedBy?.includes(userId)) {
-    update(step, group, { status: 'waiting' });
-  }
-  const { acknowledgedAt, seenBy } = group.alarm;
-  const isAnswered = alarm.userId === userId ? acknowledgedAt : seenBy.includes(userId);
-  if (!isAnswered || group.answeredCount === group.alarmIds.length) return;
-  markAnswered(step, group);
-  if (isOpen(group)) startQuiet(step, group, { fromMs: isKnown ? nowMs : atMs, answered: true });
+  takeOwnAnswer(step, tracked);
 }
 
-export function receiveAlarms(step: Step, alarms: readonly Alarm[]): void {
-  followServerClock(step);
-  for (const alarm of alarms) receive(step, alarm);
+/** Whether the patient's status shows that an alarm is over. Undefined if it does not say (A6). */
+function isContradicted(tracked: TrackedAlarm, news: PatientNews): boolean | undefined {
+  const { code } = tracked.alarm;
+  const { reading, sensorReadMs, basalRanMs } = news;
+  const isNewer = (atMs = -Infinity): true | undefined =>
+    atMs > latestMs(tracked) + TRAVEL_MS || undefined;
+  if (code === 'no_reading') return isNewer(sensorReadMs);
+  // Another phone's patch can block while the dosing phone's runs (D15), so only a late one is over.
+  if (code === 'no_basal' || (isNoInsulin(code) && tracked.status === 'new')) {
+    return isNewer(basalRanMs);
+  }
+  if (!reading || !isGlucoseCode(code)) return undefined;
+  if (isNewer(reading.atMs)) return endsAlarm(reading, tracked) || undefined;
+  const isItsLatest =
+    reading.valueMgdl === tracked.alarm.valueMgdl && reading.atMs >= latestMs(tracked) - TRAVEL_MS;
+  return isItsLatest ? false : undefined;
 }
 
-/** A caregiver's phone does not wait for an ending where shared data shows that the danger is over. */
-export function receiveNews(
-  step: Step,
-  news: { patientId: string; reading?: Observation; basalRanMs?: number },
-): void {
-  const { patientId, basalRanMs = -Infinity } = news;
-  followServerClock(step);
-  // A reading from the future shows that this phone's clock is behind, and proves nothing.
-  const ageMs = step.nowMs - (news.reading?.atMs ?? Infinity);
-  const reading = ageMs >= -CLOCK_ERROR_MS ? news.reading : undefined;
-  if (reading) observe(step, patientId, reading);
-  const isFresh = reading?.source === 'sensor' && ageMs <= READING_GAP_MS;
-  const sensorHeardMs = isFresh ? reading.atMs : -Infinity;
-  for (const group of openGroups(step.state.groups, patientId)) {
-    const { code } = group.alarm;
-    const overMs = isNoInsulin(code)
-      ? basalRanMs
-      : code === 'no_reading'
-        ? sensorHeardMs
-        : -Infinity;
-    if (overMs < group.endsFromMs || overMs > step.nowMs + CLOCK_ERROR_MS) continue;
-    end(step, group, { endedAt: toIso(step.wallMs + overMs - step.nowMs) });
+export function receiveNews(step: Step, news: PatientNews): void {
+  const { id, signedOutMs, unmonitored } = news;
+  const before = followedOf(step.state, id);
+  if (unmonitored !== before.unmonitored) {
+    updateFollowed(step, { id, signedOutMs, unmonitored });
+    // How things stood when this phone began to follow is no news (A8).
+    const isNews = before.unmonitored !== undefined;
+    if (isNews || !unmonitored) setLocal(step, id, 'alerts_ended', unmonitored);
+  }
+  for (const one of step.state.alarms) {
+    if (one.alarm.userId !== id || one.alarm.endedAt) continue;
+    const contradicted = isContradicted(one, news);
+    if (contradicted === !one.contradicted) update(step, one, { contradicted });
   }
 }

@@ -1,149 +1,149 @@
-import { MINUTE_MS, SECOND_MS } from '../../model';
-import { markAnswered, quietKeyOf, quietOf, startQuiet } from './answers';
-import { dangerOf, gravestFirst, holds, isMissed, isOpen, isWarning, update } from './groups';
-import { soundRuleOf } from './sounds';
-import type { AlarmState, AlertGroup, Booking, Step } from './state';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../model';
+import { canBePaused, carryOn, hasFallen, predecessorOf, quietEndMs } from './answers';
+import { gravityOf, soundRuleOf } from './sounds';
+import type { AlarmState, Step, TrackedAlarm } from './state';
+import { isGlucoseCode, NO_READING_FOR_MS } from './thresholds';
 import {
-  FURTHER_FALL_MGDL,
-  isGlucoseCode,
-  NO_READING_FOR_MS,
-  sideOf,
-  WARNING_OF,
-} from './thresholds';
+  dangerOf,
+  followedOf,
+  gravestFirst,
+  holds,
+  isLocal,
+  isOpen,
+  isWarning,
+  latestMs,
+  update,
+  warningOver,
+} from './tracked';
 
-export const SUMMARY_KEY = 'alarm:late';
-/** Late alarms come in a burst, so the first one waits this long for the rest. */
-const GATHER_MS = SECOND_MS;
+/** Alarms this close count as due together. A phone plays one notification's sound a second. */
+const TOGETHER_MS = SECOND_MS;
 /** A straggler within this time updates the summary without another sound. */
 const SAME_BURST_MS = MINUTE_MS;
+const AFTER_SIGN_OUT_MS = HOUR_MS;
 
-/** A warning calls until it is answered, even if it has ended. A caution stops when it ends. */
-export function isCalling(group: AlertGroup, groups: readonly AlertGroup[]): boolean {
-  return group.status === 'calling' && (isWarning(group) || holds(group, groups));
+/** What one step sounds. */
+export interface Sounds {
+  /** One alarm of each danger that is due, gravest first. */
+  due: TrackedAlarm[];
+  /** The one of them that is heard, unless a graver alarm has just been. */
+  heard?: TrackedAlarm;
+  summary?: 'heard' | 'silent';
 }
 
-/** When an alert next sounds. This follows from the state alone, whatever event led to it (A4). */
-function dueMs(state: AlarmState, group: AlertGroup, nowMs: number): number {
-  const { status, alarm, soundedMs } = group;
-  if (!isCalling(group, state.groups) && !holds(group, state.groups)) return Infinity;
-  if (status === 'calling' && soundedMs === undefined) return nowMs;
+/** After this nothing says that it still holds: its readings have stopped, or the sign-in has ended. */
+export function knownUntilMs(state: AlarmState, tracked: TrackedAlarm): number {
+  const { alarm, unsureMs = 0 } = tracked;
+  if (isLocal(alarm.code)) return Infinity;
+  const { signedOutMs = Infinity } = followedOf(state, alarm.userId);
+  const readMs = isGlucoseCode(alarm.code) ? latestMs(tracked) + unsureMs : Infinity;
+  return Math.min(readMs + NO_READING_FOR_MS, signedOutMs + AFTER_SIGN_OUT_MS);
+}
+
+function pauseEndMs(state: AlarmState, tracked: TrackedAlarm): number {
+  const endMs = followedOf(state, tracked.alarm.userId).pauseEndMs;
+  return endMs !== undefined && canBePaused(tracked) ? endMs : -Infinity;
+}
+
+/** When an alarm next sounds, on either phone. It follows from the alarms, the answers and the time (A4). */
+export function nextSoundMs(state: AlarmState, tracked: TrackedAlarm, nowMs: number): number {
+  if (!holds(state, tracked)) return Infinity;
+  const { alarm, status, soundedMs, quiet } = tracked;
   const { everyMs = Infinity, callsBack } = soundRuleOf(alarm);
-  const repeatMs = (soundedMs ?? nowMs) + everyMs;
-  if (status === 'calling' && isWarning(group)) return repeatMs;
-  if (status === 'answered' && !callsBack) return Infinity;
-  const atMs = status === 'calling' ? repeatMs : (quietOf(state, group)?.untilMs ?? nowMs);
-  // The hour counts from its arrival too, since the patient's clock may make it look older.
-  const knownUntilMs = Math.max(group.atMs, group.endsFromMs) + NO_READING_FOR_MS;
-  return isGlucoseCode(alarm.code) && atMs > knownUntilMs ? Infinity : atMs;
-}
-
-/** For each danger that will sound, its most urgent alert and the earliest time of any. */
-export function comingSounds(
-  state: AlarmState,
-  nowMs: number,
-): (Booking & { source: AlertGroup })[] {
-  const coming = new Map<string, Booking & { source: AlertGroup }>();
-  for (const group of state.groups) {
-    const atMs = dueMs(state, group, nowMs);
-    if (atMs === Infinity) continue;
-    const other = coming.get(dangerOf(group.alarm));
-    coming.set(dangerOf(group.alarm), {
-      source: other && gravestFirst(other.source, group) < 0 ? other.source : group,
-      dueMs: Math.min(atMs, other?.dueMs ?? Infinity),
-      everyMs: soundRuleOf(group.alarm).everyMs,
-    });
+  const earliestMs = pauseEndMs(state, tracked);
+  if (status !== 'answered') {
+    return Math.max(earliestMs, soundedMs === undefined ? nowMs : soundedMs + everyMs);
   }
-  return [...coming.values()];
+  const callBackMs = Math.max(earliestMs, quiet ? quietEndMs(state, tracked) : nowMs);
+  return callsBack && callBackMs <= knownUntilMs(state, tracked) ? callBackMs : Infinity;
 }
 
-export function endQuiet(step: Step, isOver: (key: string, fromMgdl?: number) => boolean): void {
+/** It has sounded, still holds, and is neither answered nor paused. */
+export function isCalling(state: AlarmState, tracked: TrackedAlarm): boolean {
+  return tracked.soundedMs !== undefined && holds(state, tracked);
+}
+
+export function isSirenOn(state: AlarmState): boolean {
+  return state.alarms.some((one) => {
+    if (!isCalling(state, one)) return false;
+    const { alarm, calledMs = 0, soundedMs = 0 } = one;
+    return soundedMs - calledMs >= (soundRuleOf(alarm).sirenAfterMs ?? Infinity);
+  });
+}
+
+/** The gravest alarm of each danger, gravest first. */
+export function onePerDanger(alarms: readonly TrackedAlarm[]): TrackedAlarm[] {
+  const sorted = [...alarms].reverse().sort(gravestFirst);
+  const dangers = sorted.map(dangerOf);
+  return sorted.filter((one, index) => dangers.indexOf(dangerOf(one)) === index);
+}
+
+/** Gives an alarm that came in this step its status. */
+function admit(step: Step, tracked: TrackedAlarm): void {
   const { state, nowMs } = step;
-  const over = state.quiet.filter((one) => one.untilMs > nowMs && isOver(one.key, one.fromMgdl));
-  if (over.length === 0) return;
-  state.quiet = state.quiet.map((one) => (over.includes(one) ? { ...one, untilMs: nowMs } : one));
-}
-
-/** A caution on the way back from an answered warning starts quiet, counted from that answer. */
-function inheritQuiet(step: Step, caution: AlertGroup): void {
-  const code = WARNING_OF.get(caution.alarm.code);
-  if (!code || !caution.alarm.onWayBack) return;
-  const quiet = quietOf(step.state, { ...caution, alarm: { ...caution.alarm, code } });
-  if (!quiet || quiet.untilMs <= step.nowMs) return;
-  startQuiet(step, caution, { fromMs: quiet.fromMs, fromMgdl: quiet.fromMgdl, answered: true });
-}
-
-/** Gives an alert that came in this step its status. */
-function admit(step: Step, group: AlertGroup): void {
-  const { state, nowMs } = step;
-  if (!isOpen(group)) {
-    state.summary = { ...state.summary, dueMs: state.summary.dueMs ?? nowMs + GATHER_MS };
-    return update(step, group, { status: 'late' });
+  const before = predecessorOf(state, tracked);
+  if (isOpen(tracked)) {
+    update(step, tracked, { status: 'unanswered' });
+    if (before) carryOn(step, tracked, before);
+  } else if (before?.alarm.code === 'phone_silent') {
+    update(step, tracked, { status: 'continued' });
+  } else {
+    update(step, tracked, { status: 'late' });
+    state.summary = { ...state.summary, dueMs: state.summary.dueMs ?? nowMs + TOGETHER_MS };
   }
-  inheritQuiet(step, group);
-  update(step, group, { status: 'waiting' });
-  const quiet = quietOf(state, group);
-  if (!quiet || quiet.untilMs <= nowMs || !holds(group, state.groups)) return;
-  if (quiet.answered && !soundRuleOf(group.alarm).callsBack) markAnswered(step, group);
-  else step.effects.push({ kind: 'showSilently', group });
 }
 
-/** Alarms that had ended when they came sound once, together (A6). */
-function summarise(step: Step): void {
-  const { state, nowMs } = step;
+/** Alarms that were over when they came sound once, together (A6). */
+function summarise({ state, nowMs }: Step): Sounds['summary'] {
   const { dueMs = Infinity, sounded } = state.summary;
-  if (dueMs > nowMs) return;
-  const late = state.groups.filter(({ status }) => status === 'late');
+  if (dueMs > nowMs) return undefined;
   state.summary = { sounded };
-  if (late.length === 0) return;
-  const asWarning = late.some(isWarning);
-  const silent =
-    !!sounded && nowMs - sounded.atMs <= SAME_BURST_MS && (sounded.asWarning || !asWarning);
-  state.groups = state.groups.map((one) =>
-    late.includes(one) ? { ...one, status: 'missed' } : one,
+  const late = state.alarms.filter(({ status }) => status === 'late');
+  if (late.length === 0) return undefined;
+  state.alarms = state.alarms.map((one) =>
+    one.status === 'late' ? { ...one, status: 'unanswered' } : one,
   );
-  if (!silent) state.summary = { sounded: { atMs: nowMs, asWarning } };
-  const groups = (silent ? state.groups.filter(isMissed) : late).sort(gravestFirst);
-  step.effects.push({ kind: 'showMissed', groups, silent });
+  const unpaused = late.filter((one) => pauseEndMs(state, one) <= nowMs);
+  const asWarning = unpaused.some(isWarning);
+  const isStraggler =
+    sounded && nowMs - sounded.atMs <= SAME_BURST_MS && (sounded.asWarning || !asWarning);
+  if (isStraggler || unpaused.length === 0) return 'silent';
+  state.summary = { sounded: { atMs: nowMs, asWarning } };
+  return 'heard';
+}
+
+/** An answer stands until the call-back and no longer, on the caution beneath a warning too (A4). */
+function call(step: Step, tracked: TrackedAlarm): void {
+  const { state, nowMs } = step;
+  const unanswered = { status: 'unanswered', quiet: undefined } as const;
+  for (const one of state.alarms.filter(isOpen)) {
+    const sharesRhythm = dangerOf(one) === dangerOf(tracked) && isCalling(state, one);
+    if (one.id === tracked.id || sharesRhythm) {
+      update(step, one, { ...unanswered, calledMs: one.calledMs ?? nowMs, soundedMs: nowMs });
+    } else if (
+      one.answeredMs === tracked.answeredMs &&
+      warningOver(state, one)?.id === tracked.id
+    ) {
+      update(step, one, unanswered);
+    }
+  }
 }
 
 /** Sounds whatever is due. */
-export function sound(step: Step): void {
+export function sound(step: Step): Sounds {
   const { state, nowMs } = step;
-  const open = state.groups.filter(isOpen);
-  endQuiet(step, (key, fromMgdl = -Infinity) =>
-    open.some(
-      ({ alarm, valueMgdl = Infinity }) =>
-        sideOf(alarm.code) === 'low' &&
-        quietKeyOf(alarm) === key &&
-        valueMgdl <= fromMgdl - FURTHER_FALL_MGDL,
-    ),
-  );
-  for (const group of state.groups) if (group.status === 'new') admit(step, group);
-
-  for (const { source, dueMs: atMs, everyMs } of comingSounds(state, nowMs)) {
-    if (atMs > nowMs) continue;
-    step.effects.push({ kind: 'sound', group: source });
-    const due = state.groups.filter(
-      (group) =>
-        dangerOf(group.alarm) === dangerOf(source.alarm) &&
-        (isCalling(group, state.groups) || dueMs(state, group, nowMs) <= nowMs),
-    );
-    for (const group of due) update(step, group, { status: 'calling', soundedMs: nowMs });
-    if (everyMs === undefined) startQuiet(step, source, { fromMs: nowMs, answered: false });
+  for (const one of state.alarms) {
+    if (one.status === 'new') admit(step, one);
+    else if (one.quiet && isOpen(one) && hasFallen(one)) update(step, one, { quiet: undefined });
   }
-  summarise(step);
-
-  const needed = state.quiet.filter(
-    ({ key, untilMs }) => untilMs > nowMs || open.some(({ alarm }) => quietKeyOf(alarm) === key),
+  const justSounded = state.alarms.filter(
+    (one) => isCalling(state, one) && nowMs - (one.soundedMs ?? 0) < TOGETHER_MS,
   );
-  if (needed.length < state.quiet.length) state.quiet = needed;
-}
-
-/** The notifications that belong in the system's tray. */
-export function shownKeys(groups: readonly AlertGroup[]): Set<string> {
-  const shown = groups.filter(
-    (group) => isCalling(group, groups) || (group.status === 'waiting' && holds(group, groups)),
+  const all = state.alarms.filter((one) => nextSoundMs(state, one, nowMs) <= nowMs);
+  for (const one of all) call(step, one);
+  const due = onePerDanger(all);
+  const heard = due.find(({ alarm }) =>
+    justSounded.every((other) => gravityOf(alarm) > gravityOf(other.alarm)),
   );
-  const keys = shown.map(({ alarm }) => dangerOf(alarm));
-  return new Set(groups.some(isMissed) ? [...keys, SUMMARY_KEY] : keys);
+  return { due, heard, summary: summarise(step) };
 }

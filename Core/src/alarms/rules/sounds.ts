@@ -4,7 +4,9 @@ import type { LocalCode } from './state';
 export interface SoundRule {
   /** Until it is answered, it sounds this often. Absent: once. */
   everyMs?: number;
-  /** An answer quietens it for this long. So does a sound, if it sounds only once. */
+  /** Once it has called for this long, its sound is the siren. Absent: always the chime. */
+  sirenAfterMs?: number;
+  /** An answer quietens it for this long, and any new alarm of its code and episode. */
   quietMs?: number;
   /** If it still holds when the quiet is over, it sounds again. */
   callsBack?: boolean;
@@ -12,16 +14,16 @@ export interface SoundRule {
 
 const minutes = (count: number): number => count * MINUTE_MS;
 
-/** The table of sounds, for patient and caregiver alike (A4). */
+/** The table of sounds, gravest first, for patient and caregiver alike (A4). */
 // prettier-ignore
 const SOUNDS = {
-  glucose_very_low:  { everyMs: minutes(5),  quietMs: minutes(15), callsBack: true },
-  glucose_very_high: { everyMs: minutes(5),  quietMs: minutes(30), callsBack: true },
-  no_insulin:        { everyMs: minutes(5),  quietMs: minutes(30), callsBack: true },
-  warning:           { everyMs: minutes(5) },
-  glucose_low:       { everyMs: minutes(15), quietMs: minutes(30), callsBack: true },
+  glucose_very_low:  { everyMs: minutes(5),  sirenAfterMs: 0,           quietMs: minutes(15), callsBack: true },
+  no_insulin:        { everyMs: minutes(5),  sirenAfterMs: 0,           quietMs: minutes(30), callsBack: true },
+  glucose_very_high: { everyMs: minutes(5),  sirenAfterMs: 0,           quietMs: minutes(60), callsBack: true },
+  warning:           { everyMs: minutes(5),  sirenAfterMs: 0 },
+  glucose_low:       { everyMs: minutes(5),  sirenAfterMs: minutes(10), quietMs: minutes(30), callsBack: true },
+  glucose_high:      { everyMs: minutes(30),                            quietMs: minutes(30) },
   not_heard:         { everyMs: minutes(30) },
-  glucose_high:      {                       quietMs: minutes(30) },
   caution:           {},
 } satisfies Record<string, SoundRule>;
 
@@ -47,6 +49,13 @@ const ROWS = new Map<string, Row>(
 
 export function soundRuleOf({ code, level }: Pick<AlarmData, 'code' | 'level'>): SoundRule {
   return SOUNDS[ROWS.get(code) ?? level];
+}
+
+const GRAVEST_FIRST = Object.keys(SOUNDS);
+
+/** Higher is graver. */
+export function gravityOf({ code, level }: Pick<AlarmData, 'code' | 'level'>): number {
+  return -GRAVEST_FIRST.indexOf(ROWS.get(code) ?? level);
 }
 
 /** Blocked, empty, expired and no basal are one danger (A12). */

@@ -1,92 +1,78 @@
 import * as z from 'zod';
-import {
-  alarmSchema,
-  type Alarm,
-  type AlarmCode,
-  type AlarmData,
-  type GlucoseReading,
-} from '../../model';
+import type { ReadingTrust } from '../../devices/glucose';
+import { alarmSchema, type Alarm, type AlarmCode, type AlarmData } from '../../model';
+import type { StopUseNotice } from '../types';
 
-// Every time that ends in `Ms` is on the steady clock, unless its name says otherwise.
+// Every moment here is on the boot clock of this run. `saved-state.ts` carries them between runs.
 
-/** An alarm, or a run of glucose warnings, as one phone knows it. */
-export const groupSchema = z.object({
+/** An alarm's record, with what this phone's reader has heard and answered of it. */
+export const trackedSchema = z.object({
   id: z.string(),
-  /** The newest of the run. */
   alarm: alarmSchema.extend({ id: z.string(), userId: z.string() }),
-  alarmIds: z.array(z.string()),
-  firstRaisedAt: z.string(),
-  /** How many of `alarmIds` this reader has answered. */
-  answeredCount: z.number(),
+  revision: z.number().optional(),
+  raisedMs: z.number(),
+  /** Set while its age is unsure (T2). Its latest reading may be this much younger. */
+  unsureMs: z.number().optional(),
   /**
    * - `new`: it came in this step, and gets one of the others before the step is over.
-   * - `waiting`: it came while its code was quiet, or while its warning stood in its place.
-   * - `calling`: it has sounded, and has not been answered since.
-   * - `late`: it had ended when it came. It is `missed` once the summary has named it.
+   * - `late`: it was over when it came, and waits for the summary.
+   * - `continued`: another alarm carries its danger on, and asks for the answer.
    */
-  status: z.enum(['new', 'waiting', 'calling', 'answered', 'late', 'missed']),
-  /** Absent on one that is calling, it sounds at once. */
+  status: z.enum(['new', 'unanswered', 'answered', 'late', 'continued']),
+  /** Its first and last sound since any answer. With no last one, it sounds as soon as it may. */
+  calledMs: z.number().optional(),
   soundedMs: z.number().optional(),
-  /** When the newest alarm was raised, or the latest reading that belongs to it was taken. */
-  atMs: z.number(),
-  valueMgdl: z.number().optional(),
-  trend: alarmSchema.shape.trend,
-  /** Only news from after this time can end it. */
-  endsFromMs: z.number(),
-  /** On a caregiver's phone, the steady time of the server's zero when `endsFromMs` was set. */
-  serverZeroMs: z.number().optional(),
-  injectionsEndMs: z.number().optional(),
+  /** This reader's latest answer, which stays after a call-back. */
+  answeredMs: z.number().optional(),
+  /** The quiet that the answer started, unless something has ended it early. */
+  quiet: z.object({ fromMgdl: z.number().optional() }).optional(),
+  /** Newer news says that it is over, though its own ending has not come (A6). */
+  contradicted: z.boolean().optional(),
+  noticeDismissed: z.boolean().optional(),
   /** Of the condition that raised it. */
   subject: z.string().optional(),
   cause: z.string().optional(),
-  /** The latest acknowledgement, and everyone who marked it seen, in the whole run. */
-  acknowledgedAt: z.string().optional(),
-  seenBy: z.array(z.string()),
 });
-export type AlertGroup = z.infer<typeof groupSchema>;
-
-/** A time in which one episode of one danger makes no sound. */
-const quietSchema = z.object({
-  key: z.string(),
-  fromMs: z.number(),
-  untilMs: z.number(),
-  fromMgdl: z.number().optional(),
-  /** An answer started it, and not a sound. */
-  answered: z.boolean(),
-});
-export type Quiet = z.infer<typeof quietSchema>;
-
-export const listSchema = z.object({
-  /** In order of arrival. */
-  groups: z.array(groupSchema),
-  quiet: z.array(quietSchema),
-});
+export type TrackedAlarm = z.infer<typeof trackedSchema>;
 
 const sampleSchema = z.object({
   id: z.string(),
   atMs: z.number(),
   valueMgdl: z.number(),
-  ageUnsure: z.boolean().optional(),
+  /** It ends no alarm that a dependable reading raised. */
+  endsNothing: z.boolean().optional(),
 });
+export type Sample = z.infer<typeof sampleSchema>;
 
-/** What the patient's phone remembers of the readings that it has judged. */
-export const readingsSchema = z.object({
-  /** The last hour, oldest first. */
-  recent: z.array(sampleSchema),
-  /** The last stop-use notice of each side. */
-  stops: z.array(
-    z.object({ side: z.enum(['low', 'high']), raisedAt: z.string(), lastWarningMs: z.number() }),
-  ),
+/** What a caregiver's phone keeps about one patient. */
+const followedSchema = z.object({
+  id: z.string(),
+  pauseEndMs: z.number().optional(),
+  signedOutMs: z.number().optional(),
+  /** Why alarms will be missing, as last told: empty if none will be, absent before any news. */
+  unmonitored: z.string().optional(),
+});
+export type Followed = z.infer<typeof followedSchema>;
+
+export const storedStateSchema = z.object({
+  alarms: z.array(trackedSchema),
+  /** The last hour of the patient's own readings, oldest first. */
+  judged: z.array(sampleSchema).default([]),
   episodes: z.object({ low: z.string().optional(), high: z.string().optional() }).default({}),
+  followed: z.array(followedSchema).default([]),
 });
+export type StoredState = z.infer<typeof storedStateSchema>;
 
-/** A reading, at its steady time. */
-export type Observation = Pick<GlucoseReading, 'valueMgdl' | 'takenAt'> &
-  Partial<GlucoseReading> & { atMs: number };
-export type Reading = Observation & { id: string };
-
-export function toObservation(reading: GlucoseReading, atMs: number): Observation {
-  return { ...reading, atMs, trend: reading.trendUnknown ? undefined : reading.trend };
+export interface Reading extends Pick<AlarmData, 'trend' | 'ageUnsure' | 'simulated'> {
+  id: string;
+  atMs: number;
+  takenAt: string;
+  valueMgdl: number;
+  trust: ReadingTrust;
+  /** The patient typed it for a bolus, and so knows of it (C6). */
+  answered?: boolean;
+  /** An earlier run of the app counted it into its record, and then lost its list. */
+  isCounted?: boolean;
 }
 
 /** Alarms that a phone raises for its own reader alone. They are never records. */
@@ -101,15 +87,30 @@ export interface Condition {
   /** The event that its time counts from. With the code, it or else the subject makes the alarm's id. */
   cause?: string;
   dueMs: number;
-  details: Pick<AlarmData, 'message' | 'simulated' | 'deviceId' | 'sinceAt' | 'bolusCutShort'>;
-  /** Only the clock says so, and the device or server is asked before that is believed. */
+  /** When delivery stopped, or when the silence began. */
+  sinceMs?: number;
+  details: Pick<
+    AlarmData,
+    'message' | 'simulated' | 'deviceId' | 'bolusCutShort' | 'mayBeDelivering'
+  >;
+  /** The app may not have been listening, so the device or server is asked before it is raised. */
   askFirst?: boolean;
   /** It is not booked with the system, since it could then sound without cause. */
   neverBooked?: boolean;
 }
 
-export interface AlarmState extends z.infer<typeof listSchema> {
-  readings: z.infer<typeof readingsSchema>;
+/** An alarm's record from the server, or from storage. Copies come again, and in any order. */
+export type Copy = Pick<TrackedAlarm, 'alarm' | 'raisedMs' | 'revision' | 'unsureMs'>;
+
+/** What the server says of a caregiver's patient. */
+export interface PatientNews extends Pick<Followed, 'id' | 'signedOutMs'> {
+  unmonitored: string;
+  reading?: Pick<Reading, 'atMs' | 'valueMgdl' | 'trust'>;
+  sensorReadMs?: number;
+  basalRanMs?: number;
+}
+
+export interface AlarmState extends StoredState {
   conditions: readonly Condition[];
   /** When the patch or server was asked about a condition that is about to fall due. */
   askedMs?: number;
@@ -118,53 +119,53 @@ export interface AlarmState extends z.infer<typeof listSchema> {
 }
 
 export const EMPTY_STATE: AlarmState = {
-  groups: [],
-  quiet: [],
-  readings: { recent: [], stops: [], episodes: {} },
+  ...storedStateSchema.parse({ alarms: [] }),
   conditions: [],
   summary: {},
 };
 
 export type AlarmEvent =
-  /** Time has passed, or a device or the server has said something. `endings` are by subject. */
-  | { kind: 'conditions'; conditions: Condition[]; endings?: Record<string, string> }
+  /** Time has passed, or a device or the server has said something. */
+  | {
+      kind: 'conditions';
+      conditions: Condition[];
+      /** How each subject's alarm ends, if it does. */
+      endings?: Record<string, string>;
+      /** Another phone's open warning of no insulin, which this one would carry on. */
+      elsewhere?: Copy;
+    }
   /** The patient's own readings, which raise and end alarms. */
   | { kind: 'readings'; readings: Reading[] }
-  /** Alarms that were not raised in this step. Copies come again, and in any order. */
-  | { kind: 'alarms'; alarms: Alarm[] }
-  /** What the server says of a caregiver's patient. */
-  | { kind: 'patientNews'; patientId: string; reading?: Observation; basalRanMs?: number }
-  /** Ends any such local alarm, and raises a new one if there is a message. */
-  | { kind: 'local'; patientId: string; code: LocalCode; message?: string }
+  | { kind: 'received'; copies: Copy[]; news?: PatientNews[] }
+  | { kind: 'test'; message: string }
   | { kind: 'answer'; alertIds: string[] }
-  | { kind: 'usingInjections'; hours: number }
+  | { kind: 'dismissStopUse'; notice: Pick<StopUseNotice, 'patientId' | 'raisedAt'> }
+  | { kind: 'usingInjections'; forMs: number }
+  | { kind: 'pause'; patientId: string; forMs: number }
   | { kind: 'forget'; patientId: string; onlySimulated?: boolean }
-  | { kind: 'started'; clockWasSetBack: boolean };
+  /** `isSure` is false if the phone may have restarted since the state was saved. */
+  | { kind: 'started'; isSure: boolean };
 
+/** What is for the server or a device. */
 export type Effect =
-  | { kind: 'sound' | 'showSilently'; group: AlertGroup }
-  | { kind: 'showMissed'; groups: AlertGroup[]; silent: boolean }
-  | { kind: 'dismiss'; key: string }
-  /** A new alarm, or a change to the alarms with these ids. `alarm` is the newest of their run. */
-  | { kind: 'publish'; alarm: Alarm; ids: string[]; change?: Partial<AlarmData> }
-  | { kind: 'markSeen'; patientId: string; alarmIds: string[] }
+  | { kind: 'publish'; alarm: Alarm }
+  | { kind: 'seen'; patientId: string; alarmId: string; agoMs: number }
+  | { kind: 'paused'; patientId: string; forMs: number }
   | { kind: 'ask' };
 
 /** What the system must sound at `dueMs`, and then every `everyMs`, if the app is dead by then. */
 export interface Booking {
-  source: AlertGroup | Condition;
+  source: TrackedAlarm | Condition;
   dueMs: number;
   everyMs?: number;
-  /** Its repeats stop before then, because another booking takes over. */
-  untilMs?: number;
 }
 
 export interface Context {
   /** Whose phone this is. */
   userId: string;
   nowMs: number;
-  /** The date and time that records are written and read by. */
-  wallMs: number;
+  /** The date to label a moment with. */
+  dateOf(atMs: number): string;
   /** Whether the alarm with this id was ever recorded as ended. */
   wasEnded(alarmId: string): boolean;
 }

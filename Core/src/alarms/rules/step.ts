@@ -1,127 +1,94 @@
-import { answer } from './answers';
-import {
-  ASK_MS,
-  followConditions,
-  raiseTimeMs,
-  setLocal,
-  startInjections,
-  unraised,
-} from './conditions';
+import { answer, pause } from './answers';
+import { ASK_MS, followConditions, raiseTimeMs, startInjections, unraised } from './conditions';
 import { judgeReadings } from './glucose';
-import {
-  dangerOf,
-  drop,
-  dropSurplus,
-  end,
-  holds,
-  isOpen,
-  levelOf,
-  openGroups,
-  update,
-} from './groups';
-import { receiveAlarms, receiveNews } from './received';
-import { comingSounds, endQuiet, shownKeys, sound } from './sounding';
+import { receive, receiveNews } from './received';
+import { nextSoundMs, onePerDanger, sound, type Sounds } from './sounding';
 import { soundRuleOf } from './sounds';
-import {
-  EMPTY_STATE,
-  type AlarmEvent,
-  type AlarmState,
-  type AlertGroup,
-  type Booking,
-  type Context,
-  type Effect,
-  type Step,
-} from './state';
+import type { AlarmEvent, AlarmState, Booking, Context, Effect, Step } from './state';
+import { dangerOf, drop, dropSurplus, isOpen, levelOf, setLocal, update } from './tracked';
 
 export interface StepResult {
   state: AlarmState;
+  sounds: Sounds;
   effects: Effect[];
-  /** Everything that should be booked with the system now, soonest first (A7). */
+  /** Everything that should be booked with the system now (A7). */
   bookings: Booking[];
   /** Time alone changes nothing before then. */
   nextMs: number;
 }
 
 /** A booking whose time has passed may never have sounded, so what is unanswered sounds now (A7). */
-function start(step: Step, clockWasSetBack: boolean): void {
-  const { groups } = step.state;
-  for (const group of groups) {
-    const isDue = group.status === 'calling' && (clockWasSetBack || holds(group, groups));
-    if (isDue) update(step, group, { soundedMs: undefined });
-  }
-  // Nothing tells how long the app was closed, so no quiet is trusted.
-  if (clockWasSetBack) endQuiet(step, () => true);
-  step.state.summary = { dueMs: step.nowMs };
+function start(step: Step, isSure: boolean): void {
+  const { state, nowMs } = step;
+  for (const one of state.alarms.filter(isOpen)) update(step, one, { soundedMs: undefined });
+  state.summary = { dueMs: nowMs };
+  if (isSure) return;
+  // Nothing tells how long the phone was off, so no quiet or pause is trusted (T2).
+  state.alarms = state.alarms.map((one) => ({ ...one, quiet: undefined, soundedMs: undefined }));
+  for (const { id, pauseEndMs = nowMs } of state.followed)
+    if (pauseEndMs > nowMs) pause(step, id, 0);
 }
 
 /** Access was removed (S2), or the account has become real (S9). */
 function forget(step: Step, patientId: string, onlySimulated = false): void {
-  const isGone = ({ alarm }: AlertGroup): boolean =>
-    alarm.userId === patientId && (!onlySimulated || alarm.simulated === true);
-  const { groups, quiet } = step.state;
-  if (onlySimulated && patientId === step.userId) step.state.readings = EMPTY_STATE.readings;
-  if (onlySimulated && !groups.some(isGone)) return;
-  for (const group of openGroups(groups, patientId).filter(isGone)) end(step, group);
-  drop(step, isGone);
-  const prefix = dangerOf({ userId: patientId, code: '' });
-  step.state.quiet = quiet.filter(({ key }) => !key.startsWith(prefix));
+  const { state } = step;
+  drop(step, ({ alarm }) => alarm.userId === patientId && (!onlySimulated || !!alarm.simulated));
+  if (patientId === step.userId) state.judged = [];
+  if (!onlySimulated) state.followed = state.followed.filter(({ id }) => id !== patientId);
 }
 
 function apply(step: Step, event: AlarmEvent): void {
   switch (event.kind) {
     case 'conditions':
-      return followConditions(step, event.conditions, event.endings);
+      return followConditions(step, event);
     case 'readings':
       return judgeReadings(step, event.readings);
-    case 'alarms':
-      return receiveAlarms(step, event.alarms);
-    case 'patientNews':
-      return receiveNews(step, event);
-    case 'local':
-      return setLocal(step, event.patientId, event.code, event.message);
+    case 'received':
+      for (const copy of event.copies) receive(step, copy);
+      return event.news?.forEach((news) => receiveNews(step, news));
+    case 'test':
+      return setLocal(step, step.userId, 'test', event.message);
     case 'answer':
       return event.alertIds.forEach((alertId) => {
-        const group = step.state.groups.find(({ id }) => id === alertId);
-        if (group && group.status !== 'answered') answer(step, group);
+        const tracked = step.state.alarms.find(({ id }) => id === alertId);
+        if (tracked && tracked.status !== 'answered') answer(step, tracked);
+      });
+    case 'dismissStopUse':
+      return step.state.alarms.forEach((one) => {
+        const { userId, stopUseAt } = one.alarm;
+        if (userId !== event.notice.patientId || stopUseAt !== event.notice.raisedAt) return;
+        update(step, one, { noticeDismissed: true });
       });
     case 'usingInjections':
-      return startInjections(step, event.hours);
+      return startInjections(step, event.forMs);
+    case 'pause':
+      return pause(step, event.patientId, event.forMs);
     case 'forget':
       return forget(step, event.patientId, event.onlySimulated);
     case 'started':
-      return start(step, event.clockWasSetBack);
+      return start(step, event.isSure);
   }
 }
 
-/** One danger has one rhythm, so an ended warning repeats only until its next alarm is due (A12). */
-function handOver(bookings: readonly Booking[], userId: string): Booking[] {
-  return bookings.flatMap((booking) => {
-    const { source, dueMs } = booking;
-    if (!('alarm' in source) || isOpen(source)) return booking;
-    const next = bookings.find(
-      ({ source: other }) =>
-        'code' in other && dangerOf({ userId, code: other.code }) === dangerOf(source.alarm),
-    );
-    if (!next) return booking;
-    return dueMs < next.dueMs ? { ...booking, untilMs: next.dueMs } : [];
+/** For each danger that will sound, its gravest alarm and the earliest time of any. */
+function comingSounds({ state, nowMs }: Step): Booking[] {
+  const coming = state.alarms.filter((one) => nextSoundMs(state, one, nowMs) < Infinity);
+  return onePerDanger(coming).map((source) => {
+    const same = coming.filter((one) => dangerOf(one) === dangerOf(source));
+    const dueMs = Math.min(...same.map((one) => nextSoundMs(state, one, nowMs)));
+    return { source, dueMs, everyMs: soundRuleOf(source.alarm).everyMs };
   });
 }
 
 /** The alarm rules of both roles. It reads no clock, and changes nothing that it is given. */
 export function stepAlarms(before: AlarmState, event: AlarmEvent, context: Context): StepResult {
   const step: Step = { ...context, state: { ...before }, effects: [] };
-  const { state, effects, nowMs } = step;
+  const { state, nowMs } = step;
   apply(step, event);
-  sound(step);
-  if (state.groups !== before.groups) {
-    dropSurplus(step);
-    const wanted = shownKeys(state.groups);
-    for (const key of shownKeys(before.groups)) {
-      if (!wanted.has(key)) effects.push({ kind: 'dismiss', key });
-    }
-  }
+  const sounds = sound(step);
+  if (state.alarms !== before.alarms) dropSurplus(step);
 
-  const bookings: Booking[] = comingSounds(state, nowMs);
+  const bookings = comingSounds(step);
   const times = [state.summary.dueMs ?? Infinity, ...bookings.map(({ dueMs }) => dueMs)];
   for (const source of unraised(step)) {
     const { code, askFirst, neverBooked } = source;
@@ -132,6 +99,5 @@ export function stepAlarms(before: AlarmState, event: AlarmEvent, context: Conte
     const { everyMs } = soundRuleOf({ code, level: levelOf(code) });
     if (!neverBooked && dueMs > nowMs) bookings.push({ source, dueMs, everyMs });
   }
-  bookings.sort((a, b) => a.dueMs - b.dueMs);
-  return { state, effects, bookings: handOver(bookings, step.userId), nextMs: Math.min(...times) };
+  return { state, sounds, effects: step.effects, bookings, nextMs: Math.min(...times) };
 }

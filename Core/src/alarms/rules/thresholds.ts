@@ -11,7 +11,7 @@ export const GLUCOSE_ALARMS = {
 export type GlucoseCode = keyof typeof GLUCOSE_ALARMS;
 
 /** Warnings first. */
-const GLUCOSE_CODES = Object.keys(GLUCOSE_ALARMS) as GlucoseCode[];
+export const GLUCOSE_CODES = Object.keys(GLUCOSE_ALARMS) as GlucoseCode[];
 
 /** The warning that takes each caution's place while both hold. */
 export const WARNING_OF = new Map<string, GlucoseCode>([
@@ -24,7 +24,7 @@ export const RECOVERED_MGDL = { low: 80, high: 240 };
 export const FURTHER_FALL_MGDL = 10;
 /** After this long without a reading, a glucose alert is no longer known to hold (A9). */
 export const NO_READING_FOR_MS = HOUR_MS;
-export const STOP_USE = { warnings: 3, withinMs: HOUR_MS };
+export const STOP_USE = { readings: 3, withinMs: HOUR_MS };
 
 export function isGlucoseCode(code: string): code is GlucoseCode {
   return (GLUCOSE_CODES as string[]).includes(code);
@@ -42,8 +42,4 @@ export function isPast(code: GlucoseCode, valueMgdl: number): boolean {
 /** The gravest alarm that a value calls for. */
 export function glucoseAlarmCode(valueMgdl: number): GlucoseCode | undefined {
   return GLUCOSE_CODES.find((code) => isPast(code, valueMgdl));
-}
-
-export function isWarningValue(valueMgdl: number): boolean {
-  return isPast('glucose_very_low', valueMgdl) || isPast('glucose_very_high', valueMgdl);
 }

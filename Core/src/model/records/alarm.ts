@@ -69,8 +69,6 @@ export const alarmSchema = z.object({
   flagged: z.boolean().optional(),
   /** The patch that it is about. Removing that patch, from any phone, ends it. */
   deviceId: idSchema.optional(),
-  /** The id of the first alarm in an unbroken run of glucose warnings. */
-  runId: idSchema.optional(),
   /**
    * Shared by the alarms of one spell of danger: a low until glucose reaches 80, a high until it is
    * down to 240, no insulin until basal runs. An answer quietens its own episode only.
