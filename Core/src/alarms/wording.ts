@@ -1,7 +1,6 @@
 import {
   DAY_MS,
-  formatGlucose,
-  formatReading,
+  formatReadingWithUnit,
   formatUnits,
   HOUR_MS,
   MINUTE_MS,
@@ -114,11 +113,6 @@ export function formatSpan(spanMs: number): string {
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 
-function glucoseText(valueMgdl: number, unit: GlucoseUnit): string {
-  const value = formatReading(valueMgdl, unit);
-  return value === formatGlucose(valueMgdl, unit) ? `${value} ${unit}` : value;
-}
-
 /** `when` puts it in the past: empty, or as in ", 12 min ago". */
 export function glucoseMessage(
   code: GlucoseCode,
@@ -127,9 +121,9 @@ export function glucoseMessage(
   when?: string,
 ): string {
   const { side, thresholdMgdl } = GLUCOSE_ALARMS[code];
-  const value = glucoseText(valueMgdl, unit);
+  const value = formatReadingWithUnit(valueMgdl, unit);
   if (ageUnsure) return `The meter showed ${value}. It cannot say how long ago.`;
-  const far = `, far ${side === 'low' ? 'under' : 'over'} ${glucoseText(thresholdMgdl, unit)}`;
+  const far = `, far ${side === 'low' ? 'under' : 'over'} ${formatReadingWithUnit(thresholdMgdl, unit)}`;
   const verb = when === undefined ? 'is' : 'was';
   return `Glucose ${verb} ${value}${when ?? ''}${value.endsWith(unit) ? '' : far}.`;
 }
@@ -158,7 +152,7 @@ export function describeAlarm(alarm: Wordable, unit: GlucoseUnit): AlarmText {
     return textOf(alarm, glucoseMessage(code, { ...alarm, valueMgdl: worstMgdl }, unit, ''));
   }
   const worst = GLUCOSE_ALARMS[code].side === 'low' ? 'Lowest' : 'Highest';
-  return textOf(alarm, `${worst} ${glucoseText(worstMgdl, unit)}, in ${count} readings.`);
+  return textOf(alarm, `${worst} ${formatReadingWithUnit(worstMgdl, unit)}, in ${count} readings.`);
 }
 
 /** How an open alarm stands at the moment when it is read. */
@@ -197,7 +191,7 @@ export function partOf(bolus: { deliveredU: number; requestedU: number }): strin
 export function describeEnding(alarm: Wordable, unit: GlucoseUnit): string {
   const { endedAt, endMgdl, endMessage } = alarm;
   if (endedAt === undefined) return 'Newer data shows that it is over.';
-  if (endMgdl !== undefined) return `Ended at ${glucoseText(endMgdl, unit)}.`;
+  if (endMgdl !== undefined) return `Ended at ${formatReadingWithUnit(endMgdl, unit)}.`;
   return endMessage === undefined ? 'Ended.' : `Ended. ${endMessage}`;
 }
 

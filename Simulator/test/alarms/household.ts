@@ -85,8 +85,8 @@ function createAlarmPhone<E extends Engine>(role: Role, place: Place, launch: La
       });
       const clock: Clock = {
         ...ports.clock,
-        wallMs: () => ports.clock.wallMs() + (driftMs += self.msPerLook),
-        monotonicMs: () => ports.clock.monotonicMs() + driftMs,
+        bootMs: () => ports.clock.bootMs() + (driftMs += self.msPerLook),
+        wallMs: () => ports.clock.wallMs() + driftMs,
       };
       const notifier = { ...ports.notifier, ...self.notifier };
       const wired = place.relayed ? {} : { backend, channel };

@@ -31,8 +31,6 @@ export interface Roster extends Pick<Care, 'state' | 'statusOf' | 'labelOf'> {
   replace(patients: PatientSummary[]): PatientSummary[];
   /** A patient whose code was just accepted, and who may not be on the server's list yet. */
   expect(patient: PatientSummary): void;
-  /** Whether the server has listed them, so that their `monitoring` is its word. */
-  isListed(patientId: string): boolean;
   /** Tells whether storage took it. */
   remove(patient: CareState['removed'][number]): boolean;
   change(changes: Partial<CareState>): void;
@@ -67,7 +65,6 @@ export function openRoster({ records, ages }: RosterOptions): Roster {
     change,
     find,
     isRemoved: (patientId) => state.getState().removed.some(({ id }) => id === patientId),
-    isListed: (patientId) => find(patientId) !== undefined && !expected.has(patientId),
 
     statusOf(patientId) {
       const { status, received } = find(patientId) ?? {};
