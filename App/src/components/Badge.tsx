@@ -8,7 +8,7 @@ import { TONES, type Tone } from '@/lib/tone';
 import { Icon } from './Icon';
 import { Strong } from './Text';
 
-interface BadgeProps {
+export interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: LucideIcon;

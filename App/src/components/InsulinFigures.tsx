@@ -1,31 +1,86 @@
-import { formatUnits, type InsulinOnBoard } from '@companion/core';
+import { formatUnits, isLastKnown, type Status } from '@companion/core';
 import type { ReactNode } from 'react';
+import { formatDuration } from '@/lib/time';
+import type { Tone } from '@/lib/tone';
 import { Figure } from './Figure';
 
-/** An amount for a `Figure`. One that is not known is a dash, never a zero. */
-export function amount(units: number | undefined, unit: string): { value: string; unit?: string } {
+interface Remark {
+  note?: string;
+  tone?: Tone;
+}
+
+const LAST_KNOWN: Remark = { note: 'last known', tone: 'muted' };
+
+/** An amount that is not known is a dash, never a zero. */
+function amount(units: number | undefined, unit: string): { value: string; unit?: string } {
   return units === undefined ? { value: '–' } : { value: formatUnits(units), unit };
 }
 
-interface ActiveInsulinFigureProps {
-  insulin?: InsulinOnBoard;
-  /** Large and white, for the red of a warning. */
-  onWarning?: boolean;
-  /** How far the figure can be trusted, when nothing is unconfirmed. */
-  note?: string;
+function insulinRemark(status: Status): Remark {
+  const { activeU, unconfirmedU, historyIncomplete } = status;
+  if (unconfirmedU) {
+    return { note: `up to ${formatUnits(unconfirmedU)} U unconfirmed`, tone: 'warning' };
+  }
+  if (activeU === undefined) return { note: 'needs settings' };
+  if (isLastKnown(status)) return LAST_KNOWN;
+  return historyIncomplete ? { note: 'may be more' } : {};
 }
 
-export function ActiveInsulinFigure(props: ActiveInsulinFigureProps): ReactNode {
-  const { insulin, onWarning, note } = props;
-  const unconfirmedU = insulin?.unconfirmedU;
+interface ActiveInsulinFigureProps {
+  status?: Status;
+  /** Large and white, for the red of a warning. */
+  onWarning?: boolean;
+}
+
+export function ActiveInsulinFigure({ status, onWarning }: ActiveInsulinFigureProps): ReactNode {
   return (
     <Figure
-      testID={onWarning ? 'warning-insulin' : 'active-insulin'}
+      testID="active-insulin"
       label="Active insulin"
-      {...amount(insulin?.activeU, 'U')}
-      large={onWarning}
-      tone={onWarning ? 'inverse' : unconfirmedU ? 'warning' : undefined}
-      note={unconfirmedU ? `up to ${formatUnits(unconfirmedU)} U unconfirmed` : note}
+      {...amount(status?.activeU, 'U')}
+      {...(status && insulinRemark(status))}
+      {...(onWarning && { testID: 'warning-insulin', large: true, tone: 'inverse' })}
+    />
+  );
+}
+
+function basalRemark(status: Status): Remark {
+  const { patch, basalUph, basalUnconfirmed, tempBasal, noInsulin } = status;
+  if (basalUnconfirmed) return { note: 'change unconfirmed', tone: 'warning' };
+  if (!patch) return {};
+  if (isLastKnown(status)) return LAST_KNOWN;
+  if (noInsulin) return { note: 'not running', tone: 'warning' };
+  if (basalUph === undefined) return { note: 'not known', tone: 'warning' };
+  if (!tempBasal) return {};
+  return tempBasal.leftMs > 0 ? { note: `${formatDuration(tempBasal.leftMs)} left` } : LAST_KNOWN;
+}
+
+export function BasalFigure({ status }: { status: Status }): ReactNode {
+  return (
+    <Figure
+      testID="basal-rate"
+      label={status.tempBasal ? 'Temp basal' : 'Basal'}
+      {...amount(status.basalUph, 'U/h')}
+      {...basalRemark(status)}
+    />
+  );
+}
+
+function reservoirRemark(status: Status): Remark {
+  const { patch } = status;
+  if (!patch) return {};
+  if (isLastKnown(status) || !patch.connected) return LAST_KNOWN;
+  if (patch.fault === 'empty') return { note: 'empty', tone: 'warning' };
+  return patch.reservoirLow ? { note: 'low', tone: 'caution' } : {};
+}
+
+export function ReservoirFigure({ status }: { status: Status }): ReactNode {
+  return (
+    <Figure
+      testID="reservoir"
+      label="Reservoir"
+      {...amount(status.reservoirU, 'U')}
+      {...reservoirRemark(status)}
     />
   );
 }

@@ -1,35 +1,34 @@
 import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
 import { useCallback, useRef, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { mostUrgent, type Concern } from '@/components/concerns/concern';
 import { Concerns } from '@/components/concerns/Concerns';
-import type { HeroPart } from '@/components/glucose/GlucoseHero';
+import { LastDoseAndCarbs } from '@/components/status/LastDoseAndCarbs';
+import { StatusHero, type StatusHeroProps } from '@/components/status/StatusHero';
 import { useCramped } from '@/lib/useCramped';
 import { ReadinessBanner } from '@/screens/app/readiness/ReadinessBanner';
 import { PartBoundary } from './Boundaries';
 import { Screen } from './Screen.layout';
 
-interface HomeLayoutProps {
+const SHORT_SCREEN_PT = 740;
+
+interface HomeLayoutProps extends StatusHeroProps {
   /** Above the hero. */
   picker?: ReactNode;
-  hero: (part: HeroPart) => ReactNode;
   concerns: Concern[];
+  actions?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
 }
 
-/** Both Homes: glucose, then what is running or wrong, then the rest. */
-export function HomeLayout({
-  picker,
-  hero,
-  concerns,
-  footer,
-  children,
-}: HomeLayoutProps): ReactNode {
+/** Every Home: the status, then what is running or wrong, then the rest. */
+export function HomeLayout(props: HomeLayoutProps): ReactNode {
+  const { picker, concerns, actions, footer, children, ...hero } = props;
   const page = useRef<ScrollView>(null);
   const urgentId = mostUrgent(concerns)?.id;
-  // With large text the whole hero would push the urgent card two screens down.
-  const split = useCramped() && urgentId !== undefined;
+  const isShort = useWindowDimensions().height < SHORT_SCREEN_PT;
+  // With large text or on a short screen, the whole hero would push the urgent card out of view.
+  const split = (useCramped() || isShort) && urgentId !== undefined;
 
   useScrollToTop(page);
   useFocusEffect(
@@ -47,10 +46,20 @@ export function HomeLayout({
         contentContainerClassName="gap-4 p-4"
       >
         {picker}
-        <PartBoundary name="Glucose">{hero(split ? 'reading' : 'whole')}</PartBoundary>
+        <PartBoundary name="Glucose">
+          <StatusHero {...hero} only={split ? 'reading' : undefined} />
+        </PartBoundary>
         <Concerns concerns={concerns} />
         <ReadinessBanner />
-        {split && <PartBoundary name="Insulin">{hero('details')}</PartBoundary>}
+        {split && (
+          <PartBoundary name="Insulin">
+            <StatusHero {...hero} only="details" />
+          </PartBoundary>
+        )}
+        {actions}
+        <PartBoundary name="The last dose">
+          <LastDoseAndCarbs status={hero.status} />
+        </PartBoundary>
         {children}
       </ScrollView>
     </Screen>

@@ -1,3 +1,4 @@
+import Clock from 'lucide-react-native/icons/clock';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import LogIn from 'lucide-react-native/icons/log-in';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -10,10 +11,11 @@ import { openSignIn } from '@/stores/sign-in';
 /** What is wrong with the app itself, for both Homes. */
 export function useAppConcerns(): Concern[] {
   const account = useAccount();
-  const { role, records, settings } = useEngine();
+  const { role, records, settings, sync } = useEngine();
   const signIn = useStore(account.state, (state) => state.signIn);
   const { failing, setAside } = useStore(records.health);
   const changes = useStore(settings.state, (state) => state.changedElsewhere);
+  const clockIsWrong = useStore(sync.state, (state) => state.clockIsWrong);
   return applying([
     failing && {
       id: 'storage-full',
@@ -47,6 +49,15 @@ export function useAppConcerns(): Concern[] {
           onPress={() => settings.dismissChange()}
         />
       ),
+    },
+    clockIsWrong && {
+      id: 'clock-wrong',
+      tone: 'caution',
+      icon: Clock,
+      title: 'This phone’s clock or the server’s is wrong',
+      message:
+        'Check the date and time on this phone. History may show wrong times until both agree.',
+      minor: true,
     },
     setAside > 0 && {
       id: 'storage-damaged',

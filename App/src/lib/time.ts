@@ -61,3 +61,8 @@ export function formatDuration(durationMs: number): string {
 export function formatAge(ageMs: number): string {
   return ageMs < MINUTE_MS ? 'Just now' : `${formatDuration(ageMs)} ago`;
 }
+
+/** The same for the middle of a sentence. */
+export function formatAgo(ageMs: number): string {
+  return formatAge(ageMs).toLowerCase();
+}

@@ -12,6 +12,7 @@ import { CaregiverHomeScreen } from '@/screens/app/care/CaregiverHome.screen';
 import { WatchScreen } from '@/screens/app/care/Watch.screen';
 import { HistoryScreen } from '@/screens/app/history/History.screen';
 import { HomeScreen } from '@/screens/app/home/Home.screen';
+import { UseDosingPhoneScreen } from '@/screens/app/home/UseDosingPhone.screen';
 import { PairingScreen } from '@/screens/app/pairing/Pairing.screen';
 import { PatchChangeScreen } from '@/screens/app/patch-change/PatchChange.screen';
 import { ReadinessScreen } from '@/screens/app/readiness/Readiness.screen';
@@ -23,7 +24,8 @@ import { SharingScreen } from '@/screens/app/sharing/Sharing.screen';
 import { TrendsScreen } from '@/screens/app/trends/Trends.screen';
 import { AlarmPermissionScreen } from '@/screens/onboarding/AlarmPermission.screen';
 import { useEngine } from '@/stores/engine';
-import { navigationRef, type SignedInRoutes, type TabRoutes } from './routes';
+import { usePhoneRole } from '@/stores/status';
+import { navigationRef, type RouteProps, type SignedInRoutes, type TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator<SignedInRoutes>();
@@ -40,6 +42,22 @@ function withBoundary(screen: { route: { name: string }; children: ReactElement 
     >
       {screen.children}
     </ScreenBoundary>
+  );
+}
+
+function Bolus(props: RouteProps<'Bolus'>): ReactNode {
+  return usePhoneRole() === 'viewer' ? (
+    <UseDosingPhoneScreen title="Bolus" />
+  ) : (
+    <BolusScreen {...props} />
+  );
+}
+
+function TempBasal(props: RouteProps<'TempBasal'>): ReactNode {
+  return usePhoneRole() === 'viewer' ? (
+    <UseDosingPhoneScreen title="Temp basal" />
+  ) : (
+    <TempBasalScreen {...props} />
   );
 }
 
@@ -78,11 +96,11 @@ export function SignedInNavigator(): ReactNode {
           <Stack.Screen name="Pairing" getComponent={() => PairingScreen} />
           <Stack.Screen name="PatchChange" getComponent={() => PatchChangeScreen} />
           <Stack.Screen name="Therapy" getComponent={() => TherapyScreen} />
-          <Stack.Screen name="Bolus" getComponent={() => BolusScreen} />
+          <Stack.Screen name="Bolus" component={Bolus} />
           <Stack.Screen name="BolusProgress" getComponent={() => BolusProgressScreen} />
           <Stack.Screen name="BasalPrograms" getComponent={() => BasalProgramsScreen} />
           <Stack.Screen name="BasalProgram" getComponent={() => BasalProgramScreen} />
-          <Stack.Screen name="TempBasal" getComponent={() => TempBasalScreen} />
+          <Stack.Screen name="TempBasal" component={TempBasal} />
           <Stack.Screen name="Sharing" getComponent={() => SharingScreen} />
         </>
       ) : (

@@ -22,14 +22,14 @@ export function Concerns({ concerns }: { concerns: Concern[] }): ReactNode {
       {card && <ConcernCard key={card.id} concern={card} />}
       {lines.length > 0 && (
         <View className="gap-2">
-          {lines.map(({ id, tone, icon, title, line = title, open }) => (
+          {lines.map(({ id, tone, icon, title, line = title, open, detail, message, actions }) => (
             <StatusLine
               key={id}
               testID={id}
               tone={tone}
               icon={icon}
               title={line}
-              onPress={open ?? (() => setOpenedId(id))}
+              onPress={open ?? ((detail ?? message ?? actions) ? () => setOpenedId(id) : undefined)}
             />
           ))}
         </View>

@@ -1,53 +1,45 @@
-import { formatGlucose, HOUR_MS, LIMITS, MINUTE_MS, type GlucoseUnit } from '@companion/core';
+import {
+  formatGlucose,
+  LIMITS,
+  READING_GAP_MS,
+  STATUS_TRACE,
+  type GlucoseUnit,
+  type Status,
+} from '@companion/core';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
-import { useToneColor, type Tone } from '@/lib/tone';
+import { useToneColor } from '@/lib/tone';
 import { Caption } from '../Text';
-import type { Target } from './describe-reading';
+import { describeReading } from './describe-reading';
 
-export const RECENT_SPAN_MS = 3 * HOUR_MS;
-/** Over a longer gap no line is drawn, since nothing was measured there. */
-const LONGEST_JOIN_MS = 20 * MINUTE_MS;
 /** The scale always covers this much, so that a steady line looks steady. */
 const LEAST_SCALE_MGDL = [55, 200];
-const HEIGHT = 68;
+const HEIGHT = 60;
 const INSET = 8;
 
-export interface RecentReading {
-  ageMs: number;
-  valueMgdl: number;
-}
-
-interface GlucoseLineProps {
-  readings: readonly RecentReading[];
-  target: Target;
-  unit: GlucoseUnit;
-  /** Of the newest reading's dot. */
-  tone: Tone;
-}
-
 /** The last three hours over the target band. The right edge is now. */
-export function GlucoseLine({ readings, target, unit, tone }: GlucoseLineProps): ReactNode {
+export function GlucoseLine({ status, unit }: { status: Status; unit: GlucoseUnit }): ReactNode {
+  const { trace = [], target } = status;
+  const { tone } = describeReading(status);
   const [width, setWidth] = useState(0);
   const [lineColor, bandColor] = [useToneColor('default'), useToneColor('good')];
   const dotColor = useToneColor(tone === 'default' ? 'accent' : tone);
-  const shown = readings
-    .filter(({ ageMs }) => ageMs <= RECENT_SPAN_MS)
-    .sort((a, b) => b.ageMs - a.ageMs);
-  const { targetLow, targetHigh } = target;
-  const band = targetLow !== undefined && targetHigh !== undefined ? [targetHigh, targetLow] : [];
+  const shown = trace.filter(({ ageMs }) => ageMs <= STATUS_TRACE.spanMs);
+  const band = target ? [target.targetHigh, target.targetLow] : [];
 
   const onScale = (mgdl: number): number =>
     Math.min(Math.max(mgdl, LIMITS.glucoseMgdl.min), LIMITS.glucoseMgdl.max);
   const values = [...LEAST_SCALE_MGDL, ...band, ...shown.map((it) => onScale(it.valueMgdl))];
   const [lowest, highest] = [Math.min(...values), Math.max(...values)];
-  const x = (ageMs: number): number => (width - INSET) * (1 - Math.max(0, ageMs) / RECENT_SPAN_MS);
+  const x = (ageMs: number): number =>
+    (width - INSET) * (1 - Math.max(0, ageMs) / STATUS_TRACE.spanMs);
   const y = (mgdl: number): number =>
     INSET + ((HEIGHT - 2 * INSET) * (highest - onScale(mgdl))) / (highest - lowest);
 
   const path = shown.map(({ ageMs, valueMgdl }, index) => {
-    const joined = (shown[index - 1]?.ageMs ?? Infinity) - ageMs <= LONGEST_JOIN_MS;
+    // No line is drawn over a gap, since nothing was measured there.
+    const joined = (shown[index - 1]?.ageMs ?? Infinity) - ageMs <= READING_GAP_MS;
     const point = `${x(ageMs).toFixed(1)} ${y(valueMgdl).toFixed(1)}`;
     return joined ? `L${point}` : `M${point}l0 0`;
   });

@@ -1,43 +1,31 @@
 import {
   ALARM_LEVELS,
   formatGlucose,
+  formatReadingWithUnit,
   glucoseAlarmCode,
-  isStale,
-  type GlucoseReading,
+  isOld,
+  isStatusStale,
+  isWithin,
+  LIMITS,
   type GlucoseUnit,
+  type Status,
   type Trend,
 } from '@companion/core';
-import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { formatAge, formatAgo } from '@/lib/time';
 import type { Tone } from '@/lib/tone';
+import type { BadgeProps } from '../Badge';
+import { ARROWS } from '../GlucoseDisplay';
 
-export interface LatestReading {
-  reading: GlucoseReading;
-  ageMs: number;
-  ageUnproven?: boolean;
-}
-
-/** Therapy settings, or a patient's summary. */
-export interface Target {
-  targetLow?: number;
-  targetHigh?: number;
-}
-
-interface Status {
-  label: string;
-  tone: Tone;
-  icon?: LucideIcon;
-}
-
-export interface ReadingDescription {
+interface ReadingDescription {
   /** It may not be the present value, so it is grey and has no arrow. */
   old: boolean;
   /** Of the number. */
   tone: Tone;
   trend?: Trend;
-  status?: Status;
+  badge?: BadgeProps;
 }
 
 const ALARM_WORDS = {
@@ -47,35 +35,47 @@ const ALARM_WORDS = {
   glucose_very_high: 'Very high',
 };
 
-const STALE: Status = { label: 'Stale', tone: 'warning', icon: Clock };
-const FLAGGED: Status = { label: 'May be wrong', tone: 'caution', icon: TriangleAlert };
-const AGE_UNSURE: Status = { label: 'May be older', tone: 'caution', icon: Clock };
+const STALE: BadgeProps = { label: 'Stale', tone: 'warning', icon: Clock };
+const FLAGGED: BadgeProps = { label: 'May be wrong', tone: 'caution', icon: TriangleAlert };
+const AGE_UNSURE: BadgeProps = { label: 'May be older', tone: 'caution', icon: Clock };
 
-function againstTarget(valueMgdl: number, { targetLow, targetHigh }: Target): Status | undefined {
-  if (targetLow === undefined || targetHigh === undefined) return undefined;
-  if (valueMgdl < targetLow) return { label: 'Below target', tone: 'default' };
-  if (valueMgdl > targetHigh) return { label: 'Above target', tone: 'default' };
+/** A single arrow can cover this much in a quarter of an hour. */
+const NEAR_LOW_MGDL = 30;
+
+/** Green is kept for a value that is in range and not about to fall out of it. */
+function againstTarget(
+  valueMgdl: number,
+  trend: Trend | undefined,
+  target: Status['target'],
+): BadgeProps | undefined {
+  if (trend === 'down2') return { ...ARROWS.down2, tone: 'caution' };
+  if (!target) return undefined;
+  if (valueMgdl < target.targetLow) return { label: 'Below target', tone: 'default' };
+  if (valueMgdl > target.targetHigh) return { label: 'Above target', tone: 'default' };
+  if (trend === 'down' && valueMgdl < target.targetLow + NEAR_LOW_MGDL) {
+    return { ...ARROWS.down, tone: 'caution' };
+  }
   return { label: 'In range', tone: 'good', icon: Check };
 }
 
-export function describeReading(latest?: LatestReading, target: Target = {}): ReadingDescription {
-  if (!latest) return { old: true, tone: 'muted' };
-  const { reading, ageMs, ageUnproven } = latest;
-  if (isStale(ageMs)) return { old: true, tone: 'muted', status: STALE };
-  if (ageUnproven || reading.ageUnsure) return { old: true, tone: 'muted', status: AGE_UNSURE };
+export function describeReading(status?: Status): ReadingDescription {
+  const grey = { old: true, tone: 'muted' } as const;
+  if (status && isStatusStale(status)) return { ...grey, badge: STALE };
+  if (!status?.glucose || isOld(status.glucose)) return grey;
+  const { valueMgdl, trend, flag, isCurrent } = status.glucose;
+  if (!isCurrent) return { ...grey, badge: AGE_UNSURE };
 
-  const trend = reading.trendUnknown ? undefined : reading.trend;
-  const code = glucoseAlarmCode(reading.valueMgdl);
+  const code = glucoseAlarmCode(valueMgdl);
   if (!code) {
-    const status = reading.flag ? FLAGGED : againstTarget(reading.valueMgdl, target);
-    return { old: false, tone: 'default', trend, status };
+    const badge = flag ? FLAGGED : againstTarget(valueMgdl, trend, status.target);
+    return { old: false, tone: 'default', trend, badge };
   }
   const tone = ALARM_LEVELS[code];
   return {
     old: false,
     tone,
     trend,
-    status: { label: ALARM_WORDS[code], tone, icon: TriangleAlert },
+    badge: { label: ALARM_WORDS[code], tone, icon: TriangleAlert },
   };
 }
 
@@ -84,4 +84,15 @@ export function describeChange(deltaMgdl: number, unit: GlucoseUnit): string {
   const size = formatGlucose(Math.abs(deltaMgdl), unit);
   if (Number(size) === 0) return 'Same as last reading';
   return `${deltaMgdl > 0 ? '+' : '−'}${size} since last reading`;
+}
+
+const SOURCES = { sensor: 'Sensor', meter: 'Meter', manual: 'Typed' };
+
+/** Under the number: "mg/dL · 4 min ago · Sensor", or "Was 96 mg/dL, 20 min ago". */
+export function describeReadingAge(status: Status | undefined, unit: GlucoseUnit): string {
+  if (!status?.glucose) return status ? 'No reading yet' : 'No status yet';
+  const { valueMgdl, ageMs, source, isCurrent } = status.glucose;
+  if (!isCurrent) return `Was ${formatReadingWithUnit(valueMgdl, unit)}, ${formatAgo(ageMs)}`;
+  const units = isWithin(valueMgdl, LIMITS.glucoseMgdl) ? [unit] : [];
+  return [...units, formatAge(ageMs), SOURCES[source]].join(' · ');
 }

@@ -1,3 +1,4 @@
+import type { LinkedPatient } from '@companion/core';
 import { useNavigation } from '@react-navigation/native';
 import Moon from 'lucide-react-native/icons/moon';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
@@ -12,16 +13,14 @@ import { ListRow, ListSection } from '@/components/List';
 import { Sheet } from '@/components/overlays/Sheet';
 import { HomeLayout } from '@/layouts/Home.layout';
 import { Screen } from '@/layouts/Screen.layout';
-import { useNow } from '@/lib/useNow';
 import { useCaregiver } from '@/stores/engine';
+import { useStatus } from '@/stores/status';
 import { lowsFirst } from '../alerts/alert-concerns';
+import { PauseAlarms } from '../alerts/components/PauseAlarms';
 import { ReadinessBanner } from '../readiness/ReadinessBanner';
-import { PatientFacts } from './components/PatientFacts';
-import { PatientGlucose } from './components/PatientGlucose';
 import { PatientPicker } from './components/PatientPicker';
 import { RedeemForm } from './components/RedeemForm';
-import { patientConcerns, useOwnConcerns } from './hooks/useCareConcerns';
-import { useOverviews } from './hooks/useOverviews';
+import { useOwnConcerns, usePatientConcerns } from './hooks/useCareConcerns';
 
 function Links(): ReactNode {
   const navigation = useNavigation();
@@ -50,34 +49,14 @@ function named(concern: Concern, name: string): Concern {
   return { ...concern, detail: detail ? `${name} · ${detail}` : name, line: `${name}: ${line}` };
 }
 
-export function CaregiverHomeScreen(): ReactNode {
-  const { care, alerts } = useCaregiver();
-  const selectedId = useStore(care.state, (state) => state.selectedId);
-  const alertsState = useStore(alerts.state);
-  const patients = useOverviews();
-  const own = useOwnConcerns();
-  const nowMs = useNow();
-  const patient = patients.find(({ summary }) => summary.id === selectedId);
-
-  if (!patient) {
-    return (
-      <Screen title="Home">
-        <Concerns concerns={own} />
-        <ReadinessBanner />
-        <EmptyState
-          icon={UsersRound}
-          title="Nobody shares with you"
-          message="Ask the patient to invite you from Sharing in their app. They will give you a code."
-        />
-        <Card>
-          <RedeemForm />
-        </Card>
-      </Screen>
-    );
-  }
-
-  const theirs = patientConcerns(patient.summary, alertsState, nowMs).map((concern) =>
-    patients.length > 1 ? named(concern, patient.label) : concern,
+function PatientHome({ patient, own }: { patient: LinkedPatient; own: Concern[] }): ReactNode {
+  const { care } = useCaregiver();
+  const { id, displayName, email } = patient;
+  const status = useStatus(id);
+  const label = care.labelOf(id) ?? displayName;
+  const hasOthers = useStore(care.state, ({ patients }) => patients.length > 1);
+  const theirs = usePatientConcerns(patient, { besideBanner: true }).map((concern) =>
+    hasOthers ? named(concern, label) : concern,
   );
   const concerns = lowsFirst([
     ...theirs.filter(({ tone }) => tone === 'warning'),
@@ -86,12 +65,34 @@ export function CaregiverHomeScreen(): ReactNode {
   ]);
   return (
     <HomeLayout
-      picker={<PatientPicker />}
-      hero={(part) => <PatientGlucose patient={patient} part={part} />}
+      picker={hasOthers && <PatientPicker />}
+      status={status}
+      from={{ title: displayName, detail: label === displayName ? undefined : email }}
       concerns={concerns}
+      actions={<PauseAlarms patientId={id} />}
     >
-      <PatientFacts patient={patient} />
       <Links />
     </HomeLayout>
+  );
+}
+
+export function CaregiverHomeScreen(): ReactNode {
+  const { patients, selectedId } = useStore(useCaregiver().care.state);
+  const own = useOwnConcerns();
+  const patient = patients.find(({ id }) => id === selectedId);
+  if (patient) return <PatientHome patient={patient} own={own} />;
+  return (
+    <Screen title="Home">
+      <Concerns concerns={own} />
+      <ReadinessBanner />
+      <EmptyState
+        icon={UsersRound}
+        title="Nobody shares with you"
+        message="Ask the patient to invite you from Sharing in their app. They will give you a code."
+      />
+      <Card>
+        <RedeemForm />
+      </Card>
+    </Screen>
   );
 }

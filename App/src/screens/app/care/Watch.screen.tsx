@@ -8,17 +8,17 @@ import { Caption, Strong, Title } from '@/components/Text';
 import { formatClock } from '@/lib/time';
 import { useNow } from '@/lib/useNow';
 import type { RouteProps } from '@/navigation/routes';
+import { useCaregiver } from '@/stores/engine';
 import { useCovered } from '@/stores/layers';
 import { readinessStore } from '@/stores/readiness.store';
 import { CautionBanner } from '../alerts/CautionBanner';
 import { BedsideGlucose } from './components/BedsideGlucose';
 import { useOwnConcerns } from './hooks/useCareConcerns';
-import { useOverviews } from './hooks/useOverviews';
 import { useScreenAwake } from './hooks/useScreenAwake';
 
 /** A bedside display: black in either theme, with the screen kept on. */
 export function WatchScreen({ navigation }: RouteProps<'Watch'>): ReactNode {
-  const patients = useOverviews();
+  const { patients } = useStore(useCaregiver().care.state);
   const checks = useStore(readinessStore, (state) => state.readiness?.checks) ?? [];
   const awake = useScreenAwake();
   const covered = useCovered();
@@ -56,7 +56,7 @@ export function WatchScreen({ navigation }: RouteProps<'Watch'>): ReactNode {
         ))}
         <View className="grow justify-evenly gap-6">
           {patients.map((patient) => (
-            <BedsideGlucose key={patient.summary.id} patient={patient} count={patients.length} />
+            <BedsideGlucose key={patient.id} patient={patient} count={patients.length} />
           ))}
         </View>
         <Caption className="text-center">Keep the phone plugged in, with the volume up.</Caption>

@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import Bandage from 'lucide-react-native/icons/bandage';
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { IconButton } from '@/components/Button';
 import { mostUrgent } from '@/components/concerns/concern';
-import { PartBoundary } from '@/layouts/Boundaries';
+import { ListRow, ListSection } from '@/components/List';
 import { HomeLayout } from '@/layouts/Home.layout';
 import { usePatient } from '@/stores/engine';
-import { CancelBolusButton } from '../bolus/components/PatchActions';
+import { usePhoneRole, useStatus } from '@/stores/status';
+import { CancelBolusButton, ChangePatchButton } from '../bolus/components/PatchActions';
+import { ManualGlucoseSheet } from '../glucose/ManualGlucose.sheet';
 import { ActionTiles } from './components/ActionTiles';
-import { GlucoseCard } from './components/GlucoseCard';
-import { LastDose } from './components/LastDose';
-import { PatchCard } from './components/PatchCard';
 import { useHomeConcerns } from './hooks/useHomeConcerns';
 
 /** An app that starts in mid-bolus goes back to that bolus, unless it was opened for something else. */
@@ -22,24 +24,46 @@ function useReturnToOpenBolus(): void {
   }, [navigation, pump]);
 }
 
+function EnterGlucose(): ReactNode {
+  const [entering, setEntering] = useState(false);
+  return (
+    <>
+      <IconButton icon={Plus} label="Enter glucose" onPress={() => setEntering(true)} />
+      <ManualGlucoseSheet open={entering} onClose={() => setEntering(false)} />
+    </>
+  );
+}
+
 export function HomeScreen(): ReactNode {
   useReturnToOpenBolus();
-  const concerns = useHomeConcerns();
-  // Cancel is pinned, so that no text size, banner or scrolling can put it out of view.
-  const open = useStore(usePatient().pump.state).boluses.find((tracked) => tracked.open);
+  const navigation = useNavigation();
+  const status = useStatus();
+  const isViewer = usePhoneRole() === 'viewer';
+  const concerns = useHomeConcerns(status);
+  const { boluses, patch } = useStore(usePatient().pump.state);
+  const open = boluses.find((tracked) => tracked.open);
+  const ownActions = {
+    glucoseAction: <EnterGlucose />,
+    patchAction: !status?.oldPatchMayDeliver && <ChangePatchButton size="small" />,
+  };
   return (
     <HomeLayout
-      hero={(part) => <GlucoseCard part={part} />}
+      status={status}
+      {...(isViewer ? { from: { title: 'From your dosing phone' } } : ownActions)}
       concerns={concerns}
+      actions={<ActionTiles calm={!isViewer && !mostUrgent(concerns)} />}
+      // Cancel is pinned, so that no text size, banner or scrolling can put it out of view.
       footer={open && <CancelBolusButton cancel={open.cancel} size="small" />}
     >
-      <ActionTiles calm={!mostUrgent(concerns)} />
-      <PartBoundary name="The last dose">
-        <LastDose />
-      </PartBoundary>
-      <PartBoundary name="The patch">
-        <PatchCard />
-      </PartBoundary>
+      {patch && (
+        <ListSection>
+          <ListRow
+            icon={Bandage}
+            title="Change patch"
+            onPress={() => navigation.navigate('PatchChange')}
+          />
+        </ListSection>
+      )}
     </HomeLayout>
   );
 }

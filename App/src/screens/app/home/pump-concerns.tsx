@@ -1,14 +1,23 @@
-import type { BasalCommand, Pump, PumpState, TrackedBolus } from '@companion/core';
+import {
+  formatUnits,
+  type BasalCommand,
+  type Pump,
+  type PumpState,
+  type Status,
+  type TrackedBolus,
+} from '@companion/core';
 import Bandage from 'lucide-react-native/icons/bandage';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Percent from 'lucide-react-native/icons/percent';
 import Syringe from 'lucide-react-native/icons/syringe';
 import { Button } from '@/components/Button';
 import type { Concern } from '@/components/concerns/concern';
-import { formatDayAndClock, formatDuration, formatWhen } from '@/lib/time';
+import { tempBasalLine } from '@/components/status/status-concerns';
+import { formatDayAndClock, formatWhen } from '@/lib/time';
 import { navigationRef } from '@/navigation/routes';
 import { NextStepButton } from '../alerts/components/NextStepButton';
 import { BasalCommandAction, describeBasalCommand } from '../basal/components/BasalCommandNotice';
+import { TryAgainButton } from '../bolus/components/PatchActions';
 import { describeProgress } from '../bolus/describe-progress';
 import { Bar } from './components/Bar';
 
@@ -20,9 +29,11 @@ export function bolusConcern(
   { patch, nowMs }: PumpNow,
   pump: Pump,
 ): Concern {
-  const { id, bolus, open } = tracked;
+  const { id, bolus, open, notGivenU } = tracked;
   const { title, tone: kind, lines, next, timeLeft } = describeProgress(tracked, patch);
   const tone = kind === 'info' || kind === 'good' ? 'accent' : kind;
+  const isCutShort = bolus.state === 'failed' && notGivenU > 0;
+  const notGiven = `${formatUnits(notGivenU)} U was not given`;
   return {
     id: 'bolus-card',
     tone,
@@ -37,13 +48,17 @@ export function bolusConcern(
         <Bar share={bolus.deliveredU / bolus.requestedU} tone={tone} />
       )
     ) : (
-      <Button
-        label="Dismiss"
-        variant="secondary"
-        size="small"
-        onPress={() => pump.dismissBolus(id)}
-      />
+      <>
+        <TryAgainButton id={id} size="small" />
+        <Button
+          label="Dismiss"
+          variant="secondary"
+          size="small"
+          onPress={() => pump.dismissBolus(id)}
+        />
+      </>
     ),
+    ...(isCutShort && { title: notGiven, line: `Bolus: ${notGiven}`, message: lines.join(' ') }),
   };
 }
 
@@ -94,7 +109,7 @@ export function basalCommandConcern(command: BasalCommand): Concern {
 }
 
 /** Cancelling a temp basal can raise insulin, so Home offers it only on the screen that this opens. */
-export function tempBasalConcern(state: PumpNow): Concern | undefined {
+export function tempBasalConcern(state: PumpNow, status?: Status): Concern | undefined {
   const { tempBasal, tempBasalNotCarried: ended, nowMs } = state;
   const open = (): void => navigationRef.navigate('TempBasal');
   const shared = { id: 'temp-basal-line', icon: Percent, minor: true, open };
@@ -106,9 +121,6 @@ export function tempBasalConcern(state: PumpNow): Concern | undefined {
   if (cancel === 'unanswered') {
     return { ...shared, tone: 'warning', title: `Temp basal ${percent}% may still be running` };
   }
-  const left =
-    endsAtMs > nowMs
-      ? `${formatDuration(endsAtMs - nowMs)} left`
-      : `due to end at ${formatWhen(endsAtMs, nowMs)}`;
-  return { ...shared, tone: 'accent', title: `Temp basal ${percent}% · ${left}` };
+  const title = `Temp basal ${percent}% · due to end at ${formatWhen(endsAtMs, nowMs)}`;
+  return { ...shared, tone: 'accent', title, ...tempBasalLine(status) };
 }

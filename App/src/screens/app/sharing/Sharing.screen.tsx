@@ -1,7 +1,6 @@
 import type { Share } from '@companion/core';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { Button } from '@/components/Button';
 import { ListRow, ListSection } from '@/components/List';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/layouts/Screen.layout';
@@ -21,7 +20,7 @@ function howItEnded({ state, changedAt, expiresAt }: Share, nowMs: number): stri
 export function SharingScreen(): ReactNode {
   const { sharing, sync } = usePatient();
   const offline = useStore(sync.state, (state) => state.offline);
-  const { people, ended, current } = useStore(sharing.state);
+  const { people, current } = useStore(sharing.state);
   const nowMs = useNow();
   const [refusal, setRefusal] = useState<string>();
   const [revoking, setRevoking] = useState<Share>();
@@ -39,20 +38,6 @@ export function SharingScreen(): ReactNode {
       {!current && refusal && (
         <Notice tone="caution" title="This list may be out of date" message={refusal} />
       )}
-      {ended.map(({ shareId, displayName }) => (
-        <Notice
-          key={shareId}
-          tone="caution"
-          message={`${displayName} deleted their account and no longer gets your alarms.`}
-        >
-          <Button
-            label="Dismiss"
-            variant="secondary"
-            size="small"
-            onPress={() => sharing.dismissEnded(shareId)}
-          />
-        </Notice>
-      ))}
       {/* The newest invite comes first, so that a new code appears right under the form. */}
       <InviteForm />
       {invited.map((person) => (
@@ -61,7 +46,7 @@ export function SharingScreen(): ReactNode {
       {active.length > 0 && (
         <ListSection
           title="Caregivers"
-          footnote="A caregiver gets your alarms only while their app is online and allowed to make sound. On an iPhone it must be open on screen."
+          footnote="A caregiver gets alarms while their phone is online and the app is running, also when it is locked. An iPhone needs the app opened again after a restart or a swipe away, and a browser needs its tab open."
         >
           {active.map((person) => (
             <CaregiverRow

@@ -1,15 +1,13 @@
-import { formatReading, formatUnits } from '@companion/core';
+import { formatReading, type LinkedPatient } from '@companion/core';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useStore } from 'zustand';
-import { describeReading } from '@/components/glucose/describe-reading';
+import { describeReading, describeReadingAge } from '@/components/glucose/describe-reading';
 import { GlucoseDisplay, NO_VALUE } from '@/components/GlucoseDisplay';
+import { ActiveInsulinFigure } from '@/components/InsulinFigures';
 import { Body, Strong, Title } from '@/components/Text';
-import { formatAge } from '@/lib/time';
-import { useNow } from '@/lib/useNow';
 import { useCaregiver, useGlucoseUnit } from '@/stores/engine';
-import { patientConcerns } from '../hooks/useCareConcerns';
-import type { LinkedPatient } from '../hooks/useOverviews';
+import { useStatus } from '@/stores/status';
+import { usePatientConcerns } from '../hooks/useCareConcerns';
 
 const PADDING_PT = 32;
 
@@ -21,19 +19,20 @@ interface BedsideGlucoseProps {
 
 /** One patient's number, to be read from a pillow. It is dim until something is wrong. */
 export function BedsideGlucose({ patient, count }: BedsideGlucoseProps): ReactNode {
-  const { summary, label, latest, insulin } = patient;
+  const { care } = useCaregiver();
+  const status = useStatus(patient.id);
   const { width, height } = useWindowDimensions();
   const unit = useGlucoseUnit();
-  const concerns = patientConcerns(summary, useStore(useCaregiver().alerts.state), useNow());
-  const { old, tone, trend, status } = describeReading(latest);
+  const concerns = usePatientConcerns(patient, { besideBanner: true });
+  const { old, tone, trend, badge } = describeReading(status);
   return (
     <View testID="bedside" className="items-center gap-1">
       <Body role="heading" tone="muted" className="text-center font-medium text-lg">
-        {label}
-        {latest?.reading.simulated && ' · Simulated'}
+        {care.labelOf(patient.id)}
+        {status?.simulated && ' · Simulated'}
       </Body>
       <GlucoseDisplay
-        value={latest ? formatReading(latest.reading.valueMgdl, unit) : NO_VALUE}
+        value={status?.glucose ? formatReading(status.glucose.valueMgdl, unit) : NO_VALUE}
         trend={trend}
         tone={tone === 'default' ? 'muted' : tone}
         maxSize={height / (2 + count * 1.5) / (old ? 2 : 1)}
@@ -41,13 +40,17 @@ export function BedsideGlucose({ patient, count }: BedsideGlucoseProps): ReactNo
         className={tone === 'warning' || tone === 'caution' ? undefined : 'opacity-70'}
       />
       <Body tone="muted" className="text-center">
-        {latest ? `${unit} · ${formatAge(latest.ageMs)}` : 'No reading yet'}
-        {insulin && !old && ` · ${formatUnits(insulin.activeU)}\u00a0U active`}
+        {describeReadingAge(status, unit)}
       </Body>
-      {old && status && (
-        <Title role="alert" tone={status.tone}>
-          {status.label}
+      {badge && (old || status?.glucose?.flag) && (
+        <Title role="alert" tone={badge.tone}>
+          {badge.label}
         </Title>
+      )}
+      {status && (
+        <View className="py-2 opacity-80">
+          <ActiveInsulinFigure status={status} />
+        </View>
       )}
       {concerns.map((concern) => (
         <Strong key={concern.id} tone={concern.tone} className="text-center text-lg">

@@ -1,61 +1,58 @@
-import { formatReading } from '@companion/core';
+import { formatReadingWithUnit, type LinkedPatient } from '@companion/core';
 import { cn } from 'heroui-native/utils';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
 import { mostUrgent } from '@/components/concerns/concern';
 import { choiceProps } from '@/components/fields/choice';
-import { describeReading } from '@/components/glucose/describe-reading';
 import { Body, Caption } from '@/components/Text';
-import { useNow } from '@/lib/useNow';
 import { useCaregiver, useGlucoseUnit } from '@/stores/engine';
-import { patientConcerns } from '../hooks/useCareConcerns';
-import { useOverviews } from '../hooks/useOverviews';
+import { useStatus } from '@/stores/status';
+import { usePatientConcerns } from '../hooks/useCareConcerns';
 
-/** Each name carries that patient's most urgent alert, so that picking one hides none of another. */
-export function PatientPicker(): ReactNode {
-  const { care, alerts } = useCaregiver();
-  const selectedId = useStore(care.state, (state) => state.selectedId);
-  const alertsState = useStore(alerts.state);
-  const patients = useOverviews();
-  const nowMs = useNow();
+/** It carries that patient's most urgent alert, so that picking one hides none of another. */
+function PatientChoice({ patient }: { patient: LinkedPatient }): ReactNode {
+  const { care } = useCaregiver();
+  const selected = useStore(care.state, (state) => state.selectedId === patient.id);
+  const urgent = mostUrgent(usePatientConcerns(patient));
+  const reading = useStatus(patient.id)?.glucose;
   const unit = useGlucoseUnit();
-  if (patients.length < 2) return null;
+  const glucose = reading?.isCurrent
+    ? formatReadingWithUnit(reading.valueMgdl, unit)
+    : 'No recent reading';
+  return (
+    <Pressable
+      {...choiceProps('radio', selected, () => care.select(patient.id))}
+      className={cn(
+        'min-h-11 max-w-full grow justify-center rounded-3xl border-2 bg-surface px-4 py-1.5 active:opacity-70',
+        selected ? 'border-accent' : 'border-transparent',
+      )}
+    >
+      <Body
+        tone={selected ? 'accent' : 'default'}
+        maxFontSizeMultiplier={1.3}
+        className="font-medium text-sm web:text-[min(0.875rem,18px)]"
+      >
+        {care.labelOf(patient.id)}
+      </Body>
+      <Caption
+        tone={urgent?.tone ?? 'muted'}
+        maxFontSizeMultiplier={1.3}
+        className={cn('web:text-[min(0.875rem,18px)]', urgent && 'font-medium')}
+      >
+        {urgent?.title ?? glucose}
+      </Caption>
+    </Pressable>
+  );
+}
+
+export function PatientPicker(): ReactNode {
+  const { patients } = useStore(useCaregiver().care.state);
   return (
     <View role="radiogroup" aria-label="Patient" className="flex-row flex-wrap gap-2">
-      {patients.map(({ summary, label, latest }) => {
-        const selected = summary.id === selectedId;
-        const urgent = mostUrgent(patientConcerns(summary, alertsState, nowMs));
-        const glucose =
-          latest && !describeReading(latest).old
-            ? `${formatReading(latest.reading.valueMgdl, unit)} ${unit}`
-            : 'No recent reading';
-        return (
-          <Pressable
-            key={summary.id}
-            {...choiceProps('radio', selected, () => care.select(summary.id))}
-            className={cn(
-              'min-h-11 max-w-full grow justify-center rounded-3xl border-2 bg-surface px-4 py-1.5 active:opacity-70',
-              selected ? 'border-accent' : 'border-transparent',
-            )}
-          >
-            <Body
-              tone={selected ? 'accent' : 'default'}
-              maxFontSizeMultiplier={1.3}
-              className="font-medium text-sm web:text-[min(0.875rem,18px)]"
-            >
-              {label}
-            </Body>
-            <Caption
-              tone={urgent?.tone ?? 'muted'}
-              maxFontSizeMultiplier={1.3}
-              className={cn('web:text-[min(0.875rem,18px)]', urgent && 'font-medium')}
-            >
-              {urgent?.title ?? glucose}
-            </Caption>
-          </Pressable>
-        );
-      })}
+      {patients.map((patient) => (
+        <PatientChoice key={patient.id} patient={patient} />
+      ))}
     </View>
   );
 }

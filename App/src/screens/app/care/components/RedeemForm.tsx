@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '@/components/Button';
@@ -7,7 +6,6 @@ import { useCaregiver } from '@/stores/engine';
 
 export function RedeemForm({ onLinked }: { onLinked?: () => void }): ReactNode {
   const { care, user } = useCaregiver();
-  const navigation = useNavigation();
   const [code, setCode] = useState('');
   const [error, setError] = useState<string>();
   const [busy, setBusy] = useState(false);
@@ -22,7 +20,6 @@ export function RedeemForm({ onLinked }: { onLinked?: () => void }): ReactNode {
     setCode('');
     Keyboard.dismiss();
     onLinked?.();
-    navigation.navigate('Tabs', { screen: 'History' });
   };
 
   return (

@@ -25,13 +25,13 @@ function Tile({ label, icon, main, onPress }: TileProps): ReactNode {
     <Tappable
       aria-label={label}
       className={cn(
-        'items-center gap-1.5 rounded-3xl py-3.5 active:opacity-70',
+        'items-center gap-1.5 rounded-3xl py-3 active:opacity-70',
         cramped ? 'flex-row gap-3 px-4' : 'flex-1 px-1',
         main ? 'bg-accent' : 'bg-surface shadow-surface',
       )}
       onPress={onPress}
     >
-      <TintedIcon icon={icon} tone={main ? 'inverse' : 'accent'} size={44} />
+      <TintedIcon icon={icon} tone={main ? 'inverse' : 'accent'} size={40} />
       <Strong
         tone={main ? 'inverse' : 'default'}
         className="shrink text-center font-semibold text-sm"

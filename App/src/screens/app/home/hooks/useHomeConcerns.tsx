@@ -1,106 +1,117 @@
-import { toIso, type Alert, type PumpState } from '@companion/core';
-import Activity from 'lucide-react-native/icons/activity';
-import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
+import type { Alert, Status } from '@companion/core';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { applying, type Concern } from '@/components/concerns/concern';
+import {
+  noInsulinConcern,
+  oldPatchLine,
+  pauseLine,
+  tempBasalLine,
+} from '@/components/status/status-concerns';
 import { useAppConcerns } from '@/layouts/useAppConcerns';
-import { navigationRef } from '@/navigation/routes';
 import { usePatient } from '@/stores/engine';
 import { usePumpNow } from '@/stores/pump';
+import { usePhoneRole } from '@/stores/status';
 import {
   alertConcern,
   isAboutNoInsulin,
   isPartOf,
   lowsFirst,
   missedConcern,
-  noInsulinConcern,
   stopUseConcern,
 } from '../../alerts/alert-concerns';
-import { NextStepButton, type NextStep } from '../../alerts/components/NextStepButton';
+import { NextStepButton } from '../../alerts/components/NextStepButton';
 import { StopBasal } from '../../alerts/components/StopBasal';
 import { UsingInjections } from '../../alerts/components/UsingInjections';
-import { useBluetoothProblem } from '../../readiness/useBluetoothProblem';
 import {
   basalCommandConcern,
   bolusConcern,
   oldPatchConcern,
   tempBasalConcern,
 } from '../pump-concerns';
+import { useDeviceConcerns } from './useDeviceConcerns';
 
-type Cause = NonNullable<PumpState['noInsulin']>['cause'];
+const NEXT_STEPS = {
+  occluded: 'replacePatch',
+  empty: 'replacePatch',
+  expired: 'replacePatch',
+  noProgram: 'startBasal',
+  noPatch: 'pairPatch',
+} as const;
 
-const NO_INSULIN: Record<Cause, { words: string; step: NextStep }> = {
-  occluded: { words: 'Patch blocked', step: 'replacePatch' },
-  empty: { words: 'Patch empty', step: 'replacePatch' },
-  expired: { words: 'Patch expired', step: 'replacePatch' },
-  noProgram: { words: 'No basal is running', step: 'startBasal' },
-  noPatch: { words: 'No patch', step: 'pairPatch' },
+const ROLE_LOST: Concern = {
+  id: 'role-lost',
+  tone: 'caution',
+  icon: Smartphone,
+  title: 'Another phone is now your dosing phone',
+  message: 'Caregivers see its figures, not these. This phone still alarms for its own devices.',
 };
 
-function useNoInsulinConcern(): Concern | undefined {
-  const { noInsulin, awaitingOffBody, nowMs } = usePumpNow();
-  const injectionsUntil = useStore(usePatient().alerts.state).noInsulin[0]?.injectionsUntil;
-  // A patch that never confirmed its stop may be delivering, so "no insulin" could be false.
-  if (!noInsulin || awaitingOffBody) return undefined;
-  const { words, step } = NO_INSULIN[noInsulin.cause];
-  return {
-    ...noInsulinConcern({ since: toIso(noInsulin.sinceMs), injectionsUntil }, words, nowMs),
-    actions: (
-      <>
-        <NextStepButton step={step} />
-        <UsingInjections label={injectionsUntil ? 'Change how long' : 'I’m using injections'} />
-      </>
-    ),
-  };
+function ownNoInsulinConcern(status?: Status): Concern | undefined {
+  const concern = noInsulinConcern(status);
+  if (!concern || !status?.noInsulin) return undefined;
+  const { cause, injectionsLeftMs } = status.noInsulin;
+  const actions = (
+    <>
+      <NextStepButton step={NEXT_STEPS[cause]} />
+      <UsingInjections label={injectionsLeftMs ? 'Change how long' : 'I’m using injections'} />
+    </>
+  );
+  return { ...concern, actions };
 }
 
-function useDeviceConcerns(): { bluetooth?: Concern; sensors: Concern[] } {
-  const { sensor, meter } = useStore(usePatient().glucose.state);
-  const problem = useBluetoothProblem();
-  const open = (): void => navigationRef.navigate('Pairing');
-  const line = { icon: Activity, tone: 'caution', minor: true, open } as const;
-  return {
-    bluetooth: problem && {
-      id: 'bluetooth',
-      tone: 'warning',
-      icon: BluetoothOff,
-      title: problem.title,
-      message: problem.message,
-      actions: problem.fix && (
-        <Button label={problem.fix.label} size="small" onPress={problem.fix.apply} />
+/** Caregivers who will not be alerted as the patient expects (A11, A14). */
+function useCaregiverConcerns(): Concern[] {
+  const { sharing } = usePatient();
+  const { people, ended } = useStore(sharing.state);
+  return applying([
+    ...ended.map(({ shareId, displayName }): Concern => ({
+      id: `ended-${shareId}`,
+      tone: 'caution',
+      icon: UserRoundX,
+      title: `${displayName} deleted their account`,
+      message: 'They no longer get your alarms.',
+      actions: (
+        <Button
+          label="Dismiss"
+          variant="secondary"
+          size="small"
+          onPress={() => sharing.dismissEnded(shareId)}
+        />
       ),
-    },
-    sensors: applying([
-      !sensor && !meter && { ...line, id: 'sensor', tone: 'accent', title: 'Pair a sensor' },
-      !problem &&
-        sensor?.link === 'disconnected' && { ...line, id: 'sensor', title: 'Sensor not connected' },
-      sensor?.fault !== undefined && { ...line, id: 'sensor-fault', title: sensor.fault },
-      meter?.fault !== undefined && { ...line, id: 'meter-fault', title: meter.fault },
-    ]),
-  };
+    })),
+    ...people.map((person) =>
+      pauseLine(person.id, person.caregiverName ?? person.inviteEmail, sharing.pauseLeftMs(person)),
+    ),
+  ]);
 }
 
 /** All that is running or wrong for a patient, the most urgent first. */
-export function useHomeConcerns(): Concern[] {
+export function useHomeConcerns(status?: Status): Concern[] {
   const { alerts, pump } = usePatient();
+  const role = usePhoneRole();
   const state = usePumpNow();
   const alertsState = useStore(alerts.state);
-  const noInsulin = useNoInsulinConcern();
-  const { bluetooth, sensors } = useDeviceConcerns();
-  const app = useAppConcerns();
+  const devices = useDeviceConcerns(status);
   const { boluses, basalCommand, nowMs } = state;
-  const [stopUse] = alertsState.stopUse;
+  const stopUse = alertsState.stopUse.find(({ isPast }) => !isPast);
 
+  const isViewer = role === 'viewer';
+  const noInsulin = isViewer ? noInsulinConcern(status) : ownNoInsulinConcern(status);
+  const oldPatch =
+    isViewer && !state.awaitingOffBody ? oldPatchLine(status) : oldPatchConcern(state);
+  const phone = [...(isViewer ? [] : devices), ...useAppConcerns()];
   const open = boluses.find((tracked) => tracked.open);
   const ended = boluses.find((tracked) => tracked.needsAttention && !tracked.open);
-  const oldPatch = oldPatchConcern(state);
   const active = (level: Alert['alarm']['level']): Concern[] =>
     alertsState.active
       .filter((alert) => alert.alarm.level === level && !isPartOf(alert, stopUse))
+      .filter((alert) => alert.id !== alertsState.banner?.id)
       .filter((alert) => !(isAboutNoInsulin(alert) && noInsulin))
       .filter(({ alarm }) => !(alarm.code.startsWith('bolus_') && (open ?? ended)))
-      .filter(({ alarm }) => !(alarm.code === 'patch_key_lost' && oldPatch))
+      .filter(({ alarm }) => !(alarm.code === 'patch_key_lost' && oldPatch?.tone === 'warning'))
       .map((alert) => alertConcern(alert, nowMs));
 
   const concerns = applying([
@@ -111,17 +122,17 @@ export function useHomeConcerns(): Concern[] {
     ...active('warning'),
     oldPatch?.tone === 'warning' && oldPatch,
     noInsulin?.tone === 'warning' && noInsulin,
-    bluetooth,
-    ...app.filter(({ minor }) => !minor),
+    ...phone.filter(({ minor }) => !minor),
     !open && ended && bolusConcern(ended, state, pump),
     basalCommand && basalCommandConcern(basalCommand),
     ...active('caution'),
     missedConcern(alertsState.missed, alerts, nowMs),
     noInsulin?.tone === 'caution' && noInsulin,
+    role === 'former' && ROLE_LOST,
     oldPatch?.tone === 'caution' && oldPatch,
-    tempBasalConcern(state),
-    ...sensors,
-    ...app.filter(({ minor }) => minor),
+    isViewer ? tempBasalLine(status) : tempBasalConcern(state, status),
+    ...phone.filter(({ minor }) => minor),
+    ...useCaregiverConcerns(),
   ]);
   // An open bolus leads, so that it is plain what the pinned Cancel would stop.
   return applying([open && bolusConcern(open, state, pump), ...lowsFirst(concerns)]);

@@ -1,20 +1,13 @@
 import type { SharedPerson } from '@companion/core';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
-import { Badge } from '@/components/Badge';
+import { View } from 'react-native';
+import { Badge, type BadgeProps } from '@/components/Badge';
 import { Button } from '@/components/Button';
-import { ListRow } from '@/components/List';
-import { Caption } from '@/components/Text';
-import { formatDayAndClock } from '@/lib/time';
-
-function Reachable({ reachable }: { reachable: boolean | undefined }): ReactNode {
-  if (reachable)
-    return <Badge label="Reachable now" tone="good" icon={BellRing} className="mt-1" />;
-  const label = reachable === false ? 'Not reachable now' : 'May not be reachable';
-  return <Badge label={label} tone="caution" icon={BellOff} className="mt-1" />;
-}
+import { Caption, Strong } from '@/components/Text';
+import { formatDay, formatWhen } from '@/lib/time';
+import { usePatient } from '@/stores/engine';
 
 interface CaregiverRowProps {
   person: SharedPerson;
@@ -24,24 +17,42 @@ interface CaregiverRowProps {
   onRevoke: () => void;
 }
 
-export function CaregiverRow({ person, reachable, nowMs, onRevoke }: CaregiverRowProps): ReactNode {
-  const { caregiverName, inviteEmail, changedAt, revokeUnconfirmed } = person;
+function describeReach({ reachable, nowMs }: CaregiverRowProps, pauseLeftMs: number): BadgeProps {
+  const silent = { tone: 'caution', icon: BellOff } as const;
+  if (reachable === undefined) return { ...silent, label: 'May not be reachable' };
+  if (!reachable) return { ...silent, label: 'Not reachable now' };
+  return pauseLeftMs > 0
+    ? { ...silent, label: `Paused until ${formatWhen(nowMs + pauseLeftMs, nowMs)}` }
+    : { label: 'Reachable now', tone: 'good', icon: BellRing };
+}
+
+export function CaregiverRow(props: CaregiverRowProps): ReactNode {
+  const { sharing } = usePatient();
+  const { caregiverName, inviteEmail, changedAt, revokeUnconfirmed } = props.person;
   const name = caregiverName ?? inviteEmail;
+  const spread = 'flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2';
   return (
-    <ListRow testID="caregiver" icon={UserRound} title={name} detail={inviteEmail}>
-      {changedAt && <Caption>Joined {formatDayAndClock(changedAt, nowMs)}</Caption>}
-      <Reachable reachable={reachable} />
+    <View testID="caregiver" className="gap-3 p-4">
+      <View className={spread}>
+        <View className="shrink grow basis-40">
+          <Strong>{name}</Strong>
+          <Caption>{inviteEmail}</Caption>
+        </View>
+        <Button
+          label="Revoke"
+          accessibleName={`Revoke ${name}`}
+          variant="dangerSoft"
+          size="small"
+          onPress={props.onRevoke}
+        />
+      </View>
+      <View className={spread}>
+        <Badge {...describeReach(props, sharing.pauseLeftMs(props.person))} />
+        {changedAt && <Caption>Joined {formatDay(changedAt, props.nowMs)}</Caption>}
+      </View>
       {revokeUnconfirmed && (
         <Caption tone="caution">Revoke not confirmed. They may still have access.</Caption>
       )}
-      <Button
-        label="Revoke"
-        accessibleName={`Revoke ${name}`}
-        variant="dangerSoft"
-        size="small"
-        className="mt-2 self-start"
-        onPress={onRevoke}
-      />
-    </ListRow>
+    </View>
   );
 }
