@@ -9,6 +9,7 @@ import {
   heading,
   inspect,
   openSettings,
+  openTab,
   seedCaregiver,
   part,
   seedPatient,
@@ -37,7 +38,7 @@ function forbidBluetooth(page: Page) {
   });
 }
 
-test('Acceptance 7: the code opens a read-only history, with no Bluetooth and no controls', async ({
+test('Acceptance 7: the code opens that patient’s Home and a read-only history, with no Bluetooth and no controls', async ({
   page: patient,
   newPhone,
 }) => {
@@ -50,6 +51,8 @@ test('Acceptance 7: the code opens a read-only history, with no Bluetooth and no
   ]);
   await share(patient, caregiver, email);
   await expect(patient.getByTestId('caregiver')).toContainText('Reachable now');
+  await expect(text(caregiver, 'Test patient')).toHaveCount(1);
+  await openTab(caregiver, 'History');
   await expect(text(caregiver, 'Read-only')).toBeVisible();
   await expect(button(caregiver, /Bolus.*4\.50/)).toBeVisible();
   await inspect(caregiver, 'caregiver-history');
@@ -58,11 +61,11 @@ test('Acceptance 7: the code opens a read-only history, with no Bluetooth and no
   await expect(part(caregiver, 'glucose')).toContainText(/126.*In range/);
   await expect(part(caregiver, 'last-dose')).toContainText(/4\.50 U for 45 g, \d\d min ago/);
   await expect(part(caregiver, 'last-carbs')).toContainText(/45 g, \d\d min ago/);
-  await expect(part(caregiver, 'patch-state')).toContainText(/as of.*Expires in 3 d 8 h/);
-  await expect(part(caregiver, 'phone-heard')).toContainText(/Just now|\d min ago/);
+  await expect(part(caregiver, 'patch-card')).toContainText(/Expires in 3 d 8 h.*Connected/);
+  await expect(part(caregiver, 'status-age')).toContainText(/just now|\d min ago/);
   await expect(field(caregiver, 'Enter invite code')).toHaveCount(0);
   await expect(button(caregiver, 'Enter invite code')).toBeVisible();
-  await expectInView(part(caregiver, 'hero'), part(caregiver, 'phone-heard'));
+  await expectInView(part(caregiver, 'hero'), part(caregiver, 'last-dose'));
   await inspect(caregiver, 'caregiver-calm');
   await expect(button(caregiver, /Simulator|Bolus|Pair/)).toHaveCount(0);
   const simulatorKeys = (page: Page) =>
@@ -200,9 +203,10 @@ test('A10: a reading goes stale by its own time, and the phone’s silence shows
   await patient.close();
   await caregiver.context().setOffline(true);
   await caregiver.clock.fastForward('16:00');
-  await expect(glucose).toContainText('Stale');
+  await expect(glucose).toContainText(/Was 96\smg\/dL, 1\d min ago.*Stale/);
+  await expect(part(caregiver, 'patch-card')).toContainText('Last known');
   await expect(glucose.getByRole('img')).toHaveCount(0);
-  await expect(part(caregiver, 'phone-heard')).toContainText(/1\d min ago/);
+  await expect(part(caregiver, 'status-age')).toContainText(/1\d min ago/);
   await expectInView(glucose);
   await inspect(caregiver, 'caregiver-stale');
   await button(caregiver, /^Watch screen/).click();

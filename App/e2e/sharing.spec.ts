@@ -1,12 +1,16 @@
+import { HOUR_MS } from '@companion/core';
 import {
   button,
   expect,
   expectInView,
   field,
+  goHome,
   newUser,
   openSettings,
+  part,
   screenshots,
   seedAccount,
+  seedCaregiver,
   seedPatient,
   seedShare,
   test,
@@ -16,9 +20,13 @@ import {
 test('Sharing has one dated row a person, and a new code is always in view', async ({
   page,
   context,
+  newPhone,
 }) => {
   const patient = await seedPatient(page, { devices: [], therapy: false });
-  await seedShare(patient, await seedAccount(newUser('caregiver')));
+  const follower = await newPhone();
+  await seedCaregiver(follower, [patient]);
+  await expect(part(follower, 'hero')).toContainText(/Test patient.*No status yet/);
+  await screenshots(follower, 'caregiver-no-status');
   await openSettings(page, 'Sharing');
   await expect(page.getByTestId('caregiver')).toContainText('Joined Today');
   const [invites, codes] = [page.getByTestId('invite'), page.getByTestId('invite-code')];
@@ -45,6 +53,27 @@ test('Sharing has one dated row a person, and a new code is always in view', asy
   await expect(invites).toHaveCount(2);
   await expect(text(page, /^first@example\.com$/)).toHaveCount(1);
   await screenshots(page, 'sharing');
+
+  await test.step('A14, A11: Home tells of a pause, and of a deleted account until dismissed', async () => {
+    const other = await seedAccount(newUser('caregiver', { name: 'Sam' }));
+    await seedShare(patient, other);
+    await other.send('PUT', `/patients/${patient.id}/pause`, { leftMs: HOUR_MS });
+    await goHome(page);
+    for (const home of [page, follower]) {
+      await expect(text(home, /^Sam has paused alarms until \d\d:\d\d/)).toBeVisible();
+    }
+    await other.send('POST', '/account/delete', { password: other.password });
+    const deleted = text(page, 'Sam deleted their account');
+    await expect(deleted).toBeVisible();
+    await page.reload();
+    await expect(deleted).toBeVisible();
+    await screenshots(page, 'home-new');
+    await button(page, 'Dismiss').click();
+    await expect(deleted).toHaveCount(0);
+    await openSettings(page, 'Sharing');
+    await page.getByTestId('caregiver').scrollIntoViewIfNeeded();
+    await screenshots(page, 'sharing-caregivers');
+  });
 
   await test.step('S2: a revoke that gets no answer is not shown as done', async () => {
     await context.setOffline(true);

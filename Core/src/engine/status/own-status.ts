@@ -56,11 +56,10 @@ function patchStatus({ ages, pump, alerts }: StatusSources): Status['patch'] {
 function noInsulinStatus({ ages, pump, alerts }: StatusSources): Status['noInsulin'] {
   const { noInsulin } = pump.state.getState();
   if (!noInsulin || noInsulin.unconfirmed) return undefined;
-  const endBootMs = alerts.state.getState().noInsulin[0]?.injectionsEndBootMs;
   return {
     cause: noInsulin.cause,
     ageMs: ages.of(noInsulin.since).mostMs,
-    injectionsLeftMs: endBootMs === undefined ? undefined : -alerts.agoMs(endBootMs),
+    injectionsLeftMs: alerts.injectionsLeftMs(),
   };
 }
 

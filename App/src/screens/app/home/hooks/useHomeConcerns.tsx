@@ -1,4 +1,4 @@
-import type { Alert, Status } from '@companion/core';
+import { timeLeftMs, type Alert, type Status } from '@companion/core';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useStore } from 'zustand';
@@ -64,7 +64,7 @@ function ownNoInsulinConcern(status?: Status): Concern | undefined {
 
 /** Caregivers who will not be alerted as the patient expects (A11, A14). */
 function useCaregiverConcerns(): Concern[] {
-  const { sharing } = usePatient();
+  const { sharing, ages } = usePatient();
   const { people, ended } = useStore(sharing.state);
   return applying([
     ...ended.map(({ shareId, displayName }): Concern => ({
@@ -82,8 +82,9 @@ function useCaregiverConcerns(): Concern[] {
         />
       ),
     })),
-    ...people.map((person) =>
-      pauseLine(person.id, person.caregiverName ?? person.inviteEmail, sharing.pauseLeftMs(person)),
+    ...people.map(
+      ({ id, caregiverName, inviteEmail, pause }) =>
+        pause && pauseLine(id, caregiverName ?? inviteEmail, timeLeftMs(ages, pause)),
     ),
   ]);
 }

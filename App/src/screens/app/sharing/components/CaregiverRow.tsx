@@ -1,4 +1,4 @@
-import type { SharedPerson } from '@companion/core';
+import { timeLeftMs, type SharedPerson } from '@companion/core';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
@@ -27,8 +27,8 @@ function describeReach({ reachable, nowMs }: CaregiverRowProps, pauseLeftMs: num
 }
 
 export function CaregiverRow(props: CaregiverRowProps): ReactNode {
-  const { sharing } = usePatient();
-  const { caregiverName, inviteEmail, changedAt, revokeUnconfirmed } = props.person;
+  const { ages } = usePatient();
+  const { caregiverName, inviteEmail, changedAt, revokeUnconfirmed, pause } = props.person;
   const name = caregiverName ?? inviteEmail;
   const spread = 'flex-row flex-wrap items-center justify-between gap-x-3 gap-y-2';
   return (
@@ -47,7 +47,7 @@ export function CaregiverRow(props: CaregiverRowProps): ReactNode {
         />
       </View>
       <View className={spread}>
-        <Badge {...describeReach(props, sharing.pauseLeftMs(props.person))} />
+        <Badge {...describeReach(props, pause ? timeLeftMs(ages, pause) : 0)} />
         {changedAt && <Caption>Joined {formatDay(changedAt, props.nowMs)}</Caption>}
       </View>
       {revokeUnconfirmed && (
