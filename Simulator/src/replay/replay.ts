@@ -1,6 +1,5 @@
 import {
   createPatientEngine,
-  glucoseAlarmCode,
   glucoseFigures,
   MINUTE_MS,
   READING_GAP_MS,
@@ -15,6 +14,7 @@ import {
 import {
   createDice,
   createMemoryStorage,
+  createSpeaker,
   createVirtualTime,
   offlineBackend,
   offlineChannel,
@@ -22,12 +22,12 @@ import {
   unwatchedNotifier,
 } from '../testing';
 import { createWorld } from '../world';
-import { unheardSound } from '../testing/speaker';
 import type { TraceRow } from './trace';
 import { createWearer } from './wearer';
 
 /** Long enough for a row's reading to cross the radio before its meal is typed. */
 const READING_TRAVEL_MS = SECOND_MS / 10;
+const LOW_MGDL = 70;
 const SET_UP_MS = 5 * MINUTE_MS;
 
 export interface ReplayResult {
@@ -40,6 +40,7 @@ export interface ReplayResult {
   patchBolusU: number;
   alarms: Alarm[];
   stopUseNotices: number;
+  /** Each chime, and each start of the siren. */
   sounds: number;
   /** The longest that glucose stayed under 70 without a sound about it. */
   longestSilentLowMin: number;
@@ -65,13 +66,9 @@ function longestSilentLowMs(
       silentFromMs = soundMs;
     }
     longestMs = Math.max(longestMs, atMs - (silentFromMs ?? atMs));
-    silentFromMs = isLow(glucoseAlarmCode(mgdl)) ? (silentFromMs ?? atMs) : undefined;
+    silentFromMs = mgdl < LOW_MGDL ? (silentFromMs ?? atMs) : undefined;
   }
   return longestMs;
-}
-
-function isLow(code: string | undefined): boolean {
-  return code === 'glucose_low' || code === 'glucose_very_low';
 }
 
 /** Runs rows, in time order, through the simulated devices and the real engine in virtual time. */
@@ -82,18 +79,20 @@ export async function replay(
   const time = createVirtualTime((rows[0]?.atMs ?? 0) - SET_UP_MS);
   const random = createDice(1);
   const world = createWorld({ clock: time.clock, random });
-  const sounds: { atMs: number; code?: string }[] = [];
+  const speaker = createSpeaker(time.clock);
+  const lowSoundsMs: number[] = [];
   const engine = createPatientEngine(
     {
       clock: time.startPhoneClock(),
-      sound: unheardSound,
+      sound: speaker.soundFor({ isAlive: () => true, deliver: (event) => event() }),
       random,
       storage: createMemoryStorage(),
       radio: world.radio,
       notifier: {
         ...unwatchedNotifier,
         show({ silent, code }) {
-          if (!silent) sounds.push({ atMs: time.clock.wallMs(), code });
+          const isLow = code === 'glucose_low' || code === 'glucose_very_low';
+          if (isLow && !silent) lowSoundsMs.push(time.clock.wallMs());
           return Promise.resolve();
         },
       },
@@ -142,7 +141,6 @@ export async function replay(
     all('glucose').map(({ data }) => data),
     STANDARD_RANGE,
   );
-  const lowSoundsMs = sounds.filter(({ code }) => isLow(code)).map(({ atMs }) => atMs);
   const pulses = world.patches().map((patch) => toPulses(patch.panel.getState().bolusU));
   return {
     readings: figures?.readings ?? 0,
@@ -152,7 +150,7 @@ export async function replay(
     patchBolusU: toUnits(pulses.reduce((sum, count) => sum + count, 0)),
     alarms: all('alarm').map(({ id, data }) => ({ id, userId: PATIENT.id, ...data })),
     stopUseNotices: stopUseNotices.size,
-    sounds: sounds.length,
+    sounds: speaker.log.length,
     longestSilentLowMin: Math.round(longestSilentLowMs(readings, lowSoundsMs) / MINUTE_MS),
   };
 }

@@ -1,4 +1,5 @@
 import {
+  createTimer,
   formatUnits,
   HOUR_MS,
   LIMITS,
@@ -36,11 +37,11 @@ export function createWearer(engine: PatientEngine, world: World, time: VirtualT
   const { pump, basal, calculator, alerts } = engine;
   const therapy = { ...EXAMPLE_THERAPY, maxBolus: String(MAX_BOLUS_U) };
   must('save the settings', engine.settings.saveTherapy(therapy));
-  // Whatever sounds is answered at once. A silent update goes unnoticed, as it would on a phone.
-  alerts.state.subscribe(({ takeover, banner, missed }) => {
-    const calling = takeover ?? banner ?? missed[0];
-    if (calling) alerts.answer(calling.id);
+  // Every alert is answered at once, but only when the engine has finished raising it.
+  const answerAll = createTimer(time.clock, () => {
+    for (const { id, answered } of alerts.state.getState().alerts) if (!answered) alerts.answer(id);
   });
+  alerts.state.subscribe(({ unanswered }) => unanswered > 0 && answerAll.start(0));
 
   async function awaitBolus(): Promise<void> {
     const giveUpMs = time.clock.wallMs() + HOUR_MS;

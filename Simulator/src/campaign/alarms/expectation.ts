@@ -1,85 +1,115 @@
-import type { Condition } from './news';
-import type { Danger, Row } from './table';
+import { exactly, type Certainty, type Condition, type Window } from './news';
+import { EARLY_MS, LATE_MS, LOW_SIREN_SOUND, TABLE, type Danger } from './table';
 
-/** When one danger sounds on one phone, by its row of the table. */
-interface Expectation {
-  holds: boolean;
-  /** From when it calls for an answer. Infinity while it does not. */
-  callsFromMs: number;
-  quietUntilMs: number;
-  /** Since it was last answered, or a caution ended. */
-  lastSoundMs: number;
-}
-
-/**
- * Each danger is followed twice. `must` takes the narrowest reading of the rulings and finds
- * missing sounds. `may` takes the widest, and finds sounds without cause.
- */
-export interface Tracked extends Condition {
+/** When one danger sounds on one phone. A window is wider than a moment only by an allowance. */
+export interface Expectation extends Condition {
   readonly danger: Danger;
-  readonly must: Expectation;
-  readonly may: Expectation;
-  /** Until then it may sound out of its rhythm, because it is new or the app has just started. */
-  freshUntilMs: number;
+  /** When it truly began, which a phone may learn later. */
+  beganMs: number;
+  sureSinceMs: number;
+  /** Its next sound, if nothing keeps it quiet. */
+  next: Window;
+  /** The end of the quiet that this person's answer began. */
+  quiet: Window;
+  /** The ends of a caregiver's pause and of "I'm using injections". */
+  pause: Window;
+  injections: Window;
+  /** Since it began or was last answered. */
+  sounds: number;
+  firstSoundMs: number;
+  /** Its next sound comes outside its rhythm. */
+  isOffBeat: boolean;
   /** Until then it may still sound, because the news of its end is on its way. */
   endingUntilMs: number;
-  /** It began by news, and has not sounded since. If it ends first, one late sound is enough. */
-  isUnheard: boolean;
-  /** The app will catch up with time that a set-back hid from it, which brings one sound forward. */
-  mayComeEarly: boolean;
-  /** The last time that it sounded, answered or not. */
-  soundedAtMs: number;
 }
 
-/** What the glucose judge uses to turn readings into dangers. */
-export interface Dangers {
-  readonly of: Record<Danger, Tracked>;
-  beginSurely(tracked: Tracked): void;
-  endSurely(tracked: Tracked): void;
-  /** Nothing is demanded of it for now. If it turns out to have lasted, it keeps its rhythm. */
-  suspend(tracked: Tracked): void;
-  beginPossibly(tracked: Tracked, isNew: boolean): void;
-  endPossibly(tracked: Tracked): void;
+export const over = (): Window => exactly(-Infinity);
+
+export function newExpectation(danger: Danger): Expectation {
+  return {
+    danger,
+    certainty: 'absent',
+    cause: '',
+    beganMs: Infinity,
+    sureSinceMs: Infinity,
+    next: over(),
+    quiet: over(),
+    pause: over(),
+    injections: over(),
+    sounds: 0,
+    firstSoundMs: Infinity,
+    isOffBeat: false,
+    endingUntilMs: -Infinity,
+  };
 }
 
-export function newExpectation(): Expectation {
-  return { holds: false, callsFromMs: Infinity, quietUntilMs: -Infinity, lastSoundMs: -Infinity };
+export function dueMs(expected: Expectation, end: keyof Window): number {
+  const { next, quiet, pause, injections } = expected;
+  return Math.max(next[end], quiet[end], pause[end], injections[end]);
 }
 
-export const isCalling = ({ callsFromMs }: Expectation, nowMs: number): boolean =>
-  callsFromMs <= nowMs;
-
-/** It has sounded since it began to call, and has not been answered. */
-export const awaitsAnswer = (expected: Expectation): boolean =>
-  isCalling(expected, expected.lastSoundMs);
-
-export function nextSoundMs({ callsFromMs, lastSoundMs }: Expectation, { everyMs }: Row): number {
-  return lastSoundMs === -Infinity ? callsFromMs : Math.max(callsFromMs, lastSoundMs + everyMs);
+/** It may hold, with nothing to keep it quiet. */
+export function mayCall(expected: Expectation, nowMs: number): boolean {
+  const { certainty, quiet, pause, injections } = expected;
+  const fromMs = Math.max(quiet.fromMs, pause.fromMs, injections.fromMs);
+  return certainty !== 'absent' && fromMs - EARLY_MS <= nowMs;
 }
 
-export function begin(expected: Expectation, nowMs: number): void {
-  expected.holds = true;
-  expected.callsFromMs = Math.min(expected.callsFromMs, Math.max(nowMs, expected.quietUntilMs));
+/** It holds, has sounded, and has not been answered since. */
+export function isCalling(expected: Expectation, nowMs: number): boolean {
+  const { certainty, sounds, pause, injections } = expected;
+  return certainty === 'sure' && sounds > 0 && Math.max(pause.byMs, injections.byMs) <= nowMs;
 }
 
-export function silence(expected: Expectation): void {
-  expected.callsFromMs = Infinity;
-  expected.lastSoundMs = -Infinity;
+export function maySound(expected: Expectation, nowMs: number): boolean {
+  const isDue = expected.certainty !== 'absent' && dueMs(expected, 'fromMs') - EARLY_MS <= nowMs;
+  return isDue || nowMs <= expected.endingUntilMs;
 }
 
-export function end(expected: Expectation, { isWarning }: Row, nowMs: number): void {
-  expected.holds = false;
-  if (!isWarning || !isCalling(expected, nowMs)) silence(expected);
+export function allowFrom(window: Window, atMs: number): void {
+  window.fromMs = Math.min(window.fromMs, atMs);
 }
 
-export function answer(expected: Expectation, quietUntilMs: number): void {
-  silence(expected);
-  expected.quietUntilMs = quietUntilMs;
-  if (expected.holds) expected.callsFromMs = quietUntilMs;
+export function allowUntil(window: Window, atMs: number): void {
+  window.byMs = Math.max(window.byMs, atMs);
 }
 
-/** Brings the end of a quiet period forward. A danger that still holds then calls again. */
-export function shortenQuiet(expected: Expectation, untilMs: number): void {
-  expected.quietUntilMs = Math.min(expected.quietUntilMs, untilMs);
-  if (expected.holds) expected.callsFromMs = Math.min(expected.callsFromMs, untilMs);
+export function setCertainty(expected: Expectation, certainty: Certainty, nowMs: number): void {
+  if (certainty === expected.certainty) return;
+  if (certainty === 'absent' && mayCall(expected, nowMs)) expected.endingUntilMs = nowMs + LATE_MS;
+  expected.sureSinceMs = certainty === 'sure' ? nowMs : Infinity;
+  expected.certainty = certainty;
+}
+
+/** Its next sound is a first one, due as soon as it holds and nothing keeps it quiet. */
+export function startOver(expected: Expectation): void {
+  expected.next = over();
+  expected.sounds = 0;
+}
+
+export function noteSound(expected: Expectation, nowMs: number): void {
+  if (expected.sounds++ === 0) expected.firstSoundMs = nowMs;
+  expected.next = exactly(nowMs + TABLE[expected.danger].everyMs);
+  expected.quiet.byMs = Math.min(expected.quiet.byMs, nowMs);
+  // Allowance, A7: "at start-up whatever holds and is unanswered sounds", and A6: "An alarm
+  // delivered late shows its own time." Repeats may count from that sound, or from the alarm.
+  const repeats = expected.next.byMs < Infinity;
+  if (expected.certainty === 'possible' || (expected.isOffBeat && repeats))
+    allowFrom(expected.next, nowMs);
+  expected.isOffBeat = false;
+}
+
+/** Whether this danger wants the siren now. */
+export function sirenOf(expected: Expectation, nowMs: number): Certainty {
+  const { danger, sounds, firstSoundMs, beganMs, quiet } = expected;
+  if (!mayCall(expected, nowMs)) return 'absent';
+  const calling = isCalling(expected, nowMs) ? 'sure' : 'possible';
+  if (TABLE[danger].isWarning) return calling;
+  if (danger !== 'glucose_low') return 'absent';
+  const chimesMs = (LOW_SIREN_SOUND - 1) * TABLE[danger].everyMs - EARLY_MS;
+  const isThird = sounds >= LOW_SIREN_SOUND;
+  if (isThird && nowMs >= firstSoundMs + chimesMs) return calling;
+  // Allowance, the table: "from the third on, the siren". Where a start-up or a late delivery has
+  // added or cost a sound, that is the third that was heard, or the third that was due.
+  return isThird || nowMs >= Math.max(beganMs, quiet.fromMs) + chimesMs ? 'possible' : 'absent';
 }

@@ -1,42 +1,55 @@
-import { createTimer, MINUTE_MS, SECOND_MS, type PatientEngine } from '@companion/core';
-import { createRig, type Rig } from '../../testing';
+import {
+  createTimer,
+  MINUTE_MS,
+  SECOND_MS,
+  type CaregiverEngine,
+  type PatientEngine,
+} from '@companion/core';
+import { createRig, type PostedNotification, type Rig } from '../../testing';
 import { count, Violation, type Tally } from '../campaign';
-import { ABSENT, createConditionNews, type Conditions, type News } from './news';
+import { judgeText } from './judge-claims';
+import { ABSENT, condition, createConditionNews, type Conditions, type News } from './news';
 import { wearPatch, type WornPatch } from './patch';
 import { createPerson, type Person } from './person';
 import { wearSensor, type WornSensor } from './sensor';
 import { noteNews, noteSound, type Situation } from './situations';
-import type { Devices, Who } from './story';
+import type { Setting } from './story';
 
 /** Slower than the real server's, which would take most of a run's time. */
 const HEARTBEAT_MS = 25 * SECOND_MS;
 const SERVER_SILENT_MS = 2 * MINUTE_MS;
+const PHONE_SILENT_MS = 20 * MINUTE_MS;
+/** The server last heard a phone up to this long before it went away. */
+const REPORT_EVERY_MS = 5 * MINUTE_MS;
 
 /** A patient, a caregiver, and the way that news travels from the one to the other. */
 export interface Household {
   readonly rig: Rig;
   readonly tally: Tally<Situation>;
   readonly patient: Person<PatientEngine>;
-  readonly caregiver: Person;
+  readonly caregiver: Person<CaregiverEngine>;
   readonly sensor?: WornSensor;
   readonly patch?: WornPatch;
-  /** When either judge last learned something. */
+  /** When either judge last learned of a change. */
   changedAtMs: number;
   violation?: Violation;
-  /** The patient's phone learns this, and the caregiver's does once the way is open. */
-  tell(news: News[]): void;
+  /** The caregiver's phone learns this from the patient's, once the way is open. */
+  send(news: News[]): void;
+  /** This phone can know all that the patient's does. */
+  isUpToDate(person: Person): boolean;
   /** Brings both judges up to the present. */
   update(): void;
 }
 
 export function createHousehold(
   seed: number,
-  devices: Devices,
+  setting: Setting,
   tally: Tally<Situation>,
 ): Household {
   const rig = createRig(seed, { online: true });
   const { server } = rig;
   const now = rig.time.clock.wallMs;
+  const startedAtMs = now();
   server.heartbeatMs = HEARTBEAT_MS;
 
   let nextMs = Infinity;
@@ -48,88 +61,93 @@ export function createHousehold(
 
   const patient = createPerson('patient', rig, isPast);
   const caregiver = createPerson('caregiver', rig.addCaregiver(), isPast);
-  const sensor = devices.sensor ? wearSensor(patient) : undefined;
-  const patch = devices.patch ? wearPatch(patient, rig) : undefined;
+  const sensor = setting.sensorMin ? wearSensor(patient, setting.sensorMin * MINUTE_MS) : undefined;
+  const patch = setting.hasPatch ? wearPatch(patient, rig) : undefined;
   const changes = {
-    patient: createConditionNews(),
-    uploaded: createConditionNews(),
-    server: createConditionNews(),
-    caregiver: createConditionNews(),
+    patient: createConditionNews(now),
+    sent: createConditionNews(now),
+    server: createConditionNews(now),
+    caregiver: createConditionNews(now),
   };
   const onPatientsPhone: News[] = [];
   const onServer: News[] = [];
-  let uploaded = { gap: ABSENT, gapCause: '' };
   let serverHeard = caregiver.mark();
+  let phoneHeardMs = now();
 
   const isOnline = ({ isRunning, phone }: Person): boolean =>
     isRunning() && phone.network.isConnected();
 
-  function teach(who: Who, all: News[]): void {
-    for (const news of all) {
-      household[who].judge.learn(news);
-      noteNews(tally.situations, rig, who, news);
-      household.changedAtMs = now();
+  function teach(person: Person, arrived: News[]): void {
+    if (arrived.length === 0) return;
+    person.judge.learn(arrived);
+    for (const news of arrived) {
+      noteNews(tally.situations, person, news);
+      const isSame = news.about === 'reading' && news.mgdl === person.readings.at(-1)?.mgdl;
+      if (!isSame) household.changedAtMs = now();
+      if (news.about === 'reading') person.readings.push({ ...news, learnedAtMs: now() });
     }
   }
 
-  /** The server's alarm for a gap and the phone's own are one danger to a caregiver (A8). */
   function serversConditions(): Conditions {
-    const { no_reading: gapId, phone_silent: silenceId } = server.watchdog.open;
-    return {
-      no_reading: gapId
-        ? { certainty: 'sure', cause: uploaded.gap.cause || uploaded.gapCause }
-        : uploaded.gap,
-      phone_silent: silenceId ? { certainty: 'sure', cause: silenceId } : ABSENT,
-    };
-  }
-
-  function upload(): void {
-    for (const news of onPatientsPhone.splice(0)) {
-      if (news.about !== 'condition' || news.danger !== 'no_reading') onServer.push(news);
-      else {
-        uploaded.gap = news;
-        onServer.push(...changes.server(serversConditions()));
-      }
-    }
-    uploaded = { ...uploaded, gapCause: sensor?.gapCause() ?? '' };
+    if (isOnline(patient)) phoneHeardMs = now();
+    const dueMs = phoneHeardMs + PHONE_SILENT_MS;
+    if (isOnline(patient) || !isPast(dueMs - REPORT_EVERY_MS)) return { phone_silent: ABSENT };
+    return { phone_silent: condition(isPast(dueMs + MINUTE_MS) ? 'sure' : 'possible', dueMs) };
   }
 
   function caregiversConditions(): Conditions {
     if (isOnline(caregiver)) serverHeard = caregiver.mark();
     const delay = { ms: SERVER_SILENT_MS, slackMs: HEARTBEAT_MS + SECOND_MS };
     const silent = isOnline(caregiver) ? 'absent' : caregiver.hasPassed(serverHeard, delay);
-    // An app that has just started gives the server the whole time to answer.
+    // Allowance, A8: "If the server goes silent". An app that has just started may give the server
+    // the whole time to answer, and then raise its notice anew.
     const isSure = silent === 'sure' && isPast(caregiver.resumedAtMs() + SERVER_SILENT_MS);
+    const certainty = isSure && caregiver.isRunning() ? 'sure' : 'possible';
     return {
-      server_silent:
-        silent === 'absent'
-          ? ABSENT
-          : { certainty: isSure ? 'sure' : 'possible', cause: String(serverHeard.atMs) },
-      not_watching: caregiver.isRunning() ? ABSENT : { certainty: 'possible', cause: 'stopped' },
+      server_silent: silent === 'absent' ? ABSENT : condition(certainty, caregiver.resumedAtMs()),
+      // Allowance, A11: "The app never implies that someone ... will be alerted when they will not."
+      not_watching: caregiver.isRunning() ? ABSENT : condition('possible', 'stopped'),
     };
+  }
+
+  /** The judges are called from within the engine, which must not see them throw. */
+  function judging(judge: () => void): void {
+    try {
+      judge();
+    } catch (error) {
+      if (!(error instanceof Violation)) throw error;
+      const minute = ((now() - startedAtMs) / MINUTE_MS).toFixed(2);
+      household.violation ??= new Violation(error.message, `At minute ${minute}. ${error.details}`);
+    }
   }
 
   function update(): void {
     nextMs = Infinity;
     const conditions = { no_reading: sensor?.noReading(), ...patch?.conditions() };
-    teach('patient', changes.patient(conditions));
-    if (patient.isRunning()) onPatientsPhone.push(...changes.uploaded(conditions));
-    if (isOnline(patient)) upload();
+    teach(patient, changes.patient(conditions));
+    if (patient.isRunning()) onPatientsPhone.push(...changes.sent(conditions));
     onServer.push(...changes.server(serversConditions()));
-    if (isOnline(caregiver)) teach('caregiver', onServer.splice(0));
-    teach('caregiver', changes.caregiver(caregiversConditions()));
-    for (const { judge } of [patient, caregiver]) {
-      const result = judge.check();
-      if (result instanceof Violation) fail(result);
-      else isPast(result);
-    }
+    if (isOnline(patient)) onServer.push(...onPatientsPhone.splice(0));
+    if (isOnline(caregiver)) teach(caregiver, onServer.splice(0));
+    teach(caregiver, changes.caregiver(caregiversConditions()));
+    judging(() => {
+      for (const { judge, speakerJudge, isRunning } of [patient, caregiver]) {
+        isPast(judge.check());
+        if (isRunning()) isPast(speakerJudge.check(judge.siren()));
+      }
+    });
     if (nextMs < Infinity) timer.restart(nextMs - now());
   }
 
-  const startedAtMs = now();
-  function fail({ message, details }: Violation): void {
-    const minute = ((now() - startedAtMs) / MINUTE_MS).toFixed(2);
-    household.violation ??= new Violation(message, `At minute ${minute}. ${details}`);
+  function hear(person: Person, notification: PostedNotification): void {
+    judging(() => judgeText(household, person, 'a notification', notification));
+    if (notification.silent) return;
+    update();
+    count(tally.totals, 'sounds');
+    noteSound(tally.situations, person, notification);
+    if (person.isRunning()) person.speakerJudge.heard();
+    judging(() => person.judge.heard(notification));
+    update();
   }
 
   const household: Household = {
@@ -141,32 +159,24 @@ export function createHousehold(
     patch,
     changedAtMs: now(),
     update,
-    tell(news) {
-      teach('patient', news);
-      onPatientsPhone.push(...news);
-    },
+    send: (news) => void onPatientsPhone.push(...news),
+    isUpToDate: (person) =>
+      person === patient ? patient.isRunning() : isOnline(patient) && isOnline(person),
   };
 
-  for (const who of ['patient', 'caregiver'] as const) {
-    const { phone, judge } = household[who];
-    phone.notifications.onPost = (notification) => {
-      if (notification.silent) return;
-      update();
-      count(tally.totals, 'sounds');
-      noteSound(tally.situations, judge, notification);
-      const violation = judge.heard(
-        notification.code ?? notification.title,
-        notification.level === 'warning',
-      );
-      if (violation) fail(violation);
-      update();
-    };
+  for (const person of [patient, caregiver]) {
+    const { notifications } = person.phone;
+    if (setting.refusesNotifications) notifications.status = { permission: 'denied' };
+    notifications.onPost = (notification) => hear(person, notification);
   }
   rig.hooks.onReceived = (serial) => {
-    if (serial === sensor?.device.serial) household.tell(sensor.onReceived());
-    else patch?.onReceived();
+    if (serial !== sensor?.device.serial) patch?.onReceived();
+    else {
+      const news = sensor.onReceived();
+      teach(patient, news);
+      household.send(news);
+    }
     update();
   };
-  server.subscribe(update);
   return household;
 }

@@ -1,176 +1,195 @@
-import { MINUTE_MS } from '@companion/core';
-import { answer, isCalling, shortenQuiet, type Dangers, type Tracked } from './expectation';
-import type { Reading } from './news';
-import { EARLY_MS, HIGH_AGAIN_MS, TABLE, type Danger } from './table';
-
-/** A little under the gap that breaks a stretch (A2). After it, the phone cannot be sure of a low. */
-const SURE_FOR_MS = 19 * MINUTE_MS;
+import { HOUR_MS } from '@companion/core';
+import {
+  allowFrom,
+  allowUntil,
+  over,
+  setCertainty,
+  startOver,
+  type Expectation,
+} from './expectation';
+import { atMostPossible, exactly, type Reading, type Window } from './news';
+import { BACKFILL_SLACK_MS, EARLY_MS, GAP_MS, TABLE, type Danger } from './table';
 
 const FURTHER_FALL_MGDL = 10;
+/** After the last reading, an answered alarm calls back for this long. */
+const CALL_BACKS_MS = HOUR_MS;
 
-const SIDES = [
-  {
-    warning: 'glucose_very_low',
-    caution: 'glucose_low',
-    isWarning: (mgdl: number) => mgdl < 54,
-    isPast: (mgdl: number) => mgdl < 70,
-    isOver: (mgdl: number) => mgdl >= 80,
-  },
-  {
-    warning: 'glucose_very_high',
-    caution: 'glucose_high',
-    isWarning: (mgdl: number) => mgdl > 300,
-    isPast: (mgdl: number) => mgdl > 250,
-    isOver: (mgdl: number) => mgdl <= 240,
-  },
-] as const;
-type Side = (typeof SIDES)[number];
+interface Side {
+  warning: Expectation;
+  caution: Expectation;
+  isWarning(mgdl: number): boolean;
+  isPast(mgdl: number): boolean;
+  isRecovered(mgdl: number): boolean;
+  /** The caution's quiet comes from an answer to the warning. */
+  isOnWayBack?: boolean;
+}
 
-/** Turns readings and answers into what must and may sound (A1, A2, A4). */
+/** Turns readings and answers into what is expected of the four glucose codes (A1, A2, A4). */
 interface GlucoseJudge {
   learn(reading: Reading): void;
-  /** False if the danger is not one of glucose. */
-  answered(danger: Danger): boolean;
-  /** The phone can no longer be sure of the last reading. */
-  forget(): void;
-  /** The same side's warning is calling, so a missing caution is no silence. */
-  isCoveredByWarning(danger: Danger): boolean;
+  /** Adds what is particular to glucose, once the answer's quiet has been noted. */
+  answered(expected: Expectation, wasCalling: boolean): void;
+  heard(expected: Expectation): void;
+  /** The last reading may now count as this much older or younger than it is. */
+  blurAge(aheadMs: number, behindMs: number): void;
+  /** The last reading is surely under an hour old. */
+  isRecent(): boolean;
   /** Gives the time at which it must be called again. */
   check(): number;
 }
 
-export function createGlucoseJudge(dangers: Dangers, now: () => number): GlucoseJudge {
-  const { of } = dangers;
-  let latest: Reading | undefined;
-  let sureUntilMs = Infinity;
-  let highOverAtMs = -Infinity;
-  /** Of each side, the sure readings since it was last over. */
-  const episodes = new Map<Side, number[]>(SIDES.map((side) => [side, []]));
-  /** A low that was answered calls again under these. The ruling does not say from which value. */
-  const falls = new Map<Tracked, { mustMgdl: number; mayMgdl: number }>();
+export function createGlucoseJudge(
+  of: Record<Danger, Expectation>,
+  now: () => number,
+): GlucoseJudge {
+  const lows: Side = {
+    warning: of.glucose_very_low,
+    caution: of.glucose_low,
+    isWarning: (mgdl) => mgdl < 54,
+    isPast: (mgdl) => mgdl < 70,
+    isRecovered: (mgdl) => mgdl >= 80,
+  };
+  const highs: Side = {
+    warning: of.glucose_very_high,
+    caution: of.glucose_high,
+    isWarning: (mgdl) => mgdl > 300,
+    isPast: (mgdl) => mgdl > 250,
+    isRecovered: (mgdl) => mgdl <= 240,
+  };
+  const sideOf = (expected: Expectation): Side | undefined =>
+    [lows, highs].find(({ warning, caution }) => expected === warning || expected === caution);
 
-  /** Cautions that are quiet only if glucose comes to them straight from the answered warning. */
-  const quietOnWayBack = new Set<Tracked>();
+  let latest: Reading = { mgdl: 120, takenAtMs: -Infinity, counts: 'sure' };
+  let callBacksEnd: Window = exactly(Infinity);
+  /** The lowest and the highest value that each quiet low may have been answered at. */
+  const answeredAt = new Map<Expectation, { lowestMgdl: number; highestMgdl: number }>();
+  /** Answered since glucose last recovered, so that what sounds now is a call-back. */
+  const everAnswered = new Set<Expectation>();
 
-  const bothOf = (side: Side): Tracked[] => [of[side.warning], of[side.caution]];
-
-  function endQuietEarly(side: Side, { mgdl, isSure }: Reading, isAfterGap: boolean): void {
-    for (const tracked of bothOf(side)) {
-      const { mayMgdl = -Infinity } = falls.get(tracked) ?? {};
-      const isWayBack = side.isPast(mgdl) && !isCalling(of[side.warning].may, now());
-      const hasPassedBy = !isWayBack && quietOnWayBack.delete(tracked);
-      if (side.isOver(mgdl) || mgdl <= mayMgdl || isAfterGap || hasPassedBy)
-        shortenQuiet(tracked.may, now());
-      if (isSure && side.isOver(mgdl)) shortenQuiet(tracked.must, now());
-    }
+  function endQuietEarly(side: Side, expected: Expectation, { mgdl, counts }: Reading): void {
+    const { lowestMgdl = -Infinity, highestMgdl = -Infinity } = answeredAt.get(expected) ?? {};
+    const ends = (fromMgdl: number): boolean =>
+      side.isRecovered(mgdl) || mgdl <= fromMgdl - FURTHER_FALL_MGDL;
+    if (ends(highestMgdl)) allowFrom(expected.quiet, -Infinity);
+    if (counts !== 'sure' || !ends(lowestMgdl)) return;
+    expected.quiet = over();
+    expected.sureSinceMs = Math.max(expected.sureSinceMs, now());
+    answeredAt.delete(expected);
+    if (side.isRecovered(mgdl)) everAnswered.delete(expected);
   }
 
-  /** A high sounds once for each stretch, and not again within 30 minutes. */
-  function beginHigh(isNewStretch: boolean, isSure: boolean, wasPast: boolean): void {
-    const high = of.glucose_high;
-    const sinceMs = now() - high.soundedAtMs;
-    const isNewEpisode = high.soundedAtMs <= highOverAtMs;
-    if (isNewStretch) {
-      high.may.lastSoundMs = -Infinity;
-      if (!isNewEpisode)
-        high.may.quietUntilMs = Math.max(
-          high.may.quietUntilMs,
-          high.soundedAtMs + HIGH_AGAIN_MS - MINUTE_MS,
-        );
-    }
-    dangers.beginPossibly(high, isNewStretch);
-    if (isSure && !wasPast && sinceMs > HIGH_AGAIN_MS + MINUTE_MS) dangers.beginSurely(high);
+  function endStretch(side: Side, expected: Expectation, isSure: boolean): void {
+    const { next, quiet } = expected;
+    // Allowance, A4: "A caution on the way back from an answered warning starts quiet". One that
+    // comes after a reading in range may or may not be on the way back.
+    if (expected === side.caution && side.isOnWayBack) allowFrom(quiet, -Infinity);
+    if (expected === of.glucose_high) {
+      // "A high that ends and returns keeps its 30 minutes", so `next` stands.
+      expected.quiet = isSure ? over() : { ...quiet, fromMs: -Infinity };
+      expected.sounds = 0;
+    } else if (isSure) startOver(expected);
+    else Object.assign(expected, { sounds: 0, next: { ...next, fromMs: -Infinity } });
   }
 
-  function learnSide(side: Side, reading: Reading, isAfterGap: boolean): void {
-    const { mgdl, isSure } = reading;
-    const current = side.isWarning(mgdl) ? of[side.warning] : side.isPast(mgdl) && of[side.caution];
-    for (const tracked of bothOf(side)) {
-      if (tracked === current) continue;
-      // Backfill that may be too old to alarm need not break a stretch (A2, A6).
-      if (current === of[side.warning] || !isSure) dangers.suspend(tracked);
-      else dangers.endSurely(tracked);
-      if (isSure) dangers.endPossibly(tracked);
-    }
-    endQuietEarly(side, reading, isAfterGap);
-    if (current) {
-      const isNew = !current.may.holds || isAfterGap || current === of[side.warning];
-      if (current === of.glucose_high) beginHigh(isNew, isSure, side.isPast(latest?.mgdl ?? 0));
-      else {
-        dangers.beginPossibly(current, isNew);
-        if (isSure) dangers.beginSurely(current);
+  function learnSide(side: Side, reading: Reading): void {
+    const { warning, caution } = side;
+    const { mgdl, takenAtMs, counts } = reading;
+    for (const expected of [warning, caution]) endQuietEarly(side, expected, reading);
+    // Allowance, A4: "A glucose code's quiet ends early at ... 240 or less", against "A high that
+    // ends and returns keeps its 30 minutes."
+    if (side.isRecovered(mgdl)) allowFrom(caution.next, -Infinity);
+    if (counts === 'absent') return;
+
+    const isLate = now() - takenAtMs > EARLY_MS;
+    const isAfterGap = takenAtMs - latest.takenAtMs > GAP_MS - BACKFILL_SLACK_MS;
+    if (!side.isPast(latest.mgdl)) caution.beganMs = takenAtMs - (isLate ? BACKFILL_SLACK_MS : 0);
+    const current = side.isWarning(mgdl) ? warning : side.isPast(mgdl) && caution;
+    for (const expected of [warning, caution]) {
+      const isPast = expected === warning ? side.isWarning : side.isPast;
+      if (!isPast(mgdl)) endStretch(side, expected, counts === 'sure');
+      // Allowance, A2: a reading "that comes after a gap of over 20 minutes starts a new record",
+      // which may sound at once or keep the rhythm of the last.
+      else if (isAfterGap || latest.counts === 'possible') endStretch(side, expected, false);
+
+      const certainty = expected === current ? 'sure' : 'absent';
+      if (expected === current && isLate) expected.isOffBeat = true;
+      if (expected === current && expected.certainty === 'absent' && expected.sounds > 0) {
+        // Allowance, A1: "A warning stands in its caution's place." A caution that was calling
+        // before its warning may come back at once, or in its rhythm.
+        expected.next = { fromMs: now(), byMs: now() + TABLE[expected.danger].everyMs };
+        expected.isOffBeat = true;
       }
+      const isKnown = counts === 'sure' || certainty === expected.certainty;
+      setCertainty(expected, isKnown ? certainty : 'possible', now());
     }
-    if (side.isOver(mgdl)) episodes.set(side, []);
-    else if (isSure && current) episodes.get(side)?.push(mgdl);
   }
 
-  function startQuiet(side: Side, tracked: Tracked, isSurelyAnswered: boolean): void {
-    const { danger, must, may } = tracked;
-    const episode = episodes.get(side) ?? [];
-    const mgdl = latest?.mgdl ?? NaN;
-    const isOver = latest?.isSure === true && side.isOver(mgdl);
-    const { backMs } = TABLE[danger];
-    answer(must, isOver ? -Infinity : now() + backMs);
-
-    const band = episode.filter((value) => side.isWarning(value) === (danger === side.warning));
-    if (side === SIDES[0]) {
-      const [lowest, highest] = [Math.min(mgdl, ...episode), Math.max(mgdl, ...band)];
-      falls.set(tracked, {
-        mustMgdl: lowest - FURTHER_FALL_MGDL,
-        mayMgdl: highest - FURTHER_FALL_MGDL,
-      });
-    }
-    if (!isSurelyAnswered) return;
-    const untilMs = now() + Math.min(backMs, HIGH_AGAIN_MS) - EARLY_MS;
-    const isQuiet = may.quietUntilMs > now();
-    const belongsToEpisode = danger === side.warning ? band.length > 0 : episode.length > 0;
-    answer(
-      may,
-      belongsToEpisode ? Math.min(untilMs, isQuiet ? may.quietUntilMs : Infinity) : -Infinity,
-    );
-    // An answered high does not call back. Only a new stretch sounds again.
-    if (backMs === Infinity) may.callsFromMs = Infinity;
-  }
-
-  function forget(): void {
-    sureUntilMs = Infinity;
-    if (latest) latest = { ...latest, takenAtMs: -Infinity };
-    SIDES.flatMap(bothOf).forEach(dangers.suspend);
+  function noteAnswer(side: Side, expected: Expectation, isSure: boolean): void {
+    everAnswered.add(expected);
+    // Allowance, the table: a high "keeps its 30 minutes", from its last sound or from its answer.
+    if (expected === of.glucose_high) allowUntil(expected.next, now() + TABLE.glucose_high.everyMs);
+    if (side !== lows) return;
+    const before = isSure ? undefined : answeredAt.get(expected);
+    answeredAt.set(expected, {
+      lowestMgdl: Math.min(latest.mgdl, before?.lowestMgdl ?? Infinity),
+      highestMgdl: Math.max(latest.mgdl, before?.highestMgdl ?? -Infinity),
+    });
   }
 
   return {
-    forget,
     learn(reading) {
-      const isAfterGap = !latest?.isSure || reading.takenAtMs - latest.takenAtMs > SURE_FOR_MS;
-      for (const side of SIDES) learnSide(side, reading, isAfterGap);
+      for (const side of [lows, highs]) learnSide(side, reading);
+      const endMs = reading.takenAtMs + CALL_BACKS_MS;
+      allowUntil(callBacksEnd, endMs + BACKFILL_SLACK_MS);
+      if (reading.counts === 'absent') return;
       latest = reading;
-      if (SIDES[1].isOver(reading.mgdl) || isAfterGap) highOverAtMs = now();
-      sureUntilMs = reading.takenAtMs + SURE_FOR_MS;
+      if (reading.counts === 'sure')
+        callBacksEnd = { fromMs: endMs - BACKFILL_SLACK_MS, byMs: endMs + BACKFILL_SLACK_MS };
     },
-    answered(danger) {
-      const side = SIDES.find(({ warning, caution }) => danger === warning || danger === caution);
-      if (!side) return false;
-      const caution = of[side.caution];
-      // A caution on the way back from an answered warning starts quiet.
-      if (danger === side.warning)
-        startQuiet(side, caution, side.isWarning(latest?.mgdl ?? NaN) && !caution.may.holds);
-      startQuiet(side, of[danger], true);
-      if (danger === side.warning) quietOnWayBack.add(caution);
-      else quietOnWayBack.delete(caution);
-      return true;
-    },
-    isCoveredByWarning: (danger) =>
-      SIDES.some(
-        ({ warning, caution }) => danger === caution && isCalling(of[warning].must, now()),
-      ),
-    check() {
-      if (now() >= sureUntilMs) forget();
-      // A fall that was over before the phone learned of it need not end a quiet period.
-      for (const [{ must }, { mustMgdl }] of falls) {
-        if (must.holds && latest && latest.mgdl <= mustMgdl) shortenQuiet(must, now());
+
+    answered(expected, wasCalling) {
+      const side = sideOf(expected);
+      if (!side) return;
+      const { warning, caution } = side;
+      noteAnswer(side, expected, wasCalling);
+      if (expected === warning) {
+        const untilMs = now() + TABLE[caution.danger].backMs;
+        if (wasCalling) Object.assign(caution, { quiet: exactly(untilMs), sounds: 0 });
+        else if (caution.sounds === 0 || warning.certainty !== 'absent') {
+          allowUntil(caution.quiet, untilMs);
+          caution.sounds = 0;
+        }
+        if (caution.sounds === 0) noteAnswer(side, caution, wasCalling);
       }
-      return sureUntilMs;
+      if (wasCalling) side.isOnWayBack = expected === warning;
+      // An answer that comes after the recovery starts no quiet.
+      for (const each of [warning, caution]) endQuietEarly(side, each, latest);
+      if (side === highs && !side.isPast(latest.mgdl)) endStretch(side, caution, true);
+    },
+
+    heard(expected) {
+      const side = sideOf(expected);
+      // Allowance, A4: "An answer stands ... until that person is called back, and no longer". The
+      // quiet that it gave the caution may end with it, or be "counted from that answer".
+      if (side?.isOnWayBack && expected === side.warning) allowFrom(side.caution.quiet, -Infinity);
+    },
+
+    blurAge(aheadMs, behindMs) {
+      callBacksEnd = { fromMs: callBacksEnd.fromMs - aheadMs, byMs: callBacksEnd.byMs + behindMs };
+    },
+
+    isRecent: () => now() < callBacksEnd.fromMs,
+
+    check() {
+      const { fromMs, byMs } = callBacksEnd;
+      if (now() < fromMs) return fromMs;
+      for (const expected of everAnswered) {
+        // Allowance, under the table: "an unanswered glucose alarm goes on sounding, and an answered
+        // one calls back for an hour after the last". A call-back that nobody answers is both.
+        const isOver = now() >= byMs && expected.sounds === 0 && expected.quiet.fromMs > byMs;
+        setCertainty(expected, isOver ? 'absent' : atMostPossible(expected.certainty), now());
+      }
+      return now() < byMs ? byMs : Infinity;
     },
   };
 }

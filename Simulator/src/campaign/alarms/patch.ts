@@ -2,7 +2,15 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS, type PatientEngine } from '@companion/co
 import type { SimulatedPatch } from '../../patch';
 import { advertisementOf, type Rig } from '../../testing';
 import { demand } from '../campaign';
-import { ABSENT, type Certainty, type Condition, type Conditions } from './news';
+import {
+  ABSENT,
+  atMostPossible,
+  condition,
+  surest,
+  type Certainty,
+  type Condition,
+  type Conditions,
+} from './news';
 import type { Mark, Person } from './person';
 
 const LIFE_MS = 84 * HOUR_MS;
@@ -19,11 +27,16 @@ export interface WornPatch {
   isInReach(): boolean;
   pair(): Promise<void>;
   startBasal(): Promise<void>;
-  remove(): Promise<void>;
+  /** Unless it is taken off, a patch that did not hear the stop goes on delivering (D6). */
+  remove(takesOff: boolean): Promise<void>;
+  /** The app has removed a patch that is still delivering into the body. */
+  isUnstopped(): boolean;
+  /** Insulin is running, and the phone has no ground to think otherwise. */
+  isSurelyDelivering(): boolean;
   expireIn(ms: number): void;
   /** A bolus that the patch takes or does not, and in either case does not answer. */
   sendUnansweredBolus(isTaken: boolean): Promise<void>;
-  /** A correction is news, and need not count as lasting once the patient has answered it. */
+  /** Allowance, under the table: "`bolus_corrected` lasts until answered", by whom it does not say. */
   answerCorrection(): void;
   onReceived(): void;
   conditions(): Conditions;
@@ -36,19 +49,15 @@ interface Paired {
   heard: Mark & { expiresAtMs: number; condition: string; reservoirU: number };
 }
 
-const surest = (...all: Certainty[]): Certainty =>
-  (['sure', 'possible'] as const).find((one) => all.includes(one)) ?? 'absent';
-const atMostPossible = (certainty: Certainty): Certainty =>
-  certainty === 'sure' ? 'possible' : certainty;
-const condition = (certainty: Certainty, cause: string): Condition =>
-  certainty === 'absent' ? ABSENT : { certainty, cause };
-
 export function wearPatch(patient: Person<PatientEngine>, rig: Rig): WornPatch {
   const { time } = rig;
   let paired: Paired | undefined;
   /** An earlier patch had stopped delivering, and basal has not run since. */
   let stoppedBefore: Certainty = 'absent';
   let noBasalSince: Mark | undefined;
+  /** Removed in the app without an answer, and not yet confirmed to be off the body. */
+  let leftOn: SimulatedPatch | undefined;
+  let takenOff: Mark | undefined;
   let bolus:
     { sent: Mark; isTaken: boolean; outcome?: 'heard' | 'removed'; isKnown?: true } | undefined;
 
@@ -78,20 +87,41 @@ export function wearPatch(patient: Person<PatientEngine>, rig: Rig): WornPatch {
     );
   }
 
-  function noInsulin(): Condition {
-    const noBasal = noBasalSince
-      ? patient.hasPassed(noBasalSince, { ms: NO_BASAL_MS, slackMs: 2 * ANSWER_MS })
-      : 'absent';
-    const expired = paired && beforeExpiry(paired, 0);
-    const cause = `${paired?.device.serial} ${paired?.heard.condition} ${expired} ${noBasal}`;
-    return condition(surest(stopped(), noBasal), cause);
+  function noBasal(): Certainty {
+    const since = (mark: Mark): Certainty =>
+      patient.hasPassed(mark, { ms: NO_BASAL_MS, slackMs: 2 * ANSWER_MS });
+    const passed = noBasalSince ? since(noBasalSince) : 'absent';
+    // Allowance, A3: "30 minutes ... in which someone who has worn a patch has none". That may count
+    // from its removal in the app, or from when it came off the body.
+    return leftOn || (takenOff && since(takenOff) !== 'sure') ? atMostPossible(passed) : passed;
   }
+
+  /** Counts the codes that the danger has gained, since each may sound by itself. */
+  const causes = { count: 0, last: [] as string[] };
+  function noInsulin(): Condition {
+    const [lasted, expired] = [noBasal(), paired ? beforeExpiry(paired, 0) : 'absent'];
+    const present = [paired?.heard.condition ?? 'ok', `expired ${expired}`, `noBasal ${lasted}`];
+    if (present.some((one) => !/ok|absent/.test(one) && !causes.last.includes(one))) causes.count++;
+    causes.last = present;
+    return condition(surest(stopped(), lasted), causes.count);
+  }
+
+  function takeOff(): void {
+    if (!leftOn) return;
+    rig.engine.pump.confirmOffBody();
+    leftOn.stop();
+    leftOn = undefined;
+    takenOff = patient.mark();
+  }
+
+  const isDelivering = (device?: SimulatedPatch): boolean =>
+    stopped() === 'absent' && (device?.panel.getState().basalUph ?? 0) > 0;
 
   function cautions(): Conditions {
     if (!paired)
       return { reservoir_low: ABSENT, patch_expiring: ABSENT, patch_unreachable: ABSENT };
     const { heard, device } = paired;
-    // Once the patch has stopped, its warning says more than any of these.
+    // Allowance, A1: "A warning stands in its caution's place", once the patch has stopped.
     const isWorking = heard.condition === 'ok' && beforeExpiry(paired, 0) === 'absent';
     const caution = (certainty: Certainty, cause = device.serial): Condition =>
       condition(isWorking ? certainty : atMostPossible(certainty), cause);
@@ -107,7 +137,8 @@ export function wearPatch(patient: Person<PatientEngine>, rig: Rig): WornPatch {
     if (!bolus) return {};
     const { sent, outcome, isTaken, isKnown } = bolus;
     const corrected = outcome === 'heard' && isTaken ? 'sure' : 'absent';
-    // A restart makes it unconfirmed before its 10 s are over (D4).
+    // Allowance, D4: "A `pending` found at start-up is unconfirmed", before its 10 s are over. And
+    // D6: once the patch is removed, "Its open commands then stop blocking", but it "stays marked".
     const waited = surest('possible', patient.hasPassed(sent, { ms: ANSWER_MS }));
     const overdue = outcome === 'heard' ? 'absent' : waited;
     return {
@@ -122,10 +153,13 @@ export function wearPatch(patient: Person<PatientEngine>, rig: Rig): WornPatch {
   return {
     device: () => paired?.device,
     isInReach,
+    isUnstopped: () => isDelivering(leftOn),
+    isSurelyDelivering: () => isDelivering(leftOn ?? paired?.device),
     conditions: () => ({ no_insulin: noInsulin(), ...cautions(), ...bolusConditions() }),
 
     async pair() {
       if (paired) return;
+      takeOff();
       const device = rig.addPatch();
       const outcome = await time.until(rig.engine.pump.pair(advertisementOf(device)));
       demand(outcome.ok, 'a patch could not be paired', () => JSON.stringify(outcome));
@@ -142,20 +176,20 @@ export function wearPatch(patient: Person<PatientEngine>, rig: Rig): WornPatch {
       const outcome = saved.ok ? await time.until(basal.activate(saved.value)) : saved;
       demand(outcome.ok, 'basal could not be started', () => JSON.stringify(outcome));
       stoppedBefore = 'absent';
-      noBasalSince = undefined;
+      noBasalSince = takenOff = undefined;
     },
 
-    async remove() {
+    async remove(takesOff) {
       if (!paired) return;
       // Its last report, that it has stopped, is no fault.
       stoppedBefore = stopped();
-      const { device } = paired;
+      const hearsStop = isInReach();
+      leftOn = paired.device;
       noBasalSince ??= patient.mark();
       paired = undefined;
       if (bolus) bolus.outcome ??= 'removed';
       await time.until(rig.engine.pump.removePatch());
-      rig.engine.pump.confirmOffBody();
-      device.stop();
+      if (takesOff || hearsStop) takeOff();
     },
 
     expireIn(ms) {

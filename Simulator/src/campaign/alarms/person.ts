@@ -1,14 +1,18 @@
-import { SECOND_MS, type Engine } from '@companion/core';
+import { MINUTE_MS, SECOND_MS, type Engine } from '@companion/core';
 import type { Phone } from '../../testing';
 import { createJudge, type Judge } from './judge';
-import type { Certainty } from './news';
+import { createSpeakerJudge, type SpeakerJudge } from './judge-speaker';
+import type { Certainty, Reading, Restart } from './news';
 import type { Who } from './story';
 
-/** A moment from which a phone counts time. */
-export interface Mark {
+/** A running app looks at both of its clocks at least this often. */
+const CLOCKS_NOTED_MS = 2 * MINUTE_MS;
+
+type Miscount = Omit<Restart, 'about'>;
+
+/** A moment from which a phone counts time, with its miscount until then. */
+export interface Mark extends Miscount {
   atMs: number;
-  /** How far its clock had been set forward by then. */
-  forwardMs: number;
 }
 
 interface Delay {
@@ -17,21 +21,24 @@ interface Delay {
   slackMs?: number;
   /** It must be booked with the system, and so sound while the app is stopped (A7). */
   isBooked?: boolean;
-  /** A clock that was set forward cannot bring it early, because a device can be asked (A6). */
-  canAsk?: boolean;
 }
 
-/** One phone, its judge, and what has happened to its app and its clock. */
+/** One phone, its judges, and what has happened to its app. */
 export interface Person<E extends Engine = Engine> {
+  readonly who: Who;
   readonly phone: Phone<E>;
   readonly judge: Judge;
+  readonly speakerJudge: SpeakerJudge;
+  /** Those that it can know of, oldest first. */
+  readonly readings: (Reading & { learnedAtMs: number })[];
   isRunning(): boolean;
   /** When the app last started or woke. */
   resumedAtMs(): number;
   stop(how: 'kill' | 'powerOff' | 'sleep'): void;
-  /** Starts or wakes the app, or brings it to the front. */
-  open(): void;
-  jumpClock(byMs: number): void;
+  /** Starts or wakes the app, or brings it to the front. Gives the news of a restart. */
+  open(): Restart | undefined;
+  /** The judge is not told: a running app owes the same sounds whatever the date (T1). */
+  setDate(byMs: number): void;
   mark(): Mark;
   /** Whether this phone knows that `delay` has passed since `from`. */
   hasPassed(from: Mark, delay: Delay): Certainty;
@@ -45,46 +52,71 @@ export function createPerson<E extends Engine>(
 ): Person<E> {
   const now = phone.time.clock.wallMs;
   const judge = createJudge(who, now);
-  let forwardMs = 0;
-  let wasClockSetBack = false;
-  /** After a set-back that it may not have seen, the app cannot know of time before this. */
-  let countsFromMs = -Infinity;
+  const speakerJudge = createSpeakerJudge(who, phone.speaker, now);
+  const miscount: Miscount = { aheadMs: 0, behindMs: 0 };
+  let dateChanges: { atMs: number; byMs: number }[] = [];
   let stoppedAtMs: number | undefined;
+  let wasOff = false;
   let resumedAtMs = now();
 
+  /**
+   * T2: the phone may have restarted if "at launch the uptime has fallen, or date minus uptime has
+   * moved". Alarms then fall due by the most, which "is what the date shows, if that is more".
+   */
+  function launch(fromMs: number): Miscount & { restarted: Certainty } {
+    const unseen = dateChanges.filter(({ atMs }) => atMs >= fromMs - CLOCKS_NOTED_MS);
+    const sum = (changes: typeof unseen): number => changes.reduce((ms, one) => ms + one.byMs, 0);
+    const aheadMs = sum(unseen.filter(({ byMs }) => byMs > 0));
+    const offMs = wasOff ? now() - fromMs + CLOCKS_NOTED_MS : 0;
+    const behindMs = Math.min(offMs, aheadMs - sum(unseen));
+    const hasMoved = sum(unseen) !== 0 && unseen.every(({ atMs }) => atMs > fromMs);
+    const restarted = wasOff || hasMoved ? 'sure' : unseen.length > 0 ? 'possible' : 'absent';
+    return { restarted, aheadMs, behindMs };
+  }
+
+  function resume(fromMs: number, isStart: boolean): Restart | undefined {
+    if (!isStart) dateChanges = [];
+    const { restarted, aheadMs, behindMs } = launch(fromMs);
+    miscount.aheadMs += aheadMs;
+    miscount.behindMs += behindMs;
+    judge.resumed({ isStart, restarted, aheadMs });
+    [resumedAtMs, stoppedAtMs, wasOff, dateChanges] = [now(), undefined, false, []];
+    return restarted === 'absent' ? undefined : { about: 'restart', aheadMs, behindMs };
+  }
+
   return {
+    who,
     phone,
     judge,
+    speakerJudge,
+    readings: [],
     isRunning: () => stoppedAtMs === undefined,
     resumedAtMs: () => resumedAtMs,
     stop(how) {
       stoppedAtMs ??= now();
-      judge.stopped(how !== 'powerOff');
+      wasOff ||= how === 'powerOff';
+      judge.stopped(!wasOff);
+      speakerJudge.stopped();
       phone[how]();
     },
     open() {
       const isStart = !phone.isAlive();
-      if (stoppedAtMs !== undefined) {
-        if (wasClockSetBack) countsFromMs = now();
-        judge.resumed({ isStart, wasClockSetBack });
-        resumedAtMs = now();
-        wasClockSetBack = false;
-        stoppedAtMs = undefined;
-      }
+      const restart = stoppedAtMs === undefined ? undefined : resume(stoppedAtMs, isStart);
+      if (restart) judge.learn([restart]);
       if (isStart) phone.restart();
       else phone.wake();
+      return restart;
     },
-    jumpClock(byMs) {
+    setDate(byMs) {
       phone.time.phone.skewMs += byMs;
-      if (byMs < 0) return void (wasClockSetBack = true);
-      forwardMs += byMs;
-      judge.clockSetForward(byMs);
+      dateChanges.push({ atMs: now(), byMs });
     },
-    mark: () => ({ atMs: now(), forwardMs }),
-    hasPassed(from, { ms, slackMs = 5 * SECOND_MS, isBooked, canAsk }) {
-      const earlyMs = slackMs + (canAsk ? 0 : forwardMs - from.forwardMs);
-      if (!isPast(from.atMs + ms - earlyMs)) return 'absent';
-      const sureMs = Math.max(from.atMs, countsFromMs) + ms + slackMs;
+    mark: () => ({ atMs: now(), ...miscount }),
+    hasPassed(from, { ms, slackMs = 5 * SECOND_MS, isBooked }) {
+      const atMs = from.atMs + ms;
+      if (!isPast(atMs - slackMs - (miscount.aheadMs - from.aheadMs))) return 'absent';
+      const sureMs = atMs + slackMs + (miscount.behindMs - from.behindMs);
+      // Allowance, A7: "A dead app raises nothing", but for what that ruling has it book.
       const canKnow = isBooked === true || sureMs < (stoppedAtMs ?? Infinity);
       return canKnow && isPast(sureMs) ? 'sure' : 'possible';
     },

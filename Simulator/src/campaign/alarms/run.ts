@@ -1,13 +1,14 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@companion/core';
-import { advertisementOf, createDice, EXAMPLE_THERAPY } from '../../testing';
+import { advertisementOf, createDice, EXAMPLE_THERAPY, PATIENT } from '../../testing';
 import { count, demand, type Campaign, type Tally } from '../campaign';
 import { createHousehold, type Household } from './household';
+import { judgeScreens } from './judge-claims';
 import type { Person } from './person';
 import { SITUATIONS, type Situation } from './situations';
-import { devicesFor, makeStory, type Step, type Who } from './story';
-import { dangerOf, GRACE_MS } from './table';
+import { makeStory, settingFor, type Step, type Who } from './story';
+import { dangerOf, LATE_MS } from './table';
 
-const READING_EVERY_MS = 5 * MINUTE_MS;
+const PAUSE_HOURS = 1;
 const INJECTION_HOURS = 4;
 /** Longer than the longest pause between two attempts to connect. */
 const RECONNECT_MS = 100 * SECOND_MS;
@@ -22,6 +23,7 @@ const FAULT_STEPS: Step['do'][] = [
   'sleep',
   'offline',
   'clockJump',
+  'serverClockJump',
   'serverDown',
 ];
 
@@ -63,15 +65,26 @@ async function letConsequencesShow(run: Run): Promise<void> {
     );
     await advance(run, 5 * SECOND_MS);
   }
-  while (now() <= run.changedAtMs + GRACE_MS) {
-    await advance(run, run.changedAtMs + GRACE_MS + 2 * SECOND_MS - now());
+  while (now() <= run.changedAtMs + LATE_MS) {
+    await advance(run, run.changedAtMs + LATE_MS + 2 * SECOND_MS - now());
   }
 }
 
+function readScreens(run: Run): void {
+  const { patient, caregiver } = run;
+  if (patient.isRunning()) judgeScreens(run, patient, patient.phone.engine.status.now());
+  if (caregiver.isRunning())
+    judgeScreens(run, caregiver, caregiver.phone.engine.care.statusOf(PATIENT.id));
+}
+
 function open(run: Run, person: Person): void {
-  if (!person.phone.isAlive() && person.judge.calling().length > 0)
-    run.tally.situations.add('startWithAlarmUnanswered');
-  person.open();
+  const { situations } = run.tally;
+  if (!person.phone.isAlive() && Object.values(person.judge.of).some(({ sounds }) => sounds > 0))
+    situations.add('startWithAlarmUnanswered');
+  const restart = person.open();
+  if (restart)
+    situations.add(restart.aheadMs + restart.behindMs > 0 ? 'restartWithNewDate' : 'phoneRestart');
+  if (restart && person === run.patient) run.send([restart]);
   setRanges(run);
   run.changedAtMs = run.rig.time.clock.wallMs();
   run.update();
@@ -104,8 +117,6 @@ function answer(run: Run, who: Who, onlyFirst: boolean): void {
   const state = alerts.state.getState();
   const unanswered = state.alerts.filter(({ answered }) => !answered);
   const listed = new Set(unanswered.flatMap(({ alarm }) => dangerOf(alarm.code) ?? []));
-  for (const danger of judge.calling())
-    demand(listed.has(danger), `the ${who} could not answer ${danger}`);
   const first = dangerOf((state.takeover ?? state.banner)?.alarm.code ?? '');
   for (const danger of listed) {
     if (onlyFirst && danger !== first) continue;
@@ -117,16 +128,17 @@ function answer(run: Run, who: Who, onlyFirst: boolean): void {
 
 function useInjections(run: Run): void {
   const { alerts } = run.rig.engine;
-  if (
-    alerts.state.getState().noInsulin.length === 0 ||
-    run.patch?.conditions().no_insulin?.certainty !== 'sure'
-  )
-    return;
+  if (run.patient.judge.of.no_insulin.certainty !== 'sure') return;
   alerts.usingInjections(INJECTION_HOURS);
-  run.patient.judge.answered('no_insulin', INJECTION_HOURS * HOUR_MS);
-  run.tell([
-    { about: 'injections', untilMs: run.rig.time.clock.wallMs() + INJECTION_HOURS * HOUR_MS },
-  ]);
+  const untilMs = run.rig.time.clock.wallMs() + INJECTION_HOURS * HOUR_MS;
+  run.patient.judge.learn([{ about: 'injections', untilMs }]);
+  run.send([{ about: 'injections', untilMs }]);
+}
+
+function setPaused({ caregiver: { phone, judge } }: Run, isPaused: boolean): void {
+  judge.paused(phone.time.clock.wallMs() + (isPaused ? PAUSE_HOURS * HOUR_MS : 0));
+  if (isPaused) phone.engine.alerts.pause(PATIENT.id, PAUSE_HOURS);
+  else phone.engine.alerts.resume(PATIENT.id);
 }
 
 async function burst(run: Run, values: number[]): Promise<void> {
@@ -135,21 +147,17 @@ async function burst(run: Run, values: number[]): Promise<void> {
   await advance(run, sensor.busyMs());
   sensor.device.setHeld(true);
   for (const [index, mgdl] of values.entries()) {
-    if (index > 0) await advance(run, READING_EVERY_MS - SECOND_MS);
+    if (index > 0) await advance(run, sensor.everyMs);
     sensor.setLevel(mgdl);
+    if (index < values.length - 1) sensor.setLevel(undefined);
   }
   sensor.device.setHeld(false);
 }
 
-function jumpClock(run: Run, who: Who, ms: number): void {
-  if (
-    run[who].judge.calling().length > 0 ||
-    run[who].phone.engine.alerts.state.getState().active.length > 0
-  ) {
+function jumpClock(run: Run, person: Person, ms: number): void {
+  if (Object.values(person.judge.of).some(({ certainty }) => certainty === 'sure'))
     run.tally.situations.add('clockJumpWithAlarm');
-  }
-  run[who].jumpClock(ms);
-  if (who === 'patient' && ms > 0) run.tell([{ about: 'readingAged' }]);
+  person.setDate(ms);
 }
 
 function heal(run: Run): void {
@@ -164,13 +172,15 @@ function heal(run: Run): void {
 
 /** What a person does in the app. Nothing happens if it is not running. */
 function act(run: Run, step: Step): Promise<void> | void {
-  const person = 'who' in step ? run[step.who] : run.patient;
+  const isPause = step.do === 'pause' || step.do === 'resume';
+  const person = 'who' in step ? run[step.who] : isPause ? run.caregiver : run.patient;
   if (!person.isRunning()) return;
   return withoutKills(person, () => {
     if (step.do === 'answer') return answer(run, step.who, step.onlyFirst);
+    if (isPause) return setPaused(run, step.do === 'pause');
     if (step.do === 'useInjections') return useInjections(run);
     if (step.do === 'unansweredBolus') return run.patch?.sendUnansweredBolus(step.isTaken);
-    if (step.do === 'removePatch') return run.patch?.remove();
+    if (step.do === 'removePatch') return run.patch?.remove(step.takesOff);
     return step.do === 'pairPatch' ? run.patch?.pair() : run.patch?.startBasal();
   });
 }
@@ -209,7 +219,12 @@ async function playStep(run: Run, step: Step): Promise<void> {
     case 'killAtWrite':
       return killAtWrite(run, run[step.who], step.after);
     case 'clockJump':
-      return jumpClock(run, step.who, step.ms);
+      return jumpClock(run, run[step.who], step.ms);
+    case 'serverClockJump':
+      rig.server.skewMs += step.ms;
+      return;
+    case 'open':
+      return open(run, run[step.who]);
     case 'serverDown':
       return rig.server.setUp(false);
     case 'heal':
@@ -220,7 +235,10 @@ async function playStep(run: Run, step: Step): Promise<void> {
 }
 
 async function setUp(seed: number, tally: Tally<Situation>): Promise<Run> {
-  const household = createHousehold(seed, devicesFor(createDice(seed)), tally);
+  const setting = settingFor(createDice(seed));
+  if (setting.sensorMin === 1) tally.situations.add('sensorEveryMinute');
+  if (setting.sensorMin === 15) tally.situations.add('sensorEvery15Minutes');
+  const household = createHousehold(seed, setting, tally);
   const { rig, sensor, patch } = household;
   rig.engine.settings.saveTherapy(EXAMPLE_THERAPY);
   await rig.radio.open();
@@ -244,6 +262,7 @@ async function play(seed: number, story: Step[], tally: Tally<Situation>): Promi
     await playStep(run, step);
     run.update();
     await letConsequencesShow(run);
+    readScreens(run);
   }
 }
 

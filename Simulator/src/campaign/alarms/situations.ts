@@ -1,9 +1,8 @@
 import { MINUTE_MS } from '@companion/core';
-import type { PostedNotification, Rig } from '../../testing';
-import type { Judge } from './judge';
+import type { PostedNotification } from '../../testing';
 import type { News } from './news';
-import type { Who } from './story';
-import { dangerOf } from './table';
+import type { Person } from './person';
+import { dangerOf, GAP_MS, LATE_MS, LOW_SIREN_SOUND, type Danger } from './table';
 
 /** The moments at which an alarm could fall silent. The campaign counts the runs that reach each. */
 export const SITUATIONS = [
@@ -13,10 +12,17 @@ export const SITUATIONS = [
   'noInsulin',
   'noReading',
   'patchCaution',
+  'sensorEveryMinute',
+  'sensorEvery15Minutes',
   'repeatUnanswered',
+  'lowReachesSiren',
   'callBackAfterAnswer',
+  'callBackWithoutReadings',
   'soundFromBooking',
+  'soundAfterPause',
   'startWithAlarmUnanswered',
+  'phoneRestart',
+  'restartWithNewDate',
   'clockJumpWithAlarm',
   'backfill',
   'caregiverLearnsLate',
@@ -25,35 +31,41 @@ export const SITUATIONS = [
 ] as const;
 export type Situation = (typeof SITUATIONS)[number];
 
-const OF_CONDITION: Record<string, Situation> = {
+const OF_CONDITION: Partial<Record<Danger, Situation>> = {
   no_insulin: 'noInsulin',
   no_reading: 'noReading',
+  phone_silent: 'serverRaisesAlarm',
   server_silent: 'serverSilent',
 };
 
-export function noteNews(situations: Set<Situation>, rig: Rig, who: Who, news: News): void {
-  const { no_reading: gapId, phone_silent: silenceId } = rig.server.watchdog.open;
-  if (gapId ?? silenceId) situations.add('serverRaisesAlarm');
-  if (news.about === 'condition' && news.certainty === 'sure' && news.danger !== 'phone_silent') {
+export function noteNews(situations: Set<Situation>, { who, phone }: Person, news: News): void {
+  if (news.about === 'condition' && news.certainty === 'sure')
     situations.add(OF_CONDITION[news.danger] ?? 'patchCaution');
-  }
   if (news.about !== 'reading') return;
   const { mgdl, takenAtMs } = news;
   if (mgdl < 70) situations.add(mgdl < 54 ? 'veryLow' : 'low');
   if (mgdl > 250) situations.add('high');
-  const isLate = rig.time.clock.wallMs() - takenAtMs > MINUTE_MS;
+  const isLate = phone.time.clock.wallMs() - takenAtMs > MINUTE_MS;
   if (isLate && (mgdl < 70 || mgdl > 250))
     situations.add(who === 'patient' ? 'backfill' : 'caregiverLearnsLate');
 }
 
+/** Called before the judge hears it. */
 export function noteSound(
   situations: Set<Situation>,
-  judge: Judge,
-  { code, booked }: PostedNotification,
+  { judge, readings }: Person,
+  { code, booked, atMs }: PostedNotification,
 ): void {
   const danger = dangerOf(code ?? '');
-  const kind = danger && judge.kindOfSound(danger);
-  if (kind === 'repeat') situations.add('repeatUnanswered');
-  if (kind === 'callBack') situations.add('callBackAfterAnswer');
-  if (booked && danger !== 'not_watching') situations.add('soundFromBooking');
+  if (!danger || danger === 'not_watching') return;
+  const { sounds, quiet, pause } = judge.of[danger];
+  const isNow = (endMs: number): boolean => Math.abs(atMs - endMs) <= LATE_MS;
+  if (booked) situations.add('soundFromBooking');
+  if (sounds > 0) situations.add('repeatUnanswered');
+  if (danger === 'glucose_low' && sounds + 1 >= LOW_SIREN_SOUND) situations.add('lowReachesSiren');
+  if (isNow(pause.byMs)) situations.add('soundAfterPause');
+  if (!isNow(quiet.byMs)) return;
+  situations.add('callBackAfterAnswer');
+  if (danger.startsWith('glucose_') && atMs - (readings.at(-1)?.takenAtMs ?? atMs) > GAP_MS)
+    situations.add('callBackWithoutReadings');
 }

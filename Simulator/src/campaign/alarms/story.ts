@@ -7,7 +7,7 @@ export type Who = 'patient' | 'caregiver';
 /** After each step the run waits until its consequences have had a minute to show. */
 export type Step =
   | { do: 'wait'; min: number }
-  /** The sensor reads this now, and every 5 minutes from now on. */
+  /** The sensor reads this now, and at each interval from now on. */
   | { do: 'glucose'; mgdl: number }
   | { do: 'sensorStops' }
   /** Readings wait on their way to the phone, and arrive together with the last. */
@@ -16,17 +16,23 @@ export type Step =
   | { do: 'patchFault'; fault: 'occlusion' | 'empty' | 'reservoirLow' }
   | { do: 'expiry'; inMin: number }
   | { do: 'unansweredBolus'; isTaken: boolean }
-  | { do: 'removePatch' | 'pairPatch' | 'startBasal' | 'useInjections' }
+  | { do: 'removePatch'; takesOff: boolean }
+  | { do: 'pause' | 'resume' }
+  | { do: 'pairPatch' | 'startBasal' | 'useInjections' }
   | { do: 'answer'; who: Who; onlyFirst: boolean }
   | { do: 'kill' | 'powerOff' | 'sleep' | 'offline'; who: Who }
   /** The app dies at a later write, and is started again at once. */
   | { do: 'killAtWrite'; who: Who; after: number }
+  | { do: 'open'; who: Who }
   | { do: 'clockJump'; who: Who; ms: number }
+  | { do: 'serverClockJump'; ms: number }
   | { do: 'serverDown' | 'heal' };
 
-export interface Devices {
-  sensor: boolean;
-  patch: boolean;
+export interface Setting {
+  /** How often the sensor reads, if there is one. */
+  sensorMin?: number;
+  hasPatch: boolean;
+  refusesNotifications: boolean;
 }
 
 const who = (dice: Dice): Who => dice.pick(['patient', 'patient', 'caregiver']);
@@ -40,9 +46,22 @@ function answers(dice: Dice): Step[] {
   return [...maybe(dice, 65, by('patient')), ...maybe(dice, 50, by('caregiver'))];
 }
 
-function clockJump(dice: Dice): Step {
-  const ms = dice.pick([-1, 1]) * dice.pick([10 * MINUTE_MS, HOUR_MS, 5 * HOUR_MS, 168 * HOUR_MS]);
-  return { do: 'clockJump', who: who(dice), ms };
+const jumpMs = (dice: Dice): number =>
+  dice.pick([-1, 1]) * dice.pick([10 * MINUTE_MS, HOUR_MS, 5 * HOUR_MS, 168 * HOUR_MS]);
+
+function clockJump(dice: Dice, person = who(dice)): Step {
+  return { do: 'clockJump', who: person, ms: jumpMs(dice) };
+}
+
+/** The app or the whole phone stops for a while, and half the time comes back with another date. */
+function restart(dice: Dice): Step[] {
+  const person = who(dice);
+  return [
+    { do: dice.pick(['powerOff', 'powerOff', 'kill']), who: person },
+    ...maybe(dice, 50, clockJump(dice, person)),
+    ...maybe(dice, 40, wait(dice, 6, 21)),
+    { do: 'open', who: person },
+  ];
 }
 
 const FAULTS: Choices<Step> = [
@@ -53,39 +72,60 @@ const FAULTS: Choices<Step> = [
   [2, () => ({ do: 'serverDown' })],
   [5, (dice) => ({ do: 'killAtWrite', who: who(dice), after: dice.int(0, 15) })],
   [3, (dice) => ({ do: 'outOfRange', device: dice.pick(['sensor', 'patch']) })],
-  [6, clockJump],
+  [4, clockJump],
+  [4, (dice) => ({ do: 'serverClockJump', ms: jumpMs(dice) })],
 ];
 
 const fault = (dice: Dice, percent: number): Step[] => maybe(dice, percent, choose(dice, FAULTS));
 
 /** A danger begins, is answered or not, and then lasts or changes while things go wrong. */
 function danger(dice: Dice, start: Step[], changes: Step[][]): Step[] {
+  const pause = maybe<Step>(dice, 18, { do: 'pause' });
+  const [early, late] = dice.chance(60) ? [pause, []] : [[], pause];
   return [
+    ...early,
     ...fault(dice, 35),
     ...start,
-    ...maybe(dice, 30, wait(dice, 6, 16)),
+    ...maybe(dice, 35, wait(dice, 6, 11, 16)),
     ...answers(dice),
-    ...fault(dice, 45),
-    ...maybe(dice, 20, clockJump(dice)),
+    ...late,
+    ...fault(dice, 35),
+    ...maybe(dice, 12, clockJump(dice)),
+    ...maybe(dice, 20, ...restart(dice)),
     ...dice.pick(changes),
-    wait(dice, 0, 6, 16, 16, 31),
+    wait(dice, 0, 6, 16, 16, 31, 31, 61),
+    ...pause.map(() => dice.pick<Step>([{ do: 'resume' }, wait(dice, 45)])),
     ...maybe<Step>(dice, 60, { do: 'heal' }),
     ...maybe(dice, 40, ...answers(dice), ...dice.pick(changes)),
   ];
 }
 
+const readingsStop = (dice: Dice): Step[] => [
+  { do: 'sensorStops' },
+  wait(dice, 16, 31, 48),
+  ...answers(dice),
+];
+
 function low(dice: Dice): Step[] {
   const values = [39, 43, 50, 53, 54, 58, 66, 69, 70, 79, 80, 110];
   const path = (): Step[] =>
     Array.from({ length: dice.int(1, 3) }, () => glucose(dice.pick(values)));
-  return danger(dice, [glucose(dice.pick([50, 53, 53, 54, 66, 69]))], [[], [], path(), path()]);
+  return danger(
+    dice,
+    [glucose(dice.pick([50, 53, 53, 54, 66, 69]))],
+    [[], readingsStop(dice), path(), path()],
+  );
 }
 
 function high(dice: Dice): Step[] {
   const values = [50, 200, 240, 241, 250, 251, 280, 300, 301, 380];
   const path = (): Step[] =>
     Array.from({ length: dice.int(1, 3) }, () => glucose(dice.pick(values)));
-  return danger(dice, [glucose(dice.pick([251, 300, 301, 320]))], [[], path(), path()]);
+  return danger(
+    dice,
+    [glucose(dice.pick([251, 300, 301, 320]))],
+    [[], [], readingsStop(dice), path(), path(), path()],
+  );
 }
 
 function burst(dice: Dice): Step[] {
@@ -103,17 +143,19 @@ function silentSensor(dice: Dice): Step[] {
 }
 
 function noInsulin(dice: Dice): Step[] {
+  const remove: Step = { do: 'removePatch', takesOff: true };
   const start = dice.pick<Step[]>([
     [{ do: 'patchFault', fault: 'occlusion' }],
     [{ do: 'patchFault', fault: 'empty' }],
     [{ do: 'expiry', inMin: 6 }, ...fault(dice, 50), wait(dice, 6)],
-    [{ do: 'removePatch' }, wait(dice, 30)],
+    [remove, wait(dice, 30)],
+    [{ do: 'outOfRange', device: 'patch' }, { do: 'removePatch', takesOff: false }, wait(dice, 30)],
   ]);
-  const replace: Step[] = [{ do: 'removePatch' }, { do: 'pairPatch' }];
+  const replace: Step[] = [remove, { do: 'pairPatch' }];
   return danger(dice, start, [
     [],
     [wait(dice, 15)],
-    [{ do: 'removePatch' }, wait(dice, 15)],
+    [remove, wait(dice, 15)],
     replace,
     [...replace, { do: 'startBasal' }],
     [{ do: 'useInjections' }, wait(dice, 15)],
@@ -149,14 +191,18 @@ const PATCH_SCENES: Choices<Step[]> = [
   [2, silentPhone],
 ];
 
-/** Devices follow from the seed, so that they stay the same when steps are dropped. */
-export function devicesFor(dice: Dice): Devices {
+/** The setting follows from the seed, so that it stays the same when steps are dropped. */
+export function settingFor(dice: Dice): Setting {
   const worn = dice.pick(['sensor', 'sensor', 'patch', 'both', 'both']);
-  return { sensor: worn !== 'patch', patch: worn !== 'sensor' };
+  return {
+    sensorMin: worn === 'patch' ? undefined : dice.pick([1, 5, 5, 5, 15]),
+    hasPatch: worn !== 'sensor',
+    refusesNotifications: dice.chance(15),
+  };
 }
 
 export function makeStory(dice: Dice): Step[] {
-  const { sensor, patch } = devicesFor(dice);
-  const scenes = [...(sensor ? GLUCOSE_SCENES : []), ...(patch ? PATCH_SCENES : [])];
-  return Array.from({ length: dice.pick([1, 1, 2]) }).flatMap(() => choose(dice, scenes));
+  const { sensorMin, hasPatch } = settingFor(dice);
+  const scenes = [...(sensorMin ? GLUCOSE_SCENES : []), ...(hasPatch ? PATCH_SCENES : [])];
+  return Array.from({ length: dice.pick([1, 1, 1, 2]) }).flatMap(() => choose(dice, scenes));
 }
