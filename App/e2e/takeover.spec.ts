@@ -21,6 +21,8 @@ import {
 } from './support';
 import { answerTakeover, curve, mealBolus, takeover, withReadings } from './support/alarms';
 
+const SMALL_PHONE = { width: 375, height: 667 };
+
 test('a low fills the screen with its value, active insulin and one next step', async ({
   page,
 }) => {
@@ -49,7 +51,7 @@ test('D9: a blockage in mid-bolus says how much was given, and offers a new patc
   await expect(bolusState(page)).toHaveText('Delivering');
   await expect(page.getByTestId('bolus-progress')).toContainText(/0\.[01]5|0\.[12]0/);
   await causeOnPatch(page, 'Occlude');
-  await expect(takeover(page)).toContainText(/Patch blocked.*0\.\d\d of 6\.00\sU/s);
+  await expect(takeover(page)).toContainText(/Patch blocked.*0\.\d\d of 6\.00\sU.*Since \d/s);
   await expect(button(takeover(page), 'Replace patch')).toBeEnabled();
   await expectInView(button(takeover(page), 'Replace patch'));
   await inspect(page, 'takeover-blocked');
@@ -58,6 +60,7 @@ test('D9: a blockage in mid-bolus says how much was given, and offers a new patc
 test('A5, D7: with the stop-use notice and a running bolus, the value and Cancel are in view', async ({
   page,
 }) => {
+  await page.setViewportSize(SMALL_PHONE);
   await seedPatient(page, withReadings([52, 85, 51, 90, 110]));
   await sendBolus(page, { carbs: '80' });
   await sendReading(page, 48);
@@ -65,10 +68,30 @@ test('A5, D7: with the stop-use notice and a running bolus, the value and Cancel
   await expect(button(warning, /^Set basal to 0%/)).toBeEnabled();
   await expectInView(
     warning.getByTestId('warning-value'),
+    warning.getByTestId('stop-use-low'),
     button(warning, /^Set basal to 0%/),
     button(warning, 'Cancel bolus'),
   );
   await inspect(page, 'takeover-stop-use');
+});
+
+test('A5: the notice for highs fits a small phone; A10: a value that has grown old says so', async ({
+  page,
+}) => {
+  await page.clock.install();
+  await page.setViewportSize(SMALL_PHONE);
+  await seedPatient(page, withReadings([320, 330, 230]));
+  await sendReading(page, 340);
+  const warning = takeover(page);
+  await expectInView(warning.getByTestId('warning-value'), warning.getByTestId('stop-use-high'));
+  await screenshots(page, 'takeover-stop-use-high');
+
+  await sendReading(page, 50);
+  await expect(warning).toContainText(/Glucose is 50 mg\/dL.*Falling fast/s);
+  await page.clock.fastForward('46:05');
+  await expect(warning).toContainText(/was 50 mg\/dL,? 46 min ago/);
+  await expect(warning).not.toContainText('Falling');
+  await screenshots(page, 'takeover-old');
 });
 
 test('D7: a warning in mid-bolus keeps Cancel in reach, at 200% text too; A5: the stop-use notice stops basal', async ({

@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '@companion/core';
 import { expect, type Page } from '@playwright/test';
 import type { PatientSeed } from './seed';
-import { button, field, heading, openSettings } from './steps';
+import { button, field, openSettings } from './steps';
 
-declare const window: Window & { notifications: Notification[]; sirens: Set<HTMLMediaElement> };
+declare const window: Window & { notifications: Notification[]; plays: HTMLMediaElement[] };
 
 export const takeover = (page: Page) => page.getByRole('alertdialog');
 
@@ -63,7 +63,7 @@ export const mealBolus =
 export async function listenForAlarms(page: Page) {
   await page.addInitScript(() => {
     window.notifications = [];
-    window.sirens = new Set();
+    window.plays = [];
     globalThis.Notification = new Proxy(Notification, {
       construct(Real, [title, options]) {
         const notification = new Real(title, options);
@@ -72,9 +72,10 @@ export async function listenForAlarms(page: Page) {
       },
     });
     const { play } = HTMLMediaElement.prototype;
-    HTMLMediaElement.prototype.play = function () {
-      window.sirens.add(this);
-      return play.call(this);
+    HTMLMediaElement.prototype.play = async function () {
+      const starts = this.paused;
+      await play.call(this);
+      if (starts) window.plays.push(this);
     };
   });
   return {
@@ -86,10 +87,10 @@ export async function listenForAlarms(page: Page) {
       ),
     sirenOn: () =>
       page.evaluate(() =>
-        [...window.sirens].some((audio) => !audio.paused && audio.currentTime > 0),
+        window.plays.some((audio) => audio.loop && !audio.paused && audio.currentTime > 0),
       ),
-    /** The files that the app itself has played. */
-    played: () => page.evaluate(() => [...window.sirens].map(({ src }) => src)),
+    /** The sounds that the app itself has played. */
+    played: () => page.evaluate(() => window.plays.map(({ title }) => title)),
     tapLast: () =>
       page.evaluate(() => window.notifications.at(-1)!.dispatchEvent(new Event('click'))),
   };
@@ -111,8 +112,8 @@ export async function enterCode(caregiver: Page, code: string) {
   await button(caregiver, 'Link patient').click();
 }
 
-/** Leaves the patient on Sharing, and the caregiver on that patient's History. */
+/** Leaves the patient on Sharing, and the caregiver on that patient's Home. */
 export async function share(patient: Page, caregiver: Page, caregiverEmail: string) {
   await enterCode(caregiver, await invite(patient, caregiverEmail));
-  await expect(heading(caregiver, 'History')).toBeVisible();
+  await expect(caregiver.getByTestId('hero')).toBeVisible();
 }

@@ -1,24 +1,21 @@
-import type { Alert } from '@companion/core';
+import type { Alert, StopUseNotice } from '@companion/core';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
-import { ConcernCard } from '@/components/concerns/ConcernCard';
 import { Layer } from '@/components/overlays/Layer';
 import { Body, Headline } from '@/components/Text';
 import { PartBoundary } from '@/layouts/Boundaries';
 import { ErrorBoundary } from '@/layouts/ErrorBoundary';
 import { useCramped } from '@/lib/useCramped';
-import { useNow } from '@/lib/useNow';
 import { useEngine } from '@/stores/engine';
-import { stopUseConcern } from './alert-concerns';
+import { isPartOf } from './alert-concerns';
 import { AlertProgress } from './components/AlertProgress';
 import { CancelBolus } from './components/CancelBolus';
 import { NextStepButton } from './components/NextStepButton';
-import { StopBasal } from './components/StopBasal';
+import { StopUseCard } from './components/StopUseCard';
 import { WarningPanel } from './components/WarningPanel';
-import { useAlarmSounds } from './hooks/useAlarmSounds';
 import { useNotificationTaps } from './hooks/useNotificationTaps';
 import { useTapGuard } from './hooks/useTapGuard';
 import { ANSWER_LABELS, titleOf } from './wording';
@@ -30,23 +27,13 @@ interface WarningProps {
   armed: boolean;
 }
 
-function Details({ alert, armed }: WarningProps): ReactNode {
-  const { alerts, role } = useEngine();
-  const nowMs = useNow();
-  const notice = useStore(alerts.state, ({ stopUse }) =>
-    stopUse.find(({ patientId, brief }) => patientId === alert.alarm.userId && !brief),
-  );
-  const actions = role === 'patient' && notice?.side === 'low' && (
-    <StopBasal offered={notice.offers.stopBasal} disabled={!armed} />
-  );
+function Details({ alert, armed, notice }: WarningProps & { notice?: StopUseNotice }): ReactNode {
   return (
     <>
       <WarningPanel alert={alert} compact={notice !== undefined} />
       <View className={`${COLUMN} web:empty:hidden`}>
-        {notice && (
-          <ConcernCard concern={{ ...stopUseConcern(notice, nowMs), detail: undefined, actions }} />
-        )}
-        <AlertProgress alert={alert} className="self-center" />
+        {notice && <StopUseCard notice={notice} underWarning disabled={!armed} />}
+        <AlertProgress alert={alert} className="text-center font-medium" />
       </View>
     </>
   );
@@ -69,8 +56,12 @@ function BareWarning({ alert }: { alert: Alert }): ReactNode {
 function Warning({ alert, armed }: WarningProps): ReactNode {
   const { alerts, role } = useEngine();
   const cramped = useCramped();
+  const notice = useStore(alerts.state).stopUse.find(
+    ({ patientId, isPast }) => patientId === alert.alarm.userId && !isPast,
+  );
   const answer = (): void => alerts.answer(alert.id);
-  const nextStep = alert.nextStep && (
+  // The notice has a next step of its own, and on a small phone there is room for only one.
+  const nextStep = alert.nextStep && !(isPartOf(alert, notice) && notice?.offers.stopBasal) && (
     <NextStepButton
       step={alert.nextStep}
       variant="secondary"
@@ -83,7 +74,7 @@ function Warning({ alert, armed }: WarningProps): ReactNode {
     <>
       <ScrollView contentContainerClassName="grow" tabIndex={Platform.OS === 'web' ? 0 : undefined}>
         <ErrorBoundary key={alert.id} fallback={() => <BareWarning alert={alert} />}>
-          <Details alert={alert} armed={armed} />
+          <Details alert={alert} armed={armed} notice={notice} />
         </ErrorBoundary>
         {cramped && <View className={COLUMN}>{nextStep}</View>}
       </ScrollView>
@@ -107,12 +98,15 @@ function Warning({ alert, armed }: WarningProps): ReactNode {
   );
 }
 
-/** A warning covers everything, with sound and vibration, until it is answered. */
+/** A warning covers everything until it is answered or ends. The engine plays its siren. */
 export function AlarmTakeover(): ReactNode {
   const takeover = useStore(useEngine().alerts.state, (state) => state.takeover);
   const { shown, armed, onTouch } = useTapGuard(takeover);
   useNotificationTaps();
-  useAlarmSounds();
+  const spoken = takeover && `Warning. ${titleOf(takeover)}. ${takeover.body}`;
+  useEffect(() => {
+    if (spoken) AccessibilityInfo.announceForAccessibility(spoken);
+  }, [spoken]);
 
   if (!shown) return null;
   return (

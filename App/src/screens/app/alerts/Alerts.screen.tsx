@@ -1,3 +1,4 @@
+import type { Alert } from '@companion/core';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { Platform, SectionList } from 'react-native';
@@ -10,22 +11,25 @@ import type { RouteProps } from '@/navigation/routes';
 import { useEngine } from '@/stores/engine';
 import { ReadinessBanner } from '../readiness/ReadinessBanner';
 import { AlertCard } from './components/AlertCard';
+import { StopUseCard } from './components/StopUseCard';
 
 export function AlertsScreen({ route }: RouteProps<'Alerts'>): ReactNode {
-  const { alerts, active } = useStore(useEngine().alerts.state);
+  const { alerts, active, stopUse } = useStore(useEngine().alerts.state);
   const nowMs = useNow();
   const alarmId = route.params?.alarmId;
-  // The alert whose notification was tapped leads its section.
-  const opened = alerts.find(({ alarmIds }) => alarmId && alarmIds.includes(alarmId));
+  // The alert whose notification was tapped leads the others.
+  const openedFirst = (some: Alert[]): Alert[] =>
+    [...some].sort((a, b) => Number(b.id === alarmId) - Number(a.id === alarmId));
   const sections = [
-    { title: 'Now', data: active },
-    { title: 'Earlier', data: alerts.filter((alert) => !alert.active) },
-  ]
-    .filter(({ data }) => data.length > 0)
-    .map(({ title, data }) => ({
-      title,
-      data: [...data].sort((a, b) => Number(b.id === opened?.id) - Number(a.id === opened?.id)),
-    }));
+    { title: 'Now', data: [...stopUse.filter(({ isPast }) => !isPast), ...openedFirst(active)] },
+    {
+      title: 'Earlier',
+      data: [
+        ...stopUse.filter(({ isPast }) => isPast),
+        ...openedFirst(alerts.filter((alert) => !alert.active)),
+      ],
+    },
+  ].filter(({ data }) => data.length > 0);
   return (
     <Screen title="Alerts" scroll={false}>
       <SectionList
@@ -40,7 +44,10 @@ export function AlertsScreen({ route }: RouteProps<'Alerts'>): ReactNode {
             {section.title}
           </Caption>
         )}
-        renderItem={({ item }) => <AlertCard alert={item} nowMs={nowMs} />}
+        keyExtractor={(item) => ('id' in item ? item.id : `${item.patientId} ${item.side}`)}
+        renderItem={({ item }) =>
+          'id' in item ? <AlertCard alert={item} nowMs={nowMs} /> : <StopUseCard notice={item} />
+        }
         ListEmptyComponent={
           <EmptyState icon={Bell} title="No alerts" message="Warnings and cautions appear here.">
             <ReadinessBanner />

@@ -1,15 +1,11 @@
 import type { Alert } from '@companion/core';
-import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { Badge, SimulatedMark } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { CardHeading } from '@/components/CardHeading';
 import { Body, Caption } from '@/components/Text';
 import { useEngine } from '@/stores/engine';
-import { ANSWER_LABELS, describeTime, LEVELS, titleOf } from '../wording';
-import { AlertProgress } from './AlertProgress';
+import { ANSWER_LABELS, describeState, describeTime, inOneLine, LEVELS, titleOf } from '../wording';
 import { NextStepButton } from './NextStepButton';
 
 /** What is still true has colour and an outline. What has ended is grey. */
@@ -18,21 +14,25 @@ export function AlertCard({ alert, nowMs }: { alert: Alert; nowMs: number }): Re
   const { alarm, body, active, answered, ending, nextStep } = alert;
   const { label, icon } = LEVELS[alarm.level];
   const title = titleOf(alert);
+  const state = describeState(alert, nowMs);
   return (
     <Card testID="alert" outline={active ? alarm.level : undefined} className="gap-2">
       <CardHeading
         icon={icon}
         tone={active ? alarm.level : 'muted'}
         title={title}
-        detail={describeTime(alert, nowMs)}
+        detail={inOneLine([
+          label,
+          describeTime(alert, nowMs),
+          role === 'caregiver' && alarm.simulated && 'Simulated',
+        ])}
       />
       {active ? <Body>{body}</Body> : <Caption>{`${body} ${ending ?? ''}`}</Caption>}
-      <View className="flex-row flex-wrap gap-2">
-        <Badge label={active ? `${label} · Active` : label} tone={active ? alarm.level : 'muted'} />
-        {answered && <Badge label={role === 'patient' ? 'Acknowledged' : 'Seen'} icon={Check} />}
-        <AlertProgress alert={alert} />
-        {role === 'caregiver' && alarm.simulated && <SimulatedMark />}
-      </View>
+      {state !== '' && (
+        <Caption tone={active || !answered ? 'default' : 'muted'} className="font-medium">
+          {state}
+        </Caption>
+      )}
       {nextStep && <NextStepButton step={nextStep} variant="secondary" />}
       {!answered && (
         <Button

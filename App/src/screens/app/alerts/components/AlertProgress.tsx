@@ -1,42 +1,17 @@
 import type { Alert } from '@companion/core';
-import Check from 'lucide-react-native/icons/check';
-import CheckCheck from 'lucide-react-native/icons/check-check';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Eye from 'lucide-react-native/icons/eye';
-import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
-import { Badge } from '@/components/Badge';
-import { formatWhen } from '@/lib/time';
+import { Caption } from '@/components/Text';
 import { useNow } from '@/lib/useNow';
-import { describeRelay } from '../wording';
+import { describeProgress } from '../wording';
 
-const STAGES = {
-  waiting: { icon: CloudOff, tone: 'caution' },
-  sent: { icon: Send, tone: 'muted' },
-  reached: { icon: CheckCheck, tone: 'muted' },
-  seen: { icon: Eye, tone: 'good' },
-} as const;
-
-/** What the other side knows: the caregivers for a patient, and the patient for a caregiver. */
-export function AlertProgress({
-  alert,
-  className,
-}: {
-  alert: Alert;
-  className?: string;
-}): ReactNode {
-  const { relay, patientName, alarm, acknowledgedAt } = alert;
-  const nowMs = useNow();
-  if (relay)
-    return <Badge label={describeRelay(relay)} {...STAGES[relay.stage]} className={className} />;
-  if (patientName === undefined) return null;
-  if (acknowledgedAt) {
-    const label = `${patientName} acknowledged at ${formatWhen(acknowledgedAt, nowMs)}`;
-    return <Badge label={label} icon={Check} tone="good" className={className} />;
-  }
+/** Who has answered and when, and how far the alert has travelled (A9). */
+export function AlertProgress(props: { alert: Alert; className?: string }): ReactNode {
+  const { alert, className } = props;
+  const progress = describeProgress(alert, useNow());
+  if (!progress) return null;
   return (
-    alarm.level === 'warning' && (
-      <Badge label="They have not acknowledged it" className={className} />
-    )
+    <Caption tone={alert.relay?.stage === 'waiting' ? 'caution' : 'default'} className={className}>
+      {progress}
+    </Caption>
   );
 }

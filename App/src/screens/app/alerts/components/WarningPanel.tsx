@@ -2,7 +2,6 @@ import { formatReading, type Alert } from '@companion/core';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { describeReading } from '@/components/glucose/describe-reading';
 import { ARROWS, GlucoseDisplay } from '@/components/GlucoseDisplay';
 import { Figure, FigureRow } from '@/components/Figure';
 import { Icon } from '@/components/Icon';
@@ -12,16 +11,19 @@ import { formatAge } from '@/lib/time';
 import { useCramped } from '@/lib/useCramped';
 import { useNow } from '@/lib/useNow';
 import { useGlucoseUnit } from '@/stores/engine';
-import { usePatientFacts } from '../hooks/usePatientFacts';
-import { describeTime } from '../wording';
+import { useStatus } from '@/stores/status';
+import { describeTime, inOneLine } from '../wording';
 
 const PADDING_PT = 32;
+/** A lower screen has no room for both the figures and the stop-use notice. */
+const ROOMY_PT = 800;
 
 function Facts({ alert, withGlucose }: { alert: Alert; withGlucose: boolean }): ReactNode {
-  const { latest, insulin } = usePatientFacts(alert.alarm.userId);
+  const status = useStatus(alert.alarm.userId);
   const unit = useGlucoseUnit();
-  const glucose = withGlucose && latest && !describeReading(latest).old ? latest : undefined;
-  if (!glucose && !insulin) return null;
+  const glucose = withGlucose && status?.glucose?.isCurrent ? status.glucose : undefined;
+  const hasInsulin = status?.activeU !== undefined;
+  if (!glucose && !hasInsulin) return null;
   return (
     <View className="mt-2 w-full max-w-[528px] rounded-3xl bg-black/25 py-3">
       <FigureRow onColor>
@@ -30,12 +32,12 @@ function Facts({ alert, withGlucose }: { alert: Alert; withGlucose: boolean }): 
             large
             tone="inverse"
             label="Glucose now"
-            value={formatReading(glucose.reading.valueMgdl, unit)}
+            value={formatReading(glucose.valueMgdl, unit)}
             unit={unit}
             note={formatAge(glucose.ageMs)}
           />
         )}
-        {insulin && <ActiveInsulinFigure insulin={insulin} onWarning />}
+        {hasInsulin && <ActiveInsulinFigure status={status} onWarning />}
       </FigureRow>
     </View>
   );
@@ -43,22 +45,20 @@ function Facts({ alert, withGlucose }: { alert: Alert; withGlucose: boolean }): 
 
 /** The red part of the takeover. `compact` leaves room for the stop-use notice beneath it. */
 export function WarningPanel({ alert, compact }: { alert: Alert; compact: boolean }): ReactNode {
-  const { title, body, patientName, active, ending, alarm } = alert;
+  const { title, body, patientName, ending, alarm } = alert;
   const { width, height } = useWindowDimensions();
   const unit = useGlucoseUnit();
   const cramped = useCramped();
-  const nowMs = useNow();
-  // A value that no longer holds must not fill the screen as if it did.
-  const glucose = active ? alert.glucose : undefined;
+  const time = describeTime(alert, useNow());
+  // An old value must not fill the screen as if it were the present one (A10).
+  const glucose = alert.glucose?.isCurrent ? alert.glucose : undefined;
   const trend = glucose?.trend && `${ARROWS[glucose.trend].label}.`;
   const sentences = [body.replaceAll('. ', '.\n'), trend, ending];
   return (
     <View className="grow items-center justify-center gap-1 rounded-b-4xl bg-danger px-4 pt-safe-offset-5 pb-4">
       {!glucose && !cramped && !compact && <Icon icon={OctagonAlert} tone="inverse" size={72} />}
       <Overline tone="inverse" allowFontScaling={false} className="mt-1 text-[12px] leading-[16px]">
-        {[active ? 'Warning' : 'Earlier warning', alarm.simulated && 'Simulated']
-          .filter(Boolean)
-          .join(' · ')}
+        {inOneLine(['Warning', alarm.simulated && 'Simulated', compact && time])}
       </Overline>
       {patientName !== undefined && (
         <Title role={undefined} tone="inverse" className="text-center">
@@ -85,10 +85,12 @@ export function WarningPanel({ alert, compact }: { alert: Alert; compact: boolea
       >
         {sentences.filter(Boolean).join(compact ? ' ' : '\n')}
       </Body>
-      <Caption tone="inverse" className="text-center">
-        {describeTime(alert, nowMs)}
-      </Caption>
-      <Facts alert={alert} withGlucose={!glucose} />
+      {!compact && (
+        <Caption tone="inverse" className="text-center">
+          {time}
+        </Caption>
+      )}
+      {!(compact && height < ROOMY_PT) && <Facts alert={alert} withGlucose={!alert.glucose} />}
     </View>
   );
 }
