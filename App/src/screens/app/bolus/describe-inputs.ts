@@ -14,6 +14,6 @@ export function describeMeal({ grams, ageMs }: LoggedMeal): string {
 }
 
 export function describeMealInsulin({ bolusU, unconfirmed }: LoggedMeal): string {
-  if (bolusU === 0) return 'No bolus for it yet';
+  if (bolusU === 0) return 'No bolus for it';
   return `It has had ${unconfirmed ? 'up to ' : ''}${formatUnits(bolusU)} U`;
 }
