@@ -1,12 +1,15 @@
 import {
   createTimer,
+  dateMs,
   formatReading,
   formatUnits,
   MINUTE_MS,
   READING_FRESH_MS,
   SECOND_MS,
   type CaregiverEngine,
+  type GlucoseUnit,
   type PatientEngine,
+  type Status,
   type Trend,
   type Unsubscribe,
 } from '@companion/core';
@@ -17,26 +20,23 @@ import { clock } from './clock.service';
 
 const ARROWS: Record<Trend, string> = { up2: '⇈', up: '↗', flat: '→', down: '↘', down2: '⇊' };
 
-function describeGlucose({ glucose, settings }: PatientEngine): string {
-  const latest = glucose.latest();
-  if (!latest || latest.ageUnproven || latest.ageMs > READING_FRESH_MS) return 'No current glucose';
-  const { valueMgdl, trend, trendUnknown, flag, simulated } = latest.reading;
-  const unit = settings.state.getState().glucoseUnit;
-  const value = formatReading(valueMgdl, unit);
+function describeGlucose({ glucose, simulated }: Status, unit: GlucoseUnit): string {
+  if (!glucose?.isCurrent) return 'No current glucose';
+  const value = formatReading(glucose.valueMgdl, unit);
   return [
     /\d/.test(value) ? `${value} ${unit}` : value,
-    !trendUnknown && ARROWS[trend],
-    `at ${formatClock(clock.wallMs() - latest.ageMs)}`,
-    flag && '(may be wrong)',
+    glucose.trend && ARROWS[glucose.trend],
+    `at ${formatClock(dateMs(clock, glucose.ageMs))}`,
+    glucose.flag && '(may be wrong)',
     simulated && '(simulated)',
   ]
     .filter(Boolean)
     .join(' ');
 }
 
-function describeInsulin({ pump }: PatientEngine): string {
-  const { activeU, unconfirmedU } = pump.insulinOnBoard();
-  const unconfirmed = unconfirmedU > 0 ? `, up to ${formatUnits(unconfirmedU)} U unconfirmed` : '';
+function describeInsulin({ activeU, unconfirmedU }: Status): string {
+  if (activeU === undefined) return 'Active insulin is not known';
+  const unconfirmed = unconfirmedU ? `, up to ${formatUnits(unconfirmedU)} U unconfirmed` : '';
   return `Active insulin ${formatUnits(activeU)} U${unconfirmed}`;
 }
 
@@ -49,14 +49,16 @@ export function keepStandingNotification(engine: PatientEngine | CaregiverEngine
   }
 
   const update = (): void => {
-    background.describe({ title: describeGlucose(engine), body: describeInsulin(engine) });
-    const freshForMs = READING_FRESH_MS - (engine.glucose.latest()?.ageMs ?? Infinity);
+    const status = engine.status.now() ?? { ageMs: 0 };
+    const unit = engine.settings.state.getState().glucoseUnit;
+    background.describe({ title: describeGlucose(status, unit), body: describeInsulin(status) });
+    const freshForMs = READING_FRESH_MS - (status.glucose?.ageMs ?? Infinity);
     timer.restart(freshForMs >= 0 ? Math.min(MINUTE_MS, freshForMs + 1) : MINUTE_MS);
   };
   const timer = createTimer(clock, update);
   // Android drops updates that come more than a few a second, as those of a backfill would.
   const soon = createTimer(clock, update);
-  const subscriptions = [engine.glucose, engine.pump, engine.settings].map(({ state }) =>
+  const subscriptions = [engine.status, engine.settings].map(({ state }) =>
     state.subscribe(() => soon.start(SECOND_MS)),
   );
   update();

@@ -32,7 +32,7 @@ function devicesOf({ ages, glucose, pairing, pump }: PatientParts): ReadinessInp
     },
     patch: patch && {
       link: patch.link,
-      silentMs: ages.of(ages.stampByDate(patch.lastHeardAtMs)).mostMs,
+      silentMs: ages.of(patch.heard).mostMs,
     },
   };
 }
