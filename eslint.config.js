@@ -27,6 +27,20 @@ const HERMES_SYNTAX = [
   `MemberExpression[property.name=/^(${ITERATOR_HELPERS})$/][object.callee.property.name="matchAll"]`,
 ].map((selector) => ({ selector, message: NOT_IN_HERMES }));
 
+const CORE_SYNTAX = [
+  ...HERMES_SYNTAX,
+  {
+    selector: 'NewExpression[callee.name="Date"][arguments.length=0]',
+    message: 'Use the clock port.',
+  },
+];
+
+const AGES_BY_DATE = [
+  'CallExpression[callee.property.name="wallMs"]',
+  'BinaryExpression > MemberExpression[property.name="wallMs"]',
+  'BinaryExpression > CallExpression[callee.name=/^date(Ms|Iso)$/]',
+].map((selector) => ({ selector, message: 'A date is only a label. Ask model/time for an age.' }));
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '.stryker-tmp/', 'reports/', '**/uniwind-env.d.ts']),
   js.configs.recommended,
@@ -75,14 +89,11 @@ export default defineConfig(
         { object: 'Date', property: 'now', message: 'Use the clock port.' },
         { object: 'Math', property: 'random', message: 'Use the random port.' },
       ],
-      'no-restricted-syntax': [
-        'error',
-        ...HERMES_SYNTAX,
-        {
-          selector: 'NewExpression[callee.name="Date"][arguments.length=0]',
-          message: 'Use the clock port.',
-        },
-      ],
+      'no-restricted-syntax': ['error', ...CORE_SYNTAX],
     },
+  },
+  {
+    files: ['Core/src/{devices,insulin,alarms,engine,data/sync}/**'],
+    rules: { 'no-restricted-syntax': ['error', ...CORE_SYNTAX, ...AGES_BY_DATE] },
   },
 );

@@ -9,7 +9,7 @@ interface Timer {
 export interface PhoneClock extends Clock {
   /** Drops this run's timers and refuses new ones, as when the app is killed. */
   halt(): void;
-  /** Stops the monotonic clock and the timers, as when the phone sleeps. */
+  /** Stops the timers, as when the phone sleeps. */
   pause(): void;
   resume(): void;
 }
@@ -23,10 +23,7 @@ export interface VirtualTime {
     utcOffsetMin: number;
     /** When it was last switched on, in true time. */
     bootedMs: number;
-    /** Time that its monotonic clock has missed. Add no more than has passed unobserved. */
-    sleptMs: number;
   };
-  /** Its monotonic clock starts at zero. */
   startPhoneClock(): PhoneClock;
   /** The same true time, with a `phone` of its own. */
   forAnotherPhone(): VirtualTime;
@@ -42,7 +39,6 @@ function flushPromises(): Promise<void> {
 }
 
 function startPhoneClock(clock: Clock, phone: VirtualTime['phone']): PhoneClock {
-  const startMs = clock.wallMs() - phone.sleptMs;
   const waiting = new Set<Timer & { cancel?: Unsubscribe }>();
   let pausedAtMs: number | undefined;
   let halted = false;
@@ -56,7 +52,6 @@ function startPhoneClock(clock: Clock, phone: VirtualTime['phone']): PhoneClock 
 
   return {
     wallMs: () => clock.wallMs() + phone.skewMs,
-    monotonicMs: () => (pausedAtMs ?? clock.wallMs()) - phone.sleptMs - startMs,
     bootMs: () => clock.wallMs() - phone.bootedMs,
     utcOffsetMin: () => phone.utcOffsetMin,
     after(delayMs, task) {
@@ -82,7 +77,6 @@ function startPhoneClock(clock: Clock, phone: VirtualTime['phone']): PhoneClock 
       if (pausedAtMs === undefined) return;
       const sleptMs = clock.wallMs() - pausedAtMs;
       pausedAtMs = undefined;
-      phone.sleptMs += sleptMs;
       for (const timer of waiting) {
         timer.dueMs += sleptMs;
         arm(timer);
@@ -129,13 +123,12 @@ export function createVirtualTime(startMs = Date.UTC(2027, 0, 6, 12)): VirtualTi
   const clock = {
     wallMs: () => nowMs,
     bootMs: () => nowMs,
-    monotonicMs: () => nowMs,
     utcOffsetMin: () => 0,
     after,
   };
 
   function forAnotherPhone(): VirtualTime {
-    const phone = { skewMs: 0, utcOffsetMin: 0, sleptMs: 0, bootedMs: nowMs - HOUR_MS };
+    const phone = { skewMs: 0, utcOffsetMin: 0, bootedMs: nowMs - HOUR_MS };
     return {
       clock,
       phone,

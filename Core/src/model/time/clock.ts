@@ -5,8 +5,6 @@ export interface Clock {
   wallMs(): number;
   /** Whole milliseconds since the phone started. It counts through sleep, and nobody can set it. */
   bootMs(): number;
-  /** Never runs fast or backwards. May pause in sleep, and starts anew with each run of the app. */
-  monotonicMs(): number;
   /** Minutes east of UTC in the phone's zone at that time. */
   utcOffsetMin(atMs: number): number;
   /** Runs `task` once, no sooner than `delayMs` from now. */

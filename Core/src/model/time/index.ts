@@ -2,6 +2,5 @@ export * from './ages';
 export type * from './clock';
 export * from './dates';
 export * from './durations';
-export * from './stopwatch';
 export * from './timer';
 export * from './zone';

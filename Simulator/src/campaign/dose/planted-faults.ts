@@ -1,11 +1,15 @@
 import type { PlantedFault } from '../planted-fault';
 
+const AGES = 'model/time/ages.ts';
 const BINDING = 'insulin/pump/binding.ts';
 const BLOCKS = 'insulin/pump/blocks.ts';
 const CALCULATOR = 'insulin/calculator/calculator.ts';
+const DRAFT = 'insulin/calculator/draft.ts';
 const GATE = 'insulin/pump/gate.ts';
+const PROPOSAL = 'insulin/calculator/proposal.ts';
 const RECHECK = 'insulin/calculator/recheck.ts';
 const REPORTS = 'insulin/pump/reports.ts';
+const TRUST = 'devices/glucose/trust.ts';
 
 export const DOSE_FAULTS: PlantedFault[] = [
   {
@@ -42,7 +46,7 @@ export const DOSE_FAULTS: PlantedFault[] = [
       [
         GATE,
         "setBolusStatus(saved, entry, { kind: 'unconfirmed' })",
-        "failBolus(saved, clock.wallMs(), entry, 'neverReceived')",
+        "failBolus(pump, entry, 'neverReceived')",
       ],
     ],
   },
@@ -68,11 +72,13 @@ export const DOSE_FAULTS: PlantedFault[] = [
   },
   {
     name: 'D5: a command carries no deadline',
-    edits: [[GATE, 'driver.patchClockMs() + lifeMs', 'NO_DEADLINE']],
+    edits: [
+      [GATE, 'const deadlineMs = to.clockMs + COMMAND_LIFE_MS', 'const deadlineMs = NO_DEADLINE'],
+    ],
   },
   {
-    name: "D5: the patch's clock is not read again after a sleep",
-    edits: [[GATE, 'pump.driver?.isClockCurrent() === true', 'true']],
+    name: 'D7: a waiting basal change undoes a stop',
+    edits: [['insulin/basal/basal.ts', 'stopsAsked !== stopsBefore', 'false']],
   },
   {
     name: 'D6: a bolus that was open at a removal is called over',
@@ -108,11 +114,11 @@ export const DOSE_FAULTS: PlantedFault[] = [
   },
   {
     name: "C4: doses age by the phone's date",
-    edits: [['insulin/pump/ages.ts', 'age.ms += byMs', 'age.ms = nowMs - age.wallAtMs']],
+    edits: [[AGES, 'age(uptimeMs - bootMs)', 'age(clock.wallMs() - wallMs)']],
   },
   {
-    name: 'C4: unproved time is not asked about',
-    edits: [['insulin/pump/doses.ts', 'openMs > UNPROVEN_LIMIT_MS', 'false']],
+    name: 'T2: an unsure age is not asked about',
+    edits: [['insulin/pump/doses.ts', 'dose.unsureMs > UNSURE_LIMIT_MS', 'false']],
   },
   {
     name: 'C5: a dose far over the suggestion is confirmed once',
@@ -139,5 +145,55 @@ export const DOSE_FAULTS: PlantedFault[] = [
         "record.type === 'bolus'",
       ],
     ],
+  },
+  {
+    name: 'T2: a reading from before a restart is filled in',
+    edits: [[TRUST, 'ageUnsure || ageUnproven', 'ageUnsure']],
+  },
+  {
+    name: 'T4: a dose from elsewhere is aged by its date alone',
+    edits: [['model/time/dates.ts', 'Math.min(byDateMs, sentAgeMs ?? Infinity)', 'byDateMs']],
+  },
+  {
+    name: 'C5: the first confirmation counts as both',
+    edits: [[DRAFT, 'return accept(undefined);', 'return calculator.unlockAndSend(review, 2);']],
+  },
+  {
+    name: 'C6: a flagged reading is dosed from',
+    edits: [[TRUST, 'offScale ?? flag', 'offScale']],
+  },
+  {
+    name: 'C6: a reading off the scale is dosed from',
+    edits: [[TRUST, 'offScale ?? flag', 'flag']],
+  },
+  {
+    name: 'C6: the newer of two readings that disagree is used',
+    edits: [['insulin/calculator/glucose-choice.ts', 'valueOf(a) - valueOf(b)', '0']],
+  },
+  {
+    name: 'C7: a review stands after a change of settings',
+    edits: [
+      [
+        RECHECK,
+        "formulaSettings(now)) return 'settingsChanged'",
+        'formulaSettings(now)) return undefined',
+      ],
+    ],
+  },
+  {
+    name: 'C8: a dose is filled in during a low',
+    edits: [[PROPOSAL, '...ASK_TWICE,', '...ASK_TWICE.slice(1),']],
+  },
+  {
+    name: 'C13: a logged meal is logged again with its bolus',
+    edits: [[CALCULATOR, 'meals.entryFor(carbsG, known.form.mealId)', 'meals.entryFor(carbsG)']],
+  },
+  {
+    name: 'C13: a second dose is filled in for one meal',
+    edits: [[PROPOSAL, 'meal?.bolusCompleted', 'false']],
+  },
+  {
+    name: 'C15: the ratio follows the clock of the phone',
+    edits: [[CALCULATOR, 'pump.patchTimeOfDayMs()', '(clock.wallMs() % 86_400_000)']],
   },
 ];
