@@ -388,6 +388,9 @@ describe('a real account', () => {
     await bench.remove();
     expect(await bench.pump.pair(advertisementOf(bench.rig.addPatch()))).toMatchObject(refused);
     expect(bench.state.noInsulin).toBeUndefined();
+    await bench.wait(HOUR_MS);
+    await bench.pair('P-1');
+    expect(bench.state.noInsulin?.sinceMs).toBeCloseTo(bench.nowMs(), -3);
   });
 
   test('S9: another phone’s simulated patch and bolus change nothing on the real phone', async () => {

@@ -280,6 +280,17 @@ describe('what release 0.1.0 stored', () => {
     expect(bench.state).toMatchObject({ patch: { serial: 'SIM-P1' }, program: { name: 'Day' } });
   });
 
+  test('A12: between two patches, there has been no insulin since the removal', async () => {
+    const bench = await paired();
+    await bench.runProgram({ 0: '1' });
+    await bench.remove();
+    const sinceMs = bench.nowMs();
+    await bench.wait(HOUR_MS);
+    const old = { version: 1, drafts: [], basalStopped: undefined };
+    bench.damage({ pump: (stored: Stored) => Object.assign(stored, old) });
+    expect(bench.state.noInsulin).toMatchObject({ cause: 'noPatch', sinceMs });
+  });
+
   test('C2: a bolus that it held as not yet given starts to age', async () => {
     const bench = upgraded((stored) => (stored.boluses[0]!.age.ms = -300 * DAY_MS));
     await bench.wait(4 * HOUR_MS);

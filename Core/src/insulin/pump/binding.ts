@@ -25,6 +25,7 @@ import { endBasalCommand, endUnanswered } from './commands';
 import { allAges } from './dose-age';
 import {
   isReplacedElsewhere,
+  lastPatch,
   markHistoryIncomplete,
   patchElsewhere,
   markOtherPatchesReplaced,
@@ -140,7 +141,6 @@ export function bindPatch(
     if (patch.condition !== 'stopped') saved.awaitingOffBody = { serial: patch.serial };
     if (bolus) endUnanswered(saved, bolus);
     for (const command of patch.commands) endBasalCommand(saved, patch, command, 'patchRemoved');
-    for (const age of allAges(saved)) age.onPatch = undefined;
     markBasalStopped(pump, patch, clockMs);
     // The phone that replaced it has closed its records, and may run a program of its own.
     if (isReplacedElsewhere(pump)) {
@@ -181,6 +181,9 @@ export function bindPatch(
       const binding = { deviceId, serial, address, pairedAtMs, key: bytesToHex(key.value) };
       const patch = newPatch(binding, ages.stamp(), pairedAtMs);
       const isSaved = pump.update(() => {
+        for (const age of allAges(saved)) age.onPatch = undefined;
+        // The end of a simulated patch counts for nothing in a real account (S9).
+        if (!lastPatch(pump)) saved.basalStopped = undefined;
         markBasalStopped(pump, patch, 0);
         markOtherPatchesReplaced(pump);
         closeOtherPatches(pump);

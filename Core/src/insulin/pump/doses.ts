@@ -77,7 +77,7 @@ function sentDateMs(record: DoseRecord): number {
 export function sentAgeMs({ saved, ages, clock }: PumpData, record: DoseRecord): number {
   const held = [...saved.boluses, ...saved.otherDoses].find(({ id }) => id === record.id);
   if (!held) return ageOnArrival(clock, sentDateMs(record));
-  return readAge(ages, held.age).ageMs + mayRunMs(record);
+  return Math.max(0, Math.floor(readAge(ages, held.age).ageMs + mayRunMs(record)));
 }
 
 /** Takes in an injection or another phone's bolus, or a change to one (T4). */

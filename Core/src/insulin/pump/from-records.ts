@@ -105,7 +105,7 @@ function notePatch(pump: PumpData, record: Stored<'device'>, serverAgeMs?: numbe
   const agoMs = serverAgeMs ?? ageOnArrival(clock, sinceMs);
   const longGone = state === 'removed' && agoMs > LONGEST_ACTION_MS;
   if (kind !== 'patch' || !realAccount.counts(record)) return;
-  if (!longGone && !(id in saved.otherPatches)) {
+  if (!longGone && !isOwn(saved, id) && !(id in saved.otherPatches)) {
     const own = patchRecords(pump).find((other) => other.id === saved.patch?.deviceId);
     saved.otherPatches[id] = !!own && !isClosed(own) && recordMs(record) < recordMs(own);
     markHistoryIncomplete(pump);
@@ -141,9 +141,9 @@ export function noteRecord(pump: PumpData, record: Stored, serverAgeMs?: number)
 
 /** At start-up: the app may have died between storing a record and saving the pump's state. */
 export function noteStoredPatches(pump: PumpData): void {
-  const noted = pump.saved.heardElsewhere?.deviceId;
-  for (const record of otherPatches(pump)) {
-    const isStopped = isClosed(record) || record.data.condition;
-    if (record.id !== noted || (isStopped && !pump.saved.basalStopped)) notePatch(pump, record);
-  }
+  const { saved } = pump;
+  const noted = saved.heardElsewhere?.deviceId;
+  for (const record of otherPatches(pump)) if (record.id !== noted) notePatch(pump, record);
+  const last = saved.patch || saved.basalStopped ? undefined : lastPatch(pump);
+  if (last && (isClosed(last) || last.data.condition)) notePatch(pump, last);
 }

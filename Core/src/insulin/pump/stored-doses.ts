@@ -1,3 +1,4 @@
+import type { Stored } from '../../data/store';
 import { bolusStatus, dateMs, DAY_MS, isOpenBolus, LIMITS, recordMs } from '../../model';
 import { startAge } from './dose-age';
 import { mayRunMs, noteDose, recordDose, sentAgeMs, type DoseRecord } from './doses';
@@ -11,7 +12,7 @@ import type { PumpData } from './store';
 const DOSE_TYPES = ['bolus', 'injection'] as const;
 
 /** Its entry was lost with the damaged state. It must be there again for Cancel to work. */
-function restoreBolus(pump: PumpData, record: DoseRecord & { type: 'bolus' }): void {
+function restoreBolus(pump: PumpData, record: Stored<'bolus'>): void {
   const { saved, ages } = pump;
   const { id, data: details } = record;
   const age = startAge(ages, sentAgeMs(pump, record) - mayRunMs(record));
@@ -22,7 +23,7 @@ function restoreBolus(pump: PumpData, record: DoseRecord & { type: 'bolus' }): v
 }
 
 /** Nothing proves the time since it was logged here, or any of the age of one that arrived. */
-function restoreUnsure({ saved, ages }: PumpData, record: DoseRecord): void {
+function restoreUnsure({ saved, ages }: PumpData, record: Stored<'bolus' | 'injection'>): void {
   const dose = recordDose(record);
   const loggedAfterMs = record.synced ? 0 : Date.parse(record.updatedAt) - dose.endedAtMs;
   const stamp = ages.stampByDate(dose.endedAtMs, Math.max(0, loggedAfterMs));
