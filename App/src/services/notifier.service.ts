@@ -7,12 +7,19 @@ import {
 } from '@companion/core';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
+import { clock } from './clock.service';
 import { CHANNELS, createChannels } from './notifier-channels';
 import { askForPermission, readPhoneStatus } from './notifier-status';
 
 /** The name of the button that answers an alarm, and of the category that has it. */
 const ANSWER = 'answer';
 
+/** Android lets an app's notifications make one sound a second. */
+const SOUND_GAP_MS = 1.5 * SECOND_MS;
+
+/** By key, each warning that came too soon after a caution to sound, and will be posted again. */
+const reposts = new Map<string, Unsubscribe>();
+let cautionSoundedMs = -Infinity;
 let criticalAllowed = false;
 let preparing: Promise<void> | undefined;
 
@@ -87,8 +94,23 @@ async function schedule(notice: Notice, inMs: number, repeats: boolean): Promise
   });
 }
 
+function cancelRepost(key: string): void {
+  reposts.get(key)?.();
+  reposts.delete(key);
+}
+
+function repostIfMuted(notice: Notice): void {
+  cancelRepost(notice.key);
+  if (notice.level === 'caution') cautionSoundedMs = clock.bootMs();
+  else if (clock.bootMs() - cautionSoundedMs < SOUND_GAP_MS) {
+    const repost = (): void => void notifier.show(notice).catch(() => undefined);
+    reposts.set(notice.key, clock.after(SOUND_GAP_MS, repost));
+  }
+}
+
 export const notifier = {
   async show(notice: Notice): Promise<void> {
+    if (Platform.OS === 'android' && !notice.silent) repostIfMuted(notice);
     await prepared();
     // A summary stands for several alarms. A booking has no button either: only a running app
     // could take the answer.
@@ -119,6 +141,7 @@ export const notifier = {
   },
 
   async dismiss(key: string): Promise<void> {
+    cancelRepost(key);
     await prepared();
     await Promise.all(
       [key, bookingId(key)].map((id) => Notifications.dismissNotificationAsync(id)),

@@ -40,6 +40,15 @@ describe('notifications on Android', () => {
     },
   );
 
+  it('A4: a warning that has been dismissed is not posted again', async () => {
+    const { phone, notifier } = await atNight('android');
+    await notifier.show(notice('gap', 'caution'));
+    await notifier.show(notice('low'));
+    await notifier.dismiss('low');
+    await pass(MINUTE_MS);
+    expect([...phone.tray.keys()]).toEqual(['gap']);
+  });
+
   it('A7: with the app dead, the last of 60 bookings still finds room', async () => {
     const { phone, notifier } = await atNight('android');
     for (let index = 0; index < 60; index++) await notifier.book(notice(`${index}`), 1000);

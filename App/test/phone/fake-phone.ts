@@ -15,7 +15,7 @@ interface Request {
     vibrate?: number[];
     interruptionLevel?: string;
     categoryIdentifier?: string;
-    data: object;
+    data: { alarmId?: string };
   };
   trigger: { channelId?: string; seconds?: number } | null;
 }

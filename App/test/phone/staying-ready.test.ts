@@ -1,6 +1,11 @@
 import type { AccountState } from '@companion/core';
 import { createWorld } from '@companion/simulator';
-import { advertisementOf, createDice, createRig } from '@companion/simulator/testing';
+import {
+  advertisementOf,
+  createDice,
+  createRig,
+  EXAMPLE_THERAPY,
+} from '@companion/simulator/testing';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
 import { pauseAllPlayers, staysAwake } from './fake-audio';
@@ -108,13 +113,14 @@ describe('the background service', () => {
 
   it('A10: shows glucose, its time and active insulin, and never an old value', async () => {
     vi.setSystemTime(new Date(2027, 0, 6, 14, 5));
-    const { phone, world, signIn, signOut, pairSensor } = await launch('patient');
+    const { phone, world, patient, signIn, signOut, pairSensor } = await launch('patient');
     await signIn();
-    expect(phone.standing).toEqual(['No current glucose', 'Active insulin 0.00 U']);
+    expect(phone.standing).toEqual(['No current glucose', 'Active insulin is not known']);
+    await patient.settings.saveTherapy(EXAMPLE_THERAPY);
     await pairSensor();
     world.sensor.send(120, { rateMgdlPerMin: -1.5 });
     await pass(15 * 60_000);
-    expect(phone.standing[0]).toBe('120 mg/dL ↘ at 14:05 (simulated)');
+    expect(phone.standing).toEqual(['120 mg/dL ↘ at 14:05 (simulated)', 'Active insulin 0.00 U']);
     await pass(1000);
     expect(phone.standing[0]).toBe('No current glucose');
     await signOut();
