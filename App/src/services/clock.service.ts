@@ -71,7 +71,6 @@ function after(delayMs: number, task: () => void): Unsubscribe {
 export const clock: Clock = {
   wallMs: () => Date.now(),
   bootMs: readBootMs,
-  monotonicMs: () => performance.now(),
   utcOffsetMin(atMs) {
     if (Math.abs(Date.now() - zoneCheckedMs) >= ZONE_CHECK_MS) refreshZone();
     return 0 - new Date(atMs).getTimezoneOffset();

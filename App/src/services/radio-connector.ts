@@ -1,13 +1,4 @@
-import {
-  elapsedSince,
-  MINUTE_MS,
-  momentNow,
-  SECOND_MS,
-  type Clock,
-  type Link,
-  type Moment,
-  type WatchedDevice,
-} from '@companion/core';
+import { MINUTE_MS, SECOND_MS, type Clock, type Link, type WatchedDevice } from '@companion/core';
 import { Platform } from 'react-native';
 import type { BleManager } from 'react-native-ble-plx';
 import { createBleLink } from './radio-link';
@@ -52,7 +43,7 @@ export function createConnector(options: ConnectorOptions): Connector {
   const links = new Map<string, Link>();
   /** The last task begun for each device. Two at once would cancel each other. */
   const queues = new Map<string, Promise<unknown>>();
-  const standing = new Map<string, { connected: Promise<unknown>; made: Moment }>();
+  const standing = new Map<string, { connected: Promise<unknown>; madeMs: number }>();
   let stopped = false;
 
   function within<T>(limitMs: number, operation: Promise<T>): Promise<T> {
@@ -88,7 +79,7 @@ export function createConnector(options: ConnectorOptions): Connector {
       .connectToDevice(address, Platform.OS === 'android' ? { autoConnect: true } : {})
       .then(() => watches.get(address)?.onReachable())
       .finally(() => standing.get(address)?.connected === connected && standing.delete(address));
-    standing.set(address, { connected, made: momentNow(clock) });
+    standing.set(address, { connected, madeMs: clock.bootMs() });
     return connected;
   }
 
@@ -97,8 +88,9 @@ export function createConnector(options: ConnectorOptions): Connector {
     const watch = usesStanding(address) ? watches.get(address) : undefined;
     if (!watch) return disconnect(address);
     if (await isConnected(address)) return watch.onReachable();
-    const made = standing.get(address)?.made;
-    if (made && (renew || elapsedSince(clock, made) >= RENEW_MS)) await disconnect(address);
+    const request = standing.get(address);
+    if (request && (renew || clock.bootMs() - request.madeMs >= RENEW_MS))
+      await disconnect(address);
     if (!stopped) requestStanding(address).catch(() => {});
   }
 

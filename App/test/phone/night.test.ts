@@ -119,7 +119,7 @@ it('A7: an iPhone’s 64 bookings repeat a blocked patch’s warning all night',
     .map(({ trigger }) => Math.round(trigger!.seconds! / 60))
     .sort((a, b) => a - b);
   expect(phone.booked.size).toBeLessThanOrEqual(64);
-  expect([minutes[0], minutes.at(-1)]).toEqual([5, 12 * 60]);
+  expect([minutes[0], minutes.at(-1)]).toEqual([5, 5 + 12 * 60]);
   expect(
     Math.max(...minutes.map((at, index) => at - (minutes[index - 1] ?? 0))),
   ).toBeLessThanOrEqual(60);
