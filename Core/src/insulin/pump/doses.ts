@@ -171,18 +171,3 @@ export function asRecent(dose: AgedDose | undefined): RecentDose | undefined {
 export function doseToAskAbout(doses: AgedDose[], actionHours: number): AgedDose | undefined {
   return doses.find((dose) => dose.unsureMs > UNSURE_LIMIT_MS && isActive(dose, actionHours));
 }
-
-/** For a caregiver, who has only the records and doses nothing. */
-export function insulinFromRecords(
-  records: SyncRecord[],
-  nowMs: number,
-  actionHours: number,
-): InsulinOnBoard & { lastDose?: RecentDose } {
-  const doses = records
-    .filter(isDoseRecord)
-    .filter(({ deleted }) => !deleted)
-    .map(recordDose)
-    .map((dose) => ({ ...dose, ageMs: nowMs - dose.endedAtMs, unsureMs: 0 }) as AgedDose)
-    .sort((a, b) => a.ageMs - b.ageMs);
-  return { ...insulinOnBoard(doses, actionHours), lastDose: asRecent(doses[0]) };
-}

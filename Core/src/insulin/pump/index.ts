@@ -2,4 +2,3 @@ export { timeLeftMs, type Countdown } from './countdown';
 export * from './pump';
 export * from './refusals';
 export type * from './types';
-export { insulinFromRecords } from './doses';

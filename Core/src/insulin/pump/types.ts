@@ -28,7 +28,6 @@ export interface Patch {
   reservoirU?: number;
   /** From pairing to expiry. */
   lifeMs?: number;
-  clockZeroMs: number;
   expiry?: Countdown;
   expiresAtMs?: number;
 }

@@ -35,7 +35,6 @@ export function viewPatch({ driver }: PumpData, patch: BoundPatch): Patch {
     lastHeardAtMs,
     condition,
     link,
-    clockZeroMs: patch.zeroAtMs,
     heard,
     active: link === 'connected' && condition === 'ok',
     reservoirU: reservoirPulses === undefined ? undefined : toUnits(reservoirPulses),
