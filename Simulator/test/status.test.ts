@@ -49,7 +49,7 @@ describe('A10: every phone shows one status', () => {
       lastCarbs: { grams: 10 },
     });
     await dosing.wait(39 * SECOND_MS);
-    await expectEverywhere({ lastDose: { running: false }, reservoirU: 199 });
+    await expectEverywhere({ lastDose: { running: undefined }, reservoirU: 199 });
 
     value(await dosing.until(dosing.basal.startTemp({ percent: 150, durationMin: 30 })));
     await expectEverywhere({ basalUph: 1.5, highestBasalUph: 1.5, tempBasal: { percent: 150 } });

@@ -17,7 +17,7 @@ export function LastDoseAndCarbs({ status }: { status?: Status }): ReactNode {
       <FactRow
         testID="last-dose"
         icon={Syringe}
-        label={`${last} dose`}
+        label={lastDose?.running && !isLastKnown(status) ? 'Bolus under way' : `${last} dose`}
         value={lastDose ? describeLastDose(lastDose) : none}
       />
       <FactRow

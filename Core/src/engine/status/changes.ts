@@ -16,12 +16,18 @@ function differs(before: unknown, after: unknown, leastStep = 0): boolean {
     return Math.abs(after - before) > leastStep;
   }
   if (!isObject(before) || !isObject(after)) return before !== after;
-  return Object.keys({ ...before, ...after }).some(
-    (name) => name !== 'trace' && differs(before[name], after[name], LEAST_STEPS[name]),
+  return Object.keys({ ...before, ...after }).some((name) =>
+    differs(before[name], after[name], LEAST_STEPS[name]),
   );
 }
 
-/** Whether followers, who show `published`, must be told. The trace goes with the next reading. */
+/** The trace changes with a reading, and that the patch was heard again is no news. */
+function compared(status: Status): Status {
+  const { patch } = status;
+  return { ...status, ageMs: 0, trace: undefined, patch: patch && { ...patch, ageMs: 0 } };
+}
+
+/** Whether followers, who show `published`, must be told. */
 export function hasChanged(published: Status, own: Status): boolean {
-  return differs(published, { ...own, ageMs: published.ageMs });
+  return differs(compared(published), compared(own));
 }

@@ -3,6 +3,7 @@ import type { Settings } from '../../data';
 import { trustOf, type Glucose } from '../../devices';
 import { timeLeftMs, type Basal, type Calculator, type PumpCore } from '../../insulin';
 import {
+  isOld,
   isSimulatedSerial,
   STATUS_TRACE,
   type Ages,
@@ -41,11 +42,12 @@ function patchStatus({ ages, pump, alerts }: StatusSources): Status['patch'] {
   if (!patch) return undefined;
   const holds = (code: AlarmCode): boolean =>
     alerts.state.getState().active.some(({ alarm }) => alarm.code === code);
+  const { mostMs: ageMs } = ages.of(patch.heard);
   return {
     serial: patch.serial,
     fault: patch.condition === 'ok' ? undefined : patch.condition,
-    connected: patch.link === 'connected',
-    ageMs: ages.of(patch.heard).mostMs,
+    connected: patch.link === 'connected' && !isOld({ ageMs }),
+    ageMs,
     leftMs: patch.expiry && timeLeftMs(ages, patch.expiry),
     expiring: holds('patch_expiring'),
     reservoirLow: holds('reservoir_low'),

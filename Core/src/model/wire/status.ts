@@ -58,6 +58,7 @@ export const statusSchema = z.object({
       serial: deviceSchema.shape.serial,
       /** Why it has stopped delivering. */
       fault: deviceSchema.shape.condition,
+      /** Its link is up, and it answers. */
       connected: z.boolean(),
       /** Since it was last heard. */
       ageMs,
