@@ -52,4 +52,5 @@ export async function measure(
   }
   context.readings.unshift(reading);
   await rig.time.advance(ARRIVAL_MS);
+  reading.isHeld &&= rig.isAlive();
 }
