@@ -29,7 +29,6 @@ async function twoPhones() {
     const clock = {
       wallMs,
       bootMs: () => 0,
-      monotonicMs: () => 0,
       utcOffsetMin: () => 0,
       after: () => () => {},
     };

@@ -204,25 +204,41 @@ describe('a glucose typed in the form', () => {
     ]);
   });
 
-  test.each(['saved', 'sent'])(
-    'C6: once %s, a 45 is a reading that sounds for the caregiver only',
-    async (how) => {
-      const { bench, sense } = await wearing('sensor');
-      bench.rig.network.setOnline(true);
-      const caregiver = bench.rig.addCaregiver();
-      await sense(110);
-      const draft = fill(bench.calculator.openDraft(), { carbs: '15', glucose: '45', dose: '0.1' });
-      // The sensor may well read again before the patient has finished.
-      await sense(110);
-      value(draft.review());
-      expect(typedReadings(bench)).toEqual([]);
-      for (const step of [1, 2, 2] as const)
-        value(how === 'saved' ? draft.saveCarbs() : await draft.confirm(step));
-      await bench.wait(10_000);
-      expect(typedReadings(bench)).toMatchObject([{ reading: { valueMgdl: 45 } }]);
-      expect([bench.rig.speaker.isSirenOn(), caregiver.speaker.isSirenOn()]).toEqual([false, true]);
-    },
-  );
+  async function typing45() {
+    const worn = await wearing('sensor');
+    worn.bench.rig.network.setOnline(true);
+    const caregiver = worn.bench.rig.addCaregiver();
+    await worn.sense(110);
+    const draft = fill(worn.bench.calculator.openDraft(), {
+      carbs: '15',
+      glucose: '45',
+      dose: '0.1',
+    });
+    return { ...worn, caregiver, draft };
+  }
+
+  test.each(['saved', 'sent'])('C6: once %s, a 45 sounds for the caregiver only', async (how) => {
+    const { bench, caregiver, draft } = await typing45();
+    value(draft.review());
+    expect(typedReadings(bench)).toEqual([]);
+    for (const step of [1, 2, 2] as const) {
+      value<unknown>(how === 'saved' ? draft.saveCarbs() : await draft.confirm(step));
+    }
+    await bench.wait(10_000);
+    expect(typedReadings(bench)).toEqual([bench.rig.engine.glucose.latest()]);
+    expect(typedReadings(bench)).toMatchObject([{ reading: { valueMgdl: 45 } }]);
+    expect([bench.rig.speaker.log, caregiver.speaker.isSirenOn()]).toEqual([[], true]);
+  });
+
+  test('C6: it keeps its true age, and alerts even if the sensor has read since', async () => {
+    const { bench, caregiver, draft, sense } = await typing45();
+    await sense(110);
+    value(draft.saveCarbs());
+    expect(typedReadings(bench)).toMatchObject([{ ageMs: 61_000 }]);
+    await bench.wait(10_000);
+    expect(caregiver.notifications.log).toMatchObject([{ body: expect.stringContaining('45') }]);
+    expect(caregiver.speaker.log).toHaveLength(1);
+  });
 
   test('C6: one that cannot be read stops the save, and a refused bolus keeps none', async () => {
     const bench = await paired();
