@@ -57,8 +57,6 @@ export interface Role extends Omit<Reader, 'userId' | 'unit'> {
 export interface Runner {
   readonly alerts: Alerts;
   readonly wasDamaged: boolean;
-  /** False if the phone may have restarted since the app last ran (T2). */
-  readonly isSure: boolean;
   state(): AlarmState;
   isSaved(): boolean;
   /** `events` put back what was lost with the last run of the app. */
@@ -163,7 +161,6 @@ export function createRunner(options: AlertingOptions, role: Role): Runner {
 
   return {
     wasDamaged: saved.wasDamaged,
-    isSure: saved.isSure,
     state: () => state,
     isSaved: () => isSaved,
     dispatch,

@@ -1,21 +1,25 @@
 import { expect } from 'vitest';
+import { createAnnouncer } from '../../src/alarms/announcer';
 import {
   EMPTY_STATE,
-  listSchema,
-  readingsSchema,
   stepAlarms,
+  storedStateSchema,
   type AlarmEvent,
-  type AlarmState,
   type Booking,
   type Condition,
+  type Copy,
   type Effect,
+  type PatientNews,
   type Reading,
 } from '../../src/alarms/rules';
-import { viewAlerts } from '../../src/alarms/view';
-import { alarmSchema, MINUTE_MS, toIso, type Alarm } from '../../src/model';
+import { viewAlerts, type Reader } from '../../src/alarms/view';
+import { trustOf } from '../../src/devices/glucose';
+import { alarmSchema, MINUTE_MS, toIso, type Alarm, type GlucoseReading } from '../../src/model';
+import type { Notifier } from '../../src/ports';
 
 type Who = 'patient' | 'caregiver';
-type ReadingOptions = Partial<Reading> & { ageMin?: number };
+type ReadingOptions = Partial<Reading> & Pick<GlucoseReading, 'flag'> & { ageMin?: number };
+type CopyOptions = Partial<Alarm> & { atMin?: number; revision?: number };
 type ConditionOptions = Partial<Condition> & Pick<Condition, 'code'> & { dueMin?: number };
 
 /** Each starts with its minute. */
@@ -30,29 +34,29 @@ type Line =
   /** Between the patient's phone and the caregiver's. */
   | [number, 'offline' | 'online']
   /** The server sends the caregiver alarms that the patient's phone did not publish here. */
-  | [number, 'receive', ...(Partial<Alarm> & { atMin?: number })[]]
+  | [number, 'receive', ...CopyOptions[]]
+  /** The caregiver gets the patient's summary. */
+  | [number, 'news', Partial<PatientNews>]
   | [number, 'event', Who, AlarmEvent]
   /** The app is closed until the given minute. */
-  | [number, 'restart', Who, number?, 'clock set back'?]
-  /** Its steady clock gains this many minutes on the server's, as when it is set forward. */
-  | [number, 'caregiverAhead', number]
-  /** Matched against what the screens get, with `records`, `tray`, `booked`, `seen` and `asks`. */
+  | [number, 'restart', Who, number?, 'unsure'?]
+  /** Matched against what the screens get, with `records`, `siren`, `played`, `tray`, `booked`, `seen` and `asks`. */
   | [number, 'expect', Who | 'both', object];
 
 export interface Scenario {
   title: string;
   events: Line[];
   untilMin?: number;
-  /** Each is a minute and a code, without "glucose_". "(code)" is an update that makes no sound. */
+  /** Each is a minute and a code, without "glucose_". "(code)" is due, and gives way to a graver one. */
   sounds: string;
   /** The same as the patient's, unless given. */
   caregiverSounds?: string;
 }
 
-/** The steady clock is a day ahead of the wall clock, so that mixing them up shows. */
+/** The boot clock is a day ahead of the date, so that mixing them up shows. */
 const WALL_START_MS = Date.UTC(2027, 0, 6);
 const START_MS = WALL_START_MS + 24 * 60 * MINUTE_MS;
-export const steadyAt = (minute: number) => START_MS + Math.round(minute * MINUTE_MS);
+export const bootAt = (minute: number) => START_MS + Math.round(minute * MINUTE_MS);
 export const isoAt = (minute: number) => toIso(WALL_START_MS + Math.round(minute * MINUTE_MS));
 const minuteOf = (atMs: number) => Number(((atMs - START_MS) / MINUTE_MS).toFixed(1));
 const short = (code: string) => code.replace('glucose_', '');
@@ -64,19 +68,42 @@ function deepFreeze<T>(value: T): T {
   return Object.freeze(value);
 }
 
+export function readingAt(minute: number, { ageMin = 0, ...more }: ReadingOptions): Reading {
+  const reading = { valueMgdl: 100, ...more };
+  const time = { atMs: bootAt(minute - ageMin), takenAt: isoAt(minute - ageMin) };
+  const trust = trustOf({ reading, ageMs: ageMin * MINUTE_MS, historyOnly: ageMin > 20 });
+  return { id: `${reading.valueMgdl} at ${time.atMs}`, ...time, trust, ...reading };
+}
+
 function createPhone(userId: Who) {
-  return {
+  const reader: Reader = {
     userId,
-    state: EMPTY_STATE as AlarmState,
+    unit: () => 'mg/dL',
+    stoppable: userId === 'patient' ? () => ({ cancelBolus: true, stopBasal: true }) : undefined,
+  };
+  const tray = new Map<string, string>();
+  const speaker = { siren: false, played: [] as string[] };
+  const notifier = {
+    show: async ({ key, body }) => void tray.set(key, body),
+    dismiss: async (key) => void tray.delete(key),
+  } as Notifier;
+  const sound = {
+    async play(name: string) {
+      if (!speaker.siren) speaker.played.push(name);
+      speaker.siren ||= name === 'siren';
+    },
+    stop: () => void (speaker.siren = false),
+  };
+  return {
+    ...{ userId, reader, tray, speaker },
+    announcer: createAnnouncer({ notifier, sound }, reader, { state: EMPTY_STATE, nowMs: 0 }),
+    state: EMPTY_STATE,
     conditions: [] as Condition[],
     bookings: [] as Booking[],
     nextMs: Infinity,
-    aheadMs: 0,
     sounds: [] as string[],
-    tray: new Set<string>(),
     seen: [] as string[],
     asks: [] as number[],
-    summary: [] as string[],
   };
 }
 type Phone = ReturnType<typeof createPhone>;
@@ -87,46 +114,46 @@ export function play({ events, untilMin, sounds, caregiverSounds = sounds }: Sce
   const records = new Map<string, Alarm>();
   const unsent = new Set<string>();
   let unshared: Reading | undefined;
+  let news: PatientNews[] = [];
   let isOnline = true;
   let nowMs = START_MS;
   let count = 0;
 
   function perform(phone: Phone, effect: Effect): void {
-    const minute = minuteOf(nowMs);
-    if ('group' in effect) {
-      const code = short(effect.group.alarm.code);
-      phone.sounds.push(`${minute} ${effect.kind === 'sound' ? code : `(${code})`}`);
-      const danger = /occlusion|empty|expired|no_basal/.test(code)
-        ? 'no_insulin'
-        : effect.group.alarm.code;
-      phone.tray.add(`alarm:${effect.group.alarm.userId}:${danger}`);
-    } else if (effect.kind === 'showMissed') {
-      phone.sounds.push(`${minute} ${effect.silent ? '(missed)' : 'missed'}`);
-      phone.summary = effect.groups.map(({ alarm }) => short(alarm.code));
-      phone.tray.add('alarm:late');
-    } else if (effect.kind === 'dismiss') phone.tray.delete(effect.key);
-    else if (effect.kind === 'markSeen')
-      phone.seen.push(...effect.alarmIds.map(() => effect.patientId));
-    else if (effect.kind === 'ask') phone.asks.push(minute);
-    else {
-      expect(phone.userId).toBe('patient');
-      for (const id of effect.ids) {
-        expect(records.has(id)).toBe(effect.change !== undefined);
-        const record = { ...(records.get(id) ?? effect.alarm), ...effect.change };
-        records.set(id, { ...alarmSchema.parse(record), id, userId: 'patient' });
-        unsent.add(id);
-      }
-    }
+    if (effect.kind === 'seen') phone.seen.push(effect.patientId);
+    if (effect.kind === 'ask') phone.asks.push(minuteOf(nowMs));
+    if (effect.kind !== 'publish') return;
+    const { id, userId } = effect.alarm;
+    expect([phone.userId, userId]).toEqual(['patient', 'patient']);
+    records.set(id, { ...alarmSchema.parse(effect.alarm), id, userId });
+    unsent.add(id);
   }
 
-  function step(phone: Phone, event: AlarmEvent): Effect[] {
+  /** Gives the codes that were due. */
+  function step(phone: Phone, event: AlarmEvent): string[] {
     const wasEnded = (id: string) => phone.userId === 'patient' && !!records.get(id)?.endedAt;
-    const wallMs = nowMs - START_MS + WALL_START_MS - phone.aheadMs;
-    const context = { userId: phone.userId, nowMs, wallMs, wasEnded };
-    const { effects, ...result } = stepAlarms(deepFreeze(phone.state), deepFreeze(event), context);
+    const dateOf = (atMs: number) => toIso(atMs - START_MS + WALL_START_MS);
+    const context = { userId: phone.userId, nowMs, dateOf, wasEnded };
+    const { effects, sounds, ...result } = stepAlarms(
+      deepFreeze(phone.state),
+      deepFreeze(event),
+      context,
+    );
     Object.assign(phone, result);
+    phone.announcer.announce({ state: phone.state, nowMs }, sounds);
+    const note = (code: string, isHeard: boolean) =>
+      phone.sounds.push(`${minuteOf(nowMs)} ${isHeard ? code : `(${code})`}`);
+    for (const one of sounds.due) note(short(one.alarm.code), one === sounds.heard);
+    if (sounds.summary) note('missed', sounds.summary === 'heard');
     for (const effect of effects) perform(phone, effect);
-    return effects;
+    return sounds.due.map(({ alarm }) => short(alarm.code));
+  }
+
+  const receive = (copies: Copy[]) => step(phones.caregiver, { kind: 'received', copies, news });
+
+  function tell(more: Partial<PatientNews>): void {
+    news = [{ id: 'patient', unmonitored: '', ...more }];
+    receive([]);
   }
 
   const tick = (phone: Phone, endings?: Record<string, string>) =>
@@ -134,11 +161,13 @@ export function play({ events, untilMin, sounds, caregiverSounds = sounds }: Sce
 
   function relay(): void {
     if (!isOnline) return;
-    const alarms = [...unsent].map((id) => records.get(id)!);
+    const copies = [...unsent].map((id) => {
+      const { raisedMs } = phones.patient.state.alarms.find(({ alarm }) => alarm.id === id)!;
+      return { alarm: records.get(id)!, raisedMs };
+    });
     unsent.clear();
-    if (alarms.length > 0) step(phones.caregiver, { kind: 'alarms', alarms });
-    if (unshared)
-      step(phones.caregiver, { kind: 'patientNews', patientId: 'patient', reading: unshared });
+    if (copies.length > 0) receive(copies);
+    if (unshared) tell({ reading: unshared });
     unshared = undefined;
   }
 
@@ -151,9 +180,7 @@ export function play({ events, untilMin, sounds, caregiverSounds = sounds }: Sce
       nowMs = Math.max(nowMs, phone!.nextMs);
       const booked = phone!.bookings.filter(({ dueMs }) => dueMs <= nowMs).map(codeOf);
       const unbooked = phone!.conditions.filter((one) => one.neverBooked).map(({ code }) => code);
-      const sounded = tick(phone!).flatMap((one) =>
-        one.kind === 'sound' ? short(one.group.alarm.code) : [],
-      );
+      const sounded = tick(phone!);
       expect(
         sounded.filter((code) => !booked.includes(code) && !unbooked.includes(code as never)),
       ).toEqual([]);
@@ -163,29 +190,20 @@ export function play({ events, untilMin, sounds, caregiverSounds = sounds }: Sce
   }
 
   function arrive(given: ReadingOptions[]): void {
-    const readings = given.map(({ ageMin = 0, ...more }): Reading => {
-      const minute = (nowMs - START_MS) / MINUTE_MS - ageMin;
-      const time = { atMs: steadyAt(minute), takenAt: isoAt(minute) };
-      return { id: `reading ${++count}`, valueMgdl: 100, source: 'sensor', ...time, ...more };
-    });
+    const readings = given.map((one) => readingAt((nowMs - START_MS) / MINUTE_MS, one));
     step(phones.patient, { kind: 'readings', readings });
     unshared = readings.reduce((a, b) => (b.atMs > a.atMs ? b : a));
   }
 
   function view(phone: Phone) {
-    const reader = {
-      unit: () => 'mg/dL' as const,
-      stoppable:
-        phone.userId === 'patient' ? () => ({ cancelBolus: true, stopBasal: true }) : undefined,
-    };
-    const { view, staleMs } = viewAlerts(phone.state.groups, reader, nowMs);
+    const { view, staleMs } = viewAlerts(phone.state, phone.reader, nowMs);
     return {
-      ...{ ...view, seen: phone.seen, asks: phone.asks, summary: phone.summary },
+      ...{ ...view, ...phone.speaker, seen: phone.seen, asks: phone.asks },
+      summary: phone.tray.get('alarm:late'),
       changesAtMin: minuteOf(staleMs),
       codes: [...records.values()].map(({ code }) => short(code)).join(' '),
       records: [...records.values()],
-      quietKept: phone.state.quiet.length,
-      tray: [...phone.tray].map((key) => short(key.split(':').at(-1)!)),
+      tray: [...phone.tray.keys()].map((key) => short(key.split(':').at(-1)!)),
       booked: phone.bookings.map(
         (one) => `${minuteOf(one.dueMs)} ${codeOf(one)} ${(one.everyMs ?? 0) / MINUTE_MS}`,
       ),
@@ -199,7 +217,7 @@ export function play({ events, untilMin, sounds, caregiverSounds = sounds }: Sce
     else if (line[1] === 'arrive') arrive(line.slice(2) as ReadingOptions[]);
     else if (line[1] === 'conditions') {
       phones[line[2]].conditions = line[3].map(({ dueMin, ...more }) => {
-        const dueMs = dueMin === undefined ? -Infinity : steadyAt(dueMin);
+        const dueMs = dueMin === undefined ? -Infinity : bootAt(dueMin);
         return { subject: 'patch', details: { message: 'A message.' }, dueMs, ...more };
       });
       tick(phones[line[2]], line[4]);
@@ -213,31 +231,23 @@ export function play({ events, untilMin, sounds, caregiverSounds = sounds }: Sce
         step(phone, { kind: 'answer', alertIds: [alert!.id] });
       }
     } else if (line[1] === 'receive') {
-      const alarms = (line.slice(2) as (Partial<Alarm> & { atMin?: number })[]).map(
-        ({ atMin = line[0], ...more }) => ({
-          ...({
-            id: `alarm ${++count}`,
-            userId: 'patient',
-            level: 'warning',
-            code: 'glucose_very_low',
-          } as const),
-          ...{ message: 'A message.', raisedAt: isoAt(atMin), seenBy: [], ...more },
+      const usual = { userId: 'patient', level: 'warning', code: 'glucose_very_low' } as const;
+      receive(
+        (line.slice(2) as CopyOptions[]).map(({ atMin = line[0], revision, ...more }) => {
+          const text = { message: 'A message.', raisedAt: isoAt(atMin), seenBy: [] };
+          const alarm = { id: `alarm ${++count}`, ...usual, ...text, ...more };
+          return { alarm, revision, raisedMs: bootAt(atMin) };
         }),
       );
-      step(phones.caregiver, { kind: 'alarms', alarms });
     } else if (line[1] === 'event') step(phones[line[2]], line[3]);
-    else if (line[1] === 'caregiverAhead') phones.caregiver.aheadMs += line[2] * MINUTE_MS;
+    else if (line[1] === 'news') tell(line[2]);
     else if (line[1] === 'restart') {
       const phone = phones[line[2]];
-      const stored = JSON.parse(JSON.stringify(phone.state));
-      phone.state = {
-        ...EMPTY_STATE,
-        ...listSchema.parse(stored),
-        readings: readingsSchema.parse(stored.readings),
-      };
+      const stored = storedStateSchema.parse(JSON.parse(JSON.stringify(phone.state)));
+      phone.state = { ...EMPTY_STATE, ...stored };
       phone.nextMs = Infinity;
-      advance(steadyAt(line[3] ?? line[0]));
-      step(phone, { kind: 'started', clockWasSetBack: line[4] !== undefined });
+      advance(bootAt(line[3] ?? line[0]));
+      step(phone, { kind: 'started', isSure: line[4] === undefined });
       tick(phone);
     } else if (line[1] === 'expect') {
       for (const phone of each(line[2]))
@@ -251,11 +261,11 @@ export function play({ events, untilMin, sounds, caregiverSounds = sounds }: Sce
       : [line],
   );
   for (const line of lines.sort((a, b) => a[0] - b[0])) {
-    advance(Math.max(nowMs, steadyAt(line[0])));
+    advance(Math.max(nowMs, bootAt(line[0])));
     act(line);
     relay();
   }
-  advance(untilMin === undefined ? nowMs + 2000 : steadyAt(untilMin) + 1);
+  advance(untilMin === undefined ? nowMs + 2000 : bootAt(untilMin) + 1);
   expect(phones.patient.sounds.join(', '), 'the patient').toBe(sounds);
   expect(phones.caregiver.sounds.join(', '), 'the caregiver').toBe(caregiverSounds);
 }

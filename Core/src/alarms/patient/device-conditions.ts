@@ -37,8 +37,6 @@ export interface DeviceFacts {
   isOnline: boolean;
   isRaised(code: AlarmCode): boolean;
   nowMs: number;
-  /** A deadline before this one passed while the app was closed, by a date that may be wrong (T2). */
-  sureFromMs: number;
   /** The earliest that a stamp can stand for. */
   momentOf(stamp: Stamp): number;
 }
@@ -52,10 +50,7 @@ function sensorConditions(facts: DeviceFacts): Condition[] {
   const dueMs = sinceMs + READING_GAP_MS + READING_GRACE_MS;
   const simulated = isSimulatedSerial(sensor.serial) || undefined;
   const details = { message: MESSAGES.no_reading, simulated };
-  const askFirst = dueMs < facts.sureFromMs;
-  return [
-    { code: 'no_reading', subject: sensor.deviceId, cause, sinceMs, dueMs, details, askFirst },
-  ];
+  return [{ code: 'no_reading', subject: sensor.deviceId, cause, sinceMs, dueMs, details }];
 }
 
 function patchConditions(patch: Patch | PatchElsewhere, facts: DeviceFacts): Condition[] {
@@ -102,7 +97,6 @@ function patchConditions(patch: Patch | PatchElsewhere, facts: DeviceFacts): Con
     return [...found, silence].map((one) => (isReplaced ? { ...one, neverBooked: true } : one));
   }
 
-  silence.details.message = MESSAGES.heardByNoPhone;
   const unheard =
     facts.isOnline || isRaised('patch_unreachable') ? [{ ...silence, neverBooked: true }] : [];
   if ('keyLost' in patch && patch.keyLost)

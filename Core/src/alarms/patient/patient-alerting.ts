@@ -63,7 +63,6 @@ export function createPatientAlerting(options: PatientAlertingOptions): PatientA
     nextStepOf: (code) => nextStepOf(code, pump.state.getState()),
     stoppable: () => stoppable(pump.state.getState()),
   });
-  const sureFromMs = runner.isSure ? -Infinity : clock.bootMs();
   const backfillTimer = createTimer(clock, judgeReadings);
   let readings: Reading[] = [];
   /** The conditions were just followed as the dosing phone's, so it has taken over the others' alarms. */
@@ -94,7 +93,6 @@ export function createPatientAlerting(options: PatientAlertingOptions): PatientA
       momentOf: (stamp) => Math.round(nowMs - ages.of(stamp).mostMs),
       installationId,
       nowMs,
-      sureFromMs,
     });
     const boluses = state.boluses.filter(({ id }) => open.some(({ subject }) => subject === id));
     hasTakenOver = role === 'dosing';

@@ -1,4 +1,4 @@
-import { alarmId, alarmIdOfTurn, MINUTE_MS, SECOND_MS } from '../../model';
+import { alarmId, MINUTE_MS, SECOND_MS } from '../../model';
 import { answer, episodeOf } from './answers';
 import { isNoInsulin } from './sounds';
 import type { AlarmEvent, AlarmState, Condition, Copy, Step, TrackedAlarm } from './state';
@@ -50,7 +50,7 @@ function unusedId(step: Step, { code, subject, cause = subject }: Condition): st
   if (code === 'server_silent') return `${code}:${step.dateOf(step.nowMs)}`;
   const firstId = alarmId(step.userId, code, cause);
   for (let turn = 1; ; turn += 1) {
-    const id = alarmIdOfTurn(firstId, turn);
+    const id = turn === 1 ? firstId : `${firstId}-${turn}`;
     const isUsed = step.state.alarms.some(({ alarm }) => alarm.id === id);
     if (!isUsed && !step.wasEnded(id)) return id;
     // A correction is news, and is told once.

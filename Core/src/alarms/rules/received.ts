@@ -2,7 +2,7 @@ import { DAY_MS, SECOND_MS, type Alarm } from '../../model';
 import { endsAlarm } from './glucose';
 import { isNoInsulin } from './sounds';
 import type { Copy, PatientNews, Step, TrackedAlarm } from './state';
-import { GLUCOSE_ALARMS, isGlucoseCode, isPast } from './thresholds';
+import { GLUCOSE_ALARMS, isGlucoseCode, isPast, sideOf } from './thresholds';
 import {
   followedOf,
   isOpen,
@@ -88,6 +88,8 @@ export function receive(step: Step, sent: Copy): void {
   const held = step.state.alarms.find((one) => one.id === id);
   const tracked = held ? merge(step, held, copy) : track(step, copy);
   if (!held && isOpen(tracked)) {
+    const side = copy.alarm.userId === step.userId && sideOf(copy.alarm.code);
+    if (side) step.state.episodes = { ...step.state.episodes, [side]: copy.alarm.episodeId };
     for (const other of openAlarms(step.state, copy.alarm.userId)) {
       if (replaces(tracked, other)) update(step, other, { contradicted: true });
     }

@@ -101,13 +101,3 @@ export type Alarm = AlarmData & { id: string; userId: string };
 export function alarmId(userId: string, code: AlarmCode, cause: string): string {
   return `${code}:${bytesToHex(sha256(utf8ToBytes(`${userId}\n${cause}`))).slice(0, 24)}`;
 }
-
-/** One cause's id when it is raised again after ending. The first turn is 1. */
-export function alarmIdOfTurn(firstId: string, turn: number): string {
-  return turn === 1 ? firstId : `${firstId}-${turn}`;
-}
-
-/** A gap is named by the last sensor reading before it, or by the pairing if there was none. */
-export function noReadingAlarmId(userId: string, gapStartMs: number): string {
-  return alarmId(userId, 'no_reading', String(gapStartMs));
-}

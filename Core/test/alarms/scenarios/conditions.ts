@@ -1,9 +1,10 @@
-import { alarmId, noReadingAlarmId } from '../../../src/model';
-import { isoAt, type Scenario } from '../scenario';
+import { alarmId, HOUR_MS } from '../../../src/model';
+import { bootAt, isoAt, type Scenario } from '../scenario';
 
 const BLOCKED = {
   code: 'occlusion',
-  details: { message: 'Blocked.', sinceAt: isoAt(-2) },
+  sinceMs: bootAt(-2),
+  details: { message: 'Blocked.' },
 } as const;
 const NO_PATCH = {
   code: 'no_basal',
@@ -45,14 +46,14 @@ export const CONDITIONS: Scenario[] = [
     title: 'A12: no insulin lasts across removing the patch, until basal runs',
     events: [
       [0, 'conditions', 'patient', [BLOCKED]], [1, 'answer', 'both'], [10, 'conditions', 'patient', [NO_PATCH]],
-      [11, 'expect', 'both', { noInsulin: [{ patientId: 'patient', since: isoAt(-2), injectionsUntil: undefined }], active: [{ title: 'No insulin' }] }],
+      [11, 'expect', 'both', { noInsulin: [{ patientId: 'patient', sinceBootMs: bootAt(-2), injectionsEndBootMs: undefined }], active: [{ title: 'No insulin', answered: true }] }],
       [12, 'conditions', 'patient', [{ ...NO_PATCH, details: { message: 'No program.' } }]],
-      [32, 'expect', 'both', { takeover: { body: 'No program.' }, codes: 'occlusion no_basal' }],
+      [32, 'expect', 'both', { takeover: { body: 'No program. It has been 34 min.' }, codes: 'occlusion no_basal' }],
       [32, 'answer', 'both'], [33, 'conditions', 'patient', []], [33, 'expect', 'both', { noInsulin: [] }],
       [34, 'conditions', 'patient', [{ code: 'occlusion', subject: 'new patch' }]],
-      [34, 'expect', 'both', { noInsulin: [{ since: isoAt(34) }] }],
+      [34, 'expect', 'both', { noInsulin: [{ sinceBootMs: bootAt(34) }] }],
     ],
-    sounds: '0 occlusion, 10 (no_basal), 31 no_basal, 34 occlusion',
+    sounds: '0 occlusion, 31 no_basal, 34 occlusion',
   },
   {
     title: 'A3: removing a working patch warns only after 30 minutes',
@@ -70,28 +71,28 @@ export const CONDITIONS: Scenario[] = [
       [8, 'answer', 'both'], [9, 'expect', 'both', { unanswered: 0, active: [{}, {}] }],
     ],
     untilMin: 38,
-    sounds: '0 occlusion, 2 patch_expired, 7 patch_expired, 38 patch_expired',
+    sounds: '0 occlusion, 5 patch_expired, 38 patch_expired',
   },
   {
-    title: 'A12: injections quieten the patient, and a caregiver from their own next answer',
+    title: 'A12: injections quieten the patient, and a caregiver who has answered',
     events: [
-      [0, 'conditions', 'patient', [BLOCKED, { code: 'reservoir_low' }]], [1, 'answer', 'caregiver'],
-      [2, 'event', 'patient', { kind: 'usingInjections', hours: 4 }],
-      [3, 'expect', 'both', { noInsulin: [{ injectionsUntil: isoAt(242) }], changesAtMin: 242, banner: { title: 'Reservoir low' } }],
-      [32, 'answer', 'caregiver'], [60, 'conditions', 'patient', [NO_PATCH]], [61, 'restart', 'patient'],
-      [241, 'expect', 'both', { noInsulin: [{ injectionsUntil: isoAt(242) }] }],
-      [242, 'expect', 'both', { noInsulin: [{ injectionsUntil: undefined }] }],
+      [0, 'conditions', 'patient', [BLOCKED, { code: 'reservoir_low' }]],
+      [2, 'event', 'patient', { kind: 'usingInjections', forMs: 4 * HOUR_MS }],
+      [3, 'expect', 'both', { noInsulin: [{ injectionsEndBootMs: bootAt(242) }], banner: { title: 'Reservoir low' } }],
+      [6, 'answer', 'caregiver'], [60, 'conditions', 'patient', [NO_PATCH]], [61, 'restart', 'patient'],
+      [241, 'expect', 'both', { noInsulin: [{ injectionsEndBootMs: bootAt(242) }] }],
+      [242, 'expect', 'both', { noInsulin: [{ injectionsEndBootMs: undefined }] }],
     ],
     untilMin: 242,
-    sounds: '0 occlusion, 0 reservoir_low, 60 (no_basal), 242 no_basal',
-    caregiverSounds: '0 occlusion, 0 reservoir_low, 31 occlusion, 60 (no_basal), 242 no_basal',
+    sounds: '0 occlusion, 0 (reservoir_low), 61 reservoir_low, 242 no_basal',
+    caregiverSounds: '0 occlusion, 0 (reservoir_low), 5 occlusion, 242 no_basal',
   },
   {
     title: 'A12: injections can be chosen before the warning is due, and mean nothing while basal runs',
     events: [
       [0, 'conditions', 'patient', [{ code: 'patch_expired', dueMin: 900 }]],
-      [0, 'event', 'patient', { kind: 'usingInjections', hours: 12 }], [0, 'expect', 'patient', { codes: '' }],
-      [1, 'conditions', 'patient', [NO_PATCH]], [2, 'event', 'patient', { kind: 'usingInjections', hours: 12 }],
+      [0, 'event', 'patient', { kind: 'usingInjections', forMs: 12 * HOUR_MS }], [0, 'expect', 'patient', { codes: '' }],
+      [1, 'conditions', 'patient', [NO_PATCH]], [2, 'event', 'patient', { kind: 'usingInjections', forMs: 12 * HOUR_MS }],
       [3, 'answer', 'caregiver'],
     ],
     untilMin: 722,
@@ -104,7 +105,7 @@ export const CONDITIONS: Scenario[] = [
       [0, 'conditions', 'patient', [BLOCKED]],
       [1, 'conditions', 'patient', [{ ...BLOCKED, details: { ...BLOCKED.details, bolusCutShort: CUT_SHORT } }]],
       [2, 'conditions', 'patient', [BLOCKED]],
-      [2, 'expect', 'both', { takeover: { body: 'Blocked. A bolus stopped at 1.20 of 5.00 U.', glucose: undefined } }],
+      [2, 'expect', 'both', { takeover: { body: 'Blocked. It has been 4 min. A bolus stopped at 1.20 of 5.00 U.', glucose: undefined } }],
     ],
     sounds: '0 occlusion',
   },
@@ -150,13 +151,13 @@ export const CONDITIONS: Scenario[] = [
       [2, 'conditions', 'patient', [{ code: 'patch_expired', dueMin: 10 }]], [2, 'expect', 'both', { active: [] }],
       [11, 'expect', 'patient', { takeover: { alarm: { id: `${alarmId('patient', 'patch_expired', 'patch')}-2` } } }],
     ],
-    sounds: '0 patch_expired, 0 patch_expiring, 0 patch_unreachable, 10 patch_expired',
+    sounds: '0 patch_expired, 0 (patch_unreachable), 0 (patch_expiring), 10 patch_expired',
   },
   {
     title: 'A7: a caution that fell due while the phone was off sounds at start-up, with its own time',
     events: [
       [0, 'conditions', 'patient', [{ code: 'no_reading', cause: '7', dueMin: 20 }]], [1, 'restart', 'patient', 480],
-      [480, 'expect', 'patient', { records: [{ raisedAt: isoAt(20), id: noReadingAlarmId('patient', 7), level: 'caution' }] }],
+      [480, 'expect', 'patient', { records: [{ raisedAt: isoAt(20), id: alarmId('patient', 'no_reading', '7'), level: 'caution' }] }],
     ],
     sounds: '480 no_reading',
   },
@@ -165,7 +166,7 @@ export const CONDITIONS: Scenario[] = [
     events: [
       [0, 'conditions', 'patient', [{ code: 'no_reading', dueMin: 20 }, { code: 'patch_expiring', dueMin: 20 }]],
       [20, 'conditions', 'patient', [{ code: 'no_reading', dueMin: 40 }]],
-      [21, 'expect', 'patient', { records: [{ code: 'no_reading', endedAt: isoAt(20) }], missed: [] }],
+      [21, 'expect', 'patient', { records: [{ code: 'no_reading', endedAt: isoAt(20) }], missed: [{}] }],
     ],
     sounds: '',
     caregiverSounds: '20 missed',
@@ -183,15 +184,14 @@ export const CONDITIONS: Scenario[] = [
   {
     title: 'the test sounds like a warning, is no record, and leaves when it is answered',
     events: [
-      [0, 'read', 65],
-      [0, 'event', 'patient', { kind: 'local', patientId: 'patient', code: 'test', message: 'A test.' }],
-      [0, 'event', 'patient', { kind: 'local', patientId: 'patient', code: 'test', message: 'A test.' }],
+      [0, 'read', 260],
+      [0, 'event', 'patient', { kind: 'test', message: 'A test.' }], [0.5, 'event', 'patient', { kind: 'test', message: 'A test.' }],
       [6, 'expect', 'patient', { takeover: { active: true, body: 'A test.' } }],
-      [6, 'answer', 'patient'], [6, 'expect', 'patient', { alerts: [{ active: true }], codes: 'low', tray: ['low'] }],
+      [6, 'answer', 'patient'], [6, 'expect', 'patient', { alerts: [{ active: true }], codes: 'high', tray: ['high'] }],
     ],
     untilMin: 14,
-    sounds: '0 low, 0 test, 0 test, 5 test',
-    caregiverSounds: '0 low',
+    sounds: '0 high, 0 test, 0.5 test, 5.5 test',
+    caregiverSounds: '0 high',
   },
   {
     title: 'A2: the same cause on another patch is another alarm',
@@ -200,7 +200,7 @@ export const CONDITIONS: Scenario[] = [
       [2, 'conditions', 'patient', [{ code: 'reservoir_low', subject: 'new patch' }]],
       [2, 'expect', 'patient', { records: [{ endedAt: isoAt(2) }, {}, { code: 'reservoir_low' }] }],
     ],
-    sounds: '0 reservoir_low, 0 occlusion, 2 reservoir_low',
+    sounds: '0 occlusion, 0 (reservoir_low), 2 reservoir_low',
   },
   {
     title: 'A3: a gap ends with a new reading, and not because the last one is dated anew',

@@ -1,4 +1,6 @@
-import { isoAt, type Scenario } from '../scenario';
+import { bootAt, isoAt, type Scenario } from '../scenario';
+
+const times = (count: number, valueMgdl: number) => Array<number>(count).fill(valueMgdl);
 
 /** The table of sounds for glucose, and what ends a quiet early. */
 // prettier-ignore
@@ -7,46 +9,56 @@ export const SOUNDS: Scenario[] = [
     title: 'A4: very low sounds every 5 minutes, and is back 15 minutes after an answer',
     events: [
       [0, 'read', 50],
-      [1, 'expect', 'both', { takeover: { active: true }, banner: undefined, unanswered: 1, tray: ['very_low'], booked: ['5 very_low 5'] }],
+      [1, 'expect', 'both', { siren: true, takeover: { active: true }, banner: undefined, unanswered: 1, tray: ['very_low'], booked: ['5 very_low 5'] }],
       [11, 'answer', 'both'],
-      [12, 'expect', 'both', { takeover: undefined, unanswered: 0, tray: [], booked: ['26 very_low 5'], alerts: [{ answered: true }] }],
+      [12, 'expect', 'both', { siren: false, takeover: undefined, unanswered: 0, tray: [], booked: ['26 very_low 5'], alerts: [{ answered: true }] }],
       [27, 'expect', 'both', { takeover: { answered: false } }],
     ],
     untilMin: 31,
     sounds: '0 very_low, 5 very_low, 10 very_low, 26 very_low, 31 very_low',
   },
   {
-    title: 'A4: very high is back 30 minutes after an answer, and its records are silent meanwhile',
+    title: 'A4: very high is back 60 minutes after an answer, which stands until then',
     events: [
-      [0, 'read', 310], [1, 'answer', 'both'], [15, 'read', 400], [20, 'read', 310],
-      [21, 'expect', 'both', { takeover: undefined, tray: ['very_high'], unanswered: 1 }],
+      [0, 'read', 310, 310, 400, ...times(11, 310)], [1, 'answer', 'both'],
+      [60, 'expect', 'both', { takeover: undefined, tray: [], unanswered: 0, alerts: [{ answered: true }] }],
     ],
-    untilMin: 36,
-    sounds: '0 very_high, 15 (very_high), 20 (very_high), 31 very_high, 36 very_high',
+    untilMin: 66,
+    sounds: '0 very_high, 61 very_high, 66 very_high',
   },
   {
-    title: 'A4: 66 falling to 55 over an hour, unanswered, repeats every 15 minutes',
+    title: 'A4: an unanswered low is two chimes and then the siren, and never takes over',
     events: [
-      [0, 'read', 66, 65, 64, 63, 62, 61, 60, 59, 58, 57, 56, 55, 55],
-      [61, 'expect', 'both', { banner: { body: 'Glucose is 55 mg/dL.' }, takeover: undefined, codes: 'low' }],
+      [0, 'read', 66, 65, 60, 55], [9, 'expect', 'both', { siren: false }],
+      [16, 'expect', 'both', { siren: true, played: ['chime', 'chime', 'siren'], banner: { body: 'Glucose is 55 mg/dL.' }, takeover: undefined, codes: 'low' }],
+      [17, 'answer', 'both'], [17, 'expect', 'both', { siren: false }],
     ],
-    sounds: '0 low, 15 low, 30 low, 45 low, 60 low',
+    sounds: '0 low, 5 low, 10 low, 15 low',
+  },
+  {
+    title: 'A4: a low that was the siren is the siren again when its warning ends, and after a restart',
+    events: [
+      [0, 'read', 60, 60, 60, 50, 60], [20, 'expect', 'both', { siren: true }],
+      [21, 'restart', 'patient'], [21, 'expect', 'both', { siren: true }],
+    ],
+    sounds: '0 low, 5 low, 10 low, 15 very_low, 20 low, 21 low',
+    caregiverSounds: '0 low, 5 low, 10 low, 15 very_low, 20 low',
   },
   {
     title: 'A4: an answered low is back after 30 minutes',
-    events: [[0, 'read', 65, 65, 65, 65, 65, 65, 65, 65, 65, 65], [1, 'answer', 'both']],
+    events: [[0, 'read', 65, 65, 65, 65, 65, 65, 65, 65, 65, 65], [1, 'answer', 'both'], [42, 'expect', 'both', { played: ['chime', 'chime', 'chime', 'siren'] }]],
     untilMin: 46,
-    sounds: '0 low, 31 low, 46 low',
+    sounds: '0 low, 31 low, 36 low, 41 low, 46 low',
   },
   {
     title: 'A4: 100, 50, then 58 for two hours leaves a low that calls back from the answer',
     events: [
-      [0, 'read', 100, 50, ...Array<number>(24).fill(58)],
+      [0, 'read', 100, 50, ...times(24, 58)],
       [6, 'answer', 'both'], [37, 'answer', 'both'], [68, 'answer', 'both'], [99, 'answer', 'both'],
       [11, 'expect', 'both', { active: [{ alarm: { code: 'glucose_low' } }], codes: 'very_low low' }],
     ],
     untilMin: 129,
-    sounds: '5 very_low, 10 (low), 36 low, 67 low, 98 low, 129 low',
+    sounds: '5 very_low, 36 low, 67 low, 98 low, 129 low',
   },
   {
     title: 'A4: an answer to a warning covers the caution that it replaced',
@@ -60,8 +72,8 @@ export const SOUNDS: Scenario[] = [
   },
   {
     title: 'A4: a caution on the way back from an unanswered warning sounds, and has its own answer',
-    events: [[0, 'read', 50], [2, 'read', 60, 60, 60, 60], [6, 'answer', 'both']],
-    sounds: '0 very_low, 2 low, 5 very_low, 17 low',
+    events: [[0, 'read', 50], [2, 'read', 60, 60], [6, 'answer', 'both', 'very_low']],
+    sounds: '0 very_low, 2 low, 7 low',
   },
   {
     title: 'A4: a caution on the way back sounds if the warning has called back unanswered',
@@ -77,20 +89,22 @@ export const SOUNDS: Scenario[] = [
     title: 'A4: 305 answered, then 298, 302, 297 and 301, makes one sound',
     events: [[0, 'read', 305, 298, 302, 297, 301], [1, 'answer', 'both']],
     untilMin: 30,
-    sounds: '0 very_high, 10 (very_high), 20 (very_high)',
-  },
-  {
-    title: 'A4: a high on the way back from an answered warning stays quiet',
-    events: [[0, 'read', 305, ...Array<number>(12).fill(290)], [1, 'answer', 'both']],
     sounds: '0 very_high',
   },
   {
-    title: 'A4: high sounds once, and not again within 30 minutes',
-    events: [
-      [0, 'read', 260, 245, 260, 260, 260, 260, 260, 260, 260, 260, 260, 260, 260, 260],
-      [66, 'expect', 'both', { banner: { active: true }, booked: [] }],
-    ],
-    sounds: '0 high, 10 (high), 30 high',
+    title: 'A4: a high on the way back from an answered warning stays quiet',
+    events: [[0, 'read', 305, ...times(12, 290)], [1, 'answer', 'both']],
+    sounds: '0 very_high',
+  },
+  {
+    title: 'A4: a high chimes every 30 minutes, which it keeps when it ends and returns',
+    events: [[0, 'read', 260, 245, ...times(12, 260)], [66, 'expect', 'both', { banner: { active: true }, played: ['chime', 'chime', 'chime'], booked: ['90 high 30'] }]],
+    sounds: '0 high, 30 high, 60 high',
+  },
+  {
+    title: 'A4: a call-back also takes back the answer to the caution beneath it',
+    events: [[0, 'read', 65, 50, 50, 50, 50], [6, 'answer', 'both'], [22, 'read', 60]],
+    sounds: '0 low, 5 very_low, 21 very_low, 22 low',
   },
   {
     title: 'A4: an answered high stays quiet, and one that starts after 30 minutes sounds',
@@ -108,14 +122,14 @@ export const SOUNDS: Scenario[] = [
     sounds: '0 very_high, 2 low, 4 very_low',
   },
   ...([
-    [50, 79, 50, '(very_low)'], [50, 80, 50, 'very_low'], [50, 50, 41, '(very_low)'], [50, 50, 40, 'very_low'],
-    [310, 241, 310, '(very_high)'], [310, 240, 310, 'very_high'],
-  ] as const).map(([first, between, last, sound]): Scenario => {
-    const code = sound.replace(/[()]/g, '');
+    [50, 79, 50, false], [50, 80, 50, true], [50, 50, 41, false], [50, 50, 40, true], [50, 79, 40, true],
+    [310, 241, 310, false], [310, 240, 310, true],
+  ] as const).map(([first, between, last, sounds]): Scenario => {
+    const code = first < 54 ? 'very_low' : 'very_high';
     return {
-      title: `A4: ${first} answered, then ${between} and ${last}, gives ${sound}`,
-      events: [[0, 'read', first], [1, 'answer', 'both'], [2, 'read', between], [3, 'read', last]],
-      sounds: `0 ${code}, ${between === first ? `2 (${code}), ` : ''}3 ${sound}`,
+      title: `A4: ${first} answered, then ${between} and ${last}, ${sounds ? 'sounds' : 'is quiet'}`,
+      events: [[0, 'read', first], [1, 'answer', 'both'], [2, 'read', between], [3, 'read', last], [3, 'expect', 'both', { active: [{ answered: !sounds }] }]],
+      sounds: sounds ? `0 ${code}, 3 ${code}` : `0 ${code}`,
     };
   }),
   {
@@ -129,30 +143,25 @@ export const SOUNDS: Scenario[] = [
   {
     title: 'A4: a fall ends only its own quiet',
     events: [[0, 'read', 69], [1, 'answer', 'both'], [2, 'read', 53], [3, 'answer', 'both'], [4, 'read', 60, 52]],
-    sounds: '0 low, 2 very_low, 9 (very_low)',
+    sounds: '0 low, 2 very_low',
   },
   {
-    title: 'A4: a warning repeats until answered though it has ended, and a caution stops',
+    title: 'A4: an alarm that ends stops sounding, and is missed until it is answered',
     events: [
       [0, 'read', 65, 50, 100],
-      [11, 'expect', 'both', { takeover: { active: false, ending: 'Ended at 100 mg/dL.', body: 'Glucose was 50 mg/dL.' }, unanswered: 1, active: [], tray: ['very_low'] }],
-      [91, 'answer', 'both'], [107, 'read', 100], [107, 'expect', 'both', { quietKept: 0 }],
+      [11, 'expect', 'both', { siren: false, takeover: undefined, missed: [{ active: false, ending: 'Ended at 100 mg/dL.', body: 'Glucose was 50 mg/dL.' }, { title: 'Low glucose' }], unanswered: 1, active: [], tray: ['late'], booked: [] }],
+      [91, 'answer', 'both', 'very_low'], [91, 'answer', 'both', 'low'], [91, 'expect', 'both', { missed: [], tray: [] }],
     ],
     untilMin: 200,
-    sounds: `0 low, ${Array.from({ length: 18 }, (_, i) => `${5 + 5 * i} very_low`).join(', ')}`,
+    sounds: '0 low, 5 very_low',
   },
   {
-    title: 'A4: answering a low that has recovered does not quieten the next',
-    events: [[0, 'read', 50], [1, 'read', 100], [2, 'answer', 'both'], [3, 'read', 50]],
+    title: 'A4: answering a low that has ended does not quieten the next',
+    events: [[0, 'read', 50], [1, 'read', 75], [2, 'answer', 'both', 'very_low'], [3, 'read', 50]],
     sounds: '0 very_low, 3 very_low',
   },
   {
-    title: 'A4: answering a low that has ended but not recovered quietens the next',
-    events: [[0, 'read', 50], [1, 'read', 75], [2, 'answer', 'both'], [3, 'read', 50]],
-    sounds: '0 very_low, 3 (very_low)',
-  },
-  {
-    title: 'A2: one answer covers the earlier runs of its code, which repeat together',
+    title: 'A2: one answer covers the earlier alarms of its code and episode',
     events: [
       [0, 'read', 50], [1, 'read', 75], [2, 'read', 50],
       [8, 'expect', 'both', { takeover: { active: true }, unanswered: 2 }],
@@ -162,12 +171,12 @@ export const SOUNDS: Scenario[] = [
     sounds: '0 very_low, 2 very_low, 7 very_low, 23 very_low',
   },
   {
-    title: 'A4: answering an old run leaves the one that followed it calling',
+    title: 'A4: answering an ended alarm leaves the one that followed it calling',
     events: [
       [0, 'read', 50], [1, 'read', 75], [2, 'read', 50], [3, 'answer', 'both', 'very_low', 1],
-      [3.5, 'expect', 'both', { tray: ['very_low'], takeover: { active: true } }], [4, 'read', 50],
+      [3.5, 'expect', 'both', { tray: ['very_low'], siren: true, takeover: { active: true } }], [4, 'read', 50],
     ],
-    sounds: '0 very_low, 2 very_low, 4 very_low',
+    sounds: '0 very_low, 2 very_low',
   },
   {
     title: 'A4: a second tap on an answered alert does not lengthen its quiet',
@@ -179,24 +188,34 @@ export const SOUNDS: Scenario[] = [
     sounds: '0 very_low, 16 very_low',
   },
   {
-    title: 'A9: after an hour with no reading an alert says so, and stops calling back',
+    title: 'A9, A10: with no more readings an alert gives its age, then says so, and goes on until answered',
     events: [
-      [0, 'read', 65], [30, 'expect', 'both', { changesAtMin: 60 }],
+      [0, 'arrive', { valueMgdl: 260, trend: 'up' }], [15, 'expect', 'both', { changesAtMin: 15, banner: { body: 'Glucose is 260 mg/dL.', glucose: { trend: 'up' } } }],
+      [46, 'expect', 'both', { changesAtMin: 47, banner: { body: 'Glucose was 260 mg/dL, 46 min ago.', glucose: { isCurrent: false, trend: undefined } } }],
       [60, 'expect', 'both', { active: [{}] }],
-      [61, 'expect', 'both', { active: [], unanswered: 0, changesAtMin: Infinity, alerts: [{ ending: 'No reading for over an hour.' }] }],
+      [61, 'expect', 'both', { active: [], unanswered: 1, banner: { ending: 'No reading for over an hour.' } }],
     ],
-    untilMin: 200,
-    sounds: '0 low, 15 low, 30 low, 45 low, 60 low',
+    untilMin: 120,
+    sounds: '0 high, 30 high, 60 high, 90 high, 120 high',
   },
   {
-    title: 'A9: 50, both answer, then 49 keeps the acknowledgement in view',
+    title: 'A4: an answered low calls back for an hour after its last reading',
+    events: [[0, 'read', 65], [0, 'answer', 'both'], [30.1, 'answer', 'patient'], [31, 'read', 65], [31, 'answer', 'caregiver'], [61.5, 'answer', 'both']],
+    untilMin: 200,
+    sounds: '0 low, 30 low, 60.1 low',
+    caregiverSounds: '0 low, 30 low, 61 low',
+  },
+  {
+    title: 'A9: each answer stays in view with its time, also after a call-back',
     events: [
-      [0, 'read', 50, 49], [1, 'answer', 'both'],
-      [6, 'expect', 'both', { alerts: [{ acknowledgedAt: isoAt(1), alarm: { valueMgdl: 49 } }] }],
-      [17, 'answer', 'both'], [33, 'answer', 'both'],
-      [34, 'expect', 'caregiver', { alerts: [{ acknowledgedAt: isoAt(33) }], seen: ['patient', 'patient'], records: [{ acknowledgedAt: isoAt(1) }, { acknowledgedAt: isoAt(33) }] }],
+      [0, 'read', 50, 49], [1, 'answer', 'patient'], [2, 'answer', 'caregiver'],
+      [6, 'expect', 'patient', { alerts: [{ answered: true, answers: [{ name: undefined, byPatient: true, atBootMs: bootAt(1) }] }] }],
+      [18, 'answer', 'patient'],
+      [19, 'expect', 'caregiver', { takeover: { answers: [{ byPatient: true, atBootMs: bootAt(18) }, { byPatient: false, atBootMs: bootAt(2) }] }, records: [{ acknowledgedAt: isoAt(18) }] }],
+      [20, 'answer', 'caregiver'], [20, 'expect', 'caregiver', { seen: ['patient', 'patient'] }],
     ],
-    sounds: '0 very_low, 5 (very_low), 16 very_low, 32 very_low',
+    sounds: '0 very_low, 16 very_low',
+    caregiverSounds: '0 very_low, 17 very_low',
   },
   {
     title: 'A9: each person silences only their own phone',
@@ -213,15 +232,21 @@ export const SOUNDS: Scenario[] = [
     caregiverSounds: '0 high, 3 very_low, 19 very_low',
   },
   {
-    title: 'A7: a warning that has ended keeps its rhythm over a restart, unless the clock was set back',
-    events: [[0, 'read', 50], [1, 'read', 100], [2, 'restart', 'patient'], [2, 'restart', 'caregiver', 2, 'clock set back']],
+    title: 'A7: a warning that has ended does not sound at start-up',
+    events: [[0, 'read', 50], [1, 'read', 100], [2, 'restart', 'patient'], [2, 'restart', 'caregiver', 2, 'unsure']],
     untilMin: 7,
-    sounds: '0 very_low, 5 very_low',
-    caregiverSounds: '0 very_low, 2 very_low, 7 very_low',
+    sounds: '0 very_low',
   },
   {
-    title: 'A7: a clock set back while the app was closed ends the quiet',
-    events: [[0, 'read', 50], [1, 'answer', 'both'], [2, 'restart', 'patient', 3, 'clock set back']],
+    title: 'C6: a value typed for a bolus starts answered on that phone alone, and calls back',
+    events: [[0, 'arrive', { valueMgdl: 45, answered: true }], [1, 'answer', 'caregiver']],
+    untilMin: 15,
+    sounds: '15 very_low',
+    caregiverSounds: '0 very_low',
+  },
+  {
+    title: 'T2: a restart of the phone ends the quiet',
+    events: [[0, 'read', 50], [1, 'answer', 'both'], [2, 'restart', 'patient', 3, 'unsure']],
     sounds: '0 very_low, 3 very_low',
     caregiverSounds: '0 very_low',
   },
@@ -229,20 +254,28 @@ export const SOUNDS: Scenario[] = [
     title: 'A7: a restart does not sound what came in a quiet',
     events: [[0, 'read', 50, 49], [1, 'answer', 'both'], [6, 'restart', 'patient']],
     untilMin: 16,
-    sounds: '0 very_low, 5 (very_low), 16 very_low',
+    sounds: '0 very_low, 16 very_low',
   },
   {
-    title: 'A4: answering a blocked patch does not answer the caution beneath a warning',
+    title: 'A4: answering a blocked patch answers nothing else',
     events: [
       [0, 'read', 65, 50], [6, 'conditions', 'patient', [{ code: 'occlusion' }]], [7, 'answer', 'both', 'occlusion'],
-      [8, 'read', 60], [9, 'answer', 'both'],
+      [7, 'expect', 'both', { siren: true }], [8, 'read', 60],
     ],
-    untilMin: 15,
-    sounds: '0 low, 5 very_low, 6 occlusion, 15 low',
+    sounds: '0 low, 5 very_low, 6 occlusion, 8 low',
+  },
+  {
+    title: 'A4: of several that are due together only the gravest sounds, and each is posted',
+    events: [
+      [0, 'read', 50], [0, 'conditions', 'patient', [{ code: 'reservoir_low' }, { code: 'occlusion' }]],
+      [1, 'expect', 'both', { tray: ['very_low', 'no_insulin', 'reservoir_low'] }],
+    ],
+    untilMin: 5,
+    sounds: '0 very_low, 0 (occlusion), 0 (reservoir_low), 5 very_low, 5 (occlusion)',
   },
   {
     title: 'A4: a low does not end the quiet of a high that a meter of unsure age showed',
     events: [[0, 'read', 50], [1, 'arrive', { valueMgdl: 400, ageUnsure: true }], [2, 'answer', 'both', 'very_high'], [3, 'arrive', { valueMgdl: 320, ageUnsure: true }]],
-    sounds: '0 very_low, 1 very_high, 3 (very_high)',
+    sounds: '0 very_low, 1 very_high',
   },
 ];
