@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '../model';
 import type { Notice, Notifier, Sound } from '../ports';
 import {
   ignoreRefusal,
@@ -19,9 +18,6 @@ import {
 } from './rules';
 import { stopUseOf, type Reader } from './view';
 
-/** A notification whose words are out of date is replaced, silently, once it is this old. */
-const REWORD_AFTER_MS = 10 * MINUTE_MS;
-
 interface StateAt {
   state: AlarmState;
   nowMs: number;
@@ -29,8 +25,7 @@ interface StateAt {
 
 /** Plays the app's own sounds, and keeps the system's tray in step with the alarms (A13). */
 export interface Announcer {
-  /** Gives the time by which it must be called again. */
-  announce(at: StateAt, sounds: Sounds): number;
+  announce(at: StateAt, sounds: Sounds): void;
   /** The system's answer to the last alarm that was shown. */
   lastShown(): Promise<void>;
   stop(): void;
@@ -42,7 +37,8 @@ export function createAnnouncer(
   reader: Reader,
   earlier: StateAt,
 ): Announcer {
-  const tray = new Map<string, { words: string; shownMs: number }>();
+  /** The title under each key. */
+  const tray = new Map(wantedIn(earlier, false).map(({ key, title }) => [key, title]));
   let lastShown = Promise.resolve();
   let isSirenPlaying = false;
 
@@ -52,7 +48,7 @@ export function createAnnouncer(
     const notices = stopUseOf(state, reader, nowMs).filter(({ isPast }) => !isPast);
     const isMissedShown = hasSummary ? missed.length > 0 : missed.some(isWarning);
     return [
-      ...onePerDanger(unanswered).map((one) => notificationOf(one, { state, reader }, nowMs)),
+      ...onePerDanger(unanswered).map((one) => notificationOf(one, state, reader, nowMs)),
       ...(isMissedShown ? [summaryOf(missed, reader, nowMs)] : []),
       ...notices.map((one) => stopUseNotificationOf(one, reader)),
     ];
@@ -75,11 +71,6 @@ export function createAnnouncer(
     }
   }
 
-  const wordsOf = ({ title, body }: Notice): string => title + body;
-  for (const one of wantedIn(earlier, false)) {
-    tray.set(one.key, { words: wordsOf(one), shownMs: earlier.nowMs - REWORD_AFTER_MS });
-  }
-
   return {
     lastShown: () => lastShown,
 
@@ -90,27 +81,18 @@ export function createAnnouncer(
       const loudKeys = [heard && dangerOf(heard), summary === 'heard' && SUMMARY_KEY];
       const wanted = wantedIn(at, summary !== undefined || tray.has(SUMMARY_KEY));
       dismissAllBut(wanted);
-      let nextMs = Infinity;
       for (const notification of wanted) {
-        const { key } = notification;
-        const shown = tray.get(key);
-        if (shown && !dueKeys.includes(key)) {
-          // The summary is in the past tense, and must not keep coming back once it is swiped away.
-          if (key === SUMMARY_KEY || shown.words === wordsOf(notification)) continue;
-          const rewordMs = shown.shownMs + REWORD_AFTER_MS;
-          if (rewordMs > nowMs) {
-            nextMs = Math.min(nextMs, rewordMs);
-            continue;
-          }
-        }
-        tray.set(key, { words: wordsOf(notification), shownMs: nowMs });
+        const { key, title } = notification;
+        // A summary that was swiped away comes back only for alarms that arrive late.
+        const isShown = key === SUMMARY_KEY ? tray.has(key) : tray.get(key) === title;
+        if (isShown && !dueKeys.includes(key)) continue;
+        tray.set(key, title);
         const showing = notifier.show(
           loudKeys.includes(key) ? notification : { ...notification, silent: true },
         );
         ignoreRefusal(showing);
         if (dueKeys.includes(key)) lastShown = showing;
       }
-      return nextMs;
     },
 
     stop() {

@@ -86,7 +86,7 @@ export function createBookings(notifier: Notifier, reader: Reader): Bookings {
     const times = timesOf(series);
     series.keys.forEach((key, index) => {
       const atMs = times[index] ?? series.dueMs;
-      const notification = notificationOf(series.source, { state, reader, isBooked: true }, atMs);
+      const notification = notificationOf(series.source, state, reader, atMs);
       // A phone plays one sound a second, so a graver alarm that is due with it goes first.
       const ahead = graver.filter((otherMs) => Math.abs(otherMs - atMs) < LAG_MS);
       const turnMs = Math.max(atMs, ...ahead) + ahead.length * LAG_MS;

@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Alarm } from '../model';
+import type { Alarm } from '../model';
 import type { Notice } from '../ports';
 import {
   dangerOf,
@@ -11,11 +11,15 @@ import {
 } from './rules';
 import type { StopUseNotice } from './types';
 import { standingOf, type Reader } from './view';
-import { describeAlarm, describeOpen, formatSpan, type AlarmText } from './wording';
+import {
+  describeAlarm,
+  describeOpen,
+  describeStopUse,
+  formatSpan,
+  type AlarmText,
+} from './wording';
 
 export const SUMMARY_KEY = 'alarm:late';
-/** A reading older than this is given with its age. */
-const JUST_NOW_MS = 2 * MINUTE_MS;
 const NAMED_IN_SUMMARY = 3;
 
 /** A running app says that the server is silent. So if the booking sounds, the app was not running. */
@@ -55,17 +59,16 @@ function conditionNotification(condition: Condition, reader: Reader, atMs: numbe
   return { ...about, ...named(text, details, reader) };
 }
 
-/** As it should read when it is shown at `atMs`. Nobody updates a booked one, so it never says "is". */
+/** As it should read when it is shown at `atMs`. It may be read much later, so no glucose "is". */
 export function notificationOf(
   source: TrackedAlarm | Condition,
-  { state, reader, isBooked }: { state: AlarmState; reader: Reader; isBooked?: boolean },
+  state: AlarmState,
+  reader: Reader,
   atMs: number,
 ): Notice {
   if (!('alarm' in source)) return conditionNotification(source, reader, atMs);
   const { id: alarmId, alarm } = source;
-  const standing = standingOf(state, source, atMs);
-  const ageMs = atMs - latestMs(source);
-  if (isBooked || ageMs >= JUST_NOW_MS) standing.readingAgeMs = ageMs;
+  const standing = { ...standingOf(state, source, atMs), readingAgeMs: atMs - latestMs(source) };
   const text = named(describeOpen(alarm, reader.unit(), standing), alarm, reader);
   return { key: dangerOf(source), code: alarm.code, level: alarm.level, alarmId, ...text };
 }
@@ -91,6 +94,6 @@ export function summaryOf(missed: TrackedAlarm[], reader: Reader, nowMs: number)
 /** It is silent: the warning that brought it makes the sound, or is in its quiet. */
 export function stopUseNotificationOf(notice: StopUseNotice, reader: Reader): Notice {
   const { patientId: userId, side } = notice;
-  const text = named(notice, { userId }, reader);
+  const text = named(describeStopUse(side, 'lately'), { userId }, reader);
   return { key: `stop-use:${userId}:${side}`, code: 'stop_use', level: 'warning', ...text };
 }

@@ -88,7 +88,7 @@ export function createRunner(options: AlertingOptions, role: Role): Runner {
   const timer = createTimer(clock, wake);
   let phase: 'starting' | 'idle' | 'busy' | 'stopped' = 'starting';
   let endedAlerts = new WeakMap<TrackedAlarm, Alert>();
-  /** When the screens or the tray next go out of date by themselves. */
+  /** When the screens next go out of date by themselves. */
   let staleMs = -Infinity;
   let timerMs = Infinity;
   let isSaved = true;
@@ -102,13 +102,13 @@ export function createRunner(options: AlertingOptions, role: Role): Runner {
     state = result.state;
     const isStale =
       nowMs >= staleMs || state.alarms !== before.alarms || state.followed !== before.followed;
-    const trayMs = isStale ? announcer.announce({ state, nowMs }, result.sounds) : Infinity;
+    if (isStale) announcer.announce({ state, nowMs }, result.sounds);
     const bookingsMs = bookings.keep(result.bookings, state, nowMs);
     role.perform(result.effects);
     isSaved = saved.save(state);
     // The view comes last, since it says whether an alarm has been sent.
     const next = isStale ? viewAlerts(state, reader, nowMs, endedAlerts) : undefined;
-    if (next) staleMs = Math.min(next.staleMs, trayMs);
+    if (next) staleMs = next.staleMs;
     // A deadline that moves later, as most do with every report, costs no new timer.
     const nextMs = Math.min(result.nextMs, bookingsMs, staleMs);
     if (nextMs < timerMs) timer.restart(Math.min(Math.max(0, nextMs - nowMs), LONGEST_WAIT_MS));

@@ -148,10 +148,10 @@ export function stopUseOf(state: AlarmState, reader: Reader, nowMs: number): Sto
     const open = own.filter((one) => isOpen(one) && nowMs <= knownUntilMs(state, one));
     const isPast = open.length === 0;
     if (!side || !raisedAt || (isPast && latest.noticeDismissed)) return [];
-    const persists = open.some((one) => isCurrent(one, nowMs));
+    const known = open.some((one) => isCurrent(one, nowMs)) ? 'now' : 'lately';
     const raisedBootMs = momentOf(own.find(isWarning) ?? latest, raisedAt);
     const offers = (side === 'low' && !isPast && reader.stoppable?.()) || NO_OFFERS;
-    const text = describeStopUse(side, persists, isPast);
+    const text = describeStopUse(side, isPast ? 'past' : known);
     return { ...text, patientId, side, raisedAt, raisedBootMs, isPast, offers };
   });
   return notices.sort((a, b) => Number(a.isPast) - Number(b.isPast));

@@ -16,6 +16,9 @@ import type { ExtremeSide } from './types';
 // Alarm text states facts and gives no treatment advice (A11). It holds no clock time, since only
 // the screens know whether the phone counts 12 hours or 24.
 
+/** A reading younger than this is given without its age. */
+const JUST_NOW_MS = 2 * MINUTE_MS;
+
 const TITLES = new Map<string, string>(
   Object.entries({
     glucose_very_low: 'Very low glucose',
@@ -112,19 +115,17 @@ export function formatSpan(spanMs: number): string {
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 
-/** `when` puts it in the past: empty, or as in ", 12 min ago". */
 export function glucoseMessage(
   code: GlucoseCode,
   { valueMgdl, ageUnsure }: { valueMgdl: number; ageUnsure?: boolean },
   unit: GlucoseUnit,
-  when?: string,
+  { verb = 'is', when = '' } = {},
 ): string {
   const { side, thresholdMgdl } = GLUCOSE_ALARMS[code];
   const value = formatReadingWithUnit(valueMgdl, unit);
   if (ageUnsure) return `The meter showed ${value}. It cannot say how long ago.`;
   const far = `, far ${side === 'low' ? 'under' : 'over'} ${formatReadingWithUnit(thresholdMgdl, unit)}`;
-  const verb = when === undefined ? 'is' : 'was';
-  return `Glucose ${verb} ${value}${when ?? ''}${value.endsWith(unit) ? '' : far}.`;
+  return `Glucose ${verb} ${value}${when}${value.endsWith(unit) ? '' : far}.`;
 }
 
 function textOf(alarm: Wordable, body: string): AlarmText {
@@ -148,7 +149,10 @@ export function describeAlarm(alarm: Wordable, unit: GlucoseUnit): AlarmText {
     return textOf(alarm, (PAST.get(code) ?? message) + lasted);
   }
   if (count === 1) {
-    return textOf(alarm, glucoseMessage(code, { ...alarm, valueMgdl: worstMgdl }, unit, ''));
+    return textOf(
+      alarm,
+      glucoseMessage(code, { ...alarm, valueMgdl: worstMgdl }, unit, { verb: 'was' }),
+    );
   }
   const worst = GLUCOSE_ALARMS[code].side === 'low' ? 'Lowest' : 'Highest';
   return textOf(alarm, `${worst} ${formatReadingWithUnit(worstMgdl, unit)}, in ${count} readings.`);
@@ -165,16 +169,21 @@ export interface Standing {
   isUnheard?: boolean;
 }
 
+function tenseOf({ readingAgeMs, isAgeUnsure }: Standing): { verb?: string; when?: string } {
+  if (readingAgeMs === undefined) return {};
+  if (readingAgeMs < JUST_NOW_MS) return { verb: 'measured' };
+  return { verb: 'was', when: `, ${isAgeUnsure ? 'perhaps ' : ''}${formatSpan(readingAgeMs)} ago` };
+}
+
 export function describeOpen(alarm: Wordable, unit: GlucoseUnit, standing: Standing): AlarmText {
   const { code, message, valueMgdl } = alarm;
-  const { readingAgeMs, isAgeUnsure, lastedMs = 0, isUnheard } = standing;
+  const { lastedMs = 0, isUnheard } = standing;
   if (isGlucoseCode(code) && valueMgdl !== undefined) {
-    const when =
-      readingAgeMs === undefined
-        ? undefined
-        : `, ${isAgeUnsure ? 'perhaps ' : ''}${formatSpan(readingAgeMs)} ago`;
     const doubt = alarm.flagged ? ' Its device says that it may be wrong.' : '';
-    return textOf(alarm, glucoseMessage(code, { ...alarm, valueMgdl }, unit, when) + doubt);
+    return textOf(
+      alarm,
+      glucoseMessage(code, { ...alarm, valueMgdl }, unit, tenseOf(standing)) + doubt,
+    );
   }
   if (isUnheard) return textOf(alarm, `Last reported: ${PAST.get(code) ?? message}`);
   if (lastedMs < MINUTE_MS) return textOf(alarm, message);
@@ -195,9 +204,10 @@ export function describeEnding(alarm: Wordable, unit: GlucoseUnit): string {
 }
 
 /** It leads with the professional, and gives the stop rule (A5). */
-export function describeStopUse(side: ExtremeSide, isCurrent: boolean, isPast: boolean): AlarmText {
-  const title = `Severe ${side} glucose ${isCurrent ? 'persists' : 'persisted'}`;
-  if (isPast) {
+export function describeStopUse(side: ExtremeSide, when: 'now' | 'lately' | 'past'): AlarmText {
+  const verb = { now: 'persists', lately: 'has persisted', past: 'persisted' }[when];
+  const title = `Severe ${side} glucose ${verb}`;
+  if (when === 'past') {
     return {
       title,
       body: `Three readings within an hour were very ${side}. Tell a health professional.`,

@@ -109,6 +109,7 @@ function createAlarmPhone<E extends Engine>(role: Role, place: Place, launch: La
     /** Whole minutes from the first sound to each. */
     soundMinutes: (title = '') =>
       sounds(title).map(({ atMs }, _, all) => Math.round((atMs - all[0]!.atMs) / MINUTE_MS)),
+    played: () => phone.speaker.log.map(({ name }) => name),
     answer: (code: string) => phone.engine.alerts.answer(alert(code).id),
     deliver: (event: AlertEvent) => handler?.(event),
   });
@@ -221,4 +222,18 @@ export function addCaregiver(patient: Awaited<ReturnType<typeof createPatient>>)
     list,
     care: () => phone.engine.care.state.getState(),
   });
+}
+
+/** Two real engines with the stand-in server between them. */
+export async function createFamily(options: Parameters<typeof createPatient>[0] = {}) {
+  const patient = await createPatient({ ...options, relayed: true });
+  patient.server.heartbeatMs = minutes(1);
+  const caregiver = addCaregiver(patient);
+  await patient.time.advance(SECOND_MS);
+  const both = [patient, caregiver];
+  function answerBoth() {
+    for (const phone of both)
+      phone.engine.alerts.answer((phone.state().takeover ?? phone.state().banner)!.id);
+  }
+  return { patient, caregiver, both, answerBoth, time: patient.time };
 }

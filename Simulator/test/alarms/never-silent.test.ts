@@ -20,10 +20,9 @@ async function liveThrough(seed: number) {
     async read() {
       const value = dice.pick([38, 45, 50, 53, 60, 69, 75, 100, 245, 260, 310]);
       story.push(String(value));
-      const before = phone.sounds('Very low').length;
       phone.engine.glucose.enterManual(String(value));
       if (value >= 54 || nowMs() - answeredMs < minutes(15)) return;
-      expect(phone.sounds('Very low').length, story.join(' ')).toBeGreaterThan(before);
+      expect(phone.speaker.isSirenOn(), story.join(' ')).toBe(true);
       expect(phone.state().takeover?.alarm.valueMgdl, story.join(' ')).toBe(value);
     },
     async answer() {
@@ -36,7 +35,7 @@ async function liveThrough(seed: number) {
       const again = warnings()
         .slice(before)
         .map(({ alarmId }) => alarmId);
-      expect(again, story.join(' ')).not.toContain(takeover.alarm.id);
+      expect(again, story.join(' ')).not.toContain(takeover.id);
     },
     wait: () => time.advance(dice.int(1, 12 * 60) * SECOND_MS),
     async die() {
@@ -66,11 +65,14 @@ async function liveThrough(seed: number) {
   for (let turn = 0; turn < 60; turn += 1) {
     const name = dice.pick(names);
     story.push(name);
-    const wasRinging = phone.state().takeover !== undefined;
+    const ringing = phone.state().takeover?.id;
     const lastMs = warnings().at(-1)?.atMs ?? 0;
     await acts[name]();
     await time.advance(SECOND_MS);
-    if (!wasRinging || name === 'answer') continue;
+    const stillHolds = phone
+      .state()
+      .alerts.some(({ id, alarm }) => id === ringing && !alarm.endedAt);
+    if (!stillHolds || name === 'answer') continue;
     const times = [...warnings().map(({ atMs }) => atMs), nowMs()].filter((at) => at >= lastMs);
     const longestMs = Math.max(...times.map((atMs, index) => atMs - (times[index - 1] ?? atMs)));
     expect(longestMs, story.join(' ')).toBeLessThan(minutes(5) + 10 * SECOND_MS);

@@ -54,7 +54,7 @@ test('A5, A7: 0.1.0’s unanswered warning and stop-use notice carry over, and i
   expect([...phone.stored.keys()].join()).not.toMatch(/alarms\.(list|repeats)/);
 
   phone.engine.glucose.enterManual('47');
-  expect(phone.state()).toMatchObject({ alerts: [{ alarmIds: { length: 2 } }], stopUse });
+  expect(phone.state()).toMatchObject({ alerts: [{ alarm: { count: 2 } }], stopUse });
 });
 
 test('A4, A9: a caregiver’s alerts, quiet and unsent "seen" carry over from 0.1.0', async () => {

@@ -37,7 +37,7 @@ function newsOf(patient: PatientSummary, nowMs: number): PatientNews {
   const isBasalRunning = patch && basalUph !== undefined && !noInsulin;
   return {
     id,
-    unmonitored: describeUnmonitored(patient) ?? '',
+    unmonitored: describeUnmonitored(patient) ?? (status && ''),
     signedOutMs: monitoring === 'signedOut' ? nowMs - signedOutAgeMs : undefined,
     reading,
     sensorReadMs: glucose?.source === 'sensor' && glucose.isCurrent ? reading?.atMs : undefined,

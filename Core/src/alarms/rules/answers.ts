@@ -5,6 +5,7 @@ import {
   amend,
   dangerOf,
   drop,
+  followedOf,
   isLocal,
   isOpen,
   isOwnRecord,
@@ -119,8 +120,10 @@ export const canBePaused = ({ alarm }: TrackedAlarm): boolean => alarm.code !== 
 
 /** What was calling stops, and so is due again when the pause ends (A14). */
 export function pause(step: Step, patientId: string, forMs: number): void {
-  updateFollowed(step, { id: patientId, pauseEndMs: step.nowMs + forMs });
   step.effects.push({ kind: 'paused', patientId, forMs });
+  const { pauseEndMs = step.nowMs } = followedOf(step.state, patientId);
+  if (forMs === 0 && pauseEndMs <= step.nowMs) return;
+  updateFollowed(step, { id: patientId, pauseEndMs: step.nowMs + forMs });
   step.state.alarms = step.state.alarms.map((one) =>
     one.alarm.userId === patientId && canBePaused(one) ? { ...one, soundedMs: undefined } : one,
   );

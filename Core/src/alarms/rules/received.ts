@@ -123,9 +123,9 @@ export function receiveNews(step: Step, news: PatientNews): void {
   const before = followedOf(step.state, id);
   if (unmonitored !== before.unmonitored) {
     updateFollowed(step, { id, signedOutMs, unmonitored });
-    // How things stood when this phone began to follow is no news (A8).
-    const isNews = before.unmonitored !== undefined;
-    if (isNews || !unmonitored) setLocal(step, id, 'alerts_ended', unmonitored);
+    // Having no sensor is news only to a caregiver who knew of one (A8).
+    const isNews = signedOutMs !== undefined || before.unmonitored === '';
+    setLocal(step, id, 'alerts_ended', isNews ? unmonitored : undefined);
   }
   for (const one of step.state.alarms) {
     if (one.alarm.userId !== id || one.alarm.endedAt) continue;

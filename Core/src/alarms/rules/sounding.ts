@@ -63,6 +63,10 @@ export function isCalling(state: AlarmState, tracked: TrackedAlarm): boolean {
   return tracked.soundedMs !== undefined && holds(state, tracked);
 }
 
+function hasSoundedSince(state: AlarmState, tracked: TrackedAlarm, fromMs: number): boolean {
+  return (tracked.soundedMs ?? -Infinity) > fromMs && holds(state, tracked);
+}
+
 export function isSirenOn(state: AlarmState): boolean {
   return state.alarms.some((one) => {
     if (!isCalling(state, one)) return false;
@@ -107,7 +111,10 @@ function summarise({ state, nowMs }: Step): Sounds['summary'] {
   const asWarning = unpaused.some(isWarning);
   const isStraggler =
     sounded && nowMs - sounded.atMs <= SAME_BURST_MS && (sounded.asWarning || !asWarning);
-  if (isStraggler || unpaused.length === 0) return 'silent';
+  const isOutranked = state.alarms.some(
+    (one) => hasSoundedSince(state, one, dueMs - 2 * TOGETHER_MS) && (isWarning(one) || !asWarning),
+  );
+  if (isStraggler || isOutranked || unpaused.length === 0) return 'silent';
   state.summary = { sounded: { atMs: nowMs, asWarning } };
   return 'heard';
 }
@@ -136,8 +143,8 @@ export function sound(step: Step): Sounds {
     if (one.status === 'new') admit(step, one);
     else if (one.quiet && isOpen(one) && hasFallen(one)) update(step, one, { quiet: undefined });
   }
-  const justSounded = state.alarms.filter(
-    (one) => isCalling(state, one) && nowMs - (one.soundedMs ?? 0) < TOGETHER_MS,
+  const justSounded = state.alarms.filter((one) =>
+    hasSoundedSince(state, one, nowMs - TOGETHER_MS),
   );
   const all = state.alarms.filter((one) => nextSoundMs(state, one, nowMs) <= nowMs);
   for (const one of all) call(step, one);

@@ -49,7 +49,7 @@ const followedSchema = z.object({
   id: z.string(),
   pauseEndMs: z.number().optional(),
   signedOutMs: z.number().optional(),
-  /** Why alarms will be missing, as last told: empty if none will be, absent before any news. */
+  /** Why alarms will be missing, as last told: empty if none will be, absent if not known. */
   unmonitored: z.string().optional(),
 });
 export type Followed = z.infer<typeof followedSchema>;
@@ -103,8 +103,7 @@ export interface Condition {
 export type Copy = Pick<TrackedAlarm, 'alarm' | 'raisedMs' | 'revision' | 'unsureMs'>;
 
 /** What the server says of a caregiver's patient. */
-export interface PatientNews extends Pick<Followed, 'id' | 'signedOutMs'> {
-  unmonitored: string;
+export interface PatientNews extends Pick<Followed, 'id' | 'signedOutMs' | 'unmonitored'> {
   reading?: Pick<Reading, 'atMs' | 'valueMgdl' | 'trust'>;
   sensorReadMs?: number;
   basalRanMs?: number;

@@ -136,7 +136,7 @@ export function end(
 }
 
 /** Ends any such alarm for this phone's reader alone, and raises a new one if there is a message. */
-export function setLocal(step: Step, patientId: string, code: string, message: string): void {
+export function setLocal(step: Step, patientId: string, code: string, message?: string): void {
   for (const one of openAlarms(step.state, patientId)) if (one.alarm.code === code) end(step, one);
   const id = `${code}:${step.dateOf(step.nowMs)}:${step.state.alarms.length}`;
   if (message) raise(step, { id, userId: patientId, code, message });

@@ -10,8 +10,9 @@ const shared = (minute: number, valueMgdl: number) => ({
 });
 const pause = (hours: number) =>
   ({ kind: 'pause', patientId: 'patient', forMs: hours * HOUR_MS }) as const;
-const seen = (afterMs: number) => ({
-  answers: [{ userId: 'x', displayName: 'X', answeredAt: isoAt(0), afterMs }],
+const seen = (afterMs: number, userId = 'x') => ({
+  seenBy: [userId],
+  answers: [{ userId, displayName: 'X', answeredAt: isoAt(0), afterMs }],
 });
 
 /** What reaches a caregiver late, twice, out of order, or from another client. */
@@ -117,7 +118,7 @@ const SCENARIOS: Omit<Scenario, 'sounds'>[] = [
     title: 'A9: "seen" on another phone of the same caregiver counts, and another person’s does not',
     events: [
       [0, 'receive', A], [1, 'receive', { ...A, seenBy: ['other'] }],
-      [6, 'receive', { ...A, seenBy: ['caregiver'] }], [22, 'receive', { ...A, seenBy: ['caregiver'] }],
+      [6, 'receive', { ...A, ...seen(360_000, 'caregiver') }], [22, 'receive', { ...A, ...seen(360_000, 'caregiver') }],
     ],
     untilMin: 26,
     caregiverSounds: '0 very_low, 5 very_low, 21 very_low, 26 very_low',
@@ -139,7 +140,7 @@ const SCENARIOS: Omit<Scenario, 'sounds'>[] = [
       [6, 'receive', { code: 'glucose_high', level: 'caution', atMin: 4 }, { ...LOW, ...ENDED }], [8, 'receive', { ...LOW, userId: 'other' }],
       [8, 'expect', 'caregiver', { active: [{ alarm: { valueMgdl: 45 } }, { alarm: { userId: 'other' } }, { title: 'High glucose' }] }],
     ],
-    caregiverSounds: '5 very_low, 6 high, 6 missed, 8 low',
+    caregiverSounds: '5 very_low, 6 high, 6 (missed), 8 low',
   },
   {
     title: 'A6: a caution that a clock set back dates before its warning sounds when that ends',
@@ -233,7 +234,7 @@ const SCENARIOS: Omit<Scenario, 'sounds'>[] = [
   },
   {
     title: 'A1: a warning that the readings have left behind for an hour does not hide a caution',
-    events: [[0, 'receive', { ...A, atMin: -70, seenBy: ['caregiver'], answers: [{ userId: 'caregiver', displayName: 'C', answeredAt: isoAt(0), afterMs: HOUR_MS }] }], [1, 'receive', { ...LOW, valueMgdl: 60, flagged: true }]],
+    events: [[0, 'receive', { ...A, atMin: -70, ...seen(HOUR_MS, 'caregiver') }], [1, 'receive', { ...LOW, valueMgdl: 60, flagged: true }]],
     caregiverSounds: '1 low',
   },
 ];

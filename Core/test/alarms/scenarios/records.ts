@@ -100,7 +100,7 @@ export const RECORDS: Scenario[] = [
     events: [
       [20, 'arrive', { valueMgdl: 100, ageMin: 19 }], [20, 'read', 100],
       [21, 'arrive', ...[65, 64, 50, 50, 100].map((valueMgdl, i) => ({ valueMgdl, ageMin: 10 - i }))],
-      [22, 'expect', 'patient', { codes: 'low very_low', active: [], records: [{ count: 4, worstMgdl: 50, endMgdl: 100 }, { count: 2, endMgdl: 100 }] }],
+      [22, 'expect', 'patient', { codes: 'very_low low', active: [], records: [{ count: 2, endMgdl: 100 }, { count: 4, worstMgdl: 50, endMgdl: 100 }] }],
     ],
     sounds: '21 missed',
   },
