@@ -51,10 +51,10 @@ describe('sounds, on both phones', () => {
 
   test('A14: a pause made offline holds at once, and the patient sees what is left of it', async () => {
     const { patient, caregiver, time } = await createFamily();
-    caregiver.network.online = false;
+    caregiver.network.setOnline(false);
     caregiver.engine.alerts.pause('patient', 1);
     await time.advance(minutes(1));
-    caregiver.network.online = true;
+    caregiver.network.setOnline(true);
     caregiver.restart();
     await patient.read([310]);
     const leftMs = patient.engine.sharing.state.getState().shares[0]!.pauseLeftMs!;
@@ -115,16 +115,16 @@ describe('sentences', () => {
   test('A11: a low is never shown as sent while the server cannot be reached', async () => {
     const { patient, time } = await createFamily();
     const stages = new Set<string | undefined>();
-    patient.network.online = false;
+    patient.network.setOnline(false);
     patient.engine.alerts.state.subscribe(
       ({ takeover }) => takeover && stages.add(takeover.relay?.stage),
     );
     await patient.read([50], 1);
     expect([...stages]).toEqual(['waiting']);
-    patient.network.online = true;
+    patient.network.setOnline(true);
     await time.advance(minutes(2));
     expect(patient.state().takeover?.relay?.stage).toBe('reached');
-    patient.network.online = false;
+    patient.network.setOnline(false);
     await patient.read([38], 1);
     expect(patient.state().takeover?.relay?.stage).toBe('waiting');
   });
@@ -159,7 +159,7 @@ describe('two phones of one patient', () => {
   test('A6: a 48 from a phone that died offline is one summary, once another has read 120', async () => {
     const { patient, caregiver, time } = await createFamily();
     await patient.read([100], 1);
-    patient.network.online = false;
+    patient.network.setOnline(false);
     await patient.readNow(48);
     patient.powerOff();
     const second = await secondPhone(patient);
@@ -168,7 +168,7 @@ describe('two phones of one patient', () => {
     await second.pair('sensor');
     await second.read(Array(8).fill(120));
     patient.reach('sensor', false);
-    patient.network.online = true;
+    patient.network.setOnline(true);
     patient.restart();
     await time.advance(minutes(2));
     expect(caregiver.sounds()).toMatchObject([{ code: 'missed' }]);
