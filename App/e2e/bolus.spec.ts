@@ -330,8 +330,9 @@ test('C6, C13, C15: on a 90-day account, breakfast goes from the log to the ledg
   await expect(page.getByTestId('notice-readingsDisagree')).toHaveText(
     'The sensor reads 245, but the meter reads 190 mg/dL. The lower is used.',
   );
-  await expect(page.getByTestId('bolus-calculation')).toContainText(`7.5 g/U, ${from}–${until}`);
+  await expect(page.getByTestId('bolus-calculation')).toContainText(`÷ 7.5 ${from}–${until}`);
   await expectInView(field(page, 'Dose'));
+  await page.setViewportSize({ width: 375, height: 667 });
   await screenshots(page, 'breakfast-3-taken');
   await expect(page.getByTestId('last-dose').last()).toContainText(/U.*ago/);
   const printed = await page.getByTestId('bolus-calculation').innerText();

@@ -28,10 +28,12 @@ function correctionWorking({ glucoseMgdl, calculation }: Calculated): string {
   return `(${formatGlucose(usedMgdl, unit)} − ${target}) ÷ ${formatSensitivity(sensitivity, unit)}`;
 }
 
-/** "7.5 g/U, 06:00–10:00", if carbs were divided by a ratio that does not hold all day (C15). */
-export function describeRatioHours({ carbsG, calculation }: Calculated): string | undefined {
+/** The division for carbs, with the ratio's hours beneath unless it holds all day (C15). */
+export function carbsWorking({ carbsG, calculation }: Calculated): string {
+  if (!carbsG) return 'No carbs';
   const { carbRatio, carbRatioHours: hours } = calculation;
-  return carbsG && hours ? `${carbRatio} g/U, ${formatHours(hours, formatMinuteOfDay)}` : undefined;
+  const division = `${formatAmount(carbsG)} g ÷ ${carbRatio}`;
+  return hours ? `${division}\n${formatHours(hours, formatMinuteOfDay)}` : division;
 }
 
 function roundingNote(totalU: number, suggestedU: number): string | undefined {
@@ -60,9 +62,8 @@ function Term({ label, value, working, stacked }: TermProps): ReactNode {
 
 /** The terms of a suggestion, printed so that they add up to it (C11). */
 export function BolusCalculation(props: Calculated): ReactNode {
-  const { carbsG, calculation, suggestedU } = props;
+  const { calculation, suggestedU } = props;
   const sum = printSum(props);
-  const ratio = describeRatioHours(props);
   const { width, fontScale } = useWindowDimensions();
   const stacked = useCramped() || width / fontScale < NARROWEST_PT;
   const divider = !stacked && <View className="w-px bg-border" />;
@@ -74,7 +75,7 @@ export function BolusCalculation(props: Calculated): ReactNode {
           stacked={stacked}
           label="For carbs"
           value={`${formatUnits(sum.carbsU)} U`}
-          working={carbsG ? `${formatAmount(carbsG)} g ÷ ${calculation.carbRatio}` : 'No carbs'}
+          working={carbsWorking(props)}
         />
         {divider}
         <Term
@@ -87,7 +88,6 @@ export function BolusCalculation(props: Calculated): ReactNode {
         <Term stacked={stacked} label="Active" value={less(sum.bolusesU)} working="From boluses" />
       </View>
       <View className="gap-1.5 border-t border-border pt-3">
-        {ratio && <ValueLine label="Carb ratio" value={ratio} />}
         {calculation.injectedU !== undefined && (
           <ValueLine label="Active from injections" value={less(sum.injectedU)} />
         )}

@@ -11,7 +11,7 @@ import Droplet from 'lucide-react-native/icons/droplet';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { describeRatioHours } from '@/components/bolus/BolusCalculation';
+import { carbsWorking } from '@/components/bolus/BolusCalculation';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Figure, FigureRow } from '@/components/Figure';
@@ -55,7 +55,7 @@ function Inputs({ proposal }: { proposal: Proposal }): ReactNode {
           label="Carbs"
           value={formatAmount(carbsG ?? 0)}
           unit="g"
-          note={describeRatioHours(proposal)}
+          note={calculation.carbRatioHours && carbsWorking(proposal)}
         />
         {glucoseMgdl === undefined ? (
           <Figure icon={Droplet} label="Glucose" value="None" />

@@ -56,6 +56,7 @@ export function MealCard({ entry, carbsRef, glucoseRef }: MealCardProps): ReactN
   const unit = useGlucoseUnit();
   const cramped = useCramped();
   const { reading, takenMeal } = view;
+  const hasChoice = view.doseAgeQuestion ?? view.offeredMeals.some((meal) => !meal.bolusCompleted);
   const carbsG = view.proposal?.carbsG;
   const trend = reading?.used ? reading.trend : undefined;
   return (
@@ -67,7 +68,7 @@ export function MealCard({ entry, carbsRef, glucoseRef }: MealCardProps): ReactN
             label="Carbs (g)"
             large
             // On the way back from the confirmation, a keypad would hide what there is to check.
-            autoFocus={!view.edited && view.texts.carbs === '' && !view.doseAgeQuestion}
+            autoFocus={!view.edited && view.texts.carbs === '' && !hasChoice}
             {...entry.field('carbs')}
           />
         </View>
@@ -111,7 +112,7 @@ export function MealCard({ entry, carbsRef, glucoseRef }: MealCardProps): ReactN
       ))}
       {takenMeal && (
         <MealRow
-          title={`For the ${describeMeal(takenMeal)}`}
+          title={`Same meal: ${describeMeal(takenMeal)}`}
           note={
             carbsG && carbsG !== takenMeal.grams
               ? `That entry will become ${formatAmount(carbsG)} g`
@@ -119,7 +120,7 @@ export function MealCard({ entry, carbsRef, glucoseRef }: MealCardProps): ReactN
           }
         >
           <Button
-            label="Other meal"
+            label="More food"
             variant="quiet"
             size="small"
             onPress={() => draft.answerSameMeal(false)}
