@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import type { RecordChange } from '../../data/store';
-import type { Patch } from '../../insulin/pump';
+import type { GlucoseDevice } from '../../devices/glucose';
+import { timeLeftMs, type Patch } from '../../insulin/pump';
 import { ageOnArrival, recordMs, stampSchema } from '../../model';
 import { isGlucoseCode, timeOf, type Copy } from '../rules';
 import type { AlertingOptions } from '../runner';
@@ -13,8 +14,11 @@ export interface OtherPhones {
   note(change: RecordChange): void;
   open(): Copy[];
   ageOf(id: string): number | undefined;
-  /** Ends what is now the dosing phone's to tell, since the phone that raised it may be gone (B6). */
-  close(patch: Patch | undefined): void;
+  /**
+   * Ends what this phone's pairings have taken over, since the phone that raised it may be gone (B6).
+   * An alarm from after those is still its own phone's to tell of (D15).
+   */
+  close(patch: Patch | undefined, sensor: GlucoseDevice | undefined): void;
 }
 
 export function trackOtherPhones(
@@ -51,18 +55,17 @@ export function trackOtherPhones(
       return known && ages.of(known.raised).mostMs;
     },
 
-    close(patch) {
+    close(patch, sensor) {
       const { expiry, lifeMs, deviceId } = patch ?? {};
       for (const copy of open()) {
         const { alarm, raisedMs } = copy;
+        const patchAgeMs = expiry && lifeMs ? lifeMs - timeLeftMs(ages, expiry) : Infinity;
+        const goesWithRole = alarm.code === 'no_reading' || alarm.code === 'no_basal';
+        const sensorAgeMs = goesWithRole && sensor ? ages.of(sensor.paired).mostMs : Infinity;
         const nowMs = clock.bootMs();
-        const wornMs =
-          expiry && lifeMs ? lifeMs - expiry.lengthMs + ages.of(expiry.from).mostMs : Infinity;
-        // An old patch that fails after this one was paired is still its own phone's to tell of (D15).
-        const isReplaced = alarm.deviceId !== deviceId && raisedMs <= nowMs - wornMs;
-        if (isReplaced || alarm.code === 'no_reading' || alarm.code === 'no_basal') {
-          publisher.put(alarm.id, { ...alarm, endedAt: timeOf(copy, nowMs) });
-        }
+        const isOfOwnPatch = deviceId !== undefined && alarm.deviceId === deviceId;
+        if (isOfOwnPatch || nowMs - raisedMs < Math.min(patchAgeMs, sensorAgeMs)) continue;
+        publisher.put(alarm.id, { ...alarm, endedAt: timeOf(copy, nowMs) });
       }
     },
   };

@@ -111,7 +111,8 @@ export function createPatientAlerting(options: PatientAlertingOptions): PatientA
       pump.refresh();
       sync.wake();
     }
-    if (hasTakenOver) otherPhones.close(pump.state.getState().patch);
+    if (hasTakenOver)
+      otherPhones.close(pump.state.getState().patch, glucose.state.getState().sensor);
     hasTakenOver = false;
     publisher.flush();
     // Some conditions depend on which alarms are open.
