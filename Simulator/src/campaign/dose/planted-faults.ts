@@ -82,7 +82,7 @@ export const DOSE_FAULTS: PlantedFault[] = [
   },
   {
     name: 'D6: a bolus that was open at a removal is called over',
-    edits: [[BINDING, "{ kind: 'outcomeUnknown' }", "{ kind: 'cancelled' }"]],
+    edits: [['insulin/pump/commands.ts', "{ kind: 'outcomeUnknown' }", "{ kind: 'cancelled' }"]],
   },
   {
     name: 'D7: a cancel is not sent',
