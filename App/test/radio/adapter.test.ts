@@ -10,6 +10,7 @@ import {
   EXAMPLE_THERAPY,
   offlineBackend,
   offlineChannel,
+  unheardSound,
   unwatchedNotifier,
   userOf,
 } from '@companion/simulator/testing';
@@ -163,6 +164,7 @@ describe.each(['android', 'ios'] as const)('the engine over the adapter on %s', 
       backend: offlineBackend,
       channel: offlineChannel,
       notifier: unwatchedNotifier,
+      sound: unheardSound,
     };
     return { ...rig, ports, user: userOf(role) };
   }

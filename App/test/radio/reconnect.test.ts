@@ -19,6 +19,7 @@ import {
   offlineChannel,
   PATIENT,
   pooledKeyPair,
+  unheardSound,
   unwatchedNotifier,
 } from '@companion/simulator/testing';
 import { describe, expect, it } from 'vitest';
@@ -70,7 +71,7 @@ async function paired(os: FakePhone['os'], serials: string[], setUp?: Partial<Fa
     const phoneClock = time.startPhoneClock();
     const { clock, lock } = suspendable(phoneClock);
     const radio = createBleRadio(clock);
-    const ports = { clock, random, storage, radio, notifier, makeKeyPair };
+    const ports = { clock, random, storage, radio, notifier, sound: unheardSound, makeKeyPair };
     const server = { backend: offlineBackend, channel: offlineChannel };
     return { engine: createPatientEngine({ ...ports, ...server }, PATIENT), lock };
   }
