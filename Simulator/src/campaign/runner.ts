@@ -36,6 +36,7 @@ async function bundleWorker(changedSources = new Map<string, string>()): Promise
     bundle: true,
     platform: 'node',
     write: false,
+    logLevel: 'error',
     plugins: changedSources.size > 0 ? [changes] : [],
   });
   return outputFiles.map(({ text }) => text).join('');

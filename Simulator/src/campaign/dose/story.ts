@@ -204,6 +204,9 @@ function readingsBeforeDose(dice: Dice): Step[] {
   ];
 }
 
+/** Without a correction, the first dose's active insulin would leave nothing to fill in. */
+const RISEN: Step = { do: 'reading', source: 'manual', mgdl: 190, flagged: false };
+
 function loggedMeal(dice: Dice): Step[] {
   const dose = (): Step => ({
     do: 'mealBolus',
@@ -217,7 +220,7 @@ function loggedMeal(dice: Dice): Step[] {
     { do: 'meal', carbsOnly: dice.chance(40) },
     ...maybe(dice, 30, choose(dice, FAULTS)),
     dose(),
-    ...maybe(dice, 70, waitFor(15 * SECOND_MS), dose()),
+    ...maybe(dice, 70, waitFor(15 * SECOND_MS), RISEN, dose()),
   ];
 }
 
