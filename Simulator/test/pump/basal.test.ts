@@ -332,8 +332,9 @@ describe('temp basal', () => {
 
   test('D7: 0% is not refused as late just after the phone has slept', async () => {
     const { bench } = await running();
-    await bench.wait(59_000);
-    bench.rig.time.phone.sleptMs += 59_000;
+    bench.rig.sleep();
+    await bench.wait(6 * HOUR_MS);
+    bench.rig.wake();
     value(await bench.until(bench.basal.startTemp(ZERO), 200));
   });
 

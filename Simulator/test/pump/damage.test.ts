@@ -78,12 +78,15 @@ describe('a damaged value', () => {
     const bench = await paired();
     await bench.runProgram({ 0: '1' });
     bench.outOfRange(true);
-    bench.damage({ pump: '' });
+    bench.damage({ pump: (stored: Stored) => (stored.patch.condition = 7) });
     await bench.switchOff(0);
-    expect(bench.state.noInsulin?.unconfirmed).toBe(true);
+    expect([bench.state.noInsulin?.unconfirmed, bench.basal.rateNowUph()]).toEqual([
+      true,
+      undefined,
+    ]);
     bench.outOfRange(false);
     await bench.wait(MINUTE_MS);
-    expect(bench.state.noInsulin).toBeUndefined();
+    expect([bench.state.noInsulin, bench.basal.rateNowUph()]).toEqual([undefined, 1]);
   });
 
   test('D6, D13: a bolus whose end was lost with the state is not left open', async () => {

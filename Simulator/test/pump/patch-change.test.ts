@@ -247,6 +247,7 @@ describe('replacing a patch from another phone', () => {
       'occluded',
       'occluded',
     ]);
+    expect(bench.rig.engine.alerts.state.getState().takeover?.alarm.code).toBe('occlusion');
     await bench.remove();
     expect([bench.state.noInsulin?.cause, stoppedMinutes(bench)]).toEqual(['noPatch', 10]);
   });

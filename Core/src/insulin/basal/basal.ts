@@ -61,7 +61,7 @@ export function createBasal(options: BasalOptions): Basal {
 
     rateNowUph() {
       const now = pump.now();
-      return now && rateNowUph(now);
+      return now && !pump.state.getState().noInsulin ? rateNowUph(now) : undefined;
     },
 
     previewTemp(request) {
