@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import {
   HOUR_MS,
   MINUTE_MS,
@@ -10,24 +9,16 @@ import {
   type SignInReply,
   type SyncRecord,
 } from '@companion/core';
-import { startServer } from '@companion/server';
-import { PGlite } from '@electric-sql/pglite';
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it } from 'vitest';
 import journal from '../Server/migrations/meta/_journal.json';
 import { viewOf } from './fixtures/fixture-database';
 import { call, clientFor, PASSWORD, watch } from './support/client';
-import { query } from './support/postgres';
+import { serverFrom } from './support/dump';
 import { alarm, bolus, injection, patch, reading } from './support/records';
-import { createTestStorage, type StorageOptions } from './support/server';
 
 const FIXTURES = new URL('fixtures/', import.meta.url);
 const dumps = readdirSync(FIXTURES).filter((name) => /^database-\d+\.sql$/.test(name));
 const read = (name: string) => readFileSync(new URL(name, FIXTURES), 'utf8');
-
-/** Sign-ins and waiting alarms run out with time, which a dump in the repository must not. */
-const AS_IF_NEW = `
-  update public.sign_ins set expires_at = now() + interval '1 day';
-  update public.records set changed_at = now();`;
 
 /** What grows with time, and what summaries held until the status replaced it. */
 const NOT_COMPARED = ['ageMs', 'isCurrent', 'latestGlucose', 'glucoseObservedAt', 'lastBolus'];
@@ -37,25 +28,9 @@ const readAnswers = (dump: string) =>
     NOT_COMPARED.includes(key) ? undefined : value,
   );
 
-async function restore({ databaseUrl, dataDir }: StorageOptions, sql: string) {
-  if (databaseUrl) return void (await query(databaseUrl, sql));
-  const embedded = await PGlite.create(join(dataDir!, 'postgres'));
-  await embedded.exec(sql);
-  await embedded.close();
-}
-
 /** The mark that 0.1.0 gives a feed that ends with this record. */
 const hashOf = (record: object) =>
   createHash('sha256').update(JSON.stringify(record)).digest('hex').slice(0, 16);
-
-async function serverFrom(sql: string) {
-  const storage = await createTestStorage();
-  onTestFinished(storage.remove);
-  await restore(storage, sql);
-  const { url, close } = await startServer({ ...storage, timing: { graceMs: HOUR_MS } });
-  onTestFinished(close);
-  return url;
-}
 
 it('has a dump of the latest tables, with rows in each that lasts, and every type of record', () => {
   const sql = read(`database-${journal.entries.length}.sql`);
@@ -68,7 +43,7 @@ it('has a dump of the latest tables, with rows in each that lasts, and every typ
 
 it.each(dumps)('opens %s whole, and carries on from it', async (name) => {
   const { patientId, accounts } = readAnswers(name);
-  const url = await serverFrom(read(name) + AS_IF_NEW);
+  const url = await serverFrom(read(name));
 
   const clients = [];
   for (const { refreshToken, view } of accounts) {
@@ -100,7 +75,7 @@ async function upgradeWith(dump: string, records: SyncRecord[]) {
     return `('${patientId}', '${record.id}', '${record.type}', ${recordMs(record)}, ${seq}, ${seq},
       now(), false, false, '${JSON.stringify(record)}')`;
   });
-  const url = await serverFrom(`${read(dump)} ${AS_IF_NEW}
+  const url = await serverFrom(`${read(dump)}
     insert into public.records values ${rows.join()};
     update public.feeds set seq = seq + ${records.length};`);
   async function resume({ refreshToken }: SignInReply) {

@@ -19,14 +19,25 @@ export function eventually<T>(assertion: () => T | Promise<T>) {
   return vi.waitFor(assertion, { timeout: 30_000, interval: 10 });
 }
 
-/** Moves this process's date, and so the in-process server's, while `during` runs. */
-export async function later<T>(byMs: number, during: () => Promise<T>) {
-  vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + byMs, shouldAdvanceTime: true });
+/** Sets this process's date, and so the in-process server's, while `during` runs. */
+export async function withDateMoved<T>(byMs: number, during: () => Promise<T>) {
+  const isNested = vi.isFakeTimers();
+  if (!isNested) vi.useFakeTimers({ toFake: ['Date'], shouldAdvanceTime: true });
+  vi.setSystemTime(Date.now() + byMs);
   try {
     return await during();
   } finally {
-    vi.useRealTimers();
+    if (isNested) vi.setSystemTime(Date.now() - byMs);
+    else vi.useRealTimers();
   }
+}
+
+/** Lets that time pass for the in-process server, on both of its clocks, while `during` runs. */
+export function later<T>(byMs: number, during: () => Promise<T>) {
+  const before = performance;
+  // `fetch` reports to the global one. The server's queues import theirs, and keep real time.
+  vi.stubGlobal('performance', { now: () => before.now() + byMs, markResourceTiming() {} });
+  return withDateMoved(byMs, during).finally(() => vi.stubGlobal('performance', before));
 }
 
 export const minutes = (ms?: number) => (ms === undefined ? ms : Math.round(ms / 60_000));

@@ -1,15 +1,15 @@
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { MINUTE_MS, noReadingAlarmId } from '@companion/core';
+import { MINUTE_MS } from '@companion/core';
 import { DrizzleQueryError } from 'drizzle-orm';
 import { afterAll, expect, it, vi } from 'vitest';
 import { call, clientFor, PASSWORD, registerPair, watch } from '../../tests/support/client';
-import { alarm, reading } from '../../tests/support/records';
+import { alarm, sensorStatus } from '../../tests/support/records';
 import { spawnServer } from '../../tests/support/server';
 import { optionsFromEnv, resetPassword, startServer } from '../src';
 import { createLogger } from '../src/config/logger.config';
-import { eventually } from './harness';
+import { eventually, later } from './harness';
 
 const root = fs.mkdtempSync(join(tmpdir(), 'companion-storage-'));
 afterAll(() => fs.rmSync(root, { recursive: true }));
@@ -19,14 +19,14 @@ it('keeps one server’s work in a folder through a kill, a restart and a passwo
   const killed = await spawnServer({ dataDir });
   const { patient, caregiver } = await registerPair(killed.url);
   await expect(startServer({ dataDir })).rejects.toThrow('Another server is using');
-  const [lastMs, low] = [Date.now() - 21 * MINUTE_MS, alarm()];
-  await patient.push([reading(lastMs), low]);
+  const low = alarm();
+  await patient.report(sensorStatus(50), [low]);
   await killed.kill();
 
   const server = await startServer({ dataDir, timing: { graceMs: 0, sweepMs: 20 } });
   await expect(resetPassword({ dataDir }, patient.email, PASSWORD)).rejects.toThrow('Another');
   const watching = await watch(clientFor(server.url, caregiver.signIn), { confirms: false });
-  expect(watching.patients()).toHaveLength(1);
+  expect(watching.patients()).toMatchObject([{ status: { glucose: { valueMgdl: 50 } } }]);
   await eventually(() => expect(watching.alarmIds()).toContain(low.id));
 
   // The flush rests on PGlite's internals, so an upgrade could silently lose it.
@@ -35,11 +35,11 @@ it('keeps one server’s work in a folder through a kill, a restart and a passwo
   expect(flush).toHaveBeenCalled();
   flush.mockRestore();
 
-  vi.setSystemTime(Date.now() + MINUTE_MS);
-  await eventually(() =>
-    expect(watching.alarmIds()).toContain(noReadingAlarmId(patient.id, lastMs)),
+  await later(21 * MINUTE_MS, () =>
+    eventually(() =>
+      expect(watching.alarms.map(({ record }) => record.data.code)).toContain('phone_silent'),
+    ),
   );
-  vi.useRealTimers();
   await server.close();
   expect(await watching.closed).toBe(1001);
 

@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { loginAgain, registerPair, watch, type Client } from '../../tests/support/client';
 import { carb, patchStatus, reading, sensor, sensorStatus } from '../../tests/support/records';
 import { useServerDatabase } from '../../tests/support/server-database';
-import { eventually, later, minutes, useServer } from './harness';
+import { eventually, later, minutes, useServer, withDateMoved } from './harness';
 
 const database = useServerDatabase();
 const server = useServer({ accessTokenSeconds: 7200, timing: { graceMs: 0, sweepMs: 20 } });
@@ -83,9 +83,25 @@ it('A8: stays quiet with no device, after a sign-out, or once simulated devices 
   for (const { patient, caregiver } of all) expect(await alarmsOf(caregiver, patient)).toEqual([]);
 });
 
-it('T3: still reports a silence after the server’s clock has gone back', async () => {
+it('T3: still reports a silence if the server’s date went back while it was stopped', async () => {
   const { patient, caregiver } = await registerPair(server.url);
   await later(1.5 * HOUR_MS, () => patient.report(sensorStatus()));
   for (const count of [0, 21]) await sweptAfter(count);
   expect(await alarmsOf(caregiver, patient)).toMatchObject([{ code: 'phone_silent' }]);
 });
+
+it.each([1, -1])(
+  'A6: keeps its 20 minutes when the server’s date is moved by %i h',
+  async (hours) => {
+    const { patient, caregiver } = await registerPair(server.url);
+    await later(-10 * MINUTE_MS, () => patient.report(sensorStatus()));
+    await withDateMoved(hours * HOUR_MS, async () => {
+      await sweptAfter(9);
+      expect(await alarmsOf(caregiver, patient)).toEqual([]);
+      const told = (await caregiver.poll()).find((message) => message.kind === 'patients');
+      expect(minutes(told?.patients[0]?.status?.ageMs)).toBeGreaterThanOrEqual(10);
+      await sweptAfter(11);
+      expect(await alarmsOf(caregiver, patient)).toMatchObject([{ code: 'phone_silent' }]);
+    });
+  },
+);

@@ -10,6 +10,7 @@ import {
   signIns,
 } from '../schemas/tables.schema';
 import type { Runtime } from '../types/app.types';
+import { followClockSteps } from './clock-step.service';
 import { endLapsedPauses } from './pause.service';
 import { dropLapsedPresence } from './presence.service';
 import { RELAY_WINDOW } from './relay.service';
@@ -42,17 +43,19 @@ async function tidy(runtime: Runtime): Promise<void> {
 export function startUpkeep(runtime: Runtime, stream: Stream): () => Promise<void> {
   const { timing, log } = runtime;
   const stopping = new AbortController();
-  let answeringSinceMs = Date.now();
+  const followClock = followClockSteps(runtime);
+  let answeringSinceMs = performance.now();
 
   async function sweep(): Promise<void> {
     try {
       await dropLapsedPresence(runtime.db);
     } catch (error) {
-      answeringSinceMs = Date.now();
+      answeringSinceMs = performance.now();
       throw error;
     }
+    await followClock();
     // While this server or its database was down no phone could be heard, so phones get time.
-    if (Date.now() - answeringSinceMs >= timing.graceMs) await raiseSilences(runtime);
+    if (performance.now() - answeringSinceMs >= timing.graceMs) await raiseSilences(runtime);
     await endLapsedPauses(runtime.db);
     await continueRemovals(runtime.db);
   }

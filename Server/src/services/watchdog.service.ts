@@ -61,7 +61,7 @@ async function checkSilence({ db, timing }: Runtime, feed: Feed): Promise<void> 
 
 /** Alerts the caregivers of each patient whose dosing phone has gone silent (A8). */
 export async function raiseSilences(runtime: Runtime): Promise<void> {
-  // A deadline beyond this was set before the server's clock went back, and is brought forward.
+  // A deadline beyond this is brought forward: the date went back while no server was running.
   const latestMs = Date.now() + silenceMs(runtime.timing) + LIMITS.clockToleranceMs;
   const due = await runtime.db
     .select({ userId: feeds.userId })
