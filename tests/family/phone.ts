@@ -5,6 +5,7 @@ import {
   SECOND_MS,
   startApp,
   type AccountVersion,
+  type ChannelLink,
   type Clock,
   type Account,
   type AlertChannel,
@@ -109,23 +110,31 @@ export function createServedPhone<R extends Role>(options: ServedPhoneOptions) {
       },
     });
     const real = createAlertChannel({ api, WebSocket: Socket as never, timing: TIMING });
+    /** Stands in for the heartbeats that virtual time skips. */
+    const repeat = (task: () => unknown) =>
+      every(appClock, 25 * SECOND_MS, () => listening && task());
     const channel: AlertChannel = {
       ...real,
       register: (token) => request(app, 'register', () => real.register(token)),
       publish: (alarm) => request(app, 'publish', () => real.publish(alarm)),
-      // Stands in for the heartbeats that virtual time skips, which repeat the version.
       onAccountVersion(listener) {
         let told: AccountVersion | undefined;
-        every(appClock, 20 * SECOND_MS, () => told && listening && listener(told));
+        repeat(() => told && listener(told));
         return real.onAccountVersion!((version) => listener((told = version)));
       },
       subscribe(handler) {
+        let link: ChannelLink = 'down';
+        repeat(() => link === 'socket' && handler({ kind: 'link', link }));
         const unsubscribe = real.subscribe((event) => {
-          if (event.kind === 'link') listening?.onLink?.();
+          if (event.kind === 'link') {
+            link = event.link;
+            listening?.onLink?.();
+          }
           handler(event);
         });
         function stop() {
           unsubscribe();
+          link = 'down';
           listening?.onLink?.();
           listening = undefined;
         }
