@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS, type Status } from '@companion/core';
+import { HOUR_MS, MINUTE_MS, SECOND_MS, statusSchema } from '@companion/core';
 import { createDice } from '@companion/simulator/testing';
 import { expect, it } from 'vitest';
 import { useServer } from '../../Server/test/harness';
@@ -80,7 +80,7 @@ it.each(onThisDatabase(SEEDS))(
     const follower = dosing === a ? b : a;
     await dosing!.bench.sync();
     await within(4, () => {
-      const home = like(dosing!.engine.status.now()) as Status;
+      const home = like(statusSchema.parse(dosing!.engine.status.now()));
       expect([followed(), follower.engine.status.published()]).toEqual([home, home]);
     });
 
