@@ -2,6 +2,7 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { MINUTE_MS, SECOND_MS, type Role } from '@companion/core';
 import { createDice, createVirtualTime, type VirtualTime } from '@companion/simulator/testing';
 import { expect, onTestFinished, vi } from 'vitest';
+import { clock as adaptersClock } from '@/services/clock.service';
 import { value } from '../../Simulator/test/pump/bench';
 import { PASSWORD, registration } from '../support/client';
 import { createServedPhone, type ServedPhone, type Traffic } from './phone';
@@ -26,8 +27,14 @@ export function createFamily(url: string, { seed = 1, startMs = Date.now() } = {
   let serverSkewMs = 0;
   let heardMs = startMs;
   vi.useFakeTimers({ toFake: ['Date', 'performance'], now: startMs });
+  // The channel must be able to reconnect while time stands still.
+  const realTimers = vi.spyOn(adaptersClock, 'after').mockImplementation((delayMs, task) => {
+    const timer = setTimeout(task, delayMs);
+    return () => clearTimeout(timer);
+  });
   onTestFinished(() => {
     for (const phone of phones) phone.kill();
+    realTimers.mockRestore();
     vi.useRealTimers();
   });
 
