@@ -68,7 +68,7 @@ test('A10, D15, D16: three phones show the same figures, and the role moves when
 
   await test.step('a low', async () => {
     await sendReading(dosing, 50);
-    await Promise.all(all.map(answerTakeover));
+    await Promise.all([dosing, caregiver].map(answerTakeover));
     await expectOn(all, { glucose: /50.*Very low/, 'glucose-change': '−76' });
     await screenshots(viewer, 'viewer-low');
     await sendReading(dosing, 100);

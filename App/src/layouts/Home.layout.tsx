@@ -26,8 +26,8 @@ export function HomeLayout(props: HomeLayoutProps): ReactNode {
   const { picker, concerns, actions, footer, children, ...hero } = props;
   const page = useRef<ScrollView>(null);
   const urgentId = mostUrgent(concerns)?.id;
-  const isShort = useWindowDimensions().height < SHORT_SCREEN_PT;
-  // With large text or on a short screen, the whole hero would push the urgent card out of view.
+  const isShort = useWindowDimensions().height < SHORT_SCREEN_PT || Boolean(picker || footer);
+  // With large text or little room, the whole hero would push the urgent card out of view.
   const split = (useCramped() || isShort) && urgentId !== undefined;
 
   useScrollToTop(page);

@@ -71,6 +71,7 @@ export function ownStatus(sources: StatusSources): Status {
   const { patch, patchElsewhere, awaitingOffBody, tempBasal, basalCommand } = pump.state.getState();
   const { therapy } = settings.state.getState();
   const { sensor } = glucose.state.getState();
+  const meal = calculator.lastMeal();
   const temp = tempBasal && { percent: tempBasal.percent, leftMs: timeLeftMs(ages, tempBasal.end) };
   return {
     ageMs: 0,
@@ -93,6 +94,6 @@ export function ownStatus(sources: StatusSources): Status {
     oldPatchMayDeliver: Boolean(awaitingOffBody ?? patchElsewhere),
     noInsulin: noInsulinStatus(sources),
     lastDose: pump.lastDose(),
-    lastCarbs: calculator.lastMeal(),
+    lastCarbs: meal && { grams: meal.grams, ageMs: meal.ageMs },
   };
 }
