@@ -10,10 +10,10 @@ import { BACKFILL_SLACK_MS, DANGERS, dangerOf, GAP_MS, LATE_MS, TABLE } from './
 /** An age is printed in whole minutes, and may have been worded a minute ago. */
 const AGE_SLACK_MS = BACKFILL_SLACK_MS + 2 * MINUTE_MS;
 
-const SPAN = /(at least |over )?(?:(\d+) h)? ?(?:(\d+) min)?/.source;
+const SPAN = /(perhaps |at least |over )?(?:(\d+) h)? ?(?:(\d+) min)?/.source;
 const GLUCOSE_IS = /\bis (\d+) mg/;
 const GLUCOSE_WAS = new RegExp(`[wW]as (\\d+) mg/dL,? ${SPAN} ago`);
-const NO_READING_FOR = new RegExp(`no reading for ${SPAN}`);
+const NO_READING_FOR = new RegExp(`no reading [a-z ]*for ${SPAN}`, 'i');
 const NO_INSULIN = /no (basal )?insulin|insulin is not/i;
 
 interface Words {
@@ -39,7 +39,7 @@ function isAge({ patient }: Truth, person: Person, saidMs: number, sinceMs: numb
   return overMs >= -AGE_SLACK_MS && overMs <= AGE_SLACK_MS + aheadMs;
 }
 
-/** "At least 5 min" is true of any longer time, but only a phone that has restarted may say it. */
+/** A time that is given as unsure may be too short, by as much as a restart can hide (T2). */
 function isSpan(truth: Truth, person: Person, said: string[], sinceMs: number): boolean {
   const [atLeast, hours = 0, minutes = 0] = said;
   const saidMs = (Number(hours) * 60 + Number(minutes)) * MINUTE_MS;

@@ -84,8 +84,9 @@ export function createGlucoseJudge(
     // comes after a reading in range may or may not be on the way back.
     if (expected === side.caution && side.isOnWayBack) allowFrom(quiet, -Infinity);
     if (expected === of.glucose_high) {
-      // "A high that ends and returns keeps its 30 minutes", so `next` stands.
-      expected.quiet = isSure ? over() : { ...quiet, fromMs: -Infinity };
+      // "A high that ends and returns keeps its 30 minutes", so `next` stands. Allowance, A4: short
+      // of 240, "no other reading brings a sound forward", so its answer may stand too.
+      allowFrom(quiet, -Infinity);
       expected.sounds = 0;
     } else if (isSure) startOver(expected);
     else Object.assign(expected, { sounds: 0, next: { ...next, fromMs: -Infinity } });

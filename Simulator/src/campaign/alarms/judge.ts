@@ -221,6 +221,7 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
       }
       if (isStart || now() > stoppedAtMs + HOUR_MS - LATE_MS) resumedAtMs = now();
       if (summary.mayUntilMs >= stoppedAtMs) summary.mayUntilMs = now() + LATE_MS;
+      lastSound.atMs = -Infinity;
       stoppedAtMs = Infinity;
       isOff = false;
     },

@@ -74,9 +74,7 @@ export function wearPatch(patient: Person<PatientEngine>, rig: Rig): WornPatch {
 
   function beforeExpiry({ heard }: Paired, ms: number): Certainty {
     const leftMs = heard.expiresAtMs - ms - heard.atMs;
-    return leftMs <= 0
-      ? 'sure'
-      : patient.hasPassed(heard, { ms: leftMs, isBooked: true, canAsk: isInReach() });
+    return leftMs <= 0 ? 'sure' : patient.hasPassed(heard, { ms: leftMs, isBooked: true });
   }
 
   function stopped(): Certainty {
@@ -125,7 +123,7 @@ export function wearPatch(patient: Person<PatientEngine>, rig: Rig): WornPatch {
     const isWorking = heard.condition === 'ok' && beforeExpiry(paired, 0) === 'absent';
     const caution = (certainty: Certainty, cause = device.serial): Condition =>
       condition(isWorking ? certainty : atMostPossible(certainty), cause);
-    const unreachable = patient.hasPassed(heard, { ms: UNREACHABLE_MS, canAsk: isInReach() });
+    const unreachable = patient.hasPassed(heard, { ms: UNREACHABLE_MS });
     return {
       reservoir_low: caution(heard.reservoirU < LOW_RESERVOIR_U ? 'sure' : 'absent'),
       patch_expiring: caution(beforeExpiry(paired, EXPIRING_MS)),
