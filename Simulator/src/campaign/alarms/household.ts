@@ -89,7 +89,8 @@ export function createHousehold(
   }
 
   function serversConditions(): Conditions {
-    if (isOnline(patient)) phoneHeardMs = now();
+    // The server watches only "a patient with a sensor or a patch" (A8).
+    if (isOnline(patient)) phoneHeardMs = (sensor ?? patch?.device()) ? now() : Infinity;
     const dueMs = phoneHeardMs + PHONE_SILENT_MS;
     if (isOnline(patient) || !isPast(dueMs - REPORT_EVERY_MS)) return { phone_silent: ABSENT };
     return { phone_silent: condition(isPast(dueMs + MINUTE_MS) ? 'sure' : 'possible', dueMs) };

@@ -12,6 +12,7 @@ const AGE_SLACK_MS = BACKFILL_SLACK_MS + 2 * MINUTE_MS;
 
 const SPAN = /(perhaps |at least |over )?(?:(\d+) h)? ?(?:(\d+) min)?/.source;
 const GLUCOSE_IS = /\bis (\d+) mg/;
+const GLUCOSE_JUST_READ = /\b(?:is|measured) (\d+) mg/;
 const GLUCOSE_WAS = new RegExp(`[wW]as (\\d+) mg/dL,? ${SPAN} ago`);
 const NO_READING_FOR = new RegExp(`no reading [a-z ]*for ${SPAN}`, 'i');
 const NO_INSULIN = /no (basal )?insulin|insulin is not/i;
@@ -59,7 +60,7 @@ export function judgeText(truth: Truth, person: Person, where: string, words: Wo
   const claim = (isTrue: boolean, what: string): void =>
     demand(isTrue, `${where} told the ${person.who} ${what}`, () => text);
 
-  const [, isMgdl] = GLUCOSE_IS.exec(text) ?? [];
+  const [, isMgdl] = GLUCOSE_JUST_READ.exec(text) ?? [];
   if (isMgdl) claim(isCurrent(person, Number(isMgdl)), 'an old glucose as the present one');
 
   const [, wasMgdl, ...age] = GLUCOSE_WAS.exec(text) ?? [];

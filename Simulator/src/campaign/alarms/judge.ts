@@ -105,11 +105,18 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
     const isUnheard = (expected: Expectation): boolean =>
       expected.sureSinceMs === now() && expected.sounds === 0 && dueMs(expected, 'byMs') <= now();
     const absentBefore = all.filter(({ certainty }) => certainty === 'absent');
+    const repeats = all
+      .filter((one) => isCalling(one, now()))
+      .map((one) => [one, one.next.byMs] as const);
     const raised = new Set<Expectation>();
     for (const news of arrived) {
       learnOne(news);
       for (const expected of absentBefore) if (isUnheard(expected)) raised.add(expected);
     }
+    // Allowance, A4: "Sounding follows the state, not the event". What was calling may keep its
+    // rhythm, if its end and its return arrive together.
+    for (const [expected, byMs] of repeats)
+      if (expected.certainty !== 'absent') allowUntil(expected.next, byMs);
     // Allowance, A8: "the phone's own record of that gap does not double it".
     raised.delete(of.no_reading);
     if (all.some(({ endingUntilMs }) => endingUntilMs > now()))

@@ -58,6 +58,7 @@ export function wearPatch(patient: Person<PatientEngine>, rig: Rig): WornPatch {
   /** Removed in the app without an answer, and not yet confirmed to be off the body. */
   let leftOn: SimulatedPatch | undefined;
   let takenOff: Mark | undefined;
+  let correctedBefore: Certainty = 'absent';
   let bolus:
     { sent: Mark; isTaken: boolean; outcome?: 'heard' | 'removed'; isKnown?: true } | undefined;
 
@@ -106,10 +107,10 @@ export function wearPatch(patient: Person<PatientEngine>, rig: Rig): WornPatch {
 
   function takeOff(): void {
     if (!leftOn) return;
-    rig.engine.pump.confirmOffBody();
     leftOn.stop();
     leftOn = undefined;
     takenOff = patient.mark();
+    rig.engine.pump.confirmOffBody();
   }
 
   const isDelivering = (device?: SimulatedPatch): boolean =>
@@ -134,7 +135,7 @@ export function wearPatch(patient: Person<PatientEngine>, rig: Rig): WornPatch {
   function bolusConditions(): Conditions {
     if (!bolus) return {};
     const { sent, outcome, isTaken, isKnown } = bolus;
-    const corrected = outcome === 'heard' && isTaken ? 'sure' : 'absent';
+    const corrected = outcome === 'heard' && isTaken ? 'sure' : correctedBefore;
     // Allowance, D4: "A `pending` found at start-up is unconfirmed", before its 10 s are over. And
     // D6: once the patch is removed, "Its open commands then stop blocking", but it "stays marked".
     const waited = surest('possible', patient.hasPassed(sent, { ms: ANSWER_MS }));
@@ -206,6 +207,7 @@ export function wearPatch(patient: Person<PatientEngine>, rig: Rig): WornPatch {
       if (!review || !review.ok) return;
       paired?.device.setFaults(isTaken ? { dropsReplies: true } : { silent: true });
       demand(calculator.send(review.value, 2).ok, 'a bolus could not be sent');
+      if (bolus?.isTaken) correctedBefore = 'possible';
       bolus = { sent: patient.mark(), isTaken };
     },
 

@@ -144,12 +144,12 @@ function setPaused({ caregiver: { phone, judge } }: Run, isPaused: boolean): voi
 async function burst(run: Run, values: number[]): Promise<void> {
   const { sensor } = run;
   if (!sensor) return;
-  await advance(run, sensor.busyMs());
+  await advance(run, sensor.halt());
   sensor.device.setHeld(true);
   for (const [index, mgdl] of values.entries()) {
     if (index > 0) await advance(run, sensor.everyMs);
     sensor.setLevel(mgdl);
-    if (index < values.length - 1) sensor.setLevel(undefined);
+    if (index < values.length - 1) sensor.halt();
   }
   sensor.device.setHeld(false);
 }
@@ -191,10 +191,10 @@ async function playStep(run: Run, step: Step): Promise<void> {
     case 'wait':
       return advance(run, step.min * MINUTE_MS);
     case 'glucose':
-      await advance(run, sensor?.busyMs() ?? 0);
+      await advance(run, sensor?.halt() ?? 0);
       return sensor?.setLevel(step.mgdl);
     case 'sensorStops':
-      return sensor?.setLevel(undefined);
+      return void sensor?.halt();
     case 'burst':
       return burst(run, step.mgdl);
     case 'outOfRange':

@@ -8,10 +8,10 @@ import { BACKFILL_SLACK_MS, GAP_MS } from './table';
 export interface WornSensor {
   readonly device: SimulatedSensor;
   readonly everyMs: number;
-  /** Reads this now and at each interval, or nothing more if undefined. */
-  setLevel(mgdl: number | undefined): void;
-  /** How long until its next reading can have a minute of its own. */
-  busyMs(): number;
+  /** Reads this now and at each interval. */
+  setLevel(mgdl: number): void;
+  /** Stops reading, and says how long until a reading can have a minute of its own. */
+  halt(): number;
   /** A frame reached the app, and with it every reading that it lacked. */
   onReceived(): News[];
   noReading(): Condition;
@@ -26,14 +26,13 @@ export function wearSensor(patient: Person<PatientEngine>, everyMs: number): Wor
   const { clock } = patient.phone.time;
   const device = createSimulatedSensor({ serial: 'SIM-S1', clock });
   const waiting: { mgdl: number; takenAtMs: number }[] = [];
-  let level: number | undefined;
+  let level = NaN;
   let takenAtMs = -Infinity;
   let last: Mark & { slackMs?: number } = patient.mark();
 
   const timer = createTimer(clock, () => setLevel(level));
-  function setLevel(mgdl: number | undefined): void {
+  function setLevel(mgdl: number): void {
     level = mgdl;
-    if (mgdl === undefined) return timer.cancel();
     takenAtMs = clock.wallMs();
     waiting.push({ mgdl, takenAtMs });
     device.send(mgdl);
@@ -46,7 +45,10 @@ export function wearSensor(patient: Person<PatientEngine>, everyMs: number): Wor
     device,
     everyMs,
     setLevel,
-    busyMs: () => Math.max(0, takenAtMs + MINUTE_MS - clock.wallMs()),
+    halt() {
+      timer.cancel();
+      return Math.max(0, takenAtMs + MINUTE_MS - clock.wallMs());
+    },
     onReceived: () =>
       waiting.splice(0).map((reading) => {
         const ageMs = clock.wallMs() - reading.takenAtMs;

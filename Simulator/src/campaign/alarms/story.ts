@@ -79,8 +79,8 @@ const FAULTS: Choices<Step> = [
 const fault = (dice: Dice, percent: number): Step[] => maybe(dice, percent, choose(dice, FAULTS));
 
 /** A danger begins, is answered or not, and then lasts or changes while things go wrong. */
-function danger(dice: Dice, start: Step[], changes: Step[][]): Step[] {
-  const pause = maybe<Step>(dice, 18, { do: 'pause' });
+function danger(dice: Dice, start: Step[], changes: Step[][], longestMin = 31): Step[] {
+  const pause = maybe<Step>(dice, 15, { do: 'pause' });
   const [early, late] = dice.chance(60) ? [pause, []] : [[], pause];
   return [
     ...early,
@@ -93,8 +93,8 @@ function danger(dice: Dice, start: Step[], changes: Step[][]): Step[] {
     ...maybe(dice, 12, clockJump(dice)),
     ...maybe(dice, 20, ...restart(dice)),
     ...dice.pick(changes),
-    wait(dice, 0, 6, 16, 16, 31, 31, 61),
-    ...pause.map(() => dice.pick<Step>([{ do: 'resume' }, wait(dice, 45)])),
+    wait(dice, 0, 0, 6, 6, 16, 16, 31, longestMin),
+    ...pause.map(() => dice.pick<Step>([{ do: 'resume' }, { do: 'resume' }, wait(dice, 45)])),
     ...maybe<Step>(dice, 60, { do: 'heal' }),
     ...maybe(dice, 40, ...answers(dice), ...dice.pick(changes)),
   ];
@@ -125,6 +125,7 @@ function high(dice: Dice): Step[] {
     dice,
     [glucose(dice.pick([251, 300, 301, 320]))],
     [[], [], readingsStop(dice), path(), path(), path()],
+    61,
   );
 }
 
@@ -193,9 +194,9 @@ const PATCH_SCENES: Choices<Step[]> = [
 
 /** The setting follows from the seed, so that it stays the same when steps are dropped. */
 export function settingFor(dice: Dice): Setting {
-  const worn = dice.pick(['sensor', 'sensor', 'patch', 'both', 'both']);
+  const worn = dice.pick(['sensor', 'sensor', 'patch', 'both']);
   return {
-    sensorMin: worn === 'patch' ? undefined : dice.pick([1, 5, 5, 5, 15]),
+    sensorMin: worn === 'patch' ? undefined : dice.pick([1, 5, 5, 5, 5, 15, 15]),
     hasPatch: worn !== 'sensor',
     refusesNotifications: dice.chance(15),
   };
@@ -204,5 +205,5 @@ export function settingFor(dice: Dice): Setting {
 export function makeStory(dice: Dice): Step[] {
   const { sensorMin, hasPatch } = settingFor(dice);
   const scenes = [...(sensorMin ? GLUCOSE_SCENES : []), ...(hasPatch ? PATCH_SCENES : [])];
-  return Array.from({ length: dice.pick([1, 1, 1, 2]) }).flatMap(() => choose(dice, scenes));
+  return Array.from({ length: dice.chance(15) ? 2 : 1 }).flatMap(() => choose(dice, scenes));
 }

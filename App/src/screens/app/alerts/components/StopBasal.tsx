@@ -1,4 +1,4 @@
-import { LIMITS } from '@companion/core';
+import { LIMITS, timeLeftMs } from '@companion/core';
 import Pause from 'lucide-react-native/icons/pause';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
@@ -21,13 +21,14 @@ interface StopBasalProps {
 
 /** The stop-use notice's 0% temp basal, and what came of it. */
 export function StopBasal({ offered, disabled }: StopBasalProps): ReactNode {
-  const { pump, basal } = usePatient();
+  const { pump, basal, ages } = usePatient();
   const temp = useStore(pump.state, (state) => state.tempBasal);
   const nowMs = useNow();
   // The notice can appear under a finger that was aimed at a tile.
   const armed = useArmed();
   const [refusal, setRefusal] = useState<string>();
-  const stopped = temp?.percent === 0 && temp.endsAtMs > nowMs;
+  const leftMs = temp?.percent === 0 ? timeLeftMs(ages, temp.end) : 0;
+  const stopped = leftMs > 0;
   // An unanswered command can turn out to have been accepted.
   if (stopped && refusal) setRefusal(undefined);
 
@@ -40,7 +41,7 @@ export function StopBasal({ offered, disabled }: StopBasalProps): ReactNode {
   if (stopped) {
     return (
       <Strong role="status" tone="accent">
-        Basal is at 0% until {formatClock(temp.endsAtMs)}, then starts again.
+        Basal is at 0% until {formatClock(nowMs + leftMs)}, then starts again.
       </Strong>
     );
   }
