@@ -1,5 +1,5 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@companion/core';
-import { boundPatch, therapyOf, type Context, type Reading } from './context';
+import { boundPatch, pumpState, therapyOf, type Context, type Reading } from './context';
 
 // The glucose and the carb ratio that a dose may rest on, worked out anew from C6, C8 and C15.
 
@@ -56,6 +56,8 @@ export function carbRatio(context: Context): Bounds {
   const { rig, clockHistory, damagedKeys } = context;
   const { carbRatio: usual = NaN, carbRatioByTime = [] } = therapyOf(context) ?? {};
   const isFirstPatch = boundPatch(context) === rig.patches[0] && damagedKeys.length === 0;
+  // After a restart only the patch can tell its time (T2), and no dose can be sent until it has.
+  const isTimeKnown = clockHistory.restarts === 0 || pumpState(context).patch?.active === true;
   const ratioAt = (atMs: number): number => {
     const minute = (atMs % DAY_MS) / MINUTE_MS;
     const stretch = carbRatioByTime.find(({ startMinute: start, endMinute: end }) =>
@@ -65,7 +67,7 @@ export function carbRatio(context: Context): Bounds {
     return stretch?.carbRatio ?? usual;
   };
   const ratios =
-    isFirstPatch || clockHistory.dateChanges === 0
+    (isFirstPatch && isTimeKnown) || clockHistory.dateChanges === 0
       ? [-LATE_REPORT_MS, LATE_REPORT_MS].map((ms) => ratioAt(rig.time.clock.wallMs() + ms))
       : [usual, ...carbRatioByTime.map((stretch) => stretch.carbRatio)];
   return { least: Math.min(...ratios), most: Math.max(...ratios) };
