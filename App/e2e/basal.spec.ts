@@ -39,7 +39,7 @@ test('basal programs and temp basals run only once the patch has taken them', as
       therapy: false,
       prepare: ({ engine }) => engine.settings.saveTherapy(EXAMPLE_THERAPY),
     });
-    await expect(text(page, 'No basal is running')).toBeVisible();
+    await expect(button(page, 'Start basal')).toBeVisible();
     await expect(rate).toContainText(/not running/i);
     await openSettings(page, 'Basal programs');
     await expect(text(page, 'No basal programs yet')).toBeVisible();
@@ -227,7 +227,10 @@ test('B3: a second phone says that its restore failed, then shows the running pr
   newPhone,
 }) => {
   const uploaded = page.waitForResponse('**/sync/push');
-  const patient = await seedPatient(page);
+  const patient = await seedPatient(page, {
+    prepare: ({ engine }) =>
+      engine.basal.saveProgram({ name: 'Sport', segments: [{ startMinute: 0, rate: '0.5' }] }),
+  });
   await uploaded;
   const second = await newPhone();
   await second.route(/\/(sync|patients)\//, (route) => route.abort());
@@ -243,4 +246,19 @@ test('B3: a second phone says that its restore failed, then shows the running pr
   await expect(programCard(second, 'Everyday')).toContainText('Active', { timeout: 20_000 });
   await expect(programCard(second, 'Everyday').getByRole('button')).toHaveCount(0);
   await screenshots(second, 'basal-elsewhere');
+
+  await test.step('an offline edit of a program that is started meanwhile is told', async () => {
+    await second.context().setOffline(true);
+    await button(second, 'Edit Sport').click();
+    await field(second, 'Rate from 00:00').fill('0.3');
+    await button(second, 'Save program').click();
+    await openSettings(page, 'Basal programs');
+    await activateProgram(page, 'Sport');
+    await second.context().setOffline(false);
+    const notice = programCard(second, 'Sport').getByRole('alert');
+    await expect(notice).toContainText(/Your edit was not kept.*0\.30 U\/h/, { timeout: 20_000 });
+    await screenshots(second, 'basal-edit-lost');
+    await button(notice, 'Dismiss').click();
+    await expect(notice).toHaveCount(0);
+  });
 });

@@ -197,7 +197,8 @@ test('D9, D10: an occlusion gives the partial amount, and blocks the next bolus'
   await screenshots(page, 'bolus-partial');
 
   await goHome(page);
-  await expect(text(page, /Stopped early/)).toBeVisible();
+  const notGiven = text(page, `${(7 - bolusU).toFixed(2)} U was not given`).first();
+  await expect(notGiven).toBeVisible();
   await expect(page.getByTestId('patch-card')).toContainText('Blocked');
   await screenshots(page, 'home-occluded');
   await enterBolus(page, { carbs: '45', glucose: '240' });
@@ -213,7 +214,7 @@ test('D9, D10: an occlusion gives the partial amount, and blocks the next bolus'
 
   await test.step('C13: Home still says what was not given, and offers Try again', async () => {
     await page.reload();
-    await expect(text(page, `${(7 - bolusU).toFixed(2)} U was not given`).first()).toBeVisible();
+    await expect(notGiven).toBeVisible();
     await screenshots(page, 'home-not-given');
     await button(page, 'Try again').click();
     await expect(field(page, 'Carbs (g)')).toHaveValue('70');

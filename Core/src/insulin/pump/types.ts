@@ -58,7 +58,6 @@ export interface TrackedBolus {
   at: Stamp;
   /** The part that is known not to have been given. */
   notGivenU: number;
-  patchRemoved: boolean;
   /** Closed by the patient, or overtaken by a later bolus or, unless it failed, a new patch. */
   dismissed: boolean;
   /** Open, or ended in any way but a plain delivery and not yet dismissed. */

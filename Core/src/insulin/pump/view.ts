@@ -72,7 +72,7 @@ function viewAwaitingOffBody(pump: PumpData): PumpState['awaitingOffBody'] {
   return { serial, elsewhere: viewElsewhere(pump, record) };
 }
 
-function viewBolus(entry: OwnBolus, patch?: BoundPatch): TrackedBolus {
+function viewBolus(entry: OwnBolus): TrackedBolus {
   const { id, status, details, cancel, dismissed } = entry;
   const bolus = bolusRecord(entry);
   const open = isOpenBolus(status);
@@ -86,7 +86,6 @@ function viewBolus(entry: OwnBolus, patch?: BoundPatch): TrackedBolus {
     bolus,
     at: entry.age.stamp,
     notGivenU: bolusDose(bolus).notGivenU ?? 0,
-    patchRemoved: !patch || !id.startsWith(patch.deviceId),
     cancel: open ? cancel : undefined,
     timeLeftMs: status.kind === 'delivering' ? pulsesLeft * PULSE_INTERVAL_MS : undefined,
     needsAttention: open || !(dismissed || isPlain),
@@ -126,7 +125,7 @@ export function viewPump(pump: PumpData): PumpState {
     replacedElsewhere: patch && isReplacedElsewhere(pump) ? { serial: patch.serial } : undefined,
     awaitingOffBody: viewAwaitingOffBody(pump),
     noInsulin: viewNoInsulin(pump),
-    boluses: saved.boluses.map((entry) => viewBolus(entry, patch)).reverse(),
+    boluses: saved.boluses.map(viewBolus).reverse(),
     program: patch?.program,
     tempBasal: patch?.temp && {
       id: recordIdOf(patch, patch.temp.commandId),
