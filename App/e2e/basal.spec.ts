@@ -245,6 +245,7 @@ test('B3: a second phone says that its restore failed, then shows the running pr
   await second.unrouteAll();
   await expect(programCard(second, 'Everyday')).toContainText('Active', { timeout: 20_000 });
   await expect(programCard(second, 'Everyday').getByRole('button')).toHaveCount(0);
+  await expect(programCard(second, 'Sport')).toContainText('Start it on your dosing phone.');
   await screenshots(second, 'basal-elsewhere');
 
   await test.step('an offline edit of a program that is started meanwhile is told', async () => {

@@ -15,6 +15,7 @@ import { Refusal } from '@/components/Refusal';
 import { Caption, Title } from '@/components/Text';
 import { formatMinuteOfDay } from '@/lib/time';
 import { usePatient } from '@/stores/engine';
+import { usePhoneRole } from '@/stores/status';
 import { LostEdit } from './LostEdit';
 import { SegmentTable } from './SegmentTable';
 
@@ -29,6 +30,7 @@ export function ProgramCard({ program, onActivate, children }: ProgramCardProps)
   const navigation = useNavigation();
   const { basal, settings } = usePatient();
   const maxBasalUph = useStore(settings.state, (state) => state.therapy?.maxBasal ?? Infinity);
+  const isViewer = usePhoneRole() === 'viewer';
   const [asking, setAsking] = useState<'activate' | 'delete'>();
   const [deleteRefusal, setDeleteRefusal] = useState<string>();
   const { id, name, active, elsewhere, segments } = program;
@@ -72,7 +74,8 @@ export function ProgramCard({ program, onActivate, children }: ProgramCardProps)
       {problem && <Notice tone="caution" message={`${problem} Edit it to use this program.`} />}
       <Refusal message={deleteRefusal} />
       {children}
-      {!active && !problem && (
+      {!active && isViewer && <Caption>Start it on your dosing phone.</Caption>}
+      {!active && !problem && !isViewer && (
         <Button
           label="Activate"
           accessibleName={`Activate ${name}`}
