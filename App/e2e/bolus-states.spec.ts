@@ -178,8 +178,11 @@ test('C4: after a night with no clock running, it asks before it fills in a dose
     },
   });
   await page.route('**/{sync,settings,auth,shares,alarms}**/**', (route) => route.abort());
+  await page.goto('/health');
+  // A browser's boot clock follows the date, so it is held back by as much as the date moves on.
   await page.clock.setSystemTime(Date.now() + 9 * HOUR_MS);
-  await page.reload();
+  await page.evaluate((ms) => localStorage.setItem('companion-clock', `${ms}`), -9 * HOUR_MS);
+  await page.goto('/');
   const takeover = page.getByRole('alertdialog');
   await expect(button(page, 'Bolus').or(takeover).first()).toBeVisible();
   if (await takeover.isVisible()) await button(takeover, /^Acknowledge/).click();

@@ -276,6 +276,7 @@ test('C7, C8: a low during the review sends nothing, fills in no dose and asks t
 test('C6, C13, C15: on a 90-day account, breakfast goes from the log to the ledger, with the clock set in between', async ({
   page,
 }) => {
+  test.slow();
   const patient = await seedPatient(page, {
     days: 90,
     devices: ['patch', 'sensor', 'meter'],

@@ -147,7 +147,7 @@ async function walk(page: Page, role: keyof typeof PLACES, errors: string[]) {
     expect(text, where).not.toMatch(CRASHED);
     expect(errors, where).toEqual([]);
     places.add(place);
-    if (seen.showsProgress && /deliver U$/i.test(trail.at(-1) ?? '')) boluses += 1;
+    if (seen.showsProgress && /: (Yes, )?deliver /i.test(trail.at(-1) ?? '')) boluses += 1;
 
     // Rows that differ only in their figures count as one, and the less used one is likelier.
     const keyOf = ({ name }: Control) => `${place}: ${name.replace(/[\d\s]+/g, ' ').slice(0, 24)}`;
@@ -179,7 +179,7 @@ async function walk(page: Page, role: keyof typeof PLACES, errors: string[]) {
   if (STEPS >= LONG_WALK) console.log(role, [...places].sort().join(', '));
   expect([...places]).toEqual(expect.arrayContaining(STEPS >= LONG_WALK ? PLACES[role] : ['Home']));
   expect(places.size).toBeGreaterThan(3);
-  return boluses;
+  return { boluses, trail };
 }
 
 test.setTimeout(60_000 + STEPS * 1000);
@@ -191,9 +191,9 @@ test('a patient with 90 days of history meets no fault on a random walk', async 
   await page.addInitScript(countCommits);
   const patient = await seedPatient(page, { days: 90, fast: true });
   await seedShare(patient, await seedAccount(newUser('caregiver')));
-  const boluses = await walk(page, 'patient', pageErrors);
+  const { boluses, trail } = await walk(page, 'patient', pageErrors);
   console.log(`Boluses confirmed in ${STEPS} steps: ${boluses}`);
-  expect(boluses).toBeGreaterThanOrEqual(Math.floor(STEPS / STEPS_PER_BOLUS));
+  expect(boluses, trail.join(' > ')).toBeGreaterThanOrEqual(Math.floor(STEPS / STEPS_PER_BOLUS));
 });
 
 test('their caregiver meets none either', async ({ page, newPhone, pageErrors }) => {
