@@ -8,7 +8,7 @@ import { PASSWORD, registration } from '../support/client';
 import { createServedPhone, type ServedPhone, type Traffic } from './phone';
 
 /** Heartbeats and sweeps run in real time, so they must be quick. */
-export const QUICK_SERVER = { timing: { heartbeatMs: 25, sweepMs: 25 } };
+export const QUICK_SERVER = { timing: { heartbeatMs: 15, sweepMs: 50 } };
 /** How often, in virtual time, the phones wait to hear the server. */
 const HEAR_EVERY_MS = 5 * MINUTE_MS;
 
@@ -23,7 +23,16 @@ export function createFamily(url: string, { seed = 1, startMs = Date.now() } = {
   const { clock } = virtual;
   const random = createDice(seed);
   const phones: ServedPhone<Role>[] = [];
-  const traffic: Traffic = { underWay: new Set() };
+  const traffic: Traffic = {
+    underWay: new Set(),
+    beforeRequest() {
+      moveServerClock();
+      // What the server tells of this request must arrive before time goes on.
+      heardMs = -Infinity;
+      interrupt();
+    },
+  };
+  let interrupt = () => {};
   let serverSkewMs = 0;
   let heardMs = startMs;
   vi.useFakeTimers({ toFake: ['Date', 'performance'], now: startMs });
@@ -38,8 +47,12 @@ export function createFamily(url: string, { seed = 1, startMs = Date.now() } = {
     vi.useRealTimers();
   });
 
-  async function finishRequests() {
+  function moveServerClock() {
     vi.advanceTimersByTime(Math.max(0, clock.wallMs() + serverSkewMs - Date.now()));
+  }
+
+  async function finishRequests() {
+    moveServerClock();
     while (traffic.underWay.size > 0) {
       await Promise.allSettled(traffic.underWay);
       await nextTurn();
@@ -64,7 +77,7 @@ export function createFamily(url: string, { seed = 1, startMs = Date.now() } = {
       }
       let cancel = () => {};
       const interrupted = new Promise<void>((resolve) => {
-        traffic.onRequest = resolve;
+        interrupt = resolve;
         cancel = clock.after(leftMs, resolve);
       });
       await virtual.until(Promise.race([ended, interrupted]), Infinity);

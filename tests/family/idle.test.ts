@@ -1,10 +1,12 @@
 import { subscribe, unsubscribe } from 'node:diagnostics_channel';
-import { DAY_MS, HOUR_MS } from '@companion/core';
+import { HOUR_MS } from '@companion/core';
 import { expect, it, onTestFinished } from 'vitest';
 import { useServer } from '../../Server/test/harness';
 import { createFamily } from './family';
 
 const server = useServer({ timing: { heartbeatMs: 10 } });
+/** Its requests repeat each hour. */
+const HOURS = Number(process.env.IDLE_HOURS ?? 4);
 
 it('an idle phone with a patch, a program and a sensor makes under 700 requests a day', async ({
   annotate,
@@ -21,9 +23,10 @@ it('an idle phone with a patch, a program and a sensor makes under 700 requests 
   const count = () => void requests++;
   subscribe('http.server.request.start', count);
   onTestFinished(() => void unsubscribe('http.server.request.start', count));
-  await family.advance(DAY_MS);
-  await annotate(`${requests} requests`);
+  await family.advance(HOURS * HOUR_MS);
+  const perDay = (requests * 24) / HOURS;
+  await annotate(`${perDay} requests a day`);
   expect(phone.engine.sync.state.getState()).toMatchObject({ offline: false });
-  expect(requests).toBeGreaterThan(288);
-  expect(requests).toBeLessThan(700);
+  expect(perDay).toBeGreaterThan(288);
+  expect(perDay).toBeLessThan(700);
 });

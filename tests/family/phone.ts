@@ -45,7 +45,7 @@ const LOCAL = /^(on[A-Z]|actFor|logout|reportSignOuts)/;
 /** The requests of all phones. */
 export interface Traffic {
   underWay: Set<Promise<unknown>>;
-  onRequest?(): void;
+  beforeRequest(): void;
 }
 
 interface ServedPhoneOptions {
@@ -89,12 +89,12 @@ export function createServedPhone<R extends Role>(options: ServedPhoneOptions) {
 
   function request<T>(app: AppProcess, name: string, send: () => Promise<T>): Promise<T> {
     if (!internet.isUp || !app.isAlive()) return Promise.reject(OFFLINE);
+    traffic.beforeRequest();
     const reply = send().finally(() => {
       traffic.underWay.delete(reply);
       if (internet.losesReply(name)) throw OFFLINE;
     });
     traffic.underWay.add(reply);
-    traffic.onRequest?.();
     return reply;
   }
 

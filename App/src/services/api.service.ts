@@ -26,6 +26,7 @@ export interface Api extends Pick<Backend, SignInCalls> {
 }
 
 const TIMEOUT_MS = 15 * SECOND_MS;
+const TOKEN_USED_FOR_MS = ACCESS_TOKEN_SECONDS * SECOND_MS - TIMEOUT_MS;
 
 const signInEnded = (): BackendError =>
   new BackendError('unauthorized', 'Your sign-in has ended. Sign in again.');
@@ -94,11 +95,11 @@ export function createApi({ baseUrl, vault }: { baseUrl: string; vault: Vault })
     return shared;
   }
 
-  /** Refreshes a token that has surely expired, which saves the request that would be refused. */
+  /** Refreshes a token that may expire on its way, which saves the request that would be refused. */
   async function freshTokens(): Promise<Tokens> {
     const tokens = await tokensOf(ownerId);
     const ageMs = renewed?.accessToken === tokens.accessToken ? clock.bootMs() - renewed.bootMs : 0;
-    return ageMs < ACCESS_TOKEN_SECONDS * SECOND_MS ? tokens : refresh(tokens);
+    return ageMs < TOKEN_USED_FOR_MS ? tokens : refresh(tokens);
   }
 
   async function send(config: AxiosRequestConfig, tokens: Tokens): Promise<AxiosResponse> {
