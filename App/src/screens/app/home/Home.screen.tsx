@@ -14,6 +14,11 @@ import { ManualGlucoseSheet } from '../glucose/ManualGlucose.sheet';
 import { ActionTiles } from './components/ActionTiles';
 import { useHomeConcerns } from './hooks/useHomeConcerns';
 
+const VIEWER_HEADING = {
+  title: 'From your dosing phone',
+  detail: 'Glucose alarms sound there, not here.',
+};
+
 /** An app that starts in mid-bolus goes back to that bolus, unless it was opened for something else. */
 function useReturnToOpenBolus(): void {
   const navigation = useNavigation();
@@ -49,7 +54,7 @@ export function HomeScreen(): ReactNode {
   return (
     <HomeLayout
       status={status}
-      {...(isViewer ? { from: { title: 'From your dosing phone' } } : ownActions)}
+      {...(isViewer ? { from: VIEWER_HEADING } : ownActions)}
       concerns={concerns}
       actions={<ActionTiles calm={!isViewer && !mostUrgent(concerns)} />}
       // Cancel is pinned, so that no text size, banner or scrolling can put it out of view.
