@@ -1,8 +1,9 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../model';
 import type { Notifier } from '../ports';
 import { ignoreRefusal, NOT_RUNNING, notificationOf } from './notifications';
-import { gravityOf, levelOf, type AlarmState, type Booking } from './rules';
+import { gravityOf, isGlucoseCode, levelOf, type AlarmState, type Booking } from './rules';
 import type { Reader } from './view';
+import { thresholdMessage } from './wording';
 
 /** iOS holds 64. The keys are fixed, so a new run can withdraw what an earlier one left. */
 const KEYS = Array.from({ length: 60 }, (_, index) => `booking:${index}`);
@@ -12,6 +13,8 @@ const NIGHT_MS = 12 * HOUR_MS;
 /** Each series gets this many repeats before the gravest that is urgent takes the rest. */
 const FEW_REPEATS = 8;
 const URGENT_EVERY_MS = 5 * MINUTE_MS;
+/** Only this many of a series give the latest reading, so that the next one moves no others. */
+const WITH_READING = 2;
 /** A booking sounds this long after its deadline, which gives a running app time to withdraw it. */
 const LAG_MS = 2 * SECOND_MS;
 /** A deadline that moves with every report is booked this much later, and so is moved less often. */
@@ -34,14 +37,16 @@ interface Series extends Booking {
   keys: string[];
 }
 
-/** Whether the two are worded alike. */
+/** Whether the two are worded alike, but for the latest reading. */
 function isSame(a: Booking['source'], b: Booking['source']): boolean {
   if ('alarm' in a && 'alarm' in b) {
-    const { message, latestAt } = a.alarm;
-    return a.id === b.id && message === b.alarm.message && latestAt === b.alarm.latestAt;
+    return a.id === b.id && (isGlucoseCode(a.alarm.code) || a.alarm.message === b.alarm.message);
   }
   return 'details' in a && 'details' in b && a.details.message === b.details.message;
 }
+
+const readingsOf = (source: Booking['source']): number | undefined =>
+  'alarm' in source ? source.alarm.count : undefined;
 
 function gravity({ source }: Booking): number {
   return gravityOf('alarm' in source ? source.alarm : { ...source, level: levelOf(source.code) });
@@ -81,12 +86,16 @@ export function createBookings(notifier: Notifier, reader: Reader): Bookings {
   const leftovers = new Map(KEYS.map((key) => [key, true]));
   let reminderMovedMs = -Infinity;
 
-  function book(series: Series, state: AlarmState, nowMs: number): void {
+  function book(series: Series, state: AlarmState, nowMs: number, count?: number): void {
     const graver = booked.slice(0, booked.indexOf(series)).flatMap(timesOf);
     const times = timesOf(series);
-    series.keys.forEach((key, index) => {
+    series.keys.slice(0, count).forEach((key, index) => {
       const atMs = times[index] ?? series.dueMs;
       const notification = notificationOf(series.source, state, reader, atMs);
+      const { code = '' } = notification;
+      if (index >= WITH_READING && isGlucoseCode(code)) {
+        notification.body = thresholdMessage(code, reader.unit());
+      }
       // A phone plays one sound a second, so a graver alarm that is due with it goes first.
       const ahead = graver.filter((otherMs) => Math.abs(otherMs - atMs) < LAG_MS);
       const turnMs = Math.max(atMs, ...ahead) + ahead.length * LAG_MS;
@@ -113,6 +122,7 @@ export function createBookings(notifier: Notifier, reader: Reader): Bookings {
 
   function sync(wanted: readonly Booking[], state: AlarmState, nowMs: number): void {
     const before = booked;
+    const reread: Series[] = [];
     booked = plan(wanted).map(({ source, dueMs, everyMs, repeats }) => {
       const slackMs = 'code' in source && SLACK_CODES.includes(source.code) ? SLACK_MS : 0;
       const held = before.find(
@@ -123,6 +133,9 @@ export function createBookings(notifier: Notifier, reader: Reader): Bookings {
           series.dueMs <= dueMs + slackMs + SECOND_MS &&
           isSame(series.source, source),
       );
+      if (held && readingsOf(held.source) !== readingsOf(source)) {
+        reread.push(Object.assign(held, { source }));
+      }
       return held ?? { source, dueMs: dueMs + slackMs, everyMs, repeats, keys: [] };
     });
     const unwanted = before.filter((series) => !booked.includes(series));
@@ -133,6 +146,7 @@ export function createBookings(notifier: Notifier, reader: Reader): Bookings {
       series.keys = free.slice(0, series.repeats + 1);
       book(series, state, nowMs);
     }
+    for (const series of reread) book(series, state, nowMs, WITH_READING);
     withdrawLeftovers();
     isTrusted = true;
   }

@@ -118,6 +118,7 @@ export function readOldState(options: {
       subject,
       cause,
       noticeDismissed,
+      earlierIds: alarmIds.filter((one) => one !== alarm.id),
       status: 'unanswered',
     };
     const answer = list?.quiet

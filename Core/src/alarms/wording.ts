@@ -128,6 +128,13 @@ export function glucoseMessage(
   return `Glucose ${verb} ${value}${when}${value.endsWith(unit) ? '' : far}.`;
 }
 
+/** True of every reading of a stretch. */
+export function thresholdMessage(code: GlucoseCode, unit: GlucoseUnit): string {
+  const { side, thresholdMgdl } = GLUCOSE_ALARMS[code];
+  const threshold = formatReadingWithUnit(thresholdMgdl, unit);
+  return `The last reading was ${side === 'low' ? 'under' : 'over'} ${threshold}.`;
+}
+
 function textOf(alarm: Wordable, body: string): AlarmText {
   const { code, level, mayBeDelivering, bolusCutShort: cut } = alarm;
   const title = TITLES.get(code) ?? (level === 'warning' ? 'Warning' : 'Caution');
@@ -171,7 +178,9 @@ export interface Standing {
 
 function tenseOf({ readingAgeMs, isAgeUnsure }: Standing): { verb?: string; when?: string } {
   if (readingAgeMs === undefined) return {};
-  if (readingAgeMs < JUST_NOW_MS) return { verb: 'measured' };
+  if (readingAgeMs < JUST_NOW_MS) {
+    return isAgeUnsure ? { verb: 'was', when: ' some time ago' } : { verb: 'measured' };
+  }
   return { verb: 'was', when: `, ${isAgeUnsure ? 'perhaps ' : ''}${formatSpan(readingAgeMs)} ago` };
 }
 

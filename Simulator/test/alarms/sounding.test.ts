@@ -196,6 +196,26 @@ describe('booked notices', () => {
     expect(phone.sounds('Very low').filter(({ booked }) => booked)).toHaveLength(3);
   });
 
+  test('A7, A10: a reading moves few bookings, and what they say later is true', async () => {
+    const phone = await createPatient({ sensor: false });
+    const book = vi.fn(phone.notifications.notifierFor({ isAlive: () => true, deliver() {} }).book);
+    phone.notifier = { book };
+    phone.restart();
+    phone.engine.glucose.enterManual('50');
+    await phone.time.advance(minutes(1));
+    book.mockClear();
+    phone.engine.glucose.enterManual('45');
+    expect(book).toHaveBeenCalledTimes(2);
+    phone.kill();
+    await phone.time.advance(minutes(15));
+    expect(phone.sounds().map(({ body }) => body)).toEqual([
+      'Glucose measured 50 mg/dL.',
+      'Glucose was 45 mg/dL, 4 min ago.',
+      'Glucose was 45 mg/dL, 9 min ago.',
+      'The last reading was under 54 mg/dL.',
+    ]);
+  });
+
   test('A7: the end of a quiet period is booked, for a warning that still holds', async () => {
     const phone = await acknowledged(50);
     phone.kill();

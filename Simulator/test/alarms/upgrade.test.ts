@@ -1,6 +1,7 @@
-import { SECOND_MS, toIso } from '@companion/core';
+import { alarmRecordSchema, SECOND_MS, toIso } from '@companion/core';
 import { expect, test } from 'vitest';
 import { addCaregiver, createPatient, minutes, SUMMARY } from './household';
+import STORED from './stored-by-0.2.0.json';
 
 /** One row of the list, as release 0.1.0 stored it. */
 function oldRow(code: string, atMs: number, alarm: object, row: object) {
@@ -83,4 +84,53 @@ test('A4, A9: a caregiver’s alerts, quiet and unsent "seen" carry over from 0.
   expect([sent, caregiver.sounds()]).toEqual([['glucose_very_low:old'], []]);
   await patient.time.advance(2 * SECOND_MS);
   expect(caregiver.sounds()).toMatchObject([{ code: 'glucose_very_low' }]);
+});
+
+// Release 0.2.0 wrote the file after 310 and 340, which both answered, and then 100, 50, 41 and 48,
+// which only the caregiver answered, a minute before the end.
+test('A7: what 0.2.0 stored still shows, and its unanswered warning sounds', async () => {
+  const patient = await createPatient({ sensor: false });
+  const caregiver = addCaregiver(patient);
+  await patient.time.advance(STORED.atMs - patient.time.clock.wallMs());
+  for (const [phone, stored] of [
+    [caregiver, STORED.caregiver],
+    [patient, STORED.patient],
+  ] as const) {
+    phone.kill();
+    phone.stored.clear();
+    for (const [key, value] of Object.entries(stored)) phone.stored.set(key, value);
+    phone.restart();
+    expect(phone.state()).toMatchObject({
+      alerts: [
+        { active: true, body: 'Glucose is 48 mg/dL.' },
+        { answered: true, ending: 'Ended at 100 mg/dL.' },
+      ],
+      stopUse: [{ side: 'low', isPast: false }],
+    });
+    expect([...phone.stored.keys()].join()).not.toMatch(/alarms\.(groups|glucose|clock)/);
+  }
+  expect([patient.played(), caregiver.played()]).toEqual([['siren'], []]);
+  await patient.time.advance(minutes(14));
+  expect(caregiver.played()).toEqual(['siren']);
+
+  patient.engine.glucose.enterManual('100');
+  await patient.time.advance(SECOND_MS);
+  patient.restart();
+  for (const phone of [patient, caregiver]) {
+    const missed = [{ body: 'Lowest 41 mg/dL, in 3 readings.' }];
+    expect(phone.state()).toMatchObject({ active: [], missed });
+  }
+  expect(patient.records().filter(({ data }) => !data.endedAt)).toEqual([]);
+});
+
+test('A9: the records of a phone still on 0.2.0 sound for a caregiver, as one alarm', async () => {
+  const patient = await createPatient({ sensor: false });
+  const caregiver = addCaregiver(patient);
+  await patient.time.advance(STORED.atMs - patient.time.clock.wallMs());
+  for (const record of STORED.published) caregiver.relay(alarmRecordSchema.parse(record));
+  expect([caregiver.played(), caregiver.sounds().length]).toEqual([['siren'], 1]);
+  expect(caregiver.state()).toMatchObject({
+    active: [{ body: 'Glucose is 48 mg/dL.' }],
+    missed: [],
+  });
 });

@@ -6,6 +6,7 @@ import {
   createTimer,
   MINUTE_MS,
   SECOND_MS,
+  type Alarm,
   type RecordOf,
   type Service,
   type SyncRecord,
@@ -104,9 +105,18 @@ export function createPatientAlerting(options: PatientAlertingOptions): PatientA
     };
   }
 
+  function publish(alarm: Alarm): void {
+    const { id, endedAt } = alarm;
+    publisher.put(id, alarm);
+    for (const earlierId of (endedAt && find(id)?.earlierIds) || []) {
+      const earlier = publisher.find(earlierId);
+      if (earlier && !earlier.endedAt) publisher.put(earlierId, { ...earlier, endedAt });
+    }
+  }
+
   function perform(effects: readonly Effect[]): void {
     for (const effect of effects) {
-      if (effect.kind === 'publish') publisher.put(effect.alarm.id, effect.alarm);
+      if (effect.kind === 'publish') publish(effect.alarm);
       if (effect.kind !== 'ask') continue;
       pump.refresh();
       sync.wake();

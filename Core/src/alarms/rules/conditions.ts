@@ -119,14 +119,18 @@ export function followConditions(
   if (due.some(({ askFirst }) => askFirst)) state.askedMs = undefined;
 
   for (const tracked of ownAlarms(step)) {
-    const { message, bolusCutShort } = tracked.alarm;
-    const details = state.conditions.find((one) => sustains(one, tracked, nowMs))?.details;
+    const { code, message, bolusCutShort } = tracked.alarm;
+    const condition = state.conditions.find((one) => sustains(one, tracked, nowMs));
+    const { details, cause, sinceMs: fromMs } = condition ?? {};
     if (!details) {
       end(step, tracked, nowMs, { endMessage: endings[tracked.subject ?? ''] });
       // The system sounded it from its booking, so it needs no summary.
       if (tracked.status === 'new') update(step, tracked, { status: 'unanswered' });
     } else if (details.message !== message || (details.bolusCutShort && !bolusCutShort)) {
       amend(step, tracked, details);
+    } else if (code === 'no_reading' && cause !== tracked.cause && fromMs !== undefined) {
+      // Backfill that is too old to end the gap still shortens it.
+      amend(step, update(step, tracked, { cause }), { sinceAt: timeOf(tracked, fromMs) });
     }
   }
 }

@@ -84,6 +84,7 @@ function bounded(copy: Copy, nowMs: number): Copy {
 
 export function receive(step: Step, sent: Copy): void {
   const copy = bounded(sent, step.nowMs);
+  if (step.state.alarms.some(({ earlierIds }) => earlierIds?.includes(copy.alarm.id))) return;
   const id = trackedIdOf(copy.alarm);
   const held = step.state.alarms.find((one) => one.id === id);
   const tracked = held ? merge(step, held, copy) : track(step, copy);

@@ -29,6 +29,8 @@ export const trackedSchema = z.object({
   /** Newer news says that it is over, though its own ending has not come (A6). */
   contradicted: z.boolean().optional(),
   noticeDismissed: z.boolean().optional(),
+  /** The other records of its stretch, if release 0.2.0 or earlier began it. They end with it. */
+  earlierIds: z.array(z.string()).optional(),
   /** Of the condition that raised it. */
   subject: z.string().optional(),
   cause: z.string().optional(),

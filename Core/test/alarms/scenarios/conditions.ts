@@ -207,6 +207,8 @@ export const CONDITIONS: Scenario[] = [
     events: [
       [0, 'conditions', 'patient', [{ code: 'no_reading', cause: '1', dueMin: 0 }]], [1, 'answer', 'both'],
       [2, 'conditions', 'patient', [{ code: 'no_reading', cause: '1', dueMin: 10 }]], [11, 'expect', 'both', { active: [{}] }],
+      [11, 'conditions', 'patient', [{ code: 'no_reading', cause: 'backfill', sinceMs: bootAt(-15), dueMin: 5 }]],
+      [11, 'expect', 'both', { alerts: [{ body: 'No reading has come from the sensor for 26 min.' }] }],
       [12, 'conditions', 'patient', [{ code: 'no_reading', cause: '2', dueMin: 32 }]], [12, 'expect', 'both', { active: [] }],
     ],
     sounds: '0 no_reading',
