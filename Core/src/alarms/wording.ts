@@ -194,7 +194,8 @@ export function describeOpen(alarm: Wordable, unit: GlucoseUnit, standing: Stand
       glucoseMessage(code, { ...alarm, valueMgdl }, unit, tenseOf(standing)) + doubt,
     );
   }
-  if (isUnheard) return textOf(alarm, `Last reported: ${PAST.get(code) ?? message}`);
+  if (isUnheard && !alarm.mayBeDelivering)
+    return textOf(alarm, `Last reported: ${PAST.get(code) ?? message}`);
   if (lastedMs < MINUTE_MS) return textOf(alarm, message);
   const span = formatSpan(lastedMs);
   return textOf(alarm, SILENCES.get(code)?.(span) ?? `${message} It has been ${span}.`);

@@ -113,8 +113,8 @@ test('A7: what 0.2.0 stored still shows, and its unanswered warning sounds', asy
   await patient.time.advance(minutes(14));
   expect(caregiver.played()).toEqual(['siren']);
 
-  patient.engine.glucose.enterManual('100');
-  await patient.time.advance(SECOND_MS);
+  await patient.pair('sensor');
+  await patient.readNow(100);
   patient.restart();
   for (const phone of [patient, caregiver]) {
     const missed = [{ body: 'Lowest 41 mg/dL, in 3 readings.' }];

@@ -4,7 +4,6 @@ import { READING_GAP_MS, trustOf, type AgedReading, type Glucose } from '../../d
 import type { Pump } from '../../insulin/pump';
 import {
   createTimer,
-  MINUTE_MS,
   SECOND_MS,
   type Alarm,
   type RecordOf,
@@ -32,7 +31,7 @@ import { nextStepOf, relayOf, stoppable } from './reader';
 import { lostAlarms } from './recovery';
 
 /** A reading this old is backfill, and newer ones are likely to be right behind it. */
-const BACKFILL_AGE_MS = 2 * MINUTE_MS;
+const BACKFILL_AGE_MS = 30 * SECOND_MS;
 const BACKFILL_WAIT_MS = 2 * SECOND_MS;
 
 export interface PatientAlertingOptions extends AlertingOptions {

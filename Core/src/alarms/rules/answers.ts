@@ -1,6 +1,6 @@
 import { isNoInsulin, isNotHeard, soundRuleOf } from './sounds';
 import type { AlarmState, Step, TrackedAlarm } from './state';
-import { FURTHER_FALL_MGDL, sideOf, WARNING_OF } from './thresholds';
+import { WARNING_OF } from './thresholds';
 import {
   amend,
   dangerOf,
@@ -100,7 +100,7 @@ export function carryOn(step: Step, tracked: TrackedAlarm, before: TrackedAlarm)
   const { status, answeredMs, quiet, calledMs, soundedMs } = before;
   if (status === 'answered') {
     const isQuiet = step.nowMs < quietEndMs(step.state, { ...tracked, answeredMs, quiet });
-    if (isQuiet && !hasFallen({ ...tracked, quiet })) markAnswered(step, tracked, before);
+    if (isQuiet) markAnswered(step, tracked, before);
     return;
   }
   const isUnbroken = before.alarm.endMgdl === undefined;
@@ -110,10 +110,11 @@ export function carryOn(step: Step, tracked: TrackedAlarm, before: TrackedAlarm)
   }
 }
 
-/** A low that has fallen further since its answer is no longer quiet (A4). */
-export function hasFallen({ alarm, quiet }: TrackedAlarm): boolean {
-  const fallMgdl = (quiet?.fromMgdl ?? -Infinity) - (alarm.valueMgdl ?? Infinity);
-  return sideOf(alarm.code) === 'low' && fallMgdl >= FURTHER_FALL_MGDL;
+/** The alarms of this one's episode whose answer started a quiet. */
+export function quietIn({ alarms }: AlarmState, of: Pick<TrackedAlarm, 'alarm'>): TrackedAlarm[] {
+  return alarms.filter(
+    (one) => one.quiet && one.alarm.userId === of.alarm.userId && episodeOf(one) === episodeOf(of),
+  );
 }
 
 export const canBePaused = ({ alarm }: TrackedAlarm): boolean => alarm.code !== 'glucose_very_low';

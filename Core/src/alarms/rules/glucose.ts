@@ -46,7 +46,8 @@ function extend(
     flagged: (tracked.alarm.flagged && reading.trust?.isFlagged) || undefined,
   });
   // A result of unsure age may be the older one, so it never makes things look better.
-  if (atMs < latestMs(tracked) || (ageUnsure && worse(lastMgdl, valueMgdl) !== valueMgdl)) {
+  const isOlder = atMs < latestMs(tracked) && tracked.unsureMs === undefined;
+  if (isOlder || (ageUnsure && worse(lastMgdl, valueMgdl) !== valueMgdl)) {
     return counted;
   }
   update(step, tracked, { unsureMs: undefined });

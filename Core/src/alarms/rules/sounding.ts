@@ -1,8 +1,8 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../model';
-import { canBePaused, carryOn, hasFallen, predecessorOf, quietEndMs } from './answers';
+import { canBePaused, carryOn, predecessorOf, quietEndMs, quietIn } from './answers';
 import { gravityOf, soundRuleOf } from './sounds';
 import type { AlarmState, Step, TrackedAlarm } from './state';
-import { isGlucoseCode, NO_READING_FOR_MS } from './thresholds';
+import { FURTHER_FALL_MGDL, isGlucoseCode, NO_READING_FOR_MS, sideOf } from './thresholds';
 import {
   dangerOf,
   followedOf,
@@ -119,30 +119,35 @@ function summarise({ state, nowMs }: Step): Sounds['summary'] {
   return 'heard';
 }
 
-/** An answer stands until the call-back and no longer, on the caution beneath a warning too (A4). */
+/** An answer stands until the call-back and no longer, on every alarm that it covered (A4). */
 function call(step: Step, tracked: TrackedAlarm): void {
   const { state, nowMs } = step;
-  const unanswered = { status: 'unanswered', quiet: undefined } as const;
-  for (const one of state.alarms.filter(isOpen)) {
-    const sharesRhythm = dangerOf(one) === dangerOf(tracked) && isCalling(state, one);
-    if (one.id === tracked.id || sharesRhythm) {
-      update(step, one, { ...unanswered, calledMs: one.calledMs ?? nowMs, soundedMs: nowMs });
-    } else if (
-      one.answeredMs === tracked.answeredMs &&
-      warningOver(state, one)?.id === tracked.id
-    ) {
-      update(step, one, unanswered);
-    }
+  const same = state.alarms.filter((one) => dangerOf(one) === dangerOf(tracked));
+  for (const one of quietIn(state, tracked)) {
+    if (!same.some(({ answeredMs }) => answeredMs === one.answeredMs)) continue;
+    const isBeneath = isOpen(one) && warningOver(state, one) !== undefined;
+    update(step, one, { quiet: undefined, status: isBeneath ? 'unanswered' : one.status });
+  }
+  for (const one of same.filter((other) => other.id === tracked.id || isCalling(state, other))) {
+    const calledMs = one.calledMs ?? nowMs;
+    update(step, one, { status: 'unanswered', quiet: undefined, calledMs, soundedMs: nowMs });
+  }
+}
+
+/** A fall ends each quiet of its episode, also one that waits for its alarm to return (A4). */
+function followFall(step: Step, { alarm }: TrackedAlarm): void {
+  for (const one of quietIn(step.state, { alarm })) {
+    const fallMgdl = (one.quiet?.fromMgdl ?? -Infinity) - (alarm.valueMgdl ?? Infinity);
+    if (fallMgdl >= FURTHER_FALL_MGDL) update(step, one, { quiet: undefined });
   }
 }
 
 /** Sounds whatever is due. */
 export function sound(step: Step): Sounds {
   const { state, nowMs } = step;
-  for (const one of state.alarms) {
-    if (one.status === 'new') admit(step, one);
-    else if (one.quiet && isOpen(one) && hasFallen(one)) update(step, one, { quiet: undefined });
-  }
+  const lows = state.alarms.filter((one) => isOpen(one) && sideOf(one.alarm.code) === 'low');
+  for (const one of lows) followFall(step, one);
+  for (const one of state.alarms) if (one.status === 'new') admit(step, one);
   const justSounded = state.alarms.filter((one) =>
     hasSoundedSince(state, one, nowMs - TOGETHER_MS),
   );

@@ -25,6 +25,8 @@ function start(step: Step, isSure: boolean): void {
   if (isSure) return;
   // Nothing tells how long the phone was off, so no quiet or pause is trusted (T2).
   state.alarms = state.alarms.map((one) => ({ ...one, quiet: undefined, soundedMs: undefined }));
+  // A reading from before may be older than it seems, so it must not end one that comes as backfill.
+  state.judged = state.judged.map((sample) => ({ ...sample, endsNothing: true }));
   for (const { id, pauseEndMs = nowMs } of state.followed)
     if (pauseEndMs > nowMs) pause(step, id, 0);
 }

@@ -141,6 +141,22 @@ export const SOUNDS: Scenario[] = [
     sounds: '0 low, 5 low, 15 low, 20 high',
   },
   {
+    title: 'A4: a fall after a gap ends the quiet for the way back too',
+    events: [[0, 'read', 60], [1, 'read', 53], [4, 'answer', 'both'], [19.5, 'answer', 'both'], [22, 'read', 39, 54]],
+    sounds: '0 low, 1 very_low, 19 very_low, 22 very_low, 27 low',
+  },
+  {
+    title: 'A4: a call-back after a gap ends the quiet for the way back too',
+    events: [[0, 'read', 60], [1, 'read', 53], [4, 'answer', 'both'], [19.5, 'answer', 'both'], [22, 'read', 53, 53, 53, 54]],
+    sounds: '0 low, 1 very_low, 19 very_low, 34.5 very_low, 37 low',
+  },
+  {
+    title: 'T2: a reading from before a restart of the phone does not end a backfilled low',
+    events: [[0, 'read', 120], [0, 'offline'], [1, 'restart', 'patient', 1, 'unsure'], [2, 'arrive', { valueMgdl: 50, ageMin: 4 }]],
+    sounds: '2 very_low',
+    caregiverSounds: '',
+  },
+  {
     title: 'A4: a fall ends only its own quiet',
     events: [[0, 'read', 69], [1, 'answer', 'both'], [2, 'read', 53], [3, 'answer', 'both'], [4, 'read', 60, 52]],
     sounds: '0 low, 2 very_low',
