@@ -280,7 +280,9 @@ describe('the link', () => {
     await bench.wait(10 * MINUTE_MS);
     while (bench.state.patch?.link !== 'connecting') await bench.wait(500);
     await bench.wait(100);
-    bench.rig.time.phone.skewMs = HOUR_MS;
+    bench.rig.sleep();
+    await bench.wait(HOUR_MS);
+    bench.rig.wake();
     bench.outOfRange(false);
     await bench.wait(3500);
     expect(bench.state.patch?.link).toBe('connected');

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS, PATCH_REQUESTS, toFragments } from '@companion/core';
 import { describe, expect, test } from 'vitest';
-import { paired, programForm, unpaired, value, type Bench } from './bench';
+import { paired, unpaired, type Bench } from './bench';
 
 const order = (requestedU: number) => ({ suggestedU: 1, requestedU });
 
