@@ -146,7 +146,7 @@ describe("a patient's alarms", () => {
   });
 
   test('A9: a later reading ends a low whose ending never comes', async () => {
-    const { patient, caregiver, time } = await createPair();
+    const { patient, caregiver } = await createPair();
     await patient.read([50], 1);
     const isActiveAfter = (summary: PatientSummary) => {
       caregiver.list(summary);
@@ -311,7 +311,7 @@ describe('access', () => {
   const SHARE = { patientId: 'other', patientName: 'Other patient' } as Share;
 
   test("S2: revoking ends alarms, clears the patient's data and leaves a line until dismissed", async () => {
-    const { patient, caregiver, time } = await createPair();
+    const { patient, caregiver } = await createPair();
     caregiver.list(summaryWith(123));
     await patient.read([310], 1);
     caregiver.online = false;

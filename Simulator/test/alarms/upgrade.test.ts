@@ -113,6 +113,7 @@ test('A7: what 0.2.0 stored still shows, and its unanswered warning sounds', asy
   await patient.time.advance(minutes(14));
   expect(caregiver.played()).toEqual(['siren']);
 
+  await patient.world.radio.open();
   await patient.pair('sensor');
   await patient.readNow(100);
   patient.restart();

@@ -49,7 +49,7 @@ function newsOf(patient: PatientSummary, nowMs: number): PatientNews {
 export function createCaregiving(
   options: AlertingOptions,
 ): { alerts: Alerts; care: Care } & Service {
-  const { clock, records, notifier, channel, backend } = options;
+  const { clock, notifier, channel, backend } = options;
   const roster = openRoster(options);
   const runner = createRunner(options, {
     wasEnded: () => false,
