@@ -175,6 +175,19 @@ describe('two phones of one patient', () => {
     expect([caregiver.played(), caregiver.state().active]).toEqual([['chime'], []]);
   });
 
+  test('A8: a viewer’s alarm for an unheard patch ends when its own phone is back, though the viewer is gone', async () => {
+    const { patient, caregiver, time } = await createFamily(PATCH_ONLY);
+    await time.advance(minutes(2));
+    patient.powerOff();
+    const second = await secondPhone(patient);
+    await time.advance(minutes(25));
+    expect(caregiver.alert('patch_unreachable').active).toBe(true);
+    second.powerOff();
+    patient.restart();
+    await time.advance(minutes(6));
+    expect(caregiver.state().active).toEqual([]);
+  });
+
   test('A12: "using injections" stands when another phone signs in, and when it takes the role', async () => {
     const { patient, caregiver, time } = await createFamily(PATCH_ONLY);
     await time.until(patient.engine.pump.removePatch());

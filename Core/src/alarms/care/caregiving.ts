@@ -183,7 +183,7 @@ export function createCaregiving(
       },
     },
     wake() {
-      runner.dispatch();
+      runner.wake();
       answers.retry();
     },
     stop() {

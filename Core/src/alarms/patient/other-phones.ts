@@ -16,7 +16,7 @@ export interface OtherPhones {
   ageOf(id: string): number | undefined;
   /**
    * Ends what this phone's pairings have taken over, since the phone that raised it may be gone (B6).
-   * An alarm from after those is still its own phone's to tell of (D15).
+   * A later alarm about another patch is still its own phone's to tell of (D15).
    */
   close(patch: Patch | undefined, sensor: GlucoseDevice | undefined): void;
 }
@@ -64,7 +64,7 @@ export function trackOtherPhones(
         const sensorAgeMs = goesWithRole && sensor ? ages.of(sensor.paired).mostMs : Infinity;
         const nowMs = clock.bootMs();
         const isOfOwnPatch = deviceId !== undefined && alarm.deviceId === deviceId;
-        if (isOfOwnPatch || nowMs - raisedMs < Math.min(patchAgeMs, sensorAgeMs)) continue;
+        if (!isOfOwnPatch && nowMs - raisedMs < Math.min(patchAgeMs, sensorAgeMs)) continue;
         publisher.put(alarm.id, { ...alarm, endedAt: timeOf(copy, nowMs) });
       }
     },
