@@ -72,9 +72,10 @@ soak(
 
     for (let count = 1; count <= ALARMS; count += 1) {
       const patient = dice.pick(patients);
-      // Each of these readings is a warning, and a change of side ends the run before it.
-      if (dice.chance(20)) sides.set(patient, dice.pick(['50', '310']));
-      expect(patient.engine().glucose.enterManual(sides.get(patient) ?? '50').ok).toBe(true);
+      // Each reading changes side, so it ends one warning and raises another.
+      const value = sides.get(patient) === '50' ? '310' : '50';
+      sides.set(patient, value);
+      expect(patient.engine().glucose.enterManual(value).ok).toBe(true);
 
       const victim = dice.chance(50) ? caregiver : dice.pick(phones);
       if (dice.chance(4)) victim.cutSockets();
@@ -102,19 +103,19 @@ soak(
     expect([...caregiver.listed].sort()).toEqual(raised);
 
     for (const phone of [...patients, caregiver]) {
-      const inList = phone.alerts().alerts.flatMap(({ alarmIds }) => alarmIds);
+      const inList = phone.alerts().alerts.map(({ id }) => id);
       expect(new Set(inList).size).toBe(inList.length);
       // What is unanswered sounds again at each start (A7), which `notices` leaves out.
-      const shown = phone.notices.flatMap(({ code, alarmId }) =>
-        code === 'missed' ? [] : (alarmId ?? []),
+      const shown = phone.notices.flatMap(({ code, alarmId, silent }) =>
+        silent || code === 'missed' ? [] : (alarmId ?? []),
       );
       expect(shown.length).toBeGreaterThan(0);
       expect(shown.filter((id, index) => shown.indexOf(id) !== index)).toEqual([]);
     }
     for (const patient of patients) {
-      expect(new Set(patient.notices.flatMap(({ alarmId }) => alarmId ?? []))).toEqual(
-        new Set(alarmIdsOf(patient)),
-      );
+      expect(
+        new Set(patient.notices.flatMap(({ alarmId }) => alarmId?.split('/')[1] ?? [])),
+      ).toEqual(new Set(alarmIdsOf(patient)));
     }
     expect([revoked.delivered.size, stranger.delivered.size]).toEqual([0, 0]);
     expect(stranger.notices).toEqual([]);

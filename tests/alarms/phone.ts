@@ -9,7 +9,7 @@ import {
   type Role,
 } from '@companion/core';
 import { createSimulatedRadio } from '@companion/simulator';
-import { createMemoryStorage } from '@companion/simulator/testing';
+import { createMemoryStorage, unheardSound } from '@companion/simulator/testing';
 import { expect } from 'vitest';
 import { WebSocket } from 'ws';
 import { createAlertChannel } from '@/services/alert-channel.service';
@@ -98,6 +98,7 @@ export async function signUp<R extends Role>(baseUrl: string, role: R) {
       },
       backend: whileAlive<Backend>(createBackend(api), isAlive),
       channel: whileAlive(channel, isAlive),
+      sound: unheardSound,
       notifier: {
         show: async (notice) => void (alive && !isStarting && notices.push(notice)),
         status: async () => ({ permission: 'granted' }),
@@ -120,7 +121,7 @@ export async function signUp<R extends Role>(baseUrl: string, role: R) {
   function watchList() {
     const { isAlive } = app;
     engine().alerts.state.subscribe(({ alerts }) => {
-      if (isAlive()) for (const id of alerts.flatMap((alert) => alert.alarmIds)) listed.add(id);
+      if (isAlive()) for (const { alarm } of alerts) if (alarm.valueMgdl) listed.add(alarm.id);
     });
   }
   watchList();
