@@ -90,7 +90,7 @@ export function createStandInServer(clock: Clock): StandInServer {
   const changes: SyncRecord[] = [];
   const settings = new Map<string, SettingsBody>();
   const listeners: (() => void)[] = [];
-  /** The age that each record had on arrival, and the server's date then. */
+  /** The age that each record had on arrival, and the true time then. */
   const arrivals = new Map<string, { ageMs: number; atMs: number }>();
   let published: { status: Status; atMs: number } | undefined;
   let claim: Claim | undefined;
@@ -106,7 +106,7 @@ export function createStandInServer(clock: Clock): StandInServer {
   const cursor = (): string => String(changes.length);
 
   const dateMs = (): number => clock.wallMs() + server.skewMs;
-  const heldMs = ({ atMs }: { atMs: number }): number => Math.max(0, dateMs() - atMs);
+  const heldMs = ({ atMs }: { atMs: number }): number => clock.wallMs() - atMs;
   const pauseLeftMs = (): number | undefined =>
     Math.max(0, pauseEndsMs - clock.wallMs()) || undefined;
 
@@ -116,7 +116,7 @@ export function createStandInServer(clock: Clock): StandInServer {
   }
 
   function store(record: SyncRecord, ageMs?: number): void {
-    if (ageMs !== undefined) arrivals.set(record.id, { ageMs, atMs: dateMs() });
+    if (ageMs !== undefined) arrivals.set(record.id, { ageMs, atMs: clock.wallMs() });
     records.delete(record.id);
     records.set(record.id, record);
     changes.push(record);
@@ -157,7 +157,7 @@ export function createStandInServer(clock: Clock): StandInServer {
     if (phone.installationId !== claim?.installationId) return;
     watchdog.hear();
     if (!phone.status) return;
-    published = { status: phone.status, atMs: dateMs() };
+    published = { status: phone.status, atMs: clock.wallMs() };
     changeOverview();
   }
 
