@@ -1,7 +1,6 @@
 import { SERVER_TIME_HEADER } from '@companion/core';
 import { Hono } from 'hono';
 import { cors } from 'hono/cors';
-import { secureHeaders } from 'hono/secure-headers';
 import { createBodyBudget, limitBody } from './middleware/body-limits';
 import { clientAddress } from './middleware/client-address';
 import { answerErrors } from './middleware/errors';
@@ -9,9 +8,6 @@ import { webBuild } from './middleware/web-build';
 import { apiRoutes } from './routes/index.route';
 import type { Services } from './routes/router';
 import type { AppEnv } from './types/app.types';
-
-const SELF = ["'self'"];
-const SELF_OR_INLINE_DATA = [...SELF, 'data:', 'blob:'];
 
 export interface AppOptions {
   /** The browser build, served on the same port. */
@@ -25,29 +21,16 @@ export function createApp(
   { webDir, trustProxy = false }: AppOptions,
 ): Hono<AppEnv> {
   const app = new Hono<AppEnv>();
-  app.use(
-    secureHeaders({
-      xFrameOptions: 'DENY',
-      contentSecurityPolicy: {
-        defaultSrc: SELF,
-        // React Native's web renderer writes its styles into the page.
-        styleSrc: [...SELF, "'unsafe-inline'"],
-        imgSrc: SELF_OR_INLINE_DATA,
-        fontSrc: SELF_OR_INLINE_DATA,
-        mediaSrc: SELF_OR_INLINE_DATA,
-        objectSrc: ["'none'"],
-        baseUri: ["'none'"],
-        frameAncestors: ["'none'"],
-      },
-    }),
-  );
   // There are no cookies, so another origin, such as the portal, gains nothing without a token.
   const allowOrigin = cors({ exposeHeaders: [SERVER_TIME_HEADER], maxAge: 7200 });
   // CORS turns bodies into web streams, which is slow, so requests from phones skip it.
   app.use((c, next) => (c.req.header('origin') === undefined ? next() : allowOrigin(c, next)));
   const admission = { queues: services.runtime.queues, holdBody: createBodyBudget() };
   app.use((c, next) => {
-    c.header('Cache-Control', 'no-store');
+    // Set on Node's own response, which costs less than a `Headers` object does.
+    c.env.outgoing
+      .setHeader('Cache-Control', 'no-store')
+      .setHeader('X-Content-Type-Options', 'nosniff');
     c.set('admission', admission);
     return next();
   });

@@ -21,7 +21,10 @@ import { useServerDatabase } from '../../tests/support/server-database';
 import { eventually, ids, useServer } from './harness';
 
 const database = useServerDatabase();
-const server = useServer({ timing: { heartbeatMs: 100, presenceMs: 2000, sweepMs: 100 } });
+const server = useServer({
+  timing: { heartbeatMs: 100, presenceMs: 2000, sweepMs: 100 },
+  logTo: { write() {} },
+});
 
 async function polledIds(client: Client) {
   return (await client.poll()).flatMap((m) =>
@@ -72,15 +75,31 @@ it('A11: sends an alarm again until it is confirmed, and only then counts it as 
   const { patient, caregiver } = await registerPair(server.url);
   const silent = await watch(caregiver, { confirms: false });
   await patient.publish(alarm());
-  await eventually(() => expect(silent.alarms.length).toBeGreaterThan(1));
+  await eventually(() => expect(silent.alarms.length).toBeGreaterThan(2));
 
-  const receipts = [silent.alarms[0]!.receipt];
+  const receipts = [silent.alarms.at(-1)!.receipt];
   const stranger = await register(server.url, 'caregiver');
   await stranger.send('POST', '/alerts/received', { receipts });
+  await caregiver.send('POST', '/alerts/received', { receipts: [silent.alarms[0]!.receipt] });
   expect((await patient.pull()).records[0]?.data).not.toHaveProperty('receivedBy');
   await caregiver.send('POST', '/alerts/received', { receipts: [...receipts, ...receipts] });
   expect((await patient.pull()).records[0]?.data).toMatchObject({ receivedBy: [caregiver.id] });
   await silent.close();
+});
+
+it('A9: relays an alarm that it fails to store, and tells the patient’s phone to send it again', async () => {
+  const { patient, caregiver } = await registerPair(server.url);
+  const watching = await watch(caregiver);
+  const low = alarm();
+  await database.run(`alter table records add constraint faulty check (id <> '${low.id}')`);
+  await expect(patient.publish(low)).rejects.toThrow('503');
+  await eventually(() => expect(watching.alarmIds()).toEqual([low.id]));
+
+  await database.run('alter table records drop constraint faulty');
+  await watching.close();
+  await patient.publish(revised(low, { valueMgdl: 38 }));
+  await caregiver.send('POST', '/alerts/received', { receipts: [watching.alarms[0]!.receipt] });
+  expect(await polledIds(caregiver)).toEqual([low.id]);
 });
 
 it('gives a new caregiver only what still holds from before the share', async () => {

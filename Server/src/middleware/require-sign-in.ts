@@ -6,7 +6,7 @@ import type { AppEnv, Caller } from '../types/app.types';
 import { bodyBytes } from './body-limits';
 import { refusal } from './errors';
 
-type Serve = (c: Context<AppEnv>, caller: Promise<Caller>, next: Next) => Promise<void>;
+type Serve = (c: Context<AppEnv>, identify: () => Promise<Caller>, next: Next) => Promise<void>;
 
 function queueKindOf(path: string): 'polls' | 'alarms' | 'requests' {
   if (path === '/alerts/poll') return 'polls';
@@ -20,18 +20,18 @@ function admit(signIns: SignIns, serve: Serve): MiddlewareHandler<AppEnv> {
   return async (c, next) => {
     c.set('arrivedMs', Date.now());
     const token = /^Bearer +(\S+)$/i.exec(c.req.header('authorization') ?? '')?.[1];
-    const claims = token === undefined ? undefined : await signIns.readToken(token);
-    if (!claims) return signInAgain();
-    c.set('readerId', claims.sub);
-    c.header(SERVER_TIME_HEADER, String(c.var.arrivedMs));
+    const bearer = token === undefined ? undefined : await signIns.readToken(token);
+    if (!bearer) return signInAgain();
+    c.set('bearer', bearer);
+    c.env.outgoing.setHeader(SERVER_TIME_HEADER, c.var.arrivedMs);
     const { queues, holdBody } = c.var.admission;
-    const inTurn = queues.account(claims.sub, queueKindOf(c.req.path));
-    const identify = async (): Promise<Caller> => (await signIns.identify(claims)) ?? signInAgain();
+    const inTurn = queues.account(bearer.userId, queueKindOf(c.req.path));
+    const identify = async (): Promise<Caller> => (await signIns.identify(bearer)) ?? signInAgain();
 
     // The body comes first, since one that stalls on its way must not keep others waiting.
-    return holdBody(c, claims.sub, () =>
+    return holdBody(c, bearer.userId, () =>
       inTurn(async () => {
-        await serve(c, identify(), next);
+        await serve(c, identify, next);
         // Access may have been lost because this sign-in ended meanwhile, which is a 401.
         if (c.error && c.res.status === 403) await identify();
       }),
@@ -41,18 +41,15 @@ function admit(signIns: SignIns, serve: Serve): MiddlewareHandler<AppEnv> {
 
 /** Lets a request through if its sign-in still stands. */
 export function requireSignIn(signIns: SignIns, role?: Role): MiddlewareHandler<AppEnv> {
-  return admit(signIns, async (c, identified, next) => {
-    const caller = await identified;
+  return admit(signIns, async (c, identify, next) => {
+    const caller = await identify();
     if (role && caller.role !== role) throw refusal(403, `Only a ${role} can do this.`);
     c.set('caller', caller);
     await (bodyBytes(c) > SERVER_LIMITS.bodyBytes ? c.var.admission.queues.bulk(next) : next());
   });
 }
 
-/** For a route that changes nothing. It runs beside the check, and its reply goes only if that passes. */
-export function requireSignInToRead(signIns: SignIns): MiddlewareHandler<AppEnv> {
-  return admit(signIns, async (_, identified, next) => {
-    await Promise.allSettled([identified, next()]);
-    await identified;
-  });
+/** For a route whose own query checks the sign-in, which saves a trip, and refuses with a 403. */
+export function requireToken(signIns: SignIns): MiddlewareHandler<AppEnv> {
+  return admit(signIns, (_c, _identify, next) => next());
 }

@@ -9,7 +9,7 @@ import type { Context, TypedResponse } from 'hono';
 import * as z from 'zod';
 import { SERVER_LIMITS } from '../config/limits.config';
 import { refusal } from '../middleware/errors';
-import { requireSignIn, requireSignInToRead } from '../middleware/require-sign-in';
+import { requireSignIn, requireToken } from '../middleware/require-sign-in';
 import {
   BEARER,
   idParams,
@@ -87,7 +87,7 @@ function sendPage(
 export function recordRoutes({ runtime, signIns }: Services): Router {
   const router = createRouter();
   const historyPage = createHistory(runtime);
-  const reading = { security: BEARER, middleware: requireSignInToRead(signIns) };
+  const reading = { security: BEARER, middleware: requireSignIn(signIns) };
 
   router.openapi(
     {
@@ -119,7 +119,7 @@ export function recordRoutes({ runtime, signIns }: Services): Router {
     },
     async (c) => {
       const { since, mark } = c.req.valid('query');
-      return sendPage(c, await pullPage(runtime, c.var.readerId, Number(since ?? 0), mark));
+      return sendPage(c, await pullPage(runtime, c.var.caller.userId, Number(since ?? 0), mark));
     },
   );
 
@@ -131,12 +131,13 @@ export function recordRoutes({ runtime, signIns }: Services): Router {
       summary: 'Get the pull cursor for this moment',
       responses: { 200: jsonReply(syncCursorSchema, 'The cursor'), ...REFUSAL },
     },
-    async (c) => c.json({ cursor: String(await latestSeq(runtime.db, c.var.readerId)) }, 200),
+    async (c) => c.json({ cursor: String(await latestSeq(runtime.db, c.var.caller.userId)) }, 200),
   );
 
   router.openapi(
     {
-      ...reading,
+      security: BEARER,
+      middleware: requireToken(signIns),
       method: 'get',
       path: '/patients/{id}/history',
       summary: 'Read a patient’s records, newest first',
@@ -150,7 +151,7 @@ export function recordRoutes({ runtime, signIns }: Services): Router {
         throw refusal(400, 'to: This is earlier than from.');
       }
       const limit = Math.min(query.limit ?? Infinity, SERVER_LIMITS.historyRecords);
-      return sendPage(c, await historyPage(id, c.var.readerId, { ...query, limit }));
+      return sendPage(c, await historyPage(id, c.var.bearer, { ...query, limit }));
     },
   );
 

@@ -27,7 +27,7 @@ export interface Connection extends Presence {
   refresh(topic: Exclude<Topic, 'signIns'>): void;
   /** Looks at everything again, as after changes may have been missed. Never rejects. */
   refreshAll(): Promise<void>;
-  /** Sends an alarm that has just been stored, without searching for it first. */
+  /** Sends an alarm that is being stored. The stored one follows. */
   offer(delivery: AlarmDelivery): void;
   receive(reply: StreamReply): void;
   /** Resolves once no query of its own is under way. */
@@ -168,7 +168,7 @@ export function createConnection(
     refresh: (topic) => void run(topic),
     refreshAll,
     offer(delivery) {
-      if (isGreeted && knownIds.includes(delivery.patientId)) deliver([delivery]);
+      if (knownIds.includes(delivery.patientId)) send({ kind: 'alarms', alarms: [delivery] });
     },
     idle: async () => working,
     receive(reply) {

@@ -53,6 +53,7 @@ export interface Feed {
 type FeedRow = Pick<Feed, 'seq' | 'bytes' | 'isMarkLost' | 'state' | 'silentAtMs'> & {
   version: number;
   mark: string | null;
+  shares: [shareId: string, caregiverId: string][] | null;
   held: (Held & { bytes: number })[] | null;
 };
 
@@ -68,6 +69,8 @@ const readFeed = prepare<{ userId: string; ids: string; mark: string | null }, F
     select version::float8, seq::float8, bytes::float8, mark, state,
       silent_at_ms::float8 as "silentAtMs",
       ${markIsLost(mark)} as "isMarkLost",
+      (select json_agg(array[id, caregiver_id]) from shares
+        where patient_id = feeds.user_id and shares.state = 'active') as shares,
       (select json_agg(held) from json_array_elements_text(${ids}::text::json) as wanted(id),
         lateral (
           select body as record, seq, by_server as "byServer", since_ms as "sinceMs",
@@ -114,7 +117,7 @@ function rowsOf(text: Placeholder): SQL {
 }
 
 /** One statement, so one round trip. It does nothing if the feed has changed since it was read. */
-const saveFeed = prepare<SaveValues, { shares: [shareId: string, caregiverId: string][] | null }>(
+const saveFeed = prepare<SaveValues, object>(
   (v) => sql`
     with feed as (
       update feeds
@@ -145,10 +148,7 @@ const saveFeed = prepare<SaveValues, { shares: [shareId: string, caregiverId: st
         where patient_id = feed.user_id and state = 'active'
         union all select feed.user_id, string_to_table(${v.patientTopics}::text, ',')
       ) as audience(listener, topic)
-    ), (
-      select json_agg(array[id, caregiver_id]) from shares
-      where patient_id = feed.user_id and state = 'active'
-    ) as shares from feed`,
+    ) from feed`,
 );
 
 /** Above this, a plan that was made while the table was tiny would cost more than a new one. */
@@ -169,6 +169,9 @@ async function fetchFeed(db: Sql, userId: string, request: FeedRequest): Promise
   return fetchFeed(db, userId, request);
 }
 
+/** No version has this place, so a receipt with it confirms none. */
+export const NOT_YET_STORED = 0;
+
 const MOST_HOLDING = 64;
 
 /** An alarm holds if it is the newest of its code and patch, and has not ended (A9). */
@@ -188,7 +191,7 @@ async function openFeed(
   patientId: string,
   request: FeedRequest,
 ): Promise<[Feed, () => Promise<boolean>]> {
-  const { held: fetched, ...before } = await fetchFeed(db, patientId, request);
+  const { held: fetched, shares, ...before } = await fetchFeed(db, patientId, request);
   const stateBefore = JSON.stringify(before.state);
   const { real, claim, dosingSignInId } = before.state;
   const known = new Map(fetched?.map((held) => [held.record.id, held]));
@@ -232,6 +235,15 @@ async function openFeed(
     if (changed.size === 0 && !feed.published && isSame) return true;
 
     const all = [...changed.values()];
+    // Several at once are a backlog, which the relay puts in order.
+    const [only] = all.length === 1 ? all : [];
+    if (only?.record.type === 'alarm' && !stored.has(only.record.id)) {
+      const record = withAge(only.record, only.sinceMs);
+      for (const [source, caregiverId] of shares ?? []) {
+        const receipt = { source, alarmId: record.id, seq: NOT_YET_STORED };
+        newAlarms.emit('accepted', caregiverId, { patientId, record, receipt });
+      }
+    }
     const encode = (isStored: boolean): string =>
       all
         .filter(({ record }) => stored.has(record.id) === isStored)
@@ -255,15 +267,6 @@ async function openFeed(
       caregiverTopics: [...alarms, ...(isSummaryNew ? ['overview'] : [])].join(),
       patientTopics: [...alarms, ...(isSummaryNew || all.length > 0 ? ['account'] : [])].join(),
     });
-    // Several at once are a backlog, which the relay puts in order.
-    const [only] = all.length === 1 ? all : [];
-    if (only?.record.type === 'alarm' && !stored.has(only.record.id)) {
-      const record = withAge(only.record, only.sinceMs);
-      for (const [source, caregiverId] of saved?.shares ?? []) {
-        const receipt = { source, alarmId: record.id, seq: only.seq };
-        newAlarms.emit('stored', caregiverId, { patientId, record, receipt });
-      }
-    }
     return saved !== undefined;
   }
 

@@ -11,7 +11,7 @@ import * as z from 'zod';
 import { SERVER_LIMITS } from '../config/limits.config';
 import { prepare } from '../config/prepared.config';
 import { refusal } from '../middleware/errors';
-import type { Runtime } from '../types/app.types';
+import type { Bearer, Runtime } from '../types/app.types';
 import { bodyWithAge } from './age.service';
 import { feedEnd, PAGE_START, pageEnd, SEPARATOR, unknown } from './page.service';
 
@@ -48,7 +48,10 @@ function readHistoryCursor(cursor: string): HistoryPosition {
   }
 }
 
-type HistoryValues = Record<'patientId' | 'readerId' | 'beforeId' | 'types', string> &
+type HistoryValues = Record<
+  'patientId' | 'readerId' | 'signInToken' | 'beforeId' | 'types',
+  string
+> &
   Record<'fromMs' | 'beforeMs' | 'limit', number>;
 type TimedValues = HistoryValues & { nowMs: number };
 
@@ -70,9 +73,12 @@ function historyQuery(v: Record<keyof TimedValues, Placeholder>, ofTypes: SQL): 
         order by at_ms desc, id desc limit ${unknown(v.limit, 'bigint')}
       ) as page
     ) as joined
-    where ${v.readerId}::text = ${v.patientId}::text or exists (
+    where exists (
+      select from sign_ins
+      where token = ${v.signInToken} and user_id = ${v.readerId} and expires_at > now()
+    ) and (${v.readerId}::text = ${v.patientId}::text or exists (
       select from shares
-      where patient_id = ${v.patientId} and caregiver_id = ${v.readerId} and state = 'active')`;
+      where patient_id = ${v.patientId} and caregiver_id = ${v.readerId} and state = 'active'))`;
 }
 
 type HistoryRow = {
@@ -111,7 +117,7 @@ function toPage({ bodies: joined, count, isCut, mark }: HistoryRow, limit: numbe
 /** Newest first, for the patient or an active caregiver. */
 type History = (
   patientId: string,
-  readerId: string,
+  reader: Bearer,
   request: HistoryRequest,
 ) => Promise<Buffer<ArrayBuffer>>;
 
@@ -128,12 +134,14 @@ export function createHistory({ db, queues }: Runtime): History {
     return now?.mark === page.mark ? page : undefined;
   }
 
-  return async (patientId, readerId, { from, to, cursor, types, limit, mark }) => {
+  return async (patientId, reader, { from, to, cursor, types, limit, mark }) => {
+    const { userId: readerId, signInToken } = reader;
     const toMs = to ? Date.parse(to) : Number.MAX_SAFE_INTEGER;
     const fromMs = from ? Date.parse(from) : Number.MIN_SAFE_INTEGER;
     const wanted = { patientId, readerId, fromMs, types: String(types), limit: limit + 1 };
     const before = ([beforeMs, beforeId]: HistoryPosition): HistoryValues => ({
       ...wanted,
+      signInToken,
       beforeMs,
       beforeId,
     });

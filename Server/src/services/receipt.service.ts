@@ -14,7 +14,7 @@ import { shares, users } from '../schemas/tables.schema';
 import type { Caller, Runtime } from '../types/app.types';
 import type { Sql } from '../types/database.types';
 import { confirmEndedShares } from './ended-share.service';
-import { changeFeed, type Feed, type HeldAlarm } from './feed.service';
+import { changeFeed, NOT_YET_STORED, type Feed, type HeldAlarm } from './feed.service';
 import { requireActiveShare } from './share.service';
 
 const NO_SUCH_ALARM = 'There is no such alarm.';
@@ -68,10 +68,12 @@ function markReceived(feed: Feed, caregiverId: string, receipts: AlarmReceipt[])
 export async function confirm(
   runtime: Runtime,
   { userId, signInId, role }: Caller,
-  { receipts, endedShareIds = [] }: Receipts,
+  { receipts: sent, endedShareIds = [] }: Receipts,
 ): Promise<void> {
   const { db } = runtime;
   await confirmEndedShares(db, userId, endedShareIds);
+  const receipts = sent.filter(({ seq }) => seq !== NOT_YET_STORED);
+  if (receipts.length === 0) return;
   const from = (source: string): AlarmReceipt[] => receipts.filter((r) => r.source === source);
   if (role === 'patient') return storeReceipts(db, signInId, userId, from(userId));
 

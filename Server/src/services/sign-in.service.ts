@@ -13,7 +13,7 @@ import { LRUCache } from 'lru-cache';
 import { SERVER_LIMITS } from '../config/limits.config';
 import { refusal } from '../middleware/errors';
 import { feeds, secrets, signIns, users } from '../schemas/tables.schema';
-import type { Caller } from '../types/app.types';
+import type { Bearer, Caller } from '../types/app.types';
 import type { Database, Sql } from '../types/database.types';
 import { caregiversOf, notify, patientsOf, user } from './notify.service';
 
@@ -25,7 +25,7 @@ export const SIGN_IN_IDLE_MS = 90 * DAY_MS;
 const REMEMBERED_TOKENS = 20_000;
 
 /** What an access token says. `sub` is the user, and `exp` is in seconds. */
-type Claims = { sub: string; proof: string; exp: number };
+type TokenPayload = { sub: string; proof: string; exp: number };
 
 export interface SignIns {
   /** Takes over a sign-in that better-auth has just opened, and gives it its tokens. */
@@ -33,9 +33,9 @@ export interface SignIns {
   refresh(refreshToken: string): Promise<SignInReply>;
   end(refreshToken: string): Promise<void>;
   /** Undefined for a token that is forged or expired. It asks nothing of the database. */
-  readToken(accessToken: string): Promise<Claims | undefined>;
+  readToken(accessToken: string): Promise<Bearer | undefined>;
   /** Undefined if the token's sign-in has ended. */
-  identify(claims: Claims): Promise<Caller | undefined>;
+  identify(bearer: Bearer): Promise<Caller | undefined>;
 }
 
 /**
@@ -131,7 +131,7 @@ export function createSignIns(
     .prepare('find_caller');
 
   // Checking a signature takes a trip to a worker thread, which is most of a small request's time.
-  const verified = new LRUCache<string, Claims>({ max: REMEMBERED_TOKENS });
+  const verified = new LRUCache<string, Bearer & { endMs: number }>({ max: REMEMBERED_TOKENS });
 
   return {
     async adopt(openedToken) {
@@ -144,11 +144,16 @@ export function createSignIns(
     end: (refreshToken) =>
       database.transaction((tx) => endSignIns(tx, eq(signIns.token, hash(hash(refreshToken))))),
     async readToken(accessToken) {
-      const claims = verified.get(accessToken) ?? (await verifyJWT<Claims>(accessToken, secret));
-      if (!claims || claims.exp * SECOND_MS <= Date.now()) return undefined;
-      verified.set(accessToken, claims);
-      return claims;
+      let known = verified.get(accessToken);
+      if (!known) {
+        const payload = await verifyJWT<TokenPayload>(accessToken, secret);
+        if (!payload) return undefined;
+        const { sub: userId, proof, exp } = payload;
+        known = { userId, signInToken: hash(proof), endMs: exp * SECOND_MS };
+        verified.set(accessToken, known);
+      }
+      return known.endMs > Date.now() ? known : undefined;
     },
-    identify: async ({ proof }) => (await findCaller.execute({ token: hash(proof) }))[0],
+    identify: async ({ signInToken }) => (await findCaller.execute({ token: signInToken }))[0],
   };
 }

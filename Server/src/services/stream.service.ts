@@ -97,21 +97,21 @@ export async function openStream(runtime: Runtime, signIns: SignIns): Promise<St
 
   async function greet(socket: WebSocket, message: unknown): Promise<void> {
     const hello = streamHelloSchema.safeParse(message).data;
-    const claims = hello && (await signIns.readToken(hello.token));
-    if (!hello || !claims) return socket.close(STREAM_UNAUTHORIZED, SIGN_IN_AGAIN);
+    const bearer = hello && (await signIns.readToken(hello.token));
+    if (!hello || !bearer) return socket.close(STREAM_UNAUTHORIZED, SIGN_IN_AGAIN);
     await runtime.queues.account(
-      claims.sub,
+      bearer.userId,
       'greetings',
     )(async () => {
       if (socket.readyState !== socket.OPEN) return;
-      const caller = await signIns.identify(claims);
+      const caller = await signIns.identify(bearer);
       if (!caller) return socket.close(STREAM_UNAUTHORIZED, SIGN_IN_AGAIN);
       if (socket.readyState !== socket.OPEN) return;
       await join(createConnection(runtime, socket, caller, hello));
     });
   }
 
-  runtime.newAlarms.on('stored', (caregiverId, delivery) => {
+  runtime.newAlarms.on('accepted', (caregiverId, delivery) => {
     for (const connection of byUser.get(caregiverId) ?? []) connection.offer(delivery);
   });
   await runtime.listen(NOTIFY_CHANNEL, {

@@ -1,5 +1,6 @@
 import type { EventEmitter } from 'node:events';
 import type { AlarmDelivery, Role } from '@companion/core';
+import type { HttpBindings } from '@hono/node-server';
 import type { Logger } from 'pino';
 import type { Timing } from '../config/timing.config';
 import type { HoldBody } from '../middleware/body-limits';
@@ -12,10 +13,10 @@ export interface Runtime extends Database {
   readonly timing: Timing;
   readonly queues: Queues;
   /**
-   * Hands a new alarm to this server's own sockets as soon as it is stored. It is only a short cut:
-   * they, and other servers' sockets, also hear of it from the database.
+   * Hands a new alarm to this server's own sockets while it is being stored, so that it waits for no
+   * disk. It is an extra copy: every socket is still sent the stored one, until it confirms that.
    */
-  readonly newAlarms: EventEmitter<{ stored: [caregiverId: string, delivery: AlarmDelivery] }>;
+  readonly newAlarms: EventEmitter<{ accepted: [caregiverId: string, delivery: AlarmDelivery] }>;
   /** The most that one account's records may take, as JSON. */
   readonly accountBytes: number;
 }
@@ -26,11 +27,15 @@ export interface Caller {
   role: Role;
 }
 
+/** The holder of a good access token. `signInToken` is how the database names their sign-in. */
+export type Bearer = Record<'userId' | 'signInToken', string>;
+
 export interface AppEnv {
+  Bindings: HttpBindings;
   Variables: {
     caller: Caller;
-    /** Whose token it is. Only `requireSignInToRead` lets a route use it in place of `caller`. */
-    readerId: string;
+    /** Its sign-in may have ended, which a route with `requireToken` must check itself. */
+    bearer: Bearer;
     /** When the request came, before it waited for its turn. */
     arrivedMs: number;
     clientAddress: string | undefined;
