@@ -74,3 +74,8 @@ it('reads its settings from the environment, and names a wrong one', () => {
   expect(optionsFromEnv({ PORT: '', DATABASE_URL: ' ' })).toEqual(defaults);
   expect(() => optionsFromEnv({ PORT: 'eighty' })).toThrow('PORT');
 });
+
+it('gives the proxy’s network IPv6, so that each client keeps its own address', () => {
+  const compose = fs.readFileSync(new URL('../../docker-compose.yml', import.meta.url), 'utf8');
+  expect(/^ {2}front:\n( {4}.*\n)+/m.exec(compose)?.[0]).toContain('enable_ipv6: true');
+});
