@@ -60,7 +60,7 @@ describe('the status', () => {
     },
   );
 
-  it('T3: is not given as current once the server’s clock has gone back', async () => {
+  it('T3: is not given as current after a restart at an earlier date', async () => {
     const { patient, caregiver } = await registerPair(server.url);
     await later(HOUR_MS, () => patient.report(sensorStatus()));
     const { status } = await summaryFor(caregiver);

@@ -1,8 +1,16 @@
 import { HOUR_MS, MINUTE_MS, type AlarmData } from '@companion/core';
 import { expect, it } from 'vitest';
 import { loginAgain, registerPair, watch, type Client } from '../../tests/support/client';
-import { carb, patchStatus, reading, sensor, sensorStatus } from '../../tests/support/records';
+import {
+  bolus,
+  carb,
+  patchStatus,
+  reading,
+  sensor,
+  sensorStatus,
+} from '../../tests/support/records';
 import { useServerDatabase } from '../../tests/support/server-database';
+import { serverMs } from '../src/config/clock.config';
 import { eventually, later, minutes, useServer, withDateMoved } from './harness';
 
 const database = useServerDatabase();
@@ -17,7 +25,7 @@ async function alarmsOf(reader: Client, patient: Client) {
 function sweptAfter(count: number) {
   return later(count * MINUTE_MS, () =>
     eventually(async () => {
-      const waiting = `between ${Date.now()} and ${Date.now() + 25 * MINUTE_MS}`;
+      const waiting = `between ${serverMs()} and ${serverMs() + 25 * MINUTE_MS}`;
       expect(await database.run(`select from feeds where silent_at_ms not ${waiting}`)).toEqual([]);
     }),
   );
@@ -83,7 +91,7 @@ it('A8: stays quiet with no device, after a sign-out, or once simulated devices 
   for (const { patient, caregiver } of all) expect(await alarmsOf(caregiver, patient)).toEqual([]);
 });
 
-it('T3: still reports a silence if the server’s date went back while it was stopped', async () => {
+it('T3: still reports a silence after a restart at an earlier date', async () => {
   const { patient, caregiver } = await registerPair(server.url);
   await later(1.5 * HOUR_MS, () => patient.report(sensorStatus()));
   for (const count of [0, 21]) await sweptAfter(count);
@@ -91,15 +99,16 @@ it('T3: still reports a silence if the server’s date went back while it was st
 });
 
 it.each([1, -1])(
-  'A6: keeps its 20 minutes when the server’s date is moved by %i h',
+  'A6: keeps its 20 minutes, and every age, when the server’s date is moved by %i h',
   async (hours) => {
     const { patient, caregiver } = await registerPair(server.url);
-    await later(-10 * MINUTE_MS, () => patient.report(sensorStatus()));
+    await later(-10 * MINUTE_MS, () => patient.report(sensorStatus(), [bolus()]));
     await withDateMoved(hours * HOUR_MS, async () => {
       await sweptAfter(9);
       expect(await alarmsOf(caregiver, patient)).toEqual([]);
       const told = (await caregiver.poll()).find((message) => message.kind === 'patients');
-      expect(minutes(told?.patients[0]?.status?.ageMs)).toBeGreaterThanOrEqual(10);
+      expect(minutes(told?.patients[0]?.status?.ageMs)).toBe(10);
+      expect(minutes((await patient.pull()).records[0]?.ageMs)).toBe(10);
       await sweptAfter(11);
       expect(await alarmsOf(caregiver, patient)).toMatchObject([{ code: 'phone_silent' }]);
     });

@@ -1,5 +1,6 @@
 import { SERVER_TIME_HEADER, type Role } from '@companion/core';
 import type { Context, MiddlewareHandler, Next } from 'hono';
+import { serverMs } from '../config/clock.config';
 import { SERVER_LIMITS } from '../config/limits.config';
 import { SIGN_IN_AGAIN, type SignIns } from '../services/sign-in.service';
 import type { AppEnv, Caller } from '../types/app.types';
@@ -18,12 +19,12 @@ const signInAgain = (): Promise<never> => Promise.reject(refusal(401, SIGN_IN_AG
 /** Serves a request once its token is good and it is its account's turn. */
 function admit(signIns: SignIns, serve: Serve): MiddlewareHandler<AppEnv> {
   return async (c, next) => {
-    c.set('arrivedMs', Date.now());
+    c.set('arrivedMs', serverMs());
     const token = /^Bearer +(\S+)$/i.exec(c.req.header('authorization') ?? '')?.[1];
     const bearer = token === undefined ? undefined : await signIns.readToken(token);
     if (!bearer) return signInAgain();
     c.set('bearer', bearer);
-    c.env.outgoing.setHeader(SERVER_TIME_HEADER, c.var.arrivedMs);
+    c.env.outgoing.setHeader(SERVER_TIME_HEADER, Date.now());
     const { queues, holdBody } = c.var.admission;
     const inTurn = queues.account(bearer.userId, queueKindOf(c.req.path));
     const identify = async (): Promise<Caller> => (await signIns.identify(bearer)) ?? signInAgain();

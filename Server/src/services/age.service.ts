@@ -1,12 +1,13 @@
 import { LIMITS, recordTime, type SyncRecord } from '@companion/core';
 import { sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { heldMs } from '../config/clock.config';
 
 // A dose, an alarm and any record that came with an age is stored with `sinceMs`: the moment on this
 // server's clock from which that age counts. So it grows by the time held, whatever the date (T4).
 
-/** The moment of an upload, on both clocks. */
+/** The moment of an upload, on the server's clock and as the sender's date. */
 export interface Sending {
-  serverMs: number;
+  arrivedMs: number;
   senderMs: number;
 }
 
@@ -25,19 +26,15 @@ function labelOf(record: SyncRecord): string | undefined {
 export function sinceMsOf(
   sent: { record: SyncRecord; ageMs?: number },
   held: Version | undefined,
-  { serverMs, senderMs }: Sending,
+  { arrivedMs, senderMs }: Sending,
 ): number | undefined {
   const before = (ageMs: number): number =>
-    Math.max(Math.round(serverMs - Math.max(0, ageMs)), LIMITS.timeMs.min);
+    Math.max(Math.round(arrivedMs - Math.max(0, ageMs)), LIMITS.timeMs.min);
   if (sent.ageMs !== undefined) return before(sent.ageMs);
   const label = labelOf(sent.record);
   if (label === undefined) return undefined;
   const earlierMs = held && labelOf(held.record) === label ? held.sinceMs : undefined;
   return earlierMs ?? before(senderMs - Date.parse(label));
-}
-
-export function heldMs(sinceMs: number): number {
-  return Math.max(0, Date.now() - sinceMs);
 }
 
 export function withAge<T extends SyncRecord>(record: T, sinceMs: Version['sinceMs']): T {

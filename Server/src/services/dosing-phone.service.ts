@@ -1,8 +1,8 @@
 import { ageStatus, isNewerClaim, type PhoneReport, type Status } from '@companion/core';
 import { sql } from 'drizzle-orm';
+import { heldMs, serverMs } from '../config/clock.config';
 import type { Timing } from '../config/timing.config';
 import type { Published } from '../types/feed.types';
-import { heldMs } from './age.service';
 import type { Feed } from './feed.service';
 import { endSilence, noteHeard } from './watchdog.service';
 
@@ -43,6 +43,6 @@ export const PUBLISHED = sql`case
 export function statusNow(published: Published | null | undefined): Status | undefined {
   if (!published) return undefined;
   const { status, atMs } = published;
-  const wasClockSetBack = atMs > Date.now() + CLOCK_SPREAD_MS;
+  const wasClockSetBack = atMs > serverMs() + CLOCK_SPREAD_MS;
   return ageStatus(wasClockSetBack ? { ...status, ageUnsure: true } : status, heldMs(atMs));
 }

@@ -8,6 +8,7 @@ import {
 import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import * as z from 'zod';
+import { serverMs } from '../config/clock.config';
 import { SERVER_LIMITS } from '../config/limits.config';
 import { prepare } from '../config/prepared.config';
 import { refusal } from '../middleware/errors';
@@ -148,7 +149,7 @@ export function createHistory({ db, queues }: Runtime): History {
     const hasSeries = types?.some((type) => type === 'glucose' || type === 'basalSpan');
     const statement = types ? (hasSeries ? readSeries : readEvents) : readAllTypes;
     async function read(values: HistoryValues): Promise<Page> {
-      const [row] = await queues.bulk(() => statement(db, { ...values, nowMs: Date.now() }));
+      const [row] = await queues.bulk(() => statement(db, { ...values, nowMs: serverMs() }));
       if (!row) throw refusal(403, ACCESS_REMOVED);
       return toPage(row, limit);
     }

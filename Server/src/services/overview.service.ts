@@ -1,10 +1,10 @@
 import type { Claim, PatientSummary, StreamMessage, TherapySettings } from '@companion/core';
 import { sql } from 'drizzle-orm';
+import { heldMs, serverMs } from '../config/clock.config';
 import { prepare } from '../config/prepared.config';
 import type { Caller } from '../types/app.types';
 import type { Sql } from '../types/database.types';
 import type { Published } from '../types/feed.types';
-import { heldMs } from './age.service';
 import { PUBLISHED, statusNow } from './dosing-phone.service';
 import { listEndedShares } from './ended-share.service';
 import { listShares } from './share.service';
@@ -57,7 +57,7 @@ function toSummary({ therapy, published, signOut, ...person }: PatientRow): Pati
 
 async function listOfPeople(db: Sql, caller: Caller): Promise<StreamMessage> {
   if (caller.role === 'patient') return { kind: 'shares', shares: await listShares(db, caller) };
-  const rows = await readPatients(db, { caregiverId: caller.userId, nowMs: Date.now() });
+  const rows = await readPatients(db, { caregiverId: caller.userId, nowMs: serverMs() });
   return { kind: 'patients', patients: rows.map(toSummary) };
 }
 

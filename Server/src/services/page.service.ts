@@ -1,5 +1,6 @@
 import { LIMITS, type RecordPage } from '@companion/core';
 import { eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { serverMs } from '../config/clock.config';
 import { prepare } from '../config/prepared.config';
 import { feeds } from '../schemas/tables.schema';
 import type { Runtime } from '../types/app.types';
@@ -78,7 +79,7 @@ export async function pullPage(
   const after = restarted ? 0 : since;
   const limit = LIMITS.pushRecords;
   const read = (): ReturnType<typeof readChanges> =>
-    readChanges(db, { userId, after, upTo, limit, nowMs: Date.now() });
+    readChanges(db, { userId, after, upTo, limit, nowMs: serverMs() });
   const [page] =
     after === upTo ? [] : await (upTo - after > FEW_CHANGES ? queues.bulk(read) : read());
   const cursor = page?.count === limit ? (page.last ?? '') : String(upTo);

@@ -1,5 +1,6 @@
 import { ACCESS_REMOVED } from '@companion/core';
 import { sql, type SQL } from 'drizzle-orm';
+import { serverMs } from '../config/clock.config';
 import { refusal } from '../middleware/errors';
 import type { Sql } from '../types/database.types';
 import { notifying } from './notify.service';
@@ -25,10 +26,10 @@ export async function pause(
   leftMs: number,
 ): Promise<void> {
   const own = sql`patient_id = ${patientId} and caregiver_id = ${caregiverId} and state = 'active'`;
-  const untilMs = leftMs > 0 ? Math.round(Date.now() + leftMs) : null;
+  const untilMs = leftMs > 0 ? Math.round(serverMs() + leftMs) : null;
   if (!(await setPause(db, own, untilMs))) throw refusal(403, ACCESS_REMOVED);
 }
 
 export async function endLapsedPauses(db: Sql): Promise<void> {
-  await setPause(db, sql`paused_until_ms <= ${Date.now()}`, null);
+  await setPause(db, sql`paused_until_ms <= ${serverMs()}`, null);
 }

@@ -12,6 +12,7 @@ import {
   type RecordOf,
   type SyncRecord,
 } from '@companion/core';
+import { heldMs, serverMs } from '../config/clock.config';
 import { changeTimeMs } from '../config/timing.config';
 import { readUpload, sentId, type Rejection, type Upload } from '../schemas/upload.schema';
 import type { Caller, Runtime } from '../types/app.types';
@@ -101,11 +102,11 @@ export async function pushRecords(
   runtime: Runtime,
   caller: Caller,
   { records, phone, sentAt, since, mark }: PushRequest,
-  arrivedMs = Date.now(),
+  arrivedMs = serverMs(),
 ): Promise<PushReply> {
   const sending = {
-    serverMs: arrivedMs,
-    senderMs: sentAt === undefined ? arrivedMs : Date.parse(sentAt),
+    arrivedMs,
+    senderMs: sentAt === undefined ? Date.now() - heldMs(arrivedMs) : Date.parse(sentAt),
   };
   // The records are checked while the database looks for their ids.
   const ids = records.map(sentId).filter((id) => PLAIN_ID.test(id));

@@ -8,6 +8,7 @@ import {
   type Receipts,
 } from '@companion/core';
 import { and, eq, inArray, sql } from 'drizzle-orm';
+import { heldMs } from '../config/clock.config';
 import { SERVER_LIMITS } from '../config/limits.config';
 import { refusal } from '../middleware/errors';
 import { shares, users } from '../schemas/tables.schema';
@@ -127,10 +128,10 @@ export async function markSeen(
     const held = feed.getAlarm(alarmId);
     if (!held || !caregiver) throw refusal(404, NO_SUCH_ALARM);
     const { seenBy, receivedBy, answers = [] } = held.record.data;
-    const raisedMs = held.sinceMs ?? Date.now();
-    const atMs = Math.max(raisedMs, Math.round(Date.now() - (agoMs ?? 0)));
+    const ageMs = heldMs(held.sinceMs ?? Infinity);
+    const afterMs = Math.max(0, Math.round(ageMs - (agoMs ?? 0)));
     const who = { userId: caregiverId, displayName: caregiver.name };
-    const answer = { ...who, answeredAt: toIso(atMs), afterMs: atMs - raisedMs };
+    const answer = { ...who, answeredAt: toIso(Date.now() - ageMs + afterMs), afterMs };
     const others = answers.filter((other) => other.userId !== caregiverId);
     const data = amend(feed, held, {
       seenBy: including(seenBy, caregiverId),

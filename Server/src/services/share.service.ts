@@ -2,6 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { ACCESS_REMOVED, DAY_MS, HOUR_MS, LIMITS, toIso, type Share } from '@companion/core';
 import { and, desc, eq, gt, inArray, ne, not, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
+import { serverMs } from '../config/clock.config';
 import { SERVER_LIMITS } from '../config/limits.config';
 import { refusal } from '../middleware/errors';
 import { shares, users } from '../schemas/tables.schema';
@@ -49,7 +50,7 @@ async function findShares(db: Sql, which: SQL): Promise<Share[]> {
     patientName,
     caregiverName: caregiverName ?? undefined,
     reachable: share.state === 'active' ? reachable : undefined,
-    pauseLeftMs: Math.max(0, (share.pausedUntilMs ?? 0) - Date.now()) || undefined,
+    pauseLeftMs: Math.max(0, (share.pausedUntilMs ?? 0) - serverMs()) || undefined,
   }));
 }
 

@@ -10,6 +10,7 @@ import {
 import { signJWT, verifyJWT } from 'better-auth/crypto';
 import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
+import { serverMs } from '../config/clock.config';
 import { SERVER_LIMITS } from '../config/limits.config';
 import { refusal } from '../middleware/errors';
 import { feeds, secrets, signIns, users } from '../schemas/tables.schema';
@@ -84,7 +85,7 @@ export async function endSignIns(
     const wasThePhone = sql`(state->>'dosingSignInId' = any(${ids}::text[])) is not false`;
     await tx
       .update(feeds)
-      .set({ signInEndedBy: reason ?? null, signInEndedAtMs: Date.now() })
+      .set({ signInEndedBy: reason ?? null, signInEndedAtMs: serverMs() })
       .where(and(eq(feeds.userId, userId), wasThePhone));
     await notify(tx, 'signIns', user(userId));
     await notify(tx, 'overview', caregiversOf(userId), patientsOf(userId));

@@ -10,7 +10,6 @@ import {
   signIns,
 } from '../schemas/tables.schema';
 import type { Runtime } from '../types/app.types';
-import { followClockSteps } from './clock-step.service';
 import { endLapsedPauses } from './pause.service';
 import { dropLapsedPresence } from './presence.service';
 import { RELAY_WINDOW } from './relay.service';
@@ -43,7 +42,6 @@ async function tidy(runtime: Runtime): Promise<void> {
 export function startUpkeep(runtime: Runtime, stream: Stream): () => Promise<void> {
   const { timing, log } = runtime;
   const stopping = new AbortController();
-  const followClock = followClockSteps(runtime);
   let answeringSinceMs = performance.now();
 
   async function sweep(): Promise<void> {
@@ -53,7 +51,6 @@ export function startUpkeep(runtime: Runtime, stream: Stream): () => Promise<voi
       answeringSinceMs = performance.now();
       throw error;
     }
-    await followClock();
     // While this server or its database was down no phone could be heard, so phones get time.
     if (performance.now() - answeringSinceMs >= timing.graceMs) await raiseSilences(runtime);
     await endLapsedPauses(runtime.db);

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { ALARM_LEVELS, alarmId, LIMITS, toIso, type AlarmData } from '@companion/core';
 import { eq, gt, lte, or } from 'drizzle-orm';
+import { heldMs, serverMs } from '../config/clock.config';
 import type { Timing } from '../config/timing.config';
 import { isOwnerGone } from '../middleware/errors';
 import { feeds, signIns } from '../schemas/tables.schema';
 import type { Runtime } from '../types/app.types';
-import { heldMs } from './age.service';
 import { changeFeed, type Feed } from './feed.service';
 
 const PATIENTS_PER_SWEEP = 500;
@@ -27,7 +27,7 @@ export async function endSilence(feed: Feed): Promise<void> {
   for (const id of ids) {
     const held = feed.getAlarm(id);
     if (!held?.byServer) continue;
-    const sinceMs = held.sinceMs ?? Date.now();
+    const sinceMs = held.sinceMs ?? serverMs();
     const { data } = held.record;
     const endedAt = toIso(Date.parse(data.raisedAt) + heldMs(sinceMs));
     putAlarm(feed, id, { ...data, endedAt }, sinceMs);
@@ -35,15 +35,15 @@ export async function endSilence(feed: Feed): Promise<void> {
 }
 
 export function noteHeard(feed: Feed, timing: Timing): Promise<void> {
-  feed.state.heardAtMs = Date.now();
-  feed.silentAtMs = feed.state.devices ? Date.now() + silenceMs(timing) : null;
+  feed.state.heardAtMs = serverMs();
+  feed.silentAtMs = feed.state.devices ? serverMs() + silenceMs(timing) : null;
   return endSilence(feed);
 }
 
 /** Decides anew whether it is due, since the phone or another server may have come first. */
 async function checkSilence({ db, timing }: Runtime, feed: Feed): Promise<void> {
   const { patientId, state, silentAtMs } = feed;
-  const nowMs = Date.now();
+  const nowMs = serverMs();
   if (silentAtMs === null) return;
   feed.silentAtMs = silentAtMs > nowMs ? Math.min(silentAtMs, nowMs + silenceMs(timing)) : null;
   const simulated = state.devices === 'simulated' || undefined;
@@ -54,19 +54,20 @@ async function checkSilence({ db, timing }: Runtime, feed: Feed): Promise<void> 
 
   const id = alarmId(patientId, CODE, randomUUID());
   const text = { level: ALARM_LEVELS[CODE], code: CODE, message: MESSAGE };
-  const times = { raisedAt: toIso(nowMs), sinceAt: toIso(heardAtMs) };
+  const dateMs = Date.now();
+  const times = { raisedAt: toIso(dateMs), sinceAt: toIso(dateMs - heldMs(heardAtMs)) };
   putAlarm(feed, id, { ...text, ...times, seenBy: [], simulated }, nowMs);
   state.silenceAlarmIds = [id];
 }
 
 /** Alerts the caregivers of each patient whose dosing phone has gone silent (A8). */
 export async function raiseSilences(runtime: Runtime): Promise<void> {
-  // A deadline beyond this is brought forward: the date went back while no server was running.
-  const latestMs = Date.now() + silenceMs(runtime.timing) + LIMITS.clockToleranceMs;
+  // A deadline beyond this is brought forward: the server has restarted at an earlier date.
+  const latestMs = serverMs() + silenceMs(runtime.timing) + LIMITS.clockToleranceMs;
   const due = await runtime.db
     .select({ userId: feeds.userId })
     .from(feeds)
-    .where(or(lte(feeds.silentAtMs, Date.now()), gt(feeds.silentAtMs, latestMs)))
+    .where(or(lte(feeds.silentAtMs, serverMs()), gt(feeds.silentAtMs, latestMs)))
     .orderBy(feeds.silentAtMs)
     .limit(PATIENTS_PER_SWEEP);
   for (const { userId } of due) {
