@@ -73,9 +73,13 @@ test('Acceptance 7: the code opens that patient’s Home and a read-only history
   expect(await simulatorKeys(patient)).not.toEqual([]);
   expect(await simulatorKeys(caregiver)).toEqual([]);
 
+  await button(caregiver, 'Pause alarms').click();
+  await button(caregiver, /^Pause for/).click();
   await button(caregiver, /^Watch screen/).click();
+  await expect(part(caregiver, 'bedside')).toContainText(/126.*Alarms paused until/);
   await expectInView(part(caregiver, 'bedside'));
   await inspect(caregiver, 'watch-calm');
+  await expect(patient.getByTestId('caregiver')).toContainText('Paused until');
 });
 
 test('Acceptance 8: a glucose of 50 warns both phones within 10 s, and each answers its own', async ({

@@ -1,12 +1,14 @@
 import { formatReading, type LinkedPatient } from '@companion/core';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 import { describeReading, describeReadingAge } from '@/components/glucose/describe-reading';
 import { GlucoseDisplay, NO_VALUE } from '@/components/GlucoseDisplay';
 import { ActiveInsulinFigure } from '@/components/InsulinFigures';
 import { Body, Strong, Title } from '@/components/Text';
 import { useCaregiver, useGlucoseUnit } from '@/stores/engine';
 import { useStatus } from '@/stores/status';
+import { PauseAlarms } from '../../alerts/components/PauseAlarms';
 import { usePatientConcerns } from '../hooks/useCareConcerns';
 
 const PADDING_PT = 32;
@@ -19,7 +21,8 @@ interface BedsideGlucoseProps {
 
 /** One patient's number, to be read from a pillow. It is dim until something is wrong. */
 export function BedsideGlucose({ patient, count }: BedsideGlucoseProps): ReactNode {
-  const { care } = useCaregiver();
+  const { care, alerts } = useCaregiver();
+  const isPaused = useStore(alerts.state).pauses.some(({ patientId }) => patientId === patient.id);
   const status = useStatus(patient.id);
   const { width, height } = useWindowDimensions();
   const unit = useGlucoseUnit();
@@ -35,7 +38,7 @@ export function BedsideGlucose({ patient, count }: BedsideGlucoseProps): ReactNo
         value={status?.glucose ? formatReading(status.glucose.valueMgdl, unit) : NO_VALUE}
         trend={trend}
         tone={tone === 'default' ? 'muted' : tone}
-        maxSize={height / (2 + count * 1.5) / (old ? 2 : 1)}
+        maxSize={height / (1 + count * 3) / (old ? 2 : 1)}
         maxWidth={width - PADDING_PT}
         className={tone === 'warning' || tone === 'caution' ? undefined : 'opacity-70'}
       />
@@ -47,16 +50,21 @@ export function BedsideGlucose({ patient, count }: BedsideGlucoseProps): ReactNo
           {badge.label}
         </Title>
       )}
-      {status && (
-        <View className="py-2 opacity-80">
-          <ActiveInsulinFigure status={status} />
-        </View>
-      )}
       {concerns.map((concern) => (
         <Strong key={concern.id} tone={concern.tone} className="text-center text-lg">
           {concern.title}
         </Strong>
       ))}
+      {status && (
+        <View className="py-2 opacity-80">
+          <ActiveInsulinFigure status={status} />
+        </View>
+      )}
+      {isPaused && (
+        <View className="self-stretch">
+          <PauseAlarms patientId={patient.id} />
+        </View>
+      )}
     </View>
   );
 }
