@@ -67,10 +67,11 @@ describe('the status', () => {
     expect(status).toMatchObject({ ageUnsure: true, glucose: { isCurrent: false } });
   });
 
-  it('S11: costs only itself if it cannot be read, or is too large', async () => {
+  it('S11: costs only itself if it cannot be read or stored', async () => {
     const { patient, caregiver } = await registerPair(server.url);
     await patient.report({ activeU: 1 });
-    for (const status of [{ activeU: -1 }, { activeU: 2, padding: 'x'.repeat(40_000) }]) {
+    const withNul = { patch: { serial: 'P\0', connected: true, ageMs: 0 } };
+    for (const status of [{ activeU: -1 }, withNul, { activeU: 2, padding: 'x'.repeat(40_000) }]) {
       const low = alarm();
       expect((await patient.report(status, [low])).accepted).toEqual([low.id]);
     }

@@ -48,15 +48,14 @@ function countValues(value: unknown, most: number): number {
   return count;
 }
 
-/** A status that is too large counts as absent, as does one that fails its schema. */
+function ifStorable(status: unknown): unknown {
+  const json = JSON.stringify(status ?? null);
+  return json.length > SERVER_LIMITS.statusBytes || hasUnstorableText(json) ? undefined : status;
+}
+
+/** A status that cannot be stored counts as absent, as does one that fails its schema (S11). */
 export const boundedReportSchema = phoneReportSchema.extend({
-  status: z
-    .preprocess(
-      (sent) =>
-        JSON.stringify(sent ?? null).length > SERVER_LIMITS.statusBytes ? undefined : sent,
-      phoneReportSchema.shape.status,
-    )
-    .optional(),
+  status: z.preprocess(ifStorable, phoneReportSchema.shape.status).optional(),
 });
 
 const [FIRST_YEAR, LAST_YEAR] = [LIMITS.timeMs.min, LIMITS.timeMs.max].map((atMs) =>

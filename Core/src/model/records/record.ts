@@ -110,10 +110,3 @@ export function supersedes(candidate: SyncRecord, held: SyncRecord): boolean {
     candidate.revision === undefined && Date.parse(candidate.updatedAt) > Date.parse(held.updatedAt)
   );
 }
-
-/** The record's own times: each field of its data whose name ends in `At`. */
-export function timeFieldsOf({ data }: Pick<SyncRecord, 'data'>): [name: string, time: string][] {
-  return Object.entries(data).filter(
-    (field): field is [string, string] => field[0].endsWith('At') && typeof field[1] === 'string',
-  );
-}
