@@ -54,7 +54,7 @@ export function startPlayback(asset: number, { loop, onCheck }: Playback): Unsub
     if (!player) {
       player = createAudioPlayer(asset);
       player.loop = loop;
-      if (!loop) player.addListener('playbackStatusUpdate', (now) => now.didJustFinish && finish());
+      player.addListener('playbackStatusUpdate', onStatus);
     }
     player.play();
   }
@@ -70,8 +70,11 @@ export function startPlayback(asset: number, { loop, onCheck }: Playback): Unsub
     if (!loop && silentChecks >= SILENT_CHECKS.giveUp) stop();
   }
 
-  function finish(): void {
-    if (!isStopped) onCheck(isPrepared);
+  function onStatus({ didJustFinish }: { didJustFinish: boolean }): void {
+    // If the date was set back, this may be all that runs, and reading the clock frees the timers.
+    clock.bootMs();
+    if (loop || !didJustFinish || isStopped) return;
+    onCheck(isPrepared);
     stop();
   }
 

@@ -1,58 +1,45 @@
-import type { Live, Role, Unsubscribe } from '@companion/core';
+import type { AccountState, Unsubscribe } from '@companion/core';
 import { Platform } from 'react-native';
-import { createStore } from 'zustand/vanilla';
 import silence from '../../assets/sounds/silence.wav';
 import { prepareAudio, startPlayback } from './audio';
-import { createAndroidService, type StandingText } from './background-android';
-
-interface BackgroundState {
-  /** Absent where nothing needs to run, and while it is starting. */
-  running?: boolean;
-}
-
-interface BackgroundUser {
-  role: Role;
-  hasPatients: boolean;
-}
+import { runServiceFor } from './background-android';
+import { reportRunning } from './phone-state';
 
 /** Some stores refuse an app that plays silence, so a build can leave it out. */
 const MAY_PLAY_SILENCE = process.env.EXPO_PUBLIC_IOS_KEEP_ALIVE !== '0';
 
-const state = createStore<BackgroundState>(() => ({}));
-
-function report(running: boolean | undefined): void {
-  if (running !== state.getState().running) state.setState({ running });
-}
-
-const android = Platform.OS === 'android' ? createAndroidService(report) : undefined;
 let stopSilence: Unsubscribe | undefined;
+let unwatchPatients: Unsubscribe | undefined;
 
-/** Bluetooth wakes a patient's iPhone. Only audio keeps a caregiver's running without a push vendor. */
-function runOnIphone(user: BackgroundUser | undefined): void {
-  if (MAY_PLAY_SILENCE && user?.hasPatients) {
+function setSilence(isWanted: boolean): void {
+  if (isWanted && MAY_PLAY_SILENCE) {
     stopSilence ??= startPlayback(silence, {
       loop: true,
-      onCheck: (isPlaying) => report(isPlaying ?? true),
+      onCheck: (isPlaying) => reportRunning(isPlaying ?? true),
     });
   } else {
     stopSilence?.();
     stopSilence = undefined;
-    report(undefined);
+    reportRunning(undefined);
   }
 }
 
-/** Keeps the app running while it is not in front. */
-export const background = {
-  state: state as Live<BackgroundState>,
+/**
+ * Only audio keeps an iPhone app running, and only a running app can sound on Silent. Bluetooth
+ * wakes a patient's, but not for a device that has gone quiet, nor for a call-back.
+ */
+function playSilenceFor(engine: AccountState['engine']): void {
+  unwatchPatients?.();
+  if (engine?.role !== 'caregiver') return setSilence(engine !== undefined);
+  const follow = (): void => setSilence(engine.care.state.getState().patients.length > 0);
+  unwatchPatients = engine.care.state.subscribe(follow);
+  follow();
+}
 
-  /** Runs for this user, or ends. Calling again retries a refused start. */
-  async runFor(user: BackgroundUser | undefined): Promise<void> {
-    if (android) await android.runFor(user?.role);
-    else runOnIphone(user);
-    // An iPhone's volume can be read only once the audio mode is set.
-    await prepareAudio();
-  },
-
-  /** Sets the words of Android's standing notification. */
-  describe: (text: StandingText): void => android?.describe(text),
-};
+/** Keeps the app running for this engine, or lets it rest. Calling again retries a refused start. */
+export async function keepRunningFor(engine: AccountState['engine']): Promise<void> {
+  if (Platform.OS === 'android') await runServiceFor(engine);
+  else playSilenceFor(engine);
+  // An iPhone's volume can be read only once the audio mode is set.
+  await prepareAudio();
+}

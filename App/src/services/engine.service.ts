@@ -36,21 +36,17 @@ async function openPorts(): Promise<Ports> {
   await claimInstance();
   const api = createApi({ baseUrl: serverUrl(), vault: createVault() });
   const storage = createStorage();
-  const radio = createRadio(storage);
-  const channel = awakeUntilSent(createAlertChannel({ api, isMuted }));
-  const backend = createBackend(api);
-  const simulator = IS_SIMULATOR_BUILD;
   return {
     clock,
     random,
     storage,
-    radio,
+    radio: createRadio(storage),
     notifier,
     sound,
-    backend,
-    channel,
+    backend: createBackend(api),
+    channel: awakeUntilSent(createAlertChannel({ api, isMuted })),
     screenLock,
-    simulator,
+    simulator: IS_SIMULATOR_BUILD,
   };
 }
 

@@ -4,9 +4,8 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { createMMKV, type MMKV } from 'react-native-mmkv';
 import { alarmSupport } from './alarm-support';
-import { background } from './background.service';
 import { readChannels } from './notifier-channels';
-import { soundState } from './sound-state';
+import { phoneState } from './phone-state';
 
 type Permissions = Notifications.NotificationPermissionsStatus;
 
@@ -66,8 +65,7 @@ export async function readPhoneStatus(): Promise<PhoneStatus> {
     ...(Platform.OS === 'ios' ? iosStatus(permissions) : await androidStatus(permissions)),
     // Readiness asks the user to check whatever is missing.
     ...(await alarmSupport.readSettings().catch(() => undefined)),
-    ...soundState.getState(),
-    backgroundRunning: background.state.getState().running,
+    ...phoneState.getState(),
   };
 }
 

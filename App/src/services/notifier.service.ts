@@ -1,4 +1,5 @@
 import {
+  createTimer,
   SECOND_MS,
   type Notice,
   type Notifier,
@@ -17,8 +18,9 @@ const ANSWER = 'answer';
 /** Android lets an app's notifications make one sound a second. */
 const SOUND_GAP_MS = 1.5 * SECOND_MS;
 
-/** By key, each warning that came too soon after a caution to sound, and will be posted again. */
-const reposts = new Map<string, Unsubscribe>();
+/** A warning that came too soon after a caution to sound, and will be posted again. */
+let muted: Notice | undefined;
+const repost = createTimer(clock, () => muted && notifier.show(muted).catch(() => undefined));
 let cautionSoundedMs = -Infinity;
 let criticalAllowed = false;
 let preparing: Promise<void> | undefined;
@@ -94,17 +96,11 @@ async function schedule(notice: Notice, inMs: number, repeats: boolean): Promise
   });
 }
 
-function cancelRepost(key: string): void {
-  reposts.get(key)?.();
-  reposts.delete(key);
-}
-
 function repostIfMuted(notice: Notice): void {
-  cancelRepost(notice.key);
   if (notice.level === 'caution') cautionSoundedMs = clock.bootMs();
   else if (clock.bootMs() - cautionSoundedMs < SOUND_GAP_MS) {
-    const repost = (): void => void notifier.show(notice).catch(() => undefined);
-    reposts.set(notice.key, clock.after(SOUND_GAP_MS, repost));
+    muted = notice;
+    repost.restart(SOUND_GAP_MS);
   }
 }
 
@@ -141,7 +137,7 @@ export const notifier = {
   },
 
   async dismiss(key: string): Promise<void> {
-    cancelRepost(key);
+    if (muted?.key === key) muted = undefined;
     await prepared();
     await Promise.all(
       [key, bookingId(key)].map((id) => Notifications.dismissNotificationAsync(id)),

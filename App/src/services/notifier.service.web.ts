@@ -6,14 +6,13 @@ import type {
   Unsubscribe,
 } from '@companion/core';
 import { createNanoEvents } from 'nanoevents';
-import { soundState } from './sound-state';
+import { phoneState } from './phone-state';
 
 type TapListener = (alarmId: string | undefined) => void;
 
 const PERMISSIONS = { default: 'notAsked', granted: 'granted', denied: 'deniedForGood' } as const;
 
 const shown = new Map<string, Notification>();
-const bookings = new Map<string, ReturnType<typeof setTimeout>>();
 const events = createNanoEvents<{ tap: TapListener }>();
 
 /** Chrome on Android grants the permission, then refuses notifications made by a page. */
@@ -52,25 +51,12 @@ async function show(notice: Notice): Promise<void> {
   });
 }
 
-async function unbook(key: string): Promise<void> {
-  clearTimeout(bookings.get(key));
-  bookings.delete(key);
-}
-
 export const notifier = {
   show,
-  unbook,
 
-  /** A browser books nothing for a closed tab, which the readiness list says. */
-  async book(notice: Notice, inMs: number): Promise<void> {
-    clearTimeout(bookings.get(notice.key));
-    const timer = setTimeout(() => {
-      bookings.delete(notice.key);
-      // Nobody is waiting on a booking. The readiness banner reports a refusal.
-      show(notice).catch(() => undefined);
-    }, inMs);
-    bookings.set(notice.key, timer);
-  },
+  // A page's timer would stop whenever the engine's does, so a browser books nothing.
+  book: () => Promise.resolve(),
+  unbook: () => Promise.resolve(),
 
   async dismiss(key: string): Promise<void> {
     shown.get(key)?.close();
@@ -78,7 +64,7 @@ export const notifier = {
   },
 
   async status(): Promise<PhoneStatus> {
-    return { permission: permission(), ...soundState.getState() };
+    return { permission: permission(), ...phoneState.getState() };
   },
 
   async requestPermission(): Promise<void> {

@@ -1,4 +1,4 @@
-import type { Clock, Radio, RadioState } from '@companion/core';
+import { singleFlight, type Clock, type Radio, type RadioState } from '@companion/core';
 import { Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import type { Watch } from './radio-connector';
@@ -11,45 +11,39 @@ export function createBleRadio(clock: Clock): Radio {
   const watches = new Map<string, Watch>();
   let checkPermission = createPermissionCheck();
   let stack: Stack | undefined;
-  let opening: Promise<RadioState> | undefined;
-  let destroyed: Promise<unknown> = Promise.resolve();
-  let closes = 0;
+  let isOpen = false;
+  let stopScan = (): void => {};
 
-  const show = (next: RadioState): void => state.setState(next, true);
+  const show = (next: RadioState): void => state.setState(isOpen ? next : 'closed', true);
 
-  async function findState(isWanted: () => boolean): Promise<RadioState> {
+  const findState = singleFlight(async (): Promise<RadioState> => {
     if (!(await checkPermission().catch(() => false))) return 'denied';
-    // Until the old manager is gone, the library hands it out again.
-    await destroyed;
-    if (!isWanted()) return 'closed';
-    const mine = (stack ??= startStack({ clock, watches, onState: show }));
-    await mine.started;
-    return mine.power();
-  }
+    if (!isOpen) return 'closed';
+    stack ??= startStack({ clock, watches, onState: show });
+    await stack.started;
+    return stack.power();
+  });
 
-  async function openOnce(): Promise<RadioState> {
-    const closesBefore = closes;
-    const isWanted = (): boolean => closes === closesBefore;
+  async function open(): Promise<RadioState> {
+    isOpen = true;
     // A build without the native module throws when the manager is made.
-    const found = await findState(isWanted).catch((): RadioState => 'unsupported');
-    if (!isWanted()) return 'closed';
-    opening = undefined;
-    show(found);
-    return found;
+    show(await findState().catch((): RadioState => 'unsupported'));
+    return state.getState();
   }
-
-  const open = (): Promise<RadioState> => (opening ??= openOnce());
 
   return {
     state,
     open,
 
-    scan: (services, onFound) => stack?.scanForPairing(services, onFound) ?? (() => {}),
+    scan: (services, onFound) =>
+      (stopScan = stack?.scanForPairing(services, onFound) ?? (() => {})),
 
-    connect: (address) =>
-      stack?.power() === 'ready'
-        ? stack.connect(address)
-        : Promise.reject(new Error('Bluetooth is not ready.')),
+    async connect(address) {
+      if (!isOpen || stack?.power() !== 'ready') throw new Error('Bluetooth is not ready.');
+      const link = await stack.connect(address);
+      if (!isOpen) link.close();
+      return link;
+    },
 
     watch(device, onReachable) {
       const { address } = device;
@@ -66,13 +60,11 @@ export function createBleRadio(clock: Clock): Radio {
     },
 
     close() {
-      const ended = stack;
-      closes += 1;
-      stack = undefined;
-      opening = undefined;
+      isOpen = false;
       checkPermission = createPermissionCheck();
       show('closed');
-      destroyed = ended?.destroy() ?? destroyed;
+      stopScan();
+      stack?.closeLinks();
     },
   };
 }

@@ -30,7 +30,6 @@ export interface Connector {
    */
   follow(address: string, renew?: boolean): void;
   closeLinks(): void;
-  stop(): void;
 }
 
 /**
@@ -44,7 +43,6 @@ export function createConnector(options: ConnectorOptions): Connector {
   /** The last task begun for each device. Two at once would cancel each other. */
   const queues = new Map<string, Promise<unknown>>();
   const standing = new Map<string, { connected: Promise<unknown>; madeMs: number }>();
-  let stopped = false;
 
   function within<T>(limitMs: number, operation: Promise<T>): Promise<T> {
     return new Promise((resolve, reject) => {
@@ -69,7 +67,7 @@ export function createConnector(options: ConnectorOptions): Connector {
   /** It fails for a device that is not connected, which is as good. */
   async function disconnect(address: string): Promise<void> {
     standing.delete(address);
-    if (!stopped) await within(STEP_MS, manager.cancelDeviceConnection(address)).catch(() => {});
+    await within(STEP_MS, manager.cancelDeviceConnection(address)).catch(() => {});
   }
 
   function requestStanding(address: string): Promise<unknown> {
@@ -84,14 +82,14 @@ export function createConnector(options: ConnectorOptions): Connector {
   }
 
   async function follow(address: string, renew: boolean): Promise<void> {
-    if (stopped || links.has(address)) return;
+    if (links.has(address)) return;
     const watch = usesStanding(address) ? watches.get(address) : undefined;
     if (!watch) return disconnect(address);
     if (await isConnected(address)) return watch.onReachable();
     const request = standing.get(address);
     if (request && (renew || clock.bootMs() - request.madeMs >= RENEW_MS))
       await disconnect(address);
-    if (!stopped) requestStanding(address).catch(() => {});
+    requestStanding(address).catch(() => {});
   }
 
   async function reach(address: string): Promise<void> {
@@ -105,15 +103,12 @@ export function createConnector(options: ConnectorOptions): Connector {
       () => ({ mtu: SMALLEST_MTU }),
     );
     await within(STEP_MS, manager.discoverAllServicesAndCharacteristicsForDevice(address));
-    if (stopped) throw new Error('Bluetooth was closed.');
     return Math.max(SMALLEST_MTU, mtu) - ATT_HEADER_BYTES;
   }
 
   async function release(address: string): Promise<void> {
     await disconnect(address);
-    if (watches.has(address) && usesStanding(address) && !stopped) {
-      requestStanding(address).catch(() => {});
-    }
+    if (watches.has(address) && usesStanding(address)) requestStanding(address).catch(() => {});
   }
 
   function onEnd(address: string): void {
@@ -122,7 +117,6 @@ export function createConnector(options: ConnectorOptions): Connector {
   }
 
   async function establish(address: string): Promise<Link> {
-    if (stopped) throw new Error('Bluetooth was closed.');
     let isFound = false;
     try {
       await within(CONNECT_MS, reach(address));
@@ -136,7 +130,7 @@ export function createConnector(options: ConnectorOptions): Connector {
       await (isFound ? release(address) : follow(address, false));
       throw error;
     } finally {
-      if (!stopped) onAttempt(address, isFound);
+      onAttempt(address, isFound);
     }
   }
 
@@ -149,17 +143,9 @@ export function createConnector(options: ConnectorOptions): Connector {
     return link ?? connect(address);
   }
 
-  function closeLinks(): void {
-    for (const link of [...links.values()]) link.close();
-  }
-
   return {
     connect,
     follow: (address, renew = false) => void enqueue(address, () => follow(address, renew)),
-    closeLinks,
-    stop() {
-      stopped = true;
-      closeLinks();
-    },
+    closeLinks: () => [...links.values()].forEach((link) => link.close()),
   };
 }

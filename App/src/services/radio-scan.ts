@@ -29,7 +29,6 @@ export interface Scanner {
   scanForPairing(services: string[], onFound: (found: Advertisement) => void): Unsubscribe;
   /** Listens at low power for these services. An empty list ends the search. */
   search(services: string[]): void;
-  stop(): void;
 }
 
 function toAdvertisement(device: Device): Advertisement {
@@ -99,12 +98,6 @@ export function createScanner({ clock, manager, onHeard, onBlocked }: ScannerOpt
       if (services.join() === searched.join()) return;
       searched = services;
       if (!pairing) restart();
-    },
-
-    stop() {
-      pairing = undefined;
-      searched = [];
-      halt();
     },
   };
 }

@@ -25,20 +25,16 @@ interface StackOptions {
   onState: (state: RadioState) => void;
 }
 
-/** The library's manager, from the radio's opening to its closing. */
-export interface Stack extends Pick<Connector, 'connect'>, Pick<Scanner, 'scanForPairing'> {
+/** The library's one manager. It lasts as long as the app, and is idle while nothing is watched. */
+export interface Stack extends Connector, Pick<Scanner, 'scanForPairing'> {
   /** Resolves once `power` is known, or has been waited for long enough. */
   readonly started: Promise<void>;
   power(): RadioState;
-  /** The device's watch has begun or ended. */
-  follow(address: string): void;
-  destroy(): Promise<void>;
 }
 
 /** On iOS this shows the Bluetooth prompt. */
 export function startStack({ clock, watches, onState }: StackOptions): Stack {
   let power: RadioState = 'off';
-  let isDestroyed = false;
   /** Devices whose last attempt failed, and that no scan has heard since. */
   const unheard = new Set<string>();
 
@@ -92,7 +88,7 @@ export function startStack({ clock, watches, onState }: StackOptions): Stack {
     const cancelWait = clock.after(FIRST_STATE_MS, resolve);
     manager.onStateChange((name) => {
       const next = STATES[name];
-      if (!next || isDestroyed) return;
+      if (!next) return;
       onPower(next);
       cancelWait();
       resolve();
@@ -103,16 +99,11 @@ export function startStack({ clock, watches, onState }: StackOptions): Stack {
     started,
     power: () => power,
     connect: connector.connect,
+    closeLinks: connector.closeLinks,
     scanForPairing: scanner.scanForPairing,
     follow(address) {
       searchForUnheard();
       if (power === 'ready' || !watches.has(address)) connector.follow(address);
-    },
-    destroy() {
-      isDestroyed = true;
-      scanner.stop();
-      connector.stop();
-      return manager.destroy().catch(() => {});
     },
   };
 }

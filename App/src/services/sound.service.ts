@@ -5,7 +5,7 @@ import warningSound from '../../assets/sounds/warning.wav';
 import { alarmSupport } from './alarm-support';
 import { startPlayback } from './audio';
 import { holdAwake } from './background-task';
-import { reportSound } from './sound-state';
+import { reportSound } from './phone-state';
 
 const ASSETS: Record<SoundName, number> = { siren: warningSound, chime: cautionSound };
 

@@ -4,7 +4,7 @@ import { Asset } from 'expo-asset';
 import cautionSound from '../../assets/sounds/caution.wav';
 import warningSound from '../../assets/sounds/warning.wav';
 import { clock } from './clock.service';
-import { reportSound } from './sound-state';
+import { reportSound } from './phone-state';
 
 const RETRY_MS = SECOND_MS;
 const DOWNLOAD_RETRY_MS = 5 * SECOND_MS;

@@ -13,9 +13,7 @@ import {
   type Trend,
   type Unsubscribe,
 } from '@companion/core';
-import { Platform } from 'react-native';
 import { formatClock } from '@/lib/time';
-import { background } from './background.service';
 import { clock } from './clock.service';
 
 const ARROWS: Record<Trend, string> = { up2: '⇈', up: '↗', flat: '→', down: '↘', down2: '⇊' };
@@ -40,18 +38,20 @@ function describeInsulin({ activeU, unconfirmedU }: Status): string {
   return `Active insulin ${formatUnits(activeU)} U${unconfirmed}`;
 }
 
-/** Keeps Android's standing notification saying what is so now. */
-export function keepStandingNotification(engine: PatientEngine | CaregiverEngine): Unsubscribe {
-  if (Platform.OS !== 'android') return () => undefined;
+/** Gives Android's standing notification its words, now and whenever they may have changed. */
+export function followStandingText(
+  engine: PatientEngine | CaregiverEngine,
+  show: (title: string, body: string) => void,
+): Unsubscribe | undefined {
   if (engine.role === 'caregiver') {
-    background.describe({ title: 'Watching for alarms', body: 'Open the app to see glucose.' });
-    return () => undefined;
+    show('Watching for alarms', 'Open the app to see glucose.');
+    return undefined;
   }
 
   const update = (): void => {
     const status = engine.status.now() ?? { ageMs: 0 };
     const unit = engine.settings.state.getState().glucoseUnit;
-    background.describe({ title: describeGlucose(status, unit), body: describeInsulin(status) });
+    show(describeGlucose(status, unit), describeInsulin(status));
     const freshForMs = READING_FRESH_MS - (status.glucose?.ageMs ?? Infinity);
     timer.restart(freshForMs >= 0 ? Math.min(MINUTE_MS, freshForMs + 1) : MINUTE_MS);
   };

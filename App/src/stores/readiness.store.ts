@@ -9,79 +9,52 @@ import {
 } from '@companion/core';
 import { AppState, Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
-import { background } from '@/services/background.service';
+import { keepRunningFor } from '@/services/background.service';
 import { clock } from '@/services/clock.service';
 import { notifier } from '@/services/notifier.service';
-import { soundState } from '@/services/sound-state';
-import { keepStandingNotification } from '@/services/standing-notification';
+import { phoneState } from '@/services/phone-state';
 
-type Engine = NonNullable<AccountState['engine']>;
+/** Empty until the system has first been asked. */
+export const readinessStore = createStore<{ readiness?: Readiness; status?: PhoneStatus }>(
+  () => ({}),
+);
 
-interface ReadinessState {
-  /** Absent until the system has first been asked. */
-  readiness?: Readiness;
-  status?: PhoneStatus;
-}
+let engine: AccountState['engine'];
+let monitor: ReadinessMonitor | undefined;
 
-export const readinessStore = createStore<ReadinessState>(() => ({}));
-
-let watcher: ReadinessMonitor | undefined;
-
-function watchEngine(engine: Engine): ReadinessMonitor {
-  const care = engine.role === 'caregiver' ? engine.care.state : undefined;
-  const monitor = monitorReadiness(engine, {
-    clock,
-    notifier,
-    platform: Platform.OS as PhonePlatform,
-    isInFront: () => AppState.currentState === 'active',
-    onAssessed: (readiness, status) => readinessStore.setState({ readiness, status }),
-  });
-  const keepRunning = (): Promise<void> =>
-    background.runFor({
-      role: engine.role,
-      hasPatients: Boolean(care?.getState().patients.length),
+function follow(next: AccountState['engine']): void {
+  monitor?.stop();
+  readinessStore.setState({}, true);
+  // Android's service is of another type for the other role.
+  if (engine && next) void keepRunningFor(undefined);
+  engine = next;
+  monitor =
+    engine &&
+    monitorReadiness(engine, {
+      clock,
+      notifier,
+      platform: Platform.OS as PhonePlatform,
+      isInFront: () => AppState.currentState === 'active',
+      onAssessed: (readiness, status) => readinessStore.setState({ readiness, status }),
     });
-
-  async function recheck(): Promise<void> {
-    // Bookings made before exact alarms were allowed stay inexact.
-    engine.alerts.rebook();
-    await keepRunning();
-    await monitor.recheck();
-  }
-
-  const foreground = AppState.addEventListener('change', (now) => {
-    if (now === 'active') void recheck();
-  });
-  const stops = [
-    monitor.stop,
-    () => foreground.remove(),
-    keepStandingNotification(engine),
-    background.state.subscribe(() => void monitor.recheck()),
-    soundState.subscribe(() => void monitor.recheck()),
-    care?.subscribe((now, before) => {
-      if (now.patients.length !== before.patients.length) void keepRunning();
-    }),
-    () => readinessStore.setState({}, true),
-  ];
-  void keepRunning().then(monitor.recheck);
-  return { ...monitor, recheck, stop: () => stops.forEach((stop) => stop?.()) };
+  // With nobody signed in, this ends a service that Android started after a restart.
+  void keepRunningFor(engine).then(monitor?.recheck);
 }
 
 /** While an engine runs, keeps the app alive for it and mirrors its readiness. */
 export function watchReadiness(account: Pick<Account, 'state'>): void {
-  function follow(engine: Engine | undefined): void {
-    watcher?.stop();
-    // With nobody signed in, this also ends a service that Android started after a restart.
-    if (watcher || !engine) void background.runFor(undefined);
-    watcher = engine && watchEngine(engine);
-  }
-  account.state.subscribe(({ engine }, before) => engine !== before.engine && follow(engine));
+  account.state.subscribe((now) => now.engine !== engine && follow(now.engine));
+  phoneState.subscribe(() => void monitor?.recheck());
+  AppState.addEventListener('change', (now) => now === 'active' && void refreshReadiness());
   follow(account.state.getState().engine);
 }
 
 /** Checks again now, and retries a background service that was refused. */
 export async function refreshReadiness(): Promise<void> {
-  await watcher?.recheck();
+  // Bookings made before exact alarms were allowed stay inexact.
+  engine?.alerts.rebook();
+  await keepRunningFor(engine);
+  await monitor?.recheck();
 }
 
-export const isMuted = (): boolean => !watcher?.isReachable();
+export const isMuted = (): boolean => !monitor?.isReachable();

@@ -1,5 +1,6 @@
-import { MINUTE_MS, type Notice } from '@companion/core';
+import { MINUTE_MS, type CaregiverEngine, type Notice } from '@companion/core';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { createStore } from 'zustand/vanilla';
 import { audible, pauseAllPlayers, staysAwake } from './fake-audio';
 import { installPhone, present, setAppState, type Phone } from './fake-phone';
 
@@ -90,8 +91,9 @@ describe.each(['android', 'ios'] as const)('A13: locked and silent, on %s', (os)
 
   it('a night of alarms holds two players at most, and frees them', async () => {
     const { phone, sound, heard } = await atNight(os);
-    const { background } = await import('@/services/background.service');
-    await background.runFor({ role: 'caregiver', hasPatients: true });
+    const { keepRunningFor } = await import('@/services/background.service');
+    const care = { state: createStore(() => ({ patients: [{}] })) };
+    await keepRunningFor({ role: 'caregiver', care } as unknown as CaregiverEngine);
     for (let count = 0; count < 100; count++) {
       void sound.play(count % 2 ? 'siren' : 'chime');
       expect(await heard()).toHaveLength(1);

@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@companion/core';
 import fc from 'fast-check';
 import { afterEach, describe, expect, it, vi } from 'vitest';
+import { installPhone } from './fake-phone';
 
 afterEach(() => {
   vi.restoreAllMocks();
@@ -9,8 +10,9 @@ afterEach(() => {
 
 describe('T1: timers that wait for a date, as RCTTiming.mm’s do', () => {
   async function startIphone() {
-    vi.resetModules();
+    const phone = installPhone('ios');
     const { clock } = await import('@/services/clock.service');
+    const { startPlayback } = await import('@/services/audio');
     const now = { bootMs: 5000, dateMs: Date.UTC(2027, 0, 6) };
     const timers = new Set<{ dateMs: number; task: () => void }>();
     vi.spyOn(performance, 'now').mockImplementation(() => now.bootMs);
@@ -33,7 +35,7 @@ describe('T1: timers that wait for a date, as RCTTiming.mm’s do', () => {
       clock.bootMs();
       fireDue();
     }
-    return { clock, now, timers, wakeAfter };
+    return { phone, startPlayback, clock, now, timers, wakeAfter };
   }
 
   it.each([-3, 3])('run once and on time with the date moved by %d hours', async (hours) => {
@@ -47,6 +49,14 @@ describe('T1: timers that wait for a date, as RCTTiming.mm’s do', () => {
     expect(ran).toEqual([]);
     wakeAfter(1);
     expect([ran, timers.size]).toEqual([['kept'], 0]);
+  });
+
+  it('are freed by the audio that keeps the app awake, when nothing else wakes it', async () => {
+    const { phone, startPlayback, now, timers } = await startIphone();
+    await new Promise((onCheck) => startPlayback(0, { loop: true, onCheck }));
+    now.dateMs -= 3 * HOUR_MS;
+    phone.audio.players.forEach((player) => player.reportStatus());
+    expect([...timers].map(({ dateMs }) => dateMs - now.dateMs)).toEqual([1000]);
   });
 });
 

@@ -12,6 +12,8 @@ export interface FakePlayer {
   playing: boolean;
   /** It takes `play` without a word, and stays silent. */
   isBroken: boolean;
+  /** A playing player does this twice a second, whatever the date. */
+  reportStatus(): void;
 }
 
 function createPlayer(phone: Phone, sound: string) {
@@ -34,6 +36,7 @@ function createPlayer(phone: Phone, sound: string) {
       player.playing = false;
       setTimeout(() => (audio.isSessionActive &&= playing(phone).length > 0), 100);
     },
+    reportStatus: () => onStatus?.({ didJustFinish: false }),
     // This only takes it off the library's list.
     remove: () => undefined,
     release: () => audio.players.delete(player),

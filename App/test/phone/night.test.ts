@@ -52,7 +52,10 @@ const sounded = (phone: Phone) =>
   [...phone.tray.values()].filter((shown) => shown.sounded).map(({ content }) => content.title);
 
 beforeEach(() => void vi.useFakeTimers());
-afterEach(() => void vi.useRealTimers());
+afterEach(() => {
+  vi.useRealTimers();
+  vi.unstubAllEnvs();
+});
 
 describe.each(['android', 'ios'] as const)('with no screen, on %s', (os) => {
   it('A13: a 50 starts the siren, the notification’s button stops it, and it is back in 15 minutes', async () => {
@@ -84,7 +87,34 @@ describe.each(['android', 'ios'] as const)('with no screen, on %s', (os) => {
   });
 });
 
-it('A9: an iPhone stays awake until an alarm is sent, through a failed attempt', async () => {
+describe('A13: a patient’s iPhone that hears no device', () => {
+  /** Whole minutes to the next sound. A suspended app runs no timer, so it must stay awake. */
+  async function minutesToSound(phone: Phone) {
+    let seconds = 0;
+    for (; audible(phone).length === 0 && seconds < 3600; seconds++) {
+      expect(staysAwake(phone)).toBe(true);
+      await pass(SECOND_MS);
+    }
+    return [Math.round(seconds / 60), ...audible(phone)];
+  }
+
+  it('chimes for the missing reading', async () => {
+    const { phone, world, read } = await launch('ios');
+    await read(120);
+    world.radio.setFaults(world.sensor.serial, { outOfRange: true });
+    expect(await minutesToSound(phone)).toEqual([20, 'caution']);
+  });
+
+  it('calls back for an answered low', async () => {
+    const { phone, read } = await launch('ios');
+    await read(50);
+    pressButton(phone, 'Acknowledge');
+    expect(await minutesToSound(phone)).toEqual([15, 'warning']);
+  });
+});
+
+it('A9: without the silence, an iPhone stays awake until an alarm is sent, through a failed attempt', async () => {
+  vi.stubEnv('EXPO_PUBLIC_IOS_KEEP_ALIVE', '0');
   let attempts = 0;
   const { phone, read } = await launch('ios', async () => {
     await new Promise((resolve) => setTimeout(resolve, 8 * SECOND_MS));

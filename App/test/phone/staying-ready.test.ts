@@ -180,10 +180,20 @@ describe('a caregiver’s iPhone', () => {
     setAppState(phone, 'background');
     expect([staysAwake(phone), isMuted(), banner()]).toEqual([false, true, 'background']);
   });
+});
 
-  it('plays no silence for a patient, whom Bluetooth wakes', async () => {
-    const { phone, signIn } = await launch('patient', undefined, 'ios');
+describe('a patient’s iPhone', () => {
+  it('A13: stays awake until sign-out, and says when it cannot', async () => {
+    const { phone, signIn, signOut, problems } = await launch('patient', undefined, 'ios');
     await signIn();
+    expect([staysAwake(phone), problems()]).toEqual([true, ['No sensor is paired']]);
+    phone.audio.isInCall = true;
+    pauseAllPlayers(phone);
+    await pass(2000);
+    expect(problems()).toContain('Some alarms need the ringer');
+    phone.audio.isInCall = false;
+    await signOut();
+    await pass(5000);
     expect(staysAwake(phone)).toBe(false);
   });
 });

@@ -181,6 +181,28 @@ describe.each(['android', 'ios'] as const)('the engine over the adapter on %s', 
     expect([phone.managersMade, phone.prompts]).toEqual([0, []]);
   });
 
+  it('S4: after sign-out nothing is connected, scanned for or sought', async () => {
+    const { ports, user, time, nearby, radio, address } = setUp('patient');
+    nearby.add(createSimulatedSensor({ serial: 'SIM-S1', clock: ports.clock }));
+    const engine = createPatientEngine(ports, user);
+    engine.pairing.scan();
+    await time.advance(1000);
+    const [sensor] = engine.pairing.state.getState().found;
+    expect(await time.until(engine.pairing.pair(sensor!))).toMatchObject({ ok: true });
+    void radio.connect(address);
+    engine.stop();
+    await time.advance(60_000);
+    expect([phone.manager!.connections.size, phone.manager!.isScanning]).toEqual([0, false]);
+    const { connectAttempts } = nearby.counts;
+    nearby.setBluetooth('off');
+    nearby.setBluetooth('ready');
+    await time.advance(600_000);
+    expect([nearby.counts.connectAttempts, radio.state.getState()]).toEqual([
+      connectAttempts,
+      'closed',
+    ]);
+  });
+
   it('pairs all three devices and delivers a bolus in 20-byte frames, across a lost link', async () => {
     const { ports, user, time, nearby } = setUp('patient');
     const { clock, random } = ports;

@@ -111,7 +111,6 @@ export class BleManager {
   readonly connections = new Map<string, Connection>();
   private readonly pending = new Map<string, object>();
   private readonly onDisconnect = new Set<Listener<[string]>>();
-  private readonly cleanUps: (() => void)[] = [];
   private stopScan?: () => void;
   private isStarted = false;
   private readonly heard = new Set<string>();
@@ -134,14 +133,6 @@ export class BleManager {
     );
   }
 
-  async destroy() {
-    await wait(50);
-    this.pending.clear();
-    this.cleanUps.forEach((cleanUp) => cleanUp());
-    phone.nearby.close();
-    phone.manager = undefined;
-  }
-
   onStateChange(listener: Listener<[string]>, emitCurrent: boolean) {
     const emit = () => {
       this.heard.clear();
@@ -150,9 +141,7 @@ export class BleManager {
     };
     if (emitCurrent) void Promise.resolve().then(() => listener('Unknown'));
     void wait(100).then(() => ((this.isStarted = true), emit()));
-    this.cleanUps.push(
-      phone.nearby.panel.subscribe((now, before) => now.bluetooth !== before.bluetooth && emit()),
-    );
+    phone.nearby.panel.subscribe((now, before) => now.bluetooth !== before.bluetooth && emit());
   }
 
   async startDeviceScan(

@@ -154,6 +154,11 @@ describe('readiness', () => {
     }
   });
 
+  it('A10: a viewer that is offline claims nothing about what caregivers get', () => {
+    const { checks, banner } = assess({ devices: 'elsewhere', link: 'down' });
+    expect([banner, checks.find(({ id }) => id === 'link')]).toEqual([undefined, undefined]);
+  });
+
   it('offers a browser no settings page, and tells it to stay open', () => {
     for (const permission of ['deniedForGood', 'unsupported'] as const) {
       const { checks, banner } = assess({ platform: 'web', status: { permission } });

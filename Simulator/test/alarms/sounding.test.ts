@@ -327,12 +327,13 @@ describe('wording and the test', () => {
   });
 
   test.each<[Partial<PhoneStatus>, string]>([
-    [{ permission: 'deniedForGood' }, 'not allowed'],
+    [{ permission: 'deniedForGood' }, 'cannot show outside the app'],
     [{ permission: 'provisional' }, 'silently'],
-    [{ soundAllowed: false }, 'sounds are switched off'],
+    [{ soundAllowed: false }, 'sounds are off'],
     [{ channels: { warning: 'blocked', caution: 'ok' } }, 'switched off'],
     [{ channels: { warning: 'lowered', caution: 'ok' } }, 'turned down'],
-    [{ volume: 0 }, 'volume'],
+    [{ volume: 0 }, 'Volume'],
+    [{ volume: 1, headphones: true }, 'headphones'],
     [{ doNotDisturb: true }, 'Do Not Disturb'],
     [{}, 'refused'],
   ])('A11: the test reports %j as a failure', async (status, cause) => {

@@ -1,4 +1,3 @@
 export * from './assess';
-export { bluetoothProblem } from './device-checks';
-export * from './monitor';
-export * from './types';
+export { BLUETOOTH_PROBLEMS } from './findings';
+export type * from './types';

@@ -60,8 +60,7 @@ export type ReadinessFix =
   | 'pairSensor'
   | 'watchScreen';
 
-export interface ReadinessCheck {
-  id: string;
+export interface Finding {
   /** `note` is a limit of the platform, or a setting that the app cannot read. */
   state: 'ok' | 'problem' | 'note';
   /** Short enough for the banner. */
@@ -70,8 +69,10 @@ export interface ReadinessCheck {
   fix?: ReadinessFix;
 }
 
+type ReadinessCheck = Finding & { id: string };
+
 export interface Readiness {
-  /** Problems first, the gravest leading. */
+  /** The gravest leads. */
   checks: ReadinessCheck[];
   /** What the standing banner names. Bluetooth and the devices have their own places on Home. */
   banner?: ReadinessCheck;

@@ -1,4 +1,4 @@
-import { SECOND_MS, type Outcome } from '@companion/core';
+import { SECOND_MS, warningObstacle, type Outcome, type PhoneStatus } from '@companion/core';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactNode } from 'react';
@@ -9,7 +9,7 @@ import { Notice } from '@/components/Notice';
 import { holdAwake } from '@/services/background-task';
 import { clock } from '@/services/clock.service';
 import { useEngine } from '@/stores/engine';
-import { readinessStore } from '@/stores/readiness.store';
+import { readinessStore, refreshReadiness } from '@/stores/readiness.store';
 
 const DELAY_S = 15;
 const MEANWHILE =
@@ -17,14 +17,21 @@ const MEANWHILE =
     ? 'Switch to another tab now, and listen.'
     : 'Set the phone as you do at night, lock it, and listen.';
 
-function TestButtons({ onlyDelayed }: { onlyDelayed?: boolean }): ReactNode {
+const obstacleOf = (phone: { status?: PhoneStatus }): string | undefined =>
+  warningObstacle(phone)?.title;
+
+export function NotificationTest({ onlyDelayed }: { onlyDelayed?: boolean }): ReactNode {
   const { alerts } = useEngine();
-  const [outcome, setOutcome] = useState<Outcome>();
+  const [result, setResult] = useState<{ outcome: Outcome; obstacle?: string }>();
   const [waiting, setWaiting] = useState(false);
+  const obstacle = useStore(readinessStore, obstacleOf);
+  // A result is about the settings that it was made under, so it goes when they change.
+  const outcome = result?.obstacle === obstacle ? result?.outcome : undefined;
 
   const send = async (): Promise<void> => {
-    setOutcome(undefined);
-    setOutcome(await alerts.test());
+    setResult(undefined);
+    const [sent] = await Promise.all([alerts.test(), refreshReadiness()]);
+    setResult({ outcome: sent, obstacle: obstacleOf(readinessStore.getState()) });
   };
   const sendLater = (): void => {
     setWaiting(true);
@@ -63,18 +70,4 @@ function TestButtons({ onlyDelayed }: { onlyDelayed?: boolean }): ReactNode {
       />
     </>
   );
-}
-
-/** A result is about the settings that it was made under, so it goes when they change. */
-export function NotificationTest(props: { onlyDelayed?: boolean }): ReactNode {
-  const settings = useStore(readinessStore, ({ status }) =>
-    JSON.stringify([
-      status?.permission,
-      status?.soundAllowed,
-      status?.channels,
-      status?.doNotDisturb,
-      status?.timeSensitive,
-    ]),
-  );
-  return <TestButtons key={settings} {...props} />;
 }

@@ -1,4 +1,4 @@
-import { bluetoothProblem } from '@companion/core';
+import { BLUETOOTH_PROBLEMS } from '@companion/core';
 import { useStore } from 'zustand';
 import { usePatient } from '@/stores/engine';
 import { applyFix, FIX_LABELS } from './fixes';
@@ -12,7 +12,7 @@ interface BluetoothProblem {
 
 /** Why Bluetooth cannot be used now. Undefined when nothing is known to be wrong. */
 export function useBluetoothProblem(): BluetoothProblem | undefined {
-  const problem = bluetoothProblem(useStore(usePatient().pairing.state, ({ radio }) => radio));
+  const problem = BLUETOOTH_PROBLEMS[useStore(usePatient().pairing.state, ({ radio }) => radio)];
   if (!problem) return undefined;
   const { title, detail, fix } = problem;
   return {

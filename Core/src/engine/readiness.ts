@@ -1,8 +1,10 @@
-import { createTimer, SECOND_MS, type Clock, type Live } from '../../model';
-import type { Notifier } from '../../ports';
-import { assessReadiness } from './assess';
-import { factsOf, type WatchedEngine } from './engine-facts';
-import type { PhonePlatform, PhoneStatus, Readiness } from './types';
+import { assessReadiness } from '../alarms';
+import type { PhonePlatform, PhoneStatus, Readiness, ReadinessInput } from '../alarms';
+import { createTimer, SECOND_MS, type Clock, type Live } from '../model';
+import type { Notifier } from '../ports';
+import type { CaregiverEngine, PatientEngine } from './types';
+
+type WatchedEngine = PatientEngine | CaregiverEngine;
 
 /** Volume, Do Not Disturb and a browser's site settings can change while the app stays in front. */
 const RECHECK_MS = 15 * SECOND_MS;
@@ -24,6 +26,35 @@ export interface ReadinessMonitor {
   /** Asks the system again. */
   recheck(): Promise<void>;
   stop(): void;
+}
+
+function devicesOf({ ages, glucose, pairing, pump }: PatientEngine): ReadinessInput['devices'] {
+  const { sensor } = glucose.state.getState();
+  const { patch } = pump.state.getState();
+  const readingAgeMs = glucose.latest('sensor')?.ageMs ?? Infinity;
+  return {
+    radio: pairing.state.getState().radio,
+    sensor: sensor && {
+      ...sensor,
+      silentMs: Math.min(readingAgeMs, ages.of(sensor.paired).mostMs),
+    },
+    patch: patch && { link: patch.link, silentMs: ages.of(patch.heard).mostMs },
+  };
+}
+
+function factsOf(engine: WatchedEngine): Omit<ReadinessInput, 'status' | 'platform' | 'link'> {
+  const { role } = engine;
+  if (role === 'caregiver')
+    return { role, sharing: engine.care.state.getState().patients.length > 0 };
+  const { shares, current } = engine.sharing.state.getState();
+  return {
+    role,
+    // While the server is silent, an invite may have been redeemed.
+    sharing: shares.some(({ state }) => state === 'active' || (state === 'invited' && !current)),
+    nobodyReachable: current && !shares.some(({ reachable }) => reachable),
+    devices:
+      engine.dosingPhone.state.getState().role === 'viewer' ? 'elsewhere' : devicesOf(engine),
+  };
 }
 
 /** Keeps checking that this engine's alarms would be noticed (A11). */
