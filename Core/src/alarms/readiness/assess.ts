@@ -4,7 +4,7 @@ import type { ChannelState } from '../../ports';
 import { formatSpan } from '../wording';
 import * as say from './findings';
 import { note, ok, problem, SWITCHES } from './findings';
-import type { DeviceContact, Finding, PhoneStatus, Readiness, ReadinessInput } from './types';
+import type { DeviceContact, Finding, Readiness, ReadinessInput } from './types';
 
 /** By the id of the check, gravest first. One that does not apply is false or undefined. */
 type Findings = Record<string, Finding | false | undefined>;
