@@ -85,6 +85,7 @@ test('A5: the notice for highs fits a small phone; A10: a value that has grown o
   const warning = takeover(page);
   await expectInView(warning.getByTestId('warning-value'), warning.getByTestId('stop-use-high'));
   await screenshots(page, 'takeover-stop-use-high');
+  await answerTakeover(page);
 
   await sendReading(page, 50);
   await expect(warning).toContainText(/Glucose is 50 mg\/dL.*Falling fast/s);

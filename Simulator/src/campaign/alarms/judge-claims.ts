@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Alert, type Status } from '@companion/core';
+import { DAY_MS, HOUR_MS, MINUTE_MS, type Alert, type Status } from '@companion/core';
 import { demand } from '../campaign';
 import { isCalling, mayCall } from './expectation';
 import type { WornPatch } from './patch';
@@ -10,7 +10,7 @@ import { BACKFILL_SLACK_MS, DANGERS, dangerOf, GAP_MS, LATE_MS, TABLE } from './
 /** An age is printed in whole minutes, and may have been worded a minute ago. */
 const AGE_SLACK_MS = BACKFILL_SLACK_MS + 2 * MINUTE_MS;
 
-const SPAN = /(perhaps |at least |over )?(?:(\d+) h)? ?(?:(\d+) min)?/.source;
+const SPAN = /(perhaps |over )?(?:(\d+) days)?(?:(\d+) h)? ?(?:(\d+) min)?/.source;
 const GLUCOSE_IS = /\bis (\d+) mg/;
 const GLUCOSE_JUST_READ = /\b(?:is|measured) (\d+) mg/;
 const GLUCOSE_WAS = new RegExp(`[wW]as (\\d+) mg/dL,? ${SPAN} ago`);
@@ -33,20 +33,29 @@ function isCurrent(person: Person, mgdl: number): boolean {
   return newestReadings(person).some((one) => one.mgdl === mgdl && one.takenAtMs >= oldestMs);
 }
 
-/** Allowance, T1: "Readings ... expire ... by the most", which a restart can make too long. */
-function isAge({ patient }: Truth, person: Person, saidMs: number, sinceMs: number): boolean {
-  const overMs = saidMs - (person.phone.time.clock.wallMs() - sinceMs);
-  const aheadMs = patient.mark().aheadMs + (person === patient ? 0 : person.mark().aheadMs);
-  return overMs >= -AGE_SLACK_MS && overMs <= AGE_SLACK_MS + aheadMs;
+interface SaidAge {
+  leastMs: number;
+  mostMs: number;
+  /** It is given as doubtful, or is also true of any longer time. */
+  mayBeLonger: boolean;
 }
 
-/** A time that is given as unsure may be too short, by as much as a restart can hide (T2). */
-function isSpan(truth: Truth, person: Person, said: string[], sinceMs: number): boolean {
-  const [atLeast, hours = 0, minutes = 0] = said;
-  const saidMs = (Number(hours) * 60 + Number(minutes)) * MINUTE_MS;
-  const behindMs = atLeast ? truth.patient.mark().behindMs + person.mark().behindMs : 0;
+function readSpan([doubt, days = '0', hours = '0', minutes = '0']: string[]): SaidAge {
+  const leastMs = Number(days) * DAY_MS + Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS;
+  const mostMs = leastMs + (days === '0' ? 0 : DAY_MS);
+  return { leastMs, mostMs, mayBeLonger: doubt !== undefined };
+}
+
+/** Allowance, T2: after a restart an age's "most is what the date shows", right or wrong. */
+function isAge({ patient }: Truth, person: Person, said: SaidAge, sinceMs: number): boolean {
   const trueMs = person.phone.time.clock.wallMs() - sinceMs;
-  return isAge(truth, person, Math.max(saidMs, Math.min(saidMs + behindMs, trueMs)), sinceMs);
+  const miscountMs = (way: 'aheadMs' | 'behindMs'): number =>
+    patient.mark()[way] + (person === patient ? 0 : person.mark()[way]);
+  const shortMs = said.mayBeLonger ? miscountMs('behindMs') : 0;
+  return (
+    said.leastMs <= trueMs + AGE_SLACK_MS + miscountMs('aheadMs') &&
+    said.mostMs >= trueMs - AGE_SLACK_MS - shortMs
+  );
 }
 
 interface Truth {
@@ -67,15 +76,16 @@ export function judgeText(truth: Truth, person: Person, where: string, words: Wo
   if (wasMgdl) {
     const matching = person.readings.filter(({ mgdl }) => mgdl === Number(wasMgdl));
     claim(
-      matching.some(({ takenAtMs }) => isSpan(truth, person, age, takenAtMs)),
+      matching.some(({ takenAtMs }) => isAge(truth, person, readSpan(age), takenAtMs)),
       'a wrong age of a reading',
     );
   }
 
   const [gap, ...span] = NO_READING_FOR.exec(text) ?? [];
   if (gap && truth.isUpToDate(person) && person.judge.of.no_reading.certainty === 'sure') {
+    const said = { ...readSpan(span), mayBeLonger: true };
     claim(
-      newestReadings(person).some(({ takenAtMs }) => isSpan(truth, person, span, takenAtMs)),
+      newestReadings(person).some(({ takenAtMs }) => isAge(truth, person, said, takenAtMs)),
       'a wrong time without readings',
     );
   }
@@ -113,7 +123,7 @@ function judgeAlert(truth: Truth, person: Person, alert: Alert): void {
 }
 
 function judgeStatus(truth: Truth, person: Person, status: Status | undefined): void {
-  const { glucose, noInsulin, ageUnsure } = status ?? {};
+  const { glucose, noInsulin } = status ?? {};
   const claim = (isTrue: boolean, what: string): void =>
     demand(isTrue, `Home showed the ${person.who} ${what}`, () =>
       JSON.stringify({ glucose, noInsulin }),
@@ -122,12 +132,12 @@ function judgeStatus(truth: Truth, person: Person, status: Status | undefined): 
   claim(glucose !== undefined || !isUpToDate || person.readings.length === 0, 'no glucose');
   if (glucose) {
     const { valueMgdl, ageMs } = glucose;
+    const said = { leastMs: ageMs, mostMs: ageMs, mayBeLonger: !glucose.isCurrent };
     const known = isUpToDate ? newestReadings(person) : person.readings;
     const matching = known.filter(({ mgdl }) => mgdl === valueMgdl);
     claim(matching.length > 0, 'another glucose than the newest');
     claim(
-      ageUnsure === true ||
-        matching.some(({ takenAtMs }) => isAge(truth, person, ageMs, takenAtMs)),
+      matching.some(({ takenAtMs }) => isAge(truth, person, said, takenAtMs)),
       'a wrong age of a reading',
     );
     claim(!glucose.isCurrent || isCurrent(person, valueMgdl), 'an old glucose as the present one');
