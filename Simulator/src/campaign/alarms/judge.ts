@@ -106,7 +106,7 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
       expected.sureSinceMs === now() && expected.sounds === 0 && dueMs(expected, 'byMs') <= now();
     const absentBefore = all.filter(({ certainty }) => certainty === 'absent');
     const repeats = all
-      .filter((one) => isCalling(one, now()))
+      .filter((one) => one.sounds > 0 && mayCall(one, now()))
       .map((one) => [one, one.next.byMs] as const);
     const raised = new Set<Expectation>();
     for (const news of arrived) {

@@ -26,7 +26,7 @@ export function StopUseCard({ notice, underWarning, disabled }: StopUseCardProps
     <Card
       testID={`stop-use-${side}`}
       outline={isPast ? undefined : 'warning'}
-      className="gap-1.5 p-3.5"
+      className="gap-2 p-3.5"
     >
       <Strong role="heading" tone={isPast ? 'default' : 'warning'} className="font-semibold">
         {title}

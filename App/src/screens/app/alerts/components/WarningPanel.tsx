@@ -15,7 +15,7 @@ import { useStatus } from '@/stores/status';
 import { describeTime, inOneLine } from '../wording';
 
 const PADDING_PT = 32;
-/** A lower screen has no room for both the figures and the stop-use notice. */
+/** A lower screen has no room for the figures beside the stop-use notice and a next step. */
 const ROOMY_PT = 800;
 
 function Facts({ alert, withGlucose }: { alert: Alert; withGlucose: boolean }): ReactNode {
@@ -90,7 +90,9 @@ export function WarningPanel({ alert, compact }: { alert: Alert; compact: boolea
           {time}
         </Caption>
       )}
-      {!(compact && height < ROOMY_PT) && <Facts alert={alert} withGlucose={!alert.glucose} />}
+      {!(compact && alert.nextStep && height < ROOMY_PT) && (
+        <Facts alert={alert} withGlucose={!alert.glucose} />
+      )}
     </View>
   );
 }
