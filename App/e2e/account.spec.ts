@@ -131,6 +131,7 @@ test('the account’s name and password can be changed, and the account deleted'
   const caregiver = await newPhone();
   await seedCaregiver(caregiver, [user]);
   const second = await newPhone();
+  await second.goto('/');
   await signIn(second, user);
   await passAlarmStep(second);
   await openSettings(second);
