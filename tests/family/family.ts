@@ -18,7 +18,7 @@ export type Family = ReturnType<typeof createFamily>;
  * Real engines and adapters on the real server, in virtual time. That time stands still while a
  * request is under way, and the server's clock follows it.
  */
-export function createFamily(url: string, { seed = 1, startMs = Date.now() } = {}) {
+export function createFamily(url: string, { seed = 1, startMs = Date.now(), heartbeats = 1 } = {}) {
   const virtual = createVirtualTime(startMs);
   const { clock } = virtual;
   const random = createDice(seed);
@@ -60,7 +60,9 @@ export function createFamily(url: string, { seed = 1, startMs = Date.now() } = {
   }
 
   async function hearServer() {
-    await Promise.all(phones.map((phone) => phone.nextHeartbeat()));
+    for (let beat = 0; beat < heartbeats; beat++) {
+      await Promise.all(phones.map((phone) => phone.nextHeartbeat()));
+    }
     heardMs = clock.wallMs();
     await finishRequests();
   }

@@ -11,7 +11,8 @@ const HOURS = Number(process.env.IDLE_HOURS ?? 4);
 it('an idle phone with a patch, a program and a sensor makes under 700 requests a day', async ({
   annotate,
 }) => {
-  const family = createFamily(server.url);
+  // Word of an upload that came only with the next one would cost a pull.
+  const family = createFamily(server.url, { heartbeats: 3 });
   const phone = await family.signUp('patient');
   phone.bench.settings({});
   await phone.pairPatch();
