@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { MINUTE_MS, STREAM_UNAUTHORIZED } from '@companion/core';
+import { STREAM_UNAUTHORIZED } from '@companion/core';
 import { signJWT } from 'better-auth/crypto';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import {
@@ -11,7 +11,7 @@ import {
   watch,
 } from '../../tests/support/client';
 import { query, startPostgres, type Postgres } from '../../tests/support/postgres';
-import { alarm, reading } from '../../tests/support/records';
+import { alarm, reading, sensorStatus } from '../../tests/support/records';
 import { resetPassword, startServer, type RunningServer } from '../src';
 import { eventually } from './harness';
 
@@ -26,7 +26,7 @@ describe.runIf(process.env.TEST_DATABASE_URL)('two servers on one PostgreSQL', (
     const start = () =>
       startServer({
         databaseUrl: postgres.url,
-        timing: { graceMs: 0, sweepMs: 20, heartbeatMs: 100 },
+        timing: { gapMs: 0, graceMs: 0, sweepMs: 20, heartbeatMs: 100 },
         logTo: { write: (line) => void logged.push(line) },
       });
     servers = await Promise.all([start(), start()]);
@@ -48,7 +48,7 @@ describe.runIf(process.env.TEST_DATABASE_URL)('two servers on one PostgreSQL', (
   it('share presence, one watchdog alarm and the end of a sign-in', async () => {
     const { patient, caregiver, watching } = await pairApart();
     expect((await watch(patient)).shares()).toMatchObject([{ reachable: true }]);
-    await patient.push([reading(Date.now() - 21 * MINUTE_MS)]);
+    await patient.report(sensorStatus());
     await eventually(() => expect(watching.alarmIds()).toHaveLength(1));
     expect((await caregiver.history(patient.id, 'types=alarm')).records).toHaveLength(1);
 
