@@ -354,6 +354,17 @@ describe("the phone's clock", () => {
     expect(caregiver.state().banner?.body).toBe('Glucose is 65 mg/dL.');
   });
 
+  test('A6: set back while the phone is off, it delays no gap that the sensor’s backfill shows', async () => {
+    const phone = await createPatient();
+    await phone.read([100], 1);
+    phone.powerOff();
+    await phone.read([100], 60);
+    phone.time.phone.skewMs = -DAY_MS;
+    phone.restart();
+    await phone.time.advance(minutes(2));
+    expect(phone.codes()).toEqual(['no_reading']);
+  });
+
   test('A6: an hour ahead between two readings is no gap', async () => {
     const { patient, both } = await createFamily();
     await patient.read([100], 2);

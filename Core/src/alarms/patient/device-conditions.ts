@@ -39,13 +39,16 @@ export interface DeviceFacts {
   nowMs: number;
   /** The earliest that a stamp can stand for. */
   momentOf(stamp: Stamp): number;
+  isSure(stamp: Stamp): boolean;
 }
 
 function sensorConditions(facts: DeviceFacts): Condition[] {
   const { sensor, lastSensorReading: last, nowMs } = facts;
   if (!sensor || !facts.isDosing) return [];
   const readMs = nowMs - (last?.ageMs ?? Infinity);
-  const sinceMs = Math.max(readMs, facts.momentOf(sensor.paired));
+  // After a restart the pairing can seem later than a reading whose age is sure (T2).
+  const isReadingSurer = last && !last.ageUnproven && !facts.isSure(sensor.paired);
+  const sinceMs = isReadingSurer ? readMs : Math.max(readMs, facts.momentOf(sensor.paired));
   const cause = sinceMs === readMs ? last?.id : sensor.deviceId;
   const dueMs = sinceMs + READING_GAP_MS + READING_GRACE_MS;
   const simulated = isSimulatedSerial(sensor.serial) || undefined;

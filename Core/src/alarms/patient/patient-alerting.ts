@@ -91,6 +91,7 @@ export function createPatientAlerting(options: PatientAlertingOptions): PatientA
       isOnline: runner.alerts.state.getState().link !== 'down',
       isRaised: (code) => open.some(({ alarm }) => alarm.code === code),
       momentOf: (stamp) => Math.round(nowMs - ages.of(stamp).mostMs),
+      isSure: (stamp) => ages.of(stamp).isSure,
       installationId,
       nowMs,
     });

@@ -97,7 +97,7 @@ export function predecessorOf(state: AlarmState, tracked: TrackedAlarm): Tracked
 
 /** A new record is not a new danger: it keeps the answer, or else the rhythm, that came before (A4). */
 export function carryOn(step: Step, tracked: TrackedAlarm, before: TrackedAlarm): void {
-  const { status, answeredMs, quiet, calledMs, soundedMs } = before;
+  const { status, answeredMs, quiet, calledMs, soundedMs, repeats } = before;
   if (status === 'answered') {
     const isQuiet = step.nowMs < quietEndMs(step.state, { ...tracked, answeredMs, quiet });
     if (isQuiet) markAnswered(step, tracked, before);
@@ -106,7 +106,7 @@ export function carryOn(step: Step, tracked: TrackedAlarm, before: TrackedAlarm)
   const isUnbroken = before.alarm.endMgdl === undefined;
   if (isUnbroken && !isOpen(before)) update(step, before, { status: 'continued' });
   if (isUnbroken || tracked.alarm.code === 'glucose_high') {
-    update(step, tracked, { calledMs, soundedMs });
+    update(step, tracked, { calledMs, soundedMs, repeats });
   }
 }
 

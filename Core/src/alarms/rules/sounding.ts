@@ -70,8 +70,10 @@ function hasSoundedSince(state: AlarmState, tracked: TrackedAlarm, fromMs: numbe
 export function isSirenOn(state: AlarmState): boolean {
   return state.alarms.some((one) => {
     if (!isCalling(state, one)) return false;
-    const { alarm, calledMs = 0, soundedMs = 0 } = one;
-    return soundedMs - calledMs >= (soundRuleOf(alarm).sirenAfterMs ?? Infinity);
+    const { alarm, calledMs = 0, soundedMs = 0, repeats = 0 } = one;
+    const { everyMs = 0, sirenAfterMs = Infinity } = soundRuleOf(alarm);
+    // A start-up brings a repeat forward, and a dead app leaves some to its bookings.
+    return Math.max(soundedMs - calledMs, repeats * everyMs) >= sirenAfterMs;
   });
 }
 
@@ -130,7 +132,9 @@ function call(step: Step, tracked: TrackedAlarm): void {
   }
   for (const one of same.filter((other) => other.id === tracked.id || isCalling(state, other))) {
     const calledMs = one.calledMs ?? nowMs;
-    update(step, one, { status: 'unanswered', quiet: undefined, calledMs, soundedMs: nowMs });
+    const repeats = one.calledMs === undefined ? 0 : (one.repeats ?? 0) + 1;
+    const rhythm = { calledMs, repeats, soundedMs: nowMs };
+    update(step, one, { status: 'unanswered', quiet: undefined, ...rhythm });
   }
 }
 

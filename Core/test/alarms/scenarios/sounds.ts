@@ -36,6 +36,12 @@ export const SOUNDS: Scenario[] = [
     sounds: '0 low, 5 low, 10 low, 15 low',
   },
   {
+    title: 'A4: a low’s third sound is the siren, also when a start-up brought its second forward',
+    events: [[0, 'read', 66], [2, 'restart', 'patient'], [8, 'expect', 'patient', { played: ['chime', 'chime', 'siren'] }]],
+    sounds: '0 low, 2 low, 7 low',
+    caregiverSounds: '0 low, 5 low',
+  },
+  {
     title: 'A4: a low that was the siren is the siren again when its warning ends, and after a restart',
     events: [
       [0, 'read', 60, 60, 60, 50, 60], [20, 'expect', 'both', { siren: true }],
