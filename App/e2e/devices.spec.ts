@@ -96,7 +96,7 @@ test('D11, D15: on a new phone the patch is bound elsewhere, and pairing asks fi
   await button(other, 'Pair with this phone').click();
   await openSettings(page, 'Devices');
   await expect(heading(page, 'Devices')).toBeVisible();
-  await expect(text(page, 'Pair a patch or sensor to dose from here')).toBeVisible();
+  await expect(text(page, 'Pair a patch or sensor to make it the dosing phone')).toBeVisible();
   await inspect(page, 'devices-former');
 });
 

@@ -15,9 +15,10 @@ export function isDelivering(engine: Engine): boolean {
   );
 }
 
-/** Only this phone can stop that patch. */
+/** Only this phone can stop that patch, or knows that it may still be delivering. */
 export function holdsPatch(engine: Engine): boolean {
-  return engine?.role === 'patient' && engine.pump.state.getState().patch !== undefined;
+  const pump = engine?.role === 'patient' ? engine.pump.state.getState() : undefined;
+  return (pump?.patch ?? pump?.awaitingOffBody) !== undefined;
 }
 
 /** Why another account cannot take this one's place. Sign-out warns of what that would end (S4). */

@@ -7,7 +7,7 @@ import { usePatient } from '@/stores/engine';
 const MESSAGES: Partial<Record<PhoneRole, string>> = {
   viewer: 'This phone shows the same status without pairing. Pair here only to dose from here.',
   former:
-    'This phone still alarms for what its own devices report. Pair a patch or sensor to dose from here.',
+    'This phone still alarms for what its own devices report. Pair a patch or sensor to make it the dosing phone.',
 };
 
 export function OtherPhoneNotice(): ReactNode {
