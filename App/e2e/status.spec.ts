@@ -5,7 +5,6 @@ import {
   expect,
   expectInView,
   goHome,
-  heading,
   inspect,
   offers,
   part,
@@ -17,6 +16,7 @@ import {
   sendReading,
   signIn,
   test,
+  text,
 } from './support';
 import { answerTakeover, curve, withReadings } from './support/alarms';
 
@@ -80,7 +80,8 @@ test('A10, D15, D16: three phones show the same figures, and the role moves when
     for (const tile of ['Temp Basal', 'Bolus']) {
       await goHome(viewer);
       await button(viewer, tile).click();
-      await expect(heading(viewer, 'Use your dosing phone')).toBeVisible();
+      await expect(text(viewer, 'Use your dosing phone')).toBeVisible();
+      await expectOn([viewer], { 'basal-rate': '0.00 U/hTemp basal' });
     }
     await screenshots(viewer, 'viewer-bolus');
     await button(viewer, 'Pair on this phone').click();
