@@ -31,10 +31,10 @@ describe('a replay', () => {
     expect(result.boluses.map(({ deliveredU }) => deliveredU)).toEqual([7, 2, 1.5, 1]);
     expect(result).toMatchObject({ readings: 7, patchBolusU: 11.5, stopUseNotices: 1 });
     expect([result.averageMgdl, result.timeInRangePct]).toEqual([720 / 7, expect.closeTo(200 / 7)]);
-    expect(result.alarms.map(({ code }) => code)).toEqual([
-      'no_reading',
-      'glucose_low',
-      ...Array(3).fill('glucose_very_low'),
+    expect(result.alarms).toMatchObject([
+      { code: 'no_reading' },
+      { code: 'glucose_low' },
+      { code: 'glucose_very_low', count: 3, worstMgdl: 45 },
     ]);
   });
 
