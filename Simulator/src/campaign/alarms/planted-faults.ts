@@ -9,8 +9,14 @@ const WORDING = 'alarms/wording.ts';
 
 export const ALARM_FAULTS: PlantedFault[] = [
   {
-    name: 'T1: ages follow the date',
-    edits: [['alarms/runner.ts', 'clock.bootMs()', 'clock.wallMs()']],
+    name: 'T3: the age that is sent follows the date',
+    edits: [
+      [
+        'alarms/patient/patient-alerting.ts',
+        'clock.bootMs() - own.raisedMs',
+        'clock.wallMs() - Date.parse(own.alarm.raisedAt)',
+      ],
+    ],
   },
   {
     name: 'T2: a quiet outlasts a restart of the phone',
@@ -36,7 +42,7 @@ export const ALARM_FAULTS: PlantedFault[] = [
   },
   {
     name: 'A4: a low that falls further stays quiet',
-    edits: [[ANSWERS, 'fallMgdl >= FURTHER_FALL_MGDL', 'false']],
+    edits: [[SOUNDING, 'fallMgdl >= FURTHER_FALL_MGDL', 'false']],
   },
   { name: 'A4: a quiet outlasts the recovery', edits: [[THRESHOLDS, 'low: 80', 'low: 180']] },
   {
@@ -49,7 +55,7 @@ export const ALARM_FAULTS: PlantedFault[] = [
   },
   {
     name: 'A5: the stop-use notice stays in the present tense',
-    edits: [[WORDING, "'persisted'", "'persists'"]],
+    edits: [[WORDING, "past: 'persisted'", "past: 'persists'"]],
   },
   {
     name: 'A6: alarms that ended before they arrived make no sound',
