@@ -19,7 +19,6 @@ import { ARROWS } from '@/components/GlucoseDisplay';
 import { Notice } from '@/components/Notice';
 import { Body, Caption, Display } from '@/components/Text';
 import { Screen } from '@/layouts/Screen.layout';
-import { formatAge } from '@/lib/time';
 import { useArmed } from '@/lib/useArmed';
 import { useNow } from '@/lib/useNow';
 import { usePatient } from '@/stores/engine';
