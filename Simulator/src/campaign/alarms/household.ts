@@ -141,9 +141,9 @@ export function createHousehold(
   }
 
   function hear(person: Person, notification: PostedNotification): void {
+    update();
     judging(() => judgeText(household, person, 'a notification', notification));
     if (notification.silent) return;
-    update();
     count(tally.totals, 'sounds');
     noteSound(tally.situations, person, notification);
     if (person.isRunning()) person.speakerJudge.heard();

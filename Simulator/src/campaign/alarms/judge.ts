@@ -102,6 +102,8 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
   }
 
   function learn(arrived: News[]): void {
+    // What this news makes due was not due together with a sound that came before it.
+    lastSound.atMs = -Infinity;
     const isUnheard = (expected: Expectation): boolean =>
       expected.sureSinceMs === now() && expected.sounds === 0 && dueMs(expected, 'byMs') <= now();
     const absentBefore = all.filter(({ certainty }) => certainty === 'absent');
