@@ -124,6 +124,8 @@ function summarise({ state, nowMs }: Step): Sounds['summary'] {
 /** An answer stands until the call-back and no longer, on every alarm that it covered (A4). */
 function call(step: Step, tracked: TrackedAlarm): void {
   const { state, nowMs } = step;
+  // A call-back began when it fell due, even if only its bookings were there to sound it.
+  const dueMs = Math.min(nowMs, nextSoundMs(state, tracked, nowMs));
   const same = state.alarms.filter((one) => dangerOf(one) === dangerOf(tracked));
   for (const one of quietIn(state, tracked)) {
     if (!same.some(({ answeredMs }) => answeredMs === one.answeredMs)) continue;
@@ -131,7 +133,7 @@ function call(step: Step, tracked: TrackedAlarm): void {
     update(step, one, { quiet: undefined, status: isBeneath ? 'unanswered' : one.status });
   }
   for (const one of same.filter((other) => other.id === tracked.id || isCalling(state, other))) {
-    const calledMs = one.calledMs ?? nowMs;
+    const calledMs = one.calledMs ?? dueMs;
     const repeats = one.calledMs === undefined ? 0 : (one.repeats ?? 0) + 1;
     const rhythm = { calledMs, repeats, soundedMs: nowMs };
     update(step, one, { status: 'unanswered', quiet: undefined, ...rhythm });

@@ -42,6 +42,12 @@ export const SOUNDS: Scenario[] = [
     caregiverSounds: '0 low, 5 low',
   },
   {
+    title: 'A4, A7: a low whose call-backs a dead app left unanswered is the siren at start-up',
+    events: [[0, 'read', 69], [1, 'answer', 'both'], [2, 'restart', 'caregiver', 42], [42, 'expect', 'both', { siren: true }]],
+    sounds: '0 low, 31 low, 36 low, 41 low',
+    caregiverSounds: '0 low, 42 low',
+  },
+  {
     title: 'A4: a low that was the siren is the siren again when its warning ends, and after a restart',
     events: [
       [0, 'read', 60, 60, 60, 50, 60], [20, 'expect', 'both', { siren: true }],
