@@ -101,6 +101,14 @@ describe('A10: every phone shows one status', () => {
     expect(own().patch?.serial).toBe('SIM-P1');
   });
 
+  it('S9: marks simulated insulin as simulated after its patch is removed', async () => {
+    const { dosing, expectEverywhere } = await followed();
+    dosing.send('1');
+    await dosing.wait(MINUTE_MS);
+    value(await dosing.until(dosing.pump.removePatch()));
+    await expectEverywhere({ patch: undefined, lastDose: { units: 1 }, simulated: true });
+  });
+
   it('has no figure for active insulin before there are settings', () => {
     const { rig, nowMs, settings } = benchFor(createRig());
     value(rig.engine.log.saveInjection({ dose: '6', atMs: nowMs() }));

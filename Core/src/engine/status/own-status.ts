@@ -1,5 +1,5 @@
 import type { Alerts } from '../../alarms';
-import type { Settings } from '../../data';
+import type { RealAccount, RecordStore, Settings } from '../../data';
 import { trustOf, type Glucose } from '../../devices';
 import { timeLeftMs, type Basal, type Calculator, type PumpCore } from '../../insulin';
 import {
@@ -13,12 +13,23 @@ import {
 
 export interface StatusSources {
   ages: Ages;
+  records: RecordStore;
+  realAccount: RealAccount;
   settings: Pick<Settings, 'state'>;
   glucose: Glucose;
   pump: PumpCore;
   basal: Pick<Basal, 'rateNowUph'>;
   calculator: Pick<Calculator, 'lastMeal'>;
   alerts: Alerts;
+}
+
+/**
+ * A removed device counts too, since its readings and doses stay. A real account's data is never
+ * marked as simulated, whatever was paired before (S9).
+ */
+export function hasSimulatedData({ records, realAccount }: StatusSources): boolean {
+  if (realAccount.state.getState()) return false;
+  return records.all('device').some(({ data }) => isSimulatedSerial(data.serial));
 }
 
 function glucoseStatus(glucose: Glucose): Status['glucose'] {
@@ -75,9 +86,7 @@ export function ownStatus(sources: StatusSources): Status {
   const temp = tempBasal && { percent: tempBasal.percent, leftMs: timeLeftMs(ages, tempBasal.end) };
   return {
     ageMs: 0,
-    simulated:
-      glucose.latest()?.reading.simulated ||
-      [patch, sensor].some((device) => device && isSimulatedSerial(device.serial)),
+    simulated: hasSimulatedData(sources),
     hasSensor: sensor !== undefined,
     target: therapy && { targetLow: therapy.targetLow, targetHigh: therapy.targetHigh },
     glucose: glucoseStatus(glucose),

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
-import type { DosingPhone, RecordStore, Sync } from '../../data';
+import type { DosingPhone, Sync } from '../../data';
 import {
   ageHeldStatus,
   ageStatus,
@@ -16,7 +16,7 @@ import {
 } from '../../model';
 import type { AlertChannel } from '../../ports';
 import { hasChanged } from './changes';
-import { ownStatus, type StatusSources } from './own-status';
+import { hasSimulatedData, ownStatus, type StatusSources } from './own-status';
 
 const PUBLISH_EVERY_MS = 5 * MINUTE_MS;
 /** Most changes come with a record, whose upload has taken the status along by then. */
@@ -31,11 +31,12 @@ export interface PatientStatus {
   now(): Status | undefined;
   /** What the dosing phone last published, aged to now, if that is another phone. */
   published(): Status | undefined;
+  /** Whether the account's data comes from a simulator, which every screen must say. */
+  isSimulated(): boolean;
 }
 
 interface StatusOptions extends StatusSources {
   clock: Clock;
-  records: RecordStore;
   dosingPhone: DosingPhone;
   channel: Pick<AlertChannel, 'subscribe'>;
   sync: Pick<Sync, 'publishStatus'>;
@@ -80,7 +81,7 @@ export function createStatus(options: StatusOptions): StatusCore {
   const subscriptions = [
     ...sources.map((source) => source.state.subscribe(onChange)),
     records.subscribe((changes) => {
-      if (changes.some(({ record }) => record.type === 'carb')) onChange();
+      if (changes.some(({ record }) => ['carb', 'device'].includes(record.type))) onChange();
     }),
     channel.subscribe((event) => {
       if (event.kind !== 'status') return;
@@ -95,6 +96,7 @@ export function createStatus(options: StatusOptions): StatusCore {
   return {
     state,
     published,
+    isSimulated: () => hasSimulatedData(options),
     now: () => (dosingPhone.state.getState().role === 'viewer' ? published() : ownStatus(options)),
 
     toSend() {
