@@ -80,6 +80,8 @@ test('Acceptance 7: the code opens that patient’s Home and a read-only history
   await expectInView(part(caregiver, 'bedside'));
   await inspect(caregiver, 'watch-calm');
   await expect(patient.getByTestId('caregiver')).toContainText('Paused until');
+  await sendReading(patient, 124, 'sensor', 'Calibrate');
+  await expect(part(caregiver, 'bedside')).toContainText(/124.*The sensor needed calibration/);
 });
 
 test('Acceptance 8: a glucose of 50 warns both phones within 10 s, and each answers its own', async ({

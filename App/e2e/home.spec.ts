@@ -202,6 +202,14 @@ test('a double tap on Save or Done acts once, and reaches nothing beneath', asyn
   await expect(button(page, /17\sg/)).toHaveCount(1);
 });
 
+test('a patch’s warning gives an off-scale reading no unit', async ({ page }) => {
+  await seedPatient(page);
+  await sendReading(page, 700);
+  await answerTakeover(page);
+  await causeOnPatch(page, 'Occlude');
+  await expect(takeover(page)).toContainText('HIGHGlucose now');
+});
+
 test.describe('on a phone with a 12-hour clock', () => {
   test.use({ locale: 'en-US' });
 

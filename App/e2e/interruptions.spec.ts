@@ -8,12 +8,14 @@ import {
   goHome,
   inspect,
   openSettings,
+  passAlarmStep,
   readLedger,
   saveExampleSettings,
   screenshots,
   seedPatient,
   sendBolus,
   sendReading,
+  signIn,
   test,
   text,
 } from './support';
@@ -133,4 +135,19 @@ test('D7: a screen that breaks during a bolus still offers Cancel', async ({
   await button(page, 'Back').click();
   await expect(text(page, /Cancelled/).first()).toBeVisible();
   expect(pageErrors.splice(0).filter((error) => !error.includes('on purpose'))).toEqual([]);
+});
+
+test('D16: a viewer whose sign-in has ended is not told that it can dose or alarm', async ({
+  page,
+  newPhone,
+}) => {
+  const user = await seedPatient(await newPhone());
+  await page.goto('/');
+  await signIn(page, user);
+  await passAlarmStep(page);
+  await goHome(page);
+  await expect(text(page, 'From your dosing phone')).toBeVisible();
+  await endSignIn(page);
+  await button(page, 'Continue offline').click();
+  await expect(page.getByTestId('signed-out')).toContainText('This phone shows nothing new');
 });

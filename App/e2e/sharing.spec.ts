@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@companion/core';
+import { DAY_MS, HOUR_MS } from '@companion/core';
 import {
   button,
   expect,
@@ -73,6 +73,14 @@ test('Sharing has one dated row a person, and a new code is always in view', asy
     await openSettings(page, 'Sharing');
     await page.getByTestId('caregiver').scrollIntoViewIfNeeded();
     await screenshots(page, 'sharing-caregivers');
+  });
+
+  await test.step('T3: a clock that is days ahead does not hide a valid code', async () => {
+    await page.clock.setSystemTime(Date.now() + 3 * DAY_MS);
+    await page.reload();
+    await expect(part(page, 'clock-wrong')).toBeVisible();
+    await openSettings(page, 'Sharing');
+    await expect(invites).toHaveCount(2);
   });
 
   await test.step('S2: a revoke that gets no answer is not shown as done', async () => {

@@ -23,7 +23,7 @@ const SIZES = { small: 'min-h-11 py-2', medium: 'min-h-13 py-3', large: 'min-h-1
 /** On a tint, a grey button would look muddy. */
 export const OnTintContext = createContext(false);
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   /** While a promise that it returns is open, the button is busy and takes no second press. */
   onPress: () => unknown;
@@ -94,6 +94,11 @@ export function Button(props: ButtonProps): ReactNode {
   );
 }
 
+/** A small grey button, for a step that is not the main one. */
+export function MinorButton(props: ButtonProps): ReactNode {
+  return <Button variant="secondary" size="small" {...props} />;
+}
+
 interface IconButtonProps {
   icon: LucideIcon;
   label: string;
@@ -108,7 +113,7 @@ export function IconButton({ icon, label, count = 0, ...props }: IconButtonProps
     <Tappable
       aria-label={label}
       className={cn(
-        'size-11 items-center justify-center rounded-full bg-default active:opacity-60',
+        'size-11 items-center justify-center rounded-full bg-default',
         props.disabled && 'opacity-50',
       )}
       {...props}

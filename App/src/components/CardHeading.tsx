@@ -19,9 +19,8 @@ interface CardHeadingProps {
 /** The first row of a card. With `onPress` it leads to the card's own screen. */
 export function CardHeading({ icon, tone, title, detail, onPress }: CardHeadingProps): ReactNode {
   const cramped = useCramped();
-  const row = 'min-h-11 flex-row items-center gap-3';
-  const content = (
-    <>
+  return (
+    <Tappable className="min-h-11 flex-row items-center gap-3" onPress={onPress}>
       {!cramped && <TintedIcon icon={icon} tone={tone} size={44} />}
       <View className="flex-1">
         <Title
@@ -32,14 +31,7 @@ export function CardHeading({ icon, tone, title, detail, onPress }: CardHeadingP
         </Title>
         {detail && <Caption>{detail}</Caption>}
       </View>
-    </>
-  );
-  return onPress ? (
-    <Tappable className={`${row} active:opacity-60`} onPress={onPress}>
-      {content}
-      <Icon icon={ChevronRight} tone="muted" />
+      {onPress && <Icon icon={ChevronRight} tone="muted" />}
     </Tappable>
-  ) : (
-    <View className={row}>{content}</View>
   );
 }

@@ -1,4 +1,4 @@
-import type { Trend } from '@companion/core';
+import { formatReading, type Trend } from '@companion/core';
 import { cn } from 'heroui-native/utils';
 import type { LucideIcon } from 'lucide-react-native';
 import ArrowDownRight from 'lucide-react-native/icons/arrow-down-right';
@@ -9,10 +9,9 @@ import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/lib/tone';
+import { useGlucoseUnit } from '@/stores/engine';
 import { Icon } from './Icon';
 import { Display } from './Text';
-
-export const NO_VALUE = '– –';
 
 export const ARROWS: Record<Trend, { icon: LucideIcon; label: string }> = {
   up2: { icon: ChevronsUp, label: 'Rising fast' },
@@ -34,7 +33,7 @@ function widthOf(character: string): number {
 }
 
 interface GlucoseDisplayProps {
-  value: string;
+  valueMgdl?: number;
   trend?: Trend;
   tone: Tone;
   /** The number is as large as these two allow. */
@@ -46,7 +45,9 @@ interface GlucoseDisplayProps {
 
 /** A glucose value with its arrow, on one line. */
 export function GlucoseDisplay(props: GlucoseDisplayProps): ReactNode {
-  const { value, trend, tone, maxSize, maxWidth, className, testID } = props;
+  const { valueMgdl, trend, tone, maxSize, maxWidth, className, testID } = props;
+  const unit = useGlucoseUnit();
+  const value = valueMgdl === undefined ? '– –' : formatReading(valueMgdl, unit);
   const arrow = trend && ARROWS[trend];
   const width = [...value].reduce((sum, character) => sum + widthOf(character), arrow ? ARROW : 0);
   const size = Math.floor(Math.min(maxSize, maxWidth / width));

@@ -2,7 +2,7 @@ import { formatUnits, isLastKnown, type Status } from '@companion/core';
 import type { ReactNode } from 'react';
 import { formatDuration } from '@/lib/time';
 import type { Tone } from '@/lib/tone';
-import { Figure } from './Figure';
+import { Figure, FigureRow } from './Figure';
 
 interface Remark {
   note?: string;
@@ -55,17 +55,6 @@ function basalRemark(status: Status): Remark {
   return tempBasal.leftMs > 0 ? { note: `${formatDuration(tempBasal.leftMs)} left` } : LAST_KNOWN;
 }
 
-export function BasalFigure({ status }: { status: Status }): ReactNode {
-  return (
-    <Figure
-      testID="basal-rate"
-      label={status.tempBasal ? 'Temp basal' : 'Basal'}
-      {...amount(status.basalUph, 'U/h')}
-      {...basalRemark(status)}
-    />
-  );
-}
-
 function reservoirRemark(status: Status): Remark {
   const { patch } = status;
   if (!patch) return {};
@@ -74,13 +63,14 @@ function reservoirRemark(status: Status): Remark {
   return patch.reservoirLow ? { note: 'low', tone: 'caution' } : {};
 }
 
-export function ReservoirFigure({ status }: { status: Status }): ReactNode {
+export function InsulinFigures({ status }: { status: Status }): ReactNode {
+  const basal = { ...amount(status.basalUph, 'U/h'), ...basalRemark(status) };
+  const reservoir = { ...amount(status.reservoirU, 'U'), ...reservoirRemark(status) };
   return (
-    <Figure
-      testID="reservoir"
-      label="Reservoir"
-      {...amount(status.reservoirU, 'U')}
-      {...reservoirRemark(status)}
-    />
+    <FigureRow>
+      <ActiveInsulinFigure status={status} />
+      <Figure testID="basal-rate" label={status.tempBasal ? 'Temp basal' : 'Basal'} {...basal} />
+      <Figure testID="reservoir" label="Reservoir" {...reservoir} />
+    </FigureRow>
   );
 }

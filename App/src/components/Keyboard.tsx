@@ -15,9 +15,7 @@ interface Wrapper {
   children: ReactNode;
 }
 
-export function KeyboardRoot({ children }: Wrapper): ReactNode {
-  return <KeyboardProvider>{children}</KeyboardProvider>;
-}
+export { KeyboardProvider as KeyboardRoot };
 
 /** Scrolls the focused field clear of the keyboard, and of a footer that rides on it. */
 export function FormScroll(props: ScrollViewProps & { footerHeight: number }): ReactNode {

@@ -8,7 +8,7 @@ import { useCramped } from '@/lib/useCramped';
 import { Card } from './Card';
 import { Icon, TintedIcon } from './Icon';
 import { Tappable } from './Tappable';
-import { Body, Caption, Strong } from './Text';
+import { Caption, Strong } from './Text';
 
 interface ListSectionProps {
   title?: string;
@@ -38,10 +38,11 @@ export function ListSection({ title, footnote, children }: ListSectionProps): Re
   );
 }
 
+export const PRESSED_ROW = 'active:bg-default active:opacity-100';
+
 interface ListRowProps {
   title: string;
   detail?: string;
-  value?: string;
   icon?: LucideIcon;
   /** Of the icon. */
   tone?: Tone;
@@ -56,62 +57,24 @@ interface ListRowProps {
 }
 
 export function ListRow(props: ListRowProps): ReactNode {
-  const { title, detail, value, icon, tone, onPress, trailing, children, testID } = props;
+  const { title, detail, icon, tone, onPress, trailing, children } = props;
   const cramped = useCramped();
-  const classes = 'min-h-14 flex-row items-center gap-3 px-4 py-3';
-  const ending = (
-    <>
-      {value && <Body tone="muted">{value}</Body>}
-      {trailing}
-    </>
-  );
-  const content = (
-    <>
+  return (
+    <Tappable
+      testID={props.testID}
+      aria-expanded={props.expanded}
+      className={cn('min-h-14 flex-row items-center gap-3 px-4 py-3', onPress && PRESSED_ROW)}
+      onPress={onPress}
+    >
       {icon && !cramped && <TintedIcon icon={icon} tone={tone} size={36} />}
       <View className="flex-1 gap-0.5">
         <Strong>{title}</Strong>
         {detail && <Caption>{detail}</Caption>}
         {children}
-        {cramped && ending}
+        {cramped && trailing}
       </View>
-      {!cramped && (value || trailing) && <View className="max-w-[55%] items-end">{ending}</View>}
+      {!cramped && Boolean(trailing) && <View className="max-w-[55%] items-end">{trailing}</View>}
       {onPress && !trailing && <Icon icon={ChevronRight} tone="muted" />}
-    </>
-  );
-  return onPress ? (
-    <Tappable
-      testID={testID}
-      aria-expanded={props.expanded}
-      className={cn(classes, 'active:bg-default')}
-      onPress={onPress}
-    >
-      {content}
     </Tappable>
-  ) : (
-    <View testID={testID} className={classes}>
-      {content}
-    </View>
-  );
-}
-
-interface FactRowProps {
-  icon: LucideIcon;
-  tone?: Tone;
-  label: string;
-  value: string;
-  testID?: string;
-}
-
-/** A row whose value matters more than its label. */
-export function FactRow({ icon, tone, label, value, testID }: FactRowProps): ReactNode {
-  const cramped = useCramped();
-  return (
-    <View accessible testID={testID} className="flex-row items-center gap-3 px-4 py-3">
-      {!cramped && <TintedIcon icon={icon} tone={tone} size={44} />}
-      <View className="flex-1">
-        <Caption>{label}</Caption>
-        <Strong tone={tone}>{value}</Strong>
-      </View>
-    </View>
   );
 }

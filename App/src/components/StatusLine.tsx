@@ -9,7 +9,7 @@ import { Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Caption } from './Text';
 
-export interface StatusLineProps {
+interface StatusLineProps {
   tone: Tone;
   icon: LucideIcon;
   title: string;
@@ -24,30 +24,21 @@ export function StatusLine(props: StatusLineProps): ReactNode {
   const { tone, icon, title, action, onPress, testID } = props;
   const cramped = useCramped();
   const row = cn('min-h-12 px-4 py-2', TONES[tone].tint, !cramped && 'flex-row items-center gap-3');
-  const content = (
-    <>
-      {!cramped && <Icon icon={icon} tone={tone} />}
-      <Caption tone="default" className={cn('font-medium', !cramped && 'flex-1')}>
-        {title}
-      </Caption>
-      {action ? (
-        <Caption tone="accent" className="font-semibold">
-          {action}
-        </Caption>
-      ) : (
-        onPress && !cramped && <Icon icon={ChevronRight} tone="muted" size={18} />
-      )}
-    </>
-  );
   return (
     <View role="status" testID={testID} className="overflow-hidden rounded-3xl bg-surface">
-      {onPress ? (
-        <Tappable className={cn(row, 'active:opacity-70')} onPress={onPress}>
-          {content}
-        </Tappable>
-      ) : (
-        <View className={row}>{content}</View>
-      )}
+      <Tappable className={row} onPress={onPress}>
+        {!cramped && <Icon icon={icon} tone={tone} />}
+        <Caption tone="default" className={cn('font-medium', !cramped && 'flex-1')}>
+          {title}
+        </Caption>
+        {action ? (
+          <Caption tone="accent" className="font-semibold">
+            {action}
+          </Caption>
+        ) : (
+          onPress && !cramped && <Icon icon={ChevronRight} tone="muted" size={18} />
+        )}
+      </Tappable>
     </View>
   );
 }

@@ -1,5 +1,6 @@
+import { cn } from 'heroui-native/utils';
 import { useEffect, type ReactNode } from 'react';
-import { Pressable, View, type GestureResponderEvent, type PressableProps } from 'react-native';
+import { Pressable, View, type GestureResponderEvent, type ViewProps } from 'react-native';
 import { create } from 'zustand';
 import { DOUBLE_TAP_MS } from '@/lib/useArmed';
 import { LAYER_RANKS } from '@/stores/layers';
@@ -7,17 +8,11 @@ import { LAYER_RANKS } from '@/stores/layers';
 /** How far the second tap of a double tap may land from the first. */
 const REACH_PT = 32;
 
-interface Point {
-  x: number;
-  y: number;
-}
-
-const useLastTap = create<{ at?: Point }>(() => ({}));
+const useLastTap = create<{ at?: { x: number; y: number } }>(() => ({}));
 
 /** False for the second tap of a double tap. A key press has no position, and always counts. */
-export function isFirstTap({
-  nativeEvent: { pageX: x, pageY: y },
-}: GestureResponderEvent): boolean {
+export function isFirstTap(event: GestureResponderEvent): boolean {
+  const { pageX: x, pageY: y } = event.nativeEvent;
   if (!x && !y) return true;
   const { at } = useLastTap.getState();
   if (at && Math.max(Math.abs(x - at.x), Math.abs(y - at.y)) < REACH_PT) return false;
@@ -58,19 +53,23 @@ const OVER_SCREENS = {
 
 const SPOT = { position: 'absolute', width: 2 * REACH_PT, height: 2 * REACH_PT } as const;
 
-interface TappableProps extends PressableProps {
-  onPress: () => void;
+interface TappableProps extends ViewProps {
+  /** Without it, this is a plain view. */
+  onPress?: () => void;
   /** For a stepper, where each quick tap is meant. */
   repeatable?: boolean;
+  disabled?: boolean;
 }
 
-/** A button of any shape that takes a double tap as one. */
+/** A button of any shape that takes a double tap as one, and dims while it is pressed. */
 export function Tappable({ onPress, repeatable, ...props }: TappableProps): ReactNode {
+  if (!onPress) return <View {...props} />;
   return (
     <Pressable
-      role="button"
-      onPress={(event) => (repeatable || isFirstTap(event)) && onPress()}
       {...props}
+      role="button"
+      className={cn('active:opacity-60', props.className)}
+      onPress={(event) => (repeatable || isFirstTap(event)) && onPress()}
     />
   );
 }

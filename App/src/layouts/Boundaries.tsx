@@ -1,14 +1,56 @@
 import type { Pump } from '@companion/core';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { use, type ReactNode } from 'react';
-import { useStore } from 'zustand';
+import { Component, use, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
 import { StatusLine } from '@/components/StatusLine';
 import { CautionBanner } from '@/screens/app/alerts/CautionBanner';
 import { EngineContext } from '@/stores/engine';
 import { useCovered } from '@/stores/layers';
-import { ErrorBoundary } from './ErrorBoundary';
-import { Halted } from './Halted.layout';
+import { useBolusOpen } from '@/stores/status';
+
+interface ErrorBoundaryProps {
+  /** What stands in for the children after a fault. */
+  fallback: (retry: () => void) => ReactNode;
+  children: ReactNode;
+}
+
+export class ErrorBoundary extends Component<ErrorBoundaryProps, { failed: boolean }> {
+  override state = { failed: false };
+
+  static getDerivedStateFromError(): { failed: boolean } {
+    return { failed: true };
+  }
+
+  override render(): ReactNode {
+    const { fallback, children } = this.props;
+    return this.state.failed ? fallback(() => this.setState({ failed: false })) : children;
+  }
+}
+
+interface HaltedProps {
+  title: string;
+  message: string;
+  onRetry: () => unknown;
+  children?: ReactNode;
+}
+
+/** Stands in for the app when it cannot go on. It needs neither the engine nor navigation. */
+export function Halted({ title, message, onRetry, children }: HaltedProps): ReactNode {
+  return (
+    <ScrollView
+      testID="halted"
+      className="flex-1 bg-background"
+      contentContainerClassName="w-full max-w-[560px] grow justify-center self-center p-safe-offset-4"
+    >
+      <EmptyState icon={TriangleAlert} title={title} message={message}>
+        <Button label="Try again" className="mt-3" onPress={onRetry} />
+        {children}
+      </EmptyState>
+    </ScrollView>
+  );
+}
 
 interface Exits {
   onBack?: () => void;
@@ -17,8 +59,7 @@ interface Exits {
 }
 
 function BolusActions({ pump, onBolus }: Exits & { pump: Pump }): ReactNode {
-  const open = useStore(pump.state, (state) => state.boluses.some((bolus) => bolus.open));
-  if (open) {
+  if (useBolusOpen()) {
     return <Button label="Cancel bolus" variant="danger" onPress={() => pump.cancelBolus()} />;
   }
   return onBolus && <Button label="Bolus" variant="secondary" onPress={onBolus} />;

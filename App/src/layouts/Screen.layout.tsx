@@ -7,10 +7,10 @@ import { useStore } from 'zustand';
 import { SimulatedMark } from '@/components/Badge';
 import { IconButton } from '@/components/Button';
 import { CautionBanner } from '@/screens/app/alerts/CautionBanner';
-import { SimulatorButton } from '@/screens/app/simulator/SimulatorButton';
+import { simulatorControls } from '@/screens/app/simulator/controls';
 import { useEngine } from '@/stores/engine';
 import { useCovered } from '@/stores/layers';
-import { useShowsSimulatedData } from '@/stores/simulated';
+import { useShowsSimulatedData } from '@/stores/status';
 import { PartBoundary } from './Boundaries';
 import { Page, type PageProps } from './Page.layout';
 import { SyncStrip } from './SyncStrip';
@@ -35,10 +35,7 @@ function TabActions(): ReactNode {
   );
 }
 
-interface ScreenProps extends Pick<
-  PageProps,
-  'title' | 'actions' | 'footer' | 'scroll' | 'children'
-> {
+interface ScreenProps extends Omit<PageProps, 'onBack' | 'mark' | 'strip' | 'banner' | 'overTabs'> {
   /** In place of going back. Null hides the button. */
   onBack?: (() => void) | null;
 }
@@ -67,7 +64,7 @@ export function Screen({ onBack, actions, ...page }: ScreenProps): ReactNode {
       actions={
         <>
           {actions}
-          {role === 'patient' && <SimulatorButton />}
+          {role === 'patient' && simulatorControls && <simulatorControls.SimulatorSheet />}
           {isTab && <TabActions />}
         </>
       }

@@ -11,19 +11,17 @@ import { formatClock, formatDay } from '@/lib/time';
 import { useNow } from '@/lib/useNow';
 import { useEngine } from '@/stores/engine';
 
-function describe(
-  { offline, lastSyncAtMs, restoring }: SyncState,
-  nowMs: number,
-): string | undefined {
+function describe({ offline, lastSyncAtMs, restoring }: SyncState): string | undefined {
   if (!offline) return restoring && `Restoring history – ${restoring.records} records so far`;
   if (lastSyncAtMs === undefined) return 'Offline – not synced yet';
-  const day = isToday(lastSyncAtMs) ? '' : ` (${formatDay(lastSyncAtMs, nowMs)})`;
+  const day = isToday(lastSyncAtMs) ? '' : ` (${formatDay(lastSyncAtMs)})`;
   return `Offline – last sync ${formatClock(lastSyncAtMs)}${day}`;
 }
 
 export function SyncStrip(): ReactNode {
   const state = useStore(useEngine().sync.state);
-  const text = describe(state, useNow());
+  useNow();
+  const text = describe(state);
   if (!text) return null;
   return (
     <View role="status" className="flex-row items-center justify-center gap-2 px-4 py-2">

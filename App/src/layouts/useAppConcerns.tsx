@@ -3,15 +3,17 @@ import HardDrive from 'lucide-react-native/icons/hard-drive';
 import LogIn from 'lucide-react-native/icons/log-in';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useStore } from 'zustand';
-import { Button } from '@/components/Button';
+import { Button, MinorButton } from '@/components/Button';
 import { applying, type Concern } from '@/components/concerns/concern';
 import { useAccount, useEngine } from '@/stores/engine';
-import { openSignIn } from '@/stores/sign-in';
+import { openSignIn, WHILE_SIGNED_OUT } from '@/stores/sign-in';
+import { usePhoneKind } from '@/stores/status';
 
 /** What is wrong with the app itself, for both Homes. */
 export function useAppConcerns(): Concern[] {
   const account = useAccount();
-  const { role, records, settings, sync } = useEngine();
+  const { records, settings, sync } = useEngine();
+  const kind = usePhoneKind();
   const signIn = useStore(account.state, (state) => state.signIn);
   const { failing, setAside } = useStore(records.health);
   const changes = useStore(settings.state, (state) => state.changedElsewhere);
@@ -22,17 +24,14 @@ export function useAppConcerns(): Concern[] {
       tone: 'warning',
       icon: HardDrive,
       title: 'This phone could not save',
-      message: `Free some storage.${role === 'patient' ? ' Until then, no bolus can be sent.' : ''}`,
+      message: `Free some storage.${kind === 'patient' ? ' Until then, no bolus can be sent.' : ''}`,
     },
     (signIn === 'offline' || signIn === 'ended') && {
       id: 'signed-out',
       tone: 'caution',
       icon: LogIn,
       title: 'You are not signed in',
-      message:
-        role === 'patient'
-          ? 'You can still dose, and this phone still alarms. Caregivers get no alarms until you sign in.'
-          : 'No alarm can reach this phone.',
+      message: WHILE_SIGNED_OUT[kind],
       actions: <Button label="Sign in" size="small" onPress={() => openSignIn(account)} />,
     },
     changes.length > 0 && {
@@ -41,14 +40,7 @@ export function useAppConcerns(): Concern[] {
       icon: SlidersHorizontal,
       title: 'Settings were changed elsewhere',
       message: changes.join('\n'),
-      actions: (
-        <Button
-          label="Got it"
-          variant="secondary"
-          size="small"
-          onPress={() => settings.dismissChange()}
-        />
-      ),
+      actions: <MinorButton label="Got it" onPress={() => settings.dismissChange()} />,
     },
     clockIsWrong && {
       id: 'clock-wrong',

@@ -27,7 +27,7 @@ export function formatHour(at: When): string {
 }
 
 /** "Today", "Yesterday", "Mon 4 Jan" or, in another year, "4 Jan 2025". */
-export function formatDay(at: When, nowMs: number): string {
+export function formatDay(at: When, nowMs: number = Date.now()): string {
   const daysAgo = differenceInCalendarDays(nowMs, at);
   if (daysAgo === 0) return 'Today';
   if (daysAgo === 1) return 'Yesterday';
@@ -35,16 +35,21 @@ export function formatDay(at: When, nowMs: number): string {
 }
 
 /** "Today, 14:05" */
-export function formatDayAndClock(at: When, nowMs: number): string {
+export function formatDayAndClock(at: When, nowMs: number = Date.now()): string {
   return `${formatDay(at, nowMs)}, ${formatClock(at)}`;
 }
 
 /** For the middle of a sentence: "14:05", or on another day "14:05 yesterday". */
-export function formatWhen(at: When, nowMs: number): string {
-  const daysAhead = differenceInCalendarDays(at, nowMs);
+export function formatWhen(at: When): string {
+  const daysAhead = differenceInCalendarDays(at, Date.now());
   if (daysAhead === 0) return formatClock(at);
-  if (Math.abs(daysAhead) > 1) return `${formatClock(at)} on ${formatDay(at, nowMs)}`;
+  if (Math.abs(daysAhead) > 1) return `${formatClock(at)} on ${formatDay(at)}`;
   return `${formatClock(at)} ${daysAhead > 0 ? 'tomorrow' : 'yesterday'}`;
+}
+
+/** The same for a time that far from now, by this phone's clock. */
+export function formatWhenIn(aheadMs: number): string {
+  return formatWhen(Date.now() + aheadMs);
 }
 
 /** "45 min", "2 h 30 min" or "3 d 11 h", rounded down. */

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@companion/core';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-/** The time, renewed at this interval and the moment the app returns to the front. */
+/** Renders again at this interval and on a return to the front, so that "Today" stays true. */
 export function useNow(intervalMs: number = 10 * SECOND_MS): number {
   const [nowMs, setNowMs] = useState(Date.now);
   useEffect(() => {

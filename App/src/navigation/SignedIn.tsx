@@ -24,8 +24,8 @@ import { SharingScreen } from '@/screens/app/sharing/Sharing.screen';
 import { TrendsScreen } from '@/screens/app/trends/Trends.screen';
 import { AlarmPermissionScreen } from '@/screens/onboarding/AlarmPermission.screen';
 import { useEngine } from '@/stores/engine';
-import { usePhoneRole } from '@/stores/status';
-import { navigationRef, type RouteProps, type SignedInRoutes, type TabRoutes } from './routes';
+import { usePhoneKind } from '@/stores/status';
+import { navigationRef, type SignedInRoutes, type TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator<SignedInRoutes>();
@@ -42,22 +42,6 @@ function withBoundary(screen: { route: { name: string }; children: ReactElement 
     >
       {screen.children}
     </ScreenBoundary>
-  );
-}
-
-function Bolus(props: RouteProps<'Bolus'>): ReactNode {
-  return usePhoneRole() === 'viewer' ? (
-    <UseDosingPhoneScreen title="Bolus" />
-  ) : (
-    <BolusScreen {...props} />
-  );
-}
-
-function TempBasal(props: RouteProps<'TempBasal'>): ReactNode {
-  return usePhoneRole() === 'viewer' ? (
-    <UseDosingPhoneScreen title="Temp basal" />
-  ) : (
-    <TempBasalScreen {...props} />
   );
 }
 
@@ -81,7 +65,8 @@ function Tabs(): ReactNode {
 
 /** A caregiver's navigator holds no route to a device or a dose. */
 export function SignedInNavigator(): ReactNode {
-  const { role } = useEngine();
+  const kind = usePhoneKind();
+  const elsewhere = kind === 'viewer' ? UseDosingPhoneScreen : undefined;
   return (
     <Stack.Navigator screenLayout={withBoundary} screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={Tabs} />
@@ -91,16 +76,16 @@ export function SignedInNavigator(): ReactNode {
       <Stack.Screen name="Account" getComponent={() => AccountScreen} />
       <Stack.Screen name="Notice" getComponent={() => NoticeScreen} />
       <Stack.Screen name="Readiness" getComponent={() => ReadinessScreen} />
-      {role === 'patient' ? (
+      {kind !== 'caregiver' ? (
         <>
           <Stack.Screen name="Pairing" getComponent={() => PairingScreen} />
           <Stack.Screen name="PatchChange" getComponent={() => PatchChangeScreen} />
           <Stack.Screen name="Therapy" getComponent={() => TherapyScreen} />
-          <Stack.Screen name="Bolus" component={Bolus} />
+          <Stack.Screen name="Bolus" getComponent={() => elsewhere ?? BolusScreen} />
           <Stack.Screen name="BolusProgress" getComponent={() => BolusProgressScreen} />
           <Stack.Screen name="BasalPrograms" getComponent={() => BasalProgramsScreen} />
           <Stack.Screen name="BasalProgram" getComponent={() => BasalProgramScreen} />
-          <Stack.Screen name="TempBasal" component={TempBasal} />
+          <Stack.Screen name="TempBasal" getComponent={() => elsewhere ?? TempBasalScreen} />
           <Stack.Screen name="Sharing" getComponent={() => SharingScreen} />
         </>
       ) : (

@@ -5,7 +5,7 @@ import { useCramped } from '@/lib/useCramped';
 import { Body } from '../Text';
 import { Field, FIELD_BOX, type FieldProps } from './Field';
 
-interface TextFieldProps extends FieldProps, TextInputProps {
+export interface TextFieldProps extends FieldProps, TextInputProps {
   value: string;
   onChangeText: (text: string) => void;
   unit?: string;

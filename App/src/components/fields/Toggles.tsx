@@ -66,3 +66,8 @@ export function SwitchField({ label, detail, value, onChange, className }: Toggl
     </Pressable>
   );
 }
+
+/** A switch as a row of a `ListSection`. */
+export function SwitchRow(props: ToggleProps): ReactNode {
+  return <SwitchField className="px-4 py-3" {...props} />;
+}

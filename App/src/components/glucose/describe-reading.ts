@@ -96,3 +96,10 @@ export function describeReadingAge(status: Status | undefined, unit: GlucoseUnit
   const units = isWithin(valueMgdl, LIMITS.glucoseMgdl) ? [unit] : [];
   return [...units, formatAge(ageMs), SOURCES[source]].join(' · ');
 }
+
+const FLAGS = { calibration: 'needed calibration', temperature: 'was too hot or too cold' };
+
+/** Why the reading may be wrong, if its device has said so. */
+export function describeFlag(glucose: Status['glucose']): string | undefined {
+  return glucose?.flag && `The ${glucose.source} ${FLAGS[glucose.flag]}.`;
+}

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import type { Outcome } from '@companion/core';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useArmed } from '@/lib/useArmed';
 import { Button } from '../Button';
+import { Refusal } from '../Refusal';
 import { Body, Title } from '../Text';
-import { Backdrop } from './Backdrop';
-import { Layer } from './Layer';
+import { Backdrop, Layer } from './Layer';
 
 interface ConfirmDialogProps {
   open: boolean;
@@ -49,4 +50,35 @@ function OpenDialog(props: ConfirmDialogProps): ReactNode {
 
 export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
   return props.open ? <OpenDialog {...props} /> : null;
+}
+
+export interface ConfirmProps extends Omit<ConfirmDialogProps, 'open' | 'onConfirm' | 'onCancel'> {
+  /** Draws the button that asks. */
+  trigger: (ask: () => void) => ReactNode;
+  /** The dialog waits for an outcome, and stays open to show a refusal. */
+  onConfirm: (() => Outcome | Promise<Outcome>) | (() => void);
+}
+
+/** A button with its question. A footer is mounted anew as text grows, so there use `ConfirmDialog`. */
+export function Confirm({ trigger, onConfirm, children, ...question }: ConfirmProps): ReactNode {
+  const [asking, setAsking] = useState<{ refusal?: string }>();
+  const close = (): void => setAsking(undefined);
+
+  async function confirm(): Promise<void> {
+    const result = onConfirm();
+    // With nothing to wait for, the dialog is gone before a second press can come.
+    const outcome = result instanceof Promise ? await result : result;
+    if (typeof outcome === 'object' && !outcome.ok) setAsking({ refusal: outcome.message });
+    else close();
+  }
+
+  return (
+    <>
+      {trigger(() => setAsking({}))}
+      <ConfirmDialog {...question} open={asking !== undefined} onConfirm={confirm} onCancel={close}>
+        {children}
+        <Refusal message={asking?.refusal} />
+      </ConfirmDialog>
+    </>
+  );
 }

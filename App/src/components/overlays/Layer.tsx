@@ -1,6 +1,6 @@
 import { Portal } from 'heroui-native/portal';
 import { use, useEffect, useId, useLayoutEffect, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { ScreenBoundary } from '@/layouts/Boundaries';
 import { CautionBanner } from '@/screens/app/alerts/CautionBanner';
 import { EngineContext } from '@/stores/engine';
@@ -57,5 +57,17 @@ export function Layer(props: LayerProps): ReactNode {
         <Frame {...props} />
       </EngineContext>
     </Portal>
+  );
+}
+
+export function Backdrop({ onPress }: { onPress?: () => void }): ReactNode {
+  return (
+    <Pressable
+      aria-hidden
+      accessible={false}
+      tabIndex={-1}
+      className="absolute inset-0 cursor-auto bg-black/60"
+      onPress={onPress}
+    />
   );
 }

@@ -14,8 +14,7 @@ import { useUnloadGuard } from '@/lib/useUnloadGuard';
 import { IconButton } from '../Button';
 import { AboveKeyboard } from '../Keyboard';
 import { Title } from '../Text';
-import { Backdrop } from './Backdrop';
-import { Layer } from './Layer';
+import { Backdrop, Layer } from './Layer';
 import { DiscardDialog } from './LeaveGuard';
 
 const ENTERING = Platform.OS === 'web' ? undefined : SlideInDown.duration(220);

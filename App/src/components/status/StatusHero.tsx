@@ -1,22 +1,24 @@
-import { formatReading, isOld, type Status } from '@companion/core';
+import { isOld, type Status } from '@companion/core';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { formatAgo } from '@/lib/time';
 import { useGlucoseUnit } from '@/stores/engine';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
-import { FigureRow } from '../Figure';
-import { describeChange, describeReading, describeReadingAge } from '../glucose/describe-reading';
+import {
+  describeChange,
+  describeFlag,
+  describeReading,
+  describeReadingAge,
+} from '../glucose/describe-reading';
 import { GlucoseLine } from '../glucose/GlucoseLine';
-import { GlucoseDisplay, NO_VALUE } from '../GlucoseDisplay';
-import { ActiveInsulinFigure, BasalFigure, ReservoirFigure } from '../InsulinFigures';
+import { GlucoseDisplay } from '../GlucoseDisplay';
+import { InsulinFigures } from '../InsulinFigures';
 import { Body, Caption, Title } from '../Text';
 import { PatchRow } from './PatchRow';
 
 /** The page's and the card's padding, and the round button. */
 const BESIDE_NUMBER_PT = 116;
-
-const FLAGS = { calibration: 'needed calibration', temperature: 'was too hot or too cold' };
 
 export interface StatusHeroProps {
   status?: Status;
@@ -56,7 +58,7 @@ function Reading({ status, glucoseAction }: StatusHeroProps): ReactNode {
       <View accessible testID="glucose">
         <GlucoseDisplay
           testID="glucose-value"
-          value={glucose ? formatReading(glucose.valueMgdl, unit) : NO_VALUE}
+          valueMgdl={glucose?.valueMgdl}
           trend={trend}
           tone={tone}
           maxSize={76}
@@ -73,11 +75,7 @@ function Reading({ status, glucoseAction }: StatusHeroProps): ReactNode {
           </Body>
           {badge && <Badge {...badge} className="self-center" />}
         </View>
-        {glucose?.flag && (
-          <Caption tone="caution">
-            The {glucose.source} {FLAGS[glucose.flag]}.
-          </Caption>
-        )}
+        {glucose?.flag && <Caption tone="caution">{describeFlag(glucose)}</Caption>}
       </View>
       {glucoseAction && <View className="absolute top-1 right-0">{glucoseAction}</View>}
     </View>
@@ -111,11 +109,7 @@ function Details({ status, patchAction }: StatusHeroProps): ReactNode {
       )}
       <View className="mt-1 border-y border-border py-2.5">
         <View className="-mx-2">
-          <FigureRow>
-            <ActiveInsulinFigure status={status} />
-            <BasalFigure status={status} />
-            <ReservoirFigure status={status} />
-          </FigureRow>
+          <InsulinFigures status={status} />
         </View>
       </View>
       <PatchRow status={status} action={patchAction} />

@@ -4,7 +4,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import DropletOff from 'lucide-react-native/icons/droplet-off';
 import Percent from 'lucide-react-native/icons/percent';
 import Syringe from 'lucide-react-native/icons/syringe';
-import { formatAge, formatDuration, formatWhen } from '@/lib/time';
+import { formatAge, formatDuration, formatWhenIn } from '@/lib/time';
 import type { Concern } from '../concerns/concern';
 
 const CAUSES = {
@@ -15,19 +15,13 @@ const CAUSES = {
   noPatch: 'No patch',
 };
 
-/** What this phone's clock will show, or showed, that far from now. */
-function whenIn(aheadMs: number): string {
-  const nowMs = Date.now();
-  return formatWhen(nowMs + aheadMs, nowMs);
-}
-
 export function noInsulinConcern(status?: Status): Concern | undefined {
   if (!status?.noInsulin) return undefined;
   const { cause, ageMs, injectionsLeftMs = 0 } = status.noInsulin;
   const id = 'no-insulin';
-  const since = isLastKnown(status) ? 'when last heard' : `since ${whenIn(-ageMs)}`;
+  const since = isLastKnown(status) ? 'when last heard' : `since ${formatWhenIn(-ageMs)}`;
   if (injectionsLeftMs > 0) {
-    const title = `Using injections until ${whenIn(injectionsLeftMs)}`;
+    const title = `Using injections until ${formatWhenIn(injectionsLeftMs)}`;
     return { id, tone: 'caution', icon: Syringe, title, detail: `No patch insulin ${since}` };
   }
   const detail = `${CAUSES[cause]} · ${formatAge(ageMs)}`;
@@ -62,7 +56,7 @@ export function pauseLine(id: string, name: string, leftMs: number): Concern | u
     tone: 'caution',
     icon: BellOff,
     minor: true,
-    title: `${name} has paused alarms until ${whenIn(leftMs)}`,
+    title: `${name} has paused alarms until ${formatWhenIn(leftMs)}`,
     message: 'Until then, only a very low sounds on their phone.',
   };
 }

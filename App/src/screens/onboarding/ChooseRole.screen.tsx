@@ -31,7 +31,7 @@ export function ChooseRoleScreen({ navigation, route }: RouteProps<'ChooseRole'>
       {ROLES.map(({ role, icon, title, detail }) => (
         <Tappable
           key={role}
-          className="rounded-3xl active:opacity-70"
+          className="rounded-3xl"
           onPress={() => navigation.navigate('AccountDetails', { ...route.params, role })}
         >
           <Card className="gap-1 p-5">

@@ -1,30 +1,14 @@
 import { phoneKindOf } from '@companion/core';
-import { useCallback, useSyncExternalStore, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Layer } from '@/components/overlays/Layer';
 import { Page } from '@/layouts/Page.layout';
 import { useAccount, useEngine } from '@/stores/engine';
-import { useSignInWanted } from '@/stores/sign-in';
+import { useSignInWanted, WHILE_SIGNED_OUT } from '@/stores/sign-in';
+import { useBolusOpen } from '@/stores/status';
 import { SignInForm } from './components/SignInForm';
-
-const CONSEQUENCES = {
-  patient:
-    'You can still dose, and this phone still alarms. Caregivers get no alarms until you sign in.',
-  viewer: 'This phone shows nothing new, and what you log here is not sent, until you sign in.',
-  caregiver: 'No alarm can reach this phone until you sign in.',
-};
-
-/** A bolus is pending, running or unconfirmed. */
-function useBolusOpen(): boolean {
-  const engine = useEngine();
-  const pump = engine.role === 'patient' ? engine.pump.state : undefined;
-  return useSyncExternalStore(
-    useCallback((onChange: () => void) => pump?.subscribe(onChange) ?? (() => {}), [pump]),
-    () => pump?.getState().boluses.some(({ open }) => open) ?? false,
-  );
-}
 
 /**
  * Lies over the app when the server ends the sign-in, so "Continue offline" returns to the same
@@ -45,7 +29,7 @@ export function SignInAgain(): ReactNode {
         <Notice
           tone="caution"
           title="Your sign-in has ended"
-          message={problem ?? CONSEQUENCES[phoneKindOf(engine)]}
+          message={problem ?? WHILE_SIGNED_OUT[phoneKindOf(engine)]}
         >
           <Button label="Continue offline" variant="secondary" onPress={continueOffline} />
         </Notice>

@@ -46,7 +46,7 @@ export function AlertsScreen({ route }: RouteProps<'Alerts'>): ReactNode {
         )}
         keyExtractor={(item) => ('id' in item ? item.id : `${item.patientId} ${item.side}`)}
         renderItem={({ item }) =>
-          'id' in item ? <AlertCard alert={item} nowMs={nowMs} /> : <StopUseCard notice={item} />
+          'id' in item ? <AlertCard alert={item} /> : <StopUseCard notice={item} />
         }
         ListEmptyComponent={
           <EmptyState icon={Bell} title="No alerts" message="Warnings and cautions appear here.">

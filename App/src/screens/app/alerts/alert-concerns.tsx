@@ -1,7 +1,7 @@
 import { NO_INSULIN_CODES, type Alert, type Alerts, type StopUseNotice } from '@companion/core';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Hand from 'lucide-react-native/icons/hand';
-import { Button } from '@/components/Button';
+import { MinorButton } from '@/components/Button';
 import type { Concern } from '@/components/concerns/concern';
 import { formatDayAndClock } from '@/lib/time';
 import { AlertProgress } from './components/AlertProgress';
@@ -26,14 +26,14 @@ export function lowsFirst(concerns: Concern[]): Concern[] {
 }
 
 /** An alert that still holds. */
-export function alertConcern(alert: Alert, nowMs: number): Concern {
+export function alertConcern(alert: Alert): Concern {
   const { alarm, title, body, nextStep, patientName } = alert;
   return {
     id: `alert-${alarm.code}`,
     tone: alarm.level,
     icon: LEVELS[alarm.level].icon,
     title,
-    detail: describeTime(alert, nowMs),
+    detail: describeTime(alert),
     message: body,
     actions:
       patientName === undefined ? (
@@ -45,7 +45,7 @@ export function alertConcern(alert: Alert, nowMs: number): Concern {
 }
 
 /** Home shows the notice only while glucose is still past its threshold (A5). */
-export function stopUseConcern(notice: StopUseNotice, nowMs: number): Concern {
+export function stopUseConcern(notice: StopUseNotice): Concern {
   const { side, title, body, raisedBootMs } = notice;
   return {
     id: `stop-use-${side}`,
@@ -53,13 +53,13 @@ export function stopUseConcern(notice: StopUseNotice, nowMs: number): Concern {
     icon: Hand,
     title,
     line: `${title}. Contact a health professional now.`,
-    detail: formatDayAndClock(dateOf(raisedBootMs), nowMs),
+    detail: formatDayAndClock(dateOf(raisedBootMs)),
     message: body,
   };
 }
 
 /** Alerts that ended unanswered. They stay until they are answered. */
-export function missedConcern(missed: Alert[], alerts: Alerts, nowMs: number): Concern | undefined {
+export function missedConcern(missed: Alert[], alerts: Alerts): Concern | undefined {
   const [worst] = missed;
   if (!worst) return undefined;
   const more = missed.length > 1 && `${missed.length - 1} more in Alerts`;
@@ -69,10 +69,8 @@ export function missedConcern(missed: Alert[], alerts: Alerts, nowMs: number): C
     icon: BellRing,
     title: `Missed: ${worst.title}`,
     line: `Missed: ${titleOf(worst)}`,
-    detail: inOneLine([worst.patientName, describeTime(worst, nowMs), more]),
+    detail: inOneLine([worst.patientName, describeTime(worst), more]),
     message: `${worst.body} ${worst.ending ?? ''}`,
-    actions: (
-      <Button label="Got it" variant="secondary" size="small" onPress={alerts.answerMissed} />
-    ),
+    actions: <MinorButton label="Got it" onPress={alerts.answerMissed} />,
   };
 }

@@ -28,15 +28,15 @@ export function dateOf(bootMs: number): number {
 }
 
 /** The alarm's own time, however late it arrived. One that lasts says since when (A12). */
-export function describeTime(alert: Alert, nowMs: number): string {
+export function describeTime(alert: Alert): string {
   const { active, raisedBootMs, sinceBootMs = raisedBootMs } = alert;
   return active
-    ? `Since ${formatWhen(dateOf(sinceBootMs), nowMs)}`
-    : formatDayAndClock(dateOf(raisedBootMs), nowMs);
+    ? `Since ${formatWhen(dateOf(sinceBootMs))}`
+    : formatDayAndClock(dateOf(raisedBootMs));
 }
 
-function describeAnswer({ name, byPatient, atBootMs }: AlertAnswer, nowMs: number): string {
-  const at = formatWhen(dateOf(atBootMs), nowMs);
+function describeAnswer({ name, byPatient, atBootMs }: AlertAnswer): string {
+  const at = formatWhen(dateOf(atBootMs));
   return byPatient ? `${name ?? 'You'} acknowledged at ${at}` : `Seen by ${name ?? 'you'} at ${at}`;
 }
 
@@ -51,20 +51,20 @@ function describeRelay({ stage, names }: NonNullable<Alert['relay']>): string {
 }
 
 /** Each answer has its time, so that none is taken for an answer to a later reading (A9). */
-export function describeProgress(alert: Alert, nowMs: number): string {
+export function describeProgress(alert: Alert): string {
   const { alarm, answers, relay, patientName } = alert;
   const isUnacknowledged = patientName !== undefined && !answers.some(({ byPatient }) => byPatient);
   const isToldByAnswers = relay?.stage === 'seen' && answers.some(({ byPatient }) => !byPatient);
   return inOneLine([
     isUnacknowledged && alarm.level === 'warning' && 'They have not acknowledged it',
-    ...answers.map((answer) => describeAnswer(answer, nowMs)),
+    ...answers.map(describeAnswer),
     relay && !isToldByAnswers && describeRelay(relay),
   ]);
 }
 
 /** The one line of state that each alert has in the list. */
-export function describeState(alert: Alert, nowMs: number): string {
+export function describeState(alert: Alert): string {
   const { active, answered, endedBootMs } = alert;
   const isMissed = endedBootMs !== undefined && !answered;
-  return inOneLine([active && 'Active', isMissed && 'Missed', describeProgress(alert, nowMs)]);
+  return inOneLine([active && 'Active', isMissed && 'Missed', describeProgress(alert)]);
 }

@@ -10,7 +10,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button } from '@/components/Button';
+import { Button, MinorButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { TextField } from '@/components/fields/TextField';
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
@@ -73,10 +73,6 @@ export function BasalProgramScreen({ navigation, route }: RouteProps<'BasalProgr
   const errors = refused && !read.ok ? read.errors : {};
   const rates = readProgramForm({ ...form, name: EXAMPLE.name }, maxBasalUph);
 
-  function edit(change: Partial<ProgramForm>): void {
-    setForm({ ...form, ...change });
-  }
-
   async function store(): Promise<BasalOutcome> {
     const saved = await basal.saveProgram(form, id);
     return saved.ok
@@ -109,26 +105,21 @@ export function BasalProgramScreen({ navigation, route }: RouteProps<'BasalProgr
       }
     >
       {IS_SIMULATOR_BUILD && !id && (
-        <Button
-          label="Fill example program"
-          variant="secondary"
-          size="small"
-          onPress={() => setForm(EXAMPLE)}
-        />
+        <MinorButton label="Fill example program" onPress={() => setForm(EXAMPLE)} />
       )}
       <Card>
         <TextField
           label="Name"
           value={form.name}
           error={errors.name}
-          onChangeText={(name) => edit({ name })}
+          onChangeText={(name) => setForm({ ...form, name })}
         />
       </Card>
       <Card>
         <SegmentEditor
           segments={form.segments}
           errors={errors}
-          onChange={(segments) => edit({ segments })}
+          onChange={(segments) => setForm({ ...form, segments })}
         />
         <View className="h-px bg-border" />
         <DailyTotal segments={rates.ok ? rates.value.segments : undefined} />

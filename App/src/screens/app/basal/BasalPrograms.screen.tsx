@@ -3,7 +3,7 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { Button } from '@/components/Button';
+import { Button, MinorButton } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/layouts/Screen.layout';
@@ -30,7 +30,7 @@ function StillLoading({ failed }: { failed?: boolean }): ReactNode {
       title="Your programs could not be loaded"
       message="The server cannot be reached, so some may be missing here."
     >
-      <Button label="Try again" variant="secondary" size="small" onPress={() => sync.now()} />
+      <MinorButton label="Try again" onPress={() => sync.now()} />
     </Notice>
   );
 }

@@ -1,7 +1,7 @@
 import { LIMITS } from '@companion/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
+import { MinorButton } from '@/components/Button';
 import { Sheet } from '@/components/overlays/Sheet';
 import { formatMinuteOfDay } from '@/lib/time';
 import { DAY_MIN } from './components/SegmentTable';
@@ -25,11 +25,9 @@ export function StartTimeSheet({ taken, onPick, ...sheet }: StartTimeSheetProps)
     <Sheet title="Start the segment at" {...sheet}>
       <View className="flex-row flex-wrap gap-2">
         {START_MINUTES.map((minute) => (
-          <Button
+          <MinorButton
             key={minute}
             label={formatMinuteOfDay(minute)}
-            variant="secondary"
-            size="small"
             className="min-w-[22%] grow px-2"
             disabled={taken.includes(minute)}
             onPress={() => onPick(minute)}

@@ -1,6 +1,6 @@
 import { formatUnits, LIMITS, MINUTE_MS } from '@companion/core';
 import { useEffect, useState, type ReactNode } from 'react';
-import { Button } from '@/components/Button';
+import { Button, MinorButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
 import { Refusal } from '@/components/Refusal';
@@ -65,10 +65,8 @@ export function TempBasalScreen({ navigation }: RouteProps<'TempBasal'>): ReactN
           {!preview.ok && (
             <Refusal testID="temp-refusal" message={preview.message}>
               {!program && (
-                <Button
+                <MinorButton
                   label={patch ? 'Set up basal' : 'Pair a patch'}
-                  variant="secondary"
-                  size="small"
                   onPress={() => navigation.navigate(patch ? 'BasalPrograms' : 'PatchChange')}
                 />
               )}

@@ -9,6 +9,7 @@ import { Card } from '@/components/Card';
 import type { Concern } from '@/components/concerns/concern';
 import { Concerns } from '@/components/concerns/Concerns';
 import { EmptyState } from '@/components/EmptyState';
+import { OneFieldForm } from '@/components/fields/OneFieldForm';
 import { ListRow, ListSection } from '@/components/List';
 import { Sheet } from '@/components/overlays/Sheet';
 import { HomeLayout } from '@/layouts/Home.layout';
@@ -16,11 +17,24 @@ import { Screen } from '@/layouts/Screen.layout';
 import { useCaregiver } from '@/stores/engine';
 import { useStatus } from '@/stores/status';
 import { lowsFirst } from '../alerts/alert-concerns';
-import { PauseAlarms } from '../alerts/components/PauseAlarms';
+import { PauseAlarms } from '../alerts/components/QuietAlarms';
 import { ReadinessBanner } from '../readiness/ReadinessBanner';
 import { PatientPicker } from './components/PatientPicker';
-import { RedeemForm } from './components/RedeemForm';
 import { useOwnConcerns, usePatientConcerns } from './hooks/useCareConcerns';
+
+function RedeemForm({ onLinked }: { onLinked?: () => void }): ReactNode {
+  const { care, user } = useCaregiver();
+  return (
+    <OneFieldForm
+      label="Enter invite code"
+      hint={`Six digits, from a patient who has invited ${user.email}.`}
+      inputMode="numeric"
+      submitLabel="Link patient"
+      onSubmit={(code) => care.redeem(code)}
+      onAccepted={onLinked}
+    />
+  );
+}
 
 function Links(): ReactNode {
   const navigation = useNavigation();
@@ -69,7 +83,7 @@ function PatientHome({ patient, own }: { patient: LinkedPatient; own: Concern[] 
       status={status}
       from={{ title: displayName, detail: label === displayName ? undefined : email }}
       concerns={concerns}
-      actions={<PauseAlarms patientId={id} />}
+      actions={<PauseAlarms key={id} patientId={id} />}
     >
       <Links />
     </HomeLayout>

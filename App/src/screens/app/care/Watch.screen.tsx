@@ -1,6 +1,7 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { useEffect, type ReactNode } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { AppState, Platform, ScrollView, View } from 'react-native';
 import { Uniwind } from 'uniwind';
 import { useStore } from 'zustand';
 import { IconButton } from '@/components/Button';
@@ -14,7 +15,29 @@ import { readinessStore } from '@/stores/readiness.store';
 import { CautionBanner } from '../alerts/CautionBanner';
 import { BedsideGlucose } from './components/BedsideGlucose';
 import { useOwnConcerns } from './hooks/useCareConcerns';
-import { useScreenAwake } from './hooks/useScreenAwake';
+
+const TAG = 'watch';
+
+/** False when the system refused. A browser lets go whenever its tab is hidden, so it asks again. */
+function useScreenAwake(): boolean {
+  const [awake, setAwake] = useState(true);
+  useEffect(() => {
+    const hold = (): void => {
+      if (AppState.currentState !== 'active') return;
+      activateKeepAwakeAsync(TAG).then(
+        () => setAwake(true),
+        () => setAwake(false),
+      );
+    };
+    const subscription = AppState.addEventListener('change', hold);
+    hold();
+    return () => {
+      subscription.remove();
+      deactivateKeepAwake(TAG).catch(() => undefined);
+    };
+  }, []);
+  return awake;
+}
 
 /** A bedside display: black in either theme, with the screen kept on. */
 export function WatchScreen({ navigation }: RouteProps<'Watch'>): ReactNode {

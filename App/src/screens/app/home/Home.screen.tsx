@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Bandage from 'lucide-react-native/icons/bandage';
-import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { IconButton } from '@/components/Button';
 import { mostUrgent } from '@/components/concerns/concern';
 import { ListRow, ListSection } from '@/components/List';
 import { HomeLayout } from '@/layouts/Home.layout';
 import { usePatient } from '@/stores/engine';
-import { usePhoneRole, useStatus } from '@/stores/status';
+import { usePhoneKind, useStatus } from '@/stores/status';
 import { CancelBolusButton, ChangePatchButton } from '../bolus/components/PatchActions';
 import { ManualGlucoseSheet } from '../glucose/ManualGlucose.sheet';
 import { ActionTiles } from './components/ActionTiles';
@@ -29,26 +27,16 @@ function useReturnToOpenBolus(): void {
   }, [navigation, pump]);
 }
 
-function EnterGlucose(): ReactNode {
-  const [entering, setEntering] = useState(false);
-  return (
-    <>
-      <IconButton icon={Plus} label="Enter glucose" onPress={() => setEntering(true)} />
-      <ManualGlucoseSheet open={entering} onClose={() => setEntering(false)} />
-    </>
-  );
-}
-
 export function HomeScreen(): ReactNode {
   useReturnToOpenBolus();
   const navigation = useNavigation();
   const status = useStatus();
-  const isViewer = usePhoneRole() === 'viewer';
+  const isViewer = usePhoneKind() === 'viewer';
   const concerns = useHomeConcerns(status);
   const { boluses, patch } = useStore(usePatient().pump.state);
   const open = boluses.find((tracked) => tracked.open);
   const ownActions = {
-    glucoseAction: <EnterGlucose />,
+    glucoseAction: <ManualGlucoseSheet />,
     patchAction: !status?.oldPatchMayDeliver && <ChangePatchButton size="small" />,
   };
   return (

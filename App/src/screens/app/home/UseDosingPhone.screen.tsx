@@ -1,28 +1,25 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/Button';
+import { MinorButton } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { StatusHero } from '@/components/status/StatusHero';
 import { Screen } from '@/layouts/Screen.layout';
+import type { RouteProps } from '@/navigation/routes';
 import { useStatus } from '@/stores/status';
 
 /** What a viewer gets in place of a screen that commands the patch (D16). */
-export function UseDosingPhoneScreen({ title }: { title: string }): ReactNode {
-  const navigation = useNavigation();
+export function UseDosingPhoneScreen(props: RouteProps<'Bolus' | 'TempBasal'>): ReactNode {
   const status = useStatus();
   return (
-    <Screen title={title}>
+    <Screen title={props.route.name === 'Bolus' ? 'Bolus' : 'Temp basal'}>
       <Notice
         icon={Smartphone}
         title="Use your dosing phone"
         message="That is the phone that last paired your patch or sensor. To dose from this one instead, pair them here."
       >
-        <Button
+        <MinorButton
           label="Pair on this phone"
-          variant="secondary"
-          size="small"
-          onPress={() => navigation.dispatch(StackActions.replace('Pairing'))}
+          onPress={() => props.navigation.replace('Pairing')}
         />
       </Notice>
       <StatusHero status={status} from={{ title: 'From your dosing phone' }} />

@@ -1,34 +1,43 @@
 import {
   formatUnits,
+  timeLeftMs,
+  type Ages,
   type BasalCommand,
   type Pump,
   type PumpState,
-  type Status,
   type TrackedBolus,
 } from '@companion/core';
 import Bandage from 'lucide-react-native/icons/bandage';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Percent from 'lucide-react-native/icons/percent';
 import Syringe from 'lucide-react-native/icons/syringe';
-import { Button } from '@/components/Button';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, MinorButton } from '@/components/Button';
 import type { Concern } from '@/components/concerns/concern';
-import { tempBasalLine } from '@/components/status/status-concerns';
-import { formatDayAndClock, formatWhen } from '@/lib/time';
+import { formatDayAndClock, formatDuration, formatWhenIn } from '@/lib/time';
+import { useToneColor, type Tone } from '@/lib/tone';
 import { navigationRef } from '@/navigation/routes';
 import { NextStepButton } from '../alerts/components/NextStepButton';
 import { BasalCommandAction, describeBasalCommand } from '../basal/components/BasalCommandNotice';
 import { TryAgainButton } from '../bolus/components/PatchActions';
 import { describeProgress } from '../bolus/describe-progress';
-import { Bar } from './components/Bar';
 
-type PumpNow = PumpState & { nowMs: number };
+/** A share from 0 to 1. The figure beside it carries its meaning. */
+function Bar({ share, tone }: { share: number; tone: Tone }): ReactNode {
+  const backgroundColor = useToneColor(tone);
+  return (
+    <View aria-hidden className="h-1.5 overflow-hidden rounded-full bg-default">
+      <View
+        className="h-1.5 rounded-full"
+        style={{ width: `${Math.min(Math.max(share, 0), 1) * 100}%`, backgroundColor }}
+      />
+    </View>
+  );
+}
 
 /** A bolus that is running, or that ended in any way but a plain delivery. */
-export function bolusConcern(
-  tracked: TrackedBolus,
-  { patch, nowMs }: PumpNow,
-  pump: Pump,
-): Concern {
+export function bolusConcern(tracked: TrackedBolus, { patch }: PumpState, pump: Pump): Concern {
   const { id, bolus, open, notGivenU } = tracked;
   const { title, tone: kind, lines, next, timeLeft } = describeProgress(tracked, patch);
   const tone = kind === 'info' || kind === 'good' ? 'accent' : kind;
@@ -40,7 +49,7 @@ export function bolusConcern(
     icon: Syringe,
     title,
     line: `Bolus: ${title}. ${lines[0]}`,
-    detail: `Bolus · ${timeLeft ?? formatDayAndClock(bolus.createdAt, nowMs)}`,
+    detail: `Bolus · ${timeLeft ?? formatDayAndClock(bolus.createdAt)}`,
     message: `${lines[0]} ${next ?? ''}`.trim(),
     open: () => navigationRef.navigate('BolusProgress', { id }),
     actions: open ? (
@@ -50,12 +59,7 @@ export function bolusConcern(
     ) : (
       <>
         <TryAgainButton id={id} size="small" />
-        <Button
-          label="Dismiss"
-          variant="secondary"
-          size="small"
-          onPress={() => pump.dismissBolus(id)}
-        />
+        <MinorButton label="Dismiss" onPress={() => pump.dismissBolus(id)} />
       </>
     ),
     ...(isCutShort && { title: notGiven, line: `Bolus: ${notGiven}`, message: lines.join(' ') }),
@@ -109,18 +113,20 @@ export function basalCommandConcern(command: BasalCommand): Concern {
 }
 
 /** Cancelling a temp basal can raise insulin, so Home offers it only on the screen that this opens. */
-export function tempBasalConcern(state: PumpNow, status?: Status): Concern | undefined {
-  const { tempBasal, tempBasalNotCarried: ended, nowMs } = state;
+export function tempBasalConcern(state: PumpState, ages: Ages): Concern | undefined {
+  const { tempBasal, tempBasalNotCarried: ended } = state;
   const open = (): void => navigationRef.navigate('TempBasal');
   const shared = { id: 'temp-basal-line', icon: Percent, minor: true, open };
   if (!tempBasal) {
     const title = `Your ${ended?.percent}% temp basal ended with the old patch`;
     return ended && { ...shared, tone: 'caution', title };
   }
-  const { percent, endsAtMs, cancel } = tempBasal;
+  const { percent, end, cancel } = tempBasal;
   if (cancel === 'unanswered') {
     return { ...shared, tone: 'warning', title: `Temp basal ${percent}% may still be running` };
   }
-  const title = `Temp basal ${percent}% · due to end at ${formatWhen(endsAtMs, nowMs)}`;
-  return { ...shared, tone: 'accent', title, ...tempBasalLine(status) };
+  const leftMs = timeLeftMs(ages, end);
+  const left =
+    leftMs > 0 ? `${formatDuration(leftMs)} left` : `due to end at ${formatWhenIn(leftMs)}`;
+  return { ...shared, tone: 'accent', title: `Temp basal ${percent}% · ${left}` };
 }

@@ -1,12 +1,7 @@
 import type { LinkState, Patch, PatchCondition } from '@companion/core';
-import type { Tone } from '@/lib/tone';
+import type { BadgeProps } from '@/components/Badge';
 
-export interface DeviceStatus {
-  label: string;
-  tone: Tone;
-}
-
-export const LINKS: Record<LinkState, DeviceStatus> = {
+export const LINKS: Record<LinkState, BadgeProps> = {
   connected: { label: 'Connected', tone: 'good' },
   connecting: { label: 'Connecting', tone: 'caution' },
   disconnected: { label: 'Disconnected', tone: 'caution' },
@@ -23,7 +18,7 @@ export const PATCH_FAULTS: Record<Exclude<PatchCondition, 'ok'>, string> = {
 export function describePatch(
   { condition, link }: Patch,
   hasProgram: boolean,
-): { status: DeviceStatus; detail?: string } {
+): { status: BadgeProps; detail?: string } {
   if (condition === 'ok' && hasProgram) return { status: LINKS[link] };
   const label = condition === 'ok' ? 'No basal' : PATCH_FAULTS[condition];
   return { status: { label, tone: 'warning' }, detail: LINKS[link].label };

@@ -13,6 +13,7 @@ import { useForm, type Form } from '@/lib/useForm';
 import { useAccount, useEngine } from '@/stores/engine';
 
 const SECRET = { secureTextEntry: true, autoCapitalize: 'none', autoCorrect: false } as const;
+const CURRENT = { ...SECRET, autoComplete: 'current-password' } as const;
 const NO_PASSWORDS = { password: '', newPassword: '' };
 
 const DELETING = {
@@ -48,12 +49,7 @@ function PasswordCard({ form }: { form: Form<keyof typeof NO_PASSWORDS> }): Reac
   };
   return (
     <Card>
-      <TextField
-        label="Current password"
-        autoComplete="current-password"
-        {...SECRET}
-        {...form.field('password')}
-      />
+      <TextField label="Current password" {...CURRENT} {...form.field('password')} />
       <TextField
         label="New password"
         hint={`At least ${LIMITS.passwordLength.min} characters. Your other phones will have to sign in again.`}
@@ -82,12 +78,7 @@ function DeleteDialog({ onCancel }: { onCancel: () => void }): ReactNode {
       onConfirm={async () => form.report(await account.deleteAccount(form.texts.password))}
       onCancel={onCancel}
     >
-      <TextField
-        label="Password"
-        autoComplete="current-password"
-        {...SECRET}
-        {...form.field('password')}
-      />
+      <TextField label="Password" {...CURRENT} {...form.field('password')} />
       <Refusal message={form.errors.form} />
     </ConfirmDialog>
   );

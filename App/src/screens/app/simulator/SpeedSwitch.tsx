@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { controls } from './controls';
+import { simulatorControls } from './controls';
 
 export function SpeedSwitch(): ReactNode {
-  return controls && <controls.FastSwitch />;
+  return simulatorControls && <simulatorControls.FastSwitch />;
 }

@@ -9,12 +9,12 @@ import { ANSWER_LABELS, describeState, describeTime, inOneLine, LEVELS, titleOf 
 import { NextStepButton } from './NextStepButton';
 
 /** What is still true has colour and an outline. What has ended is grey. */
-export function AlertCard({ alert, nowMs }: { alert: Alert; nowMs: number }): ReactNode {
+export function AlertCard({ alert }: { alert: Alert }): ReactNode {
   const { alerts, role } = useEngine();
   const { alarm, body, active, answered, ending, nextStep } = alert;
   const { label, icon } = LEVELS[alarm.level];
   const title = titleOf(alert);
-  const state = describeState(alert, nowMs);
+  const state = describeState(alert);
   return (
     <Card testID="alert" outline={active ? alarm.level : undefined} className="gap-2">
       <CardHeading
@@ -23,7 +23,7 @@ export function AlertCard({ alert, nowMs }: { alert: Alert; nowMs: number }): Re
         title={title}
         detail={inOneLine([
           label,
-          describeTime(alert, nowMs),
+          describeTime(alert),
           role === 'caregiver' && alarm.simulated && 'Simulated',
         ])}
       />

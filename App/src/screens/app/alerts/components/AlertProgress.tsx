@@ -7,7 +7,8 @@ import { describeProgress } from '../wording';
 /** Who has answered and when, and how far the alert has travelled (A9). */
 export function AlertProgress(props: { alert: Alert; className?: string }): ReactNode {
   const { alert, className } = props;
-  const progress = describeProgress(alert, useNow());
+  useNow();
+  const progress = describeProgress(alert);
   if (!progress) return null;
   return (
     <Caption tone={alert.relay?.stage === 'waiting' ? 'caution' : 'default'} className={className}>

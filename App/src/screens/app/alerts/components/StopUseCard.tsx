@@ -1,10 +1,9 @@
 import type { StopUseNotice } from '@companion/core';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/Button';
+import { MinorButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Caption, Strong } from '@/components/Text';
 import { formatDayAndClock } from '@/lib/time';
-import { useNow } from '@/lib/useNow';
 import { useEngine } from '@/stores/engine';
 import { dateOf, inOneLine } from '../wording';
 import { StopBasal } from './StopBasal';
@@ -19,7 +18,6 @@ interface StopUseCardProps {
 /** The stop-use notice, small enough to share a small phone's screen with its warning (A5). */
 export function StopUseCard({ notice, underWarning, disabled }: StopUseCardProps): ReactNode {
   const engine = useEngine();
-  const nowMs = useNow();
   const { patientId, side, title, body, isPast, offers, raisedBootMs } = notice;
   const whose = engine.role === 'caregiver' && engine.care.labelOf(patientId);
   return (
@@ -32,7 +30,7 @@ export function StopUseCard({ notice, underWarning, disabled }: StopUseCardProps
         {title}
       </Strong>
       {!underWarning && (
-        <Caption>{inOneLine([whose, formatDayAndClock(dateOf(raisedBootMs), nowMs)])}</Caption>
+        <Caption>{inOneLine([whose, formatDayAndClock(dateOf(raisedBootMs))])}</Caption>
       )}
       {body.split('\n\n').map((paragraph) => (
         <Caption key={paragraph} tone="default" className="font-medium">
@@ -43,11 +41,9 @@ export function StopUseCard({ notice, underWarning, disabled }: StopUseCardProps
         <StopBasal offered={offers.stopBasal} disabled={disabled} />
       )}
       {isPast && (
-        <Button
+        <MinorButton
           label="Dismiss"
           accessibleName={`Dismiss: ${title}`}
-          variant="secondary"
-          size="small"
           onPress={() => engine.alerts.dismissStopUse(notice)}
         />
       )}

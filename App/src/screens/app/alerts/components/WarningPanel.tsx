@@ -1,9 +1,10 @@
-import { formatReading, type Alert } from '@companion/core';
+import { formatReading, isWithin, LIMITS, type Alert } from '@companion/core';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { ARROWS, GlucoseDisplay } from '@/components/GlucoseDisplay';
 import { Figure, FigureRow } from '@/components/Figure';
+import { describeFlag } from '@/components/glucose/describe-reading';
+import { ARROWS, GlucoseDisplay } from '@/components/GlucoseDisplay';
 import { Icon } from '@/components/Icon';
 import { ActiveInsulinFigure } from '@/components/InsulinFigures';
 import { Body, Caption, Headline, Overline, Title } from '@/components/Text';
@@ -33,8 +34,8 @@ function Facts({ alert, withGlucose }: { alert: Alert; withGlucose: boolean }): 
             tone="inverse"
             label="Glucose now"
             value={formatReading(glucose.valueMgdl, unit)}
-            unit={unit}
-            note={formatAge(glucose.ageMs)}
+            unit={isWithin(glucose.valueMgdl, LIMITS.glucoseMgdl) ? unit : undefined}
+            note={inOneLine([formatAge(glucose.ageMs), describeFlag(glucose)])}
           />
         )}
         {hasInsulin && <ActiveInsulinFigure status={status} onWarning />}
@@ -49,7 +50,8 @@ export function WarningPanel({ alert, compact }: { alert: Alert; compact: boolea
   const { width, height } = useWindowDimensions();
   const unit = useGlucoseUnit();
   const cramped = useCramped();
-  const time = describeTime(alert, useNow());
+  useNow();
+  const time = describeTime(alert);
   // An old value must not fill the screen as if it were the present one (A10).
   const glucose = alert.glucose?.isCurrent ? alert.glucose : undefined;
   const trend = glucose?.trend && `${ARROWS[glucose.trend].label}.`;
@@ -71,7 +73,7 @@ export function WarningPanel({ alert, compact }: { alert: Alert; compact: boolea
       {glucose && (
         <GlucoseDisplay
           testID="warning-value"
-          value={formatReading(glucose.valueMgdl, unit)}
+          valueMgdl={glucose.valueMgdl}
           trend={glucose.trend}
           tone="inverse"
           maxSize={height * (compact ? 0.13 : cramped ? 0.18 : 0.23)}

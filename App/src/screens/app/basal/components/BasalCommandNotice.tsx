@@ -1,7 +1,7 @@
 import type { BasalCommand } from '@companion/core';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { Button } from '@/components/Button';
+import { MinorButton } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Refusal } from '@/components/Refusal';
 import { usePatient } from '@/stores/engine';
@@ -29,14 +29,7 @@ export function BasalCommandAction({ command }: { command: BasalCommand }): Reac
   const { basal } = usePatient();
   if (command.state === 'pending') return null;
   if (command.state === 'unconfirmed') return <CheckPatchButton size="small" />;
-  return (
-    <Button
-      label="Dismiss"
-      variant="secondary"
-      size="small"
-      onPress={() => basal.dismissCommand()}
-    />
-  );
+  return <MinorButton label="Dismiss" onPress={() => basal.dismissCommand()} />;
 }
 
 /** The last basal command, until the patch has accepted it or the patient has seen how it ended. */

@@ -1,7 +1,8 @@
-import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/Button';
+import type { ReactNode } from 'react';
+import { MinorButton } from '@/components/Button';
 import { Notice } from '@/components/Notice';
-import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
+import { Confirm } from '@/components/overlays/ConfirmDialog';
+import { Refusal } from '@/components/Refusal';
 import { formatClock, formatMinuteOfDay } from '@/lib/time';
 import { usePatient } from '@/stores/engine';
 import { usePumpNow } from '@/stores/pump';
@@ -12,15 +13,9 @@ export function PatchTimePrompt(): ReactNode {
   const { basal } = usePatient();
   const { nowMs } = usePumpNow();
   const { refusal, send } = useBasalCommand();
-  const [asking, setAsking] = useState(false);
   const patchMinute = basal.patchTimeIfDifferent();
   if (patchMinute === undefined) return null;
   const [patchTime, phoneTime] = [formatMinuteOfDay(patchMinute), formatClock(nowMs)];
-
-  function adopt(): void {
-    setAsking(false);
-    send(() => basal.adoptPhoneTime());
-  }
 
   return (
     <Notice
@@ -28,20 +23,13 @@ export function PatchTimePrompt(): ReactNode {
       title="Your patch is set to a different time"
       message={`It is ${patchTime} on the patch and ${phoneTime} on this phone. Basal follows the patch’s time.`}
     >
-      {refusal && <Notice tone="warning" message={refusal} />}
-      <Button
-        label="Use the phone’s time"
-        variant="secondary"
-        size="small"
-        onPress={() => setAsking(true)}
-      />
-      <ConfirmDialog
-        open={asking}
+      <Refusal message={refusal} />
+      <Confirm
+        trigger={(ask) => <MinorButton label="Use the phone’s time" onPress={ask} />}
         title={`Set the patch to ${phoneTime}?`}
         message="Your basal changes right away to the rate for that time."
         confirmLabel="Set the time"
-        onConfirm={adopt}
-        onCancel={() => setAsking(false)}
+        onConfirm={() => send(() => basal.adoptPhoneTime())}
       />
     </Notice>
   );

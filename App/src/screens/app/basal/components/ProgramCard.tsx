@@ -7,17 +7,37 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Badge } from '@/components/Badge';
-import { Button, IconButton } from '@/components/Button';
+import { Button, IconButton, MinorButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
-import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
-import { Refusal } from '@/components/Refusal';
+import { Confirm } from '@/components/overlays/ConfirmDialog';
 import { Caption, Title } from '@/components/Text';
 import { formatMinuteOfDay } from '@/lib/time';
 import { usePatient } from '@/stores/engine';
-import { usePhoneRole } from '@/stores/status';
-import { LostEdit } from './LostEdit';
+import { usePhoneKind } from '@/stores/status';
 import { SegmentTable } from './SegmentTable';
+
+function LostEdit({ program: { id, lostEdit } }: { program: ListedProgram }): ReactNode {
+  const { basal } = usePatient();
+  const [dismissed, setDismissed] = useState<ListedProgram['lostEdit']>();
+  if (!lostEdit || lostEdit === dismissed) return null;
+
+  function dismiss(): void {
+    basal.dismissLostEdit(id);
+    setDismissed(lostEdit);
+  }
+
+  return (
+    <Notice
+      tone="caution"
+      title="Your edit was not kept"
+      message={`Another phone started or changed this program meanwhile. You had saved “${lostEdit.name}” as:`}
+    >
+      <SegmentTable segments={lostEdit.segments} />
+      <MinorButton label="Dismiss" onPress={dismiss} />
+    </Notice>
+  );
+}
 
 interface ProgramCardProps {
   program: ListedProgram;
@@ -30,23 +50,9 @@ export function ProgramCard({ program, onActivate, children }: ProgramCardProps)
   const navigation = useNavigation();
   const { basal, settings } = usePatient();
   const maxBasalUph = useStore(settings.state, (state) => state.therapy?.maxBasal ?? Infinity);
-  const isViewer = usePhoneRole() === 'viewer';
-  const [asking, setAsking] = useState<'activate' | 'delete'>();
-  const [deleteRefusal, setDeleteRefusal] = useState<string>();
+  const isViewer = usePhoneKind() === 'viewer';
   const { id, name, active, elsewhere, segments } = program;
   const problem = !active && programProblem(segments, maxBasalUph, formatMinuteOfDay);
-  const close = (): void => setAsking(undefined);
-
-  function activate(): void {
-    close();
-    onActivate();
-  }
-
-  function remove(): void {
-    const removed = basal.deleteProgram(id);
-    setDeleteRefusal(removed.ok ? undefined : removed.message);
-    close();
-  }
 
   return (
     <Card testID="basal-program" outline={active ? 'accent' : undefined}>
@@ -63,7 +69,14 @@ export function ProgramCard({ program, onActivate, children }: ProgramCardProps)
           />
         )}
         {!active && (
-          <IconButton icon={Trash2} label={`Delete ${name}`} onPress={() => setAsking('delete')} />
+          <Confirm
+            destructive
+            trigger={(ask) => <IconButton icon={Trash2} label={`Delete ${name}`} onPress={ask} />}
+            title={`Delete “${name}”?`}
+            message="Past basal stays in your history."
+            confirmLabel="Delete program"
+            onConfirm={() => basal.deleteProgram(id)}
+          />
         )}
       </View>
       <SegmentTable segments={segments} />
@@ -72,36 +85,26 @@ export function ProgramCard({ program, onActivate, children }: ProgramCardProps)
       )}
       <LostEdit program={program} />
       {problem && <Notice tone="caution" message={`${problem} Edit it to use this program.`} />}
-      <Refusal message={deleteRefusal} />
       {children}
       {!active && isViewer && <Caption>Start it on your dosing phone.</Caption>}
       {!active && !problem && !isViewer && (
-        <Button
-          label="Activate"
-          accessibleName={`Activate ${name}`}
-          size="small"
-          onPress={() => setAsking('activate')}
-        />
+        <Confirm
+          trigger={(ask) => (
+            <Button
+              label="Activate"
+              accessibleName={`Activate ${name}`}
+              size="small"
+              onPress={ask}
+            />
+          )}
+          title={`Run “${name}” on the patch?`}
+          message="Your basal changes to these rates right away."
+          confirmLabel="Start program"
+          onConfirm={onActivate}
+        >
+          <SegmentTable segments={segments} />
+        </Confirm>
       )}
-      <ConfirmDialog
-        open={asking === 'activate'}
-        title={`Run “${name}” on the patch?`}
-        message="Your basal changes to these rates right away."
-        confirmLabel="Start program"
-        onConfirm={activate}
-        onCancel={close}
-      >
-        <SegmentTable segments={segments} />
-      </ConfirmDialog>
-      <ConfirmDialog
-        open={asking === 'delete'}
-        title={`Delete “${name}”?`}
-        message="Past basal stays in your history."
-        confirmLabel="Delete program"
-        destructive
-        onConfirm={remove}
-        onCancel={close}
-      />
     </Card>
   );
 }

@@ -1,13 +1,45 @@
 import { timeLeftMs } from '@companion/core';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { MinorButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
+import { Confirm } from '@/components/overlays/ConfirmDialog';
+import { Refusal } from '@/components/Refusal';
 import { Caption, Title } from '@/components/Text';
 import { formatClock, formatDuration } from '@/lib/time';
 import { usePatient } from '@/stores/engine';
 import { usePumpNow } from '@/stores/pump';
-import { CancelTempBasal } from './CancelTempBasal';
+
+/** It asks first where cancelling gives more insulin (B6). */
+function CancelTempBasal({ percent, again }: { percent: number; again: boolean }): ReactNode {
+  const { basal } = usePatient();
+  const [refusal, setRefusal] = useState<string>();
+
+  async function cancel(): Promise<void> {
+    const outcome = await basal.cancelTemp();
+    setRefusal(outcome.ok ? undefined : outcome.message);
+  }
+
+  return (
+    <>
+      <Refusal message={refusal} />
+      <Confirm
+        trigger={(ask) => (
+          <MinorButton
+            label={again ? 'Cancel again' : 'Cancel temp basal'}
+            onPress={() => (basal.cancelRaisesBasal() ? ask() : cancel())}
+          />
+        )}
+        title="Go back to full basal?"
+        message={`You will get more insulin. Basal rises from ${percent}% to 100% right away.`}
+        confirmLabel="Raise to 100%"
+        cancelLabel={`Keep ${percent}%`}
+        onConfirm={() => void cancel()}
+      />
+    </>
+  );
+}
 
 export function TempBasalCard(): ReactNode {
   const { tempBasal, nowMs } = usePumpNow();
@@ -34,7 +66,7 @@ export function TempBasalCard(): ReactNode {
           message="The temp basal may still be running. Keep your phone next to the patch."
         />
       )}
-      <CancelTempBasal key={id} />
+      <CancelTempBasal key={id} percent={percent} again={cancel === 'unanswered'} />
     </Card>
   );
 }

@@ -1,14 +1,18 @@
-import { formatReading, type LinkedPatient } from '@companion/core';
+import type { LinkedPatient } from '@companion/core';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
-import { describeReading, describeReadingAge } from '@/components/glucose/describe-reading';
-import { GlucoseDisplay, NO_VALUE } from '@/components/GlucoseDisplay';
+import {
+  describeFlag,
+  describeReading,
+  describeReadingAge,
+} from '@/components/glucose/describe-reading';
+import { GlucoseDisplay } from '@/components/GlucoseDisplay';
 import { ActiveInsulinFigure } from '@/components/InsulinFigures';
-import { Body, Strong, Title } from '@/components/Text';
+import { Body, Caption, Strong, Title } from '@/components/Text';
 import { useCaregiver, useGlucoseUnit } from '@/stores/engine';
 import { useStatus } from '@/stores/status';
-import { PauseAlarms } from '../../alerts/components/PauseAlarms';
+import { PauseAlarms } from '../../alerts/components/QuietAlarms';
 import { usePatientConcerns } from '../hooks/useCareConcerns';
 
 const PADDING_PT = 32;
@@ -35,7 +39,7 @@ export function BedsideGlucose({ patient, count }: BedsideGlucoseProps): ReactNo
         {status?.simulated && ' · Simulated'}
       </Body>
       <GlucoseDisplay
-        value={status?.glucose ? formatReading(status.glucose.valueMgdl, unit) : NO_VALUE}
+        valueMgdl={status?.glucose?.valueMgdl}
         trend={trend}
         tone={tone === 'default' ? 'muted' : tone}
         maxSize={height / (1 + count * 3) / (old ? 2 : 1)}
@@ -50,6 +54,7 @@ export function BedsideGlucose({ patient, count }: BedsideGlucoseProps): ReactNo
           {badge.label}
         </Title>
       )}
+      {status?.glucose?.flag && <Caption tone="caution">{describeFlag(status.glucose)}</Caption>}
       {concerns.map((concern) => (
         <Strong key={concern.id} tone={concern.tone} className="text-center text-lg">
           {concern.title}

@@ -18,7 +18,7 @@ function PatientChoice({ patient }: { patient: LinkedPatient }): ReactNode {
   const reading = useStatus(patient.id)?.glucose;
   const unit = useGlucoseUnit();
   const glucose = reading?.isCurrent
-    ? formatReadingWithUnit(reading.valueMgdl, unit)
+    ? `${formatReadingWithUnit(reading.valueMgdl, unit)}${reading.flag ? ', may be wrong' : ''}`
     : 'No recent reading';
   return (
     <Pressable

@@ -2,7 +2,7 @@ import { describeRemoval, describeUnmonitored, type LinkedPatient } from '@compa
 import BellOff from 'lucide-react-native/icons/bell-off';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useStore } from 'zustand';
-import { Button } from '@/components/Button';
+import { MinorButton } from '@/components/Button';
 import { applying, type Concern } from '@/components/concerns/concern';
 import {
   noInsulinConcern,
@@ -39,7 +39,6 @@ export function usePatientConcerns(
   const { alerts, ages, user } = useCaregiver();
   const state = useStore(alerts.state);
   const status = useStatus(patient.id);
-  const nowMs = useNow();
   const { pauses = [], received } = patient;
   const heldMs = received ? ages.of(received).leastMs : 0;
   const stopUse = state.stopUse.find(
@@ -54,12 +53,12 @@ export function usePatientConcerns(
   // The patient's acknowledgement stays in view on the card that stands for its alert (A9).
   const concerns = applying([
     stopUse && {
-      ...stopUseConcern(stopUse, nowMs),
+      ...stopUseConcern(stopUse),
       actions: severe && <AlertProgress alert={severe} />,
     },
     ...active
       .filter((alert) => alert !== severe && !(isAboutNoInsulin(alert) && noInsulin))
-      .map((alert) => alertConcern(alert, nowMs)),
+      .map(alertConcern),
     noInsulin && { ...noInsulin, actions: cause && <AlertProgress alert={cause} /> },
     !active.some(({ alarm }) => alarm.code === 'alerts_ended') && unmonitoredConcern(patient),
     oldPatchLine(status),
@@ -77,28 +76,21 @@ export function useOwnConcerns(): Concern[] {
   const { alerts, care } = useCaregiver();
   const { active, missed, banner } = useStore(alerts.state);
   const { patients, removed } = useStore(care.state);
-  const nowMs = useNow();
+  useNow();
   return applying([
     ...useAppConcerns(),
     ...active
       .filter((alert) => alert.id !== banner?.id)
       .filter(({ alarm }) => !patients.some(({ id }) => id === alarm.userId))
-      .map((alert) => alertConcern(alert, nowMs)),
-    missedConcern(missed, alerts, nowMs),
+      .map(alertConcern),
+    missedConcern(missed, alerts),
     ...removed.map(({ id, displayName, reason }): Concern => ({
       id: `removed-${id}`,
       tone: 'caution',
       icon: UserRoundX,
       title: describeRemoval(displayName, reason).title,
       message: describeRemoval(displayName, reason).body,
-      actions: (
-        <Button
-          label="Dismiss"
-          variant="secondary"
-          size="small"
-          onPress={() => care.dismissRemoved(id)}
-        />
-      ),
+      actions: <MinorButton label="Dismiss" onPress={() => care.dismissRemoved(id)} />,
     })),
   ]);
 }

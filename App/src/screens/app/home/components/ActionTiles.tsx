@@ -25,7 +25,7 @@ function Tile({ label, icon, main, onPress }: TileProps): ReactNode {
     <Tappable
       aria-label={label}
       className={cn(
-        'items-center gap-1.5 rounded-3xl py-3 active:opacity-70',
+        'items-center gap-1.5 rounded-3xl py-3',
         cramped ? 'flex-row gap-3 px-4' : 'flex-1 px-1',
         main ? 'bg-accent' : 'bg-surface shadow-surface',
       )}

@@ -2,7 +2,7 @@ import { timeLeftMs, type Alert, type Status } from '@companion/core';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useStore } from 'zustand';
-import { Button } from '@/components/Button';
+import { MinorButton } from '@/components/Button';
 import { applying, type Concern } from '@/components/concerns/concern';
 import {
   noInsulinConcern,
@@ -12,8 +12,6 @@ import {
 } from '@/components/status/status-concerns';
 import { useAppConcerns } from '@/layouts/useAppConcerns';
 import { usePatient } from '@/stores/engine';
-import { usePumpNow } from '@/stores/pump';
-import { usePhoneRole } from '@/stores/status';
 import {
   alertConcern,
   isAboutNoInsulin,
@@ -23,8 +21,8 @@ import {
   stopUseConcern,
 } from '../../alerts/alert-concerns';
 import { NextStepButton } from '../../alerts/components/NextStepButton';
+import { UsingInjections } from '../../alerts/components/QuietAlarms';
 import { StopBasal } from '../../alerts/components/StopBasal';
-import { UsingInjections } from '../../alerts/components/UsingInjections';
 import {
   basalCommandConcern,
   bolusConcern,
@@ -73,14 +71,7 @@ function useCaregiverConcerns(): Concern[] {
       icon: UserRoundX,
       title: `${displayName} deleted their account`,
       message: 'They no longer get your alarms.',
-      actions: (
-        <Button
-          label="Dismiss"
-          variant="secondary"
-          size="small"
-          onPress={() => sharing.dismissEnded(shareId)}
-        />
-      ),
+      actions: <MinorButton label="Dismiss" onPress={() => sharing.dismissEnded(shareId)} />,
     })),
     ...people.map(
       ({ id, caregiverName, inviteEmail, pause }) =>
@@ -91,12 +82,12 @@ function useCaregiverConcerns(): Concern[] {
 
 /** All that is running or wrong for a patient, the most urgent first. */
 export function useHomeConcerns(status?: Status): Concern[] {
-  const { alerts, pump } = usePatient();
-  const role = usePhoneRole();
-  const state = usePumpNow();
+  const { alerts, pump, ages, dosingPhone } = usePatient();
+  const { role } = useStore(dosingPhone.state);
+  const state = useStore(pump.state);
   const alertsState = useStore(alerts.state);
   const devices = useDeviceConcerns(status);
-  const { boluses, basalCommand, nowMs } = state;
+  const { boluses, basalCommand } = state;
   const stopUse = alertsState.stopUse.find(({ isPast }) => !isPast);
 
   const isViewer = role === 'viewer';
@@ -113,11 +104,11 @@ export function useHomeConcerns(status?: Status): Concern[] {
       .filter((alert) => !(isAboutNoInsulin(alert) && noInsulin))
       .filter(({ alarm }) => !(alarm.code.startsWith('bolus_') && (open ?? ended)))
       .filter(({ alarm }) => !(alarm.code === 'patch_key_lost' && oldPatch?.tone === 'warning'))
-      .map((alert) => alertConcern(alert, nowMs));
+      .map(alertConcern);
 
   const concerns = applying([
     stopUse && {
-      ...stopUseConcern(stopUse, nowMs),
+      ...stopUseConcern(stopUse),
       actions: stopUse.side === 'low' && <StopBasal offered={stopUse.offers.stopBasal} />,
     },
     ...active('warning'),
@@ -127,11 +118,11 @@ export function useHomeConcerns(status?: Status): Concern[] {
     !open && ended && bolusConcern(ended, state, pump),
     basalCommand && basalCommandConcern(basalCommand),
     ...active('caution'),
-    missedConcern(alertsState.missed, alerts, nowMs),
+    missedConcern(alertsState.missed, alerts),
     noInsulin?.tone === 'caution' && noInsulin,
     role === 'former' && ROLE_LOST,
     oldPatch?.tone === 'caution' && oldPatch,
-    isViewer ? tempBasalLine(status) : tempBasalConcern(state, status),
+    isViewer ? tempBasalLine(status) : tempBasalConcern(state, ages),
     ...phone.filter(({ minor }) => minor),
     ...useCaregiverConcerns(),
   ]);

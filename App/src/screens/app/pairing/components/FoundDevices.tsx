@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useStore } from 'zustand';
 import { TintedIcon } from '@/components/Icon';
-import { ListRow, ListSection } from '@/components/List';
+import { ListRow, ListSection, PRESSED_ROW } from '@/components/List';
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
 import { Refusal } from '@/components/Refusal';
 import { Tappable } from '@/components/Tappable';
@@ -37,7 +37,7 @@ function FoundRow({ device, pairing, onPress }: FoundRowProps): ReactNode {
       aria-label={`${KINDS[device.kind].title} ${device.serial}. ${signal}. ${verb}`}
       aria-busy={pairing === device.serial}
       disabled={pairing !== undefined}
-      className="min-h-16 flex-row items-center gap-3 px-4 py-3 active:bg-default"
+      className={`min-h-16 flex-row items-center gap-3 px-4 py-3 ${PRESSED_ROW}`}
       onPress={onPress}
     >
       {!cramped && <TintedIcon icon={KINDS[device.kind].icon} />}

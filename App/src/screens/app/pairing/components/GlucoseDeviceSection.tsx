@@ -1,9 +1,8 @@
 import type { GlucoseDeviceKind } from '@companion/core';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
+import { Button, MinorButton, type ButtonProps } from '@/components/Button';
+import { Confirm } from '@/components/overlays/ConfirmDialog';
 import { usePatient } from '@/stores/engine';
 import { LINKS } from '../describe-patch';
 import { FoundDevices } from './FoundDevices';
@@ -22,15 +21,11 @@ export function GlucoseDeviceSection({ kind }: { kind: GlucoseDeviceKind }): Rea
   const device = useStore(glucose.state, (state) => state[kind]);
   // The old device stays paired, and alarming, until the new one has answered.
   const [replacedId, setReplacedId] = useState<string>();
-  const [asking, setAsking] = useState(false);
-  const [failure, setFailure] = useState<string>();
   if (!device) return <FoundDevices kind={kind} />;
 
-  const remove = (): void => {
-    const outcome = glucose.remove(kind);
-    setFailure(outcome.ok ? undefined : outcome.message);
-    setAsking(false);
-  };
+  function button(label: string): Omit<ButtonProps, 'onPress'> {
+    return { label, accessibleName: `${label} ${kind}`, className: 'grow' };
+  }
 
   return (
     <>
@@ -40,24 +35,19 @@ export function GlucoseDeviceSection({ kind }: { kind: GlucoseDeviceKind }): Rea
         fault={device.fault}
         status={kind === 'meter' && device.link !== 'connected' ? METER_OFF : LINKS[device.link]}
       >
-        <Button
-          label="Replace"
-          accessibleName={`Replace ${kind}`}
-          variant="secondary"
-          size="small"
-          className="grow"
-          onPress={() => setReplacedId(device.deviceId)}
-        />
-        <Button
-          label="Remove"
-          accessibleName={`Remove ${kind}`}
-          variant="dangerSoft"
-          size="small"
-          className="grow"
-          onPress={() => setAsking(true)}
+        <MinorButton {...button('Replace')} onPress={() => setReplacedId(device.deviceId)} />
+        <Confirm
+          destructive
+          trigger={(ask) => (
+            <MinorButton {...button('Remove')} variant="dangerSoft" onPress={ask} />
+          )}
+          title={`Remove the ${kind}?`}
+          message={kind === 'sensor' && !isFormer ? ALARMS_STOP : RESULTS_STOP}
+          confirmLabel={`Remove ${kind}`}
+          cancelLabel={`Keep ${kind}`}
+          onConfirm={() => glucose.remove(kind)}
         />
       </PairedDevice>
-      {failure && <Notice tone="warning" title="Not removed" message={failure} />}
       {replacedId === device.deviceId && (
         <>
           <FoundDevices kind={kind} title={`New ${kind}`} />
@@ -69,16 +59,6 @@ export function GlucoseDeviceSection({ kind }: { kind: GlucoseDeviceKind }): Rea
           />
         </>
       )}
-      <ConfirmDialog
-        destructive
-        open={asking}
-        title={`Remove the ${kind}?`}
-        message={kind === 'sensor' && !isFormer ? ALARMS_STOP : RESULTS_STOP}
-        confirmLabel={`Remove ${kind}`}
-        cancelLabel={`Keep ${kind}`}
-        onConfirm={remove}
-        onCancel={() => setAsking(false)}
-      />
     </>
   );
 }

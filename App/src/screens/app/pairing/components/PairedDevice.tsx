@@ -1,16 +1,15 @@
 import type { DeviceKind } from '@companion/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Badge } from '@/components/Badge';
+import { Badge, type BadgeProps } from '@/components/Badge';
 import { ListRow, ListSection } from '@/components/List';
 import { Caption } from '@/components/Text';
-import type { DeviceStatus } from '../describe-patch';
 import { KINDS } from '../kinds';
 
 interface PairedDeviceProps {
   kind: DeviceKind;
   serial: string;
-  status: DeviceStatus;
+  status: BadgeProps;
   detail?: string;
   fault?: string;
   /** Its buttons. */

@@ -9,20 +9,19 @@ import { Notice } from '@/components/Notice';
 import { showToast } from '@/components/overlays/Toast';
 import { Strong } from '@/components/Text';
 import { useArmed } from '@/lib/useArmed';
+import type { RouteProps } from '@/navigation/routes';
 import { usePatient } from '@/stores/engine';
 import { BasalCommandNotice } from '../../basal/components/BasalCommandNotice';
 import { SegmentTable } from '../../basal/components/SegmentTable';
 import { useBasalCommand } from '../../basal/hooks/useBasalCommand';
 import { RadioProblem } from '../../pairing/components/RadioProblem';
-import { useBasalSetUp } from '../../pairing/hooks/useBasalSetUp';
 import { Step } from './Step';
 
 export function BasalStep({ patch }: { patch: Patch }): ReactNode {
-  const navigation = useNavigation();
+  const navigation = useNavigation<RouteProps<'PatchChange'>['navigation']>();
   const { pump, basal } = usePatient();
   const { program, lastProgram, tempBasalNotCarried } = useStore(pump.state);
   const { sending, refusal, send } = useBasalCommand();
-  const setUpBasal = useBasalSetUp();
   const armed = useArmed();
   const last = basal.programs().find(({ id }) => id === lastProgram?.id);
 
@@ -57,7 +56,7 @@ export function BasalStep({ patch }: { patch: Patch }): ReactNode {
             variant={last ? 'quiet' : 'primary'}
             size={last ? 'small' : 'medium'}
             disabled={sending || !armed}
-            onPress={setUpBasal}
+            onPress={() => navigation.replace('BasalPrograms', { afterPairing: true })}
           />
         </>
       }

@@ -1,4 +1,4 @@
-import { formatUnits, type Patch } from '@companion/core';
+import { formatUnits, type Outcome, type Patch } from '@companion/core';
 import Bandage from 'lucide-react-native/icons/bandage';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import { useState, type ReactNode } from 'react';
@@ -15,9 +15,7 @@ import { Step } from './Step';
 
 interface RemoveStepProps {
   removing: boolean;
-  refusal?: string;
-  onRemove: () => Promise<void>;
-  onOffBody: () => void;
+  onRemove: () => Promise<Outcome<unknown>>;
 }
 
 /** It takes the place of "Stop and remove", and must not be confirmed unread. */
@@ -34,14 +32,16 @@ function whatIsLost({ reservoirU, link }: Patch, bolusOpen: boolean): string {
   return `${left}It cannot be restarted.`;
 }
 
-export function RemoveStep({ removing, refusal, onRemove, onOffBody }: RemoveStepProps): ReactNode {
-  const { patch, program, patchElsewhere, replacedElsewhere, awaitingOffBody, boluses } = useStore(
-    usePatient().pump.state,
-  );
+export function RemoveStep({ removing, onRemove }: RemoveStepProps): ReactNode {
+  const { pump } = usePatient();
+  const state = useStore(pump.state);
+  const { patch, program, patchElsewhere, replacedElsewhere, awaitingOffBody, boluses } = state;
   const [asking, setAsking] = useState(false);
+  const [outcome, setOutcome] = useState<Outcome<unknown>>();
+  const remove = (): Promise<void> => onRemove().then(setOutcome);
   const footer = (button: ReactNode): ReactNode => (
     <>
-      <Refusal message={refusal} />
+      <Refusal message={outcome?.ok === false ? outcome.message : undefined} />
       {button}
     </>
   );
@@ -53,7 +53,7 @@ export function RemoveStep({ removing, refusal, onRemove, onOffBody }: RemoveSte
         icon={Bandage}
         title="Stopping the patch…"
         message="This can take up to 10 seconds."
-        footer={<Button label="Stopping…" variant="secondary" busy onPress={onRemove} />}
+        footer={<Button label="Stopping…" variant="secondary" busy onPress={remove} />}
       />
     );
   }
@@ -65,7 +65,7 @@ export function RemoveStep({ removing, refusal, onRemove, onOffBody }: RemoveSte
         tone="warning"
         title="Take the patch off now"
         message={`${awaitingOffBody.serial} may still be delivering insulin. Take it off before you pair a new one.`}
-        footer={footer(<OffBodyButton onPress={onOffBody} />)}
+        footer={footer(<OffBodyButton onPress={() => setOutcome(pump.confirmOffBody())} />)}
       />
     );
   }
@@ -85,11 +85,7 @@ export function RemoveStep({ removing, refusal, onRemove, onOffBody }: RemoveSte
           : `This phone cannot control ${patchElsewhere?.serial}. It keeps delivering until you take it off.`
       }
       footer={footer(
-        <Button
-          label={label}
-          variant="danger"
-          onPress={works ? () => setAsking(true) : onRemove}
-        />,
+        <Button label={label} variant="danger" onPress={works ? () => setAsking(true) : remove} />,
       )}
     >
       <RadioProblem />
@@ -113,7 +109,7 @@ export function RemoveStep({ removing, refusal, onRemove, onOffBody }: RemoveSte
         cancelLabel="Keep patch"
         onConfirm={() => {
           setAsking(false);
-          void onRemove();
+          void remove();
         }}
         onCancel={() => setAsking(false)}
       />

@@ -11,6 +11,7 @@ import { SwitchField } from '@/components/fields/Toggles';
 import { ListRow, ListSection } from '@/components/List';
 import { Refusal } from '@/components/Refusal';
 import { usePatient } from '@/stores/engine';
+import { usePhoneKind } from '@/stores/status';
 
 function ScreenLockSwitch(): ReactNode {
   const { unlock } = usePatient();
@@ -36,10 +37,10 @@ function ScreenLockSwitch(): ReactNode {
 
 export function PatientSections(): ReactNode {
   const navigation = useNavigation();
-  const { settings, pump, glucose, dosingPhone } = usePatient();
+  const { settings, pump, glucose } = usePatient();
   const { therapy, glucoseUnit } = useStore(settings.state);
   const hasNoProgram = useStore(pump.state, (state) => !state.program && !state.patchElsewhere);
-  const isViewer = useStore(dosingPhone.state, ({ role }) => role === 'viewer');
+  const isViewer = usePhoneKind() === 'viewer';
   const patch = useStore(pump.state, (state) => state.patch !== undefined);
   const { sensor, meter } = useStore(glucose.state);
 

@@ -10,7 +10,7 @@ import { Card } from '@/components/Card';
 import { showToast } from '@/components/overlays/Toast';
 import { Caption, Headline, Strong } from '@/components/Text';
 import { formatDayAndClock } from '@/lib/time';
-import { useNow } from '@/lib/useNow';
+import { RevokeButton } from './RevokeButton';
 
 const HAS_SHARE_SHEET = Platform.OS !== 'web' || 'share' in navigator;
 
@@ -25,15 +25,9 @@ async function openShareSheet({ code, inviteEmail }: Share): Promise<void> {
   await ShareSheet.share({ message }).catch(() => undefined);
 }
 
-export function InviteCard({
-  share,
-  onRevoke,
-}: {
-  share: SharedPerson;
-  onRevoke: () => void;
-}): ReactNode {
+export function InviteCard({ share }: { share: SharedPerson }): ReactNode {
   const { code, inviteEmail, expiresAt } = share;
-  const nowMs = useNow();
+  const half = { size: 'small', className: 'grow' } as const;
   return (
     <Card outline="accent" testID="invite">
       <Strong>{inviteEmail}</Strong>
@@ -45,35 +39,17 @@ export function InviteCard({
         No e-mail was sent, so give them this code yourself. They must be registered as{' '}
         {inviteEmail} to use it.
       </Caption>
-      <Caption>Expires {formatDayAndClock(expiresAt, nowMs)}</Caption>
+      <Caption>Expires {formatDayAndClock(expiresAt)}</Caption>
       {share.revokeUnconfirmed && (
         <Caption tone="caution">Revoke not confirmed. The code may still work.</Caption>
       )}
       <View className="flex-row flex-wrap gap-2">
-        <Button
-          label="Copy code"
-          icon={Copy}
-          size="small"
-          className="grow"
-          onPress={() => copy(code)}
-        />
+        <Button label="Copy code" icon={Copy} {...half} onPress={() => copy(code)} />
         {HAS_SHARE_SHEET && (
-          <Button
-            label="Share"
-            icon={ShareIcon}
-            size="small"
-            className="grow"
-            onPress={() => openShareSheet(share)}
-          />
+          <Button label="Share" icon={ShareIcon} {...half} onPress={() => openShareSheet(share)} />
         )}
       </View>
-      <Button
-        label="Revoke invite"
-        accessibleName={`Revoke invite for ${inviteEmail}`}
-        variant="quiet"
-        size="small"
-        onPress={onRevoke}
-      />
+      <RevokeButton share={share} />
     </Card>
   );
 }

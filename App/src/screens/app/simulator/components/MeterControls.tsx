@@ -2,12 +2,12 @@ import { HOUR_MS } from '@companion/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button } from '@/components/Button';
+import { MinorButton } from '@/components/Button';
 import { Segmented } from '@/components/fields/Segmented';
+import { SwitchRow } from '@/components/fields/Toggles';
 import { ListSection } from '@/components/List';
 import { showToast } from '@/components/overlays/Toast';
 import { getWorld } from '@/services/simulator.service';
-import { SwitchRow } from './SwitchRow';
 
 const CLOCKS = [
   { value: 'currentTime', label: 'Standard' },
@@ -32,19 +32,15 @@ export function MeterControls(): ReactNode {
           value={clock}
           onChange={(chosen) => meter.setHabits({ clock: chosen })}
         />
-        <Button
+        <MinorButton
           label="Set its clock back 1 h"
-          variant="secondary"
-          size="small"
           onPress={() => {
             meter.shiftClock(-HOUR_MS);
             showToast('The meter’s clock is set back.');
           }}
         />
-        <Button
+        <MinorButton
           label="Test ketones"
-          variant="secondary"
-          size="small"
           onPress={() => {
             meter.sendKetones(3.2);
             showToast('Ketones are 3.2 mmol/L. The app does not take that for glucose.');

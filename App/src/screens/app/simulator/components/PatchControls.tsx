@@ -3,12 +3,11 @@ import type { PatchFaults, SimulatedPatch } from '@companion/simulator';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button } from '@/components/Button';
-import { SwitchField } from '@/components/fields/Toggles';
+import { MinorButton } from '@/components/Button';
+import { SwitchField, SwitchRow } from '@/components/fields/Toggles';
 import { Figure, FigureRow } from '@/components/Figure';
 import { ListSection } from '@/components/List';
 import { getWorld } from '@/services/simulator.service';
-import { SwitchRow } from './SwitchRow';
 
 const FAULTS: { fault: keyof PatchFaults; label: string; detail: string }[] = [
   {
@@ -91,11 +90,9 @@ export function PatchControls(): ReactNode {
         ))}
         <View className="flex-row flex-wrap gap-2 p-4">
           {EVENTS.map(({ label, happen }) => (
-            <Button
+            <MinorButton
               key={label}
               label={label}
-              variant="secondary"
-              size="small"
               className="max-w-full grow"
               disabled={!panel.paired}
               onPress={() => happen(patch)}

@@ -1,10 +1,10 @@
-import type { RadioFaults, BluetoothCondition } from '@companion/simulator';
+import type { BluetoothCondition, RadioFaults } from '@companion/simulator';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { SwitchRow } from '@/components/fields/Toggles';
 import { ListSection } from '@/components/List';
 import { getWorld } from '@/services/simulator.service';
 import { usePatient } from '@/stores/engine';
-import { SwitchRow } from './SwitchRow';
 
 const FAULTS: { fault: keyof RadioFaults; words: string }[] = [
   { fault: 'outOfRange', words: 'out of range' },

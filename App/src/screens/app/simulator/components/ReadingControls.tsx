@@ -1,7 +1,7 @@
 import { parseGlucose, type GlucoseDeviceKind } from '@companion/core';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { Button } from '@/components/Button';
+import { Button, MinorButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Segmented } from '@/components/fields/Segmented';
 import { NumberField } from '@/components/fields/TextField';
@@ -50,12 +50,7 @@ export function ReadingControls({ onSent }: { onSent: () => void }): ReactNode {
         onSubmitEditing={() => send('sensor')}
       />
       <Button label="Send from sensor" size="small" onPress={() => send('sensor')} />
-      <Button
-        label="Send from meter"
-        variant="secondary"
-        size="small"
-        onPress={() => send('meter')}
-      />
+      <MinorButton label="Send from meter" onPress={() => send('meter')} />
       <Segmented label="Sensor’s flag" options={FLAGS} value={flag} onChange={setFlag} />
       <SwitchField
         label="Pause the sensor"
