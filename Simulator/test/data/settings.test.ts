@@ -278,6 +278,18 @@ describe('D14: the screen lock', () => {
     expect(settings.state.getState().therapy).toEqual(therapy);
   });
 
+  it('C11: reads a form in the unit that it was typed in, if another arrives behind it', async () => {
+    const { ask, settings } = setUpLocked('unlocked');
+    settings.merge({ ...THERAPY, glucoseUnit: 'mmol/L', updatedAt: toIso(NOW - 2) });
+    ask.mockImplementation(async () => {
+      settings.merge({ ...THERAPY, glucoseUnit: 'mg/dL', updatedAt: toIso(NOW - 1) });
+      return 'unlocked';
+    });
+    const opened = settings.therapyForm();
+    await settings.unlockAndSaveTherapy({ ...opened, sensitivity: '10' }, opened);
+    expect(settings.state.getState().therapy).toEqual({ ...THERAPY, sensitivity: 180 });
+  });
+
   it('is asked only for a form that is right and changes something', async () => {
     const { ask, settings } = setUpLocked('unlocked');
     await settings.unlockAndSaveTherapy({ ...EXAMPLE_THERAPY, carbRatio: '1' });

@@ -11,6 +11,7 @@ import {
   therapySettingsSchema,
   toIso,
   type Clock,
+  type GlucoseUnit,
   type SettingsBody,
   type TherapySettings,
   type User,
@@ -36,12 +37,12 @@ const KEPT_ANNOUNCEMENTS = 20;
 
 const notSaved = (form: string): TherapyOutcome => ({ ok: false, errors: { form } });
 
-function changedFields<T extends object>(was: T | undefined, now: T): (keyof T)[] {
-  return (Object.keys(now) as (keyof T)[]).filter((field) => !isSame(was?.[field], now[field]));
-}
-
-function only<T>(fields: (keyof T)[], values: T | undefined): Partial<T> {
-  return Object.fromEntries(fields.map((field) => [field, values?.[field]])) as Partial<T>;
+/** The fields of `now` that differ from `was`. */
+function changesIn<T extends object>(now: T, was: T | undefined): Partial<T> {
+  const fields = Object.entries(now).filter(
+    ([key, value]) => !isSame(was?.[key as keyof T], value),
+  );
+  return Object.fromEntries(fields) as Partial<T>;
 }
 
 function stateOf({ settings, changedElsewhere }: StoredSettings): SettingsState {
@@ -102,31 +103,21 @@ export function createSettings(options: SettingsOptions): Settings {
     return `A basal rate of ${formatUnits(inForceUph)} U/h is in force. Lower that first.`;
   }
 
-  function checkTherapy(form: TherapyForm, opened: TherapyForm | undefined): TherapyOutcome {
-    const { therapy, glucoseUnit } = state.getState();
-    const current = {
-      ...showTherapy(therapy, glucoseUnit),
-      ...only(changedFields(opened, form), form),
-    };
-    const parsed = parseTherapy(current, therapy, glucoseUnit);
+  function checkTherapy(typed: Partial<TherapyForm>, unit: GlucoseUnit): TherapyOutcome {
+    const { therapy } = state.getState();
+    const parsed = parseTherapy({ ...showTherapy(therapy, unit), ...typed }, therapy, unit);
     const maxBasal = parsed.ok && maxBasalProblem(parsed.value.maxBasal, publishedRateUph?.());
     return maxBasal ? { ok: false, errors: { maxBasal } } : parsed;
   }
 
   /** For History. The settings stand even if this record cannot be saved. */
-  function recordChange(
-    was: Partial<TherapySettings> | undefined,
-    now: Partial<TherapySettings>,
-  ): void {
-    const changed = changedFields(was, now);
+  function recordChange(was: Partial<TherapySettings>, now: Partial<TherapySettings>): void {
+    const after = changesIn(now, was);
+    const changed = Object.keys(after) as (keyof TherapySettings)[];
     if (changed.length === 0) return;
     const savedMs = Math.max(...changed.map((field) => fieldChangedMs(stored.settings, field)));
     const id = `settings:${savedMs}:${changed[0]}`;
-    const data = {
-      changedAt: dateIso(clock),
-      before: only(changed, was),
-      after: only(changed, now),
-    };
+    const data = { changedAt: dateIso(clock), before: changesIn(was, now), after };
     attempt(() => records.put('therapyChange', id, { kind: 'settings', ...data }));
   }
 
@@ -134,7 +125,8 @@ export function createSettings(options: SettingsOptions): Settings {
     if (!checked.ok) return checked;
     const was = state.getState().therapy;
     if (!save(checked.value)) return notSaved(NOT_SAVED);
-    recordChange(was && { carbRatioByTime: [], ...was }, checked.value);
+    const noStretches = checked.value.carbRatioByTime && { carbRatioByTime: [] };
+    recordChange(was ? { ...noStretches, ...was } : {}, checked.value);
     return checked;
   }
 
@@ -166,13 +158,15 @@ export function createSettings(options: SettingsOptions): Settings {
     saveTherapy: (form, opened) =>
       unlock?.state.getState().enabled
         ? notSaved('Unlock the phone to change therapy settings.')
-        : saveChecked(checkTherapy(form, opened)),
+        : saveChecked(checkTherapy(changesIn(form, opened), stored.settings.glucoseUnit)),
     async unlockAndSaveTherapy(form, opened) {
-      const checked = checkTherapy(form, opened);
+      const { glucoseUnit: typedIn } = stored.settings;
+      const check = (): TherapyOutcome => checkTherapy(changesIn(form, opened), typedIn);
+      const checked = check();
       if (!checked.ok || isSame(checked.value, state.getState().therapy)) return checked;
       const unlocked = (await unlock?.ask('Change therapy settings')) ?? DONE;
       // Checked again, since another phone's change may have arrived while the lock was showing.
-      return unlocked.ok ? saveChecked(checkTherapy(form, opened)) : notSaved(unlocked.message);
+      return unlocked.ok ? saveChecked(check()) : notSaved(unlocked.message);
     },
     setGlucoseUnit: (glucoseUnit) => (save({ glucoseUnit }) ? DONE : refuse(NOT_SAVED)),
     dismissChange() {

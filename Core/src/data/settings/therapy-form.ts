@@ -156,15 +156,8 @@ export function listChanges(
   });
   const [from = [], to = from] = [before.carbRatioByTime, after.carbRatioByTime];
   if (isSame(from, to)) return changes;
-  return [
-    ...changes,
-    {
-      label: 'Carb ratio by time of day',
-      from: showStretches(from),
-      to: showStretches(to),
-      unit: '',
-    },
-  ];
+  const label = 'Carb ratio by time of day';
+  return [...changes, { label, from: showStretches(from), to: showStretches(to), unit: '' }];
 }
 
 export function describeChanges(
