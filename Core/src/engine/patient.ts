@@ -24,7 +24,7 @@ export function createPatientEngine(
   const sender: Sender = {
     dosingPhone,
     status: () => status.toSend(),
-    ageOf: (record) => pump.ageOf(record) ?? alerting.ageOf(record),
+    ageOf: (record) => pump.ageOf(record) ?? alerting.ageOf(record) ?? calculator.ageOf(record),
   };
   const data = { ...stored, sync: createSync({ ...ports, ...stored, ...options, sender }) };
   const shared = { ...ports, ...data, dosingPhone, channel: shareChannel(ports.channel) };

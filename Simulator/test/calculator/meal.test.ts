@@ -256,6 +256,22 @@ describe('a meal that is already logged', () => {
     expect(open().view().offeredMeals).toEqual([]);
   });
 
+  test.each([-3, 3])('C13, T3: one from a phone %d hours off has its true age', async (hours) => {
+    const { bench, open } = await atTable({ online: true });
+    const other = await secondPhone(bench);
+    other.rig.network.setOnline(false);
+    other.rig.time.phone.skewMs = hours * HOUR_MS;
+    const id = value(other.rig.engine.log.saveCarbs({ grams: '45', atMs: other.nowMs() }));
+    await bench.wait(4 * MINUTE_MS);
+    other.rig.network.setOnline(true);
+    await other.sync();
+    await bench.sync();
+    expect(bench.rig.time.phone.skewMs).toBe(0);
+    expect(open().view().offeredMeals).toMatchObject([
+      { id, ageMs: expect.closeTo(4 * MINUTE_MS, -4) },
+    ]);
+  });
+
   test('C13: it follows an edit of its time', async () => {
     const { bench, open, id } = await logged();
     const offeredAt = (aheadMs: number) => {

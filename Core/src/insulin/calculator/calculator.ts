@@ -20,11 +20,11 @@ import {
 import { refusal } from '../pump';
 import { createDraft } from './draft';
 import { chooseGlucose } from './glucose-choice';
-import { createMeals, type MealsOptions } from './meal';
-import { makeProposal, secondConfirmation } from './proposal';
+import { createMeals, type Meals, type MealsOptions } from './meal';
+import { makeProposal, parseFields, secondConfirmation } from './proposal';
 import { whyOutdated, type Basis } from './recheck';
+import { describeOutdated, REFUSALS, type OutdatedReason } from './refusals';
 import type { BolusForm, Calculator, Review } from './types';
-import { describeOutdated, REFUSALS, type OutdatedReason } from './wording';
 
 export interface CalculatorOptions extends MealsOptions {
   settings: Pick<Settings, 'state'>;
@@ -43,7 +43,7 @@ interface IssuedReview {
   outcome?: Outcome<string>;
 }
 
-export function createCalculator(options: CalculatorOptions): Calculator {
+export function createCalculator(options: CalculatorOptions): Calculator & Pick<Meals, 'ageOf'> {
   const { clock, settings, unlock, glucose, pump } = options;
   const meals = createMeals(options);
   const issued = new WeakMap<Review, IssuedReview>();
@@ -53,6 +53,8 @@ export function createCalculator(options: CalculatorOptions): Calculator {
   function calculate(form: BolusForm): FormOutcome<Basis, 'carbs' | 'glucose'> {
     const { therapy } = settings.state.getState();
     if (!therapy) return { ok: false, errors: { form: refusal('noSettings').message } };
+    const typed = parseFields(form, unit());
+    if (!typed.ok) return typed;
     const inputs = {
       therapy,
       unit: unit(),
@@ -63,8 +65,7 @@ export function createCalculator(options: CalculatorOptions): Calculator {
       historyIncomplete: pump.isHistoryIncomplete(),
       doseAgeUnsure: pump.doseAgeQuestion() !== undefined,
     };
-    const proposed = makeProposal(form, inputs);
-    return proposed.ok ? { ok: true, value: { proposal: proposed.value, inputs } } : proposed;
+    return { ok: true, value: { proposal: makeProposal(form, typed.value, inputs), inputs } };
   }
 
   function parseDose(text: string): Outcome<number> {
@@ -167,5 +168,5 @@ export function createCalculator(options: CalculatorOptions): Calculator {
       return (known.outcome ??= deliver(review, known));
     },
   };
-  return calculator;
+  return { ...calculator, ageOf: meals.ageOf };
 }

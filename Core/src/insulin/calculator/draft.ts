@@ -9,20 +9,21 @@ import {
   parseCarbs,
   refuse,
   type Clock,
-  type FormOutcome,
   type GlucoseUnit,
 } from '../../model';
-import type { Meals } from './meal';
-import { parseFields } from './proposal';
-import type { BolusDraft, BolusForm, BolusNotice, Calculator, DraftView, Proposal } from './types';
 import type { PumpCore } from '../pump';
-import { NOTICES, REFUSALS } from './wording';
+import type { Meals } from './meal';
+import { explainsResult } from './notices';
+import { parseFields } from './proposal';
+import { REFUSALS } from './refusals';
+import type { BolusDraft, BolusForm, BolusNotice, Calculator, DraftView, Proposal } from './types';
 
 /** Typing 230 passes through 23. The warnings wait for this pause, so that no low flashes up. */
 const TYPING_PAUSE_MS = 500;
 
-const explainsResult = ({ kind }: BolusNotice): boolean =>
-  ['noCorrection', 'overMaximum', 'offsetByActiveInsulin'].includes(kind);
+const TOO_OLD = 'The glucose you typed is too old to use, so it was cleared.';
+const OTHER_UNIT = 'The glucose unit was changed, so the value you typed was cleared.';
+const UNANSWERED = { ok: false, errors: { form: REFUSALS.sameMealUnanswered } } as const;
 
 interface TypedGlucose {
   text: string;
@@ -60,15 +61,12 @@ export function createDraft(options: DraftOptions): BolusDraft {
   const pause = createTimer(clock, () =>
     state.setState({ settledGlucose: state.getState().glucose }),
   );
-  let savedCarbs: FormOutcome<string, 'carbs' | 'glucose'> | undefined;
 
   /** Why a typed glucose no longer counts. A field that was emptied stays empty. */
   function whyCleared(glucose: TypedGlucose | undefined): string | undefined {
     if (!glucose || isBlank(glucose.text)) return undefined;
-    if (glucose.unit !== unit()) return NOTICES.typedGlucoseInOtherUnit;
-    return clock.bootMs() - glucose.bootMs > READING_FRESH_MS
-      ? NOTICES.typedGlucoseTooOld
-      : undefined;
+    if (glucose.unit !== unit()) return OTHER_UNIT;
+    return clock.bootMs() - glucose.bootMs > READING_FRESH_MS ? TOO_OLD : undefined;
   }
 
   const textOf = (glucose: TypedGlucose | undefined): string | undefined =>
@@ -117,33 +115,8 @@ export function createDraft(options: DraftOptions): BolusDraft {
     return proposal?.notices.filter((notice) => !explainsResult(notice)) ?? [];
   }
 
-  const isUnanswered = (sameMeal: DraftView['sameMeal']): boolean =>
-    sameMeal !== undefined && sameMeal.answer === undefined;
-
-  const check: BolusDraft['review'] = () => {
-    const { form, sameMeal } = read();
-    if (isUnanswered(sameMeal)) return { ok: false, errors: { form: REFUSALS.sameMealUnanswered } };
-    return calculator.review(form, doseText(propose(form)));
-  };
-
   const followReading: BolusDraft['followReading'] = (readingKey) =>
     state.setState({ glucose: undefined, settledGlucose: undefined, readingKey });
-
-  const saveCarbs: BolusDraft['saveCarbs'] = () => {
-    const { form, sameMeal } = read();
-    const parsed = parseFields(form, unit());
-    if (!parsed.ok) return parsed;
-    const { carbsG } = parsed.value;
-    if (!carbsG) return { ok: false, errors: { carbs: REFUSALS.noCarbs } };
-    if (isUnanswered(sameMeal)) return { ok: false, errors: { form: REFUSALS.sameMealUnanswered } };
-    // A low must reach the caregivers even if the carbs cannot be saved.
-    keepTypedGlucose(form);
-    if (parsed.value.glucoseMgdl !== undefined) followReading();
-    const saved = meals.save(carbsG, form.mealId);
-    if (!saved.ok) return { ok: false, errors: { form: saved.message } };
-    state.setState({ takenMealId: saved.value });
-    return saved;
-  };
 
   const edit = (): void => state.setState({ confirming: undefined });
 
@@ -151,12 +124,10 @@ export function createDraft(options: DraftOptions): BolusDraft {
     state,
     edit,
     followReading,
-    saveCarbs: () => (savedCarbs?.ok ? savedCarbs : (savedCarbs = saveCarbs())),
     followSuggestion: () => state.setState({ dose: undefined }),
     takeMeal: (id) => state.setState({ takenMealId: id, carbs: undefined }),
 
     type(field, text) {
-      if (field === 'carbs') savedCarbs = undefined;
       if (field !== 'glucose') return state.setState({ [field]: text });
       state.setState({ glucose: { text, unit: unit(), bootMs: clock.bootMs() } });
       pause.restart(TYPING_PAUSE_MS);
@@ -174,8 +145,27 @@ export function createDraft(options: DraftOptions): BolusDraft {
       state.setState({ sameMeal: { mealId, answer }, takenMealId: undefined, carbs: form.carbs });
     },
 
+    saveCarbs() {
+      const { form, sameMeal } = read();
+      const parsed = parseFields(form, unit());
+      if (!parsed.ok) return parsed;
+      const { carbsG } = parsed.value;
+      if (!carbsG) return { ok: false, errors: { carbs: REFUSALS.noCarbs } };
+      if (sameMeal && sameMeal.answer === undefined) return UNANSWERED;
+      // A low must reach the caregivers even if the carbs cannot be saved.
+      keepTypedGlucose(form);
+      if (parsed.value.glucoseMgdl !== undefined) followReading();
+      const saved = meals.save(carbsG, form.mealId);
+      if (!saved.ok) return { ok: false, errors: { form: saved.message } };
+      // A second call then finds these carbs in their entry, and adds none.
+      state.setState({ takenMealId: saved.value });
+      return saved;
+    },
+
     review() {
-      const reviewed = check();
+      const { form, sameMeal } = read();
+      if (sameMeal && sameMeal.answer === undefined) return UNANSWERED;
+      const reviewed = calculator.review(form, doseText(propose(form)));
       if (reviewed.ok) state.setState({ confirming: { review: reviewed.value, confirmation: 1 } });
       return reviewed;
     },

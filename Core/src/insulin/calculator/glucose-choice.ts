@@ -1,11 +1,20 @@
-import { trustOf, type AgedReading, type NotDosedReason } from '../../devices/glucose';
-import type { GlucoseReading } from '../../model';
+import { trustOf, type AgedReading } from '../../devices/glucose';
+import { formatGlucose, type GlucoseReading, type GlucoseUnit, type Trend } from '../../model';
 
 const AGREE_WITHIN = { mgdl: 20, percent: 20 };
 
-export interface KeyedReading extends AgedReading {
+/** A reading that may be dosed from. */
+export interface UsableReading {
+  /** Its value in the patient's unit. */
+  text: string;
+  source: GlucoseReading['source'];
+  /** A choice by this key holds across the sensor's readings, until the next finger test. */
   key: string;
+  ageMs: number;
+  trend?: Trend;
 }
+
+type KeyedReading = AgedReading & Pick<UsableReading, 'key'>;
 
 /** What the fresh readings mean for a dose (C6, C8). */
 export interface GlucoseChoice {
@@ -14,9 +23,9 @@ export interface GlucoseChoice {
   /** The finger test or sensor reading that disagrees with `used`. */
   other?: KeyedReading;
   /** A reading that cannot be dosed from, and that nothing of its source has replaced. */
-  unused?: { reading: GlucoseReading; reason: NotDosedReason };
-  /** The lowest of the readings that still describe the present. */
-  lowestMgdl?: number;
+  unused?: AgedReading;
+  /** The lowest of the readings that still describe the present. Infinity if there is none. */
+  lowestMgdl: number;
   fallingFast: boolean;
 }
 
@@ -52,27 +61,27 @@ export function chooseGlucose(fresh: AgedReading[], chosenKey?: string): Glucose
     ? [...usable].sort((a, b) => valueOf(a) - valueOf(b))
     : [newest];
 
-  const newerAndLower = (than: AgedReading | undefined): AgedReading | undefined =>
-    than &&
-    fresh
-      .slice(
-        0,
-        fresh.findIndex(({ id }) => id === than.id),
-      )
-      .find((aged) => !canDose(aged) && valueOf(aged) < valueOf(than));
+  function newerAndLower(than: AgedReading | undefined): AgedReading | undefined {
+    const place = fresh.findIndex(({ id }) => id === than?.id);
+    const newer = fresh.slice(0, place).filter((aged) => !canDose(aged));
+    return than && newer.find((aged) => valueOf(aged) < valueOf(than));
+  }
   const lower = newerAndLower(first);
   const isSwapped = second && second.key === chosenKey;
   const [used, other] = lower ? [] : isSwapped ? [second, first] : [first, second];
 
   const latest = newestOfEach(fresh, ({ reading }) => reading.source);
-  const unused = lower ?? newerAndLower(used) ?? latest.find((aged) => !canDose(aged));
-  const reason = unused && trustOf(unused).notDosedBecause;
-  const values = [...usable, ...latest].map(valueOf);
   return {
     used,
     other,
-    unused: unused && reason && { reading: unused.reading, reason },
-    lowestMgdl: values.length > 0 ? Math.min(...values) : undefined,
+    unused: lower ?? newerAndLower(used) ?? latest.find((aged) => !canDose(aged)),
+    lowestMgdl: Math.min(...usable.map(valueOf), ...latest.map(valueOf)),
     fallingFast: fresh.find(({ reading }) => !reading.trendUnknown)?.reading.trend === 'down2',
   };
+}
+
+export function asUsable({ reading, key, ageMs }: KeyedReading, unit: GlucoseUnit): UsableReading {
+  const text = formatGlucose(reading.valueMgdl, unit);
+  const trend = reading.trendUnknown ? undefined : reading.trend;
+  return { text, source: reading.source, key, ageMs, trend };
 }

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { RealAccount } from '../../data';
-import { attempt, NOT_SAVED, type RecordStore, type Stored } from '../../data/store';
+import { attempt, NOT_SAVED, type RecordChange, type RecordStore } from '../../data/store';
 import {
   accept,
   ageOnArrival,
@@ -31,6 +31,7 @@ const SAME_MEAL_MS = 30 * MINUTE_MS;
 /** A carb entry of the last day, with a stamp for the date that it has. */
 const stampedSchema = z.object({ id: z.string(), takenMs: z.number(), taken: stampSchema });
 type Stamped = z.infer<typeof stampedSchema>;
+type Arrival = Pick<RecordChange, 'record' | 'ageMs'>;
 
 export interface MealsOptions {
   clock: Clock;
@@ -48,6 +49,8 @@ export interface Meals {
   /** Those eaten or bolused for in the last 30 minutes, newest first. */
   recent(): LoggedMeal[];
   last(): LoggedMeal | undefined;
+  /** For sync: the age that a carb entry of the last day travels with (T3). */
+  ageOf(record: { id: string }): number | undefined;
   /** The bolus, if it may be tried again. */
   toRetry(bolusId: string | undefined): Bolus | undefined;
   /** The entry that these carbs belong in. `changed` is absent when it already holds them. */
@@ -63,34 +66,37 @@ export function createMeals(options: MealsOptions): Meals {
   let stamped = stored ?? [];
 
   const boluses = (): TrackedBolus[] => pump.state.getState().boluses;
-  const ageOf = ({ taken }: Stamped): number => ages.of(taken).mostMs;
+  const sinceMs = ({ taken }: Stamped): number => ages.of(taken).mostMs;
   const sinceBolusMs = ({ at }: TrackedBolus): number => ages.of(at).mostMs;
 
-  /** An entry is aged by its date once, so that a later change of the clock revives no meal. */
-  function stampAnew(record: Stored): Stamped[] {
+  /** An entry is aged once, as in T4, so that a later change of the clock revives no meal. */
+  function stampAnew({ record, ageMs: sentAgeMs = Infinity }: Arrival): Stamped[] {
     if (record.type !== 'carb') return [];
     const [id, takenMs] = [record.id, recordMs(record)];
     const known = stamped.find((one) => one.id === id);
     if (known?.takenMs === takenMs) return [];
-    // A meal may be logged a few minutes ahead. Of one dated later still, the age is unknown.
+    // A meal may be logged a few minutes ahead. A later date than that says nothing of its age.
     const aheadMs = LIMITS.clockToleranceMs;
-    const ageMs = ageOnArrival(clock, takenMs - aheadMs, Infinity) - aheadMs;
+    const ageMs = ageOnArrival(clock, takenMs - aheadMs, sentAgeMs + aheadMs) - aheadMs;
     if (ageMs >= DAY_MS && !known) return [];
     return [{ id, takenMs, taken: ages.stamp(Math.min(Math.max(0, ageMs), DAY_MS)) }];
   }
 
-  function note(changed: Stored[]): void {
+  function note(changed: Arrival[]): void {
     const added = changed.flatMap(stampAnew);
     if (added.length === 0) return;
     const kept = stamped.filter(
-      (one) => ageOf(one) < DAY_MS && !added.some(({ id }) => id === one.id),
+      (one) => sinceMs(one) < DAY_MS && !added.some(({ id }) => id === one.id),
     );
-    stamped = [...added, ...kept].sort((a, b) => ageOf(a) - ageOf(b));
+    stamped = [...added, ...kept].sort((a, b) => sinceMs(a) - sinceMs(b));
     slot.tryWrite(stamped);
   }
 
-  if (!stored) note(records.between(['carb'], dateMs(clock, DAY_MS), dateMs(clock, -HOUR_MS)));
-  records.subscribe((changes) => note(changes.map(({ record }) => record)));
+  if (!stored) {
+    const lastDay = records.between(['carb'], dateMs(clock, DAY_MS), dateMs(clock, -HOUR_MS));
+    note(lastDay.map((record) => ({ record })));
+  }
+  records.subscribe(note);
 
   const find: Meals['find'] = (id) => {
     if (id === undefined || records.isDeleted('carb', id)) return undefined;
@@ -99,7 +105,7 @@ export function createMeals(options: MealsOptions): Meals {
     const own = boluses().filter(({ bolus }) => bolus.carbEntryId === id);
     // The entry of a bolus may still be waiting for storage.
     const grams = entry?.data.grams ?? own[0]?.bolus.carbsG;
-    const ageMs = known ? ageOf(known) : own[0] && sinceBolusMs(own[0]);
+    const ageMs = known ? sinceMs(known) : own[0] && sinceBolusMs(own[0]);
     if (!grams || ageMs === undefined || (entry && !realAccount.counts(entry))) return undefined;
 
     const near = known
@@ -132,10 +138,11 @@ export function createMeals(options: MealsOptions): Meals {
   return {
     find,
     entryFor,
-    last: () => find(stamped.find((one) => ageOf(one) < DAY_MS && find(one.id))?.id),
+    last: () => find(stamped.find((one) => sinceMs(one) < DAY_MS && find(one.id))?.id),
+    ageOf: ({ id }) => stamped.filter((one) => one.id === id).map(sinceMs)[0],
 
     recent() {
-      const eaten = stamped.filter((one) => ageOf(one) <= SAME_MEAL_MS).map(({ id }) => id);
+      const eaten = stamped.filter((one) => sinceMs(one) <= SAME_MEAL_MS).map(({ id }) => id);
       const dosed = boluses().filter((tracked) => sinceBolusMs(tracked) <= SAME_MEAL_MS);
       const ids = new Set([...eaten, ...dosed.map(({ bolus }) => bolus.carbEntryId)]);
       return [...ids].flatMap((id) => find(id) ?? []);

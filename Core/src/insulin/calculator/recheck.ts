@@ -1,9 +1,8 @@
 import { coversMinute, MINUTE_MS } from '../../model';
 import { actionTimeMs } from '../formula/suggest';
 import type { InsulinDose } from '../pump';
-import type { DosingInputs } from './proposal';
-import type { BolusNoticeKind, Proposal } from './types';
-import type { OutdatedReason } from './wording';
+import type { OutdatedReason } from './refusals';
+import type { BolusNoticeKind, DosingInputs, Proposal } from './types';
 
 const REVIEW_LIFE_MS = 5 * MINUTE_MS;
 

@@ -1,5 +1,7 @@
-import type { Calculation, FormOutcome, GlucoseReading, Live, Outcome, Trend } from '../../model';
-import type { BolusBlock, RecentDose } from '../pump';
+import type { FormOutcome, GlucoseUnit, Live, Outcome, TherapySettings } from '../../model';
+import type { Calculated } from '../formula/printed';
+import type { BolusBlock, InsulinDose, RecentDose } from '../pump';
+import type { GlucoseChoice, UsableReading } from './glucose-choice';
 
 /** The calculator's fields, as typed. */
 export interface BolusForm {
@@ -16,34 +18,26 @@ export interface BolusForm {
 
 export type BolusField = 'carbs' | 'glucose' | 'dose';
 
-export type BolusNoticeKind =
-  | 'lowGlucose'
-  | 'fallingFast'
-  | 'unconfirmedInsulin'
-  | 'historyIncomplete'
-  | 'doseAgeUnsure'
-  | 'readingsDisagree'
-  | 'readingNotUsed'
-  | 'typedGlucoseCleared'
-  | 'mealHadBolus'
-  | 'overMaximum'
-  | 'offsetByActiveInsulin'
-  | 'noCorrection';
+/** A warning or a caution is about the patient. An explanation is about the result. */
+export const NOTICE_LEVELS = {
+  lowGlucose: 'warning',
+  fallingFast: 'warning',
+  unconfirmedInsulin: 'warning',
+  historyIncomplete: 'caution',
+  doseAgeUnsure: 'caution',
+  readingsDisagree: 'caution',
+  readingNotUsed: 'caution',
+  typedGlucoseCleared: 'caution',
+  mealHadBolus: 'caution',
+  overMaximum: 'explanation',
+  offsetByActiveInsulin: 'explanation',
+  noCorrection: 'explanation',
+} as const;
+export type BolusNoticeKind = keyof typeof NOTICE_LEVELS;
 
 export interface BolusNotice {
   kind: BolusNoticeKind;
   message: string;
-}
-
-/** A reading that may be dosed from. */
-export interface UsableReading {
-  /** Its value in the patient's unit. */
-  text: string;
-  source: GlucoseReading['source'];
-  /** A choice by this key holds across the sensor's readings, until the next finger test. */
-  key: string;
-  ageMs: number;
-  trend?: Trend;
 }
 
 /** A carb entry, with the insulin that it has had (C13). */
@@ -57,15 +51,26 @@ export interface LoggedMeal {
   bolusCompleted: boolean;
 }
 
-export interface Proposal {
-  carbsG?: number;
-  glucoseMgdl?: number;
+/** Everything beside the form that a proposal depends on, at one moment. */
+export interface DosingInputs {
+  therapy: TherapySettings;
+  unit: GlucoseUnit;
+  /** Of the patch's day. */
+  minuteOfDay: number;
+  /** The entry that the form's carbs belong in, if there is one yet. */
+  meal?: LoggedMeal;
+  glucose: GlucoseChoice;
+  doses: InsulinDose[];
+  historyIncomplete: boolean;
+  /** The patient has yet to say how long ago the last dose was (C4). */
+  doseAgeUnsure: boolean;
+}
+
+export interface Proposal extends Calculated {
   /** Set when the glucose came from a reading and was not typed. */
   reading?: UsableReading;
   /** The finger test or sensor reading that disagrees with `reading`. */
   otherReading?: UsableReading;
-  calculation: Calculation;
-  suggestedU: number;
   /** What the dose field starts with. Absent when the patient must type the dose. */
   prefillU?: number;
   /** The most serious first. */

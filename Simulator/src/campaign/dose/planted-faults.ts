@@ -182,7 +182,7 @@ export const DOSE_FAULTS: PlantedFault[] = [
   },
   {
     name: 'C8: a dose is filled in during a low',
-    edits: [[PROPOSAL, '...ASK_TWICE,', '...ASK_TWICE.slice(1),']],
+    edits: [[PROPOSAL, 'ASK_TWICE.concat', 'ASK_TWICE.slice(1).concat']],
   },
   {
     name: 'C13: a logged meal is logged again with its bolus',
@@ -190,7 +190,7 @@ export const DOSE_FAULTS: PlantedFault[] = [
   },
   {
     name: 'C13: a second dose is filled in for one meal',
-    edits: [[PROPOSAL, 'meal?.bolusCompleted', 'false']],
+    edits: [['insulin/calculator/notices.ts', 'meal?.bolusCompleted', 'false']],
   },
   {
     name: 'C15: the ratio follows the clock of the phone',
