@@ -2,6 +2,7 @@ import { READING_GAP_MS } from '../../devices/glucose';
 import { alarmId } from '../../model';
 import { glucoseMessage } from '../wording';
 import { answer } from './answers';
+import { followFall } from './sounding';
 import type { Reading, Sample, Step, TrackedAlarm } from './state';
 import {
   GLUCOSE_ALARMS,
@@ -112,6 +113,7 @@ function judgeNewest(step: Step, reading: Reading): void {
     if (!stretch) continue;
     const tracked = extend(step, code, stretch, reading);
     state.episodes = { ...state.episodes, [GLUCOSE_ALARMS[code].side]: tracked.alarm.episodeId };
+    followFall(step, tracked, valueMgdl);
     // A gap must not hand a finger test's alarm to the flagged readings that could not end it.
     if (isBroken && !open.alarm.flagged) amend(step, tracked, { flagged: undefined });
     const warning = ended.find(({ alarm }) => alarm.code === WARNING_OF.get(code));

@@ -1,5 +1,6 @@
 import { DAY_MS, SECOND_MS, type Alarm } from '../../model';
 import { endsAlarm } from './glucose';
+import { followFall } from './sounding';
 import { isNoInsulin } from './sounds';
 import type { Copy, PatientNews, Step, TrackedAlarm } from './state';
 import { GLUCOSE_ALARMS, isGlucoseCode, isPast, sideOf } from './thresholds';
@@ -98,6 +99,9 @@ export function receive(step: Step, sent: Copy): void {
     // After a new sign-in the server sends again what this reader has had. It needs no summary.
     update(step, tracked, { status: 'unanswered' });
   }
+  // A low may have fallen and risen again between two copies.
+  const { worstMgdl } = tracked.alarm;
+  if (worstMgdl !== held?.alarm.worstMgdl) followFall(step, tracked, worstMgdl);
   takeOwnAnswer(step, tracked);
 }
 

@@ -141,9 +141,10 @@ function call(step: Step, tracked: TrackedAlarm): void {
 }
 
 /** A fall ends each quiet of its episode, also one that waits for its alarm to return (A4). */
-function followFall(step: Step, { alarm }: TrackedAlarm): void {
+export function followFall(step: Step, { alarm }: TrackedAlarm, toMgdl = Infinity): void {
+  if (sideOf(alarm.code) !== 'low') return;
   for (const one of quietIn(step.state, { alarm })) {
-    const fallMgdl = (one.quiet?.fromMgdl ?? -Infinity) - (alarm.valueMgdl ?? Infinity);
+    const fallMgdl = (one.quiet?.fromMgdl ?? -Infinity) - toMgdl;
     if (fallMgdl >= FURTHER_FALL_MGDL) update(step, one, { quiet: undefined });
   }
 }
@@ -151,17 +152,18 @@ function followFall(step: Step, { alarm }: TrackedAlarm): void {
 /** Sounds whatever is due. */
 export function sound(step: Step): Sounds {
   const { state, nowMs } = step;
-  const lows = state.alarms.filter((one) => isOpen(one) && sideOf(one.alarm.code) === 'low');
-  for (const one of lows) followFall(step, one);
+  for (const one of state.alarms.filter(isOpen)) followFall(step, one, one.alarm.valueMgdl);
   for (const one of state.alarms) if (one.status === 'new') admit(step, one);
-  const justSounded = state.alarms.filter((one) =>
-    hasSoundedSince(state, one, nowMs - TOGETHER_MS),
+  const justSounded = state.alarms.filter(
+    ({ soundedMs = -Infinity }) => nowMs - soundedMs < TOGETHER_MS,
   );
   const all = state.alarms.filter((one) => nextSoundMs(state, one, nowMs) <= nowMs);
   for (const one of all) call(step, one);
   const due = onePerDanger(all);
-  const heard = due.find(({ alarm }) =>
-    justSounded.every((other) => gravityOf(alarm) > gravityOf(other.alarm)),
-  );
+  // One that has just ended holds back only another of its own danger.
+  const givesWay = (one: TrackedAlarm, other: TrackedAlarm): boolean =>
+    dangerOf(one) === dangerOf(other) ||
+    (holds(state, other) && gravityOf(other.alarm) >= gravityOf(one.alarm));
+  const heard = due.find((one) => !justSounded.some((other) => givesWay(one, other)));
   return { due, heard, summary: summarise(step) };
 }

@@ -169,6 +169,16 @@ export const SOUNDS: Scenario[] = [
     caregiverSounds: '',
   },
   {
+    title: 'A4: a fall ends the quiet though the low has risen again when it is learned of',
+    events: [[0, 'read', 53], [1, 'answer', 'both'], [10, 'arrive', { valueMgdl: 43, ageMin: 5 }, { valueMgdl: 66 }]],
+    sounds: '0 very_low, 10 low',
+  },
+  {
+    title: 'A4: a low that ends and returns in the same moment sounds once',
+    events: [[0, 'read', 66], [0, 'read', 70], [0, 'read', 54]],
+    sounds: '0 low, 0 (low)',
+  },
+  {
     title: 'A4: a fall ends only its own quiet',
     events: [[0, 'read', 69], [1, 'answer', 'both'], [2, 'read', 53], [3, 'answer', 'both'], [4, 'read', 60, 52]],
     sounds: '0 low, 2 very_low',
