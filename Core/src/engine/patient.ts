@@ -58,6 +58,6 @@ export function createPatientEngine(
     calculator,
     basal,
     pairing,
-    log: createLog(shared),
+    log: createLog({ ...shared, storeInjection: pump.saveInjection }),
   };
 }

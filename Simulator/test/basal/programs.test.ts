@@ -176,15 +176,17 @@ describe('program events', () => {
     bench.patch.setFaults({ neverAcknowledges: false, dropsReplies: true });
     await bench.until(bench.basal.activate(id));
     expect(logged(bench.rig)).toEqual(['programCreated Day 1']);
-    bench.rig.restart();
+    const takenAtMs = bench.nowMs() - 10_000;
+    await bench.switchOff(HOUR_MS);
     bench.patch.setFaults({ dropsReplies: false });
     await bench.wait(MINUTE_MS);
     expect(logged(bench.rig)).toEqual(['programCreated Day 1', 'programActivated Day 1']);
+    expect(recordMs(programEvents(bench.rig)[1]!)).toBeCloseTo(takenAtMs, -3);
   });
 });
 
 describe('a patch change', () => {
-  test('B6: the last program is resumed with one call, and not the one edited last', async () => {
+  test('B6: the last program is offered, and not the one edited last', async () => {
     const bench = await paired();
     expect(bench.state.lastProgram).toBeUndefined();
     await bench.runProgram({ 0: '2' }, 'Ill');
@@ -194,7 +196,7 @@ describe('a patch change', () => {
     bench.rig.restart();
     await bench.wait(5000);
     expect(bench.state.lastProgram).toEqual({ id, name: 'Day' });
-    value(await bench.until(bench.basal.resumeLastProgram()));
+    value(await bench.until(bench.basal.activate(bench.state.lastProgram!.id)));
     expect(bench.patch.panel.getState().basalUph).toBe(1);
     expect(logged(bench.rig).at(-1)).toBe('programActivated Day 1');
   });
@@ -204,7 +206,7 @@ describe('a patch change', () => {
     bench.rig.kill();
     await replaceFrom(second);
     expect(second.engine.pump.state.getState().lastProgram).toEqual({ id, name: 'Day' });
-    value(await bench.until(second.engine.basal.resumeLastProgram()));
+    value(await bench.until(second.engine.basal.activate(id)));
     expect(bench.patch.panel.getState().basalUph).toBe(1);
   });
 
@@ -225,7 +227,7 @@ describe('a patch change', () => {
     if (how === 'cancelled') await bench.basal.cancelTemp();
     await bench.wait(5 * MINUTE_MS);
     await replaceFrom(bench.rig);
-    value(await bench.until(bench.basal.resumeLastProgram()));
+    value(await bench.until(bench.basal.activate(bench.state.lastProgram!.id)));
     expect(bench.state.tempBasalNotCarried).toEqual(
       told ? { end: expect.anything(), percent: 50, endsAtMs } : undefined,
     );

@@ -95,7 +95,7 @@ test('D14: moving the patch’s time, and resuming on a new patch, ask for the l
   Object.assign(lock, { answer: 'refused', asked: 0 });
   await rig.time.until(rig.engine.pump.removePatch());
   await pair();
-  expect(await asks(() => basal.resumeLastProgram())).toBe(true);
+  expect(await asks(() => basal.activate(basal.programs()[0]!.id))).toBe(true);
 });
 
 test.each(['raise', 'cancel'])(

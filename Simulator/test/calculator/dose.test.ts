@@ -57,7 +57,7 @@ describe('the dose', () => {
   test('D10: there is no dose without an active patch', async () => {
     const bench = unpaired();
     expect(bench.calculator.block()).toMatchObject({
-      reason: 'noPatch',
+      code: 'noPatch',
       message: 'No patch is paired.',
     });
     await bench.pair();
@@ -65,7 +65,7 @@ describe('the dose', () => {
     bench.outOfRange(true);
     await bench.wait(100);
     const message = 'The patch is not connected. Keep the phone close to it.';
-    expect(bench.calculator.block()).toMatchObject({ reason: 'patchNotActive', message });
+    expect(bench.calculator.block()).toMatchObject({ code: 'notConnected', message });
     expect(bench.calculator.review({ carbs: '' }, '1')).toEqual({
       ok: false,
       errors: { form: message },

@@ -93,7 +93,7 @@ describe('the suggestion', () => {
     const { calculator, basal, pump } = rig.engine;
     await rig.time.until(pump.pair(advertisementOf(rig.addPatch())));
     const message = 'Enter your therapy settings first.';
-    expect(calculator.block()).toMatchObject({ reason: 'noSettings', message });
+    expect(calculator.block()).toMatchObject({ code: 'noSettings', message });
     expect(calculator.review({ carbs: '10' }, '1')).toEqual({
       ok: false,
       errors: { form: message },

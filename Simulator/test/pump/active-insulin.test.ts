@@ -37,7 +37,9 @@ describe('time that no clock proves', () => {
     expect(bench.pump.doseAgeQuestion()).toMatchObject({ kind: 'bolus', units: 6 });
     expect([askedHours(bench), activeU(bench)]).toEqual([9, 6]);
     expect(bench.propose(MEAL).prefillU).toBeUndefined();
+    expect(bench.rig.engine.status.now()?.lastDose?.ageUnsure).toBe(true);
     bench.pump.confirmDoseAge();
+    expect(bench.pump.lastDose()?.ageUnsure).toBeUndefined();
     await bench.switchOff(0);
     expect([askedHours(bench), bench.propose(MEAL).prefillU]).toEqual([undefined, 6]);
   });
@@ -312,6 +314,54 @@ describe('injections', () => {
       expect(activeU(bench)).toBe(3);
     },
   );
+
+  test.each(['new', 'edited'])(
+    'S6, C14: a kill at any write leaves a %s one counted as it is stored',
+    async (kind) => {
+      const storedU = [];
+      for (let writes = 1; writes <= 3; writes++) {
+        const bench = unpaired();
+        inject(bench, '9');
+        await bench.wait(DAY_MS + HOUR_MS);
+        bench.rig.time.phone.skewMs = -3 * DAY_MS;
+        if (kind === 'edited') inject(bench, '1', 0, 'pen');
+        const snapshots: [string, string][][] = [];
+        bench.rig.hooks.onWrite = (phase, key) => {
+          if (phase === 'after' && !key.endsWith('boots')) snapshots.push([...bench.rig.stored]);
+        };
+        inject(bench, '4', 0, 'pen');
+        bench.rig.kill();
+        bench.rig.stored.clear();
+        for (const [key, text] of snapshots[writes - 1]!) bench.rig.stored.set(key, text);
+        bench.rig.restart();
+        storedU.push(bench.rig.engine.records.find('injection', 'pen')?.data.doseU ?? 0);
+        expect(activeU(bench)).toBe(storedU.at(-1));
+      }
+      expect(storedU).toContain(4);
+    },
+  );
+
+  test('C14: one that storage refuses is not counted, then or later', async () => {
+    const bench = unpaired();
+    inject(bench, '1');
+    bench.failStorage(true);
+    expect(bench.rig.engine.log.saveInjection({ dose: '4', atMs: bench.nowMs() }).ok).toBe(false);
+    bench.failStorage(false);
+    await bench.wait(10_000);
+    bench.rig.restart();
+    expect(activeU(bench)).toBe(1);
+  });
+
+  test('S6, T4: one that arrived just before a kill takes its age when the pull is repeated', () => {
+    const bench = unpaired();
+    const before = bench.rig.stored.get('user/patient/slot/pump')!;
+    const arriving = { ...bolusAt(bench.nowMs() - 2 * HOUR_MS), ageMs: 2 * HOUR_MS };
+    bench.rig.engine.records.merge([arriving]);
+    bench.damage({ pump: before });
+    expect([activeU(bench), askedHours(bench)]).toEqual([5, 2]);
+    bench.rig.engine.records.merge([arriving]);
+    expect([activeU(bench), askedHours(bench)]).toEqual([2.5, undefined]);
+  });
 
   test('T4: one whose time is edited on a slow phone is aged again', async () => {
     const first = unpaired({ online: true });

@@ -29,7 +29,7 @@ describe('programs', () => {
       false,
     ]);
     expect(bench.calculator.block()).toMatchObject({
-      reason: 'commandOpen',
+      code: 'basalUnconfirmed',
       message: 'The patch has not yet confirmed the last basal change.',
     });
     expect(bench.basal.deleteProgram(id)).toEqual(refusal('The active program cannot be deleted.'));

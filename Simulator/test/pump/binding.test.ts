@@ -25,13 +25,15 @@ describe('pairing', () => {
         serial: 'SIM-P1',
         state: 'active',
         reservoirUnits: 200,
-        pairedAt: toIso(patch!.pairedAtMs),
+        pairedAt: toIso(bench.pump.now()!.patch.pairedAtMs),
         lastHeardAt: toIso(nowMs),
         expiresAt: toIso(patch!.expiresAtMs!),
       },
     ]);
     await bench.give('0.5');
-    expect(device()).toMatchObject([{ reservoirUnits: 199.95 }]);
+    expect(device()).toMatchObject([{ reservoirUnits: 200 }]);
+    await bench.wait(15 * MINUTE_MS);
+    expect(device()).toMatchObject([{ reservoirUnits: 199.5 }]);
     bench.outOfRange(true);
     await bench.wait(100);
     expect(device()).toMatchObject([{ state: 'disconnected', reservoirUnits: 199.5 }]);

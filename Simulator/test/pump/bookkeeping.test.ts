@@ -135,7 +135,7 @@ test('D11: the patch elsewhere is the newest one that has not been replaced, and
     device(bench, 'b', {}),
     device(bench, 'c', { kind: 'sensor', pairedAt: toIso(bench.nowMs() + 1) }),
   ]);
-  expect(bench.state.patchElsewhere).toMatchObject({ serial: 'SIM-b', expiresAtMs: undefined });
+  expect(bench.state.patchElsewhere).toMatchObject({ serial: 'SIM-b', expiry: undefined });
 });
 
 test('A12: another phone’s record does not end the time without insulin here', async () => {
@@ -147,7 +147,7 @@ test('A12: another phone’s record does not end the time without insulin here',
 
 test('B6: the record of its own patch, closed elsewhere, is shown at once', async () => {
   const bench = await paired();
-  const { deviceId, pairedAtMs } = bench.state.patch!;
+  const { deviceId, pairedAtMs } = bench.pump.now()!.patch;
   const closed = { serial: 'SIM-P1', state: 'removed', pairedAt: toIso(pairedAtMs) };
   bench.rig.engine.records.merge([device(bench, deviceId, closed)]);
   expect(bench.state.replacedElsewhere).toEqual({ serial: 'SIM-P1' });

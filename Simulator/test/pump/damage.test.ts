@@ -89,19 +89,22 @@ describe('a damaged value', () => {
     expect([bench.state.noInsulin, bench.basal.rateNowUph()]).toEqual([undefined, 1]);
   });
 
-  test('D6, D13: a bolus whose end was lost with the state is not left open', async () => {
-    const bench = await paired();
-    bench.patch.setFaults({ silent: true });
-    bench.send('2');
-    const pending = [...bench.rig.stored].filter(([key]) => !key.includes('slot/'));
-    await bench.remove();
-    await bench.pair();
-    bench.rig.kill();
-    for (const [key, text] of pending) bench.rig.stored.set(key, text);
-    bench.rig.time.phone.skewMs = 3 * DAY_MS;
-    bench.damage({ pump: '' });
-    expect(bench.stored('bolus')).toMatchObject([{ failure: 'patchRemoved', unconfirmed: true }]);
-  });
+  test.each([true, false])(
+    'D6, D13: a bolus whose end was lost with the state is not left open (new patch: %s)',
+    async (pairs) => {
+      const bench = await paired();
+      bench.patch.setFaults({ silent: true });
+      bench.send('2');
+      const pending = [...bench.rig.stored].filter(([key]) => !key.includes('slot/'));
+      await bench.remove();
+      if (pairs) await bench.pair();
+      bench.rig.kill();
+      for (const [key, text] of pending) bench.rig.stored.set(key, text);
+      bench.rig.time.phone.skewMs = 3 * DAY_MS;
+      bench.damage({ pump: '' });
+      expect(bench.stored('bolus')).toMatchObject([{ failure: 'patchRemoved', unconfirmed: true }]);
+    },
+  );
 
   test('D13: a Cancel of the temp basal that was asked for is still wanted', async () => {
     const bench = await delivering();
@@ -171,12 +174,21 @@ describe('a damaged value', () => {
       expect(bench.pump.block()?.code).toBe('keyLost');
       const { activeU, unconfirmedU } = bench.pump.insulinOnBoard();
       expect(activeU + unconfirmedU).toBeCloseTo(10.75, 1);
+      expect(bench.stored('bolus')[1]).toMatchObject({ state: 'failed', unconfirmed: true });
       await bench.remove();
       await bench.pair();
       expect(bench.pump.block()).toBeUndefined();
       expect(bench.stored('tempBasal').at(-1)?.state).toBe('cancelled');
     },
   );
+
+  test('D13: a patch whose spare key was never written is not forgotten with the state', async () => {
+    const bench = unpaired();
+    const patchKey = bench.rig.stored.get('user/patient/slot/patchKey')!;
+    await bench.pair();
+    bench.damage({ pump: '', patchKey });
+    expect(bench.state.patchElsewhere?.serial).toBe('SIM-P1');
+  });
 
   test('D13: a phone that held no patch reports no lost key', () => {
     const bench = unpaired();

@@ -14,7 +14,7 @@ describe('an acknowledged bolus', () => {
       bolus: { state: 'pending' },
     });
     expect(bench.calculator.block()).toMatchObject({
-      reason: 'commandOpen',
+      code: 'bolusPending',
       message: 'A bolus is being sent.',
     });
     await bench.wait(6500);
@@ -27,7 +27,7 @@ describe('an acknowledged bolus', () => {
       { state: 'delivering', deliveredU: 0.15, simulated: true },
     ]);
     expect(bench.calculator.block()).toMatchObject({
-      reason: 'commandOpen',
+      code: 'bolusRunning',
       message: 'A bolus is being delivered.',
     });
     await bench.wait(MINUTE_MS);
@@ -151,7 +151,7 @@ describe('no acknowledgement', () => {
     await bench.wait(5 * HOUR_MS);
     expect(bench.pump.insulinOnBoard()).toEqual({ activeU: 0, unconfirmedU: 2 });
     expect(bench.calculator.block()).toMatchObject({
-      reason: 'commandOpen',
+      code: 'bolusUnconfirmed',
       message: 'The last bolus is unconfirmed. Nothing can be sent until the patch answers.',
     });
     bench.patch.setFaults({ dropsReplies: false });
@@ -375,7 +375,7 @@ describe('interruptions', () => {
         { code },
       ]);
       expect(bench.calculator.block()).toMatchObject({
-        reason: 'patchNotActive',
+        code: failure,
         message: expect.stringMatching(why),
       });
       expect(bench.rig.engine.records.all('device')[0]?.data.state).toBe(

@@ -117,7 +117,7 @@ describe('refusals', () => {
       bench.outOfRange(true);
       bench.rig.radio.setBluetooth(radio);
       await bench.wait(100);
-      expect(bench.pump.block()).toMatchObject({ reason: 'patchNotActive', code });
+      expect(bench.pump.block()).toMatchObject({ code });
       const suspending = bench.pump.gate.tempBasal({ percent: 0, durationMin: 30 });
       expect(await bench.until(suspending)).toMatchObject({ code: zero });
     },

@@ -59,7 +59,7 @@ test('D11: another phone’s patch is replaced under D6, and dosing is guarded f
   ]);
   expect(bench.state.patchElsewhere).toMatchObject({ deviceId: 'other', serial: 'SIM-other' });
   expect(bench.calculator.block()).toMatchObject({
-    reason: 'noPatch',
+    code: 'patchElsewhere',
     message: expect.stringMatching(/another phone/),
   });
   expect(await bench.pump.pair(advertisementOf(bench.rig.addPatch()))).toEqual(refusal(/Remove/));
@@ -67,10 +67,11 @@ test('D11: another phone’s patch is replaced under D6, and dosing is guarded f
   await bench.wait(HOUR_MS);
   expect(await bench.pump.removePatch()).toEqual({ ok: true, value: 'unanswered' });
   expect(bench.state).toMatchObject({
-    patchElsewhere: undefined,
+    patchElsewhere: { serial: 'SIM-other' },
     awaitingOffBody: { serial: 'SIM-other' },
   });
   bench.pump.confirmOffBody();
+  expect(bench.state.patchElsewhere).toBeUndefined();
   await bench.pair();
   bench.rig.restart();
   await bench.wait(4 * HOUR_MS - MINUTE_MS);

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@companion/core';
+import { HOUR_MS, MINUTE_MS, timeLeftMs } from '@companion/core';
 import { describe, expect, test } from 'vitest';
 import {
   benchFor,
@@ -29,7 +29,7 @@ describe('no insulin', () => {
   test('A12: lasts from the blockage, across removal, pairing and restarts, until basal runs', async () => {
     const { bench, programId } = await running();
     await bench.wait(40 * MINUTE_MS);
-    const stopped = { sinceMs: near(bench.nowMs()), deviceId: bench.state.patch?.deviceId };
+    const stopped = { sinceMs: near(bench.nowMs()) };
     bench.rig.kill();
     bench.patch.occlude();
     await bench.switchOff(HOUR_MS);
@@ -111,16 +111,18 @@ describe('no insulin', () => {
     const { bench } = await running(true);
     await bench.wait(35 * MINUTE_MS);
     const other = await secondPhone(bench);
-    const { deviceId, pairedAtMs, expiresAtMs } = bench.state.patch!;
+    const { deviceId, expiresAtMs } = bench.state.patch!;
     expect(other.state).toMatchObject({
-      patchElsewhere: { deviceId, pairedAtMs, expiresAtMs, keyLost: false },
+      patchElsewhere: { deviceId, keyLost: false },
       noInsulin: undefined,
     });
+    const leftMs = timeLeftMs(other.rig.engine.ages, other.state.patchElsewhere!.expiry!);
+    expect(bench.nowMs() + leftMs).toEqual(near(expiresAtMs!));
     expect(bench.nowMs() - other.state.patchElsewhere!.lastHeardAtMs).toBeLessThan(10 * MINUTE_MS);
     const sinceMs = near(bench.nowMs());
     bench.patch.occlude();
     await bench.wait(20 * MINUTE_MS);
-    expect(other.state.noInsulin).toMatchObject({ deviceId, sinceMs, cause: 'occluded' });
+    expect(other.state.noInsulin).toMatchObject({ sinceMs, cause: 'occluded' });
     const removedAtMs = bench.nowMs();
     await bench.remove();
     const third = await secondPhone(bench);
@@ -281,7 +283,10 @@ describe('replacing a patch from another phone', () => {
     const other = await secondPhone(old);
     const elsewhere = other.state.patchElsewhere!;
     value(await other.pump.removePatch());
-    expect(other.state.awaitingOffBody).toEqual({ serial: elsewhere.serial, elsewhere });
+    expect(other.state).toMatchObject({
+      awaitingOffBody: { serial: elsewhere.serial },
+      patchElsewhere: elsewhere,
+    });
     for (const bench of [other, old]) await bench.sync();
     expect([patchStates(old), other.state.noInsulin]).toEqual([['active'], undefined]);
     expect(old.stored('tempBasal')).toMatchObject([{ state: 'running' }]);

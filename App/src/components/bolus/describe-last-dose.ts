@@ -13,5 +13,6 @@ export function describeDose({ kind, units, unconfirmedU, notGivenU, carbsG }: D
 
 /** The answer to "Did I already bolus?": "6.00 U for 60 g, 12 min ago". */
 export function describeLastDose(dose: Dose): string {
-  return `${describeDose(dose)}, ${formatAge(dose.ageMs).toLowerCase()}`;
+  const age = formatAge(dose.ageMs).toLowerCase();
+  return `${describeDose(dose)}, ${dose.ageUnsure ? `up to ${age}` : age}`;
 }

@@ -137,8 +137,8 @@ function bolusConditions(
 
 /** Everything that is wrong with the devices, or will be unless they are heard from. */
 export function deviceConditions(facts: DeviceFacts): Condition[] {
-  const { patch, patchElsewhere, awaitingOffBody, boluses } = facts.pump;
-  const worn = patch ?? patchElsewhere ?? awaitingOffBody?.elsewhere;
+  const { patch, patchElsewhere, boluses } = facts.pump;
+  const worn = patch ?? patchElsewhere;
   return [
     ...sensorConditions(facts),
     ...(worn ? patchConditions(worn, facts) : []),

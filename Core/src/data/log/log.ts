@@ -26,6 +26,8 @@ interface LogOptions {
   random: Random;
   records: RecordStore;
   settings: Pick<Settings, 'state'>;
+  /** Says whether it is stored. */
+  storeInjection: (id: string, data: DataOf<'injection'>) => boolean;
 }
 
 /** Pickers work in whole minutes, and a meal is often logged just before it starts. */
@@ -49,7 +51,7 @@ function readEntry<Field extends string, Data>(
   return { ok: false, errors };
 }
 
-export function createLog({ clock, random, records, settings }: LogOptions): Log {
+export function createLog({ clock, random, records, settings, storeInjection }: LogOptions): Log {
   function parseTime(atMs: number): Outcome<string> {
     // A year that is still being typed would put the entry centuries back.
     if (!(atMs >= LIMITS.timeMs.min)) return refuse('Choose a date and time.');
@@ -61,12 +63,13 @@ export function createLog({ clock, random, records, settings }: LogOptions): Log
     type: T,
     entry: FormOutcome<DataOf<T>, Field>,
     id = newId(random),
+    store = (id: string, data: DataOf<T>): boolean => attempt(() => records.put(type, id, data)),
   ): FormOutcome<string, Field> {
     if (!entry.ok) return entry;
     // Editing an entry that was deleted elsewhere brings it back, so what was typed is not lost.
     const saved = records.find<LogType>(type, id);
     const data = { ...saved?.data, ...entry.value } as DataOf<T>;
-    if (attempt(() => records.put(type, id, data))) return { ok: true, value: id };
+    if (store(id, data)) return { ok: true, value: id };
     const errors: Partial<Record<Field | 'form', string>> = {};
     errors.form = NOT_SAVED;
     return { ok: false, errors };
@@ -106,7 +109,7 @@ export function createLog({ clock, random, records, settings }: LogOptions): Log
       return save('exercise', entry, id);
     },
     reviewInjection,
-    saveInjection: (form, id) => save('injection', reviewInjection(form, id), id),
+    saveInjection: (form, id) => save('injection', reviewInjection(form, id), id, storeInjection),
     remove: (type, id) =>
       attempt(() => records.remove(type, id))
         ? DONE

@@ -79,6 +79,7 @@ export type PatchHalt = MessageOf<typeof HALT_REQUESTS>;
 export type PatchAction = PatchCommand | PatchHalt | MessageOf<typeof READ>;
 export type PatchStatus = MessageOf<typeof STATUS>;
 export type PatchEvent = MessageOf<typeof EVENTS>;
+export type EventOf<Kind> = Extract<PatchEvent, { kind: Kind }>;
 
 export interface PatchRequest {
   nonce: number;

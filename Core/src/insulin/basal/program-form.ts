@@ -1,6 +1,14 @@
 import { nameSchema, parseInsulin, type FormOutcome } from '../../model';
 import { programProblem, segmentProblem } from '../formula/basal-schedule';
-import type { ProgramContents, ProgramField, ProgramForm } from './types';
+import type { ProgramContents } from '../pump';
+
+export interface ProgramForm {
+  name: string;
+  segments: { startMinute: number; rate: string }[];
+}
+
+/** `segment0`, `segment1` and so on name the rows of the table. */
+export type ProgramField = 'name' | `segment${number}`;
 
 const comparable = (name: string): string => name.normalize().toLowerCase().replace(/\s+/g, ' ');
 

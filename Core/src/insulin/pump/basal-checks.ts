@@ -12,7 +12,7 @@ import {
 import { accept, MINUTE_MS, refuse, type Clock, type Outcome } from '../../model';
 import { ANSWER_TIMEOUT_MS } from '../../devices/patch';
 import type { BoundPatch, Program } from './saved-state';
-import type { PumpData } from './store';
+import type { PumpData } from './types';
 
 /** The bound patch, and the time on its clock. */
 export interface PatchNow {
@@ -25,17 +25,13 @@ export function patchClockMs({ ages }: PumpData, patch: BoundPatch): number {
   return patch.heardMs + ages.of(patch.heard).mostMs;
 }
 
-export function patchTimeOfDayMs(program: Program, clockMs: number): number {
-  return timeOfDayMs(clockMs + program.dayOffsetMs);
-}
-
 /** The offset that gives the patch the phone's time of day. */
 export function phoneDayOffsetMs(clock: Clock, clockMs: number): number {
   return timeOfDayMs(phoneTimeOfDayMs(clock) - clockMs);
 }
 
 function ratesAhead(program: Program, clockMs: number, lengthMs: number): number[] {
-  return ratesDuring(program.segments, patchTimeOfDayMs(program, clockMs), lengthMs);
+  return ratesDuring(program.segments, timeOfDayMs(clockMs + program.dayOffsetMs), lengthMs);
 }
 
 function latestEndMs({ durationMin }: TempBasalRequest): number {

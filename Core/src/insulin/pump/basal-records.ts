@@ -1,4 +1,5 @@
-import { BASAL_SLOT_MS, NO_TEMP_BASAL, type PatchEvent } from '../../devices/patch';
+import { isSame } from '../../data/store';
+import { BASAL_SLOT_MS, NO_TEMP_BASAL, type EventOf } from '../../devices/patch';
 import {
   dateMs,
   HOUR_MS,
@@ -13,11 +14,12 @@ import {
 import { scaledUph } from '../formula/basal-schedule';
 import { patchClockMs, rateNowUph, type PatchNow } from './basal-checks';
 import { queueRecord, recordIdOf, type BoundPatch, type Program } from './saved-state';
-import type { PumpData } from './store';
+import type { PumpData } from './types';
 
 // What ran as basal, from the patch's events to the saved state and the records.
 
-type EventOf<K> = Extract<PatchEvent, { kind: K }>;
+export type ProgramContents = Pick<Program, 'name' | 'segments'>;
+type TempRecord = { id: string; data: TempBasal };
 
 /** Every time zone's half hours fall on these. */
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
@@ -36,6 +38,10 @@ export function markBasalStopped(pump: PumpData, patch: BoundPatch, atMs: number
   saved.basalStopped ??= { since: ages.stamp(agoMs), sinceMs: dateMs(clock, agoMs) };
 }
 
+export function isSameProgram(one: ProgramContents, other: ProgramContents): boolean {
+  return one.name === other.name && isSame(one.segments, other.segments);
+}
+
 /** Marks the program that the patch runs as the one active program, or none. */
 export function setProgram({ saved, records }: PumpData, program?: Program): void {
   const queued = saved.unsavedRecords.filter((record) => record.type === 'basalProgram');
@@ -51,14 +57,31 @@ export function setProgram({ saved, records }: PumpData, program?: Program): voi
   queueRecord(saved, { type: 'basalProgram', id, data: { name, segments, active: true } });
 }
 
-function tempRecordId(patch: BoundPatch, commandId: number): string {
-  return `${recordIdOf(patch, commandId)}t`;
+/** The patch has taken a program. History dates that by the patch, however late it is heard. */
+export function startProgram(
+  pump: PumpData,
+  patch: BoundPatch,
+  program: Program,
+  atMs: number,
+): void {
+  const { programId, name, segments } = program;
+  const data: DataOf<'therapyChange'> = {
+    kind: patch.program?.programId === programId ? 'programEdited' : 'programActivated',
+    changedAt: toIso(patch.zeroAtMs + atMs),
+    programId,
+    program: { name, segments },
+    simulated: simulatedMark(patch),
+  };
+  const isNews = patch.program?.programId !== programId || !isSameProgram(patch.program, program);
+  const id = `${patch.deviceId}:p${patch.eventsRead}`;
+  if (isNews) queueRecord(pump.saved, { type: 'therapyChange', id, data });
+  setProgram(pump, program);
 }
 
 /** Closes a temp basal `ranMs` after its start. `lostMs` of it would remain, had its patch lasted. */
 export function closeTemp(
   { saved, ages, clock }: PumpData,
-  { id, data }: { id: string; data: TempBasal },
+  { id, data }: TempRecord,
   ranMs: number,
   lostMs: number,
 ): void {
@@ -73,9 +96,12 @@ export function closeTemp(
   }
 }
 
-function runningTemp(patch: BoundPatch, temp: NonNullable<BoundPatch['temp']>): TempBasal {
+function tempRecord(patch: BoundPatch, temp: NonNullable<BoundPatch['temp']>): TempRecord {
   const { percent, durationMin, startedAt } = temp;
-  return { percent, durationMin, startedAt, state: 'running', simulated: simulatedMark(patch) };
+  return {
+    id: `${recordIdOf(patch, temp.commandId)}t`,
+    data: { percent, durationMin, startedAt, state: 'running', simulated: simulatedMark(patch) },
+  };
 }
 
 export function startTemp(pump: PumpData, patch: BoundPatch, event: EventOf<'tempStarted'>): void {
@@ -84,14 +110,13 @@ export function startTemp(pump: PumpData, patch: BoundPatch, event: EventOf<'tem
   const endsMs = atMs + durationMin * MINUTE_MS;
   patch.temp = { commandId, percent, durationMin, startedAt, endsMs };
   pump.saved.tempBasalNotCarried = undefined;
-  const data = runningTemp(patch, patch.temp);
-  queueRecord(pump.saved, { type: 'tempBasal', id: tempRecordId(patch, commandId), data });
+  queueRecord(pump.saved, { type: 'tempBasal', ...tempRecord(patch, patch.temp) });
 }
 
 export function endTemp(pump: PumpData, patch: BoundPatch, atMs: number, withPatch: boolean): void {
   const { temp } = patch;
   if (!temp) return;
-  const record = { id: tempRecordId(patch, temp.commandId), data: runningTemp(patch, temp) };
+  const record = tempRecord(patch, temp);
   const lostMs = withPatch ? temp.endsMs - patchClockMs(pump, patch) : 0;
   closeTemp(pump, record, atMs - temp.endsMs + temp.durationMin * MINUTE_MS, lostMs);
   patch.temp = undefined;

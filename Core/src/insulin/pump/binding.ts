@@ -4,7 +4,6 @@ import {
   makeX25519Pair,
   openPatchDriver,
   PATCH_SERVICE,
-  type MakeKeyPair,
   type PatchHalt,
 } from '../../devices/patch';
 import {
@@ -16,9 +15,8 @@ import {
   newId,
   toIso,
   type Device,
-  type Random,
 } from '../../model';
-import type { Advertisement, Radio } from '../../ports';
+import type { Advertisement } from '../../ports';
 import { patchClockMs } from './basal-checks';
 import { endTemp, markBasalStopped, setProgram } from './basal-records';
 import { endBasalCommand, endUnanswered } from './commands';
@@ -28,7 +26,6 @@ import {
   lastPatch,
   markHistoryIncomplete,
   patchElsewhere,
-  markOtherPatchesReplaced,
   closeOtherPatches,
 } from './from-records';
 import { refusal, type PumpRefusal } from './refusals';
@@ -48,21 +45,9 @@ import { viewPatch } from './view';
 /** While a patch is heard its record says so at least this often, for other phones (A8). */
 const HEARD_STEP_MS = 10 * MINUTE_MS;
 
-export interface BindingOptions extends Pick<PumpStore, 'clock' | 'records'> {
-  random: Random;
-  radio: Radio;
-  makeKeyPair?: MakeKeyPair;
-  /** The radio is the simulator, so no real patch can be paired here. */
-  simulator?: boolean;
-}
-
 /** Pairs a patch with this phone, keeps its driver running, and lets go of it. */
-export function bindPatch(
-  pump: PumpStore,
-  options: BindingOptions,
-): Pick<Pump, 'pair' | 'removePatch' | 'confirmOffBody'> {
-  const { saved, ages, clock, realAccount } = pump;
-  const { random, makeKeyPair = makeX25519Pair } = options;
+export function bindPatch(pump: PumpStore): Pick<Pump, 'pair' | 'removePatch' | 'confirmOffBody'> {
+  const { saved, ages, clock, realAccount, random, makeKeyPair = makeX25519Pair } = pump;
   let removing: BoundPatch | undefined;
   let recorded = '';
 
@@ -83,13 +68,12 @@ export function bindPatch(
     };
   }
 
-  /** Whole units only, or every pulse would make a record to sync. */
+  /** The status tells of the reservoir, so that alone makes no record to sync. */
   function recordDevice(patch: BoundPatch): void {
     if (recorded && pump.driver?.linkState() === 'connecting') return;
     const data = deviceRecord(patch);
     const heard = Math.floor(patch.heardMs / HEARD_STEP_MS);
-    const { state, condition, expiresAt, reservoirUnits = 0 } = data;
-    const summary = [state, condition, expiresAt, Math.floor(reservoirUnits), heard].join();
+    const summary = [data.state, data.condition, data.expiresAt, heard].join();
     if (summary !== recorded) queueRecord(saved, { type: 'device', id: patch.deviceId, data });
     recorded = summary;
   }
@@ -110,7 +94,7 @@ export function bindPatch(
 
   function connect(patch: BoundPatch): void {
     const driver = openPatchDriver({
-      ...options,
+      ...pump,
       address: patch.address,
       key: hexToBytes(patch.key),
       historyFrom: () => patch.eventsRead,
@@ -170,7 +154,7 @@ export function bindPatch(
     async pair(found) {
       const early = pairingRefusal(found);
       if (early) return early;
-      const key = await agreePatchKey(options, found, makeKeyPair(random));
+      const key = await agreePatchKey(pump, found, makeKeyPair(random));
       if (!key.ok) return key;
       const late = pairingRefusal(found);
       if (late) return late;
@@ -185,7 +169,6 @@ export function bindPatch(
         // The end of a simulated patch counts for nothing in a real account (S9).
         if (!lastPatch(pump)) saved.basalStopped = undefined;
         markBasalStopped(pump, patch, 0);
-        markOtherPatchesReplaced(pump);
         closeOtherPatches(pump);
         saved.patch = patch;
         // Insulin that was not given is still missing, whichever patch is worn.
@@ -213,10 +196,9 @@ export function bindPatch(
       }
       const serial = patchElsewhere(pump)?.data.serial;
       if (!serial) return refusal('noPatch');
-      if (options.simulator && !isSimulatedSerial(serial)) return refusal('simulatedPatch');
+      if (pump.simulator && !isSimulatedSerial(serial)) return refusal('simulatedPatch');
       pump.update(() => {
         saved.awaitingOffBody = { serial };
-        markOtherPatchesReplaced(pump);
         markHistoryIncomplete(pump);
       });
       return { ok: true, value: 'unanswered' };
@@ -224,7 +206,8 @@ export function bindPatch(
 
     confirmOffBody() {
       pump.update(() => {
-        if (saved.awaitingOffBody) closeOtherPatches(pump, saved.awaitingOffBody.serial);
+        const serial = patchElsewhere(pump)?.data.serial;
+        if (serial && serial === saved.awaitingOffBody?.serial) closeOtherPatches(pump, serial);
         saved.awaitingOffBody = undefined;
       });
       return DONE;

@@ -10,7 +10,7 @@ import {
   type SavedState,
   type SentBasal,
 } from './saved-state';
-import type { PumpData } from './store';
+import type { PumpData } from './types';
 
 // Every change of a command's status. A bolus's record is rewritten from it each time.
 

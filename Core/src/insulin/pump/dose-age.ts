@@ -1,13 +1,9 @@
-import { dateMs, type Ages, type Clock } from '../../model';
+import { dateMs, type Ages } from '../../model';
 import type { DoseAge, SavedState } from './saved-state';
+import type { PumpData } from './types';
 
 // A dose decays by its least age. After a restart of the phone its most age can be more, and the
 // patch's clock or the patient then settles the difference (T2).
-
-interface Clocks {
-  ages: Ages;
-  clock: Clock;
-}
 
 /** `ageMs` is negative for a bolus that may not have ended yet. */
 export function startAge(ages: Ages, ageMs = 0): DoseAge {
@@ -38,7 +34,7 @@ export function settleByPatient(ages: Ages, saved: SavedState, stretchMs: number
  * first read after a dose, and so overrules a wrong Yes too.
  */
 export function settleByPatch(
-  { ages, clock, saved }: Clocks & { saved: SavedState },
+  { ages, clock, saved }: PumpData,
   clockMs: number,
   marginMs: number,
 ): void {

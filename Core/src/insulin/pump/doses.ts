@@ -15,8 +15,7 @@ import {
 import { actionTimeMs, activeInsulin } from '../formula/suggest';
 import { readAge, startAge } from './dose-age';
 import { bolusRecord, type OwnBolus, type SavedDose } from './saved-state';
-import type { PumpData } from './store';
-import type { InsulinDose, InsulinOnBoard, RecentDose } from './types';
+import type { PumpData, InsulinDose, InsulinOnBoard, RecentDose } from './types';
 
 // Active insulin: this phone's boluses, other phones' boluses, and injections.
 
@@ -96,7 +95,8 @@ export function noteDose(pump: PumpData, record: DoseRecord, serverAgeMs?: numbe
   const arrivalMs = ageOnArrival(clock, sentDateMs(record), serverAgeMs ?? editedMs);
   // A bolus was counted from the latest that it could end, so later news never makes it younger.
   const ageMs = Math.max(arrivalMs - mayRunMs(record), dose.kind === 'bolus' ? knownMs : 0);
-  const age = known?.endedAtMs === dose.endedAtMs ? known.age : startAge(ages, ageMs);
+  const isNews = known?.age.awaitsServer && serverAgeMs !== undefined;
+  const age = known?.endedAtMs === dose.endedAtMs && !isNews ? known.age : startAge(ages, ageMs);
   saved.otherDoses.push({ ...dose, age });
 }
 
@@ -163,8 +163,9 @@ export function asRecent(dose: AgedDose | undefined): RecentDose | undefined {
   if (!dose) return undefined;
   const { id, kind, units, unconfirmedU, notGivenU, carbsG } = dose;
   const ageMs = Math.max(0, dose.ageMs + dose.unsureMs);
+  const ageUnsure = dose.unsureMs > UNSURE_LIMIT_MS || undefined;
   const running = ageMs === 0 ? dose.running : undefined;
-  return { id, kind, units, unconfirmedU, notGivenU, running, carbsG, ageMs };
+  return { id, kind, units, unconfirmedU, notGivenU, running, carbsG, ageMs, ageUnsure };
 }
 
 /** The newest dose whose unsure age changes active insulin (T2). */

@@ -14,7 +14,7 @@ import { closeTemp, setProgram } from './basal-records';
 import { readAge, startAge } from './dose-age';
 import { isDoseRecord, noteDose } from './doses';
 import { isOwn, queueRecord } from './saved-state';
-import type { PumpData } from './store';
+import type { PumpData } from './types';
 
 // What the pump learns from records. They count as insulin, but command and block nothing (D11).
 
@@ -25,7 +25,7 @@ export function markHistoryIncomplete({ saved, ages }: PumpData, unlessNeverPair
 }
 
 /** Oldest first. */
-export function patchRecords({ records, realAccount }: PumpData): Stored<'device'>[] {
+function patchRecords({ records, realAccount }: PumpData): Stored<'device'>[] {
   return records
     .all('device')
     .filter((record) => record.data.kind === 'patch' && realAccount.counts(record))
@@ -63,10 +63,6 @@ export function isHistoryIncomplete(pump: PumpData, actionHours: number): boolea
   return !since.unlessNeverPaired || otherPatches(pump).length > 0;
 }
 
-export function markOtherPatchesReplaced(pump: PumpData): void {
-  for (const { id } of otherPatches(pump)) pump.saved.otherPatches[id] = true;
-}
-
 /**
  * Closing a patch's record ends its alarms on every phone, so only the patient's word does it: that
  * the patch with this serial is off the body, or that a new one is on it (B6).
@@ -74,6 +70,7 @@ export function markOtherPatchesReplaced(pump: PumpData): void {
 export function closeOtherPatches(pump: PumpData, serial?: string): void {
   const nowMs = dateMs(pump.clock);
   for (const record of otherPatches(pump)) {
+    pump.saved.otherPatches[record.id] = true;
     if (isClosed(record) || (serial && serial !== record.data.serial)) continue;
     const data = { ...record.data, state: 'removed' as const, removedAt: toIso(nowMs) };
     queueRecord(pump.saved, { type: 'device', id: record.id, data });

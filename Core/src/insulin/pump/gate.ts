@@ -6,24 +6,16 @@ import {
 } from '../../devices/patch';
 import { dateIso, SECOND_MS, toPulses, type Bolus, type CarbEntry } from '../../model';
 import { slotRates, type TempBasalRequest } from '../formula/basal-schedule';
-import { checkTemp, phoneDayOffsetMs, programRefusal } from './basal-checks';
+import { checkTemp, phoneDayOffsetMs, programRefusal, type PatchNow } from './basal-checks';
 import { simulatedMark } from './basal-records';
-import {
-  bolusBlock,
-  commandBlock,
-  doseRefusal,
-  linkRefusal,
-  patchBlock,
-  type Conditions,
-} from './blocks';
+import { bolusBlock, commandBlock, doseRefusal, linkRefusal, patchBlock } from './blocks';
 import { addBolus, endBasalCommand, failBolus, setBolusStatus } from './commands';
-import { basalFailureMessage, refusal, type PumpOutcome, type PumpRefusal } from './refusals';
+import { basalFailureMessage, refusal, type PumpOutcome } from './refusals';
 import {
   bolusDetailsSchema,
   openBolus,
   queueRecord,
   recordIdOf,
-  type BoundPatch,
   type Program,
   type SentBasal,
 } from './saved-state';
@@ -46,16 +38,15 @@ export interface Gate {
   tempBasal(request: TempBasalRequest): Promise<PumpOutcome>;
 }
 
-interface Target {
-  patch: BoundPatch;
+interface Target extends PatchNow {
   driver: PatchDriver;
   /** Of the next command. */
   id: number;
-  clockMs: number;
 }
 
-export function openGate(pump: PumpStore, conditions: () => Conditions): Gate {
-  const { saved, clock, records } = pump;
+export function openGate(pump: PumpStore): Gate {
+  const { saved, clock, records, therapy } = pump;
+  const maxBasalUph = (): number => therapy()?.maxBasal ?? 0;
 
   function target(): Target | undefined {
     const { driver } = pump;
@@ -63,8 +54,6 @@ export function openGate(pump: PumpStore, conditions: () => Conditions): Gate {
     if (!patch || !driver?.canSend()) return undefined;
     return { patch, driver, id: patch.lastCommandId + 1, clockMs: driver.patchClock().clockMs };
   }
-
-  const notReached = (): PumpRefusal => refusal(linkRefusal(conditions().radio, 'notReached'));
 
   /** The read that follows bars the command's id, and asks what became of it (D3, D5). */
   function giveUp(markUnconfirmed: () => void): void {
@@ -98,42 +87,37 @@ export function openGate(pump: PumpStore, conditions: () => Conditions): Gate {
     );
   }
 
-  function sendTemp(
-    to: Target,
-    request: TempBasalRequest,
-    deadlineMs: number,
-  ): Promise<PumpOutcome> {
-    const checked = checkTemp(to, request, conditions().therapy?.maxBasal ?? 0);
-    if (!checked.ok) return Promise.resolve({ ...checked, code: 'basalLimit' });
+  async function sendTemp(to: Target, request: TempBasalRequest): Promise<PumpOutcome> {
+    const checked = checkTemp(to, request, maxBasalUph());
+    if (!checked.ok) return { ...checked, code: 'basalLimit' };
     const { percent, durationMin } = request;
+    const deadlineMs = percent === 0 ? NO_DEADLINE : to.clockMs + COMMAND_LIFE_MS;
     const command = { kind: 'tempBasal', id: to.id, percent, durationMin } as const;
     return sendBasal(to, { ...command, status: 'pending' }, { ...command, deadlineMs });
   }
 
   /** Stopping insulin waits for no other command, save or pause, and is never too late (D7). */
   async function suspend(request: TempBasalRequest): Promise<PumpOutcome> {
-    const block = patchBlock(conditions());
-    if (block) return refusal(block.code);
+    const block = patchBlock(pump);
+    if (block) return block;
     if (!target()) {
       pump.driver?.check();
       await pump.until(() => target() !== undefined);
     }
     const to = target();
-    return to ? sendTemp(to, request, NO_DEADLINE) : notReached();
+    return to ? sendTemp(to, request) : linkRefusal(pump, 'notReached');
   }
 
   async function changeBasal(send: (to: Target) => Promise<PumpOutcome>): Promise<PumpOutcome> {
-    const block = commandBlock(conditions());
-    if (block) return refusal(block.code);
+    const block = commandBlock(pump);
+    if (block) return block;
     const to = target();
-    return to ? send(to) : notReached();
+    return to ? send(to) : linkRefusal(pump, 'notReached');
   }
 
   return {
     bolus(order, meal) {
-      const now = conditions();
-      const block = bolusBlock(now);
-      const refused = block ? refusal(block.code) : doseRefusal(now, order.requestedU);
+      const refused = bolusBlock(pump) ?? doseRefusal(pump, order.requestedU);
       if (refused) return refused;
       const to = target();
       if (!to) return refusal('patchRemoved');
@@ -141,7 +125,7 @@ export function openGate(pump: PumpStore, conditions: () => Conditions): Gate {
       const { data: details } = bolusDetailsSchema.safeParse({
         ...order,
         deliveredU: 0,
-        actionHours: now.therapy?.actionHours,
+        actionHours: therapy()?.actionHours,
         createdAt: dateIso(clock),
         simulated: simulatedMark(patch),
       });
@@ -178,7 +162,7 @@ export function openGate(pump: PumpStore, conditions: () => Conditions): Gate {
         const keptMs = usePhoneTime ? undefined : patch.program?.dayOffsetMs;
         const dayOffsetMs = keptMs ?? phoneDayOffsetMs(clock, clockMs);
         const program = { ...wanted, dayOffsetMs, commandId: id };
-        const message = programRefusal(to, program, conditions().therapy?.maxBasal ?? 0);
+        const message = programRefusal(to, program, maxBasalUph());
         if (message) return { ok: false, code: 'basalLimit', message };
         const pulsesPerHour = slotRates(program.segments);
         const deadlineMs = clockMs + COMMAND_LIFE_MS;
@@ -187,8 +171,6 @@ export function openGate(pump: PumpStore, conditions: () => Conditions): Gate {
       }),
 
     tempBasal: (request) =>
-      request.percent === 0
-        ? suspend(request)
-        : changeBasal((to) => sendTemp(to, request, to.clockMs + COMMAND_LIFE_MS)),
+      request.percent === 0 ? suspend(request) : changeBasal((to) => sendTemp(to, request)),
   };
 }

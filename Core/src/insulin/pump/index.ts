@@ -1,3 +1,4 @@
+export { isSameProgram, type ProgramContents } from './basal-records';
 export { timeLeftMs, type Countdown } from './countdown';
 export * from './pump';
 export * from './refusals';

@@ -1,22 +1,20 @@
 import * as z from 'zod';
-import { dateIso, dateMs, newId, recordSchema, type Random } from '../../model';
+import { dateIso, dateMs, newId, recordSchema } from '../../model';
 import {
   bindingSchema,
   newPatch,
   programSchema,
   savedStateSchema,
-  spareKeySchema,
-  type Binding,
   type SavedState,
 } from './saved-state';
-import type { PumpData } from './store';
+import type { PumpOptions } from './types';
 import { upgradeState, type Fields } from './upgrade';
 
 // Reads the pump's state at start-up. A damaged value costs only itself, and the patch's key is
 // kept in a second slot as well, so that it outlives the loss of either (D13).
 
-export const STATE_SLOT = 'pump';
-export const KEY_SLOT = 'patchKey';
+/** The bound patch, or else the phone's tag. For no patch, 0.2.0 stored null. */
+const spareSchema = z.union([bindingSchema, z.string(), z.null()]);
 
 /** Every field, and every item of a list, that still fits the schema. */
 function readableParts(stored: Fields): Partial<SavedState> {
@@ -34,16 +32,16 @@ function readableParts(stored: Fields): Partial<SavedState> {
 export interface Loaded {
   saved: SavedState;
   found: 'whole' | 'absent' | 'damaged' | 'keyLost';
-  /** What the second slot holds: null for no patch, undefined if it cannot be read. */
-  spareKey?: Binding | null;
+  /** The tag that the phone had, if it has lost its state while it had no patch. */
+  formerTag?: string;
+  /** Writes nothing that would fail its schema. */
+  tryWrite: (state: SavedState) => boolean;
 }
 
-export function loadState(
-  options: Pick<PumpData, 'records' | 'ages' | 'clock'> & { random: Random },
-): Loaded {
+export function loadState(options: PumpOptions): Loaded {
   const { records, ages, clock, random } = options;
   let stored: Fields = {};
-  const slot = records.slot(STATE_SLOT, {
+  const slot = records.slot('pump', {
     parse(value) {
       stored = upgradeState(Object(value) as Fields, options);
       const saved = savedStateSchema.parse(stored);
@@ -53,10 +51,22 @@ export function loadState(
     },
   });
   const whole = slot.read();
-  const spareKey = records.slot(KEY_SLOT, spareKeySchema).read();
-  if (whole) return { saved: whole, found: 'whole', spareKey };
+  const spareSlot = records.slot('patchKey', spareSchema);
+  const spare = spareSlot.read();
+  const [formerTag, spareKey] = typeof spare === 'string' ? [spare] : [undefined, spare];
+  let spared = spareKey?.key ?? formerTag;
 
-  const found = slot.wasDamaged() || spareKey ? 'damaged' : 'absent';
+  function tryWrite(state: SavedState): boolean {
+    if (!savedStateSchema.safeParse(state).success || !slot.tryWrite(state)) return false;
+    const { patch, phoneTag } = state;
+    const name = patch?.key ?? phoneTag;
+    if (name !== spared && spareSlot.tryWrite(spareSchema.parse(patch ?? phoneTag))) spared = name;
+    return true;
+  }
+
+  if (whole) return { saved: whole, found: 'whole', tryWrite };
+
+  const found = slot.wasDamaged() || spare ? 'damaged' : 'absent';
   const empty = { boluses: [], otherDoses: [], otherPatches: {}, unsavedRecords: [] };
   const saved: SavedState = { version: 3, phoneTag: '', ...empty, ...readableParts(stored) };
   saved.forgottenUntilMs = undefined;
@@ -71,9 +81,10 @@ export function loadState(
     saved.patch.eventsRead = 0;
     saved.basalStopped ??= { since: ages.stamp(), sinceMs: dateMs(clock), assumed: true };
   }
+  const hadNoPatch =
+    spare === null || formerTag !== undefined || (!stored.patch && !!stored.boluses);
+  const isKeyLost = found === 'damaged' && !saved.patch && !hadNoPatch;
   // Under a new tag, a patch whose key is lost counts as another phone's, and is replaced as one.
   saved.phoneTag = saved.patch?.deviceId.split('-')[0] ?? newId(random).slice(0, 8);
-  const mayHavePatch = stored.patch !== undefined || stored.boluses === undefined;
-  const isKeyLost = found === 'damaged' && mayHavePatch && !saved.patch && spareKey !== null;
-  return { saved, found: isKeyLost ? 'keyLost' : found, spareKey };
+  return { saved, formerTag, found: isKeyLost ? 'keyLost' : found, tryWrite };
 }

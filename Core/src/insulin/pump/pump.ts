@@ -1,10 +1,10 @@
-import type { DosingPhone } from '../../data';
-import { isSimulatedSerial, type DataOf, type Service, type SyncRecord } from '../../model';
+import { isSame } from '../../data/store';
+import { dateIso, type DataOf, type Service, type SyncRecord } from '../../model';
 import { phoneTimeOfDayMs, timeOfDayMs } from '../formula/basal-schedule';
 import { highestRateUph, patchClockMs, type PatchNow } from './basal-checks';
 import { openSpan } from './basal-records';
-import { bindPatch, type BindingOptions } from './binding';
-import { bolusBlock, doseRefusal, type Conditions } from './blocks';
+import { bindPatch } from './binding';
+import { bolusBlock, doseRefusal } from './blocks';
 import { endUnanswered, setBolusStatus } from './commands';
 import { settleByPatient } from './dose-age';
 import {
@@ -14,6 +14,7 @@ import {
   insulinDoses,
   insulinOnBoard,
   isDoseRecord,
+  noteDose,
   sentAgeMs,
 } from './doses';
 import { openGate, type Gate } from './gate';
@@ -26,25 +27,19 @@ import {
   patchElsewhere,
 } from './from-records';
 import type { PumpRefusal } from './refusals';
-import { openBolus } from './saved-state';
-import { openPumpStore, type PumpData } from './store';
+import { openBolus, queueRecord, type OwnBolus } from './saved-state';
+import { openPumpStore } from './store';
 import { noteStoredDoses } from './stored-doses';
-import type { BolusBlock, CancelState, InsulinDose, Pump, RecentDose } from './types';
-import { viewPump } from './view';
-
-export interface PumpOptions
-  extends BindingOptions, Pick<PumpData, 'ages' | 'realAccount' | 'therapy'> {
-  dosingPhone: Pick<DosingPhone, 'state'>;
-  /** A new phone is still fetching the account's history. */
-  isRestoring: () => boolean;
-}
+import type { PumpOptions, InsulinDose, Pump, RecentDose } from './types';
 
 /** The pump as the calculator, basal and alarms see it. Screens get only `Pump`. */
 export interface PumpCore extends Pump, Service {
   readonly gate: Gate;
-  block(): BolusBlock | undefined;
+  block(): PumpRefusal | undefined;
   doseRefusal(doseU: number): PumpRefusal | undefined;
   doses(): InsulinDose[];
+  /** Says whether it is stored. It is counted first, so that no crash can leave it out (S6). */
+  saveInjection: (id: string, data: DataOf<'injection'>) => boolean;
   /** The dose about which to ask whether it really was `ageMs` ago (T2). */
   doseAgeQuestion(): RecentDose | undefined;
   confirmDoseAge(): void;
@@ -63,25 +58,12 @@ export interface PumpCore extends Pump, Service {
 }
 
 export function createPump(options: PumpOptions): PumpCore {
-  const { clock, ages, records, realAccount, therapy, radio } = options;
-  const pump = openPumpStore(options, viewPump);
+  const { clock, ages, records, therapy } = options;
+  const pump = openPumpStore(options);
   const { saved, state, found } = pump;
   const latestCancel = new WeakMap<object, object>();
 
   const actionHours = (): number => therapy()?.actionHours ?? 0;
-  const isConnected = (): boolean => pump.driver?.linkState() === 'connected';
-
-  function conditions(): Conditions {
-    const isSimulated = isSimulatedSerial(saved.patch?.serial ?? '');
-    const simulatorBarred = isSimulated && realAccount.state.getState();
-    return {
-      ...state.getState(),
-      therapy: therapy(),
-      radio: radio.state.getState(),
-      simulatorBarred,
-      isViewer: options.dosingPhone.state.getState().role === 'viewer',
-    };
-  }
 
   function now(): PatchNow | undefined {
     const { patch } = saved;
@@ -100,7 +82,7 @@ export function createPump(options: PumpOptions): PumpCore {
   }
 
   /** The driver repeats it until it takes effect, whether or not it could be saved (D7). */
-  function cancel(running: { cancel?: CancelState } | undefined): void {
+  function cancel(running: Pick<OwnBolus, 'cancel'> | undefined): void {
     if (!running) return;
     const request = {};
     latestCancel.set(running, request);
@@ -118,7 +100,7 @@ export function createPump(options: PumpOptions): PumpCore {
     if (found === 'damaged' || found === 'keyLost') markHistoryIncomplete(pump);
     if (found === 'absent' && options.isRestoring()) markHistoryIncomplete(pump, true);
     noteStoredPatches(pump);
-    noteStoredDoses(pump, found === 'whole');
+    noteStoredDoses(pump);
     // Nobody knows how long the last run of the app had been waiting (D4).
     const bolus = openBolus(saved);
     if (bolus && !saved.patch) endUnanswered(saved, bolus);
@@ -126,7 +108,7 @@ export function createPump(options: PumpOptions): PumpCore {
     for (const command of saved.patch?.commands ?? []) command.status = 'unconfirmed';
     for (const running of [bolus, saved.patch?.temp]) if (running) running.cancel &&= 'unanswered';
   });
-  const binding = bindPatch(pump, options);
+  const binding = bindPatch(pump);
   if (openBolus(saved)?.cancel ?? saved.patch?.temp?.cancel) pump.driver?.check();
 
   const unsubscribe = records.subscribe((changes) => {
@@ -142,9 +124,9 @@ export function createPump(options: PumpOptions): PumpCore {
     state,
     now,
     ageOf,
-    gate: openGate(pump, conditions),
-    block: () => bolusBlock(conditions()),
-    doseRefusal: (doseU) => doseRefusal(conditions(), doseU),
+    gate: openGate(pump),
+    block: () => bolusBlock(pump),
+    doseRefusal: (doseU) => doseRefusal(pump, doseU),
     doses: () => insulinDoses(agedDoses(pump)),
     insulinOnBoard: () => insulinOnBoard(agedDoses(pump), actionHours()),
     lastDose: () => asRecent(agedDoses(pump)[0]),
@@ -152,6 +134,18 @@ export function createPump(options: PumpOptions): PumpCore {
     cancelBolus: () => cancel(openBolus(saved)),
     cancelTemp: () => cancel(saved.patch?.temp),
     doseAgeQuestion: () => asRecent(doseToAskAbout(agedDoses(pump), actionHours())),
+
+    saveInjection(id, data) {
+      const { otherDoses, unsavedRecords } = saved;
+      const entry = { type: 'injection', id, data } as const;
+      pump.update(() => {
+        noteDose(pump, { ...entry, updatedAt: dateIso(clock), deleted: false });
+        queueRecord(saved, entry);
+      });
+      const isStored = isSame(records.find('injection', id)?.data, data);
+      if (!isStored) pump.update(() => Object.assign(saved, { otherDoses, unsavedRecords }));
+      return isStored;
+    },
 
     confirmDoseAge() {
       const asked = doseToAskAbout(agedDoses(pump), actionHours());
@@ -176,10 +170,9 @@ export function createPump(options: PumpOptions): PumpCore {
     },
 
     openBasalSpan() {
-      const patchNow = now();
-      if (!patchNow || isConnected()) return patchNow && openSpan(patchNow);
-      const { patch } = patchNow;
-      return openSpan({ patch, clockMs: patch.heardMs });
+      const at = now();
+      if (at && pump.driver?.linkState() !== 'connected') at.clockMs = at.patch.heardMs;
+      return at && openSpan(at);
     },
 
     dismissBolus(id) {

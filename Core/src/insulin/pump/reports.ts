@@ -1,4 +1,4 @@
-import type { PatchClock, PatchEvent, PatchReport, PatchStatus } from '../../devices/patch';
+import type { EventOf, PatchClock, PatchEvent, PatchReport } from '../../devices/patch';
 import {
   dateMs,
   DAY_MS,
@@ -15,6 +15,7 @@ import {
   markBasalStopped,
   setProgram,
   simulatedMark,
+  startProgram,
   startTemp,
 } from './basal-records';
 import { addBolus, endBasalCommand, endBolus, failBolus, setBolusStatus } from './commands';
@@ -29,11 +30,9 @@ import {
   type OwnBolus,
   type SentBasal,
 } from './saved-state';
-import type { PumpData } from './store';
+import type { PumpData } from './types';
 
 // What the patch reports is the only source of a command's outcome and of amounts (D2).
-
-type EventOf<K> = Extract<PatchEvent, { kind: K }>;
 
 /** Small differences are left alone, so that one basal span starts where the last one ended. */
 const DATE_TOLERANCE_MS = 5 * SECOND_MS;
@@ -130,14 +129,15 @@ function applyEvent(pump: PumpData, patch: BoundPatch, event: PatchEvent): void 
     case 'programSet':
       if (accepted) pump.saved.basalStopped = undefined;
       patch.spansUntilMs = event.atMs;
-      if (accepted?.kind === 'program') return setProgram(pump, accepted.program);
+      if (accepted?.kind === 'program')
+        return startProgram(pump, patch, accepted.program, event.atMs);
       // A program that the phone does not know must not be shown as the one before it.
       if (event.id > (patch.program?.commandId ?? 0)) setProgram(pump);
   }
 }
 
 /** Only with the whole history in hand does the lack of an event mean anything. */
-function applyStatus(pump: PumpData, patch: BoundPatch, status: PatchStatus): void {
+function applyStatus(pump: PumpData, patch: BoundPatch, status: PatchReport['status']): void {
   const { condition, highestId } = status;
   patch.condition = condition;
   const hasProgram = patch.program !== undefined || patch.spansUntilMs !== undefined;

@@ -23,11 +23,14 @@ const ageSchema = z.object({
   runsMs: z.number(),
   /** Time beyond the least age that the patient has confirmed. */
   confirmedMs: z.number(),
+  /** The age that it arrived with was lost, so the server's next word gives it (T4). */
+  awaitsServer: z.boolean().optional(),
   /** The stamp's moment on the bound patch's clock: at the latest, and how much earlier at most. */
   onPatch: z.object({ latestMs: z.number(), unsureMs: z.number() }).optional(),
 });
 export type DoseAge = z.infer<typeof ageSchema>;
 
+/** Where a Cancel stands. `unanswered` means that delivery may be continuing. */
 const cancelSchema = z.enum(['asked', 'unanswered']).optional();
 
 export const programSchema = z.object({
@@ -59,7 +62,6 @@ export const bindingSchema = z.object({
   key: z.string().regex(/^[0-9a-f]{64}$/),
   pairedAtMs: z.number(),
 });
-export const spareKeySchema = bindingSchema.nullable();
 export type Binding = z.infer<typeof bindingSchema>;
 
 const patchSchema = bindingSchema.extend({
@@ -107,6 +109,7 @@ const ownBolusSchema = z.object({
   /** From its finish or, until the patch has reported that, from its latest possible finish. */
   age: ageSchema,
   cancel: cancelSchema,
+  /** Closed by the patient, or overtaken by a later bolus or, unless it failed, a new patch. */
   dismissed: z.boolean(),
 });
 export type OwnBolus = z.infer<typeof ownBolusSchema>;

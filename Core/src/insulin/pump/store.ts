@@ -1,43 +1,20 @@
 import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
-import type { RealAccount } from '../../data';
-import type { Entry, RecordStore } from '../../data/store';
-import { ANSWER_TIMEOUT_MS, type PatchDriver } from '../../devices/patch';
-import {
-  createTimer,
-  MINUTE_MS,
-  SECOND_MS,
-  type Ages,
-  type Clock,
-  type Live,
-  type Random,
-  type Service,
-  type TherapySettings,
-} from '../../model';
+import type { Entry } from '../../data/store';
+import { ANSWER_TIMEOUT_MS } from '../../devices/patch';
+import { createTimer, MINUTE_MS, SECOND_MS, type Live, type Service } from '../../model';
 import { allAges } from './dose-age';
 import { forgetOldDoses } from './doses';
-import { KEY_SLOT, loadState, STATE_SLOT, type Loaded } from './load';
-import { savedStateSchema, spareKeySchema, type SavedState } from './saved-state';
-import type { PumpState } from './types';
+import { loadState, type Loaded } from './load';
+import type { PumpData, PumpOptions, PumpState } from './types';
+import { viewPump } from './view';
 
 const RETRY_MS = 5 * SECOND_MS;
 /** Ages are read this often, so that a restart of the phone leaves too little to ask about. */
 const READ_AGES_MS = 10 * MINUTE_MS;
 
-/** What the pump's rules read. They change `saved` only inside `update`. */
-export interface PumpData {
-  readonly clock: Clock;
-  readonly ages: Ages;
-  readonly records: RecordStore;
-  readonly realAccount: RealAccount;
-  readonly saved: SavedState;
-  readonly therapy: () => TherapySettings | undefined;
-  driver?: PatchDriver;
-}
-
-export interface PumpStore extends PumpData, Service {
+export interface PumpStore extends PumpData, Service, Pick<Loaded, 'found' | 'formerTag'> {
   readonly state: Live<PumpState>;
-  readonly found: Loaded['found'];
   /**
    * The one way to change the pump: applies the change, saves, and then publishes. If saving fails
    * it returns false, and the pump goes on from memory and tries again.
@@ -54,19 +31,13 @@ interface Wait {
   end: () => void;
 }
 
-export function openPumpStore(
-  options: Omit<PumpData, 'saved'> & { random: Random },
-  view: (data: PumpData) => PumpState,
-): PumpStore {
-  const { clock, ages, records, realAccount, therapy } = options;
-  const { saved, found, spareKey } = loadState(options);
-  const stateSlot = records.slot(STATE_SLOT, savedStateSchema);
-  const keySlot = records.slot(KEY_SLOT, spareKeySchema);
-  const data: PumpData = { clock, ages, records, realAccount, therapy, saved };
-  const state = createStore(() => view(data));
+export function openPumpStore(options: PumpOptions): PumpStore {
+  const { clock, ages, records, therapy } = options;
+  const { saved, found, formerTag, tryWrite } = loadState(options);
+  const data = { ...options, saved, found, formerTag };
+  const state = createStore(() => viewPump(data));
   const saveTimer = createTimer(clock, () => update(() => undefined));
   const waits = new Set<Wait>();
-  let keySaved = spareKey && spareKey.key;
   let stopped = false;
 
   /** A record that fails its schema can never be stored, so it is not kept waiting. */
@@ -80,14 +51,12 @@ export function openPumpStore(
   }
 
   function save(): boolean {
-    if (!savedStateSchema.safeParse(saved).success || !stateSlot.tryWrite(saved)) return false;
-    const { patch, unsavedRecords: queued } = saved;
-    const key = patch?.key ?? null;
-    if (key !== keySaved && keySlot.tryWrite(spareKeySchema.parse(patch ?? null))) keySaved = key;
+    if (!tryWrite(saved)) return false;
+    const queued = saved.unsavedRecords;
     // Writing one record can lead to another update, which writes the rest.
     for (const record of queued) if (saved.unsavedRecords.includes(record)) writeRecord(record);
     // A record left in the saved queue would be written again at the next start, over later edits.
-    if (saved.unsavedRecords !== queued) stateSlot.tryWrite(saved);
+    if (saved.unsavedRecords !== queued) tryWrite(saved);
     return true;
   }
 
@@ -108,7 +77,7 @@ export function openPumpStore(
     if (!isSaved || saved.unsavedRecords.length > 0) saveTimer.restart(RETRY_MS);
     else if (allAges(saved).length > 0) saveTimer.restart(READ_AGES_MS);
     try {
-      state.setState(view(store), true);
+      state.setState(viewPump(store), true);
     } catch (error) {
       // A listener's fault must not hold back a Cancel. The platform reports it and carries on.
       void Promise.reject(error);
@@ -130,7 +99,6 @@ export function openPumpStore(
 
   const store: PumpStore = {
     ...data,
-    found,
     state,
     update,
     waitFor,

@@ -3,8 +3,9 @@ import { bolusStatus, dateMs, DAY_MS, isOpenBolus, LIMITS, recordMs } from '../.
 import { startAge } from './dose-age';
 import { mayRunMs, noteDose, recordDose, sentAgeMs, type DoseRecord } from './doses';
 import { endUnanswered } from './commands';
-import { commandIdOf, isOwn } from './saved-state';
-import type { PumpData } from './store';
+import { commandIdOf } from './saved-state';
+import type { PumpStore } from './store';
+import type { PumpData } from './types';
 
 // At start-up the records may hold doses that the saved state lacks: the app died between the two
 // writes, or the state was damaged (S6).
@@ -26,19 +27,23 @@ function restoreBolus(pump: PumpData, record: Stored<'bolus'>): void {
 function restoreUnsure({ saved, ages }: PumpData, record: Stored<'bolus' | 'injection'>): void {
   const dose = recordDose(record);
   const loggedAfterMs = record.synced ? 0 : Date.parse(record.updatedAt) - dose.endedAtMs;
+  const awaitsServer = record.synced;
   const stamp = ages.stampByDate(dose.endedAtMs, Math.max(0, loggedAfterMs));
-  saved.otherDoses.push({ ...dose, age: { ...startAge(ages), stamp } });
+  saved.otherDoses.push({ ...dose, age: { ...startAge(ages), stamp, awaitsServer } });
 }
 
-export function noteStoredDoses(pump: PumpData, isWhole: boolean): void {
+export function noteStoredDoses(pump: PumpStore): void {
+  const isWhole = pump.found === 'whole';
   const { saved, records, clock } = pump;
-  const { patch, forgottenUntilMs } = saved;
+  const { patch, forgottenUntilMs, keyLostFor } = saved;
+  const tags = [saved.phoneTag, pump.formerTag, keyLostFor];
+  const wasOwn = (id: string): boolean => tags.some((tag) => tag && id.startsWith(tag));
   const isHeld = ({ id }: DoseRecord): boolean =>
     [...saved.boluses, ...saved.otherDoses].some((dose) => dose.id === id);
 
   saved.otherDoses = saved.otherDoses.filter(({ id }) => !records.isDeleted('injection', id));
   for (const record of saved.otherDoses.flatMap(({ kind, id }) => records.find(kind, id) ?? [])) {
-    noteDose(pump, record);
+    if (!saved.unsavedRecords.some(({ id }) => id === record.id)) noteDose(pump, record);
   }
 
   const recent =
@@ -46,7 +51,7 @@ export function noteStoredDoses(pump: PumpData, isWhole: boolean): void {
       ? records.between(DOSE_TYPES, dateMs(clock, DAY_MS), dateMs(clock, -DAY_MS))
       : records.between(DOSE_TYPES, forgottenUntilMs + 1, Infinity);
   const leftOpen = (isWhole ? [] : records.between(['bolus'], -Infinity, Infinity)).filter(
-    ({ id, data }) => isOwn(saved, id) && isOpenBolus(bolusStatus(data)),
+    ({ id, data }) => wasOwn(id) && isOpenBolus(bolusStatus(data)),
   );
   for (const record of [...recent, ...leftOpen]) {
     // The patch may never have seen this id, so its report cannot say that the id is taken.
@@ -54,7 +59,7 @@ export function noteStoredDoses(pump: PumpData, isWhole: boolean): void {
       patch.lastCommandId = Math.max(patch.lastCommandId, commandIdOf(record));
     }
     if (isHeld(record)) continue;
-    if (record.type === 'bolus' && isOwn(saved, record.id)) {
+    if (record.type === 'bolus' && wasOwn(record.id)) {
       if (!isWhole) restoreBolus(pump, record);
     } else if (record.type === 'bolus' && forgottenUntilMs === undefined) noteDose(pump, record);
     else restoreUnsure(pump, record);

@@ -1,81 +1,92 @@
+import type { DosingPhone, RealAccount, RecordStore } from '../../data';
 import type { LinkState } from '../../devices/link';
-import type { PatchCondition } from '../../devices/patch';
-import type { BasalSegment, Bolus, BolusStatus, Live, Outcome, Stamp } from '../../model';
-import type { Advertisement } from '../../ports';
+import type { MakeKeyPair, PatchDriver } from '../../devices/patch';
+import type {
+  Ages,
+  Bolus,
+  Clock,
+  Live,
+  Outcome,
+  Random,
+  Stamp,
+  Status,
+  TherapySettings,
+} from '../../model';
+import type { Advertisement, Radio } from '../../ports';
 import type { Countdown } from './countdown';
-import type { PumpOutcome, RefusalCode } from './refusals';
+import type { PumpOutcome, PumpRefusal } from './refusals';
+import type { BoundPatch, OwnBolus, Program, SavedState } from './saved-state';
 
 // Stamps and countdowns say how long. Dates, named `...AtMs`, are only labels (T3).
 
-/** Why no bolus can be sent. `reason` groups the codes by what the patient can do about them. */
-export interface BolusBlock {
-  reason: 'noSettings' | 'noPatch' | 'patchNotActive' | 'commandOpen';
-  code: RefusalCode;
-  message: string;
+export interface PumpOptions {
+  clock: Clock;
+  ages: Ages;
+  random: Random;
+  radio: Radio;
+  records: RecordStore;
+  realAccount: RealAccount;
+  dosingPhone: DosingPhone;
+  therapy: () => TherapySettings | undefined;
+  /** A new phone is still fetching the account's history. */
+  isRestoring: () => boolean;
+  makeKeyPair?: MakeKeyPair;
+  /** The radio is the simulator, so no real patch can be paired here. */
+  simulator?: boolean;
+}
+
+/** What the pump's rules read. They change `saved` only inside the store's `update`. */
+export interface PumpData extends PumpOptions {
+  readonly saved: SavedState;
+  driver?: PatchDriver;
+}
+
+export type BolusBlock = PumpRefusal;
+
+interface WornPatch extends Pick<BoundPatch, 'deviceId' | 'serial' | 'heard' | 'lastHeardAtMs'> {
+  expiry?: Countdown;
 }
 
 /** The patch bound to this phone, as last heard. */
-export interface Patch {
-  deviceId: string;
-  serial: string;
-  pairedAtMs: number;
+export interface Patch extends WornPatch, Pick<BoundPatch, 'condition'> {
   link: LinkState;
-  heard: Stamp;
-  lastHeardAtMs: number;
-  condition: PatchCondition;
   /** Connected, and in condition `ok`. Only an active patch takes a bolus. */
   active: boolean;
   reservoirU?: number;
   /** From pairing to expiry. */
   lifeMs?: number;
-  expiry?: Countdown;
   expiresAtMs?: number;
 }
 
 /** A patch that this phone cannot reach, as its synced record describes it. */
-export interface PatchElsewhere extends Pick<
-  Patch,
-  'deviceId' | 'serial' | 'pairedAtMs' | 'heard' | 'lastHeardAtMs' | 'expiry' | 'expiresAtMs'
-> {
+export interface PatchElsewhere extends WornPatch {
   /** It was this phone's patch, and its key could not be read back (D13). */
   keyLost: boolean;
 }
 
-/** Where a Cancel stands. `unanswered` means that delivery may be continuing. */
-export type CancelState = 'asked' | 'unanswered';
-
-export interface TrackedBolus {
-  id: string;
-  status: BolusStatus;
+export interface TrackedBolus extends Omit<OwnBolus, 'details' | 'age'> {
   /** Its record, whose `state`, `failure` and `unconfirmed` follow from `status`. */
   bolus: Bolus;
   /** Pending, unconfirmed or delivering, so no other bolus can be sent. */
   open: boolean;
   /** While it is delivering, as of the patch's last report. */
   timeLeftMs?: number;
-  cancel?: CancelState;
   /** Its end or, if the patch has not reported one, its confirmation. */
   at: Stamp;
   /** The part that is known not to have been given. */
   notGivenU: number;
-  /** Closed by the patient, or overtaken by a later bolus or, unless it failed, a new patch. */
-  dismissed: boolean;
   /** Open, or ended in any way but a plain delivery and not yet dismissed. */
   needsAttention: boolean;
 }
 
-export interface RunningProgram {
-  programId: string;
-  name: string;
-  segments: BasalSegment[];
-}
+export type RunningProgram = Pick<Program, 'programId' | 'name' | 'segments'>;
 
 export interface RunningTempBasal {
   id: string;
   percent: number;
   end: Countdown;
   endsAtMs: number;
-  cancel?: CancelState;
+  cancel?: OwnBolus['cancel'];
 }
 
 /** The latest basal command, from its sending until the patient dismisses an outcome. */
@@ -88,8 +99,6 @@ export interface BasalCommand {
 
 /** No basal runs, and not by choice (A12). It lasts across removing and pairing a patch. */
 export interface BasalStopped {
-  /** The present patch, or the last one. */
-  deviceId: string;
   since: Stamp;
   /** The date of `since`, which stays the same while it lasts. */
   sinceMs: number;
@@ -106,11 +115,7 @@ export interface PumpState {
   /** Another phone has replaced `patch`. It blocks nothing, and ends when `patch` is removed. */
   replacedElsewhere?: { serial: string };
   /** A removed patch that never answered its stop. No other pairs until it is off the body. */
-  awaitingOffBody?: {
-    serial: string;
-    /** Another phone's patch counts as worn, and keeps its alarms, until then. */
-    elsewhere?: PatchElsewhere;
-  };
+  awaitingOffBody?: { serial: string };
   noInsulin?: BasalStopped;
   /** This phone's boluses of the last day or so, newest first. */
   boluses: TrackedBolus[];
@@ -136,20 +141,8 @@ export interface InsulinDose {
   actionHours?: number;
 }
 
-/** A bolus or an injection as the patient remembers it. A running bolus has its full amount. */
-export interface RecentDose {
-  id: string;
-  kind: 'bolus' | 'injection';
-  units: number;
-  /** How much more may have been given. */
-  unconfirmedU: number;
-  /** How much of a bolus that ended early is known not to have been given. */
-  notGivenU?: number;
-  running?: boolean;
-  carbsG?: number;
-  /** Since it ended, at the most. Not for dosing. */
-  ageMs: number;
-}
+/** A bolus or an injection as the patient remembers it. Its age is the most, and not for dosing. */
+export type RecentDose = NonNullable<Status['lastDose']>;
 
 export interface InsulinOnBoard {
   /** From boluses and injections. */

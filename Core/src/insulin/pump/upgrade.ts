@@ -3,7 +3,7 @@ import { bolusSchema, bolusStatus, dateMs, DAY_MS } from '../../model';
 import { startAge } from './dose-age';
 import { bolusDose } from './doses';
 import type { DoseAge } from './saved-state';
-import type { PumpData } from './store';
+import type { PumpOptions } from './types';
 
 // The pump's state as earlier releases stored it. What cannot be read is passed on in a form that
 // fails today's schema, and so counts as damage.
@@ -52,10 +52,8 @@ function fromVersion1(old: Fields): Fields {
   };
 }
 
-type Clocks = Pick<PumpData, 'ages' | 'clock'>;
-
 /** 0.2.0 had dates in place of stamps. A dose starts from the age that it had proved (T2). */
-function fromVersion2(old: Fields, { ages, clock }: Clocks): Fields {
+function fromVersion2(old: Fields, { ages, clock }: PumpOptions): Fields {
   const patch = Object(old.patch) as Fields;
   const deviceId = String(patch.deviceId);
 
@@ -95,7 +93,7 @@ function fromVersion2(old: Fields, { ages, clock }: Clocks): Fields {
   };
 }
 
-export function upgradeState(stored: Fields, clocks: Clocks): Fields {
+export function upgradeState(stored: Fields, options: PumpOptions): Fields {
   const second = stored.version === 1 ? fromVersion1(stored) : stored;
-  return second.version === 2 ? fromVersion2(second, clocks) : second;
+  return second.version === 2 ? fromVersion2(second, options) : second;
 }

@@ -1,9 +1,8 @@
-import type { Stored } from '../../data/store';
 import { PULSE_INTERVAL_MS } from '../../devices/patch';
-import { isClosed, isOpenBolus, isSimulatedSerial, recordMs, toPulses, toUnits } from '../../model';
+import { isOpenBolus, isSimulatedSerial, toPulses, toUnits } from '../../model';
 import { timeLeftMs } from './countdown';
 import { bolusDose } from './doses';
-import { isReplacedElsewhere, lastPatch, patchElsewhere, patchRecords } from './from-records';
+import { isReplacedElsewhere, lastPatch, patchElsewhere } from './from-records';
 import { basalFailureMessage } from './refusals';
 import {
   bolusRecord,
@@ -12,8 +11,8 @@ import {
   type OwnBolus,
   type SavedState,
 } from './saved-state';
-import type { PumpData } from './store';
 import type {
+  PumpData,
   BasalCommand,
   BasalStopped,
   Patch,
@@ -25,13 +24,11 @@ import type {
 // The saved state as screens and alarms see it.
 
 export function viewPatch({ driver }: PumpData, patch: BoundPatch): Patch {
-  const { deviceId, serial, pairedAtMs, lastHeardAtMs, condition } = patch;
-  const { heard, reservoirPulses, expiryMs } = patch;
+  const { deviceId, serial, lastHeardAtMs, condition, heard, reservoirPulses, expiryMs } = patch;
   const link = driver?.linkState() ?? 'connecting';
   return {
     deviceId,
     serial,
-    pairedAtMs,
     lastHeardAtMs,
     condition,
     link,
@@ -45,7 +42,8 @@ export function viewPatch({ driver }: PumpData, patch: BoundPatch): Patch {
   };
 }
 
-function viewElsewhere(pump: PumpData, record?: Stored<'device'>): PatchElsewhere | undefined {
+function viewElsewhere(pump: PumpData): PatchElsewhere | undefined {
+  const record = patchElsewhere(pump);
   if (!record) return undefined;
   const { serial, expiresAt, lastHeardAt = record.updatedAt } = record.data;
   const lastHeardAtMs = Date.parse(lastHeardAt);
@@ -54,22 +52,13 @@ function viewElsewhere(pump: PumpData, record?: Stored<'device'>): PatchElsewher
   return {
     deviceId: record.id,
     serial,
-    pairedAtMs: recordMs(record),
     heard,
     lastHeardAtMs,
     expiry: expiresAt
       ? { from: heard, lengthMs: Date.parse(expiresAt) - lastHeardAtMs }
       : undefined,
-    expiresAtMs: expiresAt ? Date.parse(expiresAt) : undefined,
     keyLost: pump.saved.keyLostFor === record.id,
   };
-}
-
-function viewAwaitingOffBody(pump: PumpData): PumpState['awaitingOffBody'] {
-  const serial = pump.saved.awaitingOffBody?.serial;
-  if (serial === undefined) return undefined;
-  const record = patchRecords(pump).find((one) => one.data.serial === serial && !isClosed(one));
-  return { serial, elsewhere: viewElsewhere(pump, record) };
 }
 
 function viewBolus(entry: OwnBolus): TrackedBolus {
@@ -104,15 +93,15 @@ function viewBasalCommand({ patch, basalOutcome }: SavedState): BasalCommand | u
 function viewNoInsulin(pump: PumpData): BasalStopped | undefined {
   const { patch, basalStopped, awaitingOffBody } = pump.saved;
   const last = patch ? undefined : lastPatch(pump);
-  const { deviceId, serial } = patch ?? { deviceId: last?.id, serial: last?.data.serial };
-  if (!basalStopped || !deviceId || !serial) return undefined;
+  const serial = (patch ?? last?.data)?.serial;
+  if (!basalStopped || !serial) return undefined;
   const { since, sinceMs, assumed = false } = basalStopped;
   const { removedAt, condition: lastCondition } = last?.data ?? {};
   const condition = patch?.condition ?? (removedAt ? undefined : lastCondition) ?? 'stopped';
   const cause = condition === 'ok' ? 'noProgram' : condition === 'stopped' ? 'noPatch' : condition;
   // A patch that had already halted delivers nothing, whether or not it answered its stop.
   const unconfirmed = assumed || (awaitingOffBody !== undefined && !lastCondition);
-  return { deviceId, since, sinceMs, cause, unconfirmed, simulated: isSimulatedSerial(serial) };
+  return { since, sinceMs, cause, unconfirmed, simulated: isSimulatedSerial(serial) };
 }
 
 export function viewPump(pump: PumpData): PumpState {
@@ -121,9 +110,9 @@ export function viewPump(pump: PumpData): PumpState {
   const lastProgram = patch?.program ? undefined : records.find('basalProgram', lastProgramId);
   return {
     patch: patch && viewPatch(pump, patch),
-    patchElsewhere: patch ? undefined : viewElsewhere(pump, patchElsewhere(pump)),
+    patchElsewhere: patch ? undefined : viewElsewhere(pump),
     replacedElsewhere: patch && isReplacedElsewhere(pump) ? { serial: patch.serial } : undefined,
-    awaitingOffBody: viewAwaitingOffBody(pump),
+    awaitingOffBody: saved.awaitingOffBody,
     noInsulin: viewNoInsulin(pump),
     boluses: saved.boluses.map(viewBolus).reverse(),
     program: patch?.program,

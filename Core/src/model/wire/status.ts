@@ -93,6 +93,8 @@ export const statusSchema = z.object({
       running: z.boolean().optional(),
       carbsG: amount.optional(),
       ageMs,
+      /** It may be much more recent than that (T2). */
+      ageUnsure: z.boolean().optional(),
     })
     .optional(),
   lastCarbs: z.object({ grams: amount, ageMs }).optional(),

@@ -90,7 +90,7 @@ export const DOSE_FAULTS: PlantedFault[] = [
   },
   {
     name: 'D7: a 0% temp basal waits for an open bolus',
-    edits: [[GATE, 'patchBlock(conditions())', 'bolusBlock(conditions())']],
+    edits: [[GATE, 'patchBlock(pump)', 'bolusBlock(pump)']],
   },
   {
     name: 'D9: an event that is read twice is applied twice',

@@ -48,7 +48,7 @@ export function BasalStep({ patch }: { patch: Patch }): ReactNode {
               label={`Resume ${last.name}`}
               busy={sending}
               disabled={!armed}
-              onPress={() => send(() => basal.resumeLastProgram())}
+              onPress={() => send(() => basal.activate(last.id))}
             />
           )}
           <Button

@@ -1,2 +1,0 @@
-export * from './pairing';
-export type * from './types';
