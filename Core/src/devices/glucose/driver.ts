@@ -1,12 +1,17 @@
 import { MINUTE_MS } from '../../model';
 import type { Characteristic, Link } from '../../ports';
-import type { AgedReading } from './types';
+import type { AgedReading, GlucoseOptions } from './types';
 import type { GlucoseValue } from './values';
 
 /** Of what a device measured before it was paired, only this much is taken as the patient's. */
 export const BEFORE_PAIRING_MS = 15 * MINUTE_MS;
 
 export type ReadingAge = Pick<AgedReading, 'ageMs' | 'historyOnly'>;
+
+export interface DriverOptions extends GlucoseOptions {
+  /** Progress is not saved while a reading is unsaved, so that a restart fetches that one again. */
+  isAllSaved: () => boolean;
+}
 
 /** What a driver tells its paired device. */
 export interface DriverHost {

@@ -19,7 +19,7 @@ export interface MeterTime {
 export type MeterAge = ReadingAge & { isSure: boolean };
 
 /** Whether the meter's clock has run on undisturbed since it was last read. */
-export function isClockSteady({ nowMs = NaN, expectedMs = NaN }: MeterTime): boolean {
+function isClockSteady({ nowMs = NaN, expectedMs = NaN }: MeterTime): boolean {
   return Math.abs(nowMs - expectedMs) <= CLOCK_TOLERANCE_MS;
 }
 

@@ -1,7 +1,7 @@
 import { createTimer, SECOND_MS, type Clock } from '../../model';
 import type { Link } from '../../ports';
-import type { Driver, DriverHost } from './driver';
-import { trackMeterResults, type MeterOptions, type MeterResults } from './meter-results';
+import type { Driver, DriverHost, DriverOptions } from './driver';
+import { trackMeterResults, type MeterResults } from './meter-results';
 import { openRequests } from './requests';
 import {
   CURRENT_TIME,
@@ -23,7 +23,7 @@ import {
 const POLL_MS = 30 * SECOND_MS;
 
 /** Speaks the Glucose profile. */
-export function createMeterDriver(options: MeterOptions): Driver {
+export function createMeterDriver(options: DriverOptions): Driver {
   const results = trackMeterResults(options);
   return {
     protectedValue: METER_FEATURE,

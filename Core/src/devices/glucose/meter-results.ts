@@ -1,9 +1,8 @@
 import * as z from 'zod';
-import { stampSchema, type Ages, type Clock } from '../../model';
-import type { RecordStore } from '../../data/store';
-import { BEFORE_PAIRING_MS, type DriverHost } from './driver';
+import { stampSchema } from '../../model';
+import { BEFORE_PAIRING_MS, type DriverHost, type DriverOptions } from './driver';
 import { readingId, sessionTag } from './ids';
-import { ageAt, ageOfLive, ageOfStored, isClockSteady, type MeterTime } from './meter-ages';
+import { ageAt, ageOfLive, ageOfStored, type MeterTime } from './meter-ages';
 import type { MeterRecord } from './sig';
 import { meterFault, meterValue } from './values';
 
@@ -25,14 +24,6 @@ const progressSchema = z.object({
     .optional(),
 });
 
-export interface MeterOptions {
-  clock: Clock;
-  records: Pick<RecordStore, 'slot'>;
-  ages: Ages;
-  /** Progress is not saved while a reading is unsaved, so that a restart fetches that one again. */
-  isAllSaved: () => boolean;
-}
-
 interface MeterBatch {
   /** `isKetone` is undefined when a promised context has not come. */
   results: (MeterRecord & { isKetone?: boolean })[];
@@ -49,8 +40,7 @@ export interface MeterResults {
   take(host: DriverHost, batch: MeterBatch): void;
 }
 
-export function trackMeterResults(options: MeterOptions): MeterResults {
-  const { ages, records, isAllSaved } = options;
+export function trackMeterResults({ ages, records, isAllSaved }: DriverOptions): MeterResults {
   const slot = records.slot('glucose.meterProgress', progressSchema);
   let progress = slot.read() ?? { serial: '', nextSequence: 0, recentIds: [] };
 

@@ -10,15 +10,12 @@ import {
   SECOND_MS,
   stampSchema,
   toIso,
-  type Ages,
-  type Clock,
   type Outcome,
-  type Random,
 } from '../../model';
-import type { Advertisement, Link, Radio } from '../../ports';
-import { attempt, NOT_SAVED, type RecordStore } from '../../data/store';
+import type { Advertisement, Link } from '../../ports';
+import { attempt, NOT_SAVED } from '../../data/store';
 import type { Driver, DriverHost } from './driver';
-import type { GlucoseDevice, GlucoseDeviceKind } from './types';
+import type { GlucoseDevice, GlucoseDeviceKind, GlucoseOptions } from './types';
 
 /** Long enough to type a passkey into the system's bonding prompt. */
 const BONDING_MS = 60 * SECOND_MS;
@@ -35,13 +32,8 @@ const bindingSchema = z.object({
 });
 type Binding = z.infer<typeof bindingSchema>;
 
-interface PairedDeviceOptions {
+interface PairedDeviceOptions extends GlucoseOptions {
   kind: GlucoseDeviceKind;
-  clock: Clock;
-  ages: Ages;
-  random: Random;
-  radio: Radio;
-  records: RecordStore;
   driver: Driver;
   onValue: (serial: string, ...value: Parameters<DriverHost['onValue']>) => void;
   onChange: (device: GlucoseDevice | undefined) => void;
@@ -64,13 +56,9 @@ export function createPairedDevice(options: PairedDeviceOptions): PairedDevice {
   /** A new device replaces the account's others of its kind, but a simulated one no real one (S9). */
   function record(kept: Binding | null | undefined, givenUp: Binding | null | undefined): void {
     if (kept) {
-      const pairedAt = toIso(kept.pairedAtMs);
-      records.put('device', kept.deviceId, {
-        kind,
-        serial: kept.serial,
-        pairedAt,
-        state: 'active',
-      });
+      const { deviceId, serial, pairedAtMs } = kept;
+      const pairedAt = toIso(pairedAtMs);
+      records.put('device', deviceId, { kind, serial, pairedAt, state: 'active' });
     }
     for (const { id, data } of records.all('device')) {
       if (data.kind !== kind || data.state === 'removed' || id === kept?.deviceId) continue;
@@ -100,14 +88,13 @@ export function createPairedDevice(options: PairedDeviceOptions): PairedDevice {
   function connect(binding: Binding, first?: { link: Link; onReady: () => void }): void {
     const { deviceId, serial, address, pairedAtMs } = binding;
     const paired = binding.paired ?? ages.stampByDate(pairedAtMs);
-    let unused = first?.link;
     let linked: LinkState = 'disconnected';
     let fault: string | undefined;
 
     function show(): void {
       if (connection !== mine) return;
       const link = mine.isConnecting() ? 'connecting' : linked;
-      onChange({ deviceId, serial, pairedAtMs, paired, link, fault });
+      onChange({ deviceId, serial, paired, link, fault });
     }
 
     const host: DriverHost = {
@@ -127,21 +114,12 @@ export function createPairedDevice(options: PairedDeviceOptions): PairedDevice {
     };
 
     const mine = keepConnected({
-      clock,
-      records,
+      ...options,
       name: kind,
       address,
       service: driver.protectedValue.service,
       urgent: false,
-      // Pairing's own link is the first one, since a meter may switch off when a link ends.
-      radio: {
-        ...radio,
-        connect() {
-          const link = unused;
-          unused = undefined;
-          return link ? Promise.resolve(link) : radio.connect(address);
-        },
-      },
+      firstLink: first?.link,
       onLink(link) {
         linked = 'connecting';
         link.onClose(() => {

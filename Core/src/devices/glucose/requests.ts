@@ -8,7 +8,6 @@ const READ_TRIES = 3;
 
 /** Requests on one link. One that goes unanswered closes the link, so none waits for ever. */
 export interface Requests {
-  isOpen(): boolean;
   read<T>(characteristic: Characteristic, decode: (bytes: Uint8Array) => Decoded<T>): Promise<T>;
   write(characteristic: Characteristic, bytes: Uint8Array): Promise<void>;
   /** Asks for stored records, and gives the response code that follows the last of them. */
@@ -18,7 +17,6 @@ export interface Requests {
 }
 
 export function openRequests(clock: Clock, link: Link, controlPoint: Characteristic): Requests {
-  let isOpen = true;
   let awaited: { resolve: (code: number) => void; reject: (error: unknown) => void } | undefined;
   const reportTimeout = createTimer(clock, () => link.close());
 
@@ -32,13 +30,11 @@ export function openRequests(clock: Clock, link: Link, controlPoint: Characteris
     awaited = undefined;
   });
   link.onClose(() => {
-    isOpen = false;
     reportTimeout.stop();
     awaited?.reject(new Error('The link closed.'));
   });
 
   return {
-    isOpen: () => isOpen,
     async read(characteristic, decode) {
       for (let tries = 0; tries < READ_TRIES; tries += 1) {
         const decoded = decode(await link.read(characteristic).finally(startTimeout()));

@@ -1,9 +1,9 @@
 import { createTimer, dateMs, MINUTE_MS, SECOND_MS, toLocalMs, type Clock } from '../../model';
 import type { Link } from '../../ports';
-import type { Driver, DriverHost, ReadingAge } from './driver';
+import type { Driver, DriverHost, DriverOptions, ReadingAge } from './driver';
 import { readingId } from './ids';
 import { openRequests } from './requests';
-import type { SensorProgress } from './sensor-progress';
+import { trackSensorProgress, type SensorProgress } from './sensor-progress';
 import {
   CGM_FEATURE,
   CGM_MEASUREMENT,
@@ -33,18 +33,16 @@ const OFF_SCHEDULE_MIN = 2;
 /** The newest of a burst counts as live, unless the sensor says that it is older than this. */
 const LIVE_MIN = 5;
 
-interface SensorDriverOptions {
-  clock: Clock;
-  progress: SensorProgress;
-}
-
 /** Speaks the Continuous Glucose Monitoring profile. */
-export function createSensorDriver(options: SensorDriverOptions): Driver {
-  return { protectedValue: CGM_FEATURE, attach: (link, host) => serve(link, host, options) };
+export function createSensorDriver(options: DriverOptions): Driver {
+  const progress = trackSensorProgress(options);
+  return {
+    protectedValue: CGM_FEATURE,
+    attach: (link, host) => serve(link, host, options.clock, progress),
+  };
 }
 
-function serve(link: Link, host: DriverHost, options: SensorDriverOptions): void {
-  const { clock, progress } = options;
+function serve(link: Link, host: DriverHost, clock: Clock, progress: SensorProgress): void {
   const requests = openRequests(clock, link, CGM_RECORDS);
   let crcRequired = true;
   /** The sensor's own time, as last heard. Neither its date nor the phone's is ever used. */
@@ -94,7 +92,7 @@ function serve(link: Link, host: DriverHost, options: SensorDriverOptions): void
     // Once for each link, since a sensor may go on asking.
     needsTime ||= !present && asksForTime(status);
     const hasRewound = offsetMin < newestMin;
-    const isNew = progress.enter({ ...host, startMs, nowMin: offsetMin, hasRewound });
+    const isNew = progress.enter(host, { startMs, nowMin: offsetMin, hasRewound });
     if (isNew || !present || offsetMin > present.offsetMin) setPresent(offsetMin);
     host.onFault(sensorFault({ status }));
 
@@ -122,7 +120,7 @@ function serve(link: Link, host: DriverHost, options: SensorDriverOptions): void
 
   function askAgain(): void {
     mayHaveMissed = true;
-    if (phase !== 'idle' || !requests.isOpen()) return;
+    if (phase !== 'idle') return;
     phase = 'waiting';
     const delayMs = CATCH_UP_DELAYS_MS[Math.min(catchUpsInARow, CATCH_UP_DELAYS_MS.length - 1)];
     catchUpsInARow += 1;

@@ -1,7 +1,6 @@
 import * as z from 'zod';
-import type { RecordStore } from '../../data/store';
-import { MINUTE_MS, stampSchema, type Ages } from '../../model';
-import { BEFORE_PAIRING_MS } from './driver';
+import { MINUTE_MS, stampSchema } from '../../model';
+import { BEFORE_PAIRING_MS, type DriverHost, type DriverOptions } from './driver';
 import { sessionTag } from './ids';
 
 /** How many of the newest offsets stay listed, so that one missing among them can still come. */
@@ -24,13 +23,7 @@ const progressSchema = z.object({
 /** Which records of a sensor's session this phone has. */
 export interface SensorProgress {
   /** Takes up the session that the sensor reports, and says whether it is another one. */
-  enter(session: {
-    deviceId: string;
-    serial: string;
-    startMs?: number;
-    nowMin: number;
-    hasRewound: boolean;
-  }): boolean;
+  enter(host: DriverHost, seen: { startMs?: number; nowMin: number; hasRewound: boolean }): boolean;
   /** Names the session, and so the sensor's count of minutes. */
   tag(): string;
   fromMin(): number;
@@ -41,15 +34,10 @@ export interface SensorProgress {
   add(offsetMin: number): void;
   /** Nothing older is missing, so it need not be asked for again. */
   forgetOlder(): void;
-  /** Does nothing while a reading is unsaved, so that a restart fetches that one again. */
   save(): void;
 }
 
-export function trackSensorProgress(
-  ages: Ages,
-  records: Pick<RecordStore, 'slot'>,
-  isAllSaved: () => boolean,
-): SensorProgress {
+export function trackSensorProgress({ ages, records, isAllSaved }: DriverOptions): SensorProgress {
   const slot = records.slot('glucose.sensorProgress', progressSchema);
   let session = slot.read() ?? { serial: '', tag: '', fromMin: 0, offsetsMin: [] };
   let offsetsMin = new Set(session.offsetsMin);
@@ -57,7 +45,7 @@ export function trackSensorProgress(
   const ascending = (): number[] => [...offsetsMin].sort((a, b) => a - b);
 
   return {
-    enter({ deviceId, serial, startMs, nowMin, hasRewound }) {
+    enter({ deviceId, serial }, { startMs, nowMin, hasRewound }) {
       const isSameSensor = serial === session.serial;
       // A start time that was unknown until now is no sign of a new session.
       if (isSameSensor) session.startMs ??= startMs;

@@ -1,13 +1,33 @@
+import type { DosingPhone, RealAccount, RecordStore, Settings } from '../../data';
 import type { LinkState } from '../link';
-import type { GlucoseReading, Live, Outcome, Stamp, Unsubscribe } from '../../model';
-import type { Advertisement } from '../../ports';
+import type {
+  Ages,
+  Clock,
+  GlucoseReading,
+  Live,
+  Outcome,
+  Random,
+  Stamp,
+  Unsubscribe,
+} from '../../model';
+import type { Advertisement, Radio } from '../../ports';
+
+export interface GlucoseOptions {
+  clock: Clock;
+  random: Random;
+  radio: Radio;
+  ages: Ages;
+  records: RecordStore;
+  realAccount: RealAccount;
+  dosingPhone: DosingPhone;
+  settings: Pick<Settings, 'state'>;
+}
 
 export type GlucoseDeviceKind = 'sensor' | 'meter';
 
 export interface GlucoseDevice {
   deviceId: string;
   serial: string;
-  pairedAtMs: number;
   paired: Stamp;
   link: LinkState;
   /** What the device reports as wrong with itself, fit to show. */
@@ -31,11 +51,6 @@ export interface AgedReading {
   answered?: boolean;
 }
 
-export interface GlucoseChange {
-  deltaMgdl: number;
-  overMs: number;
-}
-
 export interface GlucoseState {
   sensor?: GlucoseDevice;
   meter?: GlucoseDevice;
@@ -54,7 +69,7 @@ export interface Glucose {
   /** Every source's readings, newest first, but for those that are history only. 15 minutes by default. */
   recent(spanMs?: number): AgedReading[];
   /** From the reading before the latest, if both are exact, of one source, and have no gap between. */
-  change(): GlucoseChange | undefined;
+  change(): { deltaMgdl: number } | undefined;
   /** The stored readings of sure age from the last `spanMs`, oldest first, spaced by their dates. */
   trace(spanMs: number): { ageMs: number; valueMgdl: number }[];
   /** Each new reading once, backfill included and oldest first, and also when saving it failed. */

@@ -81,13 +81,7 @@ function interpretMeter({ sample, status }: MeterRecord): ReturnType<typeof inte
   return interpret(METER, sample && sample.value * MGDL_PER[sample.unit], status);
 }
 
-export function sensorFault({
-  mgdl,
-  status,
-}: {
-  mgdl?: number;
-  status: number;
-}): string | undefined {
+export function sensorFault({ mgdl, status }: Partial<CgmRecord>): string | undefined {
   return interpret(SENSOR, mgdl, status).fault;
 }
 

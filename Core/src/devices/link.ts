@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import { createTimer, SECOND_MS, type Clock } from '../../model';
-import type { Link, Radio } from '../../ports';
-import type { RecordStore } from '../../data/store';
+import { createTimer, SECOND_MS, type Clock } from '../model';
+import type { Link, Radio } from '../ports';
+import type { RecordStore } from '../data/store';
 
 /** The pause before each attempt in a row. The last one repeats for ever. */
 const RETRY_DELAYS_MS = [1, 2, 5, 10, 30, 60].map((seconds) => seconds * SECOND_MS);
@@ -14,6 +14,8 @@ const STABLE_MS = 60 * SECOND_MS;
 /** Attempts in a row that a starting app may make without a pause. */
 const FREE_STARTS = 3;
 
+export type LinkState = 'connected' | 'connecting' | 'disconnected';
+
 export interface ConnectionOptions {
   clock: Clock;
   radio: Radio;
@@ -25,6 +27,8 @@ export interface ConnectionOptions {
   service?: string;
   /** False for a device that takes no commands, so that its attempts never hold up the patch's. */
   urgent?: boolean;
+  /** Taken for the first attempt, since a meter may switch off when pairing's link ends. */
+  firstLink?: Link;
   /** A new link is up. Closing it starts the next attempt. */
   onLink: (link: Link) => void;
   /** An attempt began or ended, or the link closed. */
@@ -47,6 +51,7 @@ export function keepConnected(options: ConnectionOptions): Connection {
   const slot = options.records.slot(`attempts.${options.name}`, z.number());
   let attempts = slot.read() ?? 0;
   let link: Link | undefined;
+  const unused = [options.firstLink];
   let pending: { startedMs: number } | undefined;
   let lastAttemptMs = clock.bootMs();
   let stopped = false;
@@ -86,7 +91,7 @@ export function keepConnected(options: ConnectionOptions): Connection {
   async function connect(): Promise<Link> {
     const state = await radio.open();
     if (state !== 'ready') throw new Error(`Bluetooth is not ready: ${state}`);
-    return radio.connect(address);
+    return unused.pop() ?? radio.connect(address);
   }
 
   function adopt(opened: Link): void {

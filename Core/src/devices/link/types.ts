@@ -1,1 +1,0 @@
-export type LinkState = 'connected' | 'connecting' | 'disconnected';
