@@ -28,8 +28,7 @@ export function markHistoryIncomplete({ saved, ages }: PumpData, unlessNeverPair
 function patchRecords({ records, realAccount }: PumpData): Stored<'device'>[] {
   return records
     .all('device')
-    .filter((record) => record.data.kind === 'patch' && realAccount.counts(record))
-    .sort((a, b) => recordMs(a) - recordMs(b));
+    .filter((record) => record.data.kind === 'patch' && realAccount.counts(record));
 }
 
 function otherPatches(pump: PumpData): Stored<'device'>[] {
@@ -94,7 +93,12 @@ function noteTemp(pump: PumpData, temp: Stored<'tempBasal'>): void {
     closeIfRunning(pump, temp, Date.parse(removedAt));
 }
 
-function notePatch(pump: PumpData, record: Stored<'device'>, serverAgeMs?: number): void {
+function notePatch(
+  pump: PumpData,
+  record: Stored<'device'>,
+  isLast: boolean,
+  serverAgeMs?: number,
+): void {
   const { saved, ages, clock, realAccount } = pump;
   const { id, updatedAt } = record;
   const { kind, state, condition, removedAt, lastHeardAt = updatedAt } = record.data;
@@ -107,7 +111,7 @@ function notePatch(pump: PumpData, record: Stored<'device'>, serverAgeMs?: numbe
     saved.otherPatches[id] = !!own && !isClosed(own) && recordMs(record) < recordMs(own);
     markHistoryIncomplete(pump);
   }
-  if ((longGone && saved.patch) || lastPatch(pump)?.id !== id) return;
+  if ((longGone && saved.patch) || !isLast) return;
   const heard = ages.stamp(agoMs);
   const isSame = saved.heardElsewhere?.deviceId === id;
   saved.heardElsewhere = { deviceId: id, heard };
@@ -128,7 +132,8 @@ export function noteRecord(pump: PumpData, record: Stored, serverAgeMs?: number)
   const { saved } = pump;
   if (isOwn(saved, record.id) || saved.boluses.some(({ id }) => id === record.id)) return;
   if (isDoseRecord(record)) noteDose(pump, record, serverAgeMs);
-  if (record.type === 'device') notePatch(pump, record, serverAgeMs);
+  if (record.type === 'device')
+    notePatch(pump, record, lastPatch(pump)?.id === record.id, serverAgeMs);
   if (record.type === 'tempBasal') noteTemp(pump, record);
   // The running program's record follows the patch, unless another phone has taken over (B3).
   if (record.type === 'basalProgram' && !isReplacedElsewhere(pump) && !patchElsewhere(pump)) {
@@ -139,8 +144,11 @@ export function noteRecord(pump: PumpData, record: Stored, serverAgeMs?: number)
 /** At start-up: the app may have died between storing a record and saving the pump's state. */
 export function noteStoredPatches(pump: PumpData): void {
   const { saved } = pump;
-  const noted = saved.heardElsewhere?.deviceId;
-  for (const record of otherPatches(pump)) if (record.id !== noted) notePatch(pump, record);
-  const last = saved.patch || saved.basalStopped ? undefined : lastPatch(pump);
-  if (last && (isClosed(last) || last.data.condition)) notePatch(pump, last);
+  const last = lastPatch(pump);
+  for (const record of otherPatches(pump)) {
+    if (record.id !== saved.heardElsewhere?.deviceId)
+      notePatch(pump, record, record.id === last?.id);
+  }
+  if (!last || saved.patch || saved.basalStopped) return;
+  if (isClosed(last) || last.data.condition) notePatch(pump, last, true);
 }
