@@ -18,7 +18,11 @@ const TYPES_ADDED_AFTER: Record<string, string[]> = {
 };
 /** What 0.2.0 noted in order to guess whether the date had been set. */
 const UNUSED_SINCE: Record<string, string[]> = {
-  'phone-store-2.json': ['user/patient/slot/clock.log', 'user/patient/slot/alarms.clockMarks'],
+  'phone-store-2.json': [
+    'user/patient/slot/clock.log',
+    'user/patient/slot/alarms.clockMarks',
+    'user/patient/slot/basal.lastRun',
+  ],
 };
 
 /** `runId` only grouped alarms on screen, and is no longer read. */
