@@ -97,6 +97,17 @@ describe('saving', () => {
     expect(store.between(['glucose'], 0, Infinity)).toMatchObject([{ revision: 2 }]);
   });
 
+  it('S3: keeps one copy of a device that 0.2.0 filed without a day, when it is sent again', () => {
+    const phone = createPhone();
+    const patch = { kind: 'patch', serial: 'SIM-1', pairedAt: toIso(NOW) } as const;
+    const row = `d,1-,1,0,${NOW.toString(36)}\t{"kind":"patch","serial":"SIM-1","state":"active"}`;
+    phone.values.set('user/old/device/0', `0 1\n${row}\n`);
+    phone.open('old').markAllUnsynced();
+    expect(phone.open('old').all('device')).toMatchObject([{ data: patch, synced: false }]);
+    phone.open('old').put('device', 'd', { ...patch, state: 'removed' });
+    expect(phone.open('old').all('device')).toMatchObject([{ data: { state: 'removed' } }]);
+  });
+
   it('S4: shows no account the records or slots of another', () => {
     const phone = createPhone();
     const anything = { parse: (value: unknown) => value };

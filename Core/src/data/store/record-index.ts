@@ -20,6 +20,8 @@ export interface RecordIndex {
   locate(type: RecordType, id: string, atMs?: number): Stored | undefined;
   /** One write for each page. `onSaved` hears of each, since a later one may throw. */
   save(versions: readonly NewVersion[], onSaved: (records: readonly Stored[]) => void): void;
+  /** For records that are on that page already. */
+  saveOnPage(type: RecordType, day: number, records: readonly Stored[]): void;
 }
 
 const MOVE_KEY = 'move';
@@ -111,6 +113,7 @@ export function openRecordIndex(storage: Storage, cache: PageCache, write: Write
   return {
     page,
     locate,
+    saveOnPage,
     save(versions, onSaved) {
       const groups = new Map<string, { type: RecordType; day: number; records: Stored[] }>();
       for (const { record, held } of versions) {

@@ -35,7 +35,6 @@ export function openRecordStore({ storage: shared, clock, userId }: StoreOptions
   const cache = openPageCache(storage, keys, health);
   const eviction = openEviction(storage, clock, cache, health);
   const recordIndex = openRecordIndex(storage, cache, eviction.write);
-  const queries = createQueries(cache, recordIndex);
   const emitter = createNanoEvents<{ changed: (changes: RecordChange[]) => void }>();
 
   /** Saves what `decide` makes of each incoming record, given the version held by then. */
@@ -82,7 +81,7 @@ export function openRecordStore({ storage: shared, clock, userId }: StoreOptions
   }
 
   return {
-    ...queries,
+    ...createQueries(cache, recordIndex),
     health: health.state,
     completeFromMs: eviction.completeFromMs,
     find<T extends RecordType>(type: T, id: string, atMs?: number) {
@@ -105,11 +104,10 @@ export function openRecordStore({ storage: shared, clock, userId }: StoreOptions
       for (const type of RECORD_TYPES) {
         // Newest first, so that a full storage still has old days to give up.
         for (const day of [...cache.days(type)].reverse()) {
-          const synced = recordIndex.page(type, day).rows.filter(({ record }) => record.synced);
-          recordIndex.save(
-            synced.map(({ record }) => ({ record: { ...record, synced: false } })),
-            () => undefined,
-          );
+          const unsynced = recordIndex
+            .page(type, day)
+            .rows.flatMap(({ record }) => (record.synced ? { ...record, synced: false } : []));
+          if (unsynced.length > 0) recordIndex.saveOnPage(type, day, unsynced);
         }
       }
     },

@@ -1,25 +1,10 @@
-import {
-  isClosed,
-  isEditable,
-  recordTime,
-  supersedes,
-  toIso,
-  versionRank,
-  type SyncRecord,
-} from '../../model';
+import { isClosed, isEditable, supersedes, toIso, versionRank, type SyncRecord } from '../../model';
 import type { Stored } from './types';
 
 /** A record without this phone's own marks. */
 export function toWire<R extends SyncRecord>(record: R): R {
   const { type, id, updatedAt, deleted, revision, data } = record;
-  return {
-    type,
-    id,
-    updatedAt,
-    deleted,
-    ...(revision === undefined ? {} : { revision }),
-    data,
-  } as R;
+  return { type, id, updatedAt, deleted, revision, data } as R;
 }
 
 /** Equality of JSON values, in which the order of fields and an undefined one count for nothing. */
