@@ -16,9 +16,13 @@ export type Family = ReturnType<typeof createFamily>;
 
 /**
  * Real engines and adapters on the real server, in virtual time. That time stands still while a
- * request is under way, and the server's clock follows it.
+ * request is under way, and the server's clock follows it. With `waitsForMark`, for a phone that
+ * is its account's only writer, it also stands still until the socket has told of each upload.
  */
-export function createFamily(url: string, { seed = 1, startMs = Date.now(), heartbeats = 1 } = {}) {
+export function createFamily(
+  url: string,
+  { seed = 1, startMs = Date.now(), waitsForMark = false } = {},
+) {
   const virtual = createVirtualTime(startMs);
   const { clock } = virtual;
   const random = createDice(seed);
@@ -60,9 +64,9 @@ export function createFamily(url: string, { seed = 1, startMs = Date.now(), hear
   }
 
   async function hearServer() {
-    for (let beat = 0; beat < heartbeats; beat++) {
+    do {
       await Promise.all(phones.map((phone) => phone.nextHeartbeat()));
-    }
+    } while (waitsForMark && phones.some(({ marks }) => marks.told !== marks.pushed));
     heardMs = clock.wallMs();
     await finishRequests();
   }

@@ -12,7 +12,7 @@ it('an idle phone with a patch, a program and a sensor makes under 700 requests 
   annotate,
 }) => {
   // Word of an upload that came only with the next one would cost a pull.
-  const family = createFamily(server.url, { heartbeats: 3 });
+  const family = createFamily(server.url, { waitsForMark: true });
   const phone = await family.signUp('patient');
   phone.bench.settings({});
   await phone.pairPatch();

@@ -74,6 +74,8 @@ export function createServedPhone<R extends Role>(options: ServedPhoneOptions) {
   const patches: SimulatedPatch[] = [];
   const sockets = new Set<WebSocket>();
   const internet = { url: options.url, isUp: true, losesReply: (_call: string) => false };
+  /** The account's mark, as the last upload's reply and as the socket gave it. */
+  const marks: { pushed?: string; told?: string } = {};
   let account: Account;
   /** Set while the app is subscribed. */
   let listening: { onLink?(): void; stop(): void } | undefined;
@@ -101,6 +103,10 @@ export function createServedPhone<R extends Role>(options: ServedPhoneOptions) {
   function serverPorts(app: AppProcess, appClock: Clock, vault: Vault) {
     const api = createApi({ baseUrl: internet.url, vault });
     api.http.interceptors.request.use((poll) => (internet.isUp ? poll : Promise.reject(OFFLINE)));
+    api.http.interceptors.response.use((reply) => {
+      if (reply.data?.accepted) marks.pushed = reply.data.mark;
+      return reply;
+    });
     const backend = new Proxy<Backend>(createBackend(api), {
       get(target, name: string) {
         const call = Reflect.get(target, name);
@@ -120,7 +126,10 @@ export function createServedPhone<R extends Role>(options: ServedPhoneOptions) {
       onAccountVersion(listener) {
         let told: AccountVersion | undefined;
         repeat(() => told && listener(told));
-        return real.onAccountVersion!((version) => listener((told = version)));
+        return real.onAccountVersion!((version) => {
+          marks.told = version?.mark;
+          listener((told = version));
+        });
       },
       subscribe(handler) {
         let link: ChannelLink = 'down';
@@ -183,6 +192,7 @@ export function createServedPhone<R extends Role>(options: ServedPhoneOptions) {
   return Object.assign(rig, {
     bench,
     internet,
+    marks,
     account: () => account,
     alerts: () => phone.engine.alerts.state.getState(),
     activeCodes: () => phone.engine.alerts.state.getState().active.map(({ alarm }) => alarm.code),

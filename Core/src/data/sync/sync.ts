@@ -2,8 +2,10 @@ import { createStore } from 'zustand/vanilla';
 import {
   createTimer,
   dateMs,
+  HOUR_MS,
   MINUTE_MS,
   SECOND_MS,
+  type AccountVersion,
   type Clock,
   type Service,
   type SyncRecord,
@@ -13,7 +15,6 @@ import { BackendError, type AlertChannel, type Backend } from '../../ports';
 import { checkClocks } from '../clock-check';
 import type { Settings } from '../settings';
 import type { RecordStore } from '../store';
-import { watchAccount } from './account-watch';
 import { downloadPage } from './download';
 import { openPosition } from './position';
 import type { Sender, Sync, SyncState } from './types';
@@ -43,6 +44,10 @@ const PROGRESS_MS = 10 * SECOND_MS;
 /** With a request that hangs until its time-out, this still syncs within 30 s of a network's return. */
 const RETRY_MS = 12 * SECOND_MS;
 const POLL_MS = MINUTE_MS;
+/** The channel repeats the account's version with each heartbeat, so this is three missed ones. */
+const TOLD_WITHIN_MS = 30 * SECOND_MS;
+/** Even while the server tells of changes, this long without a reply calls for a check. */
+const ASK_AFTER_MS = HOUR_MS;
 
 export function createSync(options: SyncOptions): Sync & Service {
   const { user, clock, records, settings, backend, channel, sender } = options;
@@ -62,6 +67,8 @@ export function createSync(options: SyncOptions): Sync & Service {
   let hasFailed = false;
   let stopped = false;
   let refetchedAfter = 0;
+  let told: { version: AccountVersion; bootMs: number } | undefined;
+  let repliedBootMs = clock.bootMs();
 
   function publish(offline = state.getState().offline): void {
     state.setState(snapshot(offline, hasFailed));
@@ -71,6 +78,7 @@ export function createSync(options: SyncOptions): Sync & Service {
   async function unlessStopped<T>(request: Promise<T>): Promise<T> {
     const reply = await request;
     if (stopped) throw new Error('Sync has stopped.');
+    repliedBootMs = clock.bootMs();
     return reply;
   }
 
@@ -122,7 +130,7 @@ export function createSync(options: SyncOptions): Sync & Service {
     },
     // Decided only now, since the change that the server told of may be this phone's own upload.
     downloadIfBehind() {
-      if (watch.toldMark() !== position.get().mark) due.add('download');
+      if (told?.version.mark !== position.get().mark) due.add('download');
     },
   };
 
@@ -160,7 +168,6 @@ export function createSync(options: SyncOptions): Sync & Service {
 
   function add(wanted: readonly Job[]): void {
     for (const job of wanted) if (isPatient || job === 'settings') due.add(job);
-    if (wanted === EVERYTHING) watch.asked();
   }
 
   function run(wanted: readonly Job[]): Promise<void> {
@@ -173,10 +180,23 @@ export function createSync(options: SyncOptions): Sync & Service {
   /** Asks for everything, unless the server is telling of changes itself. */
   function catchUp(): void {
     if (clocks.isWrong() !== !!state.getState().clockIsWrong) publish();
-    if (watch.mustAsk() || hasFailed || needsRefetch()) return void run(EVERYTHING);
+    const isTold = told && clock.bootMs() - told.bootMs <= TOLD_WITHIN_MS;
+    const isDue = clock.bootMs() - repliedBootMs >= ASK_AFTER_MS;
+    if (!isTold || isDue || hasFailed || needsRefetch()) return void run(EVERYTHING);
     timers.poll.start(POLL_MS);
     if (records.outboxSize() > 0) void run(['upload']);
     else if (!running) position.update({ lastSyncAtMs: dateMs(clock) });
+  }
+
+  /** The server tells of changes made elsewhere, so that an idle phone need not ask. */
+  function hear(version: AccountVersion | undefined): void {
+    const before = told?.version;
+    told = version && { version, bootMs: clock.bootMs() };
+    sender?.dosingPhone.take(version?.claim);
+    if (!version !== !before) void run(EVERYTHING);
+    if (!version || !before) return;
+    if (version.mark !== before.mark) void run(['downloadIfBehind']);
+    if (version.settings !== before.settings) void run(['settings']);
   }
 
   function publishStatus(): void {
@@ -191,17 +211,8 @@ export function createSync(options: SyncOptions): Sync & Service {
     retry: createTimer(clock, () => run(EVERYTHING)),
     poll: createTimer(clock, catchUp),
   };
-  const watch = watchAccount({
-    clock,
-    channel,
-    onClaim: sender?.dosingPhone.take,
-    onChange(changed) {
-      if (changed === 'connection') void run(EVERYTHING);
-      else void run([changed === 'records' ? 'downloadIfBehind' : 'settings']);
-    },
-  });
   const subscriptions = [
-    watch.stop,
+    channel?.onAccountVersion?.(hear),
     clocks.stop,
     sender?.dosingPhone.state.subscribe(publishStatus),
     records.subscribe((changes) => {
