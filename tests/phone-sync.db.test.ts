@@ -21,6 +21,8 @@ import {
   createMemoryStorage,
   createVirtualTime,
   EXAMPLE_THERAPY,
+  offlineChannel,
+  unwatchedNotifier,
 } from '@companion/simulator/testing';
 import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
 import { createApi } from '@/services/api.service';
@@ -69,12 +71,15 @@ function createPhone() {
       storage,
       clock,
       backend,
+      channel: offlineChannel,
+      notifier: unwatchedNotifier,
       startEngine(user, { restore }) {
         const records = openRecordStore({ storage, clock, userId: user.id });
         const settings = createSettings({ user, clock, records });
         const sync = createSync({ user, clock, records, settings, backend, restore });
         const pump = { state: { getState: () => ({ boluses: [] }) } };
-        const parts = { role: user.role, user, records, settings, sync, pump };
+        const glucose = { state: { getState: () => ({}) } };
+        const parts = { role: user.role, user, records, settings, sync, pump, glucose };
         return { ...parts, wake: sync.wake, stop: sync.stop } as unknown as PatientEngine;
       },
     });

@@ -10,7 +10,12 @@ import {
   type RegistrationForm,
   type User,
 } from '@companion/core';
-import { offlineBackend, PATIENT } from '@companion/simulator/testing';
+import {
+  offlineBackend,
+  offlineChannel,
+  PATIENT,
+  unwatchedNotifier,
+} from '@companion/simulator/testing';
 import { describe, expect, it, vi } from 'vitest';
 import { bolus, carb, createPhone, NOW } from './kit';
 
@@ -41,22 +46,25 @@ function setUp() {
     onSignInEnded: (listener) => ((server.endSignIn = listener), () => {}),
   } satisfies Backend;
   const pump = { boluses: [] as { open: boolean; bolus: Bolus }[], patch: undefined as unknown };
+  const glucose = { sensor: undefined as unknown };
   const startEngine = vi.fn<Parameters<typeof createAccount>[0]['startEngine']>((user) => {
     const parts = {
       user,
       role: user.role,
       sync: { now: async () => {} },
       records: phone.open(user.id),
+      glucose: { state: { getState: () => glucose } },
     };
     const service = { wake: vi.fn(), stop: vi.fn(), pump: { state: { getState: () => pump } } };
     return { ...parts, ...service } as unknown as PatientEngine;
   });
   function start() {
-    const account = createAccount({ ...phone, backend, startEngine });
+    const ports = { ...phone, backend, channel: offlineChannel, notifier: unwatchedNotifier };
+    const account = createAccount({ ...ports, startEngine });
     const signIn = (user: User) => account.signIn({ email: user.email, password });
     return { account, signIn, state: account.state.getState };
   }
-  return { phone, backend, server, pump, startEngine, start, ...start() };
+  return { phone, backend, server, pump, glucose, startEngine, start, ...start() };
 }
 
 describe('entering', () => {
@@ -159,11 +167,10 @@ describe('a sign-in that the server ended', () => {
   it.each(['patch', 'sensor'] as const)(
     'S4: with a %s paired, gives way to another account only through sign-out and its warning',
     async (kind) => {
-      const { account, signIn, server, state, backend } = setUp();
+      const { account, signIn, server, state, backend, pump, glucose } = setUp();
       await signIn(PATIENT);
       const { engine } = state();
-      const device = { kind, serial: 'SIM-1', pairedAt: toIso(NOW) };
-      engine!.records.put('device', 'd', { ...device, state: 'disconnected' });
+      Object.assign(kind === 'patch' ? pump : glucose, { [kind]: {} });
       server.endSignIn();
       const refused = { ok: false, errors: { form: expect.stringMatching(/sign out/) } };
       expect(await signIn(CAREGIVER)).toEqual(refused);
@@ -186,6 +193,9 @@ describe('a sign-in that the server ended', () => {
     expect(state()).toEqual({ engine, signIn: 'ended' });
     expect(backend.actFor).toHaveBeenLastCalledWith(PATIENT.id);
     pump.boluses = [];
+    // Another phone's patch is no reason to stay.
+    const elsewhere = { kind: 'patch', serial: 'SIM-1', pairedAt: toIso(NOW) } as const;
+    engine!.records.put('device', 'd', { ...elsewhere, state: 'active' });
     await signIn(OTHER);
     expect(engine!.stop).toHaveBeenCalled();
     expect(state().engine!.user).toEqual(OTHER);

@@ -1,70 +1,46 @@
 import { createStore } from 'zustand/vanilla';
-import type { CaregiverEngine, PatientEngine } from '../types';
+import type { CaregiverEngine, PatientEngine, Ports } from '../types';
 import {
   accountDeletionSchema,
   passwordChangeSchema,
   PATCH_STILL_PAIRED,
   renameSchema,
+  registrationSchema,
   createTimer,
+  credentialsSchema,
+  dateIso,
   DONE,
   HOUR_MS,
   refuse,
   SECOND_MS,
   type Clock,
-  type FormOutcome,
+  type Credentials,
+  type Registration,
   type User,
 } from '../../model';
-import {
-  BackendError,
-  type AlertChannel,
-  type Backend,
-  type Notifier,
-  type Storage,
-} from '../../ports';
+import { BackendError } from '../../ports';
 import { attempt, eraseAccount, heldAccounts, NewerStoreError, NOT_SAVED } from '../../data/store';
-import { outcomeOf, parseRegistration, parseSignIn } from './forms';
 import { createPasswordChanger } from './password';
 import { recall, remember, type Remembered } from './remembered';
 import { holdsPatch, isDelivering, reasonToStay } from './staying';
-import type { Account, AccountState } from './types';
+import { submit } from './submit';
+import type { Account, AccountState, RegistrationForm } from './types';
 
 type Engine = PatientEngine | CaregiverEngine;
-type Accepted = FormOutcome<undefined, never>;
 
-interface AccountOptions {
-  storage: Storage;
-  clock: Clock;
-  backend: Backend;
-  channel?: Pick<AlertChannel, 'onAccountVersion'>;
-  notifier?: Pick<Notifier, 'show'>;
+interface AccountOptions extends Pick<Ports, 'storage' | 'clock' | 'backend' | 'channel'> {
+  notifier: Pick<Ports['notifier'], 'show'>;
   startEngine(user: User, options: { restore: boolean }): Engine;
 }
 
 const RETRY_MS = 30 * SECOND_MS;
+const NOT_TICKED = 'Read the notice and tick the box to continue.';
 const ERASED =
   'Your account was deleted, so this phone has erased its data. It raises no more alarms.';
 const ERASED_AFTER_PATCH =
   'Your account was deleted, but your patch is still paired. Continue offline and remove it, and this phone will erase its data.';
 const DELETION_UNCONFIRMED =
   'Not confirmed: the server cannot be reached. If the account was deleted, this phone erases it once it is online.';
-
-const ACCEPTED: Accepted = { ok: true, value: undefined };
-const refused = (form: string): Accepted => ({ ok: false, errors: { form } });
-
-/** Sends a form that has passed its checks, and shows the server's refusal as the form's error. */
-async function submit<T, Field extends string>(
-  checked: FormOutcome<T, Field>,
-  send: (value: T) => Promise<void>,
-): Promise<FormOutcome<undefined, Field> | Accepted> {
-  if (!checked.ok) return checked;
-  try {
-    await send(checked.value);
-    return ACCEPTED;
-  } catch (error) {
-    if (error instanceof BackendError) return refused(error.message);
-    throw error;
-  }
-}
 
 export function createAccount(options: AccountOptions): Account {
   const { storage, clock, backend, channel, notifier, startEngine } = options;
@@ -79,7 +55,7 @@ export function createAccount(options: AccountOptions): Account {
   function setSignIn(signIn: Remembered['signIn']): void {
     const user = currentUser.getState();
     if (!user) return;
-    attempt(() => remember(storage, { user, signIn, restore: false }));
+    remember(storage, { user, signIn, restore: false });
     state.setState({ signIn });
   }
 
@@ -95,7 +71,7 @@ export function createAccount(options: AccountOptions): Account {
     backend.actFor(user.id);
     try {
       const started = startEngine(user, { restore });
-      if (restore) attempt(() => remember(storage, { user, signIn, restore: false }));
+      if (restore) remember(storage, { user, signIn, restore: false });
       currentUser.setState(user, true);
       state.setState({ engine: started, signIn }, true);
       return undefined;
@@ -118,7 +94,7 @@ export function createAccount(options: AccountOptions): Account {
 
   function erase(userId: string): boolean {
     if (userId === engine()?.user.id) {
-      attempt(() => remember(storage, undefined));
+      remember(storage, undefined);
       close();
     }
     return attempt(() => eraseAccount(storage, userId));
@@ -135,14 +111,8 @@ export function createAccount(options: AccountOptions): Account {
     }
     const isErased = erase(userId);
     if (!engine()) state.setState({ problem: ERASED });
-    if (isOpen) {
-      await notifier?.show({
-        key: 'deleted',
-        level: 'caution',
-        title: 'Account deleted',
-        body: ERASED,
-      });
-    }
+    const title = 'Account deleted';
+    if (isOpen) await notifier.show({ key: 'deleted', level: 'caution', title, body: ERASED });
     return isErased;
   }
 
@@ -179,38 +149,33 @@ export function createAccount(options: AccountOptions): Account {
     }
   }
 
-  function admit(user: User, isNewAccount: boolean): Accepted {
+  /** Gives the reason if that user cannot be let in. */
+  function admit(user: User, isNewAccount: boolean): string | undefined {
     if (engine()?.user.id === user.id) {
       currentUser.setState(user, true);
       setSignIn('valid');
       engine()?.wake();
-      return ACCEPTED;
+      return undefined;
     }
     const restore = !isNewAccount && !heldAccounts(storage).includes(user.id);
     const next: Remembered = { user, signIn: 'valid', restore };
     const reason = reasonToStay(engine());
-    if (reason || !attempt(() => remember(storage, next))) {
+    if (reason || !remember(storage, next)) {
       void logOut();
-      return refused(reason ?? NOT_SAVED);
+      return reason ?? NOT_SAVED;
     }
     close();
-    const problem = open(next);
-    return problem === undefined ? ACCEPTED : refused(problem);
+    return open(next);
   }
 
-  async function enter(email: string, isNew: boolean, ask: () => Promise<User>): Promise<Accepted> {
-    if (isEntering) return refused('Still waiting for the server.');
-    const reason = email === engine()?.user.email ? undefined : reasonToStay(engine());
-    if (reason) return refused(reason);
+  async function enter(form: Credentials | Registration): Promise<string | undefined> {
+    if (isEntering) return 'Still waiting for the server.';
+    const reason = form.email === engine()?.user.email ? undefined : reasonToStay(engine());
+    if (reason) return reason;
     isEntering = true;
-    try {
-      return admit(await ask(), isNew);
-    } catch (error) {
-      if (error instanceof BackendError) return refused(error.message);
-      throw error;
-    } finally {
-      isEntering = false;
-    }
+    const isNew = 'role' in form;
+    const request = isNew ? backend.register(form) : backend.login(form);
+    return request.then((user) => admit(user, isNew)).finally(() => (isEntering = false));
   }
 
   backend.onSignInEnded(() => {
@@ -218,7 +183,7 @@ export function createAccount(options: AccountOptions): Account {
     setSignIn('ended');
     void settleSignOuts();
   });
-  channel?.onAccountVersion?.((version) => {
+  channel.onAccountVersion?.((version) => {
     // A repeat may be from before a change that was made here.
     if (version?.displayName && version.displayName !== toldName) setName(version.displayName);
     toldName = version?.displayName;
@@ -231,16 +196,13 @@ export function createAccount(options: AccountOptions): Account {
   return {
     state,
     user: currentUser,
-    async register(form) {
-      const parsed = parseRegistration(form, clock.wallMs());
-      if (!parsed.ok) return parsed;
-      return enter(parsed.value.email, true, () => backend.register(parsed.value));
-    },
-    async signIn(form) {
-      const parsed = parseSignIn(form);
-      if (!parsed.ok) return parsed;
-      return enter(parsed.value.email, false, () => backend.login(parsed.value));
-    },
+    register: (form) =>
+      submit<Registration, keyof RegistrationForm>(
+        registrationSchema.safeParse({ ...form, disclaimerAcceptedAt: dateIso(clock) }),
+        enter,
+        form.noticeAccepted ? {} : { noticeAccepted: NOT_TICKED },
+      ),
+    signIn: (form) => submit(credentialsSchema.safeParse(form), enter),
     continueOffline() {
       if (state.getState().signIn === 'ended') setSignIn('offline');
     },
@@ -253,29 +215,27 @@ export function createAccount(options: AccountOptions): Account {
           'A bolus is running or unconfirmed. Sign out once it has ended, or remove the patch first.',
         );
       }
-      if (!attempt(() => remember(storage, undefined))) return refuse(NOT_SAVED);
+      if (!remember(storage, undefined)) return refuse(NOT_SAVED);
       close();
       await logOut();
       return DONE;
     },
     rename: (displayName) =>
-      submit(outcomeOf(renameSchema.safeParse({ displayName })), async (checked) => {
+      submit(renameSchema.safeParse({ displayName }), async (checked) => {
         const user = await backend.rename(checked.displayName);
         if (user.id === engine()?.user.id) setName(user.displayName);
       }),
-    changePassword: (form) =>
-      submit(outcomeOf(passwordChangeSchema.safeParse(form)), changePassword),
-    async deleteAccount(password) {
-      const deleting = engine();
-      if (!deleting) return refused('Sign in first.');
-      if (holdsPatch(deleting)) return refused(PATCH_STILL_PAIRED);
-      return submit(outcomeOf(accountDeletionSchema.safeParse({ password })), async () => {
+    changePassword: (form) => submit(passwordChangeSchema.safeParse(form), changePassword),
+    deleteAccount: (password) =>
+      submit(accountDeletionSchema.safeParse({ password }), async () => {
+        const deleting = engine();
+        if (!deleting) return 'Sign in first.';
+        if (holdsPatch(deleting)) return PATCH_STILL_PAIRED;
         // The server must first hear of a patch that was just removed.
         await deleting.sync.now();
         await deleteOnServer(deleting.user.id, password);
         erase(deleting.user.id);
-        await logOut();
-      });
-    },
+        return logOut();
+      }),
   };
 }

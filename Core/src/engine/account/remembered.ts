@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { attempt } from '../../data';
 import type { Storage } from '../../ports';
 import { userSchema } from '../../model';
 
@@ -28,10 +29,9 @@ export function recall(storage: Storage): Remembered | undefined {
   return undefined;
 }
 
-/** May throw. The first key decides, so it changes last. */
-export function remember(storage: Storage, remembered: Remembered | undefined): void {
-  for (const key of [...KEYS].reverse()) {
-    if (remembered) storage.set(key, JSON.stringify(remembered));
-    else storage.remove(key);
-  }
+/** Tells whether storage took it. The first key decides, so it changes last. */
+export function remember(storage: Storage, remembered: Remembered | undefined): boolean {
+  const write = (key: string): void =>
+    remembered ? storage.set(key, JSON.stringify(remembered)) : storage.remove(key);
+  return attempt(() => [...KEYS].reverse().forEach(write));
 }

@@ -25,11 +25,7 @@ export function holdsPatch(engine: Engine): boolean {
 export function reasonToStay(engine: Engine): string | undefined {
   if (engine?.role !== 'patient') return undefined;
   if (isDelivering(engine)) return OTHER_ACCOUNT_BUSY;
-  const isPaired =
-    holdsPatch(engine) ||
-    engine.records
-      .all('device')
-      .some(({ data }) => data.kind !== 'meter' && data.state !== 'removed');
+  const isPaired = holdsPatch(engine) || engine.glucose.state.getState().sensor;
   return isPaired ? OTHER_ACCOUNT_PAIRED : undefined;
 }
 
