@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import type { Status } from '@companion/core';
 import type { Page } from '@playwright/test';
-import { seedPatient, type PatientSeed } from './support';
+import { seedPatient, type PatientSeed, type SeededUser } from './support';
 
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -61,6 +62,25 @@ export function recentEvents() {
     reading(Date.now() - 215 * MINUTE_MS, 180),
     reading(Date.now() - 200 * MINUTE_MS, 410),
   ];
+}
+
+/** Publishes a status as the dosing phone would, with its latest reading. */
+export function publish(
+  patient: SeededUser,
+  valueMgdl: number,
+  ageMin: number,
+  rest?: Partial<Status>,
+) {
+  const glucose = {
+    valueMgdl,
+    ageMs: ageMin * MINUTE_MS,
+    source: 'sensor',
+    isCurrent: ageMin < 15,
+  };
+  const claim = { installationId: 'phone', number: 1 };
+  const status = { ageMs: 0, hasSensor: true, glucose, ...rest };
+  const phone = { installationId: 'phone', claim, status };
+  return patient.send('POST', '/sync/push', { records: [], phone });
 }
 
 /** A patient on Home with these records and no device, unless the seed says otherwise. */

@@ -7,6 +7,7 @@ import {
   iso,
   MINUTE_MS,
   patientWith,
+  publish,
   radio,
   reading,
   recentEvents,
@@ -22,6 +23,7 @@ import {
   heading,
   newUser,
   openTab,
+  part,
   screenshots,
   seedAccount,
   seedCaregiver,
@@ -93,6 +95,9 @@ test('History lists every type newest first, filters them and opens their detail
   expect(listed.map(({ id }) => id.replace('event-', '')).join(' ')).toBe(
     'bolus carb exercise basalSpan tempBasal alarm bolus device',
   );
+  const log = (await button(page, 'Log carbs or exercise').boundingBox())!;
+  const list = (await page.getByTestId('history-list').boundingBox())!;
+  expect(log.y + log.height, 'The Log button covers no row').toBeLessThanOrEqual(list.y);
   await expectAccessible(page, 'History');
   await screenshots(page, 'history');
 
@@ -147,7 +152,14 @@ test('All folds sensor readings into rows that open, and a doubtful reading says
   const noonMs = new Date().setHours(-12, 0, 0, 0);
   const at = (minutes: number) => noonMs + minutes * MINUTE_MS;
   const result = { valueMgdl: 480, trend: 'flat', source: 'meter', takenAt: iso(at(-5)) };
-  await patientWith(page, [
+  const meal = record('carb', { grams: 20, takenAt: iso(at(150)) });
+  const patient = await patientWith(page, [
+    ...Array.from({ length: 48 }, (_, index) => {
+      const [startedAt, endedAt] = [index, index + 1].map((half) => iso(at(30 * half - 36 * 60)));
+      return record('basalSpan', { startedAt, endedAt, rateUph: 1, deliveredU: 0.5 });
+    }),
+    reading(at(-24 * 60), 10),
+    reading(at(-23 * 60), 700),
     ...Array.from({ length: 24 }, (_, index) => reading(at(index * 5), 100 + index)),
     record('injection', { doseU: 4, takenAt: iso(at(62)) }),
     record('glucose', { ...result, flag: 'temperature', ageUnsure: true }),
@@ -160,12 +172,25 @@ test('All folds sensor readings into rows that open, and a doubtful reading says
       'Injection13:024.00 U',
       '13 sensor readings12:00–13:00100–112mg/dL',
       'Glucose11:55 · Meter · Too hot or cold · Time unsure480 mg/dL',
+      'BasalAll day24.00 U',
+      '2 sensor readings12:00–13:00LOW–HIGH',
     ]);
   await rows(page, 'glucose').click();
   await expect(sheet(page, 'Glucose')).toContainText(/may be wrong.*older than the time shown/);
   await button(page, 'Close').click();
   await button(page, /^11 sensor readings/).click();
   await expect(rows(page, 'glucose').getByText('123 mg/dL')).toBeInViewport();
+
+  await test.step('another phone adds an entry above the open fold, then deletes it', async () => {
+    await patient.push([meal]);
+    await expect(rows(page, 'carb')).toBeVisible();
+    await expect(rows(page, 'glucose').getByText('123 mg/dL')).toBeInViewport();
+    await rows(page, 'carb').click();
+    await expect(button(page, 'Edit')).toBeVisible();
+    await patient.push([{ ...meal, deleted: true, updatedAt: ago(0) }]);
+    await expect(sheet(page, 'Carbs')).toContainText('This entry was deleted on another device.');
+    await button(page, 'Close').click();
+  });
 
   await test.step('C14: an injection has its filter, and can be deleted', async () => {
     await radio(page, 'Injections').click();
@@ -177,13 +202,13 @@ test('All folds sensor readings into rows that open, and a doubtful reading says
   });
 });
 
-test('each change of a program or a setting is an event, and a rejected record says why', async ({
+test('each change of a program, a setting or a patch is an event, and a rejected record says why', async ({
   page,
 }) => {
   await seedPatient(page, {
     devices: ['patch'],
     sinceMs: HOUR_MS,
-    async prepare({ engine: { basal, settings, records }, time }) {
+    async prepare({ engine: { basal, settings, records, pump }, time }) {
       const form = (name: string, rate: string) => ({ name, segments: [{ startMinute: 0, rate }] });
       await time.advance(10 * MINUTE_MS);
       await time.until(basal.saveProgram(form('Everyday', '1'), basal.programs()[0]!.id));
@@ -192,11 +217,14 @@ test('each change of a program or a setting is an event, and a rejected record s
       await time.until(basal.activate('sport'));
       await time.advance(10 * MINUTE_MS);
       settings.saveTherapy({ ...EXAMPLE_THERAPY, carbRatio: '12' });
+      await time.advance(20 * MINUTE_MS);
+      await time.until(pump.removePatch());
       const meal = records.put('carb', 'meal', { grams: 20, takenAt: iso(time.clock.wallMs()) });
       records.markSent([{ record: meal, rejected: 'data.takenAt: Invalid input' }]);
     },
   });
   await openTab(page, 'History');
+  await expect(button(page, /^Patch removed/)).toBeVisible();
   await rows(page, 'carb').click();
   await expect(sheet(page, 'Carbs')).toContainText('It is saved on this phone only.');
   await expect(sheet(page, 'Carbs')).not.toContainText('Invalid');
@@ -230,9 +258,7 @@ test('Acceptance 7: a caregiver who enters the code sees the history read-only, 
   });
   const caregiver = await seedCaregiver(page, [], { unit: 'mmol/L' });
   const api = await seedAccount(newUser('patient'));
-  const therapy = { carbRatio: 10, sensitivity: 50, actionHours: 4, maxBolus: 10, maxBasal: 3 };
-  const range = { targetLow: 90, targetHigh: 198, glucoseUnit: 'mg/dL', updatedAt: ago(0) };
-  await api.send('PUT', '/settings', { ...therapy, ...range });
+  await publish(api, 410, 200, { target: { targetLow: 90, targetHigh: 198 } });
   const older = Array.from({ length: 700 }, (_, index) =>
     reading(Date.now() - 2 * DAY_MS - index * 5 * MINUTE_MS, 108),
   );
@@ -247,6 +273,8 @@ test('Acceptance 7: a caregiver who enters the code sees the history read-only, 
 
   await field(page, 'Enter invite code').fill(share.code);
   await button(page, 'Link patient').click();
+  await expect(part(page, 'glucose')).toContainText('22.8');
+  await openTab(page, 'History');
   await expect(rows(page, 'carb')).toContainText('60 g');
   await expect(rows(page, 'injection')).toContainText('4.00 U');
   const watched = page.getByTestId('watched-patient').filter({ visible: true });
@@ -297,19 +325,28 @@ test('a covered History draws and asks for nothing, so the screen over it opens'
   await expect(rows(page, 'carb').or(rows(page, 'glucose')).first()).toBeVisible();
 });
 
-test('a caregiver whose server has gone down still sees the readings of Home in Trends', async ({
+test('with the server down, a caregiver sees Home’s readings in Trends, and which namesake’s they are', async ({
   page,
   context,
 }) => {
-  const patient = await seedAccount(newUser('patient'));
-  await patient.push(
-    [100, 120, 140].map((mgdl, at) => reading(Date.now() - (at + 1) * 5 * MINUTE_MS, mgdl)),
-  );
-  await seedCaregiver(page, [patient]);
+  const namesakes = await Promise.all([1, 2].map(() => seedAccount(newUser('patient'))));
+  const trace = [140, 120, 100].map((valueMgdl, at) => ({
+    valueMgdl,
+    ageMs: (3 - at) * 5 * MINUTE_MS,
+  }));
+  const patient = namesakes[0]!;
+  await publish(patient, 100, 5, { trace });
+  await seedCaregiver(page, namesakes);
+  await page.getByRole('radio', { name: patient.email }).click();
   await expect(text(page, /^100/).first()).toBeVisible();
   await context.setOffline(true);
-  await openTab(page, 'Trends');
+  for (const tab of ['History', 'Trends'] as const) {
+    await openTab(page, tab);
+    await screenshots(page, `namesake-${tab}`);
+  }
+  const whose = `Test patient (${patient.email})`;
+  await expect(page.getByTestId('watched-patient')).toContainText([whose, whose]);
   await expect(page.getByTestId('average-glucose')).toContainText('120mg/dL');
-  await expect(text(page, 'Last reading 5 min ago')).toBeVisible();
-  await expect(text(page, 'Some records are missing')).toBeVisible();
+  await expect(text(page, 'Last reading 5 min ago').first()).toBeVisible();
+  await expect(text(page, 'Some records are missing').first()).toBeVisible();
 });

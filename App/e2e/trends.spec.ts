@@ -51,7 +51,8 @@ test('Trends sums up a day or a chosen period, and leaves gaps as gaps', async (
   const old = ['2024-03-01T12:00Z', '2024-03-02T12:00Z'].map((at) => Date.parse(at));
   await patientWith(page, [
     ...recentEvents(),
-    reading(old[0]! - 9 * DAY_MS, 300),
+    reading(old[0]! - 9 * DAY_MS, 700),
+    reading(old[0]! - 9 * DAY_MS + MINUTE_MS, 10),
     ...old.flatMap((atMs) => [
       reading(atMs, 90),
       record('carb', { grams: 50, takenAt: iso(atMs) }),
@@ -65,7 +66,9 @@ test('Trends sums up a day or a chosen period, and leaves gaps as gaps', async (
   );
   await expect(page.getByTestId('daily-carbs')).toContainText('60g');
   await expect(page.getByTestId('daily-exercise')).toContainText('45min');
-  await expect(page.getByRole('img', { name: /Lowest 60, highest 410 mg\/dL/ })).toBeVisible();
+  await expect(
+    page.getByRole('img', { name: /Lowest 60 mg\/dL, highest 410 mg\/dL/ }),
+  ).toBeVisible();
   await expect(page.getByTestId('glucose-ranges')).toContainText(
     '0%Very low<5425%Low54–6950%In range70–1800%High181–25025%Very high>250',
   );
@@ -79,9 +82,11 @@ test('Trends sums up a day or a chosen period, and leaves gaps as gaps', async (
   await expect(text(page, 'The first day is after the last.')).toBeVisible();
   await page.getByLabel('From', { exact: true }).fill('2024-03-01');
   await expect(page.getByTestId('average-glucose')).toContainText('90mg/dL');
-  await expect(page.getByTestId('daily-carbs')).toContainText('25g');
+  await expect(page.getByTestId('daily-carbs')).toContainText('67gOver 1.5 days with records');
   const topOf = async (id: string) => (await page.getByTestId(id).boundingBox())!.y;
   expect(await topOf('daily-dose')).toBeLessThan(await topOf('trend-chart'));
+  await page.getByLabel('From', { exact: true }).fill('2024-02-21');
+  await expect(text(page, /^Lowest LOW, highest HIGH$/)).toBeVisible();
   await page.getByLabel('From', { exact: true }).fill('2024-03-04');
   await expect(text(page, 'No data in this period')).toBeVisible();
 });

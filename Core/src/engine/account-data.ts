@@ -16,9 +16,9 @@ export function openAccountData(
   return { user, records, ages, realAccount, unlock, settings };
 }
 
-export function joinServices(services: Service[]): Service {
+export function joinServices(services: Partial<Service>[]): Service {
   return {
-    wake: () => services.forEach((service) => service.wake()),
-    stop: () => services.forEach((service) => service.stop()),
+    wake: () => services.forEach((service) => service.wake?.()),
+    stop: () => services.forEach((service) => service.stop?.()),
   };
 }

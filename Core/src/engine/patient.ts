@@ -3,7 +3,7 @@ import { createLog, createSync, openDosingPhone, type Sender } from '../data';
 import { createGlucose } from '../devices';
 import { createHistory } from '../history';
 import { createBasal, createCalculator, createPairing, createPump } from '../insulin';
-import type { Service, User } from '../model';
+import type { User } from '../model';
 import { joinServices, openAccountData } from './account-data';
 import { followDevices } from './follow-devices';
 import { shareChannel } from './shared-channel';
@@ -42,7 +42,7 @@ export function createPatientEngine(
   const status = createStatus({ ...parts, calculator, basal, alerts: alerting.alerts });
   const pairing = createPairing(parts);
   const history = createHistory(parts);
-  const radio: Service = { wake: () => undefined, stop: () => ports.radio.close() };
+  const radio = { stop: (): void => ports.radio.close() };
 
   return {
     ...data,

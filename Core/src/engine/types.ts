@@ -1,20 +1,10 @@
-import type { Alerts } from '../alarms';
-import type { Basal } from '../insulin/basal';
-import type { Care } from '../alarms/care';
-import type { Calculator } from '../insulin/calculator';
-import type { Glucose } from '../devices/glucose';
+import type { Alerts, Care, Sharing } from '../alarms';
+import type { DosingPhone, Log, RealAccount, RecordStore, Settings, Sync, Unlock } from '../data';
+import type { Glucose, MakeKeyPair } from '../devices';
 import type { History } from '../history';
+import type { Basal, Calculator, Pairing, Pump } from '../insulin';
 import type { Ages, Clock, Random, Service, User } from '../model';
-import type { Log } from '../data/log';
-import type { Pairing } from '../insulin/pairing';
-import type { MakeKeyPair } from '../devices/patch';
 import type { AlertChannel, Backend, Notifier, Radio, ScreenLock, Sound, Storage } from '../ports';
-import type { Pump } from '../insulin/pump';
-import type { Settings } from '../data/settings';
-import type { Sharing } from '../alarms/sharing';
-import type { DosingPhone, RealAccount, Unlock } from '../data';
-import type { RecordStore } from '../data/store';
-import type { Sync } from '../data/sync';
 import type { PatientStatus } from './status';
 
 export interface Ports {

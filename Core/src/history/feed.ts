@@ -41,8 +41,12 @@ function removalOf(event: HistoryEvent): HistoryEvent[] {
 /** Pages are spans of time and not counts, so new, edited and deleted records shift none of them. */
 export function createFeed(clock: Clock, source: Source, pageEvents = PAGE_EVENTS): Feed {
   const overfullEvents = pageEvents + EXCESS_EVENTS;
+  function nthNewestMs(toMs: number, count: number): number {
+    const reached = source.newest(toMs, count)[count - 1];
+    return reached ? recordMs(reached) : -Infinity;
+  }
   const pageBefore = (toMs: number): Slice =>
-    openSlice({ fromMs: source.nthNewestMs(toMs, pageEvents), toMs });
+    openSlice({ fromMs: nthNewestMs(toMs, pageEvents), toMs });
 
   /** Newest first, each starting where the next ends. */
   let pages = [pageBefore(Infinity)];
@@ -59,8 +63,8 @@ export function createFeed(clock: Clock, source: Source, pageEvents = PAGE_EVENT
       }
       // Only the outer pages can be open-ended, so only they can grow without bound.
       for (const page of new Set([pages[0], pages.at(-1)])) {
-        if (page && source.nthNewestMs(page.toMs, overfullEvents) > page.fromMs) {
-          page.fromMs = source.nthNewestMs(page.toMs, pageEvents);
+        if (page && nthNewestMs(page.toMs, overfullEvents) > page.fromMs) {
+          page.fromMs = nthNewestMs(page.toMs, pageEvents);
         }
       }
       // A page that was cut short no longer meets the next, so the list ends there for now.
@@ -73,7 +77,7 @@ export function createFeed(clock: Clock, source: Source, pageEvents = PAGE_EVENT
       const page = pages.find((each) => missingSpan(source, each));
       if (page) await fillSlice(source, page, page === pages.at(-1) ? pageEvents : overfullEvents);
     },
-    compute({ loading }) {
+    compute() {
       const removals = (source.types.includes('device') ? source.allOf('device') : [])
         .flatMap(removalOf)
         .filter((event) => pages.some((page) => isInSpan(recordMs(event), page)));
@@ -87,32 +91,24 @@ export function createFeed(clock: Clock, source: Source, pageEvents = PAGE_EVENT
             event.type !== 'basalProgram' ||
             !(isLogged(event, held) || isLogged(event, source.allOf('therapyChange'))),
         );
-      const hasOlder = oldestMs() > -Infinity;
-      const full = hasOlder && !loading && holdsMost();
-      return { events, hasOlder, full, part: newerSpans.length };
+      return { events, hasOlder: oldestMs() > -Infinity, hasNewer: newerSpans.length > 0 };
     },
   });
 
+  // Pages go many at a time. A list keeps the reader's place only if its length changes.
   return {
     ...view,
-    more() {
-      const { hasOlder, full, loading } = view.state.getState();
-      if (!hasOlder || full || loading) return;
-      pages.push(pageBefore(oldestMs()));
-      view.update();
-    },
-    olderPart(keepToMs = -Infinity) {
-      if (!view.state.getState().full) return;
-      const next = pageBefore(oldestMs());
-      const newer = pages.filter(({ fromMs }) => fromMs > keepToMs);
+    older(keepToMs) {
+      const { hasOlder, loading } = view.state.getState();
+      if (!hasOlder || loading) return;
+      const newer = holdsMost() ? pages.filter(({ fromMs }) => fromMs > keepToMs) : [];
       newerSpans.push(...newer.map(({ fromMs, toMs }) => ({ fromMs, toMs })));
-      pages = [...pages.slice(newer.length), next];
+      pages = [...pages.slice(newer.length), pageBefore(oldestMs())];
       view.update();
     },
-    newerPart(keepFromMs = Infinity) {
+    newer(keepFromMs) {
       const span = view.state.getState().loading ? undefined : newerSpans.pop();
       if (!span) return;
-      // Pages go many at a time. A list keeps the reader's place only if its length changes.
       const kept = holdsMost() ? pages.filter(({ toMs }) => toMs > keepFromMs) : pages;
       pages = [openSlice(span), ...kept];
       view.update();

@@ -16,18 +16,16 @@ interface HistoryOptions extends OwnSourceOptions {
   care?: Pick<Care, 'state' | 'statusOf' | 'accessRemoved'>;
 }
 
-export function createHistory(options: HistoryOptions): History & Service {
+export function createHistory(options: HistoryOptions): History & Partial<Service> {
   const { clock, care } = options;
   const shared = care && createSharedSources({ ...options, care });
   const sourceOf = (types: readonly RecordType[], patientId: string): Source =>
     shared?.sourceOf(types, patientId) ?? createOwnSource(options, types);
   return {
     trends: (patientId, period) =>
-      createTrendsView(clock, sourceOf(TREND_TYPES, patientId), period),
+      createTrendsView(options, sourceOf(TREND_TYPES, patientId), period),
     feed: (patientId, types = RECORD_TYPES, pageEvents) =>
       createFeed(clock, sourceOf(types, patientId), pageEvents),
-    // Views hold the only timers, and each catches up when it is watched again.
-    wake: () => undefined,
-    stop: () => shared?.stop(),
+    stop: shared?.stop,
   };
 }

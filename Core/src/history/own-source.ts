@@ -1,10 +1,7 @@
 import type { Backend } from '../ports';
-import { isEditable, recordMs, type RecordType, type User } from '../model';
-import type { RealAccount } from '../data/real-account';
+import { isEditable, type RecordType, type User } from '../model';
+import type { RealAccount, RecordStore, Settings, Sync } from '../data';
 import type { PumpCore } from '../insulin/pump';
-import type { Settings } from '../data/settings';
-import type { RecordStore } from '../data/store';
-import type { Sync } from '../data/sync';
 import type { Source } from './source';
 
 export interface OwnSourceOptions {
@@ -31,17 +28,14 @@ export function createOwnSource(options: OwnSourceOptions, types: readonly Recor
       return droppedBeforeMs === 0 ? -Infinity : droppedBeforeMs;
     },
     between: ({ fromMs, toMs }) => records.between(types, fromMs, toMs),
-    nthNewestMs(toMs, count) {
-      const reached = records.newest(types, toMs, count)[count - 1];
-      return reached ? recordMs(reached) : -Infinity;
-    },
+    newest: (toMs, count) => records.newest(types, toMs, count),
     allOf: (type) => records.between([type], -Infinity, Infinity),
     knownSince() {
       const data = pump?.openBasalSpan();
       if (!data) return [];
       return [{ type: 'basalSpan', id: 'open', updatedAt: data.endedAt, deleted: false, data }];
     },
-    counts: (record) => realAccount.counts(record),
+    counts: realAccount.counts,
     overrides: ({ type, id }) =>
       isEditable(type) &&
       (!isRestoring() || records.isDeleted(type, id) || !!records.find(type, id)),

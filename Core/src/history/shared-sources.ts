@@ -2,6 +2,7 @@ import { createNanoEvents } from 'nanoevents';
 import * as z from 'zod';
 import type { Care } from '../alarms/care';
 import {
+  dateIso,
   dateMs,
   isEditable,
   isSimulated,
@@ -9,7 +10,6 @@ import {
   recordMs,
   recordSchema,
   stampSchema,
-  toIso,
   type Ages,
   type Clock,
   type PatientSummary,
@@ -34,7 +34,8 @@ const cacheSchema = z.object({
   patients: z.array(
     z.object({
       id: z.string(),
-      fetchedAtMs: z.number(),
+      /** Release 0.2.0 stored this in place of `fetched`. */
+      fetchedAtMs: z.number().optional(),
       fetched: stampSchema.optional(),
       /** Absent when these are all the patient's records. */
       fromMs: z.number().optional(),
@@ -54,31 +55,22 @@ interface Options {
 }
 
 /** The readings on the caregiver's Home that are newer than these records. */
-function statusReadingsAfter(
+function readingsAfter(
   clock: Clock,
   known: readonly SyncRecord[],
-  knownAgeMs: number,
-  { glucose, trace = [], simulated }: Partial<Status> = {},
+  fetchedMs = -Infinity,
+  { trace = [], simulated }: Partial<Status> = {},
 ): SyncRecord[] {
-  if (!glucose) return [];
-  const readings = known.filter(({ type }) => type === 'glucose');
   // Dates from a clock that is behind would otherwise let a reading in twice.
-  const fetchedMs = dateMs(clock, knownAgeMs + MINUTE_MS);
-  const knownToMs = readings.reduce(
-    (toMs, one) => Math.max(toMs, recordMs(one), fetchedMs),
-    -Infinity,
-  );
+  const knownToMs = known
+    .filter(({ type }) => type === 'glucose')
+    .reduce((toMs, one) => Math.max(toMs, recordMs(one), fetchedMs - MINUTE_MS), -Infinity);
   return trace
     .filter(({ ageMs }) => dateMs(clock, ageMs) > knownToMs + MINUTE_MS / 2)
     .map(({ ageMs, valueMgdl }) => {
-      const takenAt = toIso(dateMs(clock, ageMs));
-      const data = {
-        valueMgdl,
-        takenAt,
-        simulated,
-        source: glucose.source,
-        trend: 'flat',
-      } as const;
+      const takenAt = dateIso(clock, ageMs);
+      // Trends reads only the value and the time.
+      const data = { valueMgdl, takenAt, simulated, source: 'sensor', trend: 'flat' } as const;
       return { type: 'glucose', id: takenAt, updatedAt: takenAt, deleted: false, data };
     });
 }
@@ -90,7 +82,7 @@ export function createSharedSources({ clock, ages, records, backend, care }: Opt
 } {
   const slot = records.slot('shared-history', cacheSchema);
   let cache = slot.read()?.patients ?? [];
-  for (const one of cache) one.fetched ??= ages.stampByDate(one.fetchedAtMs);
+  for (const one of cache) one.fetched ??= ages.stampByDate(one.fetchedAtMs ?? 0);
   const devices = new Map<string, SyncRecord[]>();
   /** Its events are named by patient id. */
   const changes = createNanoEvents<Record<string, () => void>>();
@@ -144,8 +136,7 @@ export function createSharedSources({ clock, ages, records, backend, care }: Opt
       unanswered.delete(id);
       const fromMs = Number.isFinite(newest.fromMs) ? newest.fromMs : undefined;
       const others = cache.filter((cached) => cached.id !== id);
-      const when = { fetchedAtMs: dateMs(clock), fetched: ages.stamp() };
-      saveCache([...others, { id, ...when, fromMs, records: newest.records }]);
+      saveCache([...others, { id, fetched: ages.stamp(), fromMs, records: newest.records }]);
     } else {
       unanswered.add(id);
     }
@@ -169,30 +160,26 @@ export function createSharedSources({ clock, ages, records, backend, care }: Opt
     const cached = (): Cached | undefined => cache.find(({ id }) => id === patientId);
     const held = (): SyncRecord[] =>
       cached()?.records.filter(({ type }) => types.includes(type)) ?? [];
+    function fetchedMs(): number | undefined {
+      const fetched = cached()?.fetched;
+      return fetched && dateMs(clock, ages.of(fetched).mostMs);
+    }
     return {
       types,
       completeFromMs: () => (cached() ? (cached()?.fromMs ?? -Infinity) : Infinity),
       between: (span) => held().filter((each) => isInSpan(recordMs(each), span)),
-      nthNewestMs(toMs, count) {
-        const reached = held().filter((each) => recordMs(each) < toMs)[count - 1];
-        return reached ? recordMs(reached) : -Infinity;
-      },
+      newest: (toMs) => held().filter((each) => recordMs(each) < toMs),
       allOf: (type) =>
         (type === 'device' && devices.get(patientId)) ||
         (cached()?.records.filter((each) => each.type === type) ?? []),
-      knownSince(known) {
-        const fetched = cached()?.fetched;
-        const ageMs = fetched ? ages.of(fetched).mostMs : Infinity;
-        return statusReadingsAfter(clock, known, ageMs, care.statusOf(patientId));
-      },
+      knownSince: (known) => readingsAfter(clock, known, fetchedMs(), care.statusOf(patientId)),
       counts: (record) => !(summaryOf(patientId)?.realAccount && isSimulated(record)),
       overrides: ({ type, id }) => isEditable(type) && held().some((each) => each.id === id),
       request: requestFor(patientId),
       target: () => care.statusOf(patientId)?.target,
       status: () => ({
-        fetchedAtMs: cached()?.fetchedAtMs,
         fetched: cached()?.fetched,
-        missingAfterMs: unanswered.has(patientId) ? cached()?.fetchedAtMs : undefined,
+        missingAfterMs: unanswered.has(patientId) ? fetchedMs() : undefined,
         accessRemoved: !summaryOf(patientId),
       }),
       subscribe: (listener) => changes.on(patientId, listener),

@@ -9,8 +9,8 @@ export interface Source {
   completeFromMs(): number;
   /** Held records in the span, in any order. */
   between(span: Span): HistoryEvent[];
-  /** The time of the `count`th held record back from `toMs`. -Infinity if there are fewer. */
-  nthNewestMs(toMs: number, count: number): number;
+  /** At least `count` held records from before `toMs`, if there are that many, newest first. */
+  newest(toMs: number, count: number): HistoryEvent[];
   /** Every held record of this type, whatever `types` says. */
   allOf(type: 'therapyChange' | 'device'): HistoryEvent[];
   /** What the phone knows to have happened after these records, though it has no record of it yet. */
@@ -21,7 +21,7 @@ export interface Source {
   overrides(record: SyncRecord): boolean;
   request(query: HistoryQuery): Promise<RecordPage>;
   target(): TargetRange | undefined;
-  status(): Pick<Availability, 'fetchedAtMs' | 'fetched' | 'missingAfterMs' | 'accessRemoved'>;
+  status(): Pick<Availability, 'fetched' | 'missingAfterMs' | 'accessRemoved'>;
   subscribe(listener: () => void): Unsubscribe;
   /** Brings the held part up to date, where nothing else does. */
   refresh(): void;

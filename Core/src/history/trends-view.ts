@@ -1,4 +1,4 @@
-import type { Clock, SyncRecord } from '../model';
+import { dateMs, type Ages, type Clock } from '../model';
 import {
   LOOKBACK_MS,
   periodSpan,
@@ -14,20 +14,18 @@ import type { HistoryView, TrendsState } from './types';
 import { createView } from './view';
 
 export function createTrendsView(
-  clock: Clock,
+  { clock, ages }: { clock: Clock; ages: Ages },
   source: Source,
   period: Period,
 ): HistoryView<TrendsState> {
-  let nowMs = clock.wallMs();
+  let nowMs = dateMs(clock);
   let span = periodSpan(clock, period);
   const open = (): Slice => openSlice({ ...span, fromMs: span.fromMs - LOOKBACK_MS });
   let slice = open();
 
-  const counts = (record: SyncRecord): boolean => source.counts(record);
-
   return createView(clock, source, {
     adjust() {
-      nowMs = clock.wallMs();
+      nowMs = dateMs(clock);
       span = periodSpan(clock, period);
       // Only a clock or zone that was set back makes a period start earlier than it did.
       if (span.fromMs - LOOKBACK_MS < slice.fromMs) slice = open();
@@ -36,18 +34,20 @@ export function createTrendsView(
     },
     missingBeforeMs: () => missingSpan(source, slice) && source.completeFromMs(),
     fetchMissing: () => fillSlice(source, slice),
-    compute({ accessRemoved, fetchedAtMs }) {
+    compute({ accessRemoved, fetched }) {
+      if (accessRemoved) slice = open();
+      const records = sliceEvents(source, slice).filter(source.counts);
+      const since = source.knownSince(records).filter(source.counts);
+      const series = toSeries(records.concat(since), span);
+      if (series.firstMs === Infinity) return {};
       const own = source.target();
       const target = own ?? STANDARD_RANGE;
-      const range = { target, standardTarget: own === undefined };
-      if (accessRemoved) slice = open();
-      const records = sliceEvents(source, slice).filter(counts);
-      const series = toSeries(records.concat(source.knownSince(records).filter(counts)), span);
-      if (series.firstMs === Infinity) return range;
-      const asOfMs = Math.max(fetchedAtMs ?? nowMs, series.readings.at(-1)?.atMs ?? 0);
+      const fetchedMs = nowMs - (fetched ? ages.of(fetched).mostMs : 0);
+      const asOfMs = Math.max(fetchedMs, series.readings.at(-1)?.atMs ?? 0);
       const summary = summarise({ series, span, asOfMs, target, zone: clock });
       const chart = toChart(series, span, clock);
-      return { ...range, trends: { summary, chart, simulated: series.simulated } };
+      const { simulated } = series;
+      return { trends: { summary, chart, simulated, target, standardTarget: !own } };
     },
   });
 }

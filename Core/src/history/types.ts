@@ -16,7 +16,6 @@ export interface Availability {
   /** It did not answer, so records before this time are missing. Infinity: any may be. */
   missingBeforeMs?: number;
   /** For a caregiver: when the server last gave this patient's newest records. */
-  fetchedAtMs?: number;
   fetched?: Stamp;
   /** For a caregiver: asking again has failed, so records after this time may be missing. */
   missingAfterMs?: number;
@@ -24,22 +23,26 @@ export interface Availability {
   accessRemoved: boolean;
 }
 
-export interface TrendsState extends Availability {
+export interface Trends {
+  summary: Summary;
+  chart: Chart;
+  simulated: boolean;
   target: TargetRange;
   /** The patient has entered no range, so the standard one is used. */
   standardTarget: boolean;
+}
+
+export interface TrendsState extends Availability {
   /** Absent when the period has no record. */
-  trends?: { summary: Summary; chart: Chart; simulated: boolean };
+  trends?: Trends;
 }
 
 export interface FeedState extends Availability {
   /** Newest first. */
   events: HistoryEvent[];
   hasOlder: boolean;
-  /** As many events are held as memory allows, so older ones come by `olderPart`. */
-  full: boolean;
-  /** How many newer pages have been let go. 0 while the newest event is held. */
-  part: number;
+  /** Newer events have been let go, to save memory. */
+  hasNewer: boolean;
 }
 
 /** It starts with what the phone holds, and does nothing more until it is watched. */
@@ -52,12 +55,10 @@ export interface HistoryView<State> {
 }
 
 export interface Feed extends HistoryView<FeedState> {
-  /** Adds a page of older events, unless the feed is full. */
-  more(): void;
-  /** When full: adds a page of older events, and lets go of the pages after `keepToMs`. */
-  olderPart(keepToMs?: number): void;
+  /** Adds one older page and, if it holds its most, lets go of those after `keepToMs`. */
+  older(keepToMs: number): void;
   /** Takes back one newer page and, if it holds its most, lets go of those before `keepFromMs`. */
-  newerPart(keepFromMs?: number): void;
+  newer(keepFromMs: number): void;
 }
 
 /** `patientId` is a patient's own id, or that of someone who shares with this caregiver. */

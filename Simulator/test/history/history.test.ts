@@ -119,11 +119,11 @@ describe("a patient's history", () => {
     expect(await rig.scrollToEnd(feed)).toEqual({ ids: idsOf(all), mostHeld: 6000 });
     expect(held()).toEqual(idsOf(all.slice(5800)));
     for (let first = 5700; first >= 0; first -= 100) {
-      feed.newerPart(recordMs(all[first + 250]!));
+      feed.newer(recordMs(all[first + 250]!));
       // The older pages go together, once sixty are held.
       expect(held()).toEqual(idsOf(all.slice(first, first > 200 ? 6250 : 500)));
     }
-    expect(feed.state.getState().part).toBe(0);
+    expect(feed.state.getState().hasNewer).toBe(false);
   });
 
   it('lists a program’s events in place of its record, and a 0.1.0 program as it was', () => {
@@ -293,14 +293,14 @@ describe("a caregiver's history", () => {
   it('shows the cache with its age after a restart offline, then closes the gap', async () => {
     const rig = await watching();
     rig.unwatch();
-    const { fetchedAtMs } = rig.feed.state.getState();
+    const { fetched } = rig.feed.state.getState();
     rig.server.failure = 'unreachable';
     await rig.time.advance(5 * DAY_MS);
     const feed = rig.start('caregiver').history.feed(PATIENT.id);
     feed.watch();
     await rig.settle();
     expect(feed.state.getState().events).toHaveLength(100);
-    expect(feed.state.getState().fetchedAtMs).toBe(fetchedAtMs);
+    expect(feed.state.getState().fetched).toEqual({ ...fetched });
 
     const since = readings(rig.nowMs + 5 * DAY_MS, 1400).map((r) => ({ ...r, id: `new-${r.id}` }));
     rig.server.records.unshift(...since);
@@ -331,9 +331,9 @@ describe("a caregiver's history", () => {
     const view = history.trends(PATIENT.id, LAST_DAY);
     view.watch();
     await rig.settle();
-    const { trends, missingBeforeMs, missingAfterMs, fetchedAtMs } = view.state.getState();
+    const { trends, missingBeforeMs, missingAfterMs, fetched } = view.state.getState();
     expect(trends?.summary.glucose).toMatchObject({ readings: cached ? 112 : 37, lowestMgdl: 50 });
-    expect(missingBeforeMs ?? missingAfterMs).toBe(fetchedAtMs ?? Infinity);
+    expect(missingBeforeMs ?? missingAfterMs).toBe(fetched?.wallMs ?? Infinity);
 
     rig.server.failure = '';
     rig.server.records = onHome;

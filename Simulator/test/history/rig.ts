@@ -97,13 +97,13 @@ export function createRig(storage: Storage = createMemoryStorage()) {
     let mostHeld = 0;
     for (;;) {
       await settle();
-      const { events, hasOlder, full } = feed.state.getState();
+      const { events, hasOlder } = feed.state.getState();
       const shown = events.map(({ id }) => id);
       ids.push(...shown.slice(shown.indexOf(ids.at(-1)!) + 1));
       mostHeld = Math.max(mostHeld, shown.length);
       if (!hasOlder) return { ids, mostHeld };
-      if (full) feed.olderPart(recordMs(events.at(-150)!));
-      else feed.more();
+      const reader = events.at(-150);
+      feed.older(reader ? recordMs(reader) : Infinity);
     }
   }
 

@@ -2,7 +2,7 @@ import { READING_GAP_MS } from '../../devices/glucose';
 import { DAY_MS, HOUR_MS, toLocalMs, type Zone } from '../../model';
 import { localDay, localDayStartMs } from './local-days';
 import type { Span } from './period';
-import { shareWithin, type Series, type TimedReading } from './series';
+import { totalsWithin, type Series, type TimedReading, type Totals } from './series';
 
 /** Ten minutes each over 24 hours, so that every gap leaves at least one of them empty. */
 const BUCKETS = 144;
@@ -20,12 +20,6 @@ interface GlucoseBucket {
   bridged: boolean;
 }
 
-interface Bar extends Span {
-  basalU: number;
-  bolusU: number;
-  carbsG: number;
-}
-
 export interface TimeStep {
   count: number;
   unit: 'hour' | 'day';
@@ -36,7 +30,7 @@ export interface Chart {
   /** Equal steps from the span's start to its end. Undefined is a gap. */
   glucose: (GlucoseBucket | undefined)[];
   /** They cover the span, so the first and the last can be shorter than `barStep`. */
-  bars: Bar[];
+  bars: (Span & Totals)[];
   barStep: TimeStep;
   /** For a span of one day: each dose and meal by itself, oldest first. */
   entries?: Pick<Series, 'boluses' | 'carbs'>;
@@ -90,24 +84,11 @@ function stepStarts(zone: Zone, span: Span, { count, unit }: TimeStep): number[]
   }
 }
 
-function fillBars(series: Series, span: Span, starts: readonly number[]): Bar[] {
+function fillBars(series: Series, span: Span, starts: readonly number[]): Chart['bars'] {
   const edges = [span.fromMs, ...starts.filter((atMs) => atMs > span.fromMs)];
-  const bars = edges.map((fromMs, index) => {
-    return { fromMs, toMs: edges[index + 1] ?? span.toMs, basalU: 0, bolusU: 0, carbsG: 0 };
-  });
-  const barAt = (atMs: number): Bar | undefined => bars.find((bar) => atMs < bar.toMs);
-  for (const basal of series.basal) {
-    for (const bar of bars) bar.basalU += shareWithin(basal.deliveredU, basal, bar);
-  }
-  for (const { atMs, deliveredU } of series.boluses) {
-    const bar = barAt(atMs);
-    if (bar) bar.bolusU += deliveredU;
-  }
-  for (const { atMs, grams } of series.carbs) {
-    const bar = barAt(atMs);
-    if (bar) bar.carbsG += grams;
-  }
-  return bars;
+  return edges
+    .map((fromMs, index) => ({ fromMs, toMs: edges[index + 1] ?? span.toMs }))
+    .map((bar) => ({ ...bar, ...totalsWithin(series, bar) }));
 }
 
 function entriesOf({ boluses, carbs }: Series): Chart['entries'] {

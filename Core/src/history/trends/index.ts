@@ -2,5 +2,4 @@ export { toChart, type Chart, type TimeStep } from './chart';
 export { localDay, localDayStartMs } from './local-days';
 export { isInSpan, periodSpan, type Period, type Span } from './period';
 export { LOOKBACK_MS, toSeries, TREND_TYPES, type TimedBolus } from './series';
-export type { RangeShare } from './ranges';
 export * from './summary';

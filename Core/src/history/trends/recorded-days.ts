@@ -44,20 +44,10 @@ export function insulinDays(series: Series, span: Span, zone: Zone): number {
   const withBasal = joined(series.basal);
   const isNearBasal = (atMs: number): boolean =>
     withBasal.some((run) => atMs > run.fromMs - NEAR_BASAL_MS && atMs < run.toMs + NEAR_BASAL_MS);
-  const apart = series.boluses.filter(
-    ({ atMs, deliveredU }) => deliveredU > 0 && !isNearBasal(atMs),
-  );
-  return daysCovered(
-    [
-      ...withBasal,
-      ...wholeDays(
-        apart.map(({ atMs }) => atMs),
-        zone,
-      ),
-    ],
-    span,
-    zone,
-  );
+  const apartMs = series.boluses
+    .filter(({ atMs, deliveredU }) => deliveredU > 0 && !isNearBasal(atMs))
+    .map(({ atMs }) => atMs);
+  return daysCovered([...withBasal, ...wholeDays(apartMs, zone)], span, zone);
 }
 
 /** How many days of `span` have any record. A sensor's or patch's first day counts from its start. */

@@ -1,14 +1,14 @@
-import { isSimulated, LIMITS, MINUTE_MS, type RecordType, type SyncRecord } from '../../model';
+import { isSimulated, LIMITS, MINUTE_MS, recordMs, type SyncRecord } from '../../model';
 import { isInSpan, overlapMs, type Span } from './period';
 
-export const TREND_TYPES: readonly RecordType[] = [
+export const TREND_TYPES = [
   'glucose',
   'bolus',
   'injection',
   'basalSpan',
   'carb',
   'exercise',
-];
+] as const;
 
 /** A record that began this long before a period can still reach into it. */
 export const LOOKBACK_MS = LIMITS.exerciseMin.max * MINUTE_MS;
@@ -41,6 +41,11 @@ export interface Series {
   simulated: boolean;
 }
 
+function lengthMs({ type, data }: SyncRecord): number {
+  if (type === 'basalSpan') return Date.parse(data.endedAt) - Date.parse(data.startedAt);
+  return type === 'exercise' ? data.minutes * MINUTE_MS : 0;
+}
+
 /** Takes records in any order, and keeps those that lie in the span or reach into it. */
 export function toSeries(records: readonly SyncRecord[], span: Span): Series {
   const series: Series = {
@@ -52,50 +57,48 @@ export function toSeries(records: readonly SyncRecord[], span: Span): Series {
     firstMs: Infinity,
     simulated: false,
   };
-  const admits = (record: SyncRecord, fromMs: number, toMs = fromMs): boolean => {
-    if (!isInSpan(fromMs, span) && !(fromMs < span.fromMs && toMs > span.fromMs)) return false;
-    series.firstMs = Math.min(series.firstMs, Math.max(fromMs, span.fromMs));
-    series.simulated ||= isSimulated(record);
-    return true;
-  };
-
   for (const record of records) {
-    if (record.deleted) continue;
-    if (record.type === 'glucose') {
-      const atMs = Date.parse(record.data.takenAt);
-      if (admits(record, atMs)) series.readings.push({ atMs, valueMgdl: record.data.valueMgdl });
-    } else if (record.type === 'basalSpan') {
-      const fromMs = Date.parse(record.data.startedAt);
-      const toMs = Math.max(Date.parse(record.data.endedAt), fromMs + 1);
-      const { deliveredU } = record.data;
-      if (admits(record, fromMs, toMs)) series.basal.push({ fromMs, toMs, deliveredU });
-    } else if (record.type === 'bolus') {
-      const atMs = Date.parse(record.data.createdAt);
-      const { deliveredU, requestedU, unconfirmed, state } = record.data;
-      const unknown = unconfirmed === true || state === 'pending';
-      const unconfirmedU = unknown ? Math.max(0, requestedU - deliveredU) : 0;
-      if (admits(record, atMs))
-        series.boluses.push({ atMs, deliveredU, unconfirmedU, injected: false });
-    } else if (record.type === 'injection') {
-      const atMs = Date.parse(record.data.takenAt);
-      const deliveredU = record.data.doseU;
-      if (admits(record, atMs))
-        series.boluses.push({ atMs, deliveredU, unconfirmedU: 0, injected: true });
-    } else if (record.type === 'carb') {
-      const atMs = Date.parse(record.data.takenAt);
-      if (admits(record, atMs)) series.carbs.push({ atMs, grams: record.data.grams });
-    } else if (record.type === 'exercise') {
-      const fromMs = Date.parse(record.data.startedAt);
-      const { minutes } = record.data;
-      const toMs = fromMs + minutes * MINUTE_MS;
-      if (admits(record, fromMs, toMs)) series.exercise.push({ fromMs, toMs, minutes });
+    const atMs = recordMs(record);
+    const toMs = atMs + Math.max(1, lengthMs(record));
+    if (record.deleted || atMs >= span.toMs || toMs <= span.fromMs) continue;
+    series.firstMs = Math.min(series.firstMs, Math.max(atMs, span.fromMs));
+    series.simulated ||= isSimulated(record);
+    const { type, data } = record;
+    if (type === 'glucose') series.readings.push({ atMs, valueMgdl: data.valueMgdl });
+    if (type === 'basalSpan')
+      series.basal.push({ fromMs: atMs, toMs, deliveredU: data.deliveredU });
+    if (type === 'carb') series.carbs.push({ atMs, grams: data.grams });
+    if (type === 'exercise') series.exercise.push({ fromMs: atMs, toMs, minutes: data.minutes });
+    if (type === 'injection') {
+      series.boluses.push({ atMs, deliveredU: data.doseU, unconfirmedU: 0, injected: true });
+    }
+    if (type === 'bolus') {
+      const { deliveredU, requestedU } = data;
+      const isUnknown = data.unconfirmed === true || data.state === 'pending';
+      const unconfirmedU = isUnknown ? Math.max(0, requestedU - deliveredU) : 0;
+      series.boluses.push({ atMs, deliveredU, unconfirmedU, injected: false });
     }
   }
   series.readings.sort((one, other) => one.atMs - other.atMs);
   return series;
 }
 
-/** The part of an amount, spread evenly over its own span, that falls within another. */
-export function shareWithin(amount: number, own: Span, within: Span): number {
-  return (amount * overlapMs(own, within)) / (own.toMs - own.fromMs);
+export function sum<T>(items: readonly T[], amount: (item: T) => number): number {
+  return items.reduce((total, item) => total + amount(item), 0);
+}
+
+export interface Totals {
+  basalU: number;
+  bolusU: number;
+  carbsG: number;
+}
+
+/** A basal span that crosses an edge counts by its share of time. */
+export function totalsWithin({ basal, boluses, carbs }: Series, span: Span): Totals {
+  const isWithin = ({ atMs }: { atMs: number }): boolean => isInSpan(atMs, span);
+  return {
+    basalU: sum(basal, (one) => (one.deliveredU * overlapMs(one, span)) / (one.toMs - one.fromMs)),
+    bolusU: sum(boluses.filter(isWithin), ({ deliveredU }) => deliveredU),
+    carbsG: sum(carbs.filter(isWithin), ({ grams }) => grams),
+  };
 }

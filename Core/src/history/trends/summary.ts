@@ -1,9 +1,8 @@
 import { READING_GAP_MS } from '../../devices/glucose';
 import { DAY_MS, formatUnits, MINUTE_MS, type Zone } from '../../model';
 import { isInSpan, type Span } from './period';
-import { rangeShares, type RangeShare } from './ranges';
 import { insulinDays, recordedDays } from './recorded-days';
-import { shareWithin, type Series, type TimedReading } from './series';
+import { sum, totalsWithin, type Series, type TimedReading } from './series';
 
 export interface TargetRange {
   targetLow: number;
@@ -12,6 +11,18 @@ export interface TargetRange {
 
 /** The usual reporting range, for display alone, until a patient has entered their own. */
 export const STANDARD_RANGE: TargetRange = { targetLow: 70, targetHigh: 180 };
+
+/** The five standard ranges of glucose reports, whatever the patient's own target is. */
+const REPORT_RANGES = [
+  { name: 'veryLow', minMgdl: -Infinity, maxMgdl: 53 },
+  { name: 'low', minMgdl: 54, maxMgdl: 69 },
+  { name: 'inRange', minMgdl: 70, maxMgdl: 180 },
+  { name: 'high', minMgdl: 181, maxMgdl: 250 },
+  { name: 'veryHigh', minMgdl: 251, maxMgdl: Infinity },
+] as const;
+
+export type RangeShare = (typeof REPORT_RANGES)[number] & { pct: number };
+type Values = readonly { valueMgdl: number }[];
 
 /** What the last reading before a gap stands for. */
 const LONE_READING_MS = 5 * MINUTE_MS;
@@ -31,6 +42,7 @@ export interface Summary {
   glucose?: GlucoseFigures;
   /** How much of the period, as far as it has passed, has readings. */
   coveragePct: number;
+  /** Lowest first. Empty without a reading. */
   ranges: RangeShare[];
   /** The days with records, which carbs and exercise are divided by. Never under 1. */
   days: number;
@@ -49,33 +61,22 @@ export interface Summary {
   exerciseMinPerDay: number;
 }
 
-/** Undefined without a reading. Every reading counts once, at the value that its device sent. */
-export function glucoseFigures(
-  readings: readonly { valueMgdl: number }[],
-  { targetLow, targetHigh }: TargetRange,
-): GlucoseFigures | undefined {
-  if (readings.length === 0) return undefined;
-  let totalMgdl = 0;
-  let inRange = 0;
-  let lowestMgdl = Infinity;
-  let highestMgdl = -Infinity;
-  for (const { valueMgdl } of readings) {
-    totalMgdl += valueMgdl;
-    if (valueMgdl >= targetLow && valueMgdl <= targetHigh) inRange += 1;
-    lowestMgdl = Math.min(lowestMgdl, valueMgdl);
-    highestMgdl = Math.max(highestMgdl, valueMgdl);
-  }
-  return {
-    readings: readings.length,
-    averageMgdl: totalMgdl / readings.length,
-    timeInRangePct: (100 * inRange) / readings.length,
-    lowestMgdl,
-    highestMgdl,
-  };
+/** Both bounds are included. */
+function pctWithin(readings: Values, minMgdl: number, maxMgdl: number): number {
+  const within = readings.filter(({ valueMgdl }) => valueMgdl >= minMgdl && valueMgdl <= maxMgdl);
+  return (100 * within.length) / readings.length;
 }
 
-function sum<T>(items: readonly T[], amount: (item: T) => number): number {
-  return items.reduce((total, item) => total + amount(item), 0);
+/** Undefined without a reading. Every reading counts once, at the value that its device sent. */
+export function glucoseFigures(readings: Values, target: TargetRange): GlucoseFigures | undefined {
+  if (readings.length === 0) return undefined;
+  return {
+    readings: readings.length,
+    averageMgdl: sum(readings, ({ valueMgdl }) => valueMgdl) / readings.length,
+    timeInRangePct: pctWithin(readings, target.targetLow, target.targetHigh),
+    lowestMgdl: readings.reduce((low, { valueMgdl }) => Math.min(low, valueMgdl), Infinity),
+    highestMgdl: readings.reduce((high, { valueMgdl }) => Math.max(high, valueMgdl), 0),
+  };
 }
 
 function coveragePct(readings: readonly TimedReading[], span: Span): number {
@@ -100,12 +101,12 @@ export interface SummaryInput {
 
 export function summarise(input: SummaryInput): Summary {
   const { series, span } = input;
+  const glucose = glucoseFigures(series.readings, input.target);
   const endMs = Math.min(span.toMs, input.asOfMs);
   const passed = { ...span, toMs: endMs };
   const isOverADay = endMs - span.fromMs > DAY_MS;
   const days = isOverADay ? Math.max(1, recordedDays(series, passed, input.zone)) : 1;
-  const basalU = sum(series.basal, (basal) => shareWithin(basal.deliveredU, basal, span));
-  const bolusU = sum(series.boluses, (bolus) => bolus.deliveredU);
+  const { basalU, bolusU, carbsG } = totalsWithin(series, span);
   const begun = series.exercise.filter((exercise) => isInSpan(exercise.fromMs, span));
   const injections = series.boluses.filter(({ injected }) => injected);
   const withInsulin = insulinDays(series, passed, input.zone);
@@ -116,9 +117,12 @@ export function summarise(input: SummaryInput): Summary {
   // The total adds the two figures as they are shown, or it could miss their sum by 0.01.
   const shown = (units: number): number => Number(formatUnits(perDay(units)));
   return {
-    glucose: glucoseFigures(series.readings, input.target),
+    glucose,
     coveragePct: coveragePct(series.readings, passed),
-    ranges: rangeShares(series.readings),
+    ranges: (glucose ? REPORT_RANGES : []).map((range) => ({
+      ...range,
+      pct: pctWithin(series.readings, range.minMgdl, range.maxMgdl),
+    })),
     days,
     insulinDays: withInsulin,
     basalUntilMs: basalEndMs > 0 && basalIsBehind ? basalEndMs : undefined,
@@ -127,7 +131,7 @@ export function summarise(input: SummaryInput): Summary {
     bolusUPerDay: perDay(bolusU),
     injectedUPerDay: perDay(sum(injections, (injection) => injection.deliveredU)),
     unconfirmedU: sum(series.boluses, (bolus) => bolus.unconfirmedU),
-    carbsGPerDay: sum(series.carbs, (carbs) => carbs.grams) / days,
+    carbsGPerDay: carbsG / days,
     exerciseMinPerDay: sum(begun, (exercise) => exercise.minutes) / days,
   };
 }

@@ -61,17 +61,19 @@ function Detail({ event, onClose }: EventDetailProps): ReactNode {
   const [editing, setEditing] = useState(false);
   const isEntry = event.type === 'carb' || event.type === 'exercise' || event.type === 'injection';
   if (role !== 'patient' || !isEntry) return <Facts event={event} />;
-  if (editing) return <EntryForm entry={event} onSaved={onClose} />;
+  // Another phone may have moved it out of the list.
+  const held = records.find(event.type, event.id);
+  if (editing) return <EntryForm entry={held ?? event} onSaved={onClose} />;
   if (records.isDeleted(event.type, event.id)) {
     return <Notice tone="caution" message="This entry was deleted on another device." />;
   }
   return (
     <>
-      <Facts event={event} />
-      {records.find(event.type, event.id) ? (
+      <Facts event={held ?? event} />
+      {held ? (
         <>
           <Button label="Edit" icon={Pencil} onPress={() => setEditing(true)} />
-          <DeleteEntry entry={event} onDeleted={onClose} />
+          <DeleteEntry entry={held} onDeleted={onClose} />
         </>
       ) : (
         <Caption>

@@ -8,7 +8,7 @@ import {
   type Device,
   type GlucoseReading,
   type GlucoseUnit,
-  type SyncRecord,
+  type HistoryEvent,
 } from '@companion/core';
 import { ARROWS } from '@/components/GlucoseDisplay';
 import type { ValueLineProps } from '@/components/ValueLine';
@@ -45,13 +45,17 @@ export function readingCautions({ flag, ageUnsure }: GlucoseReading): string[] {
 }
 
 /** The lines of an event's detail view. */
-export function eventFacts(event: SyncRecord, unit: GlucoseUnit, nowMs: number): ValueLineProps[] {
+export function eventFacts(
+  event: HistoryEvent,
+  unit: GlucoseUnit,
+  nowMs: number,
+): ValueLineProps[] {
   const when = (at: string | undefined): string | undefined => at && formatDayAndClock(at, nowMs);
   const units = (amountU?: number, per = ''): string | undefined =>
     amountU === undefined ? undefined : `${formatUnits(amountU)} U${per}`;
   const { value } = describeEvent(event, unit);
 
-  function factsOf({ type, data }: SyncRecord): Fact[] {
+  function factsOf({ type, data }: HistoryEvent): Fact[] {
     switch (type) {
       case 'glucose':
         return [
@@ -108,7 +112,7 @@ export function eventFacts(event: SyncRecord, unit: GlucoseUnit, nowMs: number):
           ['State', deviceState(data)],
           ['Reservoir', units(data.reservoirUnits)],
           ['Expires', when(data.expiresAt)],
-          ['Removed', when(data.removedAt)],
+          ['Removed', event.removal ? undefined : when(data.removedAt)],
         ];
     }
   }

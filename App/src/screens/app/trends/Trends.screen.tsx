@@ -6,7 +6,7 @@ import { FieldMessage } from '@/components/fields/Field';
 import { Segmented } from '@/components/fields/Segmented';
 import { Screen } from '@/layouts/Screen.layout';
 import { useNow } from '@/lib/useNow';
-import { useEngine, useGlucoseUnit } from '@/stores/engine';
+import { useEngine } from '@/stores/engine';
 import { ForPatient } from '../history/components/ForPatient';
 import { isComplete, LoadingRecords, MissingRecords } from '../history/components/MissingRecords';
 import { WatchedPatient } from '../history/components/WatchedPatient';
@@ -28,13 +28,6 @@ const KINDS = [
   { value: 'days', label: 'Period' },
 ] as const;
 
-interface Choice {
-  kind: Period['kind'];
-  /** The day that the 24h view has been stepped back to. */
-  dayMs?: number;
-  period: PickedPeriod;
-}
-
 /** Without dates, the last 24 hours. */
 interface FiguresProps extends Partial<Dates> {
   patientId: string;
@@ -43,36 +36,20 @@ interface FiguresProps extends Partial<Dates> {
 
 const Figures = memo(function Figures({ patientId, firstMs, lastMs, summaryFirst }: FiguresProps) {
   const { history } = useEngine();
-  const unit = useGlucoseUnit();
   const view = useMemo(() => {
     const period: Period = firstMs && lastMs ? { kind: 'days', firstMs, lastMs } : { kind: '24h' };
     return history.trends(patientId, period);
   }, [history, patientId, firstMs, lastMs]);
   const state = useWatched(view);
-  const { trends, target, standardTarget } = state;
-  const summary = trends && (
-    <SummaryCards
-      summary={trends.summary}
-      target={target}
-      standardTarget={standardTarget}
-      unit={unit}
-    />
-  );
+  const { trends } = state;
+  const summary = trends && <SummaryCards {...trends} />;
   return (
     <>
       <WatchedPatient fetched={state.fetched} />
       {state.loading && <LoadingRecords />}
       <MissingRecords {...state} onRetry={view.refresh} />
       {summaryFirst && summary}
-      {trends && (
-        <ChartCard
-          chart={trends.chart}
-          glucose={trends.summary.glucose}
-          simulated={trends.simulated}
-          target={target}
-          unit={unit}
-        />
-      )}
+      {trends && <ChartCard {...trends} />}
       {!summaryFirst && summary}
       {!trends && isComplete(state) && (
         <EmptyState
@@ -85,49 +62,28 @@ const Figures = memo(function Figures({ patientId, firstMs, lastMs, summaryFirst
   );
 });
 
-interface ChosenProps {
-  patientId: string;
-  choice: Choice;
-  onChange: (change: Partial<Choice>) => void;
-}
-
-function Chosen({ patientId, choice: { kind, dayMs, period }, onChange }: ChosenProps): ReactNode {
+function Trends({ patientId }: { patientId: string }): ReactNode {
   const nowMs = useNow();
-  if (kind === '24h') {
-    return (
-      <>
-        <DayStepper dayMs={dayMs} nowMs={nowMs} onChange={(next) => onChange({ dayMs: next })} />
-        <Figures patientId={patientId} firstMs={dayMs} lastMs={dayMs} />
-      </>
-    );
-  }
+  const [kind, setKind] = useState<Period['kind']>('24h');
+  const [dayMs, setDayMs] = useState<number>();
+  const [period, setPeriod] = useState<PickedPeriod>({ lastDays: 14 });
   const dates = datesOf(period, nowMs);
   const error = datesError(dates);
   return (
-    <>
-      <PeriodPicker dates={dates} nowMs={nowMs} onChange={(next) => onChange({ period: next })} />
-      {error ? (
-        <FieldMessage error={error} />
-      ) : (
-        <Figures summaryFirst patientId={patientId} {...dates} />
-      )}
-    </>
-  );
-}
-
-function Trends({ patientId }: { patientId: string }): ReactNode {
-  const [choice, setChoice] = useState<Choice>({ kind: '24h', period: { lastDays: 14 } });
-  const change = (next: Partial<Choice>): void => setChoice((last) => ({ ...last, ...next }));
-  return (
     <WhileFocused>
-      <Segmented
-        hideLabel
-        label="View"
-        options={KINDS}
-        value={choice.kind}
-        onChange={(kind) => change({ kind })}
-      />
-      <Chosen patientId={patientId} choice={choice} onChange={change} />
+      <Segmented hideLabel label="View" options={KINDS} value={kind} onChange={setKind} />
+      {kind === '24h' ? (
+        <>
+          <DayStepper dayMs={dayMs} nowMs={nowMs} onChange={setDayMs} />
+          <Figures patientId={patientId} firstMs={dayMs} lastMs={dayMs} />
+        </>
+      ) : (
+        <>
+          <PeriodPicker dates={dates} nowMs={nowMs} onChange={setPeriod} />
+          {!error && <Figures summaryFirst patientId={patientId} {...dates} />}
+          {error && <FieldMessage error={error} />}
+        </>
+      )}
     </WhileFocused>
   );
 }

@@ -86,7 +86,7 @@ export function EventList({ listing, events, footer, onOpen }: EventListProps): 
   const unit = useGlucoseUnit();
   const list = useRef<FlashListRef<HistoryRow>>(null);
   const openIds = useStore(place, (state) => state.openIds);
-  const hasNewer = useStore(feed.state, (state) => state.part > 0);
+  const hasNewer = useStore(feed.state, (state) => state.hasNewer);
   // The list keeps its place by its top row. A heading would stay on top of the day's newer events.
   const rows = useMemo(
     () => toHistoryRows(events, clock, openIds).slice(hasNewer ? 1 : 0),
@@ -100,15 +100,13 @@ export function EventList({ listing, events, footer, onOpen }: EventListProps): 
   const frame = useRef(0);
   useEffect(() => () => cancelAnimationFrame(frame.current), []);
   function load(side: 'older' | 'newer'): void {
-    const { full, part } = feed.state.getState();
-    if (side === 'newer' && part === 0) return;
+    if (side === 'newer' && !feed.state.getState().hasNewer) return;
     const { startIndex = 0, endIndex = 0 } = list.current?.computeVisibleIndices() ?? {};
     const keptRows = KEPT_SCREENS * (endIndex - startIndex + 1);
     cancelAnimationFrame(frame.current);
     frame.current = requestAnimationFrame(() => {
-      if (side === 'newer') feed.newerPart(rows[endIndex + keptRows]?.atMs ?? -Infinity);
-      else if (full) feed.olderPart(rows[startIndex - keptRows]?.atMs ?? Infinity);
-      else feed.more();
+      if (side === 'newer') feed.newer(rows[endIndex + keptRows]?.atMs ?? -Infinity);
+      else feed.older(rows[startIndex - keptRows]?.atMs ?? Infinity);
     });
   }
 

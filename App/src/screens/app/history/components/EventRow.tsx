@@ -19,14 +19,12 @@ import { describeEvent, describeRun } from '../describe-event';
 interface EventRowProps {
   event: HistoryEvent;
   unit: GlucoseUnit;
-  /** In place of the time of day, where no heading gives the day. */
-  when?: string;
   onPress: (event: HistoryEvent) => void;
 }
 
-export function EventRow({ event, unit, when, onPress }: EventRowProps): ReactNode {
+export function EventRow({ event, unit, onPress }: EventRowProps): ReactNode {
   const { icon, tone, title, value, note } = describeEvent(event, unit);
-  const parts = [when ?? formatClock(recordTime(event)), note, isSimulated(event) && 'Simulated'];
+  const parts = [formatClock(recordTime(event)), note, isSimulated(event) && 'Simulated'];
   return (
     <ListRow
       testID={`event-${event.type}`}

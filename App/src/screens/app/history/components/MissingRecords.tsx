@@ -14,12 +14,12 @@ export function isComplete({ loading, missingBeforeMs, missingAfterMs }: Availab
   return !loading && missingBeforeMs === undefined && missingAfterMs === undefined;
 }
 
-export function LoadingRecords({ label = 'Loading records' }: { label?: string }): ReactNode {
+export function LoadingRecords(): ReactNode {
   const color = useToneColor('muted');
   return (
     <View role="status" className="flex-row items-center justify-center gap-2 py-2">
       <ActivityIndicator aria-hidden color={color} />
-      <Caption className="shrink">{label}</Caption>
+      <Caption className="shrink">Loading records</Caption>
     </View>
   );
 }

@@ -20,10 +20,11 @@ function PatientAndAges({ care, fetched }: WatchedPatientProps & { care: Care })
   const engine = useEngine();
   const copy = fetched && { ageMs: engine.ages.of(fetched).mostMs };
   const isStale = (copy && isOld(copy)) || (status && isStatusStale(status));
+  const ageOf = (aged: { ageMs: number }): string => formatAge(aged.ageMs).toLowerCase();
   const ages = [
-    { label: 'Updated', ageMs: copy?.ageMs },
-    { label: 'Last reading', ageMs: status?.glucose?.ageMs },
-  ].flatMap(({ label, ageMs }) => (ageMs === undefined ? [] : [{ label, ageMs }]));
+    copy && `Updated ${ageOf(copy)}`,
+    status?.glucose && `Last reading ${ageOf(status.glucose)}`,
+  ];
   return (
     <View testID="watched-patient" className="gap-1 px-1">
       {removed.map(({ id, displayName }) => (
@@ -36,9 +37,7 @@ function PatientAndAges({ care, fetched }: WatchedPatientProps & { care: Care })
         <Badge label="Read-only" icon={Eye} />
         {isStale && <Badge label="Stale" tone="warning" icon={Clock} />}
       </View>
-      <Caption>
-        {ages.map(({ label, ageMs }) => `${label} ${formatAge(ageMs).toLowerCase()}`).join(' · ')}
-      </Caption>
+      <Caption>{ages.filter(Boolean).join(' · ')}</Caption>
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Caption, Strong } from '@/components/Text';
 import { useCramped } from '@/lib/useCramped';
+import { useGlucoseUnit } from '@/stores/engine';
 import { formatPercent } from '../format-percent';
 
 const LOOKS: Record<RangeShare['name'], { label: string; color: string }> = {
@@ -22,13 +23,8 @@ function bounds({ minMgdl, maxMgdl }: RangeShare, unit: GlucoseUnit): string {
 }
 
 /** The five standard ranges as one bar, lowest first. */
-export function RangesCard({
-  ranges,
-  unit,
-}: {
-  ranges: RangeShare[];
-  unit: GlucoseUnit;
-}): ReactNode {
+export function RangesCard({ ranges }: { ranges: RangeShare[] }): ReactNode {
+  const unit = useGlucoseUnit();
   const cramped = useCramped();
   return (
     <Card testID="glucose-ranges">

@@ -1,11 +1,4 @@
-import {
-  DAY_MS,
-  formatGlucose,
-  formatUnits,
-  type GlucoseUnit,
-  type Summary,
-  type TargetRange,
-} from '@companion/core';
+import { DAY_MS, formatGlucose, formatUnits, type Summary, type Trends } from '@companion/core';
 import { cn } from 'heroui-native/utils';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -15,6 +8,7 @@ import { ValueLine } from '@/components/ValueLine';
 import { formatDayAndClock, formatDuration } from '@/lib/time';
 import { useCramped } from '@/lib/useCramped';
 import { useNow } from '@/lib/useNow';
+import { useGlucoseUnit } from '@/stores/engine';
 import { formatPercent } from '../format-percent';
 import { RangesCard } from './RangesCard';
 
@@ -99,15 +93,8 @@ function DailyDose({ summary }: { summary: Summary }): ReactNode {
   );
 }
 
-interface SummaryCardsProps {
-  summary: Summary;
-  target: TargetRange;
-  standardTarget: boolean;
-  unit: GlucoseUnit;
-}
-
-export function SummaryCards(props: SummaryCardsProps): ReactNode {
-  const { summary, target, standardTarget, unit } = props;
+export function SummaryCards({ summary, target, standardTarget }: Trends): ReactNode {
+  const unit = useGlucoseUnit();
   const { glucose, ranges, days } = summary;
   const range = `${formatGlucose(target.targetLow, unit)}–${formatGlucose(target.targetHigh, unit)}`;
   const basis = days > 1 ? `Over ${formatDays(days)} with records` : undefined;
@@ -129,7 +116,7 @@ export function SummaryCards(props: SummaryCardsProps): ReactNode {
           note={`${standardTarget ? 'Standard range' : 'Target range'}\n${range} ${unit}`}
         />
       </TwoUp>
-      {ranges.length > 0 && <RangesCard ranges={ranges} unit={unit} />}
+      {ranges.length > 0 && <RangesCard ranges={ranges} />}
       <View>
         <DailyDose summary={summary} />
       </View>

@@ -2,8 +2,8 @@ import { formatUnits, type TimedBolus } from '@companion/core';
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
 import { useToneColor } from '@/lib/tone';
-import { AmountLabels, placeLabels } from './AmountLabels';
-import { Plot, rectPath, xOf, type Frame } from './Plot';
+import { LabelledPlot } from './LabelledPlot';
+import { rectPath, xOf, type Frame } from './Plot';
 
 const TALLEST_PX = 32;
 const SHORTEST_PX = 3;
@@ -17,29 +17,25 @@ export function BolusPlot({ frame, boluses }: { frame: Frame; boluses: TimedBolu
   const unconfirmed = useToneColor('caution');
   const colorOf = (bolus: TimedBolus): string =>
     bolus.unconfirmedU > 0 ? unconfirmed : bolus.injected ? injection : patch;
-  const placed = placeLabels(
-    frame,
-    boluses.map((bolus) => ({
-      atMs: bolus.atMs,
-      text: `${formatUnits(mostU(bolus))}${bolus.unconfirmedU > 0 ? '?' : ''}`,
-      color: colorOf(bolus),
-    })),
-  );
-  const heightPx = placed.heightPx + TALLEST_PX;
   const largestU = Math.max(...boluses.map(mostU));
-  const drawing = (
-    <>
-      <AmountLabels {...placed} marksY={heightPx} />
-      {boluses.map((bolus, index) => {
+  return (
+    <LabelledPlot
+      testID="bolus-marks"
+      frame={frame}
+      heightPx={TALLEST_PX}
+      marksY={TALLEST_PX}
+      rules={[{ y: TALLEST_PX, label: '' }]}
+      amounts={boluses.map((bolus) => ({
+        atMs: bolus.atMs,
+        text: `${formatUnits(mostU(bolus))}${bolus.unconfirmedU > 0 ? '?' : ''}`,
+        color: colorOf(bolus),
+      }))}
+      drawing={boluses.map((bolus, index) => {
         const barPx = Math.max(SHORTEST_PX, (TALLEST_PX * mostU(bolus)) / largestU);
         const x = Math.min(xOf(frame, bolus.atMs) - BAR_PX / 2, frame.widthPx - BAR_PX);
-        const bar = rectPath(x, heightPx - barPx, BAR_PX, barPx);
+        const bar = rectPath(x, TALLEST_PX - barPx, BAR_PX, barPx);
         return <Path key={index} d={bar} fill={colorOf(bolus)} />;
       })}
-    </>
-  );
-  const rules = [{ y: heightPx, label: '' }];
-  return (
-    <Plot testID="bolus-marks" frame={frame} heightPx={heightPx} rules={rules} drawing={drawing} />
+    />
   );
 }

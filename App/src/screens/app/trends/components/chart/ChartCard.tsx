@@ -1,17 +1,10 @@
-import {
-  formatReadingWithUnit,
-  type Chart,
-  type GlucoseFigures,
-  type GlucoseUnit,
-  type TargetRange,
-  type TimedBolus,
-  type TimeStep,
-} from '@companion/core';
+import { formatReadingWithUnit, type TimedBolus, type Trends } from '@companion/core';
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { SimulatedMark } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Caption, Title } from '@/components/Text';
+import { useGlucoseUnit } from '@/stores/engine';
 import { BolusPlot } from './BolusPlot';
 import { EntriesPlot } from './EntriesPlot';
 import { BAND_OPACITY, GlucosePlot, SPREAD_OPACITY } from './GlucosePlot';
@@ -49,21 +42,14 @@ function bolusKeys(boluses: TimedBolus[]): LegendKey[] {
 const COLUMN_PX = 560;
 const PADDING_PX = 64;
 
-const stepName = ({ count, unit }: TimeStep): string => (count === 1 ? unit : `${count} ${unit}s`);
-
-interface ChartCardProps {
-  chart: Chart;
-  glucose?: GlucoseFigures;
-  simulated: boolean;
-  target: TargetRange;
-  unit: GlucoseUnit;
-}
-
-export function ChartCard({ chart, glucose, simulated, target, unit }: ChartCardProps): ReactNode {
+export function ChartCard({ chart, summary: { glucose }, simulated, target }: Trends): ReactNode {
+  const unit = useGlucoseUnit();
   const window = useWindowDimensions();
   const [measuredPx, setMeasuredPx] = useState(Math.min(window.width, COLUMN_PX) - PADDING_PX);
   const frame = { chart, widthPx: measuredPx - GUTTER_PX };
   const boluses = chart.entries?.boluses ?? [];
+  const step = chart.barStep;
+  const stepName = step.count === 1 ? step.unit : `${step.count} ${step.unit}s`;
   const extremes = glucose
     ? `Lowest ${formatReadingWithUnit(glucose.lowestMgdl, unit)}, highest ${formatReadingWithUnit(glucose.highestMgdl, unit)}`
     : 'No readings';
@@ -93,7 +79,7 @@ export function ChartCard({ chart, glucose, simulated, target, unit }: ChartCard
           </>
         )}
         <Legend
-          title={`${chart.entries ? 'Basal' : 'Insulin'}, U per ${stepName(chart.barStep)}`}
+          title={`${chart.entries ? 'Basal' : 'Insulin'}, U per ${stepName}`}
           keys={chart.entries ? [] : INSULIN_KEYS}
         />
         <InsulinPlot frame={frame} />

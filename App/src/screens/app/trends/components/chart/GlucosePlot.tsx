@@ -25,12 +25,8 @@ interface GlucosePlotProps {
 }
 
 export function GlucosePlot({ frame, target, unit }: GlucosePlotProps): ReactNode {
-  const [line, band, low] = [
-    useToneColor('default'),
-    useToneColor('good'),
-    useToneColor('warning'),
-  ];
-  const spread = useToneColor('accent');
+  const [line, spread] = [useToneColor('default'), useToneColor('accent')];
+  const [band, low] = [useToneColor('good'), useToneColor('warning')];
   const buckets = frame.chart.glucose;
   const stepPx = frame.widthPx / buckets.length;
   const ruleStepMgdl = unit === 'mg/dL' ? 100 : 5 * MGDL_PER_MMOL;

@@ -61,9 +61,11 @@ function TimeLabels({ frame, y }: { frame: Frame; y: number }): ReactNode {
     ));
 }
 
-interface PlotProps {
+export interface PlotProps {
   frame: Frame;
   heightPx: number;
+  /** Room for what is drawn above the plot. */
+  abovePx?: number;
   /** Writes the times beneath the plot. */
   timeAxis?: boolean;
   rules?: { y: number; label: string; color?: string }[];
@@ -76,9 +78,10 @@ interface PlotProps {
 
 export function Plot(props: PlotProps): ReactNode {
   const { frame, heightPx, timeAxis, rules = [], drawing, children } = props;
-  const belowPx = timeAxis ? TIME_AXIS_PX : 0;
+  const topPx = MARGIN_PX + (props.abovePx ?? 0);
+  const belowPx = MARGIN_PX + (timeAxis ? TIME_AXIS_PX : 0);
   const muted = useToneColor('muted');
-  const [width, height] = [GUTTER_PX + frame.widthPx, heightPx + belowPx + 2 * MARGIN_PX];
+  const [width, height] = [GUTTER_PX + frame.widthPx, topPx + heightPx + belowPx];
   const grid = [
     ...frame.chart.ticks.map(({ atMs }) => `M${xOf(frame, atMs)} 0v${heightPx}`),
     ...rules.map(({ y }) => `M0 ${y}h${frame.widthPx}`),
@@ -90,7 +93,7 @@ export function Plot(props: PlotProps): ReactNode {
       className="pointer-events-none overflow-hidden"
       style={{ width, height }}
     >
-      <Svg width={width} height={height} viewBox={`${-GUTTER_PX} ${-MARGIN_PX} ${width} ${height}`}>
+      <Svg width={width} height={height} viewBox={`${-GUTTER_PX} ${-topPx} ${width} ${height}`}>
         <Path d={grid.join('')} stroke={muted} strokeOpacity={0.22} />
         {rules.map(({ y, label, color }) => (
           <AxisLabel key={y} x={-5} y={y + 4} textAnchor="end" fill={color ?? muted}>
@@ -101,7 +104,7 @@ export function Plot(props: PlotProps): ReactNode {
         {drawing}
       </Svg>
       {children && (
-        <View style={{ position: 'absolute', left: GUTTER_PX, right: 0, top: MARGIN_PX + 1 }}>
+        <View style={{ position: 'absolute', left: GUTTER_PX, right: 0, top: topPx + 1 }}>
           {children}
         </View>
       )}
