@@ -30,6 +30,8 @@ type OwnDevices = z.infer<typeof ownDevicesSchema>;
 export interface DosingPhoneCore extends DosingPhone {
   /** Claims the role if the patch or the sensor is new. */
   noteDevices(devices: Partial<Record<DeviceKind, { deviceId: string; serial: string }>>): void;
+  /** Claims the role, since the phone that had the removed patch may be gone. */
+  noteOtherPatchRemoved(): void;
   /** Claims the role if no phone has it. */
   noteReading(): void;
   /** The claim that the server holds. An older one than this phone knows of is ignored. */
@@ -131,6 +133,7 @@ export function openDosingPhone(options: DosingPhoneOptions): DosingPhoneCore {
       const isReal = patch && !isSimulatedSerial(patch.serial);
       update({ devices, claim: number === undefined ? saved.claim : ownClaim(number, isReal) });
     },
+    noteOtherPatchRemoved: () => update({ claim: ownClaim(nextNumber(pairings().length + 1)) }),
     noteReading() {
       const claim = ownClaim(BY_READING);
       // The simulator's claim counts for nothing on a real account (S9).

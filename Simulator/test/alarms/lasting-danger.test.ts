@@ -83,13 +83,30 @@ describe('no insulin', () => {
     expect(caregiver.state().active[0]?.title).toBe('Patch blocked');
     phone.engine.pump.confirmOffBody();
     await time.advance(SECOND_MS);
-    expect(caregiver.state().noInsulin).toHaveLength(1);
+    for (const one of [phone, caregiver]) {
+      expect(one.state().active).toMatchObject([{ title: 'No insulin', answered: false }]);
+    }
     await phone.pairPatch();
     await time.advance(minutes(1));
     expect(caregiver.state().active.map(({ title }) => title)).toEqual(['No insulin']);
     await phone.startProgram();
     await time.advance(SECOND_MS);
     expect(caregiver.state()).toMatchObject({ active: [], noInsulin: [] });
+  });
+
+  test('A3, A12: a new phone that takes the old patch off and pairs none warns everyone', async () => {
+    const { patient, caregiver, time } = await createFamily(PATCH_ONLY);
+    const phone = await reinstall(patient);
+    await time.until(phone.engine.pump.removePatch());
+    phone.engine.pump.confirmOffBody();
+    phone.restart();
+    await time.advance(minutes(29));
+    expect([phone.sounds(), caregiver.sounds()]).toEqual([[], []]);
+    await time.advance(minutes(2));
+    for (const one of [phone, caregiver]) {
+      expect([one.state().takeover?.title, one.speaker.isSirenOn()]).toEqual(['No insulin', true]);
+    }
+    expect(caregiver.engine.care.statusOf('patient')?.noInsulin?.cause).toBe('noPatch');
   });
 
   test('B6: basal on a new phone ends the "No insulin" that the old one raised', async () => {

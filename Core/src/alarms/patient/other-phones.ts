@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type { RecordChange } from '../../data/store';
 import type { GlucoseDevice } from '../../devices/glucose';
 import { timeLeftMs, type Patch } from '../../insulin/pump';
-import { ageOnArrival, recordMs, stampSchema } from '../../model';
+import { ageOnArrival, isClosed, recordMs, stampSchema } from '../../model';
 import { isGlucoseCode, timeOf, type Copy } from '../rules';
 import type { AlertingOptions } from '../runner';
 import type { Publisher } from './publisher';
@@ -15,7 +15,7 @@ export interface OtherPhones {
   open(): Copy[];
   ageOf(id: string): number | undefined;
   /**
-   * Ends what this phone's pairings have taken over, since the phone that raised it may be gone (B6).
+   * Ends what this phone has taken over or removed, since the phone that raised it may be gone (B6).
    * A later alarm about another patch is still its own phone's to tell of (D15).
    */
   close(patch: Patch | undefined, sensor: GlucoseDevice | undefined): void;
@@ -63,8 +63,9 @@ export function trackOtherPhones(
         const goesWithRole = alarm.code === 'no_reading' || alarm.code === 'no_basal';
         const sensorAgeMs = goesWithRole && sensor ? ages.of(sensor.paired).mostMs : Infinity;
         const nowMs = clock.bootMs();
-        const isOfOwnPatch = deviceId !== undefined && alarm.deviceId === deviceId;
-        if (!isOfOwnPatch && nowMs - raisedMs < Math.min(patchAgeMs, sensorAgeMs)) continue;
+        const about = alarm.deviceId && records.find('device', alarm.deviceId);
+        const isSettled = about && (patch ? about.id === deviceId : isClosed(about));
+        if (!isSettled && nowMs - raisedMs < Math.min(patchAgeMs, sensorAgeMs)) continue;
         publisher.put(alarm.id, { ...alarm, endedAt: timeOf(copy, nowMs) });
       }
     },

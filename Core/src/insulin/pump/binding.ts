@@ -205,9 +205,12 @@ export function bindPatch(pump: PumpStore): Pick<Pump, 'pair' | 'removePatch' | 
     },
 
     confirmOffBody() {
+      const serial = patchElsewhere(pump)?.data.serial;
+      const isElsewhere = serial !== undefined && serial === saved.awaitingOffBody?.serial;
+      // Only the dosing phone warns that no insulin is running (D15).
+      if (isElsewhere) pump.dosingPhone.noteOtherPatchRemoved();
       pump.update(() => {
-        const serial = patchElsewhere(pump)?.data.serial;
-        if (serial && serial === saved.awaitingOffBody?.serial) closeOtherPatches(pump, serial);
+        if (isElsewhere) closeOtherPatches(pump, serial);
         saved.awaitingOffBody = undefined;
       });
       return DONE;

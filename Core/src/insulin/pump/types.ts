@@ -1,4 +1,4 @@
-import type { DosingPhone, RealAccount, RecordStore } from '../../data';
+import type { DosingPhoneCore, RealAccount, RecordStore } from '../../data';
 import type { LinkState } from '../../devices/link';
 import type { MakeKeyPair, PatchDriver } from '../../devices/patch';
 import type {
@@ -26,7 +26,7 @@ export interface PumpOptions {
   radio: Radio;
   records: RecordStore;
   realAccount: RealAccount;
-  dosingPhone: DosingPhone;
+  dosingPhone: Pick<DosingPhoneCore, 'state' | 'noteOtherPatchRemoved'>;
   therapy: () => TherapySettings | undefined;
   /** A new phone is still fetching the account's history. */
   isRestoring: () => boolean;
