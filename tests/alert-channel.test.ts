@@ -19,7 +19,7 @@ async function phoneOf(
   waits: { silenceMs?: number; openWithinMs?: number } = {},
 ) {
   let secrets: string | undefined;
-  const vault = { read: async () => secrets, write: async (text: string) => void (secrets = text) };
+  const vault = { read: () => secrets, write: (text: string) => void (secrets = text) };
   const api = createApi({ baseUrl: server.url, vault });
   await api.signIn('/auth/login', { email, password: PASSWORD });
 

@@ -43,8 +43,8 @@ function createPhone() {
   const network = { loses: () => false };
   const keychain = { text: undefined as string | undefined };
   const vault = {
-    read: async () => keychain.text,
-    write: async (text: string) => void (keychain.text = text),
+    read: () => keychain.text,
+    write: (text: string) => void (keychain.text = text),
   };
   const lossy =
     <A extends unknown[], R>(call: (...args: A) => Promise<R>) =>

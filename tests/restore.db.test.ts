@@ -34,7 +34,7 @@ const server = useServer({ timing: { heartbeatMs: 100 } });
 function phoneOf({ signIn }: Client, restore = false) {
   const { user } = signIn;
   const secrets = JSON.stringify({ tokens: { ...signIn, userId: user.id }, signedOut: [] });
-  const vault = { read: async () => secrets, write: async () => undefined };
+  const vault = { read: () => secrets, write: () => undefined };
   const api = createApi({ baseUrl: server.url, vault });
   const [time, storage] = [createVirtualTime(Date.now()), createMemoryStorage()];
   const network = { loses: (): boolean => false, requests: [] as string[] };

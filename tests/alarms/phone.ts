@@ -69,8 +69,8 @@ export async function signUp<R extends Role>(baseUrl: string, role: R) {
       },
     };
     const vault = {
-      read: async () => keychain,
-      write: async (text: string) => void (alive && (keychain = text)),
+      read: () => keychain,
+      write: (text: string) => void (alive && (keychain = text)),
     };
     const api = createApi({ baseUrl, vault });
     const real = createAlertChannel({ api, WebSocket: Socket as never, timing: TIMING });

@@ -160,8 +160,8 @@ export function createServedPhone<R extends Role>(options: ServedPhoneOptions) {
       const { storage } = ports;
       if (!account) for (const entry of Object.entries(options.stored ?? {})) storage.set(...entry);
       const vault = {
-        read: async () => storage.get('keychain'),
-        write: async (text: string) => storage.set('keychain', text),
+        read: () => storage.get('keychain'),
+        write: (text: string) => storage.set('keychain', text),
       };
       account = startApp({
         ...ports,

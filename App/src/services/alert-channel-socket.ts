@@ -1,4 +1,5 @@
 import {
+  attempt,
   createTimer,
   SECOND_MS,
   streamMessageSchema,
@@ -10,17 +11,10 @@ import { clock } from './clock.service';
 
 export type SocketClass = new (url: string) => WebSocket;
 
-export interface SocketTiming {
+export const SOCKET_TIMING = {
   /** A socket with no first message by then is late. It may still open. */
-  openWithinMs: number;
-  /** The server's heartbeat comes every 10 s. A socket that misses two is dead. */
-  silenceMs: number;
-  firstRetryMs: number;
-  slowestRetryMs: number;
-}
-
-export const SOCKET_TIMING: SocketTiming = {
   openWithinMs: 4 * SECOND_MS,
+  /** The server's heartbeat comes every 10 s. A socket that misses two is dead. */
   silenceMs: 25 * SECOND_MS,
   firstRetryMs: 250,
   slowestRetryMs: 10 * SECOND_MS,
@@ -29,8 +23,8 @@ export const SOCKET_TIMING: SocketTiming = {
 interface SocketOptions {
   url: string;
   Socket: SocketClass;
-  timing: SocketTiming;
-  accessToken(): Promise<string>;
+  timing: typeof SOCKET_TIMING;
+  accessToken(): string;
   isMuted(): boolean;
   onMessage(message: StreamMessage): StreamReply | undefined;
   /** The socket has failed or is late, and is of no use until its next message. */
@@ -53,8 +47,8 @@ function readMessage(data: unknown): StreamMessage | undefined {
 export function keepSocketOpen(options: SocketOptions): Unsubscribe {
   const { url, Socket, timing } = options;
   let retryMs = timing.firstRetryMs;
-  /** Events from any attempt but this one are ignored. */
-  let current: { socket?: WebSocket } | undefined;
+  /** Events from any socket but this one are ignored. */
+  let current: WebSocket | undefined;
   const retry = createTimer(clock, connect);
   const silence = createTimer(clock, giveUp);
   // Giving up on a late socket would add load to a server that is slow because it is busy.
@@ -64,7 +58,7 @@ export function keepSocketOpen(options: SocketOptions): Unsubscribe {
   });
 
   function abandon(): void {
-    const socket = current?.socket;
+    const socket = current;
     current = undefined;
     for (const timer of [retry, silence, lateness]) timer.cancel();
     socket?.close();
@@ -78,33 +72,25 @@ export function keepSocketOpen(options: SocketOptions): Unsubscribe {
     options.onLost();
   }
 
+  function open(): void {
+    const token = options.accessToken();
+    const socket = (current = new Socket(url));
+    socket.onopen = () => socket.send(JSON.stringify({ token, muted: options.isMuted() }));
+    socket.onerror = socket.onclose = () => current === socket && giveUp();
+    socket.onmessage = ({ data }) => {
+      const message = current === socket ? readMessage(data) : undefined;
+      if (!message) return;
+      lateness.cancel();
+      silence.restart(timing.silenceMs);
+      retryMs = timing.firstRetryMs;
+      const reply = options.onMessage(message);
+      if (reply && socket.readyState === socket.OPEN) socket.send(JSON.stringify(reply));
+    };
+  }
+
   function connect(): void {
-    const attempt: { socket?: WebSocket } = {};
-    current = attempt;
-
-    function lose(): void {
-      if (current === attempt) giveUp();
-    }
-
-    function open(token: string): void {
-      if (current !== attempt) return;
-      const socket = (attempt.socket = new Socket(url));
-      socket.onopen = () => socket.send(JSON.stringify({ token, muted: options.isMuted() }));
-      socket.onerror = lose;
-      socket.onclose = lose;
-      socket.onmessage = ({ data }) => {
-        const message = current === attempt ? readMessage(data) : undefined;
-        if (!message) return;
-        lateness.cancel();
-        silence.restart(timing.silenceMs);
-        retryMs = timing.firstRetryMs;
-        const reply = options.onMessage(message);
-        if (reply && socket.readyState === socket.OPEN) socket.send(JSON.stringify(reply));
-      };
-    }
-
     lateness.start(timing.openWithinMs);
-    options.accessToken().then(open).catch(lose);
+    if (!attempt(open)) giveUp();
   }
 
   connect();

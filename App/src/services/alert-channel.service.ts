@@ -8,10 +8,11 @@ import {
   type AlertEvent,
   type ChannelLink,
   type Receipts,
+  type StreamMessage,
   type Unsubscribe,
 } from '@companion/core';
 import { createNanoEvents } from 'nanoevents';
-import { createReceiver } from './alert-channel-receiver';
+import { receive } from './alert-channel-receiver';
 import { keepSocketOpen, SOCKET_TIMING, type SocketClass } from './alert-channel-socket';
 import { expectNoContent, parseReply } from './api-errors';
 import type { Api } from './api.service';
@@ -40,7 +41,7 @@ export function createAlertChannel(options: ChannelOptions): AlertChannel {
     let isSocketLive = false;
     /** The present stretch of polling. An answer to an earlier one may be out of date. */
     let polling: object | undefined;
-    const receiver = createReceiver(handled);
+    let account: AccountVersion | undefined;
     const pollTimer = createTimer(clock, poll);
 
     /** A handler that fails on one event must still get the next. */
@@ -54,10 +55,15 @@ export function createAlertChannel(options: ChannelOptions): AlertChannel {
       }
     }
 
+    function take(message: StreamMessage): Receipts | undefined {
+      if (message.kind === 'account') account = message;
+      return receive(message, handled);
+    }
+
     function report(link: ChannelLink): void {
-      if (link === 'down') receiver.disconnect();
+      if (link === 'down') account = undefined;
       handled({ kind: 'link', link });
-      events.emit('account', receiver.accountVersion());
+      events.emit('account', account);
     }
 
     const confirm = (receipts: Receipts): Promise<number> =>
@@ -75,7 +81,7 @@ export function createAlertChannel(options: ChannelOptions): AlertChannel {
         .then((response) => parseReply(pollReplySchema, response))
         .catch(() => undefined);
       if (polling !== stretch) return;
-      const answers = reply?.messages.flatMap((message) => receiver.take(message) ?? []) ?? [];
+      const answers = reply?.messages.flatMap((message) => take(message) ?? []) ?? [];
       report(reply ? 'polling' : 'down');
 
       const confirmed = await Promise.all(answers.map(confirm));
@@ -96,9 +102,9 @@ export function createAlertChannel(options: ChannelOptions): AlertChannel {
       isMuted,
       onMessage(message) {
         stopPolling();
-        const receipts = receiver.take(message);
+        const receipts = take(message);
         if (message.kind === 'heartbeat' || !isSocketLive) report('socket');
-        else if (message.kind === 'account') events.emit('account', receiver.accountVersion());
+        else if (message.kind === 'account') events.emit('account', account);
         isSocketLive = true;
         if (message.kind === 'heartbeat') return { kind: 'alive', muted: isMuted() };
         return receipts && { kind: 'received', ...receipts };

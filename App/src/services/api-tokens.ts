@@ -1,10 +1,10 @@
-import { BackendError } from '@companion/core';
+import { attempt, BackendError } from '@companion/core';
 import * as z from 'zod';
 
-/** One secret text. Either call may reject, as on a phone that has not been unlocked yet. */
+/** One secret text. Either call may throw, as on a phone that has not been unlocked yet. */
 export interface Vault {
-  read(): Promise<string | undefined>;
-  write(text: string): Promise<void>;
+  read(): string | undefined;
+  write(text: string): void;
 }
 
 const tokensSchema = z.object({
@@ -22,10 +22,10 @@ const secretsSchema = z.object({
 type Secrets = z.infer<typeof secretsSchema>;
 
 export interface TokenStore {
-  /** Rejects as `unreachable` while the vault cannot be read, which is not a lost sign-in. */
-  read(): Promise<Secrets>;
+  /** Throws as `unreachable` while the vault cannot be read, which is not a lost sign-in. */
+  read(): Secrets;
   /** Holds from now on, even if the vault refuses it. */
-  update(change: (secrets: Secrets) => Secrets): Promise<void>;
+  update(change: Partial<Secrets>): void;
 }
 
 const NONE: Secrets = { signedOut: [] };
@@ -40,32 +40,20 @@ function parse(text: string | undefined): Secrets {
 
 export function createTokenStore(vault: Vault): TokenStore {
   let secrets: Secrets | undefined;
-  // Reads and writes take turns, so that a slow one cannot undo a later one.
-  let turn: Promise<unknown> = Promise.resolve();
 
-  function inTurn<T>(task: () => Promise<T>): Promise<T> {
-    const result = turn.then(task);
-    turn = result.catch(() => undefined);
-    return result;
-  }
-
-  async function load(): Promise<Secrets> {
+  function read(): Secrets {
     try {
-      return (secrets ??= parse(await vault.read()));
+      return (secrets ??= parse(vault.read()));
     } catch {
       throw new BackendError('unreachable', 'Your sign-in cannot be read. Unlock the phone.');
     }
   }
 
-  return {
-    read: () => inTurn(load),
-    update: (change) =>
-      inTurn(async () => {
-        const before = await load().catch(() => NONE);
-        const after = change(before);
-        if (after === before) return;
-        secrets = after;
-        await vault.write(JSON.stringify(after)).catch(() => undefined);
-      }),
-  };
+  function update(change: Partial<Secrets>): void {
+    attempt(read);
+    secrets = { ...NONE, ...secrets, ...change };
+    attempt(() => vault.write(JSON.stringify(secrets)));
+  }
+
+  return { read, update };
 }

@@ -1,5 +1,6 @@
 import {
   ACCESS_TOKEN_SECONDS,
+  attempt,
   BackendError,
   deletedReplySchema,
   SECOND_MS,
@@ -17,11 +18,12 @@ import { clock } from './clock.service';
 type SignInCalls =
   'logout' | 'isDeleted' | 'actFor' | 'reportSignOuts' | 'onSignInEnded' | 'onServerTime';
 
-/** Everything here rejects with a `BackendError`. */
-export interface Api extends Pick<Backend, SignInCalls> {
+/** Everything here fails with a `BackendError`. */
+export interface Api {
   /** Sends the bearer header, and after a 401 refreshes once and repeats the request. */
   readonly http: AxiosInstance;
-  accessToken(): Promise<string>;
+  readonly signIns: Pick<Backend, SignInCalls>;
+  accessToken(): string;
   signIn(route: '/auth/register' | '/auth/login', body: object): Promise<User>;
 }
 
@@ -47,24 +49,22 @@ export function createApi({ baseUrl, vault }: { baseUrl: string; vault: Vault })
   anonymous.interceptors.response.use(undefined, (error) => Promise.reject(toBackendError(error)));
 
   function end(userId: string | undefined): BackendError {
-    if (ownerId === undefined || userId === ownerId) events.emit('signInEnded');
+    // Later, since the caller may be an engine that is still being put together.
+    if (!ownerId || userId === ownerId) queueMicrotask(() => events.emit('signInEnded'));
     return signInEnded();
   }
 
   /** A call is bound to its account when it is made, so a later sign-in cannot lend it tokens. */
-  async function tokensOf(userId: string | undefined): Promise<Tokens> {
-    const { tokens } = await tokenStore.read();
+  function tokensOf(userId: string | undefined): Tokens {
+    const { tokens } = tokenStore.read();
     if (!tokens || (userId !== undefined && tokens.userId !== userId)) throw end(userId);
     return tokens;
   }
 
   /** Leaves alone a sign-in or sign-out that came in between, and tells whether none did. */
-  async function replace(old: Tokens, tokens: Tokens | undefined): Promise<boolean> {
-    let isCurrent = false;
-    await tokenStore.update((secrets) => {
-      isCurrent = secrets.tokens?.refreshToken === old.refreshToken;
-      return isCurrent ? { ...secrets, tokens } : secrets;
-    });
+  function replace(old: Tokens, tokens: Tokens | undefined): boolean {
+    const isCurrent = tokenStore.read().tokens?.refreshToken === old.refreshToken;
+    if (isCurrent) tokenStore.update({ tokens });
     return isCurrent;
   }
 
@@ -73,7 +73,7 @@ export function createApi({ baseUrl, vault }: { baseUrl: string; vault: Vault })
       return await request;
     } catch (error) {
       if (toBackendError(error).failure !== 'unauthorized') throw error;
-      throw (await replace(tokens, undefined)) ? end(tokens.userId) : signInEnded();
+      throw replace(tokens, undefined) ? end(tokens.userId) : signInEnded();
     }
   }
 
@@ -82,7 +82,7 @@ export function createApi({ baseUrl, vault }: { baseUrl: string; vault: Vault })
     const reply = parseReply(signInReplySchema, await unlessRefused(old, request));
     const { accessToken, refreshToken } = reply;
     renewed = { accessToken, bootMs: clock.bootMs() };
-    await replace(old, { userId: old.userId, accessToken, refreshToken });
+    replace(old, { userId: old.userId, accessToken, refreshToken });
     return tokensOf(old.userId);
   }
 
@@ -97,7 +97,7 @@ export function createApi({ baseUrl, vault }: { baseUrl: string; vault: Vault })
 
   /** Refreshes a token that may expire on its way, which saves the request that would be refused. */
   async function freshTokens(): Promise<Tokens> {
-    const tokens = await tokensOf(ownerId);
+    const tokens = tokensOf(ownerId);
     const ageMs = renewed?.accessToken === tokens.accessToken ? clock.bootMs() - renewed.bootMs : 0;
     return ageMs < TOKEN_USED_FOR_MS ? tokens : refresh(tokens);
   }
@@ -119,24 +119,28 @@ export function createApi({ baseUrl, vault }: { baseUrl: string; vault: Vault })
     } catch (error) {
       if (toBackendError(error).failure !== 'unauthorized') throw error;
     }
-    const held = await tokensOf(first.userId);
+    const held = tokensOf(first.userId);
     const second = held.accessToken === first.accessToken ? await refresh(held) : held;
     return unlessRefused(second, send(config, second));
   }
 
+  function forgetTokens(): void {
+    const { tokens, signedOut } = tokenStore.read();
+    if (!tokens) return;
+    tokenStore.update({ tokens: undefined, signedOut: [...signedOut, tokens.refreshToken] });
+  }
+
   async function reportSignOuts(): Promise<boolean> {
     try {
-      for (const refreshToken of (await tokenStore.read()).signedOut) {
+      for (const refreshToken of tokenStore.read().signedOut) {
         await anonymous
           .post('/auth/logout', { refreshToken })
           .then(expectNoContent)
           .catch((error: BackendError) => {
             if (error.failure === 'unreachable' || error.failure === 'throttled') throw error;
           });
-        await tokenStore.update((secrets) => ({
-          ...secrets,
-          signedOut: secrets.signedOut.filter((token) => token !== refreshToken),
-        }));
+        const { signedOut } = tokenStore.read();
+        tokenStore.update({ signedOut: signedOut.filter((token) => token !== refreshToken) });
       }
       return false;
     } catch {
@@ -153,29 +157,27 @@ export function createApi({ baseUrl, vault }: { baseUrl: string; vault: Vault })
       adapter: ({ method, url, params, data, timeout, signal }) =>
         sendSignedIn({ method, url, params, data, timeout, signal }),
     }),
-    accessToken: async () => (await tokensOf(ownerId)).accessToken,
+    accessToken: () => tokensOf(ownerId).accessToken,
     async signIn(route, body) {
       // An earlier sign-out must reach the server first, or it would pass for the latest news.
       await reportSignOuts();
       const { user, ...pair } = parseReply(signInReplySchema, await anonymous.post(route, body));
-      await tokenStore.update((secrets) => ({ ...secrets, tokens: { userId: user.id, ...pair } }));
+      tokenStore.update({ tokens: { userId: user.id, ...pair } });
       return user;
     },
-    async logout() {
-      await tokenStore.update((secrets) =>
-        secrets.tokens
-          ? { signedOut: [...secrets.signedOut, secrets.tokens.refreshToken] }
-          : secrets,
-      );
-      await reportSignOuts();
+    signIns: {
+      async logout() {
+        attempt(forgetTokens);
+        await reportSignOuts();
+      },
+      isDeleted: async (userId) =>
+        parseReply(deletedReplySchema, await anonymous.post('/auth/deleted', { userId })).deleted,
+      actFor(userId) {
+        ownerId = userId;
+      },
+      reportSignOuts,
+      onSignInEnded: (listener) => events.on('signInEnded', listener),
+      onServerTime: (listener) => events.on('serverTime', listener),
     },
-    isDeleted: async (userId) =>
-      parseReply(deletedReplySchema, await anonymous.post('/auth/deleted', { userId })).deleted,
-    actFor(userId) {
-      ownerId = userId;
-    },
-    reportSignOuts,
-    onSignInEnded: (listener) => events.on('signInEnded', listener),
-    onServerTime: (listener) => events.on('serverTime', listener),
   };
 }

@@ -24,14 +24,9 @@ export function createBackend(api: Api): Backend {
     call(schema, { method: 'POST', url, data });
 
   return {
+    ...api.signIns,
     register: (registration) => api.signIn('/auth/register', registration),
     login: (credentials) => api.signIn('/auth/login', credentials),
-    logout: api.logout,
-    isDeleted: api.isDeleted,
-    actFor: api.actFor,
-    reportSignOuts: api.reportSignOuts,
-    onSignInEnded: api.onSignInEnded,
-    onServerTime: api.onServerTime,
     rename: (displayName) =>
       call(userSchema, { method: 'PUT', url: '/account', data: { displayName } }),
     changePassword: (change) => api.http.post('/account/password', change).then(expectNoContent),

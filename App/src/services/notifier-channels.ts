@@ -29,12 +29,10 @@ export const CHANNELS: Record<AlarmLevel, Channel> = {
 };
 
 /** Android 7 has no channels, and there the notification itself carries its sound. */
-function hasChannels(): boolean {
-  return Platform.OS === 'android' && Platform.Version >= 26;
-}
+const HAS_CHANNELS = Platform.OS === 'android' && Platform.Version >= 26;
 
 export async function createChannels(): Promise<void> {
-  if (!hasChannels()) return;
+  if (!HAS_CHANNELS) return;
   await Promise.all(
     Object.values(CHANNELS).map(({ id, ...channel }) =>
       Notifications.setNotificationChannelAsync(id, {
@@ -51,26 +49,14 @@ export async function createChannels(): Promise<void> {
   );
 }
 
-function stateOf(channel: Notifications.NotificationChannel | null): ChannelState {
-  const { NONE, HIGH } = Notifications.AndroidImportance;
-  if (!channel || channel.importance === NONE) return 'blocked';
-  return channel.importance < HIGH || !channel.sound ? 'lowered' : 'ok';
-}
-
-interface ChannelsNow {
-  states: Record<AlarmLevel, ChannelState>;
-  warningsOverrideDnd: boolean;
-}
-
 /** The user owns a channel's settings, so they are read back each time. */
-export async function readChannels(): Promise<ChannelsNow | undefined> {
-  if (!hasChannels()) return undefined;
-  const [warning, caution] = await Promise.all([
-    Notifications.getNotificationChannelAsync(CHANNELS.warning.id),
-    Notifications.getNotificationChannelAsync(CHANNELS.caution.id),
-  ]);
-  return {
-    states: { warning: stateOf(warning), caution: stateOf(caution) },
-    warningsOverrideDnd: warning?.bypassDnd === true,
-  };
+export async function readChannel(
+  level: AlarmLevel,
+): Promise<{ state: ChannelState; bypassDnd?: boolean } | undefined> {
+  if (!HAS_CHANNELS) return undefined;
+  const { NONE, HIGH } = Notifications.AndroidImportance;
+  const channel = await Notifications.getNotificationChannelAsync(CHANNELS[level].id);
+  if (!channel || channel.importance === NONE) return { state: 'blocked' };
+  const { importance, sound, bypassDnd } = channel;
+  return { state: importance < HIGH || !sound ? 'lowered' : 'ok', bypassDnd };
 }

@@ -4,7 +4,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { createMMKV, type MMKV } from 'react-native-mmkv';
 import { alarmSupport } from './alarm-support';
-import { readChannels } from './notifier-channels';
+import { readChannel } from './notifier-channels';
 import { phoneState } from './phone-state';
 
 type Permissions = Notifications.NotificationPermissionsStatus;
@@ -42,18 +42,19 @@ function androidPermission({ status, granted, canAskAgain }: Permissions): Notif
 }
 
 async function androidStatus(permissions: Permissions): Promise<PhoneStatus> {
-  const [channels, batteryRestricted] = await Promise.all([
-    readChannels(),
+  const [warning, caution, batteryRestricted] = await Promise.all([
+    readChannel('warning'),
+    readChannel('caution'),
     isBatteryOptimizationEnabledAsync(),
   ]);
   const filter = permissions.android?.interruptionFilter ?? FILTER.unknown;
   const passes =
     filter === FILTER.all ||
     filter === FILTER.alarms ||
-    (filter === FILTER.priority && channels?.warningsOverrideDnd);
+    (filter === FILTER.priority && warning?.bypassDnd);
   return {
     permission: androidPermission(permissions),
-    channels: channels?.states,
+    channels: warning && caution && { warning: warning.state, caution: caution.state },
     doNotDisturb: filter === FILTER.unknown ? undefined : !passes,
     batteryRestricted,
   };

@@ -10,7 +10,7 @@ const KEY = 'tokens';
 
 export function createVault(): Vault {
   return {
-    read: async () => (await SecureStore.getItemAsync(KEY, SECURE_OPTIONS)) ?? undefined,
-    write: (text) => SecureStore.setItemAsync(KEY, text, SECURE_OPTIONS),
+    read: () => SecureStore.getItem(KEY, SECURE_OPTIONS) ?? undefined,
+    write: (text) => SecureStore.setItem(KEY, text, SECURE_OPTIONS),
   };
 }

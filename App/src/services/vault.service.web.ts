@@ -5,7 +5,7 @@ const KEY = 'companion-tokens';
 /** A browser has no secure store. */
 export function createVault(): Vault {
   return {
-    read: async () => localStorage.getItem(KEY) ?? undefined,
-    write: async (text) => localStorage.setItem(KEY, text),
+    read: () => localStorage.getItem(KEY) ?? undefined,
+    write: (text) => localStorage.setItem(KEY, text),
   };
 }

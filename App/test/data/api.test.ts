@@ -48,8 +48,11 @@ async function setUp() {
   handle = async (call) => (calls.push(call), script[call.path]?.() ?? usualReply(call));
   const keychain = { text: undefined as string | undefined, locked: false };
   const vault = {
-    read: () => (keychain.locked ? Promise.reject(new Error()) : Promise.resolve(keychain.text)),
-    write: async (text: string) => void (keychain.text = text),
+    read() {
+      if (keychain.locked) throw new Error('Locked');
+      return keychain.text;
+    },
+    write: (text: string) => void (keychain.text = text),
   };
   const ended = vi.fn();
   function start() {

@@ -25,8 +25,6 @@ vi.mock('expo-secure-store', () => {
     AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlock',
     getItem,
     setItem,
-    getItemAsync: async (key: string) => getItem(key),
-    setItemAsync: async (...args: Parameters<typeof setItem>) => setItem(...args),
   };
 });
 vi.mock('react-native-mmkv', () => ({
@@ -68,10 +66,10 @@ it('throws when a removal fails, but not when there was nothing to remove', () =
   expect(() => storage.remove('key')).toThrow();
 });
 
-it('keeps tokens and the key readable on a locked phone', async () => {
+it('keeps tokens and the key readable on a locked phone', () => {
   createStorage();
-  expect(await createVault().read()).toBeUndefined();
-  await createVault().write('secret');
-  expect(await createVault().read()).toBe('secret');
+  expect(createVault().read()).toBeUndefined();
+  createVault().write('secret');
+  expect(createVault().read()).toBe('secret');
   expect([...phone.accessibility]).toEqual(['afterFirstUnlock']);
 });
