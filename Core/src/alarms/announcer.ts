@@ -1,22 +1,86 @@
+import type { Alarm } from '../model';
 import type { Notice, Notifier, Sound } from '../ports';
 import {
-  ignoreRefusal,
-  notificationOf,
-  stopUseNotificationOf,
-  SUMMARY_KEY,
-  summaryOf,
-} from './notifications';
-import {
   dangerOf,
+  gravestFirst,
   holds,
   isMissed,
   isSirenOn,
   isWarning,
+  latestMs,
   onePerDanger,
   type AlarmState,
   type Sounds,
+  type TrackedAlarm,
 } from './rules';
-import { stopUseOf, type Reader } from './view';
+import type { StopUseNotice } from './types';
+import { standingOf, stopUseOf, type Reader } from './view';
+import {
+  describeAlarm,
+  describeOpen,
+  describeStopUse,
+  formatSpan,
+  type AlarmText,
+} from './wording';
+
+const SUMMARY_KEY = 'alarm:late';
+const NAMED_IN_SUMMARY = 3;
+
+/** For calls to the notifier. A refusal blocks nothing, and Alarm readiness reports its cause. */
+export function ignoreRefusal(call: Promise<void>): void {
+  call.catch(() => undefined);
+}
+
+/** A notification has no badge or heading, so its title says whose it is and if it is simulated. */
+export function named(
+  { title, body }: AlarmText,
+  alarm: Partial<Alarm>,
+  reader: Reader,
+): AlarmText {
+  const name = alarm.userId && reader.nameOf?.(alarm.userId);
+  return {
+    title: `${name ? `${name}: ` : ''}${title}${alarm.simulated ? ' (simulated)' : ''}`,
+    body,
+  };
+}
+
+/** As it should read when it is shown at `atMs`. It may be read much later, so no glucose "is". */
+export function notificationOf(
+  source: TrackedAlarm,
+  state: AlarmState,
+  reader: Reader,
+  atMs: number,
+): Notice {
+  const { id: alarmId, alarm } = source;
+  const standing = { ...standingOf(state, source, atMs), readingAgeMs: atMs - latestMs(source) };
+  const text = named(describeOpen(alarm, reader.unit(), standing), alarm, reader);
+  return { key: dangerOf(source), code: alarm.code, level: alarm.level, alarmId, ...text };
+}
+
+function summaryOf(missed: TrackedAlarm[], reader: Reader, nowMs: number): Notice {
+  const gravest = [...missed].sort(gravestFirst).slice(0, NAMED_IN_SUMMARY);
+  const lines = gravest.map(({ alarm, raisedMs }) => {
+    const { title, body } = named(describeAlarm(alarm, reader.unit()), alarm, reader);
+    const value = alarm.valueMgdl === undefined ? '' : ` ${body}`;
+    return `${title}, ${formatSpan(nowMs - raisedMs)} ago.${value}`;
+  });
+  if (missed.length > NAMED_IN_SUMMARY) lines.push('More are in Alerts.');
+  return {
+    key: SUMMARY_KEY,
+    code: 'missed',
+    level: gravest[0]?.alarm.level ?? 'caution',
+    alarmId: gravest[0]?.id,
+    title: missed.length > 1 ? `${missed.length} earlier alarms` : 'An earlier alarm',
+    body: lines.join('\n'),
+  };
+}
+
+/** It is silent: the warning that brought it makes the sound, or is in its quiet. */
+function stopUseNotificationOf(notice: StopUseNotice, reader: Reader): Notice {
+  const { patientId: userId, side } = notice;
+  const text = named(describeStopUse(side, 'lately'), { userId }, reader);
+  return { key: `stop-use:${userId}:${side}`, code: 'stop_use', level: 'warning', ...text };
+}
 
 interface StateAt {
   state: AlarmState;

@@ -1,12 +1,12 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../model';
-import type { Notifier } from '../ports';
-import { ignoreRefusal, NOT_RUNNING, notificationOf } from './notifications';
-import { gravityOf, isGlucoseCode, levelOf, type AlarmState, type Booking } from './rules';
+import type { Notice, Notifier } from '../ports';
+import { ignoreRefusal, named, notificationOf } from './announcer';
+import { isGlucoseCode, levelOf, type AlarmState, type Booking } from './rules';
 import type { Reader } from './view';
-import { thresholdMessage } from './wording';
+import { describeOpen, thresholdMessage } from './wording';
 
 /** iOS holds 64. The keys are fixed, so a new run can withdraw what an earlier one left. */
-const KEYS = Array.from({ length: 60 }, (_, index) => `booking:${index}`);
+const KEYS = 60;
 /** Repeats keep the table's rate for this long if there is room, and then thin out to last a night. */
 const FULL_RATE_MS = 2 * HOUR_MS;
 const NIGHT_MS = 12 * HOUR_MS;
@@ -23,6 +23,23 @@ const SLACK_CODES = ['patch_unreachable', 'server_silent'];
 const NOT_RUNNING_EVERY_MS = 30 * MINUTE_MS;
 const NOT_RUNNING_MOVED_MS = 5 * MINUTE_MS;
 
+/** A running app says that the server is silent. So if the booking sounds, the app was not running. */
+const NOT_WATCHING: Notice = {
+  key: 'not_watching',
+  level: 'caution',
+  code: 'not_watching',
+  title: 'Not watching',
+  body: 'The app has stopped running, so no alarms reach this phone. Open it to watch again.',
+};
+
+const NOT_RUNNING: Notice = {
+  key: 'stopped',
+  code: 'stopped',
+  level: 'caution',
+  title: 'The app is not running',
+  body: 'No new alarms reach this phone until you open it.',
+};
+
 /** Notifications left with the operating system, to sound even if the app is dead by then (A7). */
 export interface Bookings {
   /** Books these and withdraws the rest. Gives the time by which it must be called again. */
@@ -32,9 +49,10 @@ export interface Bookings {
   withdrawAll(nowMs: number): void;
 }
 
+/** One booking's notifications, which take the keys from `firstKey` on. */
 interface Series extends Booking {
-  repeats: number;
-  keys: string[];
+  firstKey: number;
+  times: number[];
 }
 
 /** Whether the two are worded alike, but for the latest reading. */
@@ -48,107 +66,109 @@ function isSame(a: Booking['source'], b: Booking['source']): boolean {
 const readingsOf = (source: Booking['source']): number | undefined =>
   'alarm' in source ? source.alarm.count : undefined;
 
-function gravity({ source }: Booking): number {
-  return gravityOf('alarm' in source ? source.alarm : { ...source, level: levelOf(source.code) });
-}
-
-/** Shares the keys out, gravest first. What holds now comes before what may hold later. */
-function plan(wanted: readonly Booking[]): Omit<Series, 'keys'>[] {
-  const sorted = [...wanted]
-    .sort((a, b) => gravity(b) - gravity(a) || a.dueMs - b.dueMs)
-    .slice(0, KEYS.length);
-  const repeating = sorted.filter(({ everyMs }) => everyMs !== undefined);
-  const spare = KEYS.length - sorted.length;
+/** Shares the keys out. What holds now comes before what may hold later. */
+function repeatsOf(gravestFirst: readonly Booking[]): number[] {
+  const repeating = gravestFirst.filter(({ everyMs }) => everyMs !== undefined);
+  const spare = KEYS - gravestFirst.length;
   const few = Math.min(FEW_REPEATS, Math.floor(spare / repeating.length));
   const urgent = repeating.filter(({ everyMs }) => everyMs === URGENT_EVERY_MS);
-  const favoured = urgent.find(({ source }) => 'alarm' in source) ?? urgent[0];
-  return sorted.map((booking) => {
+  const favoured =
+    urgent.find(({ source }) => 'alarm' in source) ?? urgent.sort((a, b) => a.dueMs - b.dueMs)[0];
+  return gravestFirst.map((booking) => {
     const more = booking === favoured ? spare - few * repeating.length : 0;
-    return { ...booking, repeats: booking.everyMs === undefined ? 0 : few + more };
+    return booking.everyMs === undefined ? 0 : few + more;
   });
 }
 
 /** The first sound, half of the repeats at the table's rate, and the rest spread over the night. */
-function timesOf({ dueMs, everyMs, repeats }: Series): number[] {
-  if (everyMs === undefined) return [dueMs];
+function timesOf(firstMs: number, repeats: number, everyMs = NIGHT_MS): number[] {
   const dense = Math.min(Math.ceil(repeats / 2), FULL_RATE_MS / everyMs);
   const stride = (NIGHT_MS / everyMs - dense) / (repeats - dense);
   return Array.from({ length: repeats + 1 }, (_, index) => {
     const turn = index <= dense ? index : dense + Math.round((index - dense) * stride);
-    return dueMs + turn * everyMs;
+    return firstMs + turn * everyMs;
   });
 }
 
 export function createBookings(notifier: Notifier, reader: Reader): Bookings {
   let booked: Series[] = [];
-  let isTrusted = false;
-  /** Keys that may be booked and are not wanted, each with whether it may have been shown. */
-  const leftovers = new Map(KEYS.map((key) => [key, true]));
+  /** When each key's notification is due. An earlier run may have booked, and shown, any. */
+  const dueByKey = Array<number>(KEYS).fill(-Infinity);
   let reminderMovedMs = -Infinity;
 
-  function book(series: Series, state: AlarmState, nowMs: number, count?: number): void {
-    const graver = booked.slice(0, booked.indexOf(series)).flatMap(timesOf);
-    const times = timesOf(series);
-    series.keys.slice(0, count).forEach((key, index) => {
-      const atMs = times[index] ?? series.dueMs;
-      const notification = notificationOf(series.source, state, reader, atMs);
-      const { code = '' } = notification;
-      if (index >= WITH_READING && isGlucoseCode(code)) {
-        notification.body = thresholdMessage(code, reader.unit());
-      }
+  function word({ source }: Series, state: AlarmState, atMs: number, turn: number): Notice {
+    if ('alarm' in source) {
+      const { code } = source.alarm;
+      const notification = notificationOf(source, state, reader, atMs);
+      if (turn < WITH_READING || !isGlucoseCode(code)) return notification;
+      return { ...notification, body: thresholdMessage(code, reader.unit()) };
+    }
+    const { code, details, sinceMs = atMs } = source;
+    if (code === 'server_silent') return NOT_WATCHING;
+    const level = levelOf(code);
+    const standing = { lastedMs: atMs - sinceMs };
+    const text = describeOpen({ code, level, ...details }, reader.unit(), standing);
+    return { key: code, code, level, ...named(text, details, reader) };
+  }
+
+  function book(series: Series, state: AlarmState, nowMs: number, count = Infinity): void {
+    const { firstKey, times, gravity, source } = series;
+    const graver = booked
+      .filter((other) => other.gravity >= gravity && !isSame(other.source, source))
+      .flatMap((other) => other.times);
+    times.slice(0, count).forEach((atMs, turn) => {
+      const key = reuse(firstKey + turn, nowMs);
+      dueByKey[firstKey + turn] = atMs;
       // A phone plays one sound a second, so a graver alarm that is due with it goes first.
       const ahead = graver.filter((otherMs) => Math.abs(otherMs - atMs) < LAG_MS);
       const turnMs = Math.max(atMs, ...ahead) + ahead.length * LAG_MS;
-      if (leftovers.get(key)) ignoreRefusal(notifier.dismiss(key));
-      leftovers.delete(key);
       // If it is refused, whatever was booked under this key must not sound in its place.
       notifier
-        .book({ ...notification, key }, turnMs + LAG_MS - nowMs)
+        .book({ ...word(series, state, atMs, turn), key }, turnMs + LAG_MS - nowMs)
         .catch(() => ignoreRefusal(notifier.unbook(key)));
     });
   }
 
-  function release(series: readonly Series[], nowMs: number): void {
-    for (const { keys, dueMs } of series) for (const key of keys) leftovers.set(key, dueMs < nowMs);
+  /** Gives a key, and takes what it may have shown out of the tray. */
+  function reuse(index: number, nowMs: number): string {
+    const key = `booking:${index}`;
+    if ((dueByKey[index] ?? Infinity) < nowMs) ignoreRefusal(notifier.dismiss(key));
+    return key;
   }
 
-  function withdrawLeftovers(): void {
-    for (const [key, mayBeShown] of leftovers) {
-      ignoreRefusal(notifier.unbook(key));
-      if (mayBeShown) ignoreRefusal(notifier.dismiss(key));
+  function withdrawFrom(firstKey: number, nowMs: number): void {
+    for (let index = firstKey; index < dueByKey.length; index += 1) {
+      ignoreRefusal(notifier.unbook(reuse(index, nowMs)));
     }
-    leftovers.clear();
+    dueByKey.length = firstKey;
   }
 
+  /** Lays the series out along the keys, gravest first. One that still fits stays as it is. */
   function sync(wanted: readonly Booking[], state: AlarmState, nowMs: number): void {
-    const before = booked;
-    const reread: Series[] = [];
-    booked = plan(wanted).map(({ source, dueMs, everyMs, repeats }) => {
+    const sorted = [...wanted].sort((a, b) => b.gravity - a.gravity).slice(0, KEYS);
+    const allRepeats = repeatsOf(sorted);
+    let firstKey = 0;
+    booked = booked.slice(0, sorted.length);
+    sorted.forEach((booking, index) => {
+      const { source, dueMs, everyMs } = booking;
+      const repeats = allRepeats[index] ?? 0;
       const slackMs = 'code' in source && SLACK_CODES.includes(source.code) ? SLACK_MS : 0;
-      const held = before.find(
-        (series) =>
-          isTrusted &&
-          series.repeats === repeats &&
-          series.dueMs >= dueMs - SECOND_MS &&
-          series.dueMs <= dueMs + slackMs + SECOND_MS &&
-          isSame(series.source, source),
-      );
-      if (held && readingsOf(held.source) !== readingsOf(source)) {
-        reread.push(Object.assign(held, { source }));
+      const held = booked[index];
+      const fits =
+        held?.firstKey === firstKey &&
+        held.times.length === repeats + 1 &&
+        dueMs >= held.dueMs - SECOND_MS &&
+        dueMs <= held.dueMs + slackMs + SECOND_MS &&
+        isSame(held.source, source);
+      if (!fits) {
+        booked[index] = { firstKey, times: timesOf(dueMs + slackMs, repeats, everyMs), ...booking };
+        book(booked[index], state, nowMs);
+      } else if (readingsOf(source) !== readingsOf(held.source)) {
+        book(Object.assign(held, { source }), state, nowMs, WITH_READING);
       }
-      return held ?? { source, dueMs: dueMs + slackMs, everyMs, repeats, keys: [] };
+      firstKey += repeats + 1;
     });
-    const unwanted = before.filter((series) => !booked.includes(series));
-    release(unwanted, nowMs);
-    for (const series of booked.filter(({ keys }) => keys.length === 0)) {
-      const taken = new Set(booked.flatMap(({ keys }) => keys));
-      const free = [...new Set([...leftovers.keys(), ...KEYS])].filter((key) => !taken.has(key));
-      series.keys = free.slice(0, series.repeats + 1);
-      book(series, state, nowMs);
-    }
-    for (const series of reread) book(series, state, nowMs, WITH_READING);
-    withdrawLeftovers();
-    isTrusted = true;
+    withdrawFrom(firstKey, nowMs);
   }
 
   return {
@@ -164,11 +184,10 @@ export function createBookings(notifier: Notifier, reader: Reader): Bookings {
     },
     distrust() {
       reminderMovedMs = -Infinity;
-      isTrusted = false;
+      booked = [];
     },
     withdrawAll(nowMs) {
-      release(booked, nowMs);
-      withdrawLeftovers();
+      withdrawFrom(0, nowMs);
       ignoreRefusal(notifier.unbook(NOT_RUNNING.key));
     },
   };

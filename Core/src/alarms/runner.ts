@@ -12,23 +12,16 @@ import {
   type Random,
   type User,
 } from '../model';
-import type { AlertChannel, Backend, ChannelLink, Notifier, Sound } from '../ports';
+import type { AlertChannel, AlertEvent, Backend, Notifier, Sound } from '../ports';
 import { createAnnouncer } from './announcer';
 import { createBookings } from './bookings';
-import {
-  stepAlarms,
-  type AlarmEvent,
-  type AlarmState,
-  type Effect,
-  type TrackedAlarm,
-} from './rules';
+import { registerInstallation } from './registration';
+import * as rules from './rules';
+import type { AlarmState, Change, Effects, TrackedAlarm } from './rules';
 import { openSavedState } from './saved-state';
 import { runSelfTest } from './self-test';
 import type { Alert, Alerts, AlertsState } from './types';
 import { viewAlerts, type Reader } from './view';
-
-/** Timers overflow after about 24 days. */
-const LONGEST_WAIT_MS = 2 ** 30;
 
 /** What the alarms of either role are handed. */
 export interface AlertingOptions {
@@ -47,28 +40,28 @@ export interface AlertingOptions {
 
 /** What differs between a patient's phone and a caregiver's. */
 export interface Role extends Omit<Reader, 'userId' | 'unit'> {
-  conditions(nowMs: number): AlarmEvent;
+  /** Passes on what is wrong now with the devices or the server. */
+  followConditions: Change;
   wasEnded(alarmId: string): boolean;
   /** Publishes, marks as seen and asks. It comes after the sounds, and before the state is saved. */
-  perform(effects: readonly Effect[]): void;
+  perform(effects: Effects): void;
+  onEvent(event: AlertEvent): void;
+  /** The server has begun to answer, or has stopped. */
+  onLink(isUp: boolean): void;
 }
 
-/** Feeds events to `stepAlarms`, one at a time, and carries out what comes of them. */
+/** Feeds changes to `stepAlarms`, one at a time, and carries out what comes of them. */
 export interface Runner {
   readonly alerts: Alerts;
   readonly wasDamaged: boolean;
   state(): AlarmState;
   isSaved(): boolean;
-  /** `events` put back what was lost with the last run of the app. */
-  start(events: AlarmEvent[]): void;
-  /** With no event, it looks at the conditions and the time. */
-  dispatch(event?: AlarmEvent): void;
+  /** `recovery` puts back what was lost with the last run of the app. */
+  start(...recovery: Change[]): void;
+  /** With no change, it looks at the conditions and the time. */
+  dispatch(change?: Change): void;
   /** Something that the reader supplies has changed. */
   reword(): void;
-  /** A timer may have stood still in sleep, so it is set again. */
-  wake(): void;
-  /** Tells whether it has changed. */
-  setLink(link: ChannelLink): boolean;
   /** Withdraws every sound and notification. The list stays for the next sign-in. */
   stop(): void;
 }
@@ -84,21 +77,21 @@ export function createRunner(options: AlertingOptions, role: Role): Runner {
   const live = createStore<AlertsState>(() => ({ ...view, link: 'down' }));
   const announcer = createAnnouncer(options, reader, { state, nowMs: startMs });
   const bookings = createBookings(notifier, reader);
-  const queue: (AlarmEvent | undefined)[] = [];
-  const timer = createTimer(clock, wake);
+  const queue: Change[] = [];
+  const timer = createTimer(clock, dispatch);
+  const registration = registerInstallation(options);
   let phase: 'starting' | 'idle' | 'busy' | 'stopped' = 'starting';
   let endedAlerts = new WeakMap<TrackedAlarm, Alert>();
   /** When the screens next go out of date by themselves. */
   let staleMs = -Infinity;
-  let timerMs = Infinity;
   let isSaved = true;
 
-  function run(event: AlarmEvent | undefined): void {
+  function run(change: Change): void {
     const nowMs = clock.bootMs();
     const before = state;
     const dateOf = (atMs: number): string => dateIso(clock, nowMs - atMs);
     const context = { userId, nowMs, dateOf, wasEnded: role.wasEnded };
-    const result = stepAlarms(before, event ?? role.conditions(nowMs), context);
+    const result = rules.stepAlarms(before, change, context);
     state = result.state;
     const isStale =
       nowMs >= staleMs || state.alarms !== before.alarms || state.followed !== before.followed;
@@ -109,27 +102,25 @@ export function createRunner(options: AlertingOptions, role: Role): Runner {
     // The view comes last, since it says whether an alarm has been sent.
     const next = isStale ? viewAlerts(state, reader, nowMs, endedAlerts) : undefined;
     if (next) staleMs = next.staleMs;
-    // A deadline that moves later, as most do with every report, costs no new timer.
+    // The timer is set at each step, since it may have stood still in sleep.
     const nextMs = Math.min(result.nextMs, bookingsMs, staleMs);
-    if (nextMs < timerMs) timer.restart(Math.min(Math.max(0, nextMs - nowMs), LONGEST_WAIT_MS));
-    timerMs = Math.min(timerMs, nextMs);
+    if (nextMs < Infinity) timer.restart(Math.max(0, nextMs - nowMs));
     if (next) live.setState(next.view);
   }
 
   /** Saving a record or setting the state calls listeners, and what they dispatch waits its turn. */
-  function dispatch(event?: AlarmEvent): void {
-    if (phase !== 'stopped' && (event || !queue.includes(undefined))) queue.push(event);
+  function dispatch(change = role.followConditions): void {
+    if (phase !== 'stopped' && !queue.includes(change)) queue.push(change);
     if (phase !== 'idle') return;
     phase = 'busy';
     const failures: unknown[] = [];
-    while (queue.length > 0 && phase === 'busy') {
+    for (let next = queue.shift(); next && phase === 'busy'; next = queue.shift()) {
       try {
-        run(queue.shift());
+        run(next);
       } catch (error) {
         // One event that fails must not keep the next, or a repeat, from sounding.
         failures.push(error);
         staleMs = -Infinity;
-        timerMs = Infinity;
         timer.restart(MINUTE_MS);
       }
     }
@@ -137,9 +128,14 @@ export function createRunner(options: AlertingOptions, role: Role): Runner {
     if (failures.length > 0) throw failures[0];
   }
 
-  function wake(): void {
-    timerMs = Infinity;
-    dispatch();
+  function onEvent(event: AlertEvent): void {
+    const isNewLink = event.kind === 'link' && event.link !== live.getState().link;
+    if (isNewLink) {
+      live.setState({ link: event.link });
+      role.onLink(event.link !== 'down');
+      if (event.link !== 'down') registration.run();
+    }
+    role.onEvent(event);
   }
 
   function reword(): void {
@@ -153,11 +149,13 @@ export function createRunner(options: AlertingOptions, role: Role): Runner {
     reword();
   }
 
-  const agoMs = (bootMs: number): number => clock.bootMs() - bootMs;
-  const answer = (alertIds: string[]): void => dispatch({ kind: 'answer', alertIds });
-  const unsubscribe = settings.state.subscribe(
-    (now, before) => now.glucoseUnit !== before.glucoseUnit && rebook(),
-  );
+  const answer = (alertIds: string[]): void =>
+    dispatch((step) => rules.answerAlerts(step, alertIds));
+  const pause = (patientId: string, hours: number): void =>
+    dispatch((step) => rules.pause(step, patientId, hours * HOUR_MS));
+  const subscriptions = [
+    settings.state.subscribe((now, before) => now.glucoseUnit !== before.glucoseUnit && rebook()),
+  ];
 
   return {
     wasDamaged: saved.wasDamaged,
@@ -165,45 +163,41 @@ export function createRunner(options: AlertingOptions, role: Role): Runner {
     isSaved: () => isSaved,
     dispatch,
     reword,
-    wake,
 
     alerts: {
       state: live,
-      agoMs,
+      agoMs: (bootMs) => clock.bootMs() - bootMs,
       answer: (alertId) => answer([alertId]),
       answerMissed: () => answer(live.getState().missed.map(({ id }) => id)),
-      dismissStopUse: (notice) => dispatch({ kind: 'dismissStopUse', notice }),
-      usingInjections: (hours) => dispatch({ kind: 'usingInjections', forMs: hours * HOUR_MS }),
+      dismissStopUse: ({ patientId, raisedAt }) =>
+        dispatch((step) => rules.dismissStopUse(step, patientId, raisedAt)),
+      usingInjections: (hours) => dispatch((step) => rules.startInjections(step, hours * HOUR_MS)),
       injectionsLeftMs() {
-        const endMs = live.getState().noInsulin[0]?.injectionsEndBootMs;
-        return endMs === undefined ? undefined : -agoMs(endMs);
+        const leftMs = rules.injectionsEndMs(state, userId) - clock.bootMs();
+        return leftMs > 0 ? leftMs : undefined;
       },
-      pause: (patientId, hours) => dispatch({ kind: 'pause', patientId, forMs: hours * HOUR_MS }),
-      resume: (patientId) => dispatch({ kind: 'pause', patientId, forMs: 0 }),
+      pause,
+      resume: (patientId) => pause(patientId, 0),
       test: () =>
         runSelfTest(notifier, (message) => {
-          dispatch({ kind: 'test', message });
+          dispatch((step) => rules.setLocal(step, userId, 'test', message));
           return announcer.lastShown();
         }),
       rebook,
     },
 
-    start(events) {
-      queue.unshift({ kind: 'started', isSure: saved.isSure }, ...events);
+    start(...recovery) {
+      queue.unshift((step) => rules.start(step, saved.isSure), ...recovery);
       phase = 'idle';
       dispatch();
-    },
-
-    setLink(link) {
-      const hasChanged = link !== live.getState().link;
-      if (hasChanged) live.setState({ link });
-      return hasChanged;
+      subscriptions.push(options.channel.subscribe(onEvent));
     },
 
     stop() {
       phase = 'stopped';
       timer.stop();
-      unsubscribe();
+      registration.stop();
+      for (const unsubscribe of subscriptions) unsubscribe();
       bookings.withdrawAll(clock.bootMs());
       announcer.stop();
     },

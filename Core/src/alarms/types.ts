@@ -58,16 +58,6 @@ export interface StopUseNotice {
   offers: { cancelBolus: boolean; stopBasal: boolean };
 }
 
-/** A patient whose patch is blocked, empty, expired, missing or without a program (A12). */
-export interface NoInsulin {
-  patientId: string;
-  sinceBootMs: number;
-  /** Set while the patient's "I'm using injections" lasts. */
-  injectionsEndBootMs?: number;
-  /** The patch has not said that it stopped, so "no insulin" must not be claimed (D6). */
-  mayBeDelivering: boolean;
-}
-
 export const INJECTION_HOURS = [4, 12, 24] as const;
 export type InjectionHours = (typeof INJECTION_HOURS)[number];
 
@@ -88,8 +78,6 @@ export interface AlertsState {
   missed: Alert[];
   /** At most one for each patient and side, those that are not past first. */
   stopUse: StopUseNotice[];
-  /** At most one for each patient. */
-  noInsulin: NoInsulin[];
   /** This caregiver's own pauses that are running (A14). */
   pauses: { patientId: string; endBootMs: number }[];
   link: ChannelLink;

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import type { RecordStore } from '../data/store';
 import type { Age, Ages } from '../model';
 import type { Notifier } from '../ports';
-import { ignoreRefusal } from './notifications';
+import { ignoreRefusal } from './announcer';
 import {
   dangerOf,
   sideOf,

@@ -4,12 +4,11 @@ import {
   followedOf,
   gravestFirst,
   holds,
-  injectionsEndMs,
+  isAnswered,
   isCalling,
   isGlucoseCode,
   isLocal,
   isMissed,
-  isNoInsulin,
   isOpen,
   isWarning,
   knownUntilMs,
@@ -21,7 +20,7 @@ import {
   type AlarmState,
   type TrackedAlarm,
 } from './rules';
-import type { Alert, AlertAnswer, AlertsState, NoInsulin, StopUseNotice } from './types';
+import type { Alert, AlertAnswer, AlertsState, StopUseNotice } from './types';
 import {
   describeAlarm,
   describeEnding,
@@ -41,8 +40,6 @@ export interface Reader {
   nextStepOf?(code: string): Alert['nextStep'];
   stoppable?(): StopUseNotice['offers'];
 }
-
-export type AlertsView = Omit<AlertsState, 'link'>;
 
 const NO_OFFERS = { cancelBolus: false, stopBasal: false };
 
@@ -105,7 +102,7 @@ function endingOf(
 }
 
 function toAlert(state: AlarmState, tracked: TrackedAlarm, reader: Reader, nowMs: number): Alert {
-  const { id, alarm, raisedMs, status } = tracked;
+  const { id, alarm, raisedMs } = tracked;
   const { userId, code, valueMgdl, trend, sinceAt, endedAt } = alarm;
   const unit = reader.unit();
   const ending = endingOf(state, tracked, unit, nowMs);
@@ -117,7 +114,7 @@ function toAlert(state: AlarmState, tracked: TrackedAlarm, reader: Reader, nowMs
       : describeAlarm(alarm, unit)),
     active: !ending,
     ending,
-    answered: status === 'answered' || status === 'continued',
+    answered: isAnswered(tracked),
     answers: answersOf(tracked, reader, nowMs),
     raisedBootMs: raisedMs,
     sinceBootMs: sinceAt ? sinceMs(tracked) : undefined,
@@ -157,23 +154,11 @@ export function stopUseOf(state: AlarmState, reader: Reader, nowMs: number): Sto
   return notices.sort((a, b) => Number(a.isPast) - Number(b.isPast));
 }
 
-function noInsulinOf(state: AlarmState, nowMs: number): NoInsulin[] {
-  const known = state.alarms.filter(
-    (one) => isOpen(one) && isNoInsulin(one.alarm.code) && nowMs <= knownUntilMs(state, one),
-  );
-  return onePerDanger(known).map((tracked) => {
-    const { userId: patientId, mayBeDelivering = false } = tracked.alarm;
-    const endMs = injectionsEndMs(state, patientId);
-    const injectionsEndBootMs = nowMs < endMs ? endMs : undefined;
-    return { patientId, sinceBootMs: sinceMs(tracked), injectionsEndBootMs, mayBeDelivering };
-  });
-}
-
 /** When the words of an open alarm may next change by themselves. Ages are given in whole minutes. */
 function changesMs(state: AlarmState, tracked: TrackedAlarm, nowMs: number): number[] {
-  const { sinceAt, code, userId } = tracked.alarm;
+  const { sinceAt, code } = tracked.alarm;
   const nextMinute = (fromMs: number): number => nowMs + MINUTE_MS - ((nowMs - fromMs) % MINUTE_MS);
-  const times = [knownUntilMs(state, tracked) + 1, injectionsEndMs(state, userId)];
+  const times = [knownUntilMs(state, tracked) + 1];
   if (sinceAt) times.push(nextMinute(sinceMs(tracked)));
   if (isGlucoseCode(code)) {
     const readMs = latestMs(tracked);
@@ -191,7 +176,7 @@ export function viewAlerts(
   reader: Reader,
   nowMs: number,
   ended = new WeakMap<TrackedAlarm, Alert>(),
-): { view: AlertsView; staleMs: number } {
+): { view: Omit<AlertsState, 'link'>; staleMs: number } {
   const rows = [...state.alarms].reverse().map((tracked) => {
     const alert = ended.get(tracked) ?? toAlert(state, tracked, reader, nowMs);
     if (!isOpen(tracked)) ended.set(tracked, alert);
@@ -215,7 +200,6 @@ export function viewAlerts(
     banner: those((one) => !isWarning(one) && isCalling(state, one))[0],
     missed: those(isMissed),
     stopUse: stopUseOf(state, reader, nowMs),
-    noInsulin: noInsulinOf(state, nowMs),
     pauses,
   };
   const times = [

@@ -1,14 +1,15 @@
 import { expect } from 'vitest';
 import { createAnnouncer } from '../../src/alarms/announcer';
+import * as rules from '../../src/alarms/rules';
 import {
   EMPTY_STATE,
   stepAlarms,
   storedStateSchema,
-  type AlarmEvent,
+  type Change,
   type Booking,
   type Condition,
   type Copy,
-  type Effect,
+  type Effects,
   type PatientNews,
   type Reading,
 } from '../../src/alarms/rules';
@@ -37,7 +38,7 @@ type Line =
   | [number, 'receive', ...CopyOptions[]]
   /** The caregiver gets the patient's summary. */
   | [number, 'news', Partial<PatientNews>]
-  | [number, 'event', Who, AlarmEvent]
+  | [number, 'event', Who, Change]
   /** The app is closed until the given minute. */
   | [number, 'restart', Who, number?, 'unsure'?]
   /** Matched against what the screens get, with `records`, `siren`, `played`, `tray`, `booked`, `seen` and `asks`. */
@@ -119,37 +120,35 @@ export function play({ events, untilMin, sounds, caregiverSounds = sounds }: Sce
   let nowMs = START_MS;
   let count = 0;
 
-  function perform(phone: Phone, effect: Effect): void {
-    if (effect.kind === 'seen') phone.seen.push(effect.patientId);
-    if (effect.kind === 'ask') phone.asks.push(minuteOf(nowMs));
-    if (effect.kind !== 'publish') return;
-    const { id, userId } = effect.alarm;
-    expect([phone.userId, userId]).toEqual(['patient', 'patient']);
-    records.set(id, { ...alarmSchema.parse(effect.alarm), id, userId });
-    unsent.add(id);
+  function perform(phone: Phone, { published, replies, asks }: Effects): void {
+    for (const { patientId, alarmId } of replies) if (alarmId) phone.seen.push(patientId);
+    if (asks) phone.asks.push(minuteOf(nowMs));
+    for (const alarm of published) {
+      const { id, userId } = alarm;
+      expect([phone.userId, userId]).toEqual(['patient', 'patient']);
+      records.set(id, { ...alarmSchema.parse(alarm), id, userId });
+      unsent.add(id);
+    }
   }
 
   /** Gives the codes that were due. */
-  function step(phone: Phone, event: AlarmEvent): string[] {
+  function step(phone: Phone, change: Change): string[] {
     const wasEnded = (id: string) => phone.userId === 'patient' && !!records.get(id)?.endedAt;
     const dateOf = (atMs: number) => toIso(atMs - START_MS + WALL_START_MS);
     const context = { userId: phone.userId, nowMs, dateOf, wasEnded };
-    const { effects, sounds, ...result } = stepAlarms(
-      deepFreeze(phone.state),
-      deepFreeze(event),
-      context,
-    );
+    const { effects, sounds, ...result } = stepAlarms(deepFreeze(phone.state), change, context);
     Object.assign(phone, result);
     phone.announcer.announce({ state: phone.state, nowMs }, sounds);
     const note = (code: string, isHeard: boolean) =>
       phone.sounds.push(`${minuteOf(nowMs)} ${isHeard ? code : `(${code})`}`);
     for (const one of sounds.due) note(short(one.alarm.code), one === sounds.heard);
     if (sounds.summary) note('missed', sounds.summary === 'heard');
-    for (const effect of effects) perform(phone, effect);
+    perform(phone, effects);
     return sounds.due.map(({ alarm }) => short(alarm.code));
   }
 
-  const receive = (copies: Copy[]) => step(phones.caregiver, { kind: 'received', copies, news });
+  const receive = (copies: Copy[]) =>
+    step(phones.caregiver, (one) => rules.receive(one, deepFreeze(copies), deepFreeze(news)));
 
   function tell(more: Partial<PatientNews>): void {
     news = [{ id: 'patient', unmonitored: '', ...more }];
@@ -157,7 +156,13 @@ export function play({ events, untilMin, sounds, caregiverSounds = sounds }: Sce
   }
 
   const tick = (phone: Phone, endings?: Record<string, string>) =>
-    step(phone, { kind: 'conditions', conditions: phone.conditions, endings });
+    step(phone, (one) =>
+      rules.followConditions(
+        one,
+        deepFreeze(phone.conditions),
+        (subject = '') => endings?.[subject],
+      ),
+    );
 
   function relay(): void {
     if (!isOnline) return;
@@ -191,7 +196,7 @@ export function play({ events, untilMin, sounds, caregiverSounds = sounds }: Sce
 
   function arrive(given: ReadingOptions[]): void {
     const readings = given.map((one) => readingAt((nowMs - START_MS) / MINUTE_MS, one));
-    step(phones.patient, { kind: 'readings', readings });
+    step(phones.patient, (one) => rules.judgeReadings(one, deepFreeze(readings)));
     unshared = readings.reduce((a, b) => (b.atMs > a.atMs ? b : a));
   }
 
@@ -199,6 +204,12 @@ export function play({ events, untilMin, sounds, caregiverSounds = sounds }: Sce
     const { view, staleMs } = viewAlerts(phone.state, phone.reader, nowMs);
     return {
       ...{ ...view, ...phone.speaker, seen: phone.seen, asks: phone.asks },
+      noInsulin: view.active
+        .filter(({ alarm }) => rules.isNoInsulin(alarm.code))
+        .map(({ alarm: { userId: patientId }, raisedBootMs, sinceBootMs = raisedBootMs }) => {
+          const endMs = rules.injectionsEndMs(phone.state, patientId);
+          return { patientId, sinceBootMs, injectionsEndBootMs: endMs > nowMs ? endMs : undefined };
+        }),
       summary: phone.tray.get('alarm:late'),
       changesAtMin: minuteOf(staleMs),
       codes: [...records.values()].map(({ code }) => short(code)).join(' '),
@@ -228,7 +239,7 @@ export function play({ events, untilMin, sounds, caregiverSounds = sounds }: Sce
         const alert = code
           ? alerts.filter(({ alarm }) => short(alarm.code) === code)[older]
           : (takeover ?? banner);
-        step(phone, { kind: 'answer', alertIds: [alert!.id] });
+        step(phone, (one) => rules.answerAlerts(one, [alert!.id]));
       }
     } else if (line[1] === 'receive') {
       const usual = { userId: 'patient', level: 'warning', code: 'glucose_very_low' } as const;
@@ -247,7 +258,7 @@ export function play({ events, untilMin, sounds, caregiverSounds = sounds }: Sce
       phone.state = { ...EMPTY_STATE, ...stored };
       phone.nextMs = Infinity;
       advance(bootAt(line[3] ?? line[0]));
-      step(phone, { kind: 'started', isSure: line[4] === undefined });
+      step(phone, (one) => rules.start(one, line[4] === undefined));
       tick(phone);
     } else if (line[1] === 'expect') {
       for (const phone of each(line[2]))

@@ -79,6 +79,25 @@ describe('sounds, on both phones', () => {
     expect(patient.codes()).toContain('no_reading');
     expect([caregiver.played(), caregiver.state().missed]).toEqual([['chime'], []]);
   });
+
+  test.each(['on', 'off'])(
+    'A8: a silence that nobody answered is one missed alarm, with the caregiver’s phone %s',
+    async (theirPhone) => {
+      const { patient, caregiver, time } = await createFamily({ patch: true });
+      await patient.read([100], 1);
+      patient.powerOff();
+      if (theirPhone === 'off') caregiver.powerOff();
+      await time.advance(minutes(40));
+      patient.restart();
+      await time.advance(minutes(2));
+      await patient.read([100], 1);
+      if (theirPhone === 'off') caregiver.restart();
+      await time.advance(minutes(1));
+      expect(patient.codes()).toContain('no_reading');
+      expect(caregiver.played()).toEqual(['chime']);
+      expect(caregiver.state().missed.map(({ title }) => title)).toHaveLength(1);
+    },
+  );
 });
 
 describe('sentences', () => {
@@ -104,7 +123,7 @@ describe('sentences', () => {
       ]);
       expect(phone.state()).toMatchObject({
         takeover: { title: 'Patch may still be delivering' },
-        noInsulin: [{ mayBeDelivering: true }],
+        active: [{ alarm: { mayBeDelivering: true } }],
       });
     }
     patient.engine.pump.confirmOffBody();

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { stampSchema } from '../../model';
 import { BackendError } from '../../ports';
 import { createRetrier } from '../retrier';
-import type { Effect } from '../rules';
+import type { Reply } from '../rules';
 import type { AlertingOptions } from '../runner';
 
 /** A "seen" has an alarm, and a pause has a length. Releases up to 0.2.0 stored no stamp. */
@@ -14,20 +14,18 @@ const messageSchema = z.object({
 });
 type Message = z.infer<typeof messageSchema>;
 
-interface AnswerQueueOptions extends AlertingOptions {
-  onForbidden: (patientId: string) => void;
-}
-
 /** A caregiver's answers and pauses on their way to the server. They wait in storage while offline. */
 export interface AnswerQueue {
-  add(effect: Extract<Effect, { kind: 'seen' | 'paused' }>): void;
+  add(reply: Reply): void;
   forget(patientId: string): void;
   retry(): void;
   stop(): void;
 }
 
-export function createAnswerQueue(options: AnswerQueueOptions): AnswerQueue {
-  const { clock, ages, records, backend } = options;
+export function createAnswerQueue(
+  { clock, ages, records, backend }: AlertingOptions,
+  onForbidden: (patientId: string) => void,
+): AnswerQueue {
   const slot = records.slot('care.seen', z.array(messageSchema));
   const retrier = createRetrier(clock, drain);
   let queue = slot.read() ?? [];
@@ -52,7 +50,7 @@ export function createAnswerQueue(options: AnswerQueueOptions): AnswerQueue {
         await send(message);
       } catch (error) {
         const failure = error instanceof BackendError && error.failure;
-        if (failure === 'forbidden') options.onForbidden(message.patientId);
+        if (failure === 'forbidden') onForbidden(message.patientId);
         else if (failure !== 'refused') throw error;
       }
       if (!isStopped) keep(queue.filter((other) => other !== message));
@@ -62,16 +60,9 @@ export function createAnswerQueue(options: AnswerQueueOptions): AnswerQueue {
   if (queue.length > 0) retrier.run();
 
   return {
-    add(effect) {
-      const { patientId } = effect;
-      const message: Message =
-        effect.kind === 'seen'
-          ? { patientId, alarmId: effect.alarmId, made: ages.stamp(effect.agoMs) }
-          : { patientId, forMs: effect.forMs, made: ages.stamp() };
-      const others = queue.filter(
-        (one) => one.patientId !== patientId || one.alarmId !== message.alarmId,
-      );
-      keep([...others, message]);
+    add({ patientId, alarmId, forMs, agoMs }) {
+      const others = queue.filter((one) => one.patientId !== patientId || one.alarmId !== alarmId);
+      keep([...others, { patientId, alarmId, forMs, made: ages.stamp(agoMs) }]);
       retrier.run();
     },
     forget: (patientId) => keep(queue.filter((one) => one.patientId !== patientId)),

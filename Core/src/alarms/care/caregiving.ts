@@ -10,9 +10,9 @@ import {
   type Service,
 } from '../../model';
 import type { AlertEvent } from '../../ports';
-import { ignoreRefusal } from '../notifications';
-import { registerInstallation } from '../registration';
-import type { AlarmEvent, Copy, PatientNews } from '../rules';
+import { ignoreRefusal } from '../announcer';
+import * as rules from '../rules';
+import type { Condition, Copy, PatientNews, Step } from '../rules';
 import { createRunner, type AlertingOptions } from '../runner';
 import type { Alerts } from '../types';
 import { describeRemoval, describeUnmonitored, MESSAGES } from '../wording';
@@ -23,6 +23,12 @@ import type { Care } from './types';
 
 /** Long enough for a server's restart or a change of network to pass unremarked. */
 const SERVER_SILENT_MS = 2 * MINUTE_MS;
+const SERVER_SILENT: Omit<Condition, 'dueMs'> = {
+  code: 'server_silent',
+  subject: 'server',
+  askFirst: true,
+  details: { message: MESSAGES.server_silent },
+};
 
 /** What a summary that has just come says of the patient's alarms. */
 function newsOf(patient: PatientSummary, nowMs: number): PatientNews {
@@ -49,35 +55,27 @@ function newsOf(patient: PatientSummary, nowMs: number): PatientNews {
 export function createCaregiving(
   options: AlertingOptions,
 ): { alerts: Alerts; care: Care } & Service {
-  const { clock, notifier, channel, backend } = options;
+  const { clock, notifier, backend } = options;
   const roster = openRoster(options);
   const runner = createRunner(options, {
     wasEnded: () => false,
-    conditions,
-    perform(effects) {
-      for (const effect of effects) {
-        if (effect.kind === 'seen' || effect.kind === 'paused') answers.add(effect);
-      }
-    },
+    followConditions,
+    perform: ({ replies }) => replies.forEach(answers.add),
+    onEvent,
+    onLink: (isUp) => isUp && answers.retry(),
     nameOf: roster.labelOf,
   });
-  const answers = createAnswerQueue({ ...options, onForbidden: accessRemoved });
+  const answers = createAnswerQueue(options, accessRemoved);
   let heardMs = clock.bootMs();
   let news: PatientNews[] = [];
   /** The alarms of one message take effect, and are stored, together. */
   let arriving: Copy[] = [];
 
-  function conditions(nowMs: number): AlarmEvent {
-    if (roster.state.getState().patients.length === 0) {
-      heardMs = nowMs;
-      return { kind: 'conditions', conditions: [] };
-    }
-    const silence = { code: 'server_silent', subject: 'server', askFirst: true } as const;
-    const details = { message: MESSAGES.server_silent };
-    return {
-      kind: 'conditions',
-      conditions: [{ ...silence, dueMs: heardMs + SERVER_SILENT_MS, details }],
-    };
+  function followConditions(step: Step): void {
+    const isWatching = roster.state.getState().patients.length > 0;
+    if (!isWatching) heardMs = step.nowMs;
+    const silence = { dueMs: heardMs + SERVER_SILENT_MS, ...SERVER_SILENT };
+    rules.followConditions(step, isWatching ? [silence] : []);
   }
 
   const dismissRemoval = (id: string): void => ignoreRefusal(notifier.dismiss(`removed:${id}`));
@@ -91,7 +89,7 @@ export function createCaregiving(
       ignoreRefusal(notifier.show({ ...about, ...text, silent }));
     }
     news = news.filter((one) => one.id !== id);
-    runner.dispatch({ kind: 'forget', patientId: id });
+    runner.dispatch((step) => rules.forget(step, id));
     answers.forget(id);
     // The roster goes last: if the app dies before then, the server's next list brings this round again.
     const isSaved = roster.remove({ id, displayName, reason });
@@ -118,10 +116,10 @@ export function createCaregiving(
     const gone = roster.replace(patients);
     for (const { id, realAccount } of patients) {
       if (!news.some((one) => one.id === id)) dismissRemoval(id);
-      if (realAccount) runner.dispatch({ kind: 'forget', patientId: id, onlySimulated: true });
+      if (realAccount) runner.dispatch((step) => rules.forget(step, id, true));
     }
     news = patients.map((patient) => newsOf(patient, clock.bootMs()));
-    runner.dispatch({ kind: 'received', copies: [], news });
+    runner.dispatch((step) => rules.receive(step, [], news));
     for (const { id } of gone) accessRemoved(id);
     if (patients.some(({ displayName }, index) => displayName !== before[index]?.displayName)) {
       runner.alerts.rebook();
@@ -130,10 +128,6 @@ export function createCaregiving(
 
   /** Throwing has the server keep what it sent and send it again, for as long as access stands. */
   function onEvent(event: AlertEvent): void {
-    if (event.kind === 'link' && runner.setLink(event.link) && event.link !== 'down') {
-      answers.retry();
-      registration.run();
-    }
     if (event.kind === 'link' && event.link === 'down') return;
     if (event.kind === 'alarm') {
       const { record, patientId } = event;
@@ -145,7 +139,7 @@ export function createCaregiving(
     const copies = arriving.filter(({ alarm }) => !roster.isRemoved(alarm.userId));
     let isStored = copies.length === arriving.length;
     arriving = [];
-    if (copies.length > 0) runner.dispatch({ kind: 'received', copies, news });
+    if (copies.length > 0) runner.dispatch((step) => rules.receive(step, copies, news));
     if (event.kind === 'patients') takePatients(event.patients);
     if (event.kind === 'shareEnded') {
       isStored = remove(event.ended.userId, event.ended.displayName, event.ended.reason);
@@ -156,9 +150,7 @@ export function createCaregiving(
     }
   }
 
-  runner.start([]);
-  const registration = registerInstallation(options);
-  const unsubscribe = channel.subscribe(onEvent);
+  runner.start();
 
   return {
     alerts: runner.alerts,
@@ -183,12 +175,12 @@ export function createCaregiving(
       },
     },
     wake() {
-      runner.wake();
+      runner.dispatch();
       answers.retry();
     },
     stop() {
-      unsubscribe();
-      for (const part of [runner, registration, answers]) part.stop();
+      runner.stop();
+      answers.stop();
       for (const { id } of roster.state.getState().removed) dismissRemoval(id);
     },
   };

@@ -6,6 +6,7 @@ import {
   isSimulatedSerial,
   MINUTE_MS,
   SECOND_MS,
+  type Ages,
   type AlarmCode,
   type Stamp,
 } from '../../model';
@@ -37,18 +38,20 @@ export interface DeviceFacts {
   isOnline: boolean;
   isRaised(code: AlarmCode): boolean;
   nowMs: number;
-  /** The earliest that a stamp can stand for. */
-  momentOf(stamp: Stamp): number;
-  isSure(stamp: Stamp): boolean;
+  ages: Ages;
 }
+
+/** The earliest that a stamp can stand for. */
+const momentOf = ({ nowMs, ages }: DeviceFacts, stamp: Stamp): number =>
+  Math.round(nowMs - ages.of(stamp).mostMs);
 
 function sensorConditions(facts: DeviceFacts): Condition[] {
   const { sensor, lastSensorReading: last, nowMs } = facts;
   if (!sensor || !facts.isDosing) return [];
   const readMs = nowMs - (last?.ageMs ?? Infinity);
   // After a restart the pairing can seem later than a reading whose age is sure (T2).
-  const isReadingSurer = last && !last.ageUnproven && !facts.isSure(sensor.paired);
-  const sinceMs = isReadingSurer ? readMs : Math.max(readMs, facts.momentOf(sensor.paired));
+  const isReadingSurer = last && !last.ageUnproven && !facts.ages.of(sensor.paired).isSure;
+  const sinceMs = isReadingSurer ? readMs : Math.max(readMs, momentOf(facts, sensor.paired));
   const cause = sinceMs === readMs ? last?.id : sensor.deviceId;
   const dueMs = sinceMs + READING_GAP_MS + READING_GRACE_MS;
   const simulated = isSimulatedSerial(sensor.serial) || undefined;
@@ -57,7 +60,7 @@ function sensorConditions(facts: DeviceFacts): Condition[] {
 }
 
 function patchConditions(patch: Patch | PatchElsewhere, facts: DeviceFacts): Condition[] {
-  const { pump, nowMs, momentOf, isRaised } = facts;
+  const { pump, nowMs, isRaised } = facts;
   const { deviceId, expiry } = patch;
   const own = 'link' in patch ? patch : undefined;
   const simulated = isSimulatedSerial(patch.serial) || undefined;
@@ -66,7 +69,7 @@ function patchConditions(patch: Patch | PatchElsewhere, facts: DeviceFacts): Con
     const details = { message: MESSAGES[code], simulated, deviceId };
     return { code, subject: source, dueMs, details, askFirst: dueMs !== NOW };
   }
-  const heardMs = momentOf(patch.heard);
+  const heardMs = momentOf(facts, patch.heard);
   const silence = condition('patch_unreachable', heardMs + UNREACHABLE_MS);
   silence.cause = `${source}@${patch.lastHeardAtMs}`;
   silence.sinceMs = heardMs;
@@ -82,9 +85,9 @@ function patchConditions(patch: Patch | PatchElsewhere, facts: DeviceFacts): Con
       (one) => one.id.startsWith(deviceId) && one.bolus.failure === cause,
     )?.bolus;
     stop.details.bolusCutShort = cut && { deliveredU: cut.deliveredU, requestedU: cut.requestedU };
-    found.push({ ...stop, sinceMs: pump.noInsulin && momentOf(pump.noInsulin.since) });
+    found.push({ ...stop, sinceMs: pump.noInsulin && momentOf(facts, pump.noInsulin.since) });
   } else if (expiry) {
-    const expiresMs = momentOf(expiry.from) + expiry.lengthMs;
+    const expiresMs = momentOf(facts, expiry.from) + expiry.lengthMs;
     // With no insulin already, its expiry has no rhythm of its own to book (A12).
     const neverBooked = isRaised('no_basal');
     found.push({ ...condition('patch_expired', expiresMs), sinceMs: expiresMs, neverBooked });
@@ -112,7 +115,7 @@ function noBasalConditions(facts: DeviceFacts): Condition[] {
   const { noInsulin } = facts.pump;
   if (noInsulin?.cause !== 'noPatch' && noInsulin?.cause !== 'noProgram') return [];
   if (!facts.isDosing) return [];
-  const sinceMs = facts.momentOf(noInsulin.since);
+  const sinceMs = momentOf(facts, noInsulin.since);
   const details = {
     message: noInsulin.unconfirmed ? MESSAGES.mayBeDelivering : MESSAGES[noInsulin.cause],
     mayBeDelivering: noInsulin.unconfirmed || undefined,
@@ -148,7 +151,9 @@ export function deviceConditions(facts: DeviceFacts): Condition[] {
 }
 
 /** How an alarm about this bolus ended (A9). */
-export function bolusEnding({ bolus, open }: TrackedBolus): string {
+export function bolusEnding(tracked?: TrackedBolus): string | undefined {
+  if (!tracked) return undefined;
+  const { bolus, open } = tracked;
   if (bolus.unconfirmed) return `Up to ${formatUnits(bolus.requestedU)} U may have been given.`;
   return open ? 'The patch did start it.' : `${partOf(bolus)} was given.`;
 }

@@ -11,16 +11,8 @@ import {
   type SyncRecord,
 } from '../../model';
 import type { AlertEvent } from '../../ports';
-import { registerInstallation } from '../registration';
-import {
-  isNoInsulin,
-  isOpen,
-  latestMs,
-  type AlarmEvent,
-  type Effect,
-  type Reading,
-  type TrackedAlarm,
-} from '../rules';
+import * as rules from '../rules';
+import type { Change, Effects, Reading, Step, TrackedAlarm } from '../rules';
 import { createRunner, type AlertingOptions } from '../runner';
 import { createSharing, type Sharing } from '../sharing';
 import type { Alerts } from '../types';
@@ -57,14 +49,16 @@ export function createPatientAlerting(options: PatientAlertingOptions): PatientA
   const otherPhones = trackOtherPhones(options, publisher, (id) => find(id) !== undefined);
   const runner = createRunner(options, {
     wasEnded: (id) => publisher.find(id)?.endedAt !== undefined,
-    conditions,
+    followConditions,
     perform,
+    onEvent,
+    onLink,
     relayOf: (one) => relayOf(one, publisher.isSent(one.alarm.id), sharing.state.getState()),
     nextStepOf: (code) => nextStepOf(code, pump.state.getState()),
     stoppable: () => stoppable(pump.state.getState()),
   });
   const backfillTimer = createTimer(clock, judgeReadings);
-  let readings: Reading[] = [];
+  const readings: Reading[] = [];
   /** The conditions were just followed as the dosing phone's, so it has taken over the others' alarms. */
   let hasTakenOver = false;
 
@@ -77,9 +71,9 @@ export function createPatientAlerting(options: PatientAlertingOptions): PatientA
     return own ? Math.max(0, Math.round(clock.bootMs() - own.raisedMs)) : otherPhones.ageOf(id);
   }
 
-  function conditions(nowMs: number): AlarmEvent {
+  function followConditions(step: Step): void {
     const state = pump.state.getState();
-    const open = runner.state().alarms.filter(isOpen);
+    const open = step.state.alarms.filter(rules.isOpen);
     const { role } = dosingPhone.state.getState();
     const counts = ({ simulated }: { simulated?: boolean }): boolean =>
       !simulated || !realAccount.state.getState();
@@ -90,19 +84,17 @@ export function createPatientAlerting(options: PatientAlertingOptions): PatientA
       isDosing: role === 'dosing' || (role === 'unclaimed' && !sync.state.getState().restoring),
       isOnline: runner.alerts.state.getState().link !== 'down',
       isRaised: (code) => open.some(({ alarm }) => alarm.code === code),
-      momentOf: (stamp) => Math.round(nowMs - ages.of(stamp).mostMs),
-      isSure: (stamp) => ages.of(stamp).isSure,
       installationId,
-      nowMs,
+      ages,
+      nowMs: step.nowMs,
     });
-    const boluses = state.boluses.filter(({ id }) => open.some(({ subject }) => subject === id));
     hasTakenOver = role === 'dosing';
-    return {
-      kind: 'conditions',
-      conditions: found.filter(({ details }) => counts(details)),
-      endings: Object.fromEntries(boluses.map((tracked) => [tracked.id, bolusEnding(tracked)])),
-      elsewhere: otherPhones.open().find(({ alarm }) => isNoInsulin(alarm.code) && counts(alarm)),
-    };
+    rules.followConditions(
+      step,
+      found.filter(({ details }) => counts(details)),
+      (subject) => bolusEnding(state.boluses.find(({ id }) => id === subject)),
+      otherPhones.open().find(({ alarm }) => rules.isNoInsulin(alarm.code) && counts(alarm)),
+    );
   }
 
   function publish(alarm: Alarm): void {
@@ -114,10 +106,9 @@ export function createPatientAlerting(options: PatientAlertingOptions): PatientA
     }
   }
 
-  function perform(effects: readonly Effect[]): void {
-    for (const effect of effects) {
-      if (effect.kind === 'publish') publish(effect.alarm);
-      if (effect.kind !== 'ask') continue;
+  function perform({ published, asks }: Effects): void {
+    published.forEach(publish);
+    if (asks) {
       pump.refresh();
       sync.wake();
     }
@@ -126,7 +117,7 @@ export function createPatientAlerting(options: PatientAlertingOptions): PatientA
     hasTakenOver = false;
     publisher.flush();
     // Some conditions depend on which alarms are open.
-    if (effects.some((one) => one.kind === 'publish' && one.alarm.deviceId)) runner.dispatch();
+    if (published.some(({ deviceId }) => deviceId)) runner.dispatch();
   }
 
   function toReading(aged: AgedReading): Reading {
@@ -137,10 +128,9 @@ export function createPatientAlerting(options: PatientAlertingOptions): PatientA
   }
 
   function judgeReadings(): void {
-    const event = { kind: 'readings', readings } as const;
-    readings = [];
+    const arrived = readings.splice(0);
     backfillTimer.cancel();
-    runner.dispatch(event);
+    runner.dispatch((step) => rules.judgeReadings(step, arrived));
   }
 
   function onReading(aged: AgedReading): void {
@@ -153,7 +143,7 @@ export function createPatientAlerting(options: PatientAlertingOptions): PatientA
   function takeAudience({ id, data }: RecordOf<'alarm'>): void {
     const own = find(id);
     if (!own || !(data.receivedBy?.length || data.seenBy.length)) return;
-    runner.dispatch({ kind: 'received', copies: [{ ...own, alarm: { ...own.alarm, ...data } }] });
+    runner.dispatch((step) => rules.receive(step, [{ ...own, alarm: { ...own.alarm, ...data } }]));
   }
 
   function onPulled(change: RecordChange): void {
@@ -171,33 +161,28 @@ export function createPatientAlerting(options: PatientAlertingOptions): PatientA
     if (event.kind === 'alarm') takeAudience(event.record);
     if (event.kind === 'shares') sharing.take(event.shares);
     if (event.kind === 'shareEnded') sharing.takeEnded(event.ended);
-    if (event.kind !== 'link' || !runner.setLink(event.link)) return;
+  }
+
+  function onLink(isUp: boolean): void {
     runner.dispatch();
-    if (event.link === 'down') return sharing.lose();
-    publisher.retry();
-    registration.run();
+    if (isUp) publisher.retry();
+    else sharing.lose();
   }
 
   /** The app may have died between saving a reading, recording its alarm and listing that. */
-  function recover(): AlarmEvent[] {
+  function recover(): Change[] {
     const copies = lostAlarms(options, publisher.backlog, runner);
-    const countedMs = Math.max(...copies.filter(({ alarm }) => alarm.count).map(latestMs));
+    const countedMs = Math.max(...copies.filter(({ alarm }) => alarm.count).map(rules.latestMs));
     const recent = glucose.recent(READING_GAP_MS).map(toReading).reverse();
     for (const reading of recent) reading.isCounted = reading.atMs <= countedMs + SECOND_MS / 2;
-    return [
-      { kind: 'received', copies },
-      { kind: 'readings', readings: recent },
-    ];
+    return [(step) => rules.receive(step, copies), (step) => rules.judgeReadings(step, recent)];
   }
 
-  const forgetSimulated = { kind: 'forget', patientId: user.id, onlySimulated: true } as const;
+  const forgetSimulated: Change = (step) => rules.forget(step, user.id, true);
   const hasSimulated = runner.state().alarms.some(({ alarm }) => alarm.simulated);
-  runner.start([
-    ...(hasSimulated && realAccount.state.getState() ? [forgetSimulated] : []),
-    ...recover(),
-  ]);
+  const forgetting = hasSimulated && realAccount.state.getState() ? [forgetSimulated] : [];
+  runner.start(...forgetting, ...recover());
   if (publisher.backlog.length > 0) publisher.retry();
-  const registration = registerInstallation(options);
   const subscriptions = [
     glucose.onReading(onReading),
     glucose.state.subscribe(() => runner.dispatch()),
@@ -212,7 +197,7 @@ export function createPatientAlerting(options: PatientAlertingOptions): PatientA
     realAccount.state.subscribe(
       (isReal, was) => isReal && !was && runner.dispatch(forgetSimulated),
     ),
-    sharing.state.subscribe(runner.reword),
+    sharing.state.subscribe((now, before) => isSame(now.shares, before.shares) || runner.reword()),
     records.subscribe((changes) => {
       const pulled = changes.filter(
         ({ record, origin }) => origin === 'server' && record.type === 'alarm',
@@ -220,7 +205,6 @@ export function createPatientAlerting(options: PatientAlertingOptions): PatientA
       pulled.forEach(onPulled);
       if (pulled.length > 0) runner.dispatch();
     }),
-    options.channel.subscribe(onEvent),
   ];
 
   return {
@@ -229,12 +213,12 @@ export function createPatientAlerting(options: PatientAlertingOptions): PatientA
     ageOf: ({ type, id }) => (type === 'alarm' ? ageOf(id) : undefined),
     wake() {
       if (readings.length > 0) judgeReadings();
-      runner.wake();
+      runner.dispatch();
       publisher.retry();
     },
     stop() {
       for (const unsubscribe of subscriptions) unsubscribe();
-      for (const part of [runner, backfillTimer, registration, publisher, sharing]) part.stop();
+      for (const part of [runner, backfillTimer, publisher, sharing]) part.stop();
     },
   };
 }

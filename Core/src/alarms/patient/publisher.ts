@@ -1,14 +1,8 @@
-import { attempt, timeAfter, toWire, type RecordStore } from '../../data/store';
-import {
-  alarmSchema,
-  dateMs,
-  LIMITS,
-  type AlarmData,
-  type Clock,
-  type RecordOf,
-} from '../../model';
-import { BackendError, type AlertChannel } from '../../ports';
+import { attempt, timeAfter, toWire } from '../../data/store';
+import { alarmSchema, dateMs, LIMITS, type AlarmData, type RecordOf } from '../../model';
+import { BackendError } from '../../ports';
 import { createRetrier } from '../retrier';
+import type { AlertingOptions } from '../runner';
 
 type AlarmRecord = RecordOf<'alarm'>;
 
@@ -41,10 +35,7 @@ function turnOf({ level, endedAt, raisedAt }: AlarmData): number {
   return (level === 'warning' ? 0 : 1) - Date.parse(raisedAt) / Number.MAX_SAFE_INTEGER;
 }
 
-interface PublisherOptions {
-  clock: Clock;
-  records: RecordStore;
-  channel: AlertChannel;
+interface PublisherOptions extends AlertingOptions {
   ageOf: (id: string) => number | undefined;
   /** `isSent` has changed for some alarm. */
   onChange: () => void;
@@ -93,12 +84,8 @@ export function createPublisher(options: PublisherOptions): Publisher {
   }
 
   function nextInTurn(refused: Set<string>): string | undefined {
-    let next: [string, number] | undefined;
-    for (const entry of queue) {
-      const [id, turn] = entry;
-      if (turn < (next?.[1] ?? Infinity) && !refused.has(id) && !inFlight.has(id)) next = entry;
-    }
-    return next?.[0];
+    const waiting = [...queue].filter(([id]) => !refused.has(id) && !inFlight.has(id));
+    return waiting.sort(([, a], [, b]) => a - b)[0]?.[0];
   }
 
   async function drain(): Promise<void> {

@@ -5,17 +5,11 @@ import type { AlertingOptions, Runner } from '../runner';
 
 /** What this phone recorded but the list lacks, through a crash or damaged storage (S6). */
 export function lostAlarms(
-  {
-    user,
-    clock,
-    ages,
-    records,
-    realAccount,
-    dosingPhone,
-  }: AlertingOptions & { dosingPhone: DosingPhone },
+  options: AlertingOptions & { dosingPhone: DosingPhone },
   backlog: readonly RecordOf<'alarm'>[],
   runner: Runner,
 ): Copy[] {
+  const { user, clock, ages, records, realAccount, dosingPhone } = options;
   const listed = new Set(runner.state().alarms.map(({ id }) => id));
   // What a viewer has stored is another phone's, and not its own to sound or to end.
   const isViewer = dosingPhone.state.getState().role === 'viewer';

@@ -50,7 +50,7 @@ function markAnswered(
     amend(step, tracked, { acknowledgedAt, ...ending });
   } else if (!isLocal(alarm.code)) {
     const agoMs = step.nowMs - answeredMs;
-    step.effects.push({ kind: 'seen', patientId: alarm.userId, alarmId: alarm.id, agoMs });
+    step.effects.replies.push({ patientId: alarm.userId, alarmId: alarm.id, agoMs });
   }
 }
 
@@ -67,24 +67,39 @@ export function answer(step: Step, tracked: TrackedAlarm): void {
   for (const one of state.alarms) {
     const isSame = one.id === tracked.id || (isLasting && dangerOf(one) === dangerOf(tracked));
     if (isOpen(one) && (isSame || warningOver(state, one)?.id === tracked.id)) {
-      markAnswered(step, one, { quiet: { fromMgdl: alarm.valueMgdl } });
+      markAnswered(step, one, { quiet: { fromMgdl: alarm.valueMgdl, code: alarm.code } });
     } else if (isSame && one.status === 'unanswered' && episodeOf(one) === episodeOf(tracked)) {
       markAnswered(step, one, {});
     }
   }
 }
 
-/** Whether the server's word of a silent phone has already told of this gap (A8). */
-function isWithinSilence(tracked: TrackedAlarm, silence: TrackedAlarm): boolean {
-  const { code, endedAt } = silence.alarm;
-  if (code !== 'phone_silent' || tracked.alarm.code === code) return false;
+/** A second tap does not lengthen a quiet. */
+export function answerAlerts(step: Step, alertIds: readonly string[]): void {
+  for (const alertId of alertIds) {
+    const tracked = step.state.alarms.find(({ id }) => id === alertId);
+    if (tracked && tracked.status !== 'answered') answer(step, tracked);
+  }
+}
+
+export function dismissStopUse(step: Step, patientId: string, raisedAt: string): void {
+  for (const one of step.state.alarms) {
+    const { userId, stopUseAt } = one.alarm;
+    if (userId === patientId && stopUseAt === raisedAt)
+      update(step, one, { noticeDismissed: true });
+  }
+}
+
+/** Whether the server's word of a silent phone already tells of this gap (A8). */
+export function isWithinSilence({ alarm, raisedMs }: TrackedAlarm, silence: TrackedAlarm): boolean {
+  const { code, userId, endedAt } = silence.alarm;
+  if (code !== 'phone_silent' || alarm.code === code || alarm.userId !== userId) return false;
   const endMs = endedAt ? momentOf(silence, endedAt) : Infinity;
-  const { alarm, raisedMs } = tracked;
   return isNotHeard(alarm.code) && raisedMs >= sinceMs(silence) && raisedMs <= endMs;
 }
 
 /** The latest alarm that a new one goes on from: of its danger and episode, or its warning. */
-export function predecessorOf(state: AlarmState, tracked: TrackedAlarm): TrackedAlarm | undefined {
+function predecessorOf(state: AlarmState, tracked: TrackedAlarm): TrackedAlarm | undefined {
   const { userId, code, onWayBack } = tracked.alarm;
   const earlier = state.alarms.filter((one) => {
     if (one.status === 'new' || one.status === 'late' || one.alarm.userId !== userId) return false;
@@ -96,7 +111,9 @@ export function predecessorOf(state: AlarmState, tracked: TrackedAlarm): Tracked
 }
 
 /** A new record is not a new danger: it keeps the answer, or else the rhythm, that came before (A4). */
-export function carryOn(step: Step, tracked: TrackedAlarm, before: TrackedAlarm): void {
+export function carryOn(step: Step, tracked: TrackedAlarm): void {
+  const before = predecessorOf(step.state, tracked);
+  if (!before) return;
   const { status, answeredMs, quiet, calledMs, soundedMs, repeats } = before;
   if (status === 'answered') {
     const isQuiet = step.nowMs < quietEndMs(step.state, { ...tracked, answeredMs, quiet });
@@ -104,7 +121,8 @@ export function carryOn(step: Step, tracked: TrackedAlarm, before: TrackedAlarm)
     return;
   }
   const isUnbroken = before.alarm.endMgdl === undefined;
-  if (isUnbroken && !isOpen(before)) update(step, before, { status: 'continued' });
+  const isReplaced = !isOpen(before) && dangerOf(before) === dangerOf(tracked);
+  if (isUnbroken && isReplaced) update(step, before, { status: 'continued' });
   if (isUnbroken || tracked.alarm.code === 'glucose_high') {
     update(step, tracked, { calledMs, soundedMs, repeats });
   }
@@ -121,7 +139,7 @@ export const canBePaused = ({ alarm }: TrackedAlarm): boolean => alarm.code !== 
 
 /** What was calling stops, and so is due again when the pause ends (A14). */
 export function pause(step: Step, patientId: string, forMs: number): void {
-  step.effects.push({ kind: 'paused', patientId, forMs });
+  step.effects.replies.push({ patientId, forMs });
   const { pauseEndMs = step.nowMs } = followedOf(step.state, patientId);
   if (forMs === 0 && pauseEndMs <= step.nowMs) return;
   updateFollowed(step, { id: patientId, pauseEndMs: step.nowMs + forMs });

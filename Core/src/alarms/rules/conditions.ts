@@ -1,9 +1,19 @@
 import { alarmId, MINUTE_MS, SECOND_MS } from '../../model';
 import { answer, episodeOf } from './answers';
 import { isNoInsulin } from './sounds';
-import type { AlarmEvent, AlarmState, Condition, Copy, Step, TrackedAlarm } from './state';
+import type { AlarmState, Condition, Copy, Step, TrackedAlarm } from './state';
 import { isGlucoseCode } from './thresholds';
-import { amend, end, momentOf, openAlarms, raise, sinceMs, timeOf, update } from './tracked';
+import {
+  amend,
+  end,
+  isUsed,
+  momentOf,
+  openAlarms,
+  raise,
+  sinceMs,
+  timeOf,
+  update,
+} from './tracked';
 
 /** How long a device or the server gets to answer, before a deadline is believed. */
 export const ASK_MS = 30 * SECOND_MS;
@@ -46,16 +56,17 @@ export function raiseTimeMs({ askedMs }: AlarmState, { dueMs, askFirst }: Condit
 }
 
 /** An alarm that ended too early must not silence the true one. */
-function unusedId(step: Step, { code, subject, cause = subject }: Condition): string | undefined {
-  if (code === 'server_silent') return `${code}:${step.dateOf(step.nowMs)}`;
-  const firstId = alarmId(step.userId, code, cause);
-  for (let turn = 1; ; turn += 1) {
-    const id = turn === 1 ? firstId : `${firstId}-${turn}`;
-    const isUsed = step.state.alarms.some(({ alarm }) => alarm.id === id);
-    if (!isUsed && !step.wasEnded(id)) return id;
-    // A correction is news, and is told once.
-    if (code === 'bolus_corrected') return undefined;
-  }
+function unusedId(step: Step, condition: Condition): string {
+  if (condition.code === 'server_silent') return `server_silent:${step.dateOf(step.nowMs)}`;
+  const firstId = alarmId(step.userId, condition.code, condition.cause ?? condition.subject);
+  let id = firstId;
+  for (let turn = 2; isUsed(step, id); turn += 1) id = `${firstId}-${turn}`;
+  return id;
+}
+
+/** A correction is news, and is told once. */
+function wasTold(step: Step, { code, subject }: Condition): boolean {
+  return code === 'bolus_corrected' && step.wasEnded(alarmId(step.userId, code, subject));
 }
 
 /** No insulin is one episode across every cause, patch and phone, and so is "using injections" (A12). */
@@ -72,7 +83,6 @@ function joinEpisode(step: Step, tracked: TrackedAlarm, earlier: Copy): TrackedA
 function raiseCondition(step: Step, condition: Condition, elsewhere?: Copy): void {
   const { code, subject, cause, dueMs, sinceMs: fromMs, details } = condition;
   const id = unusedId(step, condition);
-  if (id === undefined) return;
   const [own] = ownNoInsulin(step);
   const raisedMs = Number.isFinite(dueMs) ? Math.min(dueMs, step.nowMs) : step.nowMs;
   let tracked = raise(step, { ...details, id, code }, { subject, cause, raisedMs });
@@ -92,14 +102,18 @@ function askIfDue(step: Step, conditions: Condition[]): void {
     state.askedMs = undefined;
   } else if (state.askedMs === undefined || isUnasked) {
     state.askedMs = nowMs;
-    step.effects.push({ kind: 'ask' });
+    step.effects.asks = true;
   }
 }
 
 /** Keeps one open alarm for each condition that holds. */
 export function followConditions(
   step: Step,
-  { conditions, endings = {}, elsewhere }: Extract<AlarmEvent, { kind: 'conditions' }>,
+  conditions: Condition[],
+  /** How a subject's alarm ends, if it does. */
+  endingOf?: (subject?: string) => string | undefined,
+  /** Another phone's open warning of no insulin, which this one would carry on. */
+  elsewhere?: Copy,
 ): void {
   const { state, nowMs } = step;
   // A suspended app's timers stood still, so the gap that this news ends may be unrecorded (A3).
@@ -109,7 +123,8 @@ export function followConditions(
   if (gap) raiseCondition(step, gap);
 
   const hasNoInsulin = ownNoInsulin(step).length > 0 || elsewhere !== undefined;
-  state.conditions = conditions.map((condition) =>
+  const untold = conditions.filter((condition) => !wasTold(step, condition));
+  state.conditions = untold.map((condition) =>
     condition.code === 'no_basal' && hasNoInsulin ? { ...condition, dueMs: -Infinity } : condition,
   );
   const pending = unraised(step);
@@ -123,7 +138,7 @@ export function followConditions(
     const condition = state.conditions.find((one) => sustains(one, tracked, nowMs));
     const { details, cause, sinceMs: fromMs } = condition ?? {};
     if (!details) {
-      end(step, tracked, nowMs, { endMessage: endings[tracked.subject ?? ''] });
+      end(step, tracked, nowMs, { endMessage: endingOf?.(tracked.subject) });
       // The system sounded it from its booking, so it needs no summary.
       if (tracked.status === 'new') update(step, tracked, { status: 'unanswered' });
     } else if (details.message !== message || (details.bolusCutShort && !bolusCutShort)) {

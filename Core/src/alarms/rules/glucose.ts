@@ -16,7 +16,7 @@ import {
   WARNING_OF,
   type GlucoseCode,
 } from './thresholds';
-import { amend, end, isOpen, latestMs, raise, timeOf, update } from './tracked';
+import { amend, end, isOpen, isUsed, latestMs, raise, timeOf, update } from './tracked';
 
 /** The one rule by which a newer reading ends an alarm, on either phone. */
 export function endsAlarm(
@@ -48,9 +48,7 @@ function extend(
   });
   // A result of unsure age may be the older one, so it never makes things look better.
   const isOlder = atMs < latestMs(tracked) && tracked.unsureMs === undefined;
-  if (isOlder || (ageUnsure && worse(lastMgdl, valueMgdl) !== valueMgdl)) {
-    return counted;
-  }
+  if (isOlder || (ageUnsure && worse(lastMgdl, valueMgdl) !== valueMgdl)) return counted;
   update(step, tracked, { unsureMs: undefined });
   const message = glucoseMessage(code, reading, 'mg/dL');
   const latestAt = timeOf(tracked, atMs);
@@ -61,9 +59,7 @@ function extend(
 function begin(step: Step, code: GlucoseCode, reading: Reading): TrackedAlarm | undefined {
   const { atMs, takenAt: raisedAt, simulated, trust } = reading;
   const id = alarmId(step.userId, code, reading.id);
-  if (step.wasEnded(id) || alarmsOf(step, code).some(({ alarm }) => alarm.id === id)) {
-    return undefined;
-  }
+  if (isUsed(step, id)) return undefined;
   const episodeId = step.state.episodes[GLUCOSE_ALARMS[code].side] ?? id;
   const details = { id, code, message: '', raisedAt, count: 0, episodeId, simulated };
   return raise(step, { ...details, flagged: trust.isFlagged }, { raisedMs: atMs });

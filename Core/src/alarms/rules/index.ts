@@ -1,6 +1,9 @@
-export { injectionsEndMs } from './answers';
+export { answerAlerts, dismissStopUse, injectionsEndMs, pause } from './answers';
+export { followConditions, startInjections } from './conditions';
+export { judgeReadings } from './glucose';
+export { receive } from './received';
 export { isCalling, isSirenOn, knownUntilMs, onePerDanger, type Sounds } from './sounding';
-export { gravityOf, isNoInsulin, NO_INSULIN_CODES } from './sounds';
+export { isNoInsulin, NO_INSULIN_CODES } from './sounds';
 export * from './state';
 export * from './step';
 export * from './thresholds';

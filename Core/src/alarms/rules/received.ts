@@ -1,11 +1,14 @@
+import { isSame } from '../../data/store';
 import { DAY_MS, SECOND_MS, type Alarm } from '../../model';
+import { isWithinSilence } from './answers';
 import { endsAlarm } from './glucose';
 import { followFall } from './sounding';
-import { isNoInsulin } from './sounds';
+import { isNoInsulin, isNotHeard } from './sounds';
 import type { Copy, PatientNews, Step, TrackedAlarm } from './state';
 import { GLUCOSE_ALARMS, isGlucoseCode, isPast, sideOf } from './thresholds';
 import {
   followedOf,
+  isMissed,
   isOpen,
   latestMs,
   momentOf,
@@ -37,6 +40,8 @@ function audienceOf(held: Alarm, copy: Alarm): Pick<Alarm, 'seenBy' | 'receivedB
 function merge(step: Step, held: TrackedAlarm, copy: Copy): TrackedAlarm {
   const audience = audienceOf(held.alarm, copy.alarm);
   if (held.alarm.userId === step.userId || (copy.revision ?? 0) < (held.revision ?? 0)) {
+    const { seenBy, receivedBy, answers } = held.alarm;
+    if (isSame(audience, { seenBy, receivedBy, answers })) return held;
     return update(step, held, { alarm: { ...held.alarm, ...audience } });
   }
   const alarm = { ...copy.alarm, ...audience, endedAt: copy.alarm.endedAt ?? held.alarm.endedAt };
@@ -64,8 +69,8 @@ function replaces({ alarm, raisedMs }: TrackedAlarm, older: TrackedAlarm): boole
 function takeOwnAnswer(step: Step, tracked: TrackedAlarm): void {
   const { userId, acknowledgedAt, seenBy, answers, valueMgdl } = tracked.alarm;
   const isPatient = userId === step.userId;
-  const isAnswered = isPatient ? acknowledgedAt : seenBy.includes(step.userId);
-  if (!isAnswered || tracked.answeredMs !== undefined) return;
+  const hasAnswered = isPatient ? acknowledgedAt : seenBy.includes(step.userId);
+  if (!hasAnswered || tracked.answeredMs !== undefined) return;
   const afterMs = answers?.find((one) => one.userId === step.userId)?.afterMs ?? 0;
   const atMs = isPatient ? momentOf(tracked, acknowledgedAt) : tracked.raisedMs + afterMs;
   update(step, tracked, {
@@ -83,7 +88,7 @@ function bounded(copy: Copy, nowMs: number): Copy {
   return { ...copy, alarm: { ...copy.alarm, injectionsEndAt: timeOf(copy, nowMs + DAY_MS) } };
 }
 
-export function receive(step: Step, sent: Copy): void {
+function receiveCopy(step: Step, sent: Copy): void {
   const copy = bounded(sent, step.nowMs);
   if (step.state.alarms.some(({ earlierIds }) => earlierIds?.includes(copy.alarm.id))) return;
   const id = trackedIdOf(copy.alarm);
@@ -100,8 +105,9 @@ export function receive(step: Step, sent: Copy): void {
     update(step, tracked, { status: 'unanswered' });
   }
   // A low may have fallen and risen again between two copies.
-  const { worstMgdl } = tracked.alarm;
+  const { worstMgdl, valueMgdl } = tracked.alarm;
   if (worstMgdl !== held?.alarm.worstMgdl) followFall(step, tracked, worstMgdl);
+  if (isOpen(tracked)) followFall(step, tracked, valueMgdl);
   takeOwnAnswer(step, tracked);
 }
 
@@ -123,7 +129,7 @@ function isContradicted(tracked: TrackedAlarm, news: PatientNews): boolean | und
   return isItsLatest ? false : undefined;
 }
 
-export function receiveNews(step: Step, news: PatientNews): void {
+function receiveNews(step: Step, news: PatientNews): void {
   const { id, signedOutMs, unmonitored } = news;
   const before = followedOf(step.state, id);
   if (unmonitored !== before.unmonitored) {
@@ -136,5 +142,17 @@ export function receiveNews(step: Step, news: PatientNews): void {
     if (one.alarm.userId !== id || one.alarm.endedAt) continue;
     const contradicted = isContradicted(one, news);
     if (contradicted === !one.contradicted) update(step, one, { contradicted });
+  }
+}
+
+/** Takes copies of records, and then what the server says of each patient. */
+export function receive(step: Step, copies: Copy[], news: PatientNews[] = []): void {
+  for (const copy of copies) receiveCopy(step, copy);
+  for (const one of news) receiveNews(step, one);
+  // In whatever order they come, a silent phone and its own gaps are one missed alarm (A8).
+  const unheard = step.state.alarms.filter(({ alarm }) => isNotHeard(alarm.code));
+  for (const gap of unheard.filter(isMissed)) {
+    if (unheard.some((one) => isWithinSilence(gap, one)))
+      update(step, gap, { status: 'continued' });
   }
 }

@@ -1,9 +1,10 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../model';
-import { canBePaused, carryOn, predecessorOf, quietEndMs, quietIn } from './answers';
+import { canBePaused, carryOn, quietEndMs, quietIn } from './answers';
 import { gravityOf, soundRuleOf } from './sounds';
 import type { AlarmState, Step, TrackedAlarm } from './state';
 import { FURTHER_FALL_MGDL, isGlucoseCode, NO_READING_FOR_MS, sideOf } from './thresholds';
 import {
+  current,
   dangerOf,
   followedOf,
   gravestFirst,
@@ -63,10 +64,6 @@ export function isCalling(state: AlarmState, tracked: TrackedAlarm): boolean {
   return tracked.soundedMs !== undefined && holds(state, tracked);
 }
 
-function hasSoundedSince(state: AlarmState, tracked: TrackedAlarm, fromMs: number): boolean {
-  return (tracked.soundedMs ?? -Infinity) > fromMs && holds(state, tracked);
-}
-
 export function isSirenOn(state: AlarmState): boolean {
   return state.alarms.some((one) => {
     if (!isCalling(state, one)) return false;
@@ -84,15 +81,16 @@ export function onePerDanger(alarms: readonly TrackedAlarm[]): TrackedAlarm[] {
   return sorted.filter((one, index) => dangers.indexOf(dangerOf(one)) === index);
 }
 
+function soundedSince({ alarms }: AlarmState, fromMs: number): TrackedAlarm[] {
+  return alarms.filter(({ soundedMs = -Infinity }) => soundedMs > fromMs);
+}
+
 /** Gives an alarm that came in this step its status. */
 function admit(step: Step, tracked: TrackedAlarm): void {
   const { state, nowMs } = step;
-  const before = predecessorOf(state, tracked);
   if (isOpen(tracked)) {
-    update(step, tracked, { status: 'unanswered' });
-    if (before) carryOn(step, tracked, before);
-  } else if (before?.alarm.code === 'phone_silent') {
-    update(step, tracked, { status: 'continued' });
+    carryOn(step, tracked);
+    if (current(step, tracked).status === 'new') update(step, tracked, { status: 'unanswered' });
   } else {
     update(step, tracked, { status: 'late' });
     state.summary = { ...state.summary, dueMs: state.summary.dueMs ?? nowMs + TOGETHER_MS };
@@ -113,8 +111,8 @@ function summarise({ state, nowMs }: Step): Sounds['summary'] {
   const asWarning = unpaused.some(isWarning);
   const isStraggler =
     sounded && nowMs - sounded.atMs <= SAME_BURST_MS && (sounded.asWarning || !asWarning);
-  const isOutranked = state.alarms.some(
-    (one) => hasSoundedSince(state, one, dueMs - 2 * TOGETHER_MS) && (isWarning(one) || !asWarning),
+  const isOutranked = soundedSince(state, dueMs - 2 * TOGETHER_MS).some(
+    (one) => holds(state, one) && (isWarning(one) || !asWarning),
   );
   if (isStraggler || isOutranked || unpaused.length === 0) return 'silent';
   state.summary = { sounded: { atMs: nowMs, asWarning } };
@@ -128,7 +126,7 @@ function call(step: Step, tracked: TrackedAlarm): void {
   const dueMs = Math.min(nowMs, nextSoundMs(state, tracked, nowMs));
   const same = state.alarms.filter((one) => dangerOf(one) === dangerOf(tracked));
   for (const one of quietIn(state, tracked)) {
-    if (!same.some(({ answeredMs }) => answeredMs === one.answeredMs)) continue;
+    if (!same.includes(one) && one.quiet?.code !== tracked.alarm.code) continue;
     const isBeneath = isOpen(one) && warningOver(state, one) !== undefined;
     update(step, one, { quiet: undefined, status: isBeneath ? 'unanswered' : one.status });
   }
@@ -152,11 +150,8 @@ export function followFall(step: Step, { alarm }: TrackedAlarm, toMgdl = Infinit
 /** Sounds whatever is due. */
 export function sound(step: Step): Sounds {
   const { state, nowMs } = step;
-  for (const one of state.alarms.filter(isOpen)) followFall(step, one, one.alarm.valueMgdl);
   for (const one of state.alarms) if (one.status === 'new') admit(step, one);
-  const justSounded = state.alarms.filter(
-    ({ soundedMs = -Infinity }) => nowMs - soundedMs < TOGETHER_MS,
-  );
+  const justSounded = soundedSince(state, nowMs - TOGETHER_MS);
   const all = state.alarms.filter((one) => nextSoundMs(state, one, nowMs) <= nowMs);
   for (const one of all) call(step, one);
   const due = onePerDanger(all);

@@ -47,16 +47,13 @@ const ROWS = new Map<string, Row>(
   } satisfies Partial<Record<AlarmCode | LocalCode, Row>>),
 );
 
-export function soundRuleOf({ code, level }: Pick<AlarmData, 'code' | 'level'>): SoundRule {
-  return SOUNDS[ROWS.get(code) ?? level];
-}
-
+type Kind = Pick<AlarmData, 'code' | 'level'>;
 const GRAVEST_FIRST = Object.keys(SOUNDS);
+const rowOf = ({ code, level }: Kind): Row => ROWS.get(code) ?? level;
 
+export const soundRuleOf = (kind: Kind): SoundRule => SOUNDS[rowOf(kind)];
 /** Higher is graver. */
-export function gravityOf({ code, level }: Pick<AlarmData, 'code' | 'level'>): number {
-  return -GRAVEST_FIRST.indexOf(ROWS.get(code) ?? level);
-}
+export const gravityOf = (kind: Kind): number => -GRAVEST_FIRST.indexOf(rowOf(kind));
 
 /** Blocked, empty, expired and no basal are one danger (A12). */
 export function isNoInsulin(code: string): boolean {

@@ -1,7 +1,6 @@
 import * as z from 'zod';
 import type { ReadingTrust } from '../../devices/glucose';
 import { alarmSchema, type Alarm, type AlarmCode, type AlarmData } from '../../model';
-import type { StopUseNotice } from '../types';
 
 // Every moment here is on the boot clock of this run. `saved-state.ts` carries them between runs.
 
@@ -26,8 +25,8 @@ export const trackedSchema = z.object({
   repeats: z.number().optional(),
   /** This reader's latest answer, which stays after a call-back. */
   answeredMs: z.number().optional(),
-  /** The quiet that the answer started, unless something has ended it early. */
-  quiet: z.object({ fromMgdl: z.number().optional() }).optional(),
+  /** The quiet that the answer started, unless something has ended it early, and what was answered. */
+  quiet: z.object({ fromMgdl: z.number(), code: z.string() }).partial().optional(),
   /** Newer news says that it is over, though its own ending has not come (A6). */
   contradicted: z.boolean().optional(),
   noticeDismissed: z.boolean().optional(),
@@ -127,38 +126,27 @@ export const EMPTY_STATE: AlarmState = {
   summary: {},
 };
 
-export type AlarmEvent =
-  /** Time has passed, or a device or the server has said something. */
-  | {
-      kind: 'conditions';
-      conditions: Condition[];
-      /** How each subject's alarm ends, if it does. */
-      endings?: Record<string, string>;
-      /** Another phone's open warning of no insulin, which this one would carry on. */
-      elsewhere?: Copy;
-    }
-  /** The patient's own readings, which raise and end alarms. */
-  | { kind: 'readings'; readings: Reading[] }
-  | { kind: 'received'; copies: Copy[]; news?: PatientNews[] }
-  | { kind: 'test'; message: string }
-  | { kind: 'answer'; alertIds: string[] }
-  | { kind: 'dismissStopUse'; notice: Pick<StopUseNotice, 'patientId' | 'raisedAt'> }
-  | { kind: 'usingInjections'; forMs: number }
-  | { kind: 'pause'; patientId: string; forMs: number }
-  | { kind: 'forget'; patientId: string; onlySimulated?: boolean }
-  /** `isSure` is false if the phone may have restarted since the state was saved. */
-  | { kind: 'started'; isSure: boolean };
+/** A caregiver's answer to an alarm, or else their pause, which the server is told of. */
+export interface Reply {
+  patientId: string;
+  alarmId?: string;
+  forMs?: number;
+  agoMs?: number;
+}
 
 /** What is for the server or a device. */
-export type Effect =
-  | { kind: 'publish'; alarm: Alarm }
-  | { kind: 'seen'; patientId: string; alarmId: string; agoMs: number }
-  | { kind: 'paused'; patientId: string; forMs: number }
-  | { kind: 'ask' };
+export interface Effects {
+  /** The new version of each record that has changed. */
+  published: Alarm[];
+  replies: Reply[];
+  /** The devices and the server should be asked for news now. */
+  asks: boolean;
+}
 
 /** What the system must sound at `dueMs`, and then every `everyMs`, if the app is dead by then. */
 export interface Booking {
   source: TrackedAlarm | Condition;
+  gravity: number;
   dueMs: number;
   everyMs?: number;
 }
@@ -176,5 +164,8 @@ export interface Context {
 /** One step's work in hand. Rules replace the members of `state`, and never change what they held. */
 export interface Step extends Context {
   state: AlarmState;
-  effects: Effect[];
+  effects: Effects;
 }
+
+/** What has happened, as a call of one of the rules. */
+export type Change = (step: Step) => void;

@@ -1,16 +1,14 @@
-import { answer, pause } from './answers';
-import { ASK_MS, followConditions, raiseTimeMs, startInjections, unraised } from './conditions';
-import { judgeReadings } from './glucose';
-import { receive, receiveNews } from './received';
+import { pause } from './answers';
+import { ASK_MS, raiseTimeMs, unraised } from './conditions';
 import { nextSoundMs, onePerDanger, sound, type Sounds } from './sounding';
-import { soundRuleOf } from './sounds';
-import type { AlarmEvent, AlarmState, Booking, Context, Effect, Step } from './state';
-import { dangerOf, drop, dropSurplus, isOpen, levelOf, setLocal, update } from './tracked';
+import { gravityOf, soundRuleOf } from './sounds';
+import type { AlarmState, Booking, Change, Context, Effects, Step } from './state';
+import { dangerOf, drop, dropSurplus, isOpen, levelOf, update } from './tracked';
 
 export interface StepResult {
   state: AlarmState;
   sounds: Sounds;
-  effects: Effect[];
+  effects: Effects;
   /** Everything that should be booked with the system now (A7). */
   bookings: Booking[];
   /** Time alone changes nothing before then. */
@@ -18,7 +16,7 @@ export interface StepResult {
 }
 
 /** A booking whose time has passed may never have sounded, so what is unanswered sounds now (A7). */
-function start(step: Step, isSure: boolean): void {
+export function start(step: Step, isSure: boolean): void {
   const { state, nowMs } = step;
   for (const one of state.alarms.filter(isOpen)) update(step, one, { soundedMs: undefined });
   state.summary = { dueMs: nowMs };
@@ -32,44 +30,17 @@ function start(step: Step, isSure: boolean): void {
 }
 
 /** Access was removed (S2), or the account has become real (S9). */
-function forget(step: Step, patientId: string, onlySimulated = false): void {
+export function forget(step: Step, patientId: string, onlySimulated = false): void {
   const { state } = step;
   drop(step, ({ alarm }) => alarm.userId === patientId && (!onlySimulated || !!alarm.simulated));
   if (patientId === step.userId) state.judged = [];
   if (!onlySimulated) state.followed = state.followed.filter(({ id }) => id !== patientId);
 }
 
-function apply(step: Step, event: AlarmEvent): void {
-  switch (event.kind) {
-    case 'conditions':
-      return followConditions(step, event);
-    case 'readings':
-      return judgeReadings(step, event.readings);
-    case 'received':
-      for (const copy of event.copies) receive(step, copy);
-      return event.news?.forEach((news) => receiveNews(step, news));
-    case 'test':
-      return setLocal(step, step.userId, 'test', event.message);
-    case 'answer':
-      return event.alertIds.forEach((alertId) => {
-        const tracked = step.state.alarms.find(({ id }) => id === alertId);
-        if (tracked && tracked.status !== 'answered') answer(step, tracked);
-      });
-    case 'dismissStopUse':
-      return step.state.alarms.forEach((one) => {
-        const { userId, stopUseAt } = one.alarm;
-        if (userId !== event.notice.patientId || stopUseAt !== event.notice.raisedAt) return;
-        update(step, one, { noticeDismissed: true });
-      });
-    case 'usingInjections':
-      return startInjections(step, event.forMs);
-    case 'pause':
-      return pause(step, event.patientId, event.forMs);
-    case 'forget':
-      return forget(step, event.patientId, event.onlySimulated);
-    case 'started':
-      return start(step, event.isSure);
-  }
+function bookingOf(source: Booking['source'], dueMs: number): Booking {
+  const kind =
+    'alarm' in source ? source.alarm : { code: source.code, level: levelOf(source.code) };
+  return { source, dueMs, gravity: gravityOf(kind), everyMs: soundRuleOf(kind).everyMs };
 }
 
 /** For each danger that will sound, its gravest alarm and the earliest time of any. */
@@ -77,29 +48,25 @@ function comingSounds({ state, nowMs }: Step): Booking[] {
   const coming = state.alarms.filter((one) => nextSoundMs(state, one, nowMs) < Infinity);
   return onePerDanger(coming).map((source) => {
     const same = coming.filter((one) => dangerOf(one) === dangerOf(source));
-    const dueMs = Math.min(...same.map((one) => nextSoundMs(state, one, nowMs)));
-    return { source, dueMs, everyMs: soundRuleOf(source.alarm).everyMs };
+    return bookingOf(source, Math.min(...same.map((one) => nextSoundMs(state, one, nowMs))));
   });
 }
 
 /** The alarm rules of both roles. It reads no clock, and changes nothing that it is given. */
-export function stepAlarms(before: AlarmState, event: AlarmEvent, context: Context): StepResult {
-  const step: Step = { ...context, state: { ...before }, effects: [] };
-  const { state, nowMs } = step;
-  apply(step, event);
+export function stepAlarms(before: AlarmState, change: Change, context: Context): StepResult {
+  const state = { ...before };
+  const effects: Effects = { published: [], replies: [], asks: false };
+  const step: Step = { state, effects, ...context };
+  change(step);
   const sounds = sound(step);
   if (state.alarms !== before.alarms) dropSurplus(step);
 
   const bookings = comingSounds(step);
   const times = [state.summary.dueMs ?? Infinity, ...bookings.map(({ dueMs }) => dueMs)];
-  for (const source of unraised(step)) {
-    const { code, askFirst, neverBooked } = source;
-    const dueMs = raiseTimeMs(state, source);
-    // One that is due and was not raised has been told already.
-    if (dueMs <= nowMs && event.kind === 'conditions') continue;
-    times.push(askFirst && state.askedMs === undefined ? dueMs - ASK_MS : dueMs);
-    const { everyMs } = soundRuleOf({ code, level: levelOf(code) });
-    if (!neverBooked && dueMs > nowMs) bookings.push({ source, dueMs, everyMs });
+  for (const condition of unraised(step)) {
+    const dueMs = raiseTimeMs(state, condition);
+    times.push(condition.askFirst && state.askedMs === undefined ? dueMs - ASK_MS : dueMs);
+    if (!condition.neverBooked && dueMs > step.nowMs) bookings.push(bookingOf(condition, dueMs));
   }
-  return { state, sounds, effects: step.effects, bookings, nextMs: Math.min(...times) };
+  return { state, sounds, effects, bookings, nextMs: Math.min(...times) };
 }

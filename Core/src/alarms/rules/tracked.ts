@@ -26,9 +26,9 @@ export function isOpen({ alarm, contradicted, calledMs }: TrackedAlarm): boolean
   return alarm.endedAt === undefined && !contradicted;
 }
 
-export function isMissed(tracked: TrackedAlarm): boolean {
-  return (tracked.status === 'unanswered' || tracked.status === 'late') && !isOpen(tracked);
-}
+export const isAnswered = ({ status }: TrackedAlarm): boolean =>
+  status === 'answered' || status === 'continued';
+export const isMissed = (one: TrackedAlarm): boolean => !isAnswered(one) && !isOpen(one);
 
 /** The moment that one of the record's times stands for. */
 export function momentOf({ alarm, raisedMs }: Copy, at: string | undefined): number {
@@ -102,6 +102,10 @@ export function track(step: Step, copy: Copy & Partial<TrackedAlarm>): TrackedAl
   return tracked;
 }
 
+export function isUsed(step: Step, alarmId: string): boolean {
+  return step.state.alarms.some(({ alarm }) => alarm.id === alarmId) || step.wasEnded(alarmId);
+}
+
 /** Only the patient's own phone writes records. */
 export function isOwnRecord(step: Step, alarm: Alarm): boolean {
   return alarm.userId === step.userId && !isLocal(alarm.code);
@@ -110,8 +114,9 @@ export function isOwnRecord(step: Step, alarm: Alarm): boolean {
 /** Changes the record. However often a step does so, it publishes one version. */
 export function amend(step: Step, tracked: TrackedAlarm, change: Partial<AlarmData>): TrackedAlarm {
   const alarm = { ...current(step, tracked).alarm, ...change };
-  step.effects = step.effects.filter((one) => one.kind !== 'publish' || one.alarm.id !== alarm.id);
-  if (isOwnRecord(step, alarm)) step.effects.push({ kind: 'publish', alarm });
+  if (isOwnRecord(step, alarm)) {
+    step.effects.published = [...step.effects.published.filter(({ id }) => id !== alarm.id), alarm];
+  }
   return update(step, tracked, { alarm });
 }
 

@@ -1,3 +1,4 @@
+import { forget, pause as startPause, type Step } from '../../../src/alarms/rules';
 import { HOUR_MS } from '../../../src/model';
 import { bootAt, isoAt, readingAt, type Scenario } from '../scenario';
 
@@ -8,8 +9,7 @@ const A = { id: 'a', atMin: 0, valueMgdl: 50 };
 const shared = (minute: number, valueMgdl: number) => ({
   reading: readingAt(minute, { valueMgdl }),
 });
-const pause = (hours: number) =>
-  ({ kind: 'pause', patientId: 'patient', forMs: hours * HOUR_MS }) as const;
+const pause = (hours: number) => (step: Step) => startPause(step, 'patient', hours * HOUR_MS);
 const seen = (afterMs: number, userId = 'x') => ({
   seenBy: [userId],
   answers: [{ userId, displayName: 'X', answeredAt: isoAt(0), afterMs }],
@@ -190,8 +190,8 @@ const SCENARIOS: Omit<Scenario, 'sounds'>[] = [
       [0, 'receive', { ...LOW, userId: 'other' }], [0.5, 'receive', { userId: 'other', stopUseAt: isoAt(0) }, { code: 'occlusion', userId: 'other' }],
       [1, 'receive', LOW, { valueMgdl: 50 }], [2, 'answer', 'caregiver'],
       [2, 'expect', 'caregiver', { seen: ['patient', 'patient'], stopUse: [{ patientId: 'other' }], noInsulin: [{ patientId: 'other' }] }],
-      [3, 'answer', 'caregiver'], [4, 'event', 'caregiver', { kind: 'forget', patientId: 'other' }],
-      [4, 'event', 'caregiver', { kind: 'forget', patientId: 'patient', onlySimulated: true }],
+      [3, 'answer', 'caregiver'], [4, 'event', 'caregiver', (step) => forget(step, 'other')],
+      [4, 'event', 'caregiver', (step) => forget(step, 'patient', true)],
       [4, 'expect', 'caregiver', { alerts: [{}, {}], tray: [], stopUse: [] }],
     ],
     untilMin: 17,

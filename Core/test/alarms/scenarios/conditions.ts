@@ -1,3 +1,4 @@
+import { setLocal, startInjections } from '../../../src/alarms/rules';
 import { alarmId, HOUR_MS } from '../../../src/model';
 import { bootAt, isoAt, type Scenario } from '../scenario';
 
@@ -77,7 +78,7 @@ export const CONDITIONS: Scenario[] = [
     title: 'A12: injections quieten the patient, and a caregiver who has answered',
     events: [
       [0, 'conditions', 'patient', [BLOCKED, { code: 'reservoir_low' }]],
-      [2, 'event', 'patient', { kind: 'usingInjections', forMs: 4 * HOUR_MS }],
+      [2, 'event', 'patient', (step) => startInjections(step, 4 * HOUR_MS)],
       [3, 'expect', 'both', { noInsulin: [{ injectionsEndBootMs: bootAt(242) }], banner: { title: 'Reservoir low' } }],
       [6, 'answer', 'caregiver'], [60, 'conditions', 'patient', [NO_PATCH]], [61, 'restart', 'patient'],
       [241, 'expect', 'both', { noInsulin: [{ injectionsEndBootMs: bootAt(242) }] }],
@@ -91,8 +92,8 @@ export const CONDITIONS: Scenario[] = [
     title: 'A12: injections can be chosen before the warning is due, and mean nothing while basal runs',
     events: [
       [0, 'conditions', 'patient', [{ code: 'patch_expired', dueMin: 900 }]],
-      [0, 'event', 'patient', { kind: 'usingInjections', forMs: 12 * HOUR_MS }], [0, 'expect', 'patient', { codes: '' }],
-      [1, 'conditions', 'patient', [NO_PATCH]], [2, 'event', 'patient', { kind: 'usingInjections', forMs: 12 * HOUR_MS }],
+      [0, 'event', 'patient', (step) => startInjections(step, 12 * HOUR_MS)], [0, 'expect', 'patient', { codes: '' }],
+      [1, 'conditions', 'patient', [NO_PATCH]], [2, 'event', 'patient', (step) => startInjections(step, 12 * HOUR_MS)],
       [3, 'answer', 'caregiver'],
     ],
     untilMin: 722,
@@ -185,7 +186,7 @@ export const CONDITIONS: Scenario[] = [
     title: 'the test sounds like a warning, is no record, and leaves when it is answered',
     events: [
       [0, 'read', 260],
-      [0, 'event', 'patient', { kind: 'test', message: 'A test.' }], [0.5, 'event', 'patient', { kind: 'test', message: 'A test.' }],
+      [0, 'event', 'patient', (step) => setLocal(step, 'patient', 'test', 'A test.')], [0.5, 'event', 'patient', (step) => setLocal(step, 'patient', 'test', 'A test.')],
       [6, 'expect', 'patient', { takeover: { active: true, body: 'A test.' } }],
       [6, 'answer', 'patient'], [6, 'expect', 'patient', { alerts: [{ active: true }], codes: 'high', tray: ['high'] }],
     ],

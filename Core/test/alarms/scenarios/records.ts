@@ -1,3 +1,4 @@
+import { dismissStopUse, forget } from '../../../src/alarms/rules';
 import { bootAt, isoAt, type Scenario } from '../scenario';
 
 const BOTH_OFFERS = { cancelBolus: true, stopBasal: true };
@@ -126,9 +127,9 @@ export const RECORDS: Scenario[] = [
     events: [
       [0, 'arrive', { valueMgdl: 50, simulated: true }], [1, 'answer', 'both'], [2, 'arrive', { valueMgdl: 50, simulated: true }],
       [2, 'conditions', 'patient', [{ code: 'reservoir_low' }]],
-      [3, 'event', 'caregiver', { kind: 'forget', patientId: 'patient', onlySimulated: true }],
+      [3, 'event', 'caregiver', (step) => forget(step, 'patient', true)],
       [3, 'offline'],
-      [3, 'event', 'patient', { kind: 'forget', patientId: 'patient', onlySimulated: true }],
+      [3, 'event', 'patient', (step) => forget(step, 'patient', true)],
       [3, 'expect', 'both', { alerts: [{ active: true }], tray: ['reservoir_low'] }],
       [4, 'read', 50], [4, 'expect', 'patient', { stopUse: [] }],
     ],
@@ -145,7 +146,7 @@ export const RECORDS: Scenario[] = [
       [62, 'read', 69], [62, 'expect', 'patient', { stopUse: [{ isPast: false, offers: BOTH_OFFERS }] }],
       [63, 'read', 70], [63, 'expect', 'both', { stopUse: [{ isPast: true, title: 'Severe low glucose persisted', offers: NO_OFFERS }] }],
       [900, 'read', 65], [900, 'expect', 'both', { stopUse: [{ isPast: true, raisedBootMs: bootAt(60) }] }],
-      [901, 'event', 'patient', { kind: 'dismissStopUse', notice: { patientId: 'patient', raisedAt: isoAt(60) } }],
+      [901, 'event', 'patient', (step) => dismissStopUse(step, 'patient', isoAt(60))],
       [901, 'expect', 'patient', { stopUse: [] }], [901, 'expect', 'caregiver', { stopUse: [{}] }],
     ],
     sounds: '0 very_low, 30 very_low, 60 very_low, 900 low',

@@ -1,3 +1,4 @@
+import { answerAlerts } from '../../../src/alarms/rules';
 import { bootAt, isoAt, type Scenario } from '../scenario';
 
 const times = (count: number, valueMgdl: number) => Array<number>(count).fill(valueMgdl);
@@ -119,6 +120,16 @@ export const SOUNDS: Scenario[] = [
     sounds: '0 low, 5 very_low, 21 very_low, 22 low',
   },
   {
+    title: 'A4: a warning does not take back an answer that its caution had for itself',
+    events: [[0, 'read', 301, 251], [6, 'answer', 'both'], [6, 'answer', 'both', 'very_high'], [7, 'read', 301], [8, 'read', 300]],
+    sounds: '0 very_high, 5 high, 7 very_high',
+  },
+  {
+    title: 'A4: a high that sounds anew leaves its warning the rest of its hour',
+    events: [[0, 'read', 301, 260, ...times(5, 245), 260, 301], [1, 'answer', 'both']],
+    sounds: '0 very_high, 35 high',
+  },
+  {
     title: 'A4: an answered high stays quiet, and one that starts after 30 minutes sounds',
     events: [[0, 'read', 260, 245, 260, 260, 260, 260, 260, 245, 260], [1, 'answer', 'both']],
     sounds: '0 high, 40 high',
@@ -220,7 +231,7 @@ export const SOUNDS: Scenario[] = [
     title: 'A4: a second tap on an answered alert does not lengthen its quiet',
     events: [
       [0, 'read', 50], [1, 'answer', 'both'], [10, 'answer', 'both', 'very_low'],
-      [11, 'event', 'patient', { kind: 'answer', alertIds: ['gone'] }],
+      [11, 'event', 'patient', (step) => answerAlerts(step, ['gone'])],
     ],
     untilMin: 16,
     sounds: '0 very_low, 16 very_low',

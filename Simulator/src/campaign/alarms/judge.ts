@@ -18,7 +18,7 @@ import {
 } from './expectation';
 import { createGlucoseJudge } from './judge-glucose';
 import { exactly, surest, type Certainty, type News } from './news';
-import { DANGERS, dangerOf, EARLY_MS, LATE_MS, TABLE, type Danger } from './table';
+import { DANGERS, dangerOf, EARLY_MS, LATE_MS, TABLE, TOGETHER_MS, type Danger } from './table';
 
 // The judge is written from the rulings in docs/safety.md and the table in docs/alarms.md, and is
 // never changed to fit the engine. Wherever it passes two outcomes, a comment that starts with
@@ -63,6 +63,7 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
   /** No sound is owed from before this. */
   let owedFromMs = -Infinity;
   let lastSound = { atMs: -Infinity, rank: 0 };
+  let lastHeard: { atMs: number; expected: Expectation } | undefined;
 
   function learnCondition(news: News & { about: 'condition' }): void {
     const { danger, certainty, cause, atMs } = news;
@@ -106,7 +107,7 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
   }
 
   function learn(arrived: News[]): void {
-    // What this news makes due was not due together with a sound that came before it.
+    // What this news makes due need not count as due together with a sound that came before it.
     lastSound.atMs = -Infinity;
     const isUnheard = (expected: Expectation): boolean =>
       expected.sureSinceMs === now() && expected.sounds === 0 && dueMs(expected, 'byMs') <= now();
@@ -132,6 +133,12 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
       (danger === 'glucose_high' && of.glucose_very_high.certainty !== 'absent');
     if ([...raised].some((expected) => expected.certainty === 'absent' && !isReplaced(expected)))
       summary.owedSinceMs = Math.min(summary.owedSinceMs, now());
+    // Allowance, A4: "When several are due together, only the gravest sounds." News that comes
+    // within a second of a sound may count as due with it, as long as that danger holds.
+    if (lastHeard && now() < lastHeard.atMs + TOGETHER_MS) {
+      const { expected } = lastHeard;
+      if (expected.certainty !== 'absent') coverLesser(TABLE[expected.danger].rank, expected);
+    }
   }
 
   /** Allowance, A4: "When several are due together, only the gravest sounds." */
@@ -164,6 +171,7 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
     );
     // An app that has just resumed sounds what it last knew, before it learns that this is over.
     if (expected.certainty !== 'absent' || now() > openedAtMs) lastSound = { atMs: now(), rank };
+    lastHeard = { atMs: now(), expected };
     coverLesser(rank, expected);
     if (expected.certainty !== 'absent') noteSound(expected, now());
     else if (danger === 'glucose_high') allowUntil(expected.next, now() + TABLE[danger].everyMs);

@@ -68,11 +68,7 @@ export const ALARM_FAULTS: PlantedFault[] = [
   {
     name: 'A7: a missing reading is not booked ahead',
     edits: [
-      [
-        STEP,
-        '!neverBooked && dueMs > nowMs',
-        "code !== 'no_reading' && !neverBooked && dueMs > nowMs",
-      ],
+      [STEP, '!condition.neverBooked', "condition.code !== 'no_reading' && !condition.neverBooked"],
     ],
   },
   {

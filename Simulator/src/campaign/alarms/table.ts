@@ -64,6 +64,9 @@ export const GAP_MS = 20 * MINUTE_MS;
 /** The app and the judge count a period from moments this far apart at most. */
 export const EARLY_MS = 15 * SECOND_MS;
 
+/** A person cannot tell two sounds apart that are closer than this. */
+export const TOGETHER_MS = SECOND_MS;
+
 /** How long news may take to be heard, a crash and the reconnection after it included. */
 export const LATE_MS = MINUTE_MS;
 
