@@ -22,7 +22,7 @@ const androidPermissions = (names: string[]): string[] =>
 const config: ExpoConfig = {
   name: 'Insulin Patch Companion',
   slug: 'insulin-patch-companion',
-  version: '0.2.0',
+  version: '0.3.0',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
