@@ -16,7 +16,7 @@ const NAMES = readdirSync(FOLDER).filter((name) => /^phone-store-\d+\.json$/.tes
 const TYPES_ADDED_AFTER: Record<string, string[]> = {
   'phone-store-1.json': ['injection', 'therapyChange'],
 };
-/** What 0.2.0 noted in order to guess whether the date had been set. */
+/** What 0.2.0 noted in order to guess whether the date had been set, or a program started. */
 const UNUSED_SINCE: Record<string, string[]> = {
   'phone-store-2.json': [
     'user/patient/slot/clock.log',

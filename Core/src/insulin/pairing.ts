@@ -34,8 +34,6 @@ export interface Pairing {
   readonly state: Live<PairingState>;
   /** Asks for Bluetooth permission if need be, then scans until unsubscribed. */
   scan(): Unsubscribe;
-  /** Looks again whether Bluetooth can be used, unless the app has not needed it yet. */
-  recheck(): void;
   /** S9: refused on a real account, and while a restore has not shown whether it is one. */
   checkSimulatorAllowed(): Outcome;
   /** Pairing it would take the role from another phone, so the patient is asked first (D15). */
@@ -100,6 +98,7 @@ export function createPairing(options: PairingOptions): Pairing & Service {
     state.setState({ radio: radio.state.getState(), scanning, ...(!scanning && { found: [] }) });
   }
 
+  /** Looks again whether Bluetooth can be used, unless the app has not needed it yet. */
   function recheck(): void {
     const isBlocked = !['ready', 'closed'].includes(radio.state.getState());
     if (watchers.size > 0 || isBlocked) void radio.open().then(follow);
@@ -151,7 +150,6 @@ export function createPairing(options: PairingOptions): Pairing & Service {
     },
 
     checkSimulatorAllowed,
-    recheck,
     wake: recheck,
 
     stop() {

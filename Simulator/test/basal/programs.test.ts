@@ -195,7 +195,7 @@ describe('a patch change', () => {
     value(await bench.basal.saveProgram(programForm({ 0: '3' }, 'Another')));
     bench.rig.restart();
     await bench.wait(5000);
-    expect(bench.state.lastProgram).toEqual({ id, name: 'Day' });
+    expect(bench.state.lastProgram?.id).toBe(id);
     value(await bench.until(bench.basal.activate(bench.state.lastProgram!.id)));
     expect(bench.patch.panel.getState().basalUph).toBe(1);
     expect(logged(bench.rig).at(-1)).toBe('programActivated Day 1');
@@ -205,7 +205,7 @@ describe('a patch change', () => {
     const { bench, id, second } = await withSecondPhone();
     bench.rig.kill();
     await replaceFrom(second);
-    expect(second.engine.pump.state.getState().lastProgram).toEqual({ id, name: 'Day' });
+    expect(second.engine.pump.state.getState().lastProgram?.id).toBe(id);
     value(await bench.until(second.engine.basal.activate(id)));
     expect(bench.patch.panel.getState().basalUph).toBe(1);
   });
@@ -228,8 +228,9 @@ describe('a patch change', () => {
     await bench.wait(5 * MINUTE_MS);
     await replaceFrom(bench.rig);
     value(await bench.until(bench.basal.activate(bench.state.lastProgram!.id)));
-    expect(bench.state.tempBasalNotCarried).toEqual(
-      told ? { end: expect.anything(), percent: 50, endsAtMs } : undefined,
+    const lost = bench.state.tempBasalNotCarried;
+    expect(lost && [lost.percent, bench.dateOf(lost.end)]).toEqual(
+      told ? [50, endsAtMs] : undefined,
     );
     await bench.wait(2 * HOUR_MS);
     expect(bench.state.tempBasalNotCarried).toBeUndefined();

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, timeLeftMs } from '@companion/core';
+import { HOUR_MS, MINUTE_MS } from '@companion/core';
 import { describe, expect, test } from 'vitest';
 import {
   benchFor,
@@ -116,8 +116,7 @@ describe('no insulin', () => {
       patchElsewhere: { deviceId, keyLost: false },
       noInsulin: undefined,
     });
-    const leftMs = timeLeftMs(other.rig.engine.ages, other.state.patchElsewhere!.expiry!);
-    expect(bench.nowMs() + leftMs).toEqual(near(expiresAtMs!));
+    expect(other.dateOf(other.state.patchElsewhere!.expiry!)).toEqual(near(expiresAtMs!));
     expect(bench.nowMs() - other.state.patchElsewhere!.lastHeardAtMs).toBeLessThan(10 * MINUTE_MS);
     const sinceMs = near(bench.nowMs());
     bench.patch.occlude();
@@ -146,9 +145,10 @@ describe('a new patch', () => {
     await bench.pair();
     await bench.switchOff(0);
     expect(bench.state).toMatchObject({
-      lastProgram: { id: programId, name: 'Day' },
-      tempBasalNotCarried: { percent: 50, endsAtMs },
+      lastProgram: { id: programId },
+      tempBasalNotCarried: { percent: 50 },
     });
+    expect(bench.dateOf(bench.state.tempBasalNotCarried!.end)).toEqual(endsAtMs);
     value(await bench.until(bench.basal.startTemp({ percent: 0, durationMin: 30 })));
     bench.pump.cancelTemp();
     await bench.wait(1000);
@@ -204,9 +204,10 @@ describe('replacing a patch from another phone', () => {
       await other.remove();
       expect(other.state).toMatchObject({
         lastProgram: { id: programId },
-        tempBasalNotCarried: { percent: 50, endsAtMs },
+        tempBasalNotCarried: { percent: 50 },
         noInsulin: { sinceMs: removedAtMs, cause: 'noPatch' },
       });
+      expect(other.dateOf(other.state.tempBasalNotCarried!.end)).toEqual(endsAtMs);
       old.patch.occlude();
       await other.pair();
       old.rig.network.setOnline(true);

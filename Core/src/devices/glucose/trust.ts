@@ -1,11 +1,10 @@
-import { LIMITS, MINUTE_MS, type GlucoseReading } from '../../model';
+import { LIMITS, MINUTE_MS, STALE_AFTER_MS, type GlucoseReading } from '../../model';
 import type { AgedReading } from './types';
 
 /** Readings further apart have a gap between them, and one that arrives older raises nothing. */
 export const READING_GAP_MS = 20 * MINUTE_MS;
 
-/** A reading counts as current up to this age (C6, A10). */
-export const READING_FRESH_MS = 15 * MINUTE_MS;
+export const READING_FRESH_MS = STALE_AFTER_MS;
 
 export type NotDosedReason = NonNullable<GlucoseReading['flag']> | 'offScale' | 'ageUnsure' | 'old';
 

@@ -1,6 +1,6 @@
 import type { FormOutcome, GlucoseUnit, Live, Outcome, TherapySettings } from '../../model';
 import type { Calculated } from '../formula/printed';
-import type { BolusBlock, InsulinDose, RecentDose } from '../pump';
+import type { PumpRefusal, InsulinDose, RecentDose } from '../pump';
 import type { GlucoseChoice, UsableReading } from './glucose-choice';
 
 /** The calculator's fields, as typed. */
@@ -144,7 +144,7 @@ export interface BolusDraft {
 
 export interface Calculator {
   /** Why no bolus can be sent now, whatever its size. */
-  block(): BolusBlock | undefined;
+  block(): PumpRefusal | undefined;
   /** An empty form, or one for the meal of the failed bolus `retryOf`. */
   openDraft(retryOf?: string): BolusDraft;
   /** Whether "Try again" is offered for this bolus. */

@@ -74,7 +74,10 @@ export function rateNowUph({ patch, clockMs }: PatchNow): number | undefined {
 }
 
 /** Commands that the patch has not yet answered count too, since it may have taken them. */
-export function highestRateUph({ patch, clockMs }: PatchNow): number {
+export function highestRateUph({ saved: { patch }, ages }: PumpData): number {
+  if (!patch) return 0;
+  // A temp basal counts for as long as it may still be running.
+  const clockMs = patch.heardMs + ages.of(patch.heard).leastMs;
   const programs = patch.program ? [patch.program] : [];
   const temps = patch.temp
     ? [{ percent: patch.temp.percent, lengthMs: patch.temp.endsMs - clockMs }]

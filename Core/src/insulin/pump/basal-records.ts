@@ -12,7 +12,7 @@ import {
   type TempBasal,
 } from '../../model';
 import { scaledUph } from '../formula/basal-schedule';
-import { patchClockMs, rateNowUph, type PatchNow } from './basal-checks';
+import { patchClockMs, rateNowUph } from './basal-checks';
 import { queueRecord, recordIdOf, type BoundPatch, type Program } from './saved-state';
 import type { PumpData } from './types';
 
@@ -80,7 +80,7 @@ export function startProgram(
 
 /** Closes a temp basal `ranMs` after its start. `lostMs` of it would remain, had its patch lasted. */
 export function closeTemp(
-  { saved, ages, clock }: PumpData,
+  { saved, ages }: PumpData,
   { id, data }: TempRecord,
   ranMs: number,
   lostMs: number,
@@ -92,7 +92,7 @@ export function closeTemp(
   queueRecord(saved, { type: 'tempBasal', id, data: { ...data, state, endedAt } });
   if (state === 'cancelled' && lostMs > 0) {
     const end = { from: ages.stamp(), lengthMs: lostMs };
-    saved.tempBasalNotCarried = { percent: data.percent, endsAtMs: dateMs(clock, -lostMs), end };
+    saved.tempBasalNotCarried = { percent: data.percent, end };
   }
 }
 
@@ -151,7 +151,9 @@ export function logSpan({ saved }: PumpData, patch: BoundPatch, event: EventOf<'
 }
 
 /** Basal since the last span, which the patch reports only once it ends. Right to within a pulse. */
-export function openSpan({ patch, clockMs }: PatchNow): DataOf<'basalSpan'> | undefined {
+export function openSpan(pump: PumpData, patch: BoundPatch): DataOf<'basalSpan'> | undefined {
+  const isHeard = pump.driver?.linkState() === 'connected';
+  const clockMs = isHeard ? patchClockMs(pump, patch) : patch.heardMs;
   const fromMs = patch.spansUntilMs ?? Infinity;
   const toMs = Math.min(clockMs, fromMs + BASAL_SLOT_MS);
   const rateUph = toMs > fromMs ? rateNowUph({ patch, clockMs: fromMs }) : undefined;

@@ -64,12 +64,8 @@ export function failBolus(
 ): void {
   const cancelled = entry.cancel && entry.status.kind === 'pending' && failure === 'neverReceived';
   entry.age = startAge(ages);
-  endBolus(
-    saved,
-    entry,
-    cancelled ? { kind: 'cancelled' } : { kind: 'failed', failure },
-    dateMs(clock),
-  );
+  const status: BolusStatus = cancelled ? { kind: 'cancelled' } : { kind: 'failed', failure };
+  endBolus(saved, entry, status, dateMs(clock));
 }
 
 export function endBasalCommand(

@@ -130,6 +130,8 @@ export function createPump(options: PumpOptions): PumpCore {
     doses: () => insulinDoses(agedDoses(pump)),
     insulinOnBoard: () => insulinOnBoard(agedDoses(pump), actionHours()),
     lastDose: () => asRecent(agedDoses(pump)[0]),
+    highestRateUph: () => highestRateUph(pump),
+    openBasalSpan: () => saved.patch && openSpan(pump, saved.patch),
     refresh: () => pump.driver?.check(),
     cancelBolus: () => cancel(openBolus(saved)),
     cancelTemp: () => cancel(saved.patch?.temp),
@@ -159,20 +161,6 @@ export function createPump(options: PumpOptions): PumpCore {
       const offsetMs = patch?.program?.dayOffsetMs ?? patch?.dayOffsetMs;
       if (!patch || offsetMs === undefined) return phoneTimeOfDayMs(clock);
       return timeOfDayMs(patchClockMs(pump, patch) + offsetMs);
-    },
-
-    highestRateUph() {
-      const { patch } = saved;
-      // A temp basal counts for as long as it may still be running.
-      return patch
-        ? highestRateUph({ patch, clockMs: patch.heardMs + ages.of(patch.heard).leastMs })
-        : 0;
-    },
-
-    openBasalSpan() {
-      const at = now();
-      if (at && pump.driver?.linkState() !== 'connected') at.clockMs = at.patch.heardMs;
-      return at && openSpan(at);
     },
 
     dismissBolus(id) {

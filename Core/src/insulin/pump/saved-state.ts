@@ -164,9 +164,7 @@ export const savedStateSchema = z.object({
     .object({ since: stampSchema, sinceMs: z.number(), assumed: z.boolean().optional() })
     .optional(),
   lastProgramId: z.string().optional(),
-  tempBasalNotCarried: z
-    .object({ percent: z.number(), endsAtMs: z.number(), end: countdownSchema })
-    .optional(),
+  tempBasalNotCarried: z.object({ percent: z.number(), end: countdownSchema }).optional(),
   /** Written to the record store, which checks them, after this state has been saved. */
   unsavedRecords: z.array(z.custom<Entry>((value) => value instanceof Object)),
 });

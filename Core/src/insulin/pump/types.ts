@@ -13,8 +13,9 @@ import type {
   TherapySettings,
 } from '../../model';
 import type { Advertisement, Radio } from '../../ports';
+import type { Dose } from '../formula/suggest';
 import type { Countdown } from './countdown';
-import type { PumpOutcome, PumpRefusal } from './refusals';
+import type { PumpOutcome } from './refusals';
 import type { BoundPatch, OwnBolus, Program, SavedState } from './saved-state';
 
 // Stamps and countdowns say how long. Dates, named `...AtMs`, are only labels (T3).
@@ -40,8 +41,6 @@ export interface PumpData extends PumpOptions {
   readonly saved: SavedState;
   driver?: PatchDriver;
 }
-
-export type BolusBlock = PumpRefusal;
 
 interface WornPatch extends Pick<BoundPatch, 'deviceId' | 'serial' | 'heard' | 'lastHeardAtMs'> {
   expiry?: Countdown;
@@ -81,14 +80,6 @@ export interface TrackedBolus extends Omit<OwnBolus, 'details' | 'age'> {
 
 export type RunningProgram = Pick<Program, 'programId' | 'name' | 'segments'>;
 
-export interface RunningTempBasal {
-  id: string;
-  percent: number;
-  end: Countdown;
-  endsAtMs: number;
-  cancel?: OwnBolus['cancel'];
-}
-
 /** The latest basal command, from its sending until the patient dismisses an outcome. */
 export interface BasalCommand {
   kind: 'program' | 'tempBasal';
@@ -121,24 +112,18 @@ export interface PumpState {
   boluses: TrackedBolus[];
   /** Only what the patch has acknowledged. */
   program?: RunningProgram;
-  tempBasal?: RunningTempBasal;
+  tempBasal?: BoundPatch['temp'] & { id: string; end: Countdown; endsAtMs: number };
   basalCommand?: BasalCommand;
   /** While no program runs: the one that ran last, to offer to a new patch (B6). */
-  lastProgram?: { id: string; name: string };
+  lastProgram?: { id: string };
   /** A temp basal that ended with its patch, until it would have run out or is dismissed (B6). */
-  tempBasalNotCarried?: { percent: number; endsAtMs: number };
+  tempBasalNotCarried?: SavedState['tempBasalNotCarried'];
 }
 
-/** Insulin that may still be acting. */
-export interface InsulinDose {
-  /** Of its record. A bolus of unknown outcome gives two doses with one id. */
+/** Insulin that may still be acting, at its least age unless the patient has confirmed more (T2). */
+export interface InsulinDose extends Dose {
+  /** Of its record. A bolus of unknown outcome gives two doses with one id (D3, D6). */
   id: string;
-  /** `unconfirmed` is the part of a bolus that the patch never reported on (D3, D6). */
-  kind: 'bolus' | 'injection' | 'unconfirmed';
-  units: number;
-  /** The least that it can be, unless the patient has confirmed more (T2). */
-  ageMs: number;
-  actionHours?: number;
 }
 
 /** A bolus or an injection as the patient remembers it. Its age is the most, and not for dosing. */

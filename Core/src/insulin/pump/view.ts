@@ -107,7 +107,6 @@ function viewNoInsulin(pump: PumpData): BasalStopped | undefined {
 export function viewPump(pump: PumpData): PumpState {
   const { saved, records, ages } = pump;
   const { patch, lastProgramId = '', tempBasalNotCarried: notCarried } = saved;
-  const lastProgram = patch?.program ? undefined : records.find('basalProgram', lastProgramId);
   return {
     patch: patch && viewPatch(pump, patch),
     patchElsewhere: patch ? undefined : viewElsewhere(pump),
@@ -117,14 +116,13 @@ export function viewPump(pump: PumpData): PumpState {
     boluses: saved.boluses.map(viewBolus).reverse(),
     program: patch?.program,
     tempBasal: patch?.temp && {
+      ...patch.temp,
       id: recordIdOf(patch, patch.temp.commandId),
-      percent: patch.temp.percent,
       end: { from: patch.heard, lengthMs: patch.temp.endsMs - patch.heardMs },
       endsAtMs: patch.zeroAtMs + patch.temp.endsMs,
-      cancel: patch.temp.cancel,
     },
     basalCommand: viewBasalCommand(saved),
-    lastProgram: lastProgram && { id: lastProgram.id, name: lastProgram.data.name },
+    lastProgram: patch?.program ? undefined : records.find('basalProgram', lastProgramId),
     tempBasalNotCarried:
       notCarried && timeLeftMs(ages, notCarried.end) > 0 ? notCarried : undefined,
   };

@@ -3,4 +3,3 @@ export type * from './clock';
 export * from './dates';
 export * from './durations';
 export * from './timer';
-export * from './zone';

@@ -2,7 +2,8 @@ import * as z from 'zod';
 import { deviceSchema, glucoseSchema, idSchema } from '../records';
 import { HOUR_MS, MINUTE_MS, type Age } from '../time';
 
-const STALE_AFTER_MS = 15 * MINUTE_MS;
+/** A reading counts as current up to this age, and so does a status or a patch's report (C6, A10). */
+export const STALE_AFTER_MS = 15 * MINUTE_MS;
 
 /** How far back a status's `trace` goes, and how many points it may have. */
 export const STATUS_TRACE = { spanMs: 3 * HOUR_MS, points: 240 } as const;

@@ -1,4 +1,4 @@
-import type { BolusBlock } from '@companion/core';
+import type { PumpRefusal } from '@companion/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
@@ -8,7 +8,10 @@ import { useBluetoothProblem } from '../../readiness/useBluetoothProblem';
 import { ChangePatchButton, CheckPatchButton, type ButtonLook } from './PatchActions';
 
 /** While no bolus can be sent, the one thing to do about it takes the place of Review. */
-export function UnblockButton({ code, ...look }: Pick<BolusBlock, 'code'> & ButtonLook): ReactNode {
+export function UnblockButton({
+  code,
+  ...look
+}: Pick<PumpRefusal, 'code'> & ButtonLook): ReactNode {
   const navigation = useNavigation();
   const { patch, boluses } = useStore(usePatient().pump.state);
   const fix = useBluetoothProblem()?.fix;
