@@ -138,6 +138,18 @@ test('D11: the patch elsewhere is the newest one that has not been replaced, and
   expect(bench.state.patchElsewhere).toMatchObject({ serial: 'SIM-b', expiry: undefined });
 });
 
+test('D11: patches that are long gone are not saved, and hide no new one that is dated before them', async () => {
+  const bench = unpaired();
+  const ago = (days: number) => toIso(bench.nowMs() - days * DAY_MS);
+  const { records } = bench.rig.engine;
+  records.merge([device(bench, 'gone', { state: 'removed', pairedAt: ago(6), removedAt: ago(3) })]);
+  await bench.pair();
+  expect(JSON.parse(bench.rig.stored.get('user/patient/slot/pump')!).otherPatches).toEqual({});
+  await bench.remove();
+  records.merge([device(bench, 'new', { pairedAt: ago(9) })]);
+  expect(bench.state.patchElsewhere?.serial).toBe('SIM-new');
+});
+
 test('A12: another phone’s record does not end the time without insulin here', async () => {
   const bench = await paired();
   const { noInsulin } = bench.state;

@@ -37,8 +37,12 @@ function otherPatches(pump: PumpData): Stored<'device'>[] {
 
 /** The newest patch that another phone holds and that has not been replaced from here. */
 export function patchElsewhere(pump: PumpData): Stored<'device'> | undefined {
-  const newest = otherPatches(pump)
-    .filter(({ id }) => !pump.saved.otherPatches[id])
+  const { saved } = pump;
+  const patches = patchRecords(pump);
+  const lastOwn = patches.map(({ id }) => isOwn(saved, id)).lastIndexOf(true);
+  const newest = patches
+    .filter((record, index) => index > lastOwn || !isClosed(record))
+    .filter(({ id }) => !isOwn(saved, id) && !saved.otherPatches[id])
     .at(-1);
   return newest?.data.state === 'removed' ? undefined : newest;
 }
@@ -69,6 +73,8 @@ export function isHistoryIncomplete(pump: PumpData, actionHours: number): boolea
 export function closeOtherPatches(pump: PumpData, serial?: string): void {
   const nowMs = dateMs(pump.clock);
   for (const record of otherPatches(pump)) {
+    // Those that were long gone when they arrived stay out, or the state would grow with the years.
+    if (isClosed(record) && !(record.id in pump.saved.otherPatches)) continue;
     pump.saved.otherPatches[record.id] = true;
     if (isClosed(record) || (serial && serial !== record.data.serial)) continue;
     const data = { ...record.data, state: 'removed' as const, removedAt: toIso(nowMs) };

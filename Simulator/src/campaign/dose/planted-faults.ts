@@ -118,7 +118,7 @@ export const DOSE_FAULTS: PlantedFault[] = [
   },
   {
     name: 'T2: an unsure age is not asked about',
-    edits: [['insulin/pump/doses.ts', 'dose.unsureMs > UNSURE_LIMIT_MS', 'false']],
+    edits: [['insulin/pump/doses.ts', 'dose.unsureMs > UNSURE_LIMIT_MS &&', 'false &&']],
   },
   {
     name: 'C5: a dose far over the suggestion is confirmed once',
