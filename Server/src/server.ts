@@ -10,11 +10,10 @@ import { openDatabase } from './config/db.config';
 import { SERVER_LIMITS } from './config/limits.config';
 import { createLogger } from './config/logger.config';
 import { DEFAULT_TIMING, type Timing } from './config/timing.config';
-import { createAccounts, replacePassword } from './services/account.service';
+import { replacePassword } from './services/account.service';
 import { createQueues } from './services/queue.service';
 import { createSignIns, loadSecret } from './services/sign-in.service';
 import { openStream, STREAM_PATH } from './services/stream.service';
-import { createThrottle } from './services/throttle.service';
 import { startUpkeep } from './services/upkeep.service';
 import type { Runtime } from './types/app.types';
 import type { DatabaseOptions } from './types/database.types';
@@ -29,8 +28,6 @@ export interface ServerOptions extends DatabaseOptions, AppOptions {
   port?: number;
   host?: string;
   accessTokenSeconds?: number;
-  /** The most that one account's records may take, as JSON. */
-  accountBytes?: number;
   timing?: Partial<Timing>;
   /** Standard error, unless given. */
   logTo?: DestinationStream;
@@ -60,12 +57,9 @@ async function drain(http: Server, sockets: WebSocketServer): Promise<void> {
 
 async function serve(runtime: Runtime, options: ServerOptions): Promise<RunningServer> {
   const { port = 0, host = '127.0.0.1', accessTokenSeconds = ACCESS_TOKEN_SECONDS } = options;
-  const secret = await loadSecret(runtime.db);
-  const signIns = createSignIns(runtime, secret, accessTokenSeconds);
+  const signIns = createSignIns(runtime, accessTokenSeconds);
   const stream = await openStream(runtime, signIns);
-  const throttle = createThrottle(runtime.db);
-  const accounts = createAccounts(runtime, secret, throttle);
-  const app = createApp({ runtime, accounts, signIns, throttle }, options);
+  const app = createApp(runtime, signIns, options);
 
   const http = createAdaptorServer({ fetch: app.fetch }) as Server;
   // Sockets bypass the router. A new connection waits behind all that came before it, so each must
@@ -100,12 +94,10 @@ export async function startServer(options: ServerOptions = {}): Promise<RunningS
   const database = await openDatabase(options, log);
   const timing = { ...DEFAULT_TIMING, ...options.timing };
   const queues = createQueues({ embedded: !options.databaseUrl });
-  const { accountBytes = SERVER_LIMITS.accountBytes } = options;
+  const newAlarms: Runtime['newAlarms'] = new EventEmitter();
   try {
-    return await serve(
-      { ...database, log, timing, queues, accountBytes, newAlarms: new EventEmitter() },
-      options,
-    );
+    const secret = await loadSecret(database.db);
+    return await serve({ ...database, log, timing, queues, newAlarms, secret }, options);
   } catch (error) {
     await database.close();
     throw error;

@@ -16,10 +16,8 @@ import { useServerDatabase } from '../../tests/support/server-database';
 import { SERVER_LIMITS } from '../src/config/limits.config';
 import { eventually, ids, later, useServer } from './harness';
 
-const ACCOUNT_BYTES = 2_000_000;
 const database = useServerDatabase();
 const server = useServer({
-  accountBytes: ACCOUNT_BYTES,
   accessTokenSeconds: 30 * 24 * 3600,
   timing: { sweepMs: 50 },
 });
@@ -69,7 +67,9 @@ it('refuses a full account’s new records but never its alarms, and stays bound
   const { patient, caregiver } = await registerPair(server.url);
   const [meal, running] = [carb(), bolus(Date.now(), { state: 'delivering' })];
   await patient.push([meal, running]);
-  await database.run(`update feeds set bytes = ${ACCOUNT_BYTES} where user_id = '${patient.id}'`);
+  const fill = (userId: string, bytes: number) =>
+    database.run(`update feeds set bytes = ${bytes} where user_id = '${userId}'`);
+  await fill(patient.id, SERVER_LIMITS.accountBytes);
   const [refused, low] = [reading(), alarm()];
   const changes = [revised(running, { state: 'completed' }), low];
   expect(await patient.push([refused, ...changes])).toMatchObject({
@@ -82,6 +82,7 @@ it('refuses a full account’s new records but never its alarms, and stays bound
   const flooding = await register(server.url, 'patient');
   await flooding.publish(alarm());
   await multiply(flooding.id, SERVER_LIMITS.waitingAlarms + 20);
+  await fill(flooding.id, 2 * SERVER_LIMITS.accountBytes);
   await flooding.publish(low);
   const own = `records where user_id = '${flooding.id}'`;
   expect(await count(own)).toBe(SERVER_LIMITS.waitingAlarms);

@@ -16,7 +16,7 @@ import {
   watch,
   type Client,
 } from '../../tests/support/client';
-import { alarm, revised } from '../../tests/support/records';
+import { alarm, revised, sensor } from '../../tests/support/records';
 import { useServerDatabase } from '../../tests/support/server-database';
 import { eventually, ids, useServer } from './harness';
 
@@ -100,6 +100,24 @@ it('A9: relays an alarm that it fails to store, and tells the patient’s phone 
   await patient.publish(revised(low, { valueMgdl: 38 }));
   await caregiver.send('POST', '/alerts/received', { receipts: [watching.alarms[0]!.receipt] });
   expect(await polledIds(caregiver)).toEqual([low.id]);
+});
+
+it('relays no alarm that is refused, outranked, or sent by a sign-in that has ended', async () => {
+  const { patient, caregiver } = await registerPair(server.url);
+  const [watching, former] = await Promise.all([watch(caregiver), loginAgain(patient)]);
+  const [real, low, last] = [sensor(Date.now(), { serial: 'S-1' }), alarm(), alarm()];
+  await patient.push([real, revised(low, { endedAt: toIso(Date.now()) })]);
+  await former.logout();
+
+  await patient.publish(low);
+  await expect(patient.publish(alarm(Date.now(), { simulated: true }))).rejects.toThrow('400');
+  await expect(patient.publish({ ...alarm(), id: real.id })).rejects.toThrow('400');
+  await expect(former.publish(alarm())).rejects.toThrow('401');
+  await expect(caregiver.publish(alarm())).rejects.toThrow('403: Only a patient');
+  await patient.publish(last);
+  await eventually(() => expect(watching.alarmIds().sort()).toEqual([low.id, last.id].sort()));
+  const open = watching.alarms.filter(({ record }) => record.data.endedAt === undefined);
+  expect(open.map(({ record }) => record.id)).not.toContain(low.id);
 });
 
 it('gives a new caregiver only what still holds from before the share', async () => {

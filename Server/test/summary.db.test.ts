@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { HOUR_MS, MINUTE_MS, toIso } from '@companion/core';
 import { describe, expect, it } from 'vitest';
 import {
@@ -33,6 +35,27 @@ const claimOf = (installationId: string, number: number, real?: boolean) => ({
 });
 
 describe('the status', () => {
+  it('A10: is not replaced by an older one whose upload stalled', async () => {
+    const { patient, caregiver } = await registerPair(server.url);
+    const headers = {
+      authorization: `Bearer ${patient.signIn.accessToken}`,
+      'content-type': 'application/json',
+      expect: '100-continue',
+    };
+    const stalled = request(`${server.url}/sync/push`, { method: 'POST', headers });
+    await once(stalled, 'continue');
+    await later(MINUTE_MS, async () => {
+      await patient.report(sensorStatus(50));
+      const phone = { ...claimOf('phone', 1), status: sensorStatus(95) };
+      const [reply] = await once(stalled.end(JSON.stringify({ records: [], phone })), 'response');
+      expect(reply.resume().statusCode).toBe(200);
+      expect((await summaryFor(caregiver)).status?.glucose?.valueMgdl).toBe(50);
+    });
+    // As after a restart at an earlier date.
+    await patient.report(sensorStatus(60));
+    expect((await summaryFor(caregiver)).status?.glucose?.valueMgdl).toBe(60);
+  });
+
   it('A10: goes to caregivers and viewers, and is never derived from records', async () => {
     const { patient, caregiver } = await registerPair(server.url);
     await patient.push([sensor(), reading(), bolus()]);

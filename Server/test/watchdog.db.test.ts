@@ -64,6 +64,23 @@ it.each([
   },
 );
 
+it('A8: sends no alarm but the one that it stores, when another writer comes first', async () => {
+  const { patient, caregiver } = await registerPair(server.url);
+  const watching = await watch(caregiver);
+  await patient.report(sensorStatus());
+  // The next save of this feed changes no row, just as when another server has written in between.
+  await database.run('create sequence saves');
+  await database.run(`create function lose_first() returns trigger language plpgsql as
+    $$ begin if nextval('saves') = 1 then return null; end if; return new; end $$`);
+  await database.run(`create trigger lose_first before update on feeds for each row
+    when (old.user_id = '${patient.id}') execute function lose_first()`);
+  await sweptAfter(21);
+  const { records } = await caregiver.history(patient.id);
+  expect(records).toHaveLength(1);
+  await eventually(() => expect(watching.alarmIds()).toContain(records[0]?.id));
+  expect(watching.alarmIds()).toHaveLength(1);
+});
+
 it('D15: counts only the dosing phone as heard', async () => {
   const { patient, caregiver } = await registerPair(server.url);
   const next = await loginAgain(patient);

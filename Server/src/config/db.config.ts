@@ -8,7 +8,7 @@ const MIGRATIONS = fileURLToPath(new URL('../../migrations', import.meta.url));
 export async function openDatabase(options: DatabaseOptions, log: Logger): Promise<Database> {
   if (options.databaseUrl) {
     const { openPostgres } = await import('./postgres.config');
-    return openPostgres(options.databaseUrl, MIGRATIONS, log);
+    return openPostgres(options.databaseUrl, MIGRATIONS);
   }
   const { openEmbedded } = await import('./embedded.config');
   return openEmbedded(options, MIGRATIONS, log);

@@ -1,9 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND_MS } from '@companion/core';
-import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
-import type { Logger } from 'pino';
 import type { Database, Listener } from '../types/database.types';
 
 const CASING = { casing: 'snake_case' } as const;
@@ -57,7 +56,6 @@ async function listenOnce(
 export async function openPostgres(
   connectionString: string,
   migrationsFolder: string,
-  log: Logger,
 ): Promise<Database> {
   const config = { connectionString, connectionTimeoutMillis: 10 * SECOND_MS, keepAlive: true };
   await migrateAlone(config, migrationsFolder);
@@ -72,7 +70,6 @@ export async function openPostgres(
   })
     .on('error', ignore)
     .on('connect', (client) => client.on('error', ignore));
-  const sessions = new WeakMap<pg.PoolClient, NodePgDatabase>();
   const closing = new AbortController();
 
   async function keepListening(channel: string, listener: Listener): Promise<void> {
@@ -89,11 +86,9 @@ export async function openPostgres(
     async transaction(work) {
       // Drizzle's own checkout loses the connection from the pool when `begin` fails.
       const client = await pool.connect();
-      const session = sessions.get(client) ?? drizzle(client, CASING);
-      sessions.set(client, session);
       let failureOfWork: unknown;
       try {
-        const result = await session.transaction((tx) =>
+        const result = await drizzle(client, CASING).transaction((tx) =>
           work(tx).catch((error: unknown) => Promise.reject((failureOfWork = error))),
         );
         client.release();
@@ -104,23 +99,7 @@ export async function openPostgres(
         throw error;
       }
     },
-    listen: (channel, listener) =>
-      new Promise((resolve) => {
-        let listening = false;
-        void keepListening(channel, {
-          onPayload: (payload) => listener.onPayload(payload),
-          onListening() {
-            listening = true;
-            listener.onListening();
-            resolve();
-          },
-          onLost() {
-            if (listening) log.warn('Lost the database connection; reconnecting');
-            listening = false;
-            listener.onLost();
-          },
-        });
-      }),
+    listen: async (channel, listener) => void keepListening(channel, listener),
     async close() {
       closing.abort();
       await pool.end();

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { LIMITS, READING_GAP_MS, SECOND_MS } from '@companion/core';
 
 export interface Timing {
@@ -28,4 +29,22 @@ export function changeTimeMs(stated: string | undefined, heldMs: number): number
   const nowMs = Date.now();
   const statedMs = stated === undefined ? Infinity : Date.parse(stated);
   return statedMs > nowMs + LIMITS.clockToleranceMs ? Math.max(nowMs, heldMs + 1) : statedMs;
+}
+
+/** Runs a job that never rejects, with a wait before each run. Returns the function that stops it. */
+export function repeat(job: () => Promise<void>, everyMs: number, firstMs = everyMs): typeof job {
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  async function run(): Promise<void> {
+    let waitMs = firstMs;
+    while (await sleep(waitMs, true, { signal }).catch(() => false)) {
+      await job();
+      waitMs = everyMs;
+    }
+  }
+  const running = run();
+  return () => {
+    stopping.abort();
+    return running;
+  };
 }

@@ -1,8 +1,8 @@
+import { finished } from 'node:stream';
 import { LIMITS } from '@companion/core';
-import type { Context, MiddlewareHandler, Next } from 'hono';
-import { bodyLimit } from 'hono/body-limit';
 import { SERVER_LIMITS } from '../config/limits.config';
 import { TOO_BUSY } from '../services/queue.service';
+import type { AppContext } from '../types/app.types';
 import { refusal } from './errors';
 
 const LARGER_BODIES: Record<string, number> = {
@@ -10,34 +10,41 @@ const LARGER_BODIES: Record<string, number> = {
   '/alerts/received': SERVER_LIMITS.receiptBytes,
 };
 
-const CUT_OFF = 'The request ended before its body did.';
+const decoder = new TextDecoder();
 
-const limitOf = (c: Context): number => LARGER_BODIES[c.req.path] ?? SERVER_LIMITS.bodyBytes;
+const limitOf = (c: AppContext): number => LARGER_BODIES[c.req.path] ?? SERVER_LIMITS.bodyBytes;
 
-const isChunked = (c: Context): boolean => c.req.header('transfer-encoding') !== undefined;
-
-/** A chunked body does not say how long it is, so it counts as the longest allowed. */
-export function bodyBytes(c: Context): number {
-  return isChunked(c) ? limitOf(c) : Number(c.req.header('content-length') ?? 0);
-}
-
-function tooLarge(c: Context): { error: string } {
+function tooLarge(c: AppContext): Error {
   const kb = limitOf(c) / 1024;
-  return { error: `This request can hold ${kb < 1024 ? `${kb} KB` : `${kb / 1024} MB`} at most.` };
+  const size = kb < 1024 ? `${kb} KB` : `${kb / 1024} MB`;
+  return refusal(413, `This request can hold ${size} at most.`);
 }
 
-/** Reads the body up to its limit. This goes through web streams, which is slow. */
-function readChunked(c: Context, next: Next): ReturnType<MiddlewareHandler> {
-  // A body that was half read leaves its connection unfit for another request.
-  const onError = (): Response => c.json(tooLarge(c), 413, { Connection: 'close' });
-  return bodyLimit({ maxSize: limitOf(c), onError })(c, next);
+/** Refuses a length over the route's limit. A chunked body states none, so counts as the longest. */
+export function statedBytes(c: AppContext): number {
+  const { headers } = c.env.incoming;
+  const bytes = headers['transfer-encoding'] ? limitOf(c) : Number(headers['content-length'] ?? 0);
+  if (bytes > limitOf(c)) throw tooLarge(c);
+  return bytes;
 }
 
-/** Refuses a body that is over its route's limit. A large one is left unread until `holdBody`. */
-export const limitBody: MiddlewareHandler = async (c, next) => {
-  if (bodyBytes(c) > limitOf(c)) return c.json(tooLarge(c), 413);
-  return isChunked(c) && !(c.req.path in LARGER_BODIES) ? readChunked(c, next) : next();
-};
+export function readBody(c: AppContext): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const { incoming } = c.env;
+    const chunks: Buffer[] = [];
+    let bytesLeft = limitOf(c);
+    incoming.on('data', (chunk: Buffer) => {
+      bytesLeft -= chunk.length;
+      if (bytesLeft >= 0) return void chunks.push(chunk);
+      chunks.length = 0;
+      reject(tooLarge(c));
+    });
+    finished(incoming, (error) => {
+      if (error) reject(refusal(400, 'The request ended before its body did.'));
+      else resolve(decoder.decode(Buffer.concat(chunks.splice(0))));
+    });
+  });
+}
 
 /** Parsing 2 MB of empty objects would hold the thread ten times as long as a real upload does. */
 function hasTooManyBrackets(body: string): boolean {
@@ -50,43 +57,37 @@ function hasTooManyBrackets(body: string): boolean {
   return false;
 }
 
-async function readBody(c: Context): Promise<void> {
-  const body = await c.req.text().catch(() => Promise.reject(refusal(400, CUT_OFF)));
+/** No body counts as one with no fields, whatever content type the client names. */
+export function parseBody(c: AppContext, body: string): unknown {
+  if (body === '') return {};
+  if (!/^application\/([\w.-]+\+)?json\s*(;|$)/i.test(c.req.header('content-type') ?? '')) {
+    throw refusal(415, 'Send the body as JSON, with the header Content-Type: application/json.');
+  }
   if (hasTooManyBrackets(body))
     throw refusal(413, 'This request holds too many objects and lists.');
+  try {
+    return JSON.parse(body);
+  } catch {
+    throw refusal(400, 'The body is not valid JSON.');
+  }
 }
 
-/** Reads a signed-in caller's whole body, then runs `next`. */
-export type HoldBody = (c: Context, userId: string, next: Next) => ReturnType<MiddlewareHandler>;
+type BodyBudget = <T>(userId: string, bytes: number, serve: () => Promise<T>) => Promise<T>;
 
 /** Bounds the memory that large bodies take while they arrive and wait for their turn. */
-export function createBodyBudget(): HoldBody {
-  const byAccount = new Map<string, number>();
-  let total = 0;
-
-  function count(userId: string, bytes: number): number {
-    const own = (byAccount.get(userId) ?? 0) + bytes;
-    total += bytes;
-    if (own === 0) byAccount.delete(userId);
-    else byAccount.set(userId, own);
-    return own;
-  }
-
-  return async (c, userId, next) => {
-    const bytes = bodyBytes(c);
-    const readThenGoOn = async (): Promise<void> => {
-      if (bytes > 0) await readBody(c);
-      await next();
-    };
-    if (bytes <= SERVER_LIMITS.bodyBytes) return readThenGoOn();
-    try {
-      const own = count(userId, bytes);
-      if (own > SERVER_LIMITS.pendingBytesPerAccount || total > SERVER_LIMITS.pendingBytes) {
-        throw refusal(429, TOO_BUSY);
-      }
-      return await (isChunked(c) ? readChunked(c, readThenGoOn) : readThenGoOn());
-    } finally {
-      count(userId, -bytes);
+export function createBodyBudget(): BodyBudget {
+  const held = new Set<{ userId: string; bytes: number }>();
+  return async (userId, bytes, serve) => {
+    let [own, total] = [bytes, bytes];
+    for (const other of held) {
+      total += other.bytes;
+      if (other.userId === userId) own += other.bytes;
     }
+    if (own > SERVER_LIMITS.pendingBytesPerAccount || total > SERVER_LIMITS.pendingBytes) {
+      throw refusal(429, TOO_BUSY);
+    }
+    const body = { userId, bytes };
+    held.add(body);
+    return serve().finally(() => held.delete(body));
   };
 }

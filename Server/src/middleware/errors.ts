@@ -12,8 +12,6 @@ const BAD_TEXT_CODES: unknown[] = ['22021', '22P05'];
 
 const FOREIGN_KEY_CODE = '23503';
 
-const NOT_JSON = 'Send the body as JSON, with the header Content-Type: application/json.';
-
 /** Thrown to refuse a request. The message is fit to show to a person. */
 export function refusal(status: ContentfulStatusCode, message: string): HTTPException {
   return new HTTPException(status, { message });
@@ -30,9 +28,7 @@ export function isOwnerGone(error: unknown): boolean {
 
 export function answerErrors(log: Logger): ErrorHandler {
   return (error, c) => {
-    if (error instanceof HTTPException) {
-      return c.json({ error: error.status === 415 ? NOT_JSON : error.message }, error.status);
-    }
+    if (error instanceof HTTPException) return c.json({ error: error.message }, error.status);
     if (isOwnerGone(error)) return c.json({ error: ACCESS_REMOVED }, 403);
     if (BAD_TEXT_CODES.includes(databaseCode(error)))
       return c.json({ error: UNSTORABLE_TEXT }, 400);

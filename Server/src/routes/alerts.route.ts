@@ -1,85 +1,64 @@
-import { pollReplySchema, receiptsSchema } from '@companion/core';
+import { idSchema, pollReplySchema, receiptsSchema, seenReplySchema } from '@companion/core';
 import { eq } from 'drizzle-orm';
 import * as z from 'zod';
-import { requireSignIn } from '../middleware/require-sign-in';
-import { BEARER, jsonBody, jsonReply, REFUSAL } from '../schemas/http.schema';
+import { refusal } from '../middleware/errors';
 import { users } from '../schemas/tables.schema';
 import { accountMessages, peopleMessages } from '../services/overview.service';
 import { renewPresence } from '../services/presence.service';
-import { confirm } from '../services/receipt.service';
+import { pushRecords } from '../services/push.service';
+import { confirm, markSeen } from '../services/receipt.service';
 import { skipConfirmed, waitingAlarms } from '../services/relay.service';
-import { STREAM_PATH } from '../services/stream.service';
-import { createRouter, type Router, type Services } from './router';
+import type { Runtime } from '../types/app.types';
+import type { Router } from './router';
 
-const STORED = { 204: { description: 'Stored' }, ...REFUSAL };
-
+const alarmBodySchema = z.looseObject({ type: z.literal('alarm') });
+const seenSchema = z.object({ patientId: idSchema, agoMs: z.number().min(0) }).partial();
 const pollQuerySchema = z.object({ muted: z.enum(['true', 'false']).optional() });
+const pushTokenSchema = z.object({ token: z.string().min(1).max(512) });
 
-export function alertRoutes({ runtime, signIns }: Services): Router {
-  const router = createRouter();
+export function alertRoutes(router: Router, runtime: Runtime): void {
   const { db } = runtime;
-  const signedIn = { security: BEARER, middleware: requireSignIn(signIns) };
 
-  router.openAPIRegistry.registerPath({
-    method: 'get',
-    path: STREAM_PATH,
-    summary: 'Open the WebSocket. Its first message is {"token": accessToken}',
-    responses: { 101: { description: 'It carries the same messages as a poll' }, ...REFUSAL },
-  });
-  router.get(STREAM_PATH, (c) => c.json({ error: 'Open this address as a WebSocket.' }, 426));
-
-  router.openapi(
-    {
-      ...signedIn,
-      method: 'get',
-      path: '/alerts/poll',
-      summary: 'Fetch what the socket would send',
-      request: { query: pollQuerySchema },
-      responses: { 200: jsonReply(pollReplySchema, 'The overview, then alarms'), ...REFUSAL },
+  router.withToken(
+    'POST /alarms',
+    { summary: 'Store an alarm record and relay it', role: 'patient', body: alarmBodySchema },
+    async (arrival, { body }) => {
+      const [rejected] = (await pushRecords(runtime, arrival, { records: [body] })).rejected;
+      if (rejected) throw refusal(400, rejected.reason);
     },
-    async (c) => {
-      const { caller } = c.var;
-      const { muted } = c.req.valid('query');
+  );
+
+  router.signedIn(
+    'POST /alarms/{id}/seen',
+    { summary: 'Answer an alarm', role: 'caregiver', body: seenSchema, reply: seenReplySchema },
+    ({ userId }, { id, body }) => markSeen(runtime, userId, id, body),
+  );
+
+  router.signedIn(
+    'GET /alerts/poll',
+    { summary: 'Fetch what the socket would send', query: pollQuerySchema, reply: pollReplySchema },
+    async (caller, { query: { muted } }) => {
       await renewPresence(runtime, [{ id: caller.signInId, caller, muted: muted === 'true' }]);
       await skipConfirmed(db, caller);
       const alarms = await waitingAlarms(db, caller);
       const messages = await peopleMessages(db, caller);
       if (alarms.length > 0) messages.push({ kind: 'alarms', alarms });
       messages.push(...(await accountMessages(db, caller)));
-      return c.json({ messages }, 200);
+      return { messages };
     },
   );
 
-  router.openapi(
-    {
-      ...signedIn,
-      method: 'post',
-      path: '/alerts/received',
-      summary: 'Confirm polled alarms',
-      request: jsonBody(receiptsSchema),
-      responses: STORED,
-    },
-    async (c) => {
-      await confirm(runtime, c.var.caller, c.req.valid('json'));
-      return c.body(null, 204);
-    },
+  router.signedIn(
+    'POST /alerts/received',
+    { summary: 'Confirm polled alarms', body: receiptsSchema },
+    (caller, { body }) => confirm(runtime, caller, body),
   );
 
-  router.openapi(
-    {
-      ...signedIn,
-      method: 'put',
-      path: '/alerts/push-token',
-      summary: 'Register this installation',
-      request: jsonBody(z.object({ token: z.string().min(1).max(512) })),
-      responses: STORED,
-    },
-    async (c) => {
-      const pushToken = c.req.valid('json').token;
-      await db.update(users).set({ pushToken }).where(eq(users.id, c.var.caller.userId));
-      return c.body(null, 204);
+  router.signedIn(
+    'PUT /alerts/push-token',
+    { summary: 'Register this installation', body: pushTokenSchema },
+    async ({ userId }, { body }) => {
+      await db.update(users).set({ pushToken: body.token }).where(eq(users.id, userId));
     },
   );
-
-  return router;
 }

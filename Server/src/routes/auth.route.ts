@@ -8,21 +8,16 @@ import {
   signInReplySchema,
 } from '@companion/core';
 import * as z from 'zod';
-import {
-  hasUnstorableText,
-  jsonBody,
-  jsonReply,
-  REFUSAL,
-  UNSTORABLE_TEXT,
-  withoutNulls,
-} from '../schemas/http.schema';
+import { hasUnstorableText, UNSTORABLE_TEXT } from '../schemas/http.schema';
 import { OUT_OF_RANGE } from '../schemas/upload.schema';
-import { isDeleted } from '../services/removal.service';
-import { createRouter, type Router, type Services } from './router';
+import type { Accounts } from '../services/account.service';
+import { isDeleted } from '../services/own-account.service';
+import type { SignIns } from '../services/sign-in.service';
+import type { Runtime } from '../types/app.types';
+import type { Router } from './router';
 
-const SIGNED_IN = { 200: jsonReply(signInReplySchema, 'The tokens and the user'), ...REFUSAL };
-
-const refreshTokenBody = jsonBody(z.object({ refreshToken: z.string() }));
+const refreshSchema = z.object({ refreshToken: z.string() });
+const accountIdSchema = z.object({ userId: idSchema });
 
 const storableRegistration = registrationSchema
   .refine(({ displayName }) => !hasUnstorableText(JSON.stringify(displayName)), {
@@ -34,79 +29,39 @@ const storableRegistration = registrationSchema
     message: OUT_OF_RANGE,
   });
 
-export function authRoutes({ runtime, accounts, signIns }: Services): Router {
-  const router = createRouter();
-
-  router.openapi(
-    {
-      method: 'post',
-      path: '/auth/register',
-      summary: 'Create an account and sign in',
-      request: jsonBody(z.preprocess(withoutNulls, storableRegistration)),
-      responses: SIGNED_IN,
-    },
-    async (c) => {
-      const opened = await accounts.register(c.req.valid('json'), c.var.clientAddress);
-      return c.json(await signIns.adopt(opened), 200);
-    },
+export function authRoutes(
+  router: Router,
+  { db, queues }: Runtime,
+  accounts: Accounts,
+  signIns: SignIns,
+): void {
+  router.open(
+    'POST /auth/register',
+    { summary: 'Create an account', body: storableRegistration, reply: signInReplySchema },
+    async ({ address }, { body }) => signIns.adopt(await accounts.register(body, address)),
   );
 
-  router.openapi(
-    {
-      method: 'post',
-      path: '/auth/login',
-      summary: 'Sign in',
-      request: jsonBody(credentialsSchema),
-      responses: SIGNED_IN,
-    },
-    async (c) => {
-      const opened = await accounts.login(c.req.valid('json'), c.var.clientAddress);
-      return c.json(await signIns.adopt(opened), 200);
-    },
+  router.open(
+    'POST /auth/login',
+    { summary: 'Sign in', body: credentialsSchema, reply: signInReplySchema },
+    async ({ address }, { body }) => signIns.adopt(await accounts.login(body, address)),
   );
 
-  router.openapi(
-    {
-      method: 'post',
-      path: '/auth/refresh',
-      summary: 'Get a new access token',
-      request: refreshTokenBody,
-      responses: SIGNED_IN,
-    },
-    async (c) => {
-      const { refreshToken } = c.req.valid('json');
-      return c.json(await runtime.queues.refreshes(() => signIns.refresh(refreshToken)), 200);
-    },
+  router.open(
+    'POST /auth/refresh',
+    { summary: 'Get a new access token', body: refreshSchema, reply: signInReplySchema },
+    (_, { body }) => queues.refreshes(() => signIns.refresh(body.refreshToken)),
   );
 
-  router.openapi(
-    {
-      method: 'post',
-      path: '/auth/logout',
-      summary: 'End this sign-in',
-      request: refreshTokenBody,
-      responses: { 204: { description: 'Both tokens have stopped working' }, ...REFUSAL },
-    },
-    async (c) => {
-      await runtime.queues.refreshes(() => signIns.end(c.req.valid('json').refreshToken));
-      return c.body(null, 204);
-    },
+  router.open(
+    'POST /auth/logout',
+    { summary: 'End this sign-in and both its tokens', body: refreshSchema },
+    (_, { body }) => queues.refreshes(() => signIns.end(body.refreshToken)),
   );
 
-  router.openapi(
-    {
-      method: 'post',
-      path: '/auth/deleted',
-      summary: 'Ask whether an account was deleted',
-      request: jsonBody(z.object({ userId: idSchema })),
-      responses: { 200: jsonReply(deletedReplySchema, 'The answer'), ...REFUSAL },
-    },
-    async (c) => {
-      const { userId } = c.req.valid('json');
-      const deleted = await runtime.queues.refreshes(() => isDeleted(runtime.db, userId));
-      return c.json({ deleted }, 200);
-    },
+  router.open(
+    'POST /auth/deleted',
+    { summary: 'Ask if an account was deleted', body: accountIdSchema, reply: deletedReplySchema },
+    async (_, { body }) => ({ deleted: await queues.refreshes(() => isDeleted(db, body.userId)) }),
   );
-
-  return router;
 }

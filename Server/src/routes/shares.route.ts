@@ -1,13 +1,12 @@
 import { emailSchema, HOUR_MS, shareSchema } from '@companion/core';
 import * as z from 'zod';
-import { requireSignIn } from '../middleware/require-sign-in';
-import { BEARER, idParams, jsonBody, jsonReply, REFUSAL } from '../schemas/http.schema';
 import { pause } from '../services/pause.service';
 import { invite, listShares, redeem, revoke } from '../services/share.service';
-import { createRouter, type Router, type Services } from './router';
+import type { Throttle } from '../services/throttle.service';
+import type { Runtime } from '../types/app.types';
+import type { Router } from './router';
 
-const ONE_SHARE = { 200: jsonReply(shareSchema, 'The share'), ...REFUSAL };
-
+const LONGEST_PAUSE_MS = 12 * HOUR_MS;
 const SIX_DIGITS = 'Enter the six digits of the code.';
 
 /** A code that was sent as a number has lost its leading zeros. */
@@ -19,90 +18,46 @@ const typedCodeSchema = z.preprocess(
     .regex(/^\d{6}$/, SIX_DIGITS),
 );
 
-const pauseSchema = z.object({
-  leftMs: z
-    .number()
-    .min(0)
-    .max(12 * HOUR_MS),
-});
+const inviteSchema = z.object({ inviteEmail: emailSchema });
+const redeemSchema = z.object({ code: typedCodeSchema });
+const pauseSchema = z.object({ leftMs: z.number().min(0).max(LONGEST_PAUSE_MS) });
 
-export function shareRoutes({ runtime, signIns, throttle }: Services): Router {
-  const router = createRouter();
-  const asPatient = { security: BEARER, middleware: requireSignIn(signIns, 'patient') };
-
-  router.openapi(
-    {
-      ...asPatient,
-      method: 'post',
-      path: '/shares',
-      summary: 'Invite a caregiver',
-      request: jsonBody(z.object({ inviteEmail: emailSchema })),
-      responses: ONE_SHARE,
-    },
-    async (c) =>
-      c.json(await invite(runtime, c.var.caller.userId, c.req.valid('json').inviteEmail), 200),
+export function shareRoutes(router: Router, runtime: Runtime, throttle: Throttle): void {
+  router.signedIn(
+    'POST /shares',
+    { summary: 'Invite a caregiver', role: 'patient', body: inviteSchema, reply: shareSchema },
+    ({ userId }, { body }) => invite(runtime, userId, body.inviteEmail),
   );
 
-  router.openapi(
-    {
-      method: 'get',
-      path: '/shares',
-      summary: 'List the caller’s shares',
-      security: BEARER,
-      middleware: requireSignIn(signIns),
-      responses: { 200: jsonReply(z.array(shareSchema), 'Active ones first'), ...REFUSAL },
-    },
-    async (c) => c.json(await listShares(runtime.db, c.var.caller), 200),
+  router.signedIn(
+    'GET /shares',
+    { summary: 'List the caller’s shares, active ones first', reply: z.array(shareSchema) },
+    (caller) => listShares(runtime.db, caller),
   );
 
-  router.openapi(
-    {
-      ...asPatient,
-      method: 'delete',
-      path: '/shares/{id}',
-      summary: 'Revoke a share or an invite',
-      request: { params: idParams },
-      responses: { 204: { description: 'Access has ended' }, ...REFUSAL },
-    },
-    async (c) => {
-      await revoke(runtime, c.var.caller.userId, c.req.valid('param').id);
-      return c.body(null, 204);
-    },
+  router.signedIn(
+    'DELETE /shares/{id}',
+    { summary: 'Revoke a share or an invite', role: 'patient' },
+    ({ userId }, { id }) => revoke(runtime, userId, id),
   );
 
-  router.openapi(
-    {
-      method: 'post',
-      path: '/shares/redeem',
-      summary: 'Accept an invite',
-      security: BEARER,
-      middleware: requireSignIn(signIns, 'caregiver'),
-      request: jsonBody(z.object({ code: typedCodeSchema })),
-      responses: ONE_SHARE,
-    },
-    async (c) => {
-      const { userId } = c.var.caller;
+  router.signedIn(
+    'POST /shares/redeem',
+    { summary: 'Accept an invite', role: 'caregiver', body: redeemSchema, reply: shareSchema },
+    async ({ userId }, { body }) => {
       await throttle.redeem(userId);
-      return c.json(await redeem(runtime, userId, c.req.valid('json').code), 200);
+      return redeem(runtime, userId, body.code);
     },
   );
 
-  router.openapi(
+  router.signedIn(
+    'PUT /patients/{id}/pause',
     {
-      method: 'put',
-      path: '/patients/{id}/pause',
-      summary: 'Say how long the caller’s alarms for a patient stay paused',
-      security: BEARER,
-      middleware: requireSignIn(signIns, 'caregiver'),
-      request: { params: idParams, ...jsonBody(pauseSchema) },
-      responses: { 204: { description: 'The others have been told' }, ...REFUSAL },
+      summary: 'Say how long a patient’s alarms stay paused',
+      role: 'caregiver',
+      body: pauseSchema,
     },
-    async (c) => {
-      const pair = { patientId: c.req.valid('param').id, caregiverId: c.var.caller.userId };
-      await pause(runtime.db, pair, c.req.valid('json').leftMs);
-      return c.body(null, 204);
-    },
+    ({ userId }, { id, body }) =>
+      pause(runtime.db, { patientId: id, caregiverId: userId }, body.leftMs),
   );
-
-  return router;
 }

@@ -1,31 +1,4 @@
-import { errorReplySchema, idSchema } from '@companion/core';
-import * as z from 'zod';
-
-interface JsonContent<T extends z.ZodType> {
-  content: { 'application/json': { schema: T } };
-}
-
-export function jsonReply<T extends z.ZodType>(
-  schema: T,
-  description: string,
-): JsonContent<T> & { description: string } {
-  return { description, content: { 'application/json': { schema } } };
-}
-
-/** Without `required`, a request with no content type would skip validation. */
-export function jsonBody<T extends z.ZodType>(
-  schema: T,
-): { body: JsonContent<T> & { required: true } } {
-  return { body: { required: true, content: { 'application/json': { schema } } } };
-}
-
-export const REFUSAL = {
-  '4XX': jsonReply(errorReplySchema, 'Refused, with the reason'),
-};
-
-export const idParams = z.object({ id: idSchema });
-
-export const BEARER = [{ bearer: [] }];
+import type * as z from 'zod';
 
 export const UNSTORABLE_TEXT = 'Text cannot hold a NUL character or half of a surrogate pair.';
 

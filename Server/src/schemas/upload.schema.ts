@@ -54,13 +54,34 @@ function ifStorable(status: unknown): unknown {
 }
 
 /** A status that cannot be stored counts as absent, as does one that fails its schema (S11). */
-export const boundedReportSchema = phoneReportSchema.extend({
+const boundedReportSchema = phoneReportSchema.extend({
   status: z.preprocess(ifStorable, phoneReportSchema.shape.status).optional(),
 });
 
-const [FIRST_YEAR, LAST_YEAR] = [LIMITS.timeMs.min, LIMITS.timeMs.max].map((atMs) =>
-  new Date(atMs).getUTCFullYear(),
-) as [number, number];
+export const pushBodySchema = z.object({
+  // Counted in the route, since zod would visit every item of a huge list before it counts them.
+  records: z.custom<unknown[]>(Array.isArray, 'Send a list of records.').meta({
+    type: 'array',
+    items: {},
+    description: 'Each is checked alone, against the record schema',
+  }),
+  phone: boundedReportSchema.optional(),
+  sentAt: timeSchema.optional().describe('The sender’s clock, for records that have no age'),
+  since: z
+    .string()
+    .regex(/^\d{0,15}$/, 'Leave it empty, or use the cursor of an earlier pull.')
+    .optional(),
+  mark: z
+    .string()
+    .max(64)
+    .describe('The last mark that the server gave')
+    .transform((mark) => mark || undefined)
+    .optional(),
+});
+export type PushBody = z.infer<typeof pushBodySchema>;
+
+const FIRST_YEAR = new Date(LIMITS.timeMs.min).getUTCFullYear();
+const LAST_YEAR = new Date(LIMITS.timeMs.max).getUTCFullYear();
 
 export const OUT_OF_RANGE = `This time is out of range. Use the years ${FIRST_YEAR} to ${LAST_YEAR}.`;
 

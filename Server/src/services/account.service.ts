@@ -25,8 +25,8 @@ export interface Accounts {
   /** Resolves to the token of the sign-in that it opened, as does `login`. */
   register(registration: Registration, address: string | undefined): Promise<string>;
   login(credentials: Credentials, address: string | undefined): Promise<string>;
-  /** A wrong one counts as a failed login, and rejects with a 429 after too many. */
-  checkPassword(userId: string, password: string): Promise<boolean>;
+  /** Refuses a wrong one, which counts as a failed login. */
+  checkPassword(userId: string, password: string): Promise<void>;
   /** Ends every sign-in of the account but the caller's. */
   setPassword(caller: Caller, newPassword: string): Promise<void>;
 }
@@ -54,8 +54,8 @@ async function storePassword(
   await endSignIns(tx, others, 'passwordChange');
 }
 
-export function createAccounts(runtime: Runtime, secret: string, throttle: Throttle): Accounts {
-  const { db, queues } = runtime;
+export function createAccounts(runtime: Runtime, throttle: Throttle): Accounts {
+  const { db, queues, secret } = runtime;
   // Only its API is called. Its own routes are not served, so the address is never used.
   const { api } = betterAuth({
     secret,
@@ -114,14 +114,14 @@ export function createAccounts(runtime: Runtime, secret: string, throttle: Throt
     return token;
   }
 
-  async function checkPassword(userId: string, password: string): Promise<boolean> {
+  async function checkPassword(userId: string, password: string): Promise<void> {
     const [owner] = await db.select({ email: users.email }).from(users).where(eq(users.id, userId));
     const hash = owner && (await storedPassword(db, owner.email));
-    if (!owner || !hash) return false;
+    if (!owner || !hash) throw refusal(401, SIGN_IN_AGAIN);
     const succeeded = await throttle.login(owner.email, undefined);
-    const isRight = await verifyPassword({ hash, password });
-    if (isRight) await succeeded();
-    return isRight;
+    // Not 401, which would tell the phone that its sign-in has ended.
+    if (!(await verifyPassword({ hash, password }))) throw refusal(403, 'The password is wrong.');
+    await succeeded();
   }
 
   return {

@@ -22,19 +22,20 @@ function labelOf(record: SyncRecord): string | undefined {
   return record.type === 'injection' || record.type === 'alarm' ? recordTime(record) : undefined;
 }
 
+const before = (atMs: number, ageMs: number): number =>
+  Math.max(Math.round(atMs - Math.max(0, ageMs)), LIMITS.timeMs.min);
+
 /** A client that sends no age, such as the portal, is taken at its date, once for each date. */
 export function sinceMsOf(
   sent: { record: SyncRecord; ageMs?: number },
   held: Version | undefined,
   { arrivedMs, senderMs }: Sending,
 ): number | undefined {
-  const before = (ageMs: number): number =>
-    Math.max(Math.round(arrivedMs - Math.max(0, ageMs)), LIMITS.timeMs.min);
-  if (sent.ageMs !== undefined) return before(sent.ageMs);
+  if (sent.ageMs !== undefined) return before(arrivedMs, sent.ageMs);
   const label = labelOf(sent.record);
   if (label === undefined) return undefined;
   const earlierMs = held && labelOf(held.record) === label ? held.sinceMs : undefined;
-  return earlierMs ?? before(senderMs - Date.parse(label));
+  return earlierMs ?? before(arrivedMs, senderMs - Date.parse(label));
 }
 
 export function withAge<T extends SyncRecord>(record: T, sinceMs: Version['sinceMs']): T {

@@ -47,7 +47,6 @@ export function createConnection(
   hello: { muted?: boolean },
 ): Connection {
   const { db, log, timing, queues } = runtime;
-  const inTurn = queues.account(caller.userId, 'sockets');
   const due = new Set<Job>();
   const confirmations: Receipts[] = [];
   /** For each alarm that was sent and not confirmed: its place, and the heartbeat it went in. */
@@ -76,24 +75,19 @@ export function createConnection(
     isGreeted = true;
   }
 
-  function deliver(waiting: AlarmDelivery[]): void {
+  async function sendAlarms(): Promise<void> {
+    const waiting = await waitingAlarms(db, caller, sent);
+    // A client must know of a patient before it gets that patient's first alarm.
+    if (!waiting.every(({ patientId }) => knownIds.includes(patientId))) await sendOverview();
     const alarms = waiting.filter(
       ({ receipt }) => unconfirmed.get(keyOf(receipt))?.seq !== receipt.seq,
     );
     if (alarms.length > 0) send({ kind: 'alarms', alarms });
-    for (const { receipt } of alarms)
-      unconfirmed.set(keyOf(receipt), { seq: receipt.seq, beat: beats });
-  }
-
-  async function sendAlarms(): Promise<void> {
-    const alarms = await waitingAlarms(db, caller, sent);
-    // A client must know of a patient before it gets that patient's first alarm.
-    if (!alarms.every(({ patientId }) => knownIds.includes(patientId))) await sendOverview();
-    deliver(alarms);
     for (const { receipt } of alarms) {
+      unconfirmed.set(keyOf(receipt), { seq: receipt.seq, beat: beats });
       sent[receipt.source] = Math.max(receipt.seq, sent[receipt.source] ?? 0);
     }
-    hasBacklog ||= alarms.length === ALARMS_PER_MESSAGE;
+    hasBacklog ||= waiting.length === ALARMS_PER_MESSAGE;
   }
 
   /** Between searches, so that none finds the version which only adds this client's own receipt. */
@@ -137,7 +131,8 @@ export function createConnection(
     try {
       for (let job = nextJob(); job; job = nextJob()) {
         due.delete(job);
-        await inTurn(jobs[job]);
+        // A long backlog takes rests, as polls do, so that it holds up no other family's alarm.
+        await queues.account(caller.userId, hasBacklog ? 'polls' : 'sockets')(jobs[job]);
       }
       failing = false;
     } catch (err) {

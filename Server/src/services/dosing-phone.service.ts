@@ -19,6 +19,7 @@ export async function takeReport(
   if (report?.claim && isNewerClaim(report.claim, state.claim)) {
     state.claim = report.claim;
     delete state.dosingSignInId;
+    delete state.statusAtMs;
   }
   // A silence from before the account had a dosing phone ends with any upload.
   if (!state.claim) return endSilence(feed);
@@ -26,7 +27,11 @@ export async function takeReport(
 
   state.dosingSignInId = signInId;
   const { status } = report;
-  if (status) {
+  // An upload that stalled can end after a later one. A time in the future is from before a restart.
+  const { statusAtMs = -Infinity } = state;
+  const isOvertaken = arrivedMs < statusAtMs && statusAtMs <= serverMs();
+  if (status && !isOvertaken) {
+    state.statusAtMs = arrivedMs;
     feed.published = { status, atMs: arrivedMs };
     const kind = status.simulated ? 'simulated' : 'real';
     state.devices = status.hasSensor || status.patch ? kind : undefined;

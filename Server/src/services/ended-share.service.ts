@@ -1,5 +1,5 @@
 import { ALARMS_PER_MESSAGE, toIso, type EndedShare } from '@companion/core';
-import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { endedShares } from '../schemas/tables.schema';
 import type { Sql } from '../types/database.types';
 import { notifying } from './notify.service';
@@ -42,21 +42,7 @@ export async function listEndedShares(db: Sql, userId: string): Promise<EndedSha
   }));
 }
 
-/** The user has been told of these. */
-export async function confirmEndedShares(
-  db: Sql,
-  userId: string,
-  shareIds: string[],
-): Promise<void> {
-  if (shareIds.length === 0) return;
-  await db
-    .delete(endedShares)
-    .where(and(eq(endedShares.userId, userId), inArray(endedShares.shareId, shareIds)));
-}
-
-/** The two are linked again, so word of the earlier ending would now be false. */
-export async function withdrawEnding(tx: Sql, userId: string, otherId: string): Promise<void> {
-  await tx
-    .delete(endedShares)
-    .where(and(eq(endedShares.userId, userId), eq(endedShares.otherId, otherId)));
+/** The user has been told of these, or they are no longer true. */
+export async function forgetEndings(db: Sql, userId: string, which: SQL): Promise<void> {
+  await db.delete(endedShares).where(and(eq(endedShares.userId, userId), which));
 }

@@ -7,7 +7,6 @@ import { feeds } from '../schemas/tables.schema';
 import type { Runtime } from '../types/app.types';
 import type { Sql } from '../types/database.types';
 import type { FeedState, Published } from '../types/feed.types';
-import { withAge } from './age.service';
 import { NOTIFY_CHANNEL } from './notify.service';
 
 interface Held<T extends SyncRecord = SyncRecord> {
@@ -32,6 +31,9 @@ export interface Feed {
   readonly mark: string | undefined;
   /** The feed has never had the mark that the caller came with. */
   readonly isMarkLost: boolean;
+  /** The patient's sign-in that the caller's token names, if it still stands. */
+  readonly signInId: string | null;
+  readonly caregiverIds: string[];
   /** The size of all its records, as JSON. */
   readonly bytes: number;
   readonly state: FeedState;
@@ -50,10 +52,9 @@ export interface Feed {
   ): void;
 }
 
-type FeedRow = Pick<Feed, 'seq' | 'bytes' | 'isMarkLost' | 'state' | 'silentAtMs'> & {
+type FeedRow = Omit<Feed, 'patientId' | 'mark' | 'load' | 'get' | 'getAlarm' | 'put'> & {
   version: number;
   mark: string | null;
-  shares: [shareId: string, caregiverId: string][] | null;
   held: (Held & { bytes: number })[] | null;
 };
 
@@ -63,14 +64,19 @@ export function markIsLost(mark: Placeholder): SQL {
     select from earlier_marks where user_id = feeds.user_id and mark = ${mark}::text))`;
 }
 
+type ReadValues = Record<'userId' | 'ids' | 'mark' | 'signInToken', string | null>;
+
 /** `limit 1` makes it one index probe for each id, however stale the planner's statistics are. */
-const readFeed = prepare<{ userId: string; ids: string; mark: string | null }, FeedRow>(
-  ({ userId, ids, mark }) => sql`
+const readFeed = prepare<ReadValues, FeedRow>(
+  ({ userId, ids, mark, signInToken }) => sql`
     select version::float8, seq::float8, bytes::float8, mark, state,
       silent_at_ms::float8 as "silentAtMs",
       ${markIsLost(mark)} as "isMarkLost",
-      (select json_agg(array[id, caregiver_id]) from shares
-        where patient_id = feeds.user_id and shares.state = 'active') as shares,
+      (select sign_ins.id from sign_ins join users on users.id = user_id
+        where token = ${signInToken} and user_id = feeds.user_id and role = 'patient'
+          and expires_at > now()) as "signInId",
+      to_json(array(select caregiver_id from shares
+        where patient_id = feeds.user_id and shares.state = 'active')) as "caregiverIds",
       (select json_agg(held) from json_array_elements_text(${ids}::text::json) as wanted(id),
         lateral (
           select body as record, seq, by_server as "byServer", since_ms as "sinceMs",
@@ -90,18 +96,9 @@ type SaveValues = Record<'userId' | 'state' | 'added' | 'replaced', string> &
 const [ROW_END, FIELD_END] = ['\x1e', '\x1f'];
 
 function encodeRow({ record, seq, byServer, sinceMs, json }: Held & { json: string }): string {
-  const { id, type, deleted } = record;
-  const fields = [
-    JSON.stringify(id),
-    type,
-    recordMs(record),
-    seq,
-    deleted,
-    byServer,
-    json,
-    sinceMs,
-  ];
-  return fields.join(FIELD_END);
+  const { type, deleted } = record;
+  const id = JSON.stringify(record.id);
+  return [id, type, recordMs(record), seq, deleted, byServer, json, sinceMs].join(FIELD_END);
 }
 
 /** Splitting text costs the database far less than taking the same rows out of JSON. */
@@ -158,19 +155,17 @@ interface FeedRequest {
   /** Records to fetch along with the feed. */
   ids?: string[];
   mark?: string;
+  signInToken?: string;
 }
 
 async function fetchFeed(db: Sql, userId: string, request: FeedRequest): Promise<FeedRow> {
-  const { ids = [], mark = null } = request;
-  const values = { userId, ids: JSON.stringify(ids), mark };
+  const { ids = [], mark = null, signInToken = null } = request;
+  const values = { userId, ids: JSON.stringify(ids), mark, signInToken };
   const [row] = await readFeed(db, values, ids.length > FEW_IDS);
   if (row) return row;
   await db.insert(feeds).values({ userId }).onConflictDoNothing();
   return fetchFeed(db, userId, request);
 }
-
-/** No version has this place, so a receipt with it confirms none. */
-export const NOT_YET_STORED = 0;
 
 const MOST_HOLDING = 64;
 
@@ -187,27 +182,24 @@ function noteHolding(state: FeedState, { id, data }: RecordOf<'alarm'>, sinceMs:
 
 /** The feed, and the function that saves it and tells whether nobody else wrote in between. */
 async function openFeed(
-  { db, newAlarms }: Runtime,
+  db: Sql,
   patientId: string,
   request: FeedRequest,
 ): Promise<[Feed, () => Promise<boolean>]> {
-  const { held: fetched, shares, ...before } = await fetchFeed(db, patientId, request);
+  const { held: fetched, ...before } = await fetchFeed(db, patientId, request);
   const stateBefore = JSON.stringify(before.state);
   const { real, claim, dosingSignInId } = before.state;
   const known = new Map(fetched?.map((held) => [held.record.id, held]));
   const stored = new Set(known.keys());
-  const asked = new Set(request.ids);
   const changed = new Map<string, Held & { json: string }>();
 
   const feed = {
     ...before,
     patientId,
     mark: before.mark ?? undefined,
-    published: undefined as Published | undefined,
     async load(ids) {
-      const missing = ids.filter((id) => !asked.has(id));
+      const missing = ids.filter((id) => !known.has(id));
       if (missing.length === 0) return;
-      for (const id of missing) asked.add(id);
       for (const held of (await fetchFeed(db, patientId, { ids: missing })).held ?? []) {
         known.set(held.record.id, held);
         stored.add(held.record.id);
@@ -235,15 +227,6 @@ async function openFeed(
     if (changed.size === 0 && !feed.published && isSame) return true;
 
     const all = [...changed.values()];
-    // Several at once are a backlog, which the relay puts in order.
-    const [only] = all.length === 1 ? all : [];
-    if (only?.record.type === 'alarm' && !stored.has(only.record.id)) {
-      const record = withAge(only.record, only.sinceMs);
-      for (const [source, caregiverId] of shares ?? []) {
-        const receipt = { source, alarmId: record.id, seq: NOT_YET_STORED };
-        newAlarms.emit('accepted', caregiverId, { patientId, record, receipt });
-      }
-    }
     const encode = (isStored: boolean): string =>
       all
         .filter(({ record }) => stored.has(record.id) === isStored)
@@ -286,7 +269,7 @@ export function changeFeed<T>(
 ): Promise<T> {
   return runtime.queues.feed(patientId)(async () => {
     for (;;) {
-      const [feed, save] = await openFeed(runtime, patientId, request);
+      const [feed, save] = await openFeed(runtime.db, patientId, request);
       const result = await change(feed);
       if (await save()) return result;
     }

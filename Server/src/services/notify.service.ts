@@ -10,11 +10,6 @@ export const NOTIFY_CHANNEL = 'relay';
  */
 export type Topic = 'alarms' | 'overview' | 'account' | 'signIns';
 
-export function readPayload(payload: string): { topic: Topic; userId: string } {
-  const [topic, userId = ''] = payload.split(':');
-  return { topic: topic as Topic, userId };
-}
-
 /** A query that notifies the audiences, in the order given. */
 export function notifying(topic: Topic, ...audiences: SQL[]): SQL {
   return sql`

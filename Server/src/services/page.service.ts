@@ -1,8 +1,7 @@
 import { LIMITS, type RecordPage } from '@companion/core';
-import { eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { serverMs } from '../config/clock.config';
 import { prepare } from '../config/prepared.config';
-import { feeds } from '../schemas/tables.schema';
 import type { Runtime } from '../types/app.types';
 import type { Sql } from '../types/database.types';
 import { bodyWithAge } from './age.service';
@@ -22,15 +21,15 @@ export const unknown = (value: Placeholder, type: 'text' | 'bigint'): SQL =>
   sql`(select ${value}::${sql.raw(type)})`;
 
 /** Records are stored as the JSON that is sent, so the database only joins them. */
-export const PAGE_START = '{"records":[';
-
-export function pageEnd(rest: Omit<RecordPage, 'records'>): string {
-  return `],${JSON.stringify(rest).slice(1)}`;
-}
-
-export async function latestSeq(db: Sql, userId: string): Promise<number> {
-  const [feed] = await db.select({ seq: feeds.seq }).from(feeds).where(eq(feeds.userId, userId));
-  return feed?.seq ?? 0;
+export function pageJson(bodies: string, rest: Omit<RecordPage, 'records'>): Buffer<ArrayBuffer> {
+  const [start, end] = ['{"records":[', `],${JSON.stringify(rest).slice(1)}`];
+  // Written in place, since joining the texts first would copy megabytes once more.
+  const json = Buffer.allocUnsafe(
+    start.length + Buffer.byteLength(bodies) + Buffer.byteLength(end),
+  );
+  let at = 0;
+  for (const text of [start, bodies, end]) at += json.write(text, at);
+  return json;
 }
 
 const readFeedEnd = prepare<
@@ -46,7 +45,7 @@ const readFeedEnd = prepare<
 export async function feedEnd(
   db: Sql,
   userId: string,
-  mark: string | undefined,
+  mark?: string,
 ): Promise<{ seq: number; mark?: string; isMarkLost: boolean }> {
   const [end] = await readFeedEnd(db, { userId, mark: mark ?? null });
   return end ? { ...end, mark: end.mark ?? undefined } : { seq: 0, isMarkLost: mark !== undefined };
@@ -73,7 +72,7 @@ export async function pullPage(
   userId: string,
   since: number,
   knownMark?: string,
-): Promise<string> {
+): Promise<Buffer<ArrayBuffer>> {
   const { seq: upTo, mark, isMarkLost } = await feedEnd(db, userId, knownMark);
   const restarted = isMarkLost || since > upTo || undefined;
   const after = restarted ? 0 : since;
@@ -84,5 +83,5 @@ export async function pullPage(
     after === upTo ? [] : await (upTo - after > FEW_CHANGES ? queues.bulk(read) : read());
   const cursor = page?.count === limit ? (page.last ?? '') : String(upTo);
   const more = cursor !== String(upTo);
-  return PAGE_START + (page?.bodies ?? '') + pageEnd({ cursor, more, mark, restarted });
+  return pageJson(page?.bodies ?? '', { cursor, more, mark, restarted });
 }

@@ -37,21 +37,16 @@ export async function renewPresence(
     })),
   );
   // The subquery in `returning` sees the table as it was before this statement.
-  const renewal = sql`
+  const { rows } = await db.execute<{ id: string; signInId: string; arrived: boolean }>(sql`
     insert into presence as renewed (id, sign_in_id, until)
     select given.id, sign_in_id, now() + for_ms * interval '1 millisecond'
     from json_to_recordset(${given}::text::json) as given(id text, sign_in_id text, for_ms float8),
     lateral (select from sign_ins where id = sign_in_id limit 1 for key share) as standing
     on conflict (id) do update set until = excluded.until
     returning id, sign_in_id as "signInId",
-      (select until from presence where id = renewed.id) > now() is not true as arrived`;
-  const { rows } = await db.execute<Record<'id' | 'signInId', string> & { arrived: boolean }>(
-    renewal,
-  );
-  await notifyPatients(
-    db,
-    rows.filter((row) => row.arrived),
-  );
+      (select until from presence where id = renewed.id) > now() is not true as arrived`);
+  const arrivals = rows.filter((row) => row.arrived);
+  await notifyPatients(db, arrivals);
   return new Set(rows.map((row) => row.id));
 }
 

@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
+  ACCESS_REMOVED,
   isEditable,
   isRealDevice,
   isSame,
@@ -12,19 +13,27 @@ import {
   type RecordOf,
   type SyncRecord,
 } from '@companion/core';
-import { heldMs, serverMs } from '../config/clock.config';
+import { heldMs } from '../config/clock.config';
 import { changeTimeMs } from '../config/timing.config';
-import { readUpload, sentId, type Rejection, type Upload } from '../schemas/upload.schema';
-import type { Caller, Runtime } from '../types/app.types';
-import { sinceMsOf } from './age.service';
+import { refusal } from '../middleware/errors';
+import {
+  readUpload,
+  sentId,
+  type PushBody,
+  type Rejection,
+  type Upload,
+} from '../schemas/upload.schema';
+import type { Arrival, Runtime } from '../types/app.types';
+import { sinceMsOf, withAge } from './age.service';
 import { takeReport } from './dosing-phone.service';
 import { changeFeed, type Feed } from './feed.service';
 import { ACCOUNT_FULL, isOverQuota, makeRoomForAlarms } from './quota.service';
+import { NOT_YET_STORED } from './relay.service';
 
 /** An alarm needs about ten turns of the event loop, and may wait this long for each. */
 const CHECK_SLICE_MS = 5;
-/** One that the database can be asked for before it has been checked. */
-const PLAIN_ID = /^[ -~]+$/;
+/** The database cannot even be asked for such an id. Its record is refused. */
+const UNSTORABLE_ID = /\0|\p{Surrogate}/u;
 
 const SIMULATED: Rejection = {
   code: 'simulated',
@@ -88,28 +97,27 @@ async function readUploads(records: unknown[]): Promise<Upload[]> {
   return uploads;
 }
 
-export interface PushRequest {
-  records: unknown[];
-  phone?: PhoneReport;
-  /** The sender's clock, by which a record that has no age is aged. It is right, unless given. */
-  sentAt?: string;
-  /** The sender's pull cursor and mark. */
-  since?: string;
-  mark?: string;
+/**
+ * Only for an alarm that a phone sent and the server has accepted. If storing it fails, the phone
+ * sends the same one again, so no caregiver is left with an alarm that nothing will end.
+ */
+function relayEarly({ newAlarms }: Runtime, feed: Feed, record: RecordOf<'alarm'>): void {
+  const { patientId, caregiverIds } = feed;
+  const receipt = { source: patientId, alarmId: record.id, seq: NOT_YET_STORED };
+  for (const id of caregiverIds) newAlarms.emit('accepted', id, { patientId, record, receipt });
 }
 
 export async function pushRecords(
   runtime: Runtime,
-  caller: Caller,
-  { records, phone, sentAt, since, mark }: PushRequest,
-  arrivedMs = serverMs(),
+  { bearer: { userId, signInToken }, arrivedMs }: Arrival,
+  { records, phone, sentAt, since, mark }: PushBody,
 ): Promise<PushReply> {
   const sending = {
     arrivedMs,
     senderMs: sentAt === undefined ? Date.now() - heldMs(arrivedMs) : Date.parse(sentAt),
   };
   // The records are checked while the database looks for their ids.
-  const ids = records.map(sentId).filter((id) => PLAIN_ID.test(id));
+  const ids = records.map(sentId).filter((id) => !UNSTORABLE_ID.test(id));
   const checking = (records.length > 1 ? nextTurn() : Promise.resolve()).then(() =>
     readUploads(records),
   );
@@ -117,7 +125,8 @@ export async function pushRecords(
 
   async function store(feed: Feed): Promise<PushReply> {
     const uploads = await checking;
-    await feed.load(uploads.filter(({ kind }) => kind !== 'invalid').map(({ id }) => id));
+    const { signInId } = feed;
+    if (!signInId) throw refusal(403, ACCESS_REMOVED);
     const accepted = new Set<string>();
     const rejected: PushReply['rejected'] = [];
     let senderHasAll = Number(since) === feed.seq && !feed.isMarkLost;
@@ -126,7 +135,7 @@ export async function pushRecords(
       let verdict = judge(feed, upload);
       if (verdict && 'type' in verdict) {
         if (feed.state.real && isSimulated(verdict) && !verdict.deleted) verdict = SIMULATED;
-        else if (isOverQuota(runtime, feed, verdict)) verdict = ACCOUNT_FULL;
+        else if (isOverQuota(feed, verdict)) verdict = ACCOUNT_FULL;
       }
       if (verdict && 'code' in verdict) {
         rejected.push({ id: upload.id, ...verdict });
@@ -136,14 +145,19 @@ export async function pushRecords(
       if (!verdict) continue;
       const isAsSent = upload.kind === 'record' && verdict === upload.record;
       const ageMs = upload.kind === 'record' ? upload.ageMs : undefined;
-      const sinceMs = sinceMsOf({ record: verdict, ageMs }, feed.get(upload.id), sending);
+      const held = feed.get(upload.id);
+      const sinceMs = sinceMsOf({ record: verdict, ageMs }, held, sending);
+      // Several at once are a backlog, which the relay puts in order.
+      if (verdict.type === 'alarm' && !held && uploads.length === 1) {
+        relayEarly(runtime, feed, withAge(verdict, sinceMs));
+      }
       feed.put(verdict, { sinceMs, json: isAsSent ? upload.json : undefined });
       if (isRealDevice(verdict)) feed.state.real = true;
       senderHasAll &&= isAsSent;
     }
 
     const seqOfUpload = feed.seq;
-    await takeReport(feed, phone, { signInId: caller.signInId, arrivedMs, timing: runtime.timing });
+    await takeReport(feed, phone, { signInId, arrivedMs, timing: runtime.timing });
     bytes = feed.bytes;
 
     const reply = { accepted: [...accepted], rejected, claim: phone && feed.state.claim };
@@ -152,7 +166,9 @@ export async function pushRecords(
     return { ...reply, cursor, mark: feed.mark, restarted: feed.isMarkLost || undefined };
   }
 
-  const reply = await changeFeed(runtime, caller.userId, store, { ids, mark });
-  await makeRoomForAlarms(runtime, caller.userId, bytes, reply.accepted.length);
+  const storing = changeFeed(runtime, userId, store, { ids, mark, signInToken });
+  // A request that fails keeps its turn until the check is over.
+  const reply = await storing.finally(() => checking);
+  await makeRoomForAlarms(runtime, userId, bytes, reply.accepted.length);
   return reply;
 }

@@ -10,6 +10,7 @@ export const ACCOUNT_FULL: Rejection = {
   reason: 'This account has reached its limit on stored records. Alarms are still taken.',
 };
 
+const { accountBytes } = SERVER_LIMITS;
 /** How far past the limit alarms and new versions of stored records can take an account. */
 const HEADROOM = 1.1;
 /** The largest alarm is no more than this many times the size of the smallest. */
@@ -17,7 +18,7 @@ const SIZE_RATIO = 40;
 const MOST_DROPPED = 5000;
 
 /** A full account is refused new records, but never an alarm or a deletion. */
-export function isOverQuota({ accountBytes }: Runtime, feed: Feed, record: SyncRecord): boolean {
+export function isOverQuota(feed: Feed, record: SyncRecord): boolean {
   if (feed.bytes < accountBytes || record.type === 'alarm') return false;
   if (!feed.get(record.id)) return true;
   return !record.deleted && feed.bytes >= accountBytes * HEADROOM;
@@ -25,7 +26,7 @@ export function isOverQuota({ accountBytes }: Runtime, feed: Feed, record: SyncR
 
 /** Since alarms are never refused, past the headroom each new one displaces the oldest. */
 export async function makeRoomForAlarms(
-  { db, accountBytes, queues }: Runtime,
+  { db, queues }: Runtime,
   patientId: string,
   bytes: number,
   added: number,

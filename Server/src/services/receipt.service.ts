@@ -11,12 +11,12 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 import { heldMs } from '../config/clock.config';
 import { SERVER_LIMITS } from '../config/limits.config';
 import { refusal } from '../middleware/errors';
-import { shares, users } from '../schemas/tables.schema';
+import { endedShares, shares, users } from '../schemas/tables.schema';
 import type { Caller, Runtime } from '../types/app.types';
 import type { Sql } from '../types/database.types';
-import { confirmEndedShares } from './ended-share.service';
-import { changeFeed, NOT_YET_STORED, type Feed, type HeldAlarm } from './feed.service';
-import { requireActiveShare } from './share.service';
+import { forgetEndings } from './ended-share.service';
+import { changeFeed, type Feed, type HeldAlarm } from './feed.service';
+import { NOT_YET_STORED } from './relay.service';
 
 const NO_SUCH_ALARM = 'There is no such alarm.';
 
@@ -69,10 +69,10 @@ function markReceived(feed: Feed, caregiverId: string, receipts: AlarmReceipt[])
 export async function confirm(
   runtime: Runtime,
   { userId, signInId, role }: Caller,
-  { receipts: sent, endedShareIds = [] }: Receipts,
+  { receipts: sent, endedShareIds }: Receipts,
 ): Promise<void> {
   const { db } = runtime;
-  await confirmEndedShares(db, userId, endedShareIds);
+  if (endedShareIds) await forgetEndings(db, userId, inArray(endedShares.shareId, endedShareIds));
   const receipts = sent.filter(({ seq }) => seq !== NOT_YET_STORED);
   if (receipts.length === 0) return;
   const from = (source: string): AlarmReceipt[] => receipts.filter((r) => r.source === source);
@@ -87,22 +87,24 @@ export async function confirm(
   for (const { id, patientId } of through) {
     const ids = from(id).map((receipt) => receipt.alarmId);
     const mark = (feed: Feed): AlarmReceipt[] => markReceived(feed, userId, from(id));
-    await storeReceipts(
-      db,
-      signInId,
-      patientId,
-      await changeFeed(runtime, patientId, mark, { ids }),
-    );
+    const marked = await changeFeed(runtime, patientId, mark, { ids });
+    await storeReceipts(db, signInId, patientId, marked);
   }
 }
 
 /** Ids are unique only within an account, so one id may name alarms of several patients. */
-async function findOwner(db: Sql, caregiverId: string, alarmId: string): Promise<string> {
+async function findOwner(
+  db: Sql,
+  caregiverId: string,
+  alarmId: string,
+  patientId: string | null = null,
+): Promise<string> {
   const { rows } = await db.execute<{ patientId: string; active: boolean; found: boolean }>(sql`
     select patient_id as "patientId", bool_or(state = 'active') as active, (
       select type from records where user_id = patient_id and records.id = ${alarmId}
     ) = 'alarm' as found
-    from shares where caregiver_id = ${caregiverId} group by patient_id`);
+    from shares where caregiver_id = ${caregiverId}
+      and patient_id = coalesce(${patientId}, patient_id) group by patient_id`);
   const [owner, another] = rows.filter((row) => row.active && row.found);
   if (another) throw refusal(409, 'Several patients have an alarm with this id. Send patientId.');
   if (owner) return owner.patientId;
@@ -116,15 +118,14 @@ export async function markSeen(
   runtime: Runtime,
   caregiverId: string,
   alarmId: string,
-  { patientId, agoMs }: { patientId?: string | null; agoMs?: number | null },
+  { patientId, agoMs }: { patientId?: string; agoMs?: number },
 ): Promise<Alarm> {
   const { db } = runtime;
-  const userId = patientId ?? (await findOwner(db, caregiverId, alarmId));
-  // Before the change, so that a stranger starts none; and within it, so that a revocation is final.
-  await requireActiveShare(db, userId, caregiverId);
+  const userId = await findOwner(db, caregiverId, alarmId, patientId);
   const [caregiver] = await db.select().from(users).where(eq(users.id, caregiverId));
-  async function mark(feed: Feed): Promise<Alarm> {
-    await requireActiveShare(db, userId, caregiverId);
+  function mark(feed: Feed): Alarm {
+    // Checked again within the change, so that a revocation is final.
+    if (!feed.caregiverIds.includes(caregiverId)) throw refusal(403, ACCESS_REMOVED);
     const held = feed.getAlarm(alarmId);
     if (!held || !caregiver) throw refusal(404, NO_SUCH_ALARM);
     const { seenBy, receivedBy, answers = [] } = held.record.data;

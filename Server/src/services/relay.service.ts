@@ -9,6 +9,9 @@ import { withAge } from './age.service';
 /** An alarm that no longer holds waits this long for a caregiver. Then it is only in the history. */
 export const RELAY_WINDOW = sql`interval '30 days'`;
 
+/** No version of an alarm has this place, so a receipt with it confirms none. */
+export const NOT_YET_STORED = 0;
+
 type Who = Record<'userId' | 'signInId', string>;
 type WhoValues = Record<keyof Who, Placeholder>;
 

@@ -1,14 +1,14 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { ACCESS_REMOVED, DAY_MS, HOUR_MS, LIMITS, toIso, type Share } from '@companion/core';
+import { DAY_MS, HOUR_MS, LIMITS, toIso, type Share } from '@companion/core';
 import { and, desc, eq, gt, inArray, ne, not, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { serverMs } from '../config/clock.config';
 import { SERVER_LIMITS } from '../config/limits.config';
 import { refusal } from '../middleware/errors';
-import { shares, users } from '../schemas/tables.schema';
+import { endedShares, shares, users } from '../schemas/tables.schema';
 import type { Caller } from '../types/app.types';
 import type { Database, Sql } from '../types/database.types';
-import { tellOfEnding, withdrawEnding } from './ended-share.service';
+import { forgetEndings, tellOfEnding } from './ended-share.service';
 import { lockFeed } from './feed.service';
 import { notify, user } from './notify.service';
 
@@ -64,15 +64,6 @@ async function announce(tx: Sql, shareId: string): Promise<Share> {
 
 export function listShares(db: Sql, { role, userId }: Caller): Promise<Share[]> {
   return findShares(db, eq(role === 'patient' ? shares.patientId : shares.caregiverId, userId));
-}
-
-export async function requireActiveShare(
-  db: Sql,
-  patientId: string,
-  caregiverId: string,
-): Promise<void> {
-  const pair = and(eq(shares.patientId, patientId), eq(shares.caregiverId, caregiverId), isActive);
-  if ((await db.$count(shares, pair)) === 0) throw refusal(403, ACCESS_REMOVED);
 }
 
 /** Refuses an invite that is one too many, and forgets the oldest shares that have ended. */
@@ -158,7 +149,7 @@ export async function redeem(
     if (followed >= patientsPerCaregiver) {
       throw refusal(409, `One account can follow ${patientsPerCaregiver} people at most.`);
     }
-    await withdrawEnding(tx, caregiverId, found.patientId);
+    await forgetEndings(tx, caregiverId, eq(endedShares.otherId, found.patientId));
     await tx
       .update(shares)
       .set({

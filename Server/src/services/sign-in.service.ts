@@ -1,12 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import {
-  DAY_MS,
-  SECOND_MS,
-  toIso,
-  type PatientSummary,
-  type SignInReply,
-  type User,
-} from '@companion/core';
+import { DAY_MS, SECOND_MS, toIso, type SignInReply, type User } from '@companion/core';
 import { signJWT, verifyJWT } from 'better-auth/crypto';
 import { and, eq, gt, sql, type SQL } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
@@ -14,8 +7,8 @@ import { serverMs } from '../config/clock.config';
 import { SERVER_LIMITS } from '../config/limits.config';
 import { refusal } from '../middleware/errors';
 import { feeds, secrets, signIns, users } from '../schemas/tables.schema';
-import type { Bearer, Caller } from '../types/app.types';
-import type { Database, Sql } from '../types/database.types';
+import type { Bearer, Caller, Runtime } from '../types/app.types';
+import type { Sql } from '../types/database.types';
 import { caregiversOf, notify, patientsOf, user } from './notify.service';
 
 export const SIGN_IN_AGAIN = 'Sign in again.';
@@ -74,7 +67,7 @@ export function toUser(row: typeof users.$inferSelect): User {
 export async function endSignIns(
   tx: Sql,
   which: SQL,
-  reason?: PatientSummary['signInEndedBy'],
+  reason?: typeof feeds.$inferSelect.signInEndedBy,
 ): Promise<void> {
   const ended = await tx
     .delete(signIns)
@@ -102,12 +95,8 @@ function surplusOf(userId: string): SQL {
     order by expires_at desc offset ${SERVER_LIMITS.signInsPerAccount})`;
 }
 
-export function createSignIns(
-  database: Database,
-  secret: string,
-  accessTokenSeconds: number,
-): SignIns {
-  const { db } = database;
+export function createSignIns(runtime: Runtime, accessTokenSeconds: number): SignIns {
+  const { db, secret } = runtime;
   const standing = (token: string): SQL | undefined =>
     and(eq(signIns.token, token), gt(signIns.expiresAt, sql`now()`));
 
@@ -143,7 +132,7 @@ export function createSignIns(
     // The token stays the same, since a phone that lost the reply would be signed out by a new one.
     refresh: (refreshToken) => issue(hash(hash(refreshToken)), refreshToken),
     end: (refreshToken) =>
-      database.transaction((tx) => endSignIns(tx, eq(signIns.token, hash(hash(refreshToken))))),
+      runtime.transaction((tx) => endSignIns(tx, eq(signIns.token, hash(hash(refreshToken))))),
     async readToken(accessToken) {
       let known = verified.get(accessToken);
       if (!known) {

@@ -10,7 +10,7 @@ import type { RawData, WebSocket } from 'ws';
 import { SERVER_LIMITS } from '../config/limits.config';
 import type { Runtime } from '../types/app.types';
 import { createConnection, type Connection } from './connection.service';
-import { NOTIFY_CHANNEL, readPayload } from './notify.service';
+import { NOTIFY_CHANNEL, type Topic } from './notify.service';
 import { renewPresence, endPresence } from './presence.service';
 import { SIGN_IN_AGAIN, type SignIns } from './sign-in.service';
 
@@ -99,10 +99,8 @@ export async function openStream(runtime: Runtime, signIns: SignIns): Promise<St
     const hello = streamHelloSchema.safeParse(message).data;
     const bearer = hello && (await signIns.readToken(hello.token));
     if (!hello || !bearer) return socket.close(STREAM_UNAUTHORIZED, SIGN_IN_AGAIN);
-    await runtime.queues.account(
-      bearer.userId,
-      'greetings',
-    )(async () => {
+    const inTurn = runtime.queues.account(bearer.userId, 'greetings');
+    await inTurn(async () => {
       if (socket.readyState !== socket.OPEN) return;
       const caller = await signIns.identify(bearer);
       if (!caller) return socket.close(STREAM_UNAUTHORIZED, SIGN_IN_AGAIN);
@@ -116,7 +114,7 @@ export async function openStream(runtime: Runtime, signIns: SignIns): Promise<St
   });
   await runtime.listen(NOTIFY_CHANNEL, {
     onPayload(payload) {
-      const { topic, userId } = readPayload(payload);
+      const [topic, userId] = payload.split(':') as [Topic, string];
       const connections = [...(byUser.get(userId) ?? [])];
       // The embedded database calls this in the middle of a commit.
       if (topic === 'signIns') queueMicrotask(() => void check(connections).catch(report));
@@ -130,6 +128,7 @@ export async function openStream(runtime: Runtime, signIns: SignIns): Promise<St
         .finally(() => all.forEach((connection) => void connection.refreshAll()));
     },
     onLost() {
+      if (listening) runtime.log.warn('Lost the database connection; reconnecting');
       listening = false;
     },
   });

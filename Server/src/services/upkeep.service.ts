@@ -1,6 +1,6 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS, HOUR_MS } from '@companion/core';
 import { and, inArray, lt, sql } from 'drizzle-orm';
+import { repeat } from '../config/timing.config';
 import {
   attempts,
   earlierMarks,
@@ -10,10 +10,10 @@ import {
   signIns,
 } from '../schemas/tables.schema';
 import type { Runtime } from '../types/app.types';
+import { continueRemovals } from './own-account.service';
 import { endLapsedPauses } from './pause.service';
 import { dropLapsedPresence } from './presence.service';
 import { RELAY_WINDOW } from './relay.service';
-import { continueRemovals } from './removal.service';
 import { endSignIns, SIGN_IN_IDLE_MS } from './sign-in.service';
 import type { Stream } from './stream.service';
 import { raiseSilences } from './watchdog.service';
@@ -41,7 +41,7 @@ async function tidy(runtime: Runtime): Promise<void> {
 /** Runs the server's recurring jobs. Returns the function that stops them and waits for them. */
 export function startUpkeep(runtime: Runtime, stream: Stream): () => Promise<void> {
   const { timing, log } = runtime;
-  const stopping = new AbortController();
+  const report = (err: unknown): void => log.error({ err }, 'A recurring job failed');
   let answeringSinceMs = performance.now();
 
   async function sweep(): Promise<void> {
@@ -57,26 +57,10 @@ export function startUpkeep(runtime: Runtime, stream: Stream): () => Promise<voi
     await continueRemovals(runtime.db);
   }
 
-  async function repeat(
-    job: () => Promise<void>,
-    everyMs: number,
-    firstMs = everyMs,
-  ): Promise<void> {
-    const { signal } = stopping;
-    for (let waitMs = firstMs; ; waitMs = everyMs) {
-      await sleep(waitMs, undefined, { signal }).catch(() => undefined);
-      if (signal.aborted) return;
-      await job().catch((err: unknown) => log.error({ err }, 'A recurring job failed'));
-    }
-  }
-
-  const jobs = [
-    repeat(() => stream.beat(), timing.heartbeatMs),
-    repeat(sweep, timing.sweepMs),
-    repeat(() => tidy(runtime), HOUR_MS, timing.presenceMs),
+  const stops = [
+    repeat(() => stream.beat().catch(report), timing.heartbeatMs),
+    repeat(() => sweep().catch(report), timing.sweepMs),
+    repeat(() => tidy(runtime).catch(report), HOUR_MS, timing.presenceMs),
   ];
-  return async () => {
-    stopping.abort();
-    await Promise.all(jobs);
-  };
+  return async () => void (await Promise.all(stops.map((stop) => stop())));
 }

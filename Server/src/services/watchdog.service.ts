@@ -35,7 +35,6 @@ export async function endSilence(feed: Feed): Promise<void> {
 }
 
 export function noteHeard(feed: Feed, timing: Timing): Promise<void> {
-  feed.state.heardAtMs = serverMs();
   feed.silentAtMs = feed.state.devices ? serverMs() + silenceMs(timing) : null;
   return endSilence(feed);
 }
@@ -49,12 +48,13 @@ async function checkSilence({ db, timing }: Runtime, feed: Feed): Promise<void> 
   const simulated = state.devices === 'simulated' || undefined;
   if (feed.silentAtMs !== null || (simulated && state.real)) return;
   // Caregivers are told of a sign-out instead.
-  const { dosingSignInId: signInId, heardAtMs = nowMs } = state;
+  const { dosingSignInId: signInId } = state;
   if (signInId && (await db.$count(signIns, eq(signIns.id, signInId))) === 0) return;
 
   const id = alarmId(patientId, CODE, randomUUID());
   const text = { level: ALARM_LEVELS[CODE], code: CODE, message: MESSAGE };
   const dateMs = Date.now();
+  const heardAtMs = silentAtMs - silenceMs(timing);
   const times = { raisedAt: toIso(dateMs), sinceAt: toIso(dateMs - heldMs(heardAtMs)) };
   putAlarm(feed, id, { ...text, ...times, seenBy: [], simulated }, nowMs);
   state.silenceAlarmIds = [id];

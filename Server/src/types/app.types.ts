@@ -1,9 +1,9 @@
 import type { EventEmitter } from 'node:events';
 import type { AlarmDelivery, Role } from '@companion/core';
 import type { HttpBindings } from '@hono/node-server';
+import type { Context } from 'hono';
 import type { Logger } from 'pino';
 import type { Timing } from '../config/timing.config';
-import type { HoldBody } from '../middleware/body-limits';
 import type { Queues } from '../services/queue.service';
 import type { Database } from './database.types';
 
@@ -17,8 +17,8 @@ export interface Runtime extends Database {
    * disk. It is an extra copy: every socket is still sent the stored one, until it confirms that.
    */
   readonly newAlarms: EventEmitter<{ accepted: [caregiverId: string, delivery: AlarmDelivery] }>;
-  /** The most that one account's records may take, as JSON. */
-  readonly accountBytes: number;
+  /** Signs the tokens. */
+  readonly secret: string;
 }
 
 export interface Caller {
@@ -30,15 +30,12 @@ export interface Caller {
 /** The holder of a good access token. `signInToken` is how the database names their sign-in. */
 export type Bearer = Record<'userId' | 'signInToken', string>;
 
-export interface AppEnv {
-  Bindings: HttpBindings;
-  Variables: {
-    caller: Caller;
-    /** Its sign-in may have ended, which a route with `requireToken` must check itself. */
-    bearer: Bearer;
-    /** When the request came, before it waited for its turn. */
-    arrivedMs: number;
-    clientAddress: string | undefined;
-    admission: { queues: Queues; holdBody: HoldBody };
-  };
+/** A request whose token is good, though its sign-in may have ended. */
+export interface Arrival {
+  bearer: Bearer;
+  /** When it came, before it waited for its body and its turn. */
+  arrivedMs: number;
 }
+
+export type AppEnv = { Bindings: HttpBindings };
+export type AppContext = Context<AppEnv>;

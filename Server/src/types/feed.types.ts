@@ -15,7 +15,8 @@ export interface FeedState {
   claim?: Claim;
   /** The dosing phone's sign-in. It is unknown while only other phones have repeated the claim. */
   dosingSignInId?: string;
-  heardAtMs?: number;
+  /** When the upload with the dosing phone's last status began to arrive. */
+  statusAtMs?: number;
   /** What the last status told of a sensor or a patch. Without either, a silence is no alarm. */
   devices?: 'real' | 'simulated';
   /** What the watchdog has raised since the dosing phone was last heard. */
