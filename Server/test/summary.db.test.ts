@@ -1,5 +1,3 @@
-import { once } from 'node:events';
-import { request } from 'node:http';
 import { HOUR_MS, MINUTE_MS, toIso } from '@companion/core';
 import { describe, expect, it } from 'vitest';
 import {
@@ -35,25 +33,16 @@ const claimOf = (installationId: string, number: number, real?: boolean) => ({
 });
 
 describe('the status', () => {
-  it('A10: is not replaced by an older one whose upload stalled', async () => {
+  it('A10: is not replaced by an older one that was delayed, but is after a restart of the app', async () => {
     const { patient, caregiver } = await registerPair(server.url);
-    const headers = {
-      authorization: `Bearer ${patient.signIn.accessToken}`,
-      'content-type': 'application/json',
-      expect: '100-continue',
-    };
-    const stalled = request(`${server.url}/sync/push`, { method: 'POST', headers });
-    await once(stalled, 'continue');
-    await later(MINUTE_MS, async () => {
-      await patient.report(sensorStatus(50));
-      const phone = { ...claimOf('phone', 1), status: sensorStatus(95) };
-      const [reply] = await once(stalled.end(JSON.stringify({ records: [], phone })), 'response');
-      expect(reply.resume().statusCode).toBe(200);
-      expect((await summaryFor(caregiver)).status?.glucose?.valueMgdl).toBe(50);
-    });
-    // As after a restart at an earlier date.
-    await patient.report(sensorStatus(60));
-    expect((await summaryFor(caregiver)).status?.glucose?.valueMgdl).toBe(60);
+    async function shownAfter(valueMgdl: number, run: number, number: number) {
+      await patient.report(sensorStatus(valueMgdl), [], { order: { run, number } });
+      return (await summaryFor(caregiver)).status?.glucose?.valueMgdl;
+    }
+    expect(await shownAfter(50, 7, 3)).toBe(50);
+    expect(await shownAfter(95, 7, 2)).toBe(50);
+    expect(await shownAfter(55, 7, 4)).toBe(55);
+    expect(await shownAfter(60, 5, 1)).toBe(60);
   });
 
   it('A10: goes to caregivers and viewers, and is never derived from records', async () => {

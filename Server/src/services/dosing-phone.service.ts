@@ -19,19 +19,18 @@ export async function takeReport(
   if (report?.claim && isNewerClaim(report.claim, state.claim)) {
     state.claim = report.claim;
     delete state.dosingSignInId;
-    delete state.statusAtMs;
+    delete state.statusOrder;
   }
   // A silence from before the account had a dosing phone ends with any upload.
   if (!state.claim) return endSilence(feed);
   if (report?.installationId !== state.claim.installationId) return;
 
   state.dosingSignInId = signInId;
-  const { status } = report;
-  // An upload that stalled can end after a later one. A time in the future is from before a restart.
-  const { statusAtMs = -Infinity } = state;
-  const isOvertaken = arrivedMs < statusAtMs && statusAtMs <= serverMs();
+  const { status, order } = report;
+  const last = state.statusOrder;
+  const isOvertaken = order && order.run === last?.run && order.number < last.number;
   if (status && !isOvertaken) {
-    state.statusAtMs = arrivedMs;
+    state.statusOrder = order;
     feed.published = { status, atMs: arrivedMs };
     const kind = status.simulated ? 'simulated' : 'real';
     state.devices = status.hasSensor || status.patch ? kind : undefined;

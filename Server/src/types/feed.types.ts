@@ -1,4 +1,4 @@
-import type { Claim, Status } from '@companion/core';
+import type { Claim, PhoneReport, Status } from '@companion/core';
 
 /** A status, and when it arrived. */
 export interface Published {
@@ -15,8 +15,7 @@ export interface FeedState {
   claim?: Claim;
   /** The dosing phone's sign-in. It is unknown while only other phones have repeated the claim. */
   dosingSignInId?: string;
-  /** When the upload with the dosing phone's last status began to arrive. */
-  statusAtMs?: number;
+  statusOrder?: PhoneReport['order'];
   /** What the last status told of a sensor or a patch. Without either, a silence is no alarm. */
   devices?: 'real' | 'simulated';
   /** What the watchdog has raised since the dosing phone was last heard. */

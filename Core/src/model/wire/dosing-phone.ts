@@ -28,5 +28,7 @@ export const phoneReportSchema = z.object({
   claim: claimSchema.optional(),
   /** As of this sending. It is ignored unless the sender's claim stands. */
   status: readableOrAbsent(statusSchema),
+  /** `number` rises with each upload in one `run` of the app, so a delayed status replaces no later one. */
+  order: z.object({ run: z.number(), number: z.number() }).optional(),
 });
 export type PhoneReport = z.infer<typeof phoneReportSchema>;
