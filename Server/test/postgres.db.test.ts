@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { STREAM_UNAUTHORIZED } from '@companion/core';
+import { MINUTE_MS, STREAM_UNAUTHORIZED } from '@companion/core';
 import { signJWT } from 'better-auth/crypto';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import {
@@ -94,7 +94,7 @@ describe.runIf(process.env.TEST_DATABASE_URL)('two servers on one PostgreSQL', (
 
   it('A9: owe a new sign-in the old alarms that no phone of that caregiver received', async () => {
     const { patient, caregiver, watching } = await pairApart();
-    const [received, missed] = [alarm(), alarm()];
+    const [received, missed] = [alarm(Date.now() - MINUTE_MS), alarm()];
     await patient.publish(received);
     await eventually(async () =>
       expect((await patient.pull()).records[0]?.data).toHaveProperty('receivedBy'),
