@@ -7,6 +7,7 @@ import {
   drop,
   followedOf,
   isLocal,
+  isMissed,
   isOpen,
   isOwnRecord,
   momentOf,
@@ -41,8 +42,9 @@ function markAnswered(
   { answeredMs = step.nowMs, quiet }: Partial<TrackedAlarm>,
 ): void {
   const { alarm } = tracked;
-  const silenced = { status: 'answered', calledMs: undefined, soundedMs: undefined } as const;
-  update(step, tracked, { ...silenced, answeredMs, quiet });
+  update(step, tracked, { status: 'answered', answeredMs, quiet });
+  // One that is over keeps its last sound, which a high that returns counts from.
+  if (isOpen(tracked)) update(step, tracked, { calledMs: undefined, soundedMs: undefined });
   if (isOwnRecord(step, alarm)) {
     const acknowledgedAt = timeOf(tracked, answeredMs);
     // A correction is news, so it is over once the patient knows.
@@ -114,14 +116,12 @@ function predecessorOf(state: AlarmState, tracked: TrackedAlarm): TrackedAlarm |
 export function carryOn(step: Step, tracked: TrackedAlarm): void {
   const before = predecessorOf(step.state, tracked);
   if (!before) return;
-  const { status, answeredMs, quiet, calledMs, soundedMs, repeats } = before;
-  if (status === 'answered') {
-    const isQuiet = step.nowMs < quietEndMs(step.state, { ...tracked, answeredMs, quiet });
-    if (isQuiet) markAnswered(step, tracked, before);
-    return;
+  const { answeredMs, quiet, calledMs, soundedMs, repeats } = before;
+  if (step.nowMs < quietEndMs(step.state, { ...tracked, answeredMs, quiet })) {
+    return markAnswered(step, tracked, before);
   }
   const isUnbroken = before.alarm.endMgdl === undefined;
-  const isReplaced = !isOpen(before) && dangerOf(before) === dangerOf(tracked);
+  const isReplaced = isMissed(before) && dangerOf(before) === dangerOf(tracked);
   if (isUnbroken && isReplaced) update(step, before, { status: 'continued' });
   if (isUnbroken || tracked.alarm.code === 'glucose_high') {
     update(step, tracked, { calledMs, soundedMs, repeats });

@@ -120,6 +120,12 @@ export const SOUNDS: Scenario[] = [
     sounds: '0 low, 5 very_low, 21 very_low, 22 low',
   },
   {
+    title: 'A4: a high that was answered after its end keeps its 30 minutes when it returns',
+    events: [[0, 'read', 280, 241, 280, 280, 280], [6, 'answer', 'both', 'high']],
+    untilMin: 30,
+    sounds: '0 high, 30 high',
+  },
+  {
     title: 'A4: a warning does not take back an answer that its caution had for itself',
     events: [[0, 'read', 301, 251], [6, 'answer', 'both'], [6, 'answer', 'both', 'very_high'], [7, 'read', 301], [8, 'read', 300]],
     sounds: '0 very_high, 5 high, 7 very_high',

@@ -102,7 +102,9 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
     if (news.about === 'injections') return learnInjections(news.untilMs);
     // Allowance, T2: "earlier quiets end", against A12: "can quieten it for 4, 12 or 24 hours".
     allowFrom(of.no_insulin.injections, now());
-    glucose.blurAge(news.aheadMs, news.behindMs);
+    // Allowance, A6: "No wrong clock raises, silences or ends an alarm". Time that only the date
+    // vouches for need not count towards the hour of call-backs.
+    glucose.blurAge(news.aheadMs, Math.max(news.behindMs, news.offMs));
     of.glucose_low.beganMs -= news.aheadMs;
   }
 
@@ -250,8 +252,8 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
     },
 
     check() {
+      if (isOff) return Infinity;
       let nextMs = glucose.check();
-      if (isOff) return nextMs;
       for (const expected of all) {
         const lateMs = lateAtMs(expected);
         demand(

@@ -42,6 +42,8 @@ export interface Restart {
   about: 'restart';
   aheadMs: number;
   behindMs: number;
+  /** It was switched off for this long, and only its date says so. */
+  offMs: number;
 }
 
 /** What a phone is able to learn, taken from the simulator and never from the app. */

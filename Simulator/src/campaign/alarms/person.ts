@@ -8,7 +8,7 @@ import type { Who } from './story';
 /** A running app looks at both of its clocks at least this often. */
 const CLOCKS_NOTED_MS = 2 * MINUTE_MS;
 
-type Miscount = Omit<Restart, 'about'>;
+type Miscount = Pick<Restart, 'aheadMs' | 'behindMs'>;
 
 /** A moment from which a phone counts time, with its miscount until then. */
 export interface Mark extends Miscount {
@@ -63,7 +63,7 @@ export function createPerson<E extends Engine>(
    * T2: the phone may have restarted if "at launch the uptime has fallen, or date minus uptime has
    * moved". Alarms then fall due by the most, which "is what the date shows, if that is more".
    */
-  function launch(fromMs: number): Miscount & { restarted: Certainty } {
+  function launch(fromMs: number): Miscount & { restarted: Certainty; offMs: number } {
     const unseen = dateChanges.filter(({ atMs }) => atMs >= fromMs - CLOCKS_NOTED_MS);
     const sum = (changes: typeof unseen): number => changes.reduce((ms, one) => ms + one.byMs, 0);
     const aheadMs = sum(unseen.filter(({ byMs }) => byMs > 0));
@@ -71,17 +71,17 @@ export function createPerson<E extends Engine>(
     const behindMs = Math.min(offMs, aheadMs - sum(unseen));
     const hasMoved = sum(unseen) !== 0 && unseen.every(({ atMs }) => atMs > fromMs);
     const restarted = wasOff || hasMoved ? 'sure' : unseen.length > 0 ? 'possible' : 'absent';
-    return { restarted, aheadMs, behindMs };
+    return { restarted, aheadMs, behindMs, offMs };
   }
 
   function resume(fromMs: number, isStart: boolean): Restart | undefined {
     if (!isStart) dateChanges = [];
-    const { restarted, aheadMs, behindMs } = launch(fromMs);
+    const { restarted, aheadMs, behindMs, offMs } = launch(fromMs);
     miscount.aheadMs += aheadMs;
     miscount.behindMs += behindMs;
     judge.resumed({ isStart, restarted, aheadMs });
     [resumedAtMs, stoppedAtMs, wasOff, dateChanges] = [now(), undefined, false, []];
-    return restarted === 'absent' ? undefined : { about: 'restart', aheadMs, behindMs };
+    return restarted === 'absent' ? undefined : { about: 'restart', aheadMs, behindMs, offMs };
   }
 
   return {
