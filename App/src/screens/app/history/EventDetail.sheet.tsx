@@ -1,4 +1,10 @@
-import { describeAlarm, describeRejection, isSimulated, type HistoryEvent } from '@companion/core';
+import {
+  describeAlarm,
+  describeRejection,
+  isSimulated,
+  recordMs,
+  type HistoryEvent,
+} from '@companion/core';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -11,6 +17,7 @@ import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/overlays/Sheet';
 import { Caption, Overline } from '@/components/Text';
 import { ValueLine } from '@/components/ValueLine';
+import { formatDayAndClock } from '@/lib/time';
 import { useNow } from '@/lib/useNow';
 import { useEngine, useGlucoseUnit } from '@/stores/engine';
 import { DeleteEntry } from '../log/components/DeleteEntry';
@@ -35,9 +42,10 @@ function Facts({ event }: { event: HistoryEvent }): ReactNode {
       )}
       {cautions.length > 0 && <Notice tone="caution" message={cautions.join(' ')} />}
       <Card>
-        {eventFacts(event, unit, nowMs).map((fact) => (
-          <ValueLine key={fact.label} {...fact} />
-        ))}
+        <ValueLine label="Time" value={formatDayAndClock(recordMs(event), nowMs)} />
+        {eventFacts(event, unit).map(
+          ([label, value]) => !!value && <ValueLine key={label} label={label} value={value} />,
+        )}
         {(isSimulated(event) || event.synced === false) && (
           <View className="flex-row flex-wrap gap-2">
             {isSimulated(event) && <SimulatedMark />}

@@ -3,7 +3,6 @@ import {
   formatGlucose,
   formatUnits,
   MINUTE_MS,
-  recordTime,
   type BasalProgram,
   type Device,
   type GlucoseReading,
@@ -11,7 +10,6 @@ import {
   type HistoryEvent,
 } from '@companion/core';
 import { ARROWS } from '@/components/GlucoseDisplay';
-import type { ValueLineProps } from '@/components/ValueLine';
 import { formatDayAndClock, formatDuration, formatMinuteOfDay } from '@/lib/time';
 import { capitalised, describeEvent, INTENSITIES, settingChanges, SOURCES } from './describe-event';
 
@@ -21,6 +19,10 @@ type Fact = [label: string, value: string | undefined];
 function withUnit(amount: number | undefined, unit: string): string | undefined {
   return amount === undefined ? undefined : `${amount}${unit}`;
 }
+
+const when = (at: string | undefined): string | undefined => at && formatDayAndClock(at);
+const units = (amountU?: number, per = ''): string | undefined =>
+  amountU === undefined ? undefined : `${formatUnits(amountU)} U${per}`;
 
 function programFacts({ name, segments }: Omit<BasalProgram, 'active'>): Fact[] {
   const rates = segments.map(({ startMinute, rateUph }): Fact => {
@@ -44,81 +46,67 @@ export function readingCautions({ flag, ageUnsure }: GlucoseReading): string[] {
   ].filter((caution) => typeof caution === 'string');
 }
 
-/** The lines of an event's detail view. */
-export function eventFacts(
-  event: HistoryEvent,
-  unit: GlucoseUnit,
-  nowMs: number,
-): ValueLineProps[] {
-  const when = (at: string | undefined): string | undefined => at && formatDayAndClock(at, nowMs);
-  const units = (amountU?: number, per = ''): string | undefined =>
-    amountU === undefined ? undefined : `${formatUnits(amountU)} U${per}`;
+/** The lines of an event's detail view, after its time. */
+export function eventFacts(event: HistoryEvent, unit: GlucoseUnit): Fact[] {
+  const { type, data } = event;
   const { value } = describeEvent(event, unit);
-
-  function factsOf({ type, data }: HistoryEvent): Fact[] {
-    switch (type) {
-      case 'glucose':
-        return [
-          ['Glucose', value],
-          ['Trend', data.trendUnknown ? undefined : ARROWS[data.trend].label],
-          ['Source', SOURCES[data.source]],
-        ];
-      case 'bolus':
-        return [
-          ['Finished', data.unconfirmed ? undefined : when(data.finishedAt)],
-          ['Carbs', withUnit(data.carbsG, ' g')],
-          ['Glucose', data.glucoseMgdl ? `${formatGlucose(data.glucoseMgdl, unit)} ${unit}` : ''],
-          ['Suggested', units(data.suggestedU)],
-          ['Requested', units(data.requestedU)],
-          ['Delivered', value],
-        ];
-      case 'injection':
-        return [['Dose', value]];
-      case 'therapyChange':
-        return data.program ? programFacts(data.program) : settingChanges(data, unit);
-      case 'basalSpan':
-        return [
-          ['Until', when(data.endedAt)],
-          ['Rate', units(data.rateUph, '/h')],
-          ['Temp basal', withUnit(data.percent, '%')],
-          ['Delivered', value],
-        ];
-      case 'tempBasal':
-        return [
-          ['Percent', value],
-          ['Set for', formatDuration(data.durationMin * MINUTE_MS)],
-          ['State', capitalised(data.state)],
-          ['Ended', when(data.endedAt)],
-        ];
-      case 'basalProgram':
-        return programFacts(data);
-      case 'carb':
-        return [['Carbs', value]];
-      case 'exercise':
-        return [
-          ['Duration', value],
-          ['Intensity', INTENSITIES[data.intensity]],
-        ];
-      case 'alarm':
-        return [
-          ['Level', capitalised(data.level)],
-          ['Answered', when(data.acknowledgedAt) ?? 'No'],
-          ['Seen by a caregiver', data.seenBy.length > 0 ? 'Yes' : undefined],
-          ['Ended', when(data.endedAt)],
-        ];
-      case 'device':
-        return [
-          ['Serial number', data.serial],
-          ['State', deviceState(data)],
-          ['Reservoir', units(data.reservoirUnits)],
-          ['Expires', when(data.expiresAt)],
-          ['Removed', event.removal ? undefined : when(data.removedAt)],
-        ];
-    }
+  switch (type) {
+    case 'glucose':
+      return [
+        ['Glucose', value],
+        ['Trend', data.trendUnknown ? undefined : ARROWS[data.trend].label],
+        ['Source', SOURCES[data.source]],
+      ];
+    case 'bolus':
+      return [
+        ['Finished', data.unconfirmed ? undefined : when(data.finishedAt)],
+        ['Carbs', withUnit(data.carbsG, ' g')],
+        ['Glucose', data.glucoseMgdl ? `${formatGlucose(data.glucoseMgdl, unit)} ${unit}` : ''],
+        ['Suggested', units(data.suggestedU)],
+        ['Requested', units(data.requestedU)],
+        ['Delivered', value],
+      ];
+    case 'injection':
+      return [['Dose', value]];
+    case 'therapyChange':
+      return data.program ? programFacts(data.program) : settingChanges(data, unit);
+    case 'basalSpan':
+      return [
+        ['Until', when(data.endedAt)],
+        ['Rate', units(data.rateUph, '/h')],
+        ['Temp basal', withUnit(data.percent, '%')],
+        ['Delivered', value],
+      ];
+    case 'tempBasal':
+      return [
+        ['Percent', value],
+        ['Set for', formatDuration(data.durationMin * MINUTE_MS)],
+        ['State', capitalised(data.state)],
+        ['Ended', when(data.endedAt)],
+      ];
+    case 'basalProgram':
+      return programFacts(data);
+    case 'carb':
+      return [['Carbs', value]];
+    case 'exercise':
+      return [
+        ['Duration', value],
+        ['Intensity', INTENSITIES[data.intensity]],
+      ];
+    case 'alarm':
+      return [
+        ['Level', capitalised(data.level)],
+        ['Answered', when(data.acknowledgedAt) ?? 'No'],
+        ['Seen by a caregiver', data.seenBy.length > 0 ? 'Yes' : undefined],
+        ['Ended', when(data.endedAt)],
+      ];
+    case 'device':
+      return [
+        ['Serial number', data.serial],
+        ['State', deviceState(data)],
+        ['Reservoir', units(data.reservoirUnits)],
+        ['Expires', when(data.expiresAt)],
+        ['Removed', event.removal ? undefined : when(data.removedAt)],
+      ];
   }
-
-  const time: Fact = ['Time', when(recordTime(event))];
-  return [time, ...factsOf(event)].flatMap(([label, text]) =>
-    text ? [{ label, value: text }] : [],
-  );
 }

@@ -2,12 +2,11 @@ import type { Availability } from '@companion/core';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { Button } from '@/components/Button';
+import { MinorButton } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Caption } from '@/components/Text';
 import { formatDayAndClock } from '@/lib/time';
 import { useToneColor } from '@/lib/tone';
-import { useNow } from '@/lib/useNow';
 
 /** Only then may an empty view say that there is nothing. */
 export function isComplete({ loading, missingBeforeMs, missingAfterMs }: Availability): boolean {
@@ -31,10 +30,9 @@ interface MissingRecordsProps extends Availability {
 /** Says which records the server could not supply. Nothing shows while none is missing. */
 export function MissingRecords(props: MissingRecordsProps): ReactNode {
   const { missingBeforeMs, missingAfterMs, onRetry } = props;
-  const nowMs = useNow();
   if (missingBeforeMs === undefined && missingAfterMs === undefined) return null;
   const limit = (word: string, atMs = Infinity): string[] =>
-    Number.isFinite(atMs) ? [`${word} ${formatDayAndClock(atMs, nowMs)}`] : [];
+    Number.isFinite(atMs) ? [`${word} ${formatDayAndClock(atMs)}`] : [];
   const limits = [...limit('before', missingBeforeMs), ...limit('after', missingAfterMs)];
   const which = limits.length > 0 ? ` Records ${limits.join(' and ')} may not be shown.` : '';
   return (
@@ -44,7 +42,7 @@ export function MissingRecords(props: MissingRecordsProps): ReactNode {
       title="Some records are missing"
       message={`The server cannot be reached.${which}`}
     >
-      <Button label="Try again" variant="secondary" size="small" onPress={onRetry} />
+      <MinorButton label="Try again" onPress={onRetry} />
     </Notice>
   );
 }

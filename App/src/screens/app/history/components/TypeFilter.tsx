@@ -2,6 +2,7 @@ import type { RecordType } from '@companion/core';
 import { cn } from 'heroui-native/utils';
 import type { ReactNode } from 'react';
 import { Pressable, ScrollView } from 'react-native';
+import { choiceProps } from '@/components/fields/choice';
 import { Strong } from '@/components/Text';
 
 export interface Filter {
@@ -42,13 +43,11 @@ export function TypeFilter({ value, onChange }: TypeFilterProps): ReactNode {
       {FILTERS.map((filter) => (
         <Pressable
           key={filter.label}
-          role="radio"
-          aria-checked={filter === value}
+          {...choiceProps('radio', filter === value, () => onChange(filter))}
           className={cn(
             'min-h-11 justify-center rounded-full px-4 active:opacity-70',
             filter === value ? 'bg-accent' : 'bg-default',
           )}
-          onPress={() => onChange(filter)}
         >
           <Strong tone={filter === value ? 'inverse' : 'default'} className="text-sm">
             {filter.label}

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Badge } from '@/components/Badge';
 import { Caption, Strong } from '@/components/Text';
-import { formatAge } from '@/lib/time';
+import { formatAgo } from '@/lib/time';
 import { useEngine } from '@/stores/engine';
 import { useStatus } from '@/stores/status';
 
@@ -20,10 +20,9 @@ function PatientAndAges({ care, fetched }: WatchedPatientProps & { care: Care })
   const engine = useEngine();
   const copy = fetched && { ageMs: engine.ages.of(fetched).mostMs };
   const isStale = (copy && isOld(copy)) || (status && isStatusStale(status));
-  const ageOf = (aged: { ageMs: number }): string => formatAge(aged.ageMs).toLowerCase();
   const ages = [
-    copy && `Updated ${ageOf(copy)}`,
-    status?.glucose && `Last reading ${ageOf(status.glucose)}`,
+    copy && `Updated ${formatAgo(copy.ageMs)}`,
+    status?.glucose && `Last reading ${formatAgo(status.glucose.ageMs)}`,
   ];
   return (
     <View testID="watched-patient" className="gap-1 px-1">

@@ -1,3 +1,4 @@
+import { isSameDay } from 'date-fns/isSameDay';
 import { subDays } from 'date-fns/subDays';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -6,7 +7,6 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/Button';
 import { Strong } from '@/components/Text';
 import { formatDay } from '@/lib/time';
-import { isSameDay } from 'date-fns/isSameDay';
 
 interface DayStepperProps {
   /** Any moment of the day shown. Undefined for the last 24 hours. */

@@ -7,7 +7,6 @@ import { Body, Caption, Headline, Strong } from '@/components/Text';
 import { ValueLine } from '@/components/ValueLine';
 import { formatDayAndClock, formatDuration } from '@/lib/time';
 import { useCramped } from '@/lib/useCramped';
-import { useNow } from '@/lib/useNow';
 import { useGlucoseUnit } from '@/stores/engine';
 import { formatPercent } from '../format-percent';
 import { RangesCard } from './RangesCard';
@@ -49,7 +48,6 @@ const formatDays = (days: number): string => `${Number(days.toFixed(1))} days`;
 
 function DailyDose({ summary }: { summary: Summary }): ReactNode {
   const { days, insulinDays, injectedUPerDay, unconfirmedU, basalUntilMs } = summary;
-  const nowMs = useNow();
   const recorded = insulinDays > 0 || summary.totalUPerDay > 0;
   const basis =
     Math.round(insulinDays * 10) > 10
@@ -67,9 +65,7 @@ function DailyDose({ summary }: { summary: Summary }): ReactNode {
           <ValueLine
             label="Basal"
             value={`${formatUnits(summary.basalUPerDay)} U`}
-            note={
-              basalUntilMs ? `Last recorded ${formatDayAndClock(basalUntilMs, nowMs)}` : undefined
-            }
+            note={basalUntilMs ? `Last recorded ${formatDayAndClock(basalUntilMs)}` : undefined}
           />
           <ValueLine
             label="Bolus"

@@ -16,7 +16,7 @@ const HEIGHT_PX = 150;
 const LABEL_PX = 15;
 const LOWEST_TOP_MGDL = 270;
 export const BAND_OPACITY = 0.16;
-export const SPREAD_OPACITY = 0.4;
+export const SPREAD_OPACITY = 0.55;
 
 interface GlucosePlotProps {
   frame: Frame;

@@ -1,6 +1,5 @@
-import { isWithin, LIMITS } from '../limits';
-import type { GlucoseUnit } from '../records';
-import { formatAmount } from './amount';
+import { isWithin, LIMITS } from './limits';
+import type { GlucoseUnit } from './records';
 
 export const MGDL_PER_MMOL = 18;
 
@@ -25,4 +24,30 @@ export function formatReading(valueMgdl: number, unit: GlucoseUnit): string {
 export function formatReadingWithUnit(valueMgdl: number, unit: GlucoseUnit): string {
   const reading = formatReading(valueMgdl, unit);
   return isWithin(valueMgdl, LIMITS.glucoseMgdl) ? `${reading} ${unit}` : reading;
+}
+
+/** The patch moves insulin in pulses of 0.05 U, and all counting is done in whole pulses. */
+export const PULSES_PER_U = 20;
+
+export function toUnits(pulses: number): number {
+  return pulses / PULSES_PER_U;
+}
+
+/** For amounts that are on the step. */
+export function toPulses(units: number): number {
+  return Math.round(units * PULSES_PER_U);
+}
+
+export function isOnStep(units: number): boolean {
+  return toUnits(toPulses(units)) === units;
+}
+
+/** Always a leading zero and two decimals, so that 0.50 cannot be read as 5. */
+export function formatUnits(units: number): string {
+  return units.toFixed(2);
+}
+
+/** Grams, a ratio or hours: up to two decimals, and no zeros at the end. */
+export function formatAmount(value: number): string {
+  return String(Number(value.toFixed(2)));
 }

@@ -1,3 +1,0 @@
-export * from './amount';
-export * from './glucose';
-export * from './insulin';
