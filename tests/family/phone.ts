@@ -73,7 +73,8 @@ export function createServedPhone<R extends Role>(options: ServedPhoneOptions) {
   const radio = createSimulatedRadio({ clock, random });
   const patches: SimulatedPatch[] = [];
   const sockets = new Set<WebSocket>();
-  const internet = { url: options.url, isUp: true, losesReply: (_call: string) => false };
+  const losesReply: (call: string) => boolean = () => false;
+  const internet = { url: options.url, isUp: true, losesReply };
   /** The account's mark, as the last upload's reply and as the socket gave it. */
   const marks: { pushed?: string; told?: string } = {};
   let account: Account;

@@ -47,7 +47,8 @@ export function openAccountStorage(storage: Storage, userId: string): Storage {
 
 /** The id of each account that has data on this phone. */
 export function heldAccounts(storage: Storage): string[] {
-  const ids = storage.keys().flatMap((key) => /^user\/([^/]+)\//.exec(key)?.[1] ?? []);
+  const keys = storage.keys();
+  const ids = keys.flatMap((key) => /^user\/([^/]+)\//.exec(key)?.[1] ?? []);
   return [...new Set(ids)].map(decodeURIComponent);
 }
 

@@ -13,7 +13,6 @@ import {
   HOUR_MS,
   refuse,
   SECOND_MS,
-  type Clock,
   type Credentials,
   type Registration,
   type User,
@@ -235,7 +234,8 @@ export function createAccount(options: AccountOptions): Account {
         await deleting.sync.now();
         await deleteOnServer(deleting.user.id, password);
         erase(deleting.user.id);
-        return logOut();
+        await logOut();
+        return undefined;
       }),
   };
 }

@@ -5,7 +5,7 @@ import { BackendError } from '../../ports';
 /** Sends a form that passes its checks. `send` gives or throws the reason for a refusal. */
 export async function submit<T, Field extends string>(
   parsed: z.ZodSafeParseResult<T>,
-  send: (value: T) => Promise<string | void>,
+  send: (value: T) => Promise<string | undefined> | Promise<void>,
   errors: Partial<Record<Field | 'form', string>> = {},
 ): Promise<FormOutcome<undefined, Field>> {
   for (const issue of parsed.error?.issues ?? []) errors[issue.path[0] as Field] ??= issue.message;
