@@ -27,6 +27,7 @@ import {
   cautionBanner,
   curve,
   listenForAlarms,
+  sendReadingBeneathTakeover,
   takeover,
   withReadings,
 } from './support/alarms';
@@ -126,8 +127,11 @@ test('A13: with notifications refused, an unanswered 62 reaches the siren on bot
   const sounds = ['chime', 'chime', 'siren'];
   for (const index of sounds.keys()) {
     if (index > 0) await Promise.all(phones.map(({ clock }) => clock.fastForward('05:01')));
-    for (const { played } of [own, theirs])
+    for (const { played, isSilent } of [own, theirs]) {
       await expect.poll(played).toEqual(sounds.slice(0, index + 1));
+      // A chime plays in real time, and one that began while the last was playing is not counted.
+      if (sounds[index] === 'chime') await expect.poll(isSilent).toBe(true);
+    }
   }
   await cautionBanner(page).getByRole('button').click();
   await expect.poll(own.sirenOn).toBe(false);
@@ -149,7 +153,7 @@ test('A13: the first alarm sounds while the browser is offline', async ({ page, 
   await context.setOffline(true);
   await sendReading(page, 50);
   await expect.poll(alarms.sirenOn).toBe(true);
-  await sendReading(page, 110);
+  await sendReadingBeneathTakeover(page, 110);
   await expect.poll(alarms.sirenOn).toBe(false);
   await expect(page.getByTestId('missed')).toContainText('Missed: Very low glucose');
 });

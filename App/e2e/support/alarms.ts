@@ -13,6 +13,18 @@ export async function answerTakeover(page: Page) {
   await expect(takeover(page)).toBeHidden();
 }
 
+/** A takeover keeps real taps and keys from the simulator panel, so this sends their events. */
+export async function sendReadingBeneathTakeover(page: Page, mgdl: number) {
+  const covered = (label: string) => page.locator(`[aria-label="${label}"]`);
+  await covered('Simulator').dispatchEvent('click');
+  await covered('Reading to send').evaluate((input, text) => {
+    // React notices a value only when it is set past its own setter.
+    Reflect.set(HTMLInputElement.prototype, 'value', text, input);
+    input.dispatchEvent(new Event('input', { bubbles: true }));
+  }, `${mgdl}`);
+  await covered('Send from sensor').dispatchEvent('click');
+}
+
 export const cautionBanner = (page: Page) =>
   page.getByTestId('caution-banner').filter({ visible: true });
 
@@ -89,6 +101,7 @@ export async function listenForAlarms(page: Page) {
       page.evaluate(() =>
         window.plays.some((audio) => audio.loop && !audio.paused && audio.currentTime > 0),
       ),
+    isSilent: () => page.evaluate(() => window.plays.every((audio) => audio.paused)),
     /** The sounds that the app itself has played. */
     played: () => page.evaluate(() => window.plays.map(({ title }) => title)),
     tapLast: () =>

@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { navigationRef } from '@/navigation/routes';
 import { openLogSheet } from '@/stores/log-sheet';
 
-export type NextStep = NonNullable<Alert['nextStep']>;
+type NextStep = NonNullable<Alert['nextStep']>;
 
 const changePatch = (): void => navigationRef.navigate('PatchChange');
 

@@ -48,7 +48,6 @@ function Facts({ alert, withGlucose }: { alert: Alert; withGlucose: boolean }): 
 export function WarningPanel({ alert, compact }: { alert: Alert; compact: boolean }): ReactNode {
   const { title, body, patientName, ending, alarm } = alert;
   const { width, height } = useWindowDimensions();
-  const unit = useGlucoseUnit();
   const cramped = useCramped();
   useNow();
   const time = describeTime(alert);
