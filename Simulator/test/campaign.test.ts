@@ -39,11 +39,11 @@ test('the dose campaign meets every fault and situation, and shows no violation'
 test('the alarm campaign meets every fault and situation, and shows no violation', () => {
   const { sounds, situations, faults } = cleanResult(150, '--alarms');
   expect(sounds).toBeGreaterThan(1000);
-  expect(Object.keys(situations)).toHaveLength(15);
+  expect(Object.keys(situations)).toHaveLength(22);
   expect(namesWith(situations, (runs) => runs < 0.05 * 150)).toEqual([]);
   expect(Object.keys(faults).join(' ')).toBe(
     'burst clockJump empty expiry kill killAtWrite occlusion offline outOfRange powerOff ' +
-      'reservoirLow sensorStops serverDown sleep unansweredBolus',
+      'reservoirLow sensorStops serverClockJump serverDown sleep unansweredBolus',
   );
 });
 

@@ -381,6 +381,17 @@ describe("the phone's clock", () => {
     expect(phone.codes()).toEqual(['no_reading']);
   });
 
+  test('A6: set back while the phone is off, it keeps no very low that backfill has ended', async () => {
+    const phone = await createPatient();
+    await phone.read([53], 2);
+    phone.powerOff();
+    await phone.read([69], 9);
+    phone.time.phone.skewMs = -5 * HOUR_MS;
+    phone.restart();
+    await phone.time.advance(minutes(1));
+    expect(phone.state().active).toMatchObject([{ title: 'Low glucose' }]);
+  });
+
   test('A6: an hour ahead between two readings is no gap', async () => {
     const { patient, both } = await createFamily();
     await patient.read([100], 2);

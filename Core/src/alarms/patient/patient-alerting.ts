@@ -124,7 +124,8 @@ export function createPatientAlerting(options: PatientAlertingOptions): PatientA
     const { id, reading, ageMs, answered } = aged;
     const trend = reading.trendUnknown ? undefined : reading.trend;
     const atMs = Math.round(clock.bootMs() - ageMs);
-    return { ...reading, id, atMs, trend, answered, trust: trustOf(aged) };
+    const isNewest = id === glucose.recent(READING_GAP_MS)[0]?.id;
+    return { ...reading, id, atMs, trend, answered, isNewest, trust: trustOf(aged) };
   }
 
   function judgeReadings(): void {

@@ -27,6 +27,10 @@ export function endsAlarm(
   return trust.endsAlarm({ side: GLUCOSE_ALARMS[code].side, flagged });
 }
 
+function isNewer(reading: Pick<Reading, 'atMs' | 'isNewest'>, tracked: TrackedAlarm): boolean {
+  return reading.isNewest === true || reading.atMs >= latestMs(tracked);
+}
+
 function alarmsOf({ state }: Step, code: string | undefined): TrackedAlarm[] {
   return state.alarms.filter(({ alarm }) => alarm.code === code);
 }
@@ -47,7 +51,7 @@ function extend(
     flagged: (tracked.alarm.flagged && reading.trust?.isFlagged) || undefined,
   });
   // A result of unsure age may be the older one, so it never makes things look better.
-  const isOlder = atMs < latestMs(tracked) && tracked.unsureMs === undefined;
+  const isOlder = !isNewer(reading, tracked);
   if (isOlder || (ageUnsure && worse(lastMgdl, valueMgdl) !== valueMgdl)) return counted;
   update(step, tracked, { unsureMs: undefined });
   const message = glucoseMessage(code, reading, 'mg/dL');
@@ -96,8 +100,8 @@ function judgeNewest(step: Step, reading: Reading): void {
   const { atMs, valueMgdl } = reading;
   const { state } = step;
   const wasOpen = state.alarms.filter(isOpen);
-  const ended = wasOpen.filter((one) => atMs >= latestMs(one) && endsAlarm(reading, one));
-  for (const one of ended) end(step, one, atMs, { endMgdl: valueMgdl });
+  const ended = wasOpen.filter((one) => isNewer(reading, one) && endsAlarm(reading, one));
+  for (const one of ended) end(step, one, Math.max(atMs, latestMs(one)), { endMgdl: valueMgdl });
   endEpisodes(step, reading);
 
   for (const code of GLUCOSE_CODES.filter((one) => isPast(one, valueMgdl))) {

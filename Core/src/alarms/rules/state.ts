@@ -72,6 +72,8 @@ export interface Reading extends Pick<AlarmData, 'trend' | 'ageUnsure' | 'simula
   takenAt: string;
   valueMgdl: number;
   trust: ReadingTrust;
+  /** No reading came after it. After a restart, the times alone cannot tell (T2). */
+  isNewest?: boolean;
   /** The patient typed it for a bolus, and so knows of it (C6). */
   answered?: boolean;
   /** An earlier run of the app counted it into its record, and then lost its list. */

@@ -80,7 +80,7 @@ const fault = (dice: Dice, percent: number): Step[] => maybe(dice, percent, choo
 
 /** A danger begins, is answered or not, and then lasts or changes while things go wrong. */
 function danger(dice: Dice, start: Step[], changes: Step[][], longestMin = 31): Step[] {
-  const pause = maybe<Step>(dice, 15, { do: 'pause' });
+  const pause = maybe<Step>(dice, 25, { do: 'pause' });
   const [early, late] = dice.chance(60) ? [pause, []] : [[], pause];
   return [
     ...early,
