@@ -12,8 +12,6 @@ export const QUICK_SERVER = { timing: { heartbeatMs: 15, sweepMs: 50 } };
 /** How often, in virtual time, the phones wait to hear the server. */
 const HEAR_EVERY_MS = 5 * MINUTE_MS;
 
-export type Family = ReturnType<typeof createFamily>;
-
 /**
  * Real engines and adapters on the real server, in virtual time. That time stands still while a
  * request is under way, and the server's clock follows it. With `waitsForMark`, for a phone that

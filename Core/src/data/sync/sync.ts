@@ -68,7 +68,9 @@ export function createSync(options: SyncOptions): Sync & Service {
   let stopped = false;
   let refetchedAfter = 0;
   let told: { version: AccountVersion; bootMs: number } | undefined;
-  let repliedBootMs = clock.bootMs();
+  const startedBootMs = clock.bootMs();
+  let repliedBootMs = startedBootMs;
+  let pushes = 0;
 
   function publish(offline = state.getState().offline): void {
     state.setState(snapshot(offline, hasFailed));
@@ -91,7 +93,8 @@ export function createSync(options: SyncOptions): Sync & Service {
     const hasBacklog = records.outboxSize() > batch.length;
     const { cursor, mark, restore } = position.get();
     const aged = batch.map((record) => ({ ...record, ageMs: sender?.ageOf(record) }));
-    const report = sender && { ...sender.dosingPhone.report(), status: sender.status() };
+    const order = { run: startedBootMs, number: ++pushes };
+    const report = sender && { ...sender.dosingPhone.report(), status: sender.status(), order };
     const reply = await unlessStopped(backend.push(aged, { cursor, mark }, report));
     sender?.dosingPhone.take(reply.claim);
     position.takeMark(reply);
