@@ -392,6 +392,19 @@ describe("the phone's clock", () => {
     expect(phone.state().active).toMatchObject([{ title: 'Low glucose' }]);
   });
 
+  test('A10: a low first sent after a restart is not given to the caregiver as fresh', async () => {
+    const { patient, caregiver, time } = await createFamily({ sensor: false });
+    patient.network.setOnline(false);
+    patient.engine.glucose.enterManual('50');
+    patient.powerOff();
+    await time.advance(minutes(40));
+    patient.time.phone.skewMs = -HOUR_MS;
+    patient.network.setOnline(true);
+    patient.restart();
+    await time.advance(SECOND_MS);
+    expect(caregiver.state().takeover?.body).toBe('Glucose was 50 mg/dL some time ago.');
+  });
+
   test('A6: an hour ahead between two readings is no gap', async () => {
     const { patient, both } = await createFamily();
     await patient.read([100], 2);

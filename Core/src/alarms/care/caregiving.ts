@@ -107,7 +107,7 @@ export function createCaregiving(
     // An older app sends no age, and the server goes by a date that may be slow.
     const isByDate = data.count === undefined && ageMs > READING_FRESH_MS;
     const alarm = { ...data, id, userId: patientId };
-    const unsureMs = isByDate ? ageMs : undefined;
+    const unsureMs = isByDate ? ageMs : data.unsureMs;
     return { alarm, revision, raisedMs: clock.bootMs() - ageMs, unsureMs };
   }
 

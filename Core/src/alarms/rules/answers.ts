@@ -120,6 +120,7 @@ export function carryOn(step: Step, tracked: TrackedAlarm): void {
   if (step.nowMs < quietEndMs(step.state, { ...tracked, answeredMs, quiet })) {
     return markAnswered(step, tracked, before);
   }
+  if (!isOpen(tracked)) return;
   const isUnbroken = before.alarm.endMgdl === undefined;
   const isReplaced = isMissed(before) && dangerOf(before) === dangerOf(tracked);
   if (isUnbroken && isReplaced) update(step, before, { status: 'continued' });

@@ -56,7 +56,14 @@ function extend(
   update(step, tracked, { unsureMs: undefined });
   const message = glucoseMessage(code, reading, 'mg/dL');
   const latestAt = timeOf(tracked, atMs);
-  return amend(step, tracked, { valueMgdl, trend, ageUnsure, message, latestAt });
+  return amend(step, tracked, {
+    valueMgdl,
+    trend,
+    ageUnsure,
+    message,
+    latestAt,
+    unsureMs: undefined,
+  });
 }
 
 /** Starts a record, which has yet to count its first reading. */

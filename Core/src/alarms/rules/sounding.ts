@@ -88,9 +88,10 @@ function soundedSince({ alarms }: AlarmState, fromMs: number): TrackedAlarm[] {
 /** Gives an alarm that came in this step its status. */
 function admit(step: Step, tracked: TrackedAlarm): void {
   const { state, nowMs } = step;
+  carryOn(step, tracked);
+  if (current(step, tracked).status === 'answered') return;
   if (isOpen(tracked)) {
-    carryOn(step, tracked);
-    if (current(step, tracked).status === 'new') update(step, tracked, { status: 'unanswered' });
+    update(step, tracked, { status: 'unanswered' });
   } else {
     update(step, tracked, { status: 'late' });
     state.summary = { ...state.summary, dueMs: state.summary.dueMs ?? nowMs + TOGETHER_MS };

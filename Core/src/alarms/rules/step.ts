@@ -3,7 +3,8 @@ import { ASK_MS, raiseTimeMs, unraised } from './conditions';
 import { nextSoundMs, onePerDanger, sound, type Sounds } from './sounding';
 import { gravityOf, soundRuleOf } from './sounds';
 import type { AlarmState, Booking, Change, Context, Effects, Step } from './state';
-import { dangerOf, drop, dropSurplus, isOpen, levelOf, update } from './tracked';
+import { isGlucoseCode } from './thresholds';
+import { amend, dangerOf, drop, dropSurplus, isOpen, levelOf, openAlarms, update } from './tracked';
 
 export interface StepResult {
   state: AlarmState;
@@ -23,6 +24,9 @@ export function start(step: Step, isSure: boolean): void {
   if (isSure) return;
   // Nothing tells how long the phone was off, so no quiet or pause is trusted (T2).
   state.alarms = state.alarms.map((one) => ({ ...one, quiet: undefined, soundedMs: undefined }));
+  // Caregivers must not take the age that is sent from now on as sure.
+  for (const one of openAlarms(state, step.userId))
+    if (isGlucoseCode(one.alarm.code)) amend(step, one, { unsureMs: one.unsureMs });
   // A reading from before may be older than it seems, so it must not end one that comes as backfill.
   state.judged = state.judged.map((sample) => ({ ...sample, endsNothing: true }));
   for (const { id, pauseEndMs = nowMs } of state.followed)

@@ -65,6 +65,8 @@ export const alarmSchema = z.object({
   trend: glucoseSchema.shape.trend.optional(),
   /** The reading is a meter's, and may be much older than `latestAt`. */
   ageUnsure: z.boolean().optional(),
+  /** Its phone may have restarted since that reading, which may be this much younger (T2). */
+  unsureMs: z.number().min(0).optional(),
   /** Each of its readings was flagged by its device. */
   flagged: z.boolean().optional(),
   /** The patch that it is about. Removing that patch, from any phone, ends it. */

@@ -126,6 +126,11 @@ export const SOUNDS: Scenario[] = [
     sounds: '0 high, 30 high',
   },
   {
+    title: 'A4: a stretch that came and went inside a quiet is no missed alarm when it arrives late',
+    events: [[0, 'read', 50], [1, 'answer', 'both'], [2, 'offline'], [3, 'read', 79], [4, 'read', 50], [5, 'read', 79], [6, 'online']],
+    sounds: '0 very_low',
+  },
+  {
     title: 'A4: a warning does not take back an answer that its caution had for itself',
     events: [[0, 'read', 301, 251], [6, 'answer', 'both'], [6, 'answer', 'both', 'very_high'], [7, 'read', 301], [8, 'read', 300]],
     sounds: '0 very_high, 5 high, 7 very_high',

@@ -84,7 +84,7 @@ function open(run: Run, person: Person): void {
   const restart = person.open();
   if (restart)
     situations.add(restart.aheadMs + restart.behindMs > 0 ? 'restartWithNewDate' : 'phoneRestart');
-  if (restart && person === run.patient) run.send([{ ...restart, offMs: 0 }]);
+  if (restart && person === run.patient) run.send([restart]);
   setRanges(run);
   run.changedAtMs = run.rig.time.clock.wallMs();
   run.update();
