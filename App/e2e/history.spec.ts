@@ -214,6 +214,7 @@ test('each change of a program, a setting or a patch is an event, and a rejected
       await time.until(basal.saveProgram(form('Everyday', '1'), basal.programs()[0]!.id));
       await time.advance(10 * MINUTE_MS);
       await basal.saveProgram(form('Sport', '0.5'), 'sport');
+      await time.advance(MINUTE_MS);
       await time.until(basal.activate('sport'));
       await time.advance(10 * MINUTE_MS);
       settings.saveTherapy({ ...EXAMPLE_THERAPY, carbRatio: '12' });
