@@ -8,7 +8,6 @@ import {
   supersedes,
   toIso,
   versionRank,
-  type PhoneReport,
   type PushReply,
   type RecordOf,
   type SyncRecord,
