@@ -12,7 +12,8 @@ export function bundleCommand(suite) {
 
 export default {
   mutate: [
-    'Core/src/{insulin/{formula,calculator,pump,basal},devices/{patch,link},model/{input,units}}/*.ts',
+    'Core/src/{insulin/{formula,calculator,pump,basal},devices/{patch,link}}/*.ts',
+    'Core/src/model/{input,units}.ts',
   ],
   buildCommand: bundleCommand('tests/mutation/suite.ts'),
   plugins: ['./tests/mutation/runner.js'],

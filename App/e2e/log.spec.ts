@@ -1,3 +1,4 @@
+import type { SyncRecord } from '@companion/core';
 import type { Page } from '@playwright/test';
 import {
   button,
@@ -49,7 +50,7 @@ test('Acceptance 6: carbs logged offline are marked unsynced, and sync on reconn
 });
 
 test('the Log refuses bad input, keeps what was typed, and edits and deletes', async ({ page }) => {
-  await seedPatient(page, { devices: [], therapy: false });
+  const patient = await seedPatient(page, { devices: [], therapy: false });
   const log = logSheet(page);
   await button(page, 'Log').click();
   for (const [typed, message] of [
@@ -102,6 +103,26 @@ test('the Log refuses bad input, keeps what was typed, and edits and deletes', a
   await openTab(page, 'History');
   await expect(historyRows(page, 'exercise')).toHaveCount(1);
   await expect(historyRows(page, 'carb')).toHaveCount(0);
+
+  await test.step('an injection keeps the time that was read back', async () => {
+    await openTab(page, 'Home');
+    await button(page, 'Log').click();
+    await choose(page, 'Injection');
+    await field(page, 'Insulin injected').fill('6');
+    await button(page, 'Review injection').click();
+    await expect(page.getByTestId('injection-dose')).toBeVisible();
+    const reviewedMs = Date.now();
+    await button(page, 'Save 6.00 U').click();
+    await expect(async () => {
+      const { records } = await patient.send<{ records: SyncRecord[] }>('GET', '/sync/pull?since=');
+      const injection = records.find((record) => record.type === 'injection');
+      expect(Date.parse(injection!.data.takenAt)).toBeLessThanOrEqual(reviewedMs);
+    }).toPass({ timeout: 15_000 });
+  });
+
+  await test.step('with no settings, its active insulin is a dash', async () => {
+    await expect(page.getByTestId('active-insulin')).toHaveText('–Active insulinneeds settings');
+  });
 });
 
 test('C14: an injection is logged, edited and deleted, each after a confirmation', async ({

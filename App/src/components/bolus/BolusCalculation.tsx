@@ -13,7 +13,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { formatMinuteOfDay } from '@/lib/time';
 import { useCramped } from '@/lib/useCramped';
 import { Caption, Overline, Strong } from '../Text';
-import { ValueLine } from '../ValueLine';
+import { ValueLine, type ValueLineProps } from '../ValueLine';
 
 /** Three terms side by side need this much of the screen's width, at the usual text size. */
 const NARROWEST_PT = 350;
@@ -42,20 +42,12 @@ function roundingNote(totalU: number, suggestedU: number): string | undefined {
   return `The sum is ${formatUnits(totalU)} U, rounded down for the patch.`;
 }
 
-interface TermProps {
-  label: string;
-  value: string;
-  working: string;
-  stacked: boolean;
-}
-
-function Term({ label, value, working, stacked }: TermProps): ReactNode {
-  if (stacked) return <ValueLine label={label} value={value} note={working} />;
+function Term({ label, value, note }: ValueLineProps): ReactNode {
   return (
     <View accessible className="shrink grow items-center gap-0.5">
       <Overline>{label}</Overline>
       <Strong className="font-semibold text-lg">{value}</Strong>
-      <Caption className="text-center text-xs">{working}</Caption>
+      <Caption className="text-center text-xs">{note}</Caption>
     </View>
   );
 }
@@ -66,26 +58,18 @@ export function BolusCalculation(props: Calculated): ReactNode {
   const sum = printSum(props);
   const { width, fontScale } = useWindowDimensions();
   const stacked = useCramped() || width / fontScale < NARROWEST_PT;
+  const Line = stacked ? ValueLine : Term;
   const divider = !stacked && <View className="w-px bg-border" />;
+  const more = (units: number): string => `+ ${formatUnits(units)} U`;
   const less = (units: number): string => `− ${formatUnits(units)} U`;
   return (
     <View testID="bolus-calculation" className="gap-3">
       <View className={cn('gap-2', !stacked && 'flex-row')}>
-        <Term
-          stacked={stacked}
-          label="For carbs"
-          value={`${formatUnits(sum.carbsU)} U`}
-          working={carbsWorking(props)}
-        />
+        <Line label="For carbs" value={`${formatUnits(sum.carbsU)} U`} note={carbsWorking(props)} />
         {divider}
-        <Term
-          stacked={stacked}
-          label="Correction"
-          value={`+ ${formatUnits(sum.correctionU)} U`}
-          working={correctionWorking(props)}
-        />
+        <Line label="Correction" value={more(sum.correctionU)} note={correctionWorking(props)} />
         {divider}
-        <Term stacked={stacked} label="Active" value={less(sum.bolusesU)} working="From boluses" />
+        <Line label="Active" value={less(sum.bolusesU)} note="From boluses" />
       </View>
       <View className="gap-1.5 border-t border-border pt-3">
         {calculation.injectedU !== undefined && (

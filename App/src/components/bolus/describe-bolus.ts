@@ -36,24 +36,21 @@ export function describeBolus(bolus: Bolus): BolusDescription {
     };
   }
 
+  const waiting = `Waiting for the patch to start ${requested} U.`;
   const share = `${formatUnits(deliveredU)} of ${requested} U delivered`;
   const given = deliveredU > 0 ? `${share}.` : 'No insulin was given.';
   const notes = [...(failure ? [CAUSES[failure]] : []), ...(corrected ? [CORRECTED] : [])];
-  const describe = (
-    title: string,
-    tone: BolusDescription['tone'],
-    amount: string,
-  ): BolusDescription => ({ title, tone, lines: [amount, ...notes] });
+  const lines = [given, ...notes];
   switch (state) {
     case 'pending':
-      return describe('Sending', 'info', `Waiting for the patch to start ${requested} U.`);
+      return { title: 'Sending', tone: 'info', lines: [waiting] };
     case 'delivering':
-      return describe('Delivering', 'info', `${share} so far.`);
+      return { title: 'Delivering', tone: 'info', lines: [`${share} so far.`, ...notes] };
     case 'completed':
-      return describe('Delivered', corrected ? 'caution' : 'good', given);
+      return { title: 'Delivered', tone: corrected ? 'caution' : 'good', lines };
     case 'cancelled':
-      return describe('Cancelled', 'caution', given);
+      return { title: 'Cancelled', tone: 'caution', lines };
     case 'failed':
-      return describe(deliveredU > 0 ? 'Stopped early' : NOT_DELIVERED, 'warning', given);
+      return { title: deliveredU > 0 ? 'Stopped early' : NOT_DELIVERED, tone: 'warning', lines };
   }
 }

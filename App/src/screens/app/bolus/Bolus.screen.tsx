@@ -23,11 +23,14 @@ export function BolusScreen({ navigation, route }: RouteProps<'Bolus'>): ReactNo
 
   async function confirm(confirmation: 1 | 2): Promise<void> {
     const sent = await entry.draft.confirm(confirmation);
-    // The form shows a block by itself, and only for as long as it lasts.
-    if (!sent.ok) return entry.refuse(calculator.block() ? 'Nothing was sent.' : sent.message);
-    if (sent.value === undefined) return;
-    guard.release();
-    navigation.replace('BolusProgress', { id: sent.value });
+    if (!sent.ok) {
+      // The form shows a block by itself, and only for as long as it lasts.
+      const form = calculator.block() ? 'Nothing was sent.' : sent.message;
+      entry.form.report({ ok: false, errors: { form } });
+    } else if (sent.value !== undefined) {
+      guard.release();
+      navigation.replace('BolusProgress', { id: sent.value });
+    }
   }
 
   function leaveWithCarbsSaved(carbsG: number): void {

@@ -1,4 +1,4 @@
-import { formatAmount, formatUnits, type Patch, type TrackedBolus } from '@companion/core';
+import { formatAmount, formatUnits, type TrackedBolus } from '@companion/core';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Syringe from 'lucide-react-native/icons/syringe';
 import { useEffect, type ReactNode } from 'react';
@@ -59,28 +59,6 @@ function UnconfirmedAmount({ units }: { units: number }): ReactNode {
   );
 }
 
-interface NextStepProps {
-  tracked: TrackedBolus;
-  patch?: Patch;
-  unheard?: boolean;
-}
-
-function NextStep({ tracked: { id, bolus, open }, patch, unheard }: NextStepProps): ReactNode {
-  if (open) {
-    return (
-      unheard && (
-        <>
-          <CheckPatchButton />
-          <ChangePatchButton variant="quiet" size="small" />
-        </>
-      )
-    );
-  }
-  if (bolus.state !== 'failed') return null;
-  if (patch?.condition !== 'ok') return <ChangePatchButton variant="primary" />;
-  return <TryAgainButton id={id} />;
-}
-
 /** It takes the place of Cancel, so a second tap on Cancel must not close the outcome unread. */
 function DoneButton({ id, bolus }: TrackedBolus): ReactNode {
   const navigation = useNavigation();
@@ -114,6 +92,7 @@ export function BolusProgressScreen({ route }: RouteProps<'BolusProgress'>): Rea
   const { title, tone: kind, lines, next, unheard, timeLeft } = describeProgress(tracked, patch);
   const tone = kind === 'info' ? 'accent' : kind;
   const [lead, ...details] = lines;
+  const hasFailed = !open && bolus.state === 'failed';
   const isShownAbove = bolus.unconfirmed || bolus.state === 'completed';
 
   // The page scrolls by itself, so that Cancel stays in view at any text size.
@@ -157,7 +136,10 @@ export function BolusProgressScreen({ route }: RouteProps<'BolusProgress'>): Rea
             {formatDayAndClock(bolus.createdAt, nowMs)}
           </Caption>
         </Card>
-        <NextStep tracked={tracked} patch={patch} unheard={unheard} />
+        {unheard && <CheckPatchButton />}
+        {unheard && <ChangePatchButton variant="quiet" size="small" />}
+        {hasFailed && patch?.condition !== 'ok' && <ChangePatchButton variant="primary" />}
+        {hasFailed && patch?.condition === 'ok' && <TryAgainButton id={tracked.id} />}
         {open && !unheard && <SpeedSwitch />}
       </ScrollView>
     </Screen>

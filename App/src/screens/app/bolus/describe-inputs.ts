@@ -1,16 +1,16 @@
 import { formatAmount, formatUnits, type LoggedMeal, type UsableReading } from '@companion/core';
-import { formatAge } from '@/lib/time';
+import { formatAgo } from '@/lib/time';
 
 const SOURCES = { sensor: 'Sensor', meter: 'Meter', manual: 'Typed' };
 
 /** "Sensor, 2 min ago" */
 export function describeSource({ source, ageMs }: Pick<UsableReading, 'source' | 'ageMs'>): string {
-  return `${SOURCES[source]}, ${formatAge(ageMs).toLowerCase()}`;
+  return `${SOURCES[source]}, ${formatAgo(ageMs)}`;
 }
 
 /** "45 g, 5 min ago" */
 export function describeMeal({ grams, ageMs }: LoggedMeal): string {
-  return `${formatAmount(grams)} g, ${formatAge(ageMs).toLowerCase()}`;
+  return `${formatAmount(grams)} g, ${formatAgo(ageMs)}`;
 }
 
 export function describeMealInsulin({ bolusU, unconfirmed }: LoggedMeal): string {

@@ -65,11 +65,11 @@ function describeOpen({ bolus, cancel, timeLeftMs }: TrackedBolus, patch?: Patch
     : { ...record, timeLeft };
 }
 
-function nextAfter({ bolus }: TrackedBolus): string | undefined {
+function nextAfter({ bolus, notGivenU }: TrackedBolus): string | undefined {
   if (bolus.unconfirmed) return 'Make sure the old patch is off your body.';
   if (bolus.state === 'completed') return bolus.corrected ? DO_NOT_REPEAT : undefined;
   if (bolus.deliveredU === 0) return undefined;
-  return `The other ${formatUnits(bolus.requestedU - bolus.deliveredU)} U was not given.`;
+  return `The other ${formatUnits(notGivenU)} U was not given.`;
 }
 
 /** A bolus as it stands now: its record's words, with what the link and a cancel add to them. */

@@ -2,14 +2,14 @@ import {
   describeChanges,
   parseTherapy,
   showTherapy,
+  type StretchForm,
   type TherapyField,
-  type TherapyForm,
   type TherapySettings,
 } from '@companion/core';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { Button } from '@/components/Button';
+import { Button, MinorButton } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
 import { useLeaveGuard } from '@/components/overlays/LeaveGuard';
@@ -18,7 +18,7 @@ import { Refusal } from '@/components/Refusal';
 import { Body } from '@/components/Text';
 import { Screen } from '@/layouts/Screen.layout';
 import { IS_SIMULATOR_BUILD } from '@/lib/build';
-import { useForm, type Form } from '@/lib/useForm';
+import { useForm } from '@/lib/useForm';
 import type { RouteProps } from '@/navigation/routes';
 import { useGlucoseUnit, usePatient } from '@/stores/engine';
 import { ChangedElsewhere } from '../bolus/components/ChangedElsewhere';
@@ -40,38 +40,23 @@ function TherapyEditor({ onSaved }: { onSaved: () => void }): ReactNode {
   const { settings } = usePatient();
   const { therapy, glucoseUnit } = useStore(settings.state);
   const stored = settings.therapyForm();
+  // What the patient has not touched follows changes from another phone (S10).
   const form = useForm<TherapyField>(stored);
-  // A field that the patient has not typed in follows changes from another phone (S10).
-  const [typed, setTyped] = useState<Partial<TherapyForm>>({});
-  const texts = { ...stored, ...typed };
+  const [stretches = stored.carbRatioByTime ?? [], setStretches] = useState<StretchForm[]>();
+  const texts = { ...form.texts, carbRatioByTime: stretches };
   const guard = useLeaveGuard(JSON.stringify(texts) !== JSON.stringify(stored));
   const [confirming, setConfirming] = useState(false);
-  const [wasRefused, setWasRefused] = useState(false);
   // A slip from 15 to 5 is within bounds and triples each meal's dose, so changes are read back.
   const parsed = parseTherapy(texts, therapy, glucoseUnit);
   const changes = parsed.ok && therapy ? describeChanges(therapy, parsed.value, glucoseUnit) : [];
-  const errors = wasRefused && !parsed.ok ? parsed.errors : {};
+  const errors: Partial<Record<string, string>> = form.errors;
   const stretchError = Object.entries(errors).find(([name]) => name.startsWith('stretch'))?.[1];
-
-  const field: Form<TherapyField>['field'] = (name) => ({
-    ...form.field(name),
-    value: texts[name],
-    onChangeText(text) {
-      form.field(name).onChangeText(text);
-      setTyped((before) => ({ ...before, [name]: text }));
-    },
-  });
-
-  function fillExample(): void {
-    const example = showTherapy(EXAMPLE, glucoseUnit);
-    form.fill(example);
-    setTyped(example);
-  }
+  const refusal = errors.form ?? (stretchError && `Carb ratio by time of day: ${stretchError}`);
+  const fillExample = (): void => form.fill(showTherapy(EXAMPLE, glucoseUnit));
 
   async function save(): Promise<void> {
     const outcome = await settings.unlockAndSaveTherapy(texts, stored);
     setConfirming(false);
-    setWasRefused(!outcome.ok);
     form.report(outcome);
     if (!outcome.ok) return;
     guard.release();
@@ -83,11 +68,7 @@ function TherapyEditor({ onSaved }: { onSaved: () => void }): ReactNode {
       title="Therapy settings"
       footer={
         <>
-          <Refusal
-            message={
-              form.errors.form ?? (stretchError && `Carb ratio by time of day: ${stretchError}`)
-            }
-          />
+          <Refusal message={refusal} />
           <Button
             label="Save settings"
             onPress={() => (changes.length > 0 ? setConfirming(true) : save())}
@@ -98,23 +79,17 @@ function TherapyEditor({ onSaved }: { onSaved: () => void }): ReactNode {
       <ChangedElsewhere />
       <Notice message="Enter the values your health professional gave you. Every suggested dose depends on them.">
         {IS_SIMULATOR_BUILD && !therapy && (
-          <Button
-            label="Fill example settings"
-            variant="secondary"
-            size="small"
-            icon={FlaskConical}
-            onPress={fillExample}
-          />
+          <MinorButton label="Fill example settings" icon={FlaskConical} onPress={fillExample} />
         )}
       </Notice>
-      <TherapyFields form={{ field }} unit={glucoseUnit}>
+      <TherapyFields form={form} unit={glucoseUnit}>
         {therapy && (
           <TherapyStretches
-            stretches={texts.carbRatioByTime ?? []}
+            stretches={stretches}
             errors={errors}
-            onChange={(carbRatioByTime) => {
-              setWasRefused(false);
-              setTyped((before) => ({ ...before, carbRatioByTime }));
+            onChange={(changed) => {
+              setStretches(changed);
+              form.clearErrors();
             }}
           />
         )}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { Button } from '@/components/Button';
+import { MinorButton } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { useEngine } from '@/stores/engine';
 
@@ -16,12 +16,7 @@ export function ChangedElsewhere(): ReactNode {
       title="Changed on another device"
       message={lines.join('\n')}
     >
-      <Button
-        label="Got it"
-        variant="secondary"
-        size="small"
-        onPress={() => settings.dismissChange()}
-      />
+      <MinorButton label="Got it" onPress={() => settings.dismissChange()} />
     </Notice>
   );
 }

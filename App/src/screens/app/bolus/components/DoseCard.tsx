@@ -1,15 +1,15 @@
 import { formatUnits, type DraftView } from '@companion/core';
 import { cn } from 'heroui-native/utils';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState, type ReactNode, type Ref } from 'react';
+import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import { BolusCalculation } from '@/components/bolus/BolusCalculation';
-import { Button } from '@/components/Button';
+import { MinorButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Caption, Overline, Title } from '@/components/Text';
 import { TONES } from '@/lib/tone';
-import type { BolusEntry, FieldBinding } from '../hooks/useBolusDraft';
+import type { BolusEntry } from '../hooks/useBolusDraft';
 import { Explanations } from './ProposalNotices';
 
 function heading({ doseTyped, proposal, doseAgeQuestion }: DraftView): string {
@@ -21,24 +21,12 @@ function heading({ doseTyped, proposal, doseAgeQuestion }: DraftView): string {
     : 'Suggested dose';
 }
 
-interface DoseFieldProps extends FieldBinding {
-  placeholder: string;
-  /** The first key replaces a dose that was filled in, and does not add digits to it. */
-  isFilledIn: boolean;
-  ref: Ref<TextInput>;
-}
-
-function DoseField({ error, isFilledIn, onFocus, onBlur, ...input }: DoseFieldProps): ReactNode {
-  const [focused, setFocused] = useState(false);
-  const tone = error ? 'warning' : isFilledIn ? 'accent' : 'default';
+function DoseField({ view, field }: BolusEntry): ReactNode {
+  const { error, ...input } = field('dose');
+  const isFilledIn = !view.doseTyped;
+  const suggestsNothing = isFilledIn && view.proposal?.suggestedU === 0 && !view.doseAgeQuestion;
   return (
-    <View
-      className={cn(
-        'justify-center rounded-3xl border border-field-line bg-field',
-        focused && 'border-accent outline-1 outline-accent',
-        error && 'border-danger-ink outline-danger-ink',
-      )}
-    >
+    <View className="justify-center">
       <TextInput
         aria-label="Dose"
         aria-invalid={Boolean(error)}
@@ -46,21 +34,19 @@ function DoseField({ error, isFilledIn, onFocus, onBlur, ...input }: DoseFieldPr
         inputMode="decimal"
         autoComplete="off"
         autoCorrect={false}
+        // The first key replaces a dose that was filled in, and does not add digits to it.
         selectTextOnFocus={isFilledIn}
         maxFontSizeMultiplier={1}
+        placeholder={suggestsNothing ? formatUnits(0) : '– –'}
         placeholderTextColorClassName="accent-muted"
         className={cn(
-          'h-21 min-w-0 px-9 text-center font-semibold text-[64px] tracking-tighter tabular-nums web:outline-none',
-          TONES[tone].text,
+          'h-21.5 min-w-0 rounded-3xl border bg-field px-9 focus:outline-1',
+          'text-center font-semibold text-[64px] tracking-tighter tabular-nums',
+          TONES[isFilledIn ? 'accent' : 'default'].text,
+          error
+            ? `border-danger-ink outline-danger-ink ${TONES.warning.text}`
+            : 'border-field-line outline-accent focus:border-accent',
         )}
-        onFocus={() => {
-          setFocused(true);
-          onFocus();
-        }}
-        onBlur={() => {
-          setFocused(false);
-          onBlur();
-        }}
         {...input}
       />
       <View
@@ -78,26 +64,20 @@ function DoseField({ error, isFilledIn, onFocus, onBlur, ...input }: DoseFieldPr
 }
 
 /** The dose, with the sum that it came from beneath it. */
-export function DoseCard({ entry, ref }: { entry: BolusEntry; ref: Ref<TextInput> }): ReactNode {
-  const { draft, view } = entry;
+export function DoseCard(entry: BolusEntry): ReactNode {
+  const { draft, view, form } = entry;
   const { proposal, doseTyped, texts } = view;
   const suggestion = proposal?.prefillU === undefined ? undefined : formatUnits(proposal.prefillU);
-  const suggestsNothing = proposal?.suggestedU === 0 && !doseTyped && !view.doseAgeQuestion;
 
   function takeSuggestion(): void {
     draft.followSuggestion();
-    entry.refuse(undefined);
+    form.clearErrors();
   }
 
   return (
     <Card>
       <Overline className="text-center">{heading(view)}</Overline>
-      <DoseField
-        ref={ref}
-        isFilledIn={!doseTyped}
-        placeholder={suggestsNothing ? formatUnits(0) : '– –'}
-        {...entry.field('dose')}
-      />
+      <DoseField {...entry} />
       <Explanations notices={view.notices} />
       {proposal ? (
         <BolusCalculation {...proposal} />
@@ -105,12 +85,7 @@ export function DoseCard({ entry, ref }: { entry: BolusEntry; ref: Ref<TextInput
         <Caption className="text-center">Check the numbers above to get a suggestion.</Caption>
       )}
       {doseTyped && suggestion && suggestion !== texts.dose && (
-        <Button
-          label={`Use ${suggestion} U`}
-          variant="secondary"
-          size="small"
-          onPress={takeSuggestion}
-        />
+        <MinorButton label={`Use ${suggestion} U`} onPress={takeSuggestion} />
       )}
     </Card>
   );

@@ -1,7 +1,7 @@
-import { parseNumber, type BolusField } from '@companion/core';
+import { parseNumber } from '@companion/core';
 import { cn } from 'heroui-native/utils';
-import { useRef, type ReactNode } from 'react';
-import { Keyboard, View, type TextInput } from 'react-native';
+import type { ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Refusal } from '@/components/Refusal';
 import { Screen } from '@/layouts/Screen.layout';
@@ -11,9 +11,9 @@ import type { BolusEntry } from '../hooks/useBolusDraft';
 import { ChangedElsewhere } from './ChangedElsewhere';
 import { DoseCard } from './DoseCard';
 import { MealCard } from './MealCard';
+import { UnblockButton } from './PatchActions';
 import { Warnings } from './ProposalNotices';
 import { DoseAgeQuestion, SameMealQuestion } from './Questions';
-import { UnblockButton } from './UnblockButton';
 
 interface EntryStepProps {
   entry: BolusEntry;
@@ -21,12 +21,9 @@ interface EntryStepProps {
 }
 
 export function EntryStep({ entry, onCarbsSaved }: EntryStepProps): ReactNode {
-  const { draft, view } = entry;
+  const { draft, view, form } = entry;
   const { calculator } = usePatient();
   const block = calculator.block();
-  const carbs = useRef<TextInput>(null);
-  const glucose = useRef<TextInput>(null);
-  const dose = useRef<TextInput>(null);
   const cramped = useCramped();
   const { carbsG = 0, suggestedU } = view.proposal ?? {};
   const typedDose = parseNumber(view.texts.dose);
@@ -41,25 +38,17 @@ export function EntryStep({ entry, onCarbsSaved }: EntryStepProps): ReactNode {
   const size = offersSaving ? 'medium' : 'large';
   const half = offersSaving && !cramped ? 'min-h-16 flex-1 px-2' : undefined;
 
-  function showErrors(errors: Partial<Record<BolusField | 'form', string>>): void {
-    entry.refuse(errors.form);
-    entry.showAllErrors();
-    if (errors.carbs) carbs.current?.focus();
-    else if (errors.glucose) glucose.current?.focus();
-    else if (errors.dose) dose.current?.focus();
-    else Keyboard.dismiss();
-  }
-
   function review(): void {
     const reviewed = draft.review();
-    if (!reviewed.ok) return showErrors(calculator.block() ? {} : reviewed.errors);
-    entry.refuse(undefined);
+    if (!reviewed.ok && reviewed.errors.form) Keyboard.dismiss();
+    if (!calculator.block()) form.report(reviewed);
   }
 
   function saveCarbs(): void {
     const saved = draft.saveCarbs();
+    Keyboard.dismiss();
+    form.report(saved);
     if (saved.ok) onCarbsSaved(carbsG);
-    else showErrors(saved.errors);
   }
 
   // Everything that stops the button is in the footer with it, so it cannot be scrolled out of view.
@@ -69,8 +58,10 @@ export function EntryStep({ entry, onCarbsSaved }: EntryStepProps): ReactNode {
       footer={
         <>
           <Refusal testID="bolus-block" message={block?.message} />
-          <Refusal testID="bolus-refusal" message={entry.refusal} />
-          {!entry.refusal && <Refusal testID="dose-refusal" message={entry.field('dose').error} />}
+          <Refusal testID="bolus-refusal" message={form.errors.form} />
+          {!form.errors.form && (
+            <Refusal testID="dose-refusal" message={entry.field('dose').error} />
+          )}
           <View className={cn('gap-3', half && 'flex-row')}>
             {offersSaving && (
               <Button
@@ -97,10 +88,10 @@ export function EntryStep({ entry, onCarbsSaved }: EntryStepProps): ReactNode {
     >
       <Warnings notices={view.notices} />
       <ChangedElsewhere />
-      <DoseAgeQuestion entry={entry} />
-      <MealCard entry={entry} carbsRef={carbs} glucoseRef={glucose} />
-      <SameMealQuestion entry={entry} />
-      <DoseCard entry={entry} ref={dose} />
+      <DoseAgeQuestion {...entry} />
+      <MealCard {...entry} />
+      <SameMealQuestion {...entry} />
+      <DoseCard {...entry} />
     </Screen>
   );
 }

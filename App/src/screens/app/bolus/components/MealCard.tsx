@@ -1,8 +1,8 @@
 import { formatAmount, type DraftView, type Trend } from '@companion/core';
 import { cn } from 'heroui-native/utils';
-import type { ReactNode, Ref } from 'react';
-import { Keyboard, View, type TextInput } from 'react-native';
-import { Button } from '@/components/Button';
+import type { ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import { Button, MinorButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { NumberField } from '@/components/fields/TextField';
 import { ARROWS } from '@/components/GlucoseDisplay';
@@ -45,51 +45,46 @@ function MealRow(props: { title: string; note: string; children: ReactNode }): R
   );
 }
 
-interface MealCardProps {
-  entry: BolusEntry;
-  carbsRef: Ref<TextInput>;
-  glucoseRef: Ref<TextInput>;
-}
-
-export function MealCard({ entry, carbsRef, glucoseRef }: MealCardProps): ReactNode {
-  const { draft, view } = entry;
+export function MealCard({ draft, view, field }: BolusEntry): ReactNode {
   const unit = useGlucoseUnit();
   const cramped = useCramped();
   const { reading, takenMeal } = view;
   const hasChoice = view.doseAgeQuestion ?? view.offeredMeals.some((meal) => !meal.bolusCompleted);
   const carbsG = view.proposal?.carbsG;
   const trend = reading?.used ? reading.trend : undefined;
+
+  function take(mealId: string): void {
+    draft.takeMeal(mealId);
+    Keyboard.dismiss();
+  }
+
   return (
     <Card>
       <View className={cn('gap-3', !cramped && 'flex-row')}>
         <View className={cn(!cramped && 'flex-4')}>
           <NumberField
-            ref={carbsRef}
             label="Carbs (g)"
             large
             // On the way back from the confirmation, a keypad would hide what there is to check.
             autoFocus={!view.edited && view.texts.carbs === '' && !hasChoice}
-            {...entry.field('carbs')}
+            {...field('carbs')}
           />
         </View>
         <View className={cn(!cramped && 'flex-5')}>
           <NumberField
-            ref={glucoseRef}
             label={`Glucose (${unit})`}
             large
             selectTextOnFocus={reading?.used}
             hint={glucoseHint(view)}
             trailing={trend && <TrendArrow trend={trend} />}
-            {...entry.field('glucose')}
+            {...field('glucose')}
           />
         </View>
       </View>
       {view.offeredReadings.map((offered) => (
-        <Button
+        <MinorButton
           key={offered.key}
           label={`Use ${offered.text} (${describeSource(offered).toLowerCase()})`}
-          variant="secondary"
-          size="small"
           onPress={() => draft.followReading(offered.key)}
         />
       ))}
@@ -99,15 +94,7 @@ export function MealCard({ entry, carbsRef, glucoseRef }: MealCardProps): ReactN
           title={`Logged: ${describeMeal(meal)}`}
           note={describeMealInsulin(meal)}
         >
-          <Button
-            label={`Use ${formatAmount(meal.grams)} g`}
-            variant="secondary"
-            size="small"
-            onPress={() => {
-              draft.takeMeal(meal.id);
-              Keyboard.dismiss();
-            }}
-          />
+          <MinorButton label={`Use ${formatAmount(meal.grams)} g`} onPress={() => take(meal.id)} />
         </MealRow>
       ))}
       {takenMeal && (

@@ -1,14 +1,15 @@
-import { SECOND_MS, type TrackedBolus } from '@companion/core';
+import { SECOND_MS, type PumpRefusal, type TrackedBolus } from '@companion/core';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { Button } from '@/components/Button';
+import { Button, type ButtonProps } from '@/components/Button';
 import { navigationRef } from '@/navigation/routes';
 import { usePatient } from '@/stores/engine';
+import { useBluetoothProblem } from '../../readiness/useBluetoothProblem';
 
-export type ButtonLook = Pick<ComponentProps<typeof Button>, 'size' | 'variant' | 'className'>;
+type ButtonLook = Pick<ButtonProps, 'size' | 'variant' | 'className'>;
 
 /** Reads the patch's status. It sends no dose. */
 export function CheckPatchButton(look: ButtonLook): ReactNode {
@@ -67,5 +68,29 @@ export function CancelBolusButton({
       size={size}
       onPress={() => pump.cancelBolus()}
     />
+  );
+}
+
+/** While no bolus can be sent, the one thing to do about it takes the place of Review. */
+export function UnblockButton({
+  code,
+  ...look
+}: Pick<PumpRefusal, 'code'> & ButtonLook): ReactNode {
+  const navigation = useNavigation();
+  const { patch, boluses } = useStore(usePatient().pump.state);
+  const fix = useBluetoothProblem()?.fix;
+  const open = boluses.find((tracked) => tracked.open);
+  if (open) {
+    const show = (): void => navigation.navigate('BolusProgress', { id: open.id });
+    return <Button label="Show that bolus" {...look} onPress={show} />;
+  }
+  if (code === 'simulatedPatch') return null;
+  if (fix && (code === 'bluetoothOff' || code === 'bluetoothDenied')) {
+    return <Button label={fix.label} {...look} onPress={fix.apply} />;
+  }
+  return patch?.condition === 'ok' ? (
+    <CheckPatchButton variant="primary" {...look} />
+  ) : (
+    <ChangePatchButton variant="primary" {...look} />
   );
 }

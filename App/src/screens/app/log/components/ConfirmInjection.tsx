@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
 import { Body, Caption, Display, Strong } from '@/components/Text';
 import { formatDayAndClock } from '@/lib/time';
-import { useNow } from '@/lib/useNow';
 
 interface ConfirmInjectionProps {
   injection: Injection;
@@ -17,7 +16,6 @@ interface ConfirmInjectionProps {
 /** Read back like a dose, since the next suggestions depend on it (C14). */
 export function ConfirmInjection(props: ConfirmInjectionProps): ReactNode {
   const { injection, before, onConfirm, onCancel } = props;
-  const nowMs = useNow();
   const dose = formatUnits(injection.doseU);
   return (
     <ConfirmDialog
@@ -31,10 +29,10 @@ export function ConfirmInjection(props: ConfirmInjectionProps): ReactNode {
       <View accessible className="items-center py-2">
         <Display testID="injection-dose">{dose}</Display>
         <Body className="text-center">units of rapid-acting insulin</Body>
-        <Strong className="pt-1 text-center">{formatDayAndClock(injection.takenAt, nowMs)}</Strong>
+        <Strong className="pt-1 text-center">{formatDayAndClock(injection.takenAt)}</Strong>
         {before && (
           <Caption className="text-center">
-            Before: {formatUnits(before.doseU)} U · {formatDayAndClock(before.takenAt, nowMs)}
+            Before: {formatUnits(before.doseU)} U · {formatDayAndClock(before.takenAt)}
           </Caption>
         )}
       </View>

@@ -43,25 +43,23 @@ const KINDS = {
   carb: {
     name: 'Carbs',
     amount: 'grams',
-    field: {
-      label: 'Carbs',
-      unit: 'g',
-      hint: 'This gives no insulin. Bolus will offer this meal.',
-    },
+    label: 'Carbs',
+    unit: 'g',
+    hint: 'This gives no insulin. Bolus will offer this meal.',
   },
   exercise: {
     name: 'Exercise',
     amount: 'minutes',
-    field: { label: 'Duration', unit: 'min', inputMode: 'numeric' },
+    label: 'Duration',
+    unit: 'min',
+    inputMode: 'numeric',
   },
   injection: {
     name: 'Injection',
     amount: 'dose',
-    field: {
-      label: 'Insulin injected',
-      unit: 'U',
-      hint: 'Only rapid-acting insulin, by pen or syringe. Don’t log long-acting insulin here.',
-    },
+    label: 'Insulin injected',
+    unit: 'U',
+    hint: 'Only rapid-acting insulin, by pen or syringe. Don’t log long-acting insulin here.',
   },
 } as const;
 
@@ -101,7 +99,7 @@ export function EntryForm({ entry, onSaved }: EntryFormProps): ReactNode {
   const [confirming, setConfirming] = useState<Injection>();
   // A second tap or Enter can come before the render that closes the form.
   const isSaved = useRef(false);
-  const { name, amount, field } = KINDS[draft.type];
+  const { name, amount, ...field } = KINDS[draft.type];
   useSheetGuard(
     entry
       ? JSON.stringify(draft) !== JSON.stringify(initial)
@@ -123,10 +121,8 @@ export function EntryForm({ entry, onSaved }: EntryFormProps): ReactNode {
     onSaved();
   }
 
-  const timedDraft = (): Required<Draft> => ({ ...draft, atMs: draft.atMs ?? clock.wallMs() });
-
   function submit(): void {
-    const form = timedDraft();
+    const form = { ...draft, atMs: draft.atMs ?? clock.wallMs() };
     Keyboard.dismiss();
     if (draft.type === 'carb') return saveOnce(() => log.saveCarbs(form, entry?.id));
     if (draft.type === 'exercise') return saveOnce(() => log.saveExercise(form, entry?.id));
@@ -135,8 +131,9 @@ export function EntryForm({ entry, onSaved }: EntryFormProps): ReactNode {
     else setErrors(reviewed.errors);
   }
 
-  function saveInjection(): void {
-    saveOnce(() => log.saveInjection(timedDraft(), entry?.id));
+  /** With the time that was read back, however long the question stood. */
+  function saveInjection({ takenAt }: Injection): void {
+    saveOnce(() => log.saveInjection({ ...draft, atMs: Date.parse(takenAt) }, entry?.id));
   }
 
   return (
@@ -180,7 +177,7 @@ export function EntryForm({ entry, onSaved }: EntryFormProps): ReactNode {
         <ConfirmInjection
           injection={confirming}
           before={entry?.type === 'injection' ? entry.data : undefined}
-          onConfirm={saveInjection}
+          onConfirm={() => saveInjection(confirming)}
           onCancel={() => setConfirming(undefined)}
         />
       )}

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, IconButton } from '@/components/Button';
+import { Button, IconButton, MinorButton } from '@/components/Button';
 import { NumberField } from '@/components/fields/TextField';
 import { Caption } from '@/components/Text';
 import { formatMinuteOfDay } from '@/lib/time';
@@ -16,26 +16,23 @@ interface TherapyStretchesProps {
 }
 
 /** The times of day that have a carb ratio of their own (C15). */
-export function TherapyStretches({
-  stretches,
-  errors,
-  onChange,
-}: TherapyStretchesProps): ReactNode {
+export function TherapyStretches(props: TherapyStretchesProps): ReactNode {
+  const { stretches, errors, onChange } = props;
   // The stretch whose hours are being picked, start first. A new one is not in the list yet.
   const [placing, setPlacing] = useState<{ index: number; startMinute?: number }>();
+  const from = placing?.startMinute;
 
   function put(index: number, hours: Hours, carbRatio = stretches[index]?.carbRatio ?? ''): void {
-    onChange([
-      ...stretches.slice(0, index),
-      { ...hours, carbRatio },
-      ...stretches.slice(index + 1),
-    ]);
+    const next = [...stretches];
+    next[index] = { ...hours, carbRatio };
+    onChange(next);
   }
 
   function pick(minute: number): void {
-    const { index = 0, startMinute } = placing ?? {};
-    setPlacing(startMinute === undefined ? { index, startMinute: minute } : undefined);
-    if (startMinute !== undefined) put(index, { startMinute, endMinute: minute });
+    if (!placing) return;
+    if (from === undefined) return setPlacing({ ...placing, startMinute: minute });
+    put(placing.index, { startMinute: from, endMinute: minute });
+    setPlacing(undefined);
   }
 
   return (
@@ -45,11 +42,9 @@ export function TherapyStretches({
         return (
           <View key={index} className="gap-2 border-t border-border pt-3">
             <View className="flex-row items-center justify-between gap-2">
-              <Button
+              <MinorButton
                 label={hours}
                 accessibleName={`Change the hours ${hours}`}
-                variant="secondary"
-                size="small"
                 className="shrink"
                 onPress={() => setPlacing({ index })}
               />
@@ -85,11 +80,9 @@ export function TherapyStretches({
       <StartTimeSheet
         open={placing !== undefined}
         title={
-          placing?.startMinute === undefined
-            ? 'This ratio starts at'
-            : `From ${formatMinuteOfDay(placing.startMinute)} until`
+          from === undefined ? 'This ratio starts at' : `From ${formatMinuteOfDay(from)} until`
         }
-        taken={placing?.startMinute === undefined ? [] : [placing.startMinute]}
+        taken={from === undefined ? [] : [from]}
         onPick={pick}
         onClose={() => setPlacing(undefined)}
       />

@@ -1,9 +1,27 @@
 import Fraction from 'fraction.js';
-import { isWithin, LIMITS, type Range } from '../limits';
-import { accept, refuse, type Outcome } from '../live';
-import type { GlucoseUnit } from '../records';
-import { formatUnits, isOnStep, MGDL_PER_MMOL, PULSES_PER_U, toUnits } from '../units';
-import { parseNumber } from './number';
+import { isWithin, LIMITS, type Range } from './limits';
+import { accept, refuse, type Outcome } from './live';
+import type { GlucoseUnit } from './records';
+import { formatUnits, isOnStep, MGDL_PER_MMOL, PULSES_PER_U, toUnits } from './units';
+
+const DECIMAL = /^(\d{0,6})(?:[.,](\d{0,6}))?$/;
+const THOUSANDS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+
+export function isBlank(text: string): boolean {
+  return text.trim() === '';
+}
+
+/** Reads a number as typed, with a point or a comma. Anything that could mean two things is refused. */
+export function parseNumber(text: string): Outcome<number> {
+  const trimmed = text.trim();
+  if (trimmed === '') return refuse('Enter a number.');
+  const [, whole = '', fraction = ''] = DECIMAL.exec(trimmed) ?? [];
+  if (whole + fraction === '') return refuse('Use digits and at most one decimal mark.');
+  if (THOUSANDS.test(trimmed)) {
+    return refuse(`“${trimmed}” could mean thousands. Use at most two decimals.`);
+  }
+  return accept(Number(`0${whole}.${fraction}0`));
+}
 
 type Decimals = 0 | 1 | 2;
 
