@@ -35,7 +35,10 @@ const TO_A_BOLUS = [
   /^Bolus$/,
   /^Home$/,
 ];
-const STEPS_PER_BOLUS = 50;
+/** The simulator's faults can block every bolus, so they come only after these steps. */
+const CALM_STEPS = (2 * STEPS) / 3;
+/** Keeping the calm pace confirms twice the boluses that are demanded. */
+const STEPS_PER_BOLUS = { calm: 16, demanded: 50 };
 const CRASHED = /could not be shown/;
 
 interface Control {
@@ -151,15 +154,15 @@ async function walk(page: Page, role: keyof typeof PLACES, errors: string[]) {
 
     // Rows that differ only in their figures count as one, and the less used one is likelier.
     const keyOf = ({ name }: Control) => `${place}: ${name.replace(/[\d\s]+/g, ' ').slice(0, 24)}`;
-    // The simulator's faults come in the second half, so that the first can dose.
-    const barred =
-      place === ENDS_THE_WALK ? 'Sign out' : step < STEPS / 2 ? 'Simulator' : undefined;
-    const allowed = controls.filter(({ name }) => name !== barred);
+    const isCalm = step < CALM_STEPS;
+    const barred = [place === ENDS_THE_WALK && 'Sign out', isCalm && 'Simulator'];
+    const allowed = controls.filter(({ name }) => !barred.includes(name));
     expect(allowed, where).not.toEqual([]);
     stay = place === trail.at(-1)?.split(': ')[0] ? stay + 1 : 0;
     const exits = allowed.filter(({ name }) => WAYS_OUT.test(name));
-    const wantsBolus =
-      step < STEPS / 2 ? boluses <= (2.2 * step) / STEPS_PER_BOLUS : step % STEPS_PER_BOLUS < 10;
+    const wantsBolus = isCalm
+      ? boluses < step / STEPS_PER_BOLUS.calm
+      : step % STEPS_PER_BOLUS.demanded < 10;
     const aim = role === 'patient' && wantsBolus && dice.chance(90) && nextToABolus(place, allowed);
     const free = stay > dice.int(3, 12) && exits.length > 0 ? exits : allowed;
     const choices = aim ? [aim] : free;
@@ -193,7 +196,9 @@ test('a patient with 90 days of history meets no fault on a random walk', async 
   await seedShare(patient, await seedAccount(newUser('caregiver')));
   const { boluses, trail } = await walk(page, 'patient', pageErrors);
   console.log(`Boluses confirmed in ${STEPS} steps: ${boluses}`);
-  expect(boluses, trail.join(' > ')).toBeGreaterThanOrEqual(Math.floor(STEPS / STEPS_PER_BOLUS));
+  expect(boluses, trail.join(' > ')).toBeGreaterThanOrEqual(
+    Math.floor(STEPS / STEPS_PER_BOLUS.demanded),
+  );
 });
 
 test('their caregiver meets none either', async ({ page, newPhone, pageErrors }) => {
