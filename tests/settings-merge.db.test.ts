@@ -86,6 +86,15 @@ describe('C15: carb ratios by time of day', () => {
     ]);
   });
 
+  it('are not named before one is set, since release 0.2.0 cannot read that name', async () => {
+    const { a, b, syncAll, request } = await twoPhones();
+    a.save('carbRatio', '12');
+    b.settings.setGlucoseUnit('mmol/L');
+    await syncAll(a, b, a);
+    await request('PUT', { ...(await request('GET')), maxBolus: 8 });
+    expect(JSON.stringify(await request('GET'))).not.toContain('carbRatioByTime');
+  });
+
   it('a body without them, or with the same, leaves them, and an empty list clears them', async () => {
     const { request } = await twoPhones();
     const seven = { ...(await request('GET')), updatedAt: undefined, fieldsUpdatedAt: undefined };
