@@ -91,7 +91,7 @@ describe('C15: carb ratios by time of day', () => {
     a.save('carbRatio', '12');
     b.settings.setGlucoseUnit('mmol/L');
     await syncAll(a, b, a);
-    await request('PUT', { ...(await request('GET')), maxBolus: 8 });
+    await request('PUT', { ...(await request('GET')), maxBolus: 8, carbRatioByTime: [] });
     expect(JSON.stringify(await request('GET'))).not.toContain('carbRatioByTime');
   });
 

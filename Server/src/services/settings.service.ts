@@ -52,6 +52,8 @@ function withChangeTimes(sent: Partial<SettingsBody>, held: SettingsBody): Setti
     const heldMs = fieldChangedMs(held, field);
     const own = sent.fieldsUpdatedAt?.[field];
     if (own && Date.parse(own) !== heldMs) return [sent[field], changeTimeMs(own, heldMs)];
+    // Release 0.2.0 cannot read a time for the list, so clearing one that was never set sets none.
+    if (!held[field] && isDeepStrictEqual(sent[field], [])) return [undefined, heldMs];
     return [
       sent[field],
       isDeepStrictEqual(sent[field], held[field]) ? heldMs : changeTimeMs(sent.updatedAt, heldMs),
