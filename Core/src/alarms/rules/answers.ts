@@ -117,7 +117,8 @@ export function carryOn(step: Step, tracked: TrackedAlarm): void {
   const before = predecessorOf(step.state, tracked);
   if (!before) return;
   const { answeredMs, quiet, calledMs, soundedMs, repeats } = before;
-  if (step.nowMs < quietEndMs(step.state, { ...tracked, answeredMs, quiet })) {
+  const isQuiet = (one: TrackedAlarm): boolean => step.nowMs < quietEndMs(step.state, one);
+  if (isQuiet(before) || isQuiet({ ...tracked, answeredMs, quiet })) {
     return markAnswered(step, tracked, before);
   }
   if (!isOpen(tracked)) return;

@@ -47,7 +47,8 @@ function merge(step: Step, held: TrackedAlarm, copy: Copy): TrackedAlarm {
   const alarm = { ...copy.alarm, ...audience, endedAt: copy.alarm.endedAt ?? held.alarm.endedAt };
   const hasNewReading = alarm.latestAt !== held.alarm.latestAt;
   // A sender that has restarted gives the most age, which must not age a reading known to be fresh.
-  const keepsAge = isGlucoseCode(alarm.code) && !hasNewReading && held.unsureMs === undefined;
+  const isSurer = held.unsureMs !== undefined && copy.unsureMs === undefined;
+  const keepsAge = isGlucoseCode(alarm.code) && !hasNewReading && !isSurer;
   const { raisedMs, unsureMs } = keepsAge && !alarm.endedAt ? held : copy;
   const contradicted = held.contradicted && !hasNewReading;
   return update(step, held, { alarm, revision: copy.revision, raisedMs, unsureMs, contradicted });

@@ -131,6 +131,11 @@ export const SOUNDS: Scenario[] = [
     sounds: '0 very_low',
   },
   {
+    title: 'A4: the way back from a very high starts quiet for as long as that answer stands',
+    events: [[0, 'read', ...times(9, 320), 300], [1, 'answer', 'both']],
+    sounds: '0 very_high',
+  },
+  {
     title: 'A4: a warning does not take back an answer that its caution had for itself',
     events: [[0, 'read', 301, 251], [6, 'answer', 'both'], [6, 'answer', 'both', 'very_high'], [7, 'read', 301], [8, 'read', 300]],
     sounds: '0 very_high, 5 high, 7 very_high',
