@@ -405,6 +405,19 @@ describe("the phone's clock", () => {
     expect(caregiver.state().takeover?.body).toBe('Glucose was 50 mg/dL some time ago.');
   });
 
+  test('D6: set back between two patches, it does not pass the second off as stopped', async () => {
+    const phone = await createPatient(PATCH_ONLY);
+    phone.world.patch.occlude();
+    await phone.time.advance(SECOND_MS);
+    await phone.time.until(phone.engine.pump.removePatch());
+    phone.time.phone.skewMs = -HOUR_MS;
+    await phone.pairPatch();
+    await phone.startProgram();
+    phone.reach('patch', false);
+    await phone.time.until(phone.engine.pump.removePatch());
+    expect(phone.engine.pump.state.getState().noInsulin?.unconfirmed).toBe(true);
+  });
+
   test('A6: an hour ahead between two readings is no gap', async () => {
     const { patient, both } = await createFamily();
     await patient.read([100], 2);

@@ -100,7 +100,9 @@ function viewNoInsulin(pump: PumpData): BasalStopped | undefined {
   const condition = patch?.condition ?? (removedAt ? undefined : lastCondition) ?? 'stopped';
   const cause = condition === 'ok' ? 'noProgram' : condition === 'stopped' ? 'noPatch' : condition;
   // A patch that had already halted delivers nothing, whether or not it answered its stop.
-  const unconfirmed = assumed || (awaitingOffBody !== undefined && !lastCondition);
+  const hadHalted = (serial: string): boolean =>
+    pump.records.all('device').some(({ data }) => data.serial === serial && data.condition);
+  const unconfirmed = assumed || (!!awaitingOffBody && !hadHalted(awaitingOffBody.serial));
   return { since, sinceMs, cause, unconfirmed, simulated: isSimulatedSerial(serial) };
 }
 
