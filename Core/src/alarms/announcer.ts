@@ -139,7 +139,7 @@ export function createAnnouncer(
     lastShown: () => lastShown,
 
     announce(at, { due, heard, summary }) {
-      play(isSirenOn(at.state), heard !== undefined || summary === 'heard');
+      play(isSirenOn(at.state, at.nowMs), heard !== undefined || summary === 'heard');
       const dueKeys = [...due.map(dangerOf), summary && SUMMARY_KEY];
       const loudKeys = [heard && dangerOf(heard), summary === 'heard' && SUMMARY_KEY];
       const wanted = wantedIn(at, summary !== undefined || tray.has(SUMMARY_KEY));

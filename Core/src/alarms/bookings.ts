@@ -10,7 +10,7 @@ const KEYS = 60;
 /** Repeats keep the table's rate for this long if there is room, and then thin out to last a night. */
 const FULL_RATE_MS = 2 * HOUR_MS;
 const NIGHT_MS = 12 * HOUR_MS;
-/** Each series gets this many repeats before the gravest that is urgent takes the rest. */
+/** Each series gets this many repeats, and an urgent alarm twice that. The gravest takes the rest. */
 const FEW_REPEATS = 8;
 const URGENT_EVERY_MS = 5 * MINUTE_MS;
 /** Only this many of a series give the latest reading, so that the next one moves no others. */
@@ -72,17 +72,21 @@ function repeatsOf(gravestFirst: readonly Booking[]): number[] {
   const spare = KEYS - gravestFirst.length;
   const few = Math.min(FEW_REPEATS, Math.floor(spare / repeating.length));
   const urgent = repeating.filter(({ everyMs }) => everyMs === URGENT_EVERY_MS);
-  const favoured =
-    urgent.find(({ source }) => 'alarm' in source) ?? urgent.sort((a, b) => a.dueMs - b.dueMs)[0];
+  const holding = urgent.filter(({ source }) => 'alarm' in source);
+  const [favoured = urgent.sort((a, b) => a.dueMs - b.dueMs)[0], ...others] = holding;
+  const left = spare - few * repeating.length;
+  const share = Math.min(FEW_REPEATS, Math.floor(left / (others.length + 1)));
   return gravestFirst.map((booking) => {
-    const more = booking === favoured ? spare - few * repeating.length : 0;
+    let more = others.includes(booking) ? share : 0;
+    if (booking === favoured) more = left - share * others.length;
     return booking.everyMs === undefined ? 0 : few + more;
   });
 }
 
-/** The first sound, half of the repeats at the table's rate, and the rest spread over the night. */
+/** The first sound, some repeats at the table's rate, and the rest spread over the night. */
 function timesOf(firstMs: number, repeats: number, everyMs = NIGHT_MS): number[] {
-  const dense = Math.min(Math.ceil(repeats / 2), FULL_RATE_MS / everyMs);
+  const firstHour = Math.min(HOUR_MS / everyMs, repeats - FEW_REPEATS / 2);
+  const dense = Math.min(Math.max(Math.ceil(repeats / 2), firstHour), FULL_RATE_MS / everyMs);
   const stride = (NIGHT_MS / everyMs - dense) / (repeats - dense);
   return Array.from({ length: repeats + 1 }, (_, index) => {
     const turn = index <= dense ? index : dense + Math.round((index - dense) * stride);

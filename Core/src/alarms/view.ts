@@ -17,6 +17,7 @@ import {
   onePerDanger,
   sideOf,
   sinceMs,
+  sirenFromMs,
   type AlarmState,
   type TrackedAlarm,
 } from './rules';
@@ -154,11 +155,11 @@ export function stopUseOf(state: AlarmState, reader: Reader, nowMs: number): Sto
   return notices.sort((a, b) => Number(a.isPast) - Number(b.isPast));
 }
 
-/** When the words of an open alarm may next change by themselves. Ages are given in whole minutes. */
+/** When an open alarm's words or sound may next change by themselves. Ages are in whole minutes. */
 function changesMs(state: AlarmState, tracked: TrackedAlarm, nowMs: number): number[] {
   const { sinceAt, code } = tracked.alarm;
   const nextMinute = (fromMs: number): number => nowMs + MINUTE_MS - ((nowMs - fromMs) % MINUTE_MS);
-  const times = [knownUntilMs(state, tracked) + 1];
+  const times = [knownUntilMs(state, tracked) + 1, sirenFromMs(tracked)];
   if (sinceAt) times.push(nextMinute(sinceMs(tracked)));
   if (isGlucoseCode(code)) {
     const readMs = latestMs(tracked);

@@ -251,6 +251,27 @@ describe('booked notices', () => {
     expect([Math.max(...pauses), times.at(-1)]).toEqual([35, 725]);
   });
 
+  test('A7: two warnings both keep their rate for an hour after the app has died', async () => {
+    const phone = await createPatient({ patch: true });
+    phone.world.patch.occlude();
+    await phone.read([100, 50], 1);
+    phone.kill();
+    await phone.time.advance(minutes(60));
+    expect(['Very low', 'Patch blocked'].map((title) => phone.sounds(title).length)).toEqual([
+      13, 13,
+    ]);
+  });
+
+  test('A4: a low that chimed from a booking is the siren 10 minutes after it began', async () => {
+    const phone = await createPatient();
+    await phone.read([66], 1);
+    phone.sleep();
+    await phone.time.advance(minutes(8));
+    phone.wake();
+    await phone.time.advance(minutes(1.1));
+    expect(phone.speaker.isSirenOn()).toBe(true);
+  });
+
   test('A7: a system that runs late delays no repeat, since the waking app sounds it', async () => {
     const phone = await createPatient({ sensor: false });
     phone.notifications.lateByMs = minutes(8);

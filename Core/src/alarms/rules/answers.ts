@@ -14,6 +14,7 @@ import {
   openAlarms,
   sinceMs,
   timeOf,
+  TRAVEL_MS,
   update,
   updateFollowed,
   warningOver,
@@ -122,7 +123,10 @@ export function carryOn(step: Step, tracked: TrackedAlarm): void {
     return markAnswered(step, tracked, before);
   }
   if (!isOpen(tracked)) return;
-  const isUnbroken = before.alarm.endMgdl === undefined;
+  // A caution that a gap ended may have had a warning, and then a recovery, come after it.
+  const { endedAt, endMgdl, code } = before.alarm;
+  const isApart = !!endedAt && tracked.raisedMs - momentOf(before, endedAt) > TRAVEL_MS;
+  const isUnbroken = endMgdl === undefined && !(isApart && WARNING_OF.has(code));
   const isReplaced = isMissed(before) && dangerOf(before) === dangerOf(tracked);
   if (isUnbroken && isReplaced) update(step, before, { status: 'continued' });
   if (isUnbroken || tracked.alarm.code === 'glucose_high') {

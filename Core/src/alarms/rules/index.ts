@@ -2,7 +2,14 @@ export { answerAlerts, dismissStopUse, injectionsEndMs, pause } from './answers'
 export { followConditions, startInjections } from './conditions';
 export { judgeReadings } from './glucose';
 export { receive } from './received';
-export { isCalling, isSirenOn, knownUntilMs, onePerDanger, type Sounds } from './sounding';
+export {
+  isCalling,
+  isSirenOn,
+  knownUntilMs,
+  onePerDanger,
+  sirenFromMs,
+  type Sounds,
+} from './sounding';
 export { isNoInsulin, NO_INSULIN_CODES } from './sounds';
 export * from './state';
 export * from './step';

@@ -64,14 +64,15 @@ export function isCalling(state: AlarmState, tracked: TrackedAlarm): boolean {
   return tracked.soundedMs !== undefined && holds(state, tracked);
 }
 
-export function isSirenOn(state: AlarmState): boolean {
-  return state.alarms.some((one) => {
-    if (!isCalling(state, one)) return false;
-    const { alarm, calledMs = 0, soundedMs = 0, repeats = 0 } = one;
-    const { everyMs = 0, sirenAfterMs = Infinity } = soundRuleOf(alarm);
-    // A start-up brings a repeat forward, and a dead app leaves some to its bookings.
-    return Math.max(soundedMs - calledMs, repeats * everyMs) >= sirenAfterMs;
-  });
+/** From when its sound is the siren: at that repeat, or once that repeat would have been due. */
+export function sirenFromMs({ alarm, calledMs = Infinity, repeats = 0 }: TrackedAlarm): number {
+  const { everyMs = 0, sirenAfterMs = Infinity } = soundRuleOf(alarm);
+  // A start-up moves the repeats, and a dead app leaves some to its bookings.
+  return repeats * everyMs >= sirenAfterMs ? -Infinity : calledMs + sirenAfterMs;
+}
+
+export function isSirenOn(state: AlarmState, nowMs: number): boolean {
+  return state.alarms.some((one) => isCalling(state, one) && sirenFromMs(one) <= nowMs);
 }
 
 /** The gravest alarm of each danger, gravest first. */

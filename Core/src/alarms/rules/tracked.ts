@@ -1,4 +1,11 @@
-import { ALARM_LEVELS, toIso, type Alarm, type AlarmData, type AlarmLevel } from '../../model';
+import {
+  ALARM_LEVELS,
+  SECOND_MS,
+  toIso,
+  type Alarm,
+  type AlarmData,
+  type AlarmLevel,
+} from '../../model';
 import { gravityOf, isNoInsulin } from './sounds';
 import {
   LOCAL_CODES,
@@ -12,6 +19,8 @@ import { NO_READING_FOR_MS, WARNING_OF } from './thresholds';
 
 /** The list keeps this many ended warnings that want attention, and as many others. History keeps all. */
 const ENDED_KEPT = 100;
+/** An age leaves out the time on the wire, so news must be this much newer to count as newer. */
+export const TRAVEL_MS = 30 * SECOND_MS;
 const LEVELS: Record<string, AlarmLevel> = { ...ALARM_LEVELS, test: 'warning' };
 
 export const isLocal = (code: string): boolean => (LOCAL_CODES as readonly string[]).includes(code);

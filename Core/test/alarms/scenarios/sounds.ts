@@ -136,6 +136,11 @@ export const SOUNDS: Scenario[] = [
     sounds: '0 very_high',
   },
   {
+    title: 'A4: a low after a recovery starts with a chime, though a gap ended the one before',
+    events: [[0, 'read', 66], [21, 'read', 43], [22, 'read', 70], [23, 'read', 54], [23, 'expect', 'both', { siren: false }]],
+    sounds: '0 low, 5 low, 10 low, 15 low, 20 low, 21 very_low, 23 low',
+  },
+  {
     title: 'A4: a warning does not take back an answer that its caution had for itself',
     events: [[0, 'read', 301, 251], [6, 'answer', 'both'], [6, 'answer', 'both', 'very_high'], [7, 'read', 301], [8, 'read', 300]],
     sounds: '0 very_high, 5 high, 7 very_high',
