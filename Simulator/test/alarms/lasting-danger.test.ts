@@ -418,6 +418,20 @@ describe("the phone's clock", () => {
     expect(phone.engine.pump.state.getState().noInsulin?.unconfirmed).toBe(true);
   });
 
+  test('A6: set ahead while the app is closed, it lets no older status silence a blockage', async () => {
+    const { patient, caregiver, time } = await createFamily(PATCH_ONLY);
+    await time.advance(minutes(1));
+    patient.network.setOnline(false);
+    patient.world.patch.occlude();
+    await time.advance(minutes(1));
+    patient.kill();
+    patient.time.phone.skewMs = HOUR_MS;
+    patient.network.setOnline(true);
+    patient.restart();
+    await time.advance(minutes(1));
+    expect(caregiver.state().takeover?.title).toBe('Patch blocked');
+  });
+
   test('A6: an hour ahead between two readings is no gap', async () => {
     const { patient, both } = await createFamily();
     await patient.read([100], 2);

@@ -1,4 +1,4 @@
-import { READING_FRESH_MS, trustOf } from '../../devices/glucose';
+import { READING_FRESH_MS, READING_GAP_MS, trustOf } from '../../devices/glucose';
 import {
   accept,
   ageOnArrival,
@@ -48,6 +48,8 @@ function newsOf(patient: PatientSummary, nowMs: number): PatientNews {
     reading,
     sensorReadMs: glucose?.source === 'sensor' && glucose.isCurrent ? reading?.atMs : undefined,
     basalRanMs: isBasalRunning ? nowMs - patch.ageMs : undefined,
+    hasNoInsulin: status && !isBasalRunning,
+    hasNoReading: glucose && glucose.ageMs > READING_GAP_MS,
   };
 }
 

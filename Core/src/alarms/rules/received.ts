@@ -116,7 +116,9 @@ function isContradicted(tracked: TrackedAlarm, news: PatientNews): boolean | und
   const { reading, sensorReadMs, basalRanMs } = news;
   const isNewer = (atMs = -Infinity): true | undefined =>
     atMs > latestMs(tracked) + TRAVEL_MS || undefined;
-  if (code === 'no_reading') return isNewer(sensorReadMs);
+  // A restart can make an alarm seem older than a status that came before it (T2).
+  if (isNoInsulin(code) && news.hasNoInsulin) return false;
+  if (code === 'no_reading') return news.hasNoReading ? false : isNewer(sensorReadMs);
   // Another phone's patch can block while the dosing phone's runs (D15), so only a late one is over.
   if (code === 'no_basal' || (isNoInsulin(code) && tracked.status === 'new')) {
     return isNewer(basalRanMs);

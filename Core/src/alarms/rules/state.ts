@@ -112,6 +112,9 @@ export interface PatientNews extends Pick<Followed, 'id' | 'signedOutMs' | 'unmo
   reading?: Pick<Reading, 'atMs' | 'valueMgdl' | 'trust'>;
   sensorReadMs?: number;
   basalRanMs?: number;
+  /** The status itself shows that danger. */
+  hasNoInsulin?: boolean;
+  hasNoReading?: boolean;
 }
 
 export interface AlarmState extends StoredState {
