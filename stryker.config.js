@@ -12,8 +12,8 @@ export function bundleCommand(suite) {
 
 export default {
   mutate: [
-    'Core/src/{insulin/{formula,calculator,pump,basal},devices/{patch,link}}/*.ts',
-    'Core/src/model/{input,units}.ts',
+    'Core/src/{insulin/{formula,calculator,pump,basal},devices/patch}/*.ts',
+    'Core/src/{devices/link,model/{input,units,time/ages}}.ts',
   ],
   buildCommand: bundleCommand('tests/mutation/suite.ts'),
   plugins: ['./tests/mutation/runner.js'],

@@ -263,11 +263,8 @@ test('Acceptance 7: a caregiver who enters the code sees the history read-only, 
   const older = Array.from({ length: 700 }, (_, index) =>
     reading(Date.now() - 2 * DAY_MS - index * 5 * MINUTE_MS, 108),
   );
-  await api.push([
-    ...recentEvents(),
-    ...older,
-    record('injection', { doseU: 4, takenAt: ago(10) }),
-  ]);
+  const recent = recentEvents();
+  await api.push([...recent, ...older, record('injection', { doseU: 4, takenAt: ago(10) })]);
   const share = await api.send<{ id: string; code: string }>('POST', '/shares', {
     inviteEmail: caregiver.email,
   });
@@ -285,6 +282,10 @@ test('Acceptance 7: a caregiver who enters the code sees the history read-only, 
   await screenshots(page, 'caregiver-history');
   await rows(page, 'carb').click();
   await expect(sheet(page, 'Carbs').getByRole('button')).toHaveAccessibleName('Close');
+  const meal = recent.find(({ type }) => type === 'carb');
+  await api.push([{ ...meal, deleted: true, updatedAt: ago(0) }]);
+  await publish(api, 410, 200, { target: { targetLow: 90, targetHigh: 198 } });
+  await expect(sheet(page, 'Carbs')).toContainText('The patient has moved or deleted this entry.');
   await button(page, 'Close').click();
 
   await openTab(page, 'Trends');

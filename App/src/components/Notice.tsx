@@ -37,7 +37,7 @@ export function Notice(props: NoticeProps): ReactNode {
     <View
       role={kind === 'caution' || kind === 'warning' ? 'alert' : 'status'}
       testID={testID}
-      className="gap-3 rounded-3xl bg-surface p-4"
+      className={cn('rounded-3xl bg-surface px-4', title ? 'gap-3 py-4' : 'gap-2 py-3')}
     >
       {/* Over the page’s grey, a tint would look muddy. */}
       <View className={cn('absolute inset-0 rounded-3xl', TONES[tone].tint)} />

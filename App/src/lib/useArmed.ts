@@ -4,14 +4,15 @@ import { useEffect, useState } from 'react';
 export const DOUBLE_TAP_MS = 500;
 
 /**
- * False just after mounting, and again whenever `round` changes, so that a button which appears
+ * False just after mounting, and again whenever `subject` changes, so that a button which appears
  * under a finger takes no stray tap.
  */
-export function useArmed(round = 0): boolean {
-  const [armedRound, setArmedRound] = useState<number>();
+export function useArmed(subject = '', delayMs = DOUBLE_TAP_MS): boolean {
+  const [armedFor, setArmedFor] = useState<string>();
+  if (armedFor !== undefined && armedFor !== subject) setArmedFor(undefined);
   useEffect(() => {
-    const timer = setTimeout(() => setArmedRound(round), DOUBLE_TAP_MS);
+    const timer = setTimeout(() => setArmedFor(subject), delayMs);
     return () => clearTimeout(timer);
-  }, [round]);
-  return armedRound === round;
+  }, [subject, delayMs]);
+  return armedFor === subject;
 }

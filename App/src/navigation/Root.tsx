@@ -12,7 +12,6 @@ import { LogSheet } from '@/screens/app/log/Log.sheet';
 import { SignInAgain } from '@/screens/onboarding/SignInAgain';
 import { EngineContext, useAccount } from '@/stores/engine';
 import { useCovered } from '@/stores/layers';
-import { closeLogSheet, useLogSheet } from '@/stores/log-sheet';
 import { navigationRef } from './routes';
 import { SignedInNavigator } from './SignedIn';
 import { SignedOutNavigator } from './SignedOut';
@@ -26,10 +25,6 @@ function Screens({ children }: { children: ReactNode }): ReactNode {
       {children}
     </View>
   );
-}
-
-function Log(): ReactNode {
-  return <LogSheet open={useLogSheet().open} onClose={closeLogSheet} />;
 }
 
 export function Root(): ReactNode {
@@ -52,7 +47,7 @@ export function Root(): ReactNode {
         </Screens>
         {engine?.role === 'patient' && (
           <PartBoundary name="The log">
-            <Log />
+            <LogSheet />
           </PartBoundary>
         )}
         {engine && <SignInAgain />}

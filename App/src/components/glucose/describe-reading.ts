@@ -86,7 +86,7 @@ export function describeChange(deltaMgdl: number, unit: GlucoseUnit): string {
   return `${deltaMgdl > 0 ? '+' : '−'}${size} since last reading`;
 }
 
-const SOURCES = { sensor: 'Sensor', meter: 'Meter', manual: 'Typed' };
+export const SOURCES = { sensor: 'Sensor', meter: 'Meter', manual: 'Typed' };
 
 /** Under the number: "mg/dL · 4 min ago · Sensor", or "Was 96 mg/dL, 20 min ago". */
 export function describeReadingAge(status: Status | undefined, unit: GlucoseUnit): string {

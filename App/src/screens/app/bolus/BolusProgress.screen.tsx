@@ -15,7 +15,7 @@ import { useUnloadGuard } from '@/lib/useUnloadGuard';
 import type { RouteProps } from '@/navigation/routes';
 import { usePatient } from '@/stores/engine';
 import { usePumpNow } from '@/stores/pump';
-import { SpeedSwitch } from '@/screens/app/simulator/SpeedSwitch';
+import { simulatorControls } from '@/screens/app/simulator/controls';
 import { DoseRing } from './components/DoseRing';
 import {
   CancelBolusButton,
@@ -140,7 +140,7 @@ export function BolusProgressScreen({ route }: RouteProps<'BolusProgress'>): Rea
         {unheard && <ChangePatchButton variant="quiet" size="small" />}
         {hasFailed && patch?.condition !== 'ok' && <ChangePatchButton variant="primary" />}
         {hasFailed && patch?.condition === 'ok' && <TryAgainButton id={tracked.id} />}
-        {open && !unheard && <SpeedSwitch />}
+        {open && !unheard && simulatorControls && <simulatorControls.FastSwitch />}
       </ScrollView>
     </Screen>
   );

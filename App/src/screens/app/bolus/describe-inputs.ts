@@ -1,7 +1,6 @@
 import { formatAmount, formatUnits, type LoggedMeal, type UsableReading } from '@companion/core';
+import { SOURCES } from '@/components/glucose/describe-reading';
 import { formatAgo } from '@/lib/time';
-
-const SOURCES = { sensor: 'Sensor', meter: 'Meter', manual: 'Typed' };
 
 /** "Sensor, 2 min ago" */
 export function describeSource({ source, ageMs }: Pick<UsableReading, 'source' | 'ageMs'>): string {

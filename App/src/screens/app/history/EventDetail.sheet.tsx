@@ -26,7 +26,10 @@ import { describeEvent } from './describe-event';
 import { eventFacts, readingCautions } from './event-facts';
 
 interface EventDetailProps {
-  event: HistoryEvent;
+  /** As it was when it was tapped. */
+  opened: HistoryEvent;
+  /** The list that it came from, as it is now. */
+  listed: HistoryEvent[];
   onClose: () => void;
 }
 
@@ -64,10 +67,15 @@ function Facts({ event }: { event: HistoryEvent }): ReactNode {
   );
 }
 
-function Detail({ event, onClose }: EventDetailProps): ReactNode {
+function Detail({ opened, listed, onClose }: EventDetailProps): ReactNode {
+  const current = listed.find(({ id }) => id === opened.id);
+  const event = current ?? opened;
   const { role, records } = useEngine();
   const [editing, setEditing] = useState(false);
   const isEntry = event.type === 'carb' || event.type === 'exercise' || event.type === 'injection';
+  if (role !== 'patient' && isEntry && !current) {
+    return <Notice tone="caution" message="The patient has moved or deleted this entry." />;
+  }
   if (role !== 'patient' || !isEntry) return <Facts event={event} />;
   // Another phone may have moved it out of the list.
   const held = records.find(event.type, event.id);
@@ -93,7 +101,7 @@ function Detail({ event, onClose }: EventDetailProps): ReactNode {
 }
 
 export function EventDetailSheet(props: EventDetailProps): ReactNode {
-  const { title } = describeEvent(props.event, useGlucoseUnit());
+  const { title } = describeEvent(props.opened, useGlucoseUnit());
   return (
     <Sheet open title={title} onClose={props.onClose}>
       <Detail {...props} />

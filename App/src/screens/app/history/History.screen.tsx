@@ -4,11 +4,13 @@ import ListIcon from 'lucide-react-native/icons/list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/layouts/Screen.layout';
+import { useWhileVisible } from '@/lib/useWhileVisible';
 import { useEngine } from '@/stores/engine';
-import { LogSheet } from '../log/Log.sheet';
+import { openLogSheet } from '@/stores/log-sheet';
 import { EventList } from './components/EventList';
 import { ForPatient } from './components/ForPatient';
 import { isComplete, LoadingRecords, MissingRecords } from './components/MissingRecords';
@@ -17,23 +19,6 @@ import { WatchedPatient } from './components/WatchedPatient';
 import { WhileFocused } from './components/WhileFocused';
 import { EventDetailSheet } from './EventDetail.sheet';
 import { useListing } from './hooks/useListing';
-import { useWatched } from './hooks/useWatched';
-
-function LogButton(): ReactNode {
-  const [open, setOpen] = useState(false);
-  return (
-    <View className="pr-4">
-      <Button
-        icon={Plus}
-        label="Log"
-        size="small"
-        accessibleName="Log carbs or exercise"
-        onPress={() => setOpen(true)}
-      />
-      <LogSheet open={open} onClose={() => setOpen(false)} />
-    </View>
-  );
-}
 
 function emptyMessage(filter: Filter, ownRecords: boolean): string {
   if (filter !== EVERYTHING) return 'Nothing of this kind so far. Choose All to see the rest.';
@@ -47,7 +32,8 @@ function History({ patientId }: { patientId: string }): ReactNode {
   const [listing, list] = useListing(patientId);
   const [opened, setOpened] = useState<HistoryEvent>();
   const { feed, filter } = listing;
-  const state = useWatched(feed);
+  useWhileVisible(feed.watch);
+  const state = useStore(feed.state);
   const { events, loading } = state;
   useScrollToTop(useRef({ scrollToTop: () => list() }));
 
@@ -73,7 +59,16 @@ function History({ patientId }: { patientId: string }): ReactNode {
         </View>
         <View className="flex-row items-center gap-2">
           <TypeFilter value={filter} onChange={list} />
-          {role === 'patient' && <LogButton />}
+          {role === 'patient' && (
+            <Button
+              icon={Plus}
+              label="Log"
+              size="small"
+              accessibleName="Log carbs or exercise"
+              className="mr-4"
+              onPress={openLogSheet}
+            />
+          )}
         </View>
       </View>
       <WhileFocused>
@@ -86,10 +81,7 @@ function History({ patientId }: { patientId: string }): ReactNode {
         />
       </WhileFocused>
       {opened && (
-        <EventDetailSheet
-          event={events.find(({ id }) => id === opened.id) ?? opened}
-          onClose={() => setOpened(undefined)}
-        />
+        <EventDetailSheet opened={opened} listed={events} onClose={() => setOpened(undefined)} />
       )}
     </>
   );

@@ -27,6 +27,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { describeBolus } from '@/components/bolus/describe-bolus';
+import { SOURCES } from '@/components/glucose/describe-reading';
 import { formatClock, formatDuration } from '@/lib/time';
 import type { Tone } from '@/lib/tone';
 
@@ -44,12 +45,6 @@ export const INTENSITIES: Record<DataOf<'exercise'>['intensity'], string> = {
   low: 'Low',
   mid: 'Medium',
   high: 'High',
-};
-
-export const SOURCES: Record<DataOf<'glucose'>['source'], string> = {
-  sensor: 'Sensor',
-  meter: 'Meter',
-  manual: 'Typed in',
 };
 
 export function capitalised(word: string): string {

@@ -9,9 +9,11 @@ import {
   type GlucoseUnit,
   type HistoryEvent,
 } from '@companion/core';
+import { SOURCES } from '@/components/glucose/describe-reading';
 import { ARROWS } from '@/components/GlucoseDisplay';
 import { formatDayAndClock, formatDuration, formatMinuteOfDay } from '@/lib/time';
-import { capitalised, describeEvent, INTENSITIES, settingChanges, SOURCES } from './describe-event';
+import { PATCH_FAULTS } from '../pairing/describe-patch';
+import { capitalised, describeEvent, INTENSITIES, settingChanges } from './describe-event';
 
 /** A fact without a value is left out. */
 type Fact = [label: string, value: string | undefined];
@@ -31,10 +33,8 @@ function programFacts({ name, segments }: Omit<BasalProgram, 'active'>): Fact[] 
   return [['Name', name], ...rates, ['Daily total', `${formatUnits(dailyTotalU(segments))} U`]];
 }
 
-const CONDITIONS = { occluded: 'Blocked', empty: 'Empty', expired: 'Expired', stopped: 'Stopped' };
-
 function deviceState({ state, condition }: Device): string {
-  return condition && state !== 'removed' ? CONDITIONS[condition] : capitalised(state);
+  return condition && state !== 'removed' ? PATCH_FAULTS[condition] : capitalised(state);
 }
 
 /** What to know before relying on a reading, a sentence each. */

@@ -5,6 +5,7 @@ import { Sheet } from '@/components/overlays/Sheet';
 import { useNow } from '@/lib/useNow';
 import { clock } from '@/services/clock.service';
 import { useGlucoseUnit, usePatient, useRecordChanges } from '@/stores/engine';
+import { closeLogSheet, useLogSheet } from '@/stores/log-sheet';
 import { EventRow } from '../history/components/EventRow';
 import { EventDetailSheet } from '../history/EventDetail.sheet';
 import { EntryForm } from './components/EntryForm';
@@ -30,19 +31,16 @@ function TodaysEntries(): ReactNode {
         </ListSection>
       )}
       {opened && (
-        <EventDetailSheet
-          event={entries.find(({ id }) => id === opened.id) ?? opened}
-          onClose={() => setOpened(undefined)}
-        />
+        <EventDetailSheet opened={opened} listed={entries} onClose={() => setOpened(undefined)} />
       )}
     </>
   );
 }
 
-export function LogSheet(props: { open: boolean; onClose: () => void }): ReactNode {
+export function LogSheet(): ReactNode {
   return (
-    <Sheet title="Log" {...props}>
-      <EntryForm onSaved={props.onClose} />
+    <Sheet title="Log" open={useLogSheet().open} onClose={closeLogSheet}>
+      <EntryForm onSaved={closeLogSheet} />
       <TodaysEntries />
     </Sheet>
   );

@@ -10,6 +10,7 @@ import { Notice } from '@/components/Notice';
 import { Body, Title } from '@/components/Text';
 import { Screen } from '@/layouts/Screen.layout';
 import { IS_SIMULATOR_BUILD } from '@/lib/build';
+import { useWhileVisible } from '@/lib/useWhileVisible';
 import type { RouteProps } from '@/navigation/routes';
 import { usePatient } from '@/stores/engine';
 import { FoundDevices } from './components/FoundDevices';
@@ -17,7 +18,6 @@ import { GlucoseDeviceSection } from './components/GlucoseDeviceSection';
 import { PairedDevice } from './components/PairedDevice';
 import { RadioProblem } from './components/RadioProblem';
 import { describePatch } from './describe-patch';
-import { useScan } from './hooks/useScan';
 
 const OTHER_PHONE: Partial<Record<PhoneRole, string>> = {
   viewer: 'This phone shows the same status without pairing. Pair here only to dose from here.',
@@ -78,7 +78,7 @@ export function PairingScreen({ navigation }: RouteProps<'Pairing'>): ReactNode 
   const hasDevice = hasPatch || hasGlucoseDevice;
   const [isExplained, setExplained] = useState(hasDevice || radio !== 'closed');
   const isFromSettings = navigation.getState().routes.some(({ name }) => name === 'Settings');
-  useScan(isExplained);
+  useWhileVisible(isExplained ? pairing.scan : undefined);
 
   useEffect(() => {
     pump.refresh();

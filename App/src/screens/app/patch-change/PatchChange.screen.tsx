@@ -6,19 +6,20 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { showToast } from '@/components/overlays/Toast';
+import { useWhileVisible } from '@/lib/useWhileVisible';
 import type { RouteProps } from '@/navigation/routes';
 import { usePatient } from '@/stores/engine';
 import { FoundDevices } from '../pairing/components/FoundDevices';
 import { RadioProblem } from '../pairing/components/RadioProblem';
-import { useScan } from '../pairing/hooks/useScan';
 import { BasalStep } from './components/BasalStep';
 import { RemoveStep } from './components/RemoveStep';
 import { Step } from './components/Step';
 
 function PairStep({ stoppedSerial }: { stoppedSerial?: string }): ReactNode {
   const navigation = useNavigation();
-  const isPairing = useStore(usePatient().pairing.state, (state) => state.pairing !== undefined);
-  useScan(true);
+  const { pairing } = usePatient();
+  const isPairing = useStore(pairing.state, (state) => state.pairing !== undefined);
+  useWhileVisible(pairing.scan);
   return (
     <Step
       step="Pair"

@@ -1,17 +1,18 @@
 import type { Period } from '@companion/core';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { memo, useMemo, useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { EmptyState } from '@/components/EmptyState';
 import { FieldMessage } from '@/components/fields/Field';
 import { Segmented } from '@/components/fields/Segmented';
 import { Screen } from '@/layouts/Screen.layout';
 import { useNow } from '@/lib/useNow';
+import { useWhileVisible } from '@/lib/useWhileVisible';
 import { useEngine } from '@/stores/engine';
 import { ForPatient } from '../history/components/ForPatient';
 import { isComplete, LoadingRecords, MissingRecords } from '../history/components/MissingRecords';
 import { WatchedPatient } from '../history/components/WatchedPatient';
 import { WhileFocused } from '../history/components/WhileFocused';
-import { useWatched } from '../history/hooks/useWatched';
 import { ChartCard } from './components/chart/ChartCard';
 import { DayStepper } from './components/DayStepper';
 import {
@@ -40,7 +41,8 @@ const Figures = memo(function Figures({ patientId, firstMs, lastMs, summaryFirst
     const period: Period = firstMs && lastMs ? { kind: 'days', firstMs, lastMs } : { kind: '24h' };
     return history.trends(patientId, period);
   }, [history, patientId, firstMs, lastMs]);
-  const state = useWatched(view);
+  useWhileVisible(view.watch);
+  const state = useStore(view.state);
   const { trends } = state;
   const summary = trends && <SummaryCards {...trends} />;
   return (

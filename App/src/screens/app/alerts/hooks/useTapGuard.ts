@@ -1,5 +1,6 @@
 import type { Alert } from '@companion/core';
 import { useEffect, useState } from 'react';
+import { useArmed } from '@/lib/useArmed';
 
 /** Longer than it takes to see a new screen and stop a finger that is already moving. */
 const ARMING_MS = 1000;
@@ -17,17 +18,9 @@ interface TapGuard {
 /** Keeps taps from crossing between a takeover and the dose buttons that may lie beneath it. */
 export function useTapGuard(takeover: Alert | undefined): TapGuard {
   const [shown, setShown] = useState(takeover);
-  const [armedId, setArmedId] = useState<string>();
   const [touches, setTouches] = useState(0);
   const id = takeover?.id;
   if (takeover && takeover !== shown) setShown(takeover);
-  if (armedId !== undefined && armedId !== id) setArmedId(undefined);
-
-  useEffect(() => {
-    if (id === undefined) return;
-    const timer = setTimeout(() => setArmedId(id), ARMING_MS);
-    return () => clearTimeout(timer);
-  }, [id]);
 
   useEffect(() => {
     if (id !== undefined) return;
@@ -37,7 +30,7 @@ export function useTapGuard(takeover: Alert | undefined): TapGuard {
 
   return {
     shown,
-    armed: id !== undefined && armedId === id,
+    armed: useArmed(id, ARMING_MS) && id !== undefined,
     onTouch: () => setTouches((count) => count + 1),
   };
 }

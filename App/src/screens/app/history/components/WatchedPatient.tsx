@@ -1,4 +1,4 @@
-import { isOld, isStatusStale, type Care, type Stamp } from '@companion/core';
+import { isOld, isStatusStale, type Stamp } from '@companion/core';
 import Clock from 'lucide-react-native/icons/clock';
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
@@ -7,17 +7,14 @@ import { useStore } from 'zustand';
 import { Badge } from '@/components/Badge';
 import { Caption, Strong } from '@/components/Text';
 import { formatAgo } from '@/lib/time';
-import { useEngine } from '@/stores/engine';
+import { useCaregiver, useEngine } from '@/stores/engine';
 import { useStatus } from '@/stores/status';
 
-interface WatchedPatientProps {
-  fetched?: Stamp;
-}
-
-function PatientAndAges({ care, fetched }: WatchedPatientProps & { care: Care }): ReactNode {
+function PatientAndAges({ fetched }: { fetched?: Stamp }): ReactNode {
+  const engine = useCaregiver();
+  const { care } = engine;
   const { selectedId = '', removed } = useStore(care.state);
   const status = useStatus(selectedId);
-  const engine = useEngine();
   const copy = fetched && { ageMs: engine.ages.of(fetched).mostMs };
   const isStale = (copy && isOld(copy)) || (status && isStatusStale(status));
   const ages = [
@@ -42,7 +39,6 @@ function PatientAndAges({ care, fetched }: WatchedPatientProps & { care: Care })
 }
 
 /** For a caregiver: whose records these are, and how old. Nothing for a patient. */
-export function WatchedPatient(props: WatchedPatientProps): ReactNode {
-  const engine = useEngine();
-  return engine.role === 'caregiver' ? <PatientAndAges care={engine.care} {...props} /> : null;
+export function WatchedPatient(props: { fetched?: Stamp }): ReactNode {
+  return useEngine().role === 'caregiver' && <PatientAndAges {...props} />;
 }

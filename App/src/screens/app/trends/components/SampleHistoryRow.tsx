@@ -1,6 +1,6 @@
 import { fillSampleHistory } from '@companion/simulator';
 import { useState, type ReactNode } from 'react';
-import { Button } from '@/components/Button';
+import { MinorButton } from '@/components/Button';
 import { ListRow } from '@/components/List';
 import { clock } from '@/services/clock.service';
 import { usePatient } from '@/stores/engine';
@@ -23,13 +23,7 @@ export function SampleHistoryRow(): ReactNode {
       title="Two weeks of history"
       detail={result ?? 'Made-up readings, doses and meals. They stay in this account.'}
       trailing={
-        <Button
-          label="Fill"
-          accessibleName="Fill two weeks of history"
-          variant="secondary"
-          size="small"
-          onPress={fill}
-        />
+        <MinorButton label="Fill" accessibleName="Fill two weeks of history" onPress={fill} />
       }
     />
   );
