@@ -11,11 +11,14 @@ export default {
         'tests/package/*.{spec,config}.ts',
         'tests/shared/*.check.ts',
         'tests/mutation/*',
+        'tests/support/boot-clock.ts',
       ],
       vitest: { config: ['vitest.config.ts', 'tests/**/*.config.ts'] },
       ignoreDependencies: [
         // Scripts and tests use the copies that the workspaces install.
         ...['expo', 'hermes-compiler', 'patch-package', 'drizzle-orm'],
+        // A test loads its grammars by path.
+        'tree-sitter-wasms',
         // Started by scripts/check.ts.
         'dependency-cruiser',
         // This is tests/mutation/runner.js.

@@ -35,7 +35,9 @@ const toMap = (values: Record<string, string>) => new Map(Object.entries(values)
 it.each(NAMES)('opens %s whole', (name) => {
   const fixture = readFixture(name);
   const stored = toMap(fixture.stored);
-  const { ports } = createFixturePhone(stored, fixture.savedAtMs);
+  const { time, ports } = createFixturePhone(stored, fixture.savedAtMs);
+  // An update of the app does not restart the phone. Formats 1 and 2 knew no uptime.
+  time.phone.bootedMs = fixture.bootedMs ?? time.phone.bootedMs;
   const get = vi.spyOn(ports.storage, 'get');
 
   const contents = contentsOf(openRecordStore({ ...ports, userId: 'patient' }));

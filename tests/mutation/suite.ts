@@ -1,6 +1,7 @@
 // The tests that judge a mutant, quickest first.
 import '../../Core/test/suggest.test';
 import '../../Core/test/patch-protocol.test';
+import '../../Core/test/ages.test';
 import '../../Simulator/test/pump/driver.test';
 import '../../Simulator/test/pump/gate.test';
 import '../../Simulator/test/pump/bookkeeping.test';
@@ -8,6 +9,7 @@ import '../../Simulator/test/calculator/dose.test';
 import '../../Simulator/test/calculator/glucose.test';
 import '../../Simulator/test/calculator/send.test';
 import '../../Simulator/test/calculator/meal.test';
+import '../../Simulator/test/calculator/carb-ratio.test';
 import '../../Simulator/test/calculator/injection.test';
 import '../../Simulator/test/calculator/suggestion.test';
 import '../../Simulator/test/basal/screen-lock.test';
