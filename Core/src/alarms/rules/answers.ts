@@ -118,7 +118,9 @@ export function carryOn(step: Step, tracked: TrackedAlarm): void {
   const before = predecessorOf(step.state, tracked);
   if (!before) return;
   const { answeredMs, quiet, calledMs, soundedMs, repeats } = before;
-  const isQuiet = (one: TrackedAlarm): boolean => step.nowMs < quietEndMs(step.state, one);
+  // One that never calls back stays quiet if it began so, however late it arrives.
+  const atMs = soundRuleOf(tracked.alarm).callsBack ? step.nowMs : tracked.raisedMs;
+  const isQuiet = (one: TrackedAlarm): boolean => atMs < quietEndMs(step.state, one);
   if (isQuiet(before) || isQuiet({ ...tracked, answeredMs, quiet })) {
     return markAnswered(step, tracked, before);
   }

@@ -161,6 +161,7 @@ export function sound(step: Step): Sounds {
   const givesWay = (one: TrackedAlarm, other: TrackedAlarm): boolean =>
     dangerOf(one) === dangerOf(other) ||
     (holds(state, other) && gravityOf(other.alarm) >= gravityOf(one.alarm));
-  const heard = due.find((one) => !justSounded.some((other) => givesWay(one, other)));
-  return { due, heard, summary: summarise(step) };
+  const [gravest] = due;
+  const isHeard = gravest && !justSounded.some((other) => givesWay(gravest, other));
+  return { due, heard: isHeard ? gravest : undefined, summary: summarise(step) };
 }
