@@ -15,7 +15,8 @@ const GLUCOSE_IS = /\bis (\d+) mg/;
 const GLUCOSE_JUST_READ = /\b(?:is|measured) (\d+) mg/;
 const GLUCOSE_WAS = new RegExp(`[wW]as (\\d+) mg/dL,? ${SPAN} ago`);
 const NO_READING_FOR = new RegExp(`no reading [a-z ]*for ${SPAN}`, 'i');
-const NO_INSULIN = /no (basal )?insulin|insulin is not/i;
+/** A sentence that says how long ago it was claims nothing of the present. */
+const NO_INSULIN = /(no (basal )?insulin|insulin is not)(?![^.]* ago)/i;
 
 interface Words {
   title: string;
