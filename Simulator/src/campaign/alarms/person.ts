@@ -35,8 +35,8 @@ export interface Person<E extends Engine = Engine> {
   /** When the app last started or woke. */
   resumedAtMs(): number;
   stop(how: 'kill' | 'powerOff' | 'sleep'): void;
-  /** Starts or wakes the app, or brings it to the front. Gives the news of a restart. */
-  open(): Restart | undefined;
+  /** Starts or wakes the app, or brings it to the front. A restart is told before the app runs. */
+  open(onRestart: (restart: Restart) => void): void;
   /** The judge is not told: a running app owes the same sounds whatever the date (T1). */
   setDate(byMs: number): void;
   mark(): Mark;
@@ -99,13 +99,15 @@ export function createPerson<E extends Engine>(
       speakerJudge.stopped();
       phone[how]();
     },
-    open() {
+    open(onRestart) {
       const isStart = !phone.isAlive();
       const restart = stoppedAtMs === undefined ? undefined : resume(stoppedAtMs, isStart);
-      if (restart) judge.learn([restart]);
+      if (restart) {
+        judge.learn([restart]);
+        onRestart(restart);
+      }
       if (isStart) phone.restart();
       else phone.wake();
-      return restart;
     },
     setDate(byMs) {
       phone.time.phone.skewMs += byMs;

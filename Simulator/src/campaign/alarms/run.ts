@@ -81,10 +81,10 @@ function open(run: Run, person: Person): void {
   const { situations } = run.tally;
   if (!person.phone.isAlive() && Object.values(person.judge.of).some(({ sounds }) => sounds > 0))
     situations.add('startWithAlarmUnanswered');
-  const restart = person.open();
-  if (restart)
+  person.open((restart) => {
     situations.add(restart.aheadMs + restart.behindMs > 0 ? 'restartWithNewDate' : 'phoneRestart');
-  if (restart && person === run.patient) run.send([restart]);
+    if (person === run.patient) run.send([restart]);
+  });
   setRanges(run);
   run.changedAtMs = run.rig.time.clock.wallMs();
   run.update();
