@@ -1,6 +1,6 @@
 import { isNoInsulin, isNotHeard, soundRuleOf } from './sounds';
 import type { AlarmState, Step, TrackedAlarm } from './state';
-import { WARNING_OF } from './thresholds';
+import { isGlucoseCode, isPast, WARNING_OF } from './thresholds';
 import {
   amend,
   dangerOf,
@@ -14,7 +14,6 @@ import {
   openAlarms,
   sinceMs,
   timeOf,
-  TRAVEL_MS,
   update,
   updateFollowed,
   warningOver,
@@ -113,6 +112,15 @@ function predecessorOf(state: AlarmState, tracked: TrackedAlarm): TrackedAlarm |
   return earlier.sort((a, b) => a.raisedMs - b.raisedMs).at(-1);
 }
 
+/** Whether a reading has been back inside its threshold, if only one that ended a later alarm. */
+function hasEndedSince({ alarms }: AlarmState, tracked: TrackedAlarm): boolean {
+  const { code, userId } = tracked.alarm;
+  return alarms.some(({ alarm, raisedMs }) => {
+    if (alarm.userId !== userId || raisedMs < tracked.raisedMs) return false;
+    return isGlucoseCode(code) && alarm.endMgdl !== undefined && !isPast(code, alarm.endMgdl);
+  });
+}
+
 /** A new record is not a new danger: it keeps the answer, or else the rhythm, that came before (A4). */
 export function carryOn(step: Step, tracked: TrackedAlarm): void {
   const before = predecessorOf(step.state, tracked);
@@ -125,10 +133,7 @@ export function carryOn(step: Step, tracked: TrackedAlarm): void {
     return markAnswered(step, tracked, before);
   }
   if (!isOpen(tracked)) return;
-  // A caution that a gap ended may have had a warning, and then a recovery, come after it.
-  const { endedAt, endMgdl, code } = before.alarm;
-  const isApart = !!endedAt && tracked.raisedMs - momentOf(before, endedAt) > TRAVEL_MS;
-  const isUnbroken = endMgdl === undefined && !(isApart && WARNING_OF.has(code));
+  const isUnbroken = !hasEndedSince(step.state, before);
   const isReplaced = isMissed(before) && dangerOf(before) === dangerOf(tracked);
   if (isUnbroken && isReplaced) update(step, before, { status: 'continued' });
   if (isUnbroken || tracked.alarm.code === 'glucose_high') {

@@ -1,5 +1,5 @@
 import { isSame } from '../../data/store';
-import { DAY_MS, type Alarm } from '../../model';
+import { DAY_MS, SECOND_MS, type Alarm } from '../../model';
 import { isWithinSilence } from './answers';
 import { endsAlarm } from './glucose';
 import { followFall } from './sounding';
@@ -17,10 +17,12 @@ import {
   timeOf,
   track,
   trackedIdOf,
-  TRAVEL_MS,
   update,
   updateFollowed,
 } from './tracked';
+
+/** An age leaves out the time on the wire, so news must be this much newer to count as newer. */
+const TRAVEL_MS = 30 * SECOND_MS;
 
 const union = (a: string[] = [], b: string[] = []): string[] => [...new Set([...a, ...b])];
 

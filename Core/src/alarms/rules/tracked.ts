@@ -19,8 +19,6 @@ import { NO_READING_FOR_MS, WARNING_OF } from './thresholds';
 
 /** The list keeps this many ended warnings that want attention, and as many others. History keeps all. */
 const ENDED_KEPT = 100;
-/** An age leaves out the time on the wire, so news must be this much newer to count as newer. */
-export const TRAVEL_MS = 30 * SECOND_MS;
 const LEVELS: Record<string, AlarmLevel> = { ...ALARM_LEVELS, test: 'warning' };
 
 export const isLocal = (code: string): boolean => (LOCAL_CODES as readonly string[]).includes(code);

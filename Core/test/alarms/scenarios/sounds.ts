@@ -141,6 +141,16 @@ export const SOUNDS: Scenario[] = [
     sounds: '0 low, 5 low, 10 low, 15 low, 20 low, 21 very_low, 23 low',
   },
   {
+    title: 'A4: a low that never recovered is the siren again after a gap and a warning',
+    events: [[0, 'read', 66], [21, 'read', 43], [22, 'read', 58], [22, 'expect', 'both', { siren: true }]],
+    sounds: '0 low, 5 low, 10 low, 15 low, 20 low, 21 very_low',
+  },
+  {
+    title: 'A4: a high that began on the way back stays quiet, however late it arrives',
+    events: [[0, 'read', 320], [1, 'answer', 'both'], [2, 'offline'], [5, 'read', ...times(13, 280)], [66, 'online']],
+    sounds: '0 very_high',
+  },
+  {
     title: 'A4: a warning does not take back an answer that its caution had for itself',
     events: [[0, 'read', 301, 251], [6, 'answer', 'both'], [6, 'answer', 'both', 'very_high'], [7, 'read', 301], [8, 'read', 300]],
     sounds: '0 very_high, 5 high, 7 very_high',
