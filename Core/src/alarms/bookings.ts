@@ -10,7 +10,7 @@ const KEYS = 60;
 /** Repeats keep the table's rate for this long if there is room, and then thin out to last a night. */
 const FULL_RATE_MS = 2 * HOUR_MS;
 const NIGHT_MS = 12 * HOUR_MS;
-/** Each series gets this many repeats, and an urgent alarm twice that. The gravest takes the rest. */
+/** Each series gets this many repeats, and an urgent one twice that. The gravest takes the rest. */
 const FEW_REPEATS = 8;
 const URGENT_EVERY_MS = 5 * MINUTE_MS;
 /** Only this many of a series give the latest reading, so that the next one moves no others. */
@@ -67,13 +67,14 @@ const readingsOf = (source: Booking['source']): number | undefined =>
   'alarm' in source ? source.alarm.count : undefined;
 
 /** Shares the keys out. What holds now comes before what may hold later. */
-function repeatsOf(gravestFirst: readonly Booking[]): number[] {
+function repeatsOf(gravestFirst: readonly Booking[], nowMs: number): number[] {
   const repeating = gravestFirst.filter(({ everyMs }) => everyMs !== undefined);
   const spare = KEYS - gravestFirst.length;
   const few = Math.min(FEW_REPEATS, Math.floor(spare / repeating.length));
   const urgent = repeating.filter(({ everyMs }) => everyMs === URGENT_EVERY_MS);
-  const holding = urgent.filter(({ source }) => 'alarm' in source);
-  const [favoured = urgent.sort((a, b) => a.dueMs - b.dueMs)[0], ...others] = holding;
+  const favoured =
+    urgent.find(({ source }) => 'alarm' in source) ?? urgent.sort((a, b) => a.dueMs - b.dueMs)[0];
+  const others = urgent.filter((one) => one !== favoured && one.dueMs < nowMs + NIGHT_MS);
   const left = spare - few * repeating.length;
   const share = Math.min(FEW_REPEATS, Math.floor(left / (others.length + 1)));
   return gravestFirst.map((booking) => {
@@ -150,7 +151,7 @@ export function createBookings(notifier: Notifier, reader: Reader): Bookings {
   /** Lays the series out along the keys, gravest first. One that still fits stays as it is. */
   function sync(wanted: readonly Booking[], state: AlarmState, nowMs: number): void {
     const sorted = [...wanted].sort((a, b) => b.gravity - a.gravity).slice(0, KEYS);
-    const allRepeats = repeatsOf(sorted);
+    const allRepeats = repeatsOf(sorted, nowMs);
     let firstKey = 0;
     booked = booked.slice(0, sorted.length);
     sorted.forEach((booking, index) => {

@@ -1,11 +1,4 @@
-import {
-  ALARM_LEVELS,
-  SECOND_MS,
-  toIso,
-  type Alarm,
-  type AlarmData,
-  type AlarmLevel,
-} from '../../model';
+import { ALARM_LEVELS, toIso, type Alarm, type AlarmData, type AlarmLevel } from '../../model';
 import { gravityOf, isNoInsulin } from './sounds';
 import {
   LOCAL_CODES,

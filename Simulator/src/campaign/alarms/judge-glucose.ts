@@ -60,6 +60,8 @@ export function createGlucoseJudge(
     [lows, highs].find(({ warning, caution }) => expected === warning || expected === caution);
 
   let latest: Reading = { mgdl: 120, takenAtMs: -Infinity, counts: 'sure' };
+  /** How much older than it is the last reading may count. */
+  let latestAheadMs = 0;
   let callBacksEnd: Window = exactly(Infinity);
   /** The lowest and the highest value that each quiet low may have been answered at. */
   const answeredAt = new Map<Expectation, { lowestMgdl: number; highestMgdl: number }>();
@@ -102,7 +104,8 @@ export function createGlucoseJudge(
     if (counts === 'absent') return;
 
     const isLate = now() - takenAtMs > EARLY_MS;
-    const isAfterGap = takenAtMs - latest.takenAtMs > GAP_MS - BACKFILL_SLACK_MS;
+    // Allowance, T1: "Readings ... expire ... by the most", so a restart may show a gap.
+    const isAfterGap = takenAtMs - latest.takenAtMs + latestAheadMs > GAP_MS - BACKFILL_SLACK_MS;
     if (!side.isPast(latest.mgdl)) caution.beganMs = takenAtMs - (isLate ? BACKFILL_SLACK_MS : 0);
     const current = side.isWarning(mgdl) ? warning : side.isPast(mgdl) && caution;
     for (const expected of [warning, caution]) {
@@ -144,6 +147,7 @@ export function createGlucoseJudge(
       allowUntil(callBacksEnd, endMs + BACKFILL_SLACK_MS);
       if (reading.counts === 'absent') return;
       latest = reading;
+      latestAheadMs = 0;
       if (reading.counts === 'sure')
         callBacksEnd = { fromMs: endMs - BACKFILL_SLACK_MS, byMs: endMs + BACKFILL_SLACK_MS };
     },
@@ -176,6 +180,7 @@ export function createGlucoseJudge(
     },
 
     blurAge(aheadMs, behindMs) {
+      latestAheadMs += aheadMs;
       callBacksEnd = { fromMs: callBacksEnd.fromMs - aheadMs, byMs: callBacksEnd.byMs + behindMs };
     },
 
