@@ -21,7 +21,6 @@ import {
   text,
   useLargeText,
 } from './support';
-import { removeOldPatch } from './support/patch-change';
 
 async function pairedSerial(page: Page, kind: string) {
   return /SIM-\w+/.exec(await page.getByTestId(`paired-${kind}`).innerText())![0];
@@ -86,14 +85,16 @@ test('D11, D15: on a new phone the patch is bound elsewhere, and pairing asks fi
   await expect(offers(other, 'patch')).toHaveCount(0);
   await expect(text(other, 'Pair here only to dose from here')).toBeVisible();
   await inspect(other, 'pairing-viewer');
-  await button(other, 'Change patch').click();
-  await removeOldPatch(other);
-  await offers(other, 'patch').click();
+  await offers(other, 'sensor').click();
   await expect(other.getByRole('dialog')).toContainText('Make this your dosing phone?');
   await inspect(other, 'pairing-asks');
   await button(other, 'Keep the other phone').click();
-  await offers(other, 'patch').click();
-  await button(other, 'Pair with this phone').click();
+  await button(other, 'Change patch').click();
+  await button(other, 'Remove old patch').click();
+  await expect(other.getByRole('dialog')).toContainText('This becomes your dosing phone.');
+  await inspect(other, 'removing-asks');
+  await button(other, 'Remove it').click();
+  await button(other, 'It is off my body').click();
   await openSettings(page, 'Devices');
   await expect(heading(page, 'Devices')).toBeVisible();
   await expect(text(page, 'Pair a patch or sensor to make it the dosing phone')).toBeVisible();

@@ -3,7 +3,7 @@ import { offers } from './simulator';
 import { button, heading } from './steps';
 
 /** On "Change patch": as far as the list of new patches, through whichever questions it asks. */
-export async function removeOldPatch(page: Page) {
+async function removeOldPatch(page: Page) {
   await button(page, /^(Stop and remove|Remove old patch)$/).click();
   const question = button(page, /^(Stop patch|Remove it|It is off my body)$/);
   const pairing = heading(page, 'Pair the new patch');

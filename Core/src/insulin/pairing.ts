@@ -37,7 +37,7 @@ export interface Pairing {
   /** S9: refused on a real account, and while a restore has not shown whether it is one. */
   checkSimulatorAllowed(): Outcome;
   /** Pairing it would take the role from another phone, so the patient is asked first (D15). */
-  takesRole(device: FoundDevice): boolean;
+  takesRole(device: Pick<FoundDevice, 'kind'>): boolean;
   pair(device: FoundDevice): Promise<Outcome>;
 }
 

@@ -128,9 +128,11 @@ async function recover({ context, faults, patient }: Run): Promise<void> {
   await time.advance(RECOVERY_MS);
   if (!settings.state.getState().therapy) await patient.enterSettings();
   const { condition, reservoirU = 0 } = pumpState(context).patch ?? {};
-  // A patch can expire between two reports, so this goes by the patch and not by the phone.
-  const isSpent = reservoirU < 1 || (boundPatch(context)?.lifeLeftMs() ?? 0) < RECOVERY_MS;
-  if (condition !== 'ok' || isSpent) await time.until(patient.replacePatch());
+  // A patch can expire or block between two reports, so this asks the patch as well as the phone.
+  const worn = boundPatch(context);
+  const isSpent = reservoirU < 1 || (worn?.lifeLeftMs() ?? 0) < RECOVERY_MS;
+  const hasHalted = condition !== 'ok' || worn?.panel.getState().condition !== 'ok';
+  if (hasHalted || isSpent) await time.until(patient.replacePatch());
   demand(
     !calculator.block(),
     'no bolus is possible after healing',

@@ -4,6 +4,7 @@ import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
 import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
 import { Refusal } from '@/components/Refusal';
 import { useArmed } from '@/lib/useArmed';
@@ -12,6 +13,9 @@ import { PairedDevice } from '../../pairing/components/PairedDevice';
 import { RadioProblem } from '../../pairing/components/RadioProblem';
 import { describePatch } from '../../pairing/describe-patch';
 import { Step } from './Step';
+
+const TAKES_ROLE =
+  'This becomes your dosing phone. Caregivers then see only its patch and sensor, so pair both here.';
 
 interface RemoveStepProps {
   removing: boolean;
@@ -33,7 +37,7 @@ function whatIsLost({ reservoirU, link }: Patch, bolusOpen: boolean): string {
 }
 
 export function RemoveStep({ removing, onRemove }: RemoveStepProps): ReactNode {
-  const { pump } = usePatient();
+  const { pump, pairing } = usePatient();
   const state = useStore(pump.state);
   const { patch, program, patchElsewhere, replacedElsewhere, awaitingOffBody, boluses } = state;
   const [asking, setAsking] = useState(false);
@@ -112,7 +116,11 @@ export function RemoveStep({ removing, onRemove }: RemoveStepProps): ReactNode {
           void remove();
         }}
         onCancel={() => setAsking(false)}
-      />
+      >
+        {!patch && pairing.takesRole({ kind: 'patch' }) && (
+          <Notice tone="caution" message={TAKES_ROLE} />
+        )}
+      </ConfirmDialog>
     </Step>
   );
 }
