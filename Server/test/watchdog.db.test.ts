@@ -108,6 +108,13 @@ it('A8: stays quiet with no device, after a sign-out, or once simulated devices 
   for (const { patient, caregiver } of all) expect(await alarmsOf(caregiver, patient)).toEqual([]);
 });
 
+it('A12: reports a phone that goes silent between two patches, though it has no sensor', async () => {
+  const { patient, caregiver } = await registerPair(server.url);
+  await patient.report({ hasSensor: false, noInsulin: { cause: 'noPatch', ageMs: 0 } });
+  await sweptAfter(21);
+  expect(await alarmsOf(caregiver, patient)).toMatchObject([{ code: 'phone_silent' }]);
+});
+
 it('T3: still reports a silence after a restart at an earlier date', async () => {
   const { patient, caregiver } = await registerPair(server.url);
   await later(1.5 * HOUR_MS, () => patient.report(sensorStatus()));

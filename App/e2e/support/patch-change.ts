@@ -18,9 +18,6 @@ async function removeOldPatch(page: Page) {
 export async function changePatch(page: Page) {
   await removeOldPatch(page);
   await offers(page).first().click();
-  const [takeOver, resume] = [button(page, 'Pair with this phone'), button(page, /^Resume /)];
-  await expect(takeOver.or(resume)).toBeVisible();
-  if (await takeOver.isVisible()) await takeOver.click();
-  await resume.click();
+  await button(page, /^Resume /).click();
   await expect(heading(page, 'Change patch')).toBeHidden();
 }

@@ -166,7 +166,6 @@ export function createRunner(options: AlertingOptions, role: Role): Runner {
 
     alerts: {
       state: live,
-      agoMs: (bootMs) => clock.bootMs() - bootMs,
       answer: (alertId) => answer([alertId]),
       answerMissed: () => answer(live.getState().missed.map(({ id }) => id)),
       dismissStopUse: ({ patientId, raisedAt }) =>

@@ -85,8 +85,6 @@ export interface AlertsState {
 
 export interface Alerts {
   readonly state: Live<AlertsState>;
-  /** How long ago one of the state's moments is now. Negative for one that is still to come. */
-  agoMs(bootMs: number): number;
   /** A patient's acknowledgement or a caregiver's "seen". It silences this phone, offline too. */
   answer(alertId: string): void;
   /** Answers everything in `missed`. */

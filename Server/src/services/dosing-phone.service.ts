@@ -33,7 +33,7 @@ export async function takeReport(
     state.statusOrder = order;
     feed.published = { status, atMs: arrivedMs };
     const kind = status.simulated ? 'simulated' : 'real';
-    state.devices = status.hasSensor || status.patch ? kind : undefined;
+    state.devices = status.hasSensor || status.patch || status.noInsulin ? kind : undefined;
   }
   await noteHeard(feed, timing);
 }

@@ -130,7 +130,8 @@ export function createStandInServer(clock: Clock): StandInServer {
     return arrival ? { ...record, ageMs: arrival.ageMs + heldMs(arrival) } : record;
   }
 
-  const isWatched = (): boolean => Boolean(published?.status.hasSensor || published?.status.patch);
+  const isWatched = (): boolean =>
+    Boolean(published?.status.hasSensor || published?.status.patch || published?.status.noInsulin);
   const watchdog = createWatchdog({ clock, dateMs, alarms, isWatched, store });
   const pauseEnd = createTimer(clock, changeOverview);
 

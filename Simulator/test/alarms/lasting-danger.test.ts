@@ -166,6 +166,20 @@ describe('no insulin', () => {
 });
 
 describe('glucose', () => {
+  test('A4, A6: an answered low that fell further out of reach is told as missed', async () => {
+    const { patient, both, answerBoth, time } = await createFamily();
+    await patient.readNow(53);
+    answerBoth();
+    patient.reach('sensor', false);
+    await patient.read([53, 39, 110], 2);
+    patient.reach('sensor', true);
+    await time.advance(minutes(2));
+    for (const phone of both) {
+      expect(phone.sounds().map(({ code }) => code)).toEqual(['glucose_very_low', 'missed']);
+      expect(phone.state().missed).toMatchObject([{ alarm: { worstMgdl: 39 } }]);
+    }
+  });
+
   test('A2, A4: 100, 50, then 58 for two hours is a low that calls back on both phones', async () => {
     const { patient, both, answerBoth } = await createFamily();
     await patient.read([100, 50], 1);
@@ -200,7 +214,7 @@ describe('glucose', () => {
         .state()
         .takeover!.answers.map(({ name, atBootMs }) => [
           name,
-          Math.round(phone.engine.alerts.agoMs(atBootMs) / minutes(1)),
+          Math.round((phone.engine.ages.stamp().bootMs - atBootMs) / minutes(1)),
         ]);
     expect(answersOn(patient)).toEqual([
       [undefined, 2],

@@ -4,7 +4,17 @@ import { nextSoundMs, onePerDanger, sound, type Sounds } from './sounding';
 import { gravityOf, soundRuleOf } from './sounds';
 import type { AlarmState, Booking, Change, Context, Effects, Step } from './state';
 import { isGlucoseCode } from './thresholds';
-import { amend, dangerOf, drop, dropSurplus, isOpen, levelOf, openAlarms, update } from './tracked';
+import {
+  amend,
+  current,
+  dangerOf,
+  drop,
+  dropSurplus,
+  isOpen,
+  levelOf,
+  openAlarms,
+  update,
+} from './tracked';
 
 export interface StepResult {
   state: AlarmState;
@@ -41,6 +51,15 @@ export function forget(step: Step, patientId: string, onlySimulated = false): vo
   if (!onlySimulated) state.followed = state.followed.filter(({ id }) => id !== patientId);
 }
 
+/** An answered low counts as missed if word of a further fall comes only once it is over (A4, A6). */
+function noteMissedFalls(step: Step, before: AlarmState): void {
+  for (const was of before.alarms.filter(({ quiet }) => quiet)) {
+    const now = current(step, was);
+    const hasFallen = !now.quiet && now.alarm.worstMgdl !== was.alarm.worstMgdl;
+    if (hasFallen && !isOpen(now)) update(step, now, { status: 'new' });
+  }
+}
+
 function bookingOf(source: Booking['source'], dueMs: number): Booking {
   const kind =
     'alarm' in source ? source.alarm : { code: source.code, level: levelOf(source.code) };
@@ -62,6 +81,7 @@ export function stepAlarms(before: AlarmState, change: Change, context: Context)
   const effects: Effects = { published: [], replies: [], asks: false };
   const step: Step = { state, effects, ...context };
   change(step);
+  noteMissedFalls(step, before);
   const sounds = sound(step);
   if (state.alarms !== before.alarms) dropSurplus(step);
 

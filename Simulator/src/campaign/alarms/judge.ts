@@ -64,6 +64,11 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
   let lastSound = { atMs: -Infinity, rank: 0 };
   let lastHeard: { atMs: number; expected: Expectation } | undefined;
 
+  /** A caution whose warning stands in its place (A1). */
+  const isReplaced = ({ danger }: Expectation): boolean =>
+    (danger === 'glucose_low' && of.glucose_very_low.certainty !== 'absent') ||
+    (danger === 'glucose_high' && of.glucose_very_high.certainty !== 'absent');
+
   function learnCondition(news: News & { about: 'condition' }): void {
     const { danger, certainty, cause, atMs } = news;
     const expected = of[danger];
@@ -129,9 +134,6 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
     for (const danger of GAPS) raised.delete(of[danger]);
     if (all.some(({ endingUntilMs }) => endingUntilMs > now()))
       summary.mayUntilMs = now() + LATE_MS;
-    const isReplaced = ({ danger }: Expectation): boolean =>
-      (danger === 'glucose_low' && of.glucose_very_low.certainty !== 'absent') ||
-      (danger === 'glucose_high' && of.glucose_very_high.certainty !== 'absent');
     if ([...raised].some((expected) => expected.certainty === 'absent' && !isReplaced(expected)))
       summary.owedSinceMs = Math.min(summary.owedSinceMs, now());
     // Allowance, A4: "When several are due together, only the gravest sounds." News that comes
@@ -177,7 +179,7 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
     if (expected.certainty !== 'absent') lastSound = { atMs: now(), rank };
     lastHeard = { atMs: now(), expected };
     coverLesser(rank, expected);
-    if (expected.certainty !== 'absent') noteSound(expected, now());
+    if (expected.certainty !== 'absent' || isReplaced(expected)) noteSound(expected, now());
     else if (danger === 'glucose_high') allowUntil(expected.next, now() + TABLE[danger].everyMs);
     glucose.heard(expected);
   }
