@@ -1,11 +1,13 @@
 import { spawnSync } from 'node:child_process';
 import { expect, test } from 'vitest';
 import { ALARM_FAULTS } from '../src/campaign/alarms/planted-faults';
+import { alarmCampaign } from '../src/campaign/alarms/run';
 import { explainFailure, runStories, Violation, type Campaign } from '../src/campaign/campaign';
 import { DOSE_FAULTS } from '../src/campaign/dose/planted-faults';
 import { doseCampaign } from '../src/campaign/dose/run';
 import { plant } from '../src/campaign/planted-fault';
 import { runPlanted } from '../src/campaign/runner';
+import alarmStories from './alarm-stories.json';
 import doseStories from './dose-stories.json';
 
 function campaign(...args: string[]) {
@@ -48,8 +50,11 @@ test('the alarm campaign meets every fault and situation, and shows no violation
 });
 
 // Stories that once broke a rule. They are kept whole, since a seed's story changes with the scenes.
-test.each(doseStories)('$name', async ({ seed, story }) => {
-  const told = { ...doseCampaign, makeStory: () => story };
+test.each([
+  ...doseStories.map((one) => ({ ...one, kind: doseCampaign })),
+  ...alarmStories.map((one) => ({ ...one, kind: alarmCampaign })),
+])('$name', async ({ seed, story, kind }) => {
+  const told = { ...kind, makeStory: () => story };
   expect(await runStories(told, seed, 1)).toMatchObject({ runs: 1, failed: [] });
 });
 

@@ -20,7 +20,7 @@ import { bolusEnding, deviceConditions } from './device-conditions';
 import { trackOtherPhones } from './other-phones';
 import { createPublisher } from './publisher';
 import { nextStepOf, relayOf, stoppable } from './reader';
-import { lostAlarms } from './recovery';
+import { lostAlarms, takeLostEndings } from './recovery';
 
 /** A reading this old is backfill, and newer ones are likely to be right behind it. */
 const BACKFILL_AGE_MS = 30 * SECOND_MS;
@@ -176,7 +176,11 @@ export function createPatientAlerting(options: PatientAlertingOptions): PatientA
     const countedMs = Math.max(...copies.filter(({ alarm }) => alarm.count).map(rules.latestMs));
     const recent = glucose.recent(READING_GAP_MS).map(toReading).reverse();
     for (const reading of recent) reading.isCounted = reading.atMs <= countedMs + SECOND_MS / 2;
-    return [(step) => rules.receive(step, copies), (step) => rules.judgeReadings(step, recent)];
+    return [
+      (step) => rules.receive(step, copies),
+      (step) => rules.judgeReadings(step, recent),
+      (step) => takeLostEndings(step, publisher),
+    ];
   }
 
   const forgetSimulated: Change = (step) => rules.forget(step, user.id, true);

@@ -1,7 +1,8 @@
 import type { DosingPhone } from '../../data';
 import { DAY_MS, dateMs, recordMs, type RecordOf } from '../../model';
-import { trackedIdOf, type Copy } from '../rules';
+import { trackedIdOf, update, type Copy, type Step } from '../rules';
 import type { AlertingOptions, Runner } from '../runner';
+import type { Publisher } from './publisher';
 
 /** What this phone recorded but the list lacks, through a crash or damaged storage (S6). */
 export function lostAlarms(
@@ -27,4 +28,12 @@ export function lostAlarms(
     const lastedMs = Date.parse(alarm.latestAt ?? alarm.raisedAt) - recordMs(record);
     return { alarm, raisedMs: clock.bootMs() - Math.max(mostMs, lastedMs) };
   });
+}
+
+/** A glucose alarm's record may have been stored as ended, and the list not. */
+export function takeLostEndings(step: Step, records: Pick<Publisher, 'find'>): void {
+  for (const one of step.state.alarms.filter(({ alarm }) => !alarm.endedAt)) {
+    const { endedAt, endMgdl } = records.find(one.alarm.id) ?? {};
+    if (endMgdl !== undefined) update(step, one, { alarm: { ...one.alarm, endedAt, endMgdl } });
+  }
 }

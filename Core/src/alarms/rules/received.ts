@@ -141,9 +141,12 @@ function receiveNews(step: Step, news: PatientNews): void {
     const isNews = signedOutMs !== undefined || before.unmonitored === '';
     setLocal(step, id, 'alerts_ended', isNews ? unmonitored : undefined);
   }
+  const readMs = news.reading?.atMs ?? Infinity;
+  const since = openAlarms(step.state, id).filter(({ raisedMs }) => raisedMs > readMs + TRAVEL_MS);
   for (const one of step.state.alarms) {
     if (one.alarm.userId !== id || one.alarm.endedAt) continue;
-    const contradicted = isContradicted(one, news);
+    // A status cannot bring back what an alarm from after its reading has replaced.
+    const contradicted = since.some((other) => replaces(other, one)) || isContradicted(one, news);
     if (contradicted === !one.contradicted) update(step, one, { contradicted });
   }
 }

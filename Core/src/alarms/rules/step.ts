@@ -1,4 +1,4 @@
-import { pause } from './answers';
+import { pause, quietEndMs } from './answers';
 import { ASK_MS, raiseTimeMs, unraised } from './conditions';
 import { nextSoundMs, onePerDanger, sound, type Sounds } from './sounding';
 import { gravityOf, soundRuleOf } from './sounds';
@@ -33,7 +33,11 @@ export function start(step: Step, isSure: boolean): void {
   state.summary = { dueMs: nowMs };
   if (isSure) return;
   // Nothing tells how long the phone was off, so no quiet or pause is trusted (T2).
-  state.alarms = state.alarms.map((one) => ({ ...one, quiet: undefined, soundedMs: undefined }));
+  state.alarms = state.alarms.map((one) => {
+    // A low's quiet that has run out stays, since its siren counts from then.
+    const hasRunOut = one.alarm.code === 'glucose_low' && quietEndMs(state, one) <= nowMs;
+    return { ...one, quiet: hasRunOut ? one.quiet : undefined, soundedMs: undefined };
+  });
   // Caregivers must not take the age that is sent from now on as sure.
   for (const one of openAlarms(state, step.userId))
     if (isGlucoseCode(one.alarm.code)) amend(step, one, { unsureMs: one.unsureMs });

@@ -213,7 +213,7 @@ export const SOUNDS: Scenario[] = [
   {
     title: 'A4: a fall ends the quiet though the low has risen again when it is learned of',
     events: [[0, 'read', 53], [1, 'answer', 'both'], [10, 'arrive', { valueMgdl: 43, ageMin: 5 }, { valueMgdl: 66 }]],
-    sounds: '0 very_low, 10 low',
+    sounds: '0 very_low, 10 low, 10 missed',
   },
   {
     title: 'A4: a low that ends and returns in the same moment sounds once',
