@@ -90,6 +90,10 @@ it('A9: keeps each caregiver’s latest answer, with their name and its time', a
     ['Test caregiver', 21],
   ]);
   expect((await patient.pull()).records).toMatchObject([{ data: { valueMgdl: 38, answers } }]);
+
+  await answer(other, 30, 36 * MINUTE_MS);
+  const carried = (await patient.pull()).records[0]?.data.answers.at(-1);
+  expect(minutes(carried.afterMs)).toBe(-5);
 });
 
 it('T3: gives its time in a header of its own, which another origin may read', async () => {

@@ -1,5 +1,6 @@
 import {
   ACCESS_REMOVED,
+  DAY_MS,
   isSame,
   toIso,
   type Alarm,
@@ -130,7 +131,8 @@ export async function markSeen(
     if (!held || !caregiver) throw refusal(404, NO_SUCH_ALARM);
     const { seenBy, receivedBy, answers = [] } = held.record.data;
     const ageMs = heldMs(held.sinceMs ?? Infinity);
-    const afterMs = Math.max(0, Math.round(ageMs - (agoMs ?? 0)));
+    // An answer that carries over from an earlier alarm of the episode lies before this one (A4).
+    const afterMs = Math.max(-DAY_MS, Math.round(ageMs - (agoMs ?? 0)));
     const who = { userId: caregiverId, displayName: caregiver.name };
     const answer = { ...who, answeredAt: toIso(Date.now() - ageMs + afterMs), afterMs };
     const others = answers.filter((other) => other.userId !== caregiverId);

@@ -257,7 +257,7 @@ export function createStandInServer(clock: Clock): StandInServer {
     },
     markSeen(id, { id: userId, displayName }, agoMs = 0) {
       const held = heldAlarm(id);
-      const afterMs = Math.max(0, (withAge(held).ageMs ?? 0) - agoMs);
+      const afterMs = (withAge(held).ageMs ?? 0) - agoMs;
       const answers = [{ userId, displayName, answeredAt: toIso(dateMs() - agoMs), afterMs }];
       return { ...amend(held, { seenBy: [userId], answers }).data, id, userId: PATIENT.id };
     },

@@ -141,12 +141,12 @@ function receiveNews(step: Step, news: PatientNews): void {
     const isNews = signedOutMs !== undefined || before.unmonitored === '';
     setLocal(step, id, 'alerts_ended', isNews ? unmonitored : undefined);
   }
-  const readMs = news.reading?.atMs ?? Infinity;
-  const since = openAlarms(step.state, id).filter(({ raisedMs }) => raisedMs > readMs + TRAVEL_MS);
   for (const one of step.state.alarms) {
     if (one.alarm.userId !== id || one.alarm.endedAt) continue;
-    // A status cannot bring back what an alarm from after its reading has replaced.
-    const contradicted = since.some((other) => replaces(other, one)) || isContradicted(one, news);
+    const contradicted = isContradicted(one, news);
+    // The status may be the older news, so it brings back nothing that another code has replaced.
+    const others = openAlarms(step.state, id).filter(({ alarm }) => alarm.code !== one.alarm.code);
+    if (!contradicted && others.some((other) => replaces(other, one))) continue;
     if (contradicted === !one.contradicted) update(step, one, { contradicted });
   }
 }

@@ -10,6 +10,7 @@ import {
   gravestFirst,
   holds,
   isLocal,
+  isMissed,
   isOpen,
   isWarning,
   latestMs,
@@ -117,15 +118,19 @@ function summarise({ state, nowMs }: Step): Sounds['summary'] {
     (one) => holds(state, one) && (isWarning(one) || !asWarning),
   );
   if (isStraggler || isOutranked || unpaused.length === 0) return 'silent';
-  state.summary = { sounded: { atMs: nowMs, asWarning } };
+  state.summary = {
+    sounded: { atMs: nowMs, asWarning: state.alarms.filter(isMissed).some(isWarning) },
+  };
   return 'heard';
 }
 
 /** An answer stands until the call-back and no longer, on every alarm that it covered (A4). */
 function call(step: Step, tracked: TrackedAlarm): void {
   const { state, nowMs } = step;
-  // A call-back began when it fell due, even if only its bookings were there to sound it.
-  const dueMs = Math.min(nowMs, nextSoundMs(state, tracked, nowMs));
+  // A call began when it fell due, even if only its bookings were there to sound it.
+  const resumedMs = pauseEndMs(state, tracked);
+  const wasHeldBack = tracked.status !== 'answered' && resumedMs > tracked.raisedMs;
+  const dueMs = wasHeldBack ? resumedMs : Math.min(nowMs, nextSoundMs(state, tracked, nowMs));
   const same = state.alarms.filter((one) => dangerOf(one) === dangerOf(tracked));
   for (const one of quietIn(state, tracked)) {
     if (!same.includes(one) && one.quiet?.code !== tracked.alarm.code) continue;

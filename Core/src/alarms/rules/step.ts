@@ -1,6 +1,6 @@
 import { pause, quietEndMs } from './answers';
 import { ASK_MS, raiseTimeMs, unraised } from './conditions';
-import { nextSoundMs, onePerDanger, sound, type Sounds } from './sounding';
+import { knownUntilMs, nextSoundMs, onePerDanger, sound, type Sounds } from './sounding';
 import { gravityOf, soundRuleOf } from './sounds';
 import type { AlarmState, Booking, Change, Context, Effects, Step } from './state';
 import { isGlucoseCode } from './thresholds';
@@ -35,7 +35,8 @@ export function start(step: Step, isSure: boolean): void {
   // Nothing tells how long the phone was off, so no quiet or pause is trusted (T2).
   state.alarms = state.alarms.map((one) => {
     // A low's quiet that has run out stays, since its siren counts from then.
-    const hasRunOut = one.alarm.code === 'glucose_low' && quietEndMs(state, one) <= nowMs;
+    const isKnownLow = one.alarm.code === 'glucose_low' && nowMs <= knownUntilMs(state, one);
+    const hasRunOut = isKnownLow && quietEndMs(state, one) <= nowMs;
     return { ...one, quiet: hasRunOut ? one.quiet : undefined, soundedMs: undefined };
   });
   // Caregivers must not take the age that is sent from now on as sure.

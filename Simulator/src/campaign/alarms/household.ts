@@ -89,8 +89,8 @@ export function createHousehold(
   }
 
   function serversConditions(): Conditions {
-    // The server watches only "a patient with a sensor or a patch" (A8).
-    if (isOnline(patient)) phoneHeardMs = (sensor ?? patch?.device()) ? now() : Infinity;
+    // Every patient here has a sensor or a patch, or is between two patches, and so is watched (A8).
+    if (isOnline(patient)) phoneHeardMs = now();
     const dueMs = phoneHeardMs + PHONE_SILENT_MS;
     if (isOnline(patient) || !isPast(dueMs - REPORT_EVERY_MS)) return { phone_silent: ABSENT };
     return { phone_silent: condition(isPast(dueMs + MINUTE_MS) ? 'sure' : 'possible', dueMs) };

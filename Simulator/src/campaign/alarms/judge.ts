@@ -54,7 +54,12 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
   const of = Object.fromEntries(all.map((one) => [one.danger, one])) as Record<Danger, Expectation>;
   const glucose = createGlucoseJudge(of, now);
   /** Of alarms that had ended when they arrived (A6). */
-  const summary = { mayUntilMs: -Infinity, owedSinceMs: Infinity };
+  const summary = {
+    mayUntilMs: -Infinity,
+    owedSinceMs: Infinity,
+    warnedAtMs: -Infinity,
+    mayBeCaution: true,
+  };
   let stoppedAtMs = Infinity;
   /** When the server's alarm for a silent phone last ended, and when it would have sounded next. */
   let silenceEnded = { atMs: -Infinity, dueMs: -Infinity };
@@ -62,6 +67,7 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
   /** No sound is owed from before this. */
   let owedFromMs = -Infinity;
   let lastSound = { atMs: -Infinity, rank: 0 };
+  const heardAt = new Map<Expectation, number>();
   let lastHeard: { atMs: number; expected: Expectation } | undefined;
 
   /** A caution whose warning stands in its place (A1). */
@@ -120,7 +126,7 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
     const absentBefore = all.filter(({ certainty }) => certainty === 'absent');
     const repeats = all
       .filter((one) => one.sounds > 0 && mayCall(one, now()))
-      .map((one) => [one, one.next.byMs] as const);
+      .map((one) => [one, one.next.byMs, one.beganMs] as const);
     const raised = new Set<Expectation>();
     for (const news of arrived) {
       learnOne(news);
@@ -128,13 +134,18 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
     }
     // Allowance, A4: "Sounding follows the state, not the event". What was calling may keep its
     // rhythm, if its end and its return arrive together.
-    for (const [expected, byMs] of repeats)
-      if (expected.certainty !== 'absent') allowUntil(expected.next, byMs);
+    for (const [expected, byMs, beganMs] of repeats) {
+      if (expected.certainty === 'absent') continue;
+      allowUntil(expected.next, byMs);
+      expected.beganMs = Math.min(expected.beganMs, beganMs);
+    }
     // Allowance, A8: "the phone's own record of that gap does not double it".
     for (const danger of GAPS) raised.delete(of[danger]);
     if (all.some(({ endingUntilMs }) => endingUntilMs > now()))
-      summary.mayUntilMs = now() + LATE_MS;
-    if ([...raised].some((expected) => expected.certainty === 'absent' && !isReplaced(expected)))
+      Object.assign(summary, { mayUntilMs: now() + LATE_MS, mayBeCaution: true });
+    // Allowance, A6: "one summary, sounded once". What follows a summary's warning closely may join it.
+    const mayJoin = now() <= summary.warnedAtMs + EARLY_MS;
+    if (!mayJoin && [...raised].some((one) => one.certainty === 'absent' && !isReplaced(one)))
       summary.owedSinceMs = Math.min(summary.owedSinceMs, now());
     // Allowance, A4: "When several are due together, only the gravest sounds." News that comes
     // within a second of a sound may count as due with it, but not the reading that ends it.
@@ -143,6 +154,10 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
       const isSuperseded =
         expected.certainty === 'absent' && expected.danger.startsWith('glucose_');
       if (!isSuperseded) coverLesser(TABLE[expected.danger].rank, expected);
+    }
+    for (const [expected, atMs] of heardAt) {
+      if (now() < atMs + TOGETHER_MS && expected.certainty !== 'absent')
+        allowUntil(expected.next, now() + TABLE[expected.danger].everyMs);
     }
   }
 
@@ -161,8 +176,13 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
   function heard({ code = '', title, level }: PostedNotification): void {
     summary.owedSinceMs = Infinity;
     if (code === 'missed') {
-      demand(now() <= summary.mayUntilMs, `the ${who} heard of missed alarms without cause`);
-      summary.mayUntilMs = -Infinity;
+      demand(
+        now() <= summary.mayUntilMs && (level === 'warning' || summary.mayBeCaution),
+        `the ${who} heard of missed alarms without cause`,
+      );
+      // Allowance, A6: a summary of cautions may sound again once it has gained a warning.
+      if (level === 'warning') Object.assign(summary, { mayUntilMs: -Infinity, warnedAtMs: now() });
+      else summary.mayBeCaution = false;
       return;
     }
     const danger = dangerOf(code);
@@ -178,6 +198,7 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
     // news is still on its way, so what the news brings is not due with it.
     if (expected.certainty !== 'absent') lastSound = { atMs: now(), rank };
     lastHeard = { atMs: now(), expected };
+    heardAt.set(expected, now());
     coverLesser(rank, expected);
     if (expected.certainty !== 'absent' || isReplaced(expected)) noteSound(expected, now());
     else if (danger === 'glucose_high') allowUntil(expected.next, now() + TABLE[danger].everyMs);
