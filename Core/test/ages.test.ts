@@ -104,3 +104,15 @@ test.each([
   const { clock } = createPhone();
   expect(ageOnArrival(clock, clock.wallMs() - byDateMs, sentAgeMs)).toBe(ageMs);
 });
+
+test('T2: a second restart within a minute is noticed, though the date stood still meanwhile', () => {
+  const phone = createPhone();
+  phone.bootedMs = -1000;
+  const ages = phone.launch();
+  phone.trueMs = 20_000;
+  const stamp = ages.stamp();
+  phone.trueMs += HOUR_MS;
+  phone.skewMs -= HOUR_MS;
+  phone.bootedMs = phone.trueMs - 1000;
+  expect(phone.launch().of(stamp).isSure).toBe(false);
+});

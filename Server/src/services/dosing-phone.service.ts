@@ -1,4 +1,4 @@
-import { ageStatus, isNewerClaim, type PhoneReport, type Status } from '@companion/core';
+import { ageStatus, isNewerClaim, isWatched, type PhoneReport, type Status } from '@companion/core';
 import { sql } from 'drizzle-orm';
 import { heldMs, serverMs } from '../config/clock.config';
 import type { Timing } from '../config/timing.config';
@@ -33,7 +33,7 @@ export async function takeReport(
     state.statusOrder = order;
     feed.published = { status, atMs: arrivedMs };
     const kind = status.simulated ? 'simulated' : 'real';
-    state.devices = status.hasSensor || status.patch || status.noInsulin ? kind : undefined;
+    state.devices = isWatched(status) ? kind : undefined;
   }
   await noteHeard(feed, timing);
 }

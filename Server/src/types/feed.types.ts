@@ -16,7 +16,7 @@ export interface FeedState {
   /** The dosing phone's sign-in. It is unknown while only other phones have repeated the claim. */
   dosingSignInId?: string;
   statusOrder?: PhoneReport['order'];
-  /** The last status told of a sensor, a patch or no insulin. Otherwise a silence is no alarm. */
+  /** The kind of the last status, if a silence after it is an alarm. */
   devices?: 'real' | 'simulated';
   /** What the watchdog has raised since the dosing phone was last heard. */
   silenceAlarmIds?: string[];

@@ -2,6 +2,7 @@ import {
   ageStatus,
   createTimer,
   isNewerClaim,
+  isWatched,
   mergeSettings,
   recordMs,
   SECOND_MS,
@@ -130,9 +131,13 @@ export function createStandInServer(clock: Clock): StandInServer {
     return arrival ? { ...record, ageMs: arrival.ageMs + heldMs(arrival) } : record;
   }
 
-  const isWatched = (): boolean =>
-    Boolean(published?.status.hasSensor || published?.status.patch || published?.status.noInsulin);
-  const watchdog = createWatchdog({ clock, dateMs, alarms, isWatched, store });
+  const watchdog = createWatchdog({
+    clock,
+    dateMs,
+    alarms,
+    isWatched: () => published !== undefined && isWatched(published.status),
+    store,
+  });
   const pauseEnd = createTimer(clock, changeOverview);
 
   function accept({ ageMs, ...sent }: SyncRecord): void {

@@ -297,6 +297,21 @@ describe('the patch', () => {
     expect(phone.alert('no_basal').active).toBe(false);
   });
 
+  test('D4: a correction that another phone has ended is not ended again and again', async () => {
+    const phone = await withPatch();
+    phone.world.patch.setFaults({ dropsReplies: true });
+    phone.bolus('2');
+    await phone.time.advance(11 * SECOND_MS);
+    phone.world.patch.setFaults({ dropsReplies: false });
+    await phone.time.advance(minutes(3));
+    const { id, data, revision } = phone.records().at(-1)!;
+    phone.engine.records.put('alarm', id, { ...data, endedAt: data.raisedAt });
+    phone.restart();
+    await phone.time.advance(minutes(10));
+    expect(phone.records().at(-1)?.revision).toBeLessThanOrEqual(revision! + 2);
+    expect(phone.state().takeover?.alarm.code).toBe('bolus_corrected');
+  });
+
   test('D4: an unconfirmed bolus is a caution, and its correction a warning', async () => {
     const phone = await withPatch();
     phone.world.patch.setFaults({ dropsReplies: true });

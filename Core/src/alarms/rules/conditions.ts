@@ -133,7 +133,8 @@ export function followConditions(
   for (const condition of due) raiseCondition(step, condition, elsewhere);
   if (due.some(({ askFirst }) => askFirst)) state.askedMs = undefined;
 
-  for (const tracked of ownAlarms(step)) {
+  // A correction stays open after its end, until it is answered, and must not be ended again.
+  for (const tracked of ownAlarms(step).filter(({ alarm }) => !alarm.endedAt)) {
     const { code, message, bolusCutShort } = tracked.alarm;
     const condition = state.conditions.find((one) => sustains(one, tracked, nowMs));
     const { details, cause, sinceMs: fromMs } = condition ?? {};

@@ -82,7 +82,9 @@ export function openAges(
   /** The next launch can count only the time up to the last note. */
   function now(): BothClocks {
     const read = readClocks();
-    if (!noted || read.bootMs - noted.bootMs + dateMovedMs(noted, read) >= MINUTE_MS) {
+    // So soon after a start, only the fall in uptime would show the next restart.
+    const everyMs = read.bootMs < 2 * MINUTE_MS ? 1 : MINUTE_MS;
+    if (!noted || read.bootMs - noted.bootMs + dateMovedMs(noted, read) >= everyMs) {
       noted = read;
       slot.tryWrite({ current: { id: bootId, ...read }, earlier });
     }

@@ -148,3 +148,8 @@ export function isStatusStale(status: Status): boolean {
 export function isLastKnown(status: Status): boolean {
   return isOld(status) || status.ageUnsure === true;
 }
+
+/** Whether its phone's silence is an alarm: with a sensor, a patch, or between two patches (A8). */
+export function isWatched({ hasSensor, patch, noInsulin, oldPatchMayDeliver }: Status): boolean {
+  return Boolean(hasSensor || patch || noInsulin || oldPatchMayDeliver);
+}

@@ -67,6 +67,10 @@ export function createGlucoseJudge(
   const answeredAt = new Map<Expectation, { lowestMgdl: number; highestMgdl: number }>();
   /** Answered since glucose last recovered, so that what sounds now is a call-back. */
   const everAnswered = new Set<Expectation>();
+  /** Absent only because their hour of call-backs is over. */
+  const lapsed = new Set<Expectation>();
+  /** A gap since the answer may have started a new record, which nobody has answered (A2). */
+  const mayBeNew = new Set<Expectation>();
 
   function endQuietEarly(side: Side, expected: Expectation, { mgdl, counts }: Reading): void {
     const { lowestMgdl = -Infinity, highestMgdl = -Infinity } = answeredAt.get(expected) ?? {};
@@ -115,6 +119,8 @@ export function createGlucoseJudge(
       // which may sound at once or keep the rhythm of the last.
       else if (isAfterGap || latest.counts === 'possible') endStretch(side, expected, false);
 
+      if (isAfterGap) mayBeNew.add(expected);
+      lapsed.delete(expected);
       const certainty = expected === current ? 'sure' : 'absent';
       if (expected === current && isLate) expected.isOffBeat = true;
       if (expected === current && expected.certainty === 'absent' && expected.sounds > 0) {
@@ -130,6 +136,7 @@ export function createGlucoseJudge(
 
   function noteAnswer(side: Side, expected: Expectation, isSure: boolean): void {
     everAnswered.add(expected);
+    mayBeNew.delete(expected);
     // Allowance, the table: a high "keeps its 30 minutes", from its last sound or from its answer.
     if (expected === of.glucose_high) allowUntil(expected.next, now() + TABLE.glucose_high.everyMs);
     if (side !== lows) return;
@@ -181,6 +188,7 @@ export function createGlucoseJudge(
 
     blurAge(aheadMs, behindMs) {
       latestAheadMs += aheadMs;
+      for (const expected of lapsed) setCertainty(expected, 'possible', now());
       callBacksEnd = { fromMs: callBacksEnd.fromMs - aheadMs, byMs: callBacksEnd.byMs + behindMs };
     },
 
@@ -192,7 +200,12 @@ export function createGlucoseJudge(
       for (const expected of everAnswered) {
         // Allowance, under the table: "an unanswered glucose alarm goes on sounding, and an answered
         // one calls back for an hour after the last". A call-back that nobody answers is both.
-        const isOver = now() >= byMs && expected.sounds === 0 && expected.quiet.fromMs > byMs;
+        const isOver =
+          now() >= byMs &&
+          expected.sounds === 0 &&
+          expected.quiet.fromMs > byMs &&
+          !mayBeNew.has(expected);
+        if (isOver && expected.certainty !== 'absent') lapsed.add(expected);
         setCertainty(expected, isOver ? 'absent' : atMostPossible(expected.certainty), now());
       }
       return now() < byMs ? byMs : Infinity;

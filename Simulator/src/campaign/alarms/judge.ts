@@ -130,7 +130,9 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
     const raised = new Set<Expectation>();
     for (const news of arrived) {
       learnOne(news);
-      for (const expected of absentBefore) if (isUnheard(expected)) raised.add(expected);
+      // A reading from within a quiet was never due to sound, however late it comes.
+      const atMs = news.about === 'reading' ? news.takenAtMs : now();
+      for (const one of absentBefore) if (isUnheard(one) && atMs >= one.quiet.byMs) raised.add(one);
     }
     // Allowance, A4: "Sounding follows the state, not the event". What was calling may keep its
     // rhythm, if its end and its return arrive together.
@@ -143,8 +145,14 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
     for (const danger of GAPS) raised.delete(of[danger]);
     if (all.some(({ endingUntilMs }) => endingUntilMs > now()))
       Object.assign(summary, { mayUntilMs: now() + LATE_MS, mayBeCaution: true });
-    // Allowance, A6: "one summary, sounded once". What follows a summary's warning closely may join it.
-    const mayJoin = now() <= summary.warnedAtMs + EARLY_MS;
+    // Allowance, A6: "one summary, sounded once". It may join a warning that has just sounded.
+    const mayJoin =
+      now() <=
+      Math.max(
+        summary.warnedAtMs + EARLY_MS,
+        (lastHeard && TABLE[lastHeard.expected.danger].isWarning ? lastHeard.atMs : -Infinity) +
+          TOGETHER_MS,
+      );
     if (!mayJoin && [...raised].some((one) => one.certainty === 'absent' && !isReplaced(one)))
       summary.owedSinceMs = Math.min(summary.owedSinceMs, now());
     // Allowance, A4: "When several are due together, only the gravest sounds." News that comes

@@ -75,12 +75,18 @@ export function createPerson<E extends Engine>(
   }
 
   function resume(fromMs: number, isStart: boolean): Restart | undefined {
+    // An app that has just woken may die before it has noted the new date.
+    const unnoted = isStart
+      ? []
+      : dateChanges
+          .filter(({ atMs }) => atMs >= fromMs - CLOCKS_NOTED_MS)
+          .map((one) => ({ ...one, atMs: now() }));
     if (!isStart) dateChanges = [];
     const { restarted, aheadMs, behindMs, offMs } = launch(fromMs);
     miscount.aheadMs += aheadMs;
     miscount.behindMs += behindMs;
     judge.resumed({ isStart, restarted, aheadMs });
-    [resumedAtMs, stoppedAtMs, wasOff, dateChanges] = [now(), undefined, false, []];
+    [resumedAtMs, stoppedAtMs, wasOff, dateChanges] = [now(), undefined, false, unnoted];
     return restarted === 'absent' ? undefined : { about: 'restart', aheadMs, behindMs, offMs };
   }
 
