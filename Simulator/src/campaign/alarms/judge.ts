@@ -199,7 +199,7 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
     const [expected, { rank, isWarning }] = [of[danger], TABLE[danger]];
     demand(isWarning === (level === 'warning'), `the ${who} heard ${danger} at the wrong level`);
     demand(
-      lastSound.atMs < now() || lastSound.rank > rank,
+      lastSound.atMs < now() || lastSound.rank > rank || expected.certainty === 'absent',
       `the ${who} heard ${danger} together with an alarm as grave`,
     );
     // Allowance, A4: "When several are due together". One that has ended sounds only because that
