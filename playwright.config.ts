@@ -18,7 +18,7 @@ export default defineConfig({
   globalSetup: './App/e2e/support/server.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: availableParallelism(),
+  workers: Math.ceil(1.5 * availableParallelism()),
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
@@ -10,7 +11,8 @@ export const base = defineConfig({
   test: {
     testTimeout: 120_000,
     hookTimeout: 120_000,
-    maxWorkers: '100%',
+    // More workers than cores, since tests also wait for timers and sockets.
+    maxWorkers: Math.ceil(1.5 * availableParallelism()),
     // Only the adapters' tests mock modules, so for the rest a worker loads Core and the server once.
     isolate: false,
   },

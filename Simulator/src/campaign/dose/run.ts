@@ -208,6 +208,8 @@ async function play(seed: number, story: Step[], tally: Tally<Situation>): Promi
     count(tally.totals, 'boluses', ledger.boluses.length);
   countRadioFaults(context);
 
+  // Reading an age can write, so the judge itself may have set off a kill that was waiting.
+  restartIfDead(run);
   await recover(run);
   judge(run);
 
