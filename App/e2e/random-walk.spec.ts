@@ -179,6 +179,7 @@ async function walk(page: Page, role: keyof typeof PLACES, errors: string[]) {
     await page.keyboard.press('ControlOrMeta+A');
     await page.keyboard.insertText(aim ? sensibleText(control, step) : dice.pick(TYPED));
   }
+  if (role === 'patient') console.log(`Boluses confirmed in ${STEPS} steps: ${boluses}`);
   if (STEPS >= LONG_WALK) console.log(role, [...places].sort().join(', '));
   expect([...places]).toEqual(expect.arrayContaining(STEPS >= LONG_WALK ? PLACES[role] : ['Home']));
   expect(places.size).toBeGreaterThan(3);
@@ -195,7 +196,6 @@ test('a patient with 90 days of history meets no fault on a random walk', async 
   const patient = await seedPatient(page, { days: 90, fast: true });
   await seedShare(patient, await seedAccount(newUser('caregiver')));
   const { boluses, trail } = await walk(page, 'patient', pageErrors);
-  console.log(`Boluses confirmed in ${STEPS} steps: ${boluses}`);
   expect(boluses, trail.join(' > ')).toBeGreaterThanOrEqual(
     Math.floor(STEPS / STEPS_PER_BOLUS.demanded),
   );

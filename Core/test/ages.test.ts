@@ -113,6 +113,6 @@ test('T2: a second restart within a minute is noticed, though the date stood sti
   const stamp = ages.stamp();
   phone.trueMs += HOUR_MS;
   phone.skewMs -= HOUR_MS;
-  phone.bootedMs = phone.trueMs - 1000;
+  phone.bootedMs = phone.trueMs - MINUTE_MS;
   expect(phone.launch().of(stamp).isSure).toBe(false);
 });

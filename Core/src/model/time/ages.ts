@@ -55,7 +55,9 @@ function atLaunch(log: BootLog | undefined, now: BothClocks): BootLog {
   if (!log) return { current, earlier: [] };
   const last = log.current;
   const risenMs = now.bootMs - last.bootMs;
-  if (risenMs >= 0 && dateMovedMs(last, now) <= MINUTE_MS) return log;
+  // If the date stood still while the phone was off, a restart moves it by only the old uptime.
+  const toleranceMs = Math.min(MINUTE_MS, last.bootMs / 2);
+  if (risenMs >= 0 && dateMovedMs(last, now) <= toleranceMs) return log;
 
   // A restart has taken at least the new uptime. Without one, the uptime's rise is the whole time.
   const leastMs = risenMs < 0 ? now.bootMs : risenMs;
@@ -82,9 +84,7 @@ export function openAges(
   /** The next launch can count only the time up to the last note. */
   function now(): BothClocks {
     const read = readClocks();
-    // So soon after a start, only the fall in uptime would show the next restart.
-    const everyMs = read.bootMs < 2 * MINUTE_MS ? 1 : MINUTE_MS;
-    if (!noted || read.bootMs - noted.bootMs + dateMovedMs(noted, read) >= everyMs) {
+    if (!noted || read.bootMs - noted.bootMs + dateMovedMs(noted, read) >= MINUTE_MS) {
       noted = read;
       slot.tryWrite({ current: { id: bootId, ...read }, earlier });
     }

@@ -38,6 +38,11 @@ function mostShareLeft(context: Context, dose: Dose, atMs: number): number {
   // T4 gives the lesser of two ages, so one wrong clock can make a dose from elsewhere younger.
   const mayLookNew = now.dateChanges > 0 || now.serverSetBackMs > then.serverSetBackMs;
   if (dose.phone !== rig && (mayLookNew || hasRestarted)) return 1;
+  // Once the date has changed, only the stored note of both clocks proves any of a dose's age (T2).
+  const mayLackNote =
+    context.damagedKeys.some((key) => key.endsWith('/boots')) ||
+    (hasRestarted && 'storageFails' in context.tally.faults);
+  if (mayLackNote && now.dateChanges > then.dateChanges) return 1;
   // A date that is set back hides as much of the time for which the phone was off (T2).
   const hiddenMs = UNASKED_MS + now.setBackWhileOffMs - then.setBackWhileOffMs;
   const slackMs = REPORT_DELAY_MS + (hasRestarted ? hiddenMs : 0);
