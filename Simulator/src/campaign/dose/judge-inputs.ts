@@ -57,7 +57,10 @@ export function carbRatio(context: Context): Bounds {
   const { carbRatio: usual = NaN, carbRatioByTime = [] } = therapyOf(context) ?? {};
   const isFirstPatch = boundPatch(context) === rig.patches[0] && damagedKeys.length === 0;
   // After a restart only the patch can tell its time (T2), and no dose can be sent until it has.
-  const isTimeKnown = clockHistory.restarts === 0 || pumpState(context).patch?.active === true;
+  // An app that was killed across a change of date must take that for a restart too.
+  const wasKilled = Object.keys(context.tally.faults).some((fault) => fault.startsWith('kill'));
+  const isTimeKnown =
+    (clockHistory.restarts === 0 && !wasKilled) || pumpState(context).patch?.active === true;
   const ratioAt = (atMs: number): number => {
     const minute = (atMs % DAY_MS) / MINUTE_MS;
     const stretch = carbRatioByTime.find(({ startMinute: start, endMinute: end }) =>

@@ -45,7 +45,9 @@ function mostShareLeft(context: Context, dose: Dose, atMs: number): number {
   if (mayLackNote && now.dateChanges > then.dateChanges) return 1;
   // A date that is set back hides as much of the time for which the phone was off (T2).
   const hiddenMs = UNASKED_MS + now.setBackWhileOffMs - then.setBackWhileOffMs;
-  const slackMs = REPORT_DELAY_MS + (hasRestarted ? hiddenMs : 0);
+  // The server's age leaves out the time in which its reply waited for a sleeping phone (T4).
+  const waitedMs = dose.phone === rig ? 0 : context.sleptMs;
+  const slackMs = REPORT_DELAY_MS + waitedMs + (hasRestarted ? hiddenMs : 0);
   const hours = Math.max(doseNow(context).actionHours, dose.actionHours);
   return shareLeft(rig.time.clock.wallMs() - atMs - slackMs, hours);
 }
