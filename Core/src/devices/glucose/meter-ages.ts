@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '../../model';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../model';
 import type { ReadingAge } from './driver';
 import { READING_GAP_MS } from './trust';
 import { hasBit, type MeterRecord } from './sig';
@@ -37,7 +37,9 @@ export function ageAt(record: MeterRecord, nowMs = NaN): number | undefined {
 /** A result that came unasked is aged from its receipt, so no wrong date can silence it (A6). */
 export function ageOfLive(record: MeterRecord, { nowMs }: MeterTime): MeterAge {
   const ageMs = ageAt(record, nowMs) ?? 0;
-  return ageMs > READING_GAP_MS ? { ageMs: 0, isSure: false } : { ageMs, isSure: true };
+  if (ageMs > READING_GAP_MS) return { ageMs: 0, isSure: false };
+  // One tick of its clock must not put it before a reading that came just ahead of it.
+  return { ageMs: ageMs > SECOND_MS ? ageMs : 0, isSure: true };
 }
 
 /** A stored result is of sure age only by a clock that has not been set since it was read (A6). */

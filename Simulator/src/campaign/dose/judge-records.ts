@@ -1,4 +1,10 @@
-import { openRecordStore, toPulses, type RecordStore, type Stored } from '@companion/core';
+import {
+  openRecordStore,
+  recordMs,
+  toPulses,
+  type RecordStore,
+  type Stored,
+} from '@companion/core';
 import type { SimulatedPatch } from '../../patch';
 import { createMemoryStorage, PATIENT } from '../../testing';
 import { demand } from '../campaign';
@@ -14,10 +20,12 @@ function judgeBoluses(
   const given = givenBoluses(context).filter(({ patch }) => patch.serial === serial);
   const records = store.between(['bolus'], 0, Infinity).filter(({ id }) => id.startsWith(deviceId));
   for (const { sent } of given) {
-    demand(
-      records.filter(({ id }) => id === sent.recordId).length === 1,
-      'a bolus was lost or doubled',
+    const copies = records.filter(({ id }) => id === sent.recordId).length;
+    // A storage that refuses writes gives up old days, but only what the server has.
+    const isGivenUp = [...context.rig.server.records.values()].some(
+      (one) => one.id === sent.recordId && recordMs(one) < store.completeFromMs(),
     );
+    demand(copies === 1 || (copies === 0 && isGivenUp), 'a bolus was lost or doubled');
   }
   for (const { id, data } of records) {
     const pulses = given.find(({ sent }) => sent.recordId === id)?.bolus.pulseTimesMs.length ?? 0;
