@@ -58,7 +58,6 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
     mayUntilMs: -Infinity,
     owedSinceMs: Infinity,
     warnedAtMs: -Infinity,
-    mayBeCaution: true,
   };
   let stoppedAtMs = Infinity;
   /** When the server's alarm for a silent phone last ended, and when it would have sounded next. */
@@ -144,7 +143,7 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
     // Allowance, A8: "the phone's own record of that gap does not double it".
     for (const danger of GAPS) raised.delete(of[danger]);
     if (all.some(({ endingUntilMs }) => endingUntilMs > now()))
-      Object.assign(summary, { mayUntilMs: now() + LATE_MS, mayBeCaution: true });
+      summary.mayUntilMs = now() + LATE_MS;
     // Allowance, A6: "one summary, sounded once". It may join a warning that has just sounded.
     const mayJoin =
       now() <=
@@ -184,13 +183,9 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
   function heard({ code = '', title, level }: PostedNotification): void {
     summary.owedSinceMs = Infinity;
     if (code === 'missed') {
-      demand(
-        now() <= summary.mayUntilMs && (level === 'warning' || summary.mayBeCaution),
-        `the ${who} heard of missed alarms without cause`,
-      );
-      // Allowance, A6: a summary of cautions may sound again once it has gained a warning.
-      if (level === 'warning') Object.assign(summary, { mayUntilMs: -Infinity, warnedAtMs: now() });
-      else summary.mayBeCaution = false;
+      demand(now() <= summary.mayUntilMs, `the ${who} heard of missed alarms without cause`);
+      summary.mayUntilMs = -Infinity;
+      if (level === 'warning') summary.warnedAtMs = now();
       return;
     }
     const danger = dangerOf(code);
