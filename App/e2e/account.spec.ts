@@ -98,12 +98,14 @@ test('a signed-in app starts without the server, and says when it last synced', 
 }) => {
   await seedPatient(page, { devices: [], therapy: false });
   await firstSync(page);
-  await page.route(API, (route) => route.abort());
+  // The route stays, since removing it can leave a request that it holds unanswered.
+  let isDown = true;
+  await page.route(API, (route) => (isDown ? route.abort() : route.continue()));
   await page.reload();
   await expect(heading(page, 'Home')).toBeVisible();
   await expect(text(page, /^Offline – last sync \d\d:\d\d/)).toBeVisible();
 
-  await page.unroute(API);
+  isDown = false;
   await page.evaluate(() => window.dispatchEvent(new Event('online')));
   await expect(text(page, /^Offline/)).toBeHidden();
 });

@@ -195,6 +195,17 @@ describe('a server that cannot be reached', () => {
     expect(server.calls.length).toBeLessThan(310);
   });
 
+  it('ends at once if the network returns while a request is failing', async () => {
+    const { start, advance, server } = setUp();
+    server.fault = () => 'unreachable';
+    const { sync, state } = start();
+    await advance(server.delayMs / 2);
+    server.fault = () => undefined;
+    sync.wake();
+    await advance(SECOND_MS);
+    expect(state()).toMatchObject({ offline: false, lastSyncAtMs: expect.any(Number) });
+  });
+
   it('still fetches changes while uploads keep failing', async () => {
     const { start, advance, server } = setUp();
     const { records, state } = start();

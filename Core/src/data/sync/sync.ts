@@ -235,7 +235,11 @@ export function createSync(options: SyncOptions): Sync & Service {
     state,
     now: () => run(EVERYTHING),
     publishStatus,
-    wake: catchUp,
+    wake() {
+      // A request that is under way may have left before the network came back.
+      void running?.then(() => hasFailed && catchUp());
+      catchUp();
+    },
     stop() {
       stopped = true;
       for (const unsubscribe of subscriptions) unsubscribe?.();
