@@ -29,6 +29,8 @@ test('Sharing has one dated row a person, and a new code is always in view', asy
   await screenshots(follower, 'caregiver-no-status');
   await openSettings(page, 'Sharing');
   await expect(page.getByTestId('caregiver')).toContainText('Joined Today');
+  await expect(text(page, /also when it is locked\. An iPhone .* a browser /)).toHaveCount(1);
+  await expect(text(page, /open on screen/)).toHaveCount(0);
   const [invites, codes] = [page.getByTestId('invite'), page.getByTestId('invite-code')];
 
   async function invite(email: string) {
