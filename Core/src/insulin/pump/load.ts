@@ -59,6 +59,8 @@ export function loadState(options: PumpOptions): Loaded {
   function tryWrite(state: SavedState): boolean {
     if (!savedStateSchema.safeParse(state).success || !slot.tryWrite(state)) return false;
     const { patch, phoneTag } = state;
+    // A removed patch's key stays until its last records are stored, since it can give them again.
+    if (!patch && state.unsavedRecords.length > 0) return true;
     const name = patch?.key ?? phoneTag;
     if (name !== spared && spareSlot.tryWrite(spareSchema.parse(patch ?? phoneTag))) spared = name;
     return true;
