@@ -107,6 +107,19 @@ describe("a patient's alarms", () => {
     expect(caregiver.alert('glucose_very_low')).toMatchObject({ answered: false, active: false });
   });
 
+  test('A6: a summary sounds once, though a warning joins it a moment later', async () => {
+    const { patient, caregiver, time } = await createPair();
+    caregiver.online = false;
+    await patient.read([260, 100, 310, 100], 0);
+    caregiver.online = true;
+    for (const level of ['caution', 'warning']) {
+      caregiver.relay(patient.records().find(({ data }) => data.level === level)!);
+      await time.advance(minutes(0.1));
+    }
+    expect(caregiver.notifications.log.at(-1)).toMatchObject({ title: '2 earlier alarms' });
+    expect(caregiver.sounds()).toHaveLength(1);
+  });
+
   test('a new sign-in does not sound what this caregiver has had or seen', async () => {
     const { patient, caregiver, time } = await createPair();
     caregiver.online = false;

@@ -10,7 +10,6 @@ import {
   gravestFirst,
   holds,
   isLocal,
-  isMissed,
   isOpen,
   isWarning,
   latestMs,
@@ -102,9 +101,9 @@ function admit(step: Step, tracked: TrackedAlarm): void {
 
 /** Alarms that were over when they came sound once, together (A6). */
 function summarise({ state, nowMs }: Step): Sounds['summary'] {
-  const { dueMs = Infinity, sounded } = state.summary;
+  const { dueMs = Infinity, soundedMs = -Infinity } = state.summary;
   if (dueMs > nowMs) return undefined;
-  state.summary = { sounded };
+  state.summary = { soundedMs };
   const late = state.alarms.filter(({ status }) => status === 'late');
   if (late.length === 0) return undefined;
   state.alarms = state.alarms.map((one) =>
@@ -112,15 +111,12 @@ function summarise({ state, nowMs }: Step): Sounds['summary'] {
   );
   const unpaused = late.filter((one) => pauseEndMs(state, one) <= nowMs);
   const asWarning = unpaused.some(isWarning);
-  const isStraggler =
-    sounded && nowMs - sounded.atMs <= SAME_BURST_MS && (sounded.asWarning || !asWarning);
+  const isStraggler = nowMs - soundedMs <= SAME_BURST_MS;
   const isOutranked = soundedSince(state, dueMs - 2 * TOGETHER_MS).some(
     (one) => holds(state, one) && (isWarning(one) || !asWarning),
   );
   if (isStraggler || isOutranked || unpaused.length === 0) return 'silent';
-  state.summary = {
-    sounded: { atMs: nowMs, asWarning: state.alarms.filter(isMissed).some(isWarning) },
-  };
+  state.summary = { soundedMs: nowMs };
   return 'heard';
 }
 

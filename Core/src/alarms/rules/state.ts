@@ -122,7 +122,7 @@ export interface AlarmState extends StoredState {
   /** When the patch or server was asked about a condition that is about to fall due. */
   askedMs?: number;
   /** The one notification for alarms that came late. */
-  summary: { dueMs?: number; sounded?: { atMs: number; asWarning: boolean } };
+  summary: { dueMs?: number; soundedMs?: number };
 }
 
 export const EMPTY_STATE: AlarmState = {
