@@ -1,13 +1,6 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@companion/core';
+import { DAY_MS, formatDuration, HOUR_MS, MINUTE_MS } from '@companion/core';
 import { afterEach, expect, test, vi } from 'vitest';
-import {
-  formatAge,
-  formatDay,
-  formatClock,
-  formatDuration,
-  formatHour,
-  formatMinuteOfDay,
-} from '@/lib/time';
+import { formatAge, formatDay, formatClock, formatHour, formatMinuteOfDay } from '@/lib/time';
 import { clock } from '@/services/clock.service';
 
 const calendar = vi.hoisted(() => ({ uses24hourClock: true }));

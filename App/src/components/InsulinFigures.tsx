@@ -1,6 +1,5 @@
-import { formatUnits, isLastKnown, type Status } from '@companion/core';
+import { formatDuration, formatUnits, isLastKnown, type Status } from '@companion/core';
 import type { ReactNode } from 'react';
-import { formatDuration } from '@/lib/time';
 import type { Tone } from '@/lib/tone';
 import { Figure, FigureRow } from './Figure';
 

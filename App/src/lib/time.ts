@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@companion/core';
+import { formatDuration, MINUTE_MS } from '@companion/core';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
@@ -50,16 +50,6 @@ export function formatWhen(at: When): string {
 /** The same for a time that far from now, by this phone's clock. */
 export function formatWhenIn(aheadMs: number): string {
   return formatWhen(Date.now() + aheadMs);
-}
-
-/** "45 min", "2 h 30 min" or "3 d 11 h", rounded down. */
-export function formatDuration(durationMs: number): string {
-  const minutes = Math.max(0, Math.floor(durationMs / MINUTE_MS));
-  const hours = Math.floor(minutes / 60);
-  const days = Math.floor(hours / 24);
-  if (days > 0) return hours % 24 ? `${days} d ${hours % 24} h` : `${days} d`;
-  if (hours > 0) return minutes % 60 ? `${hours} h ${minutes % 60} min` : `${hours} h`;
-  return `${minutes} min`;
 }
 
 /** "Just now" or "4 min ago". */

@@ -1,4 +1,4 @@
-import type { Alarm } from '../model';
+import { formatDuration, type Alarm } from '../model';
 import type { Notice, Notifier, Sound } from '../ports';
 import {
   dangerOf,
@@ -15,13 +15,7 @@ import {
 } from './rules';
 import type { StopUseNotice } from './types';
 import { standingOf, stopUseOf, type Reader } from './view';
-import {
-  describeAlarm,
-  describeOpen,
-  describeStopUse,
-  formatSpan,
-  type AlarmText,
-} from './wording';
+import { describeAlarm, describeOpen, describeStopUse, type AlarmText } from './wording';
 
 const SUMMARY_KEY = 'alarm:late';
 const NAMED_IN_SUMMARY = 3;
@@ -62,7 +56,7 @@ function summaryOf(missed: TrackedAlarm[], reader: Reader, nowMs: number): Notic
   const lines = gravest.map(({ alarm, raisedMs }) => {
     const { title, body } = named(describeAlarm(alarm, reader.unit()), alarm, reader);
     const value = alarm.valueMgdl === undefined ? '' : ` ${body}`;
-    return `${title}, ${formatSpan(nowMs - raisedMs)} ago.${value}`;
+    return `${title}, ${formatDuration(nowMs - raisedMs)} ago.${value}`;
   });
   if (missed.length > NAMED_IN_SUMMARY) lines.push('More are in Alerts.');
   return {

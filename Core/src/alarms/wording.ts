@@ -1,13 +1,12 @@
 import {
-  DAY_MS,
+  formatDuration,
   formatReadingWithUnit,
   formatUnits,
-  HOUR_MS,
   MINUTE_MS,
   type AlarmCode,
   type AlarmData,
-  type PatientSummary,
   type GlucoseUnit,
+  type PatientSummary,
 } from '../model';
 import type { LocalCode } from './rules/state';
 import { GLUCOSE_ALARMS, isGlucoseCode, type GlucoseCode } from './rules/thresholds';
@@ -107,14 +106,6 @@ export interface AlarmText {
 
 export type Wordable = Pick<AlarmData, 'level' | 'code' | 'message'> & Partial<AlarmData>;
 
-export function formatSpan(spanMs: number): string {
-  if (spanMs >= 2 * DAY_MS) return `${Math.floor(spanMs / DAY_MS)} days`;
-  const hours = Math.floor(spanMs / HOUR_MS);
-  const minutes = Math.floor((spanMs % HOUR_MS) / MINUTE_MS);
-  if (hours === 0) return `${minutes} min`;
-  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
-}
-
 export function glucoseMessage(
   code: GlucoseCode,
   { valueMgdl, ageUnsure }: { valueMgdl: number; ageUnsure?: boolean },
@@ -152,7 +143,8 @@ export function describeAlarm(alarm: Wordable, unit: GlucoseUnit): AlarmText {
   }
   if (!isGlucoseCode(code) || worstMgdl === undefined) {
     const lastedMs = sinceAt && endedAt ? Date.parse(endedAt) - Date.parse(sinceAt) : 0;
-    const lasted = SILENCES.has(code) && lastedMs > 0 ? ` It lasted ${formatSpan(lastedMs)}.` : '';
+    const lasted =
+      SILENCES.has(code) && lastedMs > 0 ? ` It lasted ${formatDuration(lastedMs)}.` : '';
     return textOf(alarm, (PAST.get(code) ?? message) + lasted);
   }
   if (count === 1) {
@@ -181,7 +173,10 @@ function tenseOf({ readingAgeMs, isAgeUnsure }: Standing): { verb?: string; when
   if (readingAgeMs < JUST_NOW_MS) {
     return isAgeUnsure ? { verb: 'was', when: ' some time ago' } : { verb: 'measured' };
   }
-  return { verb: 'was', when: `, ${isAgeUnsure ? 'perhaps ' : ''}${formatSpan(readingAgeMs)} ago` };
+  return {
+    verb: 'was',
+    when: `, ${isAgeUnsure ? 'perhaps ' : ''}${formatDuration(readingAgeMs)} ago`,
+  };
 }
 
 export function describeOpen(alarm: Wordable, unit: GlucoseUnit, standing: Standing): AlarmText {
@@ -197,7 +192,7 @@ export function describeOpen(alarm: Wordable, unit: GlucoseUnit, standing: Stand
   if (isUnheard && !alarm.mayBeDelivering)
     return textOf(alarm, `Last reported: ${PAST.get(code) ?? message}`);
   if (lastedMs < MINUTE_MS) return textOf(alarm, message);
-  const span = formatSpan(lastedMs);
+  const span = formatDuration(lastedMs);
   return textOf(alarm, SILENCES.get(code)?.(span) ?? `${message} It has been ${span}.`);
 }
 

@@ -1,4 +1,4 @@
-import { emailSchema, HOUR_MS, shareSchema } from '@companion/core';
+import { emailSchema, HOUR_MS, inviteCodeSchema, shareSchema } from '@companion/core';
 import * as z from 'zod';
 import { pause } from '../services/pause.service';
 import { invite, listShares, redeem, revoke } from '../services/share.service';
@@ -7,15 +7,11 @@ import type { Runtime } from '../types/app.types';
 import type { Router } from './router';
 
 const LONGEST_PAUSE_MS = 12 * HOUR_MS;
-const SIX_DIGITS = 'Enter the six digits of the code.';
 
 /** A code that was sent as a number has lost its leading zeros. */
 const typedCodeSchema = z.preprocess(
   (sent) => (typeof sent === 'number' ? String(sent).padStart(6, '0') : sent),
-  z
-    .string(SIX_DIGITS)
-    .overwrite((typed) => typed.normalize('NFKC').replace(/[\s-]/g, ''))
-    .regex(/^\d{6}$/, SIX_DIGITS),
+  inviteCodeSchema,
 );
 
 const inviteSchema = z.object({ inviteEmail: emailSchema });

@@ -1,7 +1,6 @@
-import { isLastKnown, type Status } from '@companion/core';
+import { formatDuration, isLastKnown, type Status } from '@companion/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatDuration } from '@/lib/time';
 import { LINKS, PATCH_FAULTS } from '@/screens/app/pairing/describe-patch';
 import { Badge, type BadgeProps } from '../Badge';
 import { Caption, Strong } from '../Text';

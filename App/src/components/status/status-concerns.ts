@@ -1,10 +1,10 @@
-import { isLastKnown, type Status } from '@companion/core';
+import { formatDuration, isLastKnown, type Status } from '@companion/core';
 import Bandage from 'lucide-react-native/icons/bandage';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import DropletOff from 'lucide-react-native/icons/droplet-off';
 import Percent from 'lucide-react-native/icons/percent';
 import Syringe from 'lucide-react-native/icons/syringe';
-import { formatAge, formatDuration, formatWhenIn } from '@/lib/time';
+import { formatAge, formatWhenIn } from '@/lib/time';
 import type { Concern } from '../concerns/concern';
 
 const CAUSES = {

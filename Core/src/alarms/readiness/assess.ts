@@ -1,7 +1,6 @@
 import { READING_GAP_MS } from '../../devices/glucose';
-import type { AlarmLevel } from '../../model';
+import { formatDuration, type AlarmLevel } from '../../model';
 import type { ChannelState } from '../../ports';
-import { formatSpan } from '../wording';
 import * as say from './findings';
 import { note, ok, problem, SWITCHES } from './findings';
 import type { DeviceContact, Finding, Readiness, ReadinessInput } from './types';
@@ -34,7 +33,7 @@ function ofSwitch({ on, off, unread }: Switch, isOn: boolean | undefined): Findi
 function ofDevice(kind: 'sensor' | 'patch', { link, silentMs, fault }: DeviceContact): Finding {
   const detail = `${ALARMS_OF[kind]} cannot come until it is back. Keep the phone near you.`;
   if (silentMs > READING_GAP_MS)
-    return problem(`The ${kind} has been silent for ${formatSpan(silentMs)}`, detail);
+    return problem(`The ${kind} has been silent for ${formatDuration(silentMs)}`, detail);
   if (link !== 'connected') return problem(`The ${kind} is not connected`, detail);
   if (fault) return note(`Check the ${kind}`, `${fault} Alarms could be missed.`);
   return ok(`The ${kind} is connected`, `${ALARMS_OF[kind]} can come.`);

@@ -2,13 +2,13 @@ import {
   accept,
   dateMs,
   DAY_MS,
+  formatMinute24h,
   formatUnits,
   isOnStep,
   isWithin,
   LIMITS,
   MINUTE_MS,
   refuse,
-  toIso,
   toLocalMs,
   toPulses,
   toUnits,
@@ -82,16 +82,11 @@ export function segmentProblem(
   return undefined;
 }
 
-/** "06:30" for minute 390. */
-function formatStart24h(startMinute: number): string {
-  return toIso(startMinute * MINUTE_MS).slice(11, 16);
-}
-
 /** What keeps a whole program from running. A rate over the maximum is named by its start. */
 export function programProblem(
   segments: BasalSegment[],
   maxBasalUph: number,
-  formatStart = formatStart24h,
+  formatStart = formatMinute24h,
 ): string | undefined {
   if (segments.length === 0) return 'Add at least one segment.';
   const over = segments.find(({ rateUph }) => rateUph > maxBasalUph);

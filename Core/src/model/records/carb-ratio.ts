@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { MINUTE_MS, toIso } from '../time';
+import { formatMinute24h } from '../time';
 import { numberWithin } from './fields';
 
 const DAY_MIN = 24 * 60;
@@ -23,7 +23,7 @@ export function coversMinute({ startMinute, endMinute }: Hours, minute: number):
 /** "06:00–10:00", unless the minutes of a day are to be written in another way. */
 export function formatHours(
   { startMinute, endMinute }: Hours,
-  formatMinute = (minute: number): string => toIso(minute * MINUTE_MS).slice(11, 16),
+  formatMinute = formatMinute24h,
 ): string {
   return `${formatMinute(startMinute)}–${formatMinute(endMinute)}`;
 }

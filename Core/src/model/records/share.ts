@@ -20,3 +20,11 @@ export const shareSchema = z.object({
   pauseLeftMs: z.number().optional(),
 });
 export type Share = z.infer<typeof shareSchema>;
+
+export const NOT_A_CODE = 'Enter the six digits of the invite code.';
+
+/** An invite code as people type or paste it (S1). */
+export const inviteCodeSchema = z
+  .string(NOT_A_CODE)
+  .overwrite((typed) => typed.normalize('NFKC').replace(/[\s\u2010-\u2015-]/g, ''))
+  .regex(/^\d{6}$/, NOT_A_CODE);

@@ -1,4 +1,4 @@
-import { formatUnits, LIMITS, MINUTE_MS } from '@companion/core';
+import { formatDuration, formatUnits, LIMITS, MINUTE_MS } from '@companion/core';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Button, MinorButton } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -6,7 +6,7 @@ import { ConfirmDialog } from '@/components/overlays/ConfirmDialog';
 import { Refusal } from '@/components/Refusal';
 import { ValueLine } from '@/components/ValueLine';
 import { Screen } from '@/layouts/Screen.layout';
-import { formatClock, formatDuration } from '@/lib/time';
+import { formatClock } from '@/lib/time';
 import type { RouteProps } from '@/navigation/routes';
 import { usePatient } from '@/stores/engine';
 import { usePumpNow } from '@/stores/pump';

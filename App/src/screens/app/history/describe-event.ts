@@ -1,18 +1,19 @@
 import {
   DAY_MS,
   describeAlarm,
+  formatAmount,
+  formatDuration,
   formatReading,
   formatReadingWithUnit,
   formatUnits,
-  formatAmount,
   listChanges,
-  recordTime,
-  type RoutineEvent,
-  type TherapyChange,
   MINUTE_MS,
+  recordTime,
   type DataOf,
   type GlucoseUnit,
   type HistoryEvent,
+  type RoutineEvent,
+  type TherapyChange,
 } from '@companion/core';
 import type { LucideIcon } from 'lucide-react-native';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
@@ -28,7 +29,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Utensils from 'lucide-react-native/icons/utensils';
 import { describeBolus } from '@/components/bolus/describe-bolus';
 import { SOURCES } from '@/components/glucose/describe-reading';
-import { formatClock, formatDuration } from '@/lib/time';
+import { formatClock } from '@/lib/time';
 import type { Tone } from '@/lib/tone';
 
 export interface EventDescription {

@@ -1,5 +1,6 @@
 import {
   dailyTotalU,
+  formatDuration,
   formatGlucose,
   formatUnits,
   MINUTE_MS,
@@ -11,7 +12,7 @@ import {
 } from '@companion/core';
 import { SOURCES } from '@/components/glucose/describe-reading';
 import { ARROWS } from '@/components/GlucoseDisplay';
-import { formatDayAndClock, formatDuration, formatMinuteOfDay } from '@/lib/time';
+import { formatDayAndClock, formatMinuteOfDay } from '@/lib/time';
 import { PATCH_FAULTS } from '../pairing/describe-patch';
 import { capitalised, describeEvent, INTENSITIES, settingChanges } from './describe-event';
 

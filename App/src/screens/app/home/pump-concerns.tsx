@@ -1,4 +1,5 @@
 import {
+  formatDuration,
   formatUnits,
   timeLeftMs,
   type Ages,
@@ -15,7 +16,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, MinorButton } from '@/components/Button';
 import type { Concern } from '@/components/concerns/concern';
-import { formatDayAndClock, formatDuration, formatWhenIn } from '@/lib/time';
+import { formatDayAndClock, formatWhenIn } from '@/lib/time';
 import { useToneColor, type Tone } from '@/lib/tone';
 import { navigationRef } from '@/navigation/routes';
 import { NextStepButton } from '../alerts/components/NextStepButton';

@@ -1,4 +1,4 @@
-import { timeLeftMs } from '@companion/core';
+import { formatDuration, timeLeftMs } from '@companion/core';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { MinorButton } from '@/components/Button';
@@ -7,7 +7,7 @@ import { Notice } from '@/components/Notice';
 import { Confirm } from '@/components/overlays/ConfirmDialog';
 import { Refusal } from '@/components/Refusal';
 import { Caption, Title } from '@/components/Text';
-import { formatClock, formatDuration } from '@/lib/time';
+import { formatClock } from '@/lib/time';
 import { usePatient } from '@/stores/engine';
 import { usePumpNow } from '@/stores/pump';
 

@@ -1,11 +1,18 @@
-import { DAY_MS, formatGlucose, formatUnits, type Summary, type Trends } from '@companion/core';
+import {
+  DAY_MS,
+  formatDuration,
+  formatGlucose,
+  formatUnits,
+  type Summary,
+  type Trends,
+} from '@companion/core';
 import { cn } from 'heroui-native/utils';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Body, Caption, Headline, Strong } from '@/components/Text';
 import { ValueLine } from '@/components/ValueLine';
-import { formatDayAndClock, formatDuration } from '@/lib/time';
+import { formatDayAndClock } from '@/lib/time';
 import { useCramped } from '@/lib/useCramped';
 import { useGlucoseUnit } from '@/stores/engine';
 import { formatPercent } from '../format-percent';
