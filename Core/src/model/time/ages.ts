@@ -80,18 +80,21 @@ export function openAges(
   const { current, earlier } = atLaunch(slot.read(), launch);
   const bootId = current.id;
   let noted: BothClocks | undefined;
+  let isNoteStored = false;
 
   /** The next launch can count only the time up to the last note. */
   function now(): BothClocks {
     const read = readClocks();
     if (!noted || read.bootMs - noted.bootMs + dateMovedMs(noted, read) >= MINUTE_MS) {
       noted = read;
-      slot.tryWrite({ current: { id: bootId, ...read }, earlier });
+      isNoteStored = slot.tryWrite({ current: { id: bootId, ...read }, earlier });
     }
     return read;
   }
 
   function stamp(agoMs = 0): Stamp {
+    // A stamp may be stored next, and the next launch reads it by the note.
+    if (!isNoteStored) noted = undefined;
     const { bootMs, wallMs } = now();
     return { bootId, bootMs: bootMs - agoMs, wallMs: wallMs - agoMs };
   }
