@@ -29,7 +29,7 @@ test('durations round down, and are never negative', () => {
     '59 min',
     '1 h',
     '2 h 30 min',
-    '1 d',
+    '24 h',
     '3 d 11 h',
   ]);
   expect([59_999, 60_000].map(formatAge)).toEqual(['Just now', '1 min ago']);

@@ -91,9 +91,8 @@ function patchConditions(patch: Patch | PatchElsewhere, facts: DeviceFacts): Con
     // With no insulin already, its expiry has no rhythm of its own to book (A12).
     const neverBooked = isRaised('no_basal');
     found.push({ ...condition('patch_expired', expiresMs), sinceMs: expiresMs, neverBooked });
-    // Past its expiry, the caution lasts only while the patch is being asked.
-    const isAsking = isRaised('patch_expiring') && !isRaised('patch_expired');
-    if (expiresMs > nowMs || isAsking)
+    // The caution stays beneath the warning, since the patch may yet report that it has time left.
+    if (expiresMs > nowMs || isRaised('patch_expiring'))
       found.push(condition('patch_expiring', expiresMs - EXPIRING_MS));
   }
   const leftU = own?.reservoirU;

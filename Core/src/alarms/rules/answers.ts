@@ -109,7 +109,10 @@ function predecessorOf(state: AlarmState, tracked: TrackedAlarm): TrackedAlarm |
     if (dangerOf(one) === dangerOf(tracked)) return one.status !== 'continued';
     return onWayBack && one.status === 'answered' && one.alarm.code === WARNING_OF.get(code);
   });
-  return earlier.sort((a, b) => a.raisedMs - b.raisedMs).at(-1);
+  // The sender's restart can make an alarm seem older (T2), but not this reader's answer to it.
+  const orderOf = ({ raisedMs, quiet, answeredMs = raisedMs }: TrackedAlarm): number =>
+    quiet ? Math.max(raisedMs, answeredMs) : raisedMs;
+  return earlier.sort((a, b) => orderOf(a) - orderOf(b) || a.raisedMs - b.raisedMs).at(-1);
 }
 
 /** Whether a reading has been back inside its threshold, if only one that ended a later alarm. */
@@ -156,7 +159,8 @@ export function pause(step: Step, patientId: string, forMs: number): void {
   const { pauseEndMs = step.nowMs } = followedOf(step.state, patientId);
   if (forMs === 0 && pauseEndMs <= step.nowMs) return;
   updateFollowed(step, { id: patientId, pauseEndMs: step.nowMs + forMs });
+  const unsounded = { soundedMs: undefined, repeats: undefined };
   step.state.alarms = step.state.alarms.map((one) =>
-    one.alarm.userId === patientId && canBePaused(one) ? { ...one, soundedMs: undefined } : one,
+    one.alarm.userId === patientId && canBePaused(one) ? { ...one, ...unsounded } : one,
   );
 }

@@ -121,11 +121,11 @@ function summarise({ state, nowMs }: Step): Sounds['summary'] {
 }
 
 /** An answer stands until the call-back and no longer, on every alarm that it covered (A4). */
-function call(step: Step, tracked: TrackedAlarm): void {
+function call(step: Step, tracked: TrackedAlarm, isNew: boolean): void {
   const { state, nowMs } = step;
   // A call began when it fell due, even if only its bookings were there to sound it.
   const resumedMs = pauseEndMs(state, tracked);
-  const wasHeldBack = tracked.status !== 'answered' && resumedMs > tracked.raisedMs;
+  const wasHeldBack = !isNew && tracked.status !== 'answered' && resumedMs > tracked.raisedMs;
   const dueMs = wasHeldBack ? resumedMs : Math.min(nowMs, nextSoundMs(state, tracked, nowMs));
   const same = state.alarms.filter((one) => dangerOf(one) === dangerOf(tracked));
   for (const one of quietIn(state, tracked)) {
@@ -135,7 +135,7 @@ function call(step: Step, tracked: TrackedAlarm): void {
   }
   for (const one of same.filter((other) => other.id === tracked.id || isCalling(state, other))) {
     const calledMs = one.calledMs ?? dueMs;
-    const repeats = one.calledMs === undefined ? 0 : (one.repeats ?? 0) + 1;
+    const repeats = one.calledMs === undefined ? 0 : (one.repeats ?? -1) + 1;
     const rhythm = { calledMs, repeats, soundedMs: nowMs };
     update(step, one, { status: 'unanswered', quiet: undefined, ...rhythm });
   }
@@ -153,10 +153,12 @@ export function followFall(step: Step, { alarm }: TrackedAlarm, toMgdl = Infinit
 /** Sounds whatever is due. */
 export function sound(step: Step): Sounds {
   const { state, nowMs } = step;
-  for (const one of state.alarms) if (one.status === 'new') admit(step, one);
+  const arrived = state.alarms.filter(({ status }) => status === 'new');
+  for (const one of arrived) admit(step, one);
   const justSounded = soundedSince(state, nowMs - TOGETHER_MS);
   const all = state.alarms.filter((one) => nextSoundMs(state, one, nowMs) <= nowMs);
-  for (const one of all) call(step, one);
+  const arrivedIds = arrived.map(({ id }) => id);
+  for (const one of all) call(step, one, arrivedIds.includes(one.id));
   const due = onePerDanger(all);
   // One that has just ended holds back only another of its own danger.
   const givesWay = (one: TrackedAlarm, other: TrackedAlarm): boolean =>

@@ -21,7 +21,7 @@ export const trackedSchema = z.object({
   /** Its first and last sound since any answer. With no last one, it sounds as soon as it may. */
   calledMs: z.number().optional(),
   soundedMs: z.number().optional(),
-  /** How often the app has sounded it again since `calledMs`. */
+  /** How often the app has sounded it again since `calledMs`, or since a pause. */
   repeats: z.number().optional(),
   /** This reader's latest answer, which stays after a call-back. */
   answeredMs: z.number().optional(),

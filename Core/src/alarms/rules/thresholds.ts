@@ -1,4 +1,4 @@
-import { HOUR_MS } from '../../model';
+import { HOUR_MS, type AlarmCode } from '../../model';
 import type { ExtremeSide } from '../types';
 
 /** Each threshold itself is on the safe side: 54 is a caution, and 70 raises nothing (A1). */
@@ -14,9 +14,10 @@ export type GlucoseCode = keyof typeof GLUCOSE_ALARMS;
 export const GLUCOSE_CODES = Object.keys(GLUCOSE_ALARMS) as GlucoseCode[];
 
 /** The warning that takes each caution's place while both hold. */
-export const WARNING_OF = new Map<string, GlucoseCode>([
+export const WARNING_OF = new Map<string, AlarmCode>([
   ['glucose_low', 'glucose_very_low'],
   ['glucose_high', 'glucose_very_high'],
+  ['patch_expiring', 'patch_expired'],
 ]);
 
 /** An episode, and with it any quiet, ends at these values (A4). */

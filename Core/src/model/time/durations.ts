@@ -12,7 +12,7 @@ export function formatDuration(durationMs: number): string {
   const minutes = Math.max(0, Math.floor(durationMs / MINUTE_MS));
   const hours = Math.floor(minutes / 60);
   const days = Math.floor(hours / 24);
-  if (days > 0) return hours % 24 ? `${days} d ${hours % 24} h` : `${days} d`;
+  if (days > 1) return hours % 24 ? `${days} d ${hours % 24} h` : `${days} d`;
   if (hours > 0) return minutes % 60 ? `${hours} h ${minutes % 60} min` : `${hours} h`;
   return `${minutes} min`;
 }

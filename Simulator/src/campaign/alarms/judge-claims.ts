@@ -10,7 +10,7 @@ import { BACKFILL_SLACK_MS, DANGERS, dangerOf, GAP_MS, LATE_MS, TABLE } from './
 /** An age is printed in whole minutes, and may have been worded a minute ago. */
 const AGE_SLACK_MS = BACKFILL_SLACK_MS + 2 * MINUTE_MS;
 
-const SPAN = /(perhaps |over )?(?:(\d+) days)?(?:(\d+) h)? ?(?:(\d+) min)?/.source;
+const SPAN = /(perhaps |over )?(?:(\d+) d(?: (?=\d))?)?(?:(\d+) h)? ?(?:(\d+) min)?/.source;
 const GLUCOSE_IS = /\bis (\d+) mg/;
 const GLUCOSE_JUST_READ = /\b(?:is|measured) (\d+) mg/;
 const GLUCOSE_WAS = new RegExp(`[wW]as (\\d+) mg/dL,? ${SPAN} ago`);
@@ -43,7 +43,7 @@ interface SaidAge {
 
 function readSpan([doubt, days = '0', hours = '0', minutes = '0']: string[]): SaidAge {
   const leastMs = Number(days) * DAY_MS + Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS;
-  const mostMs = leastMs + (days === '0' ? 0 : DAY_MS);
+  const mostMs = leastMs + (days === '0' ? 0 : HOUR_MS);
   return { leastMs, mostMs, mayBeLonger: doubt !== undefined };
 }
 
