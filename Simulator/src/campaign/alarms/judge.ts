@@ -57,6 +57,7 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
   const summary = {
     mayUntilMs: -Infinity,
     owedSinceMs: Infinity,
+    heardAtMs: -Infinity,
     warnedAtMs: -Infinity,
   };
   let stoppedAtMs = Infinity;
@@ -184,7 +185,7 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
     summary.owedSinceMs = Infinity;
     if (code === 'missed') {
       demand(now() <= summary.mayUntilMs, `the ${who} heard of missed alarms without cause`);
-      summary.mayUntilMs = -Infinity;
+      Object.assign(summary, { mayUntilMs: -Infinity, heardAtMs: now() });
       if (level === 'warning') summary.warnedAtMs = now();
       return;
     }
@@ -272,7 +273,10 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
         if (isStart && wasCalling) next.byMs = now();
       }
       if (isStart || now() > stoppedAtMs + HOUR_MS - LATE_MS) owedFromMs = now();
-      if (summary.mayUntilMs >= stoppedAtMs) summary.mayUntilMs = now() + LATE_MS;
+      // Allowance, A9: "at least once". An app that is killed in the instant of its summary cannot
+      // know whether that has sounded.
+      const wasCutOff = isStart && summary.heardAtMs === stoppedAtMs;
+      if (wasCutOff || summary.mayUntilMs >= stoppedAtMs) summary.mayUntilMs = now() + LATE_MS;
       lastSound.atMs = -Infinity;
       stoppedAtMs = Infinity;
       isOff = false;
