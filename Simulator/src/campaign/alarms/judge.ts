@@ -155,17 +155,21 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
       );
     if (!mayJoin && [...raised].some((one) => one.certainty === 'absent' && !isReplaced(one)))
       summary.owedSinceMs = Math.min(summary.owedSinceMs, now());
-    // Allowance, A4: "When several are due together, only the gravest sounds." News that comes
+    joinLastSound();
+    for (const [expected, atMs] of heardAt) {
+      if (now() < atMs + TOGETHER_MS && expected.certainty !== 'absent')
+        allowUntil(expected.next, now() + TABLE[expected.danger].everyMs);
+    }
+  }
+
+  function joinLastSound(): void {
+    // Allowance, A4: "When several are due together, only the gravest sounds." What falls due
     // within a second of a sound may count as due with it, but not the reading that ends it.
     if (lastHeard && now() < lastHeard.atMs + TOGETHER_MS) {
       const { expected } = lastHeard;
       const isSuperseded =
         expected.certainty === 'absent' && expected.danger.startsWith('glucose_');
       if (!isSuperseded) coverLesser(TABLE[expected.danger].rank, expected);
-    }
-    for (const [expected, atMs] of heardAt) {
-      if (now() < atMs + TOGETHER_MS && expected.certainty !== 'absent')
-        allowUntil(expected.next, now() + TABLE[expected.danger].everyMs);
     }
   }
 
@@ -242,10 +246,12 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
     paused(untilMs) {
       for (const expected of all) {
         if (NEVER_PAUSED.includes(expected.danger)) continue;
-        if (untilMs > now()) startOver(expected);
-        else if (expected.pause.byMs <= now()) continue;
+        if (Math.max(untilMs, expected.pause.byMs) <= now()) continue;
+        // A caution beneath its warning is not calling, and is still the record that was heard (A2).
+        if (untilMs > now() && !isReplaced(expected)) startOver(expected);
         Object.assign(expected, { pause: exactly(untilMs), isOffBeat: true });
       }
+      joinLastSound();
     },
 
     stopped(keepsBookings) {
