@@ -1,6 +1,6 @@
 import { isSame } from '../../data/store';
 import { DAY_MS, SECOND_MS, type Alarm } from '../../model';
-import { isWithinSilence } from './answers';
+import { isWithinSilence, quietIn } from './answers';
 import { endsAlarm } from './glucose';
 import { followFall } from './sounding';
 import { isNoInsulin, isNotHeard } from './sounds';
@@ -74,10 +74,14 @@ function takeOwnAnswer(step: Step, tracked: TrackedAlarm): void {
   if (!hasAnswered || tracked.answeredMs !== undefined) return;
   const afterMs = answers?.find((one) => one.userId === step.userId)?.afterMs ?? 0;
   const atMs = isPatient ? momentOf(tracked, acknowledgedAt) : tracked.raisedMs + afterMs;
+  // It may have carried over from an earlier alarm, and a further fall then counts from that (A4).
+  const carried = quietIn(step.state, tracked).find(
+    ({ answeredMs = Infinity }) => Math.abs(answeredMs - atMs) <= TRAVEL_MS,
+  );
   update(step, tracked, {
     status: 'answered',
     answeredMs: Math.min(atMs, step.nowMs),
-    quiet: isOpen(tracked) ? { fromMgdl: valueMgdl } : undefined,
+    quiet: isOpen(tracked) ? (carried?.quiet ?? { fromMgdl: valueMgdl }) : undefined,
     calledMs: undefined,
     soundedMs: undefined,
   });
