@@ -19,6 +19,8 @@ import {
   warningOver,
 } from './tracked';
 
+export const NOT_CALLING = { calledMs: undefined, soundedMs: undefined, repeats: undefined };
+
 /** An alarm from a client that names no episode is one of its own. */
 export const episodeOf = ({ alarm }: Pick<TrackedAlarm, 'alarm'>): string =>
   alarm.episodeId ?? alarm.id;
@@ -44,7 +46,7 @@ function markAnswered(
   const { alarm } = tracked;
   update(step, tracked, { status: 'answered', answeredMs, quiet });
   // One that is over keeps its last sound, which a high that returns counts from.
-  if (isOpen(tracked)) update(step, tracked, { calledMs: undefined, soundedMs: undefined });
+  if (isOpen(tracked)) update(step, tracked, NOT_CALLING);
   if (isOwnRecord(step, alarm)) {
     const acknowledgedAt = timeOf(tracked, answeredMs);
     // A correction is news, so it is over once the patient knows.

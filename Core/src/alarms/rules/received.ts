@@ -1,6 +1,6 @@
 import { isSame } from '../../data/store';
 import { DAY_MS, SECOND_MS, type Alarm } from '../../model';
-import { isWithinSilence, quietIn } from './answers';
+import { isWithinSilence, NOT_CALLING, quietIn } from './answers';
 import { endsAlarm } from './glucose';
 import { followFall } from './sounding';
 import { isNoInsulin, isNotHeard } from './sounds';
@@ -51,7 +51,11 @@ function merge(step: Step, held: TrackedAlarm, copy: Copy): TrackedAlarm {
   const keepsAge = isGlucoseCode(alarm.code) && !hasNewReading && !isSurer;
   const { raisedMs, unsureMs } = keepsAge && !alarm.endedAt ? held : copy;
   const contradicted = held.contradicted && !hasNewReading;
-  return update(step, held, { alarm, revision: copy.revision, raisedMs, unsureMs, contradicted });
+  // Time that this phone's own restart had hidden counts towards the siren too.
+  const hiddenMs = isSurer && held.alarm.unsureMs === undefined ? held.raisedMs - raisedMs : 0;
+  const calledMs = held.calledMs && held.calledMs - Math.max(0, hiddenMs);
+  const { revision } = copy;
+  return update(step, held, { alarm, revision, raisedMs, unsureMs, contradicted, calledMs });
 }
 
 /**
@@ -82,8 +86,7 @@ function takeOwnAnswer(step: Step, tracked: TrackedAlarm): void {
     status: 'answered',
     answeredMs: Math.min(atMs, step.nowMs),
     quiet: isOpen(tracked) ? (carried?.quiet ?? { fromMgdl: valueMgdl }) : undefined,
-    calledMs: undefined,
-    soundedMs: undefined,
+    ...NOT_CALLING,
   });
 }
 

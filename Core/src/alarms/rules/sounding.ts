@@ -135,7 +135,7 @@ function call(step: Step, tracked: TrackedAlarm, isNew: boolean): void {
   }
   for (const one of same.filter((other) => other.id === tracked.id || isCalling(state, other))) {
     const calledMs = one.calledMs ?? dueMs;
-    const repeats = one.calledMs === undefined ? 0 : (one.repeats ?? -1) + 1;
+    const repeats = (one.repeats ?? -1) + 1;
     const rhythm = { calledMs, repeats, soundedMs: nowMs };
     update(step, one, { status: 'unanswered', quiet: undefined, ...rhythm });
   }

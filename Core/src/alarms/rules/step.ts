@@ -1,6 +1,6 @@
-import { pause, quietEndMs } from './answers';
+import { pause } from './answers';
 import { ASK_MS, raiseTimeMs, unraised } from './conditions';
-import { knownUntilMs, nextSoundMs, onePerDanger, sound, type Sounds } from './sounding';
+import { nextSoundMs, onePerDanger, sound, type Sounds } from './sounding';
 import { gravityOf, soundRuleOf } from './sounds';
 import type { AlarmState, Booking, Change, Context, Effects, Step } from './state';
 import { isGlucoseCode } from './thresholds';
@@ -34,10 +34,10 @@ export function start(step: Step, isSure: boolean): void {
   if (isSure) return;
   // Nothing tells how long the phone was off, so no quiet or pause is trusted (T2).
   state.alarms = state.alarms.map((one) => {
-    // A low's quiet that has run out stays, since its siren counts from then.
-    const isKnownLow = one.alarm.code === 'glucose_low' && nowMs <= knownUntilMs(state, one);
-    const hasRunOut = isKnownLow && quietEndMs(state, one) <= nowMs;
-    return { ...one, quiet: hasRunOut ? one.quiet : undefined, soundedMs: undefined };
+    // A call-back that fell due meanwhile began then, from its bookings.
+    const dueMs = one.quiet ? nextSoundMs(state, one, nowMs) : Infinity;
+    const calledMs = dueMs <= nowMs ? dueMs : one.calledMs;
+    return { ...one, calledMs, quiet: undefined, soundedMs: undefined };
   });
   // Caregivers must not take the age that is sent from now on as sure.
   for (const one of openAlarms(state, step.userId))
