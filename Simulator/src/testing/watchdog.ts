@@ -59,7 +59,8 @@ export function createWatchdog(options: WatchdogOptions): Watchdog {
       open.phone_silent = undefined;
       if (!held) return;
       const [now, ageMs] = [toIso(dateMs()), clock.wallMs() - raisedMs];
-      store({ ...held, updatedAt: now, data: { ...held.data, endedAt: now } }, ageMs);
+      const endedAt = toIso(Date.parse(held.data.raisedAt) + ageMs);
+      store({ ...held, updatedAt: now, data: { ...held.data, endedAt } }, ageMs);
     },
   };
 }

@@ -58,7 +58,6 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
     mayUntilMs: -Infinity,
     owedSinceMs: Infinity,
     heardAtMs: -Infinity,
-    warnedAtMs: -Infinity,
   };
   let stoppedAtMs = Infinity;
   /** When the server's alarm for a silent phone last ended, and when it would have sounded next. */
@@ -122,7 +121,10 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
     // What this news makes due need not count as due together with a sound that came before it.
     lastSound.atMs = -Infinity;
     const isUnheard = (expected: Expectation): boolean =>
-      expected.sureSinceMs === now() && expected.sounds === 0 && dueMs(expected, 'byMs') <= now();
+      expected.sureSinceMs === now() &&
+      expected.sounds === 0 &&
+      !expected.heardBeforePause &&
+      dueMs(expected, 'byMs') <= now();
     const absentBefore = all.filter(({ certainty }) => certainty === 'absent');
     const repeats = all
       .filter((one) => one.sounds > 0 && mayCall(one, now()))
@@ -145,15 +147,13 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
     for (const danger of GAPS) raised.delete(of[danger]);
     if (all.some(({ endingUntilMs }) => endingUntilMs > now()))
       summary.mayUntilMs = now() + LATE_MS;
-    // Allowance, A6: "one summary, sounded once". It may join a warning that has just sounded.
-    const mayJoin =
-      now() <=
-      Math.max(
-        summary.warnedAtMs + EARLY_MS,
-        (lastHeard && TABLE[lastHeard.expected.danger].isWarning ? lastHeard.atMs : -Infinity) +
-          TOGETHER_MS,
-      );
-    if (!mayJoin && [...raised].some((one) => one.certainty === 'absent' && !isReplaced(one)))
+    // Allowance, A6: "one summary, sounded once", and A4: "only the gravest sounds". It may join a
+    // summary, or an alarm as grave, that has just sounded.
+    const justHeard = lastHeard && now() <= lastHeard.atMs + TOGETHER_MS && lastHeard.expected;
+    const mayJoin = ({ danger }: Expectation): boolean =>
+      now() <= summary.heardAtMs + LATE_MS ||
+      (!!justHeard && (TABLE[justHeard.danger].isWarning || !TABLE[danger].isWarning));
+    if ([...raised].some((one) => one.certainty === 'absent' && !isReplaced(one) && !mayJoin(one)))
       summary.owedSinceMs = Math.min(summary.owedSinceMs, now());
     joinLastSound();
     for (const [expected, atMs] of heardAt) {
@@ -190,7 +190,6 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
     if (code === 'missed') {
       demand(now() <= summary.mayUntilMs, `the ${who} heard of missed alarms without cause`);
       Object.assign(summary, { mayUntilMs: -Infinity, heardAtMs: now() });
-      if (level === 'warning') summary.warnedAtMs = now();
       return;
     }
     const danger = dangerOf(code);
@@ -247,9 +246,9 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
       for (const expected of all) {
         if (NEVER_PAUSED.includes(expected.danger)) continue;
         if (Math.max(untilMs, expected.pause.byMs) <= now()) continue;
-        // A caution beneath its warning is not calling, and is still the record that was heard (A2).
-        if (untilMs > now() && !isReplaced(expected)) startOver(expected);
-        Object.assign(expected, { pause: exactly(untilMs), isOffBeat: true });
+        const heardBeforePause = expected.heardBeforePause || expected.sounds > 0;
+        if (untilMs > now()) startOver(expected);
+        Object.assign(expected, { pause: exactly(untilMs), isOffBeat: true, heardBeforePause });
       }
       joinLastSound();
     },
@@ -266,7 +265,8 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
         if (restarted !== 'absent') {
           // Allowance, T2: "earlier quiets end", against the table's "Quiet" and A14's hours.
           for (const window of [quiet, pause]) allowFrom(window, -Infinity);
-          if (restarted === 'sure' && TABLE[danger].backMs < Infinity) expected.quiet = over();
+          if (restarted === 'sure' && TABLE[danger].backMs < Infinity)
+            quiet.byMs = Math.min(quiet.byMs, now());
           expected.beganMs -= aheadMs;
         }
         // The app may have stopped before it had stored the end.
