@@ -109,7 +109,7 @@ function predecessorOf(state: AlarmState, tracked: TrackedAlarm): TrackedAlarm |
     if (one.status === 'new' || one.status === 'late' || one.alarm.userId !== userId) return false;
     if (episodeOf(one) !== episodeOf(tracked)) return isWithinSilence(tracked, one);
     if (dangerOf(one) === dangerOf(tracked)) return one.status !== 'continued';
-    return onWayBack && one.status === 'answered' && one.alarm.code === WARNING_OF.get(code);
+    return onWayBack && one.quiet && one.alarm.code === WARNING_OF.get(code);
   });
   // The sender's restart can make an alarm seem older (T2), but not this reader's answer to it.
   const orderOf = ({ raisedMs, quiet, answeredMs = raisedMs }: TrackedAlarm): number =>

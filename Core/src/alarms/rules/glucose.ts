@@ -174,7 +174,7 @@ function judge(step: Step, reading: Reading): void {
   const endsNothing = !trust.endsAlarm({ side: 'low' }) && !trust.endsAlarm({ side: 'high' });
   const sample = { id, atMs, valueMgdl, ...(endsNothing && { endsNothing }) };
   step.state.judged = [...before, sample, ...after];
-  if (reading.isCounted) return;
+  if (reading.isCounted) return endEpisodes(step, reading);
   const newer = after.filter((one) => !one.endsNothing);
   if (newer.length > 0) judgeEarlier(step, reading, before, newer);
   else judgeNewest(step, reading);
