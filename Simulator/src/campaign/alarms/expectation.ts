@@ -17,8 +17,8 @@ export interface Expectation extends Condition {
   /** Since it began or was last answered. */
   sounds: number;
   firstSoundMs: number;
-  /** A pause starts its sounds over, but it is still the record that was heard (A2). */
-  heardBeforePause?: boolean;
+  /** Its count of sounds has started over, but it is still the record that was heard (A2). */
+  wasHeard?: boolean;
   /** Its next sound comes outside its rhythm. */
   isOffBeat: boolean;
   /** Until then it may still sound, because the news of its end is on its way. */
@@ -87,7 +87,7 @@ export function setCertainty(expected: Expectation, certainty: Certainty, nowMs:
 export function startOver(expected: Expectation): void {
   expected.next = over();
   expected.sounds = 0;
-  expected.heardBeforePause = false;
+  expected.wasHeard = false;
 }
 
 export function noteSound(expected: Expectation, nowMs: number): void {
@@ -99,7 +99,7 @@ export function noteSound(expected: Expectation, nowMs: number): void {
   const repeats = expected.next.byMs < Infinity;
   if (expected.certainty === 'possible' || (expected.isOffBeat && repeats))
     allowFrom(expected.next, nowMs);
-  expected.isOffBeat = expected.heardBeforePause = false;
+  expected.isOffBeat = expected.wasHeard = false;
 }
 
 /** Whether this danger wants the siren now. */

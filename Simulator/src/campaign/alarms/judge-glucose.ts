@@ -117,7 +117,10 @@ export function createGlucoseJudge(
       if (!isPast(mgdl)) endStretch(side, expected, counts === 'sure');
       // Allowance, A2: a reading "that comes after a gap of over 20 minutes starts a new record",
       // which may sound at once or keep the rhythm of the last.
-      else if (isAfterGap || latest.counts === 'possible') endStretch(side, expected, false);
+      else if (isAfterGap || latest.counts === 'possible') {
+        expected.wasHeard ||= !isAfterGap && expected.sounds > 0;
+        endStretch(side, expected, false);
+      }
 
       if (isAfterGap) mayBeNew.add(expected);
       lapsed.delete(expected);

@@ -123,7 +123,7 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
     const isUnheard = (expected: Expectation): boolean =>
       expected.sureSinceMs === now() &&
       expected.sounds === 0 &&
-      !expected.heardBeforePause &&
+      !expected.wasHeard &&
       dueMs(expected, 'byMs') <= now();
     const absentBefore = all.filter(({ certainty }) => certainty === 'absent');
     const repeats = all
@@ -246,9 +246,9 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
       for (const expected of all) {
         if (NEVER_PAUSED.includes(expected.danger)) continue;
         if (Math.max(untilMs, expected.pause.byMs) <= now()) continue;
-        const heardBeforePause = expected.heardBeforePause || expected.sounds > 0;
+        const wasHeard = expected.wasHeard || expected.sounds > 0;
         if (untilMs > now()) startOver(expected);
-        Object.assign(expected, { pause: exactly(untilMs), isOffBeat: true, heardBeforePause });
+        Object.assign(expected, { pause: exactly(untilMs), isOffBeat: true, wasHeard });
       }
       joinLastSound();
     },
