@@ -87,6 +87,16 @@ test('D11: a report counts only if it is authentic, answers this link, and is th
   expect(heard).toHaveLength(2);
 });
 
+test('D9: damaged reports bring one read a second later, ahead of the heartbeat', async () => {
+  const { time, nonces, report } = await scripted();
+  report({ echo: nonces[0] });
+  for (const counter of [2, 3]) report({ counter }, createSeal(new Uint8Array(32)));
+  await time.advance(999);
+  expect(nonces).toHaveLength(1);
+  await time.advance(1);
+  expect(nonces).toHaveLength(2);
+});
+
 test('D5: the estimate of the patch’s clock errs early, and a late report does not set it back', async () => {
   const { time, driver, nonces, report } = await scripted();
   await time.advance(500);

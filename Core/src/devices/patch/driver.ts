@@ -106,12 +106,16 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
     return { clockMs, marginMs, isCurrent: marginMs < ANSWER_TIMEOUT_MS };
   }
 
+  /** A wait is never restarted, or a silent patch that is asked often would never count as lost. */
+  function awaitAnswer(open: Session): void {
+    if (!open.waiting) readAgainIn(ANSWER_WAITS_MS[open.misses] ?? 0);
+    open.waiting = true;
+  }
+
   function request(open: Session, action: PatchAction): void {
     const nonce = open.firstNonce + open.askedMs.push(clock.bootMs());
     const body = encodeRequest({ nonce, historyFrom: options.historyFrom(), action });
-    // Asking again must not restart the wait, or a silent patch would never count as lost.
-    if (!open.waiting) readAgainIn(ANSWER_WAITS_MS[open.misses] ?? 0);
-    open.waiting = true;
+    awaitAnswer(open);
     open.write(seal.close(body));
   }
 
@@ -133,7 +137,9 @@ export function openPatchDriver(options: PatchDriverOptions): PatchDriver {
   function receive(open: Session, frame: Uint8Array): void {
     const body = seal.open(frame);
     const report = body && decodeReport(body);
-    if (!report || session !== open) return;
+    if (session !== open) return;
+    // A damaged report may have told of a blockage, so it counts as a read without an answer.
+    if (!report) return awaitAnswer(open);
     const { echo, counter, clockMs, eventCount, bolusId } = report.status;
     const askedMs = open.askedMs[echo - open.firstNonce - 1];
     const answersThisLink = askedMs !== undefined;
