@@ -214,6 +214,7 @@ export function play({ events, untilMin, sounds, caregiverSounds = sounds }: Sce
       changesAtMin: minuteOf(staleMs),
       codes: [...records.values()].map(({ code }) => short(code)).join(' '),
       records: [...records.values()],
+      openRecords: [...records.values()].filter(({ endedAt }) => !endedAt).length,
       tray: [...phone.tray.keys()].map((key) => short(key.split(':').at(-1)!)),
       booked: phone.bookings.map(
         (one) => `${minuteOf(one.dueMs)} ${codeOf(one)} ${(one.everyMs ?? 0) / MINUTE_MS}`,

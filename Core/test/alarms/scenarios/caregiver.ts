@@ -75,7 +75,7 @@ const SCENARIOS: Omit<Scenario, 'sounds'>[] = [
     caregiverSounds: '0 very_low, 0 (occlusion)',
   },
   {
-    title: 'A6: late alarms are one summary, which a straggler updates unless it is graver',
+    title: 'A6: late alarms are one summary, which sounds once, and which a straggler updates for a minute',
     events: [
       [10, 'receive', { ...LOW, ...ENDED }], [10.2, 'receive', { ...SILENCE, ...ENDED }],
       [10.3, 'expect', 'caregiver', { summary: 'Low glucose, 0 min ago.\nNo glucose reading, 0 min ago.' }],
@@ -84,7 +84,7 @@ const SCENARIOS: Omit<Scenario, 'sounds'>[] = [
       [12, 'expect', 'caregiver', { takeover: undefined, missed: { length: 7 } }],
     ],
     untilMin: 60,
-    caregiverSounds: '10 missed, 10.2 (missed), 10.4 missed, 10.6 (missed), 11.4 (missed), 11.6 missed',
+    caregiverSounds: '10 missed, 10.2 (missed), 10.4 (missed), 10.6 (missed), 11.4 missed, 11.6 (missed)',
   },
   {
     title: 'A6: a summary that the app died before sounding is sounded at start-up',
