@@ -21,7 +21,8 @@ import type { PumpData } from './types';
 const LONGEST_ACTION_MS = LIMITS.actionHours.max * HOUR_MS;
 
 export function markHistoryIncomplete({ saved, ages }: PumpData, unlessNeverPaired = false): void {
-  saved.historyIncomplete = { age: startAge(ages), actionHours: 0, unlessNeverPaired };
+  const actionHours = saved.historyIncomplete?.actionHours ?? 0;
+  saved.historyIncomplete = { age: startAge(ages), actionHours, unlessNeverPaired };
 }
 
 /** Oldest first. */

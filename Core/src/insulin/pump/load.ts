@@ -1,9 +1,10 @@
 import * as z from 'zod';
-import { dateIso, dateMs, newId, recordSchema } from '../../model';
+import { dateMs, newId } from '../../model';
 import {
   bindingSchema,
   newPatch,
   programSchema,
+  queuedAsStored,
   savedStateSchema,
   type SavedState,
 } from './saved-state';
@@ -45,9 +46,8 @@ export function loadState(options: PumpOptions): Loaded {
     parse(value) {
       stored = upgradeState(Object(value) as Fields, options);
       const saved = savedStateSchema.parse(stored);
-      const envelope = { updatedAt: dateIso(clock), deleted: false };
-      for (const record of saved.unsavedRecords) recordSchema.parse({ ...record, ...envelope });
-      return saved;
+      if (queuedAsStored(saved, clock).length === saved.unsavedRecords.length) return saved;
+      throw new Error('A queued record is damaged.');
     },
   });
   const whole = slot.read();

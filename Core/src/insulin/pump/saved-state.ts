@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import type { Entry } from '../../data/store';
+import type { Entry, Stored } from '../../data/store';
 import { PATCH_CONDITIONS } from '../../devices/patch';
 import {
   basalSegmentSchema,
@@ -7,9 +7,12 @@ import {
   bolusFlags,
   bolusSchema,
   bolusStatusSchema,
+  dateIso,
   isOpenBolus,
+  recordSchema,
   stampSchema,
   type Bolus,
+  type Clock,
   type Stamp,
 } from '../../model';
 import { countdownSchema } from './countdown';
@@ -197,4 +200,16 @@ export function bolusRecord({ details, status }: OwnBolus): Bolus {
 
 export function queueRecord(saved: SavedState, record: Entry): void {
   saved.unsavedRecords = [...saved.unsavedRecords.filter(({ id }) => id !== record.id), record];
+}
+
+/** The queued records that fit their schema, as the record store will hold them. */
+export function queuedAsStored({ unsavedRecords }: SavedState, clock: Clock): Stored[] {
+  return unsavedRecords.flatMap((entry) => {
+    const { data } = recordSchema.safeParse({
+      ...entry,
+      updatedAt: dateIso(clock),
+      deleted: false,
+    });
+    return data ? { ...data, synced: false } : [];
+  });
 }

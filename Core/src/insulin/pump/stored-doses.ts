@@ -3,7 +3,7 @@ import { bolusStatus, dateMs, DAY_MS, isOpenBolus, LIMITS, recordMs } from '../.
 import { startAge } from './dose-age';
 import { mayRunMs, noteDose, recordDose, sentAgeMs, type DoseRecord } from './doses';
 import { endUnanswered } from './commands';
-import { commandIdOf } from './saved-state';
+import { commandIdOf, queuedAsStored } from './saved-state';
 import type { PumpStore } from './store';
 import type { PumpData } from './types';
 
@@ -53,7 +53,10 @@ export function noteStoredDoses(pump: PumpStore): void {
   const leftOpen = (isWhole ? [] : records.between(['bolus'], -Infinity, Infinity)).filter(
     ({ id, data }) => wasOwn(id) && isOpenBolus(bolusStatus(data)),
   );
-  for (const record of [...recent, ...leftOpen]) {
+  // A queued bolus is newer than its stored record, and may have none.
+  const queued = queuedAsStored(saved, clock).filter((record) => record.type === 'bolus');
+  const newest = new Map([...recent, ...leftOpen, ...queued].map((record) => [record.id, record]));
+  for (const record of newest.values()) {
     // The patch may never have seen this id, so its report cannot say that the id is taken.
     if (patch && record.id.startsWith(patch.deviceId)) {
       patch.lastCommandId = Math.max(patch.lastCommandId, commandIdOf(record));
@@ -69,4 +72,10 @@ export function noteStoredDoses(pump: PumpStore): void {
   const count = saved.boluses.length + saved.otherDoses.length + 1;
   const left = records.newest(DOSE_TYPES, Infinity, count).find((record) => !isHeld(record));
   saved.forgottenUntilMs = left ? recordMs(left) : LIMITS.timeMs.min;
+  const since = saved.historyIncomplete;
+  if (!left || !since) return;
+  // On a wrong date the doses that were left out are recent, and keep their action time (C3).
+  for (const { data } of records.between(DOSE_TYPES, recordMs(left) - DAY_MS, Infinity)) {
+    since.actionHours = Math.max(since.actionHours, data.actionHours ?? 0);
+  }
 }
