@@ -153,7 +153,7 @@ export const CONDITIONS: Scenario[] = [
       [2, 'conditions', 'patient', [{ code: 'patch_expired', dueMin: 10 }]], [2, 'expect', 'both', { active: [] }],
       [11, 'expect', 'patient', { takeover: { alarm: { id: `${alarmId('patient', 'patch_expired', 'patch')}-2` } } }],
     ],
-    sounds: '0 patch_expired, 0 (patch_unreachable), 0 (patch_expiring), 10 patch_expired',
+    sounds: '0 patch_expired, 0 (patch_unreachable), 10 patch_expired',
   },
   {
     title: 'A7: a caution that fell due while the phone was off sounds at start-up, with its own time',
