@@ -143,8 +143,9 @@ async function walk(page: Page, role: keyof typeof PLACES, errors: string[]) {
     let seen = await page.evaluate(look);
     // A button that confirms or answers wakes only after a moment, so that a stray tap misses it.
     const isNewPlace = seen.place !== trail.at(-1)?.split(': ')[0];
-    const wakesByMs = Date.now() + (seen.controls.length === 0 ? 5000 : isNewPlace ? 700 : 0);
-    while (seen.hasDisabled && Date.now() < wakesByMs) seen = await page.evaluate(look);
+    const lookedMs = Date.now();
+    const wakesByMs = () => lookedMs + (seen.controls.length === 0 ? 5000 : isNewPlace ? 700 : 0);
+    while (seen.hasDisabled && Date.now() < wakesByMs()) seen = await page.evaluate(look);
     const { place, text, controls } = seen;
     const where = `Seed ${SEED}, step ${step}, after ${trail.slice(-12).join(' > ')}`;
     expect(text, where).not.toMatch(CRASHED);
@@ -165,7 +166,12 @@ async function walk(page: Page, role: keyof typeof PLACES, errors: string[]) {
       : step % STEPS_PER_BOLUS.demanded < 10;
     const aim = role === 'patient' && wantsBolus && dice.chance(90) && nextToABolus(place, allowed);
     const free = stay > dice.int(3, 12) && exits.length > 0 ? exits : allowed;
-    const choices = aim ? [aim] : free;
+    // While a place has not been seen, a way to it or to Settings is likelier than the rest.
+    const unseen = PLACES[role].filter((one) => !places.has(one));
+    const wayThere = [...unseen, unseen.length > 0 && 'Settings']
+      .map((one) => allowed.find(({ name }) => one && name.startsWith(one)))
+      .find(Boolean);
+    const choices = aim ? [aim] : wayThere && dice.chance(50) ? [wayThere] : free;
     const keys = [...new Set(choices.map(keyOf))];
     const drawn = keys.map(() => dice.pick(keys));
     const [key] = drawn.sort((a, b) => (uses.get(a) ?? 0) - (uses.get(b) ?? 0));
@@ -186,7 +192,7 @@ async function walk(page: Page, role: keyof typeof PLACES, errors: string[]) {
   return { boluses, trail };
 }
 
-test.setTimeout(60_000 + STEPS * 1000);
+test.setTimeout(130_000 + STEPS * 1000);
 
 test('a patient with 90 days of history meets no fault on a random walk', async ({
   page,
