@@ -91,7 +91,9 @@ export function judgeText(truth: Truth, person: Person, where: string, words: Wo
     );
   }
 
-  if (NO_INSULIN.test(text) && truth.isUpToDate(person))
+  // A phone that has just woken sounds before its news arrives, and must then speak of the past.
+  const isOfPast = where === 'a notification' && words.body.startsWith('Last reported:');
+  if (NO_INSULIN.test(text) && truth.isUpToDate(person) && !isOfPast)
     claim(!truth.patch?.isUnstopped(), 'that no insulin is given, while a patch gives it');
 }
 

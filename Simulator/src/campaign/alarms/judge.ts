@@ -134,7 +134,10 @@ export function createJudge(who: 'patient' | 'caregiver', now: () => number): Ju
       learnOne(news);
       // A reading from within a quiet was never due to sound, however late it comes.
       const atMs = news.about === 'reading' ? news.takenAtMs : now();
-      for (const one of absentBefore) if (isUnheard(one) && atMs >= one.quiet.byMs) raised.add(one);
+      for (const one of absentBefore) {
+        const isAboutIt = news.about !== 'condition' || news.danger === one.danger;
+        if (isAboutIt && isUnheard(one) && atMs >= one.quiet.byMs) raised.add(one);
+      }
     }
     // Allowance, A4: "Sounding follows the state, not the event". What was calling may keep its
     // rhythm, if its end and its return arrive together.
