@@ -46,7 +46,10 @@ export function notificationOf(
   atMs: number,
 ): Notice {
   const { id: alarmId, alarm } = source;
-  const standing = { ...standingOf(state, source, atMs), readingAgeMs: atMs - latestMs(source) };
+  const standing = {
+    ...standingOf(state, source, reader, atMs),
+    readingAgeMs: atMs - latestMs(source),
+  };
   const text = named(describeOpen(alarm, reader.unit(), standing), alarm, reader);
   return { key: dangerOf(source), code: alarm.code, level: alarm.level, alarmId, ...text };
 }

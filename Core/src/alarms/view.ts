@@ -36,6 +36,8 @@ export interface Reader {
   unit(): GlucoseUnit;
   /** On a caregiver's phone. */
   nameOf?(patientId: string): string | undefined;
+  /** By then the server has not been heard for a while. */
+  isCutOff?(atMs: number): boolean;
   /** On a patient's phone. */
   relayOf?(tracked: TrackedAlarm): Alert['relay'];
   nextStepOf?(code: string): Alert['nextStep'];
@@ -51,22 +53,26 @@ function isCurrent(tracked: TrackedAlarm, nowMs: number): boolean {
   return trustOf({ reading: { valueMgdl, ageUnsure }, ageMs, ageUnproven }).isCurrent;
 }
 
-/** Whether its ending could not reach this phone now. */
-function isUnheard(state: AlarmState, { alarm: { code, userId } }: TrackedAlarm): boolean {
-  if (isLocal(code)) return false;
+/** Whether the patient's phone could not tell the server of its ending. */
+function isPatientAway(state: AlarmState, { alarm: { code, userId } }: TrackedAlarm): boolean {
   const cutsOff = ({ alarm }: TrackedAlarm): boolean =>
-    alarm.code === 'server_silent' ||
-    (alarm.code === 'phone_silent' && alarm.code !== code && alarm.userId === userId);
+    alarm.code === 'phone_silent' && alarm.code !== code && alarm.userId === userId;
   const isSignedOut = followedOf(state, userId).signedOutMs !== undefined;
   return isSignedOut || state.alarms.some((one) => isOpen(one) && cutsOff(one));
 }
 
-export function standingOf(state: AlarmState, tracked: TrackedAlarm, atMs: number): Standing {
+export function standingOf(
+  state: AlarmState,
+  tracked: TrackedAlarm,
+  reader: Reader,
+  atMs: number,
+): Standing {
+  const isUnheard = reader.isCutOff?.(atMs) || isPatientAway(state, tracked);
   return {
     readingAgeMs: isCurrent(tracked, atMs) ? undefined : atMs - latestMs(tracked),
     isAgeUnsure: tracked.unsureMs !== undefined,
     lastedMs: tracked.alarm.sinceAt ? atMs - sinceMs(tracked) : undefined,
-    isUnheard: isUnheard(state, tracked),
+    isUnheard: isUnheard && !isLocal(tracked.alarm.code),
   };
 }
 
@@ -111,7 +117,7 @@ function toAlert(state: AlarmState, tracked: TrackedAlarm, reader: Reader, nowMs
     id,
     alarm,
     ...(holds(state, tracked)
-      ? describeOpen(alarm, unit, standingOf(state, tracked, nowMs))
+      ? describeOpen(alarm, unit, standingOf(state, tracked, reader, nowMs))
       : describeAlarm(alarm, unit)),
     active: !ending,
     ending,

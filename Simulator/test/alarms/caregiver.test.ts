@@ -9,8 +9,8 @@ import {
 import { describe, expect, test } from 'vitest';
 import { addCaregiver, createPatient, minutes, SUMMARY } from './household';
 
-async function createPair() {
-  const patient = await createPatient();
+async function createPair(options?: Parameters<typeof createPatient>[0]) {
+  const patient = await createPatient(options);
   return { patient, caregiver: addCaregiver(patient), time: patient.time };
 }
 
@@ -264,6 +264,22 @@ describe('when alarms cannot arrive', () => {
     await time.advance(minutes(10));
     expect(caregiver.sounds()).toHaveLength(1);
     expect(caregiver.notifications.tray.size).toBe(0);
+  });
+
+  test('A10: an app that has not heard the server gives a patch alarm as last reported', async () => {
+    const { patient, caregiver, time } = await createPair({ patch: true });
+    patient.world.patch.occlude();
+    await time.advance(minutes(1));
+    caregiver.kill();
+    await time.advance(minutes(6));
+    caregiver.restart();
+    const past = 'Last reported: The patch was blocked and delivered no insulin.';
+    const bodies = caregiver
+      .sounds()
+      .flatMap(({ code, body }) => (code === 'occlusion' ? body : []));
+    expect(bodies).toEqual([expect.stringContaining('is blocked'), past, past]);
+    await time.advance(minutes(1));
+    expect(caregiver.state().takeover?.body).toContain('is blocked');
   });
 
   test('A8: an app that wakes after a short sleep does not blame the server', async () => {

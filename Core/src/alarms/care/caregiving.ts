@@ -59,6 +59,8 @@ export function createCaregiving(
 ): { alerts: Alerts; care: Care } & Service {
   const { clock, notifier, backend } = options;
   const roster = openRoster(options);
+  let upToDateMs = -Infinity;
+  const isCutOff = (atMs: number): boolean => atMs >= upToDateMs + SERVER_SILENT_MS;
   const runner = createRunner(options, {
     wasEnded: () => false,
     followConditions,
@@ -66,6 +68,7 @@ export function createCaregiving(
     onEvent,
     onLink: (isUp) => isUp && answers.retry(),
     nameOf: roster.labelOf,
+    isCutOff,
   });
   const answers = createAnswerQueue(options, accessRemoved);
   let heardMs = clock.bootMs();
@@ -146,7 +149,11 @@ export function createCaregiving(
     if (event.kind === 'shareEnded') {
       isStored = remove(event.ended.userId, event.ended.displayName, event.ended.reason);
     }
+    // A repeat that fell due meanwhile still sounds as last reported, since its ending may follow.
     runner.dispatch();
+    const wasCutOff = isCutOff(heardMs);
+    upToDateMs = heardMs;
+    if (wasCutOff) runner.reword();
     if (!isStored || (event.kind === 'alarm' && !runner.isSaved())) {
       throw new Error('This phone has not stored it.');
     }

@@ -52,8 +52,11 @@ const GRAVEST_FIRST = Object.keys(SOUNDS);
 const rowOf = ({ code, level }: Kind): Row => ROWS.get(code) ?? level;
 
 export const soundRuleOf = (kind: Kind): SoundRule => SOUNDS[rowOf(kind)];
-/** Higher is graver. */
-export const gravityOf = (kind: Kind): number => -GRAVEST_FIRST.indexOf(rowOf(kind));
+
+/** Higher is graver. A high is as grave as anything that is not heard. */
+export function gravityOf(kind: Kind): number {
+  return -GRAVEST_FIRST.indexOf(kind.code === 'glucose_high' ? 'not_heard' : rowOf(kind));
+}
 
 /** Blocked, empty, expired and no basal are one danger (A12). */
 export function isNoInsulin(code: string): boolean {
