@@ -275,8 +275,8 @@ describe('a connected phone', () => {
     const { patient } = await registerPair(server.url);
     const [good, bad] = [carb(), carb()];
     await patient.push([good, bad]);
-    await database.run(`update records set body = replace(body::text, ':45', ':"x"')::json
-      where id = '${bad.id}'`);
+    await database.run(`update records
+      set body = replace(body::text, '"grams":45', '"grams":"x"')::json where id = '${bad.id}'`);
     for (const phone of [phoneOf(patient), phoneOf(patient, true)]) {
       await phone.sync.now();
       expect(ids(phone.held())).toEqual([good.id]);
