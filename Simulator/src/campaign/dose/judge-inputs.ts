@@ -59,8 +59,8 @@ export function carbRatio(context: Context): Bounds {
   // After a restart only the patch can tell its time (T2), and no dose can be sent until it has.
   // An app that was killed across a change of date must take that for a restart too.
   const wasKilled = Object.keys(context.tally.faults).some((fault) => fault.startsWith('kill'));
-  const isTimeKnown =
-    (clockHistory.restarts === 0 && !wasKilled) || pumpState(context).patch?.active === true;
+  const mayHaveRestarted = clockHistory.restarts > 0 || (wasKilled && clockHistory.dateChanges > 0);
+  const isTimeKnown = !mayHaveRestarted || pumpState(context).patch?.active === true;
   const ratioAt = (atMs: number): number => {
     const minute = (atMs % DAY_MS) / MINUTE_MS;
     const stretch = carbRatioByTime.find(({ startMinute: start, endMinute: end }) =>
